@@ -1,0 +1,7 @@
+module.exports = {
+  presets: ['babel-preset-expo'],
+  env: {
+    // Bundles only the Paper components that are imported.
+    production: { plugins: ['react-native-paper/babel'] }
+  }
+}

@@ -1,0 +1,64 @@
+const expo = require('eslint-config-expo/flat')
+const { defineConfig } = require('eslint/config')
+const globals = require('globals')
+
+// A layer imports only from the layers after it.
+const LAYERS = [
+  'navigators',
+  'screens',
+  'containers',
+  'components',
+  'store',
+  'services',
+  'theme',
+  'languages',
+  'domain'
+]
+
+const importDirection = [
+  ...LAYERS.slice(1).map((layer, index) => ({
+    target: `./src/${layer}`,
+    from: LAYERS.slice(0, index + 1).map((above) => `./src/${above}`),
+    except: layer === 'screens' ? ['./routes.ts'] : [],
+    message: `Imports point down: ${LAYERS.join(' > ')}.`
+  })),
+  { target: './src/components', from: './src/store', message: 'Shared components know no store.' }
+]
+
+const MISSING_IN_HERMES = [
+  'toSorted',
+  'toReversed',
+  'toSpliced',
+  'groupBy',
+  'fromAsync',
+  'withResolvers',
+  'Segmenter'
+]
+
+module.exports = defineConfig([
+  { ignores: ['dist', '.expo', 'android', 'ios', 'test-results'] },
+  expo,
+  {
+    files: ['**/*.ts', '**/*.tsx'],
+    rules: { '@typescript-eslint/no-explicit-any': 'error' }
+  },
+  {
+    files: ['src/**'],
+    ignores: ['**/__tests__/**'],
+    rules: {
+      'import/no-restricted-paths': ['error', { zones: importDirection }],
+      'no-restricted-properties': [
+        'error',
+        ...MISSING_IN_HERMES.map((property) => ({ property, message: 'Hermes lacks it.' }))
+      ]
+    }
+  },
+  {
+    files: ['src/domain/**'],
+    ignores: ['**/__tests__/**'],
+    rules: { 'no-restricted-imports': ['error', { patterns: ['react*', 'expo*', '@react*', '@expo/*'] }] }
+  },
+  { files: ['*.js', 'scripts/**', 'bench/**', 'e2e/**'], languageOptions: { globals: globals.node } },
+  // Playwright's fixtures call a function named `use`, which is no React hook.
+  { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } }
+])

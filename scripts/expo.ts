@@ -1,0 +1,3 @@
+import { runExpo } from './lib/expoCli'
+
+runExpo(process.argv.slice(2))
