@@ -1,0 +1,53 @@
+import fc from 'fast-check'
+
+export const SEEDED = { seed: 20240212, numRuns: 200 }
+
+const AWKWARD = [
+  '"',
+  ',',
+  ';',
+  '\t',
+  '\r',
+  '\n',
+  '\r\n',
+  "'",
+  '=',
+  '+',
+  '-',
+  '@',
+  ' ',
+  'à',
+  '🎓',
+  '\0',
+  '#',
+  'name'
+]
+
+const text = fc
+  .array(fc.oneof(fc.constantFrom(...AWKWARD), fc.string({ unit: 'grapheme', maxLength: 2 })), {
+    maxLength: 10
+  })
+  .map((parts) => parts.join('').trim())
+
+const result = fc.oneof(
+  {
+    weight: 5,
+    arbitrary: fc.integer({ min: 18, max: 30 }).map((grade) => ({ resultKind: 'grade', grade, lode: false }))
+  },
+  fc.constant({ resultKind: 'grade', grade: 30, lode: true }),
+  fc.constantFrom('idoneita', 'riconosciuto').map((resultKind) => ({ resultKind, grade: null, lode: false }))
+)
+
+export const anyDetails = fc
+  .record({
+    name: text.filter(Boolean),
+    date: fc
+      .date({ min: new Date('1950-01-01'), max: new Date('2025-12-31'), noInvalidDate: true })
+      .map((date) => date.toISOString().slice(0, 10)),
+    credits: fc.integer({ min: 1, max: 30 }),
+    courseYear: fc.integer({ min: 1, max: 6 }),
+    examType: fc.constantFrom('mandatory', 'elective', 'other'),
+    notes: text.map((notes) => notes || null),
+    result
+  })
+  .map(({ result, ...rest }) => ({ ...rest, ...result }))

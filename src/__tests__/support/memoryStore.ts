@@ -1,0 +1,41 @@
+/**
+ * An in-memory AsyncStorage that can fail as the iOS one does. `faultFor(operation, key)` picks each call's fate:
+ * - 'refuse': nothing happens;
+ * - 'cache': a write fails, yet reads see it, and the next successful write of any key saves it;
+ * - 'drop': a read fails and forgets the key, and the next successful write makes that permanent.
+ */
+export function memoryStore(initial = {}) {
+  const store = {
+    disk: new Map(Object.entries(initial)),
+    cache: new Map(Object.entries(initial)),
+    writes: 0,
+    faultFor: (_operation, _key) => null,
+    wait: async () => {},
+
+    restart() {
+      store.cache = new Map(store.disk)
+    },
+
+    async getItem(key) {
+      await store.wait()
+      const fault = store.faultFor('read', key)
+      if (fault === 'drop') store.cache.delete(key)
+      if (fault) throw new Error('read failed')
+      return store.cache.get(key) ?? null
+    },
+    getAllKeys: async () => [...store.cache.keys()],
+    setItem: (key, text) => write(key, () => store.cache.set(key, text)),
+    removeItem: (key) => write(key, () => store.cache.delete(key))
+  }
+
+  async function write(key, apply) {
+    await store.wait()
+    store.writes += 1
+    const fault = store.faultFor('write', key)
+    if (fault !== 'refuse') apply()
+    if (fault) throw new Error('write failed')
+    store.disk = new Map(store.cache)
+  }
+
+  return store
+}

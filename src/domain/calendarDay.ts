@@ -1,0 +1,27 @@
+/** `YYYY-MM-DD`. It never passes through UTC, so it reads the same in every time zone and sorts as text. */
+export type CalendarDay = string
+
+export const EARLIEST_DAY = '1950-01-01'
+
+const DAY_PATTERN = /^\d{4}-(?:0[1-9]|1[0-2])-(?:0[1-9]|[12]\d|3[01])$/
+const SHORTEST_MONTH = '28'
+
+const twoDigits = (part: number | string) => String(part).padStart(2, '0')
+
+export const joinDay = (year: number | string, month: number | string, day: number | string): CalendarDay =>
+  `${year}-${twoDigits(month)}-${twoDigits(day)}`
+
+export const dayOf = (date: Date) => joinDay(date.getFullYear(), date.getMonth() + 1, date.getDate())
+
+/** Local noon, which no change of clocks moves into another day. */
+export const noonOf = (day: CalendarDay) =>
+  new Date(Number(day.slice(0, 4)), Number(day.slice(5, 7)) - 1, Number(day.slice(8)), 12)
+
+export function isCalendarDay(value: unknown): value is CalendarDay {
+  if (typeof value !== 'string' || !DAY_PATTERN.test(value)) return false
+  return value.slice(8) <= SHORTEST_MONTH || dayOf(noonOf(value)) === value
+}
+
+/** The latest day that may be entered: the device's tomorrow. */
+export const latestDayFrom = (now: Date) =>
+  dayOf(new Date(now.getFullYear(), now.getMonth(), now.getDate() + 1, 12))

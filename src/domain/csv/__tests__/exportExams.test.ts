@@ -1,0 +1,47 @@
+import fc from 'fast-check'
+import { anyDetails, SEEDED } from '@/__tests__/support/arbitraries'
+import { anExam, detailsOf, IDONEITA } from '@/__tests__/support/builders'
+import { oldestFirst } from '../../examOrder'
+import { exportExams } from '../exportExams'
+import { importExams } from '../importExams'
+
+test('an export has a byte-order mark, CRLF and the oldest exam first', () => {
+  const exams = [
+    anExam({ name: 'Inglese; B2', date: '2025-01-20', ...IDONEITA, notes: 'Detto "facile"' }),
+    anExam({ grade: 30, lode: true })
+  ]
+  expect(exportExams(exams)).toBe(
+    '\uFEFFname,date,credits,result,lode,course_year,type,notes\r\n' +
+      'Analisi I,2024-02-12,9,30,1,1,mandatory,\r\n' +
+      '"Inglese; B2",2025-01-20,9,idoneita,0,1,mandatory,"Detto ""facile"""\r\n'
+  )
+})
+
+test.each([
+  ['=1+1', "'=1+1"],
+  ['+39', "'+39"],
+  ['- orale', "'- orale"],
+  ['@aula', "'@aula"],
+  ["''=1", "'''=1"],
+  ["'\tx", "''\tx"],
+  ["'900", "'900"]
+])('%j stays text in a spreadsheet', (text, cell) => {
+  const cells = exportExams([anExam({ name: text, notes: text })])
+    .split('\r\n')[1]
+    .split(',')
+  expect([cells[0], cells[7]]).toEqual([cell, cell])
+})
+
+test('export then import returns any exams unchanged', async () => {
+  await fc.assert(
+    fc.asyncProperty(fc.array(anyDetails.map(anExam), { minLength: 1 }), async (exams) => {
+      const imported = await importExams(Buffer.from(exportExams(exams)), new Date(2026, 0, 1))
+      expect(imported).toEqual({
+        exams: oldestFirst(exams).map(detailsOf),
+        invalidRows: [],
+        ignoredColumns: []
+      })
+    }),
+    { ...SEEDED, numRuns: 500 }
+  )
+})

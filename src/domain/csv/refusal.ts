@@ -1,0 +1,19 @@
+import type { Problem } from '../rules'
+import type { Column } from './spellings'
+
+export type RowError = { column: Column; problem: Problem } | { column: null; problem: 'extraCells' }
+
+export type RefusalCause =
+  | { reason: 'tooLarge' | 'tooManyRows' | 'notUtf8' | 'empty' | 'noHeader' | 'noRows' }
+  | { reason: 'missingColumns'; columns: Column[] }
+  | { reason: 'rivalColumns'; column: Column; titles: string[] }
+  | { reason: 'openQuote'; line: number }
+  | { reason: 'monthFirst'; line: number; date: string }
+  | { reason: 'noValidRows'; line: number; error: RowError }
+
+/** A whole file cannot be imported. */
+export class FileRefusal extends Error {
+  constructor(readonly details: RefusalCause) {
+    super(details.reason)
+  }
+}

@@ -1,0 +1,49 @@
+import { checkChoice, checkText, checkWholeNumber, optional, type Rules } from './rules'
+
+export const GENDERS = ['female', 'male', 'other', 'undisclosed'] as const
+export const DEGREE_TYPES = ['bachelor', 'master', 'singleCycle', 'other'] as const
+
+export const STUDENT_ID_MAX_LENGTH = 20
+export const EARLIEST_ENROLMENT_YEAR = 1950
+export const REQUIRED_CREDITS_RANGE = { min: 1, max: 400 }
+
+export type ProfileDetails = {
+  firstName: string | null
+  surname: string | null
+  gender: (typeof GENDERS)[number] | null
+  studentId: string | null
+  university: string | null
+  faculty: string | null
+  enrolmentYear: number | null
+  degreeType: (typeof DEGREE_TYPES)[number] | null
+  requiredCredits: number | null
+}
+
+export type Profile = ProfileDetails & { updatedAt: string | null }
+
+export const EMPTY_PROFILE: Profile = {
+  firstName: null,
+  surname: null,
+  gender: null,
+  studentId: null,
+  university: null,
+  faculty: null,
+  enrolmentYear: null,
+  degreeType: null,
+  requiredCredits: null,
+  updatedAt: null
+}
+
+export const profileRules = (latestYear: number): Rules<ProfileDetails> => ({
+  firstName: ({ firstName }) => optional(checkText(firstName)),
+  surname: ({ surname }) => optional(checkText(surname)),
+  gender: ({ gender }) => optional(checkChoice(gender, GENDERS)),
+  studentId: ({ studentId }) => optional(checkText(studentId, STUDENT_ID_MAX_LENGTH)),
+  university: ({ university }) => optional(checkText(university)),
+  faculty: ({ faculty }) => optional(checkText(faculty)),
+  enrolmentYear: ({ enrolmentYear }) =>
+    optional(checkWholeNumber(enrolmentYear, { min: EARLIEST_ENROLMENT_YEAR, max: latestYear })),
+  degreeType: ({ degreeType }) => optional(checkChoice(degreeType, DEGREE_TYPES)),
+  requiredCredits: ({ requiredCredits }) =>
+    optional(checkWholeNumber(requiredCredits, REQUIRED_CREDITS_RANGE))
+})

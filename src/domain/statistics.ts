@@ -1,0 +1,92 @@
+import { type ExamScore, GRADE_RANGE } from './exam'
+import { oncePer } from './oncePer'
+
+/** A figure with two decimals, as a whole number: 27.60 is 2760. */
+export type Hundredths = number
+
+export const DEGREE_SCALE = 110
+
+/** The whole-number sums from which every statistic follows exactly. */
+export type Sums = {
+  takenCount: number
+  inAverageCount: number
+  lodeCount: number
+  totalCredits: number
+  gradedCredits: number
+  gradeSum: number
+  weightedSum: number
+}
+
+export type Stats = Pick<Sums, 'takenCount' | 'inAverageCount' | 'totalCredits' | 'lodeCount'> &
+  Record<'arithmeticMean' | 'weightedMean' | 'arithmeticBase' | 'weightedBase', Hundredths | null>
+
+export const emptySums = (): Sums => ({
+  takenCount: 0,
+  inAverageCount: 0,
+  lodeCount: 0,
+  totalCredits: 0,
+  gradedCredits: 0,
+  gradeSum: 0,
+  weightedSum: 0
+})
+
+/** Adds an exam to the sums in place, or with `times` -1 takes it out. */
+export function countInto(sums: Sums, { credits, grade, lode }: ExamScore, times: 1 | -1 = 1) {
+  sums.takenCount += times
+  sums.totalCredits += times * credits
+  if (grade === null) return
+  sums.inAverageCount += times
+  sums.gradedCredits += times * credits
+  sums.gradeSum += times * grade
+  sums.weightedSum += times * grade * credits
+  if (lode) sums.lodeCount += times
+}
+
+export const sumsOf = oncePer((exams: readonly ExamScore[]): Readonly<Sums> => {
+  const sums = emptySums()
+  for (const exam of exams) countInto(sums, exam)
+  return sums
+})
+
+/** Rounds half-up in integers: `toFixed` would show 24.825 as 24.82. */
+const ratio = (numerator: number, denominator: number): Hundredths | null =>
+  denominator === 0 ? null : Math.floor((200 * numerator + denominator) / (2 * denominator))
+
+export const weightedMeanOf = (sums: Sums) => ratio(sums.weightedSum, sums.gradedCredits)
+
+export const weightedBaseOf = (sums: Sums) =>
+  ratio(sums.weightedSum * DEGREE_SCALE, sums.gradedCredits * GRADE_RANGE.max)
+
+export const statsFrom = (sums: Sums): Stats => ({
+  takenCount: sums.takenCount,
+  inAverageCount: sums.inAverageCount,
+  arithmeticMean: ratio(sums.gradeSum, sums.inAverageCount),
+  weightedMean: weightedMeanOf(sums),
+  totalCredits: sums.totalCredits,
+  arithmeticBase: ratio(sums.gradeSum * DEGREE_SCALE, sums.inAverageCount * GRADE_RANGE.max),
+  lodeCount: sums.lodeCount,
+  weightedBase: weightedBaseOf(sums)
+})
+
+/** The statistics of a record, or what they would be with one exam taken out, put in, or both. */
+export function statsOf(exams: readonly ExamScore[], change: { without?: ExamScore; with?: ExamScore } = {}) {
+  const sums = { ...sumsOf(exams) }
+  if (change.without) countInto(sums, change.without, -1)
+  if (change.with) countInto(sums, change.with)
+  return statsFrom(sums)
+}
+
+export const hundredthsText = (value: Hundredths, decimalMark = '.') =>
+  `${Math.floor(value / 100)}${decimalMark}${String(value % 100).padStart(2, '0')}`
+
+/** The statistics as they are shown: counts as numbers, the rest with two decimals or null. */
+export function printableStats(stats: Stats, decimalMark?: string) {
+  const text = (value: Hundredths | null) => (value === null ? null : hundredthsText(value, decimalMark))
+  return {
+    ...stats,
+    arithmeticMean: text(stats.arithmeticMean),
+    weightedMean: text(stats.weightedMean),
+    arithmeticBase: text(stats.arithmeticBase),
+    weightedBase: text(stats.weightedBase)
+  }
+}

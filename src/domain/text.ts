@@ -1,0 +1,20 @@
+/** For comparing text without regard to case, accents, spacing or the style of apostrophes. */
+export const fold = (text: string) =>
+  text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .replace(/[‘’]/g, "'")
+    .replace(/\s+/g, ' ')
+    .trim()
+    .toLowerCase()
+
+export const trimmedOrNull = (text: string) => text.trim() || null
+
+/** Null for empty text and NaN for anything but digits, since `Number` also reads `1e1` and `0x12`. */
+export function readWholeNumber(text: string): number | null {
+  const trimmed = text.trim()
+  if (trimmed === '') return null
+  return /^\d+(?:[.,]00?)?$/.test(trimmed) ? parseInt(trimmed, 10) : NaN
+}
+
+export const numberText = (value: number | null) => (value === null ? '' : String(value))
