@@ -1,0 +1,8 @@
+export type PickedFile = {
+  name: string
+  /** In bytes. Null or 0 where the file's provider does not say. */
+  size: number | null
+  readBytes(): Promise<Uint8Array>
+}
+
+export type OutgoingFile = { name: string; mimeType: string; text: string }

@@ -1,0 +1,19 @@
+// What the app needs from the system around it. host.web.ts is the browser's side.
+import { AccessibilityInfo } from 'react-native'
+
+type Stop = () => void
+
+const nothingToStop: Stop = () => undefined
+
+export const isScreenReaderOn = () => AccessibilityInfo.isScreenReaderEnabled()
+
+/** Only a browser has other tabs that write to the record. */
+export const onOutsideWrite = (_listener: () => void): Stop => nothingToStop
+
+/** A phone gives an app no chance to ask before it closes. */
+export const askBeforeClosing = (): Stop => nothingToStop
+
+/** On a phone the dialog itself handles Back and moves the screen reader's focus. */
+export const holdKeyboardFocus = (_onEscape: () => void): Stop => nothingToStop
+
+export const declareLanguage = (_language: string): void => undefined

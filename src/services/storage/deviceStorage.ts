@@ -1,0 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage'
+import { createRecordStorage } from './recordStorage'
+
+export const deviceStorage = createRecordStorage(AsyncStorage)

@@ -1,0 +1,34 @@
+import type { Exam } from '@/domain/exam'
+import { isExam } from '@/domain/examRules'
+import { EMPTY_PROFILE, type Profile, profileRules } from '@/domain/profile'
+import { isRecord } from '@/domain/rules'
+
+/** The sound part of a stored value, and whether anything had to be left out. */
+export type Salvage<Value> = { value: Value; damaged: boolean }
+
+/** Stored objects are kept as they are, so fields that this version does not know survive. */
+export type StoredFormat<Value> = { key: string; empty: Value; salvage(json: unknown): Salvage<Value> }
+
+export const examsFormat: StoredFormat<readonly Exam[]> = {
+  key: 'exams:v1',
+  empty: [],
+  salvage(json) {
+    if (!Array.isArray(json)) return { value: [], damaged: true }
+    const ids = new Set<string>()
+    // A repeated id counts as damage, since deleting one such exam would delete both.
+    const value = json.filter((entry): entry is Exam => isExam(entry) && ids.size < ids.add(entry.id).size)
+    return { value, damaged: value.length < json.length }
+  }
+}
+
+export const profileFormat: StoredFormat<Profile> = {
+  key: 'profile:v1',
+  empty: EMPTY_PROFILE,
+  salvage(json) {
+    if (!isRecord(json)) return { value: EMPTY_PROFILE, damaged: true }
+    const stored = { ...EMPTY_PROFILE, ...json }
+    const broken = Object.entries(profileRules(Infinity)).filter(([, rule]) => rule(stored) !== null)
+    const cleared = Object.fromEntries(broken.map(([field]) => [field, null]))
+    return { value: { ...stored, ...cleared }, damaged: broken.length > 0 }
+  }
+}
