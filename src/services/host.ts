@@ -13,7 +13,7 @@ export const onOutsideWrite = (_listener: () => void): Stop => nothingToStop
 /** A phone gives an app no chance to ask before it closes. */
 export const askBeforeClosing = (): Stop => nothingToStop
 
-/** On a phone the dialog itself handles Back and moves the screen reader's focus. */
+/** On a phone an overlay handles Back by itself. */
 export const holdKeyboardFocus = (_onEscape: () => void): Stop => nothingToStop
 
 export const declareLanguage = (_language: string): void => undefined

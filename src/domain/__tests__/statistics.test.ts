@@ -1,5 +1,5 @@
 import { Decimal } from 'decimal.js'
-import fc from 'fast-check'
+import * as fc from 'fast-check'
 import { anyDetails, SEEDED } from '@/__tests__/support/arbitraries'
 import { IDONEITA, someDetails, threeExams } from '@/__tests__/support/builders'
 import { printableStats, statsOf } from '../statistics'

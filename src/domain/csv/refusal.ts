@@ -6,7 +6,7 @@ export type RowError = { column: Column; problem: Problem } | { column: null; pr
 export type RefusalCause =
   | { reason: 'tooLarge' | 'tooManyRows' | 'notUtf8' | 'empty' | 'noHeader' | 'noRows' }
   | { reason: 'missingColumns'; columns: Column[] }
-  | { reason: 'rivalColumns'; column: Column; titles: string[] }
+  | { reason: 'rivalColumns'; column: Column; titles: [string, string] }
   | { reason: 'openQuote'; line: number }
   | { reason: 'monthFirst'; line: number; date: string }
   | { reason: 'noValidRows'; line: number; error: RowError }

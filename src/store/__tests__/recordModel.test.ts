@@ -1,4 +1,4 @@
-import fc from 'fast-check'
+import * as fc from 'fast-check'
 import { anyDetails, SEEDED } from '@/__tests__/support/arbitraries'
 import { memoryStore } from '@/__tests__/support/memoryStore'
 import { sumsOf } from '@/domain/statistics'

@@ -1,4 +1,4 @@
-import fc from 'fast-check'
+import * as fc from 'fast-check'
 import { anyDetails, SEEDED } from '@/__tests__/support/arbitraries'
 import { anExam, detailsOf, IDONEITA } from '@/__tests__/support/builders'
 import { oldestFirst } from '../../examOrder'

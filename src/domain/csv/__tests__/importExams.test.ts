@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs'
-import fc from 'fast-check'
+import * as fc from 'fast-check'
 import { SEEDED } from '@/__tests__/support/arbitraries'
 import { someDetails } from '@/__tests__/support/builders'
 import { printableStats, statsOf } from '../../statistics'

@@ -1,0 +1,41 @@
+import type { ExpoConfig } from 'expo/config'
+
+const PURPLE = '#5F30AA'
+const APP_ID = 'org.examrecord.app'
+
+// A development build loads its code from Metro, so it alone keeps the network permission.
+const isDevelopmentBuild = process.env.APP_VARIANT === 'development'
+
+const DECLARED_BY_LIBRARIES = [
+  ...(isDevelopmentBuild ? [] : ['INTERNET']),
+  'SYSTEM_ALERT_WINDOW',
+  'VIBRATE',
+  'READ_EXTERNAL_STORAGE',
+  'WRITE_EXTERNAL_STORAGE'
+]
+
+const config: ExpoConfig = {
+  name: 'Exam Record',
+  slug: 'university-exam-record',
+  version: '1.0.0',
+  orientation: 'portrait',
+  icon: './assets/icon.png',
+  ios: {
+    bundleIdentifier: APP_ID,
+    infoPlist: { RCTAsyncStorageExcludeFromBackup: true }
+  },
+  android: {
+    package: APP_ID,
+    allowBackup: false,
+    blockedPermissions: DECLARED_BY_LIBRARIES.map((name) => `android.permission.${name}`),
+    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: PURPLE }
+  },
+  web: { output: 'single', favicon: './assets/favicon.png', themeColor: PURPLE },
+  // react-native-share's plugin stays out: it crashes the configuration, and sharing a file does not need it.
+  plugins: [
+    ['expo-splash-screen', { image: './assets/splash.png', imageWidth: 180, backgroundColor: PURPLE }],
+    ['expo-localization', { supportedLocales: ['en', 'it'] }]
+  ]
+}
+
+export default config

@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { colors, space } from '@/theme'
+import { Icon, type IconName } from '../basics/Icon'
+import { Words } from '../basics/Words'
+
+type Props = {
+  testID: string
+  /** An icon's name, or a drawing. */
+  picture: IconName | { drawing: ReactNode }
+  title: string
+  text?: string
+  /** Buttons that say what to do next. */
+  children?: ReactNode
+}
+
+/** Stands in for content that is absent. */
+export function Message({ testID, picture, title, text, children }: Props) {
+  return (
+    <View testID={testID} style={styles.message}>
+      {typeof picture === 'string' ? (
+        <View style={styles.badge}>
+          <Icon name={picture} color="primary" size={30} />
+        </View>
+      ) : (
+        picture.drawing
+      )}
+      <Words font="pageTitle" role="heading" centred style={styles.text}>
+        {title}
+      </Words>
+      {text && (
+        <Words color="textSecondary" centred style={styles.text}>
+          {text}
+        </Words>
+      )}
+      {children && <View style={styles.actions}>{children}</View>}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  message: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.small,
+    paddingVertical: space.small
+  },
+  badge: { padding: space.card, marginBottom: space.tight, borderRadius: 40, backgroundColor: colors.tint },
+  text: { alignSelf: 'stretch' },
+  actions: { width: '100%', maxWidth: 280, gap: space.tiles, marginTop: space.medium }
+})

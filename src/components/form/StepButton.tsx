@@ -1,0 +1,40 @@
+import { useEffect, useEffectEvent, useState } from 'react'
+import { StyleSheet } from 'react-native'
+import { colors, radii, sizes } from '@/theme'
+import { IconButton } from '../basics/IconButton'
+
+const HOLD_MS = 350
+const REPEAT_MS = 110
+
+type Props = { testID: string; label: string; icon: 'add' | 'remove'; onStep: () => void }
+
+/** Steps once on a tap, and again and again while held. */
+export function StepButton({ onStep, ...button }: Props) {
+  const [held, setHeld] = useState(false)
+  const step = useEffectEvent(onStep)
+
+  useEffect(() => {
+    if (!held) return
+    const timer = setInterval(() => step(), REPEAT_MS)
+    return () => clearInterval(timer)
+  }, [held])
+
+  return (
+    <IconButton
+      {...button}
+      color="primary"
+      delayLongPress={HOLD_MS}
+      onPress={onStep}
+      onLongPress={() => {
+        onStep()
+        setHeld(true)
+      }}
+      onPressOut={() => setHeld(false)}
+      style={styles.button}
+    />
+  )
+}
+
+const styles = StyleSheet.create({
+  button: { width: sizes.control, borderRadius: radii.input, backgroundColor: colors.tint }
+})

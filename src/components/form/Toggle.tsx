@@ -1,0 +1,34 @@
+import { StyleSheet, View } from 'react-native'
+import { colors, space } from '@/theme'
+import { Tappable } from '../basics/Tappable'
+import { Words } from '../basics/Words'
+
+type Props = { testID: string; label: string; on: boolean; onChange: (on: boolean) => void }
+
+/** A switch whose label is part of its target. */
+export function Toggle({ testID, label, on, onChange }: Props) {
+  return (
+    <Tappable
+      testID={testID}
+      role="switch"
+      aria-checked={on}
+      onPress={() => onChange(!on)}
+      style={styles.row}
+    >
+      <Words font="control" style={styles.label}>
+        {label}
+      </Words>
+      <View style={[styles.track, on && styles.trackOn]}>
+        <View style={styles.thumb} />
+      </View>
+    </Tappable>
+  )
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: space.small },
+  label: { flexShrink: 1 },
+  track: { width: 46, padding: 3, borderRadius: 14, backgroundColor: colors.outline },
+  trackOn: { alignItems: 'flex-end', backgroundColor: colors.primary },
+  thumb: { width: 22, height: 22, borderRadius: 11, backgroundColor: colors.card }
+})

@@ -1,0 +1,58 @@
+import { createContext } from 'react'
+import { Keyboard, type ScrollView, type View } from 'react-native'
+import { space } from '@/theme'
+
+type Focusable = { focus(): void }
+
+/** Moves the focus between a form's fields, and keeps the focused one clear of the keyboard. */
+export class FieldFocus {
+  private scroll: ScrollView | null = null
+  private content: View | null = null
+  private readonly boxes = new Map<string, View | null>()
+  private readonly inputs = new Map<string, Focusable | null>()
+  private viewport = { top: 0, height: 0 }
+  private focused: string | null = null
+
+  setScroll = (scroll: ScrollView | null) => void (this.scroll = scroll)
+  setContent = (content: View | null) => void (this.content = content)
+  setBox = (field: string, box: View | null) => void this.boxes.set(field, box)
+  setInput = (field: string, input: Focusable | null) => void this.inputs.set(field, input)
+
+  scrolledTo(top: number) {
+    this.viewport.top = top
+  }
+
+  /** The keyboard opening shows as a smaller viewport. */
+  resizedTo(height: number) {
+    this.viewport.height = height
+    if (this.focused) this.reveal(this.focused)
+  }
+
+  entered(field: string) {
+    this.focused = field
+    this.reveal(field)
+  }
+
+  left(field: string) {
+    if (this.focused === field) this.focused = null
+  }
+
+  moveTo(field: string) {
+    const input = this.inputs.get(field)
+    if (input) input.focus()
+    else Keyboard.dismiss()
+    // By the next frame the field's error has taken its room.
+    requestAnimationFrame(() => this.reveal(field))
+  }
+
+  private reveal(field: string) {
+    if (!this.content || this.viewport.height === 0) return
+    this.boxes.get(field)?.measureLayout(this.content, (_x, y, _width, height) => {
+      const { top, height: visible } = this.viewport
+      const target = Math.min(y - space.medium, Math.max(top, y + height + space.small - visible))
+      if (target !== top) this.scroll?.scrollTo({ y: Math.max(0, target), animated: false })
+    })
+  }
+}
+
+export const FieldFocusContext = createContext<FieldFocus | null>(null)

@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react'
+import { StyleSheet } from 'react-native'
+import { PaperProvider } from 'react-native-paper'
+import { SafeAreaProvider } from 'react-native-safe-area-context'
+import { colors, sizes } from '@/theme'
+import { paperTheme } from '@/theme/libraryThemes'
+import { SecondTapShield } from '../overlays/SecondTapShield'
+import { Toasts } from '../overlays/Toasts'
+import { useHasOverlay } from '../overlays/useOverlay'
+import { Unreachable } from './Unreachable'
+
+/** The app's centred column, with dialogs and then toasts drawn over it. */
+export function AppFrame({ children }: { children: ReactNode }) {
+  return (
+    <SafeAreaProvider style={styles.window}>
+      <PaperProvider theme={paperTheme}>
+        <Column>{children}</Column>
+      </PaperProvider>
+      <Toasts />
+      <SecondTapShield />
+    </SafeAreaProvider>
+  )
+}
+
+function Column({ children }: { children: ReactNode }) {
+  return (
+    <Unreachable when={useHasOverlay()} style={styles.column}>
+      {children}
+    </Unreachable>
+  )
+}
+
+const styles = StyleSheet.create({
+  window: { backgroundColor: colors.tintStrong },
+  column: {
+    flex: 1,
+    width: '100%',
+    maxWidth: sizes.column,
+    alignSelf: 'center',
+    backgroundColor: colors.page
+  }
+})

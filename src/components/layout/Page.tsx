@@ -1,0 +1,42 @@
+import { useIsFocused } from '@react-navigation/native'
+import type { ReactNode } from 'react'
+import { KeyboardAvoidingView, StatusBar, StyleSheet, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { colors } from '@/theme'
+import { surfaces } from './surfaces'
+
+type Props = {
+  children: ReactNode
+  /** Purple under the status bar, in place of white. */
+  branded?: boolean
+  /** A page over the tabs: white, and clear of the home bar by itself. */
+  pushed?: boolean
+}
+
+/** Owns a screen's safe area, status bar and room for the keyboard. */
+export function Page({ children, branded, pushed }: Props) {
+  const { top, bottom } = useSafeAreaInsets()
+  return (
+    // Android is edge-to-edge, so it needs the padding as iOS does. The keyboard covers the home bar's inset.
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={pushed ? -bottom : 0}
+      style={pushed ? styles.pushed : styles.tab}
+    >
+      <FocusedStatusBar light={branded} />
+      <View style={{ height: top, backgroundColor: branded ? colors.primary : colors.card }} />
+      <View role="main" style={[surfaces.fill, pushed && { marginBottom: bottom }]}>
+        {children}
+      </View>
+    </KeyboardAvoidingView>
+  )
+}
+
+function FocusedStatusBar({ light }: { light?: boolean }) {
+  return useIsFocused() && <StatusBar barStyle={light ? 'light-content' : 'dark-content'} />
+}
+
+const styles = StyleSheet.create({
+  tab: { flex: 1, backgroundColor: colors.page },
+  pushed: { flex: 1, backgroundColor: colors.card }
+})

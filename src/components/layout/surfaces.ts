@@ -1,0 +1,18 @@
+import { StyleSheet } from 'react-native'
+import { colors, radii, space } from '@/theme'
+
+export const surfaces = StyleSheet.create({
+  fill: { flex: 1 },
+  card: {
+    padding: space.card,
+    borderRadius: radii.row,
+    borderWidth: 1,
+    borderColor: colors.hairline,
+    backgroundColor: colors.card
+  },
+  /** The padding and spacing of a page's scrolling content. */
+  content: { flexGrow: 1, padding: space.gutter, gap: space.card },
+  /** Side by side while they fit, and stacked once the text is large. */
+  wrappingRow: { flexDirection: 'row', flexWrap: 'wrap', gap: space.tiles },
+  growing: { flexGrow: 1 }
+})

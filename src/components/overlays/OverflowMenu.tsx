@@ -1,0 +1,96 @@
+import { useRef, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { Menu } from 'react-native-paper'
+import { colors, radii, space, textScale } from '@/theme'
+import { Icon, type IconName } from '../basics/Icon'
+import { IconButton } from '../basics/IconButton'
+import { Tappable } from '../basics/Tappable'
+import { Words } from '../basics/Words'
+import { showToast } from './Toasts'
+import { useOverlay } from './useOverlay'
+
+const MENU_WIDTH = 200 * textScale
+
+export type MenuAction = {
+  testID: string
+  label: string
+  icon: IconName
+  destroys?: boolean
+  /** Why the action cannot be used now. It then looks disabled, and a tap gives this reason. */
+  unavailable?: string
+  onPress: () => unknown
+}
+
+type Props = { testID: string; label: string; actions: MenuAction[]; onOpen: () => void }
+type Point = { x: number; y: number }
+
+export function OverflowMenu({ testID, label, actions, onOpen }: Props) {
+  const button = useRef<View>(null)
+  const [corner, setCorner] = useState<Point | null>(null)
+
+  function open() {
+    onOpen()
+    button.current?.measureInWindow((x, y, width, height) => setCorner({ x: x + width, y: y + height }))
+  }
+
+  return (
+    <>
+      <IconButton ref={button} testID={testID} label={label} icon="ellipsis-vertical" onPress={open} />
+      {/* Mounted only while open: on the web, Paper's menu closes itself when opened soon after mounting. */}
+      {corner && <OpenMenu corner={corner} label={label} actions={actions} onClose={() => setCorner(null)} />}
+    </>
+  )
+}
+
+type OpenProps = Pick<Props, 'label' | 'actions'> & { corner: Point; onClose: () => void }
+
+function OpenMenu({ corner, label, actions, onClose }: OpenProps) {
+  const { t } = useTranslation()
+  const width = Math.min(MENU_WIDTH, corner.x - space.small)
+  useOverlay(onClose)
+
+  function choose({ unavailable, onPress }: MenuAction) {
+    onClose()
+    if (unavailable) showToast('info', unavailable)
+    else onPress()
+  }
+
+  return (
+    <Menu
+      visible
+      anchor={{ x: corner.x - width, y: corner.y }}
+      onDismiss={onClose}
+      overlayAccessibilityLabel={t('common.close')}
+      contentStyle={[styles.menu, { width }]}
+    >
+      <View role="menu" aria-label={label}>
+        {actions.map((action) => {
+          const color = action.unavailable ? 'textSecondary' : action.destroys ? 'error' : 'text'
+          return (
+            <Tappable
+              key={action.testID}
+              testID={action.testID}
+              role="menuitem"
+              accessibilityHint={action.unavailable}
+              once
+              onPress={() => choose(action)}
+              style={styles.item}
+            >
+              <Icon name={action.icon} color={action.unavailable ? 'outline' : color} size={20} />
+              <Words font={action.unavailable ? 'body' : 'control'} color={color} style={styles.label}>
+                {action.label}
+              </Words>
+            </Tappable>
+          )
+        })}
+      </View>
+    </Menu>
+  )
+}
+
+const styles = StyleSheet.create({
+  menu: { borderRadius: radii.button, backgroundColor: colors.card },
+  item: { flexDirection: 'row', alignItems: 'center', gap: space.medium, paddingHorizontal: space.card },
+  label: { flex: 1 }
+})

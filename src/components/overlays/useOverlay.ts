@@ -1,0 +1,22 @@
+import { useEffectEvent, useLayoutEffect } from 'react'
+import { create } from 'zustand'
+import { holdKeyboardFocus } from '@/services/host'
+
+const useOverlays = create(() => ({ open: 0 }))
+
+const countOverlay = (change: 1 | -1) => useOverlays.setState(({ open }) => ({ open: open + change }))
+
+export const useHasOverlay = () => useOverlays(({ open }) => open > 0)
+
+/** While the caller is mounted, the app behind it is out of reach and Escape dismisses it. */
+export function useOverlay(onDismiss: () => void) {
+  const dismiss = useEffectEvent(onDismiss)
+  useLayoutEffect(() => {
+    const release = holdKeyboardFocus(() => dismiss())
+    countOverlay(1)
+    return () => {
+      countOverlay(-1)
+      release()
+    }
+  }, [])
+}

@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { ExamSummary } from '@/components/figures/ExamSummary'
+import { StatChange } from '@/components/figures/StatChange'
+import { surfaces } from '@/components/layout/surfaces'
+import { Confirmation } from '@/components/overlays/Confirmation'
+import type { Exam } from '@/domain/exam'
+import { statsOf } from '@/domain/statistics'
+import { record, useRecord } from '@/store/record'
+import { attempt } from '../shared/attempt'
+
+type Props = { exam: Exam; onClose: () => void; onDeleted?: () => void }
+
+/** The one confirmation behind every way to delete an exam. */
+export function DeleteExamPrompt({ exam, onClose, onDeleted }: Props) {
+  const { t } = useTranslation()
+  const exams = useRecord((state) => state.exams)
+  const stored = exams.find(({ id }) => id === exam.id)
+
+  async function deleteExam() {
+    const deleted = await attempt(record.deleteExam(exam.id))
+    onClose()
+    if (deleted) onDeleted?.()
+  }
+
+  return (
+    <Confirmation
+      title={t('deletion.title')}
+      acceptLabel={t('common.delete')}
+      onAccept={deleteExam}
+      onCancel={onClose}
+    >
+      <View style={surfaces.card}>
+        <ExamSummary exam={stored ?? exam} />
+      </View>
+      <StatChange
+        testID="delete-effect"
+        fields={['weightedMean', 'totalCredits']}
+        before={statsOf(exams)}
+        after={statsOf(exams, { without: stored })}
+      />
+    </Confirmation>
+  )
+}

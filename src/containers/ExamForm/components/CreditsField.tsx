@@ -1,0 +1,54 @@
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { Choices } from '@/components/form/Choices'
+import { FieldEntry } from '@/components/form/FieldEntry'
+import { Labelled } from '@/components/form/Labelled'
+import { surfaces } from '@/components/layout/surfaces'
+import { CREDITS_RANGE } from '@/domain/exam'
+import { readWholeNumber } from '@/domain/text'
+import { space, textScale } from '@/theme'
+import type { ExamDraftForm } from '../hooks/useExamForm'
+
+const COMMON_CREDITS = [3, 6, 9, 12]
+
+export function CreditsField({ form }: { form: ExamDraftForm }) {
+  const { t } = useTranslation()
+  const field = { ...form.typed('credits'), label: t('form.credits') }
+  const graded = form.draft.resultKind === 'grade'
+
+  function choose(credits: number) {
+    form.change({ credits: String(credits) })
+    if (graded && form.draft.grade === '') form.focus.moveTo('grade')
+  }
+
+  return (
+    <Labelled {...field}>
+      <View style={[surfaces.wrappingRow, styles.row]}>
+        <FieldEntry
+          {...field}
+          inputMode="numeric"
+          placeholder={`${CREDITS_RANGE.min}–${CREDITS_RANGE.max}`}
+          next={graded ? 'grade' : 'date'}
+          style={styles.input}
+        />
+        <Choices
+          label={field.label}
+          choices={COMMON_CREDITS.map((count) => ({
+            value: count,
+            label: String(count),
+            spoken: t('common.credits', { count }),
+            testID: `credits-${count}`
+          }))}
+          selected={readWholeNumber(form.draft.credits)}
+          onChoose={choose}
+          style={surfaces.growing}
+        />
+      </View>
+    </Labelled>
+  )
+}
+
+const styles = StyleSheet.create({
+  row: { gap: space.small },
+  input: { width: 16 + 60 * textScale, paddingHorizontal: space.tight, textAlign: 'center' }
+})

@@ -1,0 +1,55 @@
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { FieldEntry } from '@/components/form/FieldEntry'
+import { Labelled } from '@/components/form/Labelled'
+import { StepButton } from '@/components/form/StepButton'
+import { Toggle } from '@/components/form/Toggle'
+import { surfaces } from '@/components/layout/surfaces'
+import { GRADE_RANGE } from '@/domain/exam'
+import { allowsLode, stepGrade } from '@/domain/examDraft'
+import { space, textScale } from '@/theme'
+import type { ExamDraftForm } from '../hooks/useExamForm'
+
+export function GradeField({ form, onDone }: { form: ExamDraftForm; onDone: () => void }) {
+  const { t } = useTranslation()
+  const field = { ...form.typed('grade'), label: t('form.grade') }
+  const step = (direction: 1 | -1) => form.change({ grade: stepGrade(form.draft.grade, direction) })
+
+  return (
+    <Labelled {...field}>
+      <View style={[surfaces.wrappingRow, styles.row]}>
+        <View style={styles.stepper}>
+          <StepButton
+            testID="grade-down"
+            icon="remove"
+            label={t('form.lowerGrade')}
+            onStep={() => step(-1)}
+          />
+          <FieldEntry
+            {...field}
+            inputMode="numeric"
+            placeholder={`${GRADE_RANGE.min}–${GRADE_RANGE.max}`}
+            selectTextOnFocus
+            onSubmitEditing={onDone}
+            style={styles.input}
+          />
+          <StepButton testID="grade-up" icon="add" label={t('form.raiseGrade')} onStep={() => step(1)} />
+        </View>
+        {allowsLode(form.draft) && (
+          <Toggle
+            testID="field-lode"
+            label={t('form.lode')}
+            on={form.draft.lode}
+            onChange={(lode) => form.change({ lode })}
+          />
+        )}
+      </View>
+    </Labelled>
+  )
+}
+
+const styles = StyleSheet.create({
+  row: { justifyContent: 'space-between' },
+  stepper: { flexDirection: 'row', gap: space.choices },
+  input: { width: 16 + 60 * textScale, paddingHorizontal: space.tight, textAlign: 'center' }
+})

@@ -1,0 +1,138 @@
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
+import { Button } from '@/components/basics/Button'
+import { IconButton } from '@/components/basics/IconButton'
+import { Words } from '@/components/basics/Words'
+import { ChoiceField } from '@/components/form/ChoiceField'
+import { DayInput } from '@/components/form/DayInput'
+import { FormBody } from '@/components/form/FormBody'
+import { Labelled } from '@/components/form/Labelled'
+import { TypedField } from '@/components/form/TypedField'
+import { ActionFoot } from '@/components/layout/ActionFoot'
+import { surfaces } from '@/components/layout/surfaces'
+import { TitleBar } from '@/components/layout/TitleBar'
+import { Confirmation } from '@/components/overlays/Confirmation'
+import { COURSE_YEARS, type Exam, EXAM_TYPES, RESULT_KINDS } from '@/domain/exam'
+import { DeleteExamPrompt } from '../Deletion/DeleteExamPrompt'
+import { CreditsField } from './components/CreditsField'
+import { DraftEffect } from './components/DraftEffect'
+import { GradeField } from './components/GradeField'
+import { NameField } from './components/NameField'
+import { useExamForm } from './hooks/useExamForm'
+import { useLeaveGuard } from './hooks/useLeaveGuard'
+
+type Props = {
+  /** The exam to edit, as it was when the form opened. Absent for a new one. */
+  original?: Exam
+  onSaved: (id: string) => void
+  onBack: () => void
+}
+
+export function ExamForm({ original, onSaved, onBack }: Props) {
+  const { t } = useTranslation()
+  const { form, id, latestDay, save, saveAndRestart } = useExamForm(original)
+  const guard = useLeaveGuard(form.dirty)
+  const [deleting, setDeleting] = useState(false)
+  const { draft, change } = form
+  const saveAndLeave = () => save(() => guard.bypass(() => onSaved(id)))
+  const date = { ...form.feedback('date'), label: t('form.date') }
+
+  const deleteButton = original && (
+    <IconButton
+      testID="delete-exam"
+      label={t('deletion.deleteExam')}
+      icon="trash-outline"
+      color="error"
+      once
+      onPress={() => setDeleting(true)}
+    />
+  )
+
+  return (
+    <>
+      <TitleBar
+        title={t(original ? 'form.editTitle' : 'form.newTitle')}
+        onBack={onBack}
+        action={deleteButton}
+      />
+      <FormBody focus={form.focus}>
+        <NameField form={form} examId={id} autoFocus={!original} />
+        <CreditsField form={form} />
+        <ChoiceField
+          field="resultKind"
+          idPrefix="kind"
+          label={t('form.resultKind')}
+          values={RESULT_KINDS}
+          labelOf={(kind) => t(`resultKind.${kind}`)}
+          selected={draft.resultKind}
+          onChoose={(resultKind) => change({ resultKind })}
+        />
+        {draft.resultKind === 'grade' && <GradeField form={form} onDone={saveAndLeave} />}
+        <DraftEffect draft={draft} examId={id} />
+        <Labelled {...date}>
+          <DayInput
+            {...date}
+            day={draft.date}
+            latestDay={latestDay}
+            onChange={(day) => change({ date: day })}
+          />
+        </Labelled>
+        <ChoiceField
+          field="courseYear"
+          label={t('form.courseYear')}
+          values={COURSE_YEARS}
+          labelOf={String}
+          selected={draft.courseYear}
+          onChoose={(courseYear) => change({ courseYear })}
+        />
+        <ChoiceField
+          field="examType"
+          label={t('form.examType')}
+          values={EXAM_TYPES}
+          labelOf={(type) => t(`examType.${type}`)}
+          selected={draft.examType}
+          onChoose={(examType) => change({ examType })}
+        />
+        <TypedField {...form.typed('notes')} label={t('form.notes')} multiline style={styles.notes} />
+      </FormBody>
+      <ActionFoot>
+        {!original && (
+          <Button
+            testID="save-and-add"
+            look="tinted"
+            label={t('form.saveAndAdd')}
+            once
+            onPress={saveAndRestart}
+            style={surfaces.growing}
+          />
+        )}
+        <Button testID="save-exam" label={t('common.save')} once onPress={saveAndLeave} style={styles.save} />
+      </ActionFoot>
+
+      {deleting && original && (
+        <DeleteExamPrompt
+          exam={original}
+          onClose={() => setDeleting(false)}
+          onDeleted={() => guard.bypass(onBack)}
+        />
+      )}
+      {guard.asking && (
+        <Confirmation
+          title={t('form.leaveTitle')}
+          acceptLabel={t('form.leave')}
+          cancelLabel={t('form.stay')}
+          onAccept={guard.leave}
+          onCancel={guard.stay}
+        >
+          <Words>{t('form.leaveText')}</Words>
+        </Confirmation>
+      )}
+    </>
+  )
+}
+
+const styles = StyleSheet.create({
+  notes: { height: 96, textAlignVertical: 'top' },
+  save: { flexGrow: 6 }
+})

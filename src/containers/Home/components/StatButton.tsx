@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native'
+import { Tappable } from '@/components/basics/Tappable'
+import { Words } from '@/components/basics/Words'
+import type { Stats } from '@/domain/statistics'
+import { spokenStat, statText } from '@/languages/figures'
+import { space } from '@/theme'
+
+export type StatsProps = { stats: Stats; onExplain: (field: keyof Stats) => void }
+
+type Props = StatsProps & {
+  field: keyof Stats
+  inHero?: boolean
+  style: StyleProp<ViewStyle>
+  children?: ReactNode
+}
+
+export function StatButton({ stats, field, onExplain, inHero, style, children }: Props) {
+  const { t } = useTranslation()
+  const label = t(`stats.${field}`)
+  return (
+    <Tappable
+      aria-label={`${label}: ${spokenStat(stats, field)}`}
+      accessibilityHint={t('home.tapHint')}
+      once
+      onPress={() => onExplain(field)}
+      style={[styles.stat, style]}
+    >
+      <Words font="meta" color={inHero ? 'onPrimary' : 'textSecondary'}>
+        {label}
+      </Words>
+      <Words testID={`stat-${field}`} font={inHero ? 'hero' : 'figure'} color={inHero ? 'onPrimary' : 'text'}>
+        {statText(stats, field)}
+      </Words>
+      {children}
+    </Tappable>
+  )
+}
+
+const styles = StyleSheet.create({
+  stat: { flexGrow: 1, maxWidth: '100%', gap: space.tight }
+})

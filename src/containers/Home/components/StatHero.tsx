@@ -1,0 +1,54 @@
+import { LinearGradient } from 'expo-linear-gradient'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { Words } from '@/components/basics/Words'
+import { surfaces } from '@/components/layout/surfaces'
+import { GRADE_RANGE } from '@/domain/exam'
+import { DEGREE_SCALE } from '@/domain/statistics'
+import { colors, radii, space } from '@/theme'
+import { StatButton, type StatsProps } from './StatButton'
+
+const FIGURES = [
+  { field: 'weightedMean', scale: GRADE_RANGE.max },
+  { field: 'weightedBase', scale: DEGREE_SCALE }
+] as const
+
+export function StatHero(props: StatsProps) {
+  const { t } = useTranslation()
+  return (
+    <LinearGradient
+      colors={[colors.primary, colors.primaryBright]}
+      start={{ x: 0, y: 0 }}
+      end={{ x: 1, y: 1 }}
+      style={[surfaces.wrappingRow, styles.hero]}
+    >
+      <View style={styles.disc} />
+      {FIGURES.map(({ field, scale }) => (
+        <StatButton key={field} {...props} field={field} inHero style={styles.figure}>
+          <Words font="meta" color="onPrimary">
+            {t('home.outOf', { scale })}
+          </Words>
+        </StatButton>
+      ))}
+    </LinearGradient>
+  )
+}
+
+const styles = StyleSheet.create({
+  hero: {
+    paddingHorizontal: space.card,
+    paddingVertical: space.gutter,
+    borderRadius: radii.hero,
+    overflow: 'hidden'
+  },
+  disc: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    width: 96,
+    height: 84,
+    borderBottomLeftRadius: 96,
+    backgroundColor: colors.onPrimaryVeil
+  },
+  figure: { gap: 2 }
+})

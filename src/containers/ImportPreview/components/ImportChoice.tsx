@@ -1,0 +1,119 @@
+import { useMemo, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { FlatList, StyleSheet, View } from 'react-native'
+import { Button } from '@/components/basics/Button'
+import { SectionTitle } from '@/components/basics/SectionTitle'
+import { useSingleFlight } from '@/components/basics/useSingleFlight'
+import { Words } from '@/components/basics/Words'
+import { Toggle } from '@/components/form/Toggle'
+import { ActionFoot } from '@/components/layout/ActionFoot'
+import { surfaces } from '@/components/layout/surfaces'
+import { Confirmation } from '@/components/overlays/Confirmation'
+import { showToast } from '@/components/overlays/Toasts'
+import type { ImportedFile } from '@/domain/csv/importExams'
+import { notYetRecorded } from '@/domain/examMatching'
+import { record, useRecord } from '@/store/record'
+import type { ImportMode } from '@/store/recordStore'
+import { space } from '@/theme'
+import { attempt } from '../../shared/attempt'
+import { excerpt } from '../excerpt'
+import { InvalidLine } from './InvalidLine'
+import { RowCounts } from './RowCounts'
+
+type Props = { fileName: string; content: ImportedFile; onImported: () => void }
+
+export function ImportChoice({
+  fileName,
+  content: { exams, invalidRows, ignoredColumns },
+  onImported
+}: Props) {
+  const { t } = useTranslation()
+  const live = useRecord((state) => state.exams)
+  // While the import is being written, the preview keeps describing the record that it was offered for.
+  const [frozen, setFrozen] = useState<typeof live | null>(null)
+  const recorded = frozen ?? live
+  const knownCount = useMemo(() => exams.length - notYetRecorded(exams, recorded).length, [exams, recorded])
+  const [skipKnown, setSkipKnown] = useState(true)
+  const [askingToReplace, setAskingToReplace] = useState(false)
+
+  const runImport = useSingleFlight(async (mode: ImportMode) => {
+    setFrozen(recorded)
+    const imported = await attempt(record.importExams(exams, mode))
+    setAskingToReplace(false)
+    if (!imported) return setFrozen(null)
+    showToast('success', t('import.done', { count: imported.result }))
+    onImported()
+  })
+
+  const summary = (
+    <View style={styles.summary}>
+      <Words font="rowTitle">{fileName}</Words>
+      <RowCounts valid={exams.length} invalid={invalidRows.length} />
+      {knownCount > 0 && (
+        <Toggle
+          testID="import-skip"
+          label={t('import.skip', { count: knownCount })}
+          on={skipKnown}
+          onChange={setSkipKnown}
+        />
+      )}
+      {ignoredColumns.length > 0 && (
+        <Words color="textSecondary">
+          {t('import.ignored', { titles: excerpt(ignoredColumns.join(', '), 600) })}
+        </Words>
+      )}
+      {invalidRows.length > 0 && <SectionTitle>{t('import.invalidTitle')}</SectionTitle>}
+    </View>
+  )
+
+  return (
+    <>
+      <FlatList
+        testID="import-lines"
+        tabIndex={0}
+        data={invalidRows}
+        keyExtractor={({ line }) => String(line)}
+        renderItem={({ item }) => <InvalidLine row={item} />}
+        ListHeaderComponent={summary}
+        contentContainerStyle={styles.content}
+      />
+      <ActionFoot>
+        <Button
+          testID="import-replace"
+          look="tinted"
+          label={t('import.replace')}
+          once
+          onPress={() => setAskingToReplace(true)}
+          style={surfaces.growing}
+        />
+        <Button
+          testID="import-append"
+          label={t('import.append')}
+          once
+          onPress={() => runImport(skipKnown ? 'appendNew' : 'append')}
+          style={surfaces.growing}
+        />
+      </ActionFoot>
+      {askingToReplace && (
+        <Confirmation
+          title={t('import.replaceTitle')}
+          acceptLabel={t('import.replace')}
+          onAccept={() => runImport('replace')}
+          onCancel={() => setAskingToReplace(false)}
+        >
+          <Words>
+            {t('import.replaceText', {
+              recorded: t('common.exams', { count: recorded.length }),
+              incoming: t('common.exams', { count: exams.length })
+            })}
+          </Words>
+        </Confirmation>
+      )}
+    </>
+  )
+}
+
+const styles = StyleSheet.create({
+  content: { padding: space.gutter },
+  summary: { gap: space.card, marginBottom: space.medium }
+})

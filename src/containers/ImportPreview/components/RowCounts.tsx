@@ -1,0 +1,43 @@
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { Words } from '@/components/basics/Words'
+import { surfaces } from '@/components/layout/surfaces'
+import { colors, radii, space, textScale } from '@/theme'
+
+export function RowCounts({ valid, invalid }: { valid: number; invalid: number }) {
+  const { t } = useTranslation()
+  const tiles = [
+    { kind: 'valid', count: valid, ink: 'success', panel: colors.successPanel },
+    invalid > 0
+      ? ({ kind: 'invalid', count: invalid, ink: 'error', panel: colors.errorPanel } as const)
+      : ({ kind: 'invalid', count: 0, ink: 'textSecondary', panel: colors.inputFill } as const)
+  ] as const
+
+  return (
+    <View style={surfaces.wrappingRow}>
+      {tiles.map(({ kind, count, ink, panel }) => (
+        <View
+          key={kind}
+          testID={`import-${kind}-count`}
+          accessible
+          style={[styles.tile, { backgroundColor: panel }]}
+        >
+          <Words font="figure" color={ink}>{`${count} `}</Words>
+          <Words font="meta" color={ink}>
+            {t(`import.${kind}`, { count })}
+          </Words>
+        </View>
+      ))}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    flexGrow: 1,
+    flexBasis: 110 * textScale,
+    gap: space.tight,
+    padding: space.card,
+    borderRadius: radii.button
+  }
+})

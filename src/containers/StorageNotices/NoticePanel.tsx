@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { Icon } from '@/components/basics/Icon'
+import { Words } from '@/components/basics/Words'
+import { surfaces } from '@/components/layout/surfaces'
+import { colors, space } from '@/theme'
+
+type Props = { testID: string; tone: 'warning' | 'error'; title: string; text: string; children: ReactNode }
+
+export function NoticePanel({ testID, tone, title, text, children }: Props) {
+  return (
+    <View testID={testID} style={[surfaces.card, styles.panel, { backgroundColor: colors[`${tone}Panel`] }]}>
+      <View style={styles.heading}>
+        <Icon name="warning" color={tone} size={20} />
+        <Words role="heading" font="section" color={tone} style={surfaces.fill}>
+          {title}
+        </Words>
+      </View>
+      <Words color={tone}>{text}</Words>
+      <View style={[surfaces.wrappingRow, styles.actions]}>{children}</View>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  panel: { gap: space.tight, paddingBottom: space.tight },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: space.small },
+  actions: { justifyContent: 'flex-end', gap: 0 }
+})

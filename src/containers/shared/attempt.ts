@@ -1,0 +1,17 @@
+import { showToast } from '@/components/overlays/Toasts'
+import { MAX_EXAMS, MAX_STORED_BYTES } from '@/domain/limits'
+import { largeNumberText } from '@/languages/figures'
+import { i18n } from '@/languages/i18n'
+import { RecordFault } from '@/services/storage/recordFault'
+
+/** Waits for a change to the record. If it fails, shows why and resolves to null. */
+export async function attempt<Result>(change: Promise<Result>): Promise<{ result: Result } | null> {
+  try {
+    return { result: await change }
+  } catch (error) {
+    const code = error instanceof RecordFault ? error.code : 'writeFailed'
+    const limits = { exams: largeNumberText(MAX_EXAMS), bytes: largeNumberText(MAX_STORED_BYTES) }
+    showToast('error', i18n.t(`fault.${code}`, limits))
+    return null
+  }
+}

@@ -1,0 +1,19 @@
+import { type Hundredths, hundredthsText, type Stats } from '@/domain/statistics'
+import { i18n } from './i18n'
+
+const NO_VALUE = '—'
+const COUNTS: (keyof Stats)[] = ['takenCount', 'inAverageCount', 'totalCredits', 'lodeCount']
+
+export const isCount = (field: keyof Stats) => COUNTS.includes(field)
+
+export const decimalText = (value: Hundredths | null) =>
+  value === null ? NO_VALUE : hundredthsText(value, i18n.language === 'it' ? ',' : '.')
+
+export const statText = (stats: Stats, field: keyof Stats) =>
+  isCount(field) ? String(stats[field]) : decimalText(stats[field])
+
+/** Screen readers skip a dash or read it as punctuation. */
+export const spokenStat = (stats: Stats, field: keyof Stats) =>
+  stats[field] === null ? i18n.t('common.noValue') : statText(stats, field)
+
+export const largeNumberText = (value: number) => value.toLocaleString(i18n.language)

@@ -1,0 +1,21 @@
+import { createInstance } from 'i18next'
+import { en } from './en'
+import { it } from './it'
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof en }
+  }
+}
+
+export const i18n = createInstance()
+
+void i18n.init({
+  lng: 'en',
+  resources: { en: { translation: en }, it: { translation: it } },
+  initAsync: false,
+  // React shows every string as text, so escaping would only garble it.
+  interpolation: { escapeValue: false }
+})
+
+export const languageFor = (deviceLanguage: string | null) => (deviceLanguage === 'it' ? 'it' : 'en')

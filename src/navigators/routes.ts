@@ -1,0 +1,23 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs'
+import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native'
+import type { StackScreenProps } from '@react-navigation/stack'
+
+export type TabRoutes = {
+  Home: undefined
+  Exams: { revealId?: string } | undefined
+  Charts: undefined
+  Profile: undefined
+}
+
+export type StackRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined
+  ExamForm: { examId: string } | undefined
+  ImportPreview: undefined
+}
+
+export type PageProps<Name extends keyof StackRoutes> = StackScreenProps<StackRoutes, Name>
+
+export type TabProps<Name extends keyof TabRoutes> = CompositeScreenProps<
+  BottomTabScreenProps<TabRoutes, Name>,
+  PageProps<'Tabs'>
+>

@@ -1,0 +1,31 @@
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Message } from '@/components/feedback/Message'
+import { Page } from '@/components/layout/Page'
+import { TitleBar } from '@/components/layout/TitleBar'
+import { ExamForm } from '@/containers/ExamForm'
+import type { PageProps } from '@/navigators/routes'
+import { useRecord } from '@/store/record'
+
+export function ExamFormPage({ navigation, route }: PageProps<'ExamForm'>) {
+  const { t } = useTranslation()
+  const examId = route.params?.examId
+  const [original] = useState(() => useRecord.getState().exams.find(({ id }) => id === examId))
+  const showInList = (revealId: string) => navigation.popTo('Tabs', { screen: 'Exams', params: { revealId } })
+
+  // The browser's Forward button can return to an exam that has been deleted since.
+  if (examId && !original) {
+    return (
+      <Page pushed>
+        <TitleBar title={t('form.editTitle')} onBack={navigation.goBack} />
+        <Message testID="exam-gone" picture="trash-outline" title={t('fault.examGone')} />
+      </Page>
+    )
+  }
+
+  return (
+    <Page pushed>
+      <ExamForm original={original} onSaved={showInList} onBack={navigation.goBack} />
+    </Page>
+  )
+}

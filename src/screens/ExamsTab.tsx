@@ -1,0 +1,19 @@
+import { useCallback } from 'react'
+import { Page } from '@/components/layout/Page'
+import { Exams } from '@/containers/Exams'
+import type { TabProps } from '@/navigators/routes'
+
+export function ExamsTab({ navigation, route }: TabProps<'Exams'>) {
+  const edit = useCallback((examId: string) => navigation.navigate('ExamForm', { examId }), [navigation])
+  return (
+    <Page>
+      <Exams
+        revealId={route.params?.revealId}
+        onRevealed={() => navigation.setParams({ revealId: undefined })}
+        onAdd={() => navigation.navigate('ExamForm')}
+        onEdit={edit}
+        onFilePicked={() => navigation.navigate('ImportPreview')}
+      />
+    </Page>
+  )
+}

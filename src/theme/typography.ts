@@ -1,0 +1,30 @@
+import { Platform, type TextStyle } from 'react-native'
+import { scaled } from './metrics'
+import { styleTextScale } from './textScale'
+
+const font = (size: number, fontWeight: TextStyle['fontWeight']) => ({
+  fontSize: scaled(size) * styleTextScale,
+  fontWeight
+})
+
+export const fonts = {
+  hero: font(36, '800'),
+  figure: font(20, '800'),
+  tabTitle: font(20, '600'),
+  pageTitle: font(16, '600'),
+  rowTitle: font(15, '600'),
+  // Safari zooms the page when a field with smaller text takes the focus.
+  input: font(16, '500'),
+  section: font(14, '700'),
+  control: font(14, '600'),
+  body: font(14, '400'),
+  label: font(13, '500'),
+  meta: font(12, '500')
+}
+
+export type FontName = keyof typeof fonts
+
+/** For SVG text and HTML inputs, which do not inherit the system font on the web. */
+export const systemFontFamily = Platform.select({
+  web: '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif'
+})
