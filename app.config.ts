@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config'
+import { type ConfigPlugin, withInfoPlist } from 'expo/config-plugins'
 
 const PURPLE = '#5F30AA'
 const APP_ID = 'org.examrecord.app'
@@ -38,4 +39,12 @@ const config: ExpoConfig = {
   ]
 }
 
-export default config
+/** expo-dev-client declares local network access in every iOS project, and only development needs it. */
+const withoutLocalNetwork: ConfigPlugin = (base) =>
+  withInfoPlist(base, (project) => {
+    delete project.modResults.NSBonjourServices
+    delete project.modResults.NSLocalNetworkUsageDescription
+    return project
+  })
+
+export default isDevelopmentBuild ? config : withoutLocalNetwork(config)

@@ -2,6 +2,8 @@ module.exports = {
   presets: ['babel-preset-expo'],
   env: {
     // Bundles only the Paper components that are imported.
-    production: { plugins: ['react-native-paper/babel'] }
+    production: { plugins: ['react-native-paper/babel'] },
+    // Jest runs CommonJS, which has no import().
+    test: { plugins: ['@babel/plugin-transform-dynamic-import'] }
   }
 }

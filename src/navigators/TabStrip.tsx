@@ -5,7 +5,7 @@ import { Icon } from '@/components/basics/Icon'
 import { Tappable } from '@/components/basics/Tappable'
 import { Words } from '@/components/basics/Words'
 import { UndoBar } from '@/containers/Deletion/UndoBar'
-import { colors, space } from '@/theme'
+import { colors, hasLargeText, space } from '@/theme'
 import type { TabRoutes } from './routes'
 
 const ICONS = { Home: 'home', Exams: 'book', Charts: 'stats-chart', Profile: 'person' } as const
@@ -48,5 +48,11 @@ const styles = StyleSheet.create({
     borderColor: colors.hairline,
     backgroundColor: colors.card
   },
-  tab: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: space.small }
+  tab: {
+    flexGrow: 1,
+    flexBasis: hasLargeText ? 'auto' : 0,
+    alignItems: 'center',
+    gap: 2,
+    paddingVertical: space.small
+  }
 })

@@ -17,3 +17,6 @@ export const askBeforeClosing = (): Stop => nothingToStop
 export const holdKeyboardFocus = (_onEscape: () => void): Stop => nothingToStop
 
 export const declareLanguage = (_language: string): void => undefined
+
+/** On a phone a gesture handler takes a touch away from scrolling by itself. */
+export const withholdTouchMoves = (): Stop => nothingToStop

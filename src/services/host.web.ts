@@ -2,7 +2,7 @@ function listen<Name extends keyof WindowEventMap>(
   name: Name,
   listener: (event: WindowEventMap[Name]) => void
 ) {
-  window.addEventListener(name, listener, true)
+  window.addEventListener(name, listener, { capture: true, passive: false })
   return () => window.removeEventListener(name, listener, true)
 }
 
@@ -30,3 +30,7 @@ export function holdKeyboardFocus(onEscape: () => void) {
 export function declareLanguage(language: string) {
   document.documentElement.lang = language
 }
+
+/** Chromium turns a sideways flick that it sees into an unseen fling, and swallows the next tap to stop it. */
+export const withholdTouchMoves = () =>
+  listen('touchmove', (event) => event.cancelable && event.preventDefault())

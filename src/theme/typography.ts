@@ -1,6 +1,8 @@
 import { Platform, type TextStyle } from 'react-native'
 import { scaled } from './metrics'
-import { styleTextScale } from './textScale'
+import { styleTextScale, textScale } from './textScale'
+
+export const hasLargeText = textScale > 1.2
 
 const font = (size: number, fontWeight: TextStyle['fontWeight']) => ({
   fontSize: scaled(size) * styleTextScale,

@@ -6,3 +6,4 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default
 )
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }))
+jest.mock('@expo/vector-icons/Ionicons', () => 'Ionicons')

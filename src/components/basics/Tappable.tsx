@@ -24,8 +24,9 @@ export type TappableProps = Omit<PressableProps, 'style' | 'onPress'> & {
 
 /** Anything that can be tapped: large enough for a thumb, and dimmed while pressed. */
 export function Tappable({ style, onPress, once, keys, role = 'button', ...pressable }: TappableProps) {
-  function press({ nativeEvent }: GestureResponderEvent) {
-    if (once && nativeEvent.pageX) shieldSpot(nativeEvent.pageX, nativeEvent.pageY)
+  function press(event: GestureResponderEvent) {
+    // A key or a screen reader presses without a place.
+    if (once && event.nativeEvent.pageX) shieldSpot(event.nativeEvent.pageX, event.nativeEvent.pageY)
     onPress?.()
   }
 

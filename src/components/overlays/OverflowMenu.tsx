@@ -59,6 +59,7 @@ function OpenMenu({ corner, label, actions, onClose }: OpenProps) {
   return (
     <Menu
       visible
+      theme={{ animation: { scale: 0 } }}
       anchor={{ x: corner.x - width, y: corner.y }}
       onDismiss={onClose}
       overlayAccessibilityLabel={t('common.close')}

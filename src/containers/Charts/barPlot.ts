@@ -3,6 +3,7 @@ import { i18n } from '@/languages/i18n'
 import type { ColorName } from '@/theme'
 import type { BarModel } from './chartModels'
 import {
+  AXIS_ROOM,
   type Label,
   LABEL_GAP,
   LABEL_SIZE,
@@ -20,6 +21,8 @@ import {
 const WIDEST_BAR = 44
 const BAR_SHARE = 0.78
 const GROUP_PADDING = 0.1
+const ROW_HEIGHT = 1.9 * LABEL_SIZE
+const FEWEST_ROWS = 6
 
 /** The last bar of a group has the strong colour. */
 export const barColor = (index: number, count: number): ColorName =>
@@ -79,7 +82,8 @@ function columns(model: BarModel, width: number) {
 }
 
 function rows(model: BarModel, width: number) {
-  const base = model.groups.length * (model.legend ? 2 * model.legend.length : 1.8) * LABEL_SIZE
+  const barCount = model.groups.length * (model.legend?.length ?? 1)
+  const base = Math.max(FEWEST_ROWS, barCount) * ROW_HEIGHT
   const { thickness, categories, bars } = slots(model, 0, base)
   const { scale, ticks } = valueScale(model)
   const left = widest(categories.map(({ text }) => text)) + LABEL_GAP
@@ -87,7 +91,7 @@ function rows(model: BarModel, width: number) {
   const x = scale.range([left, Math.max(left + LABEL_SIZE, width - room)])
 
   return {
-    height: base + LABEL_SIZE + 2 * LABEL_GAP,
+    height: base + AXIS_ROOM,
     axisTitles: { vertical: model.categoryTitle, horizontal: model.valueTitle },
     grid: ticks.map((tick) => ({ x1: x(tick), x2: x(tick), y1: 0, y2: base })),
     baseline: { x1: left, x2: left, y1: 0, y2: base },

@@ -29,7 +29,9 @@ export type Plot = {
 export const LABEL_SIZE = 11 * textScale
 export const LABEL_GAP = 6
 export const PLOT_HEIGHT = 210 + 3 * LABEL_SIZE
-export const PLOT_BASE = PLOT_HEIGHT - LABEL_SIZE - 2 * LABEL_GAP
+/** The strip under the baseline, whose labels must clear the lowest label of the upright axis. */
+export const AXIS_ROOM = 2 * LABEL_SIZE
+export const PLOT_BASE = PLOT_HEIGHT - AXIS_ROOM
 
 /** SVG cannot measure text before drawing it. System fonts stay under this width. */
 export const widthOf = (text: string) => text.length * LABEL_SIZE * 0.6
@@ -64,7 +66,7 @@ export function uprightAxis({ scale, ticks }: ReturnType<typeof roundScale>, wid
 
 export const labelUnder = (base: number, x: number, text: string): Label => ({
   x,
-  y: base + LABEL_GAP + LABEL_SIZE / 2,
+  y: base + AXIS_ROOM - LABEL_SIZE * 0.7,
   text,
   anchor: 'middle'
 })

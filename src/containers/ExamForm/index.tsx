@@ -14,6 +14,7 @@ import { surfaces } from '@/components/layout/surfaces'
 import { TitleBar } from '@/components/layout/TitleBar'
 import { Confirmation } from '@/components/overlays/Confirmation'
 import { COURSE_YEARS, type Exam, EXAM_TYPES, RESULT_KINDS } from '@/domain/exam'
+import { hasLargeText } from '@/theme'
 import { DeleteExamPrompt } from '../Deletion/DeleteExamPrompt'
 import { CreditsField } from './components/CreditsField'
 import { DraftEffect } from './components/DraftEffect'
@@ -46,6 +47,18 @@ export function ExamForm({ original, onSaved, onBack }: Props) {
       color="error"
       once
       onPress={() => setDeleting(true)}
+    />
+  )
+
+  // With large text it scrolls with the fields: two pinned rows would leave them no room above the keyboard.
+  const addAnotherButton = !original && (
+    <Button
+      testID="save-and-add"
+      look="tinted"
+      label={t('form.saveAndAdd')}
+      once
+      onPress={saveAndRestart}
+      style={surfaces.growing}
     />
   )
 
@@ -95,18 +108,10 @@ export function ExamForm({ original, onSaved, onBack }: Props) {
           onChoose={(examType) => change({ examType })}
         />
         <TypedField {...form.typed('notes')} label={t('form.notes')} multiline style={styles.notes} />
+        {hasLargeText && addAnotherButton}
       </FormBody>
       <ActionFoot>
-        {!original && (
-          <Button
-            testID="save-and-add"
-            look="tinted"
-            label={t('form.saveAndAdd')}
-            once
-            onPress={saveAndRestart}
-            style={surfaces.growing}
-          />
-        )}
+        {!hasLargeText && addAnotherButton}
         <Button testID="save-exam" label={t('common.save')} once onPress={saveAndLeave} style={styles.save} />
       </ActionFoot>
 

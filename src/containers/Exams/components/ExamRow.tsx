@@ -17,7 +17,7 @@ type Props = {
   leaving: boolean
   highlighted: boolean
   actions: RowActions
-  onMeasure: (id: string, height: number) => void
+  onMeasure: (exam: Exam, height: number) => void
 }
 
 export const ExamRow = memo(function ExamRow({
@@ -34,7 +34,7 @@ export const ExamRow = memo(function ExamRow({
   const gesture = useRef<'swipe' | 'longPress' | null>(null)
 
   return (
-    <Leaving leaving={leaving} onMeasure={(height) => onMeasure(exam.id, height)}>
+    <Leaving leaving={leaving} onMeasure={(height) => onMeasure(exam, height)}>
       <SwipeToDelete
         open={open}
         onSwipeStart={() => (gesture.current = 'swipe')}

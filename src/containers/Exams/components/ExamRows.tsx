@@ -20,8 +20,6 @@ type Props = {
   actions: RowActions
 }
 
-const idOf = (exam: Exam) => exam.id
-
 export function ExamRows({ rows, query, openId, leavingId, revealId, onRevealed, actions }: Props) {
   const { t } = useTranslation()
   const { list, listProps, measureRow, measureHeader } = useRowScrolling({
@@ -39,7 +37,6 @@ export function ExamRows({ rows, query, openId, leavingId, revealId, onRevealed,
         {...listProps}
         testID="exam-list"
         data={rows}
-        keyExtractor={idOf}
         renderItem={({ item }) => (
           <ExamRow
             exam={item}

@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useState } from 'react'
+import { type ReactNode, useEffect, useLayoutEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Gesture, GestureDetector } from 'react-native-gesture-handler'
@@ -7,6 +7,7 @@ import { scheduleOnRN } from 'react-native-worklets'
 import { Icon } from '@/components/basics/Icon'
 import { Tappable } from '@/components/basics/Tappable'
 import { Words } from '@/components/basics/Words'
+import { withholdTouchMoves } from '@/services/host'
 import { colors, radii, space, textScale } from '@/theme'
 
 const BUTTON_WIDTH = 32 + 48 * textScale
@@ -46,6 +47,8 @@ export function SwipeToDelete({
     const resting = open ? -REVEAL : 0
     if (!swiping && shift.get() !== resting) shift.set(withTiming(resting, { duration: SETTLE_MS }))
   }, [open, swiping, shift])
+
+  useLayoutEffect(() => (swiping ? withholdTouchMoves() : undefined), [swiping])
 
   function start() {
     setSwiping(true)

@@ -1,14 +1,16 @@
 import { useCallback, useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react'
-import type { FlatList, FlatListProps, LayoutChangeEvent } from 'react-native'
+import type { FlatList, FlatListProps } from 'react-native'
+import { useRowHeights } from '@/components/lists/useRowHeights'
 import type { Exam } from '@/domain/exam'
 import { sizes, space, textScale } from '@/theme'
-import { RowHeights } from '../rowHeights'
 
 const ESTIMATED_ROW_HEIGHT = 42 + 40 * textScale
 const REVEAL_MS = 1200
 
 /** The strip at the foot of the list over which the "+" floats. */
 export const ADD_BUTTON_ROOM = sizes.floatingButton + space.gutter + space.small
+
+const idOf = (exam: Exam) => exam.id
 
 type Options = {
   rows: readonly Exam[]
@@ -21,28 +23,27 @@ type Options = {
 /** Starts each search at the top, and holds the exam to reveal in view while the rows around it are measured. */
 export function useRowScrolling({ rows, query, revealId, onRevealed, onScroll }: Options) {
   const list = useRef<FlatList<Exam>>(null)
-  const viewport = useRef({ top: 0, height: 0 })
-  const [heights] = useState(() => new RowHeights(ESTIMATED_ROW_HEIGHT))
-  const [layoutVersion, setLayoutVersion] = useState(0)
+  const scrollTop = useRef(0)
+  const [listHeight, setListHeight] = useState(0)
+  const { getItemLayout, measureRow, measureHeader, revision } = useRowHeights(idOf, ESTIMATED_ROW_HEIGHT)
 
   const scrollTo = useCallback((offset: number) => {
-    viewport.current.top = offset
+    scrollTop.current = offset
     list.current?.scrollToOffset({ offset, animated: false })
   }, [])
 
   useLayoutEffect(() => {
-    if (viewport.current.top > 0) scrollTo(0)
+    if (scrollTop.current > 0) scrollTo(0)
   }, [query, scrollTo])
 
   useEffect(() => {
     const index = revealId ? rows.findIndex(({ id }) => id === revealId) : -1
-    if (index === -1) return
-    const { offset, length } = heights.layoutOf(rows, index)
-    const { top, height } = viewport.current
-    const clear = height - ADD_BUTTON_ROOM
-    if (offset < top || offset + length > top + clear)
-      scrollTo(Math.max(0, offset - Math.max(0, clear - length) / 2))
-  }, [revealId, rows, heights, layoutVersion, scrollTo])
+    if (index === -1 || listHeight === 0) return
+    const { offset, length } = getItemLayout(rows, index)
+    const spare = Math.max(0, listHeight - ADD_BUTTON_ROOM - length)
+    const inView = offset >= scrollTop.current && offset <= scrollTop.current + spare
+    if (!inView) scrollTo(Math.max(0, offset - spare / 2))
+  }, [revealId, rows, listHeight, revision, getItemLayout, scrollTo])
 
   const endReveal = useEffectEvent(onRevealed)
   useEffect(() => {
@@ -51,26 +52,15 @@ export function useRowScrolling({ rows, query, revealId, onRevealed, onScroll }:
     return () => clearTimeout(timer)
   }, [revealId])
 
-  const measureRow = useCallback(
-    (id: string, height: number) => {
-      if (height > 0 && heights.setRow(id, height)) setLayoutVersion((version) => version + 1)
-    },
-    [heights]
-  )
-
   const listProps = {
-    getItemLayout: (data, index) => heights.layoutOf(data ?? [], index),
+    keyExtractor: idOf,
+    getItemLayout,
+    onLayout: ({ nativeEvent }) => setListHeight(nativeEvent.layout.height),
     onScroll: ({ nativeEvent }) => {
-      if (nativeEvent.contentOffset.y !== viewport.current.top) onScroll()
-      viewport.current.top = nativeEvent.contentOffset.y
-    },
-    onLayout: ({ nativeEvent }) => {
-      viewport.current.height = nativeEvent.layout.height
-      if (revealId) setLayoutVersion((version) => version + 1)
+      if (nativeEvent.contentOffset.y !== scrollTop.current) onScroll()
+      scrollTop.current = nativeEvent.contentOffset.y
     }
   } satisfies Partial<FlatListProps<Exam>>
-
-  const measureHeader = ({ nativeEvent }: LayoutChangeEvent) => heights.setHeader(nativeEvent.layout.height)
 
   return { list, listProps, measureRow, measureHeader }
 }

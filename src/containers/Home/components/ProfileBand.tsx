@@ -57,6 +57,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     alignSelf: 'flex-start',
     gap: space.tight,
+    // The target's height reaches into the band's spacing.
+    paddingVertical: space.tiles,
     marginVertical: -space.tiles
   },
   promptText: { flexShrink: 1 }

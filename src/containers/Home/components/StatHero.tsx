@@ -36,6 +36,7 @@ export function StatHero(props: StatsProps) {
 
 const styles = StyleSheet.create({
   hero: {
+    rowGap: space.card,
     paddingHorizontal: space.card,
     paddingVertical: space.gutter,
     borderRadius: radii.hero,

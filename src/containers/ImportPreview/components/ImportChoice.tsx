@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { FlatList, StyleSheet, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { Button } from '@/components/basics/Button'
 import { SectionTitle } from '@/components/basics/SectionTitle'
 import { useSingleFlight } from '@/components/basics/useSingleFlight'
@@ -17,7 +17,7 @@ import type { ImportMode } from '@/store/recordStore'
 import { space } from '@/theme'
 import { attempt } from '../../shared/attempt'
 import { excerpt } from '../excerpt'
-import { InvalidLine } from './InvalidLine'
+import { InvalidLines } from './InvalidLines'
 import { RowCounts } from './RowCounts'
 
 type Props = { fileName: string; content: ImportedFile; onImported: () => void }
@@ -68,15 +68,7 @@ export function ImportChoice({
 
   return (
     <>
-      <FlatList
-        testID="import-lines"
-        tabIndex={0}
-        data={invalidRows}
-        keyExtractor={({ line }) => String(line)}
-        renderItem={({ item }) => <InvalidLine row={item} />}
-        ListHeaderComponent={summary}
-        contentContainerStyle={styles.content}
-      />
+      <InvalidLines rows={invalidRows}>{summary}</InvalidLines>
       <ActionFoot>
         <Button
           testID="import-replace"
@@ -114,6 +106,5 @@ export function ImportChoice({
 }
 
 const styles = StyleSheet.create({
-  content: { padding: space.gutter },
-  summary: { gap: space.card, marginBottom: space.medium }
+  summary: { gap: space.card, paddingTop: space.gutter, paddingBottom: space.medium }
 })

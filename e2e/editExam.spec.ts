@@ -1,0 +1,53 @@
+import { anExam, threeExams } from './support/samples'
+import { expect, test } from './support/test'
+
+async function editFisica(student, exams = threeExams()) {
+  await student.start({ exams, tab: 'exams' })
+  await student.row('Fisica I').click()
+}
+
+test('check 5: an edit updates the statistics, and keeps id and createdAt', async ({ student }) => {
+  const exams = threeExams()
+  await editFisica(student, exams)
+  await expect(student.id('field-grade')).toHaveValue('24')
+  await expect(student.id('warning-name')).toBeHidden()
+  await student.fill({ grade: 27 })
+  await expect(student.id('exam-effect')).toContainText('27.60 → 28.80')
+  await student.tap('save-exam')
+  await student.expectStats({ weightedMean: '28.80', takenCount: 3 })
+  expect((await student.stored())[1]).toEqual({ ...exams[1], grade: 27, updatedAt: expect.any(String) })
+})
+
+test('taking a grade away shows that the mean moves', async ({ student }) => {
+  await editFisica(student)
+  await student.fill({ resultKind: 'idoneita' })
+  await expect(student.id('exam-effect')).toContainText('27.60 → 30.00')
+})
+
+test('an exam can be edited after the clock moves back past its date', async ({ student }) => {
+  await editFisica(student, [anExam({ name: 'Fisica I', date: '2099-01-01' })])
+  await student.fill({ grade: 19 })
+  await student.tap('save-exam')
+  await student.expectToast('19.00')
+})
+
+test('deleting from a changed form asks once', async ({ student }) => {
+  await editFisica(student)
+  await student.fill({ name: 'Fisica generale' })
+  await student.tap('delete-exam')
+  await expect(student.dialog()).toContainText('Fisica I')
+  await student.tap('confirm-accept')
+  await expect(student.id('undo-delete')).toBeVisible()
+  await expect(student.dialog()).toBeHidden()
+  await expect(student.rows()).toHaveText([/Inglese/, /Analisi/])
+})
+
+test('saving an exam that is already gone says so', async ({ student, page }) => {
+  await editFisica(student)
+  await student.fill({ grade: 27 })
+  await page.evaluate(() => localStorage.setItem('exams:v1', '[]'))
+  await student.tap('save-exam')
+  await student.expectToast('no longer in your record')
+  await expect(student.id('field-grade')).toHaveValue('27')
+  expect(await student.stored()).toEqual([])
+})

@@ -1,0 +1,143 @@
+import { Student } from './support/student'
+import { manyExams, threeExams } from './support/samples'
+import { expect, test } from './support/test'
+
+const CHIMICA = { name: 'Chimica', credits: 6, grade: 28 }
+
+async function trySaving(student) {
+  await student.tap('tab-exams')
+  await student.tap('add-exam')
+  await student.fill(CHIMICA)
+  await student.tap('save-exam')
+}
+
+test('corrupt JSON is kept through a save and a restart, and can be exported and discarded', async ({
+  student,
+  page
+}) => {
+  const corrupt = '[{"name":"Probabilità","grade":2'
+  await student.start({ exams: corrupt })
+  await expect(student.id('damaged-exams')).toContainText('damaged')
+  await student.addExam(CHIMICA)
+  await student.restart()
+  const { bytes } = await student.download(() =>
+    page.getByRole('button', { name: 'Export raw text' }).click()
+  )
+  expect(String(bytes)).toBe(corrupt)
+
+  await page.getByRole('button', { name: 'Discard' }).click()
+  await student.tap('confirm-accept')
+  await expect(student.id('damaged-exams')).toBeHidden()
+  await expect(student.dialog()).toBeHidden()
+  await student.expectStats({ takenCount: 1 })
+  expect(await page.evaluate(() => Object.keys(localStorage))).toEqual(['exams:v1'])
+})
+
+test('one broken entry leaves the good ones, and Delete all clears the notice', async ({ student, page }) => {
+  await student.start({ exams: [{ name: 'Rotto' }, ...threeExams()] })
+  await expect(student.id('damaged-exams')).toBeVisible()
+  await student.expectStats({ takenCount: 3, weightedMean: '27.60' })
+  await student.addExam(CHIMICA)
+  await student.chooseFromMenu('delete-all')
+  await student.id('confirm-word').fill('DELETE')
+  await student.tap('confirm-accept')
+  await expect(student.id('damaged-exams')).toHaveCount(0)
+  expect(await page.evaluate(() => ({ ...localStorage }))).toEqual({ 'exams:v1': '[]' })
+})
+
+test('after a failed read nothing is written, and a restart finds the exams', async ({ student }) => {
+  await student.breakNextRead()
+  await student.start({ exams: threeExams() })
+  await expect(student.id('unreadable')).toContainText('Close and reopen the app')
+  await trySaving(student)
+  await student.expectToast('could not be read')
+  await student.restart()
+  await student.expectStats({ takenCount: 3 })
+})
+
+test('the last resort resets what cannot be read', async ({ student, page }) => {
+  await student.breakNextRead()
+  await student.start({ exams: threeExams() })
+  await page.getByRole('button', { name: 'Reset' }).click()
+  await expect(student.id('confirm-accept')).toBeDisabled()
+  await student.id('confirm-word').fill('DELETE')
+  await student.tap('confirm-accept')
+  await student.addExam(CHIMICA)
+  expect(await student.stored()).toMatchObject([CHIMICA])
+})
+
+test('full storage gives a plain message and keeps the record', async ({ student, page }) => {
+  const exams = threeExams()
+  await student.start({ exams })
+  await page.evaluate(() => {
+    let filler = ''
+    for (let size = 2 ** 23; size >= 1; size /= 2) {
+      try {
+        localStorage.setItem('filler', filler + 'x'.repeat(size))
+        filler += 'x'.repeat(size)
+      } catch {}
+    }
+  })
+  await trySaving(student)
+  await student.expectToast('free storage')
+  expect(await student.stored()).toEqual(exams)
+})
+
+test('a full record names its limit', async ({ student }) => {
+  await student.start({ exams: manyExams(5000) })
+  await trySaving(student)
+  await student.expectToast('at most 5,000 exams')
+})
+
+test('two tabs used in turn see and keep each other’s changes', async ({ student, context }) => {
+  await student.start({ exams: threeExams(), tab: 'exams' })
+  const other = new Student(await context.newPage(), student.url)
+  await other.start({ tab: 'exams' })
+
+  await student.row('Fisica I').click()
+  await other.row('Fisica I').click()
+  await other.fill({ notes: 'Orale' })
+  await other.tap('save-exam')
+  await other.addExam(CHIMICA)
+  await student.fill({ grade: 27 })
+  await student.tap('save-exam')
+  await other.deleteRow(other.row('Inglese B2'))
+
+  await expect(student.rows()).toHaveText([/Chimica/, /Fisica I.*27/, /Analisi/])
+  expect((await student.stored())[1]).toMatchObject({ grade: 27, notes: 'Orale' })
+})
+
+test.describe('an error in one screen', () => {
+  test.use({ expectedError: 'Planted' })
+
+  // Both the search and the form's duplicate check normalise text while drawing.
+  const plantError = (page) =>
+    page.evaluate(() => {
+      window.realNormalize = String.prototype.normalize
+      Object.assign(String.prototype, {
+        normalize() {
+          throw new Error('Planted')
+        }
+      })
+    })
+
+  test('leaves the other tabs, and a way to try again', async ({ student, page }) => {
+    await student.start({ exams: threeExams() })
+    await plantError(page)
+    await student.tap('tab-exams')
+    await expect(student.id('crash')).toContainText('Something went wrong')
+    await student.expectStats({ takenCount: 3 })
+    await page.evaluate(() => void Object.assign(String.prototype, { normalize: window.realNormalize }))
+    await student.tap('tab-exams')
+    await page.getByRole('button', { name: 'Try again' }).click()
+    await expect(student.rows()).toHaveCount(3)
+  })
+
+  test('leaves a way back from the form', async ({ student, page }) => {
+    await student.start()
+    await plantError(page)
+    await student.tap('add-first-exam')
+    await student.id('crash').getByRole('button', { name: 'Back' }).click()
+    await expect(student.id('add-first-exam')).toBeVisible()
+  })
+})

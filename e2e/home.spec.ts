@@ -1,0 +1,93 @@
+import { manyExams, threeExams } from './support/samples'
+import { expect, test } from './support/test'
+
+test('check 1: an empty app shows placeholders and the Add button', async ({ student }) => {
+  await student.start()
+  await student.expectStats({ takenCount: 0, inAverageCount: 0, totalCredits: 0, lodeCount: 0 })
+  await student.expectStats({
+    arithmeticMean: '—',
+    weightedMean: '—',
+    arithmeticBase: '—',
+    weightedBase: '—'
+  })
+  await expect(student.id('credits-progress')).toBeHidden()
+  await student.tap('add-first-exam')
+  await expect(student.id('field-name')).toBeFocused()
+})
+
+test('check 2: three exams give the right statistics', async ({ student }) => {
+  await student.start()
+  await student.addExam({ name: 'Analisi I', credits: 9, grade: 30, lode: true })
+  await student.addExam({ name: 'Fisica I', credits: 6, grade: 24 })
+  await student.addExam({ name: 'Inglese B2', credits: 3, resultKind: 'idoneita' })
+  await expect(student.rows()).toHaveText([/Inglese B2.*3 creditsIdoneo/, /Fisica I.*24$/, /Analisi I.*30L/])
+  await student.expectStats({ takenCount: 3, inAverageCount: 2, totalCredits: 18, lodeCount: 1 })
+  await student.expectStats({ arithmeticMean: '27.00', weightedMean: '27.60' })
+  await student.expectStats({ arithmeticBase: '99.00', weightedBase: '101.20' })
+})
+
+test('a statistic shows its working and the exams left out', async ({ student }) => {
+  await student.start({ exams: threeExams() })
+  for (const [field, working, leavesOut] of [
+    ['weightedMean', '414 ÷ 15 credits = 27.60', true],
+    ['weightedBase', '414 ÷ 15 × 110 ÷ 30 = 101.20', true],
+    ['arithmeticMean', '54 ÷ 2 exams = 27.00', true],
+    ['arithmeticBase', '54 ÷ 2 × 110 ÷ 30 = 99.00', true],
+    ['inAverageCount', '3 − 1 without a grade = 2', true],
+    ['lodeCount', '1 with lode, out of 2 with a grade', true],
+    ['takenCount', '2 with a grade + 1 without = 3', false],
+    ['totalCredits', '15 with a grade + 3 without = 18', false]
+  ]) {
+    await student.tap(`stat-${field}`)
+    await expect(student.id('working')).toHaveText(working)
+    await expect(student.dialog()).toContainText(leavesOut ? 'Inglese B2' : 'No exam is left out')
+    await student.tap('close-working')
+  }
+})
+
+test('the empty state never flashes while the record loads', async ({ student, page }) => {
+  await page.addInitScript(() => {
+    new MutationObserver(() => {
+      window.sawEmptyState ||= !!document.querySelector('[data-testid=add-first-exam]')
+    }).observe(document, { childList: true, subtree: true })
+  })
+  await student.start({ exams: manyExams(2000) })
+  expect(await page.evaluate(() => window.sawEmptyState)).toBe(false)
+})
+
+test('a reload stays on the tab', async ({ student, page }) => {
+  await student.start({ exams: threeExams(), tab: 'exams' })
+  await expect(page).toHaveURL(/Exams/)
+  await page.reload()
+  await expect(student.rows()).toHaveCount(3)
+})
+
+test('every screen works with the network off', async ({ student, page, context }) => {
+  await student.start()
+  await page.waitForLoadState('networkidle')
+  await context.setOffline(true)
+  await student.addExam({ name: 'Analisi I', credits: 9, grade: 28 })
+  await student.tap('tab-charts')
+  await expect(student.id('chart-latest')).toContainText('28.00')
+  await student.tap('tab-profile')
+  await expect(student.id('save-profile')).toBeVisible()
+})
+
+test.describe('on an Italian device', () => {
+  test.use({ locale: 'it-IT' })
+  test('words and decimals are Italian', async ({ student, page }) => {
+    await student.start({ exams: threeExams() })
+    await expect(page.getByRole('button', { name: 'Media ponderata: 27,60' })).toBeVisible()
+    await expect(page.locator('html')).toHaveAttribute('lang', 'it')
+    await student.tap('tab-exams')
+    await expect(student.row('Fisica I')).toContainText('14 giu 2024 · 6 CFU')
+  })
+})
+
+test.describe('on a German device', () => {
+  test.use({ locale: 'de-DE' })
+  test('the app is English', async ({ student, page }) => {
+    await student.start({ exams: threeExams() })
+    await expect(page.getByRole('button', { name: 'Weighted mean: 27.60' })).toBeVisible()
+  })
+})

@@ -1,0 +1,70 @@
+import { anExam, manyExams, threeExams } from './support/samples'
+import { expect, test } from './support/test'
+
+test('search ignores case and accents, and says when nothing matches', async ({ student }) => {
+  await student.start({ exams: [...threeExams(), anExam({ name: 'Probabilità (C++)' })], tab: 'exams' })
+  await student.id('exam-search').fill('PROBABILITA (c++')
+  await expect(student.rows()).toHaveText([/Probabilità/])
+  await student.id('exam-search').fill('chimica')
+  await expect(student.id('no-matches')).toHaveText(/No exams match your search/)
+})
+
+test('a long list draws few rows, and the "+" leaves the last one clear', async ({ student }) => {
+  await student.start({ exams: manyExams(5000), tab: 'exams' })
+  await expect(student.rows().first()).toContainText('Esame 5000')
+  await expect(async () => {
+    await student.id('exam-list').evaluate((list) => (list.scrollTop = list.scrollHeight))
+    const [last, add] = [
+      await student.row('Esame 1').boundingBox({ timeout: 500 }),
+      await student.id('add-exam').boundingBox()
+    ]
+    expect(last.y + last.height).toBeLessThanOrEqual(add.y)
+  }).toPass()
+  expect(await student.rows().count()).toBeLessThan(80)
+})
+
+test('a new search starts at its first match', async ({ student }) => {
+  await student.start({ exams: manyExams(400), tab: 'exams' })
+  await student.id('exam-list').evaluate((list) => (list.scrollTop = 9000))
+  await expect(student.row('Esame 285')).toBeVisible()
+  await student.id('exam-search').fill('esame 3')
+  await expect(student.row('Esame 399')).toBeInViewport({ ratio: 1 })
+})
+
+test('check 7: Delete all needs the typed word, and keeps the profile', async ({ student }) => {
+  await student.start({ exams: threeExams(), profile: { firstName: 'Giulia' }, tab: 'exams' })
+  await student.chooseFromMenu('delete-all')
+  await expect(student.dialog()).toContainText('All 3 exams')
+  await student.id('confirm-word').fill('DELETE')
+  await student.tap('confirm-cancel')
+  await expect(student.rows()).toHaveCount(3)
+
+  await student.chooseFromMenu('delete-all')
+  await expect(student.id('confirm-word')).toHaveValue('')
+  await student.id('confirm-word').fill('delete')
+  await expect(student.id('confirm-accept')).toBeDisabled()
+  await student.id('confirm-word').fill(' DELETE ')
+  await student.tap('confirm-accept')
+  await expect(student.id('no-exams')).toContainText('No exams yet')
+  expect([await student.stored(), await student.stored('profile:v1')]).toEqual([[], { firstName: 'Giulia' }])
+})
+
+test('a failed Delete all leaves every exam, and a successful one withdraws Undo', async ({ student }) => {
+  async function deleteAll() {
+    await student.chooseFromMenu('delete-all')
+    await student.id('confirm-word').fill('DELETE')
+    await student.tap('confirm-accept')
+  }
+  await student.start({ exams: threeExams(), tab: 'exams' })
+  const mend = await student.breakWrites()
+  await deleteAll()
+  await student.expectToast('Could not save')
+  await expect(student.rows()).toHaveCount(3)
+
+  await mend()
+  await student.deleteRow(student.row('Fisica I'))
+  await expect(student.id('undo-delete')).toBeVisible()
+  await deleteAll()
+  await expect(student.id('no-exams')).toBeVisible()
+  expect(await student.id('undo-delete').count()).toBe(0)
+})

@@ -1,0 +1,21 @@
+import { test as base, expect } from '@playwright/test'
+import { Student } from './student'
+
+export { expect }
+
+/** Every test fails on a console error, an uncaught exception or a request to another host. */
+export const test = base.extend({
+  expectedError: [null, { option: true }],
+  student: async ({ context, page, expectedError }, use) => {
+    const url = process.env.APP_URL
+    const complaints = []
+    context.on('console', (message) => message.type() === 'error' && complaints.push(message.text()))
+    context.on('weberror', (error) => complaints.push(String(error.error())))
+    context.on('request', (request) => {
+      if (!request.url().startsWith(url) && !/^(data|blob):/.test(request.url()))
+        complaints.push(request.url())
+    })
+    await use(new Student(page, url))
+    expect(complaints.filter((text) => !expectedError || !text.includes(expectedError))).toEqual([])
+  }
+})

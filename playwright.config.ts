@@ -1,0 +1,21 @@
+import { defineConfig } from '@playwright/test'
+import { browserLaunchOptions } from './scripts/lib/chromium'
+
+export default defineConfig({
+  testDir: 'e2e',
+  fullyParallel: true,
+  forbidOnly: true,
+  workers: '75%',
+  timeout: 90_000,
+  expect: { timeout: 10_000 },
+  reporter: 'list',
+  globalSetup: './e2e/support/serveExport.ts',
+  use: {
+    launchOptions: browserLaunchOptions(),
+    viewport: { width: 390, height: 844 },
+    locale: 'en-GB',
+    timezoneId: 'Europe/Rome',
+    actionTimeout: 15_000,
+    screenshot: 'only-on-failure'
+  }
+})

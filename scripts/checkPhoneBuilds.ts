@@ -1,0 +1,73 @@
+// Checks what can be checked of the phone builds without Apple's or Google's SDK.
+import assert from 'node:assert/strict'
+import { existsSync, mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs'
+import { tmpdir } from 'node:os'
+import { join } from 'node:path'
+import { after, test } from 'node:test'
+import { runExpo } from './lib/expoCli'
+import { copyProject } from './lib/scratchProject'
+
+const scratch = mkdtempSync(join(tmpdir(), 'exam-record-phones-'))
+after(() => rmSync(scratch, { recursive: true }))
+
+const filesUnder = (folder: string) => readdirSync(folder, { recursive: true, encoding: 'utf8' })
+
+function prebuild(variant: 'release' | 'development') {
+  const project = join(scratch, variant)
+  copyProject(project, ['app.config.ts', 'assets'])
+  runExpo(['prebuild', '--no-install'], { cwd: project, stdio: 'pipe', env: { APP_VARIANT: variant } })
+  const read = (path: string) => readFileSync(join(project, path), 'utf8')
+  return {
+    manifest: read('android/app/src/main/AndroidManifest.xml'),
+    plist: read('ios/ExamRecord/Info.plist')
+  }
+}
+
+function permissionsIn(manifest: string, { removed }: { removed: boolean }) {
+  const tags = manifest.match(/<uses-permission[^>]*>/g) ?? []
+  return tags
+    .filter((tag) => tag.includes('tools:node="remove"') === removed)
+    .map((tag) => /name="([^"]+)"/.exec(tag)?.[1])
+}
+
+/** Gradle merges these into the app's manifest, unless that removes them. */
+function permissionsOfLibraries() {
+  const { packages } = JSON.parse(readFileSync('package-lock.json', 'utf8')) as { packages: object }
+  return Object.keys(packages)
+    .map((folder) => join(folder, 'android/src/main/AndroidManifest.xml'))
+    .filter(existsSync)
+    .flatMap((path) => permissionsIn(readFileSync(path, 'utf8'), { removed: false }))
+}
+
+test('the iOS and Android bundles export, with one icon font', () => {
+  const output = join(scratch, 'bundles')
+  // Hermes ships no compiler for Linux on Arm.
+  const hasHermes = !(process.platform === 'linux' && process.arch === 'arm64')
+  const platforms = ['--platform', 'ios', '--platform', 'android']
+  runExpo(['export', ...platforms, '--output-dir', output, ...(hasHermes ? [] : ['--no-bytecode'])], {
+    stdio: 'pipe'
+  })
+
+  const bundles = filesUnder(output).filter((path) => path.endsWith(hasHermes ? '.hbc' : '.js'))
+  assert.equal(bundles.length, 2)
+  assert.equal(readFileSync(join(output, 'metadata.json'), 'utf8').match(/"ext":"ttf"/g)?.length, 2)
+})
+
+test('a release asks for no permission and stays out of cloud backup', () => {
+  const { manifest, plist } = prebuild('release')
+  const removed = permissionsIn(manifest, { removed: true })
+  assert.deepEqual(permissionsIn(manifest, { removed: false }), [])
+  assert.deepEqual(
+    permissionsOfLibraries().filter((name) => !removed.includes(name)),
+    []
+  )
+  assert.match(manifest, /android:allowBackup="false"/)
+  assert.doesNotMatch(plist, /UsageDescription|NSBonjourServices/)
+  assert.match(plist, /<key>RCTAsyncStorageExcludeFromBackup<\/key>\s*<true\/>/)
+})
+
+test('a development build can reach Metro', () => {
+  const { manifest, plist } = prebuild('development')
+  assert.deepEqual(permissionsIn(manifest, { removed: false }), ['android.permission.INTERNET'])
+  assert.match(plist, /NSLocalNetworkUsageDescription/)
+})

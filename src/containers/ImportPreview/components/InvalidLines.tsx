@@ -1,0 +1,68 @@
+import { memo, type ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { FlatList, StyleSheet, View } from 'react-native'
+import { Words } from '@/components/basics/Words'
+import { useRowHeights } from '@/components/lists/useRowHeights'
+import type { InvalidRow } from '@/domain/csv/importExams'
+import { invalidLineText } from '@/languages/importText'
+import { colors, radii, space, textScale } from '@/theme'
+import { excerpt } from '../excerpt'
+
+const ESTIMATED_LINE_HEIGHT = 40 + 46 * textScale
+
+const lineOf = (row: InvalidRow) => String(row.line)
+
+/** The invalid rows, scrolling under whatever `children` draw. */
+export function InvalidLines({ rows, children }: { rows: InvalidRow[]; children: ReactNode }) {
+  const { getItemLayout, measureRow, measureHeader } = useRowHeights(lineOf, ESTIMATED_LINE_HEIGHT)
+  return (
+    <FlatList
+      testID="import-lines"
+      tabIndex={0}
+      data={rows}
+      keyExtractor={lineOf}
+      getItemLayout={getItemLayout}
+      renderItem={({ item }) => <InvalidLine row={item} onMeasure={measureRow} />}
+      ListHeaderComponent={<View onLayout={measureHeader}>{children}</View>}
+      windowSize={7}
+      contentContainerStyle={styles.content}
+    />
+  )
+}
+
+type LineProps = { row: InvalidRow; onMeasure: (row: InvalidRow, height: number) => void }
+
+const InvalidLine = memo(function InvalidLine({ row, onMeasure }: LineProps) {
+  const { t } = useTranslation()
+  return (
+    <View
+      testID="import-invalid-row"
+      accessible
+      onLayout={({ nativeEvent }) => onMeasure(row, nativeEvent.layout.height + space.small)}
+      style={styles.line}
+    >
+      <Words font="control" color="error">
+        {invalidLineText(row)}
+      </Words>
+      {row.error.column && (
+        <Words font="meta" color="error">
+          {t(`import.allowed.${row.error.column}`)}
+        </Words>
+      )}
+      <Words font="meta" color="textSecondary">
+        {excerpt(row.raw, 160)}
+      </Words>
+    </View>
+  )
+})
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: space.gutter, paddingBottom: space.gutter },
+  line: {
+    gap: space.tight,
+    marginBottom: space.small,
+    padding: space.medium,
+    borderRadius: radii.input,
+    backgroundColor: colors.errorPanel
+  }
+})

@@ -1,0 +1,22 @@
+import { readFileSync } from 'node:fs'
+import { memoryStore } from '@/__tests__/support/memoryStore'
+import { printableStats, statsOf } from '@/domain/statistics'
+import { openRecord } from './openRecord'
+
+// The fixtures are values that the app itself wrote. Never edit them: a new format gets fixtures of its own.
+const fixture = (name) => readFileSync(`src/store/__tests__/fixtures/${name}.json`, 'utf8')
+
+test('what version 1 stored opens whole', async () => {
+  const [exams, profile] = [fixture('exams-v1'), fixture('profile-v1')]
+  const state = (await openRecord(memoryStore({ 'exams:v1': exams, 'profile:v1': profile }))).state()
+  expect(state).toMatchObject({
+    exams: JSON.parse(exams),
+    profile: JSON.parse(profile),
+    trouble: { damaged: [], unreadable: [] }
+  })
+  expect(printableStats(statsOf(state.exams))).toMatchObject({
+    takenCount: 4,
+    totalCredits: 24,
+    weightedMean: '27.60'
+  })
+})
