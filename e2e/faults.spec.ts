@@ -107,8 +107,20 @@ test('two tabs used in turn see and keep each other’s changes', async ({ stude
   expect((await student.stored())[1]).toMatchObject({ grade: 27, notes: 'Orale' })
 })
 
+test.describe('a part of the app that did not download', () => {
+  test.use({ expectedError: /ERR_FAILED|Loading module/ })
+  test('gets a message, and loads on the next try', async ({ student, page }) => {
+    await page.route('**/laterScreens-*', (route) => route.abort())
+    await student.start({ exams: threeExams(), tab: 'exams' })
+    await expect(student.id('crash')).toBeVisible()
+    await page.unrouteAll()
+    await page.getByRole('button', { name: 'Try again' }).click()
+    await expect(student.rows()).toHaveCount(3)
+  })
+})
+
 test.describe('an error in one screen', () => {
-  test.use({ expectedError: 'Planted' })
+  test.use({ expectedError: /Planted/ })
 
   // Both the search and the form's duplicate check normalise text while drawing.
   const plantError = (page) =>

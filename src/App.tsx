@@ -1,4 +1,3 @@
-import { getLocales } from 'expo-localization'
 import { hide, preventAutoHideAsync } from 'expo-splash-screen'
 import { useEffect } from 'react'
 import { I18nextProvider } from 'react-i18next'
@@ -6,13 +5,15 @@ import { CrashGuard } from '@/components/feedback/CrashGuard'
 import { AppFrame } from '@/components/layout/AppFrame'
 import { i18n, languageFor } from '@/languages/i18n'
 import { AppStack } from '@/navigators/AppStack'
-import { declareLanguage, onOutsideWrite } from '@/services/host'
+import { preloadLaterScreens } from '@/navigators/laterScreen'
+import { declareLanguage, deviceLanguage, onOutsideWrite } from '@/services/host'
 import { record, useRecord } from '@/store/record'
 
 /** Runs once, before the first draw. */
 export function prepareApp() {
   void preventAutoHideAsync()
-  const language = languageFor(getLocales()[0].languageCode)
+  void preloadLaterScreens()
+  const language = languageFor(deviceLanguage())
   void i18n.changeLanguage(language)
   declareLanguage(language)
   onOutsideWrite(record.load)

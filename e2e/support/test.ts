@@ -16,6 +16,6 @@ export const test = base.extend({
         complaints.push(request.url())
     })
     await use(new Student(page, url))
-    expect(complaints.filter((text) => !expectedError || !text.includes(expectedError))).toEqual([])
+    expect(complaints.filter((text) => !expectedError?.test(text))).toEqual([])
   }
 })

@@ -3,14 +3,16 @@ import { createStackNavigator } from '@react-navigation/stack'
 import { useTranslation } from 'react-i18next'
 import { CrashGuard } from '@/components/feedback/CrashGuard'
 import { surfaces } from '@/components/layout/surfaces'
-import { ExamFormPage } from '@/screens/ExamFormPage'
-import { ImportPreviewPage } from '@/screens/ImportPreviewPage'
 import { navigationTheme } from '@/theme/libraryThemes'
 import { browserHistory } from './browserHistory'
+import { laterScreen } from './laterScreen'
 import type { StackRoutes } from './routes'
 import { Tabs } from './Tabs'
 
 const Stack = createStackNavigator<StackRoutes>()
+
+const ExamFormPage = laterScreen((screens) => screens.ExamFormPage)
+const ImportPreviewPage = laterScreen((screens) => screens.ImportPreviewPage)
 
 export function AppStack() {
   const { t } = useTranslation()
@@ -30,8 +32,8 @@ export function AppStack() {
         )}
       >
         <Stack.Screen name="Tabs" component={Tabs} />
-        <Stack.Screen name="ExamForm" getComponent={() => ExamFormPage} />
-        <Stack.Screen name="ImportPreview" getComponent={() => ImportPreviewPage} />
+        <Stack.Screen name="ExamForm" component={ExamFormPage} />
+        <Stack.Screen name="ImportPreview" component={ImportPreviewPage} />
       </Stack.Navigator>
     </NavigationContainer>
   )

@@ -4,14 +4,16 @@ import type { ReactNode } from 'react'
 import { CrashGuard } from '@/components/feedback/CrashGuard'
 import { surfaces } from '@/components/layout/surfaces'
 import { Unreachable } from '@/components/layout/Unreachable'
-import { ChartsTab } from '@/screens/ChartsTab'
-import { ExamsTab } from '@/screens/ExamsTab'
 import { HomeTab } from '@/screens/HomeTab'
-import { ProfileTab } from '@/screens/ProfileTab'
+import { laterScreen } from './laterScreen'
 import type { TabRoutes } from './routes'
 import { TabStrip } from './TabStrip'
 
 const Tab = createBottomTabNavigator<TabRoutes>()
+
+const ExamsTab = laterScreen((screens) => screens.ExamsTab)
+const ChartsTab = laterScreen((screens) => screens.ChartsTab)
+const ProfileTab = laterScreen((screens) => screens.ProfileTab)
 
 export function Tabs() {
   return (
@@ -21,10 +23,9 @@ export function Tabs() {
       screenLayout={({ children }) => <TabFrame>{children}</TabFrame>}
     >
       <Tab.Screen name="Home" component={HomeTab} />
-      {/* `getComponent` leaves a tab's modules unloaded until its first visit. */}
-      <Tab.Screen name="Exams" getComponent={() => ExamsTab} />
-      <Tab.Screen name="Charts" getComponent={() => ChartsTab} />
-      <Tab.Screen name="Profile" getComponent={() => ProfileTab} />
+      <Tab.Screen name="Exams" component={ExamsTab} />
+      <Tab.Screen name="Charts" component={ChartsTab} />
+      <Tab.Screen name="Profile" component={ProfileTab} />
     </Tab.Navigator>
   )
 }

@@ -1,9 +1,12 @@
 // What the app needs from the system around it. host.web.ts is the browser's side.
+import { getLocales } from 'expo-localization'
 import { AccessibilityInfo } from 'react-native'
 
 type Stop = () => void
 
 const nothingToStop: Stop = () => undefined
+
+export const deviceLanguage = () => getLocales()[0].languageCode
 
 export const isScreenReaderOn = () => AccessibilityInfo.isScreenReaderEnabled()
 

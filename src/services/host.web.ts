@@ -6,6 +6,9 @@ function listen<Name extends keyof WindowEventMap>(
   return () => window.removeEventListener(name, listener, true)
 }
 
+/** expo-localization would also load number formats, which slows the start by a tenth. */
+export const deviceLanguage = () => navigator.language.split('-')[0] ?? null
+
 /** A browser does not tell. */
 export const isScreenReaderOn = async () => false
 

@@ -3,6 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import Toast, { type ToastConfigParams } from 'react-native-toast-message'
 import { colors, floatingShadow, radii, sizes, space } from '@/theme'
 import { Icon } from '../basics/Icon'
+import { useHasPainted } from '../basics/useHasPainted'
 import { Announcement } from '../feedback/Announcement'
 
 const KINDS = {
@@ -41,7 +42,8 @@ function renderToast({ type, text1 = '', isVisible, props }: ToastConfigParams<{
 const config = { success: renderToast, info: renderToast, error: renderToast }
 
 export function Toasts() {
-  return <Toast config={config} swipeable={false} topOffset={useSafeAreaInsets().top + space.tight} />
+  const { top } = useSafeAreaInsets()
+  return useHasPainted() && <Toast config={config} swipeable={false} topOffset={top + space.tight} />
 }
 
 const styles = StyleSheet.create({

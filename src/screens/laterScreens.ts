@@ -1,0 +1,5 @@
+export { ChartsTab } from './ChartsTab'
+export { ExamFormPage } from './ExamFormPage'
+export { ExamsTab } from './ExamsTab'
+export { ImportPreviewPage } from './ImportPreviewPage'
+export { ProfileTab } from './ProfileTab'
