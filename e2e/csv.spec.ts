@@ -71,7 +71,7 @@ test('a refused file gets its cause, and changes nothing', async ({ student }) =
     [sampleFile('month-first.csv'), 'month-first (06/25/2024 on line 3)'],
     [sampleFile('open-quote.csv'), 'opened on line 3'],
     [sampleFile('two-name-columns.csv'), '“Corso” and “Esame”'],
-    [fileOf(row('A', 35)), 'no valid rows. Line 2: result out of range'],
+    [fileOf(row('A', 35)), 'no valid rows. Line 2: result out of range. Allowed: 18 to 30'],
     [fileOf(...Array(5001).fill(row('A'))), 'more than 5,000 rows'],
     ['x'.repeat(2 * 1024 * 1024 + 1), 'larger than 2 MB']
   ]) {

@@ -9,6 +9,8 @@ const columnText = (column: Column) => i18n.t(`import.column.${column}`)
 export const reasonText = ({ column, problem }: RowError) =>
   i18n.t(`import.problem.${problem}`, { column: column ? columnText(column) : '' })
 
+export const allowedText = ({ column }: RowError) => column && i18n.t(`import.allowed.${column}`)
+
 export const invalidLineText = ({ line, error }: { line: number; error: RowError }) =>
   i18n.t('import.line', { line, reason: reasonText(error) })
 
@@ -31,7 +33,9 @@ export function refusalText(cause: RefusalCause): string {
     case 'monthFirst':
       return i18n.t('import.refusal.monthFirst', { line: cause.line, date: cause.date })
     case 'noValidRows':
-      return i18n.t('import.refusal.noValidRows', { firstError: invalidLineText(cause) })
+      return i18n.t('import.refusal.noValidRows', {
+        firstError: [invalidLineText(cause), allowedText(cause.error)].filter(Boolean).join('. ')
+      })
     default:
       return i18n.t(`import.refusal.${cause.reason}`)
   }

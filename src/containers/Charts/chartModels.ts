@@ -1,7 +1,7 @@
 import { noonOf } from '@/domain/calendarDay'
 import type { ChartSeries } from '@/domain/chartSeries'
-import { EXAM_TYPES } from '@/domain/exam'
-import type { Hundredths } from '@/domain/statistics'
+import { EXAM_TYPES, GRADE_RANGE } from '@/domain/exam'
+import { DEGREE_SCALE, type Hundredths } from '@/domain/statistics'
 import { decimalText } from '@/languages/figures'
 import { i18n } from '@/languages/i18n'
 
@@ -25,6 +25,8 @@ export type LineModel = {
   valueTitle: string
   /** Whether `x` is a time in milliseconds or a place in a sequence. */
   overTime: boolean
+  /** The top of the scale, which the axis does not pass. */
+  fullMarks: number
   points: { x: number; value: Hundredths }[]
 }
 
@@ -52,6 +54,7 @@ export function chartModel(
         xTitle: t('charts.axis.gradedExams'),
         valueTitle: t('stats.weightedMean'),
         overTime: false,
+        fullMarks: GRADE_RANGE.max,
         points: career.map(({ weightedMean }, index) => ({ x: index + 1, value: weightedMean }))
       }
     case 'base':
@@ -60,6 +63,7 @@ export function chartModel(
         xTitle: t('form.date'),
         valueTitle: t('stats.weightedBase'),
         overTime: true,
+        fullMarks: DEGREE_SCALE,
         // A day with several exams has one point: the base at its end.
         points: career
           .filter(({ date }, index) => date !== career[index + 1]?.date)

@@ -6,7 +6,7 @@ import { Choices } from '@/components/form/Choices'
 import { surfaces } from '@/components/layout/surfaces'
 import { chartSeriesOf } from '@/domain/chartSeries'
 import { useRecord } from '@/store/record'
-import { textScale } from '@/theme'
+import { space, textScale } from '@/theme'
 import { chartModel, type ChartName, CHARTS } from './chartModels'
 import { ChartCard } from './components/ChartCard'
 
@@ -41,5 +41,5 @@ export function Charts() {
 }
 
 const styles = StyleSheet.create({
-  segment: { flexBasis: '30%', minWidth: 88 * textScale, paddingHorizontal: 2 }
+  segment: { flexBasis: '30%', minWidth: 88 * textScale, paddingHorizontal: space.choices }
 })

@@ -47,7 +47,10 @@ function visiblePoints(points: Point[]) {
   })
 }
 
-export function linePlot({ points, overTime, xTitle, valueTitle }: LineModel, width: number): Plot {
+export function linePlot(
+  { points, overTime, fullMarks, xTitle, valueTitle }: LineModel,
+  width: number
+): Plot {
   const first = points[0]!
   const last = points[points.length - 1]!
   const values = points.map(({ value }) => value)
@@ -57,7 +60,7 @@ export function linePlot({ points, overTime, xTitle, valueTitle }: LineModel, wi
   // A flat line at a whole number still needs an axis around it.
   const margin = lowest === highest ? 100 : 0
   const { y, left, labels, grid, baseline } = uprightAxis(
-    roundScale((lowest - margin) / 100, (highest + margin) / 100),
+    roundScale((lowest - margin) / 100, Math.min(fullMarks, (highest + margin) / 100)),
     width
   )
   const x = scaleLinear([first.x, last.x], [left + INSET, width - INSET])

@@ -81,7 +81,7 @@ export function ExamForm({ original, onSaved, onBack }: Props) {
           selected={draft.resultKind}
           onChoose={(resultKind) => change({ resultKind })}
         />
-        {draft.resultKind === 'grade' && <GradeField form={form} onDone={saveAndLeave} />}
+        {draft.resultKind === 'grade' && <GradeField form={form} onSubmit={saveAndLeave} />}
         <DraftEffect draft={draft} examId={id} />
         <Labelled {...date}>
           <DayInput

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { Keyboard, Platform, StyleSheet, View } from 'react-native'
 import { FieldEntry } from '@/components/form/FieldEntry'
 import { Labelled } from '@/components/form/Labelled'
 import { StepButton } from '@/components/form/StepButton'
@@ -10,7 +10,7 @@ import { allowsLode, stepGrade } from '@/domain/examDraft'
 import { space, textScale } from '@/theme'
 import type { ExamDraftForm } from '../hooks/useExamForm'
 
-export function GradeField({ form, onDone }: { form: ExamDraftForm; onDone: () => void }) {
+export function GradeField({ form, onSubmit }: { form: ExamDraftForm; onSubmit: () => void }) {
   const { t } = useTranslation()
   const field = { ...form.typed('grade'), label: t('form.grade') }
   const step = (direction: 1 | -1) => form.change({ grade: stepGrade(form.draft.grade, direction) })
@@ -30,7 +30,8 @@ export function GradeField({ form, onDone }: { form: ExamDraftForm; onDone: () =
             inputMode="numeric"
             placeholder={`${GRADE_RANGE.min}–${GRADE_RANGE.max}`}
             selectTextOnFocus
-            onSubmitEditing={onDone}
+            // A browser's Enter submits a form. A phone's Done only puts the keypad away, to reach the fields below.
+            onSubmitEditing={Platform.OS === 'web' ? onSubmit : Keyboard.dismiss}
             style={styles.input}
           />
           <StepButton testID="grade-up" icon="add" label={t('form.raiseGrade')} onStep={() => step(1)} />

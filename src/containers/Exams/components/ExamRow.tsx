@@ -56,11 +56,8 @@ export const ExamRow = memo(function ExamRow({
             gesture.current = 'longPress'
             askToDelete()
           }}
-          onTouchEnd={(event) => {
-            if (gesture.current !== 'longPress') return
-            gesture.current = null
-            event.preventDefault()
-          }}
+          onTouchStart={() => (gesture.current = null)}
+          onTouchEnd={(event) => gesture.current === 'longPress' && event.preventDefault()}
           style={[surfaces.card, highlighted && styles.highlighted]}
         >
           <ExamSummary exam={exam} />

@@ -1,10 +1,9 @@
 import { memo, type ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 import { FlatList, StyleSheet, View } from 'react-native'
 import { Words } from '@/components/basics/Words'
 import { useRowHeights } from '@/components/lists/useRowHeights'
 import type { InvalidRow } from '@/domain/csv/importExams'
-import { invalidLineText } from '@/languages/importText'
+import { allowedText, invalidLineText } from '@/languages/importText'
 import { colors, radii, space, textScale } from '@/theme'
 import { excerpt } from '../excerpt'
 
@@ -33,7 +32,6 @@ export function InvalidLines({ rows, children }: { rows: InvalidRow[]; children:
 type LineProps = { row: InvalidRow; onMeasure: (row: InvalidRow, height: number) => void }
 
 const InvalidLine = memo(function InvalidLine({ row, onMeasure }: LineProps) {
-  const { t } = useTranslation()
   return (
     <View
       testID="import-invalid-row"
@@ -46,7 +44,7 @@ const InvalidLine = memo(function InvalidLine({ row, onMeasure }: LineProps) {
       </Words>
       {row.error.column && (
         <Words font="meta" color="error">
-          {t(`import.allowed.${row.error.column}`)}
+          {allowedText(row.error)}
         </Words>
       )}
       <Words font="meta" color="textSecondary">

@@ -125,6 +125,10 @@ describe('layout', () => {
     })
   })
 
+  test('a quoted line break is kept as it is', async () => {
+    expect((await read(`${HEADER}\r\n${ROW}"a\r\nb"\r\n`)).exams[0].notes).toBe('a\r\nb')
+  })
+
   test('lines are counted as an editor counts them', async () => {
     const { invalidRows } = await read(`Titolo\r\n\r\n${HEADER}\r\n${ROW}"a\r\nb"\r\n\r\nFisica`)
     expect(invalidRows).toMatchObject([{ line: 7, raw: 'Fisica' }])

@@ -1,0 +1,61 @@
+// Takes the README's pictures from the exported web build.
+import { chromium } from '@playwright/test'
+import { browserLaunchOptions } from './lib/chromium'
+import { serveFolder } from './lib/staticServer'
+
+const SAMPLE_RECORD = `name,date,credits,result,course_year,type
+Analisi I,2024-01-22,12,24,1,mandatory
+Geometria,2024-02-12,6,27,1,mandatory
+Fondamenti di informatica,2024-06-11,9,30L,1,mandatory
+Fisica I,2024-07-03,9,25,1,mandatory
+Chimica,2024-09-09,6,26,1,mandatory
+Analisi II,2025-01-20,9,27,2,mandatory
+Inglese B2,2025-02-04,3,idoneita,2,other
+Probabilità e statistica,2025-02-17,6,29,2,mandatory
+Basi di dati,2025-06-09,9,30L,2,mandatory
+Economia aziendale,2025-07-01,6,28,2,elective`
+
+async function main() {
+  const server = await serveFolder('dist')
+  const browser = await chromium.launch(browserLaunchOptions())
+  const page = await browser.newPage({
+    viewport: { width: 390, height: 720 },
+    deviceScaleFactor: 2,
+    locale: 'en-GB'
+  })
+  const id = (testId: string) => page.getByTestId(testId)
+
+  async function shoot(name: string) {
+    await id('toast').waitFor({ state: 'hidden' })
+    await page.screenshot({ path: `docs/screenshots/${name}.png` })
+  }
+
+  await page.goto(server.url)
+  await id('tab-profile').click()
+  await id('field-faculty').fill('Ingegneria')
+  await id('degreeType-bachelor').click()
+  await id('field-requiredCredits').fill('180')
+  await id('save-profile').click()
+
+  await id('tab-exams').click()
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), id('empty-import').click()])
+  await chooser.setFiles({ name: 'exams.csv', mimeType: 'text/csv', buffer: Buffer.from(SAMPLE_RECORD) })
+  await id('import-append').click()
+  await shoot('exams')
+  await id('tab-home').click()
+  await shoot('home')
+  await id('tab-charts').click()
+  await shoot('charts')
+
+  await id('tab-exams').click()
+  await id('add-exam').click()
+  await id('field-name').fill('Reti di calcolatori')
+  await id('credits-9').click()
+  await id('field-grade').fill('30')
+  await shoot('form')
+
+  await browser.close()
+  server.close()
+}
+
+void main()
