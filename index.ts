@@ -1,5 +1,6 @@
 import { registerRootComponent } from 'expo'
 import { App, prepareApp } from './src/App'
 
-void prepareApp()
+// Expo goes first, as it sets up the `import()` that preparing needs. The first draw comes after both.
 registerRootComponent(App)
+void prepareApp()

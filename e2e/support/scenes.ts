@@ -2,7 +2,7 @@ import { expect } from '@playwright/test'
 import { anExam, career, IDONEITA, RICONOSCIUTO, sampleFile } from './samples'
 
 const LONG_NAME =
-  'Istituzioni di diritto pubblico comparato e dell’Unione europea '.repeat(2).slice(0, 119) + 'x'
+  'Istituzioni di diritto pubblico comparato e dell’Unione europea, con laboratorio di analisi delle fonti e dei casi (A–L)'
 
 /** The widest content: a 120-character name, the longest result and a base of 110.00. */
 const exams = () => [

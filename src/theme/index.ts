@@ -1,4 +1,4 @@
 export { type ColorName, colors, floatingShadow } from './colors'
 export { radii, sizes, space } from './metrics'
 export { textScale } from './textScale'
-export { type FontName, fonts, hasLargeText, systemFontFamily } from './typography'
+export { type FontName, fonts, hasLargeText, HERO_MAX_SCALE, systemFontFamily } from './typography'

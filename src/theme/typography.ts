@@ -4,13 +4,16 @@ import { styleTextScale, textScale } from './textScale'
 
 export const hasLargeText = textScale > 1.2
 
-const font = (size: number, fontWeight: TextStyle['fontWeight']) => ({
-  fontSize: scaled(size) * styleTextScale,
+/** The hero's figures are large already, and 110.00 must fit on one line. */
+export const HERO_MAX_SCALE = 1.5
+
+const font = (size: number, fontWeight: TextStyle['fontWeight'], maxScale = Infinity) => ({
+  fontSize: scaled(size) * Math.min(styleTextScale, maxScale),
   fontWeight
 })
 
 export const fonts = {
-  hero: font(36, '800'),
+  hero: font(36, '800', HERO_MAX_SCALE),
   figure: font(20, '800'),
   tabTitle: font(20, '600'),
   pageTitle: font(16, '600'),

@@ -4,6 +4,7 @@ import type { ColorName } from '@/theme'
 import type { BarModel } from './chartModels'
 import {
   AXIS_ROOM,
+  BOLD,
   type Label,
   LABEL_GAP,
   LABEL_SIZE,
@@ -27,6 +28,8 @@ const FEWEST_ROWS = 6
 /** The last bar of a group has the strong colour. */
 export const barColor = (index: number, count: number): ColorName =>
   index === count - 1 ? 'primary' : 'primarySoft'
+
+const textOf = ({ text }: { text: string }) => text
 
 /** Places the groups, and the bars within them, along one direction. */
 function slots({ groups, legend }: BarModel, start: number, end: number) {
@@ -56,8 +59,7 @@ function valueScale({ groups }: BarModel) {
 function columns(model: BarModel, width: number) {
   const { y, left, labels, grid, baseline } = uprightAxis(valueScale(model), width)
   const { slot, step, thickness, categories, bars } = slots(model, left, width)
-  const textOf = ({ text }: { text: string }) => text
-  if (widest(bars.map(textOf)) > slot || widest(categories.map(textOf)) > step) return null
+  if (BOLD * widest(bars.map(textOf)) > slot || widest(categories.map(textOf)) > step) return null
 
   return {
     height: PLOT_HEIGHT,
@@ -83,12 +85,15 @@ function columns(model: BarModel, width: number) {
 
 function rows(model: BarModel, width: number) {
   const barCount = model.groups.length * (model.legend?.length ?? 1)
-  const base = Math.max(FEWEST_ROWS, barCount) * ROW_HEIGHT
+  const nameWidth = widest(model.groups.map(({ label }) => label)) + LABEL_GAP
+  // Names that would take half of the width stand above their bars.
+  const namesAbove = nameWidth > width / 2
+  const base = Math.max(FEWEST_ROWS, barCount * (namesAbove ? 3 : 1)) * ROW_HEIGHT
   const { thickness, categories, bars } = slots(model, 0, base)
   const { scale, ticks } = valueScale(model)
-  const left = widest(categories.map(({ text }) => text)) + LABEL_GAP
-  const room = Math.max(widest(bars.map(({ text }) => text)) + LABEL_GAP, widthOf(String(ticks.at(-1))) / 2)
-  const x = scale.range([left, Math.max(left + LABEL_SIZE, width - room)])
+  const left = namesAbove ? widthOf('0') : nameWidth
+  const room = Math.max(BOLD * widest(bars.map(textOf)) + LABEL_GAP, widthOf(String(ticks.at(-1))) / 2)
+  const x = scale.range([left, width - room])
 
   return {
     height: base + AXIS_ROOM,
@@ -104,12 +109,11 @@ function rows(model: BarModel, width: number) {
     })),
     labels: [
       ...withoutCrowding(ticks.map((tick) => labelUnder(base, x(tick), String(tick)))),
-      ...categories.map(({ centre, text }): Label => ({
-        x: left - LABEL_GAP,
-        y: centre,
-        text,
-        anchor: 'end'
-      })),
+      ...categories.map(({ centre, text }): Label =>
+        namesAbove
+          ? { x: left + LABEL_GAP / 2, y: centre - thickness / 2 - LABEL_SIZE * 0.75, text, anchor: 'start' }
+          : { x: left - LABEL_GAP, y: centre, text, anchor: 'end' }
+      ),
       ...bars.map(({ centre, value, text }): Label => {
         return { x: x(value) + LABEL_GAP / 2, y: centre, text, anchor: 'start', strong: value > 0 }
       })

@@ -34,7 +34,10 @@ export const AXIS_ROOM = 2 * LABEL_SIZE
 export const PLOT_BASE = PLOT_HEIGHT - AXIS_ROOM
 
 /** SVG cannot measure text before drawing it. System fonts stay under this width. */
-export const widthOf = (text: string) => text.length * LABEL_SIZE * 0.6
+export const widthOf = (text: string) => text.length * LABEL_SIZE * 0.64
+
+/** How much wider bold text can be. */
+export const BOLD = 1.1
 
 export const widest = (texts: string[]) => Math.max(...texts.map(widthOf))
 

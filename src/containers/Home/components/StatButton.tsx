@@ -5,7 +5,7 @@ import { Tappable } from '@/components/basics/Tappable'
 import { Words } from '@/components/basics/Words'
 import type { Stats } from '@/domain/statistics'
 import { spokenStat, statText } from '@/languages/figures'
-import { space } from '@/theme'
+import { HERO_MAX_SCALE, space } from '@/theme'
 
 export type StatsProps = { stats: Stats; onExplain: (field: keyof Stats) => void }
 
@@ -30,7 +30,12 @@ export function StatButton({ stats, field, onExplain, inHero, style, children }:
       <Words font="meta" color={inHero ? 'onPrimary' : 'textSecondary'}>
         {label}
       </Words>
-      <Words testID={`stat-${field}`} font={inHero ? 'hero' : 'figure'} color={inHero ? 'onPrimary' : 'text'}>
+      <Words
+        testID={`stat-${field}`}
+        font={inHero ? 'hero' : 'figure'}
+        maxFontSizeMultiplier={inHero ? HERO_MAX_SCALE : undefined}
+        color={inHero ? 'onPrimary' : 'text'}
+      >
         {statText(stats, field)}
       </Words>
       {children}
