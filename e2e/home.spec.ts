@@ -64,7 +64,11 @@ test('a reload stays on the tab', async ({ student, page }) => {
 
 test('every screen works with the network off', async ({ student, page, context }) => {
   await student.start()
-  await page.waitForLoadState('networkidle')
+  await page.waitForFunction(() =>
+    ['laterScreens', 'Ionicons'].every((part) =>
+      performance.getEntriesByType('resource').some(({ name }) => name.includes(part))
+    )
+  )
   await context.setOffline(true)
   await student.addExam({ name: 'Analisi I', credits: 9, grade: 28 })
   await student.tap('tab-charts')

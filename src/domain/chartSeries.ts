@@ -12,7 +12,7 @@ import {
 } from './statistics'
 
 /** The running figures after one graded exam. */
-export type CareerPoint = { date: CalendarDay; weightedMean: Hundredths; weightedBase: Hundredths }
+type CareerPoint = { date: CalendarDay; weightedMean: Hundredths; weightedBase: Hundredths }
 
 export type ChartSeries = {
   career: CareerPoint[]

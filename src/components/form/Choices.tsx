@@ -3,7 +3,7 @@ import { colors, radii, sizes, space } from '@/theme'
 import { Tappable } from '../basics/Tappable'
 import { Words } from '../basics/Words'
 
-export type Choice<Value> = { value: Value; label: string; spoken?: string; testID: string }
+type Choice<Value> = { value: Value; label: string; spoken?: string; testID: string }
 
 type Props<Value> = {
   testID?: string

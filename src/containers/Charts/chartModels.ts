@@ -8,7 +8,7 @@ import { i18n } from '@/languages/i18n'
 export const CHARTS = ['career', 'grades', 'years', 'types', 'averages', 'base'] as const
 export type ChartName = (typeof CHARTS)[number]
 
-export type Bar = { value: number; text: string }
+type Bar = { value: number; text: string }
 
 export type BarModel = {
   kind: 'bars'

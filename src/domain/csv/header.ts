@@ -11,7 +11,7 @@ import {
   OPTIONAL_COLUMNS
 } from './spellings'
 
-export type HeaderPlace = { offset: number; line: number; delimiter: Delimiter }
+type HeaderPlace = { offset: number; line: number; delimiter: Delimiter }
 
 export type ColumnLayout = {
   indexOf: Partial<Record<Column, number>>

@@ -1,4 +1,4 @@
-export type FaultCode = 'writeFailed' | 'unreadable' | 'tooManyExams' | 'tooManyBytes' | 'examGone'
+type FaultCode = 'writeFailed' | 'unreadable' | 'tooManyExams' | 'tooManyBytes' | 'examGone'
 
 /** A change to the record did not happen. */
 export class RecordFault extends Error {
