@@ -130,6 +130,17 @@ test.describe('the saved row is in view', () => {
     await expect(student.row('Chimica')).toBeInViewport({ ratio: 1 })
   })
 
+  test('as the oldest of all, clear of the "+"', async ({ student }) => {
+    await student.start({ exams: manyExams(400) })
+    await student.addExam({ ...CHIMICA, date: '1999-01-01' })
+    await expect(student.row('Chimica')).toBeInViewport({ ratio: 1 })
+    const [row, add] = [
+      await student.row('Chimica').boundingBox(),
+      await student.id('add-exam').boundingBox()
+    ]
+    expect(row.y + row.height).toBeLessThanOrEqual(add.y)
+  })
+
   test('when the form was opened from Home', async ({ student }) => {
     await student.start()
     await student.tap('add-first-exam')

@@ -42,6 +42,15 @@ test('deleting from a changed form asks once', async ({ student }) => {
   await expect(student.rows()).toHaveText([/Inglese/, /Analisi/])
 })
 
+test('the browser’s Forward to a deleted exam says that it is gone', async ({ student, page }) => {
+  await editFisica(student)
+  await student.tap('delete-exam')
+  await student.tap('confirm-accept')
+  await expect(page).toHaveURL(/Exams/)
+  await page.goForward()
+  await expect(student.id('exam-gone')).toBeVisible()
+})
+
 test('saving an exam that is already gone says so', async ({ student, page }) => {
   await editFisica(student)
   await student.fill({ grade: 27 })

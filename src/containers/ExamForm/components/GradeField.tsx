@@ -29,7 +29,6 @@ export function GradeField({ form, onSubmit }: { form: ExamDraftForm; onSubmit: 
             {...field}
             inputMode="numeric"
             placeholder={`${GRADE_RANGE.min}–${GRADE_RANGE.max}`}
-            selectTextOnFocus
             // A browser's Enter submits a form. A phone's Done only puts the keypad away, to reach the fields below.
             onSubmitEditing={Platform.OS === 'web' ? onSubmit : Keyboard.dismiss}
             style={styles.input}
