@@ -3,6 +3,8 @@ import { layoutFaults } from './support/layoutFaults'
 import { SCENES } from './support/scenes'
 import { expect, test } from './support/test'
 
+test.use({ expectedError: /Planted/ })
+
 for (const [name, reach] of Object.entries(SCENES)) {
   test(`${name}: axe finds nothing serious`, async ({ student, page }) => {
     await reach(student)

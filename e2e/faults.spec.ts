@@ -122,32 +122,21 @@ test.describe('a part of the app that did not download', () => {
 test.describe('an error in one screen', () => {
   test.use({ expectedError: /Planted/ })
 
-  // Both the search and the form's duplicate check normalise text while drawing.
-  const plantError = (page) =>
-    page.evaluate(() => {
-      window.realNormalize = String.prototype.normalize
-      Object.assign(String.prototype, {
-        normalize() {
-          throw new Error('Planted')
-        }
-      })
-    })
-
   test('leaves the other tabs, and a way to try again', async ({ student, page }) => {
     await student.start({ exams: threeExams() })
-    await plantError(page)
+    const mend = await student.plantError()
     await student.tap('tab-exams')
     await expect(student.id('crash')).toContainText('Something went wrong')
     await student.expectStats({ takenCount: 3 })
-    await page.evaluate(() => void Object.assign(String.prototype, { normalize: window.realNormalize }))
+    await mend()
     await student.tap('tab-exams')
     await page.getByRole('button', { name: 'Try again' }).click()
     await expect(student.rows()).toHaveCount(3)
   })
 
-  test('leaves a way back from the form', async ({ student, page }) => {
+  test('leaves a way back from the form', async ({ student }) => {
     await student.start()
-    await plantError(page)
+    await student.plantError()
     await student.tap('add-first-exam')
     await student.id('crash').getByRole('button', { name: 'Back' }).click()
     await expect(student.id('add-first-exam')).toBeVisible()

@@ -30,21 +30,30 @@ const scene =
 const shows = (testId) => (student) => expect(student.id(testId).first()).toBeVisible()
 const fills = (values) => (student) => student.fill(values)
 const imports = (name) => (student) => student.importFile(sampleFile(name))
+const tapsLastButtonOf = (testId) => (student) => student.id(testId).last().getByRole('button').last().click()
 const holdsLongRow = (student) => student.row(LONG_NAME).click({ delay: 700, position: { x: 20, y: 20 } })
 
 const filled = { exams: exams(), profile }
 const list = { ...filled, tab: 'exams' }
+const damaged = { exams: JSON.stringify([...exams(), 7]), tab: 'exams' }
+
+const afterFailedRead =
+  (...steps) =>
+  async (student) => {
+    await student.breakNextRead()
+    await scene(filled, ...steps)(student)
+  }
 
 /** Every screen and dialog, by name. */
 export const SCENES = {
   'empty Home': scene({}),
   Home: scene(filled),
   'a statistic’s working': scene(filled, 'stat-weightedBase', shows('working')),
-  'damage notice': scene({ exams: JSON.stringify([...exams(), 7]), tab: 'exams' }, shows('damaged-exams')),
-  'unreadable notice': async (student) => {
-    await student.breakNextRead()
-    await scene(filled, shows('unreadable'))(student)
-  },
+  'damage notice': scene(damaged, shows('damaged-exams')),
+  'discard question': scene(damaged, tapsLastButtonOf('damaged-exams'), shows('confirm-accept')),
+  'unreadable notice': afterFailedRead(shows('unreadable')),
+  'reset question': afterFailedRead(tapsLastButtonOf('unreadable'), shows('confirm-word')),
+  'error in a screen': scene({}, (student) => student.plantError(), 'add-first-exam', shows('crash')),
   'empty list': scene({ tab: 'exams' }, shows('no-exams')),
   list: scene(list, shows('exam-row')),
   'no matches': scene(list, (student) => student.id('exam-search').fill('zzz'), shows('no-matches')),
@@ -58,6 +67,15 @@ export const SCENES = {
   'ungraded form': scene(list, 'add-exam', fills({ credits: 3, resultKind: 'riconosciuto' })),
   'form errors': scene(list, 'add-exam', fills({ credits: 45 }), 'save-exam', shows('error-name')),
   'edit form': scene(list, (student) => student.rows().first().click(), shows('delete-exam')),
+  'deleted exam’s form': scene(
+    list,
+    (student) => student.rows().first().click(),
+    'delete-exam',
+    'confirm-accept',
+    (student) => expect(student.page).toHaveURL(/Exams/),
+    (student) => student.page.goForward(),
+    shows('exam-gone')
+  ),
   'leave question': scene(list, 'add-exam', fills({ name: 'Fisica' }), 'go-back', shows('confirm-accept')),
   toast: scene(list, 'add-exam', fills({ name: 'Fisica I', credits: 6, grade: 27 }), 'save-exam', (student) =>
     expect(student.id('toast'))
@@ -72,6 +90,12 @@ export const SCENES = {
     ])
   ),
   profile: scene({ ...filled, tab: 'profile' }, shows('save-profile')),
+  'profile errors': scene(
+    { tab: 'profile' },
+    fills({ enrolmentYear: 1900, requiredCredits: 401 }),
+    'save-profile',
+    shows('error-requiredCredits')
+  ),
   'import preview': scene(list, imports('bad-rows.csv'), shows('import-invalid-row')),
   'replace question': scene(list, imports('clean.csv'), 'import-replace', shows('confirm-accept')),
   'import refusal': scene(list, imports('windows-1252.csv'), shows('import-refused'))

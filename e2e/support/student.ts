@@ -136,6 +136,20 @@ export class Student {
       }
     })
 
+  /** Makes the list and the form throw "Planted" as they draw, until the returned function is called. */
+  async plantError() {
+    await this.page.evaluate(() => {
+      window.realNormalize = String.prototype.normalize
+      Object.assign(String.prototype, {
+        normalize() {
+          throw new Error('Planted')
+        }
+      })
+    })
+    return () =>
+      this.page.evaluate(() => void Object.assign(String.prototype, { normalize: window.realNormalize }))
+  }
+
   /** Sets the browser's font size to twice its default. Call it before `start`. */
   async doubleTextSize() {
     const cdp = await this.page.context().newCDPSession(this.page)

@@ -1,7 +1,9 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
 import { Message } from '@/components/feedback/Message'
 import { Page } from '@/components/layout/Page'
+import { surfaces } from '@/components/layout/surfaces'
 import { TitleBar } from '@/components/layout/TitleBar'
 import { ExamForm } from '@/containers/ExamForm'
 import type { PageProps } from '@/navigators/routes'
@@ -18,7 +20,9 @@ export function ExamFormPage({ navigation, route }: PageProps<'ExamForm'>) {
     return (
       <Page pushed>
         <TitleBar title={t('form.editTitle')} onBack={navigation.goBack} />
-        <Message testID="exam-gone" picture="trash-outline" title={t('fault.examGone')} />
+        <View style={surfaces.content}>
+          <Message testID="exam-gone" picture="trash-outline" title={t('fault.examGone')} />
+        </View>
       </Page>
     )
   }
