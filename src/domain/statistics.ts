@@ -79,9 +79,9 @@ export function statsOf(exams: readonly ExamScore[], change: { without?: ExamSco
 export const hundredthsText = (value: Hundredths, decimalMark = '.') =>
   `${Math.floor(value / 100)}${decimalMark}${String(value % 100).padStart(2, '0')}`
 
-/** The statistics as they are shown: counts as numbers, the rest with two decimals or null. */
-export function printableStats(stats: Stats, decimalMark?: string) {
-  const text = (value: Hundredths | null) => (value === null ? null : hundredthsText(value, decimalMark))
+/** The statistics for a report in no language: counts as numbers, the rest with two decimals or null. */
+export function printableStats(stats: Stats) {
+  const text = (value: Hundredths | null) => (value === null ? null : hundredthsText(value))
   return {
     ...stats,
     arithmeticMean: text(stats.arithmeticMean),

@@ -6,7 +6,7 @@ function listen<Name extends keyof WindowEventMap>(
   return () => window.removeEventListener(name, listener, true)
 }
 
-/** expo-localization would also load number formats, which slows the start by a tenth. */
+/** expo-localization would also load number formats, which slows the start. */
 export const deviceLanguage = () => navigator.language.split('-')[0] ?? null
 
 /** A browser does not tell. */

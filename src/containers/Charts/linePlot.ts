@@ -11,17 +11,19 @@ import {
   PLOT_HEIGHT,
   type Point,
   roundScale,
+  TICK_COUNT,
   uprightAxis,
   widthOf,
   withoutCrowding
 } from './plot'
 
-const TICK_COUNT = 5
 const MOST_DOTS = 45
 const INSET = 2 * LABEL_GAP
 
 const sequenceTicks = (first: number, last: number) =>
-  [...new Set(scaleLinear().domain([first, last]).ticks(TICK_COUNT))]
+  scaleLinear()
+    .domain([first, last])
+    .ticks(TICK_COUNT)
     .filter(Number.isInteger)
     .map((at) => ({ at, text: String(at) }))
 

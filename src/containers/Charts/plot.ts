@@ -1,7 +1,7 @@
 import { scaleLinear } from 'd3-scale'
 import { type ColorName, textScale } from '@/theme'
 
-// A plot is plain geometry, so that one component draws every chart and tests need no screen.
+// A plot is plain geometry, so that one component draws every chart.
 
 export type Label = {
   x: number
@@ -26,6 +26,7 @@ export type Plot = {
   line?: { points: Point[]; dots: Point[] }
 }
 
+export const TICK_COUNT = 5
 export const LABEL_SIZE = 11 * textScale
 export const LABEL_GAP = 6
 export const PLOT_HEIGHT = 210 + 3 * LABEL_SIZE
@@ -42,11 +43,11 @@ export const BOLD = 1.1
 export const widest = (texts: string[]) => Math.max(...texts.map(widthOf))
 
 /** A scale over whole, round ticks that enclose the values. */
-export function roundScale(lowest: number, highest: number, tickCount = 5) {
+export function roundScale(lowest: number, highest: number) {
   const scale = scaleLinear()
     .domain([Math.floor(lowest), Math.ceil(highest)])
-    .nice(tickCount)
-  return { scale, ticks: scale.ticks(tickCount).filter(Number.isInteger) }
+    .nice(TICK_COUNT)
+  return { scale, ticks: scale.ticks(TICK_COUNT).filter(Number.isInteger) }
 }
 
 /** The tick labels and grid lines of an upright value axis, and where the plot starts beside them. */

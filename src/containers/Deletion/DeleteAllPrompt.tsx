@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next'
 import { Words } from '@/components/basics/Words'
 import { Confirmation } from '@/components/overlays/Confirmation'
-import { showToast } from '@/components/overlays/Toasts'
 import { record, useRecord } from '@/store/record'
 import { attempt } from '../shared/attempt'
 
@@ -11,7 +10,7 @@ export function DeleteAllPrompt({ onClose }: { onClose: () => void }) {
   const hasDamage = useRecord((state) => state.trouble.damaged.includes('exams'))
 
   async function deleteAll() {
-    if (await attempt(record.deleteAllExams())) showToast('success', t('deletion.allDone'))
+    await attempt(record.deleteAllExams(), t('deletion.allDone'))
     onClose()
   }
 

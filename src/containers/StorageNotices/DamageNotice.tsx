@@ -23,7 +23,7 @@ export function DamageNotice({ part }: { part: RecordPart }) {
   )
 
   async function discard() {
-    if (await attempt(record.discardDamaged(part))) showToast('success', t('trouble.discarded'))
+    await attempt(record.discardDamaged(part), t('trouble.discarded'))
     setAsking(false)
   }
 

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next'
 import { Button } from '@/components/basics/Button'
 import { Words } from '@/components/basics/Words'
 import { Confirmation } from '@/components/overlays/Confirmation'
-import { showToast } from '@/components/overlays/Toasts'
 import type { StorageTrouble } from '@/services/storage/recordStorage'
 import { record } from '@/store/record'
 import { attempt } from '../shared/attempt'
@@ -15,7 +14,7 @@ export function UnreadableNotice({ parts }: { parts: StorageTrouble['unreadable'
   const title = parts.map((part) => t(`trouble.unreadable.${part}`)).join('. ')
 
   async function reset() {
-    if (await attempt(record.resetUnreadable())) showToast('success', t('trouble.resetDone'))
+    await attempt(record.resetUnreadable(), t('trouble.resetDone'))
     setAsking(false)
   }
 

@@ -4,10 +4,15 @@ import { largeNumberText } from '@/languages/figures'
 import { i18n } from '@/languages/i18n'
 import { RecordFault } from '@/services/storage/recordFault'
 
-/** Waits for a change to the record. If it fails, shows why and resolves to null. */
-export async function attempt<Result>(change: Promise<Result>): Promise<{ result: Result } | null> {
+/** Waits for a change to the record. Shows `doneText` if it succeeds. If it fails, shows why and resolves to null. */
+export async function attempt<Result>(
+  change: Promise<Result>,
+  doneText?: string
+): Promise<{ result: Result } | null> {
   try {
-    return { result: await change }
+    const result = await change
+    if (doneText) showToast('success', doneText)
+    return { result }
   } catch (error) {
     const code = error instanceof RecordFault ? error.code : 'writeFailed'
     const limits = { exams: largeNumberText(MAX_EXAMS), bytes: largeNumberText(MAX_STORED_BYTES) }

@@ -15,8 +15,12 @@ export const examsFormat: StoredFormat<readonly Exam[]> = {
   salvage(json) {
     if (!Array.isArray(json)) return { value: [], damaged: true }
     const ids = new Set<string>()
-    // A repeated id counts as damage, since deleting one such exam would delete both.
-    const value = json.filter((entry): entry is Exam => isExam(entry) && ids.size < ids.add(entry.id).size)
+    const value = json.filter((entry): entry is Exam => {
+      // A repeated id counts as damage, since an id must lead to one exam.
+      if (!isExam(entry) || ids.has(entry.id)) return false
+      ids.add(entry.id)
+      return true
+    })
     return { value, damaged: value.length < json.length }
   }
 }

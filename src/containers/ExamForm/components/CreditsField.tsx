@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Choices } from '@/components/form/Choices'
-import { FieldEntry } from '@/components/form/FieldEntry'
 import { Labelled } from '@/components/form/Labelled'
 import { surfaces } from '@/components/layout/surfaces'
 import { CREDITS_RANGE } from '@/domain/exam'
 import { readWholeNumber } from '@/domain/text'
-import { space, textScale } from '@/theme'
+import { space } from '@/theme'
 import type { ExamDraftForm } from '../hooks/useExamForm'
+import { RangeEntry } from './RangeEntry'
 
 const COMMON_CREDITS = [3, 6, 9, 12]
 
@@ -24,13 +24,7 @@ export function CreditsField({ form }: { form: ExamDraftForm }) {
   return (
     <Labelled {...field}>
       <View style={[surfaces.wrappingRow, styles.row]}>
-        <FieldEntry
-          {...field}
-          inputMode="numeric"
-          placeholder={`${CREDITS_RANGE.min}–${CREDITS_RANGE.max}`}
-          next={graded ? 'grade' : 'date'}
-          style={styles.input}
-        />
+        <RangeEntry {...field} range={CREDITS_RANGE} next={graded ? 'grade' : 'date'} />
         <Choices
           label={field.label}
           choices={COMMON_CREDITS.map((count) => ({
@@ -49,6 +43,5 @@ export function CreditsField({ form }: { form: ExamDraftForm }) {
 }
 
 const styles = StyleSheet.create({
-  row: { gap: space.small },
-  input: { width: 16 + 60 * textScale, paddingHorizontal: space.tight, textAlign: 'center' }
+  row: { gap: space.small }
 })

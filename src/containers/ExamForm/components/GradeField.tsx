@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next'
 import { Keyboard, Platform, StyleSheet, View } from 'react-native'
-import { FieldEntry } from '@/components/form/FieldEntry'
 import { Labelled } from '@/components/form/Labelled'
 import { StepButton } from '@/components/form/StepButton'
 import { Toggle } from '@/components/form/Toggle'
 import { surfaces } from '@/components/layout/surfaces'
 import { GRADE_RANGE } from '@/domain/exam'
 import { allowsLode, stepGrade } from '@/domain/examDraft'
-import { space, textScale } from '@/theme'
+import { space } from '@/theme'
 import type { ExamDraftForm } from '../hooks/useExamForm'
+import { RangeEntry } from './RangeEntry'
 
 export function GradeField({ form, onSubmit }: { form: ExamDraftForm; onSubmit: () => void }) {
   const { t } = useTranslation()
@@ -25,13 +25,11 @@ export function GradeField({ form, onSubmit }: { form: ExamDraftForm; onSubmit: 
             label={t('form.lowerGrade')}
             onStep={() => step(-1)}
           />
-          <FieldEntry
+          <RangeEntry
             {...field}
-            inputMode="numeric"
-            placeholder={`${GRADE_RANGE.min}–${GRADE_RANGE.max}`}
+            range={GRADE_RANGE}
             // A browser's Enter submits a form. A phone's Done only puts the keypad away, to reach the fields below.
             onSubmitEditing={Platform.OS === 'web' ? onSubmit : Keyboard.dismiss}
-            style={styles.input}
           />
           <StepButton testID="grade-up" icon="add" label={t('form.raiseGrade')} onStep={() => step(1)} />
         </View>
@@ -50,6 +48,5 @@ export function GradeField({ form, onSubmit }: { form: ExamDraftForm; onSubmit: 
 
 const styles = StyleSheet.create({
   row: { justifyContent: 'space-between' },
-  stepper: { flexDirection: 'row', gap: space.choices },
-  input: { width: 16 + 60 * textScale, paddingHorizontal: space.tight, textAlign: 'center' }
+  stepper: { flexDirection: 'row', gap: space.choices }
 })

@@ -33,16 +33,19 @@ export const ExamRow = memo(function ExamRow({
   // The end of a swipe also arrives as a press, and the end of a long touch as a click on the dialog that it opened.
   const gesture = useRef<'swipe' | 'longPress' | null>(null)
 
+  function startSwipe() {
+    gesture.current = 'swipe'
+    actions.open(exam.id)
+  }
+
+  function endSwipe(staysOpen: boolean) {
+    setTimeout(() => (gesture.current = null))
+    if (!staysOpen) actions.close()
+  }
+
   return (
     <Leaving leaving={leaving} onMeasure={(height) => onMeasure(exam, height)}>
-      <SwipeToDelete
-        open={open}
-        onSwipeStart={() => (gesture.current = 'swipe')}
-        onSwipeEnd={() => setTimeout(() => (gesture.current = null))}
-        onOpen={() => actions.open(exam.id)}
-        onClose={actions.close}
-        onDelete={askToDelete}
-      >
+      <SwipeToDelete open={open} onSwipeStart={startSwipe} onSwipeEnd={endSwipe} onDelete={askToDelete}>
         <Tappable
           testID="exam-row"
           aria-label={`${exam.name}, ${dateAndCredits(exam)}, ${resultText(exam)}`}

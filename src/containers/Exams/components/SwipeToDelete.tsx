@@ -20,23 +20,14 @@ const FLICK = 0.05
 
 type Props = {
   open: boolean
+  /** The owner opens the row from here on, which closes any other. */
   onSwipeStart: () => void
-  onSwipeEnd: () => void
-  onOpen: () => void
-  onClose: () => void
+  onSwipeEnd: (staysOpen: boolean) => void
   onDelete: () => void
   children: ReactNode
 }
 
-export function SwipeToDelete({
-  open,
-  onSwipeStart,
-  onSwipeEnd,
-  onOpen,
-  onClose,
-  onDelete,
-  children
-}: Props) {
+export function SwipeToDelete({ open, onSwipeStart, onSwipeEnd, onDelete, children }: Props) {
   const { t } = useTranslation()
   const [swiping, setSwiping] = useState(false)
   const shift = useSharedValue(0)
@@ -53,14 +44,11 @@ export function SwipeToDelete({
   function start() {
     setSwiping(true)
     onSwipeStart()
-    // Opening at once closes any other row.
-    onOpen()
   }
 
   function end(staysOpen: boolean) {
     setSwiping(false)
-    onSwipeEnd()
-    if (!staysOpen) onClose()
+    onSwipeEnd(staysOpen)
   }
 
   const pan = Gesture.Pan()

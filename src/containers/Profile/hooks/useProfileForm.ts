@@ -1,7 +1,6 @@
 import { useEffect, useEffectEvent, useRef } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useDraftForm } from '@/components/form/useDraftForm'
-import { showToast } from '@/components/overlays/Toasts'
 import { changedFields } from '@/domain/changes'
 import { EARLIEST_ENROLMENT_YEAR, REQUIRED_CREDITS_RANGE, STUDENT_ID_MAX_LENGTH } from '@/domain/profile'
 import { checkProfileDraft, type ProfileDraft, profileDraftOf } from '@/domain/profileDraft'
@@ -39,8 +38,7 @@ export function useProfileForm() {
 
   const save = () =>
     form.submit(async (details) => {
-      if (await attempt(record.saveProfile(changedFields(profile, details))))
-        showToast('success', t('profile.saved'))
+      await attempt(record.saveProfile(changedFields(profile, details)), t('profile.saved'))
     })
 
   return { form, save }
