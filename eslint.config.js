@@ -8,6 +8,7 @@ const LAYERS = [
   'screens',
   'containers',
   'components',
+  'hooks',
   'store',
   'services',
   'theme',

@@ -1,9 +1,9 @@
 import { readFileSync, statSync } from 'node:fs'
 import { resolve } from 'node:path'
 import { importExams, refuseLargeFile } from '@/domain/csv/importExams'
-import { FileRefusal } from '@/domain/csv/refusal'
+import { ImportError } from '@/domain/csv/refusal'
 import { printableStats, statsOf } from '@/domain/statistics'
-import { reasonText, refusalText } from '@/languages/importText'
+import { reasonText, importErrorText } from '@/languages/importText'
 
 async function check(path: string) {
   refuseLargeFile(statSync(path).size)
@@ -23,7 +23,7 @@ async function check(path: string) {
 
 function refusalOf(error: Error) {
   process.exitCode = 1
-  return { refused: error instanceof FileRefusal ? refusalText(error.details) : error.message }
+  return { refused: error instanceof ImportError ? importErrorText(error.details) : error.message }
 }
 
 const [file] = process.argv.slice(2)

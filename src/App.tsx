@@ -1,22 +1,24 @@
 import { hide, preventAutoHideAsync } from 'expo-splash-screen'
 import { useEffect } from 'react'
 import { I18nextProvider } from 'react-i18next'
-import { CrashGuard } from '@/components/feedback/CrashGuard'
+import { ScreenErrorBoundary } from '@/components/feedback/ScreenErrorBoundary'
 import { AppFrame } from '@/components/layout/AppFrame'
 import { i18n, languageFor } from '@/languages/i18n'
 import { AppStack } from '@/navigators/AppStack'
-import { preloadLaterScreens } from '@/navigators/laterScreen'
-import { declareLanguage, deviceLanguage, onOutsideWrite } from '@/services/host'
+import { preloadLazyScreens } from '@/navigators/lazyScreen'
+import { declareLanguage, deviceLanguage } from '@/services/language'
+import { onWindowEvent } from '@/services/windowEvents'
 import { record, useRecord } from '@/store/record'
 
 /** Runs once, before the first draw. */
 export function prepareApp() {
   void preventAutoHideAsync()
-  void preloadLaterScreens()
+  void preloadLazyScreens()
   const language = languageFor(deviceLanguage())
   void i18n.changeLanguage(language)
   declareLanguage(language)
-  onOutsideWrite(record.load)
+  // Another browser tab has written to the record.
+  onWindowEvent('storage', () => record.load())
   return record.load()
 }
 
@@ -30,7 +32,7 @@ export function App() {
   return (
     <I18nextProvider i18n={i18n}>
       <AppFrame>
-        <CrashGuard>{loaded && <AppStack />}</CrashGuard>
+        <ScreenErrorBoundary>{loaded && <AppStack />}</ScreenErrorBoundary>
       </AppFrame>
     </I18nextProvider>
   )

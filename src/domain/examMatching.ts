@@ -1,8 +1,8 @@
 import type { Exam, ExamDetails } from './exam'
-import { oncePer } from './oncePer'
+import { memoize } from './memoize'
 import { fold } from './text'
 
-const foldedName = oncePer((exam: Exam) => fold(exam.name))
+const foldedName = memoize((exam: Exam) => fold(exam.name))
 
 export function searchByName(exams: readonly Exam[], query: string): readonly Exam[] {
   const wanted = fold(query)

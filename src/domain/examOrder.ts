@@ -1,5 +1,5 @@
 import type { Exam } from './exam'
-import { oncePer } from './oncePer'
+import { memoize } from './memoize'
 
 function byDateThenCreation(a: Exam, b: Exam) {
   if (a.date !== b.date) return a.date < b.date ? -1 : 1
@@ -8,10 +8,10 @@ function byDateThenCreation(a: Exam, b: Exam) {
 }
 
 /** By date, then `createdAt`, then place in the stored list, which a stable sort keeps. */
-export const oldestFirst = oncePer((exams: readonly Exam[]): readonly Exam[] =>
+export const oldestFirst = memoize((exams: readonly Exam[]): readonly Exam[] =>
   exams.slice().sort(byDateThenCreation)
 )
 
-export const newestFirst = oncePer((exams: readonly Exam[]): readonly Exam[] =>
+export const newestFirst = memoize((exams: readonly Exam[]): readonly Exam[] =>
   oldestFirst(exams).slice().reverse()
 )

@@ -10,7 +10,7 @@ import {
   NOTES_MAX_LENGTH,
   RESULT_KINDS
 } from './exam'
-import { checkChoice, checkText, checkWholeNumber, isRecord, optional, type Rules } from './rules'
+import { checkChoice, checkText, checkWholeNumber, isObject, optional, type Rules } from './rules'
 
 const COURSE_YEAR_RANGE = { min: 1, max: COURSE_YEARS.length }
 
@@ -40,7 +40,7 @@ export const examRules: Rules<ExamDetails> = {
 const everyRule = Object.values(examRules)
 
 export const isExam = (entry: unknown): entry is Exam =>
-  isRecord(entry) &&
+  isObject(entry) &&
   typeof entry.id === 'string' &&
   typeof entry.createdAt === 'string' &&
   typeof entry.updatedAt === 'string' &&

@@ -10,7 +10,7 @@ export type Problems<Value> = Partial<Record<keyof Value, Problem>>
 
 export type Range = { min: number; max: number }
 
-export const isRecord = (value: unknown): value is Record<string, unknown> =>
+export const isObject = (value: unknown): value is Record<string, unknown> =>
   typeof value === 'object' && value !== null && !Array.isArray(value)
 
 export function checkWholeNumber(value: unknown, { min, max }: Range): Problem | null {

@@ -1,5 +1,5 @@
 import { type ExamScore, GRADE_RANGE } from './exam'
-import { oncePer } from './oncePer'
+import { memoize } from './memoize'
 
 /** A figure with two decimals, as a whole number: 27.60 is 2760. */
 export type Hundredths = number
@@ -42,7 +42,7 @@ export function countInto(sums: Sums, { credits, grade, lode }: ExamScore, times
   if (lode) sums.lodeCount += times
 }
 
-export const sumsOf = oncePer((exams: readonly ExamScore[]): Readonly<Sums> => {
+export const sumsOf = memoize((exams: readonly ExamScore[]): Readonly<Sums> => {
   const sums = emptySums()
   for (const exam of exams) countInto(sums, exam)
   return sums

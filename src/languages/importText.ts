@@ -1,4 +1,4 @@
-import type { RefusalCause, RowError } from '@/domain/csv/refusal'
+import type { ImportErrorCause, RowError } from '@/domain/csv/refusal'
 import { type Column, COLUMNS } from '@/domain/csv/spellings'
 import { MAX_EXAMS, MAX_FILE_MEGABYTES } from '@/domain/limits'
 import { largeNumberText } from './figures'
@@ -14,7 +14,7 @@ export const allowedText = ({ column }: RowError) => column && i18n.t(`import.al
 export const invalidLineText = ({ line, error }: { line: number; error: RowError }) =>
   i18n.t('import.line', { line, reason: reasonText(error) })
 
-export function refusalText(cause: RefusalCause): string {
+export function importErrorText(cause: ImportErrorCause): string {
   switch (cause.reason) {
     case 'tooLarge':
       return i18n.t('import.refusal.tooLarge', { megabytes: MAX_FILE_MEGABYTES })

@@ -1,18 +1,18 @@
 import { NavigationContainer } from '@react-navigation/native'
 import { createStackNavigator } from '@react-navigation/stack'
 import { useTranslation } from 'react-i18next'
-import { CrashGuard } from '@/components/feedback/CrashGuard'
+import { ScreenErrorBoundary } from '@/components/feedback/ScreenErrorBoundary'
 import { surfaces } from '@/components/layout/surfaces'
 import { navigationTheme } from '@/theme/libraryThemes'
 import { browserHistory } from './browserHistory'
-import { laterScreen } from './laterScreen'
+import { lazyScreen } from './lazyScreen'
 import type { StackRoutes } from './routes'
 import { Tabs } from './Tabs'
 
 const Stack = createStackNavigator<StackRoutes>()
 
-const ExamFormPage = laterScreen((screens) => screens.ExamFormPage)
-const ImportPreviewPage = laterScreen((screens) => screens.ImportPreviewPage)
+const ExamFormPage = lazyScreen((screens) => screens.ExamFormPage)
+const ImportPreviewPage = lazyScreen((screens) => screens.ImportPreviewPage)
 
 export function AppStack() {
   const { t } = useTranslation()
@@ -26,9 +26,9 @@ export function AppStack() {
         // Without a bounded card, the web build scrolls the whole page and pinned buttons leave the screen.
         screenOptions={{ headerShown: false, cardStyle: surfaces.fill }}
         screenLayout={({ children, navigation, route }) => (
-          <CrashGuard onBack={route.name === 'Tabs' ? undefined : () => navigation.goBack()}>
+          <ScreenErrorBoundary onBack={route.name === 'Tabs' ? undefined : () => navigation.goBack()}>
             {children}
-          </CrashGuard>
+          </ScreenErrorBoundary>
         )}
       >
         <Stack.Screen name="Tabs" component={Tabs} />

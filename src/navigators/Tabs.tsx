@@ -1,25 +1,25 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs'
 import { useIsFocused } from '@react-navigation/native'
 import type { ReactNode } from 'react'
-import { CrashGuard } from '@/components/feedback/CrashGuard'
+import { ScreenErrorBoundary } from '@/components/feedback/ScreenErrorBoundary'
 import { surfaces } from '@/components/layout/surfaces'
-import { Unreachable } from '@/components/layout/Unreachable'
+import { Inert } from '@/components/layout/Inert'
 import { HomeTab } from '@/screens/HomeTab'
-import { laterScreen } from './laterScreen'
+import { lazyScreen } from './lazyScreen'
 import type { TabRoutes } from './routes'
-import { TabStrip } from './TabStrip'
+import { TabBar } from './TabBar'
 
 const Tab = createBottomTabNavigator<TabRoutes>()
 
-const ExamsTab = laterScreen((screens) => screens.ExamsTab)
-const ChartsTab = laterScreen((screens) => screens.ChartsTab)
-const ProfileTab = laterScreen((screens) => screens.ProfileTab)
+const ExamsTab = lazyScreen((screens) => screens.ExamsTab)
+const ChartsTab = lazyScreen((screens) => screens.ChartsTab)
+const ProfileTab = lazyScreen((screens) => screens.ProfileTab)
 
 export function Tabs() {
   return (
     <Tab.Navigator
       screenOptions={{ headerShown: false }}
-      tabBar={(props) => <TabStrip {...props} />}
+      tabBar={(props) => <TabBar {...props} />}
       screenLayout={({ children }) => <TabFrame>{children}</TabFrame>}
     >
       <Tab.Screen name="Home" component={HomeTab} />
@@ -33,8 +33,8 @@ export function Tabs() {
 /** On the web, other tabs stay in the page behind the current one. */
 function TabFrame({ children }: { children: ReactNode }) {
   return (
-    <Unreachable when={!useIsFocused()} style={surfaces.fill}>
-      <CrashGuard>{children}</CrashGuard>
-    </Unreachable>
+    <Inert when={!useIsFocused()} style={surfaces.fill}>
+      <ScreenErrorBoundary>{children}</ScreenErrorBoundary>
+    </Inert>
   )
 }

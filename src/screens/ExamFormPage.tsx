@@ -21,7 +21,7 @@ export function ExamFormPage({ navigation, route }: PageProps<'ExamForm'>) {
       <Page pushed>
         <TitleBar title={t('form.editTitle')} onBack={navigation.goBack} />
         <View style={surfaces.content}>
-          <Message testID="exam-gone" picture="trash-outline" title={t('fault.examGone')} />
+          <Message testID="exam-gone" picture="trash-outline" title={t('recordError.examGone')} />
         </View>
       </Page>
     )

@@ -3,8 +3,8 @@ import type { Exam, ExamDetails } from '@/domain/exam'
 import { notYetRecorded } from '@/domain/examMatching'
 import { MAX_EXAMS } from '@/domain/limits'
 import { EMPTY_PROFILE, type Profile, type ProfileDetails } from '@/domain/profile'
-import { RecordFault } from '@/services/storage/recordFault'
-import type { RecordPart, RecordStorage, StorageTrouble } from '@/services/storage/recordStorage'
+import { RecordError } from '@/services/storage/recordError'
+import type { RecordPart, RecordStorage, StorageStatus } from '@/services/storage/recordStorage'
 import type { SaveOptions } from '@/services/storage/storedValue'
 
 /** A deleted exam and its place in the stored list. */
@@ -16,7 +16,7 @@ type RecordState = {
   loaded: boolean
   exams: readonly Exam[]
   profile: Profile
-  trouble: StorageTrouble
+  storageStatus: StorageStatus
   undoOffer: Deletion | null
 }
 
@@ -26,17 +26,17 @@ export const withRestored = (exams: readonly Exam[], { exam, index }: Deletion) 
 function locate(exams: readonly Exam[], id: string): Deletion {
   const index = exams.findIndex((exam) => exam.id === id)
   const exam = exams[index]
-  if (!exam) throw new RecordFault('examGone')
+  if (!exam) throw new RecordError('examGone')
   return { exam, index }
 }
 
-/** Every action either takes effect, in storage first and then on screen, or rejects with a `RecordFault`. */
+/** Every action either takes effect, in storage first and then on screen, or rejects with a `RecordError`. */
 export function createRecordStore(storage: RecordStorage, newId: () => string) {
   const useStore = create<RecordState>(() => ({
     loaded: false,
     exams: [],
     profile: EMPTY_PROFILE,
-    trouble: { unreadable: [], damaged: [] },
+    storageStatus: { unreadable: [], damaged: [] },
     undoOffer: null
   }))
   const { getState, setState } = useStore
@@ -46,14 +46,14 @@ export function createRecordStore(storage: RecordStorage, newId: () => string) {
   let confirmed: Partial<RecordState> = {}
 
   /** Runs actions one at a time, in order, so that none builds on a list that another is replacing. */
-  function inTurn<Args extends unknown[], Result>(action: (...args: Args) => Promise<Result>) {
+  function queued<Args extends unknown[], Result>(action: (...args: Args) => Promise<Result>) {
     async function run(args: Args) {
       try {
         return await action(...args)
       } finally {
-        const trouble = await storage.getTrouble()
-        const troubleChanged = JSON.stringify(trouble) !== JSON.stringify(getState().trouble)
-        const update = troubleChanged ? { ...confirmed, trouble } : confirmed
+        const storageStatus = await storage.getStatus()
+        const statusChanged = JSON.stringify(storageStatus) !== JSON.stringify(getState().storageStatus)
+        const update = statusChanged ? { ...confirmed, storageStatus } : confirmed
         confirmed = {}
         setState(update)
       }
@@ -71,14 +71,14 @@ export function createRecordStore(storage: RecordStorage, newId: () => string) {
   async function changeExams(change: (exams: readonly Exam[]) => readonly Exam[], options?: SaveOptions) {
     const before = await latestExams()
     const after = change(before)
-    if (after.length > MAX_EXAMS && after.length > before.length) throw new RecordFault('tooManyExams')
+    if (after.length > MAX_EXAMS && after.length > before.length) throw new RecordError('tooManyExams')
     await storage.saveExams(after, options)
     confirmed.exams = after
     return { before, after }
   }
 
   async function load() {
-    // A value that cannot be read shows as a notice, by way of `trouble`.
+    // A value that cannot be read shows as a notice, by way of `storageStatus`.
     await Promise.allSettled([latestExams(), latestProfile()])
     confirmed.loaded = true
   }
@@ -92,15 +92,15 @@ export function createRecordStore(storage: RecordStorage, newId: () => string) {
   })
 
   const actions = {
-    load: inTurn(load),
+    load: queued(load),
 
     /** The caller chooses the id, so that saving one form twice makes one exam. */
-    addExam: inTurn(async (id: string, details: ExamDetails) => {
+    addExam: queued(async (id: string, details: ExamDetails) => {
       const exam = newExam(id, details, timestamp())
       return (await changeExams((exams) => [...exams.filter((other) => other.id !== id), exam])).after
     }),
 
-    editExam: inTurn(async (id: string, changes: Partial<ExamDetails>) => {
+    editExam: queued(async (id: string, changes: Partial<ExamDetails>) => {
       const { after } = await changeExams((exams) => {
         const { exam } = locate(exams, id)
         return exams.map((other) =>
@@ -110,7 +110,7 @@ export function createRecordStore(storage: RecordStorage, newId: () => string) {
       return after
     }),
 
-    deleteExam: inTurn(async (id: string) => {
+    deleteExam: queued(async (id: string) => {
       const { before } = await changeExams((exams) => {
         const { exam } = locate(exams, id)
         return exams.filter((other) => other !== exam)
@@ -119,7 +119,7 @@ export function createRecordStore(storage: RecordStorage, newId: () => string) {
     }),
 
     /** Resolves to false if the deletion can no longer be undone. */
-    undoDeletion: inTurn(async (deletion: Deletion) => {
+    undoDeletion: queued(async (deletion: Deletion) => {
       if (getState().undoOffer !== deletion) return false
       await changeExams((exams) => withRestored(exams, deletion))
       confirmed.undoOffer = null
@@ -130,13 +130,13 @@ export function createRecordStore(storage: RecordStorage, newId: () => string) {
       if (getState().undoOffer === deletion) setState({ undoOffer: null })
     },
 
-    deleteAllExams: inTurn(async () => {
+    deleteAllExams: queued(async () => {
       await changeExams(() => [], { discardDamaged: true })
       confirmed.undoOffer = null
     }),
 
     /** Resolves to the number of exams that were added. */
-    importExams: inTurn(async (incoming: readonly ExamDetails[], mode: ImportMode) => {
+    importExams: queued(async (incoming: readonly ExamDetails[], mode: ImportMode) => {
       const now = timestamp()
       const { before, after } = await changeExams((exams) => {
         const wanted = mode === 'appendNew' ? notYetRecorded(incoming, exams) : incoming
@@ -148,20 +148,20 @@ export function createRecordStore(storage: RecordStorage, newId: () => string) {
       return after.length
     }),
 
-    saveProfile: inTurn(async (changes: Partial<ProfileDetails>) => {
+    saveProfile: queued(async (changes: Partial<ProfileDetails>) => {
       const profile = { ...(await latestProfile()), ...changes, updatedAt: timestamp() }
       await storage.saveProfile(profile)
       confirmed.profile = profile
     }),
 
-    readDamagedTexts: inTurn(storage.getDamagedTexts),
+    readDamagedTexts: queued(storage.getDamagedTexts),
 
-    discardDamaged: inTurn(async (part: RecordPart) => {
+    discardDamaged: queued(async (part: RecordPart) => {
       if (part === 'exams') await changeExams((exams) => exams, { discardDamaged: true })
       else await storage.saveProfile(await latestProfile(), { discardDamaged: true })
     }),
 
-    resetUnreadable: inTurn(async () => {
+    resetUnreadable: queued(async () => {
       await storage.resetUnreadable()
       await load()
     })

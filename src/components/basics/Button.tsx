@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native'
 import { type ColorName, colors, radii, sizes, space } from '@/theme'
 import { Icon, type IconName } from './Icon'
 import { Tappable, type TappableProps } from './Tappable'
-import { Words } from './Words'
+import { AppText } from './AppText'
 
 const LOOKS = {
   filled: { fill: 'primary', ink: 'onPrimary' },
@@ -19,9 +19,9 @@ export function Button({ label, icon, look = 'filled', style, ...tappable }: Pro
   return (
     <Tappable {...tappable} style={[styles.button, { backgroundColor: colors[fill] }, style]}>
       {icon && <Icon name={icon} color={ink} size={20} />}
-      <Words font="control" color={ink} centred style={styles.label}>
+      <AppText font="control" color={ink} centred style={styles.label}>
         {label}
-      </Words>
+      </AppText>
     </Tappable>
   )
 }

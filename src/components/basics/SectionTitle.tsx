@@ -1,14 +1,14 @@
 import { StyleSheet, View } from 'react-native'
 import { colors, space } from '@/theme'
-import { Words } from './Words'
+import { AppText } from './AppText'
 
 export function SectionTitle({ children }: { children: string }) {
   return (
     <View style={styles.row}>
       <View style={styles.bar} />
-      <Words font="section" role="heading" style={styles.title}>
+      <AppText font="section" role="heading" style={styles.title}>
         {children}
-      </Words>
+      </AppText>
     </View>
   )
 }

@@ -1,4 +1,4 @@
-import type { Ref } from 'react'
+import { type Ref, useRef } from 'react'
 import {
   type GestureResponderEvent,
   Platform,
@@ -10,24 +10,39 @@ import {
   type ViewStyle
 } from 'react-native'
 import { sizes } from '@/theme'
-import { shieldSpot } from '../overlays/SecondTapShield'
+import { shieldSpot } from './DoubleTapShield'
 
 export type TappableProps = Omit<PressableProps, 'style' | 'onPress'> & {
   ref?: Ref<View>
   style?: StyleProp<ViewStyle>
+  /** If it returns a promise, further presses are ignored until that settles. */
   onPress?: () => unknown
   /** Set where a tap replaces what is under the finger, so that a double tap does not hit the replacement. */
-  once?: boolean
+  preventDoubleTap?: boolean
   /** Keyboard shortcuts on the web, by key name. */
   keys?: Record<string, () => unknown>
 }
 
 /** Anything that can be tapped: large enough for a thumb, and dimmed while pressed. */
-export function Tappable({ style, onPress, once, keys, role = 'button', ...pressable }: TappableProps) {
+export function Tappable({
+  style,
+  onPress,
+  preventDoubleTap,
+  keys,
+  role = 'button',
+  ...pressable
+}: TappableProps) {
+  const pending = useRef(false)
+
   function press(event: GestureResponderEvent) {
+    if (pending.current) return
     // A key or a screen reader presses without a place.
-    if (once && event.nativeEvent.pageX) shieldSpot(event.nativeEvent.pageX, event.nativeEvent.pageY)
-    onPress?.()
+    if (preventDoubleTap && event.nativeEvent.pageX)
+      shieldSpot(event.nativeEvent.pageX, event.nativeEvent.pageY)
+    const result = onPress?.()
+    if (!(result instanceof Promise)) return
+    pending.current = true
+    void result.finally(() => (pending.current = false))
   }
 
   function onKeyDown(event: KeyboardEvent) {

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { colors, space } from '@/theme'
 import { Icon, type IconName } from '../basics/Icon'
-import { Words } from '../basics/Words'
+import { AppText } from '../basics/AppText'
 
 type Props = {
   testID: string
@@ -25,13 +25,13 @@ export function Message({ testID, picture, title, text, children }: Props) {
       ) : (
         picture.drawing
       )}
-      <Words font="pageTitle" role="heading" centred style={styles.text}>
+      <AppText font="pageTitle" role="heading" centred style={styles.text}>
         {title}
-      </Words>
+      </AppText>
       {text && (
-        <Words color="textSecondary" centred style={styles.text}>
+        <AppText color="textSecondary" centred style={styles.text}>
           {text}
-        </Words>
+        </AppText>
       )}
       {children && <View style={styles.actions}>{children}</View>}
     </View>

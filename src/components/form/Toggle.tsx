@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native'
 import { colors, space } from '@/theme'
 import { Tappable } from '../basics/Tappable'
-import { Words } from '../basics/Words'
+import { AppText } from '../basics/AppText'
 
 type Props = { testID: string; label: string; on: boolean; onChange: (on: boolean) => void }
 
@@ -15,9 +15,9 @@ export function Toggle({ testID, label, on, onChange }: Props) {
       onPress={() => onChange(!on)}
       style={styles.row}
     >
-      <Words font="control" style={styles.label}>
+      <AppText font="control" style={styles.label}>
         {label}
-      </Words>
+      </AppText>
       <View style={[styles.track, on && styles.trackOn]}>
         <View style={styles.thumb} />
       </View>

@@ -1,7 +1,6 @@
 import { type FormikErrors, useFormik } from 'formik'
 import { useState } from 'react'
 import type { Verdict } from '@/domain/schema'
-import { useSingleFlight } from '../basics/useSingleFlight'
 import { FieldFocus } from './fieldFocus'
 
 type Options<Draft, Value> = {
@@ -47,13 +46,13 @@ export function useDraftForm<Draft extends object, Value>({
     }
   }
 
-  const submit = useSingleFlight(async (save: (value: Value) => Promise<void>) => {
+  const submit = async (save: (value: Value) => Promise<void>) => {
     const value: Value | undefined = await formik.submitForm()
     if (value) return save(value)
     const problems = problemsOf(draft)
     const firstInvalid = Object.keys(draft).find((field) => field in problems)
     if (firstInvalid) focus.moveTo(firstInvalid)
-  })
+  }
 
   return {
     draft,

@@ -4,10 +4,10 @@ import { PaperProvider } from 'react-native-paper'
 import { SafeAreaProvider } from 'react-native-safe-area-context'
 import { colors, sizes } from '@/theme'
 import { paperTheme } from '@/theme/libraryThemes'
-import { SecondTapShield } from '../overlays/SecondTapShield'
+import { DoubleTapShield } from '../basics/DoubleTapShield'
 import { Toasts } from '../overlays/Toasts'
 import { useHasOverlay } from '../overlays/useOverlay'
-import { Unreachable } from './Unreachable'
+import { Inert } from './Inert'
 
 /** The app's centred column, with dialogs and then toasts drawn over it. */
 export function AppFrame({ children }: { children: ReactNode }) {
@@ -17,16 +17,16 @@ export function AppFrame({ children }: { children: ReactNode }) {
         <Column>{children}</Column>
       </PaperProvider>
       <Toasts />
-      <SecondTapShield />
+      <DoubleTapShield />
     </SafeAreaProvider>
   )
 }
 
 function Column({ children }: { children: ReactNode }) {
   return (
-    <Unreachable when={useHasOverlay()} style={styles.column}>
+    <Inert when={useHasOverlay()} style={styles.column}>
       {children}
-    </Unreachable>
+    </Inert>
   )
 }
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { colors, sizes, space } from '@/theme'
 import { IconButton } from '../basics/IconButton'
-import { Words } from '../basics/Words'
+import { AppText } from '../basics/AppText'
 
 type Props = { title: string; onBack?: () => void; action?: ReactNode }
 
@@ -13,11 +13,22 @@ export function TitleBar({ title, onBack, action }: Props) {
   return (
     <View style={[styles.bar, !onBack && styles.tabBar]}>
       {onBack && (
-        <IconButton testID="go-back" label={t('common.back')} icon="chevron-back" once onPress={onBack} />
+        <IconButton
+          testID="go-back"
+          label={t('common.back')}
+          icon="chevron-back"
+          preventDoubleTap
+          onPress={onBack}
+        />
       )}
-      <Words role="heading" font={onBack ? 'pageTitle' : 'tabTitle'} centred={!!onBack} style={styles.title}>
+      <AppText
+        role="heading"
+        font={onBack ? 'pageTitle' : 'tabTitle'}
+        centred={!!onBack}
+        style={styles.title}
+      >
         {title}
-      </Words>
+      </AppText>
       <View style={styles.action}>{action}</View>
     </View>
   )

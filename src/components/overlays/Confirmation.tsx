@@ -1,11 +1,10 @@
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Button } from '../basics/Button'
-import { useSingleFlight } from '../basics/useSingleFlight'
-import { Words } from '../basics/Words'
-import { Entry } from '../form/Entry'
+import { AppText } from '../basics/AppText'
+import { Input } from '../form/Input'
 import { surfaces } from '../layout/surfaces'
-import { Popup, PopupBody } from './Popup'
+import { Dialog, DialogBody } from './Dialog'
 
 /** The same in every language. */
 const CONFIRMING_WORD = 'DELETE'
@@ -24,16 +23,15 @@ type Props = {
 /** Asks before an action that destroys something. */
 export function Confirmation(props: Props) {
   return (
-    <Popup onDismiss={props.onCancel}>
+    <Dialog onDismiss={props.onCancel}>
       <Question {...props} />
-    </Popup>
+    </Dialog>
   )
 }
 
 function Question({ title, children, acceptLabel, cancelLabel, needsWord, onAccept, onCancel }: Props) {
   const { t } = useTranslation()
   const [typed, setTyped] = useState('')
-  const accept = useSingleFlight(onAccept)
   const allowed = !needsWord || typed.trim() === CONFIRMING_WORD
   const instruction = t('common.typeToConfirm', { word: CONFIRMING_WORD })
 
@@ -43,7 +41,7 @@ function Question({ title, children, acceptLabel, cancelLabel, needsWord, onAcce
         testID="confirm-cancel"
         look="bare"
         label={cancelLabel ?? t('common.cancel')}
-        once
+        preventDoubleTap
         onPress={onCancel}
         style={surfaces.growing}
       />
@@ -52,33 +50,33 @@ function Question({ title, children, acceptLabel, cancelLabel, needsWord, onAcce
         look="danger"
         label={acceptLabel}
         disabled={!allowed}
-        once
-        onPress={accept}
+        preventDoubleTap
+        onPress={onAccept}
         style={surfaces.growing}
       />
     </>
   )
 
   return (
-    <PopupBody title={title} actions={actions}>
+    <DialogBody title={title} actions={actions}>
       {children}
       {needsWord && (
         <>
-          <Words font="label" color="textSecondary">
+          <AppText font="label" color="textSecondary">
             {instruction}
-          </Words>
-          <Entry
+          </AppText>
+          <Input
             testID="confirm-word"
             aria-label={instruction}
             value={typed}
             onChangeText={setTyped}
-            onSubmitEditing={() => allowed && accept()}
+            onSubmitEditing={() => allowed && onAccept()}
             autoCapitalize="characters"
             autoCorrect={false}
             enterKeyHint="done"
           />
         </>
       )}
-    </PopupBody>
+    </DialogBody>
   )
 }

@@ -6,7 +6,7 @@ import { colors, radii, space, textScale } from '@/theme'
 import { Icon, type IconName } from '../basics/Icon'
 import { IconButton } from '../basics/IconButton'
 import { Tappable } from '../basics/Tappable'
-import { Words } from '../basics/Words'
+import { AppText } from '../basics/AppText'
 import { showToast } from './Toasts'
 import { useOverlay } from './useOverlay'
 
@@ -74,14 +74,14 @@ function OpenMenu({ corner, label, actions, onClose }: OpenProps) {
               testID={action.testID}
               role="menuitem"
               accessibilityHint={action.unavailable}
-              once
+              preventDoubleTap
               onPress={() => choose(action)}
               style={styles.item}
             >
               <Icon name={action.icon} color={action.unavailable ? 'outline' : color} size={20} />
-              <Words font={action.unavailable ? 'body' : 'control'} color={color} style={styles.label}>
+              <AppText font={action.unavailable ? 'body' : 'control'} color={color} style={styles.label}>
                 {action.label}
-              </Words>
+              </AppText>
             </Tappable>
           )
         })}

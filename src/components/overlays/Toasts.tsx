@@ -3,7 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import Toast, { type ToastConfigParams } from 'react-native-toast-message'
 import { colors, floatingShadow, radii, sizes, space } from '@/theme'
 import { Icon } from '../basics/Icon'
-import { useHasPainted } from '../basics/useHasPainted'
+import { useHasPainted } from '@/hooks/useHasPainted'
 import { Announcement } from '../feedback/Announcement'
 
 const KINDS = {

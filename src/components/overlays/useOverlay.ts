@@ -1,6 +1,6 @@
 import { useEffectEvent, useLayoutEffect } from 'react'
 import { create } from 'zustand'
-import { holdKeyboardFocus } from '@/services/host'
+import { holdKeyboardFocus } from '@/services/keyboardFocus'
 
 const useOverlays = create(() => ({ open: 0 }))
 

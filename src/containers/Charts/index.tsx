@@ -2,7 +2,7 @@ import { useMemo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, StyleSheet } from 'react-native'
 import { Message } from '@/components/feedback/Message'
-import { Choices } from '@/components/form/Choices'
+import { RadioGroup } from '@/components/form/RadioGroup'
 import { surfaces } from '@/components/layout/surfaces'
 import { chartSeriesOf } from '@/domain/chartSeries'
 import { useRecord } from '@/store/record'
@@ -19,7 +19,7 @@ export function Charts() {
 
   return (
     <ScrollView contentContainerStyle={surfaces.content}>
-      <Choices
+      <RadioGroup
         solid
         label={t('charts.selector')}
         choices={CHARTS.map((name, index) => ({

@@ -1,16 +1,16 @@
 import { useTranslation } from 'react-i18next'
-import { Words } from '@/components/basics/Words'
+import { AppText } from '@/components/basics/AppText'
 import { Confirmation } from '@/components/overlays/Confirmation'
 import { record, useRecord } from '@/store/record'
-import { attempt } from '../shared/attempt'
+import { withErrorToast } from '../shared/withErrorToast'
 
 export function DeleteAllPrompt({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation()
   const count = useRecord((state) => state.exams.length)
-  const hasDamage = useRecord((state) => state.trouble.damaged.includes('exams'))
+  const hasDamage = useRecord((state) => state.storageStatus.damaged.includes('exams'))
 
   async function deleteAll() {
-    await attempt(record.deleteAllExams(), t('deletion.allDone'))
+    await withErrorToast(record.deleteAllExams(), t('deletion.allDone'))
     onClose()
   }
 
@@ -22,8 +22,8 @@ export function DeleteAllPrompt({ onClose }: { onClose: () => void }) {
       onAccept={deleteAll}
       onCancel={onClose}
     >
-      <Words>{t('deletion.allText', { count })}</Words>
-      {hasDamage && <Words>{t('deletion.allDamaged')}</Words>}
+      <AppText>{t('deletion.allText', { count })}</AppText>
+      {hasDamage && <AppText>{t('deletion.allDamaged')}</AppText>}
     </Confirmation>
   )
 }

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import { ExamSummary } from '@/components/figures/ExamSummary'
-import { StatChange } from '@/components/figures/StatChange'
+import { ExamSummary } from '../shared/ExamSummary'
+import { StatChange } from '../shared/StatChange'
 import { surfaces } from '@/components/layout/surfaces'
 import { Confirmation } from '@/components/overlays/Confirmation'
 import type { Exam } from '@/domain/exam'
 import { statsOf } from '@/domain/statistics'
 import { record, useRecord } from '@/store/record'
-import { attempt } from '../shared/attempt'
+import { withErrorToast } from '../shared/withErrorToast'
 
 type Props = { exam: Exam; onClose: () => void; onDeleted?: () => void }
 
@@ -18,7 +18,7 @@ export function DeleteExamPrompt({ exam, onClose, onDeleted }: Props) {
   const stored = exams.find(({ id }) => id === exam.id)
 
   async function deleteExam() {
-    const deleted = await attempt(record.deleteExam(exam.id))
+    const deleted = await withErrorToast(record.deleteExam(exam.id))
     onClose()
     if (deleted) onDeleted?.()
   }

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Tappable } from '@/components/basics/Tappable'
-import { Words } from '@/components/basics/Words'
+import { AppText } from '@/components/basics/AppText'
 import { Announcement } from '@/components/feedback/Announcement'
 import { surfaces } from '@/components/layout/surfaces'
 import { useRecord } from '@/store/record'
@@ -25,13 +25,13 @@ function Offer({ deletion }: { deletion: Deletion }) {
       <Tappable
         testID="undo-delete"
         accessibilityHint={deletion.exam.name}
-        once
+        preventDoubleTap
         onPress={undo}
         style={styles.undo}
       >
-        <Words font="section" color="tintStrong">
+        <AppText font="section" color="tintStrong">
           {t('deletion.undo')}
-        </Words>
+        </AppText>
       </Tappable>
     </View>
   )

@@ -1,11 +1,10 @@
 import { useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useSingleFlight } from '@/components/basics/useSingleFlight'
 import { showToast } from '@/components/overlays/Toasts'
-import { isScreenReaderOn } from '@/services/host'
+import { isScreenReaderOn } from '@/services/screenReader'
 import { record } from '@/store/record'
 import type { Deletion } from '@/store/recordStore'
-import { attempt } from '../shared/attempt'
+import { withErrorToast } from '../shared/withErrorToast'
 
 const OFFER_MS = 8_000
 const SCREEN_READER_OFFER_MS = 30_000
@@ -27,12 +26,12 @@ export function useUndoOffer(deletion: Deletion) {
     return () => clearTimeout(timer)
   }, [deletion, duration, restoring, failures])
 
-  return useSingleFlight(async () => {
+  return async () => {
     setRestoring(true)
-    const undone = await attempt(record.undoDeletion(deletion))
+    const undone = await withErrorToast(record.undoDeletion(deletion))
     if (undone?.result) showToast('success', t('deletion.restored'))
     // A quick failure sets and clears `restoring` within one draw, which alone would not restart the time.
     if (!undone) setFailures((count) => count + 1)
     setRestoring(false)
-  })
+  }
 }

@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { Button } from '@/components/basics/Button'
 import { IconButton } from '@/components/basics/IconButton'
-import { Words } from '@/components/basics/Words'
-import { ChoiceField } from '@/components/form/ChoiceField'
-import { DayInput } from '@/components/form/DayInput'
+import { AppText } from '@/components/basics/AppText'
+import { RadioField } from '@/components/form/RadioField'
+import { DateInput } from '@/components/form/DateInput'
 import { FormBody } from '@/components/form/FormBody'
-import { Labelled } from '@/components/form/Labelled'
-import { TypedField } from '@/components/form/TypedField'
-import { ActionFoot } from '@/components/layout/ActionFoot'
+import { Field } from '@/components/form/Field'
+import { InputField } from '@/components/form/InputField'
+import { ActionBar } from '@/components/layout/ActionBar'
 import { surfaces } from '@/components/layout/surfaces'
 import { TitleBar } from '@/components/layout/TitleBar'
 import { Confirmation } from '@/components/overlays/Confirmation'
@@ -21,7 +21,7 @@ import { DraftEffect } from './components/DraftEffect'
 import { GradeField } from './components/GradeField'
 import { NameField } from './components/NameField'
 import { useExamForm } from './hooks/useExamForm'
-import { useLeaveGuard } from './hooks/useLeaveGuard'
+import { useLeaveGuard } from '@/hooks/useLeaveGuard'
 
 type Props = {
   /** The exam to edit, as it was when the form opened. Absent for a new one. */
@@ -45,7 +45,7 @@ export function ExamForm({ original, onSaved, onBack }: Props) {
       label={t('deletion.deleteExam')}
       icon="trash-outline"
       color="error"
-      once
+      preventDoubleTap
       onPress={() => setDeleting(true)}
     />
   )
@@ -56,7 +56,7 @@ export function ExamForm({ original, onSaved, onBack }: Props) {
       testID="save-and-add"
       look="tinted"
       label={t('form.saveAndAdd')}
-      once
+      preventDoubleTap
       onPress={saveAndRestart}
       style={surfaces.growing}
     />
@@ -72,7 +72,7 @@ export function ExamForm({ original, onSaved, onBack }: Props) {
       <FormBody focus={form.focus}>
         <NameField form={form} examId={id} autoFocus={!original} />
         <CreditsField form={form} />
-        <ChoiceField
+        <RadioField
           field="resultKind"
           idPrefix="kind"
           label={t('form.resultKind')}
@@ -83,15 +83,15 @@ export function ExamForm({ original, onSaved, onBack }: Props) {
         />
         {draft.resultKind === 'grade' && <GradeField form={form} onSubmit={saveAndLeave} />}
         <DraftEffect draft={draft} examId={id} />
-        <Labelled {...date}>
-          <DayInput
+        <Field {...date}>
+          <DateInput
             {...date}
             day={draft.date}
             latestDay={latestDay}
             onChange={(day) => change({ date: day })}
           />
-        </Labelled>
-        <ChoiceField
+        </Field>
+        <RadioField
           field="courseYear"
           label={t('form.courseYear')}
           values={COURSE_YEARS}
@@ -99,7 +99,7 @@ export function ExamForm({ original, onSaved, onBack }: Props) {
           selected={draft.courseYear}
           onChoose={(courseYear) => change({ courseYear })}
         />
-        <ChoiceField
+        <RadioField
           field="examType"
           label={t('form.examType')}
           values={EXAM_TYPES}
@@ -107,13 +107,19 @@ export function ExamForm({ original, onSaved, onBack }: Props) {
           selected={draft.examType}
           onChoose={(examType) => change({ examType })}
         />
-        <TypedField {...form.typed('notes')} label={t('form.notes')} multiline style={styles.notes} />
+        <InputField {...form.typed('notes')} label={t('form.notes')} multiline style={styles.notes} />
         {hasLargeText && addAnotherButton}
       </FormBody>
-      <ActionFoot>
+      <ActionBar>
         {!hasLargeText && addAnotherButton}
-        <Button testID="save-exam" label={t('common.save')} once onPress={saveAndLeave} style={styles.save} />
-      </ActionFoot>
+        <Button
+          testID="save-exam"
+          label={t('common.save')}
+          preventDoubleTap
+          onPress={saveAndLeave}
+          style={styles.save}
+        />
+      </ActionBar>
 
       {deleting && original && (
         <DeleteExamPrompt
@@ -130,7 +136,7 @@ export function ExamForm({ original, onSaved, onBack }: Props) {
           onAccept={guard.leave}
           onCancel={guard.stay}
         >
-          <Words>{t('form.leaveText')}</Words>
+          <AppText>{t('form.leaveText')}</AppText>
         </Confirmation>
       )}
     </>

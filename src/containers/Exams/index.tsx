@@ -2,7 +2,6 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, StyleSheet, View } from 'react-native'
 import { IconButton } from '@/components/basics/IconButton'
-import { useSingleFlight } from '@/components/basics/useSingleFlight'
 import { surfaces } from '@/components/layout/surfaces'
 import { TitleBar } from '@/components/layout/TitleBar'
 import { colors, floatingShadow, sizes, space } from '@/theme'
@@ -30,7 +29,7 @@ export function Exams({ revealId, onRevealed, onAdd, onEdit, onFilePicked }: Pro
   const [query, setQuery] = useState('')
   const { rows, leavingId, isEmpty, searchHides } = useListedExams(query)
   const { actions, openId, toDelete, endPrompt } = useRowActions(onEdit)
-  const startImport = useSingleFlight(async () => (await pickFileToImport()) && onFilePicked())
+  const startImport = async () => (await pickFileToImport()) && onFilePicked()
 
   const [lastRevealId, setLastRevealId] = useState(revealId)
   if (revealId !== lastRevealId) {
@@ -65,7 +64,7 @@ export function Exams({ revealId, onRevealed, onAdd, onEdit, onFilePicked }: Pro
             icon="add"
             color="onPrimary"
             size={30}
-            once
+            preventDoubleTap
             onPress={onAdd}
             style={styles.add}
           />

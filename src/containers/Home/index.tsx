@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { ScrollView, StyleSheet, View } from 'react-native'
 import { Button } from '@/components/basics/Button'
 import { SectionTitle } from '@/components/basics/SectionTitle'
-import { Words } from '@/components/basics/Words'
+import { AppText } from '@/components/basics/AppText'
 import { surfaces } from '@/components/layout/surfaces'
 import { type Stats, statsOf } from '@/domain/statistics'
 import { useRecord } from '@/store/record'
@@ -13,7 +13,7 @@ import { CreditsCard } from './components/CreditsCard'
 import { ProfileBand } from './components/ProfileBand'
 import { StatHero } from './components/StatHero'
 import { StatTiles } from './components/StatTiles'
-import { StatWorking } from './components/StatWorking'
+import { StatDetails } from './components/StatDetails'
 
 type Props = { onAddExam: () => void; onOpenProfile: () => void }
 
@@ -21,7 +21,7 @@ export function Home({ onAddExam, onOpenProfile }: Props) {
   const { t } = useTranslation()
   const exams = useRecord((state) => state.exams)
   const profile = useRecord((state) => state.profile)
-  const canSave = useRecord((state) => state.trouble.unreadable.length === 0)
+  const canSave = useRecord((state) => state.storageStatus.unreadable.length === 0)
   const [explained, setExplained] = useState<keyof Stats | null>(null)
   const stats = statsOf(exams)
 
@@ -36,7 +36,7 @@ export function Home({ onAddExam, onOpenProfile }: Props) {
             testID="add-first-exam"
             icon="add"
             label={t('home.addFirstExam')}
-            once
+            preventDoubleTap
             onPress={onAddExam}
           />
         )}
@@ -46,12 +46,12 @@ export function Home({ onAddExam, onOpenProfile }: Props) {
         <View style={styles.section}>
           <SectionTitle>{t('home.statistics')}</SectionTitle>
           <StatTiles stats={stats} onExplain={setExplained} />
-          <Words font="meta" color="textSecondary" centred>
+          <AppText font="meta" color="textSecondary" centred>
             {t('home.tapHint')}
-          </Words>
+          </AppText>
         </View>
       </View>
-      {explained && <StatWorking field={explained} exams={exams} onClose={() => setExplained(null)} />}
+      {explained && <StatDetails field={explained} exams={exams} onClose={() => setExplained(null)} />}
     </ScrollView>
   )
 }

@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next'
 import { ScrollView, View } from 'react-native'
 import { Button } from '@/components/basics/Button'
-import { useSingleFlight } from '@/components/basics/useSingleFlight'
-import { Words } from '@/components/basics/Words'
+import { AppText } from '@/components/basics/AppText'
 import { Message } from '@/components/feedback/Message'
-import { Meter } from '@/components/feedback/Meter'
+import { ProgressBar } from '@/components/feedback/ProgressBar'
 import { surfaces } from '@/components/layout/surfaces'
 import type { PickedFile } from '@/services/fileTypes'
 import { pickFileToImport } from '../shared/fileTransfer'
@@ -14,14 +13,13 @@ import { useFileReading } from './hooks/useFileReading'
 export function ImportPreview({ file, onImported }: { file: PickedFile; onImported: () => void }) {
   const { t } = useTranslation()
   const reading = useFileReading(file)
-  const pickAgain = useSingleFlight(pickFileToImport)
 
   switch (reading.stage) {
     case 'reading':
       return (
         <View testID="import-progress" style={surfaces.content}>
-          <Words color="textSecondary">{t('import.reading')}</Words>
-          <Meter value={reading.done} max={reading.total} label={t('import.reading')} />
+          <AppText color="textSecondary">{t('import.reading')}</AppText>
+          <ProgressBar value={reading.done} max={reading.total} label={t('import.reading')} />
         </View>
       )
     case 'refused':
@@ -33,7 +31,7 @@ export function ImportPreview({ file, onImported }: { file: PickedFile; onImport
             title={t('import.refusedTitle')}
             text={reading.message}
           >
-            <Button testID="import-pick-again" label={t('import.pickAgain')} onPress={pickAgain} />
+            <Button testID="import-pick-again" label={t('import.pickAgain')} onPress={pickFileToImport} />
           </Message>
         </ScrollView>
       )

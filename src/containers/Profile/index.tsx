@@ -2,11 +2,11 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Button } from '@/components/basics/Button'
 import { SectionTitle } from '@/components/basics/SectionTitle'
-import { Words } from '@/components/basics/Words'
-import { ChoiceField } from '@/components/form/ChoiceField'
+import { AppText } from '@/components/basics/AppText'
+import { RadioField } from '@/components/form/RadioField'
 import { FormBody } from '@/components/form/FormBody'
-import { TypedField } from '@/components/form/TypedField'
-import { ActionFoot } from '@/components/layout/ActionFoot'
+import { InputField } from '@/components/form/InputField'
+import { ActionBar } from '@/components/layout/ActionBar'
 import { surfaces } from '@/components/layout/surfaces'
 import { DEGREE_TYPES, GENDERS } from '@/domain/profile'
 import type { TypedProfileField } from '@/domain/profileDraft'
@@ -24,24 +24,24 @@ export function ProfileForm() {
     <>
       <FormBody focus={form.focus}>
         <StorageNotices />
-        <Words font="meta" color="textSecondary">
+        <AppText font="meta" color="textSecondary">
           {t('profile.intro')}
-        </Words>
+        </AppText>
         <View style={[surfaces.card, styles.group]}>
           <SectionTitle>{t('profile.you')}</SectionTitle>
-          <TypedField
+          <InputField
             {...typed('firstName')}
             autoComplete="given-name"
             autoCapitalize="words"
             next="surname"
           />
-          <TypedField
+          <InputField
             {...typed('surname')}
             autoComplete="family-name"
             autoCapitalize="words"
             next="studentId"
           />
-          <ChoiceField
+          <RadioField
             field="gender"
             label={t('profile.field.gender')}
             values={GENDERS}
@@ -52,11 +52,11 @@ export function ProfileForm() {
         </View>
         <View style={[surfaces.card, styles.group]}>
           <SectionTitle>{t('profile.studies')}</SectionTitle>
-          <TypedField {...typed('studentId')} autoCapitalize="none" autoCorrect={false} next="university" />
-          <TypedField {...typed('university')} next="faculty" />
-          <TypedField {...typed('faculty')} next="enrolmentYear" />
-          <TypedField {...typed('enrolmentYear')} inputMode="numeric" next="requiredCredits" />
-          <ChoiceField
+          <InputField {...typed('studentId')} autoCapitalize="none" autoCorrect={false} next="university" />
+          <InputField {...typed('university')} next="faculty" />
+          <InputField {...typed('faculty')} next="enrolmentYear" />
+          <InputField {...typed('enrolmentYear')} inputMode="numeric" next="requiredCredits" />
+          <RadioField
             field="degreeType"
             label={t('profile.field.degreeType')}
             values={DEGREE_TYPES}
@@ -64,15 +64,15 @@ export function ProfileForm() {
             selected={draft.degreeType}
             onChoose={(type) => change({ degreeType: type === draft.degreeType ? null : type })}
           />
-          <TypedField {...typed('requiredCredits')} inputMode="numeric" onSubmitEditing={save} />
+          <InputField {...typed('requiredCredits')} inputMode="numeric" onSubmitEditing={save} />
         </View>
-        <Words font="meta" color="textSecondary" centred>
+        <AppText font="meta" color="textSecondary" centred>
           {t('profile.backup')}
-        </Words>
+        </AppText>
       </FormBody>
-      <ActionFoot>
+      <ActionBar>
         <Button testID="save-profile" label={t('common.save')} onPress={save} style={surfaces.growing} />
-      </ActionFoot>
+      </ActionBar>
     </>
   )
 }

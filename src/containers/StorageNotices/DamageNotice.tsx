@@ -1,13 +1,12 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Button } from '@/components/basics/Button'
-import { useSingleFlight } from '@/components/basics/useSingleFlight'
-import { Words } from '@/components/basics/Words'
+import { AppText } from '@/components/basics/AppText'
 import { Confirmation } from '@/components/overlays/Confirmation'
 import { showToast } from '@/components/overlays/Toasts'
 import type { RecordPart } from '@/services/storage/recordStorage'
 import { record } from '@/store/record'
-import { attempt } from '../shared/attempt'
+import { withErrorToast } from '../shared/withErrorToast'
 import { exportText } from '../shared/fileTransfer'
 import { NoticePanel } from './NoticePanel'
 
@@ -15,15 +14,14 @@ export function DamageNotice({ part }: { part: RecordPart }) {
   const { t } = useTranslation()
   const [asking, setAsking] = useState(false)
 
-  const exportRaw = useSingleFlight(() =>
+  const exportRaw = () =>
     record.readDamagedTexts(part).then(
       (texts) => exportText(`${part}-raw`, 'txt', texts.join('\n')),
       () => showToast('error', t('export.failed'))
     )
-  )
 
   async function discard() {
-    await attempt(record.discardDamaged(part), t('trouble.discarded'))
+    await withErrorToast(record.discardDamaged(part), t('storage.discarded'))
     setAsking(false)
   }
 
@@ -31,19 +29,19 @@ export function DamageNotice({ part }: { part: RecordPart }) {
     <NoticePanel
       testID={`damaged-${part}`}
       tone="warning"
-      title={t(`trouble.damaged.${part}`)}
-      text={t('trouble.damagedText')}
+      title={t(`storage.damaged.${part}`)}
+      text={t('storage.damagedText')}
     >
-      <Button look="bare" label={t('trouble.exportRaw')} onPress={exportRaw} />
-      <Button look="bare" label={t('trouble.discard')} once onPress={() => setAsking(true)} />
+      <Button look="bare" label={t('storage.exportRaw')} onPress={exportRaw} />
+      <Button look="bare" label={t('storage.discard')} preventDoubleTap onPress={() => setAsking(true)} />
       {asking && (
         <Confirmation
-          title={t('trouble.discardTitle')}
-          acceptLabel={t('trouble.discard')}
+          title={t('storage.discardTitle')}
+          acceptLabel={t('storage.discard')}
           onAccept={discard}
           onCancel={() => setAsking(false)}
         >
-          <Words>{t('trouble.discardText')}</Words>
+          <AppText>{t('storage.discardText')}</AppText>
         </Confirmation>
       )}
     </NoticePanel>

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Icon } from '@/components/basics/Icon'
-import { Words } from '@/components/basics/Words'
+import { AppText } from '@/components/basics/AppText'
 import { surfaces } from '@/components/layout/surfaces'
 import { colors, space } from '@/theme'
 
@@ -12,11 +12,11 @@ export function NoticePanel({ testID, tone, title, text, children }: Props) {
     <View testID={testID} style={[surfaces.card, styles.panel, { backgroundColor: colors[`${tone}Panel`] }]}>
       <View style={styles.heading}>
         <Icon name="warning" color={tone} size={20} />
-        <Words role="heading" font="section" color={tone} style={surfaces.fill}>
+        <AppText role="heading" font="section" color={tone} style={surfaces.fill}>
           {title}
-        </Words>
+        </AppText>
       </View>
-      <Words color={tone}>{text}</Words>
+      <AppText color={tone}>{text}</AppText>
       <View style={[surfaces.wrappingRow, styles.actions]}>{children}</View>
     </View>
   )

@@ -1,36 +1,36 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Button } from '@/components/basics/Button'
-import { Words } from '@/components/basics/Words'
+import { AppText } from '@/components/basics/AppText'
 import { Confirmation } from '@/components/overlays/Confirmation'
-import type { StorageTrouble } from '@/services/storage/recordStorage'
+import type { StorageStatus } from '@/services/storage/recordStorage'
 import { record } from '@/store/record'
-import { attempt } from '../shared/attempt'
+import { withErrorToast } from '../shared/withErrorToast'
 import { NoticePanel } from './NoticePanel'
 
-export function UnreadableNotice({ parts }: { parts: StorageTrouble['unreadable'] }) {
+export function UnreadableNotice({ parts }: { parts: StorageStatus['unreadable'] }) {
   const { t } = useTranslation()
   const [asking, setAsking] = useState(false)
-  const title = parts.map((part) => t(`trouble.unreadable.${part}`)).join('. ')
+  const title = parts.map((part) => t(`storage.unreadable.${part}`)).join('. ')
 
   async function reset() {
-    await attempt(record.resetUnreadable(), t('trouble.resetDone'))
+    await withErrorToast(record.resetUnreadable(), t('storage.resetDone'))
     setAsking(false)
   }
 
   return (
-    <NoticePanel testID="unreadable" tone="error" title={title} text={t('trouble.unreadableText')}>
-      <Button look="bare" label={t('trouble.reset')} once onPress={() => setAsking(true)} />
+    <NoticePanel testID="unreadable" tone="error" title={title} text={t('storage.unreadableText')}>
+      <Button look="bare" label={t('storage.reset')} preventDoubleTap onPress={() => setAsking(true)} />
       {asking && (
         <Confirmation
-          title={t('trouble.resetTitle')}
-          acceptLabel={t('trouble.reset')}
+          title={t('storage.resetTitle')}
+          acceptLabel={t('storage.reset')}
           needsWord
           onAccept={reset}
           onCancel={() => setAsking(false)}
         >
-          <Words>{t('trouble.resetText')}</Words>
-          <Words font="section">{parts.map((part) => t(`trouble.resetPart.${part}`)).join(', ')}</Words>
+          <AppText>{t('storage.resetText')}</AppText>
+          <AppText font="section">{parts.map((part) => t(`storage.resetPart.${part}`)).join(', ')}</AppText>
         </Confirmation>
       )}
     </NoticePanel>

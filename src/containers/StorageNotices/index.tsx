@@ -4,7 +4,7 @@ import { UnreadableNotice } from './UnreadableNotice'
 
 /** Says what went wrong with stored data, if anything did. */
 export function StorageNotices() {
-  const { unreadable, damaged } = useRecord((state) => state.trouble)
+  const { unreadable, damaged } = useRecord((state) => state.storageStatus)
   return (
     <>
       {unreadable.length > 0 && <UnreadableNotice parts={unreadable} />}

@@ -1,5 +1,5 @@
 import { isCalendarDay, joinDay } from '../calendarDay'
-import { FileRefusal } from './refusal'
+import { ImportError } from './refusal'
 
 const TIME = String.raw`(?:(?:T|,?\s+)\d{1,2}[:.]\d{2}(?:[:.]\d{2}(?:[.,]\d+)?)?\s*(?:[AP]M)?\s*(?:Z|UTC|[+-]\d{2}(?::?\d{2})?)?)?`
 const YEAR_FIRST = new RegExp(String.raw`^(\d{4})([/.-])(\d{1,2})\2(\d{1,2})${TIME}$`, 'i')
@@ -33,5 +33,5 @@ export function refuseMonthFirst(dates: { line: number; date: string }[]) {
     if (canBeDayFirst && !canBeMonthFirst) return
     if (canBeMonthFirst && !canBeDayFirst) monthFirstOnly ??= entry
   }
-  if (monthFirstOnly) throw new FileRefusal({ reason: 'monthFirst', ...monthFirstOnly })
+  if (monthFirstOnly) throw new ImportError({ reason: 'monthFirst', ...monthFirstOnly })
 }

@@ -1,5 +1,5 @@
 import { countLineEnds } from './reader'
-import { FileRefusal } from './refusal'
+import { ImportError } from './refusal'
 import {
   type Column,
   COLUMN_STEMS,
@@ -43,7 +43,7 @@ export function findHeader(text: string): HeaderPlace {
       delimiter: DELIMITERS[counts.indexOf(most)]!
     }
   }
-  throw new FileRefusal({ reason: 'noHeader' })
+  throw new ImportError({ reason: 'noHeader' })
 }
 
 export function layoutOf(titles: string[]): ColumnLayout {
@@ -57,14 +57,14 @@ export function layoutOf(titles: string[]): ColumnLayout {
     const ownNames = claims.filter(({ title }) => compact(title) === compact(column))
     const [winner, rival] = ownNames.length > 0 ? ownNames : claims
     if (winner && rival)
-      throw new FileRefusal({ reason: 'rivalColumns', column, titles: [winner.title, rival.title] })
+      throw new ImportError({ reason: 'rivalColumns', column, titles: [winner.title, rival.title] })
     indexOf[column] = winner?.index
   }
 
   const missing = COLUMNS.filter(
     (column) => indexOf[column] === undefined && !OPTIONAL_COLUMNS.includes(column)
   )
-  if (missing.length > 0) throw new FileRefusal({ reason: 'missingColumns', columns: missing })
+  if (missing.length > 0) throw new ImportError({ reason: 'missingColumns', columns: missing })
 
   const used = Object.values(indexOf)
   return {

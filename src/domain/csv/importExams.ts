@@ -6,7 +6,7 @@ import { refuseMonthFirst } from './dates'
 import { cellOf, type ImportRow, readExamRow } from './examRow'
 import { findHeader, layoutOf } from './header'
 import { type CsvRow, readRows } from './reader'
-import { FileRefusal } from './refusal'
+import { ImportError } from './refusal'
 
 export type InvalidRow = Extract<ImportRow, { exam: null }>
 export type ImportedFile = { exams: ExamDetails[]; invalidRows: InvalidRow[]; ignoredColumns: string[] }
@@ -17,30 +17,30 @@ type ProgressListener = (rowsDone: number, rowsInAll: number) => Promise<void>
 const ROWS_PER_BATCH = 1000
 
 export function refuseLargeFile(byteCount: number) {
-  if (byteCount > MAX_FILE_BYTES) throw new FileRefusal({ reason: 'tooLarge' })
+  if (byteCount > MAX_FILE_BYTES) throw new ImportError({ reason: 'tooLarge' })
 }
 
 function decode(bytes: Uint8Array) {
   try {
     return new TextDecoder('utf-8', { fatal: true }).decode(bytes)
   } catch {
-    throw new FileRefusal({ reason: 'notUtf8' })
+    throw new ImportError({ reason: 'notUtf8' })
   }
 }
 
 function readTable(text: string) {
-  if (text.trim() === '') throw new FileRefusal({ reason: 'empty' })
+  if (text.trim() === '') throw new ImportError({ reason: 'empty' })
   const header = findHeader(text)
   const reader = readRows(text.slice(header.offset), header.delimiter, header.line)
   const layout = layoutOf(reader.next().value?.cells ?? [])
   const rows: CsvRow[] = []
   for (const row of reader) {
-    if (rows.push(row) > MAX_EXAMS) throw new FileRefusal({ reason: 'tooManyRows' })
+    if (rows.push(row) > MAX_EXAMS) throw new ImportError({ reason: 'tooManyRows' })
   }
   return { layout, rows }
 }
 
-/** Reads a CSV file into valid exams and invalid rows, or throws a `FileRefusal`. */
+/** Reads a CSV file into valid exams and invalid rows, or throws a `ImportError`. */
 export async function importExams(
   bytes: Uint8Array,
   now: Date,
@@ -64,7 +64,7 @@ export async function importExams(
 
   if (exams.length > 0) return { exams, invalidRows, ignoredColumns: layout.ignored }
   const [first] = invalidRows
-  throw new FileRefusal(
+  throw new ImportError(
     first ? { reason: 'noValidRows', line: first.line, error: first.error } : { reason: 'noRows' }
   )
 }

@@ -1,4 +1,4 @@
-import { FileRefusal } from './refusal'
+import { ImportError } from './refusal'
 import type { Delimiter } from './spellings'
 
 export type CsvRow = { line: number; raw: string; cells: string[] }
@@ -33,7 +33,7 @@ export function* readRows(text: string, delimiter: Delimiter, firstLine = 1): Ge
 
     const opening = text.indexOf('"', start)
     const closing = closingQuote(text, opening)
-    if (closing === -1) throw new FileRefusal({ reason: 'openQuote', line })
+    if (closing === -1) throw new ImportError({ reason: 'openQuote', line })
     const quoted = text.slice(opening + 1, closing)
     const lineEnds = countLineEnds(quoted)
     position = closing + 1
@@ -42,7 +42,7 @@ export function* readRows(text: string, delimiter: Delimiter, firstLine = 1): Ge
       return quoted.replace(/""/g, '"').trim()
     }
     // Text follows the quote: either it opens a cell of a later row, or the quotes are part of a typed name.
-    if (lineEnds > 0) throw new FileRefusal({ reason: 'openQuote', line })
+    if (lineEnds > 0) throw new ImportError({ reason: 'openQuote', line })
     return text.slice(opening, position).trim()
   }
 

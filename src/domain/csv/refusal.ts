@@ -3,7 +3,7 @@ import type { Column } from './spellings'
 
 export type RowError = { column: Column; problem: Problem } | { column: null; problem: 'extraCells' }
 
-export type RefusalCause =
+export type ImportErrorCause =
   | { reason: 'tooLarge' | 'tooManyRows' | 'notUtf8' | 'empty' | 'noHeader' | 'noRows' }
   | { reason: 'missingColumns'; columns: Column[] }
   | { reason: 'rivalColumns'; column: Column; titles: [string, string] }
@@ -12,8 +12,8 @@ export type RefusalCause =
   | { reason: 'noValidRows'; line: number; error: RowError }
 
 /** A whole file cannot be imported. */
-export class FileRefusal extends Error {
-  constructor(readonly details: RefusalCause) {
+export class ImportError extends Error {
+  constructor(readonly details: ImportErrorCause) {
     super(details.reason)
   }
 }

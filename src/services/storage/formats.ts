@@ -1,7 +1,7 @@
 import type { Exam } from '@/domain/exam'
 import { isExam } from '@/domain/examRules'
 import { EMPTY_PROFILE, type Profile, profileRules } from '@/domain/profile'
-import { isRecord } from '@/domain/rules'
+import { isObject } from '@/domain/rules'
 
 /** The sound part of a stored value, and whether anything had to be left out. */
 export type Salvage<Value> = { value: Value; damaged: boolean }
@@ -29,7 +29,7 @@ export const profileFormat: StoredFormat<Profile> = {
   key: 'profile:v1',
   empty: EMPTY_PROFILE,
   salvage(json) {
-    if (!isRecord(json)) return { value: EMPTY_PROFILE, damaged: true }
+    if (!isObject(json)) return { value: EMPTY_PROFILE, damaged: true }
     const stored = { ...EMPTY_PROFILE, ...json }
     const broken = Object.entries(profileRules(Infinity)).filter(([, rule]) => rule(stored) !== null)
     const cleared = Object.fromEntries(broken.map(([field]) => [field, null]))

@@ -1,5 +1,5 @@
 import type { KeyValueStore } from './keyValueStore'
-import { RecordFault } from './recordFault'
+import { RecordError } from './recordError'
 
 /** Null stands for a key without a value. */
 type Text = string | null
@@ -17,10 +17,10 @@ export function guardStore(device: KeyValueStore) {
     text === null ? device.removeItem(key) : device.setItem(key, text)
 
   async function read(key: string): Promise<Text> {
-    if (unreadableKeys.has(key)) throw new RecordFault('unreadable')
+    if (unreadableKeys.has(key)) throw new RecordError('unreadable')
     const text = await device.getItem(key).catch(() => {
       unreadableKeys.add(key)
-      throw new RecordFault('unreadable')
+      throw new RecordError('unreadable')
     })
     const doubt = unsettled.get(key)
     if (doubt?.rejected.has(text)) return doubt.confirmed
@@ -52,7 +52,7 @@ export function guardStore(device: KeyValueStore) {
     }
   }
 
-  const failWrite = () => Promise.reject(new RecordFault('writeFailed'))
+  const failWrite = () => Promise.reject(new RecordError('writeFailed'))
 
   return {
     read,
@@ -65,7 +65,7 @@ export function guardStore(device: KeyValueStore) {
     async replace(key: string, confirmed: Text, text: Text) {
       // Another browser tab may have written since, and its text must not be put back over.
       for (const doubted of [...unsettled.keys()]) await read(doubted)
-      if (unreadableKeys.size > 0) throw new RecordFault('unreadable')
+      if (unreadableKeys.size > 0) throw new RecordError('unreadable')
       await overwrite(key, confirmed, text).catch(failWrite)
     },
 

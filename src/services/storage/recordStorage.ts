@@ -6,7 +6,7 @@ import { storedValue } from './storedValue'
 const PARTS = ['exams', 'profile'] as const
 export type RecordPart = (typeof PARTS)[number]
 
-export type StorageTrouble = {
+export type StorageStatus = {
   /** What could not be read at all. While there is any, nothing is written. */
   unreadable: (RecordPart | 'copy')[]
   /** The parts with damaged text, in place or set aside. */
@@ -32,7 +32,7 @@ export function createRecordStorage(device: KeyValueStore) {
     getDamagedTexts: (part: RecordPart) => parts[part].damagedTexts(),
     resetUnreadable: store.dropUnreadable,
 
-    async getTrouble(): Promise<StorageTrouble> {
+    async getStatus(): Promise<StorageStatus> {
       const damage = await Promise.all(PARTS.map((part) => parts[part].hasDamage().catch(() => false)))
       return {
         unreadable: [...new Set(store.unreadableKeys().map(partUnder))],

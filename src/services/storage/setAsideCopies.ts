@@ -1,5 +1,5 @@
 import type { GuardedStore } from './guardedStore'
-import { RecordFault } from './recordFault'
+import { RecordError } from './recordError'
 
 /** The copies of one value's damaged texts, each under a numbered key of its own. */
 export function setAsideCopies(store: GuardedStore, valueKey: string) {
@@ -8,7 +8,7 @@ export function setAsideCopies(store: GuardedStore, valueKey: string) {
   const keys = async () => (await store.keys()).filter((key) => key.startsWith(prefix)).sort()
 
   async function entries() {
-    const found = await keys().catch(() => Promise.reject(new RecordFault('writeFailed')))
+    const found = await keys().catch(() => Promise.reject(new RecordError('writeFailed')))
     return Promise.all(found.map(async (key) => ({ key, text: await store.read(key) })))
   }
 

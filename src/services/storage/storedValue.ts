@@ -1,7 +1,7 @@
 import { MAX_STORED_BYTES } from '@/domain/limits'
 import type { Salvage, StoredFormat } from './formats'
 import type { GuardedStore } from './guardedStore'
-import { RecordFault } from './recordFault'
+import { RecordError } from './recordError'
 import { setAsideCopies } from './setAsideCopies'
 
 export type SaveOptions = {
@@ -47,7 +47,7 @@ export function storedValue<Value>(store: GuardedStore, format: StoredFormat<Val
     async save(value: Value, { discardDamaged = false }: SaveOptions = {}) {
       const before = known ?? (await read())
       const text = JSON.stringify(value)
-      if (growsPastLimit(before.text ?? '', text)) throw new RecordFault('tooManyBytes')
+      if (growsPastLimit(before.text ?? '', text)) throw new RecordError('tooManyBytes')
       if (before.damaged && before.text !== null && !discardDamaged) await copies.add(before.text)
       await store.replace(format.key, before.text, text)
       known = { text, value, damaged: false }

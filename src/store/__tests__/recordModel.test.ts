@@ -2,7 +2,7 @@ import * as fc from 'fast-check'
 import { anyDetails, SEEDED } from '@/__tests__/support/arbitraries'
 import { memoryStore } from '@/__tests__/support/memoryStore'
 import { sumsOf } from '@/domain/statistics'
-import { RecordFault } from '@/services/storage/recordFault'
+import { RecordError } from '@/services/storage/recordError'
 import { openRecord, reopen } from './openRecord'
 
 const RUNS = 50
@@ -85,19 +85,19 @@ test('over unreliable storage, the record holds exactly what was confirmed', asy
       const { device, watch } = unreliableDevice(() => dice.next().value)
       const model = { exams: [], firstName: null, nextId: 0 }
       let record = await openRecord(device)
-      let openedBlind = record.state().trouble.unreadable.includes('exams')
+      let openedBlind = record.state().storageStatus.unreadable.includes('exams')
 
       for (const operations of bursts) {
         if (operations === 'restart') {
           watch.readFailed = false
           record = await reopen(device)
-          openedBlind = record.state().trouble.unreadable.includes('exams')
+          openedBlind = record.state().storageStatus.unreadable.includes('exams')
           outcomes.restart += 1
         } else {
           for (const { reason } of await Promise.allSettled(
             operations.map((each) => perform(each, record, model))
           )) {
-            if (reason && !(reason instanceof RecordFault)) throw reason
+            if (reason && !(reason instanceof RecordError)) throw reason
             outcomes[reason?.code ?? 'confirmed'] += 1
           }
         }

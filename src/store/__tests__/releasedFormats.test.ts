@@ -12,7 +12,7 @@ test('what version 1 stored opens whole', async () => {
   expect(state).toMatchObject({
     exams: JSON.parse(exams),
     profile: JSON.parse(profile),
-    trouble: { damaged: [], unreadable: [] }
+    storageStatus: { damaged: [], unreadable: [] }
   })
   expect(printableStats(statsOf(state.exams))).toMatchObject({
     takenCount: 4,

@@ -23,12 +23,12 @@ describe('damaged text', () => {
   ])('%s: the sound exams load, and the text outlives a write and a restart', async (_, text, names) => {
     const device = memoryStore({ 'exams:v1': text })
     const first = await openRecord(device)
-    expect([first.names(), first.state().trouble.damaged, device.writes]).toEqual([names, ['exams'], 0])
+    expect([first.names(), first.state().storageStatus.damaged, device.writes]).toEqual([names, ['exams'], 0])
 
     await first.addExam('new', someDetails())
     const second = await reopen(device)
     expect(second.names()).toEqual([...names, 'Analisi I'])
-    expect(second.state().trouble.damaged).toEqual(['exams'])
+    expect(second.state().storageStatus.damaged).toEqual(['exams'])
     expect(await second.readDamagedTexts('exams')).toEqual([text])
   })
 
@@ -59,7 +59,7 @@ describe('damaged text', () => {
     const device = memoryStore({ 'exams:v1': JSON.stringify([sound, 7]), 'exams:v1:set-aside:1': CORRUPT })
     const record = await openRecord(device)
     await change(record)
-    expect(record.state().trouble.damaged).toEqual([])
+    expect(record.state().storageStatus.damaged).toEqual([])
     expect([...device.disk]).toEqual([['exams:v1', left]])
   })
 
@@ -75,7 +75,7 @@ describe('damaged text', () => {
     })
     expect(await record.readDamagedTexts('profile')).toEqual([text])
     await record.discardDamaged('profile')
-    expect(record.state().trouble.damaged).toEqual([])
+    expect(record.state().storageStatus.damaged).toEqual([])
   })
 })
 
@@ -90,7 +90,7 @@ describe('a failed read', () => {
 
   test.each(['exams', 'profile'])('of the %s stops every write until a restart', async (part) => {
     const { device, record } = await openWithUnreadable(`${part}:v1`)
-    expect(record.state()).toMatchObject({ loaded: true, trouble: { unreadable: [part] } })
+    expect(record.state()).toMatchObject({ loaded: true, storageStatus: { unreadable: [part] } })
     for (const change of [
       record.addExam('a', someDetails()),
       record.saveProfile({}),
@@ -106,7 +106,7 @@ describe('a failed read', () => {
     const { device, record } = await openWithUnreadable('exams:v1')
     await record.resetUnreadable()
     await record.addExam('a', someDetails())
-    expect(record.state().trouble.unreadable).toEqual([])
+    expect(record.state().storageStatus.unreadable).toEqual([])
     expect((await reopen(device)).state()).toMatchObject({
       exams: [{ id: 'a' }],
       profile: { firstName: 'Giulia' }

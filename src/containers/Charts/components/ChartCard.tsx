@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
-import { Words } from '@/components/basics/Words'
+import { AppText } from '@/components/basics/AppText'
 import { surfaces } from '@/components/layout/surfaces'
 import { decimalText } from '@/languages/figures'
 import { colors, sizes, space } from '@/theme'
@@ -20,20 +20,20 @@ export function ChartCard({ name, model }: { name: ChartName; model: BarModel | 
   return (
     <View style={[surfaces.card, styles.card]}>
       <View style={styles.heading}>
-        <Words role="heading" font="pageTitle">
+        <AppText role="heading" font="pageTitle">
           {title}
-        </Words>
-        <Words font="meta" color="textSecondary">
+        </AppText>
+        <AppText font="meta" color="textSecondary">
           {t(`charts.about.${name}`)}
-        </Words>
+        </AppText>
       </View>
       {model.kind === 'line' && (
-        <Words testID="chart-latest" font="meta" color="textSecondary">
+        <AppText testID="chart-latest" font="meta" color="textSecondary">
           {`${t('charts.now')}  `}
-          <Words font="figure" color="primary">
+          <AppText font="figure" color="primary">
             {decimalText(model.points.at(-1)?.value ?? null)}
-          </Words>
-        </Words>
+          </AppText>
+        </AppText>
       )}
       {model.kind === 'bars' && model.legend && <Legend names={model.legend} />}
       <PlotDrawing
@@ -50,9 +50,9 @@ function Legend({ names }: { names: string[] }) {
       {names.map((name, index) => (
         <View key={name} style={styles.key}>
           <View style={[styles.swatch, { backgroundColor: colors[barColor(index, names.length)] }]} />
-          <Words font="meta" color="textSecondary" style={styles.keyName}>
+          <AppText font="meta" color="textSecondary" style={styles.keyName}>
             {name}
-          </Words>
+          </AppText>
         </View>
       ))}
     </View>

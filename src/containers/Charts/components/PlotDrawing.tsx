@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native'
 import Svg, { Circle, G, Line, Polyline, Rect, Text } from 'react-native-svg'
-import { Words } from '@/components/basics/Words'
+import { AppText } from '@/components/basics/AppText'
 import { colors, space, systemFontFamily } from '@/theme'
 import { LABEL_SIZE, type Plot } from '../plot'
 
@@ -11,9 +11,9 @@ export function PlotDrawing({ title, plot }: { title: string; plot: Plot }) {
   const { width, height, axisTitles, summary, grid, baseline, bars, line, labels } = plot
   return (
     <View testID="chart-plot" accessible role="img" aria-label={`${title}. ${summary}`} style={styles.plot}>
-      <Words font="meta" color="textSecondary">
+      <AppText font="meta" color="textSecondary">
         {axisTitles.vertical}
-      </Words>
+      </AppText>
       <Svg width="100%" height={height} viewBox={`0 0 ${width} ${height}`}>
         {grid.map((rule, index) => (
           <Line key={index} {...rule} stroke={colors.hairline} />
@@ -55,9 +55,9 @@ export function PlotDrawing({ title, plot }: { title: string; plot: Plot }) {
           ))}
         </G>
       </Svg>
-      <Words font="meta" color="textSecondary" centred>
+      <AppText font="meta" color="textSecondary" centred>
         {axisTitles.horizontal}
-      </Words>
+      </AppText>
     </View>
   )
 }

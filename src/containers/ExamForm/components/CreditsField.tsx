@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { Choices } from '@/components/form/Choices'
-import { Labelled } from '@/components/form/Labelled'
+import { RadioGroup } from '@/components/form/RadioGroup'
+import { Field } from '@/components/form/Field'
 import { surfaces } from '@/components/layout/surfaces'
 import { CREDITS_RANGE } from '@/domain/exam'
 import { readWholeNumber } from '@/domain/text'
 import { space } from '@/theme'
 import type { ExamDraftForm } from '../hooks/useExamForm'
-import { RangeEntry } from './RangeEntry'
+import { RangeInput } from '@/components/form/RangeInput'
 
 const COMMON_CREDITS = [3, 6, 9, 12]
 
@@ -22,10 +22,10 @@ export function CreditsField({ form }: { form: ExamDraftForm }) {
   }
 
   return (
-    <Labelled {...field}>
+    <Field {...field}>
       <View style={[surfaces.wrappingRow, styles.row]}>
-        <RangeEntry {...field} range={CREDITS_RANGE} next={graded ? 'grade' : 'date'} />
-        <Choices
+        <RangeInput {...field} range={CREDITS_RANGE} next={graded ? 'grade' : 'date'} />
+        <RadioGroup
           label={field.label}
           choices={COMMON_CREDITS.map((count) => ({
             value: count,
@@ -38,7 +38,7 @@ export function CreditsField({ form }: { form: ExamDraftForm }) {
           style={surfaces.growing}
         />
       </View>
-    </Labelled>
+    </Field>
   )
 }
 

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next'
-import { StatChange } from '@/components/figures/StatChange'
+import { StatChange } from '../../shared/StatChange'
 import { type ExamDraft, scoreOf } from '@/domain/examDraft'
 import { statsOf } from '@/domain/statistics'
 import { useRecord } from '@/store/record'

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next'
 import { Keyboard, Platform, StyleSheet, View } from 'react-native'
-import { Labelled } from '@/components/form/Labelled'
+import { Field } from '@/components/form/Field'
 import { StepButton } from '@/components/form/StepButton'
 import { Toggle } from '@/components/form/Toggle'
 import { surfaces } from '@/components/layout/surfaces'
@@ -8,7 +8,7 @@ import { GRADE_RANGE } from '@/domain/exam'
 import { allowsLode, stepGrade } from '@/domain/examDraft'
 import { space } from '@/theme'
 import type { ExamDraftForm } from '../hooks/useExamForm'
-import { RangeEntry } from './RangeEntry'
+import { RangeInput } from '@/components/form/RangeInput'
 
 export function GradeField({ form, onSubmit }: { form: ExamDraftForm; onSubmit: () => void }) {
   const { t } = useTranslation()
@@ -16,7 +16,7 @@ export function GradeField({ form, onSubmit }: { form: ExamDraftForm; onSubmit: 
   const step = (direction: 1 | -1) => form.change({ grade: stepGrade(form.draft.grade, direction) })
 
   return (
-    <Labelled {...field}>
+    <Field {...field}>
       <View style={[surfaces.wrappingRow, styles.row]}>
         <View style={styles.stepper}>
           <StepButton
@@ -25,7 +25,7 @@ export function GradeField({ form, onSubmit }: { form: ExamDraftForm; onSubmit: 
             label={t('form.lowerGrade')}
             onStep={() => step(-1)}
           />
-          <RangeEntry
+          <RangeInput
             {...field}
             range={GRADE_RANGE}
             // A browser's Enter submits a form. A phone's Done only puts the keypad away, to reach the fields below.
@@ -42,7 +42,7 @@ export function GradeField({ form, onSubmit }: { form: ExamDraftForm; onSubmit: 
           />
         )}
       </View>
-    </Labelled>
+    </Field>
   )
 }
 

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next'
-import { TypedField } from '@/components/form/TypedField'
+import { InputField } from '@/components/form/InputField'
 import { hasNamesake } from '@/domain/examMatching'
 import { useRecord } from '@/store/record'
 import type { ExamDraftForm } from '../hooks/useExamForm'
@@ -10,7 +10,7 @@ export function NameField({ form, examId, autoFocus }: Props) {
   const { t } = useTranslation()
   const isDuplicate = useRecord((state) => hasNamesake(state.exams, form.draft, examId))
   return (
-    <TypedField
+    <InputField
       {...form.typed('name')}
       label={t('form.name')}
       placeholder={t('form.namePlaceholder')}

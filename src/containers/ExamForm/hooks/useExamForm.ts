@@ -10,7 +10,7 @@ import { examSchema } from '@/domain/examSchema'
 import { statsOf } from '@/domain/statistics'
 import { decimalText } from '@/languages/figures'
 import { newExamId, record, useRecord } from '@/store/record'
-import { attempt } from '../../shared/attempt'
+import { withErrorToast } from '../../shared/withErrorToast'
 import { examErrorText } from '../examErrorText'
 
 export type ExamDraftForm = DraftForm<ExamDraft, ExamDetails>
@@ -36,7 +36,7 @@ export function useExamForm(original?: Exam) {
 
   const save = (afterwards: (details: ExamDetails) => void) =>
     form.submit(async (details) => {
-      const saved = await attempt(
+      const saved = await withErrorToast(
         original ? record.editExam(id, examChanges(original, details)) : record.addExam(id, details)
       )
       if (!saved) return

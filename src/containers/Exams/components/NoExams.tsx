@@ -14,7 +14,7 @@ export function NoExams({ onAdd, onImport }: { onAdd: () => void; onImport: () =
       title={t('list.empty')}
       text={t('list.emptyHint')}
     >
-      <Button testID="add-exam" icon="add" label={t('list.add')} once onPress={onAdd} />
+      <Button testID="add-exam" icon="add" label={t('list.add')} preventDoubleTap onPress={onAdd} />
       <Button
         testID="empty-import"
         look="tinted"

@@ -9,7 +9,7 @@ import { exportText } from '../../shared/fileTransfer'
 export function RecordMenu({ onOpen, onImport }: { onOpen: () => void; onImport: () => void }) {
   const { t } = useTranslation()
   const isEmpty = useRecord((state) => state.exams.length === 0)
-  const hasDamage = useRecord((state) => state.trouble.damaged.includes('exams'))
+  const hasDamage = useRecord((state) => state.storageStatus.damaged.includes('exams'))
   const [deletingAll, setDeletingAll] = useState(false)
 
   const actions: MenuAction[] = [

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Icon } from '@/components/basics/Icon'
 import { IconButton } from '@/components/basics/IconButton'
-import { Entry } from '@/components/form/Entry'
+import { Input } from '@/components/form/Input'
 import { sizes, space } from '@/theme'
 
 type Props = { query: string; onChange: (query: string) => void; onFocus: () => void }
@@ -11,7 +11,7 @@ export function SearchPill({ query, onChange, onFocus }: Props) {
   const { t } = useTranslation()
   return (
     <View style={styles.frame}>
-      <Entry
+      <Input
         testID="exam-search"
         role="searchbox"
         aria-label={t('list.search')}

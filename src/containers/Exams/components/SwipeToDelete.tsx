@@ -6,8 +6,8 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { scheduleOnRN } from 'react-native-worklets'
 import { Icon } from '@/components/basics/Icon'
 import { Tappable } from '@/components/basics/Tappable'
-import { Words } from '@/components/basics/Words'
-import { withholdTouchMoves } from '@/services/host'
+import { AppText } from '@/components/basics/AppText'
+import { onWindowEvent } from '@/services/windowEvents'
 import { colors, radii, space, textScale } from '@/theme'
 
 const BUTTON_WIDTH = 32 + 48 * textScale
@@ -17,6 +17,10 @@ const SLOP = 12
 const SETTLE_MS = 160
 /** How far ahead a flick counts, in seconds. */
 const FLICK = 0.05
+
+/** Chromium turns a sideways flick that it sees into an unseen fling, and swallows the next tap to stop it. */
+const withholdTouchMoves = () =>
+  onWindowEvent('touchmove', (event) => event.cancelable && event.preventDefault())
 
 type Props = {
   open: boolean
@@ -69,11 +73,11 @@ export function SwipeToDelete({ open, onSwipeStart, onSwipeEnd, onDelete, childr
     <View>
       {/* Absent while closed, so that neither a screen reader nor the keyboard finds it. */}
       {open && (
-        <Tappable testID="row-delete" once onPress={onDelete} style={styles.button}>
+        <Tappable testID="row-delete" preventDoubleTap onPress={onDelete} style={styles.button}>
           <Icon name="trash-outline" color="onPrimary" size={20} />
-          <Words font="meta" color="onPrimary">
+          <AppText font="meta" color="onPrimary">
             {t('common.delete')}
-          </Words>
+          </AppText>
         </Tappable>
       )}
       <GestureDetector gesture={pan} touchAction="pan-y">

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { Words } from '@/components/basics/Words'
-import { Meter } from '@/components/feedback/Meter'
+import { AppText } from '@/components/basics/AppText'
+import { ProgressBar } from '@/components/feedback/ProgressBar'
 import { surfaces } from '@/components/layout/surfaces'
 import { space } from '@/theme'
 
@@ -10,12 +10,12 @@ export function CreditsCard({ earned, required }: { earned: number; required: nu
   return (
     <View testID="credits-progress" style={[surfaces.card, styles.card]}>
       <View aria-hidden style={[surfaces.wrappingRow, styles.caption]}>
-        <Words font="meta" color="textSecondary" style={styles.label}>
+        <AppText font="meta" color="textSecondary" style={styles.label}>
           {t('home.progress')}
-        </Words>
-        <Words font="section" color="primary">{`${earned} / ${required}`}</Words>
+        </AppText>
+        <AppText font="section" color="primary">{`${earned} / ${required}`}</AppText>
       </View>
-      <Meter
+      <ProgressBar
         value={earned}
         max={required}
         label={t('home.progress')}

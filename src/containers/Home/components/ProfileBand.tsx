@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Icon } from '@/components/basics/Icon'
 import { Tappable } from '@/components/basics/Tappable'
-import { Words } from '@/components/basics/Words'
+import { AppText } from '@/components/basics/AppText'
 import type { Profile } from '@/domain/profile'
 import { colors, radii, space } from '@/theme'
 
@@ -15,19 +15,19 @@ export function ProfileBand({ profile, onOpenProfile }: { profile: Profile; onOp
   return (
     <View testID="profile-band" style={styles.band}>
       <View style={styles.overscroll} />
-      <Words role="heading" font="tabTitle" color="onPrimary">
+      <AppText role="heading" font="tabTitle" color="onPrimary">
         {name || t('home.title')}
-      </Words>
+      </AppText>
       {studies !== '' && (
-        <Words font="label" color="onPrimary">
+        <AppText font="label" color="onPrimary">
           {studies}
-        </Words>
+        </AppText>
       )}
       {name === '' && studies === '' && (
         <Tappable testID="set-up-profile" onPress={onOpenProfile} style={styles.prompt}>
-          <Words font="control" color="onPrimary" style={styles.promptText}>
+          <AppText font="control" color="onPrimary" style={styles.promptText}>
             {t('home.setUpProfile')}
-          </Words>
+          </AppText>
           <Icon name="chevron-forward" color="onPrimary" size={16} />
         </Tappable>
       )}

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native'
 import { Tappable } from '@/components/basics/Tappable'
-import { Words } from '@/components/basics/Words'
+import { AppText } from '@/components/basics/AppText'
 import type { Stats } from '@/domain/statistics'
 import { spokenStat, statText } from '@/languages/figures'
 import { HERO_MAX_SCALE, space } from '@/theme'
@@ -23,21 +23,21 @@ export function StatButton({ stats, field, onExplain, inHero, style, children }:
     <Tappable
       aria-label={`${label}: ${spokenStat(stats, field)}`}
       accessibilityHint={t('home.tapHint')}
-      once
+      preventDoubleTap
       onPress={() => onExplain(field)}
       style={[styles.stat, style]}
     >
-      <Words font="meta" color={inHero ? 'onPrimary' : 'textSecondary'}>
+      <AppText font="meta" color={inHero ? 'onPrimary' : 'textSecondary'}>
         {label}
-      </Words>
-      <Words
+      </AppText>
+      <AppText
         testID={`stat-${field}`}
         font={inHero ? 'hero' : 'figure'}
         maxFontSizeMultiplier={inHero ? HERO_MAX_SCALE : undefined}
         color={inHero ? 'onPrimary' : 'text'}
       >
         {statText(stats, field)}
-      </Words>
+      </AppText>
       {children}
     </Tappable>
   )

@@ -1,7 +1,7 @@
 import { LinearGradient } from 'expo-linear-gradient'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { Words } from '@/components/basics/Words'
+import { AppText } from '@/components/basics/AppText'
 import { surfaces } from '@/components/layout/surfaces'
 import { GRADE_RANGE } from '@/domain/exam'
 import { DEGREE_SCALE } from '@/domain/statistics'
@@ -25,9 +25,9 @@ export function StatHero(props: StatsProps) {
       <View style={styles.disc} />
       {FIGURES.map(({ field, scale }) => (
         <StatButton key={field} {...props} field={field} inHero style={styles.figure}>
-          <Words font="meta" color="onPrimary">
+          <AppText font="meta" color="onPrimary">
             {t('home.outOf', { scale })}
-          </Words>
+          </AppText>
         </StatButton>
       ))}
     </LinearGradient>

@@ -3,10 +3,9 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Button } from '@/components/basics/Button'
 import { SectionTitle } from '@/components/basics/SectionTitle'
-import { useSingleFlight } from '@/components/basics/useSingleFlight'
-import { Words } from '@/components/basics/Words'
+import { AppText } from '@/components/basics/AppText'
 import { Toggle } from '@/components/form/Toggle'
-import { ActionFoot } from '@/components/layout/ActionFoot'
+import { ActionBar } from '@/components/layout/ActionBar'
 import { surfaces } from '@/components/layout/surfaces'
 import { Confirmation } from '@/components/overlays/Confirmation'
 import { showToast } from '@/components/overlays/Toasts'
@@ -15,7 +14,7 @@ import { notYetRecorded } from '@/domain/examMatching'
 import { record, useRecord } from '@/store/record'
 import type { ImportMode } from '@/store/recordStore'
 import { space } from '@/theme'
-import { attempt } from '../../shared/attempt'
+import { withErrorToast } from '../../shared/withErrorToast'
 import { excerpt } from '../excerpt'
 import { InvalidLines } from './InvalidLines'
 import { RowCounts } from './RowCounts'
@@ -36,18 +35,18 @@ export function ImportChoice({
   const [skipKnown, setSkipKnown] = useState(true)
   const [askingToReplace, setAskingToReplace] = useState(false)
 
-  const runImport = useSingleFlight(async (mode: ImportMode) => {
+  const runImport = async (mode: ImportMode) => {
     setFrozen(recorded)
-    const imported = await attempt(record.importExams(exams, mode))
+    const imported = await withErrorToast(record.importExams(exams, mode))
     setAskingToReplace(false)
     if (!imported) return setFrozen(null)
     showToast('success', t('import.done', { count: imported.result }))
     onImported()
-  })
+  }
 
   const summary = (
     <View style={styles.summary}>
-      <Words font="rowTitle">{fileName}</Words>
+      <AppText font="rowTitle">{fileName}</AppText>
       <RowCounts valid={exams.length} invalid={invalidRows.length} />
       {knownCount > 0 && (
         <Toggle
@@ -58,9 +57,9 @@ export function ImportChoice({
         />
       )}
       {ignoredColumns.length > 0 && (
-        <Words color="textSecondary">
+        <AppText color="textSecondary">
           {t('import.ignored', { titles: excerpt(ignoredColumns.join(', '), 600) })}
-        </Words>
+        </AppText>
       )}
       {invalidRows.length > 0 && <SectionTitle>{t('import.invalidTitle')}</SectionTitle>}
     </View>
@@ -69,23 +68,23 @@ export function ImportChoice({
   return (
     <>
       <InvalidLines rows={invalidRows}>{summary}</InvalidLines>
-      <ActionFoot>
+      <ActionBar>
         <Button
           testID="import-replace"
           look="tinted"
           label={t('import.replace')}
-          once
+          preventDoubleTap
           onPress={() => setAskingToReplace(true)}
           style={surfaces.growing}
         />
         <Button
           testID="import-append"
           label={t('import.append')}
-          once
+          preventDoubleTap
           onPress={() => runImport(skipKnown ? 'appendNew' : 'append')}
           style={surfaces.growing}
         />
-      </ActionFoot>
+      </ActionBar>
       {askingToReplace && (
         <Confirmation
           title={t('import.replaceTitle')}
@@ -93,12 +92,12 @@ export function ImportChoice({
           onAccept={() => runImport('replace')}
           onCancel={() => setAskingToReplace(false)}
         >
-          <Words>
+          <AppText>
             {t('import.replaceText', {
               recorded: t('common.exams', { count: recorded.length }),
               incoming: t('common.exams', { count: exams.length })
             })}
-          </Words>
+          </AppText>
         </Confirmation>
       )}
     </>

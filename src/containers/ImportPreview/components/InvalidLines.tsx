@@ -1,6 +1,6 @@
 import { memo, type ReactNode } from 'react'
 import { FlatList, StyleSheet, View } from 'react-native'
-import { Words } from '@/components/basics/Words'
+import { AppText } from '@/components/basics/AppText'
 import { useRowHeights } from '@/components/lists/useRowHeights'
 import type { InvalidRow } from '@/domain/csv/importExams'
 import { allowedText, invalidLineText } from '@/languages/importText'
@@ -39,17 +39,17 @@ const InvalidLine = memo(function InvalidLine({ row, onMeasure }: LineProps) {
       onLayout={({ nativeEvent }) => onMeasure(row, nativeEvent.layout.height + space.small)}
       style={styles.line}
     >
-      <Words font="control" color="error">
+      <AppText font="control" color="error">
         {invalidLineText(row)}
-      </Words>
+      </AppText>
       {row.error.column && (
-        <Words font="meta" color="error">
+        <AppText font="meta" color="error">
           {allowedText(row.error)}
-        </Words>
+        </AppText>
       )}
-      <Words font="meta" color="textSecondary">
+      <AppText font="meta" color="textSecondary">
         {excerpt(row.raw, 160)}
-      </Words>
+      </AppText>
     </View>
   )
 })

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { Words } from '@/components/basics/Words'
+import { AppText } from '@/components/basics/AppText'
 import { surfaces } from '@/components/layout/surfaces'
 import { colors, radii, space, textScale } from '@/theme'
 
@@ -22,10 +22,10 @@ export function RowCounts({ valid, invalid }: { valid: number; invalid: number }
           accessible
           style={[styles.tile, { backgroundColor: panel }]}
         >
-          <Words font="figure" color={ink}>{`${count} `}</Words>
-          <Words font="meta" color={ink}>
+          <AppText font="figure" color={ink}>{`${count} `}</AppText>
+          <AppText font="meta" color={ink}>
             {t(`import.${kind}`, { count })}
-          </Words>
+          </AppText>
         </View>
       ))}
     </View>

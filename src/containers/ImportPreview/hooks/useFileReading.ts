@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react'
 import { type ImportedFile, importExams, refuseLargeFile } from '@/domain/csv/importExams'
-import { FileRefusal } from '@/domain/csv/refusal'
+import { ImportError } from '@/domain/csv/refusal'
 import { i18n } from '@/languages/i18n'
-import { refusalText } from '@/languages/importText'
+import { importErrorText } from '@/languages/importText'
 import type { PickedFile } from '@/services/fileTypes'
 
 type Reading =
@@ -21,7 +21,8 @@ async function read(file: PickedFile, report: (reading: Reading) => void): Promi
     })
     return { stage: 'ready', content }
   } catch (error) {
-    const message = error instanceof FileRefusal ? refusalText(error.details) : i18n.t('import.unreadable')
+    const message =
+      error instanceof ImportError ? importErrorText(error.details) : i18n.t('import.unreadable')
     return { stage: 'refused', message }
   }
 }

@@ -5,7 +5,7 @@ import { changedFields } from '@/domain/changes'
 import { EARLIEST_ENROLMENT_YEAR, REQUIRED_CREDITS_RANGE, STUDENT_ID_MAX_LENGTH } from '@/domain/profile'
 import { checkProfileDraft, type ProfileDraft, profileDraftOf } from '@/domain/profileDraft'
 import { record, useRecord } from '@/store/record'
-import { attempt } from '../../shared/attempt'
+import { withErrorToast } from '../../shared/withErrorToast'
 
 const currentYear = () => new Date().getFullYear()
 
@@ -38,7 +38,7 @@ export function useProfileForm() {
 
   const save = () =>
     form.submit(async (details) => {
-      await attempt(record.saveProfile(changedFields(profile, details)), t('profile.saved'))
+      await withErrorToast(record.saveProfile(changedFields(profile, details)), t('profile.saved'))
     })
 
   return { form, save }

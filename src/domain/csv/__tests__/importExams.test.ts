@@ -4,7 +4,7 @@ import { SEEDED } from '@/__tests__/support/arbitraries'
 import { someDetails } from '@/__tests__/support/builders'
 import { printableStats, statsOf } from '../../statistics'
 import { importExams } from '../importExams'
-import { FileRefusal } from '../refusal'
+import { ImportError } from '../refusal'
 import expected from './fixtures/expected.json'
 
 const NOW = new Date(2026, 0, 15)
@@ -183,7 +183,7 @@ describe('refusals', () => {
     await fc.assert(
       fc.asyncProperty(fc.oneof(fc.uint8Array(), fc.string({ unit: 'binary' }), nearCsv), async (content) => {
         const outcome = await read(content).catch((error) => error)
-        expect(outcome instanceof FileRefusal || outcome.exams.length > 0).toBe(true)
+        expect(outcome instanceof ImportError || outcome.exams.length > 0).toBe(true)
       }),
       { ...SEEDED, numRuns: 1000 }
     )

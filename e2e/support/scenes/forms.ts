@@ -1,0 +1,27 @@
+import { expect } from '@playwright/test'
+import { filled, fills, list, scene, shows } from './steps'
+
+export const formsScenes = {
+  'new form': scene(list, 'add-exam', shows('field-name')),
+  'filled form': scene(list, 'add-exam', fills({ name: 'Fisica I', credits: 6, grade: 30, lode: true })),
+  'ungraded form': scene(list, 'add-exam', fills({ credits: 3, resultKind: 'riconosciuto' })),
+  'form errors': scene(list, 'add-exam', fills({ credits: 45 }), 'save-exam', shows('error-name')),
+  'edit form': scene(list, (student) => student.rows().first().click(), shows('delete-exam')),
+  'deleted exam’s form': scene(
+    list,
+    (student) => student.rows().first().click(),
+    'delete-exam',
+    'confirm-accept',
+    (student) => expect(student.page).toHaveURL(/Exams/),
+    (student) => student.page.goForward(),
+    shows('exam-gone')
+  ),
+  'leave question': scene(list, 'add-exam', fills({ name: 'Fisica' }), 'go-back', shows('confirm-accept')),
+  profile: scene({ ...filled, tab: 'profile' }, shows('save-profile')),
+  'profile errors': scene(
+    { tab: 'profile' },
+    fills({ enrolmentYear: 1900, requiredCredits: 401 }),
+    'save-profile',
+    shows('error-requiredCredits')
+  )
+}

@@ -1,0 +1,22 @@
+import { appScenes } from './app'
+import { chartsScenes } from './charts'
+import { filesScenes } from './files'
+import { formsScenes } from './forms'
+import { graduationScenes } from './graduation'
+import { homeScenes } from './home'
+import { importingScenes } from './importing'
+import { listScenes } from './list'
+import { storageScenes } from './storage'
+
+/** Every screen and dialog, by name. */
+export const SCENES = {
+  ...appScenes,
+  ...chartsScenes,
+  ...filesScenes,
+  ...formsScenes,
+  ...graduationScenes,
+  ...homeScenes,
+  ...importingScenes,
+  ...listScenes,
+  ...storageScenes
+}

@@ -1,0 +1,61 @@
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker'
+import { useTranslation } from 'react-i18next'
+import { Keyboard, Platform, StyleSheet } from 'react-native'
+import { dayOf, EARLIEST_DAY, noonOf } from '@/domain/calendarDay'
+import { dayText } from '@/languages/dates'
+import { colors, sizes } from '@/theme'
+import { Icon } from '../basics/Icon'
+import { Tappable } from '../basics/Tappable'
+import { AppText } from '../basics/AppText'
+import type { DateInputProps } from './dateInputProps'
+import { inputStyles } from './Input'
+
+/** The system's date picker: a dialog on Android, the compact control on iOS. */
+export function DateInput({ field, label, day, latestDay, onChange }: DateInputProps) {
+  const { i18n } = useTranslation()
+  const testID = `field-${field}`
+  const picker = {
+    mode: 'date' as const,
+    value: noonOf(day),
+    minimumDate: new Date(noonOf(EARLIEST_DAY).setHours(0)),
+    maximumDate: new Date(noonOf(latestDay).setHours(23, 59, 59)),
+    onValueChange: (_event: unknown, date: Date) => onChange(dayOf(date))
+  }
+
+  if (Platform.OS === 'ios') {
+    return (
+      <DateTimePicker
+        {...picker}
+        testID={testID}
+        accessibilityLabel={label}
+        display="compact"
+        locale={i18n.language}
+        themeVariant="light"
+        accentColor={colors.primary}
+        style={styles.compact}
+      />
+    )
+  }
+
+  function open() {
+    Keyboard.dismiss()
+    DateTimePickerAndroid.open(picker)
+  }
+
+  return (
+    <Tappable
+      testID={testID}
+      aria-label={`${label}, ${dayText(day)}`}
+      onPress={open}
+      style={[inputStyles.box, styles.row]}
+    >
+      <AppText font="input">{dayText(day)}</AppText>
+      <Icon name="calendar-outline" color="textSecondary" size={20} />
+    </Tappable>
+  )
+}
+
+const styles = StyleSheet.create({
+  compact: { alignSelf: 'flex-start', minHeight: sizes.touch },
+  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' }
+})

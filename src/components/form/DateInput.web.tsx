@@ -1,0 +1,42 @@
+import { type CSSProperties, use } from 'react'
+import { EARLIEST_DAY } from '@/domain/calendarDay'
+import { colors, fonts, radii, sizes, space, systemFontFamily } from '@/theme'
+import type { DateInputProps } from './dateInputProps'
+import { FieldFocusContext } from './fieldFocus'
+import { errorIdOf } from './Field'
+
+/** The browser's date picker, whose value is already a calendar day. */
+export function DateInput({ field, label, error, day, latestDay, onChange, onBlur }: DateInputProps) {
+  const focus = use(FieldFocusContext)
+  return (
+    <input
+      ref={(input) => focus?.setInput(field, input)}
+      type="date"
+      data-testid={`field-${field}`}
+      aria-label={label}
+      aria-invalid={!!error}
+      aria-describedby={error && errorIdOf(field)}
+      min={EARLIEST_DAY}
+      max={latestDay}
+      value={day}
+      onChange={(event) => onChange(event.target.value)}
+      onBlur={onBlur}
+      style={{ ...style, borderColor: error ? colors.error : colors.inputFill }}
+    />
+  )
+}
+
+const style: CSSProperties = {
+  boxSizing: 'border-box',
+  width: '100%',
+  minHeight: sizes.control,
+  padding: `0 ${space.medium}px`,
+  borderWidth: 1.5,
+  borderStyle: 'solid',
+  borderRadius: radii.input,
+  outlineColor: colors.primary,
+  background: colors.inputFill,
+  color: colors.text,
+  fontFamily: systemFontFamily,
+  ...fonts.input
+}

@@ -1,0 +1,44 @@
+import { type ReactNode, use } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { space } from '@/theme'
+import { AppText } from '../basics/AppText'
+import { Announcement } from '../feedback/Announcement'
+import { FieldFocusContext } from './fieldFocus'
+
+export type FieldProps = { field: string; label: string; error?: string }
+
+export const errorIdOf = (field: string) => `error-${field}`
+
+/** A control with its label above and its error or warning below. */
+export function Field({
+  field,
+  label,
+  error,
+  warning,
+  children
+}: FieldProps & { warning?: string; children: ReactNode }) {
+  const focus = use(FieldFocusContext)
+  return (
+    <View ref={(box) => focus?.setBox(field, box)} collapsable={false} style={styles.field}>
+      {/* The control carries the label for screen readers. */}
+      <AppText aria-hidden font="label" color="textSecondary">
+        {label}
+      </AppText>
+      {children}
+      {error && (
+        <Announcement id={errorIdOf(field)} testID={errorIdOf(field)} font="meta" color="error">
+          {error}
+        </Announcement>
+      )}
+      {warning && (
+        <Announcement testID={`warning-${field}`} font="meta" color="warning">
+          {warning}
+        </Announcement>
+      )}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  field: { gap: space.tight }
+})

@@ -1,0 +1,40 @@
+import { use } from 'react'
+import { Platform } from 'react-native'
+import { Input, type InputProps } from './Input'
+import { FieldFocusContext } from './fieldFocus'
+import { errorIdOf, type FieldProps } from './Field'
+
+export type FormInputProps = FieldProps &
+  InputProps & {
+    /** The field that the return key moves to. */
+    next?: string
+  }
+
+/** A text input that belongs to a form. */
+export function FormInput({ field, label, error, next, onBlur, ...entry }: FormInputProps) {
+  const focus = use(FieldFocusContext)
+  const returnKey: InputProps = next
+    ? { enterKeyHint: 'next', onSubmitEditing: () => focus?.moveTo(next) }
+    : { enterKeyHint: entry.multiline ? 'enter' : 'done' }
+  return (
+    <Input
+      ref={(input) => focus?.setInput(field, input)}
+      testID={`field-${field}`}
+      aria-label={label}
+      accessibilityHint={error}
+      invalid={!!error}
+      submitBehavior={entry.multiline ? 'newline' : 'submit'}
+      // The web build knows `blurOnSubmit` and not `submitBehavior`.
+      {...Platform.select({
+        web: { 'aria-invalid': !!error, 'aria-describedby': error && errorIdOf(field), blurOnSubmit: false }
+      })}
+      {...returnKey}
+      {...entry}
+      onFocus={() => focus?.entered(field)}
+      onBlur={(event) => {
+        focus?.left(field)
+        onBlur?.(event)
+      }}
+    />
+  )
+}

@@ -1,0 +1,48 @@
+import { type Ref, useState } from 'react'
+import { StyleSheet, TextInput, type TextInputProps } from 'react-native'
+import { colors, fonts, radii, sizes, space } from '@/theme'
+
+export type InputProps = TextInputProps & { ref?: Ref<TextInput>; invalid?: boolean }
+
+/** The app's filled text input. */
+export function Input({ invalid, style, onFocus, onBlur, ...input }: InputProps) {
+  const [focused, setFocused] = useState(false)
+  return (
+    <TextInput
+      autoComplete="off"
+      placeholderTextColor={colors.textSecondary}
+      {...input}
+      onFocus={(event) => {
+        setFocused(true)
+        onFocus?.(event)
+      }}
+      onBlur={(event) => {
+        setFocused(false)
+        onBlur?.(event)
+      }}
+      style={[
+        inputStyles.box,
+        inputStyles.text,
+        focused && inputStyles.focused,
+        invalid && inputStyles.invalid,
+        style
+      ]}
+    />
+  )
+}
+
+export const inputStyles = StyleSheet.create({
+  box: {
+    minHeight: sizes.control,
+    paddingHorizontal: space.medium,
+    paddingVertical: space.small,
+    borderRadius: radii.input,
+    borderWidth: 1.5,
+    borderColor: colors.inputFill,
+    backgroundColor: colors.inputFill
+  },
+  // The border shows the focus, in place of the browser's outline.
+  text: { ...fonts.input, color: colors.text, outlineWidth: 0, outlineStyle: 'solid' },
+  focused: { borderColor: colors.primary, backgroundColor: colors.card },
+  invalid: { borderColor: colors.error }
+})

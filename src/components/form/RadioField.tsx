@@ -1,0 +1,27 @@
+import { RadioGroup } from './RadioGroup'
+import { type FieldProps, Field } from './Field'
+
+type Props<Value> = FieldProps & {
+  values: readonly Value[]
+  labelOf: (value: Value) => string
+  selected: Value | null
+  onChoose: (value: Value) => void
+  /** Each choice's test id is this, or the field's name, and the value. */
+  idPrefix?: string
+}
+
+export function RadioField<Value extends string | number>(props: Props<Value>) {
+  const { field, label, values, labelOf, selected, onChoose, idPrefix = field } = props
+  const choices = values.map((value) => ({ value, label: labelOf(value), testID: `${idPrefix}-${value}` }))
+  return (
+    <Field field={field} label={label}>
+      <RadioGroup
+        testID={`field-${field}`}
+        label={label}
+        choices={choices}
+        selected={selected}
+        onChoose={onChoose}
+      />
+    </Field>
+  )
+}

@@ -1,0 +1,65 @@
+import { type ReactNode, useEffect, useRef } from 'react'
+import { Keyboard, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native'
+import { Modal, Portal } from 'react-native-paper'
+import { useTranslation } from 'react-i18next'
+import { colors, radii, space } from '@/theme'
+import { AppText } from '../basics/AppText'
+import { surfaces } from '../layout/surfaces'
+import { useOverlay } from './useOverlay'
+
+/** A dialog, open while it is mounted. State that its fields edit belongs inside it: a portal passes props on late. */
+export function Dialog({ onDismiss, children }: { onDismiss: () => void; children: ReactNode }) {
+  const { t } = useTranslation()
+  useOverlay(onDismiss)
+  useEffect(() => Keyboard.dismiss(), [])
+  return (
+    <Portal>
+      <KeyboardAvoidingView behavior="padding" style={surfaces.fill}>
+        <View style={surfaces.fill}>
+          <Modal
+            visible
+            testID="dialog"
+            onDismiss={onDismiss}
+            overlayAccessibilityLabel={t('common.close')}
+            style={styles.area}
+            contentContainerStyle={styles.dialog}
+          >
+            {children}
+          </Modal>
+        </View>
+      </KeyboardAvoidingView>
+    </Portal>
+  )
+}
+
+type BodyProps = { title: string; children: ReactNode; actions: ReactNode }
+
+export function DialogBody({ title, children, actions }: BodyProps) {
+  const body = useRef<View>(null)
+  useEffect(() => body.current?.focus(), [])
+  return (
+    <View ref={body} role="dialog" aria-modal aria-label={title} tabIndex={-1} style={styles.body}>
+      <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <AppText font="pageTitle" role="heading">
+          {title}
+        </AppText>
+        {children}
+      </ScrollView>
+      <View style={[surfaces.wrappingRow, styles.actions]}>{actions}</View>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  area: { alignItems: 'center', padding: space.gutter },
+  dialog: {
+    width: '100%',
+    maxWidth: 400,
+    maxHeight: '100%',
+    borderRadius: radii.sheet,
+    backgroundColor: colors.card
+  },
+  body: { maxHeight: '100%', flexShrink: 1, outlineWidth: 0, outlineStyle: 'solid' },
+  content: { padding: space.gutter, paddingBottom: space.tight, gap: space.medium },
+  actions: { padding: space.gutter, paddingTop: space.card }
+})

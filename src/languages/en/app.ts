@@ -1,0 +1,7 @@
+export const app = {
+  crash: {
+    title: 'Something went wrong',
+    text: 'This screen could not be shown. Your saved exams are not affected.',
+    retry: 'Try again'
+  }
+}

@@ -1,0 +1,31 @@
+export const common = {
+  appName: 'Exam Record',
+  common: {
+    back: 'Back',
+    cancel: 'Cancel',
+    close: 'Close',
+    delete: 'Delete',
+    save: 'Save',
+    noValue: 'no value',
+    beforeAfter: '{{label}}: from {{before}} to {{after}}',
+    typeToConfirm: 'Type {{word}} to confirm',
+    credits_one: '{{count}} credit',
+    credits_other: '{{count}} credits',
+    exams_one: '{{count}} exam',
+    exams_other: '{{count}} exams'
+  },
+  tabs: { Home: 'Home', Exams: 'Exams', Charts: 'Charts', Profile: 'Profile' },
+  resultKind: { grade: 'Grade', idoneita: 'Idoneità', riconosciuto: 'Riconosciuto' },
+  result: { idoneita: 'Idoneo', riconosciuto: 'Riconosciuto' },
+  examType: { mandatory: 'Mandatory', elective: 'Elective', other: 'Other' },
+  stats: {
+    takenCount: 'Exams taken',
+    inAverageCount: 'In average',
+    arithmeticMean: 'Arithmetic mean',
+    weightedMean: 'Weighted mean',
+    totalCredits: 'Total credits',
+    arithmeticBase: 'Arithmetic base',
+    lodeCount: 'Lodi',
+    weightedBase: 'Weighted base'
+  }
+}

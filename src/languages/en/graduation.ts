@@ -1,0 +1,3 @@
+export const graduation = {
+  graduation: { title: 'Graduation' }
+}

@@ -1,0 +1,33 @@
+export const home = {
+  home: {
+    title: 'Your record book',
+    setUpProfile: 'Set up your profile',
+    addFirstExam: 'Add your first exam',
+    statistics: 'Statistics',
+    tapHint: 'Tap a figure to see how it is worked out.',
+    outOf: 'out of {{scale}}',
+    progress: 'Credits towards your degree',
+    progressSpoken: '{{earned}} of {{required}}'
+  },
+  working: {
+    rule: {
+      takenCount: 'Every exam counts, with or without a grade.',
+      inAverageCount: 'Only exams with a grade enter the averages.',
+      arithmeticMean: 'The sum of your grades, divided by the number of graded exams. A 30L counts as 30.',
+      weightedMean:
+        'Each grade times its credits, added up and divided by the credits of the graded exams. A 30L counts as 30.',
+      totalCredits: 'The credits of every exam, with or without a grade.',
+      arithmeticBase: 'The arithmetic mean, before rounding, taken from a scale of 30 to one of 110.',
+      lodeCount: 'The exams passed with 30 e lode.',
+      weightedBase: 'The weighted mean, before rounding, taken from a scale of 30 to one of 110.'
+    },
+    bothKinds: '{{graded}} with a grade + {{ungraded}} without = {{total}}',
+    lessUngraded: '{{total}} − {{ungraded}} without a grade = {{graded}}',
+    lodi: '{{lodi}} with lode, out of {{graded}} with a grade',
+    noGrades: 'Add a graded exam to see this figure.',
+    leftOut: 'Left out, as they have no grade',
+    noneLeftOut: 'No exam is left out.',
+    showMore: 'Show more',
+    ownRules: 'Rounded half-up to two decimals. Your university’s own rules may differ.'
+  }
+}

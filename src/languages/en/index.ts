@@ -1,0 +1,25 @@
+import { app } from './app'
+import { charts } from './charts'
+import { common } from './common'
+import { files } from './files'
+import { form } from './form'
+import { graduation } from './graduation'
+import { home } from './home'
+import { importing } from './importing'
+import { list } from './list'
+import { profile } from './profile'
+import { storage } from './storage'
+
+export const en = {
+  ...app,
+  ...charts,
+  ...common,
+  ...files,
+  ...form,
+  ...graduation,
+  ...home,
+  ...importing,
+  ...list,
+  ...profile,
+  ...storage
+}

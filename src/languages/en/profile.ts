@@ -1,0 +1,31 @@
+export const profile = {
+  profile: {
+    intro: 'Every field is optional. Tap a choice again to clear it.',
+    you: 'About you',
+    studies: 'Your studies',
+    field: {
+      firstName: 'First name',
+      surname: 'Surname',
+      gender: 'Gender',
+      studentId: 'Student ID',
+      university: 'University',
+      faculty: 'Faculty',
+      enrolmentYear: 'Enrolment year',
+      degreeType: 'Degree type',
+      requiredCredits: 'Required credits'
+    },
+    gender: { female: 'Female', male: 'Male', other: 'Other', undisclosed: 'Prefer not to say' },
+    degreeType: {
+      bachelor: "Bachelor's",
+      master: "Master's",
+      singleCycle: "Single-cycle Master's",
+      other: 'Other'
+    },
+    errors: {
+      studentId: 'A student ID can have up to {{max}} characters.',
+      enrolmentYear: 'Enter a year from {{min}} to {{max}}.'
+    },
+    saved: 'Profile saved',
+    backup: 'Your data stays on this device. Export CSV is the only backup, and the way to a new phone.'
+  }
+}

@@ -1,0 +1,30 @@
+export const storage = {
+  recordError: {
+    writeFailed: 'Could not save, so nothing was changed. Check that there is free storage and try again.',
+    unreadable: 'Could not save, because stored data could not be read. Close and reopen the app.',
+    tooManyExams: 'A record holds at most {{exams}} exams. Nothing was changed.',
+    tooManyBytes:
+      'A record holds at most {{bytes}} bytes. Shorten some notes or remove exams. Nothing was changed.',
+    examGone: 'This exam is no longer in your record.'
+  },
+  storage: {
+    unreadable: {
+      exams: 'Your exams could not be read',
+      profile: 'Your profile could not be read',
+      copy: 'The copy of damaged data could not be read'
+    },
+    unreadableText: 'Close and reopen the app. Until then nothing is saved, so that nothing is overwritten.',
+    reset: 'Reset',
+    resetTitle: 'Reset what cannot be read?',
+    resetText: 'Do this only if reopening the app did not help. It deletes for good:',
+    resetPart: { exams: 'all your exams', profile: 'your profile', copy: 'the copy of damaged data' },
+    resetDone: 'Reset done. You can save again.',
+    damaged: { exams: 'Some saved exam data is damaged', profile: 'Some saved profile data is damaged' },
+    damagedText: 'What could be read is shown. The original text is kept until you discard it.',
+    exportRaw: 'Export raw text',
+    discard: 'Discard',
+    discardTitle: 'Discard the damaged data?',
+    discardText: 'It cannot be recovered afterwards. What the app shows now stays.',
+    discarded: 'Damaged data discarded'
+  }
+}

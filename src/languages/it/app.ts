@@ -1,0 +1,9 @@
+import type { app as english } from '../en/app'
+
+export const app: typeof english = {
+  crash: {
+    title: 'Qualcosa è andato storto',
+    text: 'Impossibile mostrare questa schermata. Gli esami salvati non sono stati toccati.',
+    retry: 'Riprova'
+  }
+}

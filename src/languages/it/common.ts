@@ -1,0 +1,33 @@
+import type { common as english } from '../en/common'
+
+export const common: typeof english = {
+  appName: 'Libretto esami',
+  common: {
+    back: 'Indietro',
+    cancel: 'Annulla',
+    close: 'Chiudi',
+    delete: 'Elimina',
+    save: 'Salva',
+    noValue: 'nessun valore',
+    beforeAfter: '{{label}}: da {{before}} a {{after}}',
+    typeToConfirm: 'Scrivi {{word}} per confermare',
+    credits_one: '{{count}} CFU',
+    credits_other: '{{count}} CFU',
+    exams_one: '{{count}} esame',
+    exams_other: '{{count}} esami'
+  },
+  tabs: { Home: 'Home', Exams: 'Esami', Charts: 'Grafici', Profile: 'Profilo' },
+  resultKind: { grade: 'Voto', idoneita: 'Idoneità', riconosciuto: 'Riconosciuto' },
+  result: { idoneita: 'Idoneo', riconosciuto: 'Riconosciuto' },
+  examType: { mandatory: 'Obbligatorio', elective: 'A scelta', other: 'Altro' },
+  stats: {
+    takenCount: 'Esami sostenuti',
+    inAverageCount: 'Esami in media',
+    arithmeticMean: 'Media aritmetica',
+    weightedMean: 'Media ponderata',
+    totalCredits: 'CFU totali',
+    arithmeticBase: 'Base aritmetica',
+    lodeCount: 'Lodi',
+    weightedBase: 'Base di laurea'
+  }
+}

@@ -1,0 +1,35 @@
+import type { home as english } from '../en/home'
+
+export const home: typeof english = {
+  home: {
+    title: 'Il tuo libretto',
+    setUpProfile: 'Completa il tuo profilo',
+    addFirstExam: 'Aggiungi il primo esame',
+    statistics: 'Statistiche',
+    tapHint: 'Tocca un valore per vedere come è calcolato.',
+    outOf: 'su {{scale}}',
+    progress: 'CFU verso la laurea',
+    progressSpoken: '{{earned}} su {{required}}'
+  },
+  working: {
+    rule: {
+      takenCount: 'Contano tutti gli esami, con o senza voto.',
+      inAverageCount: 'Fanno media solo gli esami con un voto.',
+      arithmeticMean: 'La somma dei voti, divisa per il numero di esami con voto. Il 30L vale 30.',
+      weightedMean:
+        'La somma di ogni voto per i suoi CFU, divisa per i CFU degli esami con voto. Il 30L vale 30.',
+      totalCredits: 'I CFU di tutti gli esami, con o senza voto.',
+      arithmeticBase: 'La media aritmetica non arrotondata, portata da trentesimi a centodecimi.',
+      lodeCount: 'Gli esami superati con 30 e lode.',
+      weightedBase: 'La media ponderata non arrotondata, portata da trentesimi a centodecimi.'
+    },
+    bothKinds: '{{graded}} con voto + {{ungraded}} senza = {{total}}',
+    lessUngraded: '{{total}} − {{ungraded}} senza voto = {{graded}}',
+    lodi: '{{lodi}} con lode, su {{graded}} con voto',
+    noGrades: 'Aggiungi un esame con voto per vedere questo valore.',
+    leftOut: 'Esclusi, perché senza voto',
+    noneLeftOut: 'Nessun esame è escluso.',
+    showMore: 'Mostra altri',
+    ownRules: 'Arrotondato a due decimali, dal 5 per eccesso. Il tuo ateneo può avere regole diverse.'
+  }
+}

@@ -1,0 +1,34 @@
+import type { profile as english } from '../en/profile'
+
+export const profile: typeof english = {
+  profile: {
+    intro: 'Tutti i campi sono facoltativi. Tocca di nuovo una scelta per toglierla.',
+    you: 'I tuoi dati',
+    studies: 'I tuoi studi',
+    field: {
+      firstName: 'Nome',
+      surname: 'Cognome',
+      gender: 'Genere',
+      studentId: 'Matricola',
+      university: 'Università',
+      faculty: 'Facoltà',
+      enrolmentYear: 'Anno di immatricolazione',
+      degreeType: 'Tipo di laurea',
+      requiredCredits: 'CFU richiesti'
+    },
+    gender: { female: 'Donna', male: 'Uomo', other: 'Altro', undisclosed: 'Preferisco non dirlo' },
+    degreeType: {
+      bachelor: 'Triennale',
+      master: 'Magistrale',
+      singleCycle: 'Magistrale a ciclo unico',
+      other: 'Altro'
+    },
+    errors: {
+      studentId: 'La matricola può avere al massimo {{max}} caratteri.',
+      enrolmentYear: 'Inserisci un anno dal {{min}} al {{max}}.'
+    },
+    saved: 'Profilo salvato',
+    backup:
+      'I dati restano su questo dispositivo. Esporta CSV è l’unico backup, e il modo per cambiare telefono.'
+  }
+}

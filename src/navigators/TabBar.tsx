@@ -1,0 +1,58 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { Icon } from '@/components/basics/Icon'
+import { Tappable } from '@/components/basics/Tappable'
+import { AppText } from '@/components/basics/AppText'
+import { UndoBar } from '@/containers/Deletion/UndoBar'
+import { colors, hasLargeText, space } from '@/theme'
+import type { TabRoutes } from './routes'
+
+const ICONS = { Home: 'home', Exams: 'book', Charts: 'stats-chart', Profile: 'person' } as const
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  const { t } = useTranslation()
+  return (
+    <View role="navigation">
+      <UndoBar />
+      <View role="tablist" style={[styles.strip, { paddingBottom: insets.bottom }]}>
+        {state.routes.map((route, index) => {
+          const name = route.name as keyof TabRoutes
+          const active = index === state.index
+          const color = active ? 'primary' : 'textSecondary'
+          return (
+            <Tappable
+              key={route.key}
+              testID={`tab-${name.toLowerCase()}`}
+              role="tab"
+              aria-selected={active}
+              onPress={() => navigation.navigate(name)}
+              style={styles.tab}
+            >
+              <Icon name={active ? ICONS[name] : `${ICONS[name]}-outline`} color={color} />
+              <AppText font="meta" color={color} maxFontSizeMultiplier={2}>
+                {t(`tabs.${name}`)}
+              </AppText>
+            </Tappable>
+          )
+        })}
+      </View>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  strip: {
+    flexDirection: 'row',
+    borderTopWidth: 1,
+    borderColor: colors.hairline,
+    backgroundColor: colors.card
+  },
+  tab: {
+    flexGrow: 1,
+    flexBasis: hasLargeText ? 'auto' : 0,
+    alignItems: 'center',
+    gap: 2,
+    paddingVertical: space.small
+  }
+})

@@ -1,0 +1,15 @@
+import { onWindowEvent } from './windowEvents'
+
+/** Reports Escape while an overlay is open, and then returns the focus to where it was. */
+export function holdKeyboardFocus(onEscape: () => void) {
+  const opener = document.activeElement
+  const stopListening = onWindowEvent('keydown', (event) => event.key === 'Escape' && onEscape())
+  return () => {
+    stopListening()
+    // The page is inert until the next draw.
+    requestAnimationFrame(() => {
+      if (opener instanceof HTMLElement && document.activeElement === document.body)
+        opener.focus({ preventScroll: true })
+    })
+  }
+}

@@ -1,0 +1,5 @@
+import { getLocales } from 'expo-localization'
+
+export const deviceLanguage = () => getLocales()[0].languageCode
+
+export const declareLanguage = (_language: string): void => undefined
