@@ -4,7 +4,7 @@ export type CalendarDay = string
 export const EARLIEST_DAY = '1950-01-01'
 
 const DAY_PATTERN = /^\d{4}-(?:0[1-9]|1[0-2])-(?:0[1-9]|[12]\d|3[01])$/
-const SHORTEST_MONTH = '28'
+const SHORTEST_MONTH = 28
 
 const twoDigits = (part: number | string) => String(part).padStart(2, '0')
 
@@ -19,7 +19,9 @@ export const noonOf = (day: CalendarDay) =>
 
 export function isCalendarDay(value: unknown): value is CalendarDay {
   if (typeof value !== 'string' || !DAY_PATTERN.test(value)) return false
-  return value.slice(8) <= SHORTEST_MONTH || dayOf(noonOf(value)) === value
+  const day = Number(value.slice(8))
+  // In UTC every day exists, while Samoa's clocks skipped 2011-12-30.
+  return day <= SHORTEST_MONTH || new Date(value).getUTCDate() === day
 }
 
 /** The latest day that may be entered: the device's tomorrow. */

@@ -1,5 +1,5 @@
 import type { CalendarDay } from './calendarDay'
-import { COURSE_YEARS, type Exam, type ExamType, GRADE_RANGE, gradeText } from './exam'
+import { COURSE_YEARS, type Exam, type ExamType, GRADE_RANGE, gradeText, isInAverage } from './exam'
 import { oldestFirst } from './examOrder'
 import {
   countInto,
@@ -41,8 +41,8 @@ export function chartSeriesOf(exams: readonly Exam[]): ChartSeries {
     types[exam.examType] += 1
     countInto(years[exam.courseYear - 1]!.sums, exam)
     if (exam.courseYear > lastYear) lastYear = exam.courseYear
-    if (exam.grade === null) continue
-    grades[exam.grade - min + (exam.lode ? 1 : 0)]!.count += 1
+    if (exam.grade !== null) grades[exam.grade - min + (exam.lode ? 1 : 0)]!.count += 1
+    if (!isInAverage(exam)) continue
     countInto(running, exam)
     career.push({
       date: exam.date,

@@ -23,11 +23,25 @@ export type ExamDetails = {
   courseYear: number
   examType: ExamType
   notes: string | null
+  /** False on a graded exam that the student keeps out of the means. Absent otherwise. */
+  inAverage?: boolean
 }
 
 export type Exam = ExamDetails & { id: string; createdAt: string; updatedAt: string }
 
 /** The part of an exam that the statistics depend on. */
-export type ExamScore = Pick<ExamDetails, 'credits' | 'resultKind' | 'grade' | 'lode'>
+export type ExamScore = Pick<ExamDetails, 'credits' | 'resultKind' | 'grade' | 'lode' | 'inAverage'>
 
 export const gradeText = (grade: number, lode: boolean) => `${grade}${lode ? 'L' : ''}`
+
+/** Why an exam stays out of the means, or null if it enters them. Every figure and explanation follows this. */
+export function exclusionOf({ grade, inAverage }: Pick<ExamScore, 'grade' | 'inAverage'>) {
+  if (grade === null) return 'ungraded'
+  return inAverage === false ? 'switchedOff' : null
+}
+
+export const isInAverage = <Score extends Pick<ExamScore, 'grade' | 'inAverage'>>(
+  exam: Score
+): exam is Score & { grade: number } => exclusionOf(exam) === null
+
+export const isSwitchedOff = (exam: ExamScore) => exclusionOf(exam) === 'switchedOff'

@@ -1,69 +1,88 @@
 import type { CalendarDay } from './calendarDay'
-import { type ExamDetails, type ExamScore, GRADE_RANGE } from './exam'
-import { examRules } from './examRules'
+import { type ExamDetails, type ExamScore, GRADE_RANGE, isSwitchedOff } from './exam'
+import { examSchema } from './examSchema'
 import { numberText, readWholeNumber, trimmedOrNull } from './text'
+import { validate } from './validation'
 
 /** An exam as the form holds it, with typed fields as their text. */
-export type ExamDraft = Omit<ExamDetails, 'credits' | 'grade' | 'notes'> & {
+export type ExamDraft = Required<Omit<ExamDetails, 'credits' | 'grade' | 'notes'>> & {
   credits: string
   grade: string
   notes: string
 }
 
 /** Credits and grade start empty, because a wrong default would silently skew the mean. */
-export const blankDraft = (
-  date: CalendarDay,
-  previous?: Pick<ExamDetails, 'courseYear' | 'examType'>
-): ExamDraft => ({
+export const blankDraft = (date: CalendarDay, courseYear = 1): ExamDraft => ({
   name: '',
   credits: '',
   resultKind: 'grade',
   grade: '',
   lode: false,
+  inAverage: true,
   date,
-  courseYear: previous?.courseYear ?? 1,
-  examType: previous?.examType ?? 'mandatory',
+  courseYear,
+  examType: 'mandatory',
   notes: ''
 })
 
 export const draftOf = (exam: ExamDetails): ExamDraft => ({
-  ...blankDraft(exam.date, exam),
   name: exam.name,
   credits: numberText(exam.credits),
   resultKind: exam.resultKind,
   grade: numberText(exam.grade),
   lode: exam.lode,
+  inAverage: !isSwitchedOff(exam),
+  date: exam.date,
+  courseYear: exam.courseYear,
+  examType: exam.examType,
   notes: exam.notes ?? ''
 })
+
+const spellsLode = (grade: string) => /^30 ?(?:e |con )?l(?:ode)?$/i.test(grade.trim())
+
+/** A typed grade, which may be `30L`. */
+export const readGrade = (grade: string) => (spellsLode(grade) ? GRADE_RANGE.max : readWholeNumber(grade))
 
 export const readDraft = (draft: ExamDraft) => ({
   ...draft,
   name: draft.name.trim(),
   credits: readWholeNumber(draft.credits),
-  grade: readWholeNumber(draft.grade),
-  notes: trimmedOrNull(draft.notes)
+  grade: readGrade(draft.grade),
+  notes: trimmedOrNull(draft.notes),
+  // Stored only when it is off.
+  inAverage: draft.inAverage ? undefined : false
 })
 
-export const allowsLode = (draft: ExamDraft) => readWholeNumber(draft.grade) === GRADE_RANGE.max
+export const allowsLode = (draft: Pick<ExamDraft, 'grade'>) => readGrade(draft.grade) === GRADE_RANGE.max
 
-/** Leaving Grade clears the grade, and leaving 30 clears lode. */
-export function settleDraft(draft: ExamDraft): ExamDraft {
-  const settled = draft.resultKind === 'grade' ? draft : { ...draft, grade: '' }
-  return allowsLode(settled) ? settled : { ...settled, lode: false }
+/** Keeps a typed `30L` and the lode switch in step, and clears lode on leaving 30. */
+export function settleLode<Draft extends Pick<ExamDraft, 'grade' | 'lode'>>(
+  draft: Draft,
+  before: Draft
+): Draft {
+  if (!allowsLode(draft)) return { ...draft, lode: false }
+  if (draft.grade === before.grade)
+    return spellsLode(draft.grade) && !draft.lode ? { ...draft, grade: String(GRADE_RANGE.max) } : draft
+  return { ...draft, lode: spellsLode(draft.grade) || (draft.lode && !spellsLode(before.grade)) }
 }
+
+/** Leaving Grade clears what only a graded exam has. */
+export const settleDraft = (draft: ExamDraft, before = draft): ExamDraft =>
+  settleLode(draft.resultKind === 'grade' ? draft : { ...draft, grade: '', inAverage: true }, before)
 
 /** From an empty field, up starts at the lowest grade and down at the highest. */
 export function stepGrade(grade: string, direction: 1 | -1): string {
   const { min, max } = GRADE_RANGE
-  const current = readWholeNumber(grade)
+  const current = readGrade(grade)
   if (current === null || Number.isNaN(current)) return String(direction > 0 ? min : max)
-  return String(Math.min(max, Math.max(min, current + direction)))
+  const stepped = Math.min(max, Math.max(min, current + direction))
+  return stepped === current ? grade : String(stepped)
 }
+
+const scoreSchema = examSchema.pick(['credits', 'resultKind', 'grade', 'lode', 'inAverage'])
 
 /** Null until the draft has the credits and result that the statistics need. */
 export function scoreOf(draft: ExamDraft): ExamScore | null {
-  const { credits, resultKind, grade, lode } = readDraft(draft)
-  if (credits === null || examRules.credits({ credits }) || examRules.grade({ resultKind, grade }))
-    return null
-  return { credits, resultKind, grade, lode }
+  const { credits, resultKind, grade, lode, inAverage } = readDraft(draft)
+  return validate(scoreSchema, { credits, resultKind, grade, lode, inAverage }).value ?? null
 }

@@ -1,40 +1,55 @@
 import type { Exam, ExamDetails } from './exam'
+import { fingerprint } from './examFields'
 import { memoize } from './memoize'
 import { fold } from './text'
 
-const foldedName = memoize((exam: Exam) => fold(exam.name))
+const NUMERALS = ['i', 'ii', 'iii', 'iv', 'v', 'vi']
 
-export function searchByName(exams: readonly Exam[], query: string): readonly Exam[] {
-  const wanted = fold(query)
-  return wanted === '' ? exams : exams.filter((exam) => foldedName(exam).includes(wanted))
+/** Also drops an apostrophe typed for an accent, as in `probabilita'`. */
+const foldName = (name: string) => fold(name).replace(/([aeiou])'(?![a-z])/g, '$1')
+
+const withDigits = (folded: string) =>
+  folded.replace(/\b(?:i{1,3}|iv|vi?)\b/g, (numeral) => String(NUMERALS.indexOf(numeral) + 1))
+
+/** Equal for names that a student would call the same: `Probabilità II` and `probabilita' 2`. */
+export const nameKey = (name: string) => withDigits(foldName(name))
+
+const spellingsOf = memoize(({ name }: { name: string }) => {
+  const folded = foldName(name)
+  return { folded, key: withDigits(folded) }
+})
+
+/** Keeps what has every typed word in its name, in any order. */
+export function searchByName<Named extends { name: string }>(
+  items: readonly Named[],
+  query: string
+): readonly Named[] {
+  const typed = foldName(query)
+  if (typed === '') return items
+  const words = [...new Set(typed.split(' '))].map((word) => ({ word, digits: withDigits(word) }))
+  return items.filter((item) => {
+    const { folded, key } = spellingsOf(item)
+    return words.every(({ word, digits }) => folded.includes(word) || key.includes(digits))
+  })
 }
 
-/** Whether an exam other than `ownId` has this name and date. */
-export function hasNamesake(
+/** A recorded exam other than `ownId` with this name: one on the same date if there is one. */
+export function findNamesake(
   exams: readonly Exam[],
   { name, date }: Pick<Exam, 'name' | 'date'>,
   ownId: string
 ) {
-  const wanted = fold(name)
-  return exams.some((exam) => exam.date === date && exam.id !== ownId && foldedName(exam) === wanted)
+  const key = nameKey(name)
+  if (key === '') return undefined
+  const namesakes = exams.filter((exam) => exam.id !== ownId && spellingsOf(exam).key === key)
+  return namesakes.find((exam) => exam.date === date) ?? namesakes.at(-1)
 }
-
-const fingerprint = (exam: ExamDetails) =>
-  JSON.stringify([
-    exam.name,
-    exam.date,
-    exam.credits,
-    exam.grade ?? exam.resultKind,
-    exam.lode,
-    exam.courseYear,
-    exam.examType,
-    exam.notes
-  ])
 
 /** Leaves out incoming exams that are already recorded. Each recorded exam accounts for one, so a twin is kept. */
 export function notYetRecorded(incoming: readonly ExamDetails[], recorded: readonly ExamDetails[]) {
   const unmatched = new Map<string, number>()
-  for (const key of recorded.map(fingerprint)) unmatched.set(key, (unmatched.get(key) ?? 0) + 1)
+  for (const key of recorded.map((exam) => fingerprint(exam)))
+    unmatched.set(key, (unmatched.get(key) ?? 0) + 1)
   return incoming.filter((exam) => {
     const key = fingerprint(exam)
     const left = unmatched.get(key) ?? 0

@@ -1,11 +1,53 @@
-import type { CalendarDay } from './calendarDay'
-import type { ExamDetails } from './exam'
-import { examRules } from './examRules'
-import { schemaOf } from './schema'
+import { boolean, object, type ObjectSchema, string } from 'yup'
+import { EARLIEST_DAY, isCalendarDay } from './calendarDay'
+import {
+  COURSE_YEARS,
+  CREDITS_RANGE,
+  type Exam,
+  EXAM_TYPES,
+  type ExamDetails,
+  GRADE_RANGE,
+  NAME_MAX_LENGTH,
+  NOTES_MAX_LENGTH,
+  RESULT_KINDS
+} from './exam'
+import { isBlank } from './text'
+import { choice, inputRule, text, wholeNumber } from './validation'
 
-/** The one schema for entered exams, from the form and from CSV alike. */
-export const examSchema = (latestDay: CalendarDay) =>
-  schemaOf<ExamDetails>({
-    ...examRules,
-    date: (candidate) => examRules.date(candidate) ?? (String(candidate.date) > latestDay ? 'future' : null)
-  })
+export const nameSchema = text(NAME_MAX_LENGTH)
+  .required('missing')
+  .test(inputRule<string>('missing', (name) => !isBlank(name)))
+
+export const creditsSchema = wholeNumber(CREDITS_RANGE).required('missing')
+
+/** For the form, the import and loading. Rules between fields are tests, as `when` rebuilds a schema for each exam. */
+export const examSchema: ObjectSchema<ExamDetails> = object({
+  name: nameSchema,
+  date: string()
+    .typeError('invalid')
+    .required('missing')
+    .test('day', 'invalid', (date) => isCalendarDay(date))
+    .test('earliest', 'outOfRange', (date) => date >= EARLIEST_DAY)
+    .test(inputRule<string>('future', (date, { latestDay }) => date <= latestDay)),
+  credits: creditsSchema,
+  resultKind: choice(RESULT_KINDS).required('missing'),
+  grade: wholeNumber(GRADE_RANGE)
+    .nullable()
+    .defined('invalid')
+    .test('graded', 'missing', (grade, { parent }) => grade !== null || parent.resultKind !== 'grade')
+    .test('ungraded', 'invalid', (grade, { parent }) => grade === null || parent.resultKind === 'grade'),
+  lode: boolean()
+    .typeError('invalid')
+    .required('invalid')
+    .test('thirty', 'needsThirty', (lode, { parent }) => !lode || parent.grade === GRADE_RANGE.max),
+  courseYear: wholeNumber({ min: 1, max: COURSE_YEARS.length }).required('missing'),
+  examType: choice(EXAM_TYPES).required('missing'),
+  notes: text(NOTES_MAX_LENGTH).nullable().defined('invalid'),
+  inAverage: boolean().typeError('invalid').nonNullable('invalid')
+})
+
+export const storedExamSchema: ObjectSchema<Exam> = examSchema.shape({
+  id: string().defined(),
+  createdAt: string().defined(),
+  updatedAt: string().defined()
+})

@@ -1,9 +1,8 @@
-import { checkChoice, checkText, checkWholeNumber, optional, type Rules } from './rules'
-
 export const GENDERS = ['female', 'male', 'other', 'undisclosed'] as const
 export const DEGREE_TYPES = ['bachelor', 'master', 'singleCycle', 'other'] as const
 
 export const STUDENT_ID_MAX_LENGTH = 20
+export const PROFILE_TEXT_MAX_LENGTH = 100
 export const EARLIEST_ENROLMENT_YEAR = 1950
 export const REQUIRED_CREDITS_RANGE = { min: 1, max: 400 }
 
@@ -33,17 +32,3 @@ export const EMPTY_PROFILE: Profile = {
   requiredCredits: null,
   updatedAt: null
 }
-
-export const profileRules = (latestYear: number): Rules<ProfileDetails> => ({
-  firstName: ({ firstName }) => optional(checkText(firstName)),
-  surname: ({ surname }) => optional(checkText(surname)),
-  gender: ({ gender }) => optional(checkChoice(gender, GENDERS)),
-  studentId: ({ studentId }) => optional(checkText(studentId, STUDENT_ID_MAX_LENGTH)),
-  university: ({ university }) => optional(checkText(university)),
-  faculty: ({ faculty }) => optional(checkText(faculty)),
-  enrolmentYear: ({ enrolmentYear }) =>
-    optional(checkWholeNumber(enrolmentYear, { min: EARLIEST_ENROLMENT_YEAR, max: latestYear })),
-  degreeType: ({ degreeType }) => optional(checkChoice(degreeType, DEGREE_TYPES)),
-  requiredCredits: ({ requiredCredits }) =>
-    optional(checkWholeNumber(requiredCredits, REQUIRED_CREDITS_RANGE))
-})

@@ -1,6 +1,5 @@
-import { type ProfileDetails, profileRules } from './profile'
-import { schemaOf } from './schema'
-import { numberText, readWholeNumber, trimmedOrNull } from './text'
+import type { ProfileDetails } from './profile'
+import { isBlank, numberText, readWholeNumber } from './text'
 
 export type TypedProfileField = Exclude<keyof ProfileDetails, 'gender' | 'degreeType'>
 
@@ -19,14 +18,23 @@ export const profileDraftOf = (profile: ProfileDetails): ProfileDraft => ({
   requiredCredits: numberText(profile.requiredCredits)
 })
 
-export const checkProfileDraft = (draft: ProfileDraft, latestYear: number) =>
-  schemaOf(profileRules(latestYear))({
-    ...draft,
-    firstName: trimmedOrNull(draft.firstName),
-    surname: trimmedOrNull(draft.surname),
-    studentId: trimmedOrNull(draft.studentId),
-    university: trimmedOrNull(draft.university),
-    faculty: trimmedOrNull(draft.faculty),
-    enrolmentYear: readWholeNumber(draft.enrolmentYear),
-    requiredCredits: readWholeNumber(draft.requiredCredits)
-  })
+const readText = (text: string) => (isBlank(text) ? null : text.trim())
+
+export const readProfileDraft = (draft: ProfileDraft): ProfileDetails => ({
+  ...draft,
+  firstName: readText(draft.firstName),
+  surname: readText(draft.surname),
+  studentId: readText(draft.studentId),
+  university: readText(draft.university),
+  faculty: readText(draft.faculty),
+  enrolmentYear: readWholeNumber(draft.enrolmentYear),
+  requiredCredits: readWholeNumber(draft.requiredCredits)
+})
+
+const USUAL_CREDITS: Partial<Record<string, string>> = { bachelor: '180', master: '120' }
+
+/** A degree type fills in its usual credits, unless the student has given others. */
+export function settleProfileDraft(draft: ProfileDraft, before: ProfileDraft): ProfileDraft {
+  const usual = draft.degreeType !== before.degreeType && USUAL_CREDITS[draft.degreeType ?? '']
+  return usual && draft.requiredCredits === '' ? { ...draft, requiredCredits: usual } : draft
+}

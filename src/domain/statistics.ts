@@ -1,4 +1,4 @@
-import { type ExamScore, GRADE_RANGE } from './exam'
+import { type ExamScore, GRADE_RANGE, isInAverage } from './exam'
 import { memoize } from './memoize'
 
 /** A figure with two decimals, as a whole number: 27.60 is 2760. */
@@ -12,7 +12,7 @@ export type Sums = {
   inAverageCount: number
   lodeCount: number
   totalCredits: number
-  gradedCredits: number
+  averagedCredits: number
   gradeSum: number
   weightedSum: number
 }
@@ -25,21 +25,21 @@ export const emptySums = (): Sums => ({
   inAverageCount: 0,
   lodeCount: 0,
   totalCredits: 0,
-  gradedCredits: 0,
+  averagedCredits: 0,
   gradeSum: 0,
   weightedSum: 0
 })
 
-/** Adds an exam to the sums in place, or with `times` -1 takes it out. */
-export function countInto(sums: Sums, { credits, grade, lode }: ExamScore, times: 1 | -1 = 1) {
-  sums.takenCount += times
-  sums.totalCredits += times * credits
-  if (grade === null) return
-  sums.inAverageCount += times
-  sums.gradedCredits += times * credits
-  sums.gradeSum += times * grade
-  sums.weightedSum += times * grade * credits
-  if (lode) sums.lodeCount += times
+/** Adds an exam to the sums in place. */
+export function countInto(sums: Sums, exam: ExamScore) {
+  sums.takenCount += 1
+  sums.totalCredits += exam.credits
+  if (exam.lode) sums.lodeCount += 1
+  if (!isInAverage(exam)) return
+  sums.inAverageCount += 1
+  sums.averagedCredits += exam.credits
+  sums.gradeSum += exam.grade
+  sums.weightedSum += exam.grade * exam.credits
 }
 
 export const sumsOf = memoize((exams: readonly ExamScore[]): Readonly<Sums> => {
@@ -52,10 +52,10 @@ export const sumsOf = memoize((exams: readonly ExamScore[]): Readonly<Sums> => {
 const ratio = (numerator: number, denominator: number): Hundredths | null =>
   denominator === 0 ? null : Math.floor((200 * numerator + denominator) / (2 * denominator))
 
-export const weightedMeanOf = (sums: Sums) => ratio(sums.weightedSum, sums.gradedCredits)
+export const weightedMeanOf = (sums: Sums) => ratio(sums.weightedSum, sums.averagedCredits)
 
 export const weightedBaseOf = (sums: Sums) =>
-  ratio(sums.weightedSum * DEGREE_SCALE, sums.gradedCredits * GRADE_RANGE.max)
+  ratio(sums.weightedSum * DEGREE_SCALE, sums.averagedCredits * GRADE_RANGE.max)
 
 export const statsFrom = (sums: Sums): Stats => ({
   takenCount: sums.takenCount,
@@ -68,13 +68,7 @@ export const statsFrom = (sums: Sums): Stats => ({
   weightedBase: weightedBaseOf(sums)
 })
 
-/** The statistics of a record, or what they would be with one exam taken out, put in, or both. */
-export function statsOf(exams: readonly ExamScore[], change: { without?: ExamScore; with?: ExamScore } = {}) {
-  const sums = { ...sumsOf(exams) }
-  if (change.without) countInto(sums, change.without, -1)
-  if (change.with) countInto(sums, change.with)
-  return statsFrom(sums)
-}
+export const statsOf = (exams: readonly ExamScore[]) => statsFrom(sumsOf(exams))
 
 export const hundredthsText = (value: Hundredths, decimalMark = '.') =>
   `${Math.floor(value / 100)}${decimalMark}${String(value % 100).padStart(2, '0')}`

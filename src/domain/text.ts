@@ -1,12 +1,18 @@
 /** For comparing text without regard to case, accents, spacing or the style of apostrophes. */
 export const fold = (text: string) =>
   text
+    // Marks go before normalising too, which would sort a long run of them in quadratic time.
+    .replace(/[\p{M}\p{Cf}]/gu, '')
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')
-    .replace(/[‘’]/g, "'")
+    .replace(/[‘’`´]/g, "'")
     .replace(/\s+/g, ' ')
     .trim()
     .toLowerCase()
+
+/** Whether nothing of the text can be seen. */
+export const isBlank = (text: string) =>
+  !/[^\s\p{Cc}\p{Cf}\p{Default_Ignorable_Code_Point}\u2800]/u.test(text)
 
 export const trimmedOrNull = (text: string) => text.trim() || null
 

@@ -13,6 +13,10 @@ const Stack = createStackNavigator<StackRoutes>()
 
 const ExamFormPage = lazyScreen((screens) => screens.ExamFormPage)
 const ImportPreviewPage = lazyScreen((screens) => screens.ImportPreviewPage)
+const CourseRulesPage = lazyScreen((screens) => screens.CourseRulesPage)
+const GraduationPage = lazyScreen((screens) => screens.GraduationPage)
+const PasteListPage = lazyScreen((screens) => screens.PasteListPage)
+const PlannedExamPage = lazyScreen((screens) => screens.PlannedExamPage)
 
 export function AppStack() {
   const { t } = useTranslation()
@@ -34,6 +38,10 @@ export function AppStack() {
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="ExamForm" component={ExamFormPage} />
         <Stack.Screen name="ImportPreview" component={ImportPreviewPage} />
+        <Stack.Screen name="CourseRules" component={CourseRulesPage} />
+        <Stack.Screen name="Graduation" component={GraduationPage} />
+        <Stack.Screen name="PasteList" component={PasteListPage} />
+        <Stack.Screen name="PlannedExam" component={PlannedExamPage} />
       </Stack.Navigator>
     </NavigationContainer>
   )

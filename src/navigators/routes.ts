@@ -11,8 +11,13 @@ export type TabRoutes = {
 
 export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined
-  ExamForm: { examId: string } | undefined
+  /** `plannedId` starts from a planned exam that the student has passed. */
+  ExamForm: { examId?: string; plannedId?: string } | undefined
+  PasteList: undefined
   ImportPreview: undefined
+  Graduation: undefined
+  CourseRules: undefined
+  PlannedExam: { plannedId: string } | undefined
 }
 
 export type PageProps<Name extends keyof StackRoutes> = StackScreenProps<StackRoutes, Name>

@@ -29,7 +29,12 @@ export function ExamFormPage({ navigation, route }: PageProps<'ExamForm'>) {
 
   return (
     <Page pushed>
-      <ExamForm original={original} onSaved={showInList} onBack={navigation.goBack} />
+      <ExamForm
+        original={original}
+        onSaved={showInList}
+        onOpenExam={(id) => navigation.replace('ExamForm', { examId: id })}
+        onBack={navigation.goBack}
+      />
     </Page>
   )
 }

@@ -11,6 +11,7 @@ export function ExamsTab({ navigation, route }: TabProps<'Exams'>) {
         revealId={route.params?.revealId}
         onRevealed={() => navigation.setParams({ revealId: undefined })}
         onAdd={() => navigation.navigate('ExamForm')}
+        onPaste={() => navigation.navigate('PasteList')}
         onEdit={edit}
         onFilePicked={() => navigation.navigate('ImportPreview')}
       />

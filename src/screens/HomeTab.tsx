@@ -7,6 +7,7 @@ export function HomeTab({ navigation }: TabProps<'Home'>) {
     <Page branded>
       <Home
         onAddExam={() => navigation.navigate('ExamForm')}
+        onOpenGraduation={() => navigation.navigate('Graduation')}
         onOpenProfile={() => navigation.navigate('Profile')}
       />
     </Page>

@@ -1,4 +1,5 @@
 import * as fc from 'fast-check'
+import { isBlank } from '@/domain/text'
 
 export const SEEDED = { seed: 20240212, numRuns: 200 }
 
@@ -40,7 +41,7 @@ const result = fc.oneof(
 
 export const anyDetails = fc
   .record({
-    name: text.filter(Boolean),
+    name: text.filter((name) => !isBlank(name)),
     date: fc
       .date({ min: new Date('1950-01-01'), max: new Date('2025-12-31'), noInvalidDate: true })
       .map((date) => date.toISOString().slice(0, 10)),
@@ -48,6 +49,11 @@ export const anyDetails = fc
     courseYear: fc.integer({ min: 1, max: 6 }),
     examType: fc.constantFrom('mandatory', 'elective', 'other'),
     notes: text.map((notes) => notes || null),
-    result
+    result,
+    switchedOff: fc.nat(5).map((draw) => draw === 5)
   })
-  .map(({ result, ...rest }) => ({ ...rest, ...result }))
+  .map(({ result, switchedOff, ...rest }) => ({
+    ...rest,
+    ...result,
+    ...(switchedOff && result.grade && { inAverage: false })
+  }))

@@ -3,20 +3,20 @@ import { StyleSheet, View } from 'react-native'
 import { space } from '@/theme'
 import { AppText } from '../basics/AppText'
 import { Announcement } from '../feedback/Announcement'
-import { FieldFocusContext } from './fieldFocus'
+import { FieldFocusContext } from '@/hooks/fieldFocus'
 
 export type FieldProps = { field: string; label: string; error?: string }
 
 export const errorIdOf = (field: string) => `error-${field}`
 
-/** A control with its label above and its error or warning below. */
+/** A control with its label above and its error or hint below. */
 export function Field({
   field,
   label,
   error,
-  warning,
+  hint,
   children
-}: FieldProps & { warning?: string; children: ReactNode }) {
+}: FieldProps & { hint?: string; children: ReactNode }) {
   const focus = use(FieldFocusContext)
   return (
     <View ref={(box) => focus?.setBox(field, box)} collapsable={false} style={styles.field}>
@@ -30,10 +30,10 @@ export function Field({
           {error}
         </Announcement>
       )}
-      {warning && (
-        <Announcement testID={`warning-${field}`} font="meta" color="warning">
-          {warning}
-        </Announcement>
+      {hint && (
+        <AppText testID={`hint-${field}`} font="meta" color="textSecondary">
+          {hint}
+        </AppText>
       )}
     </View>
   )

@@ -1,7 +1,7 @@
 import { use } from 'react'
 import { Platform } from 'react-native'
 import { Input, type InputProps } from './Input'
-import { FieldFocusContext } from './fieldFocus'
+import { FieldFocusContext } from '@/hooks/fieldFocus'
 import { errorIdOf, type FieldProps } from './Field'
 
 export type FormInputProps = FieldProps &

@@ -1,10 +1,11 @@
-import { FormInput, type FormInputProps } from './FormInput'
+import { memo } from 'react'
 import { Field } from './Field'
+import { FormInput, type FormInputProps } from './FormInput'
 
-export function InputField({ warning, ...entry }: FormInputProps & { warning?: string }) {
+export const InputField = memo(function InputField(input: FormInputProps) {
   return (
-    <Field field={entry.field} label={entry.label} error={entry.error} warning={warning}>
-      <FormInput {...entry} />
+    <Field field={input.field} label={input.label} error={input.error}>
+      <FormInput {...input} />
     </Field>
   )
-}
+})

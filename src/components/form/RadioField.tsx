@@ -1,7 +1,9 @@
+import { memo } from 'react'
 import { RadioGroup } from './RadioGroup'
 import { type FieldProps, Field } from './Field'
 
 type Props<Value> = FieldProps & {
+  hint?: string
   values: readonly Value[]
   labelOf: (value: Value) => string
   selected: Value | null
@@ -10,11 +12,11 @@ type Props<Value> = FieldProps & {
   idPrefix?: string
 }
 
-export function RadioField<Value extends string | number>(props: Props<Value>) {
-  const { field, label, values, labelOf, selected, onChoose, idPrefix = field } = props
+function UnmemoisedRadioField<Value extends string | number>(props: Props<Value>) {
+  const { field, label, hint, values, labelOf, selected, onChoose, idPrefix = field } = props
   const choices = values.map((value) => ({ value, label: labelOf(value), testID: `${idPrefix}-${value}` }))
   return (
-    <Field field={field} label={label}>
+    <Field field={field} label={label} hint={hint}>
       <RadioGroup
         testID={`field-${field}`}
         label={label}
@@ -25,3 +27,6 @@ export function RadioField<Value extends string | number>(props: Props<Value>) {
     </Field>
   )
 }
+
+// The cast keeps the type parameter, which `memo` drops.
+export const RadioField = memo(UnmemoisedRadioField) as typeof UnmemoisedRadioField

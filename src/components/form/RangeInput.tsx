@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native'
 import { FormInput, type FormInputProps } from './FormInput'
-import type { Range } from '@/domain/rules'
+import type { Range } from '@/domain/validation'
 import { space, textScale } from '@/theme'
 
 /** A short input for a whole number, which shows its range while it is empty. */

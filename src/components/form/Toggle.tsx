@@ -1,12 +1,13 @@
+import { memo } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { colors, space } from '@/theme'
 import { Tappable } from '../basics/Tappable'
 import { AppText } from '../basics/AppText'
 
-type Props = { testID: string; label: string; on: boolean; onChange: (on: boolean) => void }
+type Props = { testID: string; label: string; hint?: string; on: boolean; onChange: (on: boolean) => void }
 
 /** A switch whose label is part of its target. */
-export function Toggle({ testID, label, on, onChange }: Props) {
+export const Toggle = memo(function Toggle({ testID, label, hint, on, onChange }: Props) {
   return (
     <Tappable
       testID={testID}
@@ -15,15 +16,20 @@ export function Toggle({ testID, label, on, onChange }: Props) {
       onPress={() => onChange(!on)}
       style={styles.row}
     >
-      <AppText font="control" style={styles.label}>
-        {label}
-      </AppText>
+      <View style={styles.label}>
+        <AppText font="control">{label}</AppText>
+        {hint && (
+          <AppText font="meta" color="textSecondary">
+            {hint}
+          </AppText>
+        )}
+      </View>
       <View style={[styles.track, on && styles.trackOn]}>
         <View style={styles.thumb} />
       </View>
     </Tappable>
   )
-}
+})
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: space.small },

@@ -4,6 +4,7 @@ import { ExamSummary } from '../shared/ExamSummary'
 import { StatChange } from '../shared/StatChange'
 import { surfaces } from '@/components/layout/surfaces'
 import { Confirmation } from '@/components/overlays/Confirmation'
+import { recordWith } from '@/domain/changes'
 import type { Exam } from '@/domain/exam'
 import { statsOf } from '@/domain/statistics'
 import { record, useRecord } from '@/store/record'
@@ -37,7 +38,7 @@ export function DeleteExamPrompt({ exam, onClose, onDeleted }: Props) {
         testID="delete-effect"
         fields={['weightedMean', 'totalCredits']}
         before={statsOf(exams)}
-        after={statsOf(exams, { without: stored })}
+        after={statsOf(recordWith(exams, exam.id, null))}
       />
     </Confirmation>
   )

@@ -20,11 +20,12 @@ type Props = {
   revealId?: string
   onRevealed: () => void
   onAdd: () => void
+  onPaste: () => void
   onEdit: (id: string) => void
   onFilePicked: () => void
 }
 
-export function Exams({ revealId, onRevealed, onAdd, onEdit, onFilePicked }: Props) {
+export function Exams({ revealId, onRevealed, onAdd, onPaste, onEdit, onFilePicked }: Props) {
   const { t } = useTranslation()
   const [query, setQuery] = useState('')
   const { rows, leavingId, isEmpty, searchHides } = useListedExams(query)
@@ -47,12 +48,12 @@ export function Exams({ revealId, onRevealed, onAdd, onEdit, onFilePicked }: Pro
     <View style={surfaces.fill} onStartShouldSetResponder={closeRowOnTap}>
       <TitleBar
         title={t('tabs.Exams')}
-        action={<RecordMenu onOpen={actions.close} onImport={startImport} />}
+        action={<RecordMenu onOpen={actions.close} onImport={startImport} onPaste={onPaste} />}
       />
       {isEmpty ? (
         <ScrollView contentContainerStyle={surfaces.content}>
           <StorageNotices />
-          <NoExams onAdd={onAdd} onImport={startImport} />
+          <NoExams onAdd={onAdd} onImport={startImport} onPaste={onPaste} />
         </ScrollView>
       ) : (
         <>

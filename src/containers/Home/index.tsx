@@ -8,6 +8,7 @@ import { surfaces } from '@/components/layout/surfaces'
 import { type Stats, statsOf } from '@/domain/statistics'
 import { useRecord } from '@/store/record'
 import { colors, radii, space } from '@/theme'
+import { GraduationCard } from '../Graduation/GraduationCard'
 import { StorageNotices } from '../StorageNotices'
 import { CreditsCard } from './components/CreditsCard'
 import { ProfileBand } from './components/ProfileBand'
@@ -15,9 +16,9 @@ import { StatHero } from './components/StatHero'
 import { StatTiles } from './components/StatTiles'
 import { StatDetails } from './components/StatDetails'
 
-type Props = { onAddExam: () => void; onOpenProfile: () => void }
+type Props = { onAddExam: () => void; onOpenProfile: () => void; onOpenGraduation: () => void }
 
-export function Home({ onAddExam, onOpenProfile }: Props) {
+export function Home({ onAddExam, onOpenProfile, onOpenGraduation }: Props) {
   const { t } = useTranslation()
   const exams = useRecord((state) => state.exams)
   const profile = useRecord((state) => state.profile)
@@ -43,6 +44,7 @@ export function Home({ onAddExam, onOpenProfile }: Props) {
         {profile.requiredCredits !== null && (
           <CreditsCard earned={stats.totalCredits} required={profile.requiredCredits} />
         )}
+        <GraduationCard onOpen={onOpenGraduation} />
         <View style={styles.section}>
           <SectionTitle>{t('home.statistics')}</SectionTitle>
           <StatTiles stats={stats} onExplain={setExplained} />

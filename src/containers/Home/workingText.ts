@@ -9,7 +9,7 @@ export function workingText(field: keyof Stats, sums: Sums): string {
   const stats = statsFrom(sums)
   if (stats[field] === null) return t('working.noGrades')
 
-  const { takenCount, inAverageCount, totalCredits, gradedCredits, gradeSum, weightedSum } = sums
+  const { takenCount, inAverageCount, totalCredits, averagedCredits, gradeSum, weightedSum } = sums
   const counts = { total: takenCount, graded: inAverageCount, ungraded: takenCount - inAverageCount }
   const equals = `= ${statText(stats, field)}`
   const toBase = `× ${DEGREE_SCALE} ÷ ${GRADE_RANGE.max} ${equals}`
@@ -22,18 +22,18 @@ export function workingText(field: keyof Stats, sums: Sums): string {
     case 'totalCredits':
       return t('working.bothKinds', {
         total: totalCredits,
-        graded: gradedCredits,
-        ungraded: totalCredits - gradedCredits
+        graded: averagedCredits,
+        ungraded: totalCredits - averagedCredits
       })
     case 'lodeCount':
       return t('working.lodi', { lodi: sums.lodeCount, graded: inAverageCount })
     case 'arithmeticMean':
       return `${gradeSum} ÷ ${t('common.exams', { count: inAverageCount })} ${equals}`
     case 'weightedMean':
-      return `${weightedSum} ÷ ${t('common.credits', { count: gradedCredits })} ${equals}`
+      return `${weightedSum} ÷ ${t('common.credits', { count: averagedCredits })} ${equals}`
     case 'arithmeticBase':
       return `${gradeSum} ÷ ${inAverageCount} ${toBase}`
     case 'weightedBase':
-      return `${weightedSum} ÷ ${gradedCredits} ${toBase}`
+      return `${weightedSum} ÷ ${averagedCredits} ${toBase}`
   }
 }

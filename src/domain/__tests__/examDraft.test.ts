@@ -1,15 +1,20 @@
+import * as fc from 'fast-check'
+import { anyDetails, SEEDED } from '@/__tests__/support/arbitraries'
 import { someDetails } from '@/__tests__/support/builders'
-import { latestDayFrom } from '../calendarDay'
 import { examChanges } from '../changes'
 import { draftOf, readDraft, scoreOf, settleDraft, stepGrade } from '../examDraft'
+import { EXAM_FIELDS } from '../examFields'
 import { examSchema } from '../examSchema'
+import { inputContext, validate } from '../validation'
 
 const draft = (overrides = {}) => ({ ...draftOf(someDetails()), ...overrides })
-const check = (overrides) =>
-  examSchema(latestDayFrom(new Date(2025, 11, 31, 0, 15)))(readDraft(draft(overrides)))
+const check = (overrides, saved?) =>
+  validate(examSchema, readDraft(draft(overrides)), inputContext(new Date(2025, 11, 31, 0, 15), saved))
 
 test.each([
   ['name', '   ', 'missing'],
+  ['name', '\u200b', 'missing'],
+  ['name', '\u2060 \u3164', 'missing'],
   ['name', 'a'.repeat(121), 'tooLong'],
   ['credits', '', 'missing'],
   ['credits', '0', 'outOfRange'],
@@ -26,7 +31,7 @@ test.each([
   ['courseYear', 7, 'outOfRange'],
   ['notes', 'a'.repeat(501), 'tooLong']
 ])('%s %j is %s', (field, value, problem) => {
-  expect(check({ [field]: value }).problems).toEqual({ [field]: problem })
+  expect(check({ [field]: value }).errors).toEqual({ [field]: problem })
 })
 
 test.each([
@@ -42,7 +47,7 @@ test.each([
 })
 
 test('an ungraded exam may not have a grade', () => {
-  expect(check({ resultKind: 'idoneita' }).problems).toEqual({ grade: 'invalid' })
+  expect(check({ resultKind: 'idoneita' }).errors).toEqual({ grade: 'invalid' })
 })
 
 test('leaving 30 clears lode, and leaving Grade clears both', () => {
@@ -78,4 +83,40 @@ test('an edit holds only what changed, with the result as a whole', () => {
     grade: 27,
     lode: false
   })
+})
+
+test('a rule for new input lets stored values be', () => {
+  const stored = someDetails({ name: '\u200b', date: '2030-01-01' })
+  expect(validate(examSchema, stored).value).toEqual(stored)
+  expect(check({ ...draftOf(stored), notes: 'Orale' }, stored).value).toEqual({ ...stored, notes: 'Orale' })
+  expect(check({ ...draftOf(stored), date: '2030-01-02' }, stored).errors).toEqual({ date: 'future' })
+})
+
+test.each(['30L', '30l', '30 e lode'])('a typed %s is 30 with lode', (grade) => {
+  expect(check(settleDraft(draft({ grade }), draft())).value).toEqual(someDetails({ grade: 30, lode: true }))
+})
+
+test('the L and the lode switch stay in step', () => {
+  const typed = draft({ grade: '30L', lode: true })
+  expect(settleDraft({ ...typed, grade: '30' }, typed).lode).toBe(false)
+  expect(settleDraft({ ...typed, lode: false }, typed)).toMatchObject({ grade: '30', lode: false })
+})
+
+test('switching an exam back into the means removes the mark', () => {
+  const before = someDetails({ inAverage: false })
+  const changes = examChanges(before, check({ ...draftOf(before), inAverage: true }).value)
+  expect(JSON.stringify({ ...before, ...changes })).toBe(JSON.stringify(someDetails()))
+})
+
+test('the form gives back any exam as it was', () => {
+  fc.assert(
+    fc.property(anyDetails, (exam) => {
+      expect(readDraft(settleDraft(draftOf(exam)))).toEqual(exam)
+    }),
+    SEEDED
+  )
+})
+
+test.each(Object.keys(EXAM_FIELDS))('generated exams vary in %s', (field) => {
+  expect(new Set(fc.sample(anyDetails, SEEDED).map((exam) => exam[field])).size).toBeGreaterThan(1)
 })

@@ -1,5 +1,5 @@
 import { anExam, someDetails } from '@/__tests__/support/builders'
-import { hasNamesake, notYetRecorded, searchByName } from '../examMatching'
+import { findNamesake, notYetRecorded, searchByName } from '../examMatching'
 import { newestFirst } from '../examOrder'
 
 const names = (exams) => exams.map((exam) => exam.name)
@@ -16,11 +16,40 @@ test.each([
   expect(names(searchByName(exams, query))).toEqual(found)
 })
 
-test('a namesake has the same name and date, and is another exam', () => {
-  const typed = { name: ' probabilita', date: exams[0].date }
-  expect(hasNamesake(exams, typed, 'new')).toBe(true)
-  expect(hasNamesake(exams, typed, exams[0].id)).toBe(false)
-  expect(hasNamesake(exams, { ...typed, date: '2020-01-01' }, 'new')).toBe(false)
+test.each([
+  ["probabilita'", 'Probabilità e statistica'],
+  ['prob stat', 'Probabilità e statistica'],
+  ['statistica PROB', 'Probabilità e statistica'],
+  ['basi dati', 'Basi di dati'],
+  ['analisi 1', 'Analisi I'],
+  ['analisi 2', 'Analisi II'],
+  ['fisica iv', 'Fisica 4']
+])('searching for %j finds only %s', (query, found) => {
+  const career = [
+    'Probabilità e statistica',
+    'Basi di dati',
+    'Analisi I',
+    'Analisi II',
+    'Fisica 4',
+    'Fisica 3'
+  ]
+  expect(
+    names(
+      searchByName(
+        career.map((name) => anExam({ name })),
+        query
+      )
+    )
+  ).toEqual([found])
+})
+
+test('a namesake is another exam with the same name, on the same date if there is one', () => {
+  const [first, retake] = ['2024-01-10', '2024-06-10'].map((date) => anExam({ name: 'Probabilità II', date }))
+  const typed = { name: " probabilita' 2", date: first.date }
+  expect(findNamesake([first, retake], typed, 'new')).toBe(first)
+  expect(findNamesake([first, retake], typed, first.id)).toBe(retake)
+  expect(findNamesake([first], typed, first.id)).toBeUndefined()
+  expect(findNamesake([first], { ...typed, name: 'Probabilità I' }, 'new')).toBeUndefined()
 })
 
 test('each recorded exam accounts for one incoming twin', () => {

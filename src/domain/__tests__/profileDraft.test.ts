@@ -1,7 +1,11 @@
 import { EMPTY_PROFILE } from '../profile'
-import { checkProfileDraft, profileDraftOf } from '../profileDraft'
+import { profileDraftOf, readProfileDraft, settleProfileDraft } from '../profileDraft'
+import { profileSchema } from '../profileSchema'
+import { inputContext, validate } from '../validation'
 
-const check = (overrides) => checkProfileDraft({ ...profileDraftOf(EMPTY_PROFILE), ...overrides }, 2025)
+const draft = (overrides = {}) => ({ ...profileDraftOf(EMPTY_PROFILE), ...overrides })
+const check = (overrides, saved?) =>
+  validate(profileSchema, readProfileDraft(draft(overrides)), inputContext(new Date(2025, 5, 1), saved))
 
 test('every field is optional', () => {
   expect(Object.values(check({ firstName: '  ' }).value)).toEqual(Array(9).fill(null))
@@ -14,12 +18,31 @@ test('values at the limits pass, and a student ID keeps its zeros', () => {
 })
 
 test.each([
+  ['firstName', 'a'.repeat(101), 'tooLong'],
   ['studentId', '0'.repeat(21), 'tooLong'],
   ['enrolmentYear', '1949', 'outOfRange'],
-  ['enrolmentYear', '2026', 'outOfRange'],
+  ['enrolmentYear', '2026', 'future'],
   ['requiredCredits', '0', 'outOfRange'],
   ['requiredCredits', '401', 'outOfRange'],
   ['requiredCredits', '1e2', 'invalid']
 ])('%s %s is %s', (field, text, problem) => {
-  expect(check({ [field]: text }).problems).toEqual({ [field]: problem })
+  expect(check({ [field]: text }).errors).toEqual({ [field]: problem })
+})
+
+test('a stored year ahead of the clock, or an over-long faculty, does not block other fields', () => {
+  const saved = { ...EMPTY_PROFILE, enrolmentYear: 2027, faculty: 'a'.repeat(1500) }
+  expect(check({ ...profileDraftOf(saved), firstName: 'Anna' }, saved).value).toMatchObject({
+    firstName: 'Anna',
+    enrolmentYear: 2027
+  })
+})
+
+test.each([
+  ['bachelor', '', '180'],
+  ['master', '', '120'],
+  ['singleCycle', '', ''],
+  ['master', '121', '121']
+])('choosing %s with required credits of %j gives %j', (degreeType, requiredCredits, filled) => {
+  const before = draft({ requiredCredits })
+  expect(settleProfileDraft({ ...before, degreeType }, before).requiredCredits).toBe(filled)
 })

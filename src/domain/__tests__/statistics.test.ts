@@ -2,10 +2,11 @@ import { Decimal } from 'decimal.js'
 import * as fc from 'fast-check'
 import { anyDetails, SEEDED } from '@/__tests__/support/arbitraries'
 import { IDONEITA, someDetails, threeExams } from '@/__tests__/support/builders'
+import { recordWith } from '../changes'
 import { printableStats, statsOf } from '../statistics'
 import cases from './fixtures/statistics.json'
 
-const shown = (exams, change?) => printableStats(statsOf(exams, change))
+const shown = (exams) => printableStats(statsOf(exams))
 const graded = (...pairs) => pairs.map(([grade, credits]) => someDetails({ grade, credits }))
 
 test.each(cases.map((known, index) => [index, known.catches, known]))(
@@ -36,9 +37,23 @@ test('without a graded exam there is no mean and no base', () => {
   })
 })
 
+test('an exam switched out of the means still counts as taken, in credits and in lodi', () => {
+  const extra = someDetails({ grade: 30, lode: true, credits: 6, inAverage: false })
+  expect(shown([...graded([24, 6]), extra])).toEqual({
+    takenCount: 2,
+    inAverageCount: 1,
+    totalCredits: 12,
+    lodeCount: 1,
+    arithmeticMean: '24.00',
+    weightedMean: '24.00',
+    arithmeticBase: '88.00',
+    weightedBase: '88.00'
+  })
+})
+
 test('a previewed change leaves the record’s own figures alone', () => {
   const exams = threeExams()
-  expect(shown(exams, { with: someDetails({ credits: 6 }) })).toMatchObject({
+  expect(shown(recordWith(exams, 'new', someDetails({ credits: 6 })))).toMatchObject({
     weightedMean: '27.71',
     weightedBase: '101.62'
   })
@@ -48,7 +63,9 @@ test('a previewed change leaves the record’s own figures alone', () => {
 test('a previewed change equals the statistics after making it', () => {
   fc.assert(
     fc.property(fc.array(anyDetails), anyDetails, anyDetails, (rest, before, after) => {
-      expect(statsOf([...rest, before], { without: before, with: after })).toEqual(statsOf([...rest, after]))
+      expect(statsOf(recordWith([...rest, { ...before, id: 'edited' }], 'edited', after))).toEqual(
+        statsOf([...rest, after])
+      )
     }),
     SEEDED
   )
@@ -60,7 +77,7 @@ test('every statistic agrees with decimal.js', () => {
     bottom.isZero() ? null : top.div(bottom).toFixed(2, Decimal.ROUND_HALF_UP)
   fc.assert(
     fc.property(fc.array(anyDetails, { maxLength: 45, size: 'max' }), (exams) => {
-      const inAverage = exams.filter((exam) => exam.resultKind === 'grade')
+      const inAverage = exams.filter((exam) => exam.resultKind === 'grade' && exam.inAverage !== false)
       const count = new Decimal(inAverage.length)
       const grades = sum(inAverage.map((exam) => exam.grade))
       const credits = sum(inAverage.map((exam) => exam.credits))

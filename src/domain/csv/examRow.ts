@@ -1,6 +1,7 @@
 import type { ExamDetails } from '../exam'
-import type { examSchema } from '../examSchema'
-import type { Problem } from '../rules'
+import { EXAM_FIELDS } from '../examFields'
+import { examSchema } from '../examSchema'
+import { type ErrorCode, type InputContext, validate } from '../validation'
 import { readWholeNumber, trimmedOrNull } from '../text'
 import { readDate } from './dates'
 import { unguardText } from './formulaGuard'
@@ -12,18 +13,6 @@ import { type Column, lodeCellNamed, lodeSuffixNamed, typeNamed, ungradedResultN
 export type ImportRow = { line: number; raw: string } & (
   { exam: ExamDetails; error: null } | { exam: null; error: RowError }
 )
-
-const COLUMN_OF: Record<keyof ExamDetails, Column> = {
-  name: 'name',
-  date: 'date',
-  credits: 'credits',
-  resultKind: 'result',
-  grade: 'result',
-  lode: 'lode',
-  courseYear: 'course_year',
-  examType: 'type',
-  notes: 'notes'
-}
 
 const GRADE_CELL = /^([\d.,]*)(?: ?\/ ?30)?([^/]*)(?:\/ ?30)?$/
 const LONGEST_RESULT = 40
@@ -41,11 +30,7 @@ export const cellOf = (row: CsvRow, { indexOf }: ColumnLayout, column: Column) =
   row.cells[indexOf[column] ?? Infinity] ?? ''
 
 /** Text that means nothing here is passed on as it is, so that the schema rejects it. */
-export function readExamRow(
-  row: CsvRow,
-  layout: ColumnLayout,
-  check: ReturnType<typeof examSchema>
-): ImportRow {
+export function readExamRow(row: CsvRow, layout: ColumnLayout, input: InputContext): ImportRow {
   const { line, raw, cells } = row
   const failed = (error: RowError) => ({ line, raw, exam: null, error })
   if (cells.slice(layout.width).some(Boolean)) return failed({ column: null, problem: 'extraCells' })
@@ -53,21 +38,31 @@ export function readExamRow(
   const cell = (column: Column) => cellOf(row, layout, column)
   const { resultKind, grade, saysLode } = readResult(cell('result'))
   const lodeCell = cell('lode') && lodeCellNamed(cell('lode'))
-  const { value, problems } = check({
-    name: unguardText(cell('name')).trim(),
-    date: readDate(cell('date')),
-    credits: readWholeNumber(cell('credits')),
-    resultKind,
-    grade,
-    lode: lodeCell === undefined ? cell('lode') : saysLode || lodeCell === '1',
-    courseYear: readWholeNumber(cell('course_year')),
-    examType: typeNamed(cell('type')) ?? trimmedOrNull(cell('type')),
-    notes: trimmedOrNull(unguardText(cell('notes')))
-  })
+  const { value, errors } = validate(
+    examSchema,
+    {
+      name: unguardText(cell('name')).trim(),
+      date: readDate(cell('date')),
+      credits: readWholeNumber(cell('credits')),
+      resultKind,
+      grade,
+      lode: lodeCell === undefined ? cell('lode') : saysLode || lodeCell === '1',
+      courseYear: readWholeNumber(cell('course_year')),
+      examType: typeNamed(cell('type')) ?? trimmedOrNull(cell('type')),
+      notes: trimmedOrNull(unguardText(cell('notes'))),
+      inAverage:
+        cell('in_average') === '' || lodeCellNamed(cell('in_average')) === '1'
+          ? undefined
+          : lodeCellNamed(cell('in_average'))
+            ? false
+            : cell('in_average')
+    } satisfies Record<keyof ExamDetails, unknown>,
+    input
+  )
 
-  if (problems) {
-    const [field, problem] = Object.entries(problems)[0] as [keyof ExamDetails, Problem]
-    return failed({ column: COLUMN_OF[field], problem })
+  if (errors) {
+    const [field, problem] = Object.entries(errors)[0] as [keyof ExamDetails, ErrorCode]
+    return failed({ column: EXAM_FIELDS[field].column, problem })
   }
   if (saysLode && lodeCell === '0') return failed({ column: 'lode', problem: 'contradictory' })
   return { line, raw, exam: value, error: null }

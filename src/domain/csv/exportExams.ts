@@ -1,27 +1,18 @@
-import type { Exam } from '../exam'
+import { type Exam, isSwitchedOff } from '../exam'
+import { cellText, COLUMNS } from '../examFields'
 import { oldestFirst } from '../examOrder'
 import { guardText } from './formulaGuard'
-import { COLUMNS } from './spellings'
 
 /** Excel reads accents correctly only after this mark. */
 const BYTE_ORDER_MARK = '\uFEFF'
 
-function textCell(text: string) {
+function quoted(text: string) {
   const guarded = guardText(text)
   return /[,;"\r\n]/.test(guarded) ? `"${guarded.replace(/"/g, '""')}"` : guarded
 }
 
-const rowOf = (exam: Exam) => [
-  textCell(exam.name),
-  exam.date,
-  exam.credits,
-  exam.grade ?? exam.resultKind,
-  exam.lode ? 1 : 0,
-  exam.courseYear,
-  exam.examType,
-  textCell(exam.notes ?? '')
-]
-
-export const exportExams = (exams: readonly Exam[]) =>
-  BYTE_ORDER_MARK +
-  [COLUMNS, ...oldestFirst(exams).map(rowOf)].map((cells) => `${cells.join(',')}\r\n`).join('')
+export function exportExams(exams: readonly Exam[]) {
+  const columns = exams.some(isSwitchedOff) ? COLUMNS : COLUMNS.filter((column) => column !== 'in_average')
+  const rows = oldestFirst(exams).map((exam) => columns.map((column) => quoted(cellText(exam, column))))
+  return BYTE_ORDER_MARK + [columns, ...rows].map((cells) => `${cells.join(',')}\r\n`).join('')
+}

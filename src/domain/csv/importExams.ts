@@ -1,7 +1,6 @@
-import { latestDayFrom } from '../calendarDay'
 import type { ExamDetails } from '../exam'
-import { examSchema } from '../examSchema'
 import { MAX_EXAMS, MAX_FILE_BYTES } from '../limits'
+import { inputContext } from '../validation'
 import { refuseMonthFirst } from './dates'
 import { cellOf, type ImportRow, readExamRow } from './examRow'
 import { findHeader, layoutOf } from './header'
@@ -50,13 +49,13 @@ export async function importExams(
   const { layout, rows } = readTable(decode(bytes))
   refuseMonthFirst(rows.map((row) => ({ line: row.line, date: cellOf(row, layout, 'date') })))
 
-  const check = examSchema(latestDayFrom(now))
+  const input = inputContext(now)
   const exams: ExamDetails[] = []
   const invalidRows: InvalidRow[] = []
   for (let start = 0; start < rows.length; start += ROWS_PER_BATCH) {
     if (start > 0) await onProgress?.(start, rows.length)
     for (const row of rows.slice(start, start + ROWS_PER_BATCH)) {
-      const read = readExamRow(row, layout, check)
+      const read = readExamRow(row, layout, input)
       if (read.exam) exams.push(read.exam)
       else invalidRows.push(read)
     }

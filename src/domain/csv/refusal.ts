@@ -1,7 +1,7 @@
-import type { Problem } from '../rules'
+import type { ErrorCode } from '../validation'
 import type { Column } from './spellings'
 
-export type RowError = { column: Column; problem: Problem } | { column: null; problem: 'extraCells' }
+export type RowError = { column: Column; problem: ErrorCode } | { column: null; problem: 'extraCells' }
 
 export type ImportErrorCause =
   | { reason: 'tooLarge' | 'tooManyRows' | 'notUtf8' | 'empty' | 'noHeader' | 'noRows' }

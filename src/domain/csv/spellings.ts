@@ -1,10 +1,10 @@
 import type { ExamType, ResultKind } from '../exam'
+import { type Column, COLUMNS } from '../examFields'
 import { fold } from '../text'
 
-export const COLUMNS = ['name', 'date', 'credits', 'result', 'lode', 'course_year', 'type', 'notes'] as const
-export type Column = (typeof COLUMNS)[number]
+export { type Column, COLUMNS }
 
-export const OPTIONAL_COLUMNS: readonly Column[] = ['lode', 'notes']
+export const OPTIONAL_COLUMNS: readonly Column[] = ['lode', 'notes', 'in_average']
 
 export const DELIMITERS = [',', ';', '\t'] as const
 export type Delimiter = (typeof DELIMITERS)[number]
@@ -19,7 +19,8 @@ const COLUMN_WORDS: Record<Column, string[]> = {
   lode: ['lodi'],
   course_year: ['anno', 'anno di corso'],
   type: ['tipo'],
-  notes: ['note']
+  notes: ['note'],
+  in_average: []
 }
 
 const UNGRADED_WORDS: Record<Exclude<ResultKind, 'grade'>, string[]> = {

@@ -6,6 +6,7 @@ export const common = {
     close: 'Close',
     delete: 'Delete',
     save: 'Save',
+    notInAverage: 'Not in average',
     noValue: 'no value',
     beforeAfter: '{{label}}: from {{before}} to {{after}}',
     typeToConfirm: 'Type {{word}} to confirm',

@@ -15,7 +15,15 @@ export const form = {
     examType: 'Exam type',
     notes: 'Notes (optional)',
     saveAndAdd: 'Save and add another',
-    duplicate: 'You already have an exam with this name and date. You can still save it.',
+    duplicate: 'You already have this exam on this date. You can still save it.',
+    namesake: 'Already recorded on {{date}} ({{result}}). If you retook it, edit that one.',
+    openRecorded: 'Open',
+    inAverage: 'Counts in the average',
+    inAverageHint: 'Switch off for an extra exam or a graded thesis.',
+    recognisedHint: 'If its grade counts in your average (Erasmus, a transfer), record it as a Grade.',
+    year: 'Year {{year}}',
+    noDate: 'No date',
+    summaryHint: 'Shows the date, course year and type',
     effectPending: 'Enter credits and a result to see what changes.',
     effectUngraded: 'The credits count, and the averages don’t move.',
     saved: 'Exam saved',
@@ -25,12 +33,14 @@ export const form = {
     leave: 'Discard',
     stay: 'Keep editing',
     errors: {
-      name: 'Enter a name of up to {{max}} characters.',
+      name: 'Enter the exam’s name.',
+      tooLong: 'Use at most {{max}} characters.',
+      choice: 'Choose one of these.',
+      dateInFuture: 'The date cannot be later than tomorrow.',
       credits: 'Enter a whole number of credits from {{min}} to {{max}}.',
-      creditsTooMany: 'Credits go from {{min}} to {{max}}. Record a larger exam as separate modules.',
+      creditsRange: 'Credits go from {{min}} to {{max}}. Record a larger exam as separate modules.',
       grade: 'Enter a whole grade from {{min}} to {{max}}.',
-      date: 'Choose a date from 1950 up to tomorrow.',
-      notes: 'Notes can have up to {{max}} characters.'
+      date: 'Choose a date from 1950 up to tomorrow.'
     }
   }
 }

@@ -30,7 +30,8 @@ export const importing = {
       lode: 'lode',
       course_year: 'course_year',
       type: 'type',
-      notes: 'notes'
+      notes: 'notes',
+      in_average: 'in_average'
     },
     allowed: {
       name: 'Allowed: 1 to 120 characters',
@@ -40,7 +41,8 @@ export const importing = {
       lode: 'Allowed: 1 or 0',
       course_year: 'Allowed: 1 to 6',
       type: 'Allowed: mandatory, elective or other',
-      notes: 'Allowed: up to 500 characters'
+      notes: 'Allowed: up to 500 characters',
+      in_average: 'Allowed: 1 or 0'
     },
     problem: {
       missing: '{{column}} missing',

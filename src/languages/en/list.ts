@@ -7,6 +7,7 @@ export const list = {
     emptyHint: 'Add an exam to see your averages, or import a list from a CSV file.',
     noMatches: 'No exams match your search',
     menu: 'More actions',
+    paste: 'Paste a list',
     import: 'Import CSV',
     export: 'Export CSV',
     deleteAll: 'Delete all',

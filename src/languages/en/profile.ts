@@ -22,7 +22,6 @@ export const profile = {
       other: 'Other'
     },
     errors: {
-      studentId: 'A student ID can have up to {{max}} characters.',
       enrolmentYear: 'Enter a year from {{min}} to {{max}}.'
     },
     saved: 'Profile saved',

@@ -8,6 +8,7 @@ export const common: typeof english = {
     close: 'Chiudi',
     delete: 'Elimina',
     save: 'Salva',
+    notInAverage: 'Fuori media',
     noValue: 'nessun valore',
     beforeAfter: '{{label}}: da {{before}} a {{after}}',
     typeToConfirm: 'Scrivi {{word}} per confermare',

@@ -17,7 +17,15 @@ export const form: typeof english = {
     examType: 'Tipo di esame',
     notes: 'Note (facoltative)',
     saveAndAdd: 'Salva e aggiungi un altro',
-    duplicate: 'Hai già un esame con questo nome e questa data. Puoi salvarlo lo stesso.',
+    duplicate: 'Hai già questo esame in questa data. Puoi salvarlo comunque.',
+    namesake: 'Già registrato il {{date}} ({{result}}). Se l’hai ridato, modifica quello.',
+    openRecorded: 'Apri',
+    inAverage: 'Conta nella media',
+    inAverageHint: 'Disattiva per un esame in sovrannumero o una tesi con voto.',
+    recognisedHint: 'Se il suo voto fa media (Erasmus, trasferimento), registralo come Voto.',
+    year: '{{year}}° anno',
+    noDate: 'Nessuna data',
+    summaryHint: 'Mostra data, anno di corso e tipo',
     effectPending: 'Inserisci CFU ed esito per vedere cosa cambia.',
     effectUngraded: 'I CFU contano, le medie non cambiano.',
     saved: 'Esame salvato',
@@ -27,12 +35,14 @@ export const form: typeof english = {
     leave: 'Scarta',
     stay: 'Continua',
     errors: {
-      name: 'Inserisci un nome di massimo {{max}} caratteri.',
+      name: 'Scrivi il nome dell’esame.',
+      tooLong: 'Usa al massimo {{max}} caratteri.',
+      choice: 'Scegli una di queste opzioni.',
+      dateInFuture: 'La data non può essere successiva a domani.',
       credits: 'Inserisci un numero intero di CFU da {{min}} a {{max}}.',
-      creditsTooMany: 'I CFU vanno da {{min}} a {{max}}. Registra un esame più grande come moduli separati.',
+      creditsRange: 'I CFU vanno da {{min}} a {{max}}. Registra un esame più grande come moduli separati.',
       grade: 'Inserisci un voto intero da {{min}} a {{max}}.',
-      date: 'Scegli una data dal 1950 fino a domani.',
-      notes: 'Le note possono avere al massimo {{max}} caratteri.'
+      date: 'Scegli una data dal 1950 fino a domani.'
     }
   }
 }

@@ -32,7 +32,8 @@ export const importing: typeof english = {
       lode: 'lode',
       course_year: 'anno di corso',
       type: 'tipo',
-      notes: 'note'
+      notes: 'note',
+      in_average: 'in_average'
     },
     allowed: {
       name: 'Ammessi: da 1 a 120 caratteri',
@@ -42,7 +43,8 @@ export const importing: typeof english = {
       lode: 'Ammessi: 1 o 0',
       course_year: 'Ammessi: da 1 a 6',
       type: 'Ammessi: obbligatorio, a scelta o altro',
-      notes: 'Ammessi: fino a 500 caratteri'
+      notes: 'Ammessi: fino a 500 caratteri',
+      in_average: 'Valori ammessi: 1 o 0'
     },
     problem: {
       missing: 'campo {{column}} mancante',

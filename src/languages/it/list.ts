@@ -9,6 +9,7 @@ export const list: typeof english = {
     emptyHint: 'Aggiungi un esame per vedere la tua media, o importa il libretto da un file CSV.',
     noMatches: 'Nessun esame corrisponde alla ricerca',
     menu: 'Altre azioni',
+    paste: 'Incolla un elenco',
     import: 'Importa CSV',
     export: 'Esporta CSV',
     deleteAll: 'Elimina tutto',

@@ -24,7 +24,6 @@ export const profile: typeof english = {
       other: 'Altro'
     },
     errors: {
-      studentId: 'La matricola può avere al massimo {{max}} caratteri.',
       enrolmentYear: 'Inserisci un anno dal {{min}} al {{max}}.'
     },
     saved: 'Profilo salvato',

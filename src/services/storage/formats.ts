@@ -1,7 +1,8 @@
 import type { Exam } from '@/domain/exam'
-import { isExam } from '@/domain/examRules'
-import { EMPTY_PROFILE, type Profile, profileRules } from '@/domain/profile'
-import { isObject } from '@/domain/rules'
+import { storedExamSchema } from '@/domain/examSchema'
+import { EMPTY_PROFILE, type Profile } from '@/domain/profile'
+import { profileSchema } from '@/domain/profileSchema'
+import { isObject, validate } from '@/domain/validation'
 
 /** The sound part of a stored value, and whether anything had to be left out. */
 export type Salvage<Value> = { value: Value; damaged: boolean }
@@ -17,8 +18,9 @@ export const examsFormat: StoredFormat<readonly Exam[]> = {
     const ids = new Set<string>()
     const value = json.filter((entry): entry is Exam => {
       // A repeated id counts as damage, since an id must lead to one exam.
-      if (!isExam(entry) || ids.has(entry.id)) return false
-      ids.add(entry.id)
+      if (!isObject(entry) || validate(storedExamSchema, entry).errors || ids.has(entry.id as string))
+        return false
+      ids.add(entry.id as string)
       return true
     })
     return { value, damaged: value.length < json.length }
@@ -31,8 +33,8 @@ export const profileFormat: StoredFormat<Profile> = {
   salvage(json) {
     if (!isObject(json)) return { value: EMPTY_PROFILE, damaged: true }
     const stored = { ...EMPTY_PROFILE, ...json }
-    const broken = Object.entries(profileRules(Infinity)).filter(([, rule]) => rule(stored) !== null)
-    const cleared = Object.fromEntries(broken.map(([field]) => [field, null]))
+    const broken = Object.keys(validate(profileSchema, stored).errors ?? {})
+    const cleared = Object.fromEntries(broken.map((field) => [field, null]))
     return { value: { ...stored, ...cleared }, damaged: broken.length > 0 }
   }
 }

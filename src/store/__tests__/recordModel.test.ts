@@ -69,7 +69,7 @@ function plainSums(exams) {
     inAverageCount: total((exam) => (exam.grade ? 1 : 0)),
     lodeCount: total((exam) => (exam.lode ? 1 : 0)),
     totalCredits: total((exam) => exam.credits),
-    gradedCredits: total((exam) => (exam.grade ? exam.credits : 0)),
+    averagedCredits: total((exam) => (exam.grade ? exam.credits : 0)),
     gradeSum: total((exam) => exam.grade ?? 0),
     weightedSum: total((exam) => (exam.grade ?? 0) * exam.credits)
   }

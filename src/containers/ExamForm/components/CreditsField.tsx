@@ -1,46 +1,42 @@
+import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { RadioGroup } from '@/components/form/RadioGroup'
 import { Field } from '@/components/form/Field'
+import type { FormInputProps } from '@/components/form/FormInput'
+import { RadioGroup } from '@/components/form/RadioGroup'
+import { RangeInput } from '@/components/form/RangeInput'
 import { surfaces } from '@/components/layout/surfaces'
 import { CREDITS_RANGE } from '@/domain/exam'
 import { readWholeNumber } from '@/domain/text'
 import { space } from '@/theme'
-import type { ExamDraftForm } from '../hooks/useExamForm'
-import { RangeInput } from '@/components/form/RangeInput'
 
 const COMMON_CREDITS = [3, 6, 9, 12]
 
-export function CreditsField({ form }: { form: ExamDraftForm }) {
+type Props = Omit<FormInputProps, 'label'> & { value: string; onChoose: (credits: number) => void }
+
+export const CreditsField = memo(function CreditsField({ onChoose, ...input }: Props) {
   const { t } = useTranslation()
-  const field = { ...form.typed('credits'), label: t('form.credits') }
-  const graded = form.draft.resultKind === 'grade'
-
-  function choose(credits: number) {
-    form.change({ credits: String(credits) })
-    if (graded && form.draft.grade === '') form.focus.moveTo('grade')
-  }
-
+  const label = t('form.credits')
   return (
-    <Field {...field}>
+    <Field field={input.field} label={label} error={input.error}>
       <View style={[surfaces.wrappingRow, styles.row]}>
-        <RangeInput {...field} range={CREDITS_RANGE} next={graded ? 'grade' : 'date'} />
+        <RangeInput {...input} label={label} range={CREDITS_RANGE} />
         <RadioGroup
-          label={field.label}
+          label={label}
           choices={COMMON_CREDITS.map((count) => ({
             value: count,
             label: String(count),
             spoken: t('common.credits', { count }),
             testID: `credits-${count}`
           }))}
-          selected={readWholeNumber(form.draft.credits)}
-          onChoose={choose}
+          selected={readWholeNumber(input.value)}
+          onChoose={onChoose}
           style={surfaces.growing}
         />
       </View>
     </Field>
   )
-}
+})
 
 const styles = StyleSheet.create({
   row: { gap: space.small }

@@ -1,5 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import { StatChange } from '../../shared/StatChange'
+import { recordWith } from '@/domain/changes'
+import { isInAverage } from '@/domain/exam'
 import { type ExamDraft, scoreOf } from '@/domain/examDraft'
 import { statsOf } from '@/domain/statistics'
 import { useRecord } from '@/store/record'
@@ -13,11 +15,12 @@ export function DraftEffect({ draft, examId }: { draft: ExamDraft; examId: strin
   const panel = {
     testID: 'exam-effect',
     before: statsOf(exams),
-    after: statsOf(exams, { without: stored, with: score ?? stored })
+    after: statsOf(score ? recordWith(exams, examId, score) : exams)
   }
 
-  // Taking the grade off a stored exam does move the averages.
-  if (draft.resultKind !== 'grade' && stored?.resultKind !== 'grade') {
+  // Taking a stored exam out of the means does move them.
+  const entersMeans = draft.resultKind === 'grade' && draft.inAverage
+  if (!entersMeans && !(stored && isInAverage(stored))) {
     return <StatChange {...panel} fields={score ? ['totalCredits'] : []} remark={t('form.effectUngraded')} />
   }
   if (!score) return <StatChange {...panel} fields={[]} remark={t('form.effectPending')} />

@@ -1,38 +1,26 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { type DraftForm, useDraftForm } from '@/components/form/useDraftForm'
 import { showToast } from '@/components/overlays/Toasts'
-import { dayOf, latestDayFrom } from '@/domain/calendarDay'
+import { dayOf } from '@/domain/calendarDay'
 import { examChanges } from '@/domain/changes'
 import type { Exam, ExamDetails } from '@/domain/exam'
-import { blankDraft, draftOf, type ExamDraft, readDraft, settleDraft } from '@/domain/examDraft'
-import { examSchema } from '@/domain/examSchema'
+import { blankDraft, draftOf } from '@/domain/examDraft'
 import { statsOf } from '@/domain/statistics'
 import { decimalText } from '@/languages/figures'
 import { newExamId, record, useRecord } from '@/store/record'
 import { withErrorToast } from '../../shared/withErrorToast'
-import { examErrorText } from '../examErrorText'
-
-export type ExamDraftForm = DraftForm<ExamDraft, ExamDetails>
-
-/** An exam stays editable after the clock moves back past its date. */
-function latestDayFor(original?: Exam) {
-  const tomorrow = latestDayFrom(new Date())
-  return original && original.date > tomorrow ? original.date : tomorrow
-}
+import { useExamDraft } from './useExamDraft'
 
 export function useExamForm(original?: Exam) {
   const { t } = useTranslation()
   const [id, setId] = useState(() => original?.id ?? newExamId())
+  const [previousId, setPreviousId] = useState<string>()
   const [initial] = useState(() =>
-    original ? draftOf(original) : blankDraft(dayOf(new Date()), useRecord.getState().exams.at(-1))
+    original
+      ? draftOf(original)
+      : blankDraft(dayOf(new Date()), useRecord.getState().exams.at(-1)?.courseYear)
   )
-  const form: ExamDraftForm = useDraftForm({
-    initial,
-    check: (draft) => examSchema(latestDayFor(original))(readDraft(draft)),
-    errorText: examErrorText,
-    settle: settleDraft
-  })
+  const form = useExamDraft(initial, original)
 
   const save = (afterwards: (details: ExamDetails) => void) =>
     form.submit(async (details) => {
@@ -48,13 +36,17 @@ export function useExamForm(original?: Exam) {
       afterwards(details)
     })
 
+  /** After "Save and add another", an untouched form means that the student has finished. */
+  const finish = (onSaved: (id: string) => void) =>
+    previousId && !form.dirty ? onSaved(previousId) : save(() => onSaved(id))
+
   const saveAndRestart = () =>
-    save((details) => {
-      // The focus moves first, or the field that it leaves would be validated as part of the next exam.
+    save(({ date, courseYear }) => {
       form.focus.moveTo('name')
+      setPreviousId(id)
       setId(newExamId())
-      form.restart(blankDraft(details.date, details))
+      form.restart(blankDraft(date, courseYear))
     })
 
-  return { form, id, latestDay: latestDayFor(original), save, saveAndRestart }
+  return { form, id, finish, saveAndRestart }
 }

@@ -5,7 +5,9 @@ import { Button } from '@/components/basics/Button'
 import { Message } from '@/components/feedback/Message'
 import { colors } from '@/theme'
 
-export function NoExams({ onAdd, onImport }: { onAdd: () => void; onImport: () => void }) {
+type Props = { onAdd: () => void; onImport: () => void; onPaste: () => void }
+
+export function NoExams({ onAdd, onImport, onPaste }: Props) {
   const { t } = useTranslation()
   return (
     <Message
@@ -15,6 +17,14 @@ export function NoExams({ onAdd, onImport }: { onAdd: () => void; onImport: () =
       text={t('list.emptyHint')}
     >
       <Button testID="add-exam" icon="add" label={t('list.add')} preventDoubleTap onPress={onAdd} />
+      <Button
+        testID="empty-paste"
+        look="tinted"
+        icon="clipboard-outline"
+        label={t('list.paste')}
+        preventDoubleTap
+        onPress={onPaste}
+      />
       <Button
         testID="empty-import"
         look="tinted"

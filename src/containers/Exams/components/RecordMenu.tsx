@@ -6,13 +6,16 @@ import { useRecord } from '@/store/record'
 import { DeleteAllPrompt } from '../../Deletion/DeleteAllPrompt'
 import { exportText } from '../../shared/fileTransfer'
 
-export function RecordMenu({ onOpen, onImport }: { onOpen: () => void; onImport: () => void }) {
+type Props = { onOpen: () => void; onImport: () => void; onPaste: () => void }
+
+export function RecordMenu({ onOpen, onImport, onPaste }: Props) {
   const { t } = useTranslation()
   const isEmpty = useRecord((state) => state.exams.length === 0)
   const hasDamage = useRecord((state) => state.storageStatus.damaged.includes('exams'))
   const [deletingAll, setDeletingAll] = useState(false)
 
   const actions: MenuAction[] = [
+    { testID: 'menu-paste', label: t('list.paste'), icon: 'clipboard-outline', onPress: onPaste },
     { testID: 'menu-import', label: t('list.import'), icon: 'download-outline', onPress: onImport },
     {
       testID: 'menu-export',

@@ -1,28 +1,44 @@
 import { useEffect, useEffectEvent, useRef } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useDraftForm } from '@/components/form/useDraftForm'
 import { changedFields } from '@/domain/changes'
-import { EARLIEST_ENROLMENT_YEAR, REQUIRED_CREDITS_RANGE, STUDENT_ID_MAX_LENGTH } from '@/domain/profile'
-import { checkProfileDraft, type ProfileDraft, profileDraftOf } from '@/domain/profileDraft'
+import {
+  EARLIEST_ENROLMENT_YEAR,
+  PROFILE_TEXT_MAX_LENGTH,
+  REQUIRED_CREDITS_RANGE,
+  STUDENT_ID_MAX_LENGTH
+} from '@/domain/profile'
+import {
+  type ProfileDraft,
+  profileDraftOf,
+  readProfileDraft,
+  settleProfileDraft
+} from '@/domain/profileDraft'
+import { profileSchema } from '@/domain/profileSchema'
+import { type ErrorCode, inputContext, validate } from '@/domain/validation'
+import { useDraftForm } from '@/hooks/useDraftForm'
+import { i18n } from '@/languages/i18n'
 import { record, useRecord } from '@/store/record'
 import { withErrorToast } from '../../shared/withErrorToast'
 
-const currentYear = () => new Date().getFullYear()
+function errorText(field: keyof ProfileDraft, code: ErrorCode) {
+  const { t } = i18n
+  if (code === 'tooLong')
+    return t('form.errors.tooLong', {
+      max: field === 'studentId' ? STUDENT_ID_MAX_LENGTH : PROFILE_TEXT_MAX_LENGTH
+    })
+  if (field === 'requiredCredits') return t('form.errors.credits', REQUIRED_CREDITS_RANGE)
+  return t('profile.errors.enrolmentYear', { min: EARLIEST_ENROLMENT_YEAR, max: new Date().getFullYear() })
+}
 
 export function useProfileForm() {
   const { t } = useTranslation()
   const profile = useRecord((state) => state.profile)
 
-  function errorText(field: keyof ProfileDraft) {
-    if (field === 'studentId') return t('profile.errors.studentId', { max: STUDENT_ID_MAX_LENGTH })
-    if (field === 'requiredCredits') return t('form.errors.credits', REQUIRED_CREDITS_RANGE)
-    return t('profile.errors.enrolmentYear', { min: EARLIEST_ENROLMENT_YEAR, max: currentYear() })
-  }
-
   const form = useDraftForm({
     initial: profileDraftOf(profile),
-    check: (draft) => checkProfileDraft(draft, currentYear()),
-    errorText
+    validate: (draft) => validate(profileSchema, readProfileDraft(draft), inputContext(new Date(), profile)),
+    errorText,
+    settle: settleProfileDraft
   })
 
   // Follows the stored profile, which another browser tab may change, in the fields that are not being edited.

@@ -45,6 +45,15 @@ export class FieldFocus {
     requestAnimationFrame(() => this.reveal(field))
   }
 
+  /** Puts the keyboard away and brings a field to the top. */
+  scrollTo(field: string) {
+    Keyboard.dismiss()
+    if (!this.content) return
+    this.boxes
+      .get(field)
+      ?.measureLayout(this.content, (_x, y) => this.scroll?.scrollTo({ y: y - space.medium }))
+  }
+
   private reveal(field: string) {
     if (!this.content || this.viewport.height === 0) return
     this.boxes.get(field)?.measureLayout(this.content, (_x, y, _width, height) => {

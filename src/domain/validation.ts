@@ -1,0 +1,78 @@
+import { number, type Schema, string, type TestConfig, ValidationError } from 'yup'
+import { type CalendarDay, latestDayFrom } from './calendarDay'
+
+/** Each rule's yup message is one of these, so that a screen can word it. */
+export type ErrorCode =
+  'missing' | 'invalid' | 'outOfRange' | 'tooLong' | 'future' | 'needsThirty' | 'contradictory'
+
+export type FieldErrors<Value> = Partial<Record<keyof Value, ErrorCode>>
+
+export type Validated<Value> =
+  { value: Value; errors?: undefined } | { value?: undefined; errors: FieldErrors<Value> }
+
+export type Range = { min: number; max: number }
+
+/** Marks a value as new input. `saved` is what a form is editing. */
+export type InputContext = { latestDay: CalendarDay; currentYear: number; saved?: Record<string, unknown> }
+
+export const inputContext = (now: Date, saved?: InputContext['saved']): InputContext => ({
+  latestDay: latestDayFrom(now),
+  currentYear: now.getFullYear(),
+  saved
+})
+
+export const isObject = (value: unknown): value is Record<string, unknown> =>
+  typeof value === 'object' && value !== null && !Array.isArray(value)
+
+/** A rule for new input only: what is stored already passes, on loading and in a form that leaves it alone. */
+export const inputRule = <Value>(
+  code: ErrorCode,
+  holds: (value: Value, input: InputContext) => boolean
+): TestConfig<Value | null | undefined> => ({
+  name: `input-${code}`,
+  message: code,
+  test(value, { path, options }) {
+    const input = options.context as InputContext | undefined
+    return (
+      !input || value === null || value === undefined || input.saved?.[path] === value || holds(value, input)
+    )
+  }
+})
+
+/** An emoji is one character to a student, and two to yup's `max`. */
+export const fitsLength = (value: string, max: number) =>
+  value.length <= max || (value.length <= 2 * max && [...value].length <= max)
+
+export const wholeNumber = ({ min, max }: Range) =>
+  number().typeError('invalid').integer('invalid').min(min, 'outOfRange').max(max, 'outOfRange')
+
+export const text = (maxLength = Infinity) =>
+  string()
+    .typeError('invalid')
+    .test('maxLength', 'tooLong', (value) => !value || fitsLength(value, maxLength))
+
+export const choice = <Choice extends string>(choices: readonly Choice[]) =>
+  string<Choice>().typeError('invalid').oneOf(choices, 'invalid')
+
+/** Gives the value, or each bad field's first error. Strict, since yup's casts read `1e1` as 10. */
+export function validate<Value>(
+  schema: Schema<Value>,
+  candidate: unknown,
+  context?: InputContext
+): Validated<Value> {
+  try {
+    return {
+      value: schema.validateSync(candidate, {
+        strict: true,
+        abortEarly: false,
+        disableStackTrace: true,
+        context
+      })
+    }
+  } catch (error) {
+    if (!ValidationError.isError(error)) throw error
+    const errors: FieldErrors<Value> = {}
+    for (const { path, message } of error.inner) errors[path as keyof Value] ??= message as ErrorCode
+    return { errors }
+  }
+}

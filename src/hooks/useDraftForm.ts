@@ -1,0 +1,92 @@
+import { type FormikErrors, useFormik } from 'formik'
+import { useState } from 'react'
+import type { ErrorCode, FieldErrors, Validated } from '@/domain/validation'
+import { FieldFocus } from './fieldFocus'
+import { useAfterPress } from './useAfterPress'
+import { useStableCallback } from './useStableCallback'
+
+type Options<Draft, Value> = {
+  /** Its keys are in the order of the fields on screen, which decides the first error. */
+  initial: Draft
+  validate: (draft: Draft) => Validated<Value>
+  errorText: (field: keyof Draft, code: ErrorCode) => string
+  /** Applies the rules by which one field changes another. */
+  settle?: (draft: Draft, before: Draft) => Draft
+}
+
+/** A form that validates on blur and on Save, and moves to its first error. Its handlers keep their identity. */
+export function useDraftForm<Draft extends object, Value>({
+  initial,
+  validate,
+  errorText,
+  settle
+}: Options<Draft, Value>) {
+  type Field = keyof Draft & string
+
+  const [focus] = useState(() => new FieldFocus())
+  const errorsOf = (draft: Draft) => (validate(draft).errors ?? {}) as FieldErrors<Draft>
+  const formik = useFormik<Draft>({
+    initialValues: initial,
+    validate: (draft) => errorsOf(draft) as FormikErrors<Draft>,
+    onSubmit: async (draft) => validate(draft).value
+  })
+  const draft = formik.values
+  const errors = formik.errors as FieldErrors<Draft>
+
+  const change = useStableCallback((changes: Partial<Draft>) => {
+    const changed = { ...draft, ...changes }
+    // A new error waits for the field's blur, so only those that are known need another look.
+    void formik.setValues(settle?.(changed, draft) ?? changed, Object.keys(errors).length > 0)
+  })
+
+  // An empty field waits for Save, as the student may be coming back to it.
+  const touch = useStableCallback(
+    (field: Field) => void (draft[field] !== '' && formik.setFieldTouched(field))
+  )
+  // An error that appeared during a press would move the control under the finger.
+  const afterPress = useAfterPress()
+
+  const [handlers] = useState(() => {
+    const fields = Object.keys(initial) as Field[]
+    const handlersOf = (field: Field) => ({
+      set: (value: unknown) => change({ [field]: value } as Partial<Draft>),
+      blur: () => afterPress(() => touch(field))
+    })
+    return new Map(fields.map((field) => [field, handlersOf(field)]))
+  })
+
+  const setter = <Name extends Field>(field: Name): ((value: Draft[Name]) => void) => handlers.get(field)!.set
+
+  /** What a field needs to show its error. */
+  function feedback(field: Field) {
+    const code = formik.touched[field] && errors[field]
+    return { field, error: code ? errorText(field, code) : undefined, onBlur: handlers.get(field)!.blur }
+  }
+
+  async function submit(save: (value: Value) => Promise<void>) {
+    const value: Value | undefined = await formik.submitForm()
+    if (value) return save(value)
+    const invalid = errorsOf(draft)
+    const firstInvalid = Object.keys(draft).find((field) => field in invalid)
+    if (firstInvalid) focus.moveTo(firstInvalid)
+  }
+
+  return {
+    draft,
+    dirty: formik.dirty,
+    focus,
+    change,
+    setter,
+    feedback,
+    submit,
+    restart: (values: Draft) => formik.resetForm({ values }),
+    /** What a text input needs to edit a field. */
+    typed: (field: Field) => ({
+      ...feedback(field),
+      value: String(draft[field]),
+      onChangeText: setter(field) as (text: string) => void
+    })
+  }
+}
+
+export type DraftForm<Draft extends object, Value> = ReturnType<typeof useDraftForm<Draft, Value>>
