@@ -1,17 +1,35 @@
 export const MAX_PLANNED = 200
 
+export const MEAN_KINDS = ['weighted', 'arithmetic'] as const
+export const DROP_UNITS = ['exams', 'credits'] as const
+export const ROUNDINGS = ['none', 'nearest', 'up'] as const
+
+export const GOAL_RANGE = { min: 66, max: 110 }
+export const POINTS_RANGE = { min: 0, max: 15 }
+export const DROP_RANGES = { exams: { min: 0, max: 10 }, credits: { min: 0, max: 60 } }
+export const RULE_RANGES = {
+  lodeValue: { min: 30, max: 33 },
+  multiplier: { min: 1, max: 5 },
+  offset: { min: -20, max: 40 },
+  pointsPerLode: { min: 0, max: 2 },
+  lodePointsCap: { min: 0, max: 10 },
+  lodeThreshold: { min: 110, max: 120 }
+}
+
+export type MeanKind = (typeof MEAN_KINDS)[number]
+
 /** How a course turns its exams into a starting mark. */
 export type CourseRules = {
-  mean: 'weighted' | 'arithmetic'
+  mean: MeanKind
   lodeValue: number
-  dropUnit: 'exams' | 'credits'
+  dropUnit: (typeof DROP_UNITS)[number]
   dropCount: number
   /** Null stands for 110/30. */
   multiplier: number | null
   offset: number
   pointsPerLode: number
   lodePointsCap: number | null
-  rounding: 'none' | 'nearest' | 'up'
+  rounding: (typeof ROUNDINGS)[number]
   lodeThreshold: number
 }
 
@@ -25,13 +43,9 @@ export type PlannedExam = {
   lode: boolean
 }
 
-export type Plan = {
-  rules: CourseRules
-  thesisPoints: number
-  bonusPoints: number
-  goal: number | 'lode' | null
-  planned: readonly PlannedExam[]
-}
+export type PlanPoints = { thesisPoints: number; bonusPoints: number; goal: number | 'lode' | null }
+
+export type Plan = PlanPoints & { rules: CourseRules; planned: readonly PlannedExam[] }
 
 export const STANDARD_RULES: CourseRules = {
   mean: 'weighted',
@@ -53,3 +67,11 @@ export const EMPTY_PLAN: Plan = {
   goal: null,
   planned: []
 }
+
+/** The statistics that lead on Home, in previews and in toasts, for each mean that a course may use. */
+const LEADING_STATS = {
+  weighted: { mean: 'weightedMean', base: 'weightedBase' },
+  arithmetic: { mean: 'arithmeticMean', base: 'arithmeticBase' }
+} as const
+
+export const leadingStats = (plan: Plan) => LEADING_STATS[plan.rules.mean]

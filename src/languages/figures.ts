@@ -1,4 +1,6 @@
-import { type Hundredths, hundredthsText, type Stats } from '@/domain/statistics'
+import type { ExamScore } from '@/domain/exam'
+import { leadingStats, type Plan } from '@/domain/plan'
+import { type Hundredths, hundredthsText, type Stats, statsOf } from '@/domain/statistics'
 import { i18n } from './i18n'
 
 const NO_VALUE = '—'
@@ -17,3 +19,10 @@ export const spokenStat = (stats: Stats, field: keyof Stats) =>
   stats[field] === null ? i18n.t('common.noValue') : statText(stats, field)
 
 export const largeNumberText = (value: number) => value.toLocaleString(i18n.language)
+
+/** The mean that the course uses, as a toast says it. Undefined while no exam is in the means. */
+export function leadingMeanText(exams: readonly ExamScore[], plan: Plan) {
+  const { mean } = leadingStats(plan)
+  const value = statsOf(exams)[mean]
+  return value === null ? undefined : `${i18n.t(`stats.${mean}`)}: ${decimalText(value)}`
+}
