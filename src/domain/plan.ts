@@ -75,3 +75,14 @@ const LEADING_STATS = {
 } as const
 
 export const leadingStats = (plan: Plan) => LEADING_STATS[plan.rules.mean]
+
+/** The rules in which a course departs from the standard ones. A unit says nothing while no grade is dropped. */
+export const ownRules = (rules: CourseRules) =>
+  (Object.keys(STANDARD_RULES) as (keyof CourseRules)[]).filter(
+    (rule) => rule !== 'dropUnit' && rules[rule] !== STANDARD_RULES[rule]
+  )
+
+export const hasRulesOrGoal = (plan: Plan) => plan.goal !== null || ownRules(plan.rules).length > 0
+
+export const isUntouched = (plan: Plan) =>
+  !hasRulesOrGoal(plan) && plan.thesisPoints === 0 && plan.bonusPoints === 0 && plan.planned.length === 0

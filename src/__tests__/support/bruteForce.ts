@@ -1,0 +1,70 @@
+// The rules of docs/graduation.md taken word for word, in fractions of big integers. It shares no code with the app.
+
+const fraction = (n, d = 1) => ({ n: BigInt(n), d: BigInt(d) })
+const written = (value) => fraction(value.toFixed(4).replace('.', ''), 10000)
+const add = (a, b) => fraction(a.n * b.d + b.n * a.d, a.d * b.d)
+const times = (a, b) => fraction(a.n * b.n, a.d * b.d)
+const floor = ({ n, d }) => Number((n - (((n % d) + d) % d)) / d)
+const ceiling = ({ n, d }) => 0 - floor(fraction(-n, d))
+const halfUp = (a) => floor(add(a, fraction(1, 2)))
+const inHundredths = (a) => halfUp(times(a, fraction(100)))
+
+function kept(exams, { dropUnit, dropCount }) {
+  const sorted = [...exams].sort((a, b) => a.value - b.value || b.credits - a.credits)
+  const pieces =
+    dropUnit === 'exams'
+      ? sorted
+      : sorted.flatMap((exam) => Array(exam.credits).fill({ ...exam, credits: 1 }))
+  return pieces.length > dropCount ? pieces.slice(dropCount) : sorted
+}
+
+function markOf(exams, { rules, thesisPoints, bonusPoints }) {
+  if (exams.length === 0) return null
+  let [sum, weights] = [0, 0]
+  for (const { value, credits } of kept(exams, rules)) {
+    const weight = rules.mean === 'weighted' ? credits : 1
+    sum += value * weight
+    weights += weight
+  }
+  const mean = fraction(sum, 100 * weights)
+  const earned = times(written(rules.pointsPerLode), fraction(exams.filter(({ lode }) => lode).length))
+  const cap = rules.lodePointsCap === null ? earned : written(rules.lodePointsCap)
+  const lodePoints = earned.n * cap.d > cap.n * earned.d ? cap : earned
+  const multiplier = rules.multiplier === null ? fraction(110, 30) : written(rules.multiplier)
+  let start = add(add(times(mean, multiplier), written(rules.offset)), lodePoints)
+  if (rules.rounding === 'nearest') start = fraction(halfUp(start))
+  if (rules.rounding === 'up') start = fraction(ceiling(start))
+  const total = halfUp(add(add(start, written(thesisPoints)), written(bonusPoints)))
+  return { mean: inHundredths(mean), start: inHundredths(start), total }
+}
+
+export function bruteForce(exams, plan) {
+  const { rules, goal } = plan
+  const lodeValue = inHundredths(written(rules.lodeValue))
+  const valued = (exam) => ({ ...exam, value: exam.lode ? lodeValue : exam.grade * 100 })
+  const recorded = exams.filter((exam) => exam.grade !== null && exam.inAverage !== false).map(valued)
+  const graded = plan.planned.filter((exam) => exam.graded)
+  const totalWith = (value, lode = false) =>
+    markOf(
+      [...recorded, ...graded.map((exam) => (exam.grade ? valued(exam) : { ...exam, value, lode }))],
+      plan
+    )?.total
+  const reaches = (value) => totalWith(value) >= (goal === 'lode' ? rules.lodeThreshold : goal)
+
+  let needed
+  if (goal !== null && graded.some(({ grade }) => grade === null)) {
+    needed = null
+    for (let value = 3000; value >= 1800 && reaches(value); value--) needed = value
+  }
+  const current = markOf(recorded, plan)
+  return {
+    figures: {
+      mean: current?.mean,
+      start: current?.start,
+      withAll18: totalWith(1800),
+      withAllLode: totalWith(lodeValue, true),
+      needed
+    },
+    reaches
+  }
+}

@@ -1,0 +1,82 @@
+import * as fc from 'fast-check'
+import { EMPTY_PLAN, STANDARD_RULES } from '@/domain/plan'
+
+const between = (min, max) => fc.integer({ min, max })
+const decimal = (min, max, scale = 100) => between(min * scale, max * scale).map((value) => value / scale)
+const usuallyOr = (usual, other) => fc.oneof(fc.constant(usual), fc.constant(usual), other)
+
+const credits = fc.oneof(fc.constantFrom(3, 6, 9, 12), between(1, 30))
+const grade = between(18, 31).map((value) => ({ grade: Math.min(value, 30), lode: value === 31 }))
+const noGrade = fc.constant({ grade: null, lode: false })
+const listOf = (item, prefix, maxLength) =>
+  fc
+    .array(item, { maxLength, size: 'max' })
+    .map((items) => items.map((parts, index) => Object.assign({ id: `${prefix}${index}` }, ...parts)))
+
+export const anyExams = listOf(
+  fc.tuple(
+    fc.record({ credits, inAverage: fc.nat(9).map((draw) => draw < 9) }),
+    fc.oneof({ weight: 8, arbitrary: grade }, noGrade)
+  ),
+  'exam',
+  20
+)
+
+const anyRules = fc
+  .tuple(
+    fc.oneof(
+      fc.record({
+        mean: fc.constantFrom('weighted', 'arithmetic'),
+        dropUnit: fc.constant('exams'),
+        dropCount: fc.oneof(between(0, 3), between(0, 10))
+      }),
+      fc.record({
+        mean: fc.constant('weighted'),
+        dropUnit: fc.constant('credits'),
+        dropCount: between(0, 60)
+      })
+    ),
+    fc.record({
+      lodeValue: fc.oneof(between(30, 33), decimal(30, 33)),
+      multiplier: usuallyOr(null, decimal(1, 5, 10000)),
+      offset: usuallyOr(0, decimal(-20, 40)),
+      pointsPerLode: usuallyOr(0, decimal(0, 2)),
+      lodePointsCap: usuallyOr(null, decimal(0, 10)),
+      rounding: fc.constantFrom('none', 'nearest', 'up'),
+      lodeThreshold: between(110, 120)
+    })
+  )
+  .map(([drop, rest]) => ({ ...drop, ...rest }))
+
+export const anyPlan = fc.record({
+  rules: anyRules,
+  thesisPoints: decimal(0, 15),
+  bonusPoints: usuallyOr(0, decimal(0, 15)),
+  goal: fc.oneof({ weight: 8, arbitrary: between(85, 110) }, fc.constantFrom('lode', 66, null)),
+  planned: listOf(
+    fc.tuple(
+      fc.record({ credits, graded: fc.nat(5).map((draw) => draw < 5) }),
+      fc.oneof({ weight: 2, arbitrary: noGrade }, grade)
+    ),
+    'planned',
+    8
+  )
+})
+
+export const aPlan = ({ rules, ...rest } = {}) => ({
+  ...EMPTY_PLAN,
+  ...rest,
+  rules: { ...STANDARD_RULES, ...rules }
+})
+
+let serial = 0
+
+export const aPlanned = (overrides = {}) => ({
+  id: `planned-${++serial}`,
+  name: 'Reti',
+  credits: 6,
+  graded: true,
+  grade: null,
+  lode: false,
+  ...overrides
+})

@@ -1,0 +1,116 @@
+import * as fc from 'fast-check'
+import { SEEDED } from '@/__tests__/support/arbitraries'
+import { bruteForce } from '@/__tests__/support/bruteForce'
+import { anExam, IDONEITA } from '@/__tests__/support/builders'
+import { anyExams, anyPlan, aPlan, aPlanned } from '@/__tests__/support/plans'
+import { EMPTY_PLAN } from '../../plan'
+import { hundredthsText, statsOf } from '../../statistics'
+import { nearestHundredths } from '../exact'
+import { forecastOf } from '../forecast'
+import cases from './fixtures/graduation.json'
+
+const graded = (...pairs) =>
+  pairs.map(([grade, credits]) => anExam({ grade: Math.min(grade, 30), lode: grade > 30, credits }))
+
+function figuresOf(exams, plan) {
+  const { current, final, open, needed } = forecastOf(exams, plan)
+  return {
+    mean: current ? nearestHundredths(current.mean) : undefined,
+    start: current ? nearestHundredths(current.start) : undefined,
+    withAll18: (open?.withAll18 ?? final)?.total,
+    withAllLode: (open?.withAllLode ?? final)?.total,
+    needed: needed?.average
+  }
+}
+
+test.each(cases.map((known, index) => [index, known]))('known career %i', (_, { exams, plan, expected }) => {
+  const { current, final, open, needed } = forecastOf(exams, plan)
+  const markText = (mark) => `${mark.final}${mark.lodePossible ? 'L' : ''}`
+  expect({
+    mean: current && hundredthsText(nearestHundredths(current.mean)),
+    start: current && hundredthsText(nearestHundredths(current.start)),
+    withAll18: markText(open?.withAll18 ?? final),
+    withAllLode: markText(open?.withAllLode ?? final),
+    needed: needed && (needed.average === null ? 'out of reach' : hundredthsText(needed.average))
+  }).toEqual(expected)
+})
+
+test('every figure equals a brute force in fractions', () => {
+  fc.assert(
+    fc.property(anyExams, anyPlan, (exams, plan) => {
+      expect(figuresOf(exams, plan)).toEqual(bruteForce(exams, plan).figures)
+    }),
+    { ...SEEDED, numRuns: 80 }
+  )
+})
+
+test('with the standard rules, the mean and starting mark are the weighted mean and base', () => {
+  fc.assert(
+    fc.property(anyExams, (exams) => {
+      const { mean = null, start = null } = figuresOf(exams, EMPTY_PLAN)
+      expect(statsOf(exams)).toMatchObject({ weightedMean: mean, weightedBase: start })
+    }),
+    SEEDED
+  )
+})
+
+test('the average needed reaches the goal, and 0.01 less does not', () => {
+  fc.assert(
+    fc.property(anyExams, anyPlan, (exams, plan) => {
+      const { needed } = figuresOf(exams, plan)
+      fc.pre(needed > 1800)
+      const { reaches } = bruteForce(exams, plan)
+      expect([reaches(needed - 1), reaches(needed)]).toEqual([false, true])
+    }),
+    { ...SEEDED, numRuns: 40 }
+  )
+})
+
+test('dropping credits may take part of an exam', () => {
+  const exams = graded([31, 9], [24, 6], [19, 12], [27, 9])
+  const plan = aPlan({
+    rules: { lodeValue: 33, pointsPerLode: 0.5, dropUnit: 'credits', dropCount: 9 },
+    thesisPoints: 4,
+    goal: 105,
+    planned: [aPlanned({ credits: 9 }), aPlanned({ credits: 6 })]
+  })
+  expect(figuresOf(exams, plan)).toMatchObject({ mean: 2744, start: 10113, withAll18: 94, needed: 2697 })
+  expect(forecastOf(exams, plan).current.dropped).toMatchObject([{ exam: { id: exams[2].id }, credits: 9 }])
+})
+
+test('a low grade that is dropped whole does not hide the higher ones that fall short', () => {
+  // Up to 20 the large exam is the dropped one. Above 20 it counts, and pulls the mean down.
+  const exams = graded([20, 1], [30, 12])
+  const plan = aPlan({ rules: { dropCount: 1 }, goal: 105, planned: [aPlanned({ credits: 12 })] })
+  expect(figuresOf(exams, plan)).toMatchObject({ withAll18: 107, needed: 2700 })
+})
+
+test('nothing is dropped if nothing would be left', () => {
+  const exams = graded([18, 6], [30, 6])
+  expect(figuresOf(exams, aPlan({ rules: { dropCount: 2 } })).mean).toBe(2400)
+  expect(figuresOf(exams, aPlan({ rules: { dropUnit: 'credits', dropCount: 12 } })).mean).toBe(2400)
+  expect(figuresOf(exams, aPlan({ rules: { dropUnit: 'credits', dropCount: 11 } })).mean).toBe(3000)
+})
+
+test('the total comes from the exact starting mark, and not from the one shown', () => {
+  const plan = aPlan({ rules: { multiplier: 3.7998 } })
+  expect(figuresOf(graded([27, 6], [28, 6]), plan)).toMatchObject({ start: 10449, withAll18: 104 })
+  const nearer = aPlan({ rules: { multiplier: 3.7999 } })
+  expect(figuresOf(graded([27, 6], [28, 6]), nearer)).toMatchObject({ start: 10450, withAll18: 104 })
+})
+
+test('without a graded exam there is no figure', () => {
+  const plan = aPlan({ goal: 100, planned: [aPlanned({ graded: false })] })
+  expect(forecastOf([anExam(IDONEITA)], plan)).toEqual({
+    current: null,
+    final: null,
+    open: null,
+    needed: null
+  })
+})
+
+test('the largest record stays exact', () => {
+  const exams = graded(...Array.from({ length: 5000 }, (_, index) => [index % 7 ? 31 : 29, 30]))
+  const plan = aPlan({ rules: { lodeValue: 32.99, multiplier: 4.9999, pointsPerLode: 1.99, rounding: 'up' } })
+  expect(figuresOf(exams, plan)).toEqual(bruteForce(exams, plan).figures)
+})

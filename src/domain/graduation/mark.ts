@@ -1,0 +1,70 @@
+import { GRADE_RANGE } from '../exam'
+import type { CourseRules, Plan } from '../plan'
+import { DEGREE_SCALE, type Hundredths } from '../statistics'
+import { type Exact, exactOf, nearestWhole, nextWhole, plus, quotient, toHundredths } from './exact'
+import { type Dropped, dropLowest, type Pool } from './pool'
+
+/** Every step from a set of exams to a final mark. */
+export type Mark = {
+  dropped: Dropped[]
+  /** Of what is left after the drop. */
+  sum: Hundredths
+  weight: number
+  mean: Exact
+  /** The mean times the multiplier, plus the offset. */
+  converted: Exact
+  lodeCount: number
+  lodePoints: Hundredths
+  unroundedStart: Exact
+  start: Exact
+  unroundedTotal: Exact
+  total: number
+  final: number
+  lodePossible: boolean
+}
+
+function convert(sum: Hundredths, weight: number, { multiplier, offset }: CourseRules) {
+  const product =
+    multiplier === null
+      ? quotient(sum * 100 * DEGREE_SCALE, weight * GRADE_RANGE.max)
+      : quotient(sum * Math.round(multiplier * 10_000), weight * 100)
+  return plus(product, toHundredths(offset))
+}
+
+function round(start: Exact, { rounding }: CourseRules) {
+  if (rounding === 'none') return start
+  return exactOf(100 * (rounding === 'up' ? nextWhole(start) : nearestWhole(start)))
+}
+
+/** Null for a pool without exams. */
+export function markOf(pool: Pool, { rules, thesisPoints, bonusPoints }: Plan): Mark | null {
+  if (pool.weight === 0) return null
+  const { sum, weight, dropped } = dropLowest(pool, rules)
+  const converted = convert(sum, weight, rules)
+  const lodePoints = Math.min(
+    pool.lodeCount * toHundredths(rules.pointsPerLode),
+    toHundredths(rules.lodePointsCap ?? Infinity)
+  )
+  const unroundedStart = plus(converted, lodePoints)
+  const start = round(unroundedStart, rules)
+  const unroundedTotal = plus(start, toHundredths(thesisPoints) + toHundredths(bonusPoints))
+  const total = nearestWhole(unroundedTotal)
+  return {
+    dropped,
+    sum,
+    weight,
+    mean: quotient(sum * 100, weight),
+    converted,
+    lodeCount: pool.lodeCount,
+    lodePoints,
+    unroundedStart,
+    start,
+    unroundedTotal,
+    total,
+    final: Math.min(total, DEGREE_SCALE),
+    lodePossible: total >= rules.lodeThreshold
+  }
+}
+
+export const reachesGoal = (mark: Mark, goal: number | 'lode') =>
+  goal === 'lode' ? mark.lodePossible : mark.final >= goal

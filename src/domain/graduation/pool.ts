@@ -1,0 +1,64 @@
+import type { CourseRules } from '../plan'
+import type { Hundredths } from '../statistics'
+
+/** A recorded or planned exam, as the course's rules see it. */
+export type Counted = { id: string; credits: number; value: Hundredths; lode: boolean }
+
+/** What the rules need of any number of exams: their sums, and the few that could be dropped. */
+export type Pool = {
+  /** Credits for a weighted mean, exams for an arithmetic one. */
+  weight: number
+  /** Each value times its weight. */
+  sum: Hundredths
+  /** In the unit in which grades are dropped. */
+  size: number
+  lodeCount: number
+  /** In the order in which they would be dropped. */
+  lowest: readonly Counted[]
+}
+
+/** An exam that is left out of the mean, with as many of its credits as are left out. */
+export type Dropped = { exam: Counted; credits: number }
+
+export const EMPTY_POOL: Pool = { weight: 0, sum: 0, size: 0, lodeCount: 0, lowest: [] }
+
+const weightOf = (credits: number, rules: CourseRules) => (rules.mean === 'weighted' ? credits : 1)
+const sizeOf = (credits: number, rules: CourseRules) => (rules.dropUnit === 'credits' ? credits : 1)
+
+const dropsBefore = (a: Counted, b: Counted) =>
+  a.value < b.value || (a.value === b.value && a.credits > b.credits)
+
+export function addToPool(pool: Pool, exams: readonly Counted[], rules: CourseRules): Pool {
+  let { weight, sum, size, lodeCount } = pool
+  const lowest = [...pool.lowest]
+  for (const exam of exams) {
+    weight += weightOf(exam.credits, rules)
+    sum += exam.value * weightOf(exam.credits, rules)
+    size += sizeOf(exam.credits, rules)
+    if (exam.lode) lodeCount += 1
+
+    // An exam has at least one credit, so in either unit no more than `dropCount` exams are touched.
+    let place = lowest.length
+    while (place > 0 && dropsBefore(exam, lowest[place - 1]!)) place -= 1
+    if (place >= rules.dropCount) continue
+    lowest.splice(place, 0, exam)
+    if (lowest.length > rules.dropCount) lowest.pop()
+  }
+  return { weight, sum, size, lodeCount, lowest }
+}
+
+/** Leaves the worst grades out, unless nothing would be left. */
+export function dropLowest(pool: Pool, rules: CourseRules) {
+  let { weight, sum } = pool
+  const dropped: Dropped[] = []
+  let left = pool.size > rules.dropCount ? rules.dropCount : 0
+  for (const exam of pool.lowest) {
+    if (left === 0) break
+    const credits = rules.dropUnit === 'credits' ? Math.min(left, exam.credits) : exam.credits
+    left -= sizeOf(credits, rules)
+    weight -= weightOf(credits, rules)
+    sum -= exam.value * weightOf(credits, rules)
+    dropped.push({ exam, credits })
+  }
+  return { weight, sum, dropped }
+}
