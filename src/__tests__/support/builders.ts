@@ -52,3 +52,13 @@ export const manyExams = (count) =>
   )
 
 export const detailsOf = ({ id, createdAt, updatedAt, ...details }) => details
+
+export const aPlannedExam = (overrides = {}) => ({
+  id: `planned-${++serial}`,
+  name: `Esame ${serial}`,
+  credits: 6,
+  graded: true,
+  grade: null,
+  lode: false,
+  ...overrides
+})

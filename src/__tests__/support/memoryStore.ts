@@ -8,6 +8,8 @@ export function memoryStore(initial = {}) {
   const store = {
     disk: new Map(Object.entries(initial)),
     cache: new Map(Object.entries(initial)),
+    copy: memoryCopy(),
+    lock: memoryLock(),
     writes: 0,
     faultFor: (_operation, _key) => null,
     wait: async () => {},
@@ -38,4 +40,32 @@ export function memoryStore(initial = {}) {
   }
 
   return store
+}
+
+/** An in-memory second copy. A call fails if `failsAt(operation)` says so. */
+function memoryCopy() {
+  const copy = {
+    disk: new Map(),
+    failsAt: (_operation) => false,
+    read: (key) => call('read', () => copy.disk.get(key) ?? null),
+    write: (entries) => call('write', () => entries.forEach(([key, text]) => copy.disk.set(key, text))),
+    remove: (keys) => call('remove', () => keys.forEach((key) => copy.disk.delete(key)))
+  }
+
+  async function call(operation, run) {
+    if (copy.failsAt(operation)) throw new Error(`${operation} failed`)
+    return run()
+  }
+
+  return copy
+}
+
+/** A lock like the browser's. */
+function memoryLock() {
+  let last = Promise.resolve()
+  return (task) => {
+    const result = last.then(task)
+    last = result.catch(() => undefined)
+    return result
+  }
 }

@@ -1,5 +1,6 @@
 import { showToast } from '@/components/overlays/Toasts'
 import { MAX_EXAMS, MAX_STORED_BYTES } from '@/domain/limits'
+import { MAX_PLANNED } from '@/domain/plan'
 import { largeNumberText } from '@/languages/figures'
 import { i18n } from '@/languages/i18n'
 import { RecordError } from '@/services/storage/recordError'
@@ -15,7 +16,11 @@ export async function withErrorToast<Result>(
     return { result }
   } catch (error) {
     const code = error instanceof RecordError ? error.code : 'writeFailed'
-    const limits = { exams: largeNumberText(MAX_EXAMS), bytes: largeNumberText(MAX_STORED_BYTES) }
+    const limits = {
+      exams: largeNumberText(MAX_EXAMS),
+      planned: MAX_PLANNED,
+      bytes: largeNumberText(MAX_STORED_BYTES)
+    }
     showToast('error', i18n.t(`recordError.${code}`, limits))
     return null
   }

@@ -3,6 +3,7 @@ export const storage = {
     writeFailed: 'Could not save, so nothing was changed. Check that there is free storage and try again.',
     unreadable: 'Could not save, because stored data could not be read. Close and reopen the app.',
     tooManyExams: 'A record holds at most {{exams}} exams. Nothing was changed.',
+    tooManyPlanned: 'A plan holds at most {{planned}} exams. Nothing was changed.',
     tooManyBytes:
       'A record holds at most {{bytes}} bytes. Shorten some notes or remove exams. Nothing was changed.',
     examGone: 'This exam is no longer in your record.'
@@ -11,15 +12,28 @@ export const storage = {
     unreadable: {
       exams: 'Your exams could not be read',
       profile: 'Your profile could not be read',
-      copy: 'The copy of damaged data could not be read'
+      plan: 'Your graduation plan could not be read',
+      backupLog: 'The date of your last backup could not be read',
+      other: 'Some stored data could not be read'
     },
     unreadableText: 'Close and reopen the app. Until then nothing is saved, so that nothing is overwritten.',
     reset: 'Reset',
     resetTitle: 'Reset what cannot be read?',
     resetText: 'Do this only if reopening the app did not help. It deletes for good:',
-    resetPart: { exams: 'all your exams', profile: 'your profile', copy: 'the copy of damaged data' },
+    resetPart: {
+      exams: 'all your exams',
+      profile: 'your profile',
+      plan: 'your graduation plan',
+      backupLog: 'the date of your last backup',
+      other: 'the data that cannot be read'
+    },
     resetDone: 'Reset done. You can save again.',
-    damaged: { exams: 'Some saved exam data is damaged', profile: 'Some saved profile data is damaged' },
+    damaged: {
+      plan: 'Some of your saved graduation plan is damaged',
+      backupLog: 'The date of your last backup is damaged',
+      exams: 'Some saved exam data is damaged',
+      profile: 'Some saved profile data is damaged'
+    },
     damagedText: 'What could be read is shown. The original text is kept until you discard it.',
     exportRaw: 'Export raw text',
     discard: 'Discard',

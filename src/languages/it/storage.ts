@@ -5,6 +5,7 @@ export const storage: typeof english = {
     writeFailed: 'Salvataggio non riuscito: non è cambiato nulla. Controlla lo spazio libero e riprova.',
     unreadable: 'Salvataggio non riuscito, perché i dati salvati non si leggono. Chiudi e riapri l’app.',
     tooManyExams: 'Il libretto contiene al massimo {{exams}} esami. Non è cambiato nulla.',
+    tooManyPlanned: 'Un piano contiene al massimo {{planned}} esami. Non è cambiato nulla.',
     tooManyBytes:
       'Il libretto contiene al massimo {{bytes}} byte. Accorcia le note o elimina degli esami. Non è cambiato nulla.',
     examGone: 'Questo esame non è più nel libretto.'
@@ -13,7 +14,9 @@ export const storage: typeof english = {
     unreadable: {
       exams: 'Impossibile leggere i tuoi esami',
       profile: 'Impossibile leggere il tuo profilo',
-      copy: 'Impossibile leggere la copia dei dati danneggiati'
+      plan: 'Non è stato possibile leggere il piano di laurea',
+      backupLog: 'Non è stato possibile leggere la data dell’ultimo backup',
+      other: 'Non è stato possibile leggere alcuni dati salvati'
     },
     unreadableText:
       'Chiudi e riapri l’app. Fino ad allora non viene salvato nulla, per non sovrascrivere niente.',
@@ -23,10 +26,14 @@ export const storage: typeof english = {
     resetPart: {
       exams: 'tutti i tuoi esami',
       profile: 'il tuo profilo',
-      copy: 'la copia dei dati danneggiati'
+      plan: 'il piano di laurea',
+      backupLog: 'la data dell’ultimo backup',
+      other: 'i dati illeggibili'
     },
     resetDone: 'Dati azzerati. Puoi di nuovo salvare.',
     damaged: {
+      plan: 'Una parte del piano di laurea è danneggiata',
+      backupLog: 'La data dell’ultimo backup è danneggiata',
       exams: 'Alcuni dati degli esami sono danneggiati',
       profile: 'Alcuni dati del profilo sono danneggiati'
     },

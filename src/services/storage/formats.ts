@@ -1,40 +1,75 @@
+import type { Schema } from 'yup'
+import { type BackupLog, backupLogSchema, EMPTY_BACKUP_LOG } from '@/domain/backupLog'
 import type { Exam } from '@/domain/exam'
 import { storedExamSchema } from '@/domain/examSchema'
+import { EMPTY_PLAN, type Plan, STANDARD_RULES } from '@/domain/plan'
+import { plannedExamSchema, planPointsSchema, rulesSchema } from '@/domain/planSchema'
 import { EMPTY_PROFILE, type Profile } from '@/domain/profile'
 import { profileSchema } from '@/domain/profileSchema'
 import { isObject, validate } from '@/domain/validation'
+import { migrateExam, migratePlan, migrateProfile } from './migrations'
+
+export type RecordValues = { exams: readonly Exam[]; profile: Profile; plan: Plan; backupLog: BackupLog }
+export type RecordPart = keyof RecordValues
 
 /** The sound part of a stored value, and whether anything had to be left out. */
 export type Salvage<Value> = { value: Value; damaged: boolean }
 
-/** Stored objects are kept as they are, so fields that this version does not know survive. */
-export type StoredFormat<Value> = { key: string; empty: Value; salvage(json: unknown): Salvage<Value> }
+/** `load` migrates and then checks. Fields that this version does not know survive it. */
+export type StoredFormat<Value> = { key: string; empty: Value; load(json: unknown): Salvage<Value> }
 
-export const examsFormat: StoredFormat<readonly Exam[]> = {
-  key: 'exams:v1',
-  empty: [],
-  salvage(json) {
-    if (!Array.isArray(json)) return { value: [], damaged: true }
-    const ids = new Set<string>()
-    const value = json.filter((entry): entry is Exam => {
-      // A repeated id counts as damage, since an id must lead to one exam.
-      if (!isObject(entry) || validate(storedExamSchema, entry).errors || ids.has(entry.id as string))
-        return false
-      ids.add(entry.id as string)
-      return true
-    })
-    return { value, damaged: value.length < json.length }
+const migrated = (json: unknown, migrate: (stored: Record<string, unknown>) => unknown) =>
+  isObject(json) ? migrate(json) : null
+
+function soundItems<Item extends { id: string }>(json: unknown, schema: Schema<Item>): Salvage<Item[]> {
+  if (!Array.isArray(json)) return { value: [], damaged: true }
+  const items = new Map<string, Item>()
+  for (const entry of json) {
+    const item = isObject(entry) && validate(schema, entry).value
+    // A repeated id counts as damage, since an id must lead to one exam.
+    if (item && !items.has(item.id)) items.set(item.id, item)
+  }
+  return { value: [...items.values()], damaged: items.size < json.length }
+}
+
+/** Puts each bad field back to its starting value. */
+function soundFields<Checked, Value extends Checked>(
+  json: unknown,
+  schema: Schema<Checked>,
+  start: Value
+): Salvage<Value> {
+  if (!isObject(json)) return { value: start, damaged: true }
+  const broken = Object.keys(validate(schema, json).errors ?? {}) as (keyof Value)[]
+  const mended = Object.fromEntries(broken.map((field) => [field, start[field]]))
+  return { value: { ...start, ...json, ...mended }, damaged: broken.length > 0 }
+}
+
+function loadPlan(json: unknown): Salvage<Plan> {
+  const plan = soundFields(migrated(json, migratePlan), planPointsSchema, EMPTY_PLAN)
+  const rules = soundFields(plan.value.rules, rulesSchema, STANDARD_RULES)
+  const planned = soundItems(plan.value.planned, plannedExamSchema)
+  return {
+    value: { ...plan.value, rules: rules.value, planned: planned.value },
+    damaged: plan.damaged || rules.damaged || planned.damaged
   }
 }
 
-export const profileFormat: StoredFormat<Profile> = {
-  key: 'profile:v1',
-  empty: EMPTY_PROFILE,
-  salvage(json) {
-    if (!isObject(json)) return { value: EMPTY_PROFILE, damaged: true }
-    const stored = { ...EMPTY_PROFILE, ...json }
-    const broken = Object.keys(validate(profileSchema, stored).errors ?? {})
-    const cleared = Object.fromEntries(broken.map((field) => [field, null]))
-    return { value: { ...stored, ...cleared }, damaged: broken.length > 0 }
+export const FORMATS: { [Part in RecordPart]: StoredFormat<RecordValues[Part]> } = {
+  exams: {
+    key: 'exams:v1',
+    empty: [],
+    load: (json) =>
+      soundItems(Array.isArray(json) && json.map((exam) => migrated(exam, migrateExam)), storedExamSchema)
+  },
+  profile: {
+    key: 'profile:v1',
+    empty: EMPTY_PROFILE,
+    load: (json) => soundFields(migrated(json, migrateProfile), profileSchema, EMPTY_PROFILE)
+  },
+  plan: { key: 'plan:v1', empty: EMPTY_PLAN, load: loadPlan },
+  backupLog: {
+    key: 'backup-log:v1',
+    empty: EMPTY_BACKUP_LOG,
+    load: (json) => soundFields(json, backupLogSchema, EMPTY_BACKUP_LOG)
   }
 }

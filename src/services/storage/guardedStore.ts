@@ -1,8 +1,5 @@
-import type { KeyValueStore } from './keyValueStore'
+import type { KeyValueStore, StoredText } from './keyValueStore'
 import { RecordError } from './recordError'
-
-/** Null stands for a key without a value. */
-type Text = string | null
 
 /**
  * Makes a failure of the device's store mean that nothing happened, which iOS does not promise:
@@ -11,12 +8,12 @@ type Text = string | null
 export function guardStore(device: KeyValueStore) {
   const unreadableKeys = new Set<string>()
   /** For each key whose failed writes may still be in the cache: those writes, and the text to put back. */
-  const unsettled = new Map<string, { confirmed: Text; rejected: Set<Text> }>()
+  const unsettled = new Map<string, { confirmed: StoredText; rejected: Set<StoredText> }>()
 
-  const put = (key: string, text: Text) =>
+  const put = (key: string, text: StoredText) =>
     text === null ? device.removeItem(key) : device.setItem(key, text)
 
-  async function read(key: string): Promise<Text> {
+  async function read(key: string): Promise<StoredText> {
     if (unreadableKeys.has(key)) throw new RecordError('unreadable')
     const text = await device.getItem(key).catch(() => {
       unreadableKeys.add(key)
@@ -40,7 +37,7 @@ export function guardStore(device: KeyValueStore) {
     }
   }
 
-  async function overwrite(key: string, confirmed: Text, text: Text) {
+  async function overwrite(key: string, confirmed: StoredText, text: StoredText) {
     await putBackAllBut([key])
     try {
       await put(key, text)
@@ -57,12 +54,12 @@ export function guardStore(device: KeyValueStore) {
   return {
     read,
 
-    keys: () => device.getAllKeys(),
+    keys: () => device.getAllKeys().catch(failWrite),
 
     unreadableKeys: () => [...unreadableKeys],
 
     /** `confirmed` is the text that `read` last gave for the key. */
-    async replace(key: string, confirmed: Text, text: Text) {
+    async replace(key: string, confirmed: StoredText, text: StoredText) {
       // Another browser tab may have written since, and its text must not be put back over.
       for (const doubted of [...unsettled.keys()]) await read(doubted)
       if (unreadableKeys.size > 0) throw new RecordError('unreadable')

@@ -1,4 +1,5 @@
-type RecordErrorCode = 'writeFailed' | 'unreadable' | 'tooManyExams' | 'tooManyBytes' | 'examGone'
+type RecordErrorCode =
+  'writeFailed' | 'unreadable' | 'tooManyExams' | 'tooManyPlanned' | 'tooManyBytes' | 'examGone'
 
 /** A change to the record did not happen. */
 export class RecordError extends Error {

@@ -1,19 +1,18 @@
 import type { GuardedStore } from './guardedStore'
-import { RecordError } from './recordError'
 
 /** The copies of one value's damaged texts, each under a numbered key of its own. */
 export function setAsideCopies(store: GuardedStore, valueKey: string) {
   const prefix = `${valueKey}:set-aside:`
 
-  const keys = async () => (await store.keys()).filter((key) => key.startsWith(prefix)).sort()
+  const isCopy = (key: string) => key.startsWith(prefix)
 
   async function entries() {
-    const found = await keys().catch(() => Promise.reject(new RecordError('writeFailed')))
+    const found = (await store.keys()).filter(isCopy).sort()
     return Promise.all(found.map(async (key) => ({ key, text: await store.read(key) })))
   }
 
   return {
-    exist: async () => (await keys()).length > 0,
+    isAmong: (keys: readonly string[]) => keys.some(isCopy),
 
     texts: async () => (await entries()).flatMap(({ text }) => text ?? []),
 

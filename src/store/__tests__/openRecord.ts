@@ -1,15 +1,21 @@
 import { randomUUID } from 'node:crypto'
+import { anExam } from '@/__tests__/support/builders'
 import { createRecordStorage } from '@/services/storage/recordStorage'
 import { createRecordStore } from '../recordStore'
 
 /** Starts the app's store on a device, as a launch or a second browser tab does. */
 export async function openRecord(device) {
-  const { useStore, actions } = createRecordStore(createRecordStorage(device), randomUUID)
+  const { useStore, actions } = createRecordStore(
+    createRecordStorage(device, device.copy),
+    device.lock,
+    randomUUID
+  )
   await actions.load()
   return {
     ...actions,
     state: useStore.getState,
-    names: () => useStore.getState().exams.map((exam) => exam.name)
+    names: () => useStore.getState().exams.map((exam) => exam.name),
+    undoLatest: () => actions.undo(useStore.getState().undoSteps.at(-1))
   }
 }
 
@@ -17,3 +23,12 @@ export function reopen(device) {
   device.restart()
   return openRecord(device)
 }
+
+export const appending =
+  (...details) =>
+  (lists) => ({ ...lists, exams: [...lists.exams, ...details.map(anExam)] })
+
+export const replacing = (details) => (lists) => ({ ...lists, exams: details.map(anExam) })
+
+/** The stored values, without their revisions. */
+export const valuesOn = (device) => [...device.disk].filter(([key]) => !key.endsWith(':revision'))

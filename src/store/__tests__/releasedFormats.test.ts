@@ -20,3 +20,10 @@ test('what version 1 stored opens whole', async () => {
     weightedMean: '27.60'
   })
 })
+
+test('what version 1 let through opens whole: a nameless exam and an over-long faculty', async () => {
+  const exams = [{ ...JSON.parse(fixture('exams-v1'))[0], name: '\u200b' }]
+  const profile = { ...JSON.parse(fixture('profile-v1')), faculty: 'a'.repeat(1500) }
+  const device = memoryStore({ 'exams:v1': JSON.stringify(exams), 'profile:v1': JSON.stringify(profile) })
+  expect((await openRecord(device)).state()).toMatchObject({ exams, profile, storageStatus: { damaged: [] } })
+})

@@ -1,6 +1,6 @@
 import { anExam, someDetails } from '@/__tests__/support/builders'
 import { memoryStore } from '@/__tests__/support/memoryStore'
-import { openRecord, reopen } from './openRecord'
+import { openRecord, reopen, valuesOn } from './openRecord'
 
 const sound = anExam({ name: 'Sound' })
 const SOUND_TEXT = JSON.stringify([sound])
@@ -37,7 +37,7 @@ describe('damaged text', () => {
     const record = await openRecord(device)
     failWrites(device, 'refuse')
     await expect(record.addExam('new', someDetails())).rejects.toMatchObject({ code: 'writeFailed' })
-    expect([...device.disk]).toEqual([['exams:v1', CORRUPT]])
+    expect(valuesOn(device)).toEqual([['exams:v1', CORRUPT]])
   })
 
   test('a retry makes no second copy, and new damage does not replace the first', async () => {
@@ -46,10 +46,10 @@ describe('damaged text', () => {
     failWrites(device, null, 'refuse')
     await expect(record.addExam('new', someDetails())).rejects.toThrow()
     await record.addExam('new', someDetails())
-    await device.setItem('exams:v1', 'again')
+    await device.setItem('exams:v1', '["again"]')
     await record.addExam('new', someDetails())
-    expect(await record.readDamagedTexts('exams')).toEqual([CORRUPT, 'again'])
-    expect(device.disk.size).toBe(3)
+    expect(await record.readDamagedTexts('exams')).toEqual([CORRUPT, '["again"]'])
+    expect(valuesOn(device)).toHaveLength(3)
   })
 
   test.each([
@@ -60,7 +60,7 @@ describe('damaged text', () => {
     const record = await openRecord(device)
     await change(record)
     expect(record.state().storageStatus.damaged).toEqual([])
-    expect([...device.disk]).toEqual([['exams:v1', left]])
+    expect(valuesOn(device)).toEqual([['exams:v1', left]])
   })
 
   test('the profile has the same protection', async () => {
@@ -88,7 +88,7 @@ describe('a failed read', () => {
     return { device, record }
   }
 
-  test.each(['exams', 'profile'])('of the %s stops every write until a restart', async (part) => {
+  test.each(['exams', 'profile', 'plan'])('of the %s stops every write until a restart', async (part) => {
     const { device, record } = await openWithUnreadable(`${part}:v1`)
     expect(record.state()).toMatchObject({ loaded: true, storageStatus: { unreadable: [part] } })
     for (const change of [

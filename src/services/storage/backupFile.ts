@@ -1,0 +1,46 @@
+import { MAX_BACKUP_BYTES } from '@/domain/limits'
+import { isObject } from '@/domain/validation'
+import { FORMATS, type RecordValues } from './formats'
+
+const FORMAT = 'university-exam-record-backup'
+const VERSION = 1
+
+export type Backup = Omit<RecordValues, 'backupLog'> & { createdAt: string }
+
+export type BackupErrorCode = 'tooLarge' | 'cutShort' | 'foreign' | 'newer' | 'damaged'
+
+export const backupText = (backup: Backup) => JSON.stringify({ format: FORMAT, version: VERSION, ...backup })
+
+/** Whether a file opens as a JSON object does, which no list of exams would. */
+export const looksLikeBackup = (bytes: Uint8Array) =>
+  /^\s*\{\s*(?:"|\}|$)/.test(new TextDecoder().decode(bytes.subarray(0, 100)))
+
+/** Each part goes through the migrations and checks of stored data, in which the clock has no part. */
+export function readBackup(
+  bytes: Uint8Array
+): { backup: Backup; error?: undefined } | { error: BackupErrorCode } {
+  if (bytes.length > MAX_BACKUP_BYTES) return { error: 'tooLarge' }
+  let json: unknown
+  try {
+    json = JSON.parse(new TextDecoder('utf-8', { fatal: true }).decode(bytes))
+  } catch {
+    return { error: 'cutShort' }
+  }
+  if (!isObject(json) || json.format !== FORMAT || typeof json.version !== 'number')
+    return { error: 'foreign' }
+  if (json.version > VERSION) return { error: 'newer' }
+
+  const { createdAt } = json
+  const exams = FORMATS.exams.load(json.exams)
+  const profile = FORMATS.profile.load(json.profile)
+  const plan = FORMATS.plan.load(json.plan)
+  if (
+    typeof createdAt !== 'string' ||
+    Number.isNaN(Date.parse(createdAt)) ||
+    exams.damaged ||
+    profile.damaged ||
+    plan.damaged
+  )
+    return { error: 'damaged' }
+  return { backup: { createdAt, exams: exams.value, profile: profile.value, plan: plan.value } }
+}

@@ -1,0 +1,34 @@
+// Each step brings a value from any release up to date. It runs before the value is checked, and keeps unknown fields.
+import type { Exam } from '@/domain/exam'
+import { EMPTY_PLAN, STANDARD_RULES } from '@/domain/plan'
+import { EMPTY_PROFILE } from '@/domain/profile'
+import { isObject } from '@/domain/validation'
+
+type Stored = Record<string, unknown>
+
+/** What every release has stored. */
+type FirstExamField =
+  | 'id'
+  | 'name'
+  | 'date'
+  | 'credits'
+  | 'resultKind'
+  | 'grade'
+  | 'lode'
+  | 'courseYear'
+  | 'examType'
+  | 'notes'
+  | 'createdAt'
+  | 'updatedAt'
+
+/** The compiler asks here for each required field added since. `inAverage` is optional, and absent means on. */
+const ADDED_EXAM_FIELDS: Omit<Exam, FirstExamField> = {}
+
+export const migrateExam = (stored: Stored): Stored => ({ ...ADDED_EXAM_FIELDS, ...stored })
+
+export const migrateProfile = (stored: Stored): Stored => ({ ...EMPTY_PROFILE, ...stored })
+
+export function migratePlan(stored: Stored): Stored {
+  const plan = { ...EMPTY_PLAN, ...stored }
+  return isObject(plan.rules) ? { ...plan, rules: { ...STANDARD_RULES, ...plan.rules } } : plan
+}

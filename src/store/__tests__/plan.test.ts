@@ -1,0 +1,56 @@
+import { aPlannedExam, someDetails } from '@/__tests__/support/builders'
+import { memoryStore } from '@/__tests__/support/memoryStore'
+import { EMPTY_PLAN } from '@/domain/plan'
+import { openRecord, reopen } from './openRecord'
+
+const planned = [aPlannedExam({ name: 'Chimica' }), aPlannedExam({ name: 'Logica' })]
+const holding = (plan) => memoryStore({ 'plan:v1': JSON.stringify({ ...EMPTY_PLAN, planned, ...plan }) })
+
+test('a passed exam leaves the plan, and Delete all does not bring it back', async () => {
+  const device = holding({ goal: 105 })
+  const record = await openRecord(device)
+  await record.addExam(planned[0].id, someDetails())
+  expect(JSON.parse(device.disk.get('plan:v1')).planned).toEqual([planned[1]])
+  await record.deleteAllExams()
+  expect((await reopen(device)).state().plan).toMatchObject({ goal: 105, planned: [planned[1]] })
+})
+
+test('a passed exam counts once even if the plan cannot be written', async () => {
+  const device = holding()
+  const record = await openRecord(device)
+  device.faultFor = (operation, key) => operation === 'write' && key === 'plan:v1' && 'refuse'
+  await record.addExam(planned[0].id, someDetails())
+  device.faultFor = () => null
+  const reopened = await reopen(device)
+  expect(reopened.state()).toMatchObject({ exams: [{ id: planned[0].id }], plan: { planned: [planned[1]] } })
+  await reopened.deleteAllExams()
+  expect(reopened.state().plan.planned).toEqual([planned[1]])
+})
+
+test('a damaged plan keeps what is sound, and its text is set aside', async () => {
+  const device = holding({
+    goal: 105,
+    thesisPoints: 99,
+    rules: { lodeValue: 33, rounding: 'down' },
+    planned: [7, planned[0]],
+    later: 1
+  })
+  const text = device.disk.get('plan:v1')
+  await (await openRecord(device)).updatePlan((plan) => ({ ...plan, bonusPoints: 1 }))
+  const record = await reopen(device)
+  expect(record.state().plan).toEqual({
+    rules: { ...EMPTY_PLAN.rules, lodeValue: 33 },
+    goal: 105,
+    thesisPoints: 0,
+    bonusPoints: 1,
+    planned: [planned[0]],
+    later: 1
+  })
+  expect(await record.readDamagedTexts('plan')).toEqual([text])
+})
+
+test('the 201st planned exam is refused', async () => {
+  const record = await openRecord(holding({ planned: Array.from({ length: 200 }, () => aPlannedExam()) }))
+  const oneMore = (plan) => ({ ...plan, planned: [...plan.planned, aPlannedExam()] })
+  await expect(record.updatePlan(oneMore)).rejects.toMatchObject({ code: 'tooManyPlanned' })
+})

@@ -1,0 +1,112 @@
+import { aPlannedExam, someDetails, threeExams } from '@/__tests__/support/builders'
+import { memoryStore } from '@/__tests__/support/memoryStore'
+import { openRecord, reopen } from './openRecord'
+
+async function withSaved(...names) {
+  const device = memoryStore()
+  const record = await openRecord(device)
+  for (const name of names) await record.addExam(name, someDetails({ name }))
+  return { device, record }
+}
+
+const storedNames = (device) => JSON.parse(device.disk.get('exams:v1')).map((exam) => exam.name)
+
+test('a lost store is put back whole', async () => {
+  const { device, record } = await withSaved('A', 'B')
+  await record.saveProfile({ firstName: 'Giulia' })
+  await record.updatePlan((plan) => ({ ...plan, goal: 105, planned: [aPlannedExam()] }))
+  const values = (disk) => ['exams:v1', 'profile:v1', 'plan:v1'].map((key) => JSON.parse(disk.get(key)))
+  const saved = values(device.disk)
+  device.disk = new Map()
+  const { exams, profile, plan } = (await reopen(device)).state()
+  expect([exams, profile, plan]).toEqual(saved)
+  expect(values(device.disk)).toEqual(saved)
+})
+
+test('what the first release stored gets its copy at the first start', async () => {
+  const device = memoryStore({ 'exams:v1': JSON.stringify(threeExams()) })
+  await openRecord(device)
+  device.disk = new Map()
+  expect((await reopen(device)).names()).toHaveLength(3)
+})
+
+test('lost last writes are put back, deletions among them', async () => {
+  const { device, record } = await withSaved('A')
+  const flushed = new Map(device.disk)
+  await record.addExam('B', someDetails({ name: 'B' }))
+  await record.deleteExam('A')
+  device.disk = flushed
+  expect((await reopen(device)).names()).toEqual(['B'])
+  expect(storedNames(device)).toEqual(['B'])
+})
+
+test('a store whose text was cut short is put back, and its text set aside', async () => {
+  const { device } = await withSaved('A')
+  device.disk.set('exams:v1', '[{"id":"A","na')
+  const record = await reopen(device)
+  expect([record.names(), record.state().storageStatus.damaged]).toEqual([['A'], ['exams']])
+  expect(await record.readDamagedTexts('exams')).toEqual(['[{"id":"A","na'])
+})
+
+test('a change by an older release, which knows no copy, stands', async () => {
+  const { device } = await withSaved('A')
+  device.disk.set('exams:v1', '[]')
+  expect((await reopen(device)).names()).toEqual([])
+})
+
+test('a copy that cannot be written is given up, and brings no deleted exam back', async () => {
+  const { device, record } = await withSaved('A', 'B')
+  device.copy.failsAt = (operation) => operation === 'write'
+  await record.deleteExam('B')
+  device.disk = new Map()
+  expect((await reopen(device)).names()).not.toContain('B')
+})
+
+test('a copy that fails in every way stops nothing, and catches up later', async () => {
+  const { device } = await withSaved('A', 'B')
+  device.copy.failsAt = () => true
+  await (await reopen(device)).deleteExam('B')
+  device.copy.failsAt = () => false
+  expect((await reopen(device)).names()).toEqual(['A'])
+  device.disk = new Map()
+  expect((await reopen(device)).names()).toEqual(['A'])
+})
+
+test('a start that cannot read a newer copy leaves it for the next', async () => {
+  const { device, record } = await withSaved('A')
+  const flushed = new Map(device.disk)
+  await record.addExam('B', someDetails({ name: 'B' }))
+  device.disk = flushed
+  device.copy.failsAt = (operation) => operation === 'read'
+  await reopen(device)
+  device.copy.failsAt = () => false
+  expect((await reopen(device)).names()).toEqual(['A', 'B'])
+})
+
+test('a newer copy is shown and built on even if it cannot be put back at once', async () => {
+  const { device } = await withSaved('A')
+  device.disk = new Map()
+  device.faultFor = (operation) => operation === 'write' && 'refuse'
+  const record = await reopen(device)
+  expect(record.names()).toEqual(['A'])
+  device.faultFor = () => null
+  await record.addExam('B', someDetails({ name: 'B' }))
+  expect(storedNames(device)).toEqual(['A', 'B'])
+})
+
+test('two tabs that save at the same instant keep both exams', async () => {
+  const device = memoryStore()
+  const tabs = [await openRecord(device), await openRecord(device)]
+  await Promise.all(tabs.map((tab, index) => tab.addExam(`${index}`, someDetails({ name: `Tab ${index}` }))))
+  expect(storedNames(device)).toEqual(['Tab 0', 'Tab 1'])
+})
+
+test('a tab whose view of the store lags builds on the other tab’s change', async () => {
+  const { device, record } = await withSaved('A')
+  const other = await openRecord(device)
+  const lagging = new Map(device.cache)
+  await record.addExam('B', someDetails({ name: 'B' }))
+  device.cache = lagging
+  await other.addExam('C', someDetails({ name: 'C' }))
+  expect(storedNames(device)).toEqual(['A', 'B', 'C'])
+})
