@@ -4,6 +4,7 @@ import type { ErrorCode, FieldErrors, Validated } from '@/domain/validation'
 import { FieldFocus } from './fieldFocus'
 import { useAfterPress } from './useAfterPress'
 import { useStableCallback } from './useStableCallback'
+import { clearToast } from './useToast'
 
 type Options<Draft, Value> = {
   /** Its keys are in the order of the fields on screen, which decides the first error. */
@@ -34,6 +35,7 @@ export function useDraftForm<Draft extends object, Value>({
   const errors = formik.errors as FieldErrors<Draft>
 
   const change = useStableCallback((changes: Partial<Draft>) => {
+    clearToast()
     const changed = { ...draft, ...changes }
     // A new error waits for the field's blur, so only those that are known need another look.
     void formik.setValues(settle?.(changed, draft) ?? changed, Object.keys(errors).length > 0)
@@ -64,6 +66,7 @@ export function useDraftForm<Draft extends object, Value>({
   }
 
   async function submit(save: (value: Value) => Promise<void>) {
+    clearToast()
     const value: Value | undefined = await formik.submitForm()
     if (value) return save(value)
     const invalid = errorsOf(draft)
@@ -79,6 +82,8 @@ export function useDraftForm<Draft extends object, Value>({
     setter,
     feedback,
     submit,
+    /** Sets every field as given, and keeps the errors that are shown. */
+    replace: (values: Draft) => void formik.setValues(values),
     restart: (values: Draft) => formik.resetForm({ values }),
     /** What a text input needs to edit a field. */
     typed: (field: Field) => ({

@@ -1,6 +1,7 @@
 import { useCallback } from 'react'
 import { Page } from '@/components/layout/Page'
 import { Exams } from '@/containers/Exams'
+import { pickFileToImport } from '@/containers/shared/fileTransfer'
 import type { TabProps } from '@/navigators/routes'
 
 export function ExamsTab({ navigation, route }: TabProps<'Exams'>) {
@@ -13,7 +14,7 @@ export function ExamsTab({ navigation, route }: TabProps<'Exams'>) {
         onAdd={() => navigation.navigate('ExamForm')}
         onPaste={() => navigation.navigate('PasteList')}
         onEdit={edit}
-        onFilePicked={() => navigation.navigate('ImportPreview')}
+        onImport={async () => (await pickFileToImport()) && navigation.navigate('ImportPreview')}
       />
     </Page>
   )

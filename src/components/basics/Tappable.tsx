@@ -9,6 +9,7 @@ import {
   type View,
   type ViewStyle
 } from 'react-native'
+import { clearToast } from '@/hooks/useToast'
 import { sizes } from '@/theme'
 import { shieldSpot } from './DoubleTapShield'
 
@@ -36,6 +37,7 @@ export function Tappable({
 
   function press(event: GestureResponderEvent) {
     if (pending.current) return
+    clearToast()
     // A key or a screen reader presses without a place.
     if (preventDoubleTap && event.nativeEvent.pageX)
       shieldSpot(event.nativeEvent.pageX, event.nativeEvent.pageY)

@@ -1,17 +1,27 @@
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
+import { useToast } from '@/hooks/useToast'
 import { colors, sizes, space } from '@/theme'
-import { IconButton } from '../basics/IconButton'
 import { AppText } from '../basics/AppText'
+import { IconButton } from '../basics/IconButton'
 
-type Props = { title: string; onBack?: () => void; action?: ReactNode }
+type Props = {
+  title: string
+  onBack?: () => void
+  /** An icon button. */
+  action?: ReactNode
+  /** White on purple. */
+  branded?: boolean
+}
 
 /** A tab's title stands left. With `onBack` the title is centred after a chevron. */
-export function TitleBar({ title, onBack, action }: Props) {
+export function TitleBar({ title, onBack, action, branded }: Props) {
   const { t } = useTranslation()
+  // The bar holds the toast, which would otherwise cover the controls below.
+  const minHeight = useToast(({ height }) => Math.max(onBack ? 50 : 60, height + 2 * space.tight))
   return (
-    <View style={[styles.bar, !onBack && styles.tabBar]}>
+    <View style={[styles.bar, !onBack && styles.tabBar, branded && styles.branded, { minHeight }]}>
       {onBack && (
         <IconButton
           testID="go-back"
@@ -24,7 +34,9 @@ export function TitleBar({ title, onBack, action }: Props) {
       <AppText
         role="heading"
         font={onBack ? 'pageTitle' : 'tabTitle'}
+        color={branded ? 'onPrimary' : 'text'}
         centred={!!onBack}
+        numberOfLines={branded ? 2 : undefined}
         style={styles.title}
       >
         {title}
@@ -36,7 +48,6 @@ export function TitleBar({ title, onBack, action }: Props) {
 
 const styles = StyleSheet.create({
   bar: {
-    minHeight: 50,
     flexDirection: 'row',
     alignItems: 'center',
     paddingHorizontal: space.small,
@@ -44,7 +55,8 @@ const styles = StyleSheet.create({
     borderColor: colors.hairline,
     backgroundColor: colors.card
   },
-  tabBar: { minHeight: 60, paddingLeft: space.gutter },
+  tabBar: { paddingLeft: space.gutter },
+  branded: { borderColor: colors.primary, backgroundColor: colors.primary },
   title: { flex: 1 },
   action: { minWidth: sizes.touch }
 })

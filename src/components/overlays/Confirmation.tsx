@@ -2,6 +2,7 @@ import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Button } from '../basics/Button'
 import { AppText } from '../basics/AppText'
+import { Announcement } from '../feedback/Announcement'
 import { Input } from '../form/Input'
 import { surfaces } from '../layout/surfaces'
 import { Dialog, DialogBody } from './Dialog'
@@ -33,6 +34,7 @@ function Question({ title, children, acceptLabel, cancelLabel, needsWord, onAcce
   const { t } = useTranslation()
   const [typed, setTyped] = useState('')
   const allowed = !needsWord || typed.trim() === CONFIRMING_WORD
+  const miscased = !allowed && typed.trim().toUpperCase() === CONFIRMING_WORD
   const instruction = t('common.typeToConfirm', { word: CONFIRMING_WORD })
 
   const actions = (
@@ -75,6 +77,7 @@ function Question({ title, children, acceptLabel, cancelLabel, needsWord, onAcce
             autoCorrect={false}
             enterKeyHint="done"
           />
+{miscased && <Announcement testID="confirm-hint" font="meta" color="warning">{t('common.useCapitals', { word: CONFIRMING_WORD })}</Announcement>}
         </>
       )}
     </DialogBody>

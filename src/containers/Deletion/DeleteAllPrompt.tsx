@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next'
 import { AppText } from '@/components/basics/AppText'
 import { Confirmation } from '@/components/overlays/Confirmation'
 import { record, useRecord } from '@/store/record'
+import { BackupButtons } from '../Backup/BackupButtons'
 import { withErrorToast } from '../shared/withErrorToast'
 
 export function DeleteAllPrompt({ onClose }: { onClose: () => void }) {
@@ -24,6 +25,7 @@ export function DeleteAllPrompt({ onClose }: { onClose: () => void }) {
     >
       <AppText>{t('deletion.allText', { count })}</AppText>
       {hasDamage && <AppText>{t('deletion.allDamaged')}</AppText>}
+{count > 0 && <BackupButtons first />}
     </Confirmation>
   )
 }

@@ -6,6 +6,7 @@ import { surfaces } from '@/components/layout/surfaces'
 import { Confirmation } from '@/components/overlays/Confirmation'
 import { recordWith } from '@/domain/changes'
 import type { Exam } from '@/domain/exam'
+import { leadingStats } from '@/domain/plan'
 import { statsOf } from '@/domain/statistics'
 import { record, useRecord } from '@/store/record'
 import { withErrorToast } from '../shared/withErrorToast'
@@ -16,6 +17,7 @@ type Props = { exam: Exam; onClose: () => void; onDeleted?: () => void }
 export function DeleteExamPrompt({ exam, onClose, onDeleted }: Props) {
   const { t } = useTranslation()
   const exams = useRecord((state) => state.exams)
+  const { mean } = useRecord((state) => leadingStats(state.plan))
   const stored = exams.find(({ id }) => id === exam.id)
 
   async function deleteExam() {
@@ -36,7 +38,7 @@ export function DeleteExamPrompt({ exam, onClose, onDeleted }: Props) {
       </View>
       <StatChange
         testID="delete-effect"
-        fields={['weightedMean', 'totalCredits']}
+        fields={[mean, 'totalCredits']}
         before={statsOf(exams)}
         after={statsOf(recordWith(exams, exam.id, null))}
       />

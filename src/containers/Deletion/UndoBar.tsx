@@ -4,33 +4,53 @@ import { Tappable } from '@/components/basics/Tappable'
 import { AppText } from '@/components/basics/AppText'
 import { Announcement } from '@/components/feedback/Announcement'
 import { surfaces } from '@/components/layout/surfaces'
-import { useRecord } from '@/store/record'
-import type { Deletion } from '@/store/recordStore'
+import { showToast } from '@/components/overlays/Toasts'
+import { record, useRecord } from '@/store/record'
+import type { UndoStep } from '@/store/undo'
 import { colors, space } from '@/theme'
-import { useUndoOffer } from './useUndoOffer'
+import { withErrorToast } from '../shared/withErrorToast'
+import { useUndoTimer } from './useUndoTimer'
 
+/** Names the latest deletion or import. Each tap takes one back, until none is left. */
 export function UndoBar() {
-  const offer = useRecord((state) => state.undoOffer)
-  return offer && <Offer key={offer.exam.id} deletion={offer} />
+  const steps = useRecord((state) => state.undoSteps)
+  return steps.length > 0 && <Offer steps={steps} />
 }
 
-function Offer({ deletion }: { deletion: Deletion }) {
+function Offer({ steps }: { steps: readonly UndoStep[] }) {
   const { t } = useTranslation()
-  const undo = useUndoOffer(deletion)
+  const restartTimer = useUndoTimer(steps)
+  const step = steps.at(-1)!
+  const name = step.subject.kind === 'deletion' ? step.subject.name : undefined
+  const text = (part: 'title' | 'action' | 'done') => t(`undo.${step.subject.kind}.${part}`, { name })
+
+  async function undo() {
+    restartTimer()
+    const undone = await withErrorToast(record.undo(step))
+    if (undone?.result) showToast('success', text('done'))
+  }
+
   return (
     <View testID="undo-bar" style={styles.bar}>
-      <Announcement color="onPrimary" style={surfaces.fill}>
-        {t('deletion.deleted')}
-      </Announcement>
+      <View style={surfaces.fill}>
+        <Announcement color="onPrimary" numberOfLines={2}>
+          {text('title')}
+        </Announcement>
+        {steps.length > 1 && (
+          <AppText font="meta" color="tintStrong">
+            {t('undo.more', { count: steps.length - 1 })}
+          </AppText>
+        )}
+      </View>
       <Tappable
         testID="undo-delete"
-        accessibilityHint={deletion.exam.name}
+        accessibilityHint={text('title')}
         preventDoubleTap
         onPress={undo}
         style={styles.undo}
       >
         <AppText font="section" color="tintStrong">
-          {t('deletion.undo')}
+          {text('action')}
         </AppText>
       </Tappable>
     </View>

@@ -4,16 +4,18 @@ import { ScrollView, StyleSheet, View } from 'react-native'
 import { IconButton } from '@/components/basics/IconButton'
 import { surfaces } from '@/components/layout/surfaces'
 import { TitleBar } from '@/components/layout/TitleBar'
+import type { Exam } from '@/domain/exam'
+import { useCanSave, useRecord } from '@/store/record'
 import { colors, floatingShadow, sizes, space } from '@/theme'
 import { DeleteExamPrompt } from '../Deletion/DeleteExamPrompt'
-import { pickFileToImport } from '../shared/fileTransfer'
 import { StorageNotices } from '../StorageNotices'
 import { ExamRows } from './components/ExamRows'
 import { NoExams } from './components/NoExams'
 import { RecordMenu } from './components/RecordMenu'
+import { ROW_DELETE_WIDTH } from './components/RowDeleteButton'
 import { SearchPill } from './components/SearchPill'
-import { useListedExams } from './hooks/useListedExams'
-import { useRowActions } from './hooks/useRowActions'
+import { useRowSwipe } from './hooks/useRowSwipe'
+import { useSearch } from './hooks/useSearch'
 
 type Props = {
   /** An exam to bring into view. `onRevealed` follows once it has been shown. */
@@ -21,57 +23,56 @@ type Props = {
   onRevealed: () => void
   onAdd: () => void
   onPaste: () => void
+  onImport: () => Promise<unknown>
   onEdit: (id: string) => void
-  onFilePicked: () => void
 }
 
-export function Exams({ revealId, onRevealed, onAdd, onPaste, onEdit, onFilePicked }: Props) {
+export function Exams({ revealId, onRevealed, onAdd, onPaste, onImport, onEdit }: Props) {
   const { t } = useTranslation()
-  const [query, setQuery] = useState('')
-  const { rows, leavingId, isEmpty, searchHides } = useListedExams(query)
-  const { actions, openId, toDelete, endPrompt } = useRowActions(onEdit)
-  const startImport = async () => (await pickFileToImport()) && onFilePicked()
-
-  const [lastRevealId, setLastRevealId] = useState(revealId)
-  if (revealId !== lastRevealId) {
-    setLastRevealId(revealId)
-    if (revealId && searchHides(revealId)) setQuery('')
-  }
-  if (isEmpty && query !== '') setQuery('')
+  const exams = useRecord((state) => state.exams)
+  const canSave = useCanSave()
+  const { rows, query, setQuery } = useSearch(exams)
+  const { swipe, openId } = useRowSwipe(ROW_DELETE_WIDTH + space.small)
+  const [doomed, setDoomed] = useState<Exam>()
 
   function closeRowOnTap() {
-    actions.close()
+    swipe.close()
     return false
+  }
+
+  function endPrompt() {
+    setDoomed(undefined)
+    swipe.close()
   }
 
   return (
     <View style={surfaces.fill} onStartShouldSetResponder={closeRowOnTap}>
-      <TitleBar
-        title={t('tabs.Exams')}
-        action={<RecordMenu onOpen={actions.close} onImport={startImport} onPaste={onPaste} />}
-      />
-      {isEmpty ? (
+      <TitleBar title={t('tabs.Exams')} action={<RecordMenu onOpen={swipe.close} onImport={onImport} onPaste={onPaste} />} />
+      {exams.length === 0 ? (
         <ScrollView contentContainerStyle={surfaces.content}>
           <StorageNotices />
-          <NoExams onAdd={onAdd} onImport={startImport} onPaste={onPaste} />
+          {canSave && <NoExams onAdd={onAdd} onImport={onImport} onPaste={onPaste} />}
         </ScrollView>
       ) : (
         <>
-          <SearchPill query={query} onChange={setQuery} onFocus={actions.close} />
-          <ExamRows {...{ rows, query, openId, leavingId, revealId, onRevealed, actions }} />
-          <IconButton
-            testID="add-exam"
-            label={t('list.add')}
-            icon="add"
-            color="onPrimary"
-            size={30}
-            preventDoubleTap
-            onPress={onAdd}
-            style={styles.add}
-          />
+          <SearchPill query={query} onChange={setQuery} onFocus={swipe.close} />
+          <ExamRows {...{ rows, query, openId, revealId, swipe, onRevealed, onEdit }} doomedId={doomed?.id} onDelete={setDoomed} />
+          {/* It would cover the Delete of the lowest row. */}
+          {canSave && !openId && (
+            <IconButton
+              testID="add-exam"
+              label={t('list.add')}
+              icon="add"
+              color="onPrimary"
+              size={30}
+              preventDoubleTap
+              onPress={onAdd}
+              style={styles.add}
+            />
+          )}
         </>
       )}
-      {toDelete && <DeleteExamPrompt exam={toDelete} onClose={endPrompt} />}
+      {doomed && <DeleteExamPrompt exam={doomed} onClose={endPrompt} />}
     </View>
   )
 }

@@ -1,22 +1,23 @@
 import { StyleSheet, View } from 'react-native'
-import type { ExamDetails } from '@/domain/exam'
-import { dateAndCredits, resultText } from '@/languages/examText'
+import { type ExamDetails, isInAverage } from '@/domain/exam'
+import { detailsText, resultText } from '@/languages/examText'
 import { colors, radii, space, textScale } from '@/theme'
 import { AppText } from '@/components/basics/AppText'
 
 /** An exam's name, date, credits and result. */
 export function ExamSummary({ exam }: { exam: ExamDetails }) {
   const graded = exam.resultKind === 'grade'
+  const counts = isInAverage(exam)
   return (
     <View style={styles.summary}>
       <View style={styles.text}>
         <AppText font="rowTitle">{exam.name}</AppText>
         <AppText font="meta" color="textSecondary">
-          {dateAndCredits(exam)}
+          {detailsText(exam)}
         </AppText>
       </View>
-      <View style={[styles.pill, graded && styles.gradePill]}>
-        <AppText font={graded ? 'section' : 'meta'} color={graded ? 'primary' : 'textSecondary'} centred>
+      <View style={[styles.pill, counts && styles.gradePill]}>
+        <AppText font={graded ? 'section' : 'meta'} color={counts ? 'primary' : 'textSecondary'} centred>
           {resultText(exam)}
         </AppText>
       </View>

@@ -26,7 +26,7 @@ export const form = {
     summaryHint: 'Shows the date, course year and type',
     effectPending: 'Enter credits and a result to see what changes.',
     effectUngraded: 'The credits count, and the averages don’t move.',
-    saved: 'Exam saved',
+    saved: 'Saved: {{name}}',
     savedMean: 'Exam saved. Weighted mean: {{mean}}',
     leaveTitle: 'Discard your changes?',
     leaveText: 'What you entered has not been saved.',

@@ -4,24 +4,26 @@ export const list = {
     search: 'Search by name',
     clearSearch: 'Clear search',
     empty: 'No exams yet',
-    emptyHint: 'Add an exam to see your averages, or import a list from a CSV file.',
+    emptyHint: 'Add an exam to see your averages, or bring in the list that you already have.',
     noMatches: 'No exams match your search',
     menu: 'More actions',
     paste: 'Paste a list',
     import: 'Import CSV',
-    export: 'Export CSV',
     deleteAll: 'Delete all',
     rowHint: 'Opens the exam for editing'
+  },
+  undo: {
+    deletion: { title: 'Deleted: {{name}}', action: 'Undo', done: 'Restored: {{name}}' },
+    import: { title: 'List imported', action: 'Undo', done: 'Import undone' },
+    more_one: '{{count}} more to undo after this',
+    more_other: '{{count}} more to undo after this'
   },
   deletion: {
     title: 'Delete this exam?',
     deleteExam: 'Delete exam',
-    deleted: 'Exam deleted',
-    undo: 'Undo',
-    restored: 'Exam restored',
     allTitle: 'Delete all exams?',
-    allText_one: '{{count}} exam will be deleted. This cannot be undone. Your profile stays.',
-    allText_other: 'All {{count}} exams will be deleted. This cannot be undone. Your profile stays.',
+    allText_one: '{{count}} exam will be deleted. This cannot be undone. Your profile and graduation plan stay.',
+    allText_other: 'All {{count}} exams will be deleted. This cannot be undone. Your profile and graduation plan stay.',
     allDamaged: 'The damaged data that was kept aside will be deleted too.',
     allDone: 'All exams deleted',
     nothingToDelete: 'There are no exams to delete.'

@@ -11,6 +11,7 @@ export const common: typeof english = {
     notInAverage: 'Fuori media',
     noValue: 'nessun valore',
     beforeAfter: '{{label}}: da {{before}} a {{after}}',
+    useCapitals: 'Scrivilo in maiuscolo: {{word}}',
     typeToConfirm: 'Scrivi {{word}} per confermare',
     credits_one: '{{count}} CFU',
     credits_other: '{{count}} CFU',
@@ -29,6 +30,6 @@ export const common: typeof english = {
     totalCredits: 'CFU totali',
     arithmeticBase: 'Base aritmetica',
     lodeCount: 'Lodi',
-    weightedBase: 'Base di laurea'
+    weightedBase: 'Base di laurea ponderata'
   }
 }

@@ -28,7 +28,7 @@ export const form: typeof english = {
     summaryHint: 'Mostra data, anno di corso e tipo',
     effectPending: 'Inserisci CFU ed esito per vedere cosa cambia.',
     effectUngraded: 'I CFU contano, le medie non cambiano.',
-    saved: 'Esame salvato',
+    saved: 'Salvato: {{name}}',
     savedMean: 'Esame salvato. Media ponderata: {{mean}}',
     leaveTitle: 'Scartare le modifiche?',
     leaveText: 'Quello che hai inserito non è stato salvato.',

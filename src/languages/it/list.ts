@@ -6,24 +6,26 @@ export const list: typeof english = {
     search: 'Cerca per nome',
     clearSearch: 'Cancella la ricerca',
     empty: 'Ancora nessun esame',
-    emptyHint: 'Aggiungi un esame per vedere la tua media, o importa il libretto da un file CSV.',
+    emptyHint: 'Aggiungi un esame per vedere la tua media, o porta qui il libretto che hai già.',
     noMatches: 'Nessun esame corrisponde alla ricerca',
     menu: 'Altre azioni',
     paste: 'Incolla un elenco',
     import: 'Importa CSV',
-    export: 'Esporta CSV',
     deleteAll: 'Elimina tutto',
     rowHint: 'Apre l’esame per modificarlo'
+  },
+  undo: {
+    deletion: { title: 'Eliminato: {{name}}', action: 'Ripristina', done: 'Ripristinato: {{name}}' },
+    import: { title: 'Elenco importato', action: 'Torna a prima', done: 'Importazione annullata' },
+    more_one: 'Poi puoi ripristinarne un altro',
+    more_other: 'Poi puoi ripristinarne altri {{count}}'
   },
   deletion: {
     title: 'Eliminare questo esame?',
     deleteExam: 'Elimina esame',
-    deleted: 'Esame eliminato',
-    undo: 'Annulla',
-    restored: 'Esame ripristinato',
     allTitle: 'Eliminare tutti gli esami?',
-    allText_one: 'Verrà eliminato {{count}} esame. Non si può annullare. Il profilo resta.',
-    allText_other: 'Verranno eliminati {{count}} esami. Non si può annullare. Il profilo resta.',
+    allText_one: 'Verrà eliminato {{count}} esame. Non si può annullare. Il profilo e il piano di laurea restano.',
+    allText_other: 'Verranno eliminati {{count}} esami. Non si può annullare. Il profilo e il piano di laurea restano.',
     allDamaged: 'Verranno eliminati anche i dati danneggiati messi da parte.',
     allDone: 'Tutti gli esami sono stati eliminati',
     nothingToDelete: 'Non ci sono esami da eliminare.'

@@ -1,75 +1,78 @@
 import { memo, useRef } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, View } from 'react-native'
+import Animated, { FadeOutLeft, useAnimatedStyle } from 'react-native-reanimated'
 import { Tappable } from '@/components/basics/Tappable'
-import { ExamSummary } from '../../shared/ExamSummary'
 import { surfaces } from '@/components/layout/surfaces'
 import type { Exam } from '@/domain/exam'
-import { dateAndCredits, resultText } from '@/languages/examText'
-import { colors } from '@/theme'
-import type { RowActions } from '../hooks/useRowActions'
-import { Leaving } from './Leaving'
-import { SwipeToDelete } from './SwipeToDelete'
+import { spokenExam } from '@/languages/examText'
+import { colors, radii, space } from '@/theme'
+import { ExamSummary } from '../../shared/ExamSummary'
+import type { RowSwipe } from '../hooks/useRowSwipe'
+import { RowDeleteButton } from './RowDeleteButton'
 
 type Props = {
   exam: Exam
   open: boolean
-  leaving: boolean
+  /** Its deletion awaits an answer. Only such a row fades as it goes, and not one that a search or a scroll removes. */
+  doomed: boolean
   highlighted: boolean
-  actions: RowActions
+  swipe: RowSwipe
+  onEdit: (id: string) => void
+  onDelete: (exam: Exam) => void
   onMeasure: (exam: Exam, height: number) => void
 }
 
-export const ExamRow = memo(function ExamRow({
-  exam,
-  open,
-  leaving,
-  highlighted,
-  actions,
-  onMeasure
-}: Props) {
+export const ExamRow = memo(function ExamRow({ exam, open, doomed, highlighted, swipe, onEdit, onDelete, onMeasure }: Props) {
   const { t } = useTranslation()
-  const askToDelete = () => actions.askToDelete(exam)
-  // The end of a swipe also arrives as a press, and the end of a long touch as a click on the dialog that it opened.
-  const gesture = useRef<'swipe' | 'longPress' | null>(null)
+  const { id } = exam
+  const { movedId, shift } = swipe
+  const slide = useAnimatedStyle(() => ({ transform: [{ translateX: movedId.get() === id ? shift.get() : 0 }] }))
+  const askToDelete = () => onDelete(exam)
+  // The end of a long touch would also click on the dialog that it opened.
+  const held = useRef(false)
 
-  function startSwipe() {
-    gesture.current = 'swipe'
-    actions.open(exam.id)
-  }
-
-  function endSwipe(staysOpen: boolean) {
-    setTimeout(() => (gesture.current = null))
-    if (!staysOpen) actions.close()
+  function press() {
+    if (swipe.isSwipe()) return
+    if (swipe.isAnyOpen()) swipe.close()
+    else onEdit(id)
   }
 
   return (
-    <Leaving leaving={leaving} onMeasure={(height) => onMeasure(exam, height)}>
-      <SwipeToDelete open={open} onSwipeStart={startSwipe} onSwipeEnd={endSwipe} onDelete={askToDelete}>
+    <View
+      onLayout={({ nativeEvent }) => onMeasure(exam, nativeEvent.layout.height)}
+      onStartShouldSetResponderCapture={() => swipe.noteTouch(id)}
+      style={styles.row}
+    >
+      {/* Absent while closed, so that neither a screen reader nor the keyboard finds it. */}
+      {open && <RowDeleteButton onPress={askToDelete} />}
+      <Animated.View exiting={doomed ? FadeOutLeft.duration(150) : undefined} style={[styles.slider, slide]}>
         <Tappable
           testID="exam-row"
-          aria-label={`${exam.name}, ${dateAndCredits(exam)}, ${resultText(exam)}`}
+          aria-label={spokenExam(exam)}
           accessibilityHint={t('list.rowHint')}
           accessibilityActions={[{ name: 'delete', label: t('common.delete') }]}
           onAccessibilityAction={({ nativeEvent }) => nativeEvent.actionName === 'delete' && askToDelete()}
           keys={{ Delete: askToDelete, Backspace: askToDelete }}
-          onPress={() => gesture.current !== 'swipe' && actions.press(exam)}
+          onPress={press}
           onLongPress={() => {
-            if (gesture.current === 'swipe') return
-            gesture.current = 'longPress'
-            askToDelete()
+            held.current = !swipe.isSwipe()
+            if (held.current) askToDelete()
           }}
-          onTouchStart={() => (gesture.current = null)}
-          onTouchEnd={(event) => gesture.current === 'longPress' && event.preventDefault()}
+          onTouchStart={() => (held.current = false)}
+          onTouchEnd={(event) => held.current && event.preventDefault()}
           style={[surfaces.card, highlighted && styles.highlighted]}
         >
           <ExamSummary exam={exam} />
         </Tappable>
-      </SwipeToDelete>
-    </Leaving>
+      </Animated.View>
+    </View>
   )
 })
 
 const styles = StyleSheet.create({
+  row: { paddingBottom: space.tiles },
+  // Opaque, since a pressed row is see-through.
+  slider: { borderRadius: radii.row, backgroundColor: colors.page },
   highlighted: { borderColor: colors.primary, backgroundColor: colors.tint }
 })

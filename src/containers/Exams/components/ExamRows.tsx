@@ -1,72 +1,76 @@
 import { useTranslation } from 'react-i18next'
-import { FlatList, StyleSheet, View } from 'react-native'
-import { GestureHandlerRootView } from 'react-native-gesture-handler'
+import { FlatList, Platform, StyleSheet, View, type ViewStyle } from 'react-native'
+import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler'
 import { Message } from '@/components/feedback/Message'
 import { surfaces } from '@/components/layout/surfaces'
 import type { Exam } from '@/domain/exam'
 import { space } from '@/theme'
 import { StorageNotices } from '../../StorageNotices'
-import type { RowActions } from '../hooks/useRowActions'
 import { ADD_BUTTON_ROOM, useRowScrolling } from '../hooks/useRowScrolling'
+import type { RowSwipe } from '../hooks/useRowSwipe'
 import { ExamRow } from './ExamRow'
 
 type Props = {
   rows: readonly Exam[]
   query: string
   openId: string | null
-  leavingId?: string
+  doomedId?: string
   revealId?: string
+  swipe: RowSwipe
   onRevealed: () => void
-  actions: RowActions
+  onEdit: (id: string) => void
+  onDelete: (exam: Exam) => void
 }
 
-export function ExamRows({ rows, query, openId, leavingId, revealId, onRevealed, actions }: Props) {
+export function ExamRows({ rows, query, openId, doomedId, revealId, swipe, onRevealed, onEdit, onDelete }: Props) {
   const { t } = useTranslation()
-  const { list, listProps, measureRow, measureHeader } = useRowScrolling({
-    rows,
-    query,
-    revealId,
-    onRevealed,
-    onScroll: actions.close
-  })
+  const { list, listProps, measureRow, measureHeader } = useRowScrolling({ rows, query, revealId, onRevealed, onScroll: swipe.close })
 
   return (
     <GestureHandlerRootView style={surfaces.fill}>
-      <FlatList
-        ref={list}
-        {...listProps}
-        testID="exam-list"
-        data={rows}
-        renderItem={({ item }) => (
-          <ExamRow
-            exam={item}
-            open={item.id === openId}
-            leaving={item.id === leavingId}
-            highlighted={item.id === revealId}
-            actions={actions}
-            onMeasure={measureRow}
+      <GestureDetector gesture={swipe.gesture} touchAction="pan-y">
+        <View collapsable={false} onStartShouldSetResponderCapture={() => swipe.noteTouch(null)} style={surfaces.fill}>
+          <FlatList
+            ref={list}
+            {...listProps}
+            testID="exam-list"
+            data={rows}
+            renderItem={({ item }) => (
+              <ExamRow
+                exam={item}
+                open={item.id === openId}
+                doomed={item.id === doomedId}
+                highlighted={item.id === revealId}
+                swipe={swipe}
+                onEdit={onEdit}
+                onDelete={onDelete}
+                onMeasure={measureRow}
+              />
+            )}
+            ListHeaderComponent={
+              <View onLayout={measureHeader} style={styles.header}>
+                <StorageNotices />
+                <View />
+              </View>
+            }
+            ListEmptyComponent={<Message testID="no-matches" picture="search-outline" title={t('list.noMatches')} />}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
           />
-        )}
-        ListHeaderComponent={
-          <View onLayout={measureHeader} style={styles.header}>
-            <StorageNotices />
-            <View />
-          </View>
-        }
-        ListEmptyComponent={
-          <Message testID="no-matches" picture="search-outline" title={t('list.noMatches')} />
-        }
-        windowSize={5}
-        scrollEventThrottle={16}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
-      />
+        </View>
+      </GestureDetector>
     </GestureHandlerRootView>
   )
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, paddingHorizontal: space.gutter, paddingBottom: ADD_BUTTON_ROOM },
+  content: {
+    flexGrow: 1,
+    paddingHorizontal: space.gutter,
+    paddingBottom: ADD_BUTTON_ROOM,
+    // A browser applies the detector's setting only outside the scrolling view.
+    ...Platform.select({ web: { touchAction: 'pan-y' } as ViewStyle })
+  },
   // The empty last child makes the gap appear under the notices only when there are some.
   header: { gap: space.tiles }
 })

@@ -5,7 +5,7 @@ import { Button } from '@/components/basics/Button'
 import { Message } from '@/components/feedback/Message'
 import { colors } from '@/theme'
 
-type Props = { onAdd: () => void; onImport: () => void; onPaste: () => void }
+type Props = { onAdd: () => void; onImport: () => unknown; onPaste: () => void }
 
 export function NoExams({ onAdd, onImport, onPaste }: Props) {
   const { t } = useTranslation()
@@ -32,6 +32,7 @@ export function NoExams({ onAdd, onImport, onPaste }: Props) {
         label={t('list.import')}
         onPress={onImport}
       />
+<Button testID="empty-restore" look="bare" label={t('restore.open')} onPress={onImport} />
     </Message>
   )
 }
@@ -39,7 +40,7 @@ export function NoExams({ onAdd, onImport, onPaste }: Props) {
 function BlankRecordBook() {
   return (
     <View aria-hidden>
-      <Svg width={200} height={150} viewBox="0 0 200 150">
+      <Svg width={160} height={120} viewBox="0 0 200 150">
         <Circle cx={100} cy={76} r={72} fill={colors.tint} />
         <Rect x={26} y={48} width={148} height={80} rx={9} fill={colors.primary} />
         <Path

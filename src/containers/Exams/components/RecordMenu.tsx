@@ -2,11 +2,13 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { type MenuAction, OverflowMenu } from '@/components/overlays/OverflowMenu'
 import { exportExams } from '@/domain/csv/exportExams'
+import { DESTINATIONS } from '@/services/files'
 import { useRecord } from '@/store/record'
+import { backUp } from '../../Backup/backUp'
 import { DeleteAllPrompt } from '../../Deletion/DeleteAllPrompt'
 import { exportText } from '../../shared/fileTransfer'
 
-type Props = { onOpen: () => void; onImport: () => void; onPaste: () => void }
+type Props = { onOpen: () => void; onImport: () => unknown; onPaste: () => void }
 
 export function RecordMenu({ onOpen, onImport, onPaste }: Props) {
   const { t } = useTranslation()
@@ -17,13 +19,19 @@ export function RecordMenu({ onOpen, onImport, onPaste }: Props) {
   const actions: MenuAction[] = [
     { testID: 'menu-paste', label: t('list.paste'), icon: 'clipboard-outline', onPress: onPaste },
     { testID: 'menu-import', label: t('list.import'), icon: 'download-outline', onPress: onImport },
-    {
-      testID: 'menu-export',
-      label: t('list.export'),
-      icon: 'share-outline',
+    ...DESTINATIONS.map((destination): MenuAction => ({
+      testID: destination === 'share' ? 'menu-export' : 'menu-export-to-phone',
+      label: t(`export.action.${destination}`),
+      icon: destination === 'share' ? 'share-outline' : 'save-outline',
       unavailable: isEmpty ? t('export.nothing') : undefined,
-      onPress: () => exportText('exams', 'csv', exportExams(useRecord.getState().exams))
-    },
+      onPress: () => exportText('exams', 'csv', exportExams(useRecord.getState().exams), destination)
+    })),
+    ...DESTINATIONS.map((destination): MenuAction => ({
+      testID: destination === 'share' ? 'menu-backup' : 'menu-backup-to-phone',
+      label: t(`backup.action.${destination}`),
+      icon: destination === 'share' ? 'shield-checkmark-outline' : 'save-outline',
+      onPress: () => backUp(destination)
+    })),
     {
       testID: 'menu-delete-all',
       label: t('list.deleteAll'),

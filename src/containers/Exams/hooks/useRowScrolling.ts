@@ -5,6 +5,7 @@ import type { Exam } from '@/domain/exam'
 import { sizes, space, textScale } from '@/theme'
 
 const ESTIMATED_ROW_HEIGHT = 42 + 40 * textScale
+const ROWS_IN_SIGHT = 9
 const REVEAL_MS = 1200
 
 /** The strip at the foot of the list over which the "+" floats. */
@@ -55,6 +56,9 @@ export function useRowScrolling({ rows, query, revealId, onRevealed, onScroll }:
   const listProps = {
     keyExtractor: idOf,
     getItemLayout,
+    initialNumToRender: ROWS_IN_SIGHT,
+    windowSize: 3,
+    scrollEventThrottle: 16,
     onLayout: ({ nativeEvent }) => setListHeight(nativeEvent.layout.height),
     onScroll: ({ nativeEvent }) => {
       if (nativeEvent.contentOffset.y !== scrollTop.current) onScroll()

@@ -1,0 +1,48 @@
+import { useIsFocused } from '@react-navigation/native'
+import { useEffect, useRef, useState, useSyncExternalStore } from 'react'
+import { AppState } from 'react-native'
+import { useHasOverlay } from '@/components/overlays/useOverlay'
+import { isScreenReaderOn } from '@/services/screenReader'
+import { record } from '@/store/record'
+import type { UndoStep } from '@/store/undo'
+
+const OFFER_MS = 8_000
+const SCREEN_READER_OFFER_MS = 30_000
+
+function onAppStateChange(listener: () => void) {
+  const subscription = AppState.addEventListener('change', listener)
+  return () => subscription.remove()
+}
+
+const isInBackground = () => AppState.currentState === 'background'
+
+/** Withdraws the offer once it has been in sight for its time. Returns the function that starts the time again. */
+export function useUndoTimer(steps: readonly UndoStep[]) {
+  const [duration, setDuration] = useState(OFFER_MS)
+  const [round, setRound] = useState(0)
+  const elapsed = useRef(0)
+  const focused = useIsFocused()
+  const covered = useHasOverlay()
+  const inBackground = useSyncExternalStore(onAppStateChange, isInBackground)
+  const inSight = focused && !covered && !inBackground
+
+  useEffect(() => {
+    void isScreenReaderOn().then((on) => on && setDuration(SCREEN_READER_OFFER_MS))
+  }, [])
+
+  useEffect(() => {
+    elapsed.current = 0
+  }, [steps, round])
+
+  useEffect(() => {
+    if (!inSight) return
+    const start = Date.now()
+    const timer = setTimeout(() => record.withdrawUndo(steps), duration - elapsed.current)
+    return () => {
+      clearTimeout(timer)
+      elapsed.current += Date.now() - start
+    }
+  }, [steps, round, duration, inSight])
+
+  return () => setRound(round + 1)
+}

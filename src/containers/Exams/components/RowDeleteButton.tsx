@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
+import { AppText } from '@/components/basics/AppText'
+import { Icon } from '@/components/basics/Icon'
+import { Tappable } from '@/components/basics/Tappable'
+import { colors, radii, space, textScale } from '@/theme'
+
+export const ROW_DELETE_WIDTH = 32 + 48 * textScale
+
+/** What a swipe uncovers. */
+export function RowDeleteButton({ onPress }: { onPress: () => void }) {
+  const { t } = useTranslation()
+  return (
+    <Tappable testID="row-delete" preventDoubleTap onPress={onPress} style={styles.button}>
+      <Icon name="trash-outline" color="onPrimary" size={20} />
+      <AppText font="meta" color="onPrimary">
+        {t('common.delete')}
+      </AppText>
+    </Tappable>
+  )
+}
+
+const styles = StyleSheet.create({
+  button: {
+    position: 'absolute',
+    top: 0,
+    bottom: space.tiles,
+    right: 0,
+    width: ROW_DELETE_WIDTH,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    borderRadius: radii.row,
+    backgroundColor: colors.error
+  }
+})

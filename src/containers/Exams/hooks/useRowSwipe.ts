@@ -1,0 +1,92 @@
+import { useFocusEffect } from '@react-navigation/native'
+import { useCallback, useLayoutEffect, useMemo, useRef, useState } from 'react'
+import { Gesture } from 'react-native-gesture-handler'
+import { useSharedValue, withTiming } from 'react-native-reanimated'
+import { scheduleOnRN } from 'react-native-worklets'
+import { onWindowEvent } from '@/services/windowEvents'
+
+/** Sideways movement that starts a swipe, unless vertical movement reaches it first. */
+const SLOP = 12
+const SETTLE = { duration: 160 }
+/** How far ahead a flick counts, in seconds. */
+const FLICK = 0.05
+
+/** Chromium turns a sideways flick that it sees into an unseen fling, and swallows the next tap to stop it. */
+const withholdTouchMoves = () => onWindowEvent('touchmove', (event) => event.cancelable && event.preventDefault())
+
+/**
+ * Slides the row under the finger left by up to `reach`, with one gesture for the whole list.
+ * ReanimatedSwipeable would mount a gesture and its hidden actions in every row, where screen readers find them.
+ */
+export function useRowSwipe(reach: number) {
+  const [openId, setOpenId] = useState<string | null>(null)
+  const [swiping, setSwiping] = useState(false)
+  const touchedId = useSharedValue<string | null>(null)
+  const movedId = useSharedValue<string | null>(null)
+  const shift = useSharedValue(0)
+  const shiftAtStart = useSharedValue(0)
+  // The end of a swipe also arrives as a press.
+  const touch = useRef({ isSwipe: false, anyOpen: false })
+
+  useLayoutEffect(() => (swiping ? withholdTouchMoves() : undefined), [swiping])
+
+  const swipe = useMemo(() => {
+    function close() {
+      if (!touch.current.anyOpen) return
+      touch.current.anyOpen = false
+      setOpenId(null)
+      shift.set(withTiming(0, SETTLE))
+    }
+
+    function start(id: string) {
+      touch.current = { isSwipe: true, anyOpen: true }
+      setSwiping(true)
+      setOpenId(id)
+    }
+
+    function end(staysOpen: boolean) {
+      setSwiping(false)
+      setTimeout(() => (touch.current.isSwipe = false))
+      if (staysOpen) shift.set(withTiming(-reach, SETTLE))
+      else close()
+    }
+
+    const gesture = Gesture.Pan()
+      .activeOffsetX([-SLOP, SLOP])
+      .failOffsetY([-SLOP, SLOP])
+      .onStart(() => {
+        const id = touchedId.get()
+        if (id === null) return
+        shiftAtStart.set(movedId.get() === id ? shift.get() : 0)
+        shift.set(shiftAtStart.get())
+        movedId.set(id)
+        scheduleOnRN(start, id)
+      })
+      .onUpdate(({ translationX }) => {
+        if (touchedId.get() !== null) shift.set(Math.max(-reach, Math.min(0, shiftAtStart.get() + translationX)))
+      })
+      .onEnd(({ velocityX }, finished) => {
+        if (touchedId.get() !== null) scheduleOnRN(end, finished && shift.get() + velocityX * FLICK < -reach / 2)
+      })
+
+    return {
+      gesture,
+      movedId,
+      shift,
+      close,
+      /** Notes the row under a new touch, and leaves the touch to others. */
+      noteTouch(id: string | null) {
+        touchedId.set(id)
+        return false
+      },
+      isSwipe: () => touch.current.isSwipe,
+      isAnyOpen: () => touch.current.anyOpen
+    }
+  }, [reach, touchedId, movedId, shift, shiftAtStart])
+
+  useFocusEffect(useCallback(() => swipe.close, [swipe]))
+
+  return { swipe, openId }
+}
+
+export type RowSwipe = ReturnType<typeof useRowSwipe>['swipe']

@@ -1,0 +1,21 @@
+import { useMemo, useState } from 'react'
+import type { Exam } from '@/domain/exam'
+import { searchByName } from '@/domain/examMatching'
+import { newestFirst } from '@/domain/examOrder'
+
+function hidesNewExam(query: string, before: readonly Exam[], after: readonly Exam[]) {
+  const names = new Map(before.map(({ id, name }) => [id, name]))
+  const arrived = after.filter(({ id, name }) => names.get(id) !== name)
+  return searchByName(arrived, query).length < arrived.length
+}
+
+/** The rows to list. A search ends when it would hide an exam that has just been added, renamed or brought back. */
+export function useSearch(exams: readonly Exam[]) {
+  const [{ query, typedOn }, setSearch] = useState({ query: '', typedOn: exams })
+  if (query !== '' && exams !== typedOn) {
+    const ends = exams.length === 0 || hidesNewExam(query, typedOn, exams)
+    setSearch({ query: ends ? '' : query, typedOn: exams })
+  }
+  const rows = useMemo(() => searchByName(newestFirst(exams), query), [exams, query])
+  return { rows, query, setQuery: (typed: string) => setSearch({ query: typed, typedOn: exams }) }
+}
