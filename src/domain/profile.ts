@@ -32,3 +32,8 @@ export const EMPTY_PROFILE: Profile = {
   requiredCredits: null,
   updatedAt: null
 }
+
+export const fullName = ({ firstName, surname }: ProfileDetails) => [firstName, surname].filter(Boolean).join(' ')
+
+export const isProfileEmpty = (profile: Profile) =>
+  (Object.keys(EMPTY_PROFILE) as (keyof Profile)[]).every((field) => field === 'updatedAt' || profile[field] === null)

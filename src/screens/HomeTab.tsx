@@ -1,5 +1,6 @@
 import { Page } from '@/components/layout/Page'
 import { Home } from '@/containers/Home'
+import { pickFileToImport } from '@/containers/shared/fileTransfer'
 import type { TabProps } from '@/navigators/routes'
 
 export function HomeTab({ navigation }: TabProps<'Home'>) {
@@ -7,6 +8,8 @@ export function HomeTab({ navigation }: TabProps<'Home'>) {
     <Page branded>
       <Home
         onAddExam={() => navigation.navigate('ExamForm')}
+onPaste={() => navigation.navigate('PasteList')}
+onRestore={async () => (await pickFileToImport()) && navigation.navigate('ImportPreview')}
         onOpenGraduation={() => navigation.navigate('Graduation')}
         onOpenProfile={() => navigation.navigate('Profile')}
       />

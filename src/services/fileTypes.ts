@@ -6,3 +6,6 @@ export type PickedFile = {
 }
 
 export type OutgoingFile = { name: string; mimeType: string; text: string }
+
+/** The share sheet, which is a download in a browser, or a folder of the phone. */
+export type Destination = 'share' | 'phone'

@@ -1,25 +1,44 @@
 // The picker and the share sheet throw on import where their native half is absent, as in Expo Go, so they load on use.
 import { File, Paths } from 'expo-file-system'
-import type { OutgoingFile, PickedFile } from './fileTypes'
+import { Platform } from 'react-native'
+import type { Destination, OutgoingFile, PickedFile } from './fileTypes'
+
+type Picker = typeof import('@react-native-documents/picker')
+
+/** iOS's share sheet always offers Save to Files. Android's may have no way to keep a file on the phone. */
+export const DESTINATIONS: Destination[] = Platform.OS === 'android' ? ['share', 'phone'] : ['share']
 
 /** Resolves to null if the student cancels. */
-export async function pickFile(): Promise<PickedFile | null> {
-  const { errorCodes, isErrorWithCode, pick, types } = await import('@react-native-documents/picker')
+async function withPicker<Result>(ask: (picker: Picker) => Promise<Result>) {
+  const picker = await import('@react-native-documents/picker')
   try {
-    // Android gives CSV files many MIME types and greys out the unlisted ones, so the content decides.
-    const [{ uri, name, size }] = await pick({ type: types.allFiles })
-    const file = new File(uri)
-    return { name: name ?? '', size: size ?? file.size, readBytes: () => file.bytes() }
+    return await ask(picker)
   } catch (error) {
-    if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) return null
+    if (picker.isErrorWithCode(error) && error.code === picker.errorCodes.OPERATION_CANCELED) return null
     throw error
   }
 }
 
-export async function shareFile({ name, mimeType, text }: OutgoingFile) {
-  const { default: Share } = await import('react-native-share')
+/** Resolves to null if the student cancels. */
+export const pickFile = () =>
+  withPicker(async ({ pick, types }): Promise<PickedFile> => {
+    // Android gives CSV files many MIME types and greys out the unlisted ones, so the content decides.
+    const [{ uri, name, size }] = await pick({ type: types.allFiles })
+    const file = new File(uri)
+    return { name: name ?? '', size: size ?? file.size, readBytes: () => file.bytes() }
+  })
+
+/** Resolves to false if the student cancels. */
+export async function sendFile({ name, mimeType, text }: OutgoingFile, destination: Destination) {
   const file = new File(Paths.cache, name)
   file.create({ overwrite: true })
   file.write(text)
-  await Share.open({ url: file.uri, type: mimeType, failOnCancel: false })
+
+  if (destination === 'phone') {
+    const saved = await withPicker(({ saveDocuments }) => saveDocuments({ sourceUris: [file.uri], fileName: name, mimeType }))
+    if (saved?.[0].error) throw new Error(saved[0].error)
+    return saved !== null
+  }
+  const { default: Share } = await import('react-native-share')
+  return (await Share.open({ url: file.uri, type: mimeType, failOnCancel: false })).success
 }

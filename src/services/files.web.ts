@@ -1,4 +1,6 @@
-import type { OutgoingFile, PickedFile } from './fileTypes'
+import type { Destination, OutgoingFile, PickedFile } from './fileTypes'
+
+export const DESTINATIONS: Destination[] = ['share']
 
 const DOWNLOAD_GRACE_MS = 60_000
 
@@ -22,8 +24,10 @@ export function pickFile(): Promise<PickedFile | null> {
   })
 }
 
-export async function shareFile({ name, mimeType, text }: OutgoingFile) {
+/** A browser does not tell whether the student kept the download. */
+export async function sendFile({ name, mimeType, text }: OutgoingFile) {
   const href = URL.createObjectURL(new Blob([text], { type: mimeType }))
   Object.assign(document.createElement('a'), { href, download: name }).click()
   setTimeout(() => URL.revokeObjectURL(href), DOWNLOAD_GRACE_MS)
+  return true
 }

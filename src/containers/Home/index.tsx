@@ -1,64 +1,71 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, StyleSheet, View } from 'react-native'
-import { Button } from '@/components/basics/Button'
+import { IconButton } from '@/components/basics/IconButton'
 import { SectionTitle } from '@/components/basics/SectionTitle'
 import { AppText } from '@/components/basics/AppText'
 import { surfaces } from '@/components/layout/surfaces'
+import { TitleBar } from '@/components/layout/TitleBar'
+import { leadingStats } from '@/domain/plan'
+import { fullName } from '@/domain/profile'
 import { type Stats, statsOf } from '@/domain/statistics'
-import { useRecord } from '@/store/record'
-import { colors, radii, space } from '@/theme'
+import { useCanSave, useRecord } from '@/store/record'
+import { colors, radii, sizes, space } from '@/theme'
+import { BackupReminder } from '../Backup/BackupReminder'
 import { GraduationCard } from '../Graduation/GraduationCard'
 import { StorageNotices } from '../StorageNotices'
 import { CreditsCard } from './components/CreditsCard'
+import { FirstSteps, type FirstStepsProps } from './components/FirstSteps'
 import { ProfileBand } from './components/ProfileBand'
 import { StatHero } from './components/StatHero'
 import { StatTiles } from './components/StatTiles'
 import { StatDetails } from './components/StatDetails'
 
-type Props = { onAddExam: () => void; onOpenProfile: () => void; onOpenGraduation: () => void }
+type Props = FirstStepsProps & { onOpenProfile: () => void; onOpenGraduation: () => void }
 
-export function Home({ onAddExam, onOpenProfile, onOpenGraduation }: Props) {
+export function Home({ onOpenProfile, onOpenGraduation, ...firstSteps }: Props) {
   const { t } = useTranslation()
   const exams = useRecord((state) => state.exams)
   const profile = useRecord((state) => state.profile)
-  const canSave = useRecord((state) => state.storageStatus.unreadable.length === 0)
+  const lead = useRecord((state) => leadingStats(state.plan))
+  const canSave = useCanSave()
   const [explained, setExplained] = useState<keyof Stats | null>(null)
-  const stats = statsOf(exams)
+  const figures = { stats: statsOf(exams), lead, onExplain: setExplained }
+
+  const addButton = exams.length > 0 && canSave && (
+    <IconButton testID="home-add-exam" label={t('list.add')} icon="add" color="primary" size={26} preventDoubleTap onPress={firstSteps.onAddExam} style={styles.add} />
+  )
 
   return (
-    <ScrollView contentContainerStyle={surfaces.growing}>
-      <ProfileBand profile={profile} onOpenProfile={onOpenProfile} />
-      <View style={[surfaces.content, styles.sheet]}>
-        <StorageNotices />
-        <StatHero stats={stats} onExplain={setExplained} />
-        {exams.length === 0 && canSave && (
-          <Button
-            testID="add-first-exam"
-            icon="add"
-            label={t('home.addFirstExam')}
-            preventDoubleTap
-            onPress={onAddExam}
-          />
-        )}
-        {profile.requiredCredits !== null && (
-          <CreditsCard earned={stats.totalCredits} required={profile.requiredCredits} />
-        )}
-        <GraduationCard onOpen={onOpenGraduation} />
-        <View style={styles.section}>
-          <SectionTitle>{t('home.statistics')}</SectionTitle>
-          <StatTiles stats={stats} onExplain={setExplained} />
-          <AppText font="meta" color="textSecondary" centred>
-            {t('home.tapHint')}
-          </AppText>
+    <View testID="home" style={surfaces.fill}>
+      <TitleBar branded title={fullName(profile) || t('home.title')} action={addButton} />
+      <ScrollView contentContainerStyle={surfaces.growing}>
+        <ProfileBand profile={profile} onOpenProfile={onOpenProfile} />
+        <View style={[surfaces.content, styles.sheet]}>
+          <StorageNotices />
+          <StatHero {...figures} />
+          {exams.length === 0 && canSave && <FirstSteps {...firstSteps} />}
+          {profile.requiredCredits !== null && (
+            <CreditsCard earned={figures.stats.totalCredits} required={profile.requiredCredits} />
+          )}
+          <GraduationCard onOpen={onOpenGraduation} />
+          {canSave && <BackupReminder />}
+          <View style={styles.section}>
+            <SectionTitle>{t('home.statistics')}</SectionTitle>
+            <StatTiles {...figures} />
+            <AppText font="meta" color="textSecondary" centred>
+              {t('home.tapHint')}
+            </AppText>
+          </View>
         </View>
-      </View>
+      </ScrollView>
       {explained && <StatDetails field={explained} exams={exams} onClose={() => setExplained(null)} />}
-    </ScrollView>
+    </View>
   )
 }
 
 const styles = StyleSheet.create({
+  add: { borderRadius: sizes.touch / 2, backgroundColor: colors.card },
   sheet: {
     marginTop: -radii.sheet,
     borderTopLeftRadius: radii.sheet,

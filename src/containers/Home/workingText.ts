@@ -1,32 +1,38 @@
-import { GRADE_RANGE } from '@/domain/exam'
-import { DEGREE_SCALE, type Stats, statsFrom, type Sums } from '@/domain/statistics'
+import { type Exam, exclusionOf, GRADE_RANGE, isInAverage } from '@/domain/exam'
+import { newestFirst } from '@/domain/examOrder'
+import { DEGREE_SCALE, type Stats, statsOf, sumsOf } from '@/domain/statistics'
+import { resultText } from '@/languages/examText'
 import { statText } from '@/languages/figures'
 import { i18n } from '@/languages/i18n'
 
+const excluded = (exams: readonly Exam[], reason: ReturnType<typeof exclusionOf>) =>
+  exams.filter((exam) => exclusionOf(exam) === reason)
+
 /** A statistic's sum in the student's own numbers. A base starts from the sums too, so that a calculator agrees. */
-export function workingText(field: keyof Stats, sums: Sums): string {
+export function workingText(field: keyof Stats, exams: readonly Exam[]): string {
   const { t } = i18n
-  const stats = statsFrom(sums)
+  const stats = statsOf(exams)
   if (stats[field] === null) return t('working.noGrades')
 
-  const { takenCount, inAverageCount, totalCredits, averagedCredits, gradeSum, weightedSum } = sums
-  const counts = { total: takenCount, graded: inAverageCount, ungraded: takenCount - inAverageCount }
+  const { takenCount, inAverageCount, totalCredits, averagedCredits, gradeSum, weightedSum } = sumsOf(exams)
+  const ungraded = sumsOf(excluded(exams, 'ungraded'))
+  const switchedOff = excluded(exams, 'switchedOff').length
+  const bothKinds = (total: number, without: number) => t('working.bothKinds', { total, graded: total - without, ungraded: without })
   const equals = `= ${statText(stats, field)}`
   const toBase = `× ${DEGREE_SCALE} ÷ ${GRADE_RANGE.max} ${equals}`
 
   switch (field) {
     case 'takenCount':
-      return t('working.bothKinds', counts)
-    case 'inAverageCount':
-      return t('working.lessUngraded', counts)
+      return bothKinds(takenCount, ungraded.takenCount)
     case 'totalCredits':
-      return t('working.bothKinds', {
-        total: totalCredits,
-        graded: averagedCredits,
-        ungraded: totalCredits - averagedCredits
-      })
+      return bothKinds(totalCredits, ungraded.totalCredits)
+    case 'inAverageCount': {
+      const terms = [takenCount, t('working.ungraded', { count: ungraded.takenCount })]
+      if (switchedOff > 0) terms.push(t('working.switchedOff', { count: switchedOff }))
+      return `${terms.join(' − ')} ${equals}`
+    }
     case 'lodeCount':
-      return t('working.lodi', { lodi: sums.lodeCount, graded: inAverageCount })
+      return t('working.lodi', { lodi: stats.lodeCount, graded: takenCount - ungraded.takenCount })
     case 'arithmeticMean':
       return `${gradeSum} ÷ ${t('common.exams', { count: inAverageCount })} ${equals}`
     case 'weightedMean':
@@ -35,5 +41,35 @@ export function workingText(field: keyof Stats, sums: Sums): string {
       return `${gradeSum} ÷ ${inAverageCount} ${toBase}`
     case 'weightedBase':
       return `${weightedSum} ÷ ${averagedCredits} ${toBase}`
+  }
+}
+
+/** The exams that make up a statistic, each with its part, and then those that stay out of it. */
+export function workingGroups(field: keyof Stats, record: readonly Exam[]) {
+  const { t } = i18n
+  const exams = newestFirst(record)
+  const counted = (among: readonly Exam[], partOf: (exam: Exam) => string = resultText) => ({ title: t('working.counted'), exams: among, partOf })
+  const leftOut = (['switchedOff', 'ungraded'] as const).map((reason) => ({
+    title: t(`working.leftOut.${reason}`),
+    exams: excluded(exams, reason),
+    partOf: resultText
+  }))
+  const averaged = exams.filter(isInAverage)
+
+  switch (field) {
+    case 'takenCount':
+      return [counted(exams)]
+    case 'totalCredits':
+      return [counted(exams, ({ credits }) => t('common.credits', { count: credits }))]
+    case 'lodeCount':
+      return [counted(exams.filter(({ lode }) => lode))]
+    case 'inAverageCount':
+      return [...leftOut, counted(averaged)]
+    case 'arithmeticMean':
+    case 'arithmeticBase':
+      return [counted(averaged, ({ grade }) => String(grade)), ...leftOut]
+    case 'weightedMean':
+    case 'weightedBase':
+      return [counted(averaged, ({ grade, credits }) => `${grade} × ${credits} = ${grade! * credits}`), ...leftOut]
   }
 }

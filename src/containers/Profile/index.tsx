@@ -8,15 +8,19 @@ import { FormBody } from '@/components/form/FormBody'
 import { InputField } from '@/components/form/InputField'
 import { ActionBar } from '@/components/layout/ActionBar'
 import { surfaces } from '@/components/layout/surfaces'
+import { LeaveConfirmation } from '@/components/overlays/LeaveConfirmation'
 import { DEGREE_TYPES, GENDERS } from '@/domain/profile'
 import type { TypedProfileField } from '@/domain/profileDraft'
+import { useLeaveGuard } from '@/hooks/useLeaveGuard'
 import { space } from '@/theme'
+import { BackupCard } from '../Backup/BackupCard'
 import { StorageNotices } from '../StorageNotices'
 import { useProfileForm } from './hooks/useProfileForm'
 
 export function ProfileForm() {
   const { t } = useTranslation()
-  const { form, save } = useProfileForm()
+  const { form, unsaved, save, discard } = useProfileForm()
+  const guard = useLeaveGuard(unsaved.length > 0)
   const { draft, change } = form
   const typed = (field: TypedProfileField) => ({ ...form.typed(field), label: t(`profile.field.${field}`) })
 
@@ -66,17 +70,19 @@ export function ProfileForm() {
           />
           <InputField {...typed('requiredCredits')} inputMode="numeric" onSubmitEditing={save} />
         </View>
-        <AppText font="meta" color="textSecondary" centred>
-          {t('profile.backup')}
-        </AppText>
+<BackupCard />
       </FormBody>
       <ActionBar>
+{unsaved.length > 0 && <AppText testID="profile-unsaved" font="meta" color="warning" numberOfLines={2} style={styles.unsaved}>{t('profile.unsaved', { fields: unsaved.map((field) => t(`profile.field.${field}`)).join(', ') })}</AppText>}
         <Button testID="save-profile" label={t('common.save')} onPress={save} style={surfaces.growing} />
       </ActionBar>
+<LeaveConfirmation {...guard} leave={() => {discard()
+ guard.leave()}} />
     </>
   )
 }
 
 const styles = StyleSheet.create({
+  unsaved: { width: '100%' },
   group: { gap: space.card }
 })

@@ -1,21 +1,20 @@
 import { showToast } from '@/components/overlays/Toasts'
 import { dayOf } from '@/domain/calendarDay'
 import { i18n } from '@/languages/i18n'
-import { pickFile, shareFile } from '@/services/files'
+import { pickFile, sendFile } from '@/services/files'
+import type { Destination } from '@/services/fileTypes'
 import { usePickedFile } from '@/store/pickedFile'
 
-const MIME_TYPES = { csv: 'text/csv', txt: 'text/plain' }
+const MIME_TYPES = { csv: 'text/csv', json: 'application/json', txt: 'text/plain' }
 
-/** Offers text as a file named after `stem` and today. */
-export async function exportText(stem: string, extension: keyof typeof MIME_TYPES, text: string) {
+/** Offers text as a file named after `stem` and today. Resolves to whether it left the app. */
+export async function exportText(stem: string, extension: keyof typeof MIME_TYPES, text: string, destination: Destination = 'share') {
+  const name = `${stem}-${dayOf(new Date())}.${extension}`
   try {
-    await shareFile({
-      name: `${stem}-${dayOf(new Date())}.${extension}`,
-      mimeType: MIME_TYPES[extension],
-      text
-    })
+    return await sendFile({ name, mimeType: MIME_TYPES[extension], text }, destination)
   } catch {
     showToast('error', i18n.t('export.failed'))
+    return false
   }
 }
 

@@ -25,6 +25,6 @@ export const profile = {
       enrolmentYear: 'Enter a year from {{min}} to {{max}}.'
     },
     saved: 'Profile saved',
-    backup: 'Your data stays on this device. Export CSV is the only backup, and the way to a new phone.'
+    unsaved: 'Not saved yet: {{fields}}'
   }
 }

@@ -14,21 +14,20 @@ export const home: typeof english = {
   working: {
     rule: {
       takenCount: 'Contano tutti gli esami, con o senza voto.',
-      inAverageCount: 'Fanno media solo gli esami con un voto.',
-      arithmeticMean: 'La somma dei voti, divisa per il numero di esami con voto. Il 30L vale 30.',
+      inAverageCount: 'Fanno media gli esami con un voto, tranne quelli che metti fuori media.',
+      arithmeticMean: 'La somma dei voti, divisa per il numero di esami in media. Il 30L vale 30.',
       weightedMean:
-        'La somma di ogni voto per i suoi CFU, divisa per i CFU degli esami con voto. Il 30L vale 30.',
+        'La somma di ogni voto per i suoi CFU, divisa per i CFU degli esami in media. Il 30L vale 30.',
       totalCredits: 'I CFU di tutti gli esami, con o senza voto.',
       arithmeticBase: 'La media aritmetica non arrotondata, portata da trentesimi a centodecimi.',
       lodeCount: 'Gli esami superati con 30 e lode.',
       weightedBase: 'La media ponderata non arrotondata, portata da trentesimi a centodecimi.'
     },
     bothKinds: '{{graded}} con voto + {{ungraded}} senza = {{total}}',
-    lessUngraded: '{{total}} − {{ungraded}} senza voto = {{graded}}',
+    ungraded: '{{count}} senza voto', switchedOff: '{{count}} fuori media', counted: 'Esami conteggiati',
     lodi: '{{lodi}} con lode, su {{graded}} con voto',
     noGrades: 'Aggiungi un esame con voto per vedere questo valore.',
-    leftOut: 'Esclusi, perché senza voto',
-    noneLeftOut: 'Nessun esame è escluso.',
+    leftOut: { ungraded: 'Esclusi, perché senza voto', switchedOff: 'Esclusi, perché li hai messi fuori media' },
     showMore: 'Mostra altri',
     ownRules: 'Arrotondato a due decimali, dal 5 per eccesso. Il tuo ateneo può avere regole diverse.'
   }

@@ -27,7 +27,6 @@ export const profile: typeof english = {
       enrolmentYear: 'Inserisci un anno dal {{min}} al {{max}}.'
     },
     saved: 'Profilo salvato',
-    backup:
-      'I dati restano su questo dispositivo. Esporta CSV è l’unico backup, e il modo per cambiare telefono.'
+    unsaved: 'Da salvare: {{fields}}'
   }
 }

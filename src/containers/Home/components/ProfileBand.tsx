@@ -3,27 +3,24 @@ import { StyleSheet, View } from 'react-native'
 import { Icon } from '@/components/basics/Icon'
 import { Tappable } from '@/components/basics/Tappable'
 import { AppText } from '@/components/basics/AppText'
-import type { Profile } from '@/domain/profile'
+import { isProfileEmpty, type Profile } from '@/domain/profile'
 import { colors, radii, space } from '@/theme'
 
+/** The purple strip under the student's name. */
 export function ProfileBand({ profile, onOpenProfile }: { profile: Profile; onOpenProfile: () => void }) {
   const { t } = useTranslation()
-  const name = [profile.firstName, profile.surname].filter(Boolean).join(' ')
   const degree = profile.degreeType && t(`profile.degreeType.${profile.degreeType}`)
-  const studies = [degree, profile.faculty].filter(Boolean).join(' · ')
+  const studies = [degree, profile.faculty ?? profile.university].filter(Boolean).join(' · ')
 
   return (
-    <View testID="profile-band" style={styles.band}>
+    <View style={styles.band}>
       <View style={styles.overscroll} />
-      <AppText role="heading" font="tabTitle" color="onPrimary">
-        {name || t('home.title')}
-      </AppText>
       {studies !== '' && (
-        <AppText font="label" color="onPrimary">
+        <AppText font="label" color="onPrimary" numberOfLines={3} style={styles.studies}>
           {studies}
         </AppText>
       )}
-      {name === '' && studies === '' && (
+      {isProfileEmpty(profile) && (
         <Tappable testID="set-up-profile" onPress={onOpenProfile} style={styles.prompt}>
           <AppText font="control" color="onPrimary" style={styles.promptText}>
             {t('home.setUpProfile')}
@@ -37,9 +34,8 @@ export function ProfileBand({ profile, onOpenProfile }: { profile: Profile; onOp
 
 const styles = StyleSheet.create({
   band: {
-    gap: space.tight,
-    padding: space.gutter,
-    paddingBottom: space.gutter + radii.sheet,
+    paddingHorizontal: space.gutter,
+    paddingBottom: radii.sheet,
     backgroundColor: colors.primary
   },
   // Keeps the band purple while iOS lets the page be pulled down.
@@ -51,15 +47,14 @@ const styles = StyleSheet.create({
     height: 1000,
     backgroundColor: colors.primary
   },
+  studies: { paddingBottom: space.card },
   prompt: {
     maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     alignSelf: 'flex-start',
     gap: space.tight,
-    // The target's height reaches into the band's spacing.
-    paddingVertical: space.tiles,
-    marginVertical: -space.tiles
+    paddingBottom: space.card
   },
   promptText: { flexShrink: 1 }
 })

@@ -3,11 +3,15 @@ import { useTranslation } from 'react-i18next'
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native'
 import { Tappable } from '@/components/basics/Tappable'
 import { AppText } from '@/components/basics/AppText'
+import type { leadingStats } from '@/domain/plan'
 import type { Stats } from '@/domain/statistics'
 import { spokenStat, statText } from '@/languages/figures'
 import { HERO_MAX_SCALE, space } from '@/theme'
 
-export type StatsProps = { stats: Stats; onExplain: (field: keyof Stats) => void }
+type StatsProps = { stats: Stats; onExplain: (field: keyof Stats) => void }
+
+/** `lead` names the mean and base that the course uses. */
+export type LeadProps = StatsProps & { lead: ReturnType<typeof leadingStats> }
 
 type Props = StatsProps & {
   field: keyof Stats

@@ -1,29 +1,21 @@
-import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Button } from '@/components/basics/Button'
-import { SectionTitle } from '@/components/basics/SectionTitle'
 import { AppText } from '@/components/basics/AppText'
-import { ExamSummary } from '../../shared/ExamSummary'
 import { surfaces } from '@/components/layout/surfaces'
 import { Dialog, DialogBody } from '@/components/overlays/Dialog'
 import type { Exam } from '@/domain/exam'
-import { newestFirst } from '@/domain/examOrder'
-import { type Stats, sumsOf } from '@/domain/statistics'
+import type { Stats } from '@/domain/statistics'
 import { isCount } from '@/languages/figures'
 import { colors, radii, space } from '@/theme'
-import { workingText } from '../workingText'
-
-const EXAMS_PER_PAGE = 25
+import { workingGroups, workingText } from '../workingText'
+import { ExamGroup } from './ExamGroup'
 
 type Props = { field: keyof Stats; exams: readonly Exam[]; onClose: () => void }
 
-/** Shows how a statistic was worked out, and which exams stay out of it. */
+/** Shows how a statistic was worked out, exam by exam. */
 export function StatDetails({ field, exams, onClose }: Props) {
   const { t } = useTranslation()
-  const [shownCount, setShownCount] = useState(EXAMS_PER_PAGE)
-  const countsEveryExam = field === 'takenCount' || field === 'totalCredits'
-  const leftOut = countsEveryExam ? [] : newestFirst(exams).filter((exam) => exam.grade === null)
   const close = (
     <Button
       testID="close-working"
@@ -41,7 +33,7 @@ export function StatDetails({ field, exams, onClose }: Props) {
         <AppText color="textSecondary">{t(`working.rule.${field}`)}</AppText>
         <View style={styles.sum}>
           <AppText testID="working" font="pageTitle" color="primary" centred>
-            {workingText(field, sumsOf(exams))}
+            {workingText(field, exams)}
           </AppText>
         </View>
         {!isCount(field) && (
@@ -49,17 +41,7 @@ export function StatDetails({ field, exams, onClose }: Props) {
             {t('working.ownRules')}
           </AppText>
         )}
-        {leftOut.length > 0 ? (
-          <SectionTitle>{t('working.leftOut')}</SectionTitle>
-        ) : (
-          <AppText>{t('working.noneLeftOut')}</AppText>
-        )}
-        {leftOut.slice(0, shownCount).map((exam) => (
-          <ExamSummary key={exam.id} exam={exam} />
-        ))}
-        {leftOut.length > shownCount && (
-          <Button look="bare" label={t('working.showMore')} onPress={() => setShownCount(2 * shownCount)} />
-        )}
+{workingGroups(field, exams).map((group) => <ExamGroup key={group.title} {...group} />)}
       </DialogBody>
     </Dialog>
   )

@@ -6,15 +6,11 @@ import { surfaces } from '@/components/layout/surfaces'
 import { GRADE_RANGE } from '@/domain/exam'
 import { DEGREE_SCALE } from '@/domain/statistics'
 import { colors, radii, space } from '@/theme'
-import { StatButton, type StatsProps } from './StatButton'
+import { StatButton, type LeadProps } from './StatButton'
 
-const FIGURES = [
-  { field: 'weightedMean', scale: GRADE_RANGE.max },
-  { field: 'weightedBase', scale: DEGREE_SCALE }
-] as const
-
-export function StatHero(props: StatsProps) {
+export function StatHero({ lead, ...props }: LeadProps) {
   const { t } = useTranslation()
+  const figures = [{ field: lead.mean, scale: GRADE_RANGE.max }, { field: lead.base, scale: DEGREE_SCALE }]
   return (
     <LinearGradient
       colors={[colors.primary, colors.primaryBright]}
@@ -23,7 +19,7 @@ export function StatHero(props: StatsProps) {
       style={[surfaces.wrappingRow, styles.hero]}
     >
       <View style={styles.disc} />
-      {FIGURES.map(({ field, scale }) => (
+      {figures.map(({ field, scale }) => (
         <StatButton key={field} {...props} field={field} inHero style={styles.figure}>
           <AppText font="meta" color="onPrimary">
             {t('home.outOf', { scale })}

@@ -1,21 +1,23 @@
 import { StyleSheet, View } from 'react-native'
 import { surfaces } from '@/components/layout/surfaces'
 import { radii, textScale } from '@/theme'
-import { StatButton, type StatsProps } from './StatButton'
+import { StatButton, type LeadProps } from './StatButton'
 
 const FIELDS = [
   'takenCount',
   'inAverageCount',
   'arithmeticMean',
   'arithmeticBase',
+'weightedMean', 'weightedBase',
   'totalCredits',
   'lodeCount'
 ] as const
 
-export function StatTiles(props: StatsProps) {
+/** The six statistics that the hero does not show. */
+export function StatTiles({ lead, ...props }: LeadProps) {
   return (
     <View style={surfaces.wrappingRow}>
-      {FIELDS.map((field) => (
+      {FIELDS.filter((field) => field !== lead.mean && field !== lead.base).map((field) => (
         <StatButton key={field} {...props} field={field} style={[surfaces.card, styles.tile]} />
       ))}
     </View>

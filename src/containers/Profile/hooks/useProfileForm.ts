@@ -1,9 +1,10 @@
-import { useEffect, useEffectEvent, useRef } from 'react'
+import { useEffect, useEffectEvent, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { changedFields } from '@/domain/changes'
 import {
   EARLIEST_ENROLMENT_YEAR,
   PROFILE_TEXT_MAX_LENGTH,
+type ProfileDetails,
   REQUIRED_CREDITS_RANGE,
   STUDENT_ID_MAX_LENGTH
 } from '@/domain/profile'
@@ -41,21 +42,24 @@ export function useProfileForm() {
     settle: settleProfileDraft
   })
 
+  const [followed, setFollowed] = useState(profile)
+  // What is typed may differ from what it means, as by a trailing space.
+  const changesOf = (details: ProfileDetails) => changedFields(readProfileDraft(profileDraftOf(followed)), details)
+  const unsaved = Object.keys(changesOf(readProfileDraft(form.draft))) as (keyof ProfileDraft)[]
+
   // Follows the stored profile, which another browser tab may change, in the fields that are not being edited.
-  const followed = useRef(profile)
   const follow = useEffectEvent(() => {
-    const edits = changedFields(profileDraftOf(followed.current), form.draft)
-    followed.current = profile
-    form.change({ ...profileDraftOf(profile), ...edits })
+    if (followed === profile) return
+    const edits = Object.fromEntries(unsaved.map((field) => [field, form.draft[field]]))
+    setFollowed(profile)
+    form.replace({ ...profileDraftOf(profile), ...edits })
   })
-  useEffect(() => {
-    if (followed.current !== profile) follow()
-  }, [profile])
+  useEffect(() => follow(), [profile])
 
   const save = () =>
     form.submit(async (details) => {
-      await withErrorToast(record.saveProfile(changedFields(profile, details)), t('profile.saved'))
+      await withErrorToast(record.saveProfile(changesOf(details)), t('profile.saved'))
     })
 
-  return { form, save }
+  return { form, unsaved, save, discard: () => form.restart(profileDraftOf(profile)) }
 }

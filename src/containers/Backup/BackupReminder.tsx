@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { AppText } from '@/components/basics/AppText'
+import { IconButton } from '@/components/basics/IconButton'
+import { Tappable } from '@/components/basics/Tappable'
+import { isBackupDue } from '@/domain/backupLog'
+import { record, useRecord } from '@/store/record'
+import { colors, radii, space } from '@/theme'
+import { withErrorToast } from '../shared/withErrorToast'
+import { backUp } from './backUp'
+
+/** A quiet line, once enough has changed since the last backup. */
+export function BackupReminder() {
+  const { t } = useTranslation()
+  const due = useRecord(({ exams, backupLog }) => isBackupDue(exams, backupLog, new Date()))
+  if (!due) return null
+  return (
+    <View testID="backup-reminder" style={styles.line}>
+      <Tappable testID="reminder-backup" onPress={() => backUp('share')} style={styles.text}>
+        <AppText font="meta" color="textSecondary">
+          {`${t('backup.reminder')} `}
+          <AppText font="meta" color="primary" style={styles.action}>
+            {t('backup.action.share')}
+          </AppText>
+        </AppText>
+      </Tappable>
+      <IconButton
+        testID="reminder-dismiss"
+        label={t('backup.dismiss')}
+        icon="close"
+        color="textSecondary"
+        size={18}
+        preventDoubleTap
+        onPress={() => withErrorToast(record.dismissBackupReminder())}
+      />
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'center', borderRadius: radii.button, backgroundColor: colors.tint },
+  text: { flex: 1, justifyContent: 'center', paddingLeft: space.card, paddingVertical: space.small },
+  action: { fontWeight: '700', textDecorationLine: 'underline' }
+})

@@ -1,0 +1,15 @@
+import { showToast } from '@/components/overlays/Toasts'
+import { i18n } from '@/languages/i18n'
+import type { Destination } from '@/services/fileTypes'
+import { backupText } from '@/services/storage/backupFile'
+import { record } from '@/store/record'
+import { exportText } from '../shared/fileTransfer'
+
+/** Writes the whole record to a file. It counts as a backup only once the file has left the app. */
+export async function backUp(destination: Destination) {
+  const backup = await record.makeBackup().catch(() => showToast('error', i18n.t('backup.unreadable')))
+  if (!backup || !(await exportText('exam-record', 'json', backupText(backup), destination))) return
+  // The file is made either way. Without the entry, the reminder merely comes early.
+  await record.logBackup(backup).catch(() => undefined)
+  showToast('success', i18n.t('backup.done'))
+}

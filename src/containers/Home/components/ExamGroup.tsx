@@ -1,0 +1,41 @@
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { AppText } from '@/components/basics/AppText'
+import { Button } from '@/components/basics/Button'
+import { SectionTitle } from '@/components/basics/SectionTitle'
+import { surfaces } from '@/components/layout/surfaces'
+import type { Exam } from '@/domain/exam'
+
+const FIRST_PAGE = 50
+
+type Props = { title: string; exams: readonly Exam[]; partOf: (exam: Exam) => string }
+
+/** Exams, each beside its part in a figure. */
+export function ExamGroup({ title, exams, partOf }: Props) {
+  const { t } = useTranslation()
+  const [shownCount, setShownCount] = useState(FIRST_PAGE)
+  if (exams.length === 0) return null
+  return (
+    <>
+      <SectionTitle>{title}</SectionTitle>
+      {exams.slice(0, shownCount).map((exam) => (
+        <View key={exam.id} testID="working-exam" accessible style={[surfaces.wrappingRow, styles.row]}>
+          <AppText style={styles.name}>{exam.name}</AppText>
+          <AppText font="control" color="primary" style={styles.part}>
+            {partOf(exam)}
+          </AppText>
+        </View>
+      ))}
+      {exams.length > shownCount && (
+        <Button look="bare" label={t('working.showMore')} onPress={() => setShownCount(2 * shownCount)} />
+      )}
+    </>
+  )
+}
+
+const styles = StyleSheet.create({
+  row: { rowGap: 0 },
+  name: { flexGrow: 1, flexShrink: 1, flexBasis: '50%' },
+  part: { fontVariant: ['tabular-nums'] }
+})
