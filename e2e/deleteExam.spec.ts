@@ -195,3 +195,17 @@ test('a failed write leaves the row and the statistics', async ({ student }) => 
   await expect(student.id('undo-delete')).toBeHidden()
   await student.expectStats({ takenCount: 3, weightedMean: '27.60' })
 })
+
+test('the "+" makes way for the Delete of the lowest row', async ({ student, page }) => {
+  await openList(student, manyExams(40))
+  const add = await student.id('add-exam').boundingBox()
+  const [x, y] = [add.x + add.width / 2, add.y + add.height / 2]
+  const name = await page.evaluate((top) => document.elementFromPoint(100, top).closest('[data-testid=exam-row]').ariaLabel.split(',')[0], y)
+  await student.swipe(student.row(name))
+  await expect(student.id('row-delete')).toBeVisible()
+  await expect.poll(async () => (await student.row(name).boundingBox()).x).toBeLessThan(-60)
+  await page.mouse.click(x, y)
+  await expect(student.dialog()).toContainText(name)
+  await student.tap('confirm-cancel')
+  await expect(student.id('add-exam')).toBeVisible()
+})

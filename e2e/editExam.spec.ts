@@ -10,7 +10,7 @@ test('check 5: an edit updates the statistics, and keeps id and createdAt', asyn
   const exams = threeExams()
   await editFisica(student, exams)
   await expect(student.id('field-grade')).toHaveValue('24')
-  await expect(student.id('warning-name')).toBeHidden()
+  await expect(student.id('duplicate-warning')).toBeHidden()
   await student.fill({ grade: 27 })
   await expect(student.id('exam-effect')).toContainText('27.60 → 28.80')
   await student.tap('save-exam')

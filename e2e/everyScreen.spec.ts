@@ -38,5 +38,5 @@ test('the browser’s font size sets the app’s', async ({ student }) => {
 test('in a desktop browser the app stands in a centred column', async ({ student, page }) => {
   await page.setViewportSize({ width: 1280, height: 800 })
   await student.start()
-  expect(await student.id('profile-band').boundingBox()).toMatchObject({ x: 380, width: 520 })
+  expect(await student.id('home').boundingBox()).toMatchObject({ x: 380, width: 520 })
 })

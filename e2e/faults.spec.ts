@@ -30,10 +30,10 @@ test('corrupt JSON is kept through a save and a restart, and can be exported and
   await expect(student.id('damaged-exams')).toBeHidden()
   await expect(student.dialog()).toBeHidden()
   await student.expectStats({ takenCount: 1 })
-  expect(await page.evaluate(() => Object.keys(localStorage))).toEqual(['exams:v1'])
+  expect(await student.storedKeys()).toEqual(['exams:v1', 'exams:v1:revision'])
 })
 
-test('one broken entry leaves the good ones, and Delete all clears the notice', async ({ student, page }) => {
+test('one broken entry leaves the good ones, and Delete all clears the notice', async ({ student }) => {
   await student.start({ exams: [{ name: 'Rotto' }, ...threeExams()] })
   await expect(student.id('damaged-exams')).toBeVisible()
   await student.expectStats({ takenCount: 3, weightedMean: '27.60' })
@@ -42,14 +42,19 @@ test('one broken entry leaves the good ones, and Delete all clears the notice', 
   await student.id('confirm-word').fill('DELETE')
   await student.tap('confirm-accept')
   await expect(student.id('damaged-exams')).toHaveCount(0)
-  expect(await page.evaluate(() => ({ ...localStorage }))).toEqual({ 'exams:v1': '[]' })
+  expect([await student.stored(), await student.storedKeys()]).toEqual([[], ['exams:v1', 'exams:v1:revision']])
 })
 
 test('after a failed read nothing is written, and a restart finds the exams', async ({ student }) => {
   await student.breakNextRead()
   await student.start({ exams: threeExams() })
   await expect(student.id('unreadable')).toContainText('Close and reopen the app')
-  await trySaving(student)
+  await student.tap('tab-exams')
+  await expect(student.id('unreadable').last()).toBeVisible()
+  await expect(student.id('no-exams')).toBeHidden()
+  await expect(student.id('add-exam')).toBeHidden()
+  await student.tap('tab-profile')
+  await student.tap('save-profile')
   await student.expectToast('could not be read')
   await student.restart()
   await student.expectStats({ takenCount: 3 })
@@ -110,7 +115,7 @@ test('two tabs used in turn see and keep each other’s changes', async ({ stude
 test.describe('a part of the app that did not download', () => {
   test.use({ expectedError: /ERR_FAILED|Loading module/ })
   test('gets a message, and loads on the next try', async ({ student, page }) => {
-    await page.route('**/laterScreens-*', (route) => route.abort())
+    await page.route('**/lazyScreens-*', (route) => route.abort())
     await student.start({ exams: threeExams(), tab: 'exams' })
     await expect(student.id('crash')).toBeVisible()
     await page.unrouteAll()

@@ -26,23 +26,31 @@ test('check 2: three exams give the right statistics', async ({ student }) => {
   await student.expectStats({ arithmeticBase: '99.00', weightedBase: '101.20' })
 })
 
-test('a statistic shows its working and the exams left out', async ({ student }) => {
+test('a statistic shows its working, each exam’s part, and the exams left out', async ({ student }) => {
   await student.start({ exams: threeExams() })
-  for (const [field, working, leavesOut] of [
-    ['weightedMean', '414 ÷ 15 credits = 27.60', true],
-    ['weightedBase', '414 ÷ 15 × 110 ÷ 30 = 101.20', true],
-    ['arithmeticMean', '54 ÷ 2 exams = 27.00', true],
-    ['arithmeticBase', '54 ÷ 2 × 110 ÷ 30 = 99.00', true],
-    ['inAverageCount', '3 − 1 without a grade = 2', true],
-    ['lodeCount', '1 with lode, out of 2 with a grade', true],
-    ['takenCount', '2 with a grade + 1 without = 3', false],
-    ['totalCredits', '15 with a grade + 3 without = 18', false]
+  const weighted = ['Fisica I24 × 6 = 144', 'Analisi I30 × 9 = 270', 'Inglese B2Idoneo']
+  const arithmetic = ['Fisica I24', 'Analisi I30', 'Inglese B2Idoneo']
+  const results = ['Inglese B2Idoneo', 'Fisica I24', 'Analisi I30L']
+  for (const [field, working, parts] of [
+    ['weightedMean', '414 ÷ 15 credits = 27.60', weighted],
+    ['weightedBase', '414 ÷ 15 × 110 ÷ 30 = 101.20', weighted],
+    ['arithmeticMean', '54 ÷ 2 exams = 27.00', arithmetic],
+    ['arithmeticBase', '54 ÷ 2 × 110 ÷ 30 = 99.00', arithmetic],
+    ['inAverageCount', '3 − 1 without a grade = 2', results],
+    ['lodeCount', '1 with lode, out of 2 with a grade', ['Analisi I30L']],
+    ['takenCount', '2 with a grade + 1 without = 3', results],
+    ['totalCredits', '15 with a grade + 3 without = 18', ['Inglese B23 credits', 'Fisica I6 credits', 'Analisi I9 credits']]
   ]) {
     await student.tap(`stat-${field}`)
     await expect(student.id('working')).toHaveText(working)
-    await expect(student.dialog()).toContainText(leavesOut ? 'Inglese B2' : 'No exam is left out')
+    await expect(student.id('working-exam')).toHaveText(parts)
     await student.tap('close-working')
   }
+})
+
+test('a course with the arithmetic mean leads with it, and all eight figures stay', async ({ student, page }) => {
+  await student.start({ exams: threeExams(), plan: { rules: { mean: 'arithmetic' } } })
+  await expect(page.getByTestId(/^stat-/)).toHaveText(['27.00', '99.00', '3', '2', '27.60', '101.20', '18', '1'])
 })
 
 test('the empty state never flashes while the record loads', async ({ student, page }) => {
@@ -65,7 +73,7 @@ test('a reload stays on the tab', async ({ student, page }) => {
 test('every screen works with the network off', async ({ student, page, context }) => {
   await student.start()
   await page.waitForFunction(() =>
-    ['laterScreens', 'Ionicons'].every((part) =>
+    ['lazyScreens', 'Ionicons'].every((part) =>
       performance.getEntriesByType('resource').some(({ name }) => name.includes(part))
     )
   )
@@ -82,6 +90,7 @@ test.describe('on an Italian device', () => {
   test('words and decimals are Italian', async ({ student, page }) => {
     await student.start({ exams: threeExams() })
     await expect(page.getByRole('button', { name: 'Media ponderata: 27,60' })).toBeVisible()
+    await expect(page.getByRole('button', { name: 'Base di laurea ponderata: 101,20' })).toBeVisible()
     await expect(page.locator('html')).toHaveAttribute('lang', 'it')
     await student.tap('tab-exams')
     await expect(student.row('Fisica I')).toContainText('14 giu 2024 · 6 CFU')

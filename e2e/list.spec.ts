@@ -1,4 +1,4 @@
-import { anExam, manyExams, threeExams } from './support/samples'
+import { anExam, CSV_HEADER, manyExams, threeExams } from './support/samples'
 import { expect, test } from './support/test'
 
 test('search ignores case and accents, and says when nothing matches', async ({ student }) => {
@@ -7,6 +7,23 @@ test('search ignores case and accents, and says when nothing matches', async ({ 
   await expect(student.rows()).toHaveText([/Probabilità/])
   await student.id('exam-search').fill('chimica')
   await expect(student.id('no-matches')).toHaveText(/No exams match your search/)
+})
+
+test('search takes words in any order, an apostrophe for an accent, and 1 for I', async ({ student }) => {
+  await student.start({ exams: [...threeExams(), anExam({ name: 'Probabilità e statistica' })], tab: 'exams' })
+  for (const [query, found] of [["probabilita'", /Probabilità/], ['analisi 1', /Analisi I/], ['stat prob', /Probabilità/]]) {
+    await student.id('exam-search').fill(query)
+    await expect(student.rows()).toHaveText([found])
+  }
+})
+
+test('a search ends when it would hide an imported exam', async ({ student }) => {
+  await student.start({ exams: threeExams(), tab: 'exams' })
+  await student.id('exam-search').fill('fisica')
+  await student.importFile(`${CSV_HEADER}\nFisica II,2025-02-01,6,28,0,2,mandatory,\nChimica,2025-02-02,6,28,0,2,mandatory,`)
+  await student.tap('import-append')
+  await expect(student.id('exam-search')).toHaveValue('')
+  await expect(student.rows()).toHaveCount(5)
 })
 
 test('a long list draws few rows, and the "+" leaves the last one clear', async ({ student }) => {
@@ -43,6 +60,7 @@ test('check 7: Delete all needs the typed word, and keeps the profile', async ({
   await expect(student.id('confirm-word')).toHaveValue('')
   await student.id('confirm-word').fill('delete')
   await expect(student.id('confirm-accept')).toBeDisabled()
+  await expect(student.id('confirm-hint')).toHaveText('Use capital letters: DELETE')
   await student.id('confirm-word').fill(' DELETE ')
   await student.tap('confirm-accept')
   await expect(student.id('no-exams')).toContainText('No exams yet')

@@ -25,7 +25,7 @@ test('check 11: the profile persists, and Home shows progress against it', async
   await save(student, GIULIA)
   await student.expectToast('Profile saved')
   await student.restart()
-  await expect(student.id('profile-band')).toHaveText("Giulia BianchiBachelor's · Ingegneria")
+  await expect(student.id('home')).toContainText("Giulia BianchiBachelor's · Ingegneria")
   await expect(student.id('credits-progress')).toContainText('18 / 180')
   await student.tap('tab-profile')
   await expect(student.id('field-studentId')).toHaveValue('00123456')
@@ -37,10 +37,11 @@ test('filled fields can be emptied again', async ({ student }) => {
   await save(student, {
     firstName: '',
     surname: '',
-    faculty: '',
+    faculty: '', university: '', studentId: '', enrolmentYear: '', gender: 'female',
     requiredCredits: '',
     degreeType: 'bachelor'
   })
+  await student.expectToast('Profile saved')
   await student.tap('tab-home')
   await expect(student.id('set-up-profile')).toBeVisible()
   await expect(student.id('credits-progress')).toBeHidden()
@@ -77,4 +78,44 @@ test('another tab’s save neither wipes typed text nor is undone', async ({ stu
   await expect
     .poll(() => student.stored('profile:v1'))
     .toMatchObject({ firstName: 'Giulia', surname: 'Bianchi' })
+})
+
+test('unsaved edits are marked, and leaving asks', async ({ student }) => {
+  await student.start({ profile: GIULIA, tab: 'profile' })
+  await student.fill({ firstName: 'Anna' })
+  await expect(student.id('profile-unsaved')).toHaveText('Not saved yet: First name')
+  await student.tap('tab-home')
+  await student.tap('confirm-cancel')
+  await expect(student.id('field-firstName')).toHaveValue('Anna')
+  await student.tap('tab-home')
+  await student.tap('confirm-accept')
+  await student.tap('tab-profile')
+  await expect(student.id('field-firstName')).toHaveValue('Giulia')
+
+  await save(student, { firstName: ' Anna ' })
+  await expect(student.id('profile-unsaved')).toBeHidden()
+  await student.tap('tab-home')
+  await expect(student.id('home')).toContainText('Anna Bianchi')
+})
+
+test('a degree type fills in empty credits, and a profile without a name counts as set up', async ({ student }) => {
+  await student.start({ tab: 'profile' })
+  await student.fill({ degreeType: 'master' })
+  await expect(student.id('field-requiredCredits')).toHaveValue('120')
+  await save(student, { degreeType: 'master' })
+  await student.expectToast('Profile saved')
+  await student.tap('tab-home')
+  await expect(student.id('credits-progress')).toContainText('0 / 120')
+  await expect(student.id('set-up-profile')).toBeHidden()
+})
+
+test('stored values past today’s rules neither fill Home nor block other fields', async ({ student }) => {
+  const stored = { firstName: 'Maria '.repeat(250).trim(), faculty: 'a'.repeat(1500), enrolmentYear: 2099 }
+  await student.start({ profile: stored })
+  await expect(student.id('stat-weightedMean')).toBeInViewport({ ratio: 1 })
+  await student.tap('tab-profile')
+  await save(student, { surname: 'b'.repeat(1500) })
+  await expect(student.id('error-surname')).toHaveText('Use at most 100 characters.')
+  await save(student, { surname: 'Bianchi' })
+  await expect.poll(() => student.stored('profile:v1')).toMatchObject({ ...stored, surname: 'Bianchi' })
 })

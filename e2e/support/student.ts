@@ -17,9 +17,11 @@ export class Student {
   stored = async (key = 'exams:v1') =>
     JSON.parse(await this.page.evaluate((name) => localStorage.getItem(name), key))
 
+  storedKeys = async () => (await this.page.evaluate(() => Object.keys(localStorage))).sort()
+
   /** Starts the app on the given stored values, as objects or as raw text. */
-  async start({ exams, profile, tab } = {}) {
-    const values = Object.entries({ 'exams:v1': exams, 'profile:v1': profile })
+  async start({ exams, profile, plan, tab } = {}) {
+    const values = Object.entries({ 'exams:v1': exams, 'profile:v1': profile, 'plan:v1': plan })
       .filter(([, value]) => value !== undefined)
       .map(([key, value]) => [key, asText(value)])
     if (values.length > 0) {

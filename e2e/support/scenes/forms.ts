@@ -2,6 +2,8 @@ import { expect } from '@playwright/test'
 import { filled, fills, list, scene, shows } from './steps'
 
 export const formsScenes = {
+  'duplicate warning': scene(list, 'add-exam', fills({ name: 'Diritto privato' }), shows('duplicate-warning')),
+  'unsaved profile': scene({ tab: 'profile' }, fills({ degreeType: 'master' }), shows('profile-unsaved')),
   'new form': scene(list, 'add-exam', shows('field-name')),
   'filled form': scene(list, 'add-exam', fills({ name: 'Fisica I', credits: 6, grade: 30, lode: true })),
   'ungraded form': scene(list, 'add-exam', fills({ credits: 3, resultKind: 'riconosciuto' })),

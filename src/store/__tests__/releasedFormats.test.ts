@@ -27,3 +27,17 @@ test('what version 1 let through opens whole: a nameless exam and an over-long f
   const device = memoryStore({ 'exams:v1': JSON.stringify(exams), 'profile:v1': JSON.stringify(profile) })
   expect((await openRecord(device)).state()).toMatchObject({ exams, profile, storageStatus: { damaged: [] } })
 })
+
+test('a plan of version 1 opens whole', async () => {
+  const state = (await openRecord(memoryStore({ 'plan:v1': fixture('plan-v1') }))).state()
+  expect([state.plan, state.storageStatus.damaged]).toEqual([JSON.parse(fixture('plan-v1')), []])
+})
+
+test('fields that an older value lacks get their starting values, and are no damage', async () => {
+  const device = memoryStore({ 'profile:v1': '{"surname":"Bianchi"}', 'plan:v1': '{"rules":{"lodeValue":33}}' })
+  expect((await openRecord(device)).state()).toMatchObject({
+    profile: { surname: 'Bianchi', faculty: null },
+    plan: { rules: { lodeValue: 33, lodeThreshold: 111 }, planned: [] },
+    storageStatus: { damaged: [] }
+  })
+})
