@@ -1,4 +1,4 @@
-import { number, type Schema, string, type TestConfig, ValidationError } from 'yup'
+import { number, type Schema, string, type TestConfig, type TestContext, ValidationError } from 'yup'
 import { type CalendarDay, latestDayFrom } from './calendarDay'
 
 /** Each rule's yup message is one of these, so that a screen can word it. */
@@ -24,27 +24,42 @@ export const inputContext = (now: Date, saved?: InputContext['saved']): InputCon
 export const isObject = (value: unknown): value is Record<string, unknown> =>
   typeof value === 'object' && value !== null && !Array.isArray(value)
 
-/** A rule for new input only: what is stored already passes, on loading and in a form that leaves it alone. */
-export const inputRule = <Value>(
-  code: ErrorCode,
-  holds: (value: Value, input: InputContext) => boolean
+/** One yup test for all the limits of a field, because each test costs time on every exam that is loaded or imported. */
+export const rule = <Value>(
+  errorOf: (value: Value, context: TestContext) => ErrorCode | undefined
 ): TestConfig<Value | null | undefined> => ({
-  name: `input-${code}`,
-  message: code,
-  test(value, { path, options }) {
-    const input = options.context as InputContext | undefined
-    return (
-      !input || value === null || value === undefined || input.saved?.[path] === value || holds(value, input)
-    )
+  skipAbsent: true,
+  test(value, context) {
+    const message = errorOf(value as Value, context)
+    return !message || context.createError({ message })
   }
 })
+
+/** Set for new input only: what is stored already passes, on loading and in a form that leaves it alone. */
+export function newInput(value: unknown, { path, options }: TestContext) {
+  const input = options.context as InputContext | undefined
+  return input?.saved?.[path] === value ? undefined : input
+}
+
+export const inputRule = <Value>(code: ErrorCode, holds: (value: Value, input: InputContext) => boolean) =>
+  rule<Value>((value, context) => {
+    const input = newInput(value, context)
+    if (input && !holds(value, input)) return code
+  })
 
 /** An emoji is one character to a student, and two to yup's `max`. */
 export const fitsLength = (value: string, max: number) =>
   value.length <= max || (value.length <= 2 * max && [...value].length <= max)
 
 export const wholeNumber = ({ min, max }: Range) =>
-  number().typeError('invalid').integer('invalid').min(min, 'outOfRange').max(max, 'outOfRange')
+  number()
+    .typeError('invalid')
+    .test(
+      rule<number>((value) => {
+        if (!Number.isInteger(value)) return 'invalid'
+        if (value < min || value > max) return 'outOfRange'
+      })
+    )
 
 export const text = (maxLength = Infinity) =>
   string()
