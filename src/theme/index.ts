@@ -1,4 +1,5 @@
 export { type ColorName, colors, floatingShadow } from './colors'
 export { radii, sizes, space } from './metrics'
-export { textScale } from './textScale'
+export { useLargeText, useTextWidth } from './textLayout'
+export { textScale, useTextScale } from './textScale'
 export { type FontName, fonts, hasLargeText, HERO_MAX_SCALE, systemFontFamily } from './typography'

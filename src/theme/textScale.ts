@@ -1,6 +1,8 @@
-import { PixelRatio } from 'react-native'
+import { PixelRatio, useWindowDimensions } from 'react-native'
 
-/** How much larger the reader has set their text. */
+/** How much larger the reader has set their text. It can change while the app is open. */
+export const useTextScale = () => useWindowDimensions().fontScale
+
 export const textScale = PixelRatio.getFontScale()
 
 /** The part of that which styles must apply. Native text grows by itself. */

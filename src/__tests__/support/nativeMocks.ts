@@ -5,5 +5,6 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default
 )
+jest.mock('expo-file-system', () => jest.requireActual('./memoryFiles'))
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }))
 jest.mock('@expo/vector-icons/Ionicons', () => 'Ionicons')
