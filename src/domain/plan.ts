@@ -4,6 +4,7 @@ export const MEAN_KINDS = ['weighted', 'arithmetic'] as const
 export const DROP_UNITS = ['exams', 'credits'] as const
 export const ROUNDINGS = ['none', 'nearest', 'up'] as const
 
+export const DECIMAL_PLACES = { usual: 2, multiplier: 4 }
 export const GOAL_RANGE = { min: 66, max: 110 }
 export const POINTS_RANGE = { min: 0, max: 15 }
 export const DROP_RANGES = { exams: { min: 0, max: 10 }, credits: { min: 0, max: 60 } }

@@ -3,6 +3,7 @@ import { GRADE_RANGE } from './exam'
 import { creditsSchema, nameSchema } from './examSchema'
 import {
   type CourseRules,
+  DECIMAL_PLACES,
   DROP_RANGES,
   DROP_UNITS,
   GOAL_RANGE,
@@ -15,7 +16,7 @@ import {
 } from './plan'
 import { choice, type Range, wholeNumber } from './validation'
 
-const decimal = ({ min, max }: Range, places = 2) =>
+const decimal = ({ min, max }: Range, places = DECIMAL_PLACES.usual) =>
   number()
     .typeError('invalid')
     .min(min, 'outOfRange')
@@ -41,7 +42,7 @@ export const rulesSchema: ObjectSchema<CourseRules> = object({
       'contradictory',
       (count, { parent }) => count === 0 || parent.dropUnit !== 'credits' || parent.mean !== 'arithmetic'
     ),
-  multiplier: decimal(RULE_RANGES.multiplier, 4).nullable().defined('invalid'),
+  multiplier: decimal(RULE_RANGES.multiplier, DECIMAL_PLACES.multiplier).nullable().defined('invalid'),
   offset: decimal(RULE_RANGES.offset).required('missing'),
   pointsPerLode: decimal(RULE_RANGES.pointsPerLode).required('missing'),
   lodePointsCap: decimal(RULE_RANGES.lodePointsCap).nullable().defined('invalid'),

@@ -1,22 +1,30 @@
 import type { ExamScore } from '@/domain/exam'
 import { leadingStats, type Plan } from '@/domain/plan'
 import { type Hundredths, hundredthsText, type Stats, statsOf } from '@/domain/statistics'
+import { numberText } from '@/domain/text'
 import { i18n } from './i18n'
 
-const NO_VALUE = '—'
+export const NO_VALUE = '—'
 const COUNTS: (keyof Stats)[] = ['takenCount', 'inAverageCount', 'totalCredits', 'lodeCount']
 
 export const isCount = (field: keyof Stats) => COUNTS.includes(field)
 
+const decimalMark = () => (i18n.language === 'it' ? ',' : '.')
+
+/** A course's own formula can take a starting mark below zero. */
 export const decimalText = (value: Hundredths | null) =>
-  value === null ? NO_VALUE : hundredthsText(value, i18n.language === 'it' ? ',' : '.')
+  value === null ? NO_VALUE : `${value < 0 ? '-' : ''}${hundredthsText(Math.abs(value), decimalMark())}`
+
+/** With as many decimals as it has, as a student would type it. */
+export const typedText = (value: number | null) => numberText(value).replace('.', decimalMark())
 
 export const statText = (stats: Stats, field: keyof Stats) =>
   isCount(field) ? String(stats[field]) : decimalText(stats[field])
 
 /** Screen readers skip a dash or read it as punctuation. */
-export const spokenStat = (stats: Stats, field: keyof Stats) =>
-  stats[field] === null ? i18n.t('common.noValue') : statText(stats, field)
+export const spokenFigure = (text: string) => (text === NO_VALUE ? i18n.t('common.noValue') : text)
+
+export const spokenStat = (stats: Stats, field: keyof Stats) => spokenFigure(statText(stats, field))
 
 export const largeNumberText = (value: number) => value.toLocaleString(i18n.language)
 

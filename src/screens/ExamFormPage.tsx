@@ -1,37 +1,31 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
-import { Message } from '@/components/feedback/Message'
 import { Page } from '@/components/layout/Page'
-import { surfaces } from '@/components/layout/surfaces'
-import { TitleBar } from '@/components/layout/TitleBar'
 import { ExamForm } from '@/containers/ExamForm'
 import type { PageProps } from '@/navigators/routes'
 import { useRecord } from '@/store/record'
+import { GonePage } from './GonePage'
 
 export function ExamFormPage({ navigation, route }: PageProps<'ExamForm'>) {
   const { t } = useTranslation()
-  const examId = route.params?.examId
+  const { examId, plannedId } = route.params ?? {}
   const [original] = useState(() => useRecord.getState().exams.find(({ id }) => id === examId))
+  const [passed] = useState(() => useRecord.getState().plan.planned.find(({ id }) => id === plannedId))
   const showInList = (revealId: string) => navigation.popTo('Tabs', { screen: 'Exams', params: { revealId } })
 
-  // The browser's Forward button can return to an exam that has been deleted since.
-  if (examId && !original) {
+  if (examId && !original)
     return (
-      <Page pushed>
-        <TitleBar title={t('form.editTitle')} onBack={navigation.goBack} />
-        <View style={surfaces.content}>
-          <Message testID="exam-gone" picture="trash-outline" title={t('recordError.examGone')} />
-        </View>
-      </Page>
+      <GonePage title={t('form.editTitle')} message={t('recordError.examGone')} onBack={navigation.goBack} />
     )
-  }
+  if (plannedId && !passed)
+    return <GonePage title={t('form.newTitle')} message={t('planned.gone')} onBack={navigation.goBack} />
 
   return (
     <Page pushed>
       <ExamForm
         original={original}
-        onSaved={showInList}
+        passed={passed}
+        onSaved={passed ? () => navigation.goBack() : showInList}
         onOpenExam={(id) => navigation.replace('ExamForm', { examId: id })}
         onBack={navigation.goBack}
       />

@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next'
 import { Page } from '@/components/layout/Page'
 import { TitleBar } from '@/components/layout/TitleBar'
+import { UndoBar } from '@/containers/Deletion/UndoBar'
+import { Graduation } from '@/containers/Graduation'
 import type { PageProps } from '@/navigators/routes'
 
 export function GraduationPage({ navigation }: PageProps<'Graduation'>) {
@@ -8,6 +10,13 @@ export function GraduationPage({ navigation }: PageProps<'Graduation'>) {
   return (
     <Page pushed>
       <TitleBar title={t('graduation.title')} onBack={navigation.goBack} />
+      <Graduation
+        onOpenRules={() => navigation.navigate('CourseRules')}
+        onAdd={() => navigation.navigate('PlannedExam')}
+        onEdit={(plannedId) => navigation.navigate('PlannedExam', { plannedId })}
+        onPassed={(plannedId) => navigation.navigate('ExamForm', { plannedId })}
+      />
+      <UndoBar />
     </Page>
   )
 }

@@ -1,13 +1,22 @@
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Page } from '@/components/layout/Page'
-import { TitleBar } from '@/components/layout/TitleBar'
+import { PlannedExamForm } from '@/containers/PlannedExam'
 import type { PageProps } from '@/navigators/routes'
+import { useRecord } from '@/store/record'
+import { GonePage } from './GonePage'
 
-export function PlannedExamPage({ navigation }: PageProps<'PlannedExam'>) {
+export function PlannedExamPage({ navigation, route }: PageProps<'PlannedExam'>) {
   const { t } = useTranslation()
+  const plannedId = route.params?.plannedId
+  const [original] = useState(() => useRecord.getState().plan.planned.find(({ id }) => id === plannedId))
+
+  if (plannedId !== undefined && !original)
+    return <GonePage title={t('planned.editTitle')} message={t('planned.gone')} onBack={navigation.goBack} />
+
   return (
     <Page pushed>
-      <TitleBar title={t('graduation.title')} onBack={navigation.goBack} />
+      <PlannedExamForm original={original} onBack={navigation.goBack} />
     </Page>
   )
 }

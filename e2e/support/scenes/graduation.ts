@@ -1,1 +1,49 @@
-export const graduationScenes = {}
+import { aPlan } from '../../../src/__tests__/support/plans'
+import { aPlannedExam } from '../samples'
+import { filled, fills, scene, shows } from './steps'
+
+const plan = aPlan({
+  rules: { lodeValue: 33, dropUnit: 'credits', dropCount: 9, pointsPerLode: 0.5, rounding: 'up' },
+  thesisPoints: 4.5,
+  goal: 'lode',
+  planned: [
+    aPlannedExam({ name: 'Istituzioni di diritto processuale amministrativo', credits: 30 }),
+    aPlannedExam({ name: 'Reti', grade: 27 }),
+    aPlannedExam({ name: 'Prova finale', graded: false })
+  ]
+})
+
+const planned = { ...filled, plan }
+const page = (stored, ...steps) => scene(stored, 'open-graduation', shows('graduation-lead'), ...steps)
+const tapsFirst = (testId) => (student) => student.id(testId).first().click()
+
+export const graduationScenes = {
+  'Home with a plan': scene(planned, shows('card-needed')),
+  'empty graduation': page({}),
+  'graduation without a plan': page(filled, shows('fill-credits')),
+  graduation: page(planned, tapsFirst('try-grade'), shows('tried-outcome')),
+  'graduation errors': page(planned, fills({ goal: 120, thesisPoints: 16 }), shows('error-thesisPoints')),
+  'graduation working': page(planned, 'graduation-withAllLode', shows('working')),
+  'planned exam form': page(planned, tapsFirst('edit-planned'), shows('delete-planned')),
+  'planned exam errors': page({}, 'add-planned', 'save-planned', shows('error-name')),
+  'course rules': page(filled, 'open-rules', shows('more-rules')),
+  'course rules errors': page(
+    planned,
+    'open-rules',
+    fills({ multiplier: 9 }),
+    'save-rules',
+    shows('error-multiplier')
+  ),
+  'form with a suggestion': scene(
+    { ...planned, tab: 'exams' },
+    'add-exam',
+    fills({ name: 'ret' }),
+    shows('suggestion')
+  ),
+  'form of a passed exam': page(
+    planned,
+    tapsFirst('planned-passed'),
+    fills({ grade: 18 }),
+    shows('exam-effect')
+  )
+}

@@ -68,15 +68,3 @@ export const aPlan = ({ rules, ...rest } = {}) => ({
   ...rest,
   rules: { ...STANDARD_RULES, ...rules }
 })
-
-let serial = 0
-
-export const aPlanned = (overrides = {}) => ({
-  id: `planned-${++serial}`,
-  name: 'Reti',
-  credits: 6,
-  graded: true,
-  grade: null,
-  lode: false,
-  ...overrides
-})

@@ -1,15 +1,66 @@
 import { useTranslation } from 'react-i18next'
-import { Button } from '@/components/basics/Button'
+import { StyleSheet, View } from 'react-native'
+import { AppText } from '@/components/basics/AppText'
+import { surfaces } from '@/components/layout/surfaces'
+import { isUntouched } from '@/domain/plan'
+import { figureText, finalRangeText, neededText, pointsText } from '@/languages/graduationText'
+import { useRecord } from '@/store/record'
+import { space } from '@/theme'
+import { LinkCard } from './components/LinkCard'
+import { useForecast } from './hooks/useForecast'
 
+/** Part of the cold start, so it imports no form, and works nothing out until there is a plan. */
 export function GraduationCard({ onOpen }: { onOpen: () => void }) {
   const { t } = useTranslation()
+  const untouched = useRecord((state) => isUntouched(state.plan))
   return (
-    <Button
+    <LinkCard
       testID="open-graduation"
-      look="tinted"
-      label={t('graduation.title')}
-      preventDoubleTap
+      icon="school-outline"
+      title={t(untouched ? 'graduation.inviteTitle' : 'graduation.title')}
       onPress={onOpen}
-    />
+    >
+      {untouched ? (
+        <AppText font="meta" color="textSecondary">
+          {t('graduation.inviteText')}
+        </AppText>
+      ) : (
+        <Figures />
+      )}
+    </LinkCard>
   )
 }
+
+function Figures() {
+  const { t } = useTranslation()
+  const { plan, forecast } = useForecast()
+  const figures = [
+    { testID: 'card-start', label: t('graduation.start'), text: figureText(forecast.current?.start) },
+    forecast.needed
+      ? {
+          testID: 'card-needed',
+          label: t('graduation.neededFor', { goal: pointsText(plan.goal) }),
+          text: neededText(forecast.needed)
+        }
+      : { testID: 'card-final', label: t('graduation.final'), text: finalRangeText(forecast) }
+  ]
+  return (
+    <View style={[surfaces.wrappingRow, styles.figures]}>
+      {figures.map(({ testID, label, text }) => (
+        <View key={testID} style={styles.figure}>
+          <AppText font="meta" color="textSecondary">
+            {label}
+          </AppText>
+          <AppText testID={testID} font="figure" color="primary">
+            {text}
+          </AppText>
+        </View>
+      ))}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  figures: { rowGap: space.tight },
+  figure: { flexGrow: 1, maxWidth: '100%' }
+})

@@ -1,41 +1,61 @@
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import type { Stats } from '@/domain/statistics'
-import { spokenStat, statText } from '@/languages/figures'
+import { spokenFigure, statText } from '@/languages/figures'
 import { colors, radii, space } from '@/theme'
 import { AppText } from '@/components/basics/AppText'
 import { surfaces } from '@/components/layout/surfaces'
 
-type Props = { testID: string; fields: (keyof Stats)[]; before: Stats; after: Stats; remark?: string }
+export type FigureChange = { label: string; before: string; after: string }
+
+type PanelProps = { testID: string; changes: FigureChange[]; remark?: string }
+
+type Props = Omit<PanelProps, 'changes'> & {
+  fields: (keyof Stats)[]
+  before: Stats
+  after: Stats
+  /** Other figures, shown after the statistics. */
+  more?: FigureChange[]
+}
 
 /** Statistics before and after a change that has not been made yet. */
-export function StatChange({ testID, fields, before, after, remark }: Props) {
+export function StatChange({ fields, before, after, more = [], ...panel }: Props) {
+  const { t } = useTranslation()
+  const changes = fields.map((field) => ({
+    label: t(`stats.${field}`),
+    before: statText(before, field),
+    after: statText(after, field)
+  }))
+  return <ChangePanel {...panel} changes={[...changes, ...more]} />
+}
+
+export function ChangePanel({ testID, changes, remark }: PanelProps) {
   const { t } = useTranslation()
   return (
     <View testID={testID} style={[surfaces.wrappingRow, styles.panel]}>
-      {fields.map((field) => {
-        const label = t(`stats.${field}`)
-        const spoken = { label, before: spokenStat(before, field), after: spokenStat(after, field) }
-        return (
-          <View
-            key={field}
-            accessible
-            role="group"
-            aria-label={t('common.beforeAfter', spoken)}
-            style={styles.part}
-          >
-            <AppText font="meta" color="textSecondary">
-              {label}
+      {changes.map(({ label, before, after }) => (
+        <View
+          key={label}
+          accessible
+          role="group"
+          aria-label={t('common.beforeAfter', {
+            label,
+            before: spokenFigure(before),
+            after: spokenFigure(after)
+          })}
+          style={[styles.part, styles.figure]}
+        >
+          <AppText font="meta" color="textSecondary">
+            {label}
+          </AppText>
+          <AppText>
+            {`${before} → `}
+            <AppText font="section" color="primary">
+              {after}
             </AppText>
-            <AppText>
-              {`${statText(before, field)} → `}
-              <AppText font="section" color="primary">
-                {statText(after, field)}
-              </AppText>
-            </AppText>
-          </View>
-        )
-      })}
+          </AppText>
+        </View>
+      ))}
       {remark && (
         <AppText font="meta" color="textSecondary" style={styles.part}>
           {remark}
@@ -56,5 +76,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.button,
     backgroundColor: colors.tint
   },
-  part: { flexGrow: 1, maxWidth: '100%' }
+  part: { flexGrow: 1, maxWidth: '100%' },
+  // Two to a row, in columns.
+  figure: { minWidth: '45%' }
 })

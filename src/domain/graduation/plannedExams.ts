@@ -10,9 +10,9 @@ export const creditsOf = (planned: readonly PlannedExam[]) =>
   planned.reduce((sum, { credits }) => sum + credits, 0)
 
 /** Saving one form twice makes one exam. */
-export const withPlanned = (plan: Plan, added: readonly PlannedExam[]): Plan => ({
+export const withPlanned = (plan: Plan, added: PlannedExam): Plan => ({
   ...plan,
-  planned: [...plan.planned.filter((exam) => !added.some(({ id }) => id === exam.id)), ...added]
+  planned: [...plan.planned.filter((exam) => exam.id !== added.id), added]
 })
 
 export const withChangedPlanned = (plan: Plan, id: string, changes: Partial<PlannedExam>): Plan => ({

@@ -1,5 +1,155 @@
 import type { graduation as english } from '../en/graduation'
 
 export const graduation: typeof english = {
-  graduation: { title: 'Laurea' }
+  graduation: {
+    title: 'Laurea',
+    inviteTitle: 'Pianifica la laurea',
+    inviteText: 'Il voto di partenza e la media che ti serve.',
+    start: 'Voto di partenza',
+    final: 'Voto finale',
+    withAll18: 'Con tutti 18',
+    withAllLode: 'Con tutti 30L',
+    needed: 'Media necessaria',
+    neededFor: 'Media per {{goal}}',
+    outOfReach: 'Fuori portata',
+    lodePossible: 'lode possibile',
+    commission: 'Con un totale abbastanza alto il 110 e lode è possibile. Decide la commissione.',
+    lead: {
+      empty: 'Aggiungi i tuoi esami, superati o da dare, per vedere con quanto puoi laurearti.',
+      final: 'A oggi ti laureeresti con {{mark}}.',
+      range: 'Ti laureeresti con {{low}} prendendo tutti 18, o con {{high}} prendendo tutti 30L.',
+      met: 'A oggi ti laureeresti con {{mark}}: obiettivo raggiunto.',
+      short: 'A oggi ti laureeresti con {{mark}}, sotto l’obiettivo di {{goal}}.',
+      needed: '{{aim}} ti serve una media di {{average}} in {{amount}}.',
+      anyPass: '{{aim}} ti basta superare ciò che resta ({{amount}}).',
+      outOfReach: '{{goal}} è fuori portata senza lodi: con tutti 30 arrivi a {{mark}}.',
+      aim: 'Per laurearti con {{goal}}',
+      aimLode: 'Per puntare al 110 e lode',
+      markLode: '110 (lode possibile)'
+    },
+    goalTitle: 'Il tuo obiettivo',
+    goal: 'Il voto a cui punti',
+    lodeGoal: '110 e lode',
+    thesisPoints: 'Punti tesi',
+    bonusPoints: 'Punti bonus',
+    pointsHint: 'I punti che ti aspetti. I bonus premiano la laurea in corso, l’Erasmus e simili.',
+    errors: {
+      goal: 'Non salvato. Inserisci un voto intero da {{min}} a {{max}}, o 110L.',
+      points: 'Non salvato. Inserisci da {{min}} a {{max}}, con al massimo due decimali.',
+      unsaved: 'Non salvato. I calcoli usano il valore precedente.',
+      retry: 'Riprova a salvare'
+    },
+    working: {
+      recorded: 'Gli esami registrati che fanno media.',
+      planned: 'Gli esami registrati che fanno media, più quelli da dare con il voto previsto.',
+      open: 'Ogni esame senza previsione vale {{grade}}.',
+      needed: 'Si suppone lo stesso voto in ognuno. Con voti diversi il risultato può variare un po’.',
+      lodi: 'Lodi',
+      lodeValue_one: '{{count}} lode, che vale {{value}}',
+      lodeValue_other: '{{count}} lodi, che valgono {{value}} ciascuna',
+      dropped: 'Scartati',
+      droppedExam: '{{name}}: {{grade}}, {{credits}}',
+      partOf: '{{part}} su {{credits}}',
+      noneDropped: 'Ancora nessuno, perché non resterebbe alcun voto.',
+      sum: { weighted: 'Voti × CFU, diviso i CFU', arithmetic: 'Somma dei voti, diviso gli esami' },
+      converted: 'In centodecimi',
+      lodePoints: 'Più i punti per le lodi',
+      capped: '{{sum}}, fino a un massimo di {{cap}}',
+      rounded: { nearest: 'Arrotondato all’intero più vicino', up: 'Arrotondato per eccesso' },
+      total: 'Più i punti di tesi e bonus',
+      final: 'Voto finale: arrotondato, al massimo 110',
+      threshold:
+        'La lode è possibile da un totale di {{threshold}}, e il tuo è {{total}}. Decide la commissione.',
+      shown: 'Si arrotonda solo dove è indicato. I valori sono mostrati con due decimali.'
+    },
+    preview: {
+      dropped: 'Le regole del tuo corso scarterebbero questo voto.',
+      partlyDropped: 'Le regole del tuo corso ne scarterebbero {{part}} su {{credits}}.',
+      noSuggestion: 'Nessun esame da dare ha questo nome.',
+      fromPlan: 'Salvando, esce dagli esami da dare.'
+    }
+  },
+  planned: {
+    title: 'Esami da dare',
+    empty: 'Elenca quelli che mancano per vedere la previsione e la media che ti serve.',
+    add: 'Aggiungi un esame da dare',
+    newTitle: 'Esame da dare',
+    editTitle: 'Modifica esame da dare',
+    editHint: 'Modifica l’esame da dare',
+    expected: 'Voto previsto',
+    expectedHint: 'Lascialo da definire per vedere la media che ti serve. Tesi e idoneità sono senza voto.',
+    tryGrade: 'Prova un voto',
+    open: 'Da definire',
+    ungraded: 'Senza voto',
+    passed: 'Superato!',
+    delete: 'Elimina {{name}}',
+    saved: 'Da dare: {{name}}',
+    gone: 'Questo esame non è più tra quelli da dare.',
+    requiredQuestion: 'Quanti CFU richiede la tua laurea?',
+    requiredHint: 'Puoi inserire un altro numero nel profilo.',
+    coverage: '{{earned}} ottenuti + {{planned}} da dare, su {{required}} CFU',
+    surplus: 'Sono più del necessario. Elimina gli esami che non darai.',
+    fill_one: 'Completa il CFU mancante',
+    fill_other: 'Completa i {{count}} CFU mancanti',
+    fillHint: 'Aggiunge esami da {{credits}} CFU, con il voto da definire.',
+    fillerName: 'Esame {{number}}',
+    markUngraded: 'Imposta la tesi e le idoneità su “Senza voto”, così restano fuori dalla previsione.',
+    clear: 'Elimina tutti gli esami da dare',
+    clearTitle: 'Eliminare tutti gli esami da dare?',
+    clearText: 'Non si può annullare. Gli esami registrati, l’obiettivo e le regole restano.'
+  },
+  rules: {
+    title: 'Regole del tuo corso',
+    standard: 'Standard: media ponderata × 110 ÷ 30',
+    intro:
+      'Le trovi sul sito del corso, nel regolamento, alla voce “prova finale”. Cambiano solo i calcoli per la laurea.',
+    questions: {
+      mean: 'Quale media usa il tuo corso?',
+      lodeValue: 'Quanto vale un 30 e lode?',
+      dropCount: 'Quanti dei voti peggiori si scartano?',
+      dropUnit: 'Contati in',
+      pointsPerLode: 'Quanti punti aggiunge ogni lode?',
+      lodePointsCap: 'Fino a quanti punti in tutto?',
+      multiplier: 'Per quanto si moltiplica la media?',
+      offset: 'Quanto si aggiunge poi?',
+      rounding: 'Il voto di partenza si arrotonda?',
+      lodeThreshold: 'Da quale totale è possibile il 110 e lode?'
+    },
+    examples: {
+      mean: 'A Medicina si usa spesso quella aritmetica.',
+      lodeValue: 'Di solito 30. In alcuni corsi 32 o 33.',
+      dropCount: 'Per esempio 2 esami, o 16 CFU.',
+      pointsPerLode: 'Per esempio 0,25 sul voto di partenza.',
+      lodePointsCap: 'Per esempio 3. Vuoto se non c’è un limite.',
+      multiplier: '3 in “3 × media + 18”. Vuoto è 110 ÷ 30.',
+      offset: '18 in “3 × media + 18”.',
+      rounding: '101,2 dà 101, o 102 per eccesso.',
+      lodeThreshold: 'Per esempio 112, con tesi e bonus.'
+    },
+    mean: { weighted: 'Ponderata', arithmetic: 'Aritmetica' },
+    dropUnit: { exams: 'Esami', credits: 'CFU' },
+    rounding: { none: 'No', nearest: 'Al più vicino', up: 'Per eccesso' },
+    summary: {
+      mean: 'media aritmetica',
+      lodeValue: '30L vale {{value}}',
+      dropCount: 'scarto di {{amount}}',
+      pointsPerLode: '+{{value}} per lode',
+      lodePointsCap: 'punti lode fino a {{value}}',
+      multiplier: 'media × {{value}}',
+      offset: 'aggiunta di {{value}}',
+      rounding: { nearest: 'arrotondato', up: 'arrotondato per eccesso' },
+      lodeThreshold: 'lode da {{value}}'
+    },
+    more: 'Formula, arrotondamento, soglia della lode',
+    reset: 'Torna alle regole standard',
+    saved: 'Regole salvate',
+    noGrades: 'Aggiungi un esame con voto per vedere l’effetto.',
+    incomplete: 'Una risposta non è ancora valida.',
+    errors: {
+      decimal: 'Inserisci un numero da {{min}} a {{max}}.',
+      whole: 'Inserisci un numero intero da {{min}} a {{max}}.',
+      places: 'Usa al massimo {{places}} decimali.',
+      credits: 'Con la media aritmetica si scartano esami, non CFU.'
+    }
+  }
 }

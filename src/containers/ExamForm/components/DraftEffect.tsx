@@ -1,22 +1,31 @@
+import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StatChange } from '../../shared/StatChange'
 import { recordWith } from '@/domain/changes'
 import { isInAverage } from '@/domain/exam'
 import { type ExamDraft, scoreOf } from '@/domain/examDraft'
+import { hasRulesOrGoal, leadingStats } from '@/domain/plan'
 import { statsOf } from '@/domain/statistics'
 import { useRecord } from '@/store/record'
+import { gradeEffect } from '../../Graduation/gradeEffect'
+import { StatChange } from '../../shared/StatChange'
 
-/** What saving the draft would do to the statistics. */
-export function DraftEffect({ draft, examId }: { draft: ExamDraft; examId: string }) {
+type Props = { draft: ExamDraft; examId: string }
+
+const SCORE_FIELDS = ['credits', 'resultKind', 'grade', 'lode', 'inAverage'] as const
+
+/** A key in the name or the notes changes no figure. */
+const sameEffect = (a: Props, b: Props) =>
+  a.examId === b.examId && SCORE_FIELDS.every((field) => a.draft[field] === b.draft[field])
+
+/** What saving the draft would do to the statistics and, with rules or a goal, to the graduation figures. */
+export const DraftEffect = memo(function DraftEffect({ draft, examId }: Props) {
   const { t } = useTranslation()
   const exams = useRecord((state) => state.exams)
+  const plan = useRecord((state) => state.plan)
   const stored = exams.find(({ id }) => id === examId)
   const score = scoreOf(draft)
-  const panel = {
-    testID: 'exam-effect',
-    before: statsOf(exams),
-    after: statsOf(score ? recordWith(exams, examId, score) : exams)
-  }
+  const changed = score ? recordWith(exams, examId, score) : exams
+  const panel = { testID: 'exam-effect', before: statsOf(exams), after: statsOf(changed) }
 
   // Taking a stored exam out of the means does move them.
   const entersMeans = draft.resultKind === 'grade' && draft.inAverage
@@ -24,5 +33,8 @@ export function DraftEffect({ draft, examId }: { draft: ExamDraft; examId: strin
     return <StatChange {...panel} fields={score ? ['totalCredits'] : []} remark={t('form.effectUngraded')} />
   }
   if (!score) return <StatChange {...panel} fields={[]} remark={t('form.effectPending')} />
-  return <StatChange {...panel} fields={['weightedMean', 'weightedBase']} />
-}
+
+  const { mean, base } = leadingStats(plan)
+  const graduation = hasRulesOrGoal(plan) && gradeEffect(exams, changed, examId, plan)
+  return <StatChange {...panel} {...graduation} fields={[mean, base]} />
+}, sameEffect)

@@ -1,26 +1,51 @@
-import { useState } from 'react'
+import { useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { showToast } from '@/components/overlays/Toasts'
 import { dayOf } from '@/domain/calendarDay'
 import { examChanges } from '@/domain/changes'
 import type { Exam, ExamDetails } from '@/domain/exam'
 import { blankDraft, draftOf } from '@/domain/examDraft'
-import { statsOf } from '@/domain/statistics'
-import { decimalText } from '@/languages/figures'
+import { passedFields, plannedNamesake } from '@/domain/graduation/passing'
+import { EMPTY_PLAN, type PlannedExam } from '@/domain/plan'
+import { useStableCallback } from '@/hooks/useStableCallback'
+import { leadingMeanText } from '@/languages/figures'
 import { newExamId, record, useRecord } from '@/store/record'
 import { withErrorToast } from '../../shared/withErrorToast'
 import { useExamDraft } from './useExamDraft'
 
-export function useExamForm(original?: Exam) {
+/** One exam being entered. It keeps the plan as it was, so that its id does not change when it is saved. */
+const newEntry = (passed?: PlannedExam) => ({
+  newId: newExamId(),
+  planned: useRecord.getState().plan.planned,
+  passed
+})
+
+/** `passed` is the planned exam that the student has passed, whatever name they now give it. */
+export function useExamForm(original?: Exam, passed?: PlannedExam) {
   const { t } = useTranslation()
-  const [id, setId] = useState(() => original?.id ?? newExamId())
+  const [entry, setEntry] = useState(() => newEntry(passed))
+  const [chosenId, setChosenId] = useState<string>()
   const [previousId, setPreviousId] = useState<string>()
-  const [initial] = useState(() =>
-    original
-      ? draftOf(original)
-      : blankDraft(dayOf(new Date()), useRecord.getState().exams.at(-1)?.courseYear)
-  )
+  const [initial] = useState(() => {
+    if (original) return draftOf(original)
+    const blank = blankDraft(dayOf(new Date()), useRecord.getState().exams.at(-1)?.courseYear)
+    return passed ? { ...blank, ...passedFields(passed) } : blank
+  })
   const form = useExamDraft(initial, original)
+
+  const planned = original ? EMPTY_PLAN.planned : entry.planned
+  const replaced = entry.passed ?? plannedNamesake(planned, form.draft.name, chosenId)
+  const id = original?.id ?? replaced?.id ?? entry.newId
+
+  useEffect(() => {
+    if (passed?.graded) form.focus.moveTo('grade')
+  }, [passed, form.focus])
+
+  const choose = useStableCallback((exam: PlannedExam) => {
+    setChosenId(exam.id)
+    form.change(passedFields(exam))
+    form.focus.moveTo(exam.graded ? 'grade' : 'resultKind')
+  })
 
   const save = (afterwards: (details: ExamDetails) => void) =>
     form.submit(async (details) => {
@@ -28,11 +53,8 @@ export function useExamForm(original?: Exam) {
         original ? record.editExam(id, examChanges(original, details)) : record.addExam(id, details)
       )
       if (!saved) return
-      const { weightedMean } = statsOf(saved.result)
-      showToast(
-        'success',
-        weightedMean === null ? t('form.saved') : t('form.savedMean', { mean: decimalText(weightedMean) })
-      )
+      const mean = leadingMeanText(saved.result, useRecord.getState().plan)
+      showToast('success', t('form.saved', { name: details.name }), mean)
       afterwards(details)
     })
 
@@ -44,9 +66,9 @@ export function useExamForm(original?: Exam) {
     save(({ date, courseYear }) => {
       form.focus.moveTo('name')
       setPreviousId(id)
-      setId(newExamId())
+      setEntry(newEntry())
       form.restart(blankDraft(date, courseYear))
     })
 
-  return { form, id, finish, saveAndRestart }
+  return { form, id, finish, saveAndRestart, suggestions: { planned, replaced, onChoose: choose } }
 }

@@ -1,8 +1,8 @@
 import * as fc from 'fast-check'
 import { SEEDED } from '@/__tests__/support/arbitraries'
 import { bruteForce } from '@/__tests__/support/bruteForce'
-import { anExam, IDONEITA } from '@/__tests__/support/builders'
-import { anyExams, anyPlan, aPlan, aPlanned } from '@/__tests__/support/plans'
+import { anExam, aPlannedExam, IDONEITA } from '@/__tests__/support/builders'
+import { anyExams, anyPlan, aPlan } from '@/__tests__/support/plans'
 import { EMPTY_PLAN } from '../../plan'
 import { hundredthsText, statsOf } from '../../statistics'
 import { nearestHundredths } from '../exact'
@@ -72,7 +72,7 @@ test('dropping credits may take part of an exam', () => {
     rules: { lodeValue: 33, pointsPerLode: 0.5, dropUnit: 'credits', dropCount: 9 },
     thesisPoints: 4,
     goal: 105,
-    planned: [aPlanned({ credits: 9 }), aPlanned({ credits: 6 })]
+    planned: [aPlannedExam({ credits: 9 }), aPlannedExam({ credits: 6 })]
   })
   expect(figuresOf(exams, plan)).toMatchObject({ mean: 2744, start: 10113, withAll18: 94, needed: 2697 })
   expect(forecastOf(exams, plan).current.dropped).toMatchObject([{ exam: { id: exams[2].id }, credits: 9 }])
@@ -81,7 +81,7 @@ test('dropping credits may take part of an exam', () => {
 test('a low grade that is dropped whole does not hide the higher ones that fall short', () => {
   // Up to 20 the large exam is the dropped one. Above 20 it counts, and pulls the mean down.
   const exams = graded([20, 1], [30, 12])
-  const plan = aPlan({ rules: { dropCount: 1 }, goal: 105, planned: [aPlanned({ credits: 12 })] })
+  const plan = aPlan({ rules: { dropCount: 1 }, goal: 105, planned: [aPlannedExam({ credits: 12 })] })
   expect(figuresOf(exams, plan)).toMatchObject({ withAll18: 107, needed: 2700 })
 })
 
@@ -100,7 +100,7 @@ test('the total comes from the exact starting mark, and not from the one shown',
 })
 
 test('without a graded exam there is no figure', () => {
-  const plan = aPlan({ goal: 100, planned: [aPlanned({ graded: false })] })
+  const plan = aPlan({ goal: 100, planned: [aPlannedExam({ graded: false })] })
   expect(forecastOf([anExam(IDONEITA)], plan)).toEqual({
     current: null,
     final: null,

@@ -1,0 +1,101 @@
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Keyboard, StyleSheet, View } from 'react-native'
+import { Field } from '@/components/form/Field'
+import { FormInput } from '@/components/form/FormInput'
+import type { InputProps } from '@/components/form/Input'
+import { RadioField } from '@/components/form/RadioField'
+import { RadioGroup } from '@/components/form/RadioGroup'
+import { surfaces } from '@/components/layout/surfaces'
+import type { TypedRule } from '@/domain/graduation/rulesDraft'
+import { DROP_UNITS, MEAN_KINDS, ROUNDINGS } from '@/domain/plan'
+import { useTextWidth } from '@/theme'
+import type { RulesForm } from '../useRulesForm'
+
+type Props = { form: RulesForm }
+
+const KEYPADS: Partial<Record<TypedRule, InputProps>> = {
+  dropCount: { inputMode: 'numeric' },
+  lodeThreshold: { inputMode: 'numeric' },
+  // The decimal keypad has no minus.
+  offset: { keyboardType: 'numbers-and-punctuation' }
+}
+
+function NumberQuestion({ form, rule, children }: Props & { rule: TypedRule; children?: ReactNode }) {
+  const { t } = useTranslation()
+  const width = 30 + useTextWidth(70)
+  const input = { ...form.typed(rule), label: t(`rules.questions.${rule}`) }
+  return (
+    <Field {...input} hint={t(`rules.examples.${rule}`)}>
+      <View style={surfaces.wrappingRow}>
+        <FormInput
+          {...input}
+          {...(KEYPADS[rule] ?? { inputMode: 'decimal' })}
+          onSubmitEditing={Keyboard.dismiss}
+          style={[styles.input, { width }]}
+        />
+        {children}
+      </View>
+    </Field>
+  )
+}
+
+export function CommonQuestions({ form }: Props) {
+  const { t } = useTranslation()
+  return (
+    <>
+      <RadioField
+        field="mean"
+        label={t('rules.questions.mean')}
+        hint={t('rules.examples.mean')}
+        values={MEAN_KINDS}
+        labelOf={(mean) => t(`rules.mean.${mean}`)}
+        selected={form.draft.mean}
+        onChoose={form.setter('mean')}
+      />
+      <NumberQuestion form={form} rule="lodeValue" />
+      <NumberQuestion form={form} rule="dropCount">
+        <RadioGroup
+          label={t('rules.questions.dropUnit')}
+          choices={DROP_UNITS.map((value) => ({
+            value,
+            label: t(`rules.dropUnit.${value}`),
+            testID: `dropUnit-${value}`
+          }))}
+          selected={form.draft.dropUnit}
+          onChoose={form.setter('dropUnit')}
+          style={styles.units}
+        />
+      </NumberQuestion>
+      <NumberQuestion form={form} rule="pointsPerLode" />
+      <NumberQuestion form={form} rule="lodePointsCap" />
+    </>
+  )
+}
+
+export const RARE_RULES = ['multiplier', 'offset', 'rounding', 'lodeThreshold']
+
+export function RareQuestions({ form }: Props) {
+  const { t } = useTranslation()
+  return (
+    <>
+      <NumberQuestion form={form} rule="multiplier" />
+      <NumberQuestion form={form} rule="offset" />
+      <RadioField
+        field="rounding"
+        label={t('rules.questions.rounding')}
+        hint={t('rules.examples.rounding')}
+        values={ROUNDINGS}
+        labelOf={(rounding) => t(`rules.rounding.${rounding}`)}
+        selected={form.draft.rounding}
+        onChoose={form.setter('rounding')}
+      />
+      <NumberQuestion form={form} rule="lodeThreshold" />
+    </>
+  )
+}
+
+const styles = StyleSheet.create({
+  input: { textAlign: 'center' },
+  units: { flexGrow: 1, maxWidth: '100%' }
+})

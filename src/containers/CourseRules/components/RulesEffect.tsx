@@ -1,0 +1,29 @@
+import { useTranslation } from 'react-i18next'
+import { forecastOf } from '@/domain/graduation/forecast'
+import { type RulesDraft, validateRules } from '@/domain/graduation/rulesDraft'
+import { figureText } from '@/languages/graduationText'
+import { useForecast } from '../../Graduation/hooks/useForecast'
+import { ChangePanel } from '../../shared/StatChange'
+
+/** The starting mark by the stored rules and by those in the form. */
+export function RulesEffect({ draft }: { draft: RulesDraft }) {
+  const { t } = useTranslation()
+  const { exams, plan, forecast } = useForecast()
+  if (!forecast.current)
+    return <ChangePanel testID="rules-effect" changes={[]} remark={t('rules.noGrades')} />
+
+  const rules = validateRules(draft).value
+  const after = rules && forecastOf(exams, { ...plan, rules, planned: [] }).current
+  const change = {
+    label: t('graduation.start'),
+    before: figureText(forecast.current.start),
+    after: figureText(after?.start)
+  }
+  return (
+    <ChangePanel
+      testID="rules-effect"
+      changes={[change]}
+      remark={rules ? undefined : t('rules.incomplete')}
+    />
+  )
+}

@@ -1,0 +1,65 @@
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { AppText } from '@/components/basics/AppText'
+import { Button } from '@/components/basics/Button'
+import { FormBody } from '@/components/form/FormBody'
+import { ActionBar } from '@/components/layout/ActionBar'
+import { LeaveConfirmation } from '@/components/overlays/LeaveConfirmation'
+import { ownRules } from '@/domain/plan'
+import { useLeaveGuard } from '@/hooks/useLeaveGuard'
+import { useRecord } from '@/store/record'
+import { CommonQuestions, RARE_RULES, RareQuestions } from './components/RuleQuestions'
+import { RulesEffect } from './components/RulesEffect'
+import { useRulesForm } from './useRulesForm'
+
+const usesRareRules = () =>
+  ownRules(useRecord.getState().plan.rules).some((rule) => RARE_RULES.includes(rule))
+
+export function CourseRulesForm({ onSaved }: { onSaved: () => void }) {
+  const { t } = useTranslation()
+  const { form, save, reset } = useRulesForm()
+  const guard = useLeaveGuard(form.dirty)
+  // They never fold up again, where a value or its error could go unseen.
+  const [unfolded, setUnfolded] = useState(usesRareRules)
+
+  return (
+    <>
+      <FormBody focus={form.focus}>
+        <AppText color="textSecondary">{t('rules.intro')}</AppText>
+        <CommonQuestions form={form} />
+        {unfolded ? (
+          <RareQuestions form={form} />
+        ) : (
+          <Button
+            testID="more-rules"
+            look="tinted"
+            icon="chevron-down"
+            label={t('rules.more')}
+            preventDoubleTap
+            onPress={() => setUnfolded(true)}
+          />
+        )}
+        <Button testID="reset-rules" look="bare" label={t('rules.reset')} onPress={reset} />
+      </FormBody>
+      <ActionBar>
+        <View style={styles.effect}>
+          <RulesEffect draft={form.draft} />
+        </View>
+        <Button
+          testID="save-rules"
+          label={t('common.save')}
+          preventDoubleTap
+          onPress={() => save(() => guard.bypass(onSaved))}
+          style={styles.save}
+        />
+      </ActionBar>
+      <LeaveConfirmation {...guard} />
+    </>
+  )
+}
+
+const styles = StyleSheet.create({
+  effect: { flexGrow: 3, flexShrink: 1, flexBasis: 160 },
+  save: { flexGrow: 1 }
+})

@@ -1,0 +1,48 @@
+import { useState } from 'react'
+import { type RulesDraft, rulesDraftOf, validateRules } from '@/domain/graduation/rulesDraft'
+import { DECIMAL_PLACES, DROP_RANGES, RULE_RANGES, STANDARD_RULES } from '@/domain/plan'
+import type { ErrorCode } from '@/domain/validation'
+import { useDraftForm } from '@/hooks/useDraftForm'
+import { typedText } from '@/languages/figures'
+import { i18n } from '@/languages/i18n'
+import { record, useRecord } from '@/store/record'
+import { withErrorToast } from '../shared/withErrorToast'
+
+function errorText(field: keyof RulesDraft, code: ErrorCode, draft: RulesDraft): string {
+  const { t } = i18n
+  switch (field) {
+    case 'mean':
+    case 'dropUnit':
+    case 'rounding':
+      return t('form.errors.choice')
+    case 'dropCount':
+      return code === 'contradictory'
+        ? t('rules.errors.credits')
+        : t('rules.errors.whole', DROP_RANGES[draft.dropUnit])
+    case 'lodeThreshold':
+      return t('rules.errors.whole', RULE_RANGES[field])
+    default:
+      return code === 'tooLong'
+        ? t('rules.errors.places', { places: DECIMAL_PLACES[field === 'multiplier' ? field : 'usual'] })
+        : t('rules.errors.decimal', RULE_RANGES[field])
+  }
+}
+
+export function useRulesForm() {
+  const [initial] = useState(() => rulesDraftOf(useRecord.getState().plan.rules, typedText))
+  const form = useDraftForm({
+    initial,
+    validate: validateRules,
+    errorText: (field, code): string => errorText(field, code, form.draft)
+  })
+
+  const save = (afterwards: () => void) =>
+    form.submit(async (rules) => {
+      const change = record.updatePlan((plan) => ({ ...plan, rules: { ...plan.rules, ...rules } }))
+      if (await withErrorToast(change, i18n.t('rules.saved'))) afterwards()
+    })
+
+  return { form, save, reset: () => form.change(rulesDraftOf(STANDARD_RULES, typedText)) }
+}
+
+export type RulesForm = ReturnType<typeof useRulesForm>['form']

@@ -1,0 +1,91 @@
+import { memo } from 'react'
+import { useTranslation } from 'react-i18next'
+import { ScrollView, StyleSheet, View } from 'react-native'
+import { AppText } from '@/components/basics/AppText'
+import { Icon } from '@/components/basics/Icon'
+import { Tappable } from '@/components/basics/Tappable'
+import { surfaces } from '@/components/layout/surfaces'
+import { searchByName } from '@/domain/examMatching'
+import type { PlannedExam } from '@/domain/plan'
+import { amountText } from '@/languages/graduationText'
+import { colors, radii, sizes, space, useTextScale } from '@/theme'
+
+const MAX_SUGGESTIONS = 4
+
+type Choose = { onChoose: (exam: PlannedExam) => void }
+
+type Props = Choose & {
+  planned: readonly PlannedExam[]
+  /** The planned exam whose place the new one takes. */
+  replaced?: PlannedExam
+  name: string
+  /** Whether the form still needs credits, which a suggestion would fill in. */
+  needsCredits: boolean
+}
+
+/** One row whose height never changes, so that nothing below it moves. Without a plan there is none. */
+export const PlannedSuggestions = memo(function PlannedSuggestions(props: Props) {
+  const { planned, replaced, name, needsCredits, onChoose } = props
+  const { t } = useTranslation()
+  const height = Math.max(sizes.touch, 36 * useTextScale())
+  if (planned.length === 0) return null
+  const matches = replaced && !needsCredits ? [] : searchByName(planned, name).slice(0, MAX_SUGGESTIONS)
+
+  return (
+    <View testID="suggestions" role="group" aria-label={t('planned.title')} style={[styles.row, { height }]}>
+      {matches.length > 0 ? (
+        <ScrollView
+          horizontal
+          keyboardShouldPersistTaps="always"
+          showsHorizontalScrollIndicator={false}
+          contentContainerStyle={styles.chips}
+        >
+          {matches.map((exam) => (
+            <Suggestion key={exam.id} exam={exam} onChoose={onChoose} />
+          ))}
+        </ScrollView>
+      ) : (
+        <>
+          <Icon
+            name={replaced ? 'checkmark-circle' : 'school-outline'}
+            color={replaced ? 'success' : 'outline'}
+            size={18}
+          />
+          <AppText font="meta" color="textSecondary" style={surfaces.fill}>
+            {t(replaced ? 'graduation.preview.fromPlan' : 'graduation.preview.noSuggestion')}
+          </AppText>
+        </>
+      )}
+    </View>
+  )
+})
+
+const Suggestion = memo(function Suggestion({ exam, onChoose }: Choose & { exam: PlannedExam }) {
+  return (
+    <Tappable testID="suggestion" preventDoubleTap onPress={() => onChoose(exam)} style={styles.chip}>
+      <AppText font="label" color="primary" numberOfLines={1}>
+        {exam.name}
+      </AppText>
+      <AppText font="meta" color="textSecondary">
+        {amountText('credits', exam.credits)}
+      </AppText>
+    </Tappable>
+  )
+})
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.small,
+    marginVertical: -space.tight
+  },
+  chips: { gap: space.small },
+  chip: {
+    maxWidth: 260,
+    justifyContent: 'center',
+    paddingHorizontal: space.medium,
+    borderRadius: radii.input,
+    backgroundColor: colors.tint
+  }
+})

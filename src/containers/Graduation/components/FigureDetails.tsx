@@ -1,0 +1,52 @@
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { AppText } from '@/components/basics/AppText'
+import { colors, radii, space } from '@/theme'
+import { WorkingDialog } from '../../shared/WorkingDialog'
+import { type FigureName, figureOf } from '../figures'
+import { useForecast } from '../hooks/useForecast'
+import { workingOf } from '../workingSteps'
+
+/** Shows how a graduation figure was worked out. */
+export function FigureDetails({ name, onClose }: { name: FigureName; onClose: () => void }) {
+  const { t } = useTranslation()
+  const { exams, plan, forecast } = useForecast()
+  const figure = figureOf(name, forecast, plan)
+  const nameOf = (id: string) => [...plan.planned, ...exams].find((exam) => exam.id === id)?.name
+  const working = figure.mark && workingOf(figure, figure.mark, plan, nameOf)
+
+  return (
+    <WorkingDialog title={working ? `${figure.label}: ${figure.text}` : figure.label} onClose={onClose}>
+      <AppText color="textSecondary">{working?.intro ?? t('working.noGrades')}</AppText>
+      {working && (
+        <View testID="working" style={styles.steps}>
+          {working.steps.map(({ label, lines }) => (
+            <View key={label} style={styles.step}>
+              <AppText font="meta" color="textSecondary">
+                {label}
+              </AppText>
+              <AppText font="control" color="primary">
+                {lines.join('\n')}
+              </AppText>
+            </View>
+          ))}
+        </View>
+      )}
+      {!!working?.note && (
+        <AppText font="meta" color="textSecondary">
+          {working.note}
+        </AppText>
+      )}
+    </WorkingDialog>
+  )
+}
+
+const styles = StyleSheet.create({
+  steps: {
+    gap: space.medium,
+    padding: space.medium,
+    borderRadius: radii.button,
+    backgroundColor: colors.tint
+  },
+  step: { gap: 2 }
+})

@@ -1,0 +1,87 @@
+import { useTranslation } from 'react-i18next'
+import { Keyboard, StyleSheet, View } from 'react-native'
+import { AppText } from '@/components/basics/AppText'
+import { Button } from '@/components/basics/Button'
+import { SectionTitle } from '@/components/basics/SectionTitle'
+import { Field } from '@/components/form/Field'
+import { InputField } from '@/components/form/InputField'
+import { RadioGroup } from '@/components/form/RadioGroup'
+import { RangeInput } from '@/components/form/RangeInput'
+import { surfaces } from '@/components/layout/surfaces'
+import { LeaveConfirmation } from '@/components/overlays/LeaveConfirmation'
+import { GOAL_RANGE } from '@/domain/plan'
+import { useLeaveGuard } from '@/hooks/useLeaveGuard'
+import { pointsText } from '@/languages/graduationText'
+import { colors, radii, space, useTextWidth } from '@/theme'
+import { useForecast } from '../hooks/useForecast'
+import { usePointsField } from '../hooks/usePointsField'
+import { type ExplainProps, FigureButton } from './FigureButton'
+
+const COMMON_GOALS = [100, 105, 110, 'lode'] as const
+
+export function GoalCard({ onExplain }: ExplainProps) {
+  const { t } = useTranslation()
+  const { forecast } = useForecast()
+  const flexBasis = useTextWidth(100)
+  const goal = usePointsField('goal')
+  const points = [usePointsField('thesisPoints'), usePointsField('bonusPoints')]
+  const fields = [goal, ...points]
+  const guard = useLeaveGuard(fields.some(({ unsaved }) => unsaved))
+  const mentionsLode = goal.stored === 'lode' || (forecast.open?.withAllLode ?? forecast.final)?.lodePossible
+
+  return (
+    <View style={[surfaces.card, styles.card]}>
+      <SectionTitle>{t('graduation.goalTitle')}</SectionTitle>
+      <Field {...goal.input}>
+        <View style={[surfaces.wrappingRow, styles.goals]}>
+          <RangeInput {...goal.input} range={GOAL_RANGE} onSubmitEditing={Keyboard.dismiss} />
+          <RadioGroup
+            label={goal.input.label}
+            choices={COMMON_GOALS.map((value) => ({
+              value,
+              label: pointsText(value),
+              spoken: value === 'lode' ? t('graduation.lodeGoal') : undefined,
+              testID: `goal-${value}`
+            }))}
+            selected={goal.unsaved ? null : goal.stored}
+            onChoose={goal.commit}
+            style={styles.commonGoals}
+          />
+        </View>
+      </Field>
+      <View style={surfaces.wrappingRow}>
+        {points.map(({ input }) => (
+          <View key={input.field} style={[styles.points, { flexBasis }]}>
+            <InputField {...input} inputMode="decimal" placeholder="0" onSubmitEditing={Keyboard.dismiss} />
+          </View>
+        ))}
+      </View>
+      <AppText font="meta" color="textSecondary">
+        {t('graduation.pointsHint')}
+      </AppText>
+      {fields.some(({ retry }) => retry) && (
+        <Button
+          testID="retry-points"
+          look="tinted"
+          label={t('graduation.errors.retry')}
+          onPress={() => fields.forEach(({ retry }) => retry?.())}
+        />
+      )}
+      {forecast.needed && <FigureButton name="needed" onExplain={onExplain} style={styles.needed} />}
+      {mentionsLode && (
+        <AppText testID="lode-note" font="meta" color="textSecondary">
+          {t('graduation.commission')}
+        </AppText>
+      )}
+      <LeaveConfirmation {...guard} />
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  card: { gap: space.medium },
+  goals: { gap: space.choices },
+  commonGoals: { flexGrow: 1, maxWidth: '100%' },
+  points: { flexGrow: 1, flexShrink: 1 },
+  needed: { padding: space.medium, borderRadius: radii.button, backgroundColor: colors.tint }
+})

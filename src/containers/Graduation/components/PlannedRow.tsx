@@ -1,0 +1,109 @@
+import { memo, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { AppText } from '@/components/basics/AppText'
+import { Button } from '@/components/basics/Button'
+import { Icon } from '@/components/basics/Icon'
+import { IconButton } from '@/components/basics/IconButton'
+import { Tappable } from '@/components/basics/Tappable'
+import { surfaces } from '@/components/layout/surfaces'
+import type { PlannedExam } from '@/domain/plan'
+import { amountText } from '@/languages/graduationText'
+import { space } from '@/theme'
+import { expectationText, ExpectedGrade } from '../../PlannedExam/ExpectedGrade'
+import { deletePlanned, editPlanned } from '../../PlannedExam/plannedActions'
+import { useForecast } from '../hooks/useForecast'
+import { leadSentence } from '../leadSentence'
+
+export type RowActions = { onEdit: (id: string) => void; onPassed: (id: string) => void }
+
+export const PlannedRow = memo(function PlannedRow({
+  exam,
+  onEdit,
+  onPassed
+}: RowActions & { exam: PlannedExam }) {
+  const { t } = useTranslation()
+  const [trying, setTrying] = useState(false)
+  const { id, name, graded, grade, lode } = exam
+  const gradeLabel = graded && grade === null ? t('planned.tryGrade') : expectationText(exam)
+
+  return (
+    <View testID="planned-row" style={[surfaces.card, styles.row]}>
+      <View style={styles.line}>
+        <Tappable
+          testID="edit-planned"
+          accessibilityHint={t('planned.editHint')}
+          preventDoubleTap
+          onPress={() => onEdit(id)}
+          style={[surfaces.fill, styles.line]}
+        >
+          <View style={surfaces.fill}>
+            <AppText font="rowTitle">{name}</AppText>
+            <AppText font="meta" color="textSecondary">
+              {amountText('credits', exam.credits)}
+            </AppText>
+          </View>
+          <Icon name="create-outline" color="textSecondary" size={20} />
+        </Tappable>
+        <IconButton
+          testID="row-delete-planned"
+          label={t('planned.delete', { name })}
+          icon="trash-outline"
+          color="textSecondary"
+          size={20}
+          preventDoubleTap
+          onPress={() => deletePlanned(id)}
+        />
+      </View>
+      <View style={[surfaces.wrappingRow, styles.actions]}>
+        <Button
+          testID="try-grade"
+          look="tinted"
+          icon={trying ? 'chevron-up' : 'chevron-down'}
+          label={gradeLabel}
+          aria-label={`${gradeLabel}: ${name}`}
+          aria-expanded={trying}
+          onPress={() => setTrying(!trying)}
+          style={styles.action}
+        />
+        <Button
+          testID="planned-passed"
+          look="bare"
+          label={t('planned.passed')}
+          aria-label={`${t('planned.passed')}: ${name}`}
+          preventDoubleTap
+          onPress={() => onPassed(id)}
+          style={styles.action}
+        />
+      </View>
+      {trying && (
+        <>
+          <ExpectedGrade
+            graded={graded}
+            grade={grade}
+            lode={lode}
+            onChoose={(chosen) => editPlanned(id, chosen)}
+          />
+          <Outcome />
+        </>
+      )}
+    </View>
+  )
+})
+
+/** Repeats the page's first sentence, which has scrolled out of sight. */
+function Outcome() {
+  const { plan, forecast } = useForecast()
+  return (
+    <AppText testID="tried-outcome" font="control" color="primary">
+      {leadSentence(forecast, plan)}
+    </AppText>
+  )
+}
+
+const styles = StyleSheet.create({
+  row: { gap: space.small, padding: space.medium, paddingTop: space.small },
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.small },
+  actions: { gap: space.tight },
+  action: { flexGrow: 1, minWidth: '45%', paddingHorizontal: space.small }
+})

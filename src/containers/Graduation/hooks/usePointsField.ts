@@ -1,0 +1,82 @@
+import { useEffect, useState } from 'react'
+import { readPoints } from '@/domain/graduation/points'
+import { GOAL_RANGE, type PlanPoints, POINTS_RANGE } from '@/domain/plan'
+import { clearToast } from '@/hooks/useToast'
+import { pointsText } from '@/languages/graduationText'
+import { i18n } from '@/languages/i18n'
+import { record, useRecord } from '@/store/record'
+import { withErrorToast } from '../../shared/withErrorToast'
+
+/** Long enough that "10" is no error on its way to "105". */
+const ERROR_DELAY_MS = 700
+
+type Value = PlanPoints[keyof PlanPoints]
+
+/** `earlier` is what was stored before the student began to type this text. */
+type Edit = { text: string; earlier: Value }
+
+const errorText = (field: keyof PlanPoints) =>
+  field === 'goal'
+    ? i18n.t('graduation.errors.goal', GOAL_RANGE)
+    : i18n.t('graduation.errors.points', POINTS_RANGE)
+
+/** A field that saves each valid text as it is typed. Text that is not what is stored says so. */
+export function usePointsField(field: keyof PlanPoints) {
+  const stored = useRecord((state) => state.plan[field])
+  const [edit, setEdit] = useState<Edit | null>(null)
+  const [pausedOn, setPausedOn] = useState<Edit | null>(null)
+  const [writes, setWrites] = useState(0)
+  const typed = edit ? readPoints(field, edit.text) : stored
+  const unsaved = typed !== stored && writes === 0
+
+  useEffect(() => {
+    if (!edit) return
+    const timer = setTimeout(() => setPausedOn(edit), ERROR_DELAY_MS)
+    return () => clearTimeout(timer)
+  }, [edit])
+
+  async function save(value: Value) {
+    if (value === stored && writes === 0) return true
+    setWrites((count) => count + 1)
+    const saved = await withErrorToast(record.updatePlan((plan) => ({ ...plan, [field]: value })))
+    setWrites((count) => count - 1)
+    return saved !== null
+  }
+
+  function type(text: string) {
+    const goesOn = edit && (text.startsWith(edit.text) || edit.text.startsWith(text) || typed === undefined)
+    const next = { text, earlier: goesOn ? edit.earlier : (typed ?? null) }
+    const value = readPoints(field, text)
+    clearToast()
+    setEdit(next)
+    // "16" is out of range, so the 1 that was saved on the way to it must not stay.
+    void save(value === undefined ? next.earlier : value)
+  }
+
+  /** Saves the value and goes back to showing what is stored. */
+  async function commit(value: Value) {
+    if (await save(value)) setEdit((latest) => (latest === edit ? null : latest))
+  }
+
+  const finish = () => void (edit && typed !== undefined && commit(typed))
+  const showsError = unsaved && pausedOn === edit
+  return {
+    stored,
+    unsaved,
+    commit,
+    /** Set after a write has failed. */
+    retry: showsError && typed !== undefined ? finish : undefined,
+    input: {
+      field,
+      label: i18n.t(`graduation.${field}`),
+      value: edit?.text ?? (stored === 0 ? '' : pointsText(stored)),
+      error: showsError
+        ? typed === undefined
+          ? errorText(field)
+          : i18n.t('graduation.errors.unsaved')
+        : undefined,
+      onChangeText: type,
+      onBlur: finish
+    }
+  }
+}

@@ -1,0 +1,89 @@
+import { useTranslation } from 'react-i18next'
+import { Keyboard } from 'react-native'
+import { Button } from '@/components/basics/Button'
+import { IconButton } from '@/components/basics/IconButton'
+import { Field } from '@/components/form/Field'
+import { FormBody } from '@/components/form/FormBody'
+import { InputField } from '@/components/form/InputField'
+import { ActionBar } from '@/components/layout/ActionBar'
+import { surfaces } from '@/components/layout/surfaces'
+import { TitleBar } from '@/components/layout/TitleBar'
+import { LeaveConfirmation } from '@/components/overlays/LeaveConfirmation'
+import type { PlannedExam } from '@/domain/plan'
+import { useLeaveGuard } from '@/hooks/useLeaveGuard'
+import { CreditsField } from '../ExamForm/components/CreditsField'
+import { ExpectedGrade } from './ExpectedGrade'
+import { deletePlanned } from './plannedActions'
+import { usePlannedForm } from './usePlannedForm'
+
+type Props = {
+  /** The planned exam to edit, as it was when the form opened. Absent for a new one. */
+  original?: PlannedExam
+  onBack: () => void
+}
+
+export function PlannedExamForm({ original, onBack }: Props) {
+  const { t } = useTranslation()
+  const { form, finish, saveAndRestart } = usePlannedForm(original)
+  const guard = useLeaveGuard(form.dirty)
+  const { graded, grade, lode } = form.draft
+  const leave = () => guard.bypass(onBack)
+
+  const deleteButton = original && (
+    <IconButton
+      testID="delete-planned"
+      label={t('planned.delete', { name: original.name })}
+      icon="trash-outline"
+      color="error"
+      preventDoubleTap
+      onPress={async () => (await deletePlanned(original.id)) && leave()}
+    />
+  )
+
+  return (
+    <>
+      <TitleBar
+        title={t(original ? 'planned.editTitle' : 'planned.newTitle')}
+        onBack={onBack}
+        action={deleteButton}
+      />
+      <FormBody focus={form.focus}>
+        <InputField
+          {...form.typed('name')}
+          label={t('form.name')}
+          placeholder={t('form.namePlaceholder')}
+          autoFocus={!original}
+          autoCapitalize="sentences"
+          next="credits"
+        />
+        <CreditsField
+          {...form.typed('credits')}
+          onSubmitEditing={Keyboard.dismiss}
+          onChoose={(credits) => form.change({ credits: String(credits) })}
+        />
+        <Field field="expected" label={t('planned.expected')} hint={t('planned.expectedHint')}>
+          <ExpectedGrade graded={graded} grade={grade} lode={lode} onChoose={form.change} />
+        </Field>
+        {!original && (
+          <Button
+            testID="save-planned-and-add"
+            look="tinted"
+            label={t('form.saveAndAdd')}
+            preventDoubleTap
+            onPress={saveAndRestart}
+          />
+        )}
+      </FormBody>
+      <ActionBar>
+        <Button
+          testID="save-planned"
+          label={t('common.save')}
+          preventDoubleTap
+          onPress={() => finish(leave)}
+          style={surfaces.growing}
+        />
+      </ActionBar>
+      <LeaveConfirmation {...guard} />
+    </>
+  )
+}

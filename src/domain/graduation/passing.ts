@@ -1,0 +1,21 @@
+import type { ExamDraft } from '../examDraft'
+import { nameKey } from '../examMatching'
+import { memoize } from '../memoize'
+import type { PlannedExam } from '../plan'
+
+/** What a planned exam fills in on being passed. Its expected grade is a guess, so the real one is asked for. */
+export const passedFields = ({ name, credits, graded }: PlannedExam): Partial<ExamDraft> => ({
+  name,
+  credits: String(credits),
+  ...(!graded && { resultKind: 'idoneita' })
+})
+
+const keyOf = memoize(({ name }: PlannedExam) => nameKey(name))
+
+/** The planned exam whose place a new exam of this name takes: among several, the one that was chosen. */
+export function plannedNamesake(planned: readonly PlannedExam[], name: string, chosenId?: string) {
+  if (planned.length === 0) return undefined
+  const key = nameKey(name)
+  const namesakes = planned.filter((exam) => keyOf(exam) === key)
+  return namesakes.find(({ id }) => id === chosenId) ?? namesakes[0]
+}

@@ -1,0 +1,25 @@
+import { type Exact, nearestHundredths } from '@/domain/graduation/exact'
+import type { Forecast, Needed } from '@/domain/graduation/forecast'
+import type { Mark } from '@/domain/graduation/mark'
+import { GOAL_RANGE, type PlanPoints } from '@/domain/plan'
+import { decimalText, NO_VALUE, typedText } from './figures'
+import { i18n } from './i18n'
+
+export const figureText = (value: Exact | undefined) => decimalText(value ? nearestHundredths(value) : null)
+
+/** A goal or a number of points, as its field shows it. */
+export const pointsText = (value: PlanPoints['goal']) =>
+  value === 'lode' ? `${GOAL_RANGE.max}L` : typedText(value)
+
+export function neededText(needed: Needed | null) {
+  if (!needed) return NO_VALUE
+  return needed.average === null ? i18n.t('graduation.outOfReach') : decimalText(needed.average)
+}
+
+export const finalText = (mark: Mark | null) => (mark ? String(mark.final) : NO_VALUE)
+
+/** The final mark or, while exams are open, the marks with 18 and with 30L in all of them. */
+export const finalRangeText = ({ final, open }: Forecast) =>
+  open ? [...new Set([open.withAll18.final, open.withAllLode.final])].join('–') : finalText(final)
+
+export const amountText = (unit: 'exams' | 'credits', count: number) => i18n.t(`common.${unit}`, { count })
