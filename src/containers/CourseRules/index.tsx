@@ -9,6 +9,7 @@ import { LeaveConfirmation } from '@/components/overlays/LeaveConfirmation'
 import { ownRules } from '@/domain/plan'
 import { useLeaveGuard } from '@/hooks/useLeaveGuard'
 import { useRecord } from '@/store/record'
+import { colors } from '@/theme'
 import { CommonQuestions, RARE_RULES, RareQuestions } from './components/RuleQuestions'
 import { RulesEffect } from './components/RulesEffect'
 import { useRulesForm } from './useRulesForm'
@@ -24,7 +25,7 @@ export function CourseRulesForm({ onSaved }: { onSaved: () => void }) {
   const [unfolded, setUnfolded] = useState(usesRareRules)
 
   return (
-    <>
+    <View style={styles.page}>
       <FormBody focus={form.focus}>
         <AppText color="textSecondary">{t('rules.intro')}</AppText>
         <CommonQuestions form={form} />
@@ -55,11 +56,12 @@ export function CourseRulesForm({ onSaved }: { onSaved: () => void }) {
         />
       </ActionBar>
       <LeaveConfirmation {...guard} />
-    </>
+    </View>
   )
 }
 
 const styles = StyleSheet.create({
+  page: { flex: 1, backgroundColor: colors.page },
   effect: { flexGrow: 3, flexShrink: 1, flexBasis: 160 },
   save: { flexGrow: 1 }
 })

@@ -6,13 +6,22 @@ import { amountText, figureText, finalRangeText, neededText, pointsText } from '
 import { i18n } from '@/languages/i18n'
 import { storedForecast } from './hooks/useForecast'
 
-function droppedRemark({ current }: Forecast, examId: string) {
-  const dropped = current?.dropped.find(({ exam }) => exam.id === examId)
+const droppedOf = ({ current }: Forecast, id: string) => current?.dropped.find(({ exam }) => exam.id === id)
+
+function droppedRemark(before: Forecast, after: Forecast, examId: string) {
+  const { t } = i18n
+  const dropped = droppedOf(after, examId)
   if (!dropped) return undefined
   const { credits: part, exam } = dropped
-  return part === exam.credits
-    ? i18n.t('graduation.preview.dropped')
-    : i18n.t('graduation.preview.partlyDropped', { part, credits: amountText('credits', exam.credits) })
+  const remark =
+    part === exam.credits
+      ? t('graduation.preview.dropped')
+      : t('graduation.preview.partlyDropped', { part, credits: amountText('credits', exam.credits) })
+  // Otherwise the student would not see why a dropped grade lowers the mark.
+  const displaces = before.current?.dropped.some(
+    (other) => other.exam.id !== examId && (droppedOf(after, other.exam.id)?.credits ?? 0) < other.credits
+  )
+  return displaces ? `${remark} ${t('graduation.preview.countsAgain')}` : remark
 }
 
 /** Should I refuse this grade? What the graduation figures would be if `exams` became `changed`. */
@@ -40,6 +49,6 @@ export function gradeEffect(
           )
         : change(t('graduation.final'), finalRangeText)
     ],
-    remark: droppedRemark(after, examId)
+    remark: droppedRemark(before, after, examId)
   }
 }

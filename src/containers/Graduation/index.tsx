@@ -11,16 +11,19 @@ import { GoalCard } from './components/GoalCard'
 import { type PlannedActions, PlannedExams } from './components/PlannedExams'
 import { RulesCard } from './components/RulesCard'
 import type { FigureName } from './figures'
+import { useCredits } from './hooks/useCredits'
 
 export function Graduation({ onOpenRules, ...actions }: PlannedActions & { onOpenRules: () => void }) {
   const { t } = useTranslation()
   const [focus] = useState(() => new FieldFocus())
   const [explained, setExplained] = useState<FigureName | null>(null)
+  const gap = useCredits()?.gap ?? 0
   return (
     <View style={styles.page}>
       <FormBody focus={focus}>
         <ForecastHero onExplain={setExplained} />
         <AppText font="meta" color="textSecondary" centred>
+          {gap > 0 && `${t('graduation.uncovered', { count: gap })}\n`}
           {t('home.tapHint')}
         </AppText>
         <RulesCard onOpen={onOpenRules} />

@@ -43,7 +43,7 @@ export function ChangePanel({ testID, changes, remark }: PanelProps) {
             before: spokenFigure(before),
             after: spokenFigure(after)
           })}
-          style={[styles.part, styles.figure]}
+          style={styles.figure}
         >
           <AppText font="meta" color="textSecondary">
             {label}
@@ -57,7 +57,7 @@ export function ChangePanel({ testID, changes, remark }: PanelProps) {
         </View>
       ))}
       {remark && (
-        <AppText font="meta" color="textSecondary" style={styles.part}>
+        <AppText font="meta" color="textSecondary" style={styles.remark}>
           {remark}
         </AppText>
       )}
@@ -76,7 +76,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.button,
     backgroundColor: colors.tint
   },
-  part: { flexGrow: 1, maxWidth: '100%' },
+  remark: { flexGrow: 1, maxWidth: '100%' },
   // Two to a row, in columns.
-  figure: { minWidth: '45%' }
+  figure: { minWidth: '47%', maxWidth: '100%' }
 })

@@ -7,7 +7,7 @@ import type { PlannedExam } from '../plan'
 export const passedFields = ({ name, credits, graded }: PlannedExam): Partial<ExamDraft> => ({
   name,
   credits: String(credits),
-  ...(!graded && { resultKind: 'idoneita' })
+  resultKind: graded ? 'grade' : 'idoneita'
 })
 
 const keyOf = memoize(({ name }: PlannedExam) => nameKey(name))

@@ -7,9 +7,11 @@ import type { InputProps } from '@/components/form/Input'
 import { RadioField } from '@/components/form/RadioField'
 import { RadioGroup } from '@/components/form/RadioGroup'
 import { surfaces } from '@/components/layout/surfaces'
+import { GRADE_RANGE } from '@/domain/exam'
 import type { TypedRule } from '@/domain/graduation/rulesDraft'
 import { DROP_UNITS, MEAN_KINDS, ROUNDINGS } from '@/domain/plan'
-import { useTextWidth } from '@/theme'
+import { DEGREE_SCALE } from '@/domain/statistics'
+import { space, useTextWidth } from '@/theme'
 import type { RulesForm } from '../useRulesForm'
 
 type Props = { form: RulesForm }
@@ -23,20 +25,28 @@ const KEYPADS: Partial<Record<TypedRule, InputProps>> = {
 
 function NumberQuestion({ form, rule, children }: Props & { rule: TypedRule; children?: ReactNode }) {
   const { t } = useTranslation()
-  const width = 30 + useTextWidth(70)
+  // What an empty field stands for.
+  const placeholders: Partial<Record<TypedRule, string>> = {
+    lodePointsCap: t('rules.noCap'),
+    multiplier: `${DEGREE_SCALE} ÷ ${GRADE_RANGE.max}`
+  }
+  const width = 28 + useTextWidth(68)
   const input = { ...form.typed(rule), label: t(`rules.questions.${rule}`) }
   return (
-    <Field {...input} hint={t(`rules.examples.${rule}`)}>
-      <View style={surfaces.wrappingRow}>
-        <FormInput
-          {...input}
-          {...(KEYPADS[rule] ?? { inputMode: 'decimal' })}
-          onSubmitEditing={Keyboard.dismiss}
-          style={[styles.input, { width }]}
-        />
-        {children}
-      </View>
-    </Field>
+    <View style={surfaces.card}>
+      <Field {...input} hint={t(`rules.examples.${rule}`)}>
+        <View style={surfaces.wrappingRow}>
+          <FormInput
+            {...input}
+            {...(KEYPADS[rule] ?? { inputMode: 'decimal' })}
+            placeholder={placeholders[rule]}
+            onSubmitEditing={Keyboard.dismiss}
+            style={[styles.input, { width }]}
+          />
+          {children}
+        </View>
+      </Field>
+    </View>
   )
 }
 
@@ -44,15 +54,17 @@ export function CommonQuestions({ form }: Props) {
   const { t } = useTranslation()
   return (
     <>
-      <RadioField
-        field="mean"
-        label={t('rules.questions.mean')}
-        hint={t('rules.examples.mean')}
-        values={MEAN_KINDS}
-        labelOf={(mean) => t(`rules.mean.${mean}`)}
-        selected={form.draft.mean}
-        onChoose={form.setter('mean')}
-      />
+      <View style={surfaces.card}>
+        <RadioField
+          field="mean"
+          label={t('rules.questions.mean')}
+          hint={t('rules.examples.mean')}
+          values={MEAN_KINDS}
+          labelOf={(mean) => t(`rules.mean.${mean}`)}
+          selected={form.draft.mean}
+          onChoose={form.setter('mean')}
+        />
+      </View>
       <NumberQuestion form={form} rule="lodeValue" />
       <NumberQuestion form={form} rule="dropCount">
         <RadioGroup
@@ -81,21 +93,23 @@ export function RareQuestions({ form }: Props) {
     <>
       <NumberQuestion form={form} rule="multiplier" />
       <NumberQuestion form={form} rule="offset" />
-      <RadioField
-        field="rounding"
-        label={t('rules.questions.rounding')}
-        hint={t('rules.examples.rounding')}
-        values={ROUNDINGS}
-        labelOf={(rounding) => t(`rules.rounding.${rounding}`)}
-        selected={form.draft.rounding}
-        onChoose={form.setter('rounding')}
-      />
+      <View style={surfaces.card}>
+        <RadioField
+          field="rounding"
+          label={t('rules.questions.rounding')}
+          hint={t('rules.examples.rounding')}
+          values={ROUNDINGS}
+          labelOf={(rounding) => t(`rules.rounding.${rounding}`)}
+          selected={form.draft.rounding}
+          onChoose={form.setter('rounding')}
+        />
+      </View>
       <NumberQuestion form={form} rule="lodeThreshold" />
     </>
   )
 }
 
 const styles = StyleSheet.create({
-  input: { textAlign: 'center' },
+  input: { maxWidth: '100%', paddingHorizontal: space.tight, textAlign: 'center' },
   units: { flexGrow: 1, maxWidth: '100%' }
 })

@@ -42,6 +42,7 @@ export function useExamForm(original?: Exam, passed?: PlannedExam) {
   }, [passed, form.focus])
 
   const choose = useStableCallback((exam: PlannedExam) => {
+    setEntry({ ...entry, passed: undefined })
     setChosenId(exam.id)
     form.change(passedFields(exam))
     form.focus.moveTo(exam.graded ? 'grade' : 'resultKind')

@@ -4,23 +4,22 @@ import { AppText } from '@/components/basics/AppText'
 import { Button } from '@/components/basics/Button'
 import { RadioField } from '@/components/form/RadioField'
 import { surfaces } from '@/components/layout/surfaces'
-import { creditsOf, filledUpTo, FILLER_CREDITS } from '@/domain/graduation/plannedExams'
+import { filledUpTo, FILLER_CREDITS } from '@/domain/graduation/plannedExams'
 import { MAX_PLANNED } from '@/domain/plan'
-import { sumsOf } from '@/domain/statistics'
 import { newExamId, record, useRecord } from '@/store/record'
 import { space } from '@/theme'
 import { withErrorToast } from '../../shared/withErrorToast'
+import { useCredits } from '../hooks/useCredits'
 
 const COMMON_DEGREE_CREDITS = [120, 180, 300, 360]
 
 /** Compares the earned and planned credits with the degree's, and offers to fill what is missing. */
 export function CreditsGap() {
   const { t } = useTranslation()
-  const required = useRecord((state) => state.profile.requiredCredits)
-  const earned = useRecord((state) => sumsOf(state.exams).totalCredits)
-  const exams = useRecord((state) => state.plan.planned)
+  const credits = useCredits()
+  const hasRoom = useRecord((state) => state.plan.planned.length < MAX_PLANNED)
 
-  if (required === null) {
+  if (!credits) {
     return (
       <View style={surfaces.card}>
         <RadioField<number>
@@ -36,9 +35,8 @@ export function CreditsGap() {
     )
   }
 
-  const planned = creditsOf(exams)
-  const gap = required - earned - planned
-  const canFill = gap > 0 && exams.length < MAX_PLANNED
+  const { required, earned, planned, gap } = credits
+  const canFill = gap > 0 && hasRoom
   const naming = { newId: newExamId, nameOf: (number: number) => t('planned.fillerName', { number }) }
   const fill = () => withErrorToast(record.updatePlan((plan) => filledUpTo(plan, required - earned, naming)))
   const notes = [

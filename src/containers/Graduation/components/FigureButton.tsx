@@ -48,5 +48,5 @@ export function FigureButton({ name, onExplain, style }: Props) {
 }
 
 const styles = StyleSheet.create({
-  figure: { flexGrow: 1, minWidth: '45%', maxWidth: '100%', gap: 2 }
+  figure: { minWidth: '47%', maxWidth: '100%', gap: 2 }
 })

@@ -27,12 +27,11 @@ export function GoalCard({ onExplain }: ExplainProps) {
   const points = [usePointsField('thesisPoints'), usePointsField('bonusPoints')]
   const fields = [goal, ...points]
   const guard = useLeaveGuard(fields.some(({ unsaved }) => unsaved))
-  const mentionsLode = goal.stored === 'lode' || (forecast.open?.withAllLode ?? forecast.final)?.lodePossible
 
   return (
     <View style={[surfaces.card, styles.card]}>
       <SectionTitle>{t('graduation.goalTitle')}</SectionTitle>
-      <Field {...goal.input}>
+      <Field {...goal.input} hint={t('graduation.commission')}>
         <View style={[surfaces.wrappingRow, styles.goals]}>
           <RangeInput {...goal.input} range={GOAL_RANGE} onSubmitEditing={Keyboard.dismiss} />
           <RadioGroup
@@ -67,11 +66,15 @@ export function GoalCard({ onExplain }: ExplainProps) {
           onPress={() => fields.forEach(({ retry }) => retry?.())}
         />
       )}
-      {forecast.needed && <FigureButton name="needed" onExplain={onExplain} style={styles.needed} />}
-      {mentionsLode && (
-        <AppText testID="lode-note" font="meta" color="textSecondary">
-          {t('graduation.commission')}
-        </AppText>
+      {/* Both are as tall, so that trying a grade does not move the rows below. */}
+      {forecast.needed ? (
+        <FigureButton name="needed" onExplain={onExplain} style={styles.needed} />
+      ) : (
+        <View style={styles.needed}>
+          <AppText font="meta" color="textSecondary">
+            {t(goal.stored === null ? 'graduation.goalHint' : 'graduation.neededHint')}
+          </AppText>
+        </View>
       )}
       <LeaveConfirmation {...guard} />
     </View>
@@ -83,5 +86,12 @@ const styles = StyleSheet.create({
   goals: { gap: space.choices },
   commonGoals: { flexGrow: 1, maxWidth: '100%' },
   points: { flexGrow: 1, flexShrink: 1 },
-  needed: { padding: space.medium, borderRadius: radii.button, backgroundColor: colors.tint }
+  needed: {
+    minHeight: 68,
+    justifyContent: 'center',
+    paddingHorizontal: space.medium,
+    paddingVertical: space.small,
+    borderRadius: radii.button,
+    backgroundColor: colors.tint
+  }
 })

@@ -1,0 +1,135 @@
+import { aPlan } from '../src/__tests__/support/plans'
+import { expectFigures, openGraduation, workedExample } from './support/graduation'
+import { aPlannedExam, threeExams } from './support/samples'
+import { expect, test } from './support/test'
+
+const inRow = (student, name, testId) =>
+  student.id('planned-row').filter({ hasText: name }).getByTestId(testId)
+const plannedIds = async (student) => (await student.stored('plan:v1')).planned.map(({ id }) => id)
+
+test('a first-year student gets an answer in three taps', async ({ student }) => {
+  await openGraduation(student, { exams: threeExams() })
+  for (const id of ['goal-105', 'degreeCredits-180', 'fill-credits']) await student.tap(id)
+  await expectFigures(student, { lead: 'To graduate with 105 you need an average of 28.59 in 162 credits.' })
+  await expect(student.id('planned-row')).toHaveCount(27)
+  await expect(student.id('credits-gap')).toContainText('Set the thesis and any idoneità to “No grade”')
+  await expect(student.id('fill-credits')).toBeHidden()
+
+  await student.tap('clear-planned')
+  await student.tap('confirm-accept')
+  await expect(student.id('planned-row')).toHaveCount(0)
+  expect(await student.stored('plan:v1')).toEqual(aPlan({ goal: 105 }))
+})
+
+test('a planned exam is added, edited, deleted and brought back', async ({ student }) => {
+  await openGraduation(student, { exams: threeExams() })
+  await student.tap('add-planned')
+  await student.fill({ name: 'Reti', credits: 31 })
+  await student.tap('save-planned')
+  await expect(student.id('error-credits')).toBeVisible()
+  await student.fill({ credits: 15 })
+  await student.tap('save-planned-and-add')
+  await expect(student.id('field-name')).toHaveValue('')
+  await student.tap('save-planned')
+  await expectFigures(student, { withAll18: '84', withAllLode: '106' })
+
+  await student.tap('edit-planned')
+  await student.tap('expected-24')
+  await student.tap('save-planned')
+  await expectFigures(student, { final: '95' })
+
+  await student.tap('row-delete-planned')
+  await expectFigures(student, { final: '101' })
+  await student.page.getByRole('button', { name: 'Undo' }).click()
+  await expectFigures(student, { final: '95' })
+  await student.tap('go-back')
+  await student.expectStats({ takenCount: 3, totalCredits: 18 })
+})
+
+test('a grade is tried on the row, which stays under the finger', async ({ student }) => {
+  await openGraduation(student, workedExample())
+  await inRow(student, 'Reti', 'try-grade').click()
+  await student.tap('expected-30L')
+  await expect(student.id('tried-outcome')).toContainText('any pass will do')
+  const place = await student.id('expected-18').boundingBox()
+  await student.tap('expected-18')
+  await expect(student.id('tried-outcome')).toContainText('105 is out of reach')
+  expect(await student.id('expected-18').boundingBox()).toEqual(place)
+  await student.tap('expected-open')
+  await expectFigures(student, { needed: '26.97' })
+})
+
+test('“I passed it” moves the exam to the record, under any name', async ({ student }) => {
+  await openGraduation(student, workedExample())
+  await inRow(student, 'Reti', 'planned-passed').click()
+  await expect(student.id('field-credits')).toHaveValue('9')
+  await expect(student.id('field-grade')).toBeFocused()
+  await student.fill({ name: 'Reti logiche', grade: 28 })
+  await expect(student.id('exam-effect')).toContainText(/101.13 → 101.64.*26.97 → 25.41/)
+  await student.tap('save-exam')
+  await expectFigures(student, { start: '101.64', needed: '25.41' })
+  expect((await student.stored()).at(-1)).toMatchObject({ id: 'reti', name: 'Reti logiche', grade: 28 })
+  await expect.poll(() => plannedIds(student)).toEqual(['basi'])
+})
+
+test('typing a name suggests the planned exams, and moves nothing', async ({ student }) => {
+  await student.start({ ...workedExample(), tab: 'exams' })
+  await student.tap('add-exam')
+  await expect(student.id('suggestion')).toHaveCount(2)
+  const top = async () => (await student.id('field-credits').boundingBox()).y
+  const before = await top()
+  await student.fill({ name: 'Storia' })
+  await expect(student.id('suggestion')).toHaveCount(0)
+  expect(await top()).toBe(before)
+  await student.fill({ name: 'dati' })
+  await student.tap('suggestion')
+  await expect(student.id('field-name')).toHaveValue('Basi di dati')
+  expect(await top()).toBe(before)
+  await student.fill({ grade: 27 })
+  await student.tap('save-and-add')
+  await expect(student.id('suggestion')).toHaveText(/^Reti/)
+
+  // A planned name that is typed in full needs no tap.
+  await student.fill({ name: 'reti di calcolatori', credits: 9, grade: 24 })
+  await student.tap('save-exam')
+  await expect.poll(() => plannedIds(student)).toEqual([])
+  expect((await student.stored()).slice(4)).toMatchObject([{ id: 'basi', credits: 6 }, { id: 'reti' }])
+})
+
+test('an exam that is renamed after choosing a suggestion leaves the plan alone', async ({ student }) => {
+  await student.start({ ...workedExample(), tab: 'exams' })
+  await student.tap('add-exam')
+  await student.id('suggestion').first().click()
+  await student.fill({ name: 'Storia', grade: 27 })
+  await student.tap('save-exam')
+  await student.expectToast('Storia')
+  expect(await plannedIds(student)).toEqual(['reti', 'basi'])
+})
+
+test('the preview says when the rules would drop a grade', async ({ student }) => {
+  await student.start({ ...workedExample(), tab: 'exams' })
+  await student.tap('add-exam')
+  await student.fill({ credits: 12, grade: 18 })
+  await expect(student.id('exam-effect')).toContainText(/leave out 9 of its 12 credits.*would count again/)
+  await student.fill({ credits: 6 })
+  await expect(student.id('exam-effect')).toContainText('would leave this grade out')
+  await student.fill({ grade: 22 })
+  await expect(student.id('exam-effect')).toContainText('101.13 → 97.50')
+  await expect(student.id('exam-effect')).not.toContainText('leave')
+})
+
+test('without rules or a goal, the preview has no graduation figure', async ({ student }) => {
+  await student.start({ exams: threeExams(), plan: aPlan({ planned: [aPlannedExam()] }), tab: 'exams' })
+  await student.tap('add-exam')
+  await student.fill({ credits: 6, grade: 18 })
+  await expect(student.id('exam-effect')).toHaveText('Weighted mean27.60 → 24.86Weighted base101.20 → 91.14')
+})
+
+test('with an arithmetic mean, the preview and the toast lead with it', async ({ student }) => {
+  await student.start({ exams: threeExams(), plan: aPlan({ rules: { mean: 'arithmetic' } }), tab: 'exams' })
+  await student.tap('add-exam')
+  await student.fill({ name: 'Anatomia', credits: 12, grade: 21 })
+  await expect(student.id('exam-effect')).toContainText(/^Arithmetic mean27.00 → 25.00/)
+  await student.tap('save-exam')
+  await student.expectToast('Arithmetic mean: 25.00')
+})
