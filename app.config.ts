@@ -1,5 +1,5 @@
 import type { ExpoConfig } from 'expo/config'
-import { type ConfigPlugin, withInfoPlist } from 'expo/config-plugins'
+import { AndroidConfig, type ConfigPlugin, withAndroidStyles, withInfoPlist } from 'expo/config-plugins'
 
 const PURPLE = '#5F30AA'
 const APP_ID = 'org.examrecord.app'
@@ -18,8 +18,10 @@ const DECLARED_BY_LIBRARIES = [
 const config: ExpoConfig = {
   name: 'Exam Record',
   slug: 'university-exam-record',
-  version: '1.0.0',
+  version: '1.1.0',
   orientation: 'portrait',
+  userInterfaceStyle: 'light',
+  primaryColor: PURPLE,
   icon: './assets/icon.png',
   ios: {
     bundleIdentifier: APP_ID,
@@ -32,8 +34,11 @@ const config: ExpoConfig = {
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: PURPLE }
   },
   web: { output: 'single', favicon: './assets/favicon.png', themeColor: PURPLE },
+  experiments: { baseUrl: process.env.WEB_BASE_URL },
   // react-native-share's plugin stays out: it crashes the configuration, and sharing a file does not need it.
   plugins: [
+    // iOS 27 stops an app at launch unless it adopts the scene life cycle.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-splash-screen', { image: './assets/splash.png', imageWidth: 180, backgroundColor: PURPLE }],
     ['expo-localization', { supportedLocales: ['en', 'it'] }]
   ]
@@ -47,4 +52,18 @@ const withoutLocalNetwork: ConfigPlugin = (base) =>
     return project
   })
 
-export default isDevelopmentBuild ? config : withoutLocalNetwork(config)
+/** Android's date dialog and text cursor take their colour from the native theme. */
+const withAccentColor: ConfigPlugin = (base) =>
+  withAndroidStyles(base, (project) => {
+    const { assignStylesValue, getAppThemeGroup } = AndroidConfig.Styles
+    const accent = {
+      add: true,
+      parent: getAppThemeGroup(),
+      name: 'colorAccent',
+      value: '@color/colorPrimary'
+    }
+    project.modResults = assignStylesValue(project.modResults, accent)
+    return project
+  })
+
+export default withAccentColor(isDevelopmentBuild ? config : withoutLocalNetwork(config))

@@ -6,17 +6,21 @@ import { AppFrame } from '@/components/layout/AppFrame'
 import { i18n, languageFor } from '@/languages/i18n'
 import { AppStack } from '@/navigators/AppStack'
 import { preloadLazyScreens } from '@/navigators/lazyScreen'
-import { declareLanguage, deviceLanguage } from '@/services/language'
+import { declareLanguage, deviceLanguage, useDeviceLanguage } from '@/services/language'
 import { onWindowEvent } from '@/services/windowEvents'
 import { record, useRecord } from '@/store/record'
+
+function speak(deviceLanguage: string | null) {
+  const language = languageFor(deviceLanguage)
+  if (language !== i18n.language) void i18n.changeLanguage(language)
+  declareLanguage(language)
+}
 
 /** Runs once, before the first draw. */
 export function prepareApp() {
   void preventAutoHideAsync()
   void preloadLazyScreens()
-  const language = languageFor(deviceLanguage())
-  void i18n.changeLanguage(language)
-  declareLanguage(language)
+  speak(deviceLanguage())
   // Another browser tab has written to the record.
   onWindowEvent('storage', () => record.load())
   return record.load()
@@ -28,6 +32,9 @@ export function App() {
   useEffect(() => {
     if (loaded) hide()
   }, [loaded])
+
+  const language = useDeviceLanguage()
+  useEffect(() => speak(language), [language])
 
   return (
     <I18nextProvider i18n={i18n}>

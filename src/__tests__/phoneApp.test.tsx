@@ -6,7 +6,10 @@ import { useRecord } from '@/store/record'
 import { threeExams } from './support/builders'
 
 jest.mock('@react-native-community/datetimepicker', () => ({ __esModule: true, default: 'DateTimePicker' }))
-jest.mock('expo-localization', () => ({ getLocales: () => [{ languageCode: 'en' }] }))
+jest.mock('expo-localization', () => ({
+  getLocales: () => [{ languageCode: 'en' }],
+  useLocales: () => [{ languageCode: 'en' }]
+}))
 jest.mock('expo-splash-screen')
 
 const wait = (milliseconds) => act(() => jest.advanceTimersByTimeAsync(milliseconds))

@@ -1,29 +1,58 @@
-import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native'
+import { useIsFocused, useNavigation } from '@react-navigation/native'
 import { useEffect, useRef, useState } from 'react'
+import { Platform } from 'react-native'
+import { onBack } from '@/services/backButton'
 import { onWindowEvent } from '@/services/windowEvents'
 
-/** Holds back any way of leaving a changed form until the student has answered. */
+type Departure = { go: () => void }
+
+let holdTabSwitch: ((departure: Departure) => void) | undefined
+
+/** Switches to another tab, after asking if the current one has unsaved changes. */
+export const leaveTab = (go: () => void) => (holdTabSwitch ? holdTabSwitch({ go }) : go())
+
+/** Holds back any way of leaving a changed form, on a page or on a tab, until the student has answered. */
 export function useLeaveGuard(changed: boolean) {
   const navigation = useNavigation()
-  const [heldBack, setHeldBack] = useState<NavigationAction | null>(null)
+  const focused = useIsFocused()
+  const [heldBack, setHeldBack] = useState<Departure | null>(null)
   const bypassed = useRef(false)
 
-  usePreventRemove(changed, ({ data: { action } }) => {
-    if (bypassed.current) navigation.dispatch(action)
-    else setHeldBack(action)
-  })
+  useEffect(() => {
+    if (!changed) return
+    const stops = [
+      onWindowEvent('beforeunload', (event) => event.preventDefault()),
+      navigation.addListener('beforeRemove', (event) => {
+        if (bypassed.current) return
+        event.preventDefault()
+        setHeldBack({ go: () => navigation.dispatch(event.data.action) })
+      })
+    ]
+    return () => stops.forEach((stop) => stop())
+  }, [changed, navigation])
 
-  useEffect(
-    () => (changed ? onWindowEvent('beforeunload', (event) => event.preventDefault()) : undefined),
-    [changed]
-  )
+  // A tab is never removed, so the navigator has no event for leaving it.
+  useEffect(() => {
+    if (!changed || !focused || navigation.getState()?.type !== 'tab') return
+    holdTabSwitch = setHeldBack
+    const releaseBack = onBack(() => setHeldBack({ go: navigation.goBack }))
+    return () => {
+      holdTabSwitch = undefined
+      releaseBack()
+    }
+  }, [changed, focused, navigation])
+
+  // When iOS's back swipe is refused, the stack reopens the keyboard, which would cover the question.
+  useEffect(() => {
+    if (Platform.OS === 'ios') navigation.setOptions({ gestureEnabled: !changed })
+  }, [changed, navigation])
 
   return {
     asking: heldBack !== null,
     stay: () => setHeldBack(null),
     leave() {
       setHeldBack(null)
-      if (heldBack) navigation.dispatch(heldBack)
+      heldBack?.go()
     },
     /** Leaves without the question, as after a save or a confirmed delete. */
     bypass(navigate: () => void) {

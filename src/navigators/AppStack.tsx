@@ -1,10 +1,11 @@
-import { NavigationContainer } from '@react-navigation/native'
+import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native'
 import { createStackNavigator } from '@react-navigation/stack'
+import { useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScreenErrorBoundary } from '@/components/feedback/ScreenErrorBoundary'
 import { surfaces } from '@/components/layout/surfaces'
 import { navigationTheme } from '@/theme/libraryThemes'
-import { browserHistory } from './browserHistory'
+import { followBrowserHistory, initialState } from './browserHistory'
 import { lazyScreen } from './lazyScreen'
 import type { StackRoutes } from './routes'
 import { Tabs } from './Tabs'
@@ -20,10 +21,13 @@ const PlannedExamPage = lazyScreen((screens) => screens.PlannedExamPage)
 
 export function AppStack() {
   const { t } = useTranslation()
+  const navigation = useNavigationContainerRef<StackRoutes>()
+  useEffect(() => followBrowserHistory(navigation), [navigation])
   return (
     <NavigationContainer
       theme={navigationTheme}
-      linking={browserHistory}
+      ref={navigation}
+      initialState={initialState()}
       documentTitle={{ formatter: () => t('appName') }}
     >
       <Stack.Navigator

@@ -5,13 +5,16 @@ import { Icon } from '@/components/basics/Icon'
 import { Tappable } from '@/components/basics/Tappable'
 import { AppText } from '@/components/basics/AppText'
 import { UndoBar } from '@/containers/Deletion/UndoBar'
-import { colors, hasLargeText, space } from '@/theme'
+import { leaveTab } from '@/hooks/useLeaveGuard'
+import { controlRole } from '@/services/screenReader'
+import { colors, space, useLargeText } from '@/theme'
 import type { TabRoutes } from './routes'
 
 const ICONS = { Home: 'home', Exams: 'book', Charts: 'stats-chart', Profile: 'person' } as const
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation()
+  const largeText = useLargeText()
   return (
     <View role="navigation">
       <UndoBar />
@@ -24,10 +27,10 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             <Tappable
               key={route.key}
               testID={`tab-${name.toLowerCase()}`}
-              role="tab"
+              role={controlRole('tab')}
               aria-selected={active}
-              onPress={() => navigation.navigate(name)}
-              style={styles.tab}
+              onPress={() => active || leaveTab(() => navigation.navigate(name))}
+              style={[styles.tab, largeText && styles.roomyTab]}
             >
               <Icon name={active ? ICONS[name] : `${ICONS[name]}-outline`} color={color} />
               <AppText font="meta" color={color} maxFontSizeMultiplier={2}>
@@ -50,9 +53,10 @@ const styles = StyleSheet.create({
   },
   tab: {
     flexGrow: 1,
-    flexBasis: hasLargeText ? 'auto' : 0,
+    flexBasis: 0,
     alignItems: 'center',
     gap: 2,
     paddingVertical: space.small
-  }
+  },
+  roomyTab: { flexBasis: 'auto' }
 })

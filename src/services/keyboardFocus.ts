@@ -1,2 +1,2 @@
-/** On a phone an overlay handles Back by itself. */
+/** Only a browser has an Escape key and a focus to return. */
 export const holdKeyboardFocus = (_onEscape: () => void) => (): void => undefined

@@ -1,5 +1,5 @@
 import { type ReactNode, use } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { Platform, StyleSheet, View } from 'react-native'
 import { space } from '@/theme'
 import { AppText } from '../basics/AppText'
 import { Announcement } from '../feedback/Announcement'
@@ -20,8 +20,8 @@ export function Field({
   const focus = use(FieldFocusContext)
   return (
     <View ref={(box) => focus?.setBox(field, box)} collapsable={false} style={styles.field}>
-      {/* The control carries the label for screen readers. */}
-      <AppText aria-hidden font="label" color="textSecondary">
+      {/* A browser reads the control's own label. A phone skips that of a radio group or a date picker. */}
+      <AppText aria-hidden={Platform.OS === 'web'} font="label" color="textSecondary">
         {label}
       </AppText>
       {children}

@@ -1,4 +1,5 @@
 import { use } from 'react'
+import { useTranslation } from 'react-i18next'
 import { Platform } from 'react-native'
 import { Input, type InputProps } from './Input'
 import { FieldFocusContext } from '@/hooks/fieldFocus'
@@ -12,6 +13,7 @@ export type FormInputProps = FieldProps &
 
 /** A text input that belongs to a form. */
 export function FormInput({ field, label, error, next, onBlur, ...entry }: FormInputProps) {
+  const { t } = useTranslation()
   const focus = use(FieldFocusContext)
   const returnKey: InputProps = next
     ? { enterKeyHint: 'next', onSubmitEditing: () => focus?.moveTo(next) }
@@ -28,6 +30,8 @@ export function FormInput({ field, label, error, next, onBlur, ...entry }: FormI
       {...Platform.select({
         web: { 'aria-invalid': !!error, 'aria-describedby': error && errorIdOf(field), blurOnSubmit: false }
       })}
+      // iOS's number pads have no return key, and React Native's bar above them speaks only English.
+      inputAccessoryViewButtonLabel={t(next ? 'keyboard.next' : 'keyboard.done')}
       {...returnKey}
       {...entry}
       onFocus={() => focus?.entered(field)}

@@ -1,20 +1,21 @@
 import { StyleSheet } from 'react-native'
 import { FormInput, type FormInputProps } from './FormInput'
 import type { Range } from '@/domain/validation'
-import { space, textScale } from '@/theme'
+import { space, useTextScale } from '@/theme'
 
 /** A short input for a whole number, which shows its range while it is empty. */
 export function RangeInput({ range, ...entry }: FormInputProps & { range: Range }) {
+  const width = 16 + 60 * useTextScale()
   return (
     <FormInput
       {...entry}
       inputMode="numeric"
       placeholder={`${range.min}–${range.max}`}
-      style={styles.input}
+      style={[styles.input, { width }]}
     />
   )
 }
 
 const styles = StyleSheet.create({
-  input: { width: 16 + 60 * textScale, paddingHorizontal: space.tight, textAlign: 'center' }
+  input: { paddingHorizontal: space.tight, textAlign: 'center' }
 })

@@ -8,14 +8,17 @@ import { DoubleTapShield } from '../basics/DoubleTapShield'
 import { Toasts } from '../overlays/Toasts'
 import { useHasOverlay } from '../overlays/useOverlay'
 import { Inert } from './Inert'
+import { KeyboardProvider } from './KeyboardRoom'
 
 /** The app's centred column, with dialogs and then toasts drawn over it. */
 export function AppFrame({ children }: { children: ReactNode }) {
   return (
     <SafeAreaProvider style={styles.window}>
-      <PaperProvider theme={paperTheme}>
-        <Column>{children}</Column>
-      </PaperProvider>
+      <KeyboardProvider>
+        <PaperProvider theme={paperTheme}>
+          <Column>{children}</Column>
+        </PaperProvider>
+      </KeyboardProvider>
       <Toasts />
       <DoubleTapShield />
     </SafeAreaProvider>

@@ -1,8 +1,9 @@
 import { useIsFocused } from '@react-navigation/native'
 import type { ReactNode } from 'react'
-import { KeyboardAvoidingView, StatusBar, StyleSheet, View } from 'react-native'
+import { StatusBar, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { colors } from '@/theme'
+import { KeyboardRoom } from './KeyboardRoom'
 import { surfaces } from './surfaces'
 
 type Props = {
@@ -17,18 +18,13 @@ type Props = {
 export function Page({ children, branded, pushed }: Props) {
   const { top, bottom } = useSafeAreaInsets()
   return (
-    // Android is edge-to-edge, so it needs the padding as iOS does. The keyboard covers the home bar's inset.
-    <KeyboardAvoidingView
-      behavior="padding"
-      keyboardVerticalOffset={pushed ? -bottom : 0}
-      style={pushed ? styles.pushed : styles.tab}
-    >
+    <KeyboardRoom covered={pushed ? bottom : 0} style={pushed ? styles.pushed : styles.tab}>
       <FocusedStatusBar light={branded} />
       <View style={{ height: top, backgroundColor: branded ? colors.primary : colors.card }} />
       <View role="main" style={[surfaces.fill, pushed && { marginBottom: bottom }]}>
         {children}
       </View>
-    </KeyboardAvoidingView>
+    </KeyboardRoom>
   )
 }
 

@@ -1,9 +1,11 @@
 import { type ReactNode, useEffect, useRef } from 'react'
-import { Keyboard, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native'
+import { Keyboard, Platform, ScrollView, StyleSheet, View } from 'react-native'
 import { Modal, Portal } from 'react-native-paper'
 import { useTranslation } from 'react-i18next'
+import { moveReaderTo } from '@/services/screenReader'
 import { colors, radii, space } from '@/theme'
 import { AppText } from '../basics/AppText'
+import { KeyboardRoom } from '../layout/KeyboardRoom'
 import { surfaces } from '../layout/surfaces'
 import { useOverlay } from './useOverlay'
 
@@ -14,7 +16,7 @@ export function Dialog({ onDismiss, children }: { onDismiss: () => void; childre
   useEffect(() => Keyboard.dismiss(), [])
   return (
     <Portal>
-      <KeyboardAvoidingView behavior="padding" style={surfaces.fill}>
+      <KeyboardRoom style={surfaces.fill}>
         <View style={surfaces.fill}>
           <Modal
             visible
@@ -27,7 +29,7 @@ export function Dialog({ onDismiss, children }: { onDismiss: () => void; childre
             {children}
           </Modal>
         </View>
-      </KeyboardAvoidingView>
+      </KeyboardRoom>
     </Portal>
   )
 }
@@ -36,13 +38,15 @@ type BodyProps = { title: string; children: ReactNode; actions: ReactNode }
 
 export function DialogBody({ title, children, actions }: BodyProps) {
   const body = useRef<View>(null)
-  useEffect(() => body.current?.focus(), [])
+  const heading = useRef<View>(null)
+  // A phone's reader stops only on elements, and the body is a group of them.
+  useEffect(() => moveReaderTo((Platform.OS === 'web' ? body : heading).current), [])
   return (
     <View ref={body} role="dialog" aria-modal aria-label={title} tabIndex={-1} style={styles.body}>
       <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-        <AppText font="pageTitle" role="heading">
-          {title}
-        </AppText>
+        <View ref={heading} accessible role="heading">
+          <AppText font="pageTitle">{title}</AppText>
+        </View>
         {children}
       </ScrollView>
       <View style={[surfaces.wrappingRow, styles.actions]}>{actions}</View>

@@ -2,7 +2,8 @@ import { useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Menu } from 'react-native-paper'
-import { colors, radii, space, textScale } from '@/theme'
+import { controlRole } from '@/services/screenReader'
+import { colors, radii, space, useTextScale } from '@/theme'
 import { Icon, type IconName } from '../basics/Icon'
 import { IconButton } from '../basics/IconButton'
 import { Tappable } from '../basics/Tappable'
@@ -10,7 +11,7 @@ import { AppText } from '../basics/AppText'
 import { showToast } from './Toasts'
 import { useOverlay } from './useOverlay'
 
-const MENU_WIDTH = 200 * textScale
+const MENU_WIDTH = 200
 
 export type MenuAction = {
   testID: string
@@ -47,7 +48,7 @@ type OpenProps = Pick<Props, 'label' | 'actions'> & { corner: Point; onClose: ()
 
 function OpenMenu({ corner, label, actions, onClose }: OpenProps) {
   const { t } = useTranslation()
-  const width = Math.min(MENU_WIDTH, corner.x - space.small)
+  const width = Math.min(MENU_WIDTH * useTextScale(), corner.x - space.small)
   useOverlay(onClose)
 
   function choose({ unavailable, onPress }: MenuAction) {
@@ -72,7 +73,7 @@ function OpenMenu({ corner, label, actions, onClose }: OpenProps) {
             <Tappable
               key={action.testID}
               testID={action.testID}
-              role="menuitem"
+              role={controlRole('menuitem')}
               accessibilityHint={action.unavailable}
               preventDoubleTap
               onPress={() => choose(action)}

@@ -1,5 +1,6 @@
 import { useEffectEvent, useLayoutEffect } from 'react'
 import { create } from 'zustand'
+import { onBack } from '@/services/backButton'
 import { holdKeyboardFocus } from '@/services/keyboardFocus'
 
 const useOverlays = create(() => ({ open: 0 }))
@@ -8,15 +9,17 @@ const countOverlay = (change: 1 | -1) => useOverlays.setState(({ open }) => ({ o
 
 export const useHasOverlay = () => useOverlays(({ open }) => open > 0)
 
-/** While the caller is mounted, the app behind it is out of reach and Escape dismisses it. */
+/** While the caller is mounted, the app behind it is out of reach and Back or Escape dismisses it. */
 export function useOverlay(onDismiss: () => void) {
   const dismiss = useEffectEvent(onDismiss)
   useLayoutEffect(() => {
-    const release = holdKeyboardFocus(() => dismiss())
+    const releaseFocus = holdKeyboardFocus(() => dismiss())
+    const releaseBack = onBack(() => dismiss())
     countOverlay(1)
     return () => {
       countOverlay(-1)
-      release()
+      releaseBack()
+      releaseFocus()
     }
   }, [])
 }

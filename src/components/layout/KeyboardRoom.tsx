@@ -1,0 +1,12 @@
+import type { ViewProps } from 'react-native'
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller'
+
+export { KeyboardProvider } from 'react-native-keyboard-controller'
+
+/** `covered` is the room at the foot that the keyboard may take, such as the home bar's inset. */
+export type KeyboardRoomProps = ViewProps & { covered?: number }
+
+/** Shrinks in step with the keyboard. React Native's own view misses a keyboard that is already open. */
+export function KeyboardRoom({ covered = 0, ...view }: KeyboardRoomProps) {
+  return <KeyboardAvoidingView {...view} behavior="padding" keyboardVerticalOffset={-covered} />
+}
