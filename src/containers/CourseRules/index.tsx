@@ -63,5 +63,5 @@ export function CourseRulesForm({ onSaved }: { onSaved: () => void }) {
 const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: colors.page },
   effect: { flexGrow: 3, flexShrink: 1, flexBasis: 160 },
-  save: { flexGrow: 1 }
+  save: { flexGrow: 1, alignSelf: 'center' }
 })

@@ -16,7 +16,7 @@ export function GraduationCard({ onOpen }: { onOpen: () => void }) {
   return (
     <LinkCard
       testID="open-graduation"
-      icon="school-outline"
+      icon={untouched ? 'school-outline' : undefined}
       title={t(untouched ? 'graduation.inviteTitle' : 'graduation.title')}
       onPress={onOpen}
     >

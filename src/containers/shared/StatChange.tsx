@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import type { Stats } from '@/domain/statistics'
 import { spokenFigure, statText } from '@/languages/figures'
-import { colors, radii, space } from '@/theme'
+import { colors, radii, space, useTextWidth } from '@/theme'
 import { AppText } from '@/components/basics/AppText'
 import { surfaces } from '@/components/layout/surfaces'
 
@@ -31,6 +31,8 @@ export function StatChange({ fields, before, after, more = [], ...panel }: Props
 
 export function ChangePanel({ testID, changes, remark }: PanelProps) {
   const { t } = useTranslation()
+  const inColumns = changes.length > 2
+  const column = { flexBasis: useTextWidth(100), minWidth: '45%' } as const
   return (
     <View testID={testID} style={[surfaces.wrappingRow, styles.panel]}>
       {changes.map(({ label, before, after }) => (
@@ -43,7 +45,7 @@ export function ChangePanel({ testID, changes, remark }: PanelProps) {
             before: spokenFigure(before),
             after: spokenFigure(after)
           })}
-          style={styles.figure}
+          style={[styles.part, inColumns && column]}
         >
           <AppText font="meta" color="textSecondary">
             {label}
@@ -57,7 +59,7 @@ export function ChangePanel({ testID, changes, remark }: PanelProps) {
         </View>
       ))}
       {remark && (
-        <AppText font="meta" color="textSecondary" style={styles.remark}>
+        <AppText font="meta" color="textSecondary" style={styles.part}>
           {remark}
         </AppText>
       )}
@@ -76,7 +78,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.button,
     backgroundColor: colors.tint
   },
-  remark: { flexGrow: 1, maxWidth: '100%' },
-  // Two to a row, in columns.
-  figure: { minWidth: '47%', maxWidth: '100%' }
+  part: { flexGrow: 1, maxWidth: '100%' }
 })

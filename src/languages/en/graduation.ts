@@ -148,7 +148,7 @@ export const graduation = {
     reset: 'Back to the standard rules',
     saved: 'Rules saved',
     noGrades: 'Add a graded exam to see the effect.',
-    incomplete: 'One answer is not valid yet.',
+    incomplete: 'Check your answers.',
     errors: {
       decimal: 'Enter a number from {{min}} to {{max}}.',
       whole: 'Enter a whole number from {{min}} to {{max}}.',

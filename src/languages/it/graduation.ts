@@ -86,7 +86,7 @@ export const graduation: typeof english = {
     tryGrade: 'Prova un voto',
     open: 'Da definire',
     ungraded: 'Senza voto',
-    passed: 'Superato!',
+    passed: 'L’ho superato',
     delete: 'Elimina {{name}}',
     saved: 'Da dare: {{name}}',
     gone: 'Questo esame non è più tra quelli da dare.',
@@ -146,11 +146,11 @@ export const graduation: typeof english = {
       lodeThreshold: 'lode da {{value}}'
     },
     noCap: 'Illimitati',
-    more: 'Formula, arrotondamento, soglia della lode',
+    more: 'Formula, arrotondamento, soglia',
     reset: 'Torna alle regole standard',
     saved: 'Regole salvate',
     noGrades: 'Aggiungi un esame con voto per vedere l’effetto.',
-    incomplete: 'Una risposta non è ancora valida.',
+    incomplete: 'Controlla le risposte.',
     errors: {
       decimal: 'Inserisci un numero da {{min}} a {{max}}.',
       whole: 'Inserisci un numero intero da {{min}} a {{max}}.',

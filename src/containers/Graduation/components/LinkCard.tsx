@@ -6,14 +6,14 @@ import { Tappable } from '@/components/basics/Tappable'
 import { surfaces } from '@/components/layout/surfaces'
 import { colors, radii, space, useLargeText } from '@/theme'
 
-type Props = { testID: string; icon: IconName; title: string; children: ReactNode; onPress: () => void }
+type Props = { testID: string; icon?: IconName; title: string; children: ReactNode; onPress: () => void }
 
 /** A card that sums up another page, and opens it. */
 export function LinkCard({ testID, icon, title, children, onPress }: Props) {
   const largeText = useLargeText()
   return (
     <Tappable testID={testID} preventDoubleTap onPress={onPress} style={[surfaces.card, styles.card]}>
-      {!largeText && (
+      {icon && !largeText && (
         <View style={styles.badge}>
           <Icon name={icon} color="primary" />
         </View>

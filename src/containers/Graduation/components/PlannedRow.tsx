@@ -9,7 +9,7 @@ import { Tappable } from '@/components/basics/Tappable'
 import { surfaces } from '@/components/layout/surfaces'
 import type { PlannedExam } from '@/domain/plan'
 import { amountText } from '@/languages/graduationText'
-import { space } from '@/theme'
+import { space, useTextWidth } from '@/theme'
 import { expectationText, ExpectedGrade } from '../../PlannedExam/ExpectedGrade'
 import { deletePlanned, editPlanned } from '../../PlannedExam/plannedActions'
 import { useForecast } from '../hooks/useForecast'
@@ -24,6 +24,8 @@ export const PlannedRow = memo(function PlannedRow({
 }: RowActions & { exam: PlannedExam }) {
   const { t } = useTranslation()
   const [trying, setTrying] = useState(false)
+  // Their widths do not follow the label, or choosing a grade would move the choices.
+  const action = [styles.action, { flexBasis: useTextWidth(120) }]
   const { id, name, graded, grade, lode } = exam
   const gradeLabel = graded && grade === null ? t('planned.tryGrade') : expectationText(exam)
 
@@ -64,7 +66,7 @@ export const PlannedRow = memo(function PlannedRow({
           aria-label={`${gradeLabel}: ${name}`}
           aria-expanded={trying}
           onPress={() => setTrying(!trying)}
-          style={styles.action}
+          style={action}
         />
         <Button
           testID="planned-passed"
@@ -73,7 +75,7 @@ export const PlannedRow = memo(function PlannedRow({
           aria-label={`${t('planned.passed')}: ${name}`}
           preventDoubleTap
           onPress={() => onPassed(id)}
-          style={styles.action}
+          style={action}
         />
       </View>
       {trying && (
@@ -105,5 +107,5 @@ const styles = StyleSheet.create({
   row: { gap: space.small, padding: space.medium, paddingTop: space.small },
   line: { flexDirection: 'row', alignItems: 'center', gap: space.small },
   actions: { gap: space.tight },
-  action: { flexGrow: 1, minWidth: '45%', paddingHorizontal: space.small }
+  action: { flexGrow: 1, flexShrink: 1, paddingHorizontal: space.tight }
 })
