@@ -1,38 +1,46 @@
 import { readFileSync, statSync } from 'node:fs'
 import { resolve } from 'node:path'
-import { importExams, refuseLargeFile } from '@/domain/csv/importExams'
-import { ImportError } from '@/domain/csv/refusal'
-import { printableStats, statsOf } from '@/domain/statistics'
-import { reasonText, importErrorText } from '@/languages/importText'
+import { parseArgs } from 'node:util'
+import { decodeFile, refuseLargeFile } from '@/domain/csv/readTable'
+import { ImportError } from '@/domain/csv/importError'
+import { creditsSchema } from '@/domain/examSchema'
+import { readWholeNumber } from '@/domain/text'
+import { importErrorText } from '@/languages/importText'
+import { listReport } from './lib/listReport'
 
-async function check(path: string) {
-  refuseLargeFile(statSync(path).size)
-  const { exams, invalidRows, ignoredColumns } = await importExams(readFileSync(path), new Date())
-  return {
-    validRows: exams.length,
-    exams,
-    invalidLines: invalidRows.map(({ line, error }) => ({
-      line,
-      field: error.column,
-      reason: reasonText(error)
-    })),
-    ignoredColumns,
-    statistics: printableStats(statsOf(exams))
+const USAGE = 'Usage: npm run -s check-csv -- FILE [--fill-in] [--credits N]'
+
+function readArguments() {
+  const { values, positionals } = parseArgs({
+    options: { 'fill-in': { type: 'boolean' }, credits: { type: 'string' } },
+    allowPositionals: true
+  })
+  const [file] = positionals
+  if (!file || positionals.length > 1) throw new Error('Name one file.')
+  const credits = values.credits === undefined ? undefined : (readWholeNumber(values.credits) ?? NaN)
+  if (credits !== undefined && !creditsSchema.isValidSync(credits))
+    throw new Error('--credits takes a whole number from 1 to 30.')
+  // npm runs scripts in the project's folder, and INIT_CWD is where it was called.
+  return { path: resolve(process.env.INIT_CWD ?? '.', file), fillsIn: values['fill-in'], credits }
+}
+
+async function check({ path, ...options }: ReturnType<typeof readArguments>) {
+  try {
+    refuseLargeFile(statSync(path).size)
+    return await listReport(decodeFile(readFileSync(path)), { ...options, now: new Date() })
+  } catch (error) {
+    return {
+      refused: error instanceof ImportError ? importErrorText(error.details) : (error as Error).message
+    }
   }
 }
 
-function refusalOf(error: Error) {
-  process.exitCode = 1
-  return { refused: error instanceof ImportError ? importErrorText(error.details) : error.message }
-}
-
-const [file] = process.argv.slice(2)
-if (file) {
-  // npm runs scripts in the project's folder, and INIT_CWD is where it was called.
-  void check(resolve(process.env.INIT_CWD ?? '.', file))
-    .catch(refusalOf)
-    .then((report) => console.log(JSON.stringify(report, null, 2)))
-} else {
-  console.error('Usage: npm run -s check-csv -- FILE')
+try {
+  void check(readArguments()).then((report) => {
+    if ('refused' in report) process.exitCode = 1
+    console.log(JSON.stringify(report, null, 2))
+  })
+} catch (error) {
+  console.error(`${(error as Error).message}\n${USAGE}`)
   process.exitCode = 2
 }

@@ -1,42 +1,99 @@
-import type { ImportErrorCause, RowError } from '@/domain/csv/refusal'
-import { type Column, COLUMNS } from '@/domain/csv/spellings'
+import type { Question } from '@/domain/csv/answers'
+import type { ExamList, ListColumn } from '@/domain/csv/applyAnswers'
+import type { InvalidRow } from '@/domain/csv/examRow'
+import type { ImportErrorCause } from '@/domain/csv/importError'
+import type { Separator } from '@/domain/csv/reader'
+import type { ExamDetails } from '@/domain/exam'
+import { cellText, type Column } from '@/domain/examFields'
 import { MAX_EXAMS, MAX_FILE_MEGABYTES } from '@/domain/limits'
+import { dayText } from './dates'
+import { resultText } from './examText'
 import { largeNumberText } from './figures'
 import { i18n } from './i18n'
 
-const columnText = (column: Column) => i18n.t(`import.column.${column}`)
+const SEPARATOR_NAMES = { ',': 'comma', ';': 'semicolon', '\t': 'tab', '|': 'bar' } as const
 
-export const reasonText = ({ column, problem }: RowError) =>
-  i18n.t(`import.problem.${problem}`, { column: column ? columnText(column) : '' })
+/** The start of text from a file, where one cell can be megabytes long. */
+export const excerpt = (text: string, length: number) =>
+  text.length > length ? `${text.slice(0, length)}…` : text
 
-export const allowedText = ({ column }: RowError) => column && i18n.t(`import.allowed.${column}`)
+/** A row as it stands in the list, with its tabs made visible. */
+export const rawText = (raw: string) =>
+  excerpt(raw, 160)
+    .trim()
+    .replace(/\s*[\t\r\n]\s*/g, ' · ')
 
-export const invalidLineText = ({ line, error }: { line: number; error: RowError }) =>
-  i18n.t('import.line', { line, reason: reasonText(error) })
+export const columnText = (column: Column) => i18n.t(`import.column.${column}`)
 
-export function importErrorText(cause: ImportErrorCause): string {
-  switch (cause.reason) {
-    case 'tooLarge':
-      return i18n.t('import.refusal.tooLarge', { megabytes: MAX_FILE_MEGABYTES })
-    case 'tooManyRows':
-      return i18n.t('import.refusal.tooManyRows', { rows: largeNumberText(MAX_EXAMS) })
-    case 'noHeader':
-      return i18n.t('import.refusal.noHeader', { header: COLUMNS.map(columnText).join(', ') })
-    case 'missingColumns':
-      return i18n.t('import.refusal.missingColumns', { columns: cause.columns.map(columnText).join(', ') })
-    case 'rivalColumns': {
-      const [first, second] = cause.titles
-      return i18n.t('import.refusal.rivalColumns', { column: columnText(cause.column), first, second })
-    }
-    case 'openQuote':
-      return i18n.t('import.refusal.openQuote', { line: cause.line })
-    case 'monthFirst':
-      return i18n.t('import.refusal.monthFirst', { line: cause.line, date: cause.date })
-    case 'noValidRows':
-      return i18n.t('import.refusal.noValidRows', {
-        firstError: [invalidLineText(cause), allowedText(cause.error)].filter(Boolean).join('. ')
-      })
+export const columnsText = (columns: readonly Column[]) => columns.map(columnText).join(', ')
+
+export const titleText = ({ title, place }: ListColumn) =>
+  excerpt(title, 40) || i18n.t('import.untitled', { number: place + 1 })
+
+export const ignoredColumns = ({ columns }: ExamList) =>
+  columns.filter(({ meaning }) => !meaning).map(titleText)
+
+export const reasonText = ({ errors }: InvalidRow, separator: Separator) =>
+  errors
+    .map(({ column, code }) =>
+      column
+        ? i18n.t(`import.error.${code}`, { column: columnText(column) })
+        : i18n.t(`import.extraCells.${SEPARATOR_NAMES[separator]}`)
+    )
+    .join(', ')
+
+export const invalidLineText = (row: InvalidRow, separator: Separator) =>
+  i18n.t('import.line', { line: row.line, reason: reasonText(row, separator) })
+
+/** What each bad cell may hold. Nothing is said where the error is in the list, or between two cells. */
+export const allowedTexts = ({ errors }: InvalidRow, missing: readonly Column[]) =>
+  errors.flatMap(({ column, code }) =>
+    !column || missing.includes(column) || code === 'contradictory' || code === 'needsThirty'
+      ? []
+      : [i18n.t(`import.allowed.${column}`)]
+  )
+
+export function valueText(exam: ExamDetails, column: Column) {
+  switch (column) {
+    case 'date':
+      return dayText(exam.date)
+    case 'result':
+      return resultText(exam)
+    case 'type':
+      return i18n.t(`examType.${exam.examType}`)
+    case 'lode':
+    case 'in_average':
+      return i18n.t(cellText(exam, column) === '1' ? 'import.yes' : 'import.no')
     default:
-      return i18n.t(`import.refusal.${cause.reason}`)
+      return excerpt(cellText(exam, column), 80) || '—'
   }
 }
+
+export function questionText(question: Question, { columns }: ExamList): string {
+  switch (question.kind) {
+    case 'quotes':
+      return i18n.t('import.question.quotes', { line: question.line, swallowed: question.swallowedLine })
+    case 'dateOrder':
+      return i18n.t('import.question.dateOrder', { line: question.line, date: question.date })
+    case 'highGrades':
+      return i18n.t('import.question.highGrades', { count: question.count })
+    case 'missingColumn':
+      return i18n.t('import.question.missingColumn', { column: columnText(question.column) })
+    case 'rivalColumns': {
+      const titles = columns
+        .filter(({ place }) => question.places.includes(place))
+        .map((column) => `“${titleText(column)}”`)
+      return i18n.t('import.question.rivalColumns', {
+        column: columnText(question.column),
+        titles: titles.join(', ')
+      })
+    }
+  }
+}
+
+export const importErrorText = (cause: ImportErrorCause) =>
+  i18n.t(`import.refusal.${cause.reason}`, {
+    megabytes: MAX_FILE_MEGABYTES,
+    rows: largeNumberText(MAX_EXAMS),
+    line: cause.reason === 'openQuote' ? cause.line : 0
+  })

@@ -1,5 +1,13 @@
 import { create } from 'zustand'
 import type { PickedFile } from '@/services/fileTypes'
 
+export type ImportSource = PickedFile & { isPasted?: boolean }
+
 /** The file that the import preview shows. It cannot be a route parameter, since those must be serialisable. */
-export const usePickedFile = create<{ file: PickedFile | null }>(() => ({ file: null }))
+export const usePickedFile = create<{ file: ImportSource | null }>(() => ({ file: null }))
+
+/** Pasted text is previewed as a file is, and has the same limits. */
+export function pickPastedText(name: string, text: string) {
+  const bytes = new TextEncoder().encode(text)
+  usePickedFile.setState({ file: { name, size: bytes.length, readBytes: async () => bytes, isPasted: true } })
+}

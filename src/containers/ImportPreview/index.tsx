@@ -1,41 +1,74 @@
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ScrollView, View } from 'react-native'
-import { Button } from '@/components/basics/Button'
+import { View } from 'react-native'
 import { AppText } from '@/components/basics/AppText'
-import { Message } from '@/components/feedback/Message'
 import { ProgressBar } from '@/components/feedback/ProgressBar'
 import { surfaces } from '@/components/layout/surfaces'
-import type { PickedFile } from '@/services/fileTypes'
+import { TitleBar } from '@/components/layout/TitleBar'
+import type { Answers } from '@/domain/csv/answers'
+import type { Progress } from '@/domain/csv/readList'
+import type { ImportSource } from '@/store/pickedFile'
+import { RestorePreview } from '../Backup/RestorePreview'
 import { pickFileToImport } from '../shared/fileTransfer'
-import { ImportChoice } from './components/ImportChoice'
+import { ListPreview } from './components/ListPreview'
+import { Refusal } from './components/Refusal'
 import { useFileReading } from './hooks/useFileReading'
+import { useListReading } from './hooks/useListReading'
 
-export function ImportPreview({ file, onImported }: { file: PickedFile; onImported: () => void }) {
+type Props = {
+  file: ImportSource
+  /** Gets the id of an exam that was added or updated, if there is one. */
+  onImported: (examId?: string) => void
+  onRestored: () => void
+  onPaste: () => void
+  onBack: () => void
+}
+
+export function ImportPreview(props: Props) {
   const { t } = useTranslation()
-  const reading = useFileReading(file)
+  const reading = useFileReading(props.file)
+  if (reading.stage === 'list') return <ListReader {...props} text={reading.text} />
+  if (reading.stage !== 'backup')
+    return <NoList {...props} error={reading.stage === 'refused' ? reading.error : undefined} />
+  return (
+    <>
+      <TitleBar title={t('restore.open')} onBack={props.onBack} />
+      <RestorePreview bytes={reading.bytes} onRestored={props.onRestored} onPickAgain={pickFileToImport} />
+    </>
+  )
+}
 
-  switch (reading.stage) {
-    case 'reading':
-      return (
+function ListReader({ text, ...props }: Props & { text: string }) {
+  const [answers, setAnswers] = useState<Answers>({})
+  const { list, error, progress, isStale } = useListReading(text, answers)
+  if (!list) return <NoList {...props} error={error} progress={progress} />
+  return (
+    <ListPreview
+      name={props.file.name}
+      list={list}
+      isStale={isStale}
+      answers={answers}
+      onAnswer={(answer) => setAnswers((before) => ({ ...before, ...answer }))}
+      onImported={props.onImported}
+      onBack={props.onBack}
+    />
+  )
+}
+
+/** The page while the list is being read, or after it was refused. */
+function NoList({ file, error, progress, onPaste, onBack }: Props & { error: unknown; progress?: Progress }) {
+  const { t } = useTranslation()
+  return (
+    <>
+      <TitleBar title={t('import.title')} onBack={onBack} />
+      {error ? (
+        <Refusal error={error} isPasted={file.isPasted} onPaste={onPaste} onBack={onBack} />
+      ) : (
         <View testID="import-progress" style={surfaces.content}>
           <AppText color="textSecondary">{t('import.reading')}</AppText>
-          <ProgressBar value={reading.done} max={reading.total} label={t('import.reading')} />
+          <ProgressBar value={progress?.done ?? 0} max={progress?.total ?? 1} label={t('import.reading')} />
         </View>
-      )
-    case 'refused':
-      return (
-        <ScrollView contentContainerStyle={surfaces.content}>
-          <Message
-            testID="import-refused"
-            picture="document-text-outline"
-            title={t('import.refusedTitle')}
-            text={reading.message}
-          >
-            <Button testID="import-pick-again" label={t('import.pickAgain')} onPress={pickFileToImport} />
-          </Message>
-        </ScrollView>
-      )
-    case 'ready':
-      return <ImportChoice fileName={file.name} content={reading.content} onImported={onImported} />
-  }
+      )}
+    </>
+  )
 }

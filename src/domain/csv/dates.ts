@@ -1,37 +1,73 @@
 import { isCalendarDay, joinDay } from '../calendarDay'
-import { ImportError } from './refusal'
+import { fold } from '../text'
+import type { Answers, Question } from './answers'
+import { monthNamed } from './spellings'
 
-const TIME = String.raw`(?:(?:T|,?\s+)\d{1,2}[:.]\d{2}(?:[:.]\d{2}(?:[.,]\d+)?)?\s*(?:[AP]M)?\s*(?:Z|UTC|[+-]\d{2}(?::?\d{2})?)?)?`
-const YEAR_FIRST = new RegExp(String.raw`^(\d{4})([/.-])(\d{1,2})\2(\d{1,2})${TIME}$`, 'i')
-const YEAR_LAST = new RegExp(String.raw`^(\d{1,2})([/.-])(\d{1,2})\2(\d{4}|\d{2})${TIME}$`, 'i')
-const LONGEST_DATE = 40
+const TIME = String.raw`(?:(?:T|,?\s+(?:(?:alle )?ore |at )?)\d{1,2}[:.]\d{2}(?:[:.]\d{2}(?:[.,]\d+)?)?\s*(?:[AP]M)?\s*(?:Z|UTC|[+-]\d{2}(?::?\d{2})?)?)?`
+const WEEKDAY = String.raw`(?:(?:lun|mar|mer|gio|ven|sab|dom|mon|tue|wed|thu|fri|sat|sun)[a-z']*\.?,? )?`
+const DAY = String.raw`(?<day>\d{1,2})(?:[°º]|st|nd|rd|th)?`
+const MONTH = String.raw`(?<month>[a-z]{3,9})\.?`
+
+const whole = (pattern: string) => new RegExp(`^${pattern}${TIME}$`, 'i')
+
+const YEAR_FIRST = whole(String.raw`(\d{4})([/.-])(\d{1,2})\2(\d{1,2})`)
+const YEAR_LAST = whole(String.raw`(\d{1,2})([/.-])(\d{1,2})\2(\d{4}|\d{2})`)
+const WITH_MONTH_NAME = [
+  whole(String.raw`${WEEKDAY}${DAY}[ /-]${MONTH},?[ /-](?<year>\d{4}|\d{2})`),
+  whole(String.raw`${WEEKDAY}${MONTH} ${DAY},? (?<year>\d{4})`)
+]
+const LONGEST_DATE = 50
+
+const fullYear = (year: string) => (year.length === 2 ? `20${year}` : year)
 
 function bothReadings(text: string) {
-  const [, first, separator, second, year] = (text.length <= LONGEST_DATE && YEAR_LAST.exec(text)) || []
-  if (!first || !second || !year) return null
+  const parts = text.length <= LONGEST_DATE && YEAR_LAST.exec(text)
+  if (!parts) return null
+  const [, first = '', separator, second = '', year = ''] = parts
   // With dashes or dots, 24-02-12 could as well start with its year.
   if (year.length === 2 && separator !== '/') return null
-  const fullYear = year.length === 2 ? `20${year}` : year
-  return { dayFirst: joinDay(fullYear, second, first), monthFirst: joinDay(fullYear, first, second) }
+  return {
+    dayFirst: joinDay(fullYear(year), second, first),
+    monthFirst: joinDay(fullYear(year), first, second)
+  }
 }
 
-/** Respells a date as `YYYY-MM-DD`. Other text is returned as it is, for the schema to reject. */
-export function readDate(text: string): string {
-  const [, year, , month, day] = (text.length <= LONGEST_DATE && YEAR_FIRST.exec(text)) || []
+function readMonthName(text: string) {
+  for (const pattern of WITH_MONTH_NAME) {
+    const { day, month = '', year } = pattern.exec(fold(text))?.groups ?? {}
+    const number = monthNamed(month)
+    if (day && number && year) return joinDay(fullYear(year), number, day)
+  }
+}
+
+/** Respells a date as `YYYY-MM-DD`, which may be a day that does not exist. Undefined for any other text. */
+export function readDate(text: string, order: Answers['dateOrder'] = 'dayFirst') {
+  if (/^\d{4}-\d\d-\d\d$/.test(text)) return text
+  if (text.length > LONGEST_DATE || !/\d/.test(text)) return undefined
+  const [, year, , month, day] = YEAR_FIRST.exec(text) ?? []
   if (year && month && day) return joinDay(year, month, day)
-  return bothReadings(text)?.dayFirst ?? text
+  return bothReadings(text)?.[order] ?? readMonthName(text)
 }
 
-/** In a month-first file, dates such as 02/12/2024 would pass as the wrong day. */
-export function refuseMonthFirst(dates: { line: number; date: string }[]) {
+/** In a month-first list, a date such as 02/12/2024 would pass as the wrong day. */
+export function dateOrderQuestion(dates: { line: number; date: string }[]): Question | undefined {
   let monthFirstOnly: (typeof dates)[number] | undefined
+  let someFitBoth = false
   for (const entry of dates) {
     const readings = bothReadings(entry.date)
     if (!readings) continue
     const canBeDayFirst = isCalendarDay(readings.dayFirst)
     const canBeMonthFirst = isCalendarDay(readings.monthFirst)
-    if (canBeDayFirst && !canBeMonthFirst) return
-    if (canBeMonthFirst && !canBeDayFirst) monthFirstOnly ??= entry
+    if (canBeDayFirst && !canBeMonthFirst) return undefined
+    if (canBeDayFirst) someFitBoth = true
+    else if (canBeMonthFirst) monthFirstOnly ??= entry
   }
-  if (monthFirstOnly) throw new ImportError({ reason: 'monthFirst', ...monthFirstOnly })
+  return (
+    monthFirstOnly && {
+      kind: 'dateOrder',
+      required: someFitBoth,
+      line: monthFirstOnly.line,
+      date: monthFirstOnly.date
+    }
+  )
 }

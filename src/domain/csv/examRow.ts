@@ -1,69 +1,134 @@
-import type { ExamDetails } from '../exam'
-import { EXAM_FIELDS } from '../examFields'
+import { type ExamDetails, GRADE_RANGE } from '../exam'
+import { type Column, COLUMNS, EXAM_FIELDS } from '../examFields'
 import { examSchema } from '../examSchema'
-import { type ErrorCode, type InputContext, validate } from '../validation'
 import { readWholeNumber, trimmedOrNull } from '../text'
+import { type ErrorCode, type InputContext, validate } from '../validation'
+import type { Answers } from './answers'
+import { isName, isNumber } from './cellKinds'
 import { readDate } from './dates'
 import { unguardText } from './formulaGuard'
-import type { ColumnLayout } from './header'
-import type { CsvRow } from './reader'
-import type { RowError } from './refusal'
-import { type Column, lodeCellNamed, lodeSuffixNamed, typeNamed, ungradedResultNamed } from './spellings'
+import type { Layout } from './guessColumns'
+import type { TableRow, TextLine } from './reader'
+import type { Table } from './readTable'
+import { isHighGrade, readResult } from './results'
+import { courseYearNamed, flagNamed, typeNamed } from './spellings'
 
-export type ImportRow = { line: number; raw: string } & (
-  { exam: ExamDetails; error: null } | { exam: null; error: RowError }
-)
+export type RowError = { column: Column; code: ErrorCode } | { column: null; code: 'extraCells' }
 
-const GRADE_CELL = /^([\d.,]*)(?: ?\/ ?30)?([^/]*)(?:\/ ?30)?$/
-const LONGEST_RESULT = 40
+/** A row's values before they are validated. Text that means nothing stays as it is, so that the schema rejects it. */
+export type Candidate = { [Field in keyof ExamDetails]: unknown }
 
-function readResult(cell: string) {
-  const [, number = '', suffix] = (cell.length <= LONGEST_RESULT && GRADE_CELL.exec(cell)) || []
-  const ungraded = number === '' && ungradedResultNamed(cell)
-  if (ungraded) return { resultKind: ungraded, grade: null, saysLode: false }
-  const saysLode = number !== '' && !!suffix && !!lodeSuffixNamed(suffix)
-  const understood = suffix === '' || saysLode
-  return { resultKind: 'grade', grade: understood ? readWholeNumber(number) : NaN, saysLode }
+export type ValidRow = TextLine & { exam: ExamDetails }
+export type InvalidRow = TextLine & { candidate: Candidate; errors: RowError[] }
+
+export type RowRules = {
+  table: Table
+  layout: Layout
+  answers: Answers
+  input: InputContext
+  nameOf: (cell: string) => string
+  /** The course year of an exam on this date, where the list has no such column. */
+  courseYearOn: (date: string) => number | null
 }
 
-export const cellOf = (row: CsvRow, { indexOf }: ColumnLayout, column: Column) =>
-  row.cells[indexOf[column] ?? Infinity] ?? ''
+const EXTRA_CELLS: RowError[] = [{ column: null, code: 'extraCells' }]
 
-/** Text that means nothing here is passed on as it is, so that the schema rejects it. */
-export function readExamRow(row: CsvRow, layout: ColumnLayout, input: InputContext): ImportRow {
-  const { line, raw, cells } = row
-  const failed = (error: RowError) => ({ line, raw, exam: null, error })
-  if (cells.slice(layout.width).some(Boolean)) return failed({ column: null, problem: 'extraCells' })
+/** A date column that is absent or empty leaves the date that follows the result. */
+export const dateCell = (cells: string[], { placeOf }: Layout) =>
+  cells[placeOf.date ?? -1] || readResult(cells[placeOf.result ?? -1] ?? '').date
 
-  const cell = (column: Column) => cellOf(row, layout, column)
-  const { resultKind, grade, saysLode } = readResult(cell('result'))
-  const lodeCell = cell('lode') && lodeCellNamed(cell('lode'))
-  const { value, errors } = validate(
-    examSchema,
-    {
-      name: unguardText(cell('name')).trim(),
-      date: readDate(cell('date')),
-      credits: readWholeNumber(cell('credits')),
-      resultKind,
-      grade,
-      lode: lodeCell === undefined ? cell('lode') : saysLode || lodeCell === '1',
-      courseYear: readWholeNumber(cell('course_year')),
-      examType: typeNamed(cell('type')) ?? trimmedOrNull(cell('type')),
-      notes: trimmedOrNull(unguardText(cell('notes'))),
-      inAverage:
-        cell('in_average') === '' || lodeCellNamed(cell('in_average')) === '1'
-          ? undefined
-          : lodeCellNamed(cell('in_average'))
-            ? false
-            : cell('in_average')
-    } satisfies Record<keyof ExamDetails, unknown>,
-    input
-  )
+function candidateOf(cells: string[], { table, layout, answers, nameOf, courseYearOn }: RowRules) {
+  const { placeOf } = layout
+  const { fillIn = {} } = answers
+  const cell = (place = -1) => cells[place] ?? ''
+  const result = readResult(cell(placeOf.result))
+  const isLode = answers.highGrades === 'lode' && isHighGrade(result)
+  const saysLode = result.saysLode || isLode
+  const [lode, type, year, inAverage] = [
+    cell(placeOf.lode),
+    cell(placeOf.type),
+    cell(placeOf.course_year),
+    cell(placeOf.in_average)
+  ]
+  const lodeFlag = lode && flagNamed(lode)
+  const dateText = dateCell(cells, layout)
+  const date = (readDate(dateText, answers.dateOrder) ?? dateText) || (fillIn.date ?? '')
+  const isFailure = result.kind === 'notPassed'
 
-  if (errors) {
-    const [field, problem] = Object.entries(errors)[0] as [keyof ExamDetails, ErrorCode]
-    return failed({ column: EXAM_FIELDS[field].column, problem })
+  const candidate: Candidate = {
+    name: nameOf(unguardText(cell(placeOf.name)).trim()),
+    date,
+    credits:
+      placeOf.credits === undefined ? (fillIn.credits ?? null) : readWholeNumber(cell(placeOf.credits)),
+    resultKind: isFailure ? 'grade' : result.kind,
+    grade: isLode
+      ? GRADE_RANGE.max
+      : isFailure && table.isExport && cell(placeOf.result)
+        ? NaN
+        : result.grade,
+    lode: lodeFlag === undefined ? lode : saysLode || lodeFlag === 'yes',
+    courseYear:
+      placeOf.course_year === undefined
+        ? courseYearOn(date)
+        : Number(courseYearNamed(year)) || readWholeNumber(year),
+    examType: placeOf.type === undefined ? (fillIn.type ?? null) : (typeNamed(type) ?? trimmedOrNull(type)),
+    notes: trimmedOrNull(unguardText(cell(placeOf.notes)))
   }
-  if (saysLode && lodeCell === '0') return failed({ column: 'lode', problem: 'contradictory' })
-  return { line, raw, exam: value, error: null }
+  if (inAverage) {
+    const flag = flagNamed(inAverage)
+    if (!flag) candidate.inAverage = inAverage
+    else if (flag === 'no' && result.grade !== null) candidate.inAverage = false
+  }
+  return { candidate, contradictsLode: saysLode && lodeFlag === 'no' }
+}
+
+function check({ line, raw }: TextLine, cells: string[], rules: RowRules): ValidRow | InvalidRow {
+  const { candidate, contradictsLode } = candidateOf(cells, rules)
+  const { value, errors = {} } = validate(examSchema, candidate, rules.input)
+  if (value && !contradictsLode) return { line, raw, exam: value }
+
+  const codes = new Map(
+    Object.entries(errors).map(([field, code]) => [
+      EXAM_FIELDS[field as keyof ExamDetails].column,
+      code as ErrorCode
+    ])
+  )
+  if (contradictsLode) codes.set('lode', codes.get('lode') ?? 'contradictory')
+  // Beside a bad result, a lode is not a second error.
+  if (codes.has('result') && codes.get('lode') !== 'invalid') codes.delete('lode')
+  return {
+    line,
+    raw,
+    candidate,
+    errors: COLUMNS.flatMap((column) => (codes.has(column) ? [{ column, code: codes.get(column)! }] : []))
+  }
+}
+
+/** The row as it would be if its name held a separator without quotes, provided that it is then valid. */
+function withWholeName(row: TableRow, rules: RowRules) {
+  const place = rules.layout.placeOf.name ?? Infinity
+  const { cells } = row
+  if (!cells[place] || !(isName(cells[place + 1] ?? '') || cells.length > rules.layout.width))
+    return undefined
+  const name = `${cells[place]}${rules.table.separator} ${cells[place + 1]}`
+  const joined = check(row, [...cells.slice(0, place), name, ...cells.slice(place + 2)], rules)
+  return 'exam' in joined ? joined.exam : undefined
+}
+
+/** Without a header, text at the end of a row may be a remark, but a number is the rest of a split cell. */
+function hasExtraCells({ cells }: TableRow, { table, layout }: RowRules) {
+  return (
+    cells.length > layout.width &&
+    cells.slice(layout.width).some(table.titles.length > 0 ? Boolean : isNumber)
+  )
+}
+
+export function readExamRow(row: TableRow, rules: RowRules): ValidRow | InvalidRow {
+  const checked = check(row, row.cells, rules)
+  const overflows = hasExtraCells(row, rules)
+  if ('exam' in checked && !overflows) return checked
+  // A split cell moves all that follow it, so their errors would point at the wrong thing.
+  const whole = 'exam' in checked ? checked.exam : withWholeName(row, rules)
+  if (whole) return { line: row.line, raw: row.raw, candidate: whole, errors: EXTRA_CELLS }
+  return overflows ? { ...(checked as InvalidRow), errors: EXTRA_CELLS } : checked
 }

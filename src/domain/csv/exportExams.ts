@@ -2,13 +2,17 @@ import { type Exam, isSwitchedOff } from '../exam'
 import { cellText, COLUMNS } from '../examFields'
 import { oldestFirst } from '../examOrder'
 import { guardText } from './formulaGuard'
+import { ZERO_WIDTH } from './reader'
 
 /** Excel reads accents correctly only after this mark. */
 const BYTE_ORDER_MARK = '\uFEFF'
 
+/** An import drops invisible characters around a cell that has no quotes. */
+const NEEDS_QUOTES = new RegExp(`[,;"\\r\\n]|^[${ZERO_WIDTH}]|[${ZERO_WIDTH}]$`)
+
 function quoted(text: string) {
   const guarded = guardText(text)
-  return /[,;"\r\n]/.test(guarded) ? `"${guarded.replace(/"/g, '""')}"` : guarded
+  return NEEDS_QUOTES.test(guarded) ? `"${guarded.replace(/"/g, '""')}"` : guarded
 }
 
 export function exportExams(exams: readonly Exam[]) {

@@ -1,75 +1,74 @@
-import { countLineEnds } from './reader'
-import { ImportError } from './refusal'
-import {
-  type Column,
-  COLUMN_STEMS,
-  columnNamed,
-  COLUMNS,
-  compact,
-  type Delimiter,
-  DELIMITERS,
-  OPTIONAL_COLUMNS
-} from './spellings'
+import { filledCells, isFigure, isName, isResult, looksLikeExam } from './cellKinds'
+import { isTotal } from './headings'
+import { ImportError } from './importError'
+import { countLineEnds, type Separator, SEPARATORS, splitLine } from './reader'
+import { claimedColumns, claimOf, hasAllRequired, mayHoldTitle } from './titles'
 
-type HeaderPlace = { offset: number; line: number; delimiter: Delimiter }
+/** Where a table starts, and what parts its cells. Lines above it are not parsed, so they may hold anything. */
+export type TableStart = { offset: number; line: number; separator: Separator; hasHeader: boolean }
 
-export type ColumnLayout = {
-  indexOf: Partial<Record<Column, number>>
-  /** The number of columns up to the last one with a title. */
-  width: number
-  ignored: string[]
+/** How many lines count as near the top. */
+const TOP_LINES = 60
+/** Beyond this, a line's text does not help to tell what the line is. */
+const TELLING_LENGTH = 2000
+
+const splitsOf = (line: string) =>
+  SEPARATORS.filter((separator) => line.includes(separator)).map((separator) => ({
+    separator,
+    cells: splitLine(line, separator).map((cell) => cell.replace(/^["*]+|["*]{1,3}$/g, ''))
+  }))
+
+/** As in `Nome;Mario;Anno;2`. */
+const hasLabelledValue = (cells: string[]) =>
+  cells.some((cell, place) => place > 0 && isFigure(cell) && claimOf(cells[place - 1]!))
+
+/** The fields that a line names, if it is a header. */
+export function headerColumns(cells: string[]) {
+  const columns = claimedColumns(cells)
+  return columns.size > 2 || (columns.size === 2 && !hasLabelledValue(cells)) ? columns : undefined
 }
 
-const COLUMN_STEM = new RegExp(COLUMN_STEMS.join('|'), 'i')
+const isExamRow = (cells: string[]) => looksLikeExam(cells) && !isTotal(cells)
 
-const knownTitleCount = (line: string, delimiter: Delimiter) =>
-  line.split(delimiter).filter((cell) => COLUMN_STEM.test(cell) && columnNamed(cell.replace(/"/g, ''))).length
+/** The separator that makes exams of the most lines. A comma comes last, as names and decimals hold it too. */
+function likeliestSeparator(topLines: string[]) {
+  const splits = topLines
+    .flatMap(splitsOf)
+    .filter(({ cells }) => cells.some(isName) && cells.some((cell) => isResult(cell) || isFigure(cell)))
+  const counts = SEPARATORS.map((separator) => splits.filter((split) => split.separator === separator).length)
+  if (!splits.some(({ cells }) => isExamRow(cells))) throw new ImportError({ reason: 'noTable' })
+  return SEPARATORS[counts.lastIndexOf(Math.max(...counts))]!
+}
 
-/** The header is the first line with two known column names. Lines above it are not parsed, so they may hold anything. */
-export function findHeader(text: string): HeaderPlace {
-  // No shorter line holds two column names.
-  const lines = /[^\r\n]{7,}/g
-  for (let match = lines.exec(text); match; match = lines.exec(text)) {
-    const [line] = match
-    const counts = DELIMITERS.map((delimiter) =>
-      line.includes(delimiter) ? knownTitleCount(line, delimiter) : 0
-    )
-    const most = Math.max(...counts)
-    if (most < 2) continue
-    const offset = match.index
-    return {
-      offset,
-      line: 1 + countLineEnds(text.slice(0, offset)),
-      delimiter: DELIMITERS[counts.indexOf(most)]!
+/** The header is the line with the most known titles above the first exam. One that names every field may be anywhere. */
+export function findTableStart(text: string): TableStart {
+  const topLines: string[] = []
+  let best: { offset: number; separator: Separator; count: number } | undefined
+  let isNearTop = true
+  let examLines = 0
+
+  for (const { 0: line, index: offset } of text.matchAll(/[^\r\n]{3,}/g)) {
+    let isComplete = false
+    for (const { separator, cells } of mayHoldTitle(line) ? splitsOf(line) : []) {
+      const columns = headerColumns(cells)
+      if (!columns || columns.size <= (best?.count ?? 0)) continue
+      isComplete = hasAllRequired(columns)
+      if (isNearTop || isComplete) best = { offset, separator, count: columns.size }
     }
-  }
-  throw new ImportError({ reason: 'noHeader' })
-}
+    if (isComplete) break
+    if (!isNearTop || !/[^\s,;|]/.test(line)) continue
 
-export function layoutOf(titles: string[]): ColumnLayout {
-  const named = titles.flatMap((title, index) =>
-    title ? [{ title, index, column: columnNamed(title) }] : []
-  )
-  const indexOf: ColumnLayout['indexOf'] = {}
-
-  for (const column of COLUMNS) {
-    const claims = named.filter((claim) => claim.column === column)
-    const ownNames = claims.filter(({ title }) => compact(title) === compact(column))
-    const [winner, rival] = ownNames.length > 0 ? ownNames : claims
-    if (winner && rival)
-      throw new ImportError({ reason: 'rivalColumns', column, titles: [winner.title, rival.title] })
-    indexOf[column] = winner?.index
+    const start = line.slice(0, TELLING_LENGTH)
+    const isExam =
+      best?.offset !== offset &&
+      splitsOf(start).some(({ cells }) => isExamRow(cells) && filledCells(cells).length > 2)
+    // One such line above the header may be the student's own details.
+    if (isExam) examLines += best ? 2 : 1
+    isNearTop = topLines.push(start) < TOP_LINES && examLines < 2
+    if (!isNearTop && best && best.count > 2) break
   }
 
-  const missing = COLUMNS.filter(
-    (column) => indexOf[column] === undefined && !OPTIONAL_COLUMNS.includes(column)
-  )
-  if (missing.length > 0) throw new ImportError({ reason: 'missingColumns', columns: missing })
-
-  const used = Object.values(indexOf)
-  return {
-    indexOf,
-    width: named[named.length - 1]!.index + 1,
-    ignored: named.filter(({ index }) => !used.includes(index)).map(({ title }) => title)
-  }
+  if (!best) return { offset: 0, line: 1, separator: likeliestSeparator(topLines), hasHeader: false }
+  const { offset, separator } = best
+  return { offset, line: 1 + countLineEnds(text.slice(0, offset)), separator, hasHeader: true }
 }

@@ -1,9 +1,43 @@
-import { ImportError } from './refusal'
-import type { Delimiter } from './spellings'
+import { ImportError } from './importError'
 
-export type CsvRow = { line: number; raw: string; cells: string[] }
+export const SEPARATORS = [',', ';', '\t', '|'] as const
+export type Separator = (typeof SEPARATORS)[number]
 
-export const countLineEnds = (text: string) => text.match(/\r\n?|\n/g)?.length ?? 0
+export type TextLine = { line: number; raw: string }
+export type TableRow = TextLine & { cells: string[] }
+
+/** A quoted cell that passes the end of its line. `lines` are the whole lines that it touches, or null if it never closes. */
+export type QuotedSpan = { line: number; lines: string[] | null }
+
+type Options = {
+  firstLine?: number
+  /** Whether such a quote is only a character, as a ditto mark is. */
+  isLiteral?: (span: QuotedSpan) => boolean
+}
+
+export const ZERO_WIDTH = '\u200b-\u200f\u2060'
+
+const HAS_ZERO_WIDTH = new RegExp(`[${ZERO_WIDTH}]`)
+const SPACE = new RegExp(`[\\s${ZERO_WIDTH}]`)
+const LINE_END = /\r\n?|\n/g
+const REST_OF_LINE = /[^\r\n]*/y
+
+export const countLineEnds = (text: string) => text.match(LINE_END)?.length ?? 0
+
+function trimCell(cell: string) {
+  if (!HAS_ZERO_WIDTH.test(cell)) return cell.trim()
+  let [start, end] = [0, cell.length]
+  while (start < end && SPACE.test(cell[start]!)) start++
+  while (start < end && SPACE.test(cell[end - 1]!)) end--
+  return cell.slice(start, end)
+}
+
+/** A line's cells, with no meaning given to quotes. */
+export function splitLine(line: string, separator: Separator) {
+  if (separator !== '|') return line.split(separator).map(trimCell)
+  const inner = trimCell(line).replace(/^\||(?<!\\)\|$/g, '')
+  return inner.split(/(?<!\\)\|/).map((cell) => trimCell(cell.replace(/\\\|/g, '|')))
+}
 
 /** The index of the quote that closes the one at `opening`, or -1. A doubled quote is part of the text. */
 function closingQuote(text: string, opening: number) {
@@ -13,37 +47,60 @@ function closingQuote(text: string, opening: number) {
 }
 
 /** Yields the rows that hold any text, with trimmed cells and the line on which each row starts. */
-export function* readRows(text: string, delimiter: Delimiter, firstLine = 1): Generator<CsvRow, void> {
-  const plainText = new RegExp(`[^${delimiter}\\r\\n]*`, 'y')
-  const emptyRows = new RegExp(`[\\s${delimiter}]*(?:[\\r\\n]|$)`, 'y')
+export function* readRows(text: string, separator: Separator, { firstLine = 1, isLiteral }: Options = {}) {
+  const plainText = new RegExp(`[^${separator}\\r\\n]*`, 'y')
+  const emptyRows = new RegExp(`[\\s${separator}]*(?:[\\r\\n]|$)`, 'y')
   let position = 0
   let line = firstLine
 
-  function take(pattern: RegExp) {
-    const start = position
+  function endOf(pattern: RegExp, start: number) {
     pattern.lastIndex = start
-    if (pattern.test(text)) position = pattern.lastIndex
-    return text.slice(start, position)
+    return pattern.test(text) ? pattern.lastIndex : start
+  }
+
+  const take = (pattern: RegExp) => text.slice(position, (position = endOf(pattern, position)))
+
+  function linesAround(opening: number, closing: number) {
+    let start = opening
+    while (start > 0 && text[start - 1] !== '\n' && text[start - 1] !== '\r') start--
+    return text.slice(start, endOf(REST_OF_LINE, closing)).split(LINE_END)
   }
 
   function takeCell() {
     const start = position
-    const plain = take(plainText).trim()
+    const plain = trimCell(take(plainText))
     if (plain[0] !== '"') return plain
 
     const opening = text.indexOf('"', start)
     const closing = closingQuote(text, opening)
-    if (closing === -1) throw new ImportError({ reason: 'openQuote', line })
-    const quoted = text.slice(opening + 1, closing)
-    const lineEnds = countLineEnds(quoted)
+    const quoted = closing === -1 ? null : text.slice(opening + 1, closing)
+    const lineEnds = quoted === null ? 0 : countLineEnds(quoted)
+    if (quoted === null || lineEnds > 0) {
+      if (isLiteral?.({ line, lines: quoted === null ? null : linesAround(opening, closing) })) return plain
+    }
+    if (quoted === null) throw new ImportError({ reason: 'openQuote', line })
+
     position = closing + 1
-    if (take(plainText).trim() === '') {
+    if (trimCell(take(plainText)) === '') {
       line += lineEnds
       return quoted.replace(/""/g, '"').trim()
     }
     // Text follows the quote: either it opens a cell of a later row, or the quotes are part of a typed name.
     if (lineEnds > 0) throw new ImportError({ reason: 'openQuote', line })
-    return text.slice(opening, position).trim()
+    return trimCell(text.slice(opening, position))
+  }
+
+  function takeCells() {
+    const start = position
+    const whole = take(REST_OF_LINE)
+    if (separator === '|' || !whole.includes('"')) return splitLine(whole, separator)
+    position = start
+    const cells = [takeCell()]
+    while (text[position] === separator) {
+      position += 1
+      cells.push(takeCell())
+    }
+    return cells
   }
 
   while (true) {
@@ -51,11 +108,7 @@ export function* readRows(text: string, delimiter: Delimiter, firstLine = 1): Ge
     if (position >= text.length) return
     const start = position
     const startLine = line
-    const cells = [takeCell()]
-    while (text[position] === delimiter) {
-      position += 1
-      cells.push(takeCell())
-    }
-    if (cells.some(Boolean)) yield { line: startLine, raw: text.slice(start, position), cells }
+    const cells = takeCells()
+    if (cells.some(Boolean)) yield { line: startLine, raw: text.slice(start, position), cells } as TableRow
   }
 }

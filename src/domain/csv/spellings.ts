@@ -1,63 +1,88 @@
-import type { ExamType, ResultKind } from '../exam'
-import { type Column, COLUMNS } from '../examFields'
+// Every word that an import understands in a cell, without capitals or accents. An export writes each group's key.
+import type { ExamType } from '../exam'
 import { fold } from '../text'
 
-export { type Column, COLUMNS }
+const LONGEST_WORD = 60
 
-export const OPTIONAL_COLUMNS: readonly Column[] = ['lode', 'notes', 'in_average']
+const compact = (word: string) => fold(word).replace(/[ _"*–—-]/g, '')
 
-export const DELIMITERS = [',', ';', '\t'] as const
-export type Delimiter = (typeof DELIMITERS)[number]
-
-// Every word that an import understands, without capitals or accents. An export writes each group's key.
-
-const COLUMN_WORDS: Record<Column, string[]> = {
-  name: ['esame', 'nome', 'corso', 'insegnamento'],
-  date: ['data'],
-  credits: ['cfu', 'crediti'],
-  result: ['voto', 'esito'],
-  lode: ['lodi'],
-  course_year: ['anno', 'anno di corso'],
-  type: ['tipo'],
-  notes: ['note'],
-  in_average: []
-}
-
-const UNGRADED_WORDS: Record<Exclude<ResultKind, 'grade'>, string[]> = {
-  idoneita: ["idoneita'", 'idoneo', 'idonea', 'ido', 'appr'],
-  riconosciuto: ['riconosciuta']
-}
-
-const LODE_SUFFIX_WORDS = { l: ['lode', 'e lode', 'con lode', 'cum laude'] }
-
-const LODE_CELL_WORDS = {
-  '1': ['1,0', '1.0', '1,00', '1.00', 'true', 'vero', 'yes', 'si', "si'", 'x'],
-  '0': ['0,0', '0.0', '0,00', '0.00', 'false', 'falso', 'no']
-}
-
-const TYPE_WORDS: Record<ExamType, string[]> = {
-  mandatory: ['obbligatorio'],
-  elective: ['a scelta'],
-  other: ['altro']
-}
-
-export const compact = (word: string) => fold(word).replace(/[ _]/g, '')
-
-function meaningsOf<Meaning extends string>(groups: Record<Meaning, string[]>) {
+/** Gives a function that finds a word's group, whatever its case, accents and spacing. */
+export function wordsFor<Meaning extends string>(groups: Record<Meaning, string[]>) {
   const meanings = new Map<string, Meaning>()
   for (const meaning in groups) {
     for (const word of [meaning, ...groups[meaning]]) meanings.set(compact(word), meaning)
   }
-  return (word: string) => meanings.get(word) ?? meanings.get(compact(word))
+  return (word: string) =>
+    word.length > LONGEST_WORD ? undefined : (meanings.get(word) ?? meanings.get(compact(word)))
 }
 
-export const columnNamed = meaningsOf(COLUMN_WORDS)
-export const ungradedResultNamed = meaningsOf(UNGRADED_WORDS)
-export const lodeSuffixNamed = meaningsOf(LODE_SUFFIX_WORDS)
-export const lodeCellNamed = meaningsOf(LODE_CELL_WORDS)
-export const typeNamed = meaningsOf(TYPE_WORDS)
+/** Each word in the masculine and the feminine. */
+const genders = (...words: string[]) => words.flatMap((word) => [word, word.replace(/o$/, 'a')])
 
-/** The opening letters of every column name, for passing quickly over lines that cannot be the header. */
-export const COLUMN_STEMS = [...COLUMNS, ...Object.values(COLUMN_WORDS).flat()].map((word) =>
-  word.slice(0, 3)
+export const resultNamed = wordsFor({
+  idoneita: [
+    ...["idoneita'", 'id', 'ido', 'appr', 'pass', 'passed', 'sufficiente'],
+    ...genders('idoneo', 'approvato', 'superato', 'ottimo', 'distinto', 'buono', 'discreto')
+  ],
+  riconosciuto: genders('riconosciuto', 'convalidato'),
+  notPassed: [
+    ...['ins', 'insuff', 'insufficiente', 'assente', 'ass', 'rit', 'resp', 'fail', 'failed'],
+    ...genders(
+      'respinto',
+      'bocciato',
+      'ritirato',
+      'rifiutato',
+      'non superato',
+      'non idoneo',
+      'non approvato'
+    ),
+    ...genders('frequentato', 'pianificato', 'prenotato', 'non sostenuto'),
+    ...['prenota', 'da sostenere', 'da fare', 'da dare', 'in corso']
+  ]
+})
+
+export const lodeSuffixNamed = wordsFor({ lode: ['l', 'e l', 'e lode', 'con lode', 'cum laude'] })
+
+export const flagNamed = wordsFor({
+  yes: ['1', '1,0', '1.0', '1,00', '1.00', 'true', 'vero', 'si', "si'", 'x'],
+  no: ['0', '0,0', '0.0', '0,00', '0.00', 'false', 'falso']
+})
+
+export const typeNamed = wordsFor<ExamType>({
+  mandatory: genders('obbligatorio'),
+  elective: ['a scelta', 'opzionale'],
+  other: genders('altro')
+})
+
+const ORDINALS = [
+  ['i', 'primo'],
+  ['ii', 'secondo'],
+  ['iii', 'terzo'],
+  ['iv', 'quarto'],
+  ['v', 'quinto'],
+  ['vi', 'sesto']
+]
+
+export const courseYearNamed = wordsFor(
+  Object.fromEntries(
+    ORDINALS.map((words, index) => {
+      const forms = [...words, ...['', '°', 'º'].map((mark) => `${index + 1}${mark}`), `${words[0]}°`]
+      return [index + 1, forms.flatMap((form) => [form, `${form} anno`])]
+    })
+  )
 )
+
+export const monthNamed = wordsFor<string>({
+  1: ['gennaio', 'gen', 'january', 'jan'],
+  2: ['febbraio', 'february', 'feb'],
+  3: ['marzo', 'march', 'mar'],
+  4: ['aprile', 'april', 'apr'],
+  5: ['maggio', 'mag', 'may'],
+  6: ['giugno', 'giu', 'june', 'jun'],
+  7: ['luglio', 'lug', 'july', 'jul'],
+  8: ['agosto', 'ago', 'august', 'aug'],
+  9: ['settembre', 'set', 'sett', 'september', 'sep', 'sept'],
+  10: ['ottobre', 'ott', 'october', 'oct'],
+  11: ['novembre', 'november', 'nov'],
+  12: ['dicembre', 'dic', 'december', 'dec']
+})

@@ -1,23 +1,110 @@
 export const importing = {
+  paste: {
+    title: 'Paste a list',
+    help: 'Open your exams on the university’s portal, or your own spreadsheet. Select the whole table with its titles, copy it, and paste it here.',
+    label: 'Your list of exams',
+    placeholder: 'Esame; Voto; CFU\nAnalisi I; 28; 9\nFisica I; 30L; 6',
+    continue: 'Continue',
+    empty: 'Paste or type your exams first.',
+    source: 'Pasted list',
+    edit: 'Edit the text'
+  },
   import: {
     title: 'Import preview',
-    reading: 'Reading the file…',
+    reading: 'Reading the list…',
     valid_one: 'valid row',
     valid_other: 'valid rows',
     invalid_one: 'invalid row',
     invalid_other: 'invalid rows',
-    invalidTitle: 'These rows will not be imported',
+    yes: 'yes',
+    no: 'no',
+    change: 'Change',
+    effect: 'After Append',
+    noValidRows: 'The list has no valid rows, so there is nothing to import.',
+    group: {
+      invalid: 'Invalid: tap to mend',
+      new: 'New',
+      changed: 'Already recorded, with differences',
+      same: 'Already recorded',
+      notPassed: 'Not passed yet'
+    },
+    groupTitle: '{{group}} ({{total}})',
+    sameHint: 'Append skips these. Tap one to add it again.',
+    rowHint: 'Opens the row for editing',
+    namesake: 'You already have “{{name}}” ({{date}}, {{result}}). This one is added too.',
+    difference: '{{column}}: {{recorded}} → {{incoming}}',
+    decision: { skip: 'Skip', update: 'Update', add: 'Add' },
+    leaveOut: 'Leave out {{name}}',
+    putBack: 'Put back {{name}}',
+    leftOut: 'Left out',
+    addToPlan_one: 'Add {{count}} exam to my plan',
+    addToPlan_other: 'Add {{count}} exams to my plan',
+    addToPlanHint: 'They count in your graduation forecast, not in your averages.',
+    obstacle: {
+      recorded: 'Already in your record',
+      planned: 'Already in your plan',
+      noCredits: 'Cannot be planned without its credits',
+      planFull: 'The plan is full'
+    },
+    mendTitle: 'Line {{line}}',
+    mendDone: 'Done',
+    columns: 'Columns',
+    readAs: 'Read as: {{columns}}',
     ignored: 'Ignored columns: {{titles}}',
-    skip_one: 'Skip {{count}} exam already in your record',
-    skip_other: 'Skip {{count}} exams already in your record',
+    ignore: 'ignored',
+    untitled: 'Column {{number}}',
+    meaningOf: 'What does “{{title}}” hold?',
+    skipped_one: '{{count}} line skipped',
+    skipped_other: '{{count}} lines skipped',
+    skippedHint: 'Headings, totals and earlier attempts',
+    skippedMore: '…and {{more}} more',
+    fillIn: {
+      missing: 'These columns are missing: {{columns}}.',
+      proposal: 'Every exam can get these values, and you can edit each one later.',
+      filled: 'Filled in for every exam',
+      value: '{{label}}: {{value}}',
+      fromDates: 'From the dates',
+      accept: 'Use these values'
+    },
+    question: {
+      quotes:
+        'The quote on line {{line}} would swallow line {{swallowed}}, which looks like an exam. Which is meant?',
+      dateOrder: 'The dates may be month-first ({{date}} on line {{line}}). In which order are they?',
+      highGrades_one: '{{count}} result is 31, 32 or 33. Does it mean 30 with lode?',
+      highGrades_other: '{{count}} results are 31, 32 or 33. Do they mean 30 with lode?',
+      rivalColumns: 'More than one column could be the {{column}}: {{titles}}. Which is it?',
+      missingColumn: 'The {{column}} column is missing. If the list has it, choose it here or under Columns.'
+    },
+    answer: {
+      rows: 'Separate exams',
+      oneCell: 'One long cell',
+      dayFirst: 'Day first',
+      monthFirst: 'Month first',
+      lode: 'Read as 30L',
+      invalid: 'No'
+    },
+    limit: {
+      tooManyExams:
+        'A record holds at most {{exams}} exams, and this would make {{total}}. Leave some rows out.',
+      tooManyBytes:
+        'A record holds at most {{bytes}} bytes, and this would pass that. Leave some rows out, or shorten their notes.'
+    },
     append: 'Append',
     replace: 'Replace all',
     replaceTitle: 'Replace all exams?',
-    replaceText:
-      'Your record of {{recorded}} will be replaced by {{incoming}} from the file. This cannot be undone.',
-    done_zero: 'No new exams to import',
-    done_one: '{{count}} exam imported',
-    done_other: '{{count}} exams imported',
+    replaceText: 'Your record of {{recorded}} will be replaced by {{incoming}} from the list.',
+    replaceEmpty: 'Your record will hold {{incoming}} from the list.',
+    replaceInvalid_one: '{{count}} invalid row is left out.',
+    replaceInvalid_other: '{{count}} invalid rows are left out.',
+    done: {
+      nothing: 'No new exams to import',
+      added_one: '{{count}} exam imported',
+      added_other: '{{count}} exams imported',
+      updated_one: '{{count}} exam updated',
+      updated_other: '{{count}} exams updated',
+      newlyPlanned_one: '{{count}} added to your plan',
+      newlyPlanned_other: '{{count}} added to your plan'
+    },
     refusedTitle: 'Nothing was imported',
     pickAgain: 'Choose another file',
     unreadable: 'The file could not be opened. Check that it is on this device and try again.',
@@ -34,41 +121,41 @@ export const importing = {
       in_average: 'in_average'
     },
     allowed: {
-      name: 'Allowed: 1 to 120 characters',
-      date: 'Allowed: YYYY-MM-DD or DD/MM/YYYY, from 1950 to tomorrow',
-      credits: 'Allowed: a whole number from 1 to 30',
-      result: 'Allowed: 18 to 30, 30L, idoneita or riconosciuto',
-      lode: 'Allowed: 1 or 0',
-      course_year: 'Allowed: 1 to 6',
-      type: 'Allowed: mandatory, elective or other',
-      notes: 'Allowed: up to 500 characters',
-      in_average: 'Allowed: 1 or 0'
+      name: 'A name has 1 to 120 characters.',
+      date: 'A date is YYYY-MM-DD or DD/MM/YYYY, from 1950 to tomorrow.',
+      credits: 'Credits are a whole number from 1 to 30.',
+      result: 'A result is 18 to 30, 30L, idoneita or riconosciuto.',
+      lode: 'Lode is 1 or 0.',
+      course_year: 'A course year is 1 to 6.',
+      type: 'A type is mandatory, elective or other.',
+      notes: 'Notes have up to 500 characters.',
+      in_average: 'in_average is 1 or 0.'
     },
-    problem: {
+    error: {
       missing: '{{column}} missing',
       invalid: '{{column}} not valid',
       outOfRange: '{{column}} out of range',
       tooLong: '{{column}} too long',
       future: '{{column}} in the future',
       needsThirty: '{{column}} needs a result of 30',
-      contradictory: '{{column}} contradicts the result',
-      extraCells: 'text beyond the last column; put text that has a comma in quotes'
+      contradictory: '{{column}} contradicts the result'
+    },
+    extraCells: {
+      comma: 'too many cells; put text that has a comma in quotes',
+      semicolon: 'too many cells; put text that has a semicolon in quotes',
+      tab: 'too many cells; remove the extra tab, or give every column a title',
+      bar: 'too many cells; write a bar in a text as \\|'
     },
     refusal: {
-      tooLarge: 'The file is larger than {{megabytes}} MB. Choose a smaller CSV file.',
-      tooManyRows: 'The file has more than {{rows}} rows, which is more than a record holds.',
+      tooLarge: 'The list is larger than {{megabytes}} MB. Keep only the table of exams.',
+      tooManyRows: 'The list has more than {{rows}} rows, which is more than a record holds.',
       notUtf8:
-        'This is not a CSV file in UTF-8. Workbooks and pictures cannot be imported: open your list in a spreadsheet and save it as CSV UTF-8.',
-      empty: 'The file is empty. Choose a CSV file with a header line and one exam on each line.',
-      noHeader:
-        'No header line was found. Start the file with the column names ({{header}}) and save it as CSV UTF-8.',
-      noRows: 'The file has a header line but no exams.',
-      missingColumns: 'These columns are missing: {{columns}}.',
-      rivalColumns:
-        'Two columns could be the {{column}}: “{{first}}” and “{{second}}”. Rename or remove one.',
-      openQuote: 'A quote opened on line {{line}} is never closed. Close or remove it.',
-      monthFirst: 'The dates are month-first ({{date}} on line {{line}}). Use YYYY-MM-DD or DD/MM/YYYY.',
-      noValidRows: 'The file has no valid rows. {{firstError}}.'
+        'This is a workbook, or some other file that is not UTF-8 text. Open it, copy its cells and paste them here, or save it as CSV UTF-8.',
+      empty: 'The list is empty. It needs one exam on each line.',
+      noTable:
+        'No table of exams was found. Each line needs a name and a result, with a tab, a semicolon or a comma between them: Analisi I; 28; 9',
+      noRows: 'The list has a header line but no exams.',
+      openQuote: 'A quote opened on line {{line}} is never closed. Close or remove it.'
     }
   }
 }

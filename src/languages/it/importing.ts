@@ -1,25 +1,112 @@
 import type { importing as english } from '../en/importing'
 
 export const importing: typeof english = {
+  paste: {
+    title: 'Incolla un elenco',
+    help: 'Apri il libretto sul portale dell’università, o il tuo foglio di calcolo. Seleziona tutta la tabella con i titoli, copiala e incollala qui.',
+    label: 'Il tuo elenco di esami',
+    placeholder: 'Esame; Voto; CFU\nAnalisi I; 28; 9\nFisica I; 30L; 6',
+    continue: 'Continua',
+    empty: 'Prima incolla o scrivi i tuoi esami.',
+    source: 'Elenco incollato',
+    edit: 'Modifica il testo'
+  },
   import: {
-    title: 'Anteprima importazione',
-    reading: 'Lettura del file…',
+    title: 'Anteprima',
+    reading: 'Lettura dell’elenco…',
     valid_one: 'riga valida',
     valid_other: 'righe valide',
     invalid_one: 'riga non valida',
     invalid_other: 'righe non valide',
-    invalidTitle: 'Queste righe non verranno importate',
+    yes: 'sì',
+    no: 'no',
+    change: 'Modifica',
+    effect: 'Dopo l’aggiunta',
+    noValidRows: 'L’elenco non ha righe valide, quindi non c’è nulla da importare.',
+    group: {
+      invalid: 'Non valide: tocca per correggere',
+      new: 'Nuovi',
+      changed: 'Già registrati, con differenze',
+      same: 'Già registrati',
+      notPassed: 'Non ancora superati'
+    },
+    groupTitle: '{{group}} ({{total}})',
+    sameHint: 'Non vengono aggiunti. Toccane uno per aggiungerlo di nuovo.',
+    rowHint: 'Apre la riga per modificarla',
+    namesake: 'Hai già “{{name}}” ({{date}}, {{result}}). Viene aggiunto anche questo.',
+    difference: '{{column}}: {{recorded}} → {{incoming}}',
+    decision: { skip: 'Salta', update: 'Aggiorna', add: 'Aggiungi' },
+    leaveOut: 'Escludi {{name}}',
+    putBack: 'Includi {{name}}',
+    leftOut: 'Escluso',
+    addToPlan_one: 'Aggiungi {{count}} esame al mio piano',
+    addToPlan_other: 'Aggiungi {{count}} esami al mio piano',
+    addToPlanHint: 'Contano nella previsione di laurea, non nelle medie.',
+    obstacle: {
+      recorded: 'Già nel libretto',
+      planned: 'Già nel piano',
+      noCredits: 'Senza CFU non può entrare nel piano',
+      planFull: 'Il piano è pieno'
+    },
+    mendTitle: 'Riga {{line}}',
+    mendDone: 'Fatto',
+    columns: 'Colonne',
+    readAs: 'Lette come: {{columns}}',
     ignored: 'Colonne ignorate: {{titles}}',
-    skip_one: 'Salta {{count}} esame già nel libretto',
-    skip_other: 'Salta {{count}} esami già nel libretto',
+    ignore: 'ignorata',
+    untitled: 'Colonna {{number}}',
+    meaningOf: 'Che cosa contiene “{{title}}”?',
+    skipped_one: '{{count}} riga saltata',
+    skipped_other: '{{count}} righe saltate',
+    skippedHint: 'Titoli, totali e tentativi precedenti',
+    skippedMore: '…e altre {{more}}',
+    fillIn: {
+      missing: 'Mancano queste colonne: {{columns}}.',
+      proposal: 'Puoi dare questi valori a tutti gli esami e modificarli poi uno per uno.',
+      filled: 'Valori dati a tutti gli esami',
+      value: '{{label}}: {{value}}',
+      fromDates: 'Dalle date',
+      accept: 'Usa questi valori'
+    },
+    question: {
+      quotes:
+        'Le virgolette alla riga {{line}} ingloberebbero la riga {{swallowed}}, che sembra un esame. Che cosa intendevi?',
+      dateOrder: 'Le date potrebbero iniziare con il mese ({{date}} alla riga {{line}}). In che ordine sono?',
+      highGrades_one: '{{count}} voto è 31, 32 o 33. Significa 30 e lode?',
+      highGrades_other: '{{count}} voti sono 31, 32 o 33. Significano 30 e lode?',
+      rivalColumns: 'Più colonne possono essere il campo {{column}}: {{titles}}. Qual è quella giusta?',
+      missingColumn: 'Manca la colonna {{column}}. Se l’elenco ce l’ha, sceglila qui o in Colonne.'
+    },
+    answer: {
+      rows: 'Esami distinti',
+      oneCell: 'Una sola cella',
+      dayFirst: 'Prima il giorno',
+      monthFirst: 'Prima il mese',
+      lode: 'Leggi come 30L',
+      invalid: 'No'
+    },
+    limit: {
+      tooManyExams:
+        'Il libretto contiene al massimo {{exams}} esami, e così diventerebbero {{total}}. Escludi qualche riga.',
+      tooManyBytes:
+        'Il libretto contiene al massimo {{bytes}} byte, e così li supererebbe. Escludi qualche riga o accorcia le note.'
+    },
     append: 'Aggiungi',
     replace: 'Sostituisci tutto',
     replaceTitle: 'Sostituire tutti gli esami?',
-    replaceText:
-      'Il tuo libretto di {{recorded}} verrà sostituito con {{incoming}} dal file. Non si può annullare.',
-    done_zero: 'Nessun nuovo esame da importare',
-    done_one: '{{count}} esame importato',
-    done_other: '{{count}} esami importati',
+    replaceText: 'Il tuo libretto di {{recorded}} verrà sostituito con {{incoming}} dall’elenco.',
+    replaceEmpty: 'Il tuo libretto conterrà {{incoming}} dall’elenco.',
+    replaceInvalid_one: '{{count}} riga non valida resta esclusa.',
+    replaceInvalid_other: '{{count}} righe non valide restano escluse.',
+    done: {
+      nothing: 'Nessun nuovo esame da importare',
+      added_one: '{{count}} esame importato',
+      added_other: '{{count}} esami importati',
+      updated_one: '{{count}} esame aggiornato',
+      updated_other: '{{count}} esami aggiornati',
+      newlyPlanned_one: '{{count}} aggiunto al piano',
+      newlyPlanned_other: '{{count}} aggiunti al piano'
+    },
     refusedTitle: 'Non è stato importato nulla',
     pickAgain: 'Scegli un altro file',
     unreadable: 'Non è stato possibile aprire il file. Controlla che sia su questo dispositivo e riprova.',
@@ -33,44 +120,44 @@ export const importing: typeof english = {
       course_year: 'anno di corso',
       type: 'tipo',
       notes: 'note',
-      in_average: 'in_average'
+      in_average: 'in media'
     },
     allowed: {
-      name: 'Ammessi: da 1 a 120 caratteri',
-      date: 'Ammessi: AAAA-MM-GG o GG/MM/AAAA, dal 1950 a domani',
-      credits: 'Ammessi: un numero intero da 1 a 30',
-      result: 'Ammessi: da 18 a 30, 30L, idoneità o riconosciuto',
-      lode: 'Ammessi: 1 o 0',
-      course_year: 'Ammessi: da 1 a 6',
-      type: 'Ammessi: obbligatorio, a scelta o altro',
-      notes: 'Ammessi: fino a 500 caratteri',
-      in_average: 'Valori ammessi: 1 o 0'
+      name: 'Il nome va da 1 a 120 caratteri.',
+      date: 'La data è AAAA-MM-GG o GG/MM/AAAA, dal 1950 a domani.',
+      credits: 'I CFU sono un numero intero da 1 a 30.',
+      result: 'L’esito è da 18 a 30, 30L, idoneità o riconosciuto.',
+      lode: 'La lode è 1 o 0.',
+      course_year: 'L’anno di corso va da 1 a 6.',
+      type: 'Il tipo è obbligatorio, a scelta o altro.',
+      notes: 'Le note arrivano a 500 caratteri.',
+      in_average: 'in_average è 1 o 0.'
     },
-    problem: {
+    error: {
       missing: 'campo {{column}} mancante',
       invalid: 'campo {{column}} non valido',
       outOfRange: 'campo {{column}} fuori intervallo',
       tooLong: 'campo {{column}} troppo lungo',
       future: '{{column}} nel futuro',
       needsThirty: 'la {{column}} richiede un 30',
-      contradictory: 'il campo {{column}} contraddice l’esito',
-      extraCells: 'testo oltre l’ultima colonna; metti tra virgolette i testi con una virgola'
+      contradictory: 'il campo {{column}} contraddice l’esito'
+    },
+    extraCells: {
+      comma: 'troppe celle; metti tra virgolette i testi con una virgola',
+      semicolon: 'troppe celle; metti tra virgolette i testi con un punto e virgola',
+      tab: 'troppe celle; togli la tabulazione in più, o dai un titolo a ogni colonna',
+      bar: 'troppe celle; in un testo scrivi la barra come \\|'
     },
     refusal: {
-      tooLarge: 'Il file supera i {{megabytes}} MB. Scegli un file CSV più piccolo.',
-      tooManyRows: 'Il file ha più di {{rows}} righe, più di quante ne stiano nel libretto.',
+      tooLarge: 'L’elenco supera i {{megabytes}} MB. Tieni solo la tabella degli esami.',
+      tooManyRows: 'L’elenco ha più di {{rows}} righe, più di quante ne stiano nel libretto.',
       notUtf8:
-        'Questo non è un file CSV in UTF-8. Cartelle di lavoro e immagini non si possono importare: apri l’elenco in un foglio di calcolo e salvalo come CSV UTF-8.',
-      empty: 'Il file è vuoto. Scegli un file CSV con una riga di intestazione e un esame per riga.',
-      noHeader:
-        'Manca la riga di intestazione. Inizia il file con i nomi delle colonne ({{header}}) e salvalo come CSV UTF-8.',
-      noRows: 'Il file ha l’intestazione ma nessun esame.',
-      missingColumns: 'Mancano queste colonne: {{columns}}.',
-      rivalColumns:
-        'Due colonne possono essere il campo {{column}}: “{{first}}” e “{{second}}”. Rinominane o eliminane una.',
-      openQuote: 'Le virgolette aperte alla riga {{line}} non vengono mai chiuse. Chiudile o toglile.',
-      monthFirst: 'Le date iniziano con il mese ({{date}} alla riga {{line}}). Usa AAAA-MM-GG o GG/MM/AAAA.',
-      noValidRows: 'Il file non ha righe valide. {{firstError}}.'
+        'Questa è una cartella di lavoro, o un altro file che non è testo UTF-8. Aprilo, copia le celle e incollale qui, oppure salvalo come CSV UTF-8.',
+      empty: 'L’elenco è vuoto. Serve un esame per riga.',
+      noTable:
+        'Non c’è una tabella di esami. Ogni riga deve avere un nome e un esito, separati da tabulazione, punto e virgola o virgola: Analisi I; 28; 9',
+      noRows: 'L’elenco ha l’intestazione ma nessun esame.',
+      openQuote: 'Le virgolette aperte alla riga {{line}} non vengono mai chiuse. Chiudile o toglile.'
     }
   }
 }

@@ -2,10 +2,11 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { AppText } from '@/components/basics/AppText'
 import { surfaces } from '@/components/layout/surfaces'
-import { colors, radii, space, textScale } from '@/theme'
+import { colors, radii, space, useTextWidth } from '@/theme'
 
 export function RowCounts({ valid, invalid }: { valid: number; invalid: number }) {
   const { t } = useTranslation()
+  const flexBasis = useTextWidth(110)
   const tiles = [
     { kind: 'valid', count: valid, ink: 'success', panel: colors.successPanel },
     invalid > 0
@@ -20,7 +21,7 @@ export function RowCounts({ valid, invalid }: { valid: number; invalid: number }
           key={kind}
           testID={`import-${kind}-count`}
           accessible
-          style={[styles.tile, { backgroundColor: panel }]}
+          style={[styles.tile, { flexBasis, backgroundColor: panel }]}
         >
           <AppText font="figure" color={ink}>{`${count} `}</AppText>
           <AppText font="meta" color={ink}>
@@ -35,9 +36,7 @@ export function RowCounts({ valid, invalid }: { valid: number; invalid: number }
 const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
-    flexBasis: 110 * textScale,
-    gap: space.tight,
-    padding: space.card,
+    padding: space.medium,
     borderRadius: radii.button
   }
 })

@@ -1,43 +1,39 @@
 import { useEffect, useState } from 'react'
-import { type ImportedFile, importExams, refuseLargeFile } from '@/domain/csv/importExams'
-import { ImportError } from '@/domain/csv/refusal'
-import { i18n } from '@/languages/i18n'
-import { importErrorText } from '@/languages/importText'
+import { ImportError } from '@/domain/csv/importError'
+import { decodeFile } from '@/domain/csv/readTable'
+import { MAX_BACKUP_BYTES } from '@/domain/limits'
 import type { PickedFile } from '@/services/fileTypes'
+import { looksLikeBackup } from '@/services/storage/backupFile'
 
-type Reading =
-  | { stage: 'reading'; done: number; total: number }
-  | { stage: 'refused'; message: string }
-  | { stage: 'ready'; content: ImportedFile }
+export type FileReading =
+  | { stage: 'reading' }
+  | { stage: 'refused'; error: unknown }
+  | { stage: 'backup'; bytes: Uint8Array }
+  | { stage: 'list'; text: string }
 
-const STARTING: Reading = { stage: 'reading', done: 0, total: 1 }
+const READING: FileReading = { stage: 'reading' }
 
-async function read(file: PickedFile, report: (reading: Reading) => void): Promise<Reading> {
+async function read(file: PickedFile): Promise<FileReading> {
   try {
-    refuseLargeFile(file.size ?? 0)
-    const content = await importExams(await file.readBytes(), new Date(), (done, total) => {
-      report({ stage: 'reading', done, total })
-      return new Promise((resolve) => setTimeout(resolve))
-    })
-    return { stage: 'ready', content }
+    // Only its content tells a backup, which may be larger, from a list.
+    if ((file.size ?? 0) > MAX_BACKUP_BYTES) throw new ImportError({ reason: 'tooLarge' })
+    const bytes = await file.readBytes()
+    return looksLikeBackup(bytes) ? { stage: 'backup', bytes } : { stage: 'list', text: decodeFile(bytes) }
   } catch (error) {
-    const message =
-      error instanceof ImportError ? importErrorText(error.details) : i18n.t('import.unreadable')
-    return { stage: 'refused', message }
+    return { stage: 'refused', error }
   }
 }
 
-export function useFileReading(file: PickedFile): Reading {
-  const [latest, setLatest] = useState<{ file: PickedFile; reading: Reading }>()
+export function useFileReading(file: PickedFile): FileReading {
+  const [latest, setLatest] = useState<{ file: PickedFile; reading: FileReading }>()
 
   useEffect(() => {
     let wanted = true
-    const report = (reading: Reading) => void (wanted && setLatest({ file, reading }))
-    void read(file, report).then(report)
+    void read(file).then((reading) => wanted && setLatest({ file, reading }))
     return () => {
       wanted = false
     }
   }, [file])
 
-  return latest?.file === file ? latest.reading : STARTING
+  return latest?.file === file ? latest.reading : READING
 }

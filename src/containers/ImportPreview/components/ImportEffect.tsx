@@ -1,0 +1,54 @@
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { AppText } from '@/components/basics/AppText'
+import { Announcement } from '@/components/feedback/Announcement'
+import type { Exam } from '@/domain/exam'
+import { MAX_EXAMS, MAX_STORED_BYTES } from '@/domain/limits'
+import { leadingStats, type Plan } from '@/domain/plan'
+import { statsOf } from '@/domain/statistics'
+import { largeNumberText } from '@/languages/figures'
+import { space } from '@/theme'
+import { StatChange } from '../../shared/StatChange'
+import type { Foreseen } from '../hooks/useImport'
+import { Panel } from './Panel'
+
+type Props = { testID: string; title?: string; before: readonly Exam[]; after: readonly Exam[]; plan: Plan }
+
+/** The figures that a student compares with the portal. */
+export function ImportEffect({ testID, title, before, after, plan }: Props) {
+  return (
+    <View style={styles.effect}>
+      {title && (
+        <AppText font="label" color="textSecondary">
+          {title}
+        </AppText>
+      )}
+      <StatChange
+        testID={testID}
+        fields={[leadingStats(plan).mean, 'totalCredits']}
+        before={statsOf(before)}
+        after={statsOf(after)}
+      />
+    </View>
+  )
+}
+
+export function LimitNotice({ outcome: { limit, exams } }: { outcome: Foreseen }) {
+  const { t } = useTranslation()
+  if (!limit) return null
+  return (
+    <Panel testID="import-limit" tone="errorPanel">
+      <Announcement font="control" color="error">
+        {t(`import.limit.${limit}`, {
+          exams: largeNumberText(MAX_EXAMS),
+          bytes: largeNumberText(MAX_STORED_BYTES),
+          total: largeNumberText(exams.length)
+        })}
+      </Announcement>
+    </Panel>
+  )
+}
+
+const styles = StyleSheet.create({
+  effect: { gap: space.tight }
+})

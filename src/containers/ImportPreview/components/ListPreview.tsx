@@ -1,0 +1,136 @@
+import { useMemo, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { Button } from '@/components/basics/Button'
+import { ActionBar } from '@/components/layout/ActionBar'
+import { Inert } from '@/components/layout/Inert'
+import { surfaces } from '@/components/layout/surfaces'
+import { TitleBar } from '@/components/layout/TitleBar'
+import { LeaveConfirmation } from '@/components/overlays/LeaveConfirmation'
+import { isOpen } from '@/domain/csv/answers'
+import type { InvalidRow, ValidRow } from '@/domain/csv/examRow'
+import { unfilledColumns } from '@/domain/csv/fillIn'
+import type { ImportMode } from '@/domain/csv/importChange'
+import { withMends } from '@/domain/csv/mending'
+import type { ExamDetails } from '@/domain/exam'
+import { useLeaveGuard } from '@/hooks/useLeaveGuard'
+import { colors } from '@/theme'
+import { useImport } from '../hooks/useImport'
+import { useRowChoices } from '../hooks/useRowChoices'
+import type { AnswerProps } from '../answerProps'
+import { ImportEffect, LimitNotice } from './ImportEffect'
+import { ListSummary } from './ListSummary'
+import { PreviewRows } from './PreviewRows'
+import { ReplacePrompt } from './ReplacePrompt'
+import { RowEditor } from './RowEditor'
+
+type Props = AnswerProps & {
+  name: string
+  /** Whether `list` has yet to follow the latest answer. */
+  isStale: boolean
+  onImported: (examId?: string) => void
+  onBack: () => void
+}
+
+export function ListPreview({ name, isStale, answers, onAnswer, onImported, onBack, list: asRead }: Props) {
+  const { t } = useTranslation()
+  const [mends, setMends] = useState<ReadonlyMap<number, ExamDetails>>(new Map())
+  const [editing, setEditing] = useState<ValidRow | InvalidRow>()
+  const [askingToReplace, setAskingToReplace] = useState(false)
+  const list = useMemo(() => withMends(asRead, mends), [asRead, mends])
+  const { choices, actions } = useRowChoices()
+  const { recorded, plan, rows, foresee, run } = useImport(list, choices)
+  const appended = useMemo(() => foresee('append'), [foresee])
+  const guard = useLeaveGuard(mends.size > 0 && !editing)
+
+  const isAsking = list.questions.some((question) => isOpen(question, answers))
+  const isReady = !isStale && !isAsking
+  const hasExams = rows.some(({ line }) => !choices.leftOut.has(line))
+
+  async function runImport(mode: ImportMode) {
+    const outcome = await run(mode)
+    setAskingToReplace(false)
+    if (outcome) guard.bypass(() => onImported((outcome.added.at(-1) ?? outcome.updated[0])?.id))
+  }
+
+  return (
+    <View style={surfaces.fill}>
+      {/* The list stays under the editor, so that it keeps its place. */}
+      <Inert when={!!editing} style={surfaces.fill}>
+        <TitleBar title={t('import.title')} onBack={onBack} />
+        <PreviewRows
+          list={list}
+          rows={rows}
+          choices={choices}
+          outcome={appended}
+          actions={actions}
+          onEdit={setEditing}
+        >
+          <ListSummary
+            name={name}
+            list={list}
+            answers={answers}
+            onAnswer={onAnswer}
+            isSettled={isReady && unfilledColumns(list.missing, answers.fillIn).length === 0}
+          >
+            {rows.length > 0 && !isAsking && (
+              <ImportEffect
+                testID="import-effect"
+                title={t('import.effect')}
+                before={recorded}
+                after={appended.exams}
+                plan={plan}
+              />
+            )}
+            <LimitNotice outcome={appended} />
+          </ListSummary>
+        </PreviewRows>
+        <ActionBar>
+          <Button
+            testID="import-replace"
+            look="tinted"
+            label={t('import.replace')}
+            disabled={!isReady || !hasExams}
+            preventDoubleTap
+            onPress={() => setAskingToReplace(true)}
+            style={surfaces.growing}
+          />
+          <Button
+            testID="import-append"
+            label={t('import.append')}
+            disabled={!isReady || !!appended.limit || (!hasExams && appended.newlyPlanned.length === 0)}
+            preventDoubleTap
+            onPress={() => runImport('append')}
+            style={surfaces.growing}
+          />
+        </ActionBar>
+      </Inert>
+
+      {editing && (
+        <View style={[StyleSheet.absoluteFill, styles.editor]}>
+          <RowEditor
+            row={editing}
+            separator={list.separator}
+            onMend={(exam) => setMends(new Map(mends).set(editing.line, exam))}
+            onClose={() => setEditing(undefined)}
+          />
+        </View>
+      )}
+      {askingToReplace && (
+        <ReplacePrompt
+          recorded={recorded}
+          plan={plan}
+          outcome={foresee('replace')}
+          invalidCount={list.invalid.length}
+          onAccept={() => runImport('replace')}
+          onCancel={() => setAskingToReplace(false)}
+        />
+      )}
+      <LeaveConfirmation {...guard} />
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  editor: { backgroundColor: colors.card }
+})

@@ -1,0 +1,38 @@
+import { useTranslation } from 'react-i18next'
+import { ScrollView } from 'react-native'
+import { Button } from '@/components/basics/Button'
+import { Message } from '@/components/feedback/Message'
+import { surfaces } from '@/components/layout/surfaces'
+import { ImportError } from '@/domain/csv/importError'
+import { importErrorText } from '@/languages/importText'
+import { pickFileToImport } from '../../shared/fileTransfer'
+
+type Props = { error: unknown; isPasted?: boolean; onPaste: () => void; onBack: () => void }
+
+export function Refusal({ error, isPasted, onPaste, onBack }: Props) {
+  const { t } = useTranslation()
+  return (
+    <ScrollView contentContainerStyle={surfaces.content}>
+      <Message
+        testID="import-refused"
+        picture="document-text-outline"
+        title={t('import.refusedTitle')}
+        text={error instanceof ImportError ? importErrorText(error.details) : t('import.unreadable')}
+      >
+        {isPasted ? (
+          <Button testID="import-edit-text" label={t('paste.edit')} preventDoubleTap onPress={onBack} />
+        ) : (
+          <>
+            <Button testID="import-paste" label={t('paste.title')} preventDoubleTap onPress={onPaste} />
+            <Button
+              testID="import-pick-again"
+              look="tinted"
+              label={t('import.pickAgain')}
+              onPress={pickFileToImport}
+            />
+          </>
+        )}
+      </Message>
+    </ScrollView>
+  )
+}

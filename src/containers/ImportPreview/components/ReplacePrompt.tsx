@@ -1,0 +1,65 @@
+import { useTranslation } from 'react-i18next'
+import { AppText } from '@/components/basics/AppText'
+import { Button } from '@/components/basics/Button'
+import { surfaces } from '@/components/layout/surfaces'
+import { Confirmation } from '@/components/overlays/Confirmation'
+import { Dialog, DialogBody } from '@/components/overlays/Dialog'
+import type { Exam } from '@/domain/exam'
+import type { Plan } from '@/domain/plan'
+import { BackupButtons } from '../../Backup/BackupButtons'
+import type { Foreseen } from '../hooks/useImport'
+import { ImportEffect, LimitNotice } from './ImportEffect'
+
+type Props = {
+  recorded: readonly Exam[]
+  plan: Plan
+  outcome: Foreseen
+  invalidCount: number
+  onAccept: () => unknown
+  onCancel: () => void
+}
+
+export function ReplacePrompt({ recorded, plan, outcome, invalidCount, onAccept, onCancel }: Props) {
+  const { t } = useTranslation()
+  const incoming = t('common.exams', { count: outcome.exams.length })
+
+  if (outcome.limit) {
+    const close = (
+      <Button
+        testID="confirm-cancel"
+        look="bare"
+        label={t('common.close')}
+        preventDoubleTap
+        onPress={onCancel}
+        style={surfaces.growing}
+      />
+    )
+    return (
+      <Dialog onDismiss={onCancel}>
+        <DialogBody title={t('import.replace')} actions={close}>
+          <LimitNotice outcome={outcome} />
+        </DialogBody>
+      </Dialog>
+    )
+  }
+
+  return (
+    <Confirmation
+      title={t('import.replaceTitle')}
+      acceptLabel={t('import.replace')}
+      onAccept={onAccept}
+      onCancel={onCancel}
+    >
+      <AppText>
+        {recorded.length > 0
+          ? t('import.replaceText', { recorded: t('common.exams', { count: recorded.length }), incoming })
+          : t('import.replaceEmpty', { incoming })}
+      </AppText>
+      {invalidCount > 0 && (
+        <AppText color="error">{t('import.replaceInvalid', { count: invalidCount })}</AppText>
+      )}
+      <ImportEffect testID="replace-effect" before={recorded} after={outcome.exams} plan={plan} />
+      {recorded.length > 0 && <BackupButtons first />}
+    </Confirmation>
+  )
+}

@@ -1,0 +1,91 @@
+// Finds a field's column by what its cells hold. Each finder gives the columns that fit best: several make a question.
+import { CREDITS_RANGE, GRADE_RANGE } from '../exam'
+import { readWholeNumber } from '../text'
+import { filledCells, isName, isNumber, isResult, mostly } from './cellKinds'
+import { isCode } from './courseCode'
+import { readDate } from './dates'
+import { isGrade, readResult } from './results'
+import { courseYearNamed, flagNamed, typeNamed } from './spellings'
+
+/** `cells` has one entry for each row, and `filled` those that are not empty. */
+export type ColumnContent = { place: number; title: string; cells: string[]; filled: string[] }
+
+/** Semesters, years and attempts are small numbers too, and seldom reach this. */
+const USUAL_CREDITS = 4
+
+/** Those that pass the test, or all of them if none does. */
+function preferring<Item>(items: Item[], test: (item: Item) => unknown) {
+  const passing = items.filter(test)
+  return passing.length > 0 ? passing : items
+}
+
+const isDense = ({ cells, filled }: ColumnContent) => filled.length * 2 >= cells.length
+
+/** 1, 2, 3 and so on down the list. */
+const isRowNumber = ({ filled }: ColumnContent) =>
+  filled.length > 1 &&
+  filled.every((cell, index) => parseInt(cell, 10) === parseInt(filled[0]!, 10) + index) &&
+  parseInt(filled[0]!, 10) <= 1
+
+export const holdsCalendarYears = (cells: string[]) =>
+  !cells.some((cell) => courseYearNamed(cell) || (readWholeNumber(cell) ?? 99) <= 6) &&
+  mostly(filledCells(cells), (cell) =>
+    /^(?:a\.? ?a\.? ?)?(?:\d{4}|\d{2}(?:\d{2})? ?[/–-] ?\d{2}(?:\d{2})?)$/i.test(cell)
+  )
+
+export function findResult(columns: ColumnContent[]) {
+  const fitting = columns.filter(({ filled }) => mostly(filled, isResult))
+  // A column of words alone is more likely a status, and one with "30L" or "idoneo" cannot be the credits.
+  const withGrades = preferring(fitting, ({ filled }) => filled.some((cell) => isGrade(readResult(cell))))
+  return preferring(withGrades, ({ filled }) => !filled.every(isNumber))
+}
+
+export const findDate = (columns: ColumnContent[]) =>
+  columns.filter(({ filled }) => mostly(filled, (cell) => readDate(cell)))
+
+export function findName(columns: ColumnContent[]) {
+  const fitting = columns.filter(
+    (column) =>
+      isDense(column) &&
+      mostly(
+        column.filled,
+        (cell) => isName(cell) && !isCode(cell) && !courseYearNamed(cell) && !flagNamed(cell)
+      )
+  )
+  // The course of study and the session repeat, while a teacher or a note comes after the name.
+  return preferring(fitting, ({ filled }) => new Set(filled).size * 2 > filled.length).slice(0, 1)
+}
+
+export function findCredits(columns: ColumnContent[]) {
+  const between = (min: number) => (cell: string) =>
+    isNumber(cell) && parseInt(cell, 10) >= min && parseInt(cell, 10) <= CREDITS_RANGE.max
+  const fitting = columns.filter(
+    (column) => isDense(column) && !isRowNumber(column) && mostly(column.filled, between(CREDITS_RANGE.min))
+  )
+  const usual = fitting.filter(({ filled }) => mostly(filled, between(USUAL_CREDITS)))
+  return usual.length > 0 ? usual : fitting.filter(({ filled }) => filled.some(between(USUAL_CREDITS - 1)))
+}
+
+/** Plain small numbers under a title that we do not know could be anything. */
+export const findCourseYear = (columns: ColumnContent[]) =>
+  columns.filter(
+    (column) =>
+      isDense(column) &&
+      !isRowNumber(column) &&
+      column.filled.every((cell) => courseYearNamed(cell)) &&
+      (column.title === '' || !column.filled.some(isNumber))
+  )
+
+export const findType = (columns: ColumnContent[]) =>
+  columns.filter((column) => isDense(column) && mostly(column.filled, typeNamed))
+
+/** Yes and no, where every yes stands beside a 30. */
+export const findLode = (columns: ColumnContent[], results: string[]) =>
+  columns.filter(
+    ({ cells, filled }) =>
+      filled.every(flagNamed) &&
+      (filled.some((cell) => flagNamed(cell) === 'no') || filled.length < cells.length) &&
+      cells.every(
+        (cell, row) => flagNamed(cell) !== 'yes' || readResult(results[row] ?? '').grade === GRADE_RANGE.max
+      )
+  )

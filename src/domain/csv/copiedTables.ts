@@ -1,0 +1,127 @@
+// Copying a web page's table, or keeping several tables in one note, moves cells from under their titles.
+import { filledCells, isData, isName, looksLikeExam, mostly } from './cellKinds'
+import { headerColumns } from './header'
+import { isHeading, isTotal } from './headings'
+import type { TableRow } from './reader'
+import { claimedColumns, claimOf } from './titles'
+
+/** `titles` is empty for a list without a header. */
+export type Grid = { titles: string[]; rows: TableRow[] }
+
+const isWide = ({ cells }: TableRow) => filledCells(cells).length > 1
+
+export const titledWidth = (titles: string[]) =>
+  titles.reduce((width, title, place) => (title ? place + 1 : width), 0)
+
+const joinTitles = (first: string[], second: string[]) => [
+  ...first.slice(0, -1),
+  `${first.at(-1)} ${second[0]}`.trim(),
+  ...second.slice(1)
+]
+
+/** A title that wraps carries the titles after it onto a second line, and either line may have been taken for the header. */
+export function joinWrappedTitles(grid: Grid, lineAbove: string[]): Grid {
+  const { titles, rows } = grid
+  const [next, ...rest] = rows
+  const isShort = mostly(rest.filter(isWide), ({ cells }) => cells.length > titles.length)
+  if (!next || !isShort) return grid
+  if (isWide(next) && !next.cells.some(isData) && !headerColumns(next.cells)?.has('name'))
+    return { titles: joinTitles(titles, next.cells), rows: rest }
+  const joined = joinTitles(lineAbove, titles)
+  const gainsTitles = claimedColumns(joined).size > claimedColumns(titles).size
+  return lineAbove.length > 1 && !lineAbove.some(isData) && gainsTitles ? { titles: joined, rows } : grid
+}
+
+/** A line of titles that we do not know, right above the first exam. */
+export function takeUnknownTitles({ rows }: Grid): Grid & { above: TableRow[] } {
+  const first = Math.max(
+    0,
+    rows.findIndex((row) => isWide(row) && row.cells.some(isData) && !isTotal(row.cells))
+  )
+  const [line, exam] = [rows[first - 1], rows[first]]
+  if (
+    !line ||
+    !exam ||
+    filledCells(line.cells).length < filledCells(exam.cells).length ||
+    line.cells.some(isData)
+  )
+    return { titles: [], rows, above: [] }
+  return { titles: line.cells, rows: rows.slice(first), above: rows.slice(0, first - 1) }
+}
+
+/** A first column of symbols, such as buttons, may have no title. */
+export function titleSymbolColumn(grid: Grid): Grid {
+  const { titles, rows } = grid
+  const startsWithSymbol = ({ cells }: TableRow) => !/[\p{L}\d]/u.test(cells[0]!)
+  const width = titledWidth(titles)
+  const overflowing = rows.filter(({ cells }) => cells.length > width && cells.slice(width).some(Boolean))
+  const isShifted =
+    overflowing.length > 0 &&
+    overflowing.every(startsWithSymbol) &&
+    mostly(rows.filter(isWide), startsWithSymbol)
+  return titles[0] && isShifted ? { titles: ['', ...titles], rows } : grid
+}
+
+/** A row whose line ends after its name continues on the next line. */
+export function joinBrokenRows({ titles, rows }: Grid): Grid {
+  const titled = titles.findIndex((title) => claimOf(title)?.column === 'name')
+
+  function joined({ cells }: TableRow, next: TableRow) {
+    const place = titled === -1 ? cells.length - 1 : titled
+    const name = cells.at(-1)!
+    if (cells.length !== 1 && cells.length !== place + 1) return undefined
+    if (
+      !isName(name) ||
+      isHeading(name) ||
+      next.cells.length < 2 ||
+      (cells.some(isData) && looksLikeExam(cells))
+    )
+      return undefined
+    const before = cells.length === 1 ? next.cells.slice(0, place) : cells.slice(0, -1)
+    const after = cells.length === 1 ? next.cells.slice(place) : next.cells
+    if (titled === -1 ? next.cells.some(isName) : isName(after[0] ?? '') || isName(next.cells[place] ?? ''))
+      return undefined
+    // A line break at the end of the name's cell leaves its separator at the start of the next line.
+    const hasSpareCell = after[0] === '' && before.length + after.length >= titles.length
+    return [...before, name, ...after.slice(hasSpareCell ? 1 : 0)]
+  }
+
+  const result: TableRow[] = []
+  for (let index = 0; index < rows.length; index++) {
+    const [row, next] = [rows[index]!, rows[index + 1]]
+    const cells = next && joined(row, next)
+    result.push(next && cells ? { line: row.line, raw: `${row.raw}\n${next.raw}`, cells } : row)
+    if (cells) index++
+  }
+  return { titles, rows: result }
+}
+
+const MOST_TITLES = 60
+
+/** Drops repeated headers. The cells under one with other titles move to the first header's places. */
+export function mergeTables(grid: Grid): Grid & { headers: TableRow[] } {
+  const titles = [...grid.titles]
+  const [rows, headers]: [TableRow[], TableRow[]] = [[], []]
+  const keyOf = (title: string) => claimOf(title)?.column ?? title
+  let places: number[] | undefined
+
+  function placeOf(title: string, own: number) {
+    if (title === titles[own]) return own
+    const [same, alike] = [titles.indexOf(title), titles.map(keyOf).indexOf(keyOf(title))]
+    return same !== -1 ? same : alike !== -1 ? alike : titles.push(title) - 1
+  }
+
+  for (const row of grid.rows) {
+    if (!row.cells.some(isData) && headerColumns(row.cells)) {
+      headers.push(row)
+      const isSame = filledCells(row.cells).join() === filledCells(grid.titles).join()
+      const canMove = titles.length > 0 && titles.length + row.cells.length <= MOST_TITLES
+      places = isSame || !canMove ? undefined : row.cells.map(placeOf)
+    } else if (places) {
+      const cells = [...titles.map(() => ''), ...row.cells.slice(places.length)]
+      places.forEach((place, own) => (cells[place] ||= row.cells[own] ?? ''))
+      rows.push({ ...row, cells })
+    } else rows.push(row)
+  }
+  return { titles, rows, headers }
+}

@@ -1,0 +1,32 @@
+import { fold } from '../text'
+import { readDate } from './dates'
+
+const LONGEST_LABEL = 80
+
+const words = (list: string) => `(?:${list.split(' ').join('|')})`
+
+const SUM = words(
+  'tot totale totali total totals somma sum media medie mean average avg gpa base cfu crediti credits esami exams lodi voto'
+)
+const OF_SUM = words(
+  'ponderata pesata aritmetica semplice generale finale complessiva attuale parziale weighted arithmetic overall di dei degli del in su laurea partenza voti grade anno year primo secondo terzo semestre acquisiti conseguiti ottenuti mancanti sostenuti superati validi earned'
+)
+// An exam may be called "Media digitali" or "Total quality", so a label is a total only if it has no other word.
+const TOTAL = new RegExp(`^(?:${OF_SUM} )*${SUM}(?: (?:${SUM}|${OF_SUM}))*$|^total[ei]\\b`)
+
+const HEADING = new RegExp(
+  `^#|:$|: ?\\d+(?:[.,]\\d+)?$|^${words('esami exams laurea triennale magistrale libretto carriera obbligatori opzionali')}\\b|^a scelta$|\\b${words('anno semestre year semester sessione a\\.a')}\\b`
+)
+
+/** A row such as `Totale CFU;;24` or `Media ponderata: 27,86`. What has a date is an exam. */
+export function isTotal(cells: string[]) {
+  const label = cells.find((cell) => /[a-z]/i.test(cell))
+  if (!label || label.length > LONGEST_LABEL) return false
+  const plain = fold(label)
+    .replace(/[^a-z]+/g, ' ')
+    .trim()
+  return TOTAL.test(plain) && !cells.some((cell) => readDate(cell))
+}
+
+/** Text alone on a line that is surely no exam's name. */
+export const isHeading = (text: string) => text.length <= LONGEST_LABEL && HEADING.test(fold(text))

@@ -1,0 +1,8 @@
+const LINK = /!?\[([^[\]]*)\]\((?:[^()]|\([^()]*\))*\)|\[\[([^[\]]*)\]\]/g
+const BOLD = /\*\*([^*]+)\*\*|__([^_]+)__/g
+
+/** A cell's text without Markdown's links and bold. */
+export const withoutMarkup = (cell: string) =>
+  /[[*_]/.test(cell) ? cell.replace(LINK, '$1$2').replace(BOLD, '$1$2').trim() : cell
+
+export const isRuleRow = (cells: string[]) => cells.every((cell) => /^(?::?[-=]+:?)?$/.test(cell))

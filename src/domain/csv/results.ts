@@ -1,0 +1,63 @@
+import { GRADE_RANGE, type ResultKind } from '../exam'
+import { fold, readWholeNumber } from '../text'
+import { readDate } from './dates'
+import { lodeSuffixNamed, resultNamed } from './spellings'
+
+export type CellResult = {
+  kind: ResultKind | 'notPassed'
+  /** NaN for text that means nothing here, so that the schema rejects it. */
+  grade: number | null
+  saysLode: boolean
+  /** The date that a portal writes after the result, or nothing. */
+  date: string
+}
+
+const LONGEST_RESULT = 80
+const HIGHEST_LODE_VALUE = 33
+
+const GRADE = /^(\d[\d.,]*)(?: ?(?:\/|su) ?30)?([^/]*)(?:\/ ?30)?$/
+const BEFORE_DATE = /^(.*?) ?(?:^| )(?:[-–—] |\()(.+?)\)?$/
+const EMOJI = /\p{Extended_Pictographic}|[\u2713\u2717\u2718\u{1F3FB}-\u{1F3FF}]/gu
+const TICK = /[\u2705\u2611\u2713\u2714]/
+const DASHES = /^[ /–—−_-]*$/
+
+const NONSENSE: CellResult = { kind: 'grade', grade: NaN, saysLode: false, date: '' }
+
+function readBareResult(text: string, date: string): CellResult {
+  const [, number, suffix = ''] = GRADE.exec(text) ?? []
+  if (number) {
+    const saysLode = !!lodeSuffixNamed(suffix)
+    return { kind: 'grade', grade: suffix === '' || saysLode ? readWholeNumber(number) : NaN, saysLode, date }
+  }
+  const word = text.replace(/ ?\/ ?30$|\.$/, '')
+  const kind = DASHES.test(word) ? 'notPassed' : resultNamed(word)
+  return kind ? { kind, grade: null, saysLode: false, date } : { ...NONSENSE, date }
+}
+
+function readSpelledResult(cell: string): CellResult {
+  if (cell.length > LONGEST_RESULT) return NONSENSE
+  const text = fold(cell.replace(EMOJI, '')).replace(/^verbalizzat[oa] ?: ?(?=.)/, '')
+  // A tick alone says that the exam was passed, but not with what.
+  if (text === '' && TICK.test(cell)) return NONSENSE
+  const [, result = '', date = ''] = BEFORE_DATE.exec(text) ?? []
+  return readDate(date) ? readBareResult(result, date) : readBareResult(text, '')
+}
+
+const EXPORTED = new Map(
+  [
+    '',
+    'idoneita',
+    'riconosciuto',
+    ...Array.from({ length: GRADE_RANGE.max + 1 }, (_, grade) => String(grade))
+  ].map((cell) => [cell, readSpelledResult(cell)])
+)
+
+/** Most cells hold what an export writes, and those are read only once. */
+export const readResult = (cell: string) => EXPORTED.get(cell) ?? readSpelledResult(cell)
+
+/** Some sheets write 30 with lode as 31, 32 or 33. */
+export const isHighGrade = ({ grade }: CellResult) =>
+  grade !== null && grade > GRADE_RANGE.max && grade <= HIGHEST_LODE_VALUE
+
+export const isGrade = ({ grade }: CellResult) =>
+  grade !== null && grade >= GRADE_RANGE.min && grade <= HIGHEST_LODE_VALUE

@@ -1,0 +1,67 @@
+import { type Column, COLUMNS } from '../examFields'
+import { wordsFor } from './spellings'
+
+export const REQUIRED_COLUMNS = ['name', 'date', 'credits', 'result', 'course_year', 'type'] as const
+
+export type RequiredColumn = (typeof REQUIRED_COLUMNS)[number]
+
+/** Of two columns that claim one field, the stronger title wins. A status yields even to a column of grades without one. */
+export const STRENGTH = { own: 3, strong: 2, weak: 1, status: 0 }
+
+const TITLES: Record<Column, Partial<Record<keyof typeof STRENGTH, string[]>>> = {
+  name: {
+    strong: [
+      ...['esame', 'nome esame', 'materia', 'insegnamento', 'exam', 'attivita', "attivita'"],
+      ...['didattica', 'didattiche', 'formativa', 'formative'].flatMap((kind) => [
+        `attivita ${kind}`,
+        `attivita' ${kind}`
+      ])
+    ],
+    weak: ['corso', 'nome corso', 'nome', 'course']
+  },
+  date: { strong: ['data', 'data esame'] },
+  credits: { strong: ['cfu', 'crediti', 'peso in crediti', 'ects'] },
+  result: { strong: ['voto', 'esito', 'grade', 'voto - data esame'], status: ['stato'] },
+  lode: { strong: ['lodi'] },
+  course_year: { strong: ['anno', 'anno di corso', 'year'] },
+  type: { strong: ['tipo', 'tipologia'] },
+  notes: { strong: ['note'] },
+  in_average: {}
+}
+
+const CLAIMS = new Map(
+  COLUMNS.flatMap((column) =>
+    Object.entries({ own: [column], ...TITLES[column] }).flatMap(([rank, titles]) =>
+      titles.map((title) => [title, { column, strength: STRENGTH[rank as keyof typeof STRENGTH] }] as const)
+    )
+  )
+)
+
+const titleNamed = wordsFor(Object.fromEntries([...CLAIMS.keys()].map((title) => [title, []])))
+
+const STEMS = new RegExp([...new Set([...CLAIMS.keys()].map((title) => title.slice(0, 3)))].join('|'), 'i')
+
+/** A quick test, for passing over text that holds no title. */
+export const mayHoldTitle = (text: string) => STEMS.test(text)
+
+/** The field that a title claims, if we know the title. */
+export const claimOf = (title: string) =>
+  mayHoldTitle(title) ? CLAIMS.get(titleNamed(title) ?? '') : undefined
+
+/** The fields that a line's titles claim with at least this strength. */
+export const claimedColumns = (titles: string[], strength = STRENGTH.status) =>
+  new Set(
+    titles.flatMap((title) => {
+      const claim = claimOf(title)
+      return claim && claim.strength >= strength ? [claim.column] : []
+    })
+  )
+
+export const hasAllRequired = (columns: Set<Column>) =>
+  REQUIRED_COLUMNS.every((column) => columns.has(column))
+
+/** Columns that look like credits, a grade or a name, and are something else. */
+export const isOtherTitle = (title: string) =>
+  /^(?:n|nr|num|numero|id|#)\W*$|^(?:sem|periodo|ore\b|hours|cod|matricola|cds|ssd|aula|tentativ|appell|docent|prof|medi[ae]|mean|average|base|tot|obiettivo|frequenza|verbal)|orig/i.test(
+    title
+  )
