@@ -35,11 +35,15 @@ test('a backup moves exams, profile and plan to an empty app', async ({ student,
   await newPhone.page.close()
 })
 
-test('through Import, the preview says what is replaced, and a failed restore changes nothing', async ({ student }) => {
+test('through Import, the preview says what is replaced, and a failed restore changes nothing', async ({
+  student
+}) => {
   const before = threeExams()
   await student.start({ exams: before, profile: { firstName: 'Marco' }, tab: 'exams' })
   await student.importFile(FROZEN)
-  await expect(student.id('backup-replaces')).toHaveText(/3 exams · 18 credits.*27\.60.*Marco.*No graduation plan/)
+  await expect(student.id('backup-replaces')).toHaveText(
+    /3 exams · 18 credits.*27\.60.*Marco.*No graduation plan/
+  )
   const mend = await student.breakWrites()
   await student.tap('backup-restore')
   await student.expectToast('Could not save')
@@ -66,7 +70,11 @@ test('a record at its limits is backed up, and restored over another as large', 
   const bare = manyExams(5000).map((exam) => ({ ...exam, notes: '' }))
   const notes = 'e'.repeat(Math.floor((1_900_000 - JSON.stringify(bare).length) / 5000))
   const full = bare.map((exam) => ({ ...exam, notes }))
-  const planned = Array.from({ length: 200 }, (_, id) => ({ ...plan.planned[0], id: `${id}`, name: '🎓'.repeat(120) }))
+  const planned = Array.from({ length: 200 }, (_, id) => ({
+    ...plan.planned[0],
+    id: `${id}`,
+    name: '🎓'.repeat(120)
+  }))
   await student.start({ exams: full, profile, plan: { ...plan, planned }, tab: 'exams' })
   const { bytes } = await backUp(student)
   await student.deleteRow(student.rows().first())

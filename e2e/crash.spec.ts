@@ -6,13 +6,28 @@ import { career, detailsOf, threeExams } from './support/samples'
 import { Student } from './support/student'
 import { expect, test } from './support/test'
 
-const QUIET = ['--no-first-run', '--disable-background-networking', '--disable-component-update', '--disable-sync']
+const QUIET = [
+  '--no-first-run',
+  '--disable-background-networking',
+  '--disable-component-update',
+  '--disable-sync'
+]
 
 /** Runs `visit` in a browser of its own on a lasting profile, and then kills every process of that browser. */
 async function untilKilled(profile, visit) {
   const asRoot = process.getuid?.() === 0 ? ['--no-sandbox'] : []
-  const flags = ['--headless', '--lang=en-GB', '--remote-debugging-port=0', `--user-data-dir=${profile}`, ...QUIET, ...asRoot]
-  const child = spawn(browserLaunchOptions().executablePath, flags, { detached: true, stdio: ['ignore', 'ignore', 'pipe'] })
+  const flags = [
+    '--headless',
+    '--lang=en-GB',
+    '--remote-debugging-port=0',
+    `--user-data-dir=${profile}`,
+    ...QUIET,
+    ...asRoot
+  ]
+  const child = spawn(browserLaunchOptions().executablePath, flags, {
+    detached: true,
+    stdio: ['ignore', 'ignore', 'pipe']
+  })
   try {
     const address = await new Promise((resolve) =>
       child.stderr.on('data', (chunk) => /ws:\S+/.test(chunk) && resolve(/ws:\S+/.exec(chunk)[0]))
@@ -40,7 +55,12 @@ test('a career typed through the form survives the browser being killed, and so 
   })
   await untilKilled(profile, async (student) => {
     await student.start()
-    await student.expectStats({ takenCount: 24, totalCredits: 180, weightedMean: '23.66', weightedBase: '86.74' })
+    await student.expectStats({
+      takenCount: 24,
+      totalCredits: 180,
+      weightedMean: '23.66',
+      weightedBase: '86.74'
+    })
     await student.tap('tab-exams')
     await student.deleteRow(student.rows().first())
     await expect(student.id('undo-bar')).toBeVisible()

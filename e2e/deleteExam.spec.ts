@@ -153,28 +153,6 @@ for (const way of ['row', 'form']) {
   })
 }
 
-for (const [reducedMotion, fades] of [
-  ['no-preference', true],
-  ['reduce', false]
-]) {
-  test(`with motion set to ${reducedMotion}, the row ${fades ? 'fades' : 'goes at once'}`, async ({
-    student,
-    page
-  }) => {
-    await page.emulateMedia({ reducedMotion })
-    await openList(student)
-    await student.row('Fisica I').evaluate((row) => {
-      window.outlivedDeletion = false
-      new MutationObserver(() => {
-        window.outlivedDeletion ||= row.isConnected && !!document.querySelector('[data-testid=undo-bar]')
-      }).observe(document.body, { childList: true, subtree: true })
-    })
-    await student.deleteRow(student.row('Fisica I'))
-    await expect(student.rows()).toHaveCount(2)
-    expect(await page.evaluate(() => window.outlivedDeletion)).toBe(fades)
-  })
-}
-
 test('the last graded exam takes the means with it, and the last exam leaves the empty state', async ({
   student
 }) => {
@@ -200,7 +178,10 @@ test('the "+" makes way for the Delete of the lowest row', async ({ student, pag
   await openList(student, manyExams(40))
   const add = await student.id('add-exam').boundingBox()
   const [x, y] = [add.x + add.width / 2, add.y + add.height / 2]
-  const name = await page.evaluate((top) => document.elementFromPoint(100, top).closest('[data-testid=exam-row]').ariaLabel.split(',')[0], y)
+  const name = await page.evaluate(
+    (top) => document.elementFromPoint(100, top).closest('[data-testid=exam-row]').ariaLabel.split(',')[0],
+    y
+  )
   await student.swipe(student.row(name))
   await expect(student.id('row-delete')).toBeVisible()
   await expect.poll(async () => (await student.row(name).boundingBox()).x).toBeLessThan(-60)

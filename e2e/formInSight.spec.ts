@@ -10,7 +10,9 @@ async function openForm(student, exams = threeExams()) {
   await student.tap('home-add-exam')
 }
 
-test('the duplicate warning stays in sight with Save, and is softer for another date', async ({ student }) => {
+test('the duplicate warning stays in sight with Save, and is softer for another date', async ({
+  student
+}) => {
   await openForm(student)
   await student.fill({ name: 'analisi 1' })
   await expect(student.id('duplicate-warning')).toContainText('Already recorded on 12 Feb 2024 (30L)')
@@ -31,13 +33,17 @@ test('the warning opens the recorded exam, after asking about what was typed', a
   await student.expectStats({ takenCount: 3, weightedMean: '28.80' })
 })
 
-test('each exam starts as Mandatory, and a line by Save shows what will be stored', async ({ student, page }) => {
+test('each exam starts as Mandatory, and a line by Save shows what will be stored', async ({
+  student,
+  page
+}) => {
   await page.clock.setFixedTime('2027-01-06T10:00:00Z')
   await openForm(student)
   await expect(student.id('draft-summary')).toContainText('6 Jan 2027 · Year 2 · Mandatory')
   await expect(student.id('examType-other')).not.toBeInViewport()
   await student.tap('draft-summary')
-  for (const id of ['field-date', 'courseYear-2', 'examType-other']) await expect(student.id(id)).toBeInViewport({ ratio: 1 })
+  for (const id of ['field-date', 'courseYear-2', 'examType-other'])
+    await expect(student.id(id)).toBeInViewport({ ratio: 1 })
 
   await student.fill({ ...CHIMICA, date: '2026-07-01', courseYear: 3, examType: 'other', inAverage: true })
   await expect(student.id('draft-summary')).toContainText('1 Jul 2026 · Year 3 · Other · Not in average')

@@ -39,7 +39,11 @@ test('a statistic shows its working, each exam’s part, and the exams left out'
     ['inAverageCount', '3 − 1 without a grade = 2', results],
     ['lodeCount', '1 with lode, out of 2 with a grade', ['Analisi I30L']],
     ['takenCount', '2 with a grade + 1 without = 3', results],
-    ['totalCredits', '15 with a grade + 3 without = 18', ['Inglese B23 credits', 'Fisica I6 credits', 'Analisi I9 credits']]
+    [
+      'totalCredits',
+      '15 with a grade + 3 without = 18',
+      ['Inglese B23 credits', 'Fisica I6 credits', 'Analisi I9 credits']
+    ]
   ]) {
     await student.tap(`stat-${field}`)
     await expect(student.id('working')).toHaveText(working)
@@ -48,9 +52,21 @@ test('a statistic shows its working, each exam’s part, and the exams left out'
   }
 })
 
-test('a course with the arithmetic mean leads with it, and all eight figures stay', async ({ student, page }) => {
+test('a course with the arithmetic mean leads with it, and all eight figures stay', async ({
+  student,
+  page
+}) => {
   await student.start({ exams: threeExams(), plan: { rules: { mean: 'arithmetic' } } })
-  await expect(page.getByTestId(/^stat-/)).toHaveText(['27.00', '99.00', '3', '2', '27.60', '101.20', '18', '1'])
+  await expect(page.getByTestId(/^stat-/)).toHaveText([
+    '27.00',
+    '99.00',
+    '3',
+    '2',
+    '27.60',
+    '101.20',
+    '18',
+    '1'
+  ])
 })
 
 test('the empty state never flashes while the record loads', async ({ student, page }) => {

@@ -10,8 +10,15 @@ test('search ignores case and accents, and says when nothing matches', async ({ 
 })
 
 test('search takes words in any order, an apostrophe for an accent, and 1 for I', async ({ student }) => {
-  await student.start({ exams: [...threeExams(), anExam({ name: 'Probabilità e statistica' })], tab: 'exams' })
-  for (const [query, found] of [["probabilita'", /Probabilità/], ['analisi 1', /Analisi I/], ['stat prob', /Probabilità/]]) {
+  await student.start({
+    exams: [...threeExams(), anExam({ name: 'Probabilità e statistica' })],
+    tab: 'exams'
+  })
+  for (const [query, found] of [
+    ["probabilita'", /Probabilità/],
+    ['analisi 1', /Analisi I/],
+    ['stat prob', /Probabilità/]
+  ]) {
     await student.id('exam-search').fill(query)
     await expect(student.rows()).toHaveText([found])
   }
@@ -20,7 +27,9 @@ test('search takes words in any order, an apostrophe for an accent, and 1 for I'
 test('a search ends when it would hide an imported exam', async ({ student }) => {
   await student.start({ exams: threeExams(), tab: 'exams' })
   await student.id('exam-search').fill('fisica')
-  await student.importFile(`${CSV_HEADER}\nFisica II,2025-02-01,6,28,0,2,mandatory,\nChimica,2025-02-02,6,28,0,2,mandatory,`)
+  await student.importFile(
+    `${CSV_HEADER}\nFisica II,2025-02-01,6,28,0,2,mandatory,\nChimica,2025-02-02,6,28,0,2,mandatory,`
+  )
   await student.tap('import-append')
   await expect(student.id('exam-search')).toHaveValue('')
   await expect(student.rows()).toHaveCount(5)

@@ -11,7 +11,8 @@ const coveredControls = (student) =>
     const { left, right, top, bottom } = toast.getBoundingClientRect()
     const covered = new Set()
     for (let x = left; x < right; x += 4) {
-      for (let y = top; y < bottom; y += 4) covered.add(document.elementFromPoint(x, y)?.closest('button, input, [role=button]'))
+      for (let y = top; y < bottom; y += 4)
+        covered.add(document.elementFromPoint(x, y)?.closest('button, input, [role=button]'))
     }
     return [...covered].filter(Boolean).map((control) => control.outerHTML)
   })

@@ -31,7 +31,10 @@ test('the offer ends after 8 seconds', async ({ student, page }) => {
   await expect(student.id('undo-delete')).toBeHidden({ timeout: 2000 })
 })
 
-test('a later delete joins the offer with 8 seconds of its own, and each comes back by name', async ({ student, page }) => {
+test('a later delete joins the offer with 8 seconds of its own, and each comes back by name', async ({
+  student,
+  page
+}) => {
   await page.clock.fastForward(4000)
   await student.deleteRow(student.row('Analisi I'))
   await expect(student.id('undo-bar')).toContainText('Deleted: Analisi I1 more to undo')
@@ -57,7 +60,8 @@ test('its time stands still while a form or a dialog hides it', async ({ student
 
 test.describe('in Italian', () => {
   test.use({ locale: 'it-IT' })
-  test('it does not read like Cancel', ({ student }) => expect(student.id('undo-delete')).toHaveText('Ripristina'))
+  test('it does not read like Cancel', ({ student }) =>
+    expect(student.id('undo-delete')).toHaveText('Ripristina'))
 })
 
 test('the offer stays if restoring fails', async ({ student, page }) => {
@@ -71,7 +75,9 @@ test('the offer stays if restoring fails', async ({ student, page }) => {
   await expect(student.rows()).toHaveCount(3)
 })
 
-test('after an import that brought the exam back, undoing everything makes no double', async ({ student }) => {
+test('after an import that brought the exam back, undoing everything makes no double', async ({
+  student
+}) => {
   await student.importFile('esame,data,cfu,voto,anno,tipo\nFisica I,14/6/2024,6,24,1,obbligatorio')
   await student.tap('import-append')
   await expect(student.rows()).toHaveCount(3)

@@ -33,7 +33,10 @@ export const EMPTY_PROFILE: Profile = {
   updatedAt: null
 }
 
-export const fullName = ({ firstName, surname }: ProfileDetails) => [firstName, surname].filter(Boolean).join(' ')
+export const fullName = ({ firstName, surname }: ProfileDetails) =>
+  [firstName, surname].filter(Boolean).join(' ')
 
 export const isProfileEmpty = (profile: Profile) =>
-  (Object.keys(EMPTY_PROFILE) as (keyof Profile)[]).every((field) => field === 'updatedAt' || profile[field] === null)
+  (Object.keys(EMPTY_PROFILE) as (keyof Profile)[]).every(
+    (field) => field === 'updatedAt' || profile[field] === null
+  )

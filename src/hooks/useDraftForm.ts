@@ -29,7 +29,7 @@ export function useDraftForm<Draft extends object, Value>({
   const formik = useFormik<Draft>({
     initialValues: initial,
     validate: (draft) => errorsOf(draft) as FormikErrors<Draft>,
-    onSubmit: async (draft) => validate(draft).value
+    onSubmit: async () => undefined
   })
   const draft = formik.values
   const errors = formik.errors as FieldErrors<Draft>
@@ -67,9 +67,10 @@ export function useDraftForm<Draft extends object, Value>({
 
   async function submit(save: (value: Value) => Promise<void>) {
     clearToast()
-    const value: Value | undefined = await formik.submitForm()
-    if (value) return save(value)
-    const invalid = errorsOf(draft)
+    const { value, errors: invalid } = validate(draft)
+    if (!invalid) return save(value)
+    // Shows every error.
+    await formik.submitForm()
     const firstInvalid = Object.keys(draft).find((field) => field in invalid)
     if (firstInvalid) focus.moveTo(firstInvalid)
   }

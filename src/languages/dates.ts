@@ -7,6 +7,7 @@ import { i18n } from './i18n'
 export const dateText = (date: Date, pattern: string) => moment(date).locale(i18n.language).format(pattern)
 
 /** Read and written in UTC, where every day exists. */
-export const dayText = (day: CalendarDay) => moment.utc(Date.parse(day)).locale(i18n.language).format('D MMM YYYY')
+export const dayText = (day: CalendarDay) =>
+  moment.utc(Date.parse(day)).locale(i18n.language).format('D MMM YYYY')
 
 export const timestampText = (timestamp: string) => dayText(dayOf(new Date(timestamp)))

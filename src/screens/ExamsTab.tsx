@@ -1,21 +1,23 @@
-import { useCallback } from 'react'
+import { useMemo } from 'react'
 import { Page } from '@/components/layout/Page'
 import { Exams } from '@/containers/Exams'
 import { pickFileToImport } from '@/containers/shared/fileTransfer'
 import type { TabProps } from '@/navigators/routes'
 
 export function ExamsTab({ navigation, route }: TabProps<'Exams'>) {
-  const edit = useCallback((examId: string) => navigation.navigate('ExamForm', { examId }), [navigation])
+  const links = useMemo(
+    () => ({
+      onRevealed: () => navigation.setParams({ revealId: undefined }),
+      onAdd: () => navigation.navigate('ExamForm'),
+      onEdit: (examId: string) => navigation.navigate('ExamForm', { examId }),
+      onPaste: () => navigation.navigate('PasteList'),
+      onImport: async () => (await pickFileToImport()) && navigation.navigate('ImportPreview')
+    }),
+    [navigation]
+  )
   return (
     <Page>
-      <Exams
-        revealId={route.params?.revealId}
-        onRevealed={() => navigation.setParams({ revealId: undefined })}
-        onAdd={() => navigation.navigate('ExamForm')}
-        onPaste={() => navigation.navigate('PasteList')}
-        onEdit={edit}
-        onImport={async () => (await pickFileToImport()) && navigation.navigate('ImportPreview')}
-      />
+      <Exams revealId={route.params?.revealId} {...links} />
     </Page>
   )
 }

@@ -8,8 +8,8 @@ export function HomeTab({ navigation }: TabProps<'Home'>) {
     <Page branded>
       <Home
         onAddExam={() => navigation.navigate('ExamForm')}
-onPaste={() => navigation.navigate('PasteList')}
-onRestore={async () => (await pickFileToImport()) && navigation.navigate('ImportPreview')}
+        onPaste={() => navigation.navigate('PasteList')}
+        onRestore={async () => (await pickFileToImport()) && navigation.navigate('ImportPreview')}
         onOpenGraduation={() => navigation.navigate('Graduation')}
         onOpenProfile={() => navigation.navigate('Profile')}
       />

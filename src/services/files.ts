@@ -35,7 +35,9 @@ export async function sendFile({ name, mimeType, text }: OutgoingFile, destinati
   file.write(text)
 
   if (destination === 'phone') {
-    const saved = await withPicker(({ saveDocuments }) => saveDocuments({ sourceUris: [file.uri], fileName: name, mimeType }))
+    const saved = await withPicker(({ saveDocuments }) =>
+      saveDocuments({ sourceUris: [file.uri], fileName: name, mimeType })
+    )
     if (saved?.[0].error) throw new Error(saved[0].error)
     return saved !== null
   }

@@ -2,7 +2,12 @@ import { expect } from '@playwright/test'
 import { filled, fills, list, scene, shows } from './steps'
 
 export const formsScenes = {
-  'duplicate warning': scene(list, 'add-exam', fills({ name: 'Diritto privato' }), shows('duplicate-warning')),
+  'duplicate warning': scene(
+    list,
+    'add-exam',
+    fills({ name: 'Diritto privato' }),
+    shows('duplicate-warning')
+  ),
   'unsaved profile': scene({ tab: 'profile' }, fills({ degreeType: 'master' }), shows('profile-unsaved')),
   'new form': scene(list, 'add-exam', shows('field-name')),
   'filled form': scene(list, 'add-exam', fills({ name: 'Fisica I', credits: 6, grade: 30, lode: true })),

@@ -77,7 +77,11 @@ function Question({ title, children, acceptLabel, cancelLabel, needsWord, onAcce
             autoCorrect={false}
             enterKeyHint="done"
           />
-{miscased && <Announcement testID="confirm-hint" font="meta" color="warning">{t('common.useCapitals', { word: CONFIRMING_WORD })}</Announcement>}
+          {miscased && (
+            <Announcement testID="confirm-hint" font="meta" color="warning">
+              {t('common.useCapitals', { word: CONFIRMING_WORD })}
+            </Announcement>
+          )}
         </>
       )}
     </DialogBody>

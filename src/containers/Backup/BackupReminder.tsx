@@ -38,7 +38,12 @@ export function BackupReminder() {
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'center', borderRadius: radii.button, backgroundColor: colors.tint },
+  line: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: radii.button,
+    backgroundColor: colors.tint
+  },
   text: { flex: 1, justifyContent: 'center', paddingLeft: space.card, paddingVertical: space.small },
   action: { fontWeight: '700', textDecorationLine: 'underline' }
 })

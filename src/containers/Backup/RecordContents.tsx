@@ -18,13 +18,22 @@ export function RecordContents({ testID, title, contents: { exams, profile, plan
   const lines = [
     `${t('common.exams', { count: exams.length })} · ${t('common.credits', { count: statsOf(exams).totalCredits })}`,
     leadingMeanText(exams, plan),
-    isProfileEmpty(profile) ? t('restore.noProfile') : [t('tabs.Profile'), fullName(profile)].filter(Boolean).join(': '),
+    isProfileEmpty(profile)
+      ? t('restore.noProfile')
+      : [t('tabs.Profile'), fullName(profile)].filter(Boolean).join(': '),
     isUntouched(plan) ? t('restore.noPlan') : t('restore.plan', { count: plan.planned.length })
   ]
   return (
     <View testID={testID} style={[surfaces.card, styles.card]}>
       <SectionTitle>{title}</SectionTitle>
-      {lines.map((line, index) => line && <AppText key={index} numberOfLines={3}>{line}</AppText>)}
+      {lines.map(
+        (line, index) =>
+          line && (
+            <AppText key={index} numberOfLines={3}>
+              {line}
+            </AppText>
+          )
+      )}
     </View>
   )
 }

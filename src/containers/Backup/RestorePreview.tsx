@@ -23,7 +23,12 @@ export function RestorePreview({ bytes, onRestored, onPickAgain }: Props) {
   if (!reading.error) return <Comparison backup={reading.backup} onRestored={onRestored} />
   return (
     <ScrollView contentContainerStyle={surfaces.content}>
-      <Message testID="import-refused" picture="document-text-outline" title={t('restore.refused')} text={t(`restore.error.${reading.error}`)}>
+      <Message
+        testID="import-refused"
+        picture="document-text-outline"
+        title={t('restore.refused')}
+        text={t(`restore.error.${reading.error}`)}
+      >
         <Button testID="import-pick-again" label={t('restore.pickAgain')} onPress={onPickAgain} />
       </Message>
     </ScrollView>
@@ -36,7 +41,8 @@ function Comparison({ backup, onRestored }: { backup: Backup; onRestored: () => 
   // From the tap on, the page keeps describing the record that is being replaced.
   const [frozen, setFrozen] = useState<typeof live>()
   const current = frozen ?? live
-  const replacesSomething = current.exams.length > 0 || !isProfileEmpty(current.profile) || !isUntouched(current.plan)
+  const replacesSomething =
+    current.exams.length > 0 || !isProfileEmpty(current.profile) || !isUntouched(current.plan)
 
   async function restore() {
     setFrozen(current)
@@ -47,7 +53,11 @@ function Comparison({ backup, onRestored }: { backup: Backup; onRestored: () => 
   return (
     <>
       <ScrollView tabIndex={0} contentContainerStyle={surfaces.content}>
-        <RecordContents testID="backup-contents" title={t('restore.holds', { date: timestampText(backup.createdAt) })} contents={backup} />
+        <RecordContents
+          testID="backup-contents"
+          title={t('restore.holds', { date: timestampText(backup.createdAt) })}
+          contents={backup}
+        />
         {replacesSomething ? (
           <>
             <RecordContents testID="backup-replaces" title={t('restore.replaces')} contents={current} />

@@ -25,7 +25,7 @@ export function DeleteAllPrompt({ onClose }: { onClose: () => void }) {
     >
       <AppText>{t('deletion.allText', { count })}</AppText>
       {hasDamage && <AppText>{t('deletion.allDamaged')}</AppText>}
-{count > 0 && <BackupButtons first />}
+      {count > 0 && <BackupButtons first />}
     </Confirmation>
   )
 }

@@ -9,27 +9,32 @@ import { surfaces } from '@/components/layout/surfaces'
 import { TitleBar } from '@/components/layout/TitleBar'
 import { LeaveConfirmation } from '@/components/overlays/LeaveConfirmation'
 import type { Exam } from '@/domain/exam'
+import type { PlannedExam } from '@/domain/plan'
 import { useLeaveGuard } from '@/hooks/useLeaveGuard'
-import { hasLargeText } from '@/theme'
+import { useLargeText } from '@/theme'
 import { DeleteExamPrompt } from '../Deletion/DeleteExamPrompt'
 import { DraftEffect } from './components/DraftEffect'
 import { DraftSummary } from './components/DraftSummary'
 import { DuplicateWarning } from './components/DuplicateWarning'
 import { ExamFields } from './components/ExamFields'
+import { PlannedSuggestions } from './components/PlannedSuggestions'
 import { useExamForm } from './hooks/useExamForm'
 
 type Props = {
   /** The exam to edit, as it was when the form opened. Absent for a new one. */
   original?: Exam
+  /** The planned exam that a new one starts from. */
+  passed?: PlannedExam
   onSaved: (id: string) => void
   onOpenExam: (id: string) => void
   onBack: () => void
 }
 
-export function ExamForm({ original, onSaved, onOpenExam, onBack }: Props) {
+export function ExamForm({ original, passed, onSaved, onOpenExam, onBack }: Props) {
   const { t } = useTranslation()
-  const { form, id, finish, saveAndRestart } = useExamForm(original)
+  const { form, id, finish, saveAndRestart, suggestions } = useExamForm(original, passed)
   const guard = useLeaveGuard(form.dirty)
+  const hasLargeText = useLargeText()
   const [deleting, setDeleting] = useState(false)
   const { draft, focus } = form
   const saveAndLeave = () => finish((savedId) => guard.bypass(() => onSaved(savedId)))
@@ -68,8 +73,11 @@ export function ExamForm({ original, onSaved, onOpenExam, onBack }: Props) {
       <FormBody focus={focus}>
         <ExamFields
           form={form}
-          autoFocus={!original}
+          autoFocus={!original && !passed}
           onSubmit={saveAndLeave}
+          afterName={
+            <PlannedSuggestions {...suggestions} name={draft.name} needsCredits={draft.credits === ''} />
+          }
           afterResult={<DraftEffect draft={draft} examId={id} />}
         />
         {hasLargeText && addAnotherButton}

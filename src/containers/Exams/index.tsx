@@ -12,7 +12,7 @@ import { StorageNotices } from '../StorageNotices'
 import { ExamRows } from './components/ExamRows'
 import { NoExams } from './components/NoExams'
 import { RecordMenu } from './components/RecordMenu'
-import { ROW_DELETE_WIDTH } from './components/RowDeleteButton'
+import { useRowDeleteWidth } from './components/RowDeleteButton'
 import { SearchPill } from './components/SearchPill'
 import { useRowSwipe } from './hooks/useRowSwipe'
 import { useSearch } from './hooks/useSearch'
@@ -32,8 +32,8 @@ export function Exams({ revealId, onRevealed, onAdd, onPaste, onImport, onEdit }
   const exams = useRecord((state) => state.exams)
   const canSave = useCanSave()
   const { rows, query, setQuery } = useSearch(exams)
-  const { swipe, openId } = useRowSwipe(ROW_DELETE_WIDTH + space.small)
-  const [doomed, setDoomed] = useState<Exam>()
+  const { swipe, openId } = useRowSwipe(useRowDeleteWidth() + space.small)
+  const [toDelete, setToDelete] = useState<Exam>()
 
   function closeRowOnTap() {
     swipe.close()
@@ -41,13 +41,16 @@ export function Exams({ revealId, onRevealed, onAdd, onPaste, onImport, onEdit }
   }
 
   function endPrompt() {
-    setDoomed(undefined)
+    setToDelete(undefined)
     swipe.close()
   }
 
   return (
     <View style={surfaces.fill} onStartShouldSetResponder={closeRowOnTap}>
-      <TitleBar title={t('tabs.Exams')} action={<RecordMenu onOpen={swipe.close} onImport={onImport} onPaste={onPaste} />} />
+      <TitleBar
+        title={t('tabs.Exams')}
+        action={<RecordMenu onOpen={swipe.close} onImport={onImport} onPaste={onPaste} />}
+      />
       {exams.length === 0 ? (
         <ScrollView contentContainerStyle={surfaces.content}>
           <StorageNotices />
@@ -56,7 +59,10 @@ export function Exams({ revealId, onRevealed, onAdd, onPaste, onImport, onEdit }
       ) : (
         <>
           <SearchPill query={query} onChange={setQuery} onFocus={swipe.close} />
-          <ExamRows {...{ rows, query, openId, revealId, swipe, onRevealed, onEdit }} doomedId={doomed?.id} onDelete={setDoomed} />
+          <ExamRows
+            {...{ rows, query, openId, revealId, swipe, onRevealed, onEdit }}
+            onDelete={setToDelete}
+          />
           {/* It would cover the Delete of the lowest row. */}
           {canSave && !openId && (
             <IconButton
@@ -72,7 +78,7 @@ export function Exams({ revealId, onRevealed, onAdd, onPaste, onImport, onEdit }
           )}
         </>
       )}
-      {doomed && <DeleteExamPrompt exam={doomed} onClose={endPrompt} />}
+      {toDelete && <DeleteExamPrompt exam={toDelete} onClose={endPrompt} />}
     </View>
   )
 }

@@ -33,7 +33,16 @@ export function Home({ onOpenProfile, onOpenGraduation, ...firstSteps }: Props) 
   const figures = { stats: statsOf(exams), lead, onExplain: setExplained }
 
   const addButton = exams.length > 0 && canSave && (
-    <IconButton testID="home-add-exam" label={t('list.add')} icon="add" color="primary" size={26} preventDoubleTap onPress={firstSteps.onAddExam} style={styles.add} />
+    <IconButton
+      testID="home-add-exam"
+      label={t('list.add')}
+      icon="add"
+      color="primary"
+      size={26}
+      preventDoubleTap
+      onPress={firstSteps.onAddExam}
+      style={styles.add}
+    />
   )
 
   return (

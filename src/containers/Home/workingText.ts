@@ -17,7 +17,8 @@ export function workingText(field: keyof Stats, exams: readonly Exam[]): string 
   const { takenCount, inAverageCount, totalCredits, averagedCredits, gradeSum, weightedSum } = sumsOf(exams)
   const ungraded = sumsOf(excluded(exams, 'ungraded'))
   const switchedOff = excluded(exams, 'switchedOff').length
-  const bothKinds = (total: number, without: number) => t('working.bothKinds', { total, graded: total - without, ungraded: without })
+  const bothKinds = (total: number, without: number) =>
+    t('working.bothKinds', { total, graded: total - without, ungraded: without })
   const equals = `= ${statText(stats, field)}`
   const toBase = `× ${DEGREE_SCALE} ÷ ${GRADE_RANGE.max} ${equals}`
 
@@ -48,7 +49,11 @@ export function workingText(field: keyof Stats, exams: readonly Exam[]): string 
 export function workingGroups(field: keyof Stats, record: readonly Exam[]) {
   const { t } = i18n
   const exams = newestFirst(record)
-  const counted = (among: readonly Exam[], partOf: (exam: Exam) => string = resultText) => ({ title: t('working.counted'), exams: among, partOf })
+  const counted = (among: readonly Exam[], partOf: (exam: Exam) => string = resultText) => ({
+    title: t('working.counted'),
+    exams: among,
+    partOf
+  })
   const leftOut = (['switchedOff', 'ungraded'] as const).map((reason) => ({
     title: t(`working.leftOut.${reason}`),
     exams: excluded(exams, reason),
@@ -70,6 +75,9 @@ export function workingGroups(field: keyof Stats, record: readonly Exam[]) {
       return [counted(averaged, ({ grade }) => String(grade)), ...leftOut]
     case 'weightedMean':
     case 'weightedBase':
-      return [counted(averaged, ({ grade, credits }) => `${grade} × ${credits} = ${grade! * credits}`), ...leftOut]
+      return [
+        counted(averaged, ({ grade, credits }) => `${grade} × ${credits} = ${grade! * credits}`),
+        ...leftOut
+      ]
   }
 }

@@ -70,14 +70,29 @@ export function ProfileForm() {
           />
           <InputField {...typed('requiredCredits')} inputMode="numeric" onSubmitEditing={save} />
         </View>
-<BackupCard />
+        <BackupCard />
       </FormBody>
       <ActionBar>
-{unsaved.length > 0 && <AppText testID="profile-unsaved" font="meta" color="warning" numberOfLines={2} style={styles.unsaved}>{t('profile.unsaved', { fields: unsaved.map((field) => t(`profile.field.${field}`)).join(', ') })}</AppText>}
+        {unsaved.length > 0 && (
+          <AppText
+            testID="profile-unsaved"
+            font="meta"
+            color="warning"
+            numberOfLines={2}
+            style={styles.unsaved}
+          >
+            {t('profile.unsaved', { fields: unsaved.map((field) => t(`profile.field.${field}`)).join(', ') })}
+          </AppText>
+        )}
         <Button testID="save-profile" label={t('common.save')} onPress={save} style={surfaces.growing} />
       </ActionBar>
-<LeaveConfirmation {...guard} leave={() => {discard()
- guard.leave()}} />
+      <LeaveConfirmation
+        {...guard}
+        leave={() => {
+          discard()
+          guard.leave()
+        }}
+      />
     </>
   )
 }

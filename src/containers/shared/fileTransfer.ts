@@ -8,7 +8,12 @@ import { usePickedFile } from '@/store/pickedFile'
 const MIME_TYPES = { csv: 'text/csv', json: 'application/json', txt: 'text/plain' }
 
 /** Offers text as a file named after `stem` and today. Resolves to whether it left the app. */
-export async function exportText(stem: string, extension: keyof typeof MIME_TYPES, text: string, destination: Destination = 'share') {
+export async function exportText(
+  stem: string,
+  extension: keyof typeof MIME_TYPES,
+  text: string,
+  destination: Destination = 'share'
+) {
   const name = `${stem}-${dayOf(new Date())}.${extension}`
   try {
     return await sendFile({ name, mimeType: MIME_TYPES[extension], text }, destination)

@@ -3,7 +3,9 @@ import { isBackupDue, quietFrom } from '../backupLog'
 
 const day = (number) => new Date(Date.UTC(2026, 0, number))
 const changedOn = (number, count = 1) =>
-  Array.from({ length: count }, () => anExam({ createdAt: day(number).toISOString(), updatedAt: day(number).toISOString() }))
+  Array.from({ length: count }, () =>
+    anExam({ createdAt: day(number).toISOString(), updatedAt: day(number).toISOString() })
+  )
 const since = (number) => ({ lastBackupAt: null, quietSince: number && day(number).toISOString() })
 
 test.each([

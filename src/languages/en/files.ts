@@ -1,15 +1,33 @@
 export const files = {
   backup: {
-    title: 'Backup', about: 'Your data stays on this device. A backup file holds your exams, profile and plan, and is the way to a new phone.',
-    action: { share: 'Back up', phone: 'Back up to phone' }, first: 'Back up first', last: 'Last backup: {{date}}', never: 'No backup yet',
-    done: 'Backup file made', unreadable: 'No backup was made, because stored data could not be read.',
-    reminder: 'Some exams are only on this device.', dismiss: 'Dismiss the backup reminder'
+    title: 'Backup',
+    about:
+      'Your data stays on this device. A backup file holds your exams, profile and plan, and is the way to a new phone.',
+    action: { share: 'Back up', phone: 'Back up to phone' },
+    first: 'Back up first',
+    last: 'Last backup: {{date}}',
+    never: 'No backup yet',
+    done: 'Backup file made',
+    unreadable: 'No backup was made, because stored data could not be read.',
+    reminder: 'Some exams are only on this device.',
+    dismiss: 'Dismiss the backup reminder'
   },
   restore: {
-    open: 'Restore a backup', holds: 'Backup of {{date}}', replaces: 'It replaces', noProfile: 'No profile', noPlan: 'No graduation plan',
-    plan_zero: 'Graduation plan', plan_one: 'Graduation plan, with {{count}} exam to take', plan_other: 'Graduation plan, with {{count}} exams to take',
-    warning: 'Your exams, profile and plan will all be replaced. This cannot be undone.', replacesNothing: 'The app is empty, so nothing is replaced.',
-    action: 'Restore', replace: 'Replace and restore', done: 'Backup restored', refused: 'Nothing was restored', pickAgain: 'Choose another file',
+    open: 'Restore a backup',
+    holds: 'Backup of {{date}}',
+    replaces: 'It replaces',
+    noProfile: 'No profile',
+    noPlan: 'No graduation plan',
+    plan_zero: 'Graduation plan',
+    plan_one: 'Graduation plan, with {{count}} exam to take',
+    plan_other: 'Graduation plan, with {{count}} exams to take',
+    warning: 'Your exams, profile and plan will all be replaced. This cannot be undone.',
+    replacesNothing: 'The app is empty, so nothing is replaced.',
+    action: 'Restore',
+    replace: 'Replace and restore',
+    done: 'Backup restored',
+    refused: 'Nothing was restored',
+    pickAgain: 'Choose another file',
     error: {
       tooLarge: 'The file is larger than any backup of this app.',
       cutShort: 'The file is cut short or garbled. Copy it to this device again, or choose another backup.',

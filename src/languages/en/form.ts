@@ -27,7 +27,6 @@ export const form = {
     effectPending: 'Enter credits and a result to see what changes.',
     effectUngraded: 'The credits count, and the averages don’t move.',
     saved: 'Saved: {{name}}',
-    savedMean: 'Exam saved. Weighted mean: {{mean}}',
     leaveTitle: 'Discard your changes?',
     leaveText: 'What you entered has not been saved.',
     leave: 'Discard',

@@ -13,7 +13,8 @@ export const home = {
     rule: {
       takenCount: 'Every exam counts, with or without a grade.',
       inAverageCount: 'Exams with a grade enter the averages, unless you switch them off.',
-      arithmeticMean: 'The sum of your grades, divided by the number of exams in the average. A 30L counts as 30.',
+      arithmeticMean:
+        'The sum of your grades, divided by the number of exams in the average. A 30L counts as 30.',
       weightedMean:
         'Each grade times its credits, added up and divided by the credits of the exams in the average. A 30L counts as 30.',
       totalCredits: 'The credits of every exam, with or without a grade.',
@@ -22,10 +23,15 @@ export const home = {
       weightedBase: 'The weighted mean, before rounding, taken from a scale of 30 to one of 110.'
     },
     bothKinds: '{{graded}} with a grade + {{ungraded}} without = {{total}}',
-    ungraded: '{{count}} without a grade', switchedOff: '{{count}} switched off', counted: 'Counted',
+    ungraded: '{{count}} without a grade',
+    switchedOff: '{{count}} switched off',
+    counted: 'Counted',
     lodi: '{{lodi}} with lode, out of {{graded}} with a grade',
     noGrades: 'Add a graded exam to see this figure.',
-    leftOut: { ungraded: 'Left out, as they have no grade', switchedOff: 'Left out, as you switched them off' },
+    leftOut: {
+      ungraded: 'Left out, as they have no grade',
+      switchedOff: 'Left out, as you switched them off'
+    },
     showMore: 'Show more',
     ownRules: 'Rounded half-up to two decimals. Your university’s own rules may differ.'
   }

@@ -22,8 +22,10 @@ export const list = {
     title: 'Delete this exam?',
     deleteExam: 'Delete exam',
     allTitle: 'Delete all exams?',
-    allText_one: '{{count}} exam will be deleted. This cannot be undone. Your profile and graduation plan stay.',
-    allText_other: 'All {{count}} exams will be deleted. This cannot be undone. Your profile and graduation plan stay.',
+    allText_one:
+      '{{count}} exam will be deleted. This cannot be undone. Your profile and graduation plan stay.',
+    allText_other:
+      'All {{count}} exams will be deleted. This cannot be undone. Your profile and graduation plan stay.',
     allDamaged: 'The damaged data that was kept aside will be deleted too.',
     allDone: 'All exams deleted',
     nothingToDelete: 'There are no exams to delete.'

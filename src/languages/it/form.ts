@@ -29,7 +29,6 @@ export const form: typeof english = {
     effectPending: 'Inserisci CFU ed esito per vedere cosa cambia.',
     effectUngraded: 'I CFU contano, le medie non cambiano.',
     saved: 'Salvato: {{name}}',
-    savedMean: 'Esame salvato. Media ponderata: {{mean}}',
     leaveTitle: 'Scartare le modifiche?',
     leaveText: 'Quello che hai inserito non è stato salvato.',
     leave: 'Scarta',

@@ -24,10 +24,15 @@ export const home: typeof english = {
       weightedBase: 'La media ponderata non arrotondata, portata da trentesimi a centodecimi.'
     },
     bothKinds: '{{graded}} con voto + {{ungraded}} senza = {{total}}',
-    ungraded: '{{count}} senza voto', switchedOff: '{{count}} fuori media', counted: 'Esami conteggiati',
+    ungraded: '{{count}} senza voto',
+    switchedOff: '{{count}} fuori media',
+    counted: 'Esami conteggiati',
     lodi: '{{lodi}} con lode, su {{graded}} con voto',
     noGrades: 'Aggiungi un esame con voto per vedere questo valore.',
-    leftOut: { ungraded: 'Esclusi, perché senza voto', switchedOff: 'Esclusi, perché li hai messi fuori media' },
+    leftOut: {
+      ungraded: 'Esclusi, perché senza voto',
+      switchedOff: 'Esclusi, perché li hai messi fuori media'
+    },
     showMore: 'Mostra altri',
     ownRules: 'Arrotondato a due decimali, dal 5 per eccesso. Il tuo ateneo può avere regole diverse.'
   }

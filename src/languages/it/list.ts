@@ -24,8 +24,10 @@ export const list: typeof english = {
     title: 'Eliminare questo esame?',
     deleteExam: 'Elimina esame',
     allTitle: 'Eliminare tutti gli esami?',
-    allText_one: 'Verrà eliminato {{count}} esame. Non si può annullare. Il profilo e il piano di laurea restano.',
-    allText_other: 'Verranno eliminati {{count}} esami. Non si può annullare. Il profilo e il piano di laurea restano.',
+    allText_one:
+      'Verrà eliminato {{count}} esame. Non si può annullare. Il profilo e il piano di laurea restano.',
+    allText_other:
+      'Verranno eliminati {{count}} esami. Non si può annullare. Il profilo e il piano di laurea restano.',
     allDamaged: 'Verranno eliminati anche i dati danneggiati messi da parte.',
     allDone: 'Tutti gli esami sono stati eliminati',
     nothingToDelete: 'Non ci sono esami da eliminare.'

@@ -5,15 +5,26 @@ const TIMEOUT_MS = 3000
 
 const database = createStore('exam-record', 'second-copy')
 
-/** IndexedDB can leave a request unanswered, which would hold up every change after it. */
-const withTimeout = <Result>(request: Promise<Result>) =>
+let stalled = false
+
+/** IndexedDB can leave a request unanswered. Until it answers, no change waits for it again. */
+const ask = <Result>(request: () => Promise<Result>) =>
   new Promise<Result>((resolve, reject) => {
-    const timer = setTimeout(() => reject(new Error('IndexedDB did not answer')), TIMEOUT_MS)
-    request.then(resolve, reject).finally(() => clearTimeout(timer))
+    function giveUp() {
+      stalled = true
+      reject(new Error('IndexedDB does not answer'))
+    }
+    if (stalled) return giveUp()
+    const answer = request()
+    const timer = setTimeout(giveUp, TIMEOUT_MS)
+    void answer.then(resolve, reject).finally(() => {
+      clearTimeout(timer)
+      stalled = false
+    })
   })
 
 export const copyStore: CopyStore = {
-  read: async (key) => (await withTimeout(get<string>(key, database))) ?? null,
-  write: async (entries) => withTimeout(setMany(entries, database)),
-  remove: async (keys) => withTimeout(delMany(keys, database))
+  read: async (key) => (await ask(() => get<string>(key, database))) ?? null,
+  write: (entries) => ask(() => setMany(entries, database)),
+  remove: (keys) => ask(() => delMany(keys, database))
 }

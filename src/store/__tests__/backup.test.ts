@@ -13,20 +13,27 @@ const bytesOf = (text) => new TextEncoder().encode(text)
 const read = (text) => readBackup(bytesOf(text))
 const altered = (changes) => JSON.stringify({ ...JSON.parse(FROZEN), ...changes })
 const contentsOf = ({ exams, profile, plan }) => ({ exams, profile, plan })
-const inUse = () => memoryStore({ 'exams:v1': JSON.stringify(threeExams()), 'profile:v1': '{"firstName":"Marco"}' })
+const inUse = () =>
+  memoryStore({ 'exams:v1': JSON.stringify(threeExams()), 'profile:v1': '{"firstName":"Marco"}' })
 
 test('a backup of version 1 restores whole, and leaves no journal', async () => {
   const device = inUse()
   await (await openRecord(device)).restoreBackup(read(FROZEN).backup)
   expect(contentsOf((await reopen(device)).state())).toEqual(contentsOf(JSON.parse(FROZEN)))
-  expect(valuesOn(device).map(([key]) => key).sort()).toEqual(['backup-log:v1', 'exams:v1', 'plan:v1', 'profile:v1'])
+  expect(
+    valuesOn(device)
+      .map(([key]) => key)
+      .sort()
+  ).toEqual(['backup-log:v1', 'exams:v1', 'plan:v1', 'profile:v1'])
 })
 
 test('any record comes back equal, with unknown fields and dates ahead of the clock', async () => {
   await fc.assert(
     fc.asyncProperty(fc.array(anyDetails), async (details) => {
       const exams = [...details, { date: '2999-01-01', teacher: 'Rossi' }].map((each) => anExam(each))
-      const record = await openRecord(memoryStore({ 'exams:v1': JSON.stringify(exams), 'profile:v1': '{"enrolmentYear":2999}' }))
+      const record = await openRecord(
+        memoryStore({ 'exams:v1': JSON.stringify(exams), 'profile:v1': '{"enrolmentYear":2999}' })
+      )
       const restored = await openRecord(memoryStore())
       await restored.restoreBackup(read(backupText(await record.makeBackup())).backup)
       expect(contentsOf(restored.state())).toEqual({ ...contentsOf(record.state()), exams })
@@ -89,8 +96,12 @@ describe('a restore is all or nothing', () => {
     ['cache', 'from then on']
   ])('if a write fails (%s, %s)', (fault, span) =>
     atEachWrite(async ({ device, record, write, before }) => {
-      device.faultFor = (operation) => operation === 'write' && (span === 'once' ? device.writes === write : device.writes >= write) && fault
-      const restored = await record.restoreBackup(backup).then(() => true, () => false)
+      device.faultFor = (operation) =>
+        operation === 'write' && (span === 'once' ? device.writes === write : device.writes >= write) && fault
+      const restored = await record.restoreBackup(backup).then(
+        () => true,
+        () => false
+      )
       const expected = restored ? contentsOf(backup) : before
       expect(contentsOf(record.state())).toEqual(expected)
 

@@ -34,7 +34,10 @@ test('a plan of version 1 opens whole', async () => {
 })
 
 test('fields that an older value lacks get their starting values, and are no damage', async () => {
-  const device = memoryStore({ 'profile:v1': '{"surname":"Bianchi"}', 'plan:v1': '{"rules":{"lodeValue":33}}' })
+  const device = memoryStore({
+    'profile:v1': '{"surname":"Bianchi"}',
+    'plan:v1': '{"rules":{"lodeValue":33}}'
+  })
   expect((await openRecord(device)).state()).toMatchObject({
     profile: { surname: 'Bianchi', faculty: null },
     plan: { rules: { lodeValue: 33, lodeThreshold: 111 }, planned: [] },

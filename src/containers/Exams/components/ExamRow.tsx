@@ -1,7 +1,7 @@
 import { memo, useRef } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import Animated, { FadeOutLeft, useAnimatedStyle } from 'react-native-reanimated'
+import Animated, { useAnimatedStyle } from 'react-native-reanimated'
 import { Tappable } from '@/components/basics/Tappable'
 import { surfaces } from '@/components/layout/surfaces'
 import type { Exam } from '@/domain/exam'
@@ -14,8 +14,6 @@ import { RowDeleteButton } from './RowDeleteButton'
 type Props = {
   exam: Exam
   open: boolean
-  /** Its deletion awaits an answer. Only such a row fades as it goes, and not one that a search or a scroll removes. */
-  doomed: boolean
   highlighted: boolean
   swipe: RowSwipe
   onEdit: (id: string) => void
@@ -23,11 +21,22 @@ type Props = {
   onMeasure: (exam: Exam, height: number) => void
 }
 
-export const ExamRow = memo(function ExamRow({ exam, open, doomed, highlighted, swipe, onEdit, onDelete, onMeasure }: Props) {
+export const ExamRow = memo(function ExamRow({
+  exam,
+  open,
+  doomed,
+  highlighted,
+  swipe,
+  onEdit,
+  onDelete,
+  onMeasure
+}: Props) {
   const { t } = useTranslation()
   const { id } = exam
   const { movedId, shift } = swipe
-  const slide = useAnimatedStyle(() => ({ transform: [{ translateX: movedId.get() === id ? shift.get() : 0 }] }))
+  const slide = useAnimatedStyle(() => ({
+    transform: [{ translateX: movedId.get() === id ? shift.get() : 0 }]
+  }))
   const askToDelete = () => onDelete(exam)
   // The end of a long touch would also click on the dialog that it opened.
   const held = useRef(false)
@@ -46,7 +55,7 @@ export const ExamRow = memo(function ExamRow({ exam, open, doomed, highlighted, 
     >
       {/* Absent while closed, so that neither a screen reader nor the keyboard finds it. */}
       {open && <RowDeleteButton onPress={askToDelete} />}
-      <Animated.View exiting={doomed ? FadeOutLeft.duration(150) : undefined} style={[styles.slider, slide]}>
+      <Animated.View style={[styles.slider, slide]}>
         <Tappable
           testID="exam-row"
           aria-label={spokenExam(exam)}

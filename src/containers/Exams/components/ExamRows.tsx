@@ -1,3 +1,4 @@
+import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { FlatList, Platform, StyleSheet, View, type ViewStyle } from 'react-native'
 import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler'
@@ -14,7 +15,6 @@ type Props = {
   rows: readonly Exam[]
   query: string
   openId: string | null
-  doomedId?: string
   revealId?: string
   swipe: RowSwipe
   onRevealed: () => void
@@ -22,7 +22,6 @@ type Props = {
   onDelete: (exam: Exam) => void
 }
 
-export function ExamRows({ rows, query, openId, doomedId, revealId, swipe, onRevealed, onEdit, onDelete }: Props) {
   const { t } = useTranslation()
   const { list, listProps, measureRow, measureHeader } = useRowScrolling({ rows, query, revealId, onRevealed, onScroll: swipe.close })
 
@@ -39,7 +38,6 @@ export function ExamRows({ rows, query, openId, doomedId, revealId, swipe, onRev
               <ExamRow
                 exam={item}
                 open={item.id === openId}
-                doomed={item.id === doomedId}
                 highlighted={item.id === revealId}
                 swipe={swipe}
                 onEdit={onEdit}
@@ -61,7 +59,7 @@ export function ExamRows({ rows, query, openId, doomedId, revealId, swipe, onRev
       </GestureDetector>
     </GestureHandlerRootView>
   )
-}
+})
 
 const styles = StyleSheet.create({
   content: {

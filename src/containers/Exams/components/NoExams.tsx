@@ -32,7 +32,7 @@ export function NoExams({ onAdd, onImport, onPaste }: Props) {
         label={t('list.import')}
         onPress={onImport}
       />
-<Button testID="empty-restore" look="bare" label={t('restore.open')} onPress={onImport} />
+      <Button testID="empty-restore" look="bare" label={t('restore.open')} onPress={onImport} />
     </Message>
   )
 }

@@ -1,4 +1,4 @@
-import { useState } from 'react'
+import { memo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { type MenuAction, OverflowMenu } from '@/components/overlays/OverflowMenu'
 import { exportExams } from '@/domain/csv/exportExams'
@@ -10,7 +10,7 @@ import { exportText } from '../../shared/fileTransfer'
 
 type Props = { onOpen: () => void; onImport: () => unknown; onPaste: () => void }
 
-export function RecordMenu({ onOpen, onImport, onPaste }: Props) {
+export const RecordMenu = memo(function RecordMenu({ onOpen, onImport, onPaste }: Props) {
   const { t } = useTranslation()
   const isEmpty = useRecord((state) => state.exams.length === 0)
   const hasDamage = useRecord((state) => state.storageStatus.damaged.includes('exams'))
@@ -48,4 +48,4 @@ export function RecordMenu({ onOpen, onImport, onPaste }: Props) {
       {deletingAll && <DeleteAllPrompt onClose={() => setDeletingAll(false)} />}
     </>
   )
-}
+})

@@ -3,15 +3,16 @@ import { StyleSheet } from 'react-native'
 import { AppText } from '@/components/basics/AppText'
 import { Icon } from '@/components/basics/Icon'
 import { Tappable } from '@/components/basics/Tappable'
-import { colors, radii, space, textScale } from '@/theme'
+import { colors, radii, space, useTextScale } from '@/theme'
 
-export const ROW_DELETE_WIDTH = 32 + 48 * textScale
+export const useRowDeleteWidth = () => 32 + 48 * useTextScale()
 
 /** What a swipe uncovers. */
 export function RowDeleteButton({ onPress }: { onPress: () => void }) {
   const { t } = useTranslation()
+  const width = useRowDeleteWidth()
   return (
-    <Tappable testID="row-delete" preventDoubleTap onPress={onPress} style={styles.button}>
+    <Tappable testID="row-delete" preventDoubleTap onPress={onPress} style={[styles.button, { width }]}>
       <Icon name="trash-outline" color="onPrimary" size={20} />
       <AppText font="meta" color="onPrimary">
         {t('common.delete')}
@@ -26,7 +27,6 @@ const styles = StyleSheet.create({
     top: 0,
     bottom: space.tiles,
     right: 0,
-    width: ROW_DELETE_WIDTH,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,

@@ -2,9 +2,8 @@ import { useCallback, useEffect, useEffectEvent, useLayoutEffect, useRef, useSta
 import type { FlatList, FlatListProps } from 'react-native'
 import { useRowHeights } from '@/components/lists/useRowHeights'
 import type { Exam } from '@/domain/exam'
-import { sizes, space, textScale } from '@/theme'
+import { sizes, space, useTextScale } from '@/theme'
 
-const ESTIMATED_ROW_HEIGHT = 42 + 40 * textScale
 const ROWS_IN_SIGHT = 9
 const REVEAL_MS = 1200
 
@@ -26,7 +25,8 @@ export function useRowScrolling({ rows, query, revealId, onRevealed, onScroll }:
   const list = useRef<FlatList<Exam>>(null)
   const scrollTop = useRef(0)
   const [listHeight, setListHeight] = useState(0)
-  const { getItemLayout, measureRow, measureHeader, revision } = useRowHeights(idOf, ESTIMATED_ROW_HEIGHT)
+  const { getItemLayout, measureRow, measureHeader, revision } = useRowHeights(idOf, 42 + 40 * useTextScale())
+  const [scrolledOn, setScrolledOn] = useState<readonly Exam[]>()
 
   const scrollTo = useCallback((offset: number) => {
     scrollTop.current = offset
@@ -57,12 +57,15 @@ export function useRowScrolling({ rows, query, revealId, onRevealed, onScroll }:
     keyExtractor: idOf,
     getItemLayout,
     initialNumToRender: ROWS_IN_SIGHT,
-    windowSize: 3,
+    // In screens. Rows beyond the one in sight are drawn only once the student scrolls.
+    windowSize: scrolledOn === rows ? 5 : 1.1,
     scrollEventThrottle: 16,
     onLayout: ({ nativeEvent }) => setListHeight(nativeEvent.layout.height),
     onScroll: ({ nativeEvent }) => {
-      if (nativeEvent.contentOffset.y !== scrollTop.current) onScroll()
+      if (nativeEvent.contentOffset.y === scrollTop.current) return
       scrollTop.current = nativeEvent.contentOffset.y
+      setScrolledOn(rows)
+      onScroll()
     }
   } satisfies Partial<FlatListProps<Exam>>
 

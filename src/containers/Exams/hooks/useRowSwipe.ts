@@ -12,7 +12,8 @@ const SETTLE = { duration: 160 }
 const FLICK = 0.05
 
 /** Chromium turns a sideways flick that it sees into an unseen fling, and swallows the next tap to stop it. */
-const withholdTouchMoves = () => onWindowEvent('touchmove', (event) => event.cancelable && event.preventDefault())
+const withholdTouchMoves = () =>
+  onWindowEvent('touchmove', (event) => event.cancelable && event.preventDefault())
 
 /**
  * Slides the row under the finger left by up to `reach`, with one gesture for the whole list.
@@ -63,10 +64,12 @@ export function useRowSwipe(reach: number) {
         scheduleOnRN(start, id)
       })
       .onUpdate(({ translationX }) => {
-        if (touchedId.get() !== null) shift.set(Math.max(-reach, Math.min(0, shiftAtStart.get() + translationX)))
+        if (touchedId.get() !== null)
+          shift.set(Math.max(-reach, Math.min(0, shiftAtStart.get() + translationX)))
       })
       .onEnd(({ velocityX }, finished) => {
-        if (touchedId.get() !== null) scheduleOnRN(end, finished && shift.get() + velocityX * FLICK < -reach / 2)
+        if (touchedId.get() !== null)
+          scheduleOnRN(end, finished && shift.get() + velocityX * FLICK < -reach / 2)
       })
 
     return {

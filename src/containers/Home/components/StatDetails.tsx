@@ -1,13 +1,11 @@
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { Button } from '@/components/basics/Button'
 import { AppText } from '@/components/basics/AppText'
-import { surfaces } from '@/components/layout/surfaces'
-import { Dialog, DialogBody } from '@/components/overlays/Dialog'
 import type { Exam } from '@/domain/exam'
 import type { Stats } from '@/domain/statistics'
 import { isCount } from '@/languages/figures'
 import { colors, radii, space } from '@/theme'
+import { WorkingDialog } from '../../shared/WorkingDialog'
 import { workingGroups, workingText } from '../workingText'
 import { ExamGroup } from './ExamGroup'
 
@@ -16,34 +14,23 @@ type Props = { field: keyof Stats; exams: readonly Exam[]; onClose: () => void }
 /** Shows how a statistic was worked out, exam by exam. */
 export function StatDetails({ field, exams, onClose }: Props) {
   const { t } = useTranslation()
-  const close = (
-    <Button
-      testID="close-working"
-      look="tinted"
-      label={t('common.close')}
-      preventDoubleTap
-      onPress={onClose}
-      style={surfaces.growing}
-    />
-  )
-
   return (
-    <Dialog onDismiss={onClose}>
-      <DialogBody title={t(`stats.${field}`)} actions={close}>
-        <AppText color="textSecondary">{t(`working.rule.${field}`)}</AppText>
-        <View style={styles.sum}>
-          <AppText testID="working" font="pageTitle" color="primary" centred>
-            {workingText(field, exams)}
-          </AppText>
-        </View>
-        {!isCount(field) && (
-          <AppText font="meta" color="textSecondary">
-            {t('working.ownRules')}
-          </AppText>
-        )}
-{workingGroups(field, exams).map((group) => <ExamGroup key={group.title} {...group} />)}
-      </DialogBody>
-    </Dialog>
+    <WorkingDialog title={t(`stats.${field}`)} onClose={onClose}>
+      <AppText color="textSecondary">{t(`working.rule.${field}`)}</AppText>
+      <View style={styles.sum}>
+        <AppText testID="working" font="pageTitle" color="primary" centred>
+          {workingText(field, exams)}
+        </AppText>
+      </View>
+      {!isCount(field) && (
+        <AppText font="meta" color="textSecondary">
+          {t('working.ownRules')}
+        </AppText>
+      )}
+      {workingGroups(field, exams).map((group) => (
+        <ExamGroup key={group.title} {...group} />
+      ))}
+    </WorkingDialog>
   )
 }
 

@@ -4,7 +4,7 @@ import { changedFields } from '@/domain/changes'
 import {
   EARLIEST_ENROLMENT_YEAR,
   PROFILE_TEXT_MAX_LENGTH,
-type ProfileDetails,
+  type ProfileDetails,
   REQUIRED_CREDITS_RANGE,
   STUDENT_ID_MAX_LENGTH
 } from '@/domain/profile'
@@ -44,7 +44,8 @@ export function useProfileForm() {
 
   const [followed, setFollowed] = useState(profile)
   // What is typed may differ from what it means, as by a trailing space.
-  const changesOf = (details: ProfileDetails) => changedFields(readProfileDraft(profileDraftOf(followed)), details)
+  const changesOf = (details: ProfileDetails) =>
+    changedFields(readProfileDraft(profileDraftOf(followed)), details)
   const unsaved = Object.keys(changesOf(readProfileDraft(form.draft))) as (keyof ProfileDraft)[]
 
   // Follows the stored profile, which another browser tab may change, in the fields that are not being edited.
