@@ -1,5 +1,4 @@
-import type { Exam, ExamDetails } from './exam'
-import { fingerprint } from './examFields'
+import type { Exam } from './exam'
 import { memoize } from './memoize'
 import { fold } from './text'
 
@@ -43,17 +42,4 @@ export function findNamesake(
   if (key === '') return undefined
   const namesakes = exams.filter((exam) => exam.id !== ownId && spellingsOf(exam).key === key)
   return namesakes.find((exam) => exam.date === date) ?? namesakes.at(-1)
-}
-
-/** Leaves out incoming exams that are already recorded. Each recorded exam accounts for one, so a twin is kept. */
-export function notYetRecorded(incoming: readonly ExamDetails[], recorded: readonly ExamDetails[]) {
-  const unmatched = new Map<string, number>()
-  for (const key of recorded.map((exam) => fingerprint(exam)))
-    unmatched.set(key, (unmatched.get(key) ?? 0) + 1)
-  return incoming.filter((exam) => {
-    const key = fingerprint(exam)
-    const left = unmatched.get(key) ?? 0
-    if (left > 0) unmatched.set(key, left - 1)
-    return left === 0
-  })
 }

@@ -1,4 +1,4 @@
-import { MAX_STORED_BYTES } from '@/domain/limits'
+import { growsPastLimit } from '@/domain/storedSize'
 import type { Salvage, StoredFormat } from './formats'
 import type { JournaledStore } from './journaledStore'
 import type { StoredText } from './keyValueStore'
@@ -22,16 +22,6 @@ type Reading<Value> = {
   current: Parsed<Value>
   revision: number
   latest: 'store' | 'copy' | null
-}
-
-const MOST_BYTES_PER_CHARACTER = 3
-
-const byteCount = (text: string) => new TextEncoder().encode(text).length
-
-function growsPastLimit(before: string, after: string) {
-  if (after.length * MOST_BYTES_PER_CHARACTER <= MAX_STORED_BYTES) return false
-  const bytes = byteCount(after)
-  return bytes > MAX_STORED_BYTES && bytes > byteCount(before)
 }
 
 function parse<Value>(text: StoredText, format: StoredFormat<Value>): Parsed<Value> {

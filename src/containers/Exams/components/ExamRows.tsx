@@ -22,6 +22,7 @@ type Props = {
   onDelete: (exam: Exam) => void
 }
 
+export const ExamRows = memo(function ExamRows({ rows, query, openId, revealId, swipe, onRevealed, onEdit, onDelete }: Props) {
   const { t } = useTranslation()
   const { list, listProps, measureRow, measureHeader } = useRowScrolling({ rows, query, revealId, onRevealed, onScroll: swipe.close })
 
