@@ -5,6 +5,8 @@
     <!-- resizes-content keeps pinned buttons above a phone browser's keyboard. -->
     <meta name="viewport" content="width=device-width, initial-scale=1, interactive-widget=resizes-content" />
     <title>%WEB_TITLE%</title>
+    <link rel="manifest" href="manifest.webmanifest" />
+    <link rel="apple-touch-icon" href="icons/apple-touch-180.png" />
     <style>
       html,
       body,
@@ -15,6 +17,22 @@
       }
       #root {
         display: flex;
+      }
+      /* Turns while the app's first file downloads. */
+      #root:empty::before {
+        content: '';
+        width: 28px;
+        height: 28px;
+        margin: auto;
+        border: 4px solid #dfd6ee;
+        border-top-color: #5f30aa;
+        border-radius: 50%;
+        animation: turn 1s linear infinite;
+      }
+      @keyframes turn {
+        to {
+          rotate: 1turn;
+        }
       }
     </style>
   </head>

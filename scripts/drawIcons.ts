@@ -20,11 +20,15 @@ const mark = (scale: number) =>
   `<g transform="translate(50 50) scale(${scale}) translate(-50 -50)">${MARK}</g>`
 
 const PICTURES = [
-  { name: 'icon', size: 1024, drawing: ground(0) + mark(0.9) },
+  { name: 'assets/icon', size: 1024, drawing: ground(0) + mark(0.9) },
   // Android masks all but the middle two thirds.
-  { name: 'adaptive-icon', size: 1024, drawing: mark(0.62) },
-  { name: 'splash', size: 512, drawing: mark(0.8) },
-  { name: 'favicon', size: 96, drawing: ground(22) + mark(1.05) }
+  { name: 'assets/adaptive-icon', size: 1024, drawing: mark(0.62) },
+  { name: 'assets/splash', size: 512, drawing: mark(0.8) },
+  { name: 'assets/favicon', size: 96, drawing: ground(22) + mark(1.05) },
+  { name: 'public/icons/apple-touch-180', size: 180, drawing: ground(0) + mark(0.9) },
+  { name: 'public/icons/icon-192', size: 192, drawing: ground(22) + mark(0.9) },
+  { name: 'public/icons/icon-512', size: 512, drawing: ground(22) + mark(0.9) },
+  { name: 'public/icons/maskable-512', size: 512, drawing: ground(0) + mark(0.75) }
 ]
 
 async function main() {
@@ -34,7 +38,7 @@ async function main() {
     await page.setContent(
       `<body style="margin:0"><svg viewBox="0 0 100 100" style="display:block">${drawing}</svg>`
     )
-    await page.screenshot({ path: `assets/${name}.png`, omitBackground: true })
+    await page.screenshot({ path: `${name}.png`, omitBackground: true })
   }
   await browser.close()
 }

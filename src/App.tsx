@@ -6,6 +6,7 @@ import { AppFrame } from '@/components/layout/AppFrame'
 import { i18n, languageFor } from '@/languages/i18n'
 import { AppStack } from '@/navigators/AppStack'
 import { preloadLazyScreens } from '@/navigators/lazyScreen'
+import { keepAppOffline, keepStorage } from '@/services/installation'
 import { declareLanguage, deviceLanguage, useDeviceLanguage } from '@/services/language'
 import { onWindowEvent } from '@/services/windowEvents'
 import { record, useRecord } from '@/store/record'
@@ -19,7 +20,8 @@ function speak(deviceLanguage: string | null) {
 /** Runs once, before the first draw. */
 export function prepareApp() {
   void preventAutoHideAsync()
-  void preloadLazyScreens()
+  // Where a browser refuses the service worker, the app still works online.
+  keepAppOffline(preloadLazyScreens()).catch(() => undefined)
   speak(deviceLanguage())
   // Another browser tab has written to the record.
   onWindowEvent('storage', () => record.load())
@@ -32,6 +34,11 @@ export function App() {
   useEffect(() => {
     if (loaded) hide()
   }, [loaded])
+
+  const hasExams = useRecord((state) => state.exams.length > 0)
+  useEffect(() => {
+    if (hasExams) keepStorage()
+  }, [hasExams])
 
   const language = useDeviceLanguage()
   useEffect(() => speak(language), [language])

@@ -8,6 +8,7 @@ export default async function serveExport() {
   const copy = mkdtempSync(join(tmpdir(), 'exam-record-'))
   cpSync('dist', copy, { recursive: true })
   const server = await serveFolder(copy)
+  process.env.APP_FOLDER = copy
   process.env.APP_URL = server.url
   return () => {
     server.close()

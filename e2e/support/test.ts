@@ -6,8 +6,8 @@ export { expect }
 /** Every test fails on a console error, an uncaught exception or a request to another host. */
 export const test = base.extend({
   expectedError: [null, { option: true }],
-  student: async ({ context, page, expectedError }, use) => {
-    const url = process.env.APP_URL
+  appUrl: ({}, use) => use(process.env.APP_URL),
+  student: async ({ context, page, expectedError, appUrl: url }, use) => {
     const complaints = []
     context.on('console', (message) => message.type() === 'error' && complaints.push(message.text()))
     context.on('weberror', (error) => complaints.push(String(error.error())))

@@ -12,17 +12,18 @@ import { inputStyles } from './Input'
 
 /** The system's date picker: a dialog on Android, the compact control on iOS. */
 export function DateInput({ field, label, day, latestDay, onChange }: DateInputProps) {
-  const { i18n } = useTranslation()
+  const { t, i18n } = useTranslation()
   const testID = `field-${field}`
   const picker = {
     mode: 'date' as const,
-    value: noonOf(day),
+    value: day ? noonOf(day) : new Date(),
     minimumDate: new Date(noonOf(EARLIEST_DAY).setHours(0)),
     maximumDate: new Date(noonOf(latestDay).setHours(23, 59, 59)),
     onValueChange: (_event: unknown, date: Date) => onChange(dayOf(date))
   }
 
-  if (Platform.OS === 'ios') {
+  // iOS's control cannot be empty, so it appears once there is a day.
+  if (Platform.OS === 'ios' && day) {
     return (
       <DateTimePicker
         {...picker}
@@ -39,17 +40,20 @@ export function DateInput({ field, label, day, latestDay, onChange }: DateInputP
 
   function open() {
     Keyboard.dismiss()
-    DateTimePickerAndroid.open(picker)
+    if (Platform.OS === 'ios') onChange(dayOf(picker.value))
+    else DateTimePickerAndroid.open(picker)
   }
+
+  const text = day ? dayText(day) : t('form.noDate')
 
   return (
     <Tappable
       testID={testID}
-      aria-label={`${label}, ${dayText(day)}`}
+      aria-label={`${label}, ${text}`}
       onPress={open}
       style={[inputStyles.box, styles.row]}
     >
-      <AppText font="input">{dayText(day)}</AppText>
+      <AppText font="input">{text}</AppText>
       <Icon name="calendar-outline" color="textSecondary" size={20} />
     </Tappable>
   )

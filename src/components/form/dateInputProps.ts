@@ -2,6 +2,7 @@ import type { CalendarDay } from '@/domain/calendarDay'
 import type { FieldProps } from './Field'
 
 export type DateInputProps = FieldProps & {
+  /** Empty for an imported row whose date could not be read. */
   day: CalendarDay
   latestDay: CalendarDay
   onChange: (day: CalendarDay) => void

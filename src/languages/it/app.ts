@@ -2,6 +2,21 @@ import type { app as english } from '../en/app'
 
 export const app: typeof english = {
   keyboard: { next: 'Avanti', done: 'Fine' },
+  download: {
+    waiting: 'Caricamento…',
+    waitingText: 'Il resto dell’app è in arrivo. Poi funzionerà anche offline.',
+    failed: 'Schermata non scaricata',
+    failedText: 'Controlla la connessione. Gli esami salvati non sono stati toccati.'
+  },
+  install: {
+    title: 'Prima installa l’app',
+    text: 'Safari cancella i dati di un sito dopo 7 giorni senza visite. Per non perdere gli esami, {{how}}. L’app installata parte vuota: per trasferirli, fai un backup dal Profilo.',
+    how: {
+      phone: 'tocca Condividi e poi «Aggiungi alla schermata Home»',
+      mac: 'scegli File e poi «Aggiungi al Dock»'
+    },
+    dismiss: 'Ho capito'
+  },
   crash: {
     title: 'Qualcosa è andato storto',
     text: 'Impossibile mostrare questa schermata. Gli esami salvati non sono stati toccati.',

@@ -1,0 +1,52 @@
+import { threeExams } from './support/samples'
+import { expect, test } from './support/test'
+
+test('Save stays above a keyboard that covers the page, as Safari’s does', async ({ student, page }) => {
+  const setViewport = (height, scale) =>
+    page.evaluate(
+      (values) => {
+        for (const [name, value] of Object.entries(values))
+          Object.defineProperty(visualViewport, name, { value, configurable: true })
+        visualViewport.dispatchEvent(new Event('resize'))
+      },
+      { height, scale }
+    )
+  const footOf = async (testId) =>
+    student.id(testId).evaluate((element) => element.getBoundingClientRect().bottom)
+
+  await student.start()
+  await student.tap('add-first-exam')
+  const resting = await footOf('save-exam')
+  await student.id('field-notes').focus()
+  await setViewport(500, 1)
+  expect(await footOf('save-exam')).toBe(resting - (844 - 500))
+  await expect(student.id('field-notes')).toBeInViewport({ ratio: 1 })
+
+  // A pinch, with the keyboard gone.
+  await setViewport(422, 2)
+  expect(await footOf('save-exam')).toBe(resting)
+})
+
+test.describe('an error in one screen', () => {
+  test.use({ expectedError: /Planted/ })
+
+  test('leaves the other tabs, and a way to try again', async ({ student, page }) => {
+    await student.start({ exams: threeExams() })
+    const mend = await student.plantError()
+    await student.tap('tab-exams')
+    await expect(student.id('crash')).toContainText('Something went wrong')
+    await student.expectStats({ takenCount: 3 })
+    await mend()
+    await student.tap('tab-exams')
+    await page.getByRole('button', { name: 'Try again' }).click()
+    await expect(student.rows()).toHaveCount(3)
+  })
+
+  test('leaves a way back from the form', async ({ student }) => {
+    await student.start()
+    await student.plantError()
+    await student.tap('add-first-exam')
+    await student.id('crash').getByRole('button', { name: 'Back' }).click()
+    await expect(student.id('add-first-exam')).toBeVisible()
+  })
+})

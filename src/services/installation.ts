@@ -1,0 +1,10 @@
+// A phone's app is installed already, with all its code and a storage that the system leaves alone.
+
+export const keepAppOffline = async (_codeLoaded: Promise<unknown>): Promise<void> => undefined
+
+export const keepStorage = (): void => undefined
+
+/** Where the student should be told to install the app, if anywhere. */
+export const installHintFor = (): 'phone' | 'mac' | null => null
+
+export const dismissInstallHint = (): void => undefined

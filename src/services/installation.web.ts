@@ -1,0 +1,44 @@
+import { onWindowEvent } from './windowEvents'
+
+const OPEN_TAB_LOCK = 'exam-record:open-tab'
+const HINT_DISMISSED_KEY = 'install-hint-dismissed'
+
+/** Holds a lock for as long as this tab is open, which lets the tabs count each other. */
+const joinOpenTabs = () =>
+  new Promise<void>((joined) => {
+    void navigator.locks.request(OPEN_TAB_LOCK, { mode: 'shared' }, () => new Promise(() => joined()))
+  })
+
+async function isOnlyTab() {
+  const { held = [] } = await navigator.locks.query()
+  return held.filter(({ name }) => name === OPEN_TAB_LOCK).length === 1
+}
+
+/**
+ * Installs the service worker, once `codeLoaded` has freed the network. A browser starts a waiting version only after
+ * every tab has closed, so this starts it on a reload too, unless another tab is open or the student has begun.
+ */
+export async function keepAppOffline(codeLoaded: Promise<unknown>) {
+  if (__DEV__ || !('serviceWorker' in navigator)) return
+  let untouched = true
+  for (const input of ['pointerdown', 'keydown'] as const) onWindowEvent(input, () => (untouched = false))
+
+  await Promise.all([joinOpenTabs(), codeLoaded])
+  await navigator.serviceWorker.register('sw.js')
+  const { waiting } = await navigator.serviceWorker.ready
+  if (!waiting || !(await isOnlyTab()) || !untouched) return
+  navigator.serviceWorker.oncontrollerchange = () => untouched && location.reload()
+  waiting.postMessage({ type: 'SKIP_WAITING' })
+}
+
+/** Asks the browser not to clear the record when it runs short of space. */
+export const keepStorage = () => void navigator.storage?.persist?.()
+
+/** Only Safari's engine has `standalone`. It erases a site's data after seven idle days, unless the site is installed. */
+export function installHintFor() {
+  const inSafariTab = 'standalone' in navigator && !navigator.standalone
+  if (!inSafariTab || localStorage.getItem(HINT_DISMISSED_KEY)) return null
+  return navigator.maxTouchPoints > 0 ? 'phone' : 'mac'
+}
+
+export const dismissInstallHint = () => localStorage.setItem(HINT_DISMISSED_KEY, 'true')
