@@ -20,6 +20,7 @@ export function TitleBar({ title, onBack, action, branded }: Props) {
   const { t } = useTranslation()
   // The bar holds the toast, which would otherwise cover the controls below.
   const minHeight = useToast(({ height }) => Math.max(onBack ? 50 : 60, height + 2 * space.tight))
+  const underToast = useToast(({ serial }) => serial !== null)
   return (
     <View style={[styles.bar, !onBack && styles.tabBar, branded && styles.branded, { minHeight }]}>
       {onBack && (
@@ -37,7 +38,7 @@ export function TitleBar({ title, onBack, action, branded }: Props) {
         color={branded ? 'onPrimary' : 'text'}
         centred={!!onBack}
         numberOfLines={branded ? 2 : undefined}
-        style={styles.title}
+        style={[styles.title, underToast && styles.hidden]}
       >
         {title}
       </AppText>
@@ -58,5 +59,6 @@ const styles = StyleSheet.create({
   tabBar: { paddingLeft: space.gutter },
   branded: { borderColor: colors.primary, backgroundColor: colors.primary },
   title: { flex: 1 },
+  hidden: { opacity: 0 },
   action: { minWidth: sizes.touch }
 })

@@ -10,7 +10,7 @@ import { leadingStats } from '@/domain/plan'
 import { fullName } from '@/domain/profile'
 import { type Stats, statsOf } from '@/domain/statistics'
 import { useCanSave, useRecord } from '@/store/record'
-import { colors, radii, sizes, space } from '@/theme'
+import { colors, radii, space } from '@/theme'
 import { BackupReminder } from '../Backup/BackupReminder'
 import { GraduationCard } from '../Graduation/GraduationCard'
 import { StorageNotices } from '../StorageNotices'
@@ -36,12 +36,9 @@ export function Home({ onOpenProfile, onOpenGraduation, ...firstSteps }: Props) 
     <IconButton
       testID="home-add-exam"
       label={t('list.add')}
-      icon="add"
-      color="primary"
-      size={26}
+      icon="add-circle" color="onPrimary" size={36}
       preventDoubleTap
       onPress={firstSteps.onAddExam}
-      style={styles.add}
     />
   )
 
@@ -74,7 +71,6 @@ export function Home({ onOpenProfile, onOpenGraduation, ...firstSteps }: Props) 
 }
 
 const styles = StyleSheet.create({
-  add: { borderRadius: sizes.touch / 2, backgroundColor: colors.card },
   sheet: {
     marginTop: -radii.sheet,
     borderTopLeftRadius: radii.sheet,
