@@ -1,3 +1,4 @@
+import { getFocusedRouteNameFromRoute } from '@react-navigation/native'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Page } from '@/components/layout/Page'
@@ -11,7 +12,12 @@ export function ExamFormPage({ navigation, route }: PageProps<'ExamForm'>) {
   const { examId, plannedId } = route.params ?? {}
   const [original] = useState(() => useRecord.getState().exams.find(({ id }) => id === examId))
   const [passed] = useState(() => useRecord.getState().plan.planned.find(({ id }) => id === plannedId))
-  const showInList = (revealId: string) => navigation.popTo('Tabs', { screen: 'Exams', params: { revealId } })
+
+  function onSaved(id: string) {
+    const fromChart = original && getFocusedRouteNameFromRoute(navigation.getState().routes[0]!) === 'Charts'
+    if (passed || fromChart) navigation.goBack()
+    else navigation.popTo('Tabs', { screen: 'Exams', params: { revealId: id } })
+  }
 
   if (examId && !original)
     return (
@@ -25,7 +31,7 @@ export function ExamFormPage({ navigation, route }: PageProps<'ExamForm'>) {
       <ExamForm
         original={original}
         passed={passed}
-        onSaved={passed ? () => navigation.goBack() : showInList}
+        onSaved={onSaved}
         onOpenExam={(id) => navigation.replace('ExamForm', { examId: id })}
         onBack={navigation.goBack}
       />
