@@ -13,6 +13,7 @@ import { useCanSave, useRecord } from '@/store/record'
 import { colors, radii, space } from '@/theme'
 import { BackupReminder } from '../Backup/BackupReminder'
 import { GraduationCard } from '../Graduation/GraduationCard'
+import { InstallHint } from '../Installation/InstallHint'
 import { StorageNotices } from '../StorageNotices'
 import { CreditsCard } from './components/CreditsCard'
 import { FirstSteps, type FirstStepsProps } from './components/FirstSteps'
@@ -49,6 +50,7 @@ export function Home({ onOpenProfile, onOpenGraduation, ...firstSteps }: Props) 
         <ProfileBand profile={profile} onOpenProfile={onOpenProfile} />
         <View style={[surfaces.content, styles.sheet]}>
           <StorageNotices />
+          <InstallHint />
           <StatHero {...figures} />
           {exams.length === 0 && canSave && <FirstSteps {...firstSteps} />}
           {profile.requiredCredits !== null && (
