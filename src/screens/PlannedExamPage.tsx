@@ -12,7 +12,7 @@ export function PlannedExamPage({ navigation, route }: PageProps<'PlannedExam'>)
   const [original] = useState(() => useRecord.getState().plan.planned.find(({ id }) => id === plannedId))
 
   if (plannedId !== undefined && !original)
-    return <GonePage title={t('planned.editTitle')} message={t('planned.gone')} onBack={navigation.goBack} />
+    return <GonePage title={t('planned.formTitle')} message={t('planned.gone')} onBack={navigation.goBack} />
 
   return (
     <Page pushed>

@@ -9,7 +9,7 @@ import { LeaveConfirmation } from '@/components/overlays/LeaveConfirmation'
 import { ownRules } from '@/domain/plan'
 import { useLeaveGuard } from '@/hooks/useLeaveGuard'
 import { useRecord } from '@/store/record'
-import { colors } from '@/theme'
+import { colors, useTextWidth } from '@/theme'
 import { CommonQuestions, RARE_RULES, RareQuestions } from './components/RuleQuestions'
 import { RulesEffect } from './components/RulesEffect'
 import { useRulesForm } from './useRulesForm'
@@ -21,6 +21,7 @@ export function CourseRulesForm({ onSaved }: { onSaved: () => void }) {
   const { t } = useTranslation()
   const { form, save, reset } = useRulesForm()
   const guard = useLeaveGuard(form.dirty)
+  const flexBasis = useTextWidth(150)
   // They never fold up again, where a value or its error could go unseen.
   const [unfolded, setUnfolded] = useState(usesRareRules)
 
@@ -44,7 +45,7 @@ export function CourseRulesForm({ onSaved }: { onSaved: () => void }) {
         <Button testID="reset-rules" look="bare" label={t('rules.reset')} onPress={reset} />
       </FormBody>
       <ActionBar>
-        <View style={styles.effect}>
+        <View style={[styles.effect, { flexBasis }]}>
           <RulesEffect draft={form.draft} />
         </View>
         <Button
@@ -62,6 +63,6 @@ export function CourseRulesForm({ onSaved }: { onSaved: () => void }) {
 
 const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: colors.page },
-  effect: { flexGrow: 3, flexShrink: 1, flexBasis: 160 },
+  effect: { flexGrow: 3, flexShrink: 1 },
   save: { flexGrow: 1, alignSelf: 'center' }
 })

@@ -30,7 +30,7 @@ type Props = Expectation & { onChoose: (expectation: Expectation) => void }
 /** Every grade is one tap away, so that trying several is quick. */
 export const ExpectedGrade = memo(function ExpectedGrade({ onChoose, ...expectation }: Props) {
   const { t } = useTranslation()
-  const minWidth = Math.max(sizes.control, useTextWidth(36))
+  const minWidth = Math.max(sizes.touch, useTextWidth(36))
   return (
     <RadioGroup
       testID="field-expected"

@@ -42,11 +42,7 @@ export function PlannedExamForm({ original, onBack }: Props) {
 
   return (
     <>
-      <TitleBar
-        title={t(original ? 'planned.editTitle' : 'planned.newTitle')}
-        onBack={onBack}
-        action={deleteButton}
-      />
+      <TitleBar title={t('planned.formTitle')} onBack={onBack} action={deleteButton} />
       <FormBody focus={form.focus}>
         <InputField
           {...form.typed('name')}

@@ -70,7 +70,7 @@ export function ChangePanel({ testID, changes, remark }: PanelProps) {
 const styles = StyleSheet.create({
   panel: {
     minHeight: 52,
-    alignItems: 'center',
+    alignItems: 'flex-start',
     alignContent: 'center',
     rowGap: space.tight,
     paddingHorizontal: space.medium,

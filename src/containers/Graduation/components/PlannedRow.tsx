@@ -24,28 +24,29 @@ export const PlannedRow = memo(function PlannedRow({
 }: RowActions & { exam: PlannedExam }) {
   const { t } = useTranslation()
   const [trying, setTrying] = useState(false)
-  // Their widths do not follow the label, or choosing a grade would move the choices.
-  const action = [styles.action, { flexBasis: useTextWidth(120) }]
+  const flexBasis = useTextWidth(120)
+  // A button's width does not follow its label, or choosing a grade would move the choices.
+  const action = [styles.action, { flexBasis }]
   const { id, name, graded, grade, lode } = exam
   const gradeLabel = graded && grade === null ? t('planned.tryGrade') : expectationText(exam)
 
   return (
     <View testID="planned-row" style={[surfaces.card, styles.row]}>
-      <View style={styles.line}>
+      <View style={[surfaces.wrappingRow, styles.heading]}>
         <Tappable
           testID="edit-planned"
           accessibilityHint={t('planned.editHint')}
           preventDoubleTap
           onPress={() => onEdit(id)}
-          style={[surfaces.fill, styles.line]}
+          style={[styles.name, { flexBasis }]}
         >
-          <View style={surfaces.fill}>
-            <AppText font="rowTitle">{name}</AppText>
+          <AppText font="rowTitle">{name}</AppText>
+          <View style={styles.credits}>
             <AppText font="meta" color="textSecondary">
               {amountText('credits', exam.credits)}
             </AppText>
+            <Icon name="create-outline" color="primary" size={16} />
           </View>
-          <Icon name="create-outline" color="textSecondary" size={20} />
         </Tappable>
         <IconButton
           testID="row-delete-planned"
@@ -105,7 +106,9 @@ function Outcome() {
 
 const styles = StyleSheet.create({
   row: { gap: space.small, padding: space.medium, paddingTop: space.small },
-  line: { flexDirection: 'row', alignItems: 'center', gap: space.small },
+  heading: { justifyContent: 'flex-end', gap: 0 },
+  name: { flexGrow: 1, flexShrink: 1, justifyContent: 'center', gap: 2 },
+  credits: { flexDirection: 'row', alignItems: 'center', gap: space.small },
   actions: { gap: space.tight },
   action: { flexGrow: 1, flexShrink: 1, paddingHorizontal: space.tight }
 })
