@@ -24,10 +24,10 @@ test('each chart tells a screen reader its values', async ({ student }) => {
   await student.start({ exams: threeExams(), tab: 'charts' })
   const summaries = [
     /^Career trend\. Starts at 30\.00 and ends at 27\.60/,
-    /Grade 24: 1; .*Grade 30: 0; Grade 30L: 1$/,
-    /Course year 1: 2; Course year 2: 1; Course year 3: 0$/,
-    /Mandatory: 2; .*Elective: 0; .*Other: 1$/,
-    /Course year 1: Arithmetic mean 27\.00, Weighted mean 27\.60; Course year 2: no value/,
+    /Grade 24: 1 exam; .*Grade 30: 0 exams; Grade 30L: 1 exam$/,
+    /Course year 1: 2 exams; Course year 2: 1 exam; Course year 3: 0 exams$/,
+    /Mandatory: 2 exams; Elective: 0 exams; Other: 1 exam$/,
+    /Course year 1: 2 exams in the average, Arithmetic mean 27\.00, Weighted mean 27\.60; Course year 2: 0 exams/,
     /^Degree base\. Starts at 110\.00 and ends at 101\.20/
   ]
   for (const number of CHARTS) {
@@ -39,15 +39,46 @@ test('each chart tells a screen reader its values', async ({ student }) => {
   await expect(student.id('chart-legend')).toHaveText('Arithmetic meanWeighted mean')
 })
 
-test('a chart follows a change at once', async ({ student }) => {
-  await student.start({ exams: threeExams(), tab: 'charts' })
-  await expect(student.id('chart-latest')).toContainText('27.60')
-  await student.addExam({ name: 'Chimica', credits: 6, grade: 28 })
-  await student.tap('tab-charts')
-  await expect(student.id('chart-latest')).toContainText('27.71')
+test('an exam switched out of the means is in the frequencies and in no mean', async ({ student }) => {
+  const extra = anExam({ name: 'Extra', date: '2025-06-01', grade: 18, inAverage: false })
+  await student.start({ exams: [...threeExams(), extra], tab: 'charts' })
+  const summaries = [
+    /ends at 27\.60/,
+    /Grade 18: 1 exam/,
+    /year 1: 3 exams/,
+    /Mandatory: 3 exams/,
+    /year 1: 2 exams in the average, Arithmetic mean 27\.00, Weighted mean 27\.60/,
+    /ends at 101\.20/
+  ]
+  for (const number of CHARTS) {
+    await student.tap(`chart-${number}`)
+    await expect(student.id('chart-plot')).toHaveAccessibleName(summaries[number - 1])
+  }
 })
 
-function drawingFaults(svg) {
+test('with every grade switched out, the frequencies are drawn and the means say why not', async ({
+  student
+}) => {
+  await student.start({ exams: [anExam({ grade: 25, inAverage: false })], tab: 'charts' })
+  for (const number of CHARTS) {
+    await student.tap(`chart-${number}`)
+    if ([2, 3, 4].includes(number)) await expect(student.id('chart-plot')).toHaveAccessibleName(/: 1 exam/)
+    else
+      await expect(student.id('chart-hint')).toContainText('None of your graded exams counts in the average')
+  }
+})
+
+test('a chart follows a change once it is in sight, and not before', async ({ student }) => {
+  await student.start({ exams: threeExams(), tab: 'charts' })
+  await expect(student.id('chart-value')).toHaveText('27.60')
+  await student.addExam({ name: 'Chimica', credits: 6, grade: 28 })
+  await student.expectStats({ weightedMean: '27.71' })
+  await expect(student.id('chart-value')).toHaveText('27.60')
+  await student.tap('tab-charts')
+  await expect(student.id('chart-value')).toHaveText('27.71')
+})
+
+function drawingErrors(svg) {
   const frame = svg.getBoundingClientRect()
   const labels = [...svg.querySelectorAll('text')].map((label) => ({
     text: label.textContent,
@@ -75,6 +106,8 @@ const RECORDS = {
   'equal grades': () => manyExams(8).map((exam) => ({ ...exam, grade: 18 })),
   'one day': () => manyExams(5).map((exam) => ({ ...exam, date: '2024-02-12' })),
   'two days': () => manyExams(2),
+  'New Year': () => ['2023-12-30', '2024-01-02'].map((date) => anExam({ date })),
+  'seventy years': () => ['1950-01-01', '2024-01-02'].map((date) => anExam({ date })),
   'a career': career,
   '5,000 exams': () => manyExams(5000)
 }
@@ -93,7 +126,7 @@ for (const [width, locale, doubleText] of [
         for (const number of CHARTS) {
           await student.tap(`chart-${number}`)
           expect(
-            await student.id('chart-plot').locator('svg').evaluate(drawingFaults),
+            await student.id('chart-plot').locator('svg').evaluate(drawingErrors),
             `chart ${number}`
           ).toEqual([])
         }

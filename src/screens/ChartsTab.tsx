@@ -1,14 +1,18 @@
+import { useCallback } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Page } from '@/components/layout/Page'
 import { TitleBar } from '@/components/layout/TitleBar'
 import { Charts } from '@/containers/Charts'
+import { useExamsInSight } from '@/containers/Charts/hooks/useExamsInSight'
+import type { TabProps } from '@/navigators/routes'
 
-export function ChartsTab() {
+export function ChartsTab({ navigation }: TabProps<'Charts'>) {
   const { t } = useTranslation()
+  const open = useCallback((examId: string) => navigation.navigate('ExamForm', { examId }), [navigation])
   return (
     <Page>
       <TitleBar title={t('tabs.Charts')} />
-      <Charts />
+      <Charts exams={useExamsInSight()} onOpenExam={open} />
     </Page>
   )
 }

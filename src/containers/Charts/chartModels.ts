@@ -1,96 +1,119 @@
-import { noonOf } from '@/domain/calendarDay'
-import type { ChartSeries } from '@/domain/chartSeries'
-import { EXAM_TYPES, GRADE_RANGE } from '@/domain/exam'
+import type { TFunction } from 'i18next'
+import type { CareerPoint, ChartSeries } from '@/domain/chartSeries'
+import { type Exam, EXAM_TYPES, GRADE_RANGE, isInAverage } from '@/domain/exam'
 import { DEGREE_SCALE, type Hundredths } from '@/domain/statistics'
 import { decimalText } from '@/languages/figures'
-import { i18n } from '@/languages/i18n'
 
 export const CHARTS = ['career', 'grades', 'years', 'types', 'averages', 'base'] as const
 export type ChartName = (typeof CHARTS)[number]
 
+export type Range = { min: number; max: number }
+
 type Bar = { value: number; text: string }
+
+/** `label` stands on the axis, and `name` says the same without the axis's title. */
+export type BarGroup = { label: string; name: string; bars: Bar[]; exams: Exam[] }
 
 export type BarModel = {
   kind: 'bars'
   categoryTitle: string
   valueTitle: string
+  /** What the value axis must span. Bars grow from its start. */
+  range: Range
   /** Names the bars of a group, where it has more than one. */
   legend?: string[]
-  groups: { label: string; bars: Bar[] }[]
+  groups: BarGroup[]
 }
 
 export type LineModel = {
   kind: 'line'
-  xTitle: string
-  valueTitle: string
-  /** Whether `x` is a time in milliseconds or a place in a sequence. */
+  figure: 'weightedMean' | 'weightedBase'
+  /** Points stand at their dates, or else at even steps. */
   overTime: boolean
+  /** Whether the grades are drawn too, which takes a figure on their scale. */
+  withGrades: boolean
   /** The top of the scale, which the axis does not pass. */
   fullMarks: number
-  points: { x: number; value: Hundredths }[]
+  points: CareerPoint[]
 }
 
-function countBars(categoryTitle: string, counts: { label: string; count: number }[]): BarModel {
-  const groups = counts.map(({ label, count }) => ({ label, bars: [{ value: count, text: String(count) }] }))
-  return { kind: 'bars', categoryTitle, valueTitle: i18n.t('charts.axis.exams'), groups }
+function countBars(categoryTitle: string, lists: Omit<BarGroup, 'bars'>[], t: TFunction): BarModel | null {
+  const max = Math.max(...lists.map(({ exams }) => exams.length))
+  if (max === 0) return null
+  return {
+    kind: 'bars',
+    categoryTitle,
+    valueTitle: t('charts.axis.exams'),
+    range: { min: 0, max },
+    groups: lists.map((list) => ({
+      ...list,
+      bars: [{ value: list.exams.length, text: String(list.exams.length) }]
+    }))
+  }
 }
+
+const yearNames = (courseYear: number, t: TFunction) => ({
+  label: String(courseYear),
+  name: `${t('form.courseYear')} ${courseYear}`
+})
 
 const meanBar = (mean: Hundredths | null): Bar[] =>
   mean === null ? [] : [{ value: mean / 100, text: decimalText(mean) }]
 
+function meanBars(years: ChartSeries['years'], t: TFunction): BarModel {
+  return {
+    kind: 'bars',
+    categoryTitle: t('form.courseYear'),
+    valueTitle: t('charts.axis.mean', GRADE_RANGE),
+    // No mean is below the pass mark. The scale never follows the data, so a gap always looks the same.
+    range: GRADE_RANGE,
+    legend: [t('stats.arithmeticMean'), t('stats.weightedMean')],
+    groups: years.map(({ courseYear, exams, stats }) => ({
+      ...yearNames(courseYear, t),
+      bars: [...meanBar(stats.arithmeticMean), ...meanBar(stats.weightedMean)],
+      exams: exams.filter(isInAverage)
+    }))
+  }
+}
+
+const LINES = {
+  career: { figure: 'weightedMean', overTime: false, withGrades: true, fullMarks: GRADE_RANGE.max },
+  base: { figure: 'weightedBase', overTime: true, withGrades: false, fullMarks: DEGREE_SCALE }
+} as const
+
 /** What a chart draws, or null if the record has nothing for it. */
 export function chartModel(
   name: ChartName,
-  { career, grades, years, types }: ChartSeries
+  { career, grades, years, types }: ChartSeries,
+  t: TFunction
 ): BarModel | LineModel | null {
-  const { t } = i18n
-  const needsGrades = name !== 'years' && name !== 'types'
-  if (needsGrades ? career.length === 0 : EXAM_TYPES.every((type) => types[type] === 0)) return null
-
   switch (name) {
     case 'career':
-      return {
-        kind: 'line',
-        xTitle: t('charts.axis.gradedExams'),
-        valueTitle: t('stats.weightedMean'),
-        overTime: false,
-        fullMarks: GRADE_RANGE.max,
-        points: career.map(({ weightedMean }, index) => ({ x: index + 1, value: weightedMean }))
-      }
     case 'base':
-      return {
-        kind: 'line',
-        xTitle: t('form.date'),
-        valueTitle: t('stats.weightedBase'),
-        overTime: true,
-        fullMarks: DEGREE_SCALE,
-        // A day with several exams has one point: the base at its end.
-        points: career
-          .filter(({ date }, index) => date !== career[index + 1]?.date)
-          .map(({ date, weightedBase }) => ({ x: noonOf(date).getTime(), value: weightedBase }))
-      }
+      return career.length > 0 ? { kind: 'line', ...LINES[name], points: career } : null
+    case 'averages':
+      return career.length > 0 ? meanBars(years, t) : null
     case 'grades':
-      return countBars(t('form.grade'), grades)
+      return countBars(
+        t('form.grade'),
+        grades.map((grade) => ({ ...grade, name: `${t('form.grade')} ${grade.label}` })),
+        t
+      )
     case 'years':
       return countBars(
         t('form.courseYear'),
-        years.map(({ courseYear, stats }) => ({ label: String(courseYear), count: stats.takenCount }))
+        years.map(({ courseYear, exams }) => ({ ...yearNames(courseYear, t), exams })),
+        t
       )
     case 'types':
       return countBars(
         t('form.examType'),
-        EXAM_TYPES.map((type) => ({ label: t(`examType.${type}`), count: types[type] }))
+        EXAM_TYPES.map((type) => ({
+          label: t(`examType.${type}`),
+          name: t(`examType.${type}`),
+          exams: types[type]
+        })),
+        t
       )
-    case 'averages':
-      return {
-        kind: 'bars',
-        categoryTitle: t('form.courseYear'),
-        valueTitle: t('charts.axis.mean'),
-        legend: [t('stats.arithmeticMean'), t('stats.weightedMean')],
-        groups: years.map(({ courseYear, stats }) => ({
-          label: String(courseYear),
-          bars: [...meanBar(stats.arithmeticMean), ...meanBar(stats.weightedMean)]
-        }))
-      }
   }
 }

@@ -1,45 +1,63 @@
-import { useMemo, useState } from 'react'
+import { memo, useMemo, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, StyleSheet } from 'react-native'
 import { Message } from '@/components/feedback/Message'
 import { RadioGroup } from '@/components/form/RadioGroup'
 import { surfaces } from '@/components/layout/surfaces'
 import { chartSeriesOf } from '@/domain/chartSeries'
-import { useRecord } from '@/store/record'
-import { space, textScale } from '@/theme'
+import { type Exam, isSwitchedOff } from '@/domain/exam'
+import { space, useTextWidth } from '@/theme'
 import { chartModel, type ChartName, CHARTS } from './chartModels'
-import { ChartCard } from './components/ChartCard'
+import { BarChart } from './components/BarChart'
+import { LIST_PEEK } from './components/BarExams'
+import { LineChart } from './components/LineChart'
 
-export function Charts() {
+type Props = { exams: readonly Exam[]; onOpenExam: (id: string) => void }
+
+export const Charts = memo(function Charts({ exams, onOpenExam }: Props) {
   const { t } = useTranslation()
-  const [selected, setSelected] = useState<ChartName>('career')
-  const exams = useRecord((state) => state.exams)
+  const [name, setName] = useState<ChartName>('career')
   const series = useMemo(() => chartSeriesOf(exams), [exams])
-  const model = chartModel(selected, series)
+  const model = useMemo(() => chartModel(name, series, t), [name, series, t])
+
+  const page = useRef<ScrollView>(null)
+  const pageHeight = useRef(0)
+  const revealList = (top: number) =>
+    page.current?.scrollTo({ y: Math.max(0, top + LIST_PEEK - pageHeight.current) })
 
   return (
-    <ScrollView contentContainerStyle={surfaces.content}>
+    <ScrollView
+      ref={page}
+      onLayout={({ nativeEvent }) => (pageHeight.current = nativeEvent.layout.height)}
+      contentContainerStyle={surfaces.content}
+    >
       <RadioGroup
         solid
         label={t('charts.selector')}
-        choices={CHARTS.map((name, index) => ({
-          value: name,
-          label: t(`charts.name.${name}`),
+        choices={CHARTS.map((value, index) => ({
+          value,
+          label: t(`charts.name.${value}`),
           testID: `chart-${index + 1}`
         }))}
-        selected={selected}
-        onChoose={setSelected}
-        choiceStyle={styles.segment}
+        selected={name}
+        onChoose={setName}
+        choiceStyle={[styles.segment, { minWidth: useTextWidth(88) }]}
       />
-      {model ? (
-        <ChartCard name={selected} model={model} />
-      ) : (
-        <Message testID="chart-hint" picture="bar-chart-outline" title={t('charts.hint')} />
+      {model?.kind === 'line' && <LineChart key={name} {...{ name, model, onOpenExam }} />}
+      {model?.kind === 'bars' && (
+        <BarChart key={name} {...{ name, model, onOpenExam }} onListShown={revealList} />
+      )}
+      {!model && (
+        <Message
+          testID="chart-hint"
+          picture="bar-chart-outline"
+          title={t(exams.some(isSwitchedOff) ? 'charts.noneInAverage' : 'charts.hint')}
+        />
       )}
     </ScrollView>
   )
-}
+})
 
 const styles = StyleSheet.create({
-  segment: { flexBasis: '30%', minWidth: 88 * textScale, paddingHorizontal: space.choices }
+  segment: { flexBasis: '30%', paddingHorizontal: space.choices }
 })

@@ -13,7 +13,7 @@ const series = chartSeriesOf([
 
 test('the career runs in date order over graded exams', () => {
   // 270 / 9, 414 / 15 and 504 / 18
-  expect(series.career).toEqual([
+  expect(series.career.map(({ exam, ...figures }) => ({ date: exam.date, ...figures }))).toEqual([
     { date: '2024-01-10', weightedMean: 3000, weightedBase: 11000 },
     { date: '2024-06-10', weightedMean: 2760, weightedBase: 10120 },
     { date: '2025-02-01', weightedMean: 2800, weightedBase: 10267 }
@@ -21,7 +21,7 @@ test('the career runs in date order over graded exams', () => {
 })
 
 test('there are 14 grade bars, and a 30L counts under 30L only', () => {
-  expect(series.grades.map(({ label, count }) => `${label}:${count}`).join(' ')).toBe(
+  expect(series.grades.map(({ label, exams }) => `${label}:${exams.length}`).join(' ')).toBe(
     '18:0 19:0 20:0 21:0 22:0 23:0 24:1 25:0 26:0 27:0 28:0 29:0 30:1 30L:1'
   )
 })
@@ -43,7 +43,21 @@ test('a course year without graded exams has a count but no averages', () => {
 })
 
 test('types count ungraded exams too', () => {
-  expect(series.types).toEqual({ mandatory: 2, elective: 1, other: 1 })
+  expect(Object.entries(series.types).map(([type, exams]) => [type, exams.map(({ date }) => date)])).toEqual([
+    ['mandatory', ['2024-01-10', '2024-06-10']],
+    ['elective', ['2025-02-01']],
+    ['other', ['2024-09-01']]
+  ])
+})
+
+test('an exam switched out of the means counts in the frequencies and in no mean', () => {
+  const extra = anExam({ grade: 18, inAverage: false })
+  const { career, grades, years, types } = chartSeriesOf([extra, anExam({ grade: 28 })])
+  expect(career).toMatchObject([{ weightedMean: 2800, weightedBase: 10267 }])
+  expect(grades[0].exams).toEqual([extra])
+  expect(years[0].exams).toContain(extra)
+  expect(years[0].stats).toMatchObject({ arithmeticMean: 2800, weightedMean: 2800 })
+  expect(types.mandatory).toContain(extra)
 })
 
 test('the career ends on Home’s weighted mean and base', () => {

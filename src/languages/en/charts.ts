@@ -11,15 +11,29 @@ export const charts = {
       base: 'Degree base'
     },
     about: {
-      career: 'Your weighted mean after each graded exam',
+      career: 'Touch the line: your mean after each exam',
       grades: 'How often you got each grade',
       years: 'Exams in each course year',
       types: 'Exams of each type',
       averages: 'Your means in each course year',
-      base: 'Your weighted base over time'
+      base: 'Touch the line: your base over time'
     },
-    axis: { exams: 'Exams', gradedExams: 'Graded exams, in date order', mean: 'Mean' },
+    axis: {
+      exams: 'Exams',
+      gradedExams: 'Graded exams, in date order',
+      mean: 'Mean, from {{min}} (the pass mark) to {{max}}',
+      weightedMean: 'Line: weighted mean. Dots: grades.',
+      weightedBase: 'Weighted base, out of 110'
+    },
     lineSummary: 'Starts at {{first}} and ends at {{last}}. Lowest {{lowest}}, highest {{highest}}.',
-    now: 'Now'
+    noneInAverage: 'None of your graded exams counts in the average',
+    first: 'first',
+    previous: 'Previous',
+    next: 'Next',
+    tapBar: 'Tap a bar to see its exams.',
+    noBar: 'No bar chosen',
+    inAverage_one: '{{count}} exam in the average',
+    inAverage_other: '{{count}} exams in the average',
+    more: 'Show more'
   }
 }

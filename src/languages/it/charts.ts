@@ -13,15 +13,29 @@ export const charts: typeof english = {
       base: 'Base di laurea'
     },
     about: {
-      career: 'La media ponderata dopo ogni esame con voto',
+      career: 'Tocca la linea: la media dopo ogni esame',
       grades: 'Quante volte hai preso ogni voto',
       years: 'Gli esami di ogni anno di corso',
       types: 'Gli esami di ogni tipo',
       averages: 'Le medie di ogni anno di corso',
-      base: 'La base di laurea nel tempo'
+      base: 'Tocca la linea: la base nel tempo'
     },
-    axis: { exams: 'Esami', gradedExams: 'Esami con voto, in ordine di data', mean: 'Media' },
+    axis: {
+      exams: 'Esami',
+      gradedExams: 'Esami con voto, in ordine di data',
+      mean: 'Media, da {{min}} (la sufficienza) a {{max}}',
+      weightedMean: 'Linea: media ponderata. Punti: voti.',
+      weightedBase: 'Base ponderata, su 110'
+    },
     lineSummary: 'Parte da {{first}} e arriva a {{last}}. Minimo {{lowest}}, massimo {{highest}}.',
-    now: 'Ora'
+    noneInAverage: 'Nessuno dei tuoi esami con voto fa media',
+    first: 'primo',
+    previous: 'Precedente',
+    next: 'Successivo',
+    tapBar: 'Tocca una barra per vederne gli esami.',
+    noBar: 'Nessuna barra scelta',
+    inAverage_one: '{{count}} esame in media',
+    inAverage_other: '{{count}} esami in media',
+    more: 'Mostra altri'
   }
 }

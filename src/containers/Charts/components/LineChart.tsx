@@ -1,0 +1,52 @@
+import { useMemo, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { AppText } from '@/components/basics/AppText'
+import { colors } from '@/theme'
+import type { ChartName, LineModel } from '../chartModels'
+import { lineSummary, pointText } from '../chartText'
+import { linePlot } from '../geometry/linePlot'
+import { usePlotFrame } from '../hooks/usePlotFrame'
+import { ChartCard } from './ChartCard'
+import { Dots, LineMarks, Rules } from './Marks'
+import { PlotSlider } from './PlotSlider'
+import { PointDetails } from './PointDetails'
+
+type Props = { name: ChartName; model: LineModel; onOpenExam: (id: string) => void }
+
+export function LineChart({ name, model, onOpenExam }: Props) {
+  const { t } = useTranslation()
+  const frame = usePlotFrame()
+  const plot = useMemo(() => linePlot(model, frame), [model, frame])
+  const summary = useMemo(() => lineSummary(model), [model])
+
+  // By id, so that it stays on its exam when the record changes. Without one it follows the newest.
+  const [examId, setExamId] = useState<string>()
+  const last = model.points.length - 1
+  const found = examId ? model.points.findIndex(({ exam }) => exam.id === examId) : -1
+  const selected = found < 0 ? last : found
+  const point = plot.stops[selected]!
+  const grade = plot.grades.slice(selected, selected + 1)
+
+  return (
+    <ChartCard name={name}>
+      <PointDetails model={model} index={selected} onOpenExam={onOpenExam} />
+      <AppText font="meta" color="textSecondary">
+        {t(`charts.axis.${model.figure}`)}
+      </AppText>
+      <PlotSlider
+        plot={plot}
+        label={`${t(`charts.name.${name}`)}. ${summary}`}
+        axisTitle={t(model.overTime ? 'form.date' : 'charts.axis.gradedExams')}
+        selected={selected}
+        onSelect={(index) => setExamId(index === last ? undefined : model.points[index]!.exam.id)}
+        textAt={(index) => pointText(model, index)}
+        followsTouch
+      >
+        <Rules rules={[{ x1: point.x, x2: point.x, y1: 0, y2: plot.base }]} color={colors.primarySoft} />
+        <LineMarks plot={plot} />
+        <Dots at={grade} size={9 / plot.zoom} color={colors.primarySoft} />
+        <Dots at={[point]} size={11 / plot.zoom} color={colors.primary} />
+      </PlotSlider>
+    </ChartCard>
+  )
+}
