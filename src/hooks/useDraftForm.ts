@@ -77,15 +77,18 @@ export function useDraftForm<Draft extends object, Value>({
 
   return {
     draft,
+    initial: formik.initialValues,
     dirty: formik.dirty,
     focus,
     change,
     setter,
     feedback,
     submit,
-    /** Sets every field as given, and keeps the errors that are shown. */
-    replace: (values: Draft) => void formik.setValues(values),
-    restart: (values: Draft) => formik.resetForm({ values }),
+    /** Starts again from `values`, with any `edits` as changes on top of them. */
+    restart(values: Draft, edits?: Partial<Draft>) {
+      formik.resetForm({ values })
+      if (edits) void formik.setValues({ ...values, ...edits }, false)
+    },
     /** What a text input needs to edit a field. */
     typed: (field: Field) => ({
       ...feedback(field),

@@ -42,7 +42,7 @@ export const ExamRow = memo(function ExamRow({
   const held = useRef(false)
 
   function press() {
-    if (swipe.isSwipe()) return
+    if (swipe.isSwiping()) return
     if (swipe.isAnyOpen()) swipe.close()
     else onEdit(id)
   }
@@ -65,7 +65,7 @@ export const ExamRow = memo(function ExamRow({
           keys={{ Delete: askToDelete, Backspace: askToDelete }}
           onPress={press}
           onLongPress={() => {
-            held.current = !swipe.isSwipe()
+            held.current = !swipe.isSwiping()
             if (held.current) askToDelete()
           }}
           onTouchStart={() => (held.current = false)}

@@ -1,7 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native'
-import { useCallback, useLayoutEffect, useMemo, useRef, useState } from 'react'
+import { useCallback, useMemo, useState } from 'react'
 import { Gesture } from 'react-native-gesture-handler'
-import { useSharedValue, withTiming } from 'react-native-reanimated'
+import { makeMutable, withTiming } from 'react-native-reanimated'
 import { scheduleOnRN } from 'react-native-worklets'
 import { onWindowEvent } from '@/services/windowEvents'
 
@@ -19,77 +19,75 @@ const withholdTouchMoves = () =>
  * Slides the row under the finger left by up to `reach`, with one gesture for the whole list.
  * ReanimatedSwipeable would mount a gesture and its hidden actions in every row, where screen readers find them.
  */
-export function useRowSwipe(reach: number) {
-  const [openId, setOpenId] = useState<string | null>(null)
-  const [swiping, setSwiping] = useState(false)
-  const touchedId = useSharedValue<string | null>(null)
-  const movedId = useSharedValue<string | null>(null)
-  const shift = useSharedValue(0)
-  const shiftAtStart = useSharedValue(0)
-  // The end of a swipe also arrives as a press.
-  const touch = useRef({ isSwipe: false, anyOpen: false })
+function createSwipe(reach: number, onOpen: (id: string | null) => void) {
+  const touchedId = makeMutable<string | null>(null)
+  const movedId = makeMutable<string | null>(null)
+  const shift = makeMutable(0)
+  const shiftAtStart = makeMutable(0)
+  let anyOpen = false
+  let endSwipe: (() => void) | null = null
 
-  useLayoutEffect(() => (swiping ? withholdTouchMoves() : undefined), [swiping])
+  function close() {
+    if (!anyOpen) return
+    anyOpen = false
+    onOpen(null)
+    shift.set(withTiming(0, SETTLE))
+  }
 
-  const swipe = useMemo(() => {
-    function close() {
-      if (!touch.current.anyOpen) return
-      touch.current.anyOpen = false
-      setOpenId(null)
-      shift.set(withTiming(0, SETTLE))
-    }
+  function start(id: string) {
+    anyOpen = true
+    endSwipe ??= withholdTouchMoves()
+    onOpen(id)
+  }
 
-    function start(id: string) {
-      touch.current = { isSwipe: true, anyOpen: true }
-      setSwiping(true)
-      setOpenId(id)
-    }
+  function end(staysOpen: boolean) {
+    // The end of a swipe also arrives as a press, which must still see it.
+    setTimeout(() => {
+      endSwipe?.()
+      endSwipe = null
+    })
+    if (staysOpen) shift.set(withTiming(-reach, SETTLE))
+    else close()
+  }
 
-    function end(staysOpen: boolean) {
-      setSwiping(false)
-      setTimeout(() => (touch.current.isSwipe = false))
-      if (staysOpen) shift.set(withTiming(-reach, SETTLE))
-      else close()
-    }
+  const gesture = Gesture.Pan()
+    .activeOffsetX([-SLOP, SLOP])
+    .failOffsetY([-SLOP, SLOP])
+    .onStart(() => {
+      const id = touchedId.get()
+      if (id === null) return
+      shiftAtStart.set(movedId.get() === id ? shift.get() : 0)
+      shift.set(shiftAtStart.get())
+      movedId.set(id)
+      scheduleOnRN(start, id)
+    })
+    .onUpdate(({ translationX }) => {
+      if (touchedId.get() !== null) shift.set(Math.max(-reach, Math.min(0, shiftAtStart.get() + translationX)))
+    })
+    .onEnd(({ velocityX }, finished) =>
+      scheduleOnRN(end, finished && touchedId.get() !== null && shift.get() + velocityX * FLICK < -reach / 2)
+    )
 
-    const gesture = Gesture.Pan()
-      .activeOffsetX([-SLOP, SLOP])
-      .failOffsetY([-SLOP, SLOP])
-      .onStart(() => {
-        const id = touchedId.get()
-        if (id === null) return
-        shiftAtStart.set(movedId.get() === id ? shift.get() : 0)
-        shift.set(shiftAtStart.get())
-        movedId.set(id)
-        scheduleOnRN(start, id)
-      })
-      .onUpdate(({ translationX }) => {
-        if (touchedId.get() !== null)
-          shift.set(Math.max(-reach, Math.min(0, shiftAtStart.get() + translationX)))
-      })
-      .onEnd(({ velocityX }, finished) => {
-        if (touchedId.get() !== null)
-          scheduleOnRN(end, finished && shift.get() + velocityX * FLICK < -reach / 2)
-      })
-
-    return {
-      gesture,
-      movedId,
-      shift,
-      close,
-      /** Notes the row under a new touch, and leaves the touch to others. */
-      noteTouch(id: string | null) {
-        touchedId.set(id)
-        return false
-      },
-      isSwipe: () => touch.current.isSwipe,
-      isAnyOpen: () => touch.current.anyOpen
-    }
-  }, [reach, touchedId, movedId, shift, shiftAtStart])
-
-  useFocusEffect(useCallback(() => swipe.close, [swipe]))
-
-  return { swipe, openId }
+  return {
+    gesture,
+    movedId,
+    shift,
+    close,
+    /** Notes the row under a new touch, and leaves the touch to others. */
+    noteTouch(id: string | null) {
+      touchedId.set(id)
+      return false
+    },
+    isSwiping: () => endSwipe !== null,
+    isAnyOpen: () => anyOpen
+  }
 }
 
-export type RowSwipe = ReturnType<typeof useRowSwipe>['swipe']
+export type RowSwipe = ReturnType<typeof createSwipe>
+
+export function useRowSwipe(reach: number) {
+  const [openId, setOpenId] = useState<string | null>(null)
+  const swipe = useMemo(() => createSwipe(reach, setOpenId), [reach])
+  useFocusEffect(useCallback(() => swipe.close, [swipe]))
+  return { swipe, openId }
+}

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState } from 'react'
+import { useEffect, useEffectEvent, useRef } from 'react'
 import { useTranslation } from 'react-i18next'
 import { changedFields } from '@/domain/changes'
 import {
@@ -42,20 +42,21 @@ export function useProfileForm() {
     settle: settleProfileDraft
   })
 
-  const [followed, setFollowed] = useState(profile)
   // What is typed may differ from what it means, as by a trailing space.
   const changesOf = (details: ProfileDetails) =>
-    changedFields(readProfileDraft(profileDraftOf(followed)), details)
+    changedFields(readProfileDraft(form.initial), details)
   const unsaved = Object.keys(changesOf(readProfileDraft(form.draft))) as (keyof ProfileDraft)[]
 
   // Follows the stored profile, which another browser tab may change, in the fields that are not being edited.
+  const followed = useRef(profile)
   const follow = useEffectEvent(() => {
-    if (followed === profile) return
     const edits = Object.fromEntries(unsaved.map((field) => [field, form.draft[field]]))
-    setFollowed(profile)
-    form.replace({ ...profileDraftOf(profile), ...edits })
+    followed.current = profile
+    form.restart(profileDraftOf(profile), edits)
   })
-  useEffect(() => follow(), [profile])
+  useEffect(() => {
+ if (followed.current !== profile) follow()
+}, [profile])
 
   const save = () =>
     form.submit(async (details) => {
