@@ -1,4 +1,4 @@
-import { boolean, object, type ObjectSchema, string } from 'yup'
+import { boolean, number, object, type ObjectSchema, string } from 'yup'
 import { EARLIEST_DAY, isCalendarDay } from './calendarDay'
 import {
   COURSE_YEARS,
@@ -12,51 +12,48 @@ import {
   RESULT_KINDS
 } from './exam'
 import { isBlank } from './text'
-import { fitsLength, newInput, rule, text, wholeNumber } from './validation'
+import { fitsLength, newInput, required, wholeNumberError } from './validation'
 
-const requiredText = string().typeError('invalid').nonNullable('missing').defined('missing')
+const COURSE_YEAR_RANGE = { min: 1, max: COURSE_YEARS.length }
 
-export const nameSchema = requiredText.test(
-  rule<string>((name, context) => {
-    if (!fitsLength(name, NAME_MAX_LENGTH)) return 'tooLong'
-    if (name === '' || (newInput(name, context) && isBlank(name))) return 'missing'
-  })
-)
+const anyText = <Text extends string>() => string<Text>().typeError('invalid').nonNullable('missing')
+const anyNumber = number().typeError('invalid').nonNullable('missing')
+const anyFlag = boolean().typeError('invalid').nonNullable('invalid')
 
-const dateSchema = requiredText.test(
-  rule<string>((date, context) => {
-    if (date === '') return 'missing'
-    if (!isCalendarDay(date)) return 'invalid'
-    if (date < EARLIEST_DAY) return 'outOfRange'
-    if (date > (newInput(date, context)?.latestDay ?? date)) return 'future'
-  })
-)
+const oneOf = <Choice extends string>(choices: readonly Choice[]) =>
+  required(anyText<Choice>(), (value) => (choices.includes(value) ? undefined : 'invalid'))
 
-export const creditsSchema = wholeNumber(CREDITS_RANGE).required('missing')
+export const nameSchema = required(anyText(), (name, context) => {
+  if (!fitsLength(name, NAME_MAX_LENGTH)) return 'tooLong'
+  if (name === '' || (newInput(name, context) && isBlank(name))) return 'missing'
+})
+
+export const creditsSchema = required(anyNumber, (credits) => wholeNumberError(credits, CREDITS_RANGE))
 
 /** For the form, the import and loading. Rules between fields are tests, as `when` rebuilds a schema for each exam. */
 export const examSchema: ObjectSchema<ExamDetails> = object({
   name: nameSchema,
-  date: dateSchema,
+  date: required(anyText(), (date, context) => {
+    if (date === '') return 'missing'
+    if (!isCalendarDay(date)) return 'invalid'
+    if (date < EARLIEST_DAY) return 'outOfRange'
+    if (date > (newInput(date, context)?.latestDay ?? date)) return 'future'
+  }),
   credits: creditsSchema,
-  resultKind: requiredText.oneOf(RESULT_KINDS, 'invalid'),
-  grade: wholeNumber(GRADE_RANGE)
-    .nullable()
-    .defined('invalid')
-    .test(
-      'kind',
-      (grade, { parent, createError }) =>
-        (grade !== null) === (parent.resultKind === 'grade') ||
-        createError({ message: grade === null ? 'missing' : 'invalid' })
-    ),
-  lode: boolean()
-    .typeError('invalid')
-    .required('invalid')
-    .test('thirty', 'needsThirty', (lode, { parent }) => !lode || parent.grade === GRADE_RANGE.max),
-  courseYear: wholeNumber({ min: 1, max: COURSE_YEARS.length }).required('missing'),
-  examType: requiredText.oneOf(EXAM_TYPES, 'invalid'),
-  notes: text(NOTES_MAX_LENGTH).nullable().defined('invalid'),
-  inAverage: boolean().typeError('invalid').nonNullable('invalid')
+  resultKind: oneOf(RESULT_KINDS),
+  grade: required(anyNumber.nullable(), (grade, { parent }) => {
+    if (parent.resultKind !== 'grade') return grade === null ? undefined : 'invalid'
+    return grade === null ? 'missing' : wholeNumberError(grade, GRADE_RANGE)
+  }),
+  lode: required(anyFlag, (lode, { parent }) =>
+    lode && parent.grade !== GRADE_RANGE.max ? 'needsThirty' : undefined
+  ),
+  courseYear: required(anyNumber, (year) => wholeNumberError(year, COURSE_YEAR_RANGE)),
+  examType: oneOf(EXAM_TYPES),
+  notes: required(anyText().nullable(), (notes) =>
+    notes && !fitsLength(notes, NOTES_MAX_LENGTH) ? 'tooLong' : undefined
+  ),
+  inAverage: anyFlag
 })
 
 export const storedExamSchema: ObjectSchema<Exam> = examSchema.shape({

@@ -24,16 +24,15 @@ export const inputContext = (now: Date, saved?: InputContext['saved']): InputCon
 export const isObject = (value: unknown): value is Record<string, unknown> =>
   typeof value === 'object' && value !== null && !Array.isArray(value)
 
-/** One yup test for all the limits of a field, because each test costs time on every exam that is loaded or imported. */
-export const rule = <Value>(
+/** A field that must be there, with all its rules in one yup test: each test costs time on every exam that is loaded or imported. */
+export const required = <Value>(
+  schema: Schema<Value | undefined>,
   errorOf: (value: Value, context: TestContext) => ErrorCode | undefined
-): TestConfig<Value | null | undefined> => ({
-  skipAbsent: true,
-  test(value, context) {
-    const message = errorOf(value as Value, context)
+) =>
+  schema.test((value, context) => {
+    const message = value === undefined ? 'missing' : errorOf(value, context)
     return !message || context.createError({ message })
-  }
-})
+  }) as Schema<Value>
 
 /** Set for new input only: what is stored already passes, on loading and in a form that leaves it alone. */
 export function newInput(value: unknown, { path, options }: TestContext) {
@@ -41,25 +40,35 @@ export function newInput(value: unknown, { path, options }: TestContext) {
   return input?.saved?.[path] === value ? undefined : input
 }
 
-export const inputRule = <Value>(code: ErrorCode, holds: (value: Value, input: InputContext) => boolean) =>
-  rule<Value>((value, context) => {
+export const inputRule = <Value>(
+  code: ErrorCode,
+  holds: (value: Value, input: InputContext) => boolean
+): TestConfig<Value | null | undefined> => ({
+  name: `input-${code}`,
+  message: code,
+  skipAbsent: true,
+  test(value, context) {
     const input = newInput(value, context)
-    if (input && !holds(value, input)) return code
-  })
+    return !input || holds(value as Value, input)
+  }
+})
 
 /** An emoji is one character to a student, and two to yup's `max`. */
 export const fitsLength = (value: string, max: number) =>
   value.length <= max || (value.length <= 2 * max && [...value].length <= max)
 
-export const wholeNumber = ({ min, max }: Range) =>
+export function wholeNumberError(value: number, { min, max }: Range): ErrorCode | undefined {
+  if (!Number.isInteger(value)) return 'invalid'
+  if (value < min || value > max) return 'outOfRange'
+}
+
+export const wholeNumber = (range: Range) =>
   number()
     .typeError('invalid')
-    .test(
-      rule<number>((value) => {
-        if (!Number.isInteger(value)) return 'invalid'
-        if (value < min || value > max) return 'outOfRange'
-      })
-    )
+    .test((value, { createError }) => {
+      const message = typeof value === 'number' && wholeNumberError(value, range)
+      return !message || createError({ message })
+    })
 
 export const text = (maxLength = Infinity) =>
   string()

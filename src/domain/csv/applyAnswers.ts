@@ -82,7 +82,8 @@ export function* applyAnswers(
     else invalid.push(row)
   }
 
-  const count = passed.filter(({ cells }) =>
+  const suspects = answers.highGrades || invalid.length > 0 ? passed : []
+  const count = suspects.filter(({ cells }) =>
     isHighGrade(readResult(cells[placeOf.result ?? -1] ?? ''))
   ).length
   const highGrades: Question | undefined =

@@ -1,7 +1,7 @@
 // What a cell or a line looks like by itself, before the columns' meanings are known.
 import { readDate } from './dates'
 import { isGrade, readResult } from './results'
-import { typeNamed } from './spellings'
+import { courseYearNamed, typeNamed } from './spellings'
 
 export const isNumber = (cell: string) => /^\d+(?:[.,]\d+)?$/.test(cell)
 
@@ -15,7 +15,8 @@ export function isResult(cell: string) {
 
 export const isData = (cell: string) => isFigure(cell) || isResult(cell)
 
-export const isName = (cell: string) => /\p{L}/u.test(cell) && !isData(cell) && !typeNamed(cell)
+export const isName = (cell: string) =>
+  /\p{L}/u.test(cell) && !isData(cell) && !typeNamed(cell) && !courseYearNamed(cell)
 
 export const filledCells = (cells: string[]) => cells.filter(Boolean)
 

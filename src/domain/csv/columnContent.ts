@@ -23,9 +23,7 @@ const isDense = ({ cells, filled }: ColumnContent) => filled.length * 2 >= cells
 
 /** 1, 2, 3 and so on down the list. */
 const isRowNumber = ({ filled }: ColumnContent) =>
-  filled.length > 1 &&
-  filled.every((cell, index) => parseInt(cell, 10) === parseInt(filled[0]!, 10) + index) &&
-  parseInt(filled[0]!, 10) <= 1
+  filled.length > 1 && [0, 1].some((first) => filled.every((cell, index) => Number(cell) === first + index))
 
 export const holdsCalendarYears = (cells: string[]) =>
   !cells.some((cell) => courseYearNamed(cell) || (readWholeNumber(cell) ?? 99) <= 6) &&
@@ -34,7 +32,8 @@ export const holdsCalendarYears = (cells: string[]) =>
   )
 
 export function findResult(columns: ColumnContent[]) {
-  const fitting = columns.filter(({ filled }) => mostly(filled, isResult))
+  const isPass = (cell: string) => isResult(cell) && readResult(cell).kind !== 'notPassed'
+  const fitting = columns.filter(({ filled }) => mostly(filled, isResult) && filled.some(isPass))
   // A column of words alone is more likely a status, and one with "30L" or "idoneo" cannot be the credits.
   const withGrades = preferring(fitting, ({ filled }) => filled.some((cell) => isGrade(readResult(cell))))
   return preferring(withGrades, ({ filled }) => !filled.every(isNumber))
@@ -46,11 +45,7 @@ export const findDate = (columns: ColumnContent[]) =>
 export function findName(columns: ColumnContent[]) {
   const fitting = columns.filter(
     (column) =>
-      isDense(column) &&
-      mostly(
-        column.filled,
-        (cell) => isName(cell) && !isCode(cell) && !courseYearNamed(cell) && !flagNamed(cell)
-      )
+      isDense(column) && mostly(column.filled, (cell) => isName(cell) && !isCode(cell) && !flagNamed(cell))
   )
   // The course of study and the session repeat, while a teacher or a note comes after the name.
   return preferring(fitting, ({ filled }) => new Set(filled).size * 2 > filled.length).slice(0, 1)

@@ -1,17 +1,18 @@
 // Copying a web page's table, or keeping several tables in one note, moves cells from under their titles.
-import { filledCells, isData, isName, looksLikeExam, mostly } from './cellKinds'
+import { filledCells, isData, isName, isResult, mostly } from './cellKinds'
 import { headerColumns } from './header'
 import { isHeading, isTotal } from './headings'
 import type { TableRow } from './reader'
-import { claimedColumns, claimOf } from './titles'
+import { claimedColumns, claimOf, fullRowTest } from './titles'
 
 /** `titles` is empty for a list without a header. */
 export type Grid = { titles: string[]; rows: TableRow[] }
 
 const isWide = ({ cells }: TableRow) => filledCells(cells).length > 1
 
-export const titledWidth = (titles: string[]) =>
-  titles.reduce((width, title, place) => (title ? place + 1 : width), 0)
+/** The number of cells up to the last that is not empty. */
+export const filledWidth = (cells: string[]) =>
+  cells.reduce((width, cell, place) => (cell ? place + 1 : width), 0)
 
 const joinTitles = (first: string[], second: string[]) => [
   ...first.slice(0, -1),
@@ -53,7 +54,7 @@ export function takeUnknownTitles({ rows }: Grid): Grid & { above: TableRow[] } 
 export function titleSymbolColumn(grid: Grid): Grid {
   const { titles, rows } = grid
   const startsWithSymbol = ({ cells }: TableRow) => !/[\p{L}\d]/u.test(cells[0]!)
-  const width = titledWidth(titles)
+  const width = filledWidth(titles)
   const overflowing = rows.filter(({ cells }) => cells.length > width && cells.slice(width).some(Boolean))
   const isShifted =
     overflowing.length > 0 &&
@@ -66,23 +67,23 @@ export function titleSymbolColumn(grid: Grid): Grid {
 export function joinBrokenRows({ titles, rows }: Grid): Grid {
   const titled = titles.findIndex((title) => claimOf(title)?.column === 'name')
 
-  function joined({ cells }: TableRow, next: TableRow) {
+  const isFullRow = fullRowTest(titles)
+
+  function joined(row: TableRow, { cells: next }: TableRow) {
+    // The line break may stand on either side of the separator that follows the name.
+    const cells = row.cells.at(-1) ? row.cells : row.cells.slice(0, -1)
+    const name = cells.at(-1) ?? ''
     const place = titled === -1 ? cells.length - 1 : titled
-    const name = cells.at(-1)!
-    if (cells.length !== 1 && cells.length !== place + 1) return undefined
-    if (
-      !isName(name) ||
-      isHeading(name) ||
-      next.cells.length < 2 ||
-      (cells.some(isData) && looksLikeExam(cells))
-    )
+    const isAlone = cells.length === 1
+    if (!(isAlone || cells.length === place + 1) || next.length < 2 || !isName(name) || cells.some(isResult))
       return undefined
-    const before = cells.length === 1 ? next.cells.slice(0, place) : cells.slice(0, -1)
-    const after = cells.length === 1 ? next.cells.slice(place) : next.cells
-    if (titled === -1 ? next.cells.some(isName) : isName(after[0] ?? '') || isName(next.cells[place] ?? ''))
-      return undefined
-    // A line break at the end of the name's cell leaves its separator at the start of the next line.
+    const [before, after] = isAlone ? [next.slice(0, place), next.slice(place)] : [cells.slice(0, -1), next]
+    const hasOwnName = titled === -1 ? next.some(isName) : isName(after[0] ?? '') || isName(next[place] ?? '')
     const hasSpareCell = after[0] === '' && before.length + after.length >= titles.length
+    const isWhole = hasSpareCell
+      ? isHeading(name) || cells !== row.cells
+      : isFullRow(next.slice(0, filledWidth(next)))
+    if (hasOwnName || isWhole) return undefined
     return [...before, name, ...after.slice(hasSpareCell ? 1 : 0)]
   }
 

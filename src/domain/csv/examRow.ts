@@ -44,12 +44,10 @@ function candidateOf(cells: string[], { table, layout, answers, nameOf, courseYe
   const result = readResult(cell(placeOf.result))
   const isLode = answers.highGrades === 'lode' && isHighGrade(result)
   const saysLode = result.saysLode || isLode
-  const [lode, type, year, inAverage] = [
-    cell(placeOf.lode),
-    cell(placeOf.type),
-    cell(placeOf.course_year),
-    cell(placeOf.in_average)
-  ]
+  const lode = cell(placeOf.lode)
+  const type = cell(placeOf.type)
+  const year = cell(placeOf.course_year)
+  const inAverage = cell(placeOf.in_average)
   const lodeFlag = lode && flagNamed(lode)
   const dateText = dateCell(cells, layout)
   const date = (readDate(dateText, answers.dateOrder) ?? dateText) || (fillIn.date ?? '')
@@ -84,11 +82,11 @@ function candidateOf(cells: string[], { table, layout, answers, nameOf, courseYe
 
 function check({ line, raw }: TextLine, cells: string[], rules: RowRules): ValidRow | InvalidRow {
   const { candidate, contradictsLode } = candidateOf(cells, rules)
-  const { value, errors = {} } = validate(examSchema, candidate, rules.input)
+  const { value, errors } = validate(examSchema, candidate, rules.input)
   if (value && !contradictsLode) return { line, raw, exam: value }
 
   const codes = new Map(
-    Object.entries(errors).map(([field, code]) => [
+    Object.entries(errors ?? {}).map(([field, code]) => [
       EXAM_FIELDS[field as keyof ExamDetails].column,
       code as ErrorCode
     ])

@@ -12,10 +12,10 @@ import {
   findType,
   holdsCalendarYears
 } from './columnContent'
-import { titledWidth } from './copiedTables'
+import { filledWidth } from './copiedTables'
 import { isTotal } from './headings'
 import type { Table } from './readTable'
-import { claimOf, isOtherTitle, REQUIRED_COLUMNS, STRENGTH } from './titles'
+import { claimOf, hasAllRequired, isOtherTitle, isUsualTitle, REQUIRED_COLUMNS, STRENGTH } from './titles'
 
 export type Layout = {
   placeOf: Partial<Record<Column, number>>
@@ -30,7 +30,7 @@ export const MOST_COLUMNS = 60
 function widthOf({ titles, rows, separator, isExport }: Table) {
   // A web page's table may end in columns without a title. After a comma, text there is the rest of a split cell.
   if (titles.length > 0)
-    return !isExport && (separator === '\t' || separator === '|') ? titles.length : titledWidth(titles)
+    return !isExport && (separator === '\t' || separator === '|') ? titles.length : filledWidth(titles)
   const widths = rows.filter(({ cells }) => cells.some(isFigure)).map(({ cells }) => cells.length)
   return widths.sort((a, b) => a - b)[widths.length >> 1] ?? 2
 }
@@ -75,11 +75,13 @@ export function guessColumns(table: Table, chosen: Answers['columns'] = {}): Lay
     const claim = place in chosen ? undefined : claimOf(title)
     return claim ? [{ ...claim, place }] : []
   })
+  const isComplete = hasAllRequired(new Set(claims.map(({ column }) => column)))
   function settleByTitle(column: Column, strength: number) {
     const rivals = claims
       .filter((claim) => claim.column === column && claim.strength === strength)
       .slice(0, MOST_COLUMNS)
-    const places = rivals.map(({ place }) => place)
+    const usual = rivals.filter(({ place }) => isComplete && isUsualTitle(titles[place]!))
+    const places = (usual.length > 0 ? usual : rivals).map(({ place }) => place)
     settle(
       column,
       column === 'course_year' ? places.filter((place) => !holdsCalendarYears(cellsAt(place))) : places

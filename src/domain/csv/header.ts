@@ -1,4 +1,4 @@
-import { filledCells, isFigure, isName, isResult, looksLikeExam } from './cellKinds'
+import { filledCells, isData, isFigure, isResult, looksLikeExam } from './cellKinds'
 import { isTotal } from './headings'
 import { ImportError } from './importError'
 import { countLineEnds, type Separator, SEPARATORS, splitLine } from './reader'
@@ -34,9 +34,9 @@ const isExamRow = (cells: string[]) => looksLikeExam(cells) && !isTotal(cells)
 function likeliestSeparator(topLines: string[]) {
   const splits = topLines
     .flatMap(splitsOf)
-    .filter(({ cells }) => cells.some(isName) && cells.some((cell) => isResult(cell) || isFigure(cell)))
+    .filter(({ cells }) => filledCells(cells).length > 1 && cells.some(isData))
+  if (!splits.some(({ cells }) => cells.some(isResult))) throw new ImportError({ reason: 'noTable' })
   const counts = SEPARATORS.map((separator) => splits.filter((split) => split.separator === separator).length)
-  if (!splits.some(({ cells }) => isExamRow(cells))) throw new ImportError({ reason: 'noTable' })
   return SEPARATORS[counts.lastIndexOf(Math.max(...counts))]!
 }
 

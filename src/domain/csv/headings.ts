@@ -18,14 +18,18 @@ const HEADING = new RegExp(
   `^#|:$|: ?\\d+(?:[.,]\\d+)?$|^${words('esami exams laurea triennale magistrale libretto carriera obbligatori opzionali')}\\b|^a scelta$|\\b${words('anno semestre year semester sessione a\\.a')}\\b`
 )
 
+const isSumLabel = (cell: string) =>
+  cell.length <= LONGEST_LABEL &&
+  TOTAL.test(
+    fold(cell)
+      .replace(/[^a-z]+/g, ' ')
+      .trim()
+  )
+
 /** A row such as `Totale CFU;;24` or `Media ponderata: 27,86`. What has a date is an exam. */
 export function isTotal(cells: string[]) {
-  const label = cells.find((cell) => /[a-z]/i.test(cell))
-  if (!label || label.length > LONGEST_LABEL) return false
-  const plain = fold(label)
-    .replace(/[^a-z]+/g, ' ')
-    .trim()
-  return TOTAL.test(plain) && !cells.some((cell) => readDate(cell))
+  const labels = cells.filter((cell) => /[a-z]{2}/i.test(cell))
+  return labels.length > 0 && labels.every(isSumLabel) && !cells.some((cell) => readDate(cell))
 }
 
 /** Text alone on a line that is surely no exam's name. */

@@ -24,6 +24,8 @@ const REST_OF_LINE = /[^\r\n]*/y
 
 export const countLineEnds = (text: string) => text.match(LINE_END)?.length ?? 0
 
+const trim = (cell: string) => cell.trim()
+
 function trimCell(cell: string) {
   if (!HAS_ZERO_WIDTH.test(cell)) return cell.trim()
   let [start, end] = [0, cell.length]
@@ -34,7 +36,7 @@ function trimCell(cell: string) {
 
 /** A line's cells, with no meaning given to quotes. */
 export function splitLine(line: string, separator: Separator) {
-  if (separator !== '|') return line.split(separator).map(trimCell)
+  if (separator !== '|') return line.split(separator).map(HAS_ZERO_WIDTH.test(line) ? trimCell : trim)
   const inner = trimCell(line).replace(/^\||(?<!\\)\|$/g, '')
   return inner.split(/(?<!\\)\|/).map((cell) => trimCell(cell.replace(/\\\|/g, '|')))
 }

@@ -35,7 +35,6 @@ function readBareResult(text: string, date: string): CellResult {
 }
 
 function readSpelledResult(cell: string): CellResult {
-  if (cell.length > LONGEST_RESULT) return NONSENSE
   const text = fold(cell.replace(EMOJI, '')).replace(/^verbalizzat[oa] ?: ?(?=.)/, '')
   // A tick alone says that the exam was passed, but not with what.
   if (text === '' && TICK.test(cell)) return NONSENSE
@@ -43,17 +42,19 @@ function readSpelledResult(cell: string): CellResult {
   return readDate(date) ? readBareResult(result, date) : readBareResult(text, '')
 }
 
-const EXPORTED = new Map(
-  [
-    '',
-    'idoneita',
-    'riconosciuto',
-    ...Array.from({ length: GRADE_RANGE.max + 1 }, (_, grade) => String(grade))
-  ].map((cell) => [cell, readSpelledResult(cell)])
-)
+const MOST_REMEMBERED = 1000
+const remembered = new Map<string, CellResult>()
 
-/** Most cells hold what an export writes, and those are read only once. */
-export const readResult = (cell: string) => EXPORTED.get(cell) ?? readSpelledResult(cell)
+/** A list has few different results, and each step looks at them, so they are read once. */
+export function readResult(cell: string): CellResult {
+  if (cell.length > LONGEST_RESULT) return NONSENSE
+  let result = remembered.get(cell)
+  if (!result) {
+    if (remembered.size === MOST_REMEMBERED) remembered.clear()
+    remembered.set(cell, (result = readSpelledResult(cell)))
+  }
+  return result
+}
 
 /** Some sheets write 30 with lode as 31, 32 or 33. */
 export const isHighGrade = ({ grade }: CellResult) =>

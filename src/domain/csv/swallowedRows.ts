@@ -1,22 +1,22 @@
 import type { Answers, Question } from './answers'
-import { isFigure, isName, isResult, looksLikeExam } from './cellKinds'
+import { isFigure, isName, looksLikeExam } from './cellKinds'
 import { type QuotedSpan, type Separator, splitLine } from './reader'
-import { claimOf } from './titles'
+import { claimedColumns, fullRowTest } from './titles'
 
 /** Watches for a quoted cell that swallows a line which would be an exam by itself, as two ditto marks do. */
 export function watchQuotes(separator: Separator, titles: string[], answer: Answers['quotes']) {
-  const resultPlaces = titles.flatMap((title, place) => (claimOf(title)?.column === 'result' ? [place] : []))
-  const isExam = (cells: string[]) =>
-    looksLikeExam(cells) &&
-    (resultPlaces.length === 0 || cells.some((cell, place) => resultPlaces.includes(place) && isResult(cell)))
+  const isFullRow = claimedColumns(titles).has('result') ? fullRowTest(titles) : () => true
+  const cellsOf = (line: string) => splitLine(line, separator)
+  const isExam = (cells: string[]) => looksLikeExam(cells) && isFullRow(cells)
 
   function swallowedIndex(lines: string[]) {
-    const rows = lines.map((line) => splitLine(line, separator))
-    const opensOnRow = rows[0]!.some(isName) && rows[0]!.some(isFigure)
-    // Where a name has a line break, its last line holds the rest of its own row.
-    return rows.findIndex(
-      (cells, index) => index > 0 && (opensOnRow || index < rows.length - 1) && isExam(cells)
-    )
+    const rows = lines.map(cellsOf)
+    const [first = [], last = []] = [rows[0], rows.at(-1)]
+    // The last line of a cell with a line break holds the rest of its own row, whose first line then stops short.
+    const opensOnRow =
+      isExam(first) ||
+      (first.some(isName) && first.some(isFigure) && first.length >= Math.max(titles.length, last.length))
+    return rows.findIndex((cells, index) => index > 0 && (opensOnRow || cells !== last) && isExam(cells))
   }
 
   const watch = {
@@ -26,9 +26,10 @@ export function watchQuotes(separator: Separator, titles: string[], answer: Answ
       const index = lines ? swallowedIndex(lines) : -1
       if (index !== -1)
         watch.question ??= { kind: 'quotes', required: true, line, swallowedLine: line + index }
-      return answer !== 'oneCell' && (index !== -1 || (!!watch.question && (!lines || isLoneMark(lines[0]!))))
+      if (answer === 'oneCell' || !watch.question) return false
+      // In a list with ditto marks, so is the odd one at the end, and one above a row that is no exam.
+      return index !== -1 || !lines || cellsOf(lines[0]!).includes('"')
     }
   }
-  const isLoneMark = (line: string) => splitLine(line, separator).includes('"')
   return watch
 }

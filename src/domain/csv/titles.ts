@@ -1,4 +1,5 @@
 import { type Column, COLUMNS } from '../examFields'
+import { isResult } from './cellKinds'
 import { wordsFor } from './spellings'
 
 export const REQUIRED_COLUMNS = ['name', 'date', 'credits', 'result', 'course_year', 'type'] as const
@@ -48,6 +49,22 @@ export const mayHoldTitle = (text: string) => STEMS.test(text)
 export const claimOf = (title: string) =>
   mayHoldTitle(title) ? CLAIMS.get(titleNamed(title) ?? '') : undefined
 
+const USUAL_TITLES = [
+  'esame',
+  'insegnamento',
+  'data',
+  'cfu',
+  'crediti',
+  'voto',
+  'esito',
+  'anno',
+  'anno di corso',
+  'tipo'
+]
+
+/** In a header that names every field, these beat their rarer synonyms, so that an extra column raises no question. */
+export const isUsualTitle = (title: string) => USUAL_TITLES.includes(titleNamed(title) ?? '')
+
 /** The fields that a line's titles claim with at least this strength. */
 export const claimedColumns = (titles: string[], strength = STRENGTH.status) =>
   new Set(
@@ -65,3 +82,11 @@ export const isOtherTitle = (title: string) =>
   /^(?:n|nr|num|numero|id|#)\W*$|^(?:sem|periodo|ore\b|hours|cod|matricola|cds|ssd|aula|tentativ|appell|docent|prof|medi[ae]|mean|average|base|tot|obiettivo|frequenza|verbal)|orig/i.test(
     title
   )
+
+/** Gives a test of whether a line has a result under its title, and reaches the last required column. */
+export function fullRowTest(titles: string[]) {
+  const columns = titles.map((title) => claimOf(title)?.column)
+  const width = 1 + Math.max(...REQUIRED_COLUMNS.map((column) => columns.indexOf(column)))
+  return (cells: string[]) =>
+    cells.length >= width && cells.some((cell, place) => columns[place] === 'result' && isResult(cell))
+}

@@ -3,7 +3,10 @@ import { anyDetails, SEEDED } from '@/__tests__/support/arbitraries'
 import { anExam, detailsOf, IDONEITA } from '@/__tests__/support/builders'
 import { oldestFirst } from '../../examOrder'
 import { exportExams } from '../exportExams'
-import { importExams } from '../importExams'
+import { decodeFile } from '../readTable'
+import { read } from './readings'
+
+const roundTrip = (exams) => read(decodeFile(Buffer.from(exportExams(exams))))
 
 test('an export has a byte-order mark, CRLF and the oldest exam first', () => {
   const exams = [
@@ -32,15 +35,27 @@ test.each([
   expect([cells[0], cells[7]]).toEqual([cell, cell])
 })
 
-test('export then import returns any exams unchanged', async () => {
+test('the ninth column is written only when an exam is out of the means', async () => {
+  const exams = [anExam(), anExam({ name: 'Tesi', inAverage: false })]
+  expect(
+    exportExams(exams)
+      .split('\r\n')
+      .map((line) => line.split(',')[8])
+  ).toEqual(['in_average', '1', '0', undefined])
+  expect((await roundTrip(exams)).exams).toStrictEqual(exams.map(detailsOf))
+})
+
+test('invisible characters at the ends of a text come back', async () => {
+  const exam = anExam({ name: '\u200bTesi', notes: 'Orale\u2060' })
+  expect((await roundTrip([exam])).exams).toEqual([detailsOf(exam)])
+})
+
+test('export then import returns any exams unchanged, and asks nothing', async () => {
   await fc.assert(
     fc.asyncProperty(fc.array(anyDetails.map(anExam), { minLength: 1 }), async (exams) => {
-      const imported = await importExams(Buffer.from(exportExams(exams)), new Date(2026, 0, 1))
-      expect(imported).toEqual({
-        exams: oldestFirst(exams).map(detailsOf),
-        invalidRows: [],
-        ignoredColumns: []
-      })
+      const { exams: imported, invalid, skipped, questions } = await roundTrip(exams)
+      expect(imported).toEqual(oldestFirst(exams).map(detailsOf))
+      expect([...invalid, ...skipped, ...questions]).toEqual([])
     }),
     { ...SEEDED, numRuns: 500 }
   )
