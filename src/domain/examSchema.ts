@@ -23,7 +23,7 @@ const anyFlag = boolean().typeError('invalid').nonNullable('invalid')
 const oneOf = <Choice extends string>(choices: readonly Choice[]) =>
   required(anyText<Choice>(), (value) => (choices.includes(value) ? undefined : 'invalid'))
 
-export const nameSchema = required(anyText(), (name, context) => {
+export const nameSchema = required(anyText<string>(), (name, context) => {
   if (!fitsLength(name, NAME_MAX_LENGTH)) return 'tooLong'
   if (name === '' || (newInput(name, context) && isBlank(name))) return 'missing'
 })
@@ -33,7 +33,7 @@ export const creditsSchema = required(anyNumber, (credits) => wholeNumberError(c
 /** For the form, the import and loading. Rules between fields are tests, as `when` rebuilds a schema for each exam. */
 export const examSchema: ObjectSchema<ExamDetails> = object({
   name: nameSchema,
-  date: required(anyText(), (date, context) => {
+  date: required(anyText<string>(), (date, context) => {
     if (date === '') return 'missing'
     if (!isCalendarDay(date)) return 'invalid'
     if (date < EARLIEST_DAY) return 'outOfRange'
@@ -50,7 +50,7 @@ export const examSchema: ObjectSchema<ExamDetails> = object({
   ),
   courseYear: required(anyNumber, (year) => wholeNumberError(year, COURSE_YEAR_RANGE)),
   examType: oneOf(EXAM_TYPES),
-  notes: required(anyText().nullable(), (notes) =>
+  notes: required(anyText<string>().nullable(), (notes) =>
     notes && !fitsLength(notes, NOTES_MAX_LENGTH) ? 'tooLong' : undefined
   ),
   inAverage: anyFlag

@@ -7,7 +7,7 @@ import { dateCell, type InvalidRow, readExamRow, type RowRules, type ValidRow } 
 import { courseYearsFrom } from './fillIn'
 import { type Layout, MOST_COLUMNS } from './guessColumns'
 import { ImportError } from './importError'
-import type { Separator, TextLine } from './reader'
+import type { Separator, TableRow, TextLine } from './reader'
 import type { Table } from './readTable'
 import { isHighGrade, readResult } from './results'
 import { type NotPassedRow, sortRows } from './sortRows'
@@ -33,7 +33,7 @@ export type ExamList = {
 
 const ROWS_PER_BATCH = 1000
 
-function columnsOf({ titles }: Table, { placeOf, width }: Layout, rows: Table['rows']): ListColumn[] {
+function columnsOf({ titles }: Table, { placeOf, width }: Layout, rows: TableRow[]): ListColumn[] {
   return Array.from({ length: Math.min(width, MOST_COLUMNS) }, (_, place) => ({
     place,
     title: titles[place] ?? '',
@@ -54,9 +54,11 @@ export function* applyAnswers(
   if (table.rows.length === 0) throw new ImportError({ reason: 'noRows' })
 
   const { placeOf } = layout
-  const dates = passed.map(({ line, cells }) => ({ line, date: dateCell(cells, layout) }))
+  const datesOf = (rows: TableRow[]) =>
+    rows.map(({ line, cells }) => ({ line, date: dateCell(cells, layout) }))
   const has = (column: Column) =>
-    placeOf[column] !== undefined || (column === 'date' && dates.some(({ date }) => date))
+    placeOf[column] !== undefined ||
+    (column === 'date' && passed.some(({ cells }) => dateCell(cells, layout)))
   const year = answers.fillIn?.course_year ?? null
   const rules: RowRules = {
     table,
@@ -68,7 +70,7 @@ export function* applyAnswers(
     courseYearOn:
       year === 'fromDates'
         ? courseYearsFrom(
-            dates.map(({ date }) => readDate(date, answers.dateOrder)),
+            datesOf(passed).map(({ date }) => readDate(date, answers.dateOrder)),
             enrolmentYear
           )
         : () => year
@@ -93,9 +95,12 @@ export function* applyAnswers(
     invalid,
     notPassed,
     skipped: [...table.skipped, ...skipped].sort((a, b) => a.line - b.line),
-    questions: [table.question, ...layout.questions, dateOrderQuestion(dates), highGrades].filter(
-      (question) => !!question
-    ),
+    questions: [
+      table.question,
+      ...layout.questions,
+      dateOrderQuestion(datesOf(table.rows)),
+      highGrades
+    ].filter((question) => !!question),
     columns: columnsOf(table, layout, passed.length > 0 ? passed : table.rows),
     given: COLUMNS.filter((column) => has(column === 'lode' ? 'result' : column)),
     missing: REQUIRED_COLUMNS.filter((column) => !has(column)),

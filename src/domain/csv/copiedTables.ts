@@ -54,12 +54,13 @@ export function takeUnknownTitles({ rows }: Grid): Grid & { above: TableRow[] } 
 export function titleSymbolColumn(grid: Grid): Grid {
   const { titles, rows } = grid
   const startsWithSymbol = ({ cells }: TableRow) => !/[\p{L}\d]/u.test(cells[0]!)
+  const isFullRow = fullRowTest(titles)
   const width = filledWidth(titles)
   const overflowing = rows.filter(({ cells }) => cells.length > width && cells.slice(width).some(Boolean))
   const isShifted =
     overflowing.length > 0 &&
     overflowing.every(startsWithSymbol) &&
-    mostly(rows.filter(isWide), startsWithSymbol)
+    mostly(rows.filter(isWide), (row) => startsWithSymbol(row) && !isFullRow(row.cells))
   return titles[0] && isShifted ? { titles: ['', ...titles], rows } : grid
 }
 
