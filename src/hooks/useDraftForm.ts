@@ -67,11 +67,11 @@ export function useDraftForm<Draft extends object, Value>({
 
   async function submit(save: (value: Value) => Promise<void>) {
     clearToast()
-    const result = validate(draft)
-    if (!result.errors) return save(result.value)
+    const { value, errors: invalid = {} } = validate(draft)
+    if (value) return save(value)
     // Shows every error.
     await formik.submitForm()
-    const firstInvalid = Object.keys(draft).find((field) => field in result.errors)
+    const firstInvalid = Object.keys(draft).find((field) => field in invalid)
     if (firstInvalid) focus.moveTo(firstInvalid)
   }
 
