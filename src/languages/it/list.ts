@@ -17,8 +17,8 @@ export const list: typeof english = {
   undo: {
     deletion: { title: 'Eliminato: {{name}}', action: 'Ripristina', done: 'Ripristinato: {{name}}' },
     import: { title: 'Elenco importato', action: 'Torna a prima', done: 'Importazione annullata' },
-    more_one: 'Poi puoi ripristinarne un altro',
-    more_other: 'Poi puoi ripristinarne altri {{count}}'
+    more_one: 'Poi puoi ripristinarne ancora {{count}}',
+    more_other: 'Poi puoi ripristinarne ancora {{count}}'
   },
   deletion: {
     title: 'Eliminare questo esame?',
