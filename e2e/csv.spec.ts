@@ -63,7 +63,7 @@ test('a refused file gets its cause, and changes nothing', async ({ student }) =
   const exams = threeExams()
   await openList(student, exams)
   await student.importFile('')
-  await expect(student.id('import-refused')).toContainText('The file is empty')
+  await expect(student.id('import-refused')).toContainText('The list is empty')
   for (const [content, cause] of [
     [[0x89, 0x50, 0x4e, 0x47], 'copy its cells and paste them here, or save it as CSV UTF-8'],
     [sampleFile('open-quote.csv'), 'opened on line 3'],

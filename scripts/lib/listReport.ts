@@ -5,9 +5,9 @@ import { printableStats, statsOf } from '@/domain/statistics'
 import { i18n } from '@/languages/i18n'
 import {
   allowedTexts,
-  columnsText,
   ignoredColumns,
   invalidLineText,
+  missingColumnsText,
   questionText,
   reasonText
 } from '@/languages/importText'
@@ -32,9 +32,7 @@ export async function listReport(text: string, { now, fillsIn, credits }: Option
       unfilled.includes('credits') && '--credits N gives the credits.'
     ]
     return {
-      refused: [i18n.t('import.fillIn.missing', { columns: columnsText(unfilled) }), ...remedies]
-        .filter(Boolean)
-        .join(' ')
+      refused: [missingColumnsText(unfilled), ...remedies].filter(Boolean).join(' ')
     }
   }
 

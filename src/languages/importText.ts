@@ -27,6 +27,9 @@ export const columnText = (column: Column) => i18n.t(`import.column.${column}`)
 
 export const columnsText = (columns: readonly Column[]) => columns.map(columnText).join(', ')
 
+export const missingColumnsText = (columns: readonly Column[]) =>
+  i18n.t('import.fillIn.missing', { count: columns.length, columns: columnsText(columns) })
+
 export const titleText = ({ title, place }: ListColumn) =>
   excerpt(title, 40) || i18n.t('import.untitled', { number: place + 1 })
 

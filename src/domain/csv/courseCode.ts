@@ -1,4 +1,4 @@
-const LEADING_TOKEN = /^(?:[[(]([\w./-]{3,20})[\])] ?|([\w./-]{3,20})(?= ))( ?[-–—] )?/
+const LEADING_TOKEN = /^(?:[[(]([\w./-]{3,20})[\])]|([\w./-]{3,20})(?=\s))(\s?[-–—]\s)?/
 
 const digitCount = (text: string) => text.replace(/\D/g, '').length
 

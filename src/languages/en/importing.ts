@@ -23,6 +23,7 @@ export const importing = {
     noValidRows: 'The list has no valid rows, so there is nothing to import.',
     group: {
       invalid: 'Invalid: tap to mend',
+      unfilled: 'Waiting for the missing columns',
       new: 'New',
       changed: 'Already recorded, with differences',
       same: 'Already recorded',
@@ -59,7 +60,8 @@ export const importing = {
     skippedHint: 'Headings, totals and earlier attempts',
     skippedMore: '…and {{more}} more',
     fillIn: {
-      missing: 'These columns are missing: {{columns}}.',
+      missing_one: 'This column is missing: {{columns}}.',
+      missing_other: 'These columns are missing: {{columns}}.',
       proposal: 'Every exam can get these values, and you can edit each one later.',
       filled: 'Filled in for every exam',
       value: '{{label}}: {{value}}',

@@ -25,6 +25,7 @@ export const importing: typeof english = {
     noValidRows: 'L’elenco non ha righe valide, quindi non c’è nulla da importare.',
     group: {
       invalid: 'Non valide: tocca per correggere',
+      unfilled: 'In attesa delle colonne mancanti',
       new: 'Nuovi',
       changed: 'Già registrati, con differenze',
       same: 'Già registrati',
@@ -61,7 +62,8 @@ export const importing: typeof english = {
     skippedHint: 'Titoli, totali e tentativi precedenti',
     skippedMore: '…e altre {{more}}',
     fillIn: {
-      missing: 'Mancano queste colonne: {{columns}}.',
+      missing_one: 'Manca questa colonna: {{columns}}.',
+      missing_other: 'Mancano queste colonne: {{columns}}.',
       proposal: 'Puoi dare questi valori a tutti gli esami e modificarli poi uno per uno.',
       filled: 'Valori dati a tutti gli esami',
       value: '{{label}}: {{value}}',

@@ -9,7 +9,7 @@ import { latestDayFrom } from '@/domain/calendarDay'
 import { unfilledColumns } from '@/domain/csv/fillIn'
 import { COURSE_YEARS, EXAM_TYPES, type ExamType } from '@/domain/exam'
 import { dayText } from '@/languages/dates'
-import { columnsText } from '@/languages/importText'
+import { missingColumnsText } from '@/languages/importText'
 import { CreditsField } from '../../ExamForm/components/CreditsField'
 import { DateField } from '../../ExamForm/components/DateField'
 import type { AnswerProps } from '../answerProps'
@@ -57,9 +57,9 @@ export function FillInCard({ list: { missing }, answers, onAnswer }: AnswerProps
     )
 
   return (
-    <Panel testID="import-missing" tone="warningPanel">
+    <Panel testID="import-missing" tone={isChanging ? undefined : 'warningPanel'}>
       <AppText font="control" color="warning">
-        {t('import.fillIn.missing', { columns: columnsText(missing) })}
+        {missingColumnsText(missing)}
       </AppText>
       <AppText font="meta" color="textSecondary">
         {t('import.fillIn.proposal')}

@@ -32,10 +32,12 @@ type Props = {
 const lineOf = (row: Row) => String(row.line)
 
 /** What needs the student comes first, so that it is not lost under a long list. */
-function groupsOf({ invalid, notPassed }: ExamList, rows: ComparedRow[]) {
+function groupsOf({ invalid, notPassed, missing }: ExamList, rows: ComparedRow[]) {
+  const lacksColumn = ({ errors }: InvalidRow) =>
+    errors.some((error) => missing.some((column) => column === error.column))
   const withStatus = (wanted: ComparedRow['status']) => rows.filter(({ status }) => status === wanted)
   return [
-    { group: 'invalid', members: invalid },
+    { group: invalid.some(lacksColumn) ? 'unfilled' : 'invalid', members: invalid },
     { group: 'new', members: withStatus('new') },
     { group: 'changed', members: withStatus('changed') },
     { group: 'same', members: withStatus('same') },
@@ -125,5 +127,5 @@ export function PreviewRows({ list, rows, choices, outcome, actions, onEdit, chi
 const styles = StyleSheet.create({
   content: { paddingHorizontal: space.gutter, paddingBottom: space.medium },
   row: { paddingBottom: space.small },
-  heading: { gap: space.tight, paddingTop: space.medium, paddingBottom: space.small }
+  heading: { gap: space.small, paddingTop: space.medium, paddingBottom: space.small }
 })

@@ -55,5 +55,5 @@ const styles = StyleSheet.create({
   top: { flexDirection: 'row', alignItems: 'center' },
   content: { flex: 1 },
   alone: { paddingRight: space.card },
-  footer: { gap: space.tight, paddingRight: space.card }
+  footer: { gap: space.small, paddingRight: space.card }
 })

@@ -4,14 +4,18 @@ import { AppText } from '@/components/basics/AppText'
 import { surfaces } from '@/components/layout/surfaces'
 import { colors, radii, space, useTextWidth } from '@/theme'
 
+const LOOKS = {
+  valid: { ink: 'success', panel: colors.successPanel },
+  invalid: { ink: 'error', panel: colors.errorPanel },
+  none: { ink: 'textSecondary', panel: colors.inputFill }
+} as const
+
 export function RowCounts({ valid, invalid }: { valid: number; invalid: number }) {
   const { t } = useTranslation()
   const flexBasis = useTextWidth(110)
   const tiles = [
-    { kind: 'valid', count: valid, ink: 'success', panel: colors.successPanel },
-    invalid > 0
-      ? ({ kind: 'invalid', count: invalid, ink: 'error', panel: colors.errorPanel } as const)
-      : ({ kind: 'invalid', count: 0, ink: 'textSecondary', panel: colors.inputFill } as const)
+    { kind: 'valid', count: valid, ...(valid > 0 ? LOOKS.valid : LOOKS.none) },
+    { kind: 'invalid', count: invalid, ...(invalid > 0 ? LOOKS.invalid : LOOKS.none) }
   ] as const
 
   return (

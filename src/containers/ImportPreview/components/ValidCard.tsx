@@ -54,11 +54,11 @@ export const ValidCard = memo(function ValidCard({ row, isLeftOut, decision, act
 
   const footer = (remarks.length > 0 || showsDecision) && (
     <>
-      {remarks.map((remark) => (
-        <AppText key={remark} testID="import-remark" font="meta" color="warning">
-          {remark}
+      {remarks.length > 0 && (
+        <AppText testID="import-remark" font="meta" color="warning">
+          {remarks.join('\n')}
         </AppText>
-      ))}
+      )}
       {showsDecision && (
         <RadioGroup
           label={exam.name}

@@ -150,6 +150,7 @@ describe('rows', () => {
       ['MAT0012 - Algebra', 'Reti'],
       ['MAT0012 - Algebra', 'Reti']
     ],
+    [['20417\u00a0-\u00a0Chimica'], ['Chimica']],
     [['1984 e oltre'], ['1984 e oltre']],
     [['B2 - Inglese'], ['B2 - Inglese']]
   ])('%j are named %j', async (cells, names) => {
