@@ -7,7 +7,7 @@ import { dateCell, type InvalidRow, readExamRow, type RowRules, type ValidRow } 
 import { courseYearsFrom } from './fillIn'
 import { type Layout, MOST_COLUMNS } from './guessColumns'
 import { ImportError } from './importError'
-import type { Separator, TableRow, TextLine } from './reader'
+import { cellAt, type Separator, type TableRow, type TextLine } from './reader'
 import type { Table } from './readTable'
 import { isHighGrade, readResult } from './results'
 import { type NotPassedRow, sortRows } from './sortRows'
@@ -54,23 +54,21 @@ export function* applyAnswers(
   if (table.rows.length === 0) throw new ImportError({ reason: 'noRows' })
 
   const { placeOf } = layout
-  const datesOf = (rows: TableRow[]) =>
-    rows.map(({ line, cells }) => ({ line, date: dateCell(cells, layout) }))
-  const has = (column: Column) =>
-    placeOf[column] !== undefined ||
-    (column === 'date' && passed.some(({ cells }) => dateCell(cells, layout)))
+  const dateOf = ({ cells }: TableRow) => dateCell(cells, layout)
+  const has = (column: Column) => placeOf[column] !== undefined || (column === 'date' && passed.some(dateOf))
   const year = answers.fillIn?.course_year ?? null
   const rules: RowRules = {
     table,
     layout,
+    answers,
     // What was filled in for a column no longer applies once the student has found that column.
-    answers: has('date') ? { ...answers, fillIn: { ...answers.fillIn, date: undefined } } : answers,
+    fillIn: { ...answers.fillIn, ...(has('date') && { date: undefined }) },
     input: inputContext(now),
     nameOf,
     courseYearOn:
       year === 'fromDates'
         ? courseYearsFrom(
-            datesOf(passed).map(({ date }) => readDate(date, answers.dateOrder)),
+            passed.map((row) => readDate(dateOf(row), answers.dateOrder)),
             enrolmentYear
           )
         : () => year
@@ -85,9 +83,7 @@ export function* applyAnswers(
   }
 
   const suspects = answers.highGrades || invalid.length > 0 ? passed : []
-  const count = suspects.filter(({ cells }) =>
-    isHighGrade(readResult(cells[placeOf.result ?? -1] ?? ''))
-  ).length
+  const count = suspects.filter(({ cells }) => isHighGrade(readResult(cellAt(cells, placeOf.result)))).length
   const highGrades: Question | undefined =
     count > 0 ? { kind: 'highGrades', required: false, count } : undefined
   const list: ExamList = {
@@ -98,7 +94,7 @@ export function* applyAnswers(
     questions: [
       table.question,
       ...layout.questions,
-      dateOrderQuestion(datesOf(table.rows)),
+      dateOrderQuestion(table.rows, dateOf),
       highGrades
     ].filter((question) => !!question),
     columns: columnsOf(table, layout, passed.length > 0 ? passed : table.rows),

@@ -1,6 +1,7 @@
 import { isCalendarDay, joinDay } from '../calendarDay'
 import { fold } from '../text'
 import type { Answers, Question } from './answers'
+import type { TableRow } from './reader'
 import { monthNamed } from './spellings'
 
 const TIME = String.raw`(?:(?:T|,?\s+(?:(?:alle )?ore |at )?)\d{1,2}[:.]\d{2}(?:[:.]\d{2}(?:[.,]\d+)?)?\s*(?:[AP]M)?\s*(?:Z|UTC|[+-]\d{2}(?::?\d{2})?)?)?`
@@ -50,24 +51,18 @@ export function readDate(text: string, order: Answers['dateOrder'] = 'dayFirst')
 }
 
 /** In a month-first list, a date such as 02/12/2024 would pass as the wrong day. */
-export function dateOrderQuestion(dates: { line: number; date: string }[]): Question | undefined {
-  let monthFirstOnly: (typeof dates)[number] | undefined
+export function dateOrderQuestion(rows: TableRow[], dateOf: (row: TableRow) => string): Question | undefined {
+  let monthFirstOnly: TableRow | undefined
   let someFitBoth = false
-  for (const entry of dates) {
-    const readings = bothReadings(entry.date)
+  for (const row of rows) {
+    const readings = bothReadings(dateOf(row))
     if (!readings) continue
     const canBeDayFirst = isCalendarDay(readings.dayFirst)
     const canBeMonthFirst = isCalendarDay(readings.monthFirst)
     if (canBeDayFirst && !canBeMonthFirst) return undefined
     if (canBeDayFirst) someFitBoth = true
-    else if (canBeMonthFirst) monthFirstOnly ??= entry
+    else if (canBeMonthFirst) monthFirstOnly ??= row
   }
-  return (
-    monthFirstOnly && {
-      kind: 'dateOrder',
-      required: someFitBoth,
-      line: monthFirstOnly.line,
-      date: monthFirstOnly.date
-    }
-  )
+  if (!monthFirstOnly) return undefined
+  return { kind: 'dateOrder', required: someFitBoth, line: monthFirstOnly.line, date: dateOf(monthFirstOnly) }
 }

@@ -3,14 +3,14 @@ import { type Column, COLUMNS, EXAM_FIELDS } from '../examFields'
 import { examSchema } from '../examSchema'
 import { readWholeNumber, trimmedOrNull } from '../text'
 import { type ErrorCode, type InputContext, validate } from '../validation'
-import type { Answers } from './answers'
+import type { Answers, FillIn } from './answers'
 import { isName, isNumber } from './cellKinds'
 import { readDate } from './dates'
 import { unguardText } from './formulaGuard'
 import type { Layout } from './guessColumns'
-import type { TableRow, TextLine } from './reader'
+import { cellAt, type TableRow, type TextLine } from './reader'
 import type { Table } from './readTable'
-import { isHighGrade, readResult } from './results'
+import { type CellResult, isHighGrade, readResult } from './results'
 import { courseYearNamed, flagNamed, typeNamed } from './spellings'
 
 export type RowError = { column: Column; code: ErrorCode } | { column: null; code: 'extraCells' }
@@ -25,6 +25,7 @@ export type RowRules = {
   table: Table
   layout: Layout
   answers: Answers
+  fillIn: FillIn
   input: InputContext
   nameOf: (cell: string) => string
   /** The course year of an exam on this date, where the list has no such column. */
@@ -35,43 +36,45 @@ const EXTRA_CELLS: RowError[] = [{ column: null, code: 'extraCells' }]
 
 /** A date column that is absent or empty leaves the date that follows the result. */
 export const dateCell = (cells: string[], { placeOf }: Layout) =>
-  cells[placeOf.date ?? -1] || readResult(cells[placeOf.result ?? -1] ?? '').date
+  cellAt(cells, placeOf.date) || readResult(cellAt(cells, placeOf.result)).date
 
-function candidateOf(cells: string[], { table, layout, answers, nameOf, courseYearOn }: RowRules) {
+/** A failure gets this far only in an export's format, which has no word for one, or on a row without a name. */
+function gradeOf(cell: string, result: CellResult) {
+  return result.kind === 'notPassed' && cell !== '' ? NaN : result.grade
+}
+
+function candidateOf(cells: string[], { layout, answers, fillIn, nameOf, courseYearOn }: RowRules) {
   const { placeOf } = layout
-  const { fillIn = {} } = answers
-  const cell = (place = -1) => cells[place] ?? ''
-  const result = readResult(cell(placeOf.result))
+  const resultCell = cellAt(cells, placeOf.result)
+  const result = readResult(resultCell)
   const isLode = answers.highGrades === 'lode' && isHighGrade(result)
   const saysLode = result.saysLode || isLode
-  const lode = cell(placeOf.lode)
-  const type = cell(placeOf.type)
-  const year = cell(placeOf.course_year)
-  const inAverage = cell(placeOf.in_average)
+  const lode = cellAt(cells, placeOf.lode)
   const lodeFlag = lode && flagNamed(lode)
   const dateText = dateCell(cells, layout)
   const date = (readDate(dateText, answers.dateOrder) ?? dateText) || (fillIn.date ?? '')
-  const isFailure = result.kind === 'notPassed'
+  const year = cellAt(cells, placeOf.course_year)
+  const type = cellAt(cells, placeOf.type)
+  const notes = cellAt(cells, placeOf.notes)
 
   const candidate: Candidate = {
-    name: nameOf(unguardText(cell(placeOf.name)).trim()),
+    name: nameOf(unguardText(cellAt(cells, placeOf.name)).trim()),
     date,
     credits:
-      placeOf.credits === undefined ? (fillIn.credits ?? null) : readWholeNumber(cell(placeOf.credits)),
-    resultKind: isFailure ? 'grade' : result.kind,
-    grade: isLode
-      ? GRADE_RANGE.max
-      : isFailure && table.isExport && cell(placeOf.result)
-        ? NaN
-        : result.grade,
+      placeOf.credits === undefined
+        ? (fillIn.credits ?? null)
+        : readWholeNumber(cellAt(cells, placeOf.credits)),
+    resultKind: result.kind === 'notPassed' ? 'grade' : result.kind,
+    grade: isLode ? GRADE_RANGE.max : gradeOf(resultCell, result),
     lode: lodeFlag === undefined ? lode : saysLode || lodeFlag === 'yes',
     courseYear:
       placeOf.course_year === undefined
         ? courseYearOn(date)
         : Number(courseYearNamed(year)) || readWholeNumber(year),
     examType: placeOf.type === undefined ? (fillIn.type ?? null) : (typeNamed(type) ?? trimmedOrNull(type)),
-    notes: trimmedOrNull(unguardText(cell(placeOf.notes)))
+    notes: notes === '' ? null : trimmedOrNull(unguardText(notes))
   }
+  const inAverage = cellAt(cells, placeOf.in_average)
   if (inAverage) {
     const flag = flagNamed(inAverage)
     if (!flag) candidate.inAverage = inAverage

@@ -22,6 +22,9 @@ const SPACE = new RegExp(`[\\s${ZERO_WIDTH}]`)
 const LINE_END = /\r\n?|\n/g
 const REST_OF_LINE = /[^\r\n]*/y
 
+/** Empty for a column that the list lacks, and beyond the end of a short row. */
+export const cellAt = (cells: string[], place?: number) => (place === undefined ? '' : (cells[place] ?? ''))
+
 export const countLineEnds = (text: string) => text.match(LINE_END)?.length ?? 0
 
 const trim = (cell: string) => cell.trim()
@@ -106,7 +109,8 @@ export function* readRows(text: string, separator: Separator, { firstLine = 1, i
   }
 
   while (true) {
-    line += countLineEnds(take(emptyRows))
+    const gap = take(emptyRows)
+    line += gap === '\n' || gap === '\r\n' ? 1 : countLineEnds(gap)
     if (position >= text.length) return
     const start = position
     const startLine = line

@@ -7,7 +7,7 @@ import { withoutCode } from './courseCode'
 
 import type { Layout } from './guessColumns'
 import { isHeading, isTotal } from './headings'
-import type { TableRow, TextLine } from './reader'
+import { cellAt, type TableRow, type TextLine } from './reader'
 import type { Table } from './readTable'
 import { readResult } from './results'
 
@@ -28,7 +28,7 @@ const unchanged = (name: string) => name
 export function sortRows(table: Table, layout: Layout, fillIn: FillIn = {}): SortedRows {
   if (table.isExport) return { passed: table.rows, notPassed: [], skipped: [], nameOf: unchanged }
   const { placeOf } = layout
-  const cell = ({ cells }: TableRow, place = -1) => cells[place] ?? ''
+  const cell = ({ cells }: TableRow, place?: number) => cellAt(cells, place)
   const firstExamLine = table.rows.find(({ cells }) => cells.some(isData))?.line ?? 0
 
   function isNoExam(row: TableRow) {
