@@ -132,6 +132,16 @@ test('an import past the record’s limit says so first', async ({ student }) =>
   expect(await student.stored()).toHaveLength(5000)
 })
 
+test('Replace all with more text than a record holds says so, and cannot be confirmed', async ({
+  student
+}) => {
+  await openList(student)
+  await student.importFile(fileOf(...Array(3000).fill(row('A') + 'x'.repeat(500))))
+  await student.tap('import-replace')
+  await expect(student.dialog()).toContainText('at most 1,900,000 bytes')
+  await expect(student.id('confirm-accept')).toHaveCount(0)
+})
+
 test('a long file shows progress, and thousands of bad rows scroll', async ({ student, page }) => {
   await openList(student, [])
   await page.evaluate(() => {

@@ -74,13 +74,16 @@ export const findCourseYear = (columns: ColumnContent[]) =>
 export const findType = (columns: ColumnContent[]) =>
   columns.filter((column) => isDense(column) && mostly(column.filled, typeNamed))
 
-/** Yes and no, where every yes stands beside a 30. */
+/** Yes and no, where every yes stands beside a 30. Under a title such as "Done", that would be chance. */
 export const findLode = (columns: ColumnContent[], results: string[]) =>
-  columns.filter(
-    ({ cells, filled }) =>
+  columns.filter(({ title, cells, filled }) => {
+    const marked = results.filter((_, row) => flagNamed(cells[row] ?? '') === 'yes')
+    // A column that says 1 on every row may as well be the course year.
+    const isPlausible = title ? /lod|laud|hono/i.test(title) : marked.length < cells.length
+    return (
+      isPlausible &&
       filled.every(flagNamed) &&
-      (filled.some((cell) => flagNamed(cell) === 'no') || filled.length < cells.length) &&
-      cells.every(
-        (cell, row) => flagNamed(cell) !== 'yes' || readResult(results[row] ?? '').grade === GRADE_RANGE.max
-      )
-  )
+      marked.length > 0 &&
+      marked.every((result) => readResult(result).grade === GRADE_RANGE.max)
+    )
+  })

@@ -33,7 +33,7 @@ export function joinWrappedTitles(grid: Grid, lineAbove: string[]): Grid {
   return lineAbove.length > 1 && !lineAbove.some(isData) && gainsTitles ? { titles: joined, rows } : grid
 }
 
-/** A line of titles that we do not know, right above the first exam. */
+/** A line of titles that we do not know, right above the first exam. As that is a guess, it also counts as skipped. */
 export function takeUnknownTitles({ rows }: Grid): Grid & { above: TableRow[] } {
   const first = Math.max(
     0,
@@ -47,7 +47,7 @@ export function takeUnknownTitles({ rows }: Grid): Grid & { above: TableRow[] } 
     line.cells.some(isData)
   )
     return { titles: [], rows, above: [] }
-  return { titles: line.cells, rows: rows.slice(first), above: rows.slice(0, first - 1) }
+  return { titles: line.cells, rows: rows.slice(first), above: rows.slice(0, first) }
 }
 
 /** A first column of symbols, such as buttons, may have no title. */
@@ -98,7 +98,8 @@ export function joinBrokenRows({ titles, rows }: Grid): Grid {
   return { titles, rows: result }
 }
 
-const MOST_TITLES = 60
+/** No list of exams has more, and a broken file may have a million. */
+export const MOST_COLUMNS = 60
 
 /** Drops repeated headers. The cells under one with other titles move to the first header's places. */
 export function mergeTables(grid: Grid): Grid & { headers: TableRow[] } {
@@ -117,7 +118,7 @@ export function mergeTables(grid: Grid): Grid & { headers: TableRow[] } {
     if (!row.cells.some(isData) && headerColumns(row.cells)) {
       headers.push(row)
       const isSame = filledCells(row.cells).join() === filledCells(grid.titles).join()
-      const canMove = titles.length > 0 && titles.length + row.cells.length <= MOST_TITLES
+      const canMove = titles.length > 0 && titles.length + row.cells.length <= MOST_COLUMNS
       places = isSame || !canMove ? undefined : row.cells.map(placeOf)
     } else if (places) {
       const cells = [...titles.map(() => ''), ...row.cells.slice(places.length)]

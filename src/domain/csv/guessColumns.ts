@@ -12,7 +12,7 @@ import {
   findType,
   holdsCalendarYears
 } from './columnContent'
-import { filledWidth } from './copiedTables'
+import { filledWidth, MOST_COLUMNS } from './copiedTables'
 import { isTotal } from './headings'
 import type { Table } from './readTable'
 import { claimOf, hasAllRequired, isOtherTitle, isUsualTitle, REQUIRED_COLUMNS, STRENGTH } from './titles'
@@ -23,9 +23,6 @@ export type Layout = {
   width: number
   questions: Question[]
 }
-
-/** No list of exams has more, and a broken file may have a million. */
-export const MOST_COLUMNS = 60
 
 function widthOf({ titles, rows, separator, isExport }: Table) {
   // A web page's table may end in columns without a title. After a comma, text there is the rest of a split cell.
@@ -56,15 +53,8 @@ export function guessColumns(table: Table, chosen: Answers['columns'] = {}): Lay
   /** Rivals that are empty, or that say the same, are not worth a question. Until it is answered, the first shows. */
   function settle(column: Column, rivals: number[]) {
     if (isFound(column)) return
-    const texts = new Map(
-      rivals.length > 1
-        ? rivals
-            .slice(0, MOST_COLUMNS)
-            .map((place) => [cellsAt(place).join('\n'), place] as const)
-            .reverse()
-        : []
-    )
-    const places = [...texts].flatMap(([text, place]) => (text.trim() ? [place] : [])).sort((a, b) => a - b)
+    const texts = rivals.length > 1 ? rivals.map((place) => cellsAt(place).join('\n').trimEnd()) : []
+    const places = rivals.filter((_, index) => texts[index] && texts.indexOf(texts[index]) === index)
     placeOf[column] = places[0] ?? rivals[0]
     if (places.length > 1) questions.push({ kind: 'rivalColumns', required: true, column, places })
   }

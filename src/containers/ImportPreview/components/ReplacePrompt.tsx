@@ -1,12 +1,10 @@
 import { useTranslation } from 'react-i18next'
 import { AppText } from '@/components/basics/AppText'
-import { Button } from '@/components/basics/Button'
-import { surfaces } from '@/components/layout/surfaces'
 import { Confirmation } from '@/components/overlays/Confirmation'
-import { Dialog, DialogBody } from '@/components/overlays/Dialog'
 import type { Exam } from '@/domain/exam'
 import type { Plan } from '@/domain/plan'
 import { BackupButtons } from '../../Backup/BackupButtons'
+import { WorkingDialog } from '../../shared/WorkingDialog'
 import type { Foreseen } from '../hooks/useImport'
 import { ImportEffect, LimitNotice } from './ImportEffect'
 
@@ -24,22 +22,10 @@ export function ReplacePrompt({ recorded, plan, outcome, invalidCount, onAccept,
   const incoming = t('common.exams', { count: outcome.exams.length })
 
   if (outcome.limit) {
-    const close = (
-      <Button
-        testID="confirm-cancel"
-        look="bare"
-        label={t('common.close')}
-        preventDoubleTap
-        onPress={onCancel}
-        style={surfaces.growing}
-      />
-    )
     return (
-      <Dialog onDismiss={onCancel}>
-        <DialogBody title={t('import.replace')} actions={close}>
-          <LimitNotice outcome={outcome} />
-        </DialogBody>
-      </Dialog>
+      <WorkingDialog title={t('import.replace')} onClose={onCancel}>
+        <LimitNotice outcome={outcome} />
+      </WorkingDialog>
     )
   }
 

@@ -88,6 +88,10 @@ describe('columns', () => {
     expect([exams.map(brief), questions]).toEqual([['Tesi 30/24', 'Stage 28/18'], []])
   })
 
+  test('a column of ticks is not taken for the lode', async () => {
+    expect((await read('Esame;Voto;CFU;Fatto\nA;30;6;TRUE\nB;;6;FALSE')).exams.map(brief)).toEqual(['A 30/6'])
+  })
+
   test('an ignored column is filled in', async () => {
     const { exams } = await read('Esame;Voto;CFU;Tipo\nA;28;6;Scritto', { columns: { 3: null } })
     expect(exams).toMatchObject([{ examType: 'mandatory' }])
