@@ -76,7 +76,8 @@ export function joinBrokenRows({ titles, rows }: Grid): Grid {
     const name = cells.at(-1) ?? ''
     const place = titled === -1 ? cells.length - 1 : titled
     const isAlone = cells.length === 1
-    if (!(isAlone || cells.length === place + 1) || next.length < 2 || !isName(name) || cells.some(isResult))
+    const stopsAtName = cells.length === place + 1 && cells.length !== titles.length
+    if (!(isAlone || stopsAtName) || next.length < 2 || !isName(name) || cells.some(isResult))
       return undefined
     const [before, after] = isAlone ? [next.slice(0, place), next.slice(place)] : [cells.slice(0, -1), next]
     const hasOwnName = titled === -1 ? next.some(isName) : isName(after[0] ?? '') || isName(next[place] ?? '')

@@ -24,10 +24,10 @@ export type Layout = {
   questions: Question[]
 }
 
-function widthOf({ titles, rows, separator, isExport }: Table) {
-  // A web page's table may end in columns without a title. After a comma, text there is the rest of a split cell.
+function widthOf({ titles, rows, separator }: Table, isComplete: boolean) {
+  // A web page's table may end in columns without a title. Elsewhere, text there is the rest of a split cell.
   if (titles.length > 0)
-    return !isExport && (separator === '\t' || separator === '|') ? titles.length : filledWidth(titles)
+    return !isComplete && (separator === '\t' || separator === '|') ? titles.length : filledWidth(titles)
   const widths = rows.filter(({ cells }) => cells.some(isFigure)).map(({ cells }) => cells.length)
   return widths.sort((a, b) => a - b)[widths.length >> 1] ?? 2
 }
@@ -80,7 +80,7 @@ export function guessColumns(table: Table, chosen: Answers['columns'] = {}): Lay
   for (const strength of [STRENGTH.own, STRENGTH.strong, STRENGTH.weak])
     for (const column of COLUMNS) settleByTitle(column, strength)
 
-  const width = widthOf(table)
+  const width = widthOf(table, isComplete)
   if (!REQUIRED_COLUMNS.every(isFound)) {
     const contents = contentsOf(table, width)
     const unknown = contents.filter(
