@@ -60,6 +60,6 @@ module.exports = defineConfig([
     rules: { 'no-restricted-imports': ['error', { patterns: ['react*', 'expo*', '@react*', '@expo/*'] }] }
   },
   { files: ['*.js', 'scripts/**', 'bench/**', 'e2e/**'], languageOptions: { globals: globals.node } },
-  // Playwright's fixtures call a function named `use`, which is no React hook.
-  { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } }
+  // Playwright's fixtures call a function named `use`, which is no React hook, and must destructure their first argument.
+  { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off', 'no-empty-pattern': 'off' } }
 ])

@@ -8,9 +8,7 @@ const UNTRANSPILED = [
   'expo',
   '@expo',
   'standard-navigation',
-  'react-error-boundary',
-  'd3-',
-  'internmap'
+  'react-error-boundary'
 ]
 
 const project = (platform) => ({

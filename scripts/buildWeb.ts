@@ -1,4 +1,5 @@
 // Writes dist/. Further arguments go to `expo export`.
+import { compileAhead } from './lib/compileAhead'
 import { runExpo } from './lib/expoCli'
 import { writeServiceWorker } from './lib/serviceWorker'
 
@@ -6,4 +7,5 @@ import { writeServiceWorker } from './lib/serviceWorker'
 runExpo(['export', '--platform', 'web', '--output-dir', 'dist', ...process.argv.slice(2)], {
   env: { WEB_BASE_URL: '.' }
 })
+compileAhead('dist')
 void writeServiceWorker('dist')

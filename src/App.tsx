@@ -3,15 +3,16 @@ import { useEffect } from 'react'
 import { I18nextProvider } from 'react-i18next'
 import { ScreenErrorBoundary } from '@/components/feedback/ScreenErrorBoundary'
 import { AppFrame } from '@/components/layout/AppFrame'
+import { useHasPainted } from '@/hooks/useHasPainted'
 import { i18n, languageFor } from '@/languages/i18n'
 import { AppStack } from '@/navigators/AppStack'
-import { preloadLazyScreens } from '@/navigators/lazyScreen'
+import { loadLazyScreens } from '@/navigators/lazyScreen'
 import { keepAppOffline, keepStorage } from '@/services/installation'
 import { declareLanguage, deviceLanguage, useDeviceLanguage } from '@/services/language'
 import { onWindowEvent } from '@/services/windowEvents'
 import { record, useRecord } from '@/store/record'
 
-function speak(deviceLanguage: string | null) {
+function applyLanguage(deviceLanguage: string | null) {
   const language = languageFor(deviceLanguage)
   if (language !== i18n.language) void i18n.changeLanguage(language)
   declareLanguage(language)
@@ -19,35 +20,46 @@ function speak(deviceLanguage: string | null) {
 
 /** Runs once, before the first draw. */
 export function prepareApp() {
+  const loading = record.load()
   void preventAutoHideAsync()
-  // Where a browser refuses the service worker, the app still works online.
-  keepAppOffline(preloadLazyScreens()).catch(() => undefined)
-  speak(deviceLanguage())
+  applyLanguage(deviceLanguage())
   // Another browser tab has written to the record.
   onWindowEvent('storage', () => record.load())
-  return record.load()
+  return loading
 }
 
 export function App() {
   // No screen draws before the record is read, so none flashes its empty state.
   const loaded = useRecord((state) => state.loaded)
+  // Naming the screens runs their modules, which then happens while the storage is still answering.
+  const screens = (
+    <AppFrame>
+      <ScreenErrorBoundary>
+        <AppStack />
+      </ScreenErrorBoundary>
+      <BackgroundWork />
+    </AppFrame>
+  )
+  return <I18nextProvider i18n={i18n}>{loaded && screens}</I18nextProvider>
+}
+
+/** What the first screen does not wait for. It draws nothing, so its state redraws nothing. */
+function BackgroundWork() {
+  useEffect(() => void hide(), [])
+
+  const painted = useHasPainted()
   useEffect(() => {
-    if (loaded) hide()
-  }, [loaded])
+    // Where a browser refuses the service worker, the app still works online.
+    if (painted) keepAppOffline(loadLazyScreens()).catch(() => undefined)
+  }, [painted])
 
   const hasExams = useRecord((state) => state.exams.length > 0)
   useEffect(() => {
-    if (hasExams) keepStorage()
-  }, [hasExams])
+    if (painted && hasExams) keepStorage()
+  }, [painted, hasExams])
 
   const language = useDeviceLanguage()
-  useEffect(() => speak(language), [language])
+  useEffect(() => applyLanguage(language), [language])
 
-  return (
-    <I18nextProvider i18n={i18n}>
-      <AppFrame>
-        <ScreenErrorBoundary>{loaded && <AppStack />}</ScreenErrorBoundary>
-      </AppFrame>
-    </I18nextProvider>
-  )
+  return null
 }

@@ -1,13 +1,14 @@
 import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native'
-import { createStackNavigator } from '@react-navigation/stack'
+import { createStackNavigator, type StackNavigationOptions } from '@react-navigation/stack'
 import { useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ScreenErrorBoundary } from '@/components/feedback/ScreenErrorBoundary'
+import { Platform } from 'react-native'
 import { surfaces } from '@/components/layout/surfaces'
-import { navigationTheme } from '@/theme/libraryThemes'
+import { navigationTheme } from '@/theme/navigationTheme'
 import { followBrowserHistory, initialState } from './browserHistory'
 import { lazyScreen } from './lazyScreen'
 import type { StackRoutes } from './routes'
+import { ScreenFrame } from './ScreenFrame'
 import { Tabs } from './Tabs'
 
 const Stack = createStackNavigator<StackRoutes>()
@@ -18,6 +19,14 @@ const CourseRulesPage = lazyScreen((screens) => screens.CourseRulesPage)
 const GraduationPage = lazyScreen((screens) => screens.GraduationPage)
 const PasteListPage = lazyScreen((screens) => screens.PasteListPage)
 const PlannedExamPage = lazyScreen((screens) => screens.PlannedExamPage)
+
+const PAGE_OPTIONS: StackNavigationOptions = {
+  headerShown: false,
+  // Without a bounded card, the web build scrolls the whole page and pinned buttons leave the screen.
+  cardStyle: surfaces.fill,
+  // On the web the frame hides a covered screen, which is cheaper to undo than the stack's way.
+  ...Platform.select({ web: { detachPreviousScreen: false } })
+}
 
 export function AppStack() {
   const { t } = useTranslation()
@@ -31,12 +40,9 @@ export function AppStack() {
       documentTitle={{ formatter: () => t('appName') }}
     >
       <Stack.Navigator
-        // Without a bounded card, the web build scrolls the whole page and pinned buttons leave the screen.
-        screenOptions={{ headerShown: false, cardStyle: surfaces.fill }}
+        screenOptions={PAGE_OPTIONS}
         screenLayout={({ children, navigation, route }) => (
-          <ScreenErrorBoundary onBack={route.name === 'Tabs' ? undefined : () => navigation.goBack()}>
-            {children}
-          </ScreenErrorBoundary>
+          <ScreenFrame onBack={route.name === 'Tabs' ? undefined : navigation.goBack}>{children}</ScreenFrame>
         )}
       >
         <Stack.Screen name="Tabs" component={Tabs} />

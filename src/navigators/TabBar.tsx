@@ -1,4 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs'
+import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Icon } from '@/components/basics/Icon'
@@ -13,36 +14,44 @@ import type { TabRoutes } from './routes'
 const ICONS = { Home: 'home', Exams: 'book', Charts: 'stats-chart', Profile: 'person' } as const
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
-  const { t } = useTranslation()
-  const largeText = useLargeText()
   return (
     <View role="navigation">
       <UndoBar />
       <View role="tablist" style={[styles.strip, { paddingBottom: insets.bottom }]}>
-        {state.routes.map((route, index) => {
-          const name = route.name as keyof TabRoutes
-          const active = index === state.index
-          const color = active ? 'primary' : 'textSecondary'
-          return (
-            <Tappable
-              key={route.key}
-              testID={`tab-${name.toLowerCase()}`}
-              role={controlRole('tab')}
-              aria-selected={active}
-              onPress={() => active || leaveTab(() => navigation.navigate(name))}
-              style={[styles.tab, largeText && styles.roomyTab]}
-            >
-              <Icon name={active ? ICONS[name] : `${ICONS[name]}-outline`} color={color} />
-              <AppText font="meta" color={color} maxFontSizeMultiplier={2}>
-                {t(`tabs.${name}`)}
-              </AppText>
-            </Tappable>
-          )
-        })}
+        {state.routes.map(({ key, name }, index) => (
+          <Tab
+            key={key}
+            name={name as keyof TabRoutes}
+            active={index === state.index}
+            navigation={navigation}
+          />
+        ))}
       </View>
     </View>
   )
 }
+
+type TabProps = { name: keyof TabRoutes; active: boolean; navigation: BottomTabBarProps['navigation'] }
+
+const Tab = memo(function Tab({ name, active, navigation }: TabProps) {
+  const { t } = useTranslation()
+  const largeText = useLargeText()
+  const color = active ? 'primary' : 'textSecondary'
+  return (
+    <Tappable
+      testID={`tab-${name.toLowerCase()}`}
+      role={controlRole('tab')}
+      aria-selected={active}
+      onPress={() => active || leaveTab(() => navigation.navigate(name))}
+      style={[styles.tab, largeText && styles.roomyTab]}
+    >
+      <Icon name={active ? ICONS[name] : `${ICONS[name]}-outline`} color={color} />
+      <AppText font="meta" color={color} maxFontSizeMultiplier={2}>
+        {t(`tabs.${name}`)}
+      </AppText>
+    </Tappable>
+  )
+})
 
 const styles = StyleSheet.create({
   strip: {

@@ -1,12 +1,8 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs'
-import { useIsFocused } from '@react-navigation/native'
-import type { ReactNode } from 'react'
-import { ScreenErrorBoundary } from '@/components/feedback/ScreenErrorBoundary'
-import { surfaces } from '@/components/layout/surfaces'
-import { Inert } from '@/components/layout/Inert'
 import { HomeTab } from '@/screens/HomeTab'
 import { lazyScreen } from './lazyScreen'
 import type { TabRoutes } from './routes'
+import { ScreenFrame } from './ScreenFrame'
 import { TabBar } from './TabBar'
 
 const Tab = createBottomTabNavigator<TabRoutes>()
@@ -20,21 +16,12 @@ export function Tabs() {
     <Tab.Navigator
       screenOptions={{ headerShown: false }}
       tabBar={(props) => <TabBar {...props} />}
-      screenLayout={({ children }) => <TabFrame>{children}</TabFrame>}
+      screenLayout={({ children }) => <ScreenFrame>{children}</ScreenFrame>}
     >
       <Tab.Screen name="Home" component={HomeTab} />
       <Tab.Screen name="Exams" component={ExamsTab} />
       <Tab.Screen name="Charts" component={ChartsTab} />
       <Tab.Screen name="Profile" component={ProfileTab} />
     </Tab.Navigator>
-  )
-}
-
-/** On the web, other tabs stay in the page behind the current one. */
-function TabFrame({ children }: { children: ReactNode }) {
-  return (
-    <Inert when={!useIsFocused()} style={surfaces.fill}>
-      <ScreenErrorBoundary>{children}</ScreenErrorBoundary>
-    </Inert>
   )
 }

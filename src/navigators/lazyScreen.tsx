@@ -10,26 +10,27 @@ const useScreens = create<{ screens?: Screens; failed: boolean }>(() => ({ faile
 
 const importScreens = () => import('@/screens/lazyScreens')
 
-async function load(download: () => Promise<Screens>) {
+/** Downloads the screens that come after Home. It reports a failure on screen, and never throws. */
+export async function loadLazyScreens() {
+  const { failed } = useScreens.getState()
   useScreens.setState({ failed: false })
   try {
-    useScreens.setState({ screens: await download() })
+    const screens = await (failed ? downloadAgain(importScreens) : importScreens())
+    useScreens.setState({ screens })
+    void screens.warmUp()
   } catch {
     useScreens.setState({ failed: true })
   }
 }
-
-export const preloadLazyScreens = () => load(importScreens)
-
-const retry = () => load(() => downloadAgain(importScreens))
 
 /** A screen whose code Home does not wait for: on the web it is a second file, half of the app's size. */
 export function lazyScreen<Props extends object>(pick: (screens: Screens) => ComponentType<Props>) {
   return function LazyScreen(props: Props) {
     const { screens, failed } = useScreens()
     useEffect(() => {
-      if (useScreens.getState().failed) void retry()
+      if (useScreens.getState().failed) void loadLazyScreens()
     }, [])
-    return screens ? createElement(pick(screens), props) : <LoadingPage failed={failed} onRetry={retry} />
+    if (!screens) return <LoadingPage failed={failed} onRetry={loadLazyScreens} />
+    return createElement(pick(screens), props)
   }
 }

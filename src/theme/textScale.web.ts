@@ -5,5 +5,3 @@ export const styleTextScale =
   parseFloat(getComputedStyle(document.documentElement).fontSize) / BROWSER_DEFAULT_PX
 
 export const useTextScale = () => styleTextScale
-
-export const textScale = styleTextScale

@@ -1,8 +1,6 @@
 import { Platform, type TextStyle } from 'react-native'
 import { scaled } from './metrics'
-import { styleTextScale, textScale } from './textScale'
-
-export const hasLargeText = textScale > 1.2
+import { styleTextScale } from './textScale'
 
 /** The hero's figures are large already, and 110.00 must fit on one line. */
 export const HERO_MAX_SCALE = 1.5

@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
-import { PaperProvider } from 'react-native-paper'
 import { SafeAreaProvider } from 'react-native-safe-area-context'
 import { colors, sizes } from '@/theme'
-import { paperTheme } from '@/theme/libraryThemes'
 import { DoubleTapShield } from '../basics/DoubleTapShield'
+import { OverlayLayer } from '../overlays/OverlayLayer'
 import { Toasts } from '../overlays/Toasts'
 import { useHasOverlay } from '../overlays/useOverlay'
 import { Inert } from './Inert'
@@ -15,9 +14,8 @@ export function AppFrame({ children }: { children: ReactNode }) {
   return (
     <SafeAreaProvider style={styles.window}>
       <KeyboardProvider>
-        <PaperProvider theme={paperTheme}>
-          <Column>{children}</Column>
-        </PaperProvider>
+        <Column>{children}</Column>
+        <OverlayLayer />
       </KeyboardProvider>
       <Toasts />
       <DoubleTapShield />
