@@ -80,6 +80,7 @@ for (const [name, number, figure, [first, second, third]] of [
 
   test(`${name}: keys and buttons step through the exams, and each is spoken`, async ({ student }) => {
     const plot = await openChart(student, number)
+    await expect(plot).toHaveRole('slider')
     await plot.press('ArrowLeft')
     await expect(plot).toHaveAttribute(
       'aria-valuetext',

@@ -6,7 +6,7 @@ import { Charts } from '..'
 
 const exams = threeExams()
 const onOpenExam = jest.fn()
-const plot = () => screen.getByTestId('chart-plot')
+const plot = () => screen.getByRole('adjustable')
 const swipe = (actionName) => fireEvent(plot(), 'accessibilityAction', { nativeEvent: { actionName } })
 const press = (element) => fireEvent.press(element, { nativeEvent: {} })
 const finger = (name, x) =>

@@ -71,7 +71,8 @@ export function PlotSlider(props: Props) {
           {...Platform.select({ web: { onKeyDown, tabIndex: 0 as const } })}
           testID="chart-plot"
           accessible
-          role="slider"
+          // iOS gives its swipe gestures to this name only, not to role="slider".
+          accessibilityRole="adjustable"
           aria-label={label}
           aria-valuemin={0}
           aria-valuemax={count}
