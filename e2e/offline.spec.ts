@@ -1,6 +1,7 @@
 import { chromium } from '@playwright/test'
 import { browserLaunchOptions } from '../scripts/lib/chromium'
 import { test } from './support/host'
+import { paste } from './support/importing'
 import { asSafari } from './support/scenes/app'
 import { Student } from './support/student'
 import { expect } from './support/test'
@@ -31,6 +32,19 @@ test('after one visit, every screen works with the server gone', async ({ studen
   await student.tap('tab-profile')
   await expect(student.id('save-profile')).toBeVisible()
   await student.expectStats({ weightedMean: '28.00' })
+  await student.tap('open-graduation')
+  for (const [opener, content] of [
+    ['open-rules', 'save-rules'],
+    ['add-planned', 'save-planned']
+  ]) {
+    await student.tap(opener)
+    await expect(student.id(content)).toBeVisible()
+    await student.id('go-back').last().click()
+  }
+  await student.tap('go-back')
+  await student.tap('tab-exams')
+  await paste(student, 'Esame;Data;CFU;Voto;Anno;Tipo\nFisica;01/10/2024;12;27;1;obbligatorio')
+  await expect(student.id('import-append')).toBeVisible()
   expect(await page.evaluate(async () => (await document.fonts.load('1em ionicons')).length)).toBe(1)
 })
 

@@ -19,9 +19,15 @@ function prebuild(variant: 'release' | 'development') {
   const read = (path: string) => readFileSync(join(project, path), 'utf8')
   return {
     manifest: read('android/app/src/main/AndroidManifest.xml'),
+    styles: read('android/app/src/main/res/values/styles.xml'),
+    colors: read('android/app/src/main/res/values/colors.xml'),
+    strings: read('android/app/src/main/res/values/strings.xml'),
     plist: read('ios/ExamRecord/Info.plist')
   }
 }
+
+let releaseProject: ReturnType<typeof prebuild> | undefined
+const release = () => (releaseProject ??= prebuild('release'))
 
 function permissionsIn(manifest: string, { removed }: { removed: boolean }) {
   const tags = manifest.match(/<uses-permission[^>]*>/g) ?? []
@@ -54,7 +60,7 @@ test('the iOS and Android bundles export, with one icon font', () => {
 })
 
 test('a release asks for no permission and stays out of cloud backup', () => {
-  const { manifest, plist } = prebuild('release')
+  const { manifest, plist } = release()
   const removed = permissionsIn(manifest, { removed: true })
   assert.deepEqual(permissionsIn(manifest, { removed: false }), [])
   assert.deepEqual(
@@ -64,6 +70,21 @@ test('a release asks for no permission and stays out of cloud backup', () => {
   assert.match(manifest, /android:allowBackup="false"/)
   assert.doesNotMatch(plist, /UsageDescription|NSBonjourServices/)
   assert.match(plist, /<key>RCTAsyncStorageExcludeFromBackup<\/key>\s*<true\/>/)
+})
+
+test('the iOS app adopts the scene life cycle, without which iOS 27 stops it at launch', () => {
+  assert.match(
+    release().plist,
+    /<key>UIApplicationSceneManifest<\/key>[^]*<key>UISceneDelegateClassName<\/key>/
+  )
+})
+
+test('the system’s own dialogs are light, and purple on Android', () => {
+  const { plist, strings, styles, colors } = release()
+  assert.match(plist, /<key>UIUserInterfaceStyle<\/key>\s*<string>Light</)
+  assert.match(strings, /name="expo_system_ui_user_interface_style"[^>]*>light</)
+  assert.match(styles, /name="colorAccent">@color\/colorPrimary</)
+  assert.match(colors, /name="colorPrimary">#5F30AA</)
 })
 
 test('a development build can reach Metro', () => {

@@ -11,3 +11,17 @@ jest.mock('react-native-keyboard-controller', () =>
 )
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }))
 jest.mock('@expo/vector-icons/Ionicons', () => 'Ionicons')
+
+// The native halves of the pickers and the share sheet. A test gives each its answer.
+jest.mock('react-native/Libraries/TurboModule/TurboModuleRegistry', () => {
+  const registry = jest.requireActual('react-native/Libraries/TurboModule/TurboModuleRegistry')
+  const modules = {
+    RNCDatePicker: { open: jest.fn() },
+    RNCTimePicker: {},
+    RNCMaterialDatePicker: {},
+    RNCMaterialTimePicker: {},
+    RNDocumentPicker: { pick: jest.fn(), saveDocument: jest.fn(), writeDocuments: jest.fn() },
+    RNShare: { open: jest.fn(), isBase64File: async () => false, getConstants: () => ({}) }
+  }
+  return { ...registry, getEnforcing: (name) => modules[name] ?? registry.getEnforcing(name) }
+})

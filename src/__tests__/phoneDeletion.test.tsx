@@ -1,0 +1,58 @@
+import { act, screen } from '@testing-library/react-native'
+import { AccessibilityInfo } from 'react-native'
+import { GestureDetector, State } from 'react-native-gesture-handler'
+import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils'
+import { fire, row, startOnThreeExams, storedNames, tap, wait } from './support/phone'
+
+startOnThreeExams()
+beforeEach(() => tap('tab-exams'))
+
+async function swipe(name, translationX) {
+  // A touch is offered to the views around its target from the outside in.
+  const around = []
+  for (let view = row(name); view; view = view.parent) if (typeof view.type === 'string') around.unshift(view)
+  for (const { props } of around) props.onStartShouldSetResponderCapture?.({ nativeEvent: { touches: [] } })
+
+  const { gesture } = screen.UNSAFE_getByType(GestureDetector).props
+  act(() =>
+    fireGestureHandler(gesture, [
+      { state: State.BEGAN },
+      { state: State.ACTIVE },
+      { translationX },
+      { state: State.END, translationX }
+    ])
+  )
+  await wait(500)
+}
+
+test('a swipe uncovers Delete for that row, and a short one springs back', async () => {
+  await swipe('Fisica I', -20)
+  expect(screen.queryByTestId('row-delete')).toBeNull()
+  await swipe('Fisica I', -200)
+  await tap('row-delete', 'confirm-accept')
+  expect(await storedNames()).toEqual(['Analisi I', 'Inglese B2'])
+})
+
+test('a long press asks, and Undo brings the exam back', async () => {
+  await fire(row('Analisi I'), 'longPress')
+  await tap('confirm-accept')
+  expect(await storedNames()).toEqual(['Fisica I', 'Inglese B2'])
+  expect(screen.getByTestId('undo-bar')).toHaveTextContent(/Analisi I/)
+  await tap('undo-delete')
+  expect(await storedNames()).toEqual(['Analisi I', 'Fisica I', 'Inglese B2'])
+})
+
+test.each([
+  [false, 8],
+  [true, 30]
+])('with a screen reader %s, Undo lasts %i seconds', async (screenReaderOn, seconds) => {
+  AccessibilityInfo.isScreenReaderEnabled.mockResolvedValue(screenReaderOn)
+  expect(row('Fisica I').props.accessibilityActions).toEqual([{ name: 'delete', label: 'Delete' }])
+  await fire(row('Fisica I'), 'accessibilityAction', { actionName: 'delete' })
+  await tap('confirm-accept')
+  expect(await storedNames()).toEqual(['Analisi I', 'Inglese B2'])
+  await wait(seconds * 1000 - 100)
+  expect(screen.getByTestId('undo-delete')).toBeOnTheScreen()
+  await wait(200)
+  expect(screen.queryByTestId('undo-delete')).toBeNull()
+})
