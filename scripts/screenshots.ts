@@ -27,6 +27,7 @@ async function main() {
 
   async function shoot(name: string) {
     await id('toast').waitFor({ state: 'hidden' })
+    await page.waitForTimeout(500)
     await page.screenshot({ path: `docs/screenshots/${name}.png` })
   }
 
@@ -34,15 +35,27 @@ async function main() {
   await id('tab-profile').click()
   await id('field-faculty').fill('Ingegneria')
   await id('degreeType-bachelor').click()
-  await id('field-requiredCredits').fill('180')
   await id('save-profile').click()
+  await id('toast').waitFor()
 
   await id('tab-exams').click()
   const [chooser] = await Promise.all([page.waitForEvent('filechooser'), id('empty-import').click()])
   await chooser.setFiles({ name: 'exams.csv', mimeType: 'text/csv', buffer: Buffer.from(SAMPLE_RECORD) })
   await id('import-append').click()
+  await id('undo-bar').waitFor()
+  await id('undo-bar').waitFor({ state: 'hidden' })
   await shoot('exams')
+
   await id('tab-home').click()
+  await id('reminder-dismiss').click()
+  await id('open-graduation').click()
+  await id('field-goal').fill('105')
+  await id('field-thesisPoints').fill('4')
+  await id('FILL').click()
+  await id('graduation-needed').scrollIntoViewIfNeeded()
+  await page.mouse.wheel(0, -2000)
+  await shoot('graduation')
+  await id('go-back').click()
   await shoot('home')
   await id('tab-charts').click()
   await shoot('charts')
