@@ -51,7 +51,7 @@ async function main() {
   await id('open-graduation').click()
   await id('field-goal').fill('105')
   await id('field-thesisPoints').fill('4')
-  await id('FILL').click()
+  await id('fill-credits').click()
   await id('graduation-needed').scrollIntoViewIfNeeded()
   await page.mouse.wheel(0, -2000)
   await shoot('graduation')

@@ -1,3 +1,4 @@
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { ExamSummary } from '../shared/ExamSummary'
@@ -16,8 +17,8 @@ type Props = { exam: Exam; onClose: () => void; onDeleted?: () => void }
 /** The one confirmation behind every way to delete an exam. */
 export function DeleteExamPrompt({ exam, onClose, onDeleted }: Props) {
   const { t } = useTranslation()
-  const exams = useRecord((state) => state.exams)
-  const { mean } = useRecord((state) => leadingStats(state.plan))
+  // The question describes the record as it was asked about, and is not drawn again for its own answer.
+  const [{ exams, plan }] = useState(useRecord.getState)
   const stored = exams.find(({ id }) => id === exam.id)
 
   async function deleteExam() {
@@ -38,7 +39,7 @@ export function DeleteExamPrompt({ exam, onClose, onDeleted }: Props) {
       </View>
       <StatChange
         testID="delete-effect"
-        fields={[mean, 'totalCredits']}
+        fields={[leadingStats(plan).mean, 'totalCredits']}
         before={statsOf(exams)}
         after={statsOf(recordWith(exams, exam.id, null))}
       />
