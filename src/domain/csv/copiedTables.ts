@@ -67,7 +67,7 @@ export function titleSymbolColumn(grid: Grid): Grid {
 /** A row whose line ends after its name continues on the next line. */
 export function joinBrokenRows({ titles, rows }: Grid): Grid {
   const titled = titles.findIndex((title) => claimOf(title)?.column === 'name')
-
+  const width = filledWidth(titles)
   const isFullRow = fullRowTest(titles)
 
   function joined(row: TableRow, { cells: next }: TableRow) {
@@ -76,7 +76,7 @@ export function joinBrokenRows({ titles, rows }: Grid): Grid {
     const name = cells.at(-1) ?? ''
     const place = titled === -1 ? cells.length - 1 : titled
     const isAlone = cells.length === 1
-    const stopsAtName = cells.length === place + 1 && cells.length !== titles.length
+    const stopsAtName = cells.length === place + 1 && cells.length !== width
     if (!(isAlone || stopsAtName) || next.length < 2 || !isName(name) || cells.some(isResult))
       return undefined
     const [before, after] = isAlone ? [next.slice(0, place), next.slice(place)] : [cells.slice(0, -1), next]

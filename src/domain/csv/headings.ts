@@ -15,7 +15,7 @@ const OF_SUM = words(
 const TOTAL = new RegExp(`^(?:${OF_SUM} )*${SUM}(?: (?:${SUM}|${OF_SUM}))*$|^total[ei]\\b`)
 
 const HEADING = new RegExp(
-  `^#|:$|: ?\\d+(?:[.,]\\d+)?$|^${words('esami exams laurea triennale magistrale libretto carriera obbligatori opzionali')}\\b|^a scelta$|\\b${words('anno semestre year semester sessione a\\.a')}\\b`
+  `^#|^'''|^~~~|:$|: ?\\d+(?:[.,]\\d+)?$|^${words('esami exams laurea triennale magistrale libretto carriera obbligatori opzionali')}\\b|^a scelta$|\\b${words('anno semestre year semester sessione a\\.a')}\\b`
 )
 
 const isSumLabel = (cell: string) =>
@@ -32,5 +32,5 @@ export function isTotal(cells: string[]) {
   return labels.length > 0 && labels.every(isSumLabel) && !cells.some((cell) => readDate(cell))
 }
 
-/** Text alone on a line that is surely no exam's name. */
+/** Text alone on a line that is surely no exam's name. Folding turns a code fence's backticks into apostrophes. */
 export const isHeading = (text: string) => text.length <= LONGEST_LABEL && HEADING.test(fold(text))

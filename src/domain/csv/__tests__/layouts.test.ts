@@ -140,6 +140,11 @@ describe('rows', () => {
     expect(linesOf(skipped)).toEqual([2, 5, 7, 8])
   })
 
+  test('a code fence is no exam to take', async () => {
+    const { notPassed, skipped } = await read('```csv\nEsame,Voto\nA,28\n```')
+    expect([notPassed, linesOf(skipped)]).toEqual([[], [1, 4]])
+  })
+
   test('a failure is listed once, and not beside a pass', async () => {
     const { notPassed, skipped } = await read('Esame;Voto;CFU\nA;ritirato;6\na;28;6\nB;ins;9\nB;assente;9')
     expect([notPassed, linesOf(skipped)]).toMatchObject([[{ name: 'B', credits: 9 }], [2, 5]])
