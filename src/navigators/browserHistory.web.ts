@@ -53,7 +53,7 @@ export function followBrowserHistory(navigation: Navigation) {
     const url = location.pathname + (steps.length > 0 ? `?screen=${steps.at(-1)!.name}` : '')
     if (depth < entryDepth()) return travel(depth - entryDepth())
     known = depth > entryDepth() ? steps : [...steps, ...known.slice(steps.length)]
-    while (depth > entryDepth()) history.pushState({ depth: entryDepth() + 1 }, '', url)
+    for (let next = entryDepth() + 1; next <= depth; next++) history.pushState({ depth: next }, '', url)
     history.replaceState({ depth }, '', url)
   }
 

@@ -2,16 +2,19 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Button } from '@/components/basics/Button'
 import { dismissInstallHint, installHintFor } from '@/services/installation'
+import { useCanSave } from '@/store/record'
 import { NoticePanel } from '../StorageNotices/NoticePanel'
 
 /** In Safari, until it is dismissed: how to install the app, so that the record is not erased. */
 export function InstallHint() {
   const { t } = useTranslation()
-  const [device, setDevice] = useState(installHintFor)
+  const [dismissed, setDismissed] = useState(false)
+  // Where the storage is blocked, looking up the dismissal would throw, and Home has a graver notice.
+  const device = useCanSave() && !dismissed && installHintFor()
   if (!device) return null
 
   function dismiss() {
-    setDevice(null)
+    setDismissed(true)
     dismissInstallHint()
   }
 
