@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next'
 import { Page } from '@/components/layout/Page'
 import { TitleBar } from '@/components/layout/TitleBar'
 import { Charts } from '@/containers/Charts'
-import { useExamsInSight } from '@/containers/Charts/hooks/useExamsInSight'
 import type { TabProps } from '@/navigators/routes'
 
 export function ChartsTab({ navigation }: TabProps<'Charts'>) {
@@ -12,7 +11,7 @@ export function ChartsTab({ navigation }: TabProps<'Charts'>) {
   return (
     <Page>
       <TitleBar title={t('tabs.Charts')} />
-      <Charts exams={useExamsInSight()} onOpenExam={open} />
+      <Charts onOpenExam={open} />
     </Page>
   )
 }

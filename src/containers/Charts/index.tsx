@@ -5,18 +5,18 @@ import { Message } from '@/components/feedback/Message'
 import { RadioGroup } from '@/components/form/RadioGroup'
 import { surfaces } from '@/components/layout/surfaces'
 import { chartSeriesOf } from '@/domain/chartSeries'
-import { type Exam, isSwitchedOff } from '@/domain/exam'
+import { isSwitchedOff } from '@/domain/exam'
+import { useRecord } from '@/store/record'
 import { space, useTextWidth } from '@/theme'
 import { chartModel, type ChartName, CHARTS } from './chartModels'
 import { BarChart } from './components/BarChart'
 import { LIST_PEEK } from './components/BarExams'
 import { LineChart } from './components/LineChart'
 
-type Props = { exams: readonly Exam[]; onOpenExam: (id: string) => void }
-
-export const Charts = memo(function Charts({ exams, onOpenExam }: Props) {
+export const Charts = memo(function Charts({ onOpenExam }: { onOpenExam: (id: string) => void }) {
   const { t } = useTranslation()
   const [name, setName] = useState<ChartName>('career')
+  const exams = useRecord((state) => state.exams)
   const series = useMemo(() => chartSeriesOf(exams), [exams])
   const model = useMemo(() => chartModel(name, series, t), [name, series, t])
 

@@ -2,6 +2,7 @@ import { fireEvent, render, screen } from '@testing-library/react-native'
 import { I18nextProvider } from 'react-i18next'
 import { threeExams } from '@/__tests__/support/builders'
 import { i18n } from '@/languages/i18n'
+import { useRecord } from '@/store/record'
 import { Charts } from '..'
 
 const exams = threeExams()
@@ -14,9 +15,10 @@ const finger = (name, x) =>
 
 beforeEach(() => {
   onOpenExam.mockClear()
+  useRecord.setState({ exams })
   render(
     <I18nextProvider i18n={i18n}>
-      <Charts exams={exams} onOpenExam={onOpenExam} />
+      <Charts onOpenExam={onOpenExam} />
     </I18nextProvider>
   )
 })
