@@ -1,4 +1,4 @@
-import { threeExams } from './support/samples'
+import { manyExams, threeExams } from './support/samples'
 import { expect, test } from './support/test'
 
 test('Save stays above a keyboard that covers the page, as Safari’s does', async ({ student, page }) => {
@@ -25,6 +25,26 @@ test('Save stays above a keyboard that covers the page, as Safari’s does', asy
   // A pinch, with the keyboard gone.
   await setViewport(422, 2)
   expect(await footOf('save-exam')).toBe(resting)
+})
+
+test('a covered list is out of the keyboard’s reach, and keeps its place', async ({ student, page }) => {
+  await student.start({ exams: manyExams(40), tab: 'exams' })
+  const scrollTop = () => student.id('exam-list').evaluate((list) => list.scrollTop)
+  const takesFocus = () =>
+    student.id('exam-search').evaluate((input) => (input.focus(), input.matches(':focus')))
+  await student.id('exam-list').hover()
+  await page.mouse.wheel(0, 300)
+  await expect.poll(scrollTop).toBe(300)
+
+  for (const [cover, uncover] of [
+    ['tab-charts', 'tab-exams'],
+    ['add-exam', 'go-back']
+  ]) {
+    await student.tap(cover)
+    expect(await takesFocus()).toBe(false)
+    await student.tap(uncover)
+    expect([await takesFocus(), await scrollTop()]).toEqual([true, 300])
+  }
 })
 
 test.describe('an error in one screen', () => {

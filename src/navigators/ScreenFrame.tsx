@@ -1,8 +1,7 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native'
 import { type ReactNode, useLayoutEffect, useState } from 'react'
-import { Platform, StyleSheet, type ViewStyle } from 'react-native'
+import { Platform, StyleSheet, View, type ViewStyle } from 'react-native'
 import { ScreenErrorBoundary } from '@/components/feedback/ScreenErrorBoundary'
-import { Inert } from '@/components/layout/Inert'
 import { surfaces } from '@/components/layout/surfaces'
 import { Sight, SightContext } from '@/store/inSight'
 
@@ -16,15 +15,15 @@ export function ScreenFrame({ children, onBack }: { children: ReactNode; onBack?
   }, [focused, sight])
 
   return (
-    <Inert when={!focused} style={[surfaces.fill, !focused && styles.hidden]}>
+    <View aria-hidden={!focused} collapsable={false} style={[surfaces.fill, !focused && styles.hidden]}>
       <SightContext value={sight}>
         <ScreenErrorBoundary onBack={onBack}>{children}</ScreenErrorBoundary>
       </SightContext>
-    </Inert>
+    </View>
   )
 }
 
 const styles = StyleSheet.create({
-  // Unlike `display: none`, this keeps the layout and the scroll position for the screen's return.
+  // It keeps the keyboard out as `inert` would, but restyles nothing, and keeps the layout and the scroll position.
   hidden: Platform.select({ web: { contentVisibility: 'hidden' } as ViewStyle, default: {} })
 })
