@@ -78,7 +78,10 @@ export function Exams({ revealId, onRevealed, onAdd, onPaste, onImport, onEdit }
           )}
         </>
       )}
-      {toDelete && <DeleteExamPrompt exam={toDelete} onClose={endPrompt} />}
+      {/* It closes in the draw that removes the row, and not in one after it. */}
+      {toDelete && exams.some(({ id }) => id === toDelete.id) && (
+        <DeleteExamPrompt exam={toDelete} onClose={endPrompt} />
+      )}
     </View>
   )
 }
