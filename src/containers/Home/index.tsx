@@ -37,7 +37,9 @@ export function Home({ onOpenProfile, onOpenGraduation, ...firstSteps }: Props) 
     <IconButton
       testID="home-add-exam"
       label={t('list.add')}
-      icon="add-circle" color="onPrimary" size={36}
+      icon="add-circle"
+      color="onPrimary"
+      size={36}
       preventDoubleTap
       onPress={firstSteps.onAddExam}
     />

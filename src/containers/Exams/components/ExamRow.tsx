@@ -24,7 +24,7 @@ type Props = {
 export const ExamRow = memo(function ExamRow({
   exam,
   open,
- 
+
   highlighted,
   swipe,
   onEdit,

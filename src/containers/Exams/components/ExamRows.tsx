@@ -22,14 +22,33 @@ type Props = {
   onDelete: (exam: Exam) => void
 }
 
-export const ExamRows = memo(function ExamRows({ rows, query, openId, revealId, swipe, onRevealed, onEdit, onDelete }: Props) {
+export const ExamRows = memo(function ExamRows({
+  rows,
+  query,
+  openId,
+  revealId,
+  swipe,
+  onRevealed,
+  onEdit,
+  onDelete
+}: Props) {
   const { t } = useTranslation()
-  const { list, listProps, measureRow, measureHeader } = useRowScrolling({ rows, query, revealId, onRevealed, onScroll: swipe.close })
+  const { list, listProps, measureRow, measureHeader } = useRowScrolling({
+    rows,
+    query,
+    revealId,
+    onRevealed,
+    onScroll: swipe.close
+  })
 
   return (
     <GestureHandlerRootView style={surfaces.fill}>
       <GestureDetector gesture={swipe.gesture} touchAction="pan-y">
-        <View collapsable={false} onStartShouldSetResponderCapture={() => swipe.noteTouch(null)} style={surfaces.fill}>
+        <View
+          collapsable={false}
+          onStartShouldSetResponderCapture={() => swipe.noteTouch(null)}
+          style={surfaces.fill}
+        >
           <FlatList
             ref={list}
             {...listProps}
@@ -52,7 +71,9 @@ export const ExamRows = memo(function ExamRows({ rows, query, openId, revealId, 
                 <View />
               </View>
             }
-            ListEmptyComponent={<Message testID="no-matches" picture="search-outline" title={t('list.noMatches')} />}
+            ListEmptyComponent={
+              <Message testID="no-matches" picture="search-outline" title={t('list.noMatches')} />
+            }
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}
           />

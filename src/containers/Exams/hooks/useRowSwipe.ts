@@ -62,7 +62,8 @@ function createSwipe(reach: number, onOpen: (id: string | null) => void) {
       scheduleOnRN(start, id)
     })
     .onUpdate(({ translationX }) => {
-      if (touchedId.get() !== null) shift.set(Math.max(-reach, Math.min(0, shiftAtStart.get() + translationX)))
+      if (touchedId.get() !== null)
+        shift.set(Math.max(-reach, Math.min(0, shiftAtStart.get() + translationX)))
     })
     .onEnd(({ velocityX }, finished) =>
       scheduleOnRN(end, finished && touchedId.get() !== null && shift.get() + velocityX * FLICK < -reach / 2)

@@ -43,8 +43,7 @@ export function useProfileForm() {
   })
 
   // What is typed may differ from what it means, as by a trailing space.
-  const changesOf = (details: ProfileDetails) =>
-    changedFields(readProfileDraft(form.initial), details)
+  const changesOf = (details: ProfileDetails) => changedFields(readProfileDraft(form.initial), details)
   const unsaved = Object.keys(changesOf(readProfileDraft(form.draft))) as (keyof ProfileDraft)[]
 
   // Follows the stored profile, which another browser tab may change, in the fields that are not being edited.
@@ -55,8 +54,8 @@ export function useProfileForm() {
     form.restart(profileDraftOf(profile), edits)
   })
   useEffect(() => {
- if (followed.current !== profile) follow()
-}, [profile])
+    if (followed.current !== profile) follow()
+  }, [profile])
 
   const save = () =>
     form.submit(async (details) => {
