@@ -1,9 +1,9 @@
 import { hide, preventAutoHideAsync } from 'expo-splash-screen'
 import { useEffect } from 'react'
-import { I18nextProvider } from 'react-i18next'
 import { ScreenErrorBoundary } from '@/components/feedback/ScreenErrorBoundary'
 import { AppFrame } from '@/components/layout/AppFrame'
 import { useHasPainted } from '@/hooks/useHasPainted'
+import { TranslationProvider } from '@/hooks/useTranslation'
 import { i18n, languageFor } from '@/languages/i18n'
 import { AppStack } from '@/navigators/AppStack'
 import { loadLazyScreens } from '@/navigators/lazyScreen'
@@ -40,7 +40,7 @@ export function App() {
       <BackgroundWork />
     </AppFrame>
   )
-  return <I18nextProvider i18n={i18n}>{loaded && screens}</I18nextProvider>
+  return <TranslationProvider>{loaded && screens}</TranslationProvider>
 }
 
 /** What the first screen does not wait for. It draws nothing, so its state redraws nothing. */

@@ -1,8 +1,9 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker'
-import { useTranslation } from 'react-i18next'
 import { Keyboard, Platform, StyleSheet } from 'react-native'
 import { dayOf, EARLIEST_DAY, noonOf } from '@/domain/calendarDay'
+import { useTranslation } from '@/hooks/useTranslation'
 import { dayText } from '@/languages/dates'
+import { i18n } from '@/languages/i18n'
 import { colors, sizes } from '@/theme'
 import { Icon } from '../basics/Icon'
 import { Tappable } from '../basics/Tappable'
@@ -12,7 +13,7 @@ import { inputStyles } from './Input'
 
 /** The system's date picker: a dialog on Android, the compact control on iOS. */
 export function DateInput({ field, label, day, latestDay, onChange }: DateInputProps) {
-  const { t, i18n } = useTranslation()
+  const { t } = useTranslation()
   const testID = `field-${field}`
   const picker = {
     mode: 'date' as const,

@@ -1,6 +1,6 @@
 import { use } from 'react'
-import { useTranslation } from 'react-i18next'
 import { Platform } from 'react-native'
+import { useTranslation } from '@/hooks/useTranslation'
 import { Input, type InputProps } from './Input'
 import { FieldFocusContext } from '@/hooks/fieldFocus'
 import { errorIdOf, type FieldProps } from './Field'

@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from 'react'
-import { useTranslation } from 'react-i18next'
+import { useTranslation } from '@/hooks/useTranslation'
 import { Button } from '../basics/Button'
 import { AppText } from '../basics/AppText'
 import { Announcement } from '../feedback/Announcement'

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next'
 import { AppText } from '@/components/basics/AppText'
 import { Confirmation } from '@/components/overlays/Confirmation'
+import { useTranslation } from '@/hooks/useTranslation'
 import { record, useRecord } from '@/store/record'
 import { BackupButtons } from '../Backup/BackupButtons'
 import { withErrorToast } from '../shared/withErrorToast'

@@ -1,6 +1,6 @@
 import { useState } from 'react'
-import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
+import { useTranslation } from '@/hooks/useTranslation'
 import { ExamSummary } from '../shared/ExamSummary'
 import { StatChange } from '../shared/StatChange'
 import { surfaces } from '@/components/layout/surfaces'

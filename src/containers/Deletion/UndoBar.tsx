@@ -1,37 +1,40 @@
-import { useTranslation } from 'react-i18next'
+import { memo, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Tappable } from '@/components/basics/Tappable'
 import { AppText } from '@/components/basics/AppText'
 import { Announcement } from '@/components/feedback/Announcement'
 import { surfaces } from '@/components/layout/surfaces'
 import { showToast } from '@/components/overlays/Toasts'
+import { useTranslation } from '@/hooks/useTranslation'
 import { record, useRecord } from '@/store/record'
 import type { UndoStep } from '@/store/undo'
 import { colors, space } from '@/theme'
 import { withErrorToast } from '../shared/withErrorToast'
-import { useUndoTimer } from './useUndoTimer'
+import { UndoTimer } from './UndoTimer'
 
 /** Names the latest deletion or import. Each tap takes one back, until none is left. */
-export function UndoBar() {
+export const UndoBar = memo(function UndoBar() {
   const steps = useRecord((state) => state.undoSteps)
   return steps.length > 0 && <Offer steps={steps} />
-}
+})
 
 function Offer({ steps }: { steps: readonly UndoStep[] }) {
   const { t } = useTranslation()
-  const restartTimer = useUndoTimer(steps)
+  // Each try starts the time again, so that one that fails can be repeated.
+  const [tries, setTries] = useState(0)
   const step = steps.at(-1)!
   const name = step.subject.kind === 'deletion' ? step.subject.name : undefined
   const text = (part: 'title' | 'action' | 'done') => t(`undo.${step.subject.kind}.${part}`, { name })
 
   async function undo() {
-    restartTimer()
+    setTries(tries + 1)
     const undone = await withErrorToast(record.undo(step))
     if (undone?.result) showToast('success', text('done'))
   }
 
   return (
     <View testID="undo-bar" style={styles.bar}>
+      <UndoTimer key={tries} steps={steps} />
       <View style={surfaces.fill}>
         <Announcement color="onPrimary" numberOfLines={2}>
           {text('title')}

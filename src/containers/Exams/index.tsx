@@ -1,17 +1,15 @@
 import { useState } from 'react'
-import { useTranslation } from 'react-i18next'
-import { ScrollView, StyleSheet, View } from 'react-native'
-import { IconButton } from '@/components/basics/IconButton'
+import { ScrollView, View } from 'react-native'
 import { surfaces } from '@/components/layout/surfaces'
-import { TitleBar } from '@/components/layout/TitleBar'
 import type { Exam } from '@/domain/exam'
 import { useCanSave, useRecord } from '@/store/record'
-import { colors, floatingShadow, sizes, space } from '@/theme'
+import { space } from '@/theme'
 import { DeleteExamPrompt } from '../Deletion/DeleteExamPrompt'
 import { StorageNotices } from '../StorageNotices'
+import { AddButton } from './components/AddButton'
 import { ExamRows } from './components/ExamRows'
+import { ExamsTitleBar } from './components/ExamsTitleBar'
 import { NoExams } from './components/NoExams'
-import { RecordMenu } from './components/RecordMenu'
 import { useRowDeleteWidth } from './components/RowDeleteButton'
 import { SearchPill } from './components/SearchPill'
 import { useRowSwipe } from './hooks/useRowSwipe'
@@ -28,7 +26,6 @@ type Props = {
 }
 
 export function Exams({ revealId, onRevealed, onAdd, onPaste, onImport, onEdit }: Props) {
-  const { t } = useTranslation()
   const exams = useRecord((state) => state.exams)
   const canSave = useCanSave()
   const { rows, query, setQuery } = useSearch(exams)
@@ -47,10 +44,7 @@ export function Exams({ revealId, onRevealed, onAdd, onPaste, onImport, onEdit }
 
   return (
     <View style={surfaces.fill} onStartShouldSetResponder={closeRowOnTap}>
-      <TitleBar
-        title={t('tabs.Exams')}
-        action={<RecordMenu onOpen={swipe.close} onImport={onImport} onPaste={onPaste} />}
-      />
+      <ExamsTitleBar onOpenMenu={swipe.close} onImport={onImport} onPaste={onPaste} />
       {exams.length === 0 ? (
         <ScrollView contentContainerStyle={surfaces.content}>
           <StorageNotices />
@@ -64,18 +58,7 @@ export function Exams({ revealId, onRevealed, onAdd, onPaste, onImport, onEdit }
             onDelete={setToDelete}
           />
           {/* It would cover the Delete of the lowest row. */}
-          {canSave && !openId && (
-            <IconButton
-              testID="add-exam"
-              label={t('list.add')}
-              icon="add"
-              color="onPrimary"
-              size={30}
-              preventDoubleTap
-              onPress={onAdd}
-              style={styles.add}
-            />
-          )}
+          {canSave && !openId && <AddButton onPress={onAdd} />}
         </>
       )}
       {/* It closes in the draw that removes the row, and not in one after it. */}
@@ -85,16 +68,3 @@ export function Exams({ revealId, onRevealed, onAdd, onPaste, onImport, onEdit }
     </View>
   )
 }
-
-const styles = StyleSheet.create({
-  add: {
-    position: 'absolute',
-    right: space.gutter,
-    bottom: space.gutter,
-    width: sizes.floatingButton,
-    height: sizes.floatingButton,
-    borderRadius: sizes.floatingButton / 2,
-    backgroundColor: colors.primary,
-    boxShadow: floatingShadow
-  }
-})

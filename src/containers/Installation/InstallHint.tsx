@@ -1,6 +1,6 @@
 import { useState } from 'react'
-import { useTranslation } from 'react-i18next'
 import { Button } from '@/components/basics/Button'
+import { useTranslation } from '@/hooks/useTranslation'
 import { dismissInstallHint, installHintFor } from '@/services/installation'
 import { useCanSave } from '@/store/record'
 import { NoticePanel } from '../StorageNotices/NoticePanel'

@@ -1,8 +1,8 @@
 import { memo } from 'react'
-import { useTranslation } from 'react-i18next'
 import { RadioGroup } from '@/components/form/RadioGroup'
 import { GRADE_RANGE, gradeText } from '@/domain/exam'
 import { type Expectation, OPEN } from '@/domain/graduation/plannedExams'
+import { useTranslation } from '@/hooks/useTranslation'
 import { i18n } from '@/languages/i18n'
 import { sizes, useTextWidth } from '@/theme'
 

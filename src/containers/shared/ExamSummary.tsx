@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { AppText } from '@/components/basics/AppText'
 import { type ExamDetails, isInAverage } from '@/domain/exam'
+import { useTranslation } from '@/hooks/useTranslation'
 import { detailsText, resultText } from '@/languages/examText'
 import { colors, radii, space, useTextWidth } from '@/theme'
 

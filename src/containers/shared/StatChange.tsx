@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import type { Stats } from '@/domain/statistics'
+import { useTranslation } from '@/hooks/useTranslation'
 import { spokenFigure, statText } from '@/languages/figures'
 import { colors, radii, space, useTextWidth } from '@/theme'
 import { AppText } from '@/components/basics/AppText'

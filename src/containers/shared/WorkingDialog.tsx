@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 import { Button } from '@/components/basics/Button'
 import { surfaces } from '@/components/layout/surfaces'
 import { Dialog, DialogBody } from '@/components/overlays/Dialog'
+import { useTranslation } from '@/hooks/useTranslation'
 
 type Props = { title: string; onClose: () => void; children: ReactNode }
 

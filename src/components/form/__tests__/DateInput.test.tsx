@@ -1,7 +1,6 @@
 import { fireEvent, render, screen } from '@testing-library/react-native'
-import { I18nextProvider } from 'react-i18next'
+import { TranslationProvider } from '@/hooks/useTranslation'
 import { Platform, TurboModuleRegistry } from 'react-native'
-import { i18n } from '@/languages/i18n'
 import { DateInput } from '../DateInput'
 
 test('an empty date says so, and a tap starts from today', async () => {
@@ -10,9 +9,9 @@ test('an empty date says so, and a tap starts from today', async () => {
   const androidDialog = TurboModuleRegistry.getEnforcing('RNCDatePicker')
   const onChange = jest.fn()
   render(
-    <I18nextProvider i18n={i18n}>
+    <TranslationProvider>
       <DateInput field="date" label="Date" day="" latestDay="2025-03-11" onChange={onChange} />
-    </I18nextProvider>
+    </TranslationProvider>
   )
   fireEvent.press(screen.getByRole('button', { name: 'Date, No date' }))
   if (Platform.OS === 'ios') expect(onChange).toHaveBeenCalledWith('2025-03-10')

@@ -1,7 +1,6 @@
 import { fireEvent, render, screen } from '@testing-library/react-native'
-import { I18nextProvider } from 'react-i18next'
+import { TranslationProvider } from '@/hooks/useTranslation'
 import { threeExams } from '@/__tests__/support/builders'
-import { i18n } from '@/languages/i18n'
 import { useRecord } from '@/store/record'
 import { Charts } from '..'
 
@@ -17,9 +16,9 @@ beforeEach(() => {
   onOpenExam.mockClear()
   useRecord.setState({ exams })
   render(
-    <I18nextProvider i18n={i18n}>
+    <TranslationProvider>
       <Charts onOpenExam={onOpenExam} />
-    </I18nextProvider>
+    </TranslationProvider>
   )
 })
 

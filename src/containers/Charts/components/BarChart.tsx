@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react'
-import { useTranslation } from 'react-i18next'
 import { Rect } from 'react-native-svg'
 import { AppText } from '@/components/basics/AppText'
+import { useTranslation } from '@/hooks/useTranslation'
 import { colors } from '@/theme'
 import type { BarModel, ChartName } from '../chartModels'
 import { barSummary, groupText } from '../chartText'

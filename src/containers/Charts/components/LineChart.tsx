@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react'
-import { useTranslation } from 'react-i18next'
 import { AppText } from '@/components/basics/AppText'
+import { useTranslation } from '@/hooks/useTranslation'
 import { colors } from '@/theme'
 import type { ChartName, LineModel } from '../chartModels'
 import { lineSummary, pointText } from '../chartText'

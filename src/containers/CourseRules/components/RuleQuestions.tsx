@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 import { Keyboard, StyleSheet, View } from 'react-native'
 import { Field } from '@/components/form/Field'
 import { FormInput } from '@/components/form/FormInput'
@@ -11,6 +10,7 @@ import { GRADE_RANGE } from '@/domain/exam'
 import type { TypedRule } from '@/domain/graduation/rulesDraft'
 import { DROP_UNITS, MEAN_KINDS, ROUNDINGS } from '@/domain/plan'
 import { DEGREE_SCALE } from '@/domain/statistics'
+import { useTranslation } from '@/hooks/useTranslation'
 import { space, useTextWidth } from '@/theme'
 import type { RulesForm } from '../useRulesForm'
 

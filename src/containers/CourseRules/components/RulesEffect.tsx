@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next'
 import { forecastOf } from '@/domain/graduation/forecast'
 import { type RulesDraft, validateRules } from '@/domain/graduation/rulesDraft'
+import { useTranslation } from '@/hooks/useTranslation'
 import { figureText } from '@/languages/graduationText'
 import { useForecast } from '../../Graduation/hooks/useForecast'
 import { ChangePanel } from '../../shared/StatChange'

@@ -1,5 +1,4 @@
 import { memo } from 'react'
-import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { AppText } from '@/components/basics/AppText'
 import { Icon } from '@/components/basics/Icon'
@@ -7,6 +6,7 @@ import { Tappable } from '@/components/basics/Tappable'
 import { surfaces } from '@/components/layout/surfaces'
 import { isCalendarDay } from '@/domain/calendarDay'
 import type { ExamDraft } from '@/domain/examDraft'
+import { useTranslation } from '@/hooks/useTranslation'
 import { dayText } from '@/languages/dates'
 import { space } from '@/theme'
 

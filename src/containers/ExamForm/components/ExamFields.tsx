@@ -1,15 +1,13 @@
-import type { ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
-import { StyleSheet } from 'react-native'
+import { type ReactNode, useDeferredValue } from 'react'
 import { InputField } from '@/components/form/InputField'
 import { RadioField } from '@/components/form/RadioField'
-import { Toggle } from '@/components/form/Toggle'
-import { COURSE_YEARS, EXAM_TYPES, type ExamType, RESULT_KINDS, type ResultKind } from '@/domain/exam'
+import { RESULT_KINDS, type ResultKind } from '@/domain/exam'
 import { useStableCallback } from '@/hooks/useStableCallback'
+import { useTranslation } from '@/hooks/useTranslation'
 import { i18n } from '@/languages/i18n'
 import type { ExamDraftForm } from '../hooks/useExamDraft'
 import { CreditsField } from './CreditsField'
-import { DateField } from './DateField'
+import { DetailFields } from './DetailFields'
 import { GradeField } from './GradeField'
 
 type Props = {
@@ -22,13 +20,14 @@ type Props = {
 }
 
 const kindText = (kind: ResultKind) => i18n.t(`resultKind.${kind}`)
-const typeText = (type: ExamType) => i18n.t(`examType.${type}`)
 
 /** An exam's fields, for a `FormBody`. Each is memoised, so that a key redraws only its own. */
 export function ExamFields({ form, autoFocus, onSubmit, afterName, afterResult }: Props) {
   const { t } = useTranslation()
   const { draft } = form
   const graded = draft.resultKind === 'grade'
+  // The fields that the student starts with do not wait for the rest, which follow in the next draw.
+  const drawsDetails = useDeferredValue(true, false)
   const submit = useStableCallback(onSubmit)
   const chooseCredits = useStableCallback((credits: number) => {
     form.change({ credits: String(credits) })
@@ -67,43 +66,7 @@ export function ExamFields({ form, autoFocus, onSubmit, afterName, afterResult }
         />
       )}
       {afterResult}
-      <DateField
-        {...form.feedback('date')}
-        label={t('form.date')}
-        day={draft.date}
-        latestDay={form.latestDay}
-        onChange={form.setter('date')}
-      />
-      <RadioField
-        field="courseYear"
-        label={t('form.courseYear')}
-        values={COURSE_YEARS}
-        labelOf={String}
-        selected={draft.courseYear}
-        onChoose={form.setter('courseYear')}
-      />
-      <RadioField
-        field="examType"
-        label={t('form.examType')}
-        values={EXAM_TYPES}
-        labelOf={typeText}
-        selected={draft.examType}
-        onChoose={form.setter('examType')}
-      />
-      {graded && (
-        <Toggle
-          testID="field-inAverage"
-          label={t('form.inAverage')}
-          hint={t('form.inAverageHint')}
-          on={draft.inAverage}
-          onChange={form.setter('inAverage')}
-        />
-      )}
-      <InputField {...form.typed('notes')} label={t('form.notes')} multiline style={styles.notes} />
+      {drawsDetails && <DetailFields form={form} />}
     </>
   )
 }
-
-const styles = StyleSheet.create({
-  notes: { height: 96, textAlignVertical: 'top' }
-})

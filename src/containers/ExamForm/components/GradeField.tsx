@@ -1,5 +1,4 @@
 import { memo } from 'react'
-import { useTranslation } from 'react-i18next'
 import { Keyboard, Platform, StyleSheet, View } from 'react-native'
 import { Field } from '@/components/form/Field'
 import type { FormInputProps } from '@/components/form/FormInput'
@@ -9,6 +8,7 @@ import { Toggle } from '@/components/form/Toggle'
 import { surfaces } from '@/components/layout/surfaces'
 import { GRADE_RANGE } from '@/domain/exam'
 import { allowsLode, stepGrade } from '@/domain/examDraft'
+import { useTranslation } from '@/hooks/useTranslation'
 import { space } from '@/theme'
 
 type Props = FormInputProps & {

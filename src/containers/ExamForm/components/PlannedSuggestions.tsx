@@ -1,5 +1,4 @@
 import { memo } from 'react'
-import { useTranslation } from 'react-i18next'
 import { ScrollView, StyleSheet, View } from 'react-native'
 import { AppText } from '@/components/basics/AppText'
 import { Icon } from '@/components/basics/Icon'
@@ -7,6 +6,7 @@ import { Tappable } from '@/components/basics/Tappable'
 import { surfaces } from '@/components/layout/surfaces'
 import { searchByName } from '@/domain/examMatching'
 import type { PlannedExam } from '@/domain/plan'
+import { useTranslation } from '@/hooks/useTranslation'
 import { amountText } from '@/languages/graduationText'
 import { colors, radii, sizes, space, useTextScale } from '@/theme'
 

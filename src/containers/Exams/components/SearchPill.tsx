@@ -1,13 +1,14 @@
-import { useTranslation } from 'react-i18next'
+import { memo } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Icon } from '@/components/basics/Icon'
 import { IconButton } from '@/components/basics/IconButton'
 import { Input } from '@/components/form/Input'
+import { useTranslation } from '@/hooks/useTranslation'
 import { sizes, space } from '@/theme'
 
 type Props = { query: string; onChange: (query: string) => void; onFocus: () => void }
 
-export function SearchPill({ query, onChange, onFocus }: Props) {
+export const SearchPill = memo(function SearchPill({ query, onChange, onFocus }: Props) {
   const { t } = useTranslation()
   return (
     <View style={styles.frame}>
@@ -39,7 +40,7 @@ export function SearchPill({ query, onChange, onFocus }: Props) {
       )}
     </View>
   )
-}
+})
 
 const styles = StyleSheet.create({
   frame: { justifyContent: 'center', marginHorizontal: space.gutter, marginVertical: space.medium },

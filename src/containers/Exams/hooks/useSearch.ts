@@ -2,6 +2,7 @@ import { useMemo, useState } from 'react'
 import type { Exam } from '@/domain/exam'
 import { searchByName } from '@/domain/examMatching'
 import { newestFirst } from '@/domain/examOrder'
+import { useStableCallback } from '@/hooks/useStableCallback'
 
 function hidesNewExam(query: string, before: readonly Exam[], after: readonly Exam[]) {
   const names = new Map(before.map(({ id, name }) => [id, name]))
@@ -17,5 +18,6 @@ export function useSearch(exams: readonly Exam[]) {
     setSearch({ query: ends ? '' : query, typedOn: exams })
   }
   const rows = useMemo(() => searchByName(newestFirst(exams), query), [exams, query])
-  return { rows, query, setQuery: (typed: string) => setSearch({ query: typed, typedOn: exams }) }
+  const setQuery = useStableCallback((typed: string) => setSearch({ query: typed, typedOn: exams }))
+  return { rows, query, setQuery }
 }

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next'
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native'
 import { AppText } from '@/components/basics/AppText'
 import { Tappable } from '@/components/basics/Tappable'
+import { useTranslation } from '@/hooks/useTranslation'
 import { spokenFigure } from '@/languages/figures'
 import { HERO_MAX_SCALE } from '@/theme'
 import { type FigureName, figureOf } from '../figures'

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { AppText } from '@/components/basics/AppText'
+import { useTranslation } from '@/hooks/useTranslation'
 import { colors, radii, space } from '@/theme'
 import { WorkingDialog } from '../../shared/WorkingDialog'
 import { type FigureName, figureOf } from '../figures'

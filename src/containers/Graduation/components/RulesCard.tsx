@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next'
 import { AppText } from '@/components/basics/AppText'
 import { type CourseRules, ownRules } from '@/domain/plan'
+import { useTranslation } from '@/hooks/useTranslation'
 import { typedText } from '@/languages/figures'
 import { amountText } from '@/languages/graduationText'
 import { i18n } from '@/languages/i18n'

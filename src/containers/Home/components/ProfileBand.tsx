@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Icon } from '@/components/basics/Icon'
 import { Tappable } from '@/components/basics/Tappable'
 import { AppText } from '@/components/basics/AppText'
 import { isProfileEmpty, type Profile } from '@/domain/profile'
+import { useTranslation } from '@/hooks/useTranslation'
 import { colors, radii, space } from '@/theme'
 
 /** The purple strip under the student's name. */

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native'
 import { Tappable } from '@/components/basics/Tappable'
 import { AppText } from '@/components/basics/AppText'
 import type { leadingStats } from '@/domain/plan'
 import type { Stats } from '@/domain/statistics'
+import { useTranslation } from '@/hooks/useTranslation'
 import { spokenStat, statText } from '@/languages/figures'
 import { HERO_MAX_SCALE, space } from '@/theme'
 

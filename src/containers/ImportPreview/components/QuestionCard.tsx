@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next'
 import { AppText } from '@/components/basics/AppText'
 import { RadioGroup } from '@/components/form/RadioGroup'
 import { type Answers, isOpen, type Question } from '@/domain/csv/answers'
+import { useTranslation } from '@/hooks/useTranslation'
 import { excerpt, questionText, titleText } from '@/languages/importText'
 import { type AnswerProps, columnAnswer } from '../answerProps'
 import { Panel } from './Panel'

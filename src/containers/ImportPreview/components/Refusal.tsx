@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next'
 import { ScrollView } from 'react-native'
 import { Button } from '@/components/basics/Button'
 import { Message } from '@/components/feedback/Message'
 import { surfaces } from '@/components/layout/surfaces'
 import { ImportError } from '@/domain/csv/importError'
+import { useTranslation } from '@/hooks/useTranslation'
 import { importErrorText } from '@/languages/importText'
 import { pickFileToImport } from '../../shared/fileTransfer'
 

@@ -1,5 +1,4 @@
 import { useEffect, useEffectEvent, useRef } from 'react'
-import { useTranslation } from 'react-i18next'
 import { changedFields } from '@/domain/changes'
 import {
   EARLIEST_ENROLMENT_YEAR,
@@ -17,6 +16,7 @@ import {
 import { profileSchema } from '@/domain/profileSchema'
 import { type ErrorCode, inputContext, validate } from '@/domain/validation'
 import { useDraftForm } from '@/hooks/useDraftForm'
+import { useTranslation } from '@/hooks/useTranslation'
 import { i18n } from '@/languages/i18n'
 import { record, useRecord } from '@/store/record'
 import { withErrorToast } from '../../shared/withErrorToast'

@@ -16,10 +16,9 @@ function onAppStateChange(listener: () => void) {
 
 const isInBackground = () => AppState.currentState === 'background'
 
-/** Withdraws the offer once it has been in sight for its time. Returns the function that starts the time again. */
-export function useUndoTimer(steps: readonly UndoStep[]) {
+/** Withdraws the offer once it has been in sight for its time. It draws nothing, so what it watches redraws nothing. */
+export function UndoTimer({ steps }: { steps: readonly UndoStep[] }) {
   const [duration, setDuration] = useState(OFFER_MS)
-  const [round, setRound] = useState(0)
   const elapsed = useRef(0)
   const focused = useIsFocused()
   const covered = useHasOverlay()
@@ -32,7 +31,7 @@ export function useUndoTimer(steps: readonly UndoStep[]) {
 
   useEffect(() => {
     elapsed.current = 0
-  }, [steps, round])
+  }, [steps])
 
   useEffect(() => {
     if (!inSight) return
@@ -42,7 +41,7 @@ export function useUndoTimer(steps: readonly UndoStep[]) {
       clearTimeout(timer)
       elapsed.current += Date.now() - start
     }
-  }, [steps, round, duration, inSight])
+  }, [steps, duration, inSight])
 
-  return () => setRound(round + 1)
+  return null
 }

@@ -1,16 +1,17 @@
 import { memo, useState } from 'react'
-import { useTranslation } from 'react-i18next'
+import { TitleBar } from '@/components/layout/TitleBar'
 import { type MenuAction, OverflowMenu } from '@/components/overlays/OverflowMenu'
 import { exportExams } from '@/domain/csv/exportExams'
+import { useTranslation } from '@/hooks/useTranslation'
 import { DESTINATIONS } from '@/services/files'
 import { useRecord } from '@/store/record'
 import { backUp } from '../../Backup/backUp'
 import { DeleteAllPrompt } from '../../Deletion/DeleteAllPrompt'
 import { exportText } from '../../shared/fileTransfer'
 
-type Props = { onOpen: () => void; onImport: () => unknown; onPaste: () => void }
+type Props = { onOpenMenu: () => void; onImport: () => unknown; onPaste: () => void }
 
-export const RecordMenu = memo(function RecordMenu({ onOpen, onImport, onPaste }: Props) {
+export const ExamsTitleBar = memo(function ExamsTitleBar({ onOpenMenu, onImport, onPaste }: Props) {
   const { t } = useTranslation()
   const isEmpty = useRecord((state) => state.exams.length === 0)
   const hasDamage = useRecord((state) => state.storageStatus.damaged.includes('exams'))
@@ -44,7 +45,12 @@ export const RecordMenu = memo(function RecordMenu({ onOpen, onImport, onPaste }
 
   return (
     <>
-      <OverflowMenu testID="exams-menu" label={t('list.menu')} actions={actions} onOpen={onOpen} />
+      <TitleBar
+        title={t('tabs.Exams')}
+        action={
+          <OverflowMenu testID="exams-menu" label={t('list.menu')} actions={actions} onOpen={onOpenMenu} />
+        }
+      />
       {deletingAll && <DeleteAllPrompt onClose={() => setDeletingAll(false)} />}
     </>
   )
