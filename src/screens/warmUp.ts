@@ -5,13 +5,16 @@ import { Menu, Modal } from 'react-native-paper'
 import Animated from 'react-native-reanimated'
 import { Svg } from 'react-native-svg'
 import { warmUpDateInput } from '@/components/form/DateInput'
+import { Charts } from '@/containers/Charts'
+import { ExamForm } from '@/containers/ExamForm'
+import { Exams } from '@/containers/Exams'
 import { dateText } from '@/languages/dates'
 import { paperTheme } from '@/theme/paperTheme'
 
 const PAUSE_MS = 20
 
 // Metro runs a module when it is first named, which for these would be in the middle of a tap.
-const LIBRARIES = [
+const STEPS = [
   () => Animated,
   () => [Gesture, GestureDetector],
   () => FlatList,
@@ -19,12 +22,15 @@ const LIBRARIES = [
   () => useFormik,
   () => warmUpDateInput(),
   () => [paperTheme, Modal, Menu],
-  () => Svg
+  () => Svg,
+  () => Exams,
+  () => ExamForm,
+  () => Charts
 ]
 
-/** Runs the large libraries one at a time, with room for a tap between them. */
+/** Runs the large libraries and the everyday screens' modules one at a time, with room for a tap between them. */
 export async function warmUp() {
-  for (const run of LIBRARIES) {
+  for (const run of STEPS) {
     await new Promise((resolve) => setTimeout(resolve, PAUSE_MS))
     run()
   }

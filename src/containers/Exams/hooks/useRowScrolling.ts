@@ -4,7 +4,7 @@ import { useRowHeights } from '@/components/lists/useRowHeights'
 import type { Exam } from '@/domain/exam'
 import { sizes, space, useTextScale } from '@/theme'
 
-const ROWS_IN_SIGHT = 9
+const ROWS_IN_SIGHT = 8
 const REVEAL_MS = 1200
 
 /** The strip at the foot of the list over which the "+" floats. */
