@@ -1,4 +1,4 @@
-import { boolean, number, object, type ObjectSchema, string } from 'yup'
+import { boolean, object, type ObjectSchema, string } from 'yup'
 import { EARLIEST_DAY, isCalendarDay } from './calendarDay'
 import {
   COURSE_YEARS,
@@ -12,48 +12,43 @@ import {
   RESULT_KINDS
 } from './exam'
 import { isBlank } from './text'
-import { fitsLength, newInput, required, wholeNumberError } from './validation'
+import { choice, inputRule, text, wholeNumber } from './validation'
 
-const COURSE_YEAR_RANGE = { min: 1, max: COURSE_YEARS.length }
+export const nameSchema = text(NAME_MAX_LENGTH)
+  .required('missing')
+  .test(inputRule<string>('missing', (name) => !isBlank(name)))
 
-const anyText = <Text extends string>() => string<Text>().typeError('invalid').nonNullable('missing')
-const anyNumber = number().typeError('invalid').nonNullable('missing')
-const anyFlag = boolean().typeError('invalid').nonNullable('invalid')
+export const creditsSchema = wholeNumber(CREDITS_RANGE).required('missing')
 
-const oneOf = <Choice extends string>(choices: readonly Choice[]) =>
-  required(anyText<Choice>(), (value) => (choices.includes(value) ? undefined : 'invalid'))
+export const lodeSchema = boolean()
+  .typeError('invalid')
+  .required('invalid')
+  .when('grade', { is: GRADE_RANGE.max, otherwise: (lode) => lode.oneOf([false], 'needsThirty') })
 
-export const nameSchema = required(anyText<string>(), (name, context) => {
-  if (!fitsLength(name, NAME_MAX_LENGTH)) return 'tooLong'
-  if (name === '' || (newInput(name, context) && isBlank(name))) return 'missing'
-})
-
-export const creditsSchema = required(anyNumber, (credits) => wholeNumberError(credits, CREDITS_RANGE))
-
-/** For the form, the import and loading. Rules between fields are tests, as `when` rebuilds a schema for each exam. */
+/** For the form, the import and loading. A rule between fields must use `when`, which `batchValidator` follows. */
 export const examSchema: ObjectSchema<ExamDetails> = object({
   name: nameSchema,
-  date: required(anyText<string>(), (date, context) => {
-    if (date === '') return 'missing'
-    if (!isCalendarDay(date)) return 'invalid'
-    if (date < EARLIEST_DAY) return 'outOfRange'
-    if (date > (newInput(date, context)?.latestDay ?? date)) return 'future'
-  }),
+  date: string()
+    .typeError('invalid')
+    .required('missing')
+    .test('day', 'invalid', (date) => isCalendarDay(date))
+    .test('earliest', 'outOfRange', (date) => date >= EARLIEST_DAY)
+    .test(inputRule<string>('future', (date, { latestDay }) => date <= latestDay)),
   credits: creditsSchema,
-  resultKind: oneOf(RESULT_KINDS),
-  grade: required(anyNumber.nullable(), (grade, { parent }) => {
-    if (parent.resultKind !== 'grade') return grade === null ? undefined : 'invalid'
-    return grade === null ? 'missing' : wholeNumberError(grade, GRADE_RANGE)
-  }),
-  lode: required(anyFlag, (lode, { parent }) =>
-    lode && parent.grade !== GRADE_RANGE.max ? 'needsThirty' : undefined
-  ),
-  courseYear: required(anyNumber, (year) => wholeNumberError(year, COURSE_YEAR_RANGE)),
-  examType: oneOf(EXAM_TYPES),
-  notes: required(anyText<string>().nullable(), (notes) =>
-    notes && !fitsLength(notes, NOTES_MAX_LENGTH) ? 'tooLong' : undefined
-  ),
-  inAverage: anyFlag
+  resultKind: choice(RESULT_KINDS).required('missing'),
+  grade: wholeNumber(GRADE_RANGE)
+    .nullable()
+    .defined('invalid')
+    .when('resultKind', {
+      is: 'grade',
+      then: (grade) => grade.required('missing'),
+      otherwise: (grade) => grade.oneOf([null], 'invalid')
+    }),
+  lode: lodeSchema,
+  courseYear: wholeNumber({ min: 1, max: COURSE_YEARS.length }).required('missing'),
+  examType: choice(EXAM_TYPES).required('missing'),
+  notes: text(NOTES_MAX_LENGTH).nullable().defined('invalid'),
+  inAverage: boolean().typeError('invalid').nonNullable('invalid')
 })
 
 export const storedExamSchema: ObjectSchema<Exam> = examSchema.shape({

@@ -1,3 +1,5 @@
+import type { Exam } from './exam'
+
 export const MAX_PLANNED = 200
 
 export const MEAN_KINDS = ['weighted', 'arithmetic'] as const
@@ -43,6 +45,9 @@ export type PlannedExam = {
   grade: number | null
   lode: boolean
 }
+
+/** The recorded exams and the planned ones, which an import changes together. */
+export type ExamLists = { exams: readonly Exam[]; planned: readonly PlannedExam[] }
 
 export type PlanPoints = { thesisPoints: number; bonusPoints: number; goal: number | 'lode' | null }
 

@@ -1,6 +1,6 @@
 import { boolean, mixed, number, object, type ObjectSchema, string } from 'yup'
 import { GRADE_RANGE } from './exam'
-import { creditsSchema, nameSchema } from './examSchema'
+import { creditsSchema, lodeSchema, nameSchema } from './examSchema'
 import {
   type CourseRules,
   DECIMAL_PLACES,
@@ -56,7 +56,7 @@ export const plannedExamSchema: ObjectSchema<PlannedExam> = object({
   credits: creditsSchema,
   graded: flag,
   grade: wholeNumber(GRADE_RANGE).nullable().defined('invalid'),
-  lode: flag.test('thirty', 'needsThirty', (lode, { parent }) => !lode || parent.grade === GRADE_RANGE.max)
+  lode: lodeSchema
 })
 
 const goalMark = wholeNumber(GOAL_RANGE)

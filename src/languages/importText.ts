@@ -1,5 +1,5 @@
 import type { Question } from '@/domain/csv/answers'
-import type { ExamList, ListColumn } from '@/domain/csv/applyAnswers'
+import type { ParsedList, ListColumn } from '@/domain/csv/applyAnswers'
 import type { InvalidRow } from '@/domain/csv/examRow'
 import type { ImportErrorCause } from '@/domain/csv/importError'
 import type { Separator } from '@/domain/csv/reader'
@@ -33,7 +33,7 @@ export const missingColumnsText = (columns: readonly Column[]) =>
 export const titleText = ({ title, place }: ListColumn) =>
   excerpt(title, 40) || i18n.t('import.untitled', { number: place + 1 })
 
-export const ignoredColumns = ({ columns }: ExamList) =>
+export const ignoredColumns = ({ columns }: ParsedList) =>
   columns.filter(({ meaning }) => !meaning).map(titleText)
 
 export const reasonText = ({ errors }: InvalidRow, separator: Separator) =>
@@ -72,7 +72,7 @@ export function valueText(exam: ExamDetails, column: Column) {
   }
 }
 
-export function questionText(question: Question, { columns }: ExamList): string {
+export function questionText(question: Question, { columns }: ParsedList): string {
   switch (question.kind) {
     case 'quotes':
       return i18n.t('import.question.quotes', { line: question.line, swallowed: question.swallowedLine })

@@ -63,3 +63,5 @@ export function createRecordQueue(storage: RecordStorage, lock: Lock) {
 
   return { useStore, queued, confirm }
 }
+
+export type RecordQueue = ReturnType<typeof createRecordQueue>

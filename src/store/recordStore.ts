@@ -1,81 +1,39 @@
-import { quietFrom } from '@/domain/backupLog'
-import type { Exam, ExamDetails } from '@/domain/exam'
-import { MAX_EXAMS } from '@/domain/limits'
-import { MAX_PLANNED, type Plan } from '@/domain/plan'
+import type { ExamDetails } from '@/domain/exam'
+import type { ExamLists, Plan } from '@/domain/plan'
 import type { ProfileDetails } from '@/domain/profile'
-import type { Backup } from '@/services/storage/backupFile'
 import type { RecordPart } from '@/services/storage/formats'
 import { RecordError } from '@/services/storage/recordError'
 import type { Lock, RecordStorage } from '@/services/storage/recordStorage'
+import { backupActions } from './backupActions'
+import { checkLimits, recordAccess, timestamp } from './recordAccess'
 import { createRecordQueue, withoutPassed } from './recordQueue'
-import { type Lists, undone, type UndoStep, type UndoSubject } from './undo'
+import { undone, type UndoStep, type UndoSubject } from './undo'
 
-const timestamp = () => new Date().toISOString()
-
-function find<Item extends { id: string }>(items: readonly Item[], id: string) {
+function find<Items extends readonly { id: string }[]>(items: Items, id: string): Items[number] {
   const item = items.find((other) => other.id === id)
   if (!item) throw new RecordError('examGone')
   return item
 }
 
-function checkLimits(before: Partial<Lists>, { exams = [], planned = [] }: Partial<Lists>) {
-  if (exams.length > Math.max(MAX_EXAMS, before.exams?.length ?? 0)) throw new RecordError('tooManyExams')
-  if (planned.length > Math.max(MAX_PLANNED, before.planned?.length ?? 0))
-    throw new RecordError('tooManyPlanned')
-}
-
 /** Every action either takes effect, in storage first and then on screen, or rejects with a `RecordError`. */
 export function createRecordStore(storage: RecordStorage, lock: Lock, newId: () => string) {
-  const { useStore, queued, confirm } = createRecordQueue(storage, lock)
+  const queue = createRecordQueue(storage, lock)
+  const access = recordAccess(storage, queue)
+  const { useStore, queued, confirm } = queue
+  const { latest, readEverything, save, changeExams, changeLists } = access
   const { getState } = useStore
-
-  const latestExams = async () => confirm({ exams: await storage.getExams() }).exams
-  const latestProfile = async () => confirm({ profile: await storage.getProfile() }).profile
-  const latestPlan = async () => confirm({ plan: await storage.getPlan() }).plan
-  const latestBackupLog = async () => confirm({ backupLog: await storage.getBackupLog() }).backupLog
-  const readEverything = () => [latestExams(), latestProfile(), latestPlan(), latestBackupLog()] as const
-
-  async function save(values: Parameters<RecordStorage['saveAll']>[0]) {
-    await storage.saveAll(values)
-    confirm(values)
-  }
-
-  async function changeExams(change: (exams: readonly Exam[]) => readonly Exam[]) {
-    const before = await latestExams()
-    const exams = change(before)
-    checkLimits({ exams: before }, { exams })
-    await storage.saveExams(exams)
-    return confirm({ exams }).exams
-  }
-
-  /** Changes the exams, the planned exams or both. */
-  async function changeLists(change: (lists: Lists) => Lists) {
-    const [exams, storedPlan] = await Promise.all([latestExams(), latestPlan()])
-    const plan = withoutPassed(storedPlan, exams)
-    const before = { exams, planned: plan.planned }
-    const after = change(before)
-    checkLimits(before, after)
-    await save({
-      ...(after.exams !== exams && { exams: after.exams }),
-      ...(after.planned !== storedPlan.planned && { plan: { ...plan, planned: after.planned } })
-    })
-    return { before, after }
-  }
 
   function offerUndo(subject: UndoSubject, change: Pick<UndoStep, 'before' | 'after'>) {
     confirm({ undoSteps: [...getState().undoSteps, { subject, ...change }] })
   }
 
-  const deleteFrom = (list: keyof Lists) =>
+  const deleteFrom = (list: keyof ExamLists) =>
     queued(async (id: string) => {
       const change = await changeLists((lists) => {
-        const doomed = find<{ id: string }>(lists[list], id)
+        const doomed = find(lists[list], id)
         return { ...lists, [list]: lists[list].filter((item) => item !== doomed) }
       })
-      offerUndo(
-        { kind: 'deletion', id, name: find<{ id: string; name: string }>(change.before[list], id).name },
-        change
-      )
+      offerUndo({ kind: 'deletion', id, name: find(change.before[list], id).name }, change)
     })
 
   async function readRecord() {
@@ -134,14 +92,14 @@ export function createRecordStore(storage: RecordStorage, lock: Lock, newId: () 
 
     deleteAllExams: queued(async () => {
       await dropPassed()
-      await latestExams()
+      await latest.exams()
       await storage.saveExams([], { discardDamaged: true })
       confirm({ exams: [], undoSteps: [] })
     }),
 
     /** `change` runs on the latest stored lists. Resolves to what it returned. */
     importExams: queued(
-      async (change: (lists: Lists, source: { newId: () => string; now: string }) => Lists) => {
+      async (change: (lists: ExamLists, source: { newId: () => string; now: string }) => ExamLists) => {
         const { before, after } = await changeLists((lists) => change(lists, { newId, now: timestamp() }))
         if (before.exams !== after.exams || before.planned !== after.planned)
           offerUndo({ kind: 'import' }, { before, after })
@@ -150,42 +108,19 @@ export function createRecordStore(storage: RecordStorage, lock: Lock, newId: () 
     ),
 
     saveProfile: queued(async (changes: Partial<ProfileDetails>) => {
-      const profile = { ...(await latestProfile()), ...changes, updatedAt: timestamp() }
+      const profile = { ...(await latest.profile()), ...changes, updatedAt: timestamp() }
       await storage.saveProfile(profile)
       confirm({ profile })
     }),
 
     updatePlan: queued(async (change: (plan: Plan) => Plan) => {
-      const before = withoutPassed(await latestPlan(), getState().exams)
+      const before = withoutPassed(await latest.plan(), getState().exams)
       const plan = change(before)
       checkLimits(before, plan)
       await save({ plan })
     }),
 
-    /** Fails if anything cannot be read, so that a backup is never silently incomplete. */
-    makeBackup: queued(async (): Promise<Backup> => {
-      const [exams, profile, plan] = await Promise.all(readEverything())
-      return { createdAt: timestamp(), exams, profile, plan: withoutPassed(plan, exams) }
-    }),
-
-    logBackup: queued(async (backup: Backup) => {
-      await latestBackupLog()
-      await save({ backupLog: logOf(backup) })
-    }),
-
-    dismissBackupReminder: queued(async () => {
-      await save({
-        backupLog: { ...(await latestBackupLog()), quietSince: quietFrom(getState().exams, timestamp()) }
-      })
-    }),
-
-    restoreBackup: queued(async (backup: Backup) => {
-      const { exams, profile, plan } = backup
-      checkLimits({}, { exams, planned: plan.planned })
-      await Promise.all(readEverything())
-      await save({ exams, profile, plan, backupLog: logOf(backup) })
-      confirm({ undoSteps: [] })
-    }),
+    ...backupActions(queue, access),
 
     readDamagedTexts: queued(storage.getDamagedTexts),
 
@@ -196,8 +131,3 @@ export function createRecordStore(storage: RecordStorage, lock: Lock, newId: () 
 
   return { useStore, actions }
 }
-
-const logOf = ({ createdAt, exams }: Backup) => ({
-  lastBackupAt: createdAt,
-  quietSince: quietFrom(exams, createdAt)
-})

@@ -1,15 +1,12 @@
-import type { Exam } from '@/domain/exam'
 import { nameKey } from '@/domain/examMatching'
-import type { PlannedExam } from '@/domain/plan'
+import type { ExamLists } from '@/domain/plan'
 import { revert } from '@/domain/revert'
-
-export type Lists = { exams: readonly Exam[]; planned: readonly PlannedExam[] }
 
 export type UndoSubject = { kind: 'deletion'; id: string; name: string } | { kind: 'import' }
 
-export type UndoStep = { subject: UndoSubject; before: Lists; after: Lists }
+export type UndoStep = { subject: UndoSubject; before: ExamLists; after: ExamLists }
 
-export const undone = (current: Lists, { before, after }: UndoStep): Lists => ({
+export const undone = (current: ExamLists, { before, after }: UndoStep): ExamLists => ({
   exams: revert(
     current.exams,
     { before: before.exams, after: after.exams },

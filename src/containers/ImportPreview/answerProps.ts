@@ -1,9 +1,9 @@
 import type { Answers } from '@/domain/csv/answers'
-import type { ExamList } from '@/domain/csv/applyAnswers'
+import type { ParsedList } from '@/domain/csv/applyAnswers'
 import type { Column } from '@/domain/examFields'
 
 /** What a part of the preview needs to ask about a list. */
-export type AnswerProps = { list: ExamList; answers: Answers; onAnswer: (answer: Answers) => void }
+export type AnswerProps = { list: ParsedList; answers: Answers; onAnswer: (answer: Answers) => void }
 
 /** Gives a column its meaning, which no other column then keeps. */
 export function columnAnswer(answers: Answers, place: number, meaning: Column | null): Answers {

@@ -11,7 +11,7 @@ import type { ImportSource } from '@/store/pickedFile'
 import { RestorePreview } from '../Backup/RestorePreview'
 import { pickFileToImport } from '../shared/fileTransfer'
 import { ListPreview } from './components/ListPreview'
-import { Refusal } from './components/Refusal'
+import { ImportErrorMessage } from './components/ImportErrorMessage'
 import { useFileReading } from './hooks/useFileReading'
 import { useListReading } from './hooks/useListReading'
 
@@ -62,7 +62,7 @@ function NoList({ file, error, progress, onPaste, onBack }: Props & { error: unk
     <>
       <TitleBar title={t('import.title')} onBack={onBack} />
       {error ? (
-        <Refusal error={error} isPasted={file.isPasted} onPaste={onPaste} onBack={onBack} />
+        <ImportErrorMessage error={error} isPasted={file.isPasted} onPaste={onPaste} onBack={onBack} />
       ) : (
         <View testID="import-progress" style={surfaces.content}>
           <AppText color="textSecondary">{t('import.reading')}</AppText>

@@ -1,5 +1,7 @@
 import { type Column, COLUMNS } from '../examFields'
 import { MAX_EXAMS } from '../limits'
+import { batchValidator } from '../batchValidator'
+import { examSchema } from '../examSchema'
 import { inputContext } from '../validation'
 import type { Answers, Question } from './answers'
 import { MOST_COLUMNS } from './copiedTables'
@@ -18,7 +20,7 @@ export type ListContext = { now: Date; enrolmentYear: number | null }
 
 export type ListColumn = { place: number; title: string; sample: string; meaning: Column | null }
 
-export type ExamList = {
+export type ParsedList = {
   valid: ValidRow[]
   invalid: InvalidRow[]
   notPassed: NotPassedRow[]
@@ -64,7 +66,7 @@ export function* applyAnswers(
     answers,
     // What was filled in for a column no longer applies once the student has found that column.
     fillIn: { ...answers.fillIn, ...(has('date') && { date: undefined }) },
-    input: inputContext(now),
+    validateExam: batchValidator(examSchema, inputContext(now)),
     nameOf,
     courseYearOn:
       year === 'fromDates'
@@ -87,7 +89,7 @@ export function* applyAnswers(
   const count = suspects.filter(({ cells }) => isHighGrade(readResult(cellAt(cells, placeOf.result)))).length
   const highGrades: Question | undefined =
     count > 0 ? { kind: 'highGrades', required: false, count } : undefined
-  const list: ExamList = {
+  const list: ParsedList = {
     valid,
     invalid,
     notPassed,

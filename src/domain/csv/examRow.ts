@@ -1,8 +1,7 @@
 import { type ExamDetails, GRADE_RANGE } from '../exam'
 import { type Column, COLUMNS, EXAM_FIELDS } from '../examFields'
-import { examSchema } from '../examSchema'
 import { readWholeNumber, trimmedOrNull } from '../text'
-import { type ErrorCode, type InputContext, validate } from '../validation'
+import type { ErrorCode, Validated } from '../validation'
 import type { Answers, FillIn } from './answers'
 import { isName, isNumber } from './cellKinds'
 import { readDate } from './dates'
@@ -26,7 +25,7 @@ export type RowRules = {
   layout: Layout
   answers: Answers
   fillIn: FillIn
-  input: InputContext
+  validateExam: (candidate: Candidate) => Validated<ExamDetails>
   nameOf: (cell: string) => string
   /** The course year of an exam on this date, where the list has no such column. */
   courseYearOn: (date: string) => number | null
@@ -85,7 +84,7 @@ function candidateOf(cells: string[], { layout, answers, fillIn, nameOf, courseY
 
 function check({ line, raw }: TextLine, cells: string[], rules: RowRules): ValidRow | InvalidRow {
   const { candidate, contradictsLode } = candidateOf(cells, rules)
-  const { value, errors } = validate(examSchema, candidate, rules.input)
+  const { value, errors } = rules.validateExam(candidate)
   if (value && !contradictsLode) return { line, raw, exam: value }
 
   const codes = new Map(

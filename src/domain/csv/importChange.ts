@@ -1,7 +1,7 @@
 import type { Exam, ExamDetails } from '../exam'
 import { type Column, EXAM_FIELDS } from '../examFields'
 import { MAX_EXAMS } from '../limits'
-import { MAX_PLANNED, type PlannedExam } from '../plan'
+import { type ExamLists, MAX_PLANNED } from '../plan'
 import { growsPastLimit } from '../storedSize'
 import { type ComparedRow, examKey } from './compareRows'
 import type { NotPassedRow } from './sortRows'
@@ -26,7 +26,6 @@ export type ImportRequest = RowChoices & {
   given: Column[]
 }
 
-export type ExamsAndPlanned = { exams: readonly Exam[]; planned: readonly PlannedExam[] }
 export type Stamp = { newId: () => string; now: string }
 
 /** Changes only what the list gives, so that a note or a date typed in the app stays. */
@@ -45,7 +44,7 @@ function updated(exam: Exam, row: ExamDetails, given: Column[], now: string): Ex
 export type PlanObstacle = 'recorded' | 'planned' | 'noCredits' | 'planFull'
 
 /** Why a row that is not passed yet cannot go to the plan, by line. */
-function planObstacles(rows: NotPassedRow[], { exams, planned }: ExamsAndPlanned) {
+function planObstacles(rows: NotPassedRow[], { exams, planned }: ExamLists) {
   const obstacles = new Map<number, PlanObstacle>()
   if (rows.length === 0) return obstacles
   const [recordedNames, plannedNames] = [new Set(exams.map(examKey)), new Set(planned.map(examKey))]
@@ -60,7 +59,7 @@ function planObstacles(rows: NotPassedRow[], { exams, planned }: ExamsAndPlanned
 }
 
 /** The record and the plan after an import, and what it did. */
-export function importChange(request: ImportRequest, before: ExamsAndPlanned, { newId, now }: Stamp) {
+export function importChange(request: ImportRequest, before: ExamLists, { newId, now }: Stamp) {
   const { mode, rows, given, leftOut, decisions } = request
   const stillPlanned = [...before.planned]
   const plannedNames = new Set(stillPlanned.map(examKey))

@@ -1,7 +1,7 @@
 import { isCalendarDay } from '../calendarDay'
 import { COURSE_YEARS, EXAM_TYPES, type ExamDetails, RESULT_KINDS } from '../exam'
 import { blankDraft, type ExamDraft, settleDraft } from '../examDraft'
-import type { ExamList } from './applyAnswers'
+import type { ParsedList } from './applyAnswers'
 import type { Candidate } from './examRow'
 
 /** Enough of an over-long cell to be too long still, without megabytes in a text field. */
@@ -28,7 +28,7 @@ export function draftOfRow(row: Candidate): ExamDraft {
 }
 
 /** The list with the exams that the student typed, by line, in place of what those lines say. */
-export function withMends(list: ExamList, mends: ReadonlyMap<number, ExamDetails>): ExamList {
+export function withMends(list: ParsedList, mends: ReadonlyMap<number, ExamDetails>): ParsedList {
   if (mends.size === 0) return list
   const isIntact = ({ line }: { line: number }) => !mends.has(line)
   const mended = [...list.valid, ...list.invalid].flatMap(({ line, raw }) => {

@@ -1,5 +1,5 @@
 import type { Answers } from './answers'
-import { applyAnswers, type ExamList, type ListContext } from './applyAnswers'
+import { applyAnswers, type ParsedList, type ListContext } from './applyAnswers'
 import { guessColumns } from './guessColumns'
 import { readTable } from './readTable'
 
@@ -11,7 +11,7 @@ export async function readList(
   answers: Answers,
   context: ListContext,
   onProgress?: (progress: Progress) => Promise<void>
-): Promise<ExamList> {
+): Promise<ParsedList> {
   const table = readTable(text, answers.quotes)
   const batches = applyAnswers(table, guessColumns(table, answers.columns), answers, context)
   let batch = batches.next()

@@ -1,5 +1,6 @@
-import type { Schema } from 'yup'
+import type { ObjectSchema, Schema } from 'yup'
 import { type BackupLog, backupLogSchema, EMPTY_BACKUP_LOG } from '@/domain/backupLog'
+import { batchValidator } from '@/domain/batchValidator'
 import type { Exam } from '@/domain/exam'
 import { storedExamSchema } from '@/domain/examSchema'
 import { EMPTY_PLAN, type Plan, STANDARD_RULES } from '@/domain/plan'
@@ -21,11 +22,12 @@ export type StoredFormat<Value> = { key: string; empty: Value; load(json: unknow
 const migrated = (json: unknown, migrate: (stored: Record<string, unknown>) => unknown) =>
   isObject(json) ? migrate(json) : null
 
-function soundItems<Item extends { id: string }>(json: unknown, schema: Schema<Item>): Salvage<Item[]> {
+function soundItems<Item extends { id: string }>(json: unknown, schema: ObjectSchema<Item>): Salvage<Item[]> {
   if (!Array.isArray(json)) return { value: [], damaged: true }
+  const validateItem = batchValidator(schema)
   const items = new Map<string, Item>()
   for (const entry of json) {
-    const item = isObject(entry) && validate(schema, entry).value
+    const item = isObject(entry) && validateItem(entry).value
     // A repeated id counts as damage, since an id must lead to one exam.
     if (item && !items.has(item.id)) items.set(item.id, item)
   }

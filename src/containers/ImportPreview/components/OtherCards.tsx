@@ -2,7 +2,7 @@ import { memo } from 'react'
 import { StyleSheet } from 'react-native'
 import { AppText } from '@/components/basics/AppText'
 import { Tappable } from '@/components/basics/Tappable'
-import type { ExamList } from '@/domain/csv/applyAnswers'
+import type { ParsedList } from '@/domain/csv/applyAnswers'
 import type { InvalidRow } from '@/domain/csv/examRow'
 import type { PlanObstacle } from '@/domain/csv/importChange'
 import type { NotPassedRow } from '@/domain/csv/sortRows'
@@ -12,7 +12,7 @@ import { colors, radii, space } from '@/theme'
 import type { RowActions } from '../hooks/useRowChoices'
 import { RowCard } from './RowCard'
 
-type InvalidProps = { row: InvalidRow; list: ExamList; onEdit: (row: InvalidRow) => void }
+type InvalidProps = { row: InvalidRow; list: ParsedList; onEdit: (row: InvalidRow) => void }
 
 export const InvalidCard = memo(function InvalidCard({ row, list, onEdit }: InvalidProps) {
   const { t } = useTranslation()

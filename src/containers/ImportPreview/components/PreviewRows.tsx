@@ -4,7 +4,7 @@ import { AppText } from '@/components/basics/AppText'
 import { SectionTitle } from '@/components/basics/SectionTitle'
 import { Toggle } from '@/components/form/Toggle'
 import { useRowHeights } from '@/components/lists/useRowHeights'
-import type { ExamList } from '@/domain/csv/applyAnswers'
+import type { ParsedList } from '@/domain/csv/applyAnswers'
 import type { ComparedRow } from '@/domain/csv/compareRows'
 import type { InvalidRow, ValidRow } from '@/domain/csv/examRow'
 import type { ImportOutcome, RowChoices } from '@/domain/csv/importChange'
@@ -19,7 +19,7 @@ import { ValidCard } from './ValidCard'
 type Row = ComparedRow | InvalidRow | NotPassedRow
 
 type Props = {
-  list: ExamList
+  list: ParsedList
   rows: ComparedRow[]
   choices: RowChoices
   outcome: ImportOutcome
@@ -32,7 +32,7 @@ type Props = {
 const lineOf = (row: Row) => String(row.line)
 
 /** What needs the student comes first, so that it is not lost under a long list. */
-function groupsOf({ invalid, notPassed, missing }: ExamList, rows: ComparedRow[]) {
+function groupsOf({ invalid, notPassed, missing }: ParsedList, rows: ComparedRow[]) {
   const lacksColumn = ({ errors }: InvalidRow) =>
     errors.some((error) => missing.some((column) => column === error.column))
   const withStatus = (wanted: ComparedRow['status']) => rows.filter(({ status }) => status === wanted)

@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react'
 import { showToast } from '@/components/overlays/Toasts'
-import type { ExamList } from '@/domain/csv/applyAnswers'
+import type { ParsedList } from '@/domain/csv/applyAnswers'
 import { compareRows } from '@/domain/csv/compareRows'
 import {
   importChange,
@@ -22,7 +22,7 @@ function doneText(outcome: ImportOutcome) {
 }
 
 /** Compares a list with the record, foresees what importing it would do, and imports it. */
-export function useImport(list: ExamList, choices: RowChoices) {
+export function useImport(list: ParsedList, choices: RowChoices) {
   const live = { exams: useRecord((state) => state.exams), plan: useRecord((state) => state.plan) }
   // From the tap on, the preview keeps describing the record that it was offered for.
   const [frozen, setFrozen] = useState<typeof live>()

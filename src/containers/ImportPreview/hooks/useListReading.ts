@@ -1,10 +1,10 @@
 import { useEffect, useState } from 'react'
 import type { Answers } from '@/domain/csv/answers'
-import type { ExamList } from '@/domain/csv/applyAnswers'
+import type { ParsedList } from '@/domain/csv/applyAnswers'
 import { type Progress, readList } from '@/domain/csv/readList'
 import { useRecord } from '@/store/record'
 
-type Reading = { answers: Answers; list?: ExamList; error?: unknown }
+type Reading = { answers: Answers; list?: ParsedList; error?: unknown }
 
 /** Reads the list again after each answer. Meanwhile the last reading stays, with `isStale` set. */
 export function useListReading(text: string, answers: Answers) {

@@ -9,7 +9,7 @@ import { pickFileToImport } from '../../shared/fileTransfer'
 
 type Props = { error: unknown; isPasted?: boolean; onPaste: () => void; onBack: () => void }
 
-export function Refusal({ error, isPasted, onPaste, onBack }: Props) {
+export function ImportErrorMessage({ error, isPasted, onPaste, onBack }: Props) {
   const { t } = useTranslation()
   return (
     <ScrollView contentContainerStyle={surfaces.content}>

@@ -1,0 +1,39 @@
+import type { AnyObject, ObjectSchema, Schema } from 'yup'
+import { type ErrorCode, errorsIn, type FieldErrors, type InputContext, STRICT, type Validated } from './validation'
+
+/** A field's error or null, by its value, under one map for each field that it depends on. */
+type Verdicts = Map<unknown, unknown>
+
+/** `validate` for thousands of exams. Most of their values repeat, so yup is asked about each one only once. */
+export function batchValidator<Value extends AnyObject>(schema: ObjectSchema<Value>, context?: InputContext) {
+  const options = { ...STRICT, context }
+  const fields = Object.entries(schema.fields).map(([field, rules]) => ({
+    field,
+    dependencies: (rules as Schema).deps,
+    known: new Map() as Verdicts
+  }))
+
+  function errorOf(field: string, candidate: AnyObject) {
+    try {
+      schema.validateSyncAt(field, candidate, options)
+      return null
+    } catch (error) {
+      return errorsIn<AnyObject>(error)[field]
+    }
+  }
+
+  return (candidate: AnyObject): Validated<Value> => {
+    let errors: FieldErrors<Value> | undefined
+    for (const { field, dependencies, known } of fields) {
+      let verdicts = known
+      for (const dependency of dependencies) {
+        if (!verdicts.has(candidate[dependency])) verdicts.set(candidate[dependency], new Map())
+        verdicts = verdicts.get(candidate[dependency]) as Verdicts
+      }
+      let code = verdicts.get(candidate[field])
+      if (code === undefined) verdicts.set(candidate[field], (code = errorOf(field, candidate)))
+      if (code) errors = { ...errors, [field]: code as ErrorCode } as FieldErrors<Value>
+    }
+    return errors ? { errors } : { value: candidate as Value }
+  }
+}
