@@ -7,6 +7,8 @@ export function layoutFaults() {
     document.querySelector('[data-testid=row-delete]') && element.closest('[data-testid=exam-row]')
 
   function isCut(box, element) {
+    // What is limited to a number of lines ends in an ellipsis.
+    if (getComputedStyle(element).webkitLineClamp !== 'none') return false
     let scrolls = false
     for (let parent = element; parent; parent = parent.parentElement) {
       const { overflowX, overflowY } = getComputedStyle(parent)
@@ -16,7 +18,7 @@ export function layoutFaults() {
       if (!scrolls && overflowY !== 'visible' && (box.top < frame.top - 1 || box.bottom > frame.bottom + 1))
         return true
     }
-    const own = element.closest('div').getBoundingClientRect()
+    const own = element.closest('span:not(span span), h1, div').getBoundingClientRect()
     return box.right > own.right + 1
   }
 

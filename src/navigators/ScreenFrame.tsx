@@ -10,9 +10,7 @@ export function ScreenFrame({ children, onBack }: { children: ReactNode; onBack?
   const navigation = useNavigation()
   const focused = useIsFocused()
   const [sight] = useState(() => new Sight(navigation.isFocused))
-  useLayoutEffect(() => {
-    if (focused) sight.catchUp()
-  }, [focused, sight])
+  useLayoutEffect(() => sight.setShown(focused), [focused, sight])
 
   return (
     <View aria-hidden={!focused} collapsable={false} style={[surfaces.fill, !focused && styles.hidden]}>

@@ -5,10 +5,16 @@ import type { StoreApi } from 'zustand'
 export class Sight {
   readonly listeners = new Set<() => void>()
 
-  constructor(readonly isInSight: () => boolean) {}
+  private shown = false
 
-  catchUp() {
-    for (const listener of this.listeners) listener()
+  /** `isNext` knows of a navigation before the render that makes it, which saves a second render, but not of every one. */
+  constructor(private readonly isNext: () => boolean) {}
+
+  isInSight = () => this.shown || this.isNext()
+
+  setShown(shown: boolean) {
+    this.shown = shown
+    if (shown) for (const listener of this.listeners) listener()
   }
 }
 

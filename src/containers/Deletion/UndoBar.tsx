@@ -3,12 +3,11 @@ import { StyleSheet, View } from 'react-native'
 import { Tappable } from '@/components/basics/Tappable'
 import { AppText } from '@/components/basics/AppText'
 import { Announcement } from '@/components/feedback/Announcement'
-import { surfaces } from '@/components/layout/surfaces'
 import { showToast } from '@/components/overlays/Toasts'
 import { useTranslation } from '@/hooks/useTranslation'
 import { record, useRecord } from '@/store/record'
 import type { UndoStep } from '@/store/undo'
-import { colors, space } from '@/theme'
+import { colors, space, useTextWidth } from '@/theme'
 import { withErrorToast } from '../shared/withErrorToast'
 import { UndoTimer } from './UndoTimer'
 
@@ -22,6 +21,7 @@ function Offer({ steps }: { steps: readonly UndoStep[] }) {
   const { t } = useTranslation()
   // Each try starts the time again, so that one that fails can be repeated.
   const [tries, setTries] = useState(0)
+  const flexBasis = useTextWidth(130)
   const step = steps.at(-1)!
   const name = step.subject.kind === 'deletion' ? step.subject.name : undefined
   const text = (part: 'title' | 'action' | 'done') => t(`undo.${step.subject.kind}.${part}`, { name })
@@ -35,7 +35,7 @@ function Offer({ steps }: { steps: readonly UndoStep[] }) {
   return (
     <View testID="undo-bar" style={styles.bar}>
       <UndoTimer key={tries} steps={steps} />
-      <View style={surfaces.fill}>
+      <View style={[styles.text, { flexBasis }]}>
         <Announcement color="onPrimary" numberOfLines={2}>
           {text('title')}
         </Announcement>
@@ -63,10 +63,13 @@ function Offer({ steps }: { steps: readonly UndoStep[] }) {
 const styles = StyleSheet.create({
   bar: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
+    justifyContent: 'flex-end',
     paddingLeft: space.gutter,
     paddingVertical: 2,
     backgroundColor: colors.text
   },
+  text: { flexGrow: 1, flexShrink: 1 },
   undo: { justifyContent: 'center', paddingHorizontal: space.gutter }
 })
