@@ -105,3 +105,8 @@ test.describe('on a German device', () => {
     await expect(page.getByRole('button', { name: 'Weighted mean: 27.60' })).toBeVisible()
   })
 })
+
+test('a long name leaves the "+" in sight', async ({ student }) => {
+  await student.start({ exams: threeExams(), profile: { firstName: 'a'.repeat(100) } })
+  await expect(student.id('home-add-exam')).toBeInViewport({ ratio: 1 })
+})

@@ -49,8 +49,9 @@ test('a toast goes with the next action', async ({ student, page }) => {
   await student.deleteRow(student.row('Fisica I'))
   await student.tap('undo-delete')
   await student.expectToast('Restored')
-  await student.deleteRow(student.row('Analisi I'))
+  await student.longPress(student.row('Analisi I'))
   await expectGone()
+  await student.tap('confirm-accept')
 
   await student.tap('add-exam')
   await student.fill(CHIMICA)

@@ -41,7 +41,7 @@ export const draftOf = (exam: ExamDetails): ExamDraft => ({
 const spellsLode = (grade: string) => /^30 ?(?:e |con )?l(?:ode)?$/i.test(grade.trim())
 
 /** A typed grade, which may be `30L`. */
-export const readGrade = (grade: string) => (spellsLode(grade) ? GRADE_RANGE.max : readWholeNumber(grade))
+const readGrade = (grade: string) => (spellsLode(grade) ? GRADE_RANGE.max : readWholeNumber(grade))
 
 export const readDraft = (draft: ExamDraft) => ({
   ...draft,
@@ -56,10 +56,7 @@ export const readDraft = (draft: ExamDraft) => ({
 export const allowsLode = (draft: Pick<ExamDraft, 'grade'>) => readGrade(draft.grade) === GRADE_RANGE.max
 
 /** Keeps a typed `30L` and the lode switch in step, and clears lode on leaving 30. */
-export function settleLode<Draft extends Pick<ExamDraft, 'grade' | 'lode'>>(
-  draft: Draft,
-  before: Draft
-): Draft {
+function settleLode(draft: ExamDraft, before: ExamDraft): ExamDraft {
   if (!allowsLode(draft)) return { ...draft, lode: false }
   if (draft.grade === before.grade)
     return spellsLode(draft.grade) && !draft.lode ? { ...draft, grade: String(GRADE_RANGE.max) } : draft

@@ -57,7 +57,7 @@ export const weightedMeanOf = (sums: Sums) => ratio(sums.weightedSum, sums.avera
 export const weightedBaseOf = (sums: Sums) =>
   ratio(sums.weightedSum * DEGREE_SCALE, sums.averagedCredits * GRADE_RANGE.max)
 
-export const statsFrom = (sums: Sums): Stats => ({
+const statsFrom = (sums: Sums): Stats => ({
   takenCount: sums.takenCount,
   inAverageCount: sums.inAverageCount,
   arithmeticMean: ratio(sums.gradeSum, sums.inAverageCount),

@@ -35,7 +35,6 @@ export function useDraftForm<Draft extends object, Value>({
   const errors = formik.errors as FieldErrors<Draft>
 
   const change = useStableCallback((changes: Partial<Draft>) => {
-    clearToast()
     const changed = { ...draft, ...changes }
     // A new error waits for the field's blur, so only those that are known need another look.
     void formik.setValues(settle?.(changed, draft) ?? changed, Object.keys(errors).length > 0)
@@ -97,5 +96,3 @@ export function useDraftForm<Draft extends object, Value>({
     })
   }
 }
-
-export type DraftForm<Draft extends object, Value> = ReturnType<typeof useDraftForm<Draft, Value>>

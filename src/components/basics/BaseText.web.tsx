@@ -12,6 +12,7 @@ const styles = StyleSheet.create({
   text: {
     position: 'relative',
     boxSizing: 'border-box',
+    minWidth: 0,
     margin: 0,
     fontFamily: systemFontFamily,
     textAlign: 'start',

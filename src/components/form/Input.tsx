@@ -1,17 +1,22 @@
 import { type Ref, useState } from 'react'
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native'
+import { clearToast } from '@/hooks/useToast'
 import { colors, fonts, radii, sizes, space } from '@/theme'
 
 export type InputProps = TextInputProps & { ref?: Ref<TextInput>; invalid?: boolean }
 
 /** The app's filled text input. */
-export function Input({ invalid, style, onFocus, onBlur, ...input }: InputProps) {
+export function Input({ invalid, style, onFocus, onBlur, onChangeText, ...input }: InputProps) {
   const [focused, setFocused] = useState(false)
   return (
     <TextInput
       autoComplete="off"
       placeholderTextColor={colors.textSecondary}
       {...input}
+      onChangeText={(text) => {
+ clearToast()
+ onChangeText?.(text)
+}}
       onFocus={(event) => {
         setFocused(true)
         onFocus?.(event)

@@ -1,5 +1,6 @@
 import { useEffectEvent, useLayoutEffect } from 'react'
 import { create } from 'zustand'
+import { clearToast } from '@/hooks/useToast'
 import { onBack } from '@/services/backButton'
 import { holdKeyboardFocus } from '@/services/keyboardFocus'
 
@@ -15,6 +16,7 @@ export function useOverlay(onDismiss: () => void) {
   useLayoutEffect(() => {
     const releaseFocus = holdKeyboardFocus(() => dismiss())
     const releaseBack = onBack(() => dismiss())
+    clearToast()
     countOverlay(1)
     return () => {
       countOverlay(-1)

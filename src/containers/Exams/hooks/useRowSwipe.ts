@@ -68,6 +68,8 @@ function createSwipe(reach: number, onOpen: (id: string | null) => void) {
     .onEnd(({ velocityX }, finished) =>
       scheduleOnRN(end, finished && touchedId.get() !== null && shift.get() + velocityX * FLICK < -reach / 2)
     )
+    // The next touch is noted on the JavaScript thread, which may be late. It must not find this row.
+    .onFinalize(() => touchedId.set(null))
 
   return {
     gesture,

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native'
 import { AppText } from '@/components/basics/AppText'
+import { InfoDialog } from '@/components/overlays/InfoDialog'
 import { useTranslation } from '@/hooks/useTranslation'
 import { colors, radii, space } from '@/theme'
-import { WorkingDialog } from '../../shared/WorkingDialog'
 import { type FigureName, figureOf } from '../figures'
 import { useForecast } from '../hooks/useForecast'
 import { workingOf } from '../workingSteps'
@@ -16,7 +16,7 @@ export function FigureDetails({ name, onClose }: { name: FigureName; onClose: ()
   const working = figure.mark && workingOf(figure, figure.mark, plan, nameOf)
 
   return (
-    <WorkingDialog title={working ? `${figure.label}: ${figure.text}` : figure.label} onClose={onClose}>
+    <InfoDialog title={working ? `${figure.label}: ${figure.text}` : figure.label} onClose={onClose}>
       <AppText color="textSecondary">{working?.intro ?? t('working.noGrades')}</AppText>
       {working && (
         <View testID="working" style={styles.steps}>
@@ -37,7 +37,7 @@ export function FigureDetails({ name, onClose }: { name: FigureName; onClose: ()
           {working.note}
         </AppText>
       )}
-    </WorkingDialog>
+    </InfoDialog>
   )
 }
 

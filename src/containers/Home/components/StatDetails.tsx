@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native'
 import { AppText } from '@/components/basics/AppText'
+import { InfoDialog } from '@/components/overlays/InfoDialog'
 import type { Exam } from '@/domain/exam'
 import type { Stats } from '@/domain/statistics'
 import { useTranslation } from '@/hooks/useTranslation'
 import { isCount } from '@/languages/figures'
 import { colors, radii, space } from '@/theme'
-import { WorkingDialog } from '../../shared/WorkingDialog'
 import { workingGroups, workingText } from '../workingText'
 import { ExamGroup } from './ExamGroup'
 
@@ -15,7 +15,7 @@ type Props = { field: keyof Stats; exams: readonly Exam[]; onClose: () => void }
 export function StatDetails({ field, exams, onClose }: Props) {
   const { t } = useTranslation()
   return (
-    <WorkingDialog title={t(`stats.${field}`)} onClose={onClose}>
+    <InfoDialog title={t(`stats.${field}`)} onClose={onClose}>
       <AppText color="textSecondary">{t(`working.rule.${field}`)}</AppText>
       <View style={styles.sum}>
         <AppText testID="working" font="pageTitle" color="primary" centred>
@@ -30,7 +30,7 @@ export function StatDetails({ field, exams, onClose }: Props) {
       {workingGroups(field, exams).map((group) => (
         <ExamGroup key={group.title} {...group} />
       ))}
-    </WorkingDialog>
+    </InfoDialog>
   )
 }
 

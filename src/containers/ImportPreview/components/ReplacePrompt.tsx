@@ -1,10 +1,10 @@
 import { AppText } from '@/components/basics/AppText'
 import { Confirmation } from '@/components/overlays/Confirmation'
+import { InfoDialog } from '@/components/overlays/InfoDialog'
 import type { Exam } from '@/domain/exam'
 import type { Plan } from '@/domain/plan'
 import { useTranslation } from '@/hooks/useTranslation'
 import { BackupButtons } from '../../Backup/BackupButtons'
-import { WorkingDialog } from '../../shared/WorkingDialog'
 import type { Foreseen } from '../hooks/useImport'
 import { ImportEffect, LimitNotice } from './ImportEffect'
 
@@ -23,9 +23,9 @@ export function ReplacePrompt({ recorded, plan, outcome, invalidCount, onAccept,
 
   if (outcome.limit) {
     return (
-      <WorkingDialog title={t('import.replace')} onClose={onCancel}>
+      <InfoDialog title={t('import.replace')} onClose={onCancel}>
         <LimitNotice outcome={outcome} />
-      </WorkingDialog>
+      </InfoDialog>
     )
   }
 

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react'
-import { Button } from '@/components/basics/Button'
-import { surfaces } from '@/components/layout/surfaces'
-import { Dialog, DialogBody } from '@/components/overlays/Dialog'
 import { useTranslation } from '@/hooks/useTranslation'
+import { Button } from '../basics/Button'
+import { surfaces } from '../layout/surfaces'
+import { Dialog, DialogBody } from './Dialog'
 
 type Props = { title: string; onClose: () => void; children: ReactNode }
 
-/** Holds the explanation of a figure. */
-export function WorkingDialog({ title, onClose, children }: Props) {
+/** A dialog that only tells, such as the explanation of a figure. */
+export function InfoDialog({ title, onClose, children }: Props) {
   const { t } = useTranslation()
   const close = (
     <Button
