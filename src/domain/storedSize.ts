@@ -2,7 +2,11 @@ import { MAX_STORED_BYTES } from './limits'
 
 const MOST_BYTES_PER_CHARACTER = 3
 
-const byteCount = (text: string) => new TextEncoder().encode(text).length
+/** Most of a record is ASCII, one byte to a character, so only the rest is encoded. */
+function byteCount(text: string) {
+  const rest = text.replace(/[ -~]+/g, '')
+  return text.length - rest.length + new TextEncoder().encode(rest).length
+}
 
 /** Whether a stored value's text would grow beyond what a phone can read back. */
 export function growsPastLimit(before: string, after: string) {

@@ -13,16 +13,18 @@ import { useLeaveGuard } from '@/hooks/useLeaveGuard'
 import { useTranslation } from '@/hooks/useTranslation'
 import { pickPastedText } from '@/store/pickedFile'
 import { useTextScale } from '@/theme'
+import { usePastedText } from './usePastedText'
 
 export function PasteList({ onContinue }: { onContinue: () => void }) {
   const { t } = useTranslation()
-  const [text, setText] = useState('')
+  const focused = useIsFocused()
+  const { text, setText, isLong, shown } = usePastedText(focused)
   const [hasTried, setTried] = useState(false)
   const leastHeight = 120 * useTextScale()
   const isEmpty = isBlank(text)
   const showsError = hasTried && isEmpty
   // The page stays under the preview, and closes with it once the list is imported.
-  const guard = useLeaveGuard(useIsFocused() && !isEmpty)
+  const guard = useLeaveGuard(focused && !isEmpty)
 
   function proceed() {
     setTried(isEmpty)
@@ -50,10 +52,12 @@ export function PasteList({ onContinue }: { onContinue: () => void }) {
           autoCapitalize="none"
           autoCorrect={false}
           spellCheck={false}
-          value={text}
+          value={shown}
+ readOnly={isLong}
           onChangeText={setText}
           style={[styles.text, { height: leastHeight }]}
         />
+{isLong && (<><AppText font="meta" color="textSecondary">{t('paste.long')}</AppText><Button testID="paste-clear" look="tinted" label={t('paste.clear')} onPress={() => setText('')} /></>)}
       </ScrollView>
       <ActionBar>
         <Button

@@ -1,5 +1,7 @@
 export const importing = {
   paste: {
+    long: 'The list is long, so only its start is shown. All of it will be read.',
+    clear: 'Clear the list',
     title: 'Paste a list',
     help: 'Open your exams on the university’s portal, or your own spreadsheet. Select the whole table with its titles, copy it, and paste it here.',
     label: 'Your list of exams',

@@ -2,6 +2,8 @@ import type { importing as english } from '../en/importing'
 
 export const importing: typeof english = {
   paste: {
+    long: 'L’elenco è lungo, quindi ne vedi solo l’inizio. Verrà letto tutto.',
+    clear: 'Svuota l’elenco',
     title: 'Incolla un elenco',
     help: 'Apri il libretto sul portale dell’università, o il tuo foglio di calcolo. Seleziona tutta la tabella con i titoli, copiala e incollala qui.',
     label: 'Il tuo elenco di esami',
