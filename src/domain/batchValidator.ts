@@ -1,5 +1,12 @@
 import type { AnyObject, ObjectSchema, Schema } from 'yup'
-import { type ErrorCode, errorsIn, type FieldErrors, type InputContext, STRICT, type Validated } from './validation'
+import {
+  type ErrorCode,
+  errorsIn,
+  type FieldErrors,
+  type InputContext,
+  STRICT,
+  type Validated
+} from './validation'
 
 /** A field's error or null, by its value, under one map for each field that it depends on. */
 type Verdicts = Map<unknown, unknown>

@@ -65,7 +65,11 @@ export function errorsIn<Value>(thrown: unknown) {
   return errors
 }
 
-export function validate<Value>(schema: Schema<Value>, candidate: unknown, context?: InputContext): Validated<Value> {
+export function validate<Value>(
+  schema: Schema<Value>,
+  candidate: unknown,
+  context?: InputContext
+): Validated<Value> {
   try {
     return { value: schema.validateSync(candidate, { ...STRICT, context }) }
   } catch (error) {

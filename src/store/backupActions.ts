@@ -3,9 +3,15 @@ import type { Backup } from '@/services/storage/backupFile'
 import { checkLimits, type RecordAccess, timestamp } from './recordAccess'
 import { type RecordQueue, withoutPassed } from './recordQueue'
 
-const logOf = ({ createdAt, exams }: Backup) => ({ lastBackupAt: createdAt, quietSince: quietFrom(exams, createdAt) })
+const logOf = ({ createdAt, exams }: Backup) => ({
+  lastBackupAt: createdAt,
+  quietSince: quietFrom(exams, createdAt)
+})
 
-export const backupActions = ({ useStore, queued, confirm }: RecordQueue, { latest, readEverything, save }: RecordAccess) => ({
+export const backupActions = (
+  { useStore, queued, confirm }: RecordQueue,
+  { latest, readEverything, save }: RecordAccess
+) => ({
   /** Fails if anything cannot be read, so that a backup is never silently incomplete. */
   makeBackup: queued(async (): Promise<Backup> => {
     const [exams, profile, plan] = await Promise.all(readEverything())

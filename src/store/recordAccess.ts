@@ -11,7 +11,8 @@ export const timestamp = () => new Date().toISOString()
 /** A list that is over its limit already may still shrink. */
 export function checkLimits(before: Partial<ExamLists>, { exams = [], planned = [] }: Partial<ExamLists>) {
   if (exams.length > Math.max(MAX_EXAMS, before.exams?.length ?? 0)) throw new RecordError('tooManyExams')
-  if (planned.length > Math.max(MAX_PLANNED, before.planned?.length ?? 0)) throw new RecordError('tooManyPlanned')
+  if (planned.length > Math.max(MAX_PLANNED, before.planned?.length ?? 0))
+    throw new RecordError('tooManyPlanned')
 }
 
 /** The reads and writes that actions are made of. Each passes on to the screen what the storage has confirmed. */

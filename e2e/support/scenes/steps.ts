@@ -27,7 +27,8 @@ export const scene =
     for (const step of steps) await (typeof step === 'string' ? student.tap(step) : step(student))
   }
 
-export const shows = (testId) => (student) => expect(student.id(testId).filter({ visible: true }).first()).toBeVisible()
+export const shows = (testId) => (student) =>
+  expect(student.id(testId).filter({ visible: true }).first()).toBeVisible()
 export const fills = (values) => (student) => student.fill(values)
 export const imports = (name) => (student) => student.importFile(sampleFile(name))
 export const tapsLastButtonOf = (testId) => (student) =>

@@ -14,9 +14,9 @@ export function Input({ invalid, style, onFocus, onBlur, onChangeText, ...input 
       placeholderTextColor={colors.textSecondary}
       {...input}
       onChangeText={(text) => {
- clearToast()
- onChangeText?.(text)
-}}
+        clearToast()
+        onChangeText?.(text)
+      }}
       onFocus={(event) => {
         setFocused(true)
         onFocus?.(event)

@@ -53,11 +53,18 @@ export function PasteList({ onContinue }: { onContinue: () => void }) {
           autoCorrect={false}
           spellCheck={false}
           value={shown}
- readOnly={isLong}
+          readOnly={isLong}
           onChangeText={setText}
           style={[styles.text, { height: leastHeight }]}
         />
-{isLong && (<><AppText font="meta" color="textSecondary">{t('paste.long')}</AppText><Button testID="paste-clear" look="tinted" label={t('paste.clear')} onPress={() => setText('')} /></>)}
+        {isLong && (
+          <>
+            <AppText font="meta" color="textSecondary">
+              {t('paste.long')}
+            </AppText>
+            <Button testID="paste-clear" look="tinted" label={t('paste.clear')} onPress={() => setText('')} />
+          </>
+        )}
       </ScrollView>
       <ActionBar>
         <Button

@@ -7,7 +7,24 @@ import { examSchema } from '../examSchema'
 import { plannedExamSchema } from '../planSchema'
 import { inputContext, validate } from '../validation'
 
-const ODD_VALUES = [undefined, null, NaN, '', '\u200b', '30', 'grade', 'idoneita', '2999-01-01', 0, 7.5, 29, 30, true, false, {}]
+const ODD_VALUES = [
+  undefined,
+  null,
+  NaN,
+  '',
+  '\u200b',
+  '30',
+  'grade',
+  'idoneita',
+  '2999-01-01',
+  0,
+  7.5,
+  29,
+  30,
+  true,
+  false,
+  {}
+]
 
 const spoilt = (sound, fields) =>
   fc
