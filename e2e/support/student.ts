@@ -37,7 +37,8 @@ export class Student {
   }
 
   async restart() {
-    await this.page.goto(this.url)
+    // Just after a page has closed, the app's own step back in the history can cancel the load.
+    await expect(async () => expect(await this.page.goto(this.url)).not.toBeNull()).toPass()
     await expect(this.id('stat-takenCount')).toBeVisible()
   }
 
