@@ -6,7 +6,8 @@ const expectTab = (student, tab) => expect(student.id(`tab-${tab}`)).toHaveAttri
 /** Presses Back once the history has caught up with the screen, which is `depth` steps from Home. */
 async function back({ page }, depth) {
   await expect.poll(() => page.evaluate(() => history.state?.depth)).toBe(depth)
-  await page.evaluate(() => history.back())
+  // A moment later, since leaving the app would cut the call short.
+  await page.evaluate(() => void setTimeout(() => history.back()))
 }
 
 async function expectBackLeavesApp(student) {
