@@ -1,3 +1,7 @@
+import type { Exam } from './exam'
+import { MAX_PLANNED, type Plan } from './plan'
+import { storedBytes, storedText } from './storedSize'
+
 export const MAX_EXAMS = 5000
 
 /** Android accepts a stored value above about 2 MB and can then never read it back. */
@@ -9,3 +13,26 @@ export const MAX_FILE_BYTES = MAX_FILE_MEGABYTES * 1024 * 1024
 
 /** Room for the exams, the profile and the plan, each at its limit. */
 export const MAX_BACKUP_BYTES = 6 * 1024 * 1024
+
+const MOST_BYTES_PER_CHARACTER = 3
+
+export type Limit = 'tooManyExams' | 'tooManyPlanned' | 'tooManyBytes'
+
+type Values = { exams?: readonly Exam[]; plan?: Plan } & Record<string, object | undefined>
+
+function growsTooLarge(before: object | undefined, after: object) {
+  if (storedText(after).length * MOST_BYTES_PER_CHARACTER <= MAX_STORED_BYTES) return false
+  const bytes = storedBytes(after)
+  return bytes > MAX_STORED_BYTES && (!before || bytes > storedBytes(before))
+}
+
+/** The limit that changing stored values would pass, if any. What is over a limit already may still shrink. */
+export function passedLimit(before: Values, changes: Values): Limit | null {
+  const outgrows = (limit: number, was?: readonly unknown[], is: readonly unknown[] = []) =>
+    is.length > Math.max(limit, was?.length ?? 0)
+  if (outgrows(MAX_EXAMS, before.exams, changes.exams)) return 'tooManyExams'
+  if (outgrows(MAX_PLANNED, before.plan?.planned, changes.plan?.planned)) return 'tooManyPlanned'
+  return Object.entries(changes).some(([part, value]) => value && growsTooLarge(before[part], value))
+    ? 'tooManyBytes'
+    : null
+}

@@ -1,16 +1,11 @@
-import { MAX_STORED_BYTES } from './limits'
+import { memoize } from './memoize'
 
-const MOST_BYTES_PER_CHARACTER = 3
+/** A value as it is stored. Checking its size and writing it share one text. */
+export const storedText = memoize((value: object) => JSON.stringify(value))
 
 /** Most of a record is ASCII, one byte to a character, so only the rest is encoded. */
-function byteCount(text: string) {
+export function storedBytes(value: object) {
+  const text = storedText(value)
   const rest = text.replace(/[ -~]+/g, '')
   return text.length - rest.length + new TextEncoder().encode(rest).length
-}
-
-/** Whether a stored value's text would grow beyond what a phone can read back. */
-export function growsPastLimit(before: string, after: string) {
-  if (after.length * MOST_BYTES_PER_CHARACTER <= MAX_STORED_BYTES) return false
-  const bytes = byteCount(after)
-  return bytes > MAX_STORED_BYTES && bytes > byteCount(before)
 }

@@ -29,7 +29,7 @@ export const backupActions = (
 
   restoreBackup: queued(async (backup: Backup) => {
     const { exams, profile, plan } = backup
-    checkLimits({}, { exams, planned: plan.planned })
+    checkLimits({}, { exams, profile, plan })
     await Promise.all(readEverything())
     await save({ exams, profile, plan, backupLog: logOf(backup) })
     confirm({ undoSteps: [] })

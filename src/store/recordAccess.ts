@@ -1,6 +1,6 @@
 import type { Exam } from '@/domain/exam'
-import { MAX_EXAMS } from '@/domain/limits'
-import { type ExamLists, MAX_PLANNED } from '@/domain/plan'
+import { passedLimit } from '@/domain/limits'
+import type { ExamLists } from '@/domain/plan'
 import type { RecordValues } from '@/services/storage/formats'
 import { RecordError } from '@/services/storage/recordError'
 import type { RecordStorage } from '@/services/storage/recordStorage'
@@ -8,11 +8,9 @@ import { type RecordQueue, withoutPassed } from './recordQueue'
 
 export const timestamp = () => new Date().toISOString()
 
-/** A list that is over its limit already may still shrink. */
-export function checkLimits(before: Partial<ExamLists>, { exams = [], planned = [] }: Partial<ExamLists>) {
-  if (exams.length > Math.max(MAX_EXAMS, before.exams?.length ?? 0)) throw new RecordError('tooManyExams')
-  if (planned.length > Math.max(MAX_PLANNED, before.planned?.length ?? 0))
-    throw new RecordError('tooManyPlanned')
+export function checkLimits(before: Partial<RecordValues>, changes: Partial<RecordValues>) {
+  const limit = passedLimit(before, changes)
+  if (limit) throw new RecordError(limit)
 }
 
 /** The reads and writes that actions are made of. Each passes on to the screen what the storage has confirmed. */
@@ -49,7 +47,7 @@ export function recordAccess(storage: RecordStorage, { confirm }: RecordQueue) {
       const plan = withoutPassed(storedPlan, exams)
       const before = { exams, planned: plan.planned }
       const after = change(before)
-      checkLimits(before, after)
+      checkLimits({ exams, plan }, { exams: after.exams, plan: { ...plan, planned: after.planned } })
       await save({
         ...(after.exams !== exams && { exams: after.exams }),
         ...(after.planned !== storedPlan.planned && { plan: { ...plan, planned: after.planned } })

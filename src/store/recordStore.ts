@@ -116,7 +116,7 @@ export function createRecordStore(storage: RecordStorage, lock: Lock, newId: () 
     updatePlan: queued(async (change: (plan: Plan) => Plan) => {
       const before = withoutPassed(await latest.plan(), getState().exams)
       const plan = change(before)
-      checkLimits(before, plan)
+      checkLimits({ plan: before }, { plan })
       await save({ plan })
     }),
 

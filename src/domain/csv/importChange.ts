@@ -1,8 +1,6 @@
 import type { Exam, ExamDetails } from '../exam'
 import { type Column, EXAM_FIELDS } from '../examFields'
-import { MAX_EXAMS } from '../limits'
 import { type ExamLists, MAX_PLANNED } from '../plan'
-import { growsPastLimit } from '../storedSize'
 import { type ComparedRow, examKey } from './compareRows'
 import type { NotPassedRow } from './sortRows'
 
@@ -115,14 +113,3 @@ export function importChange(request: ImportRequest, before: ExamLists, { newId,
 }
 
 export type ImportOutcome = ReturnType<typeof importChange>
-
-/** The limit that the record would pass, if any. */
-export function passedLimit(
-  before: readonly Exam[],
-  after: readonly Exam[]
-): 'tooManyExams' | 'tooManyBytes' | null {
-  if (after.length > Math.max(MAX_EXAMS, before.length)) return 'tooManyExams'
-  return after !== before && growsPastLimit(JSON.stringify(before), JSON.stringify(after))
-    ? 'tooManyBytes'
-    : null
-}

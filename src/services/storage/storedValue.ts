@@ -1,8 +1,7 @@
-import { growsPastLimit } from '@/domain/storedSize'
+import { storedText } from '@/domain/storedSize'
 import type { Salvage, StoredFormat } from './formats'
 import type { JournaledStore } from './journaledStore'
 import type { StoredText } from './keyValueStore'
-import { RecordError } from './recordError'
 import { revisionKey, type SecondCopy, type Version } from './secondCopy'
 import { setAsideCopies } from './setAsideCopies'
 
@@ -59,8 +58,7 @@ export function storedValue<Value>(store: JournaledStore, copy: SecondCopy, form
   /** Prepares to replace the value that `get` last gave. */
   async function prepare(value: Value, { discardDamaged = false }: SaveOptions = {}): Promise<PendingWrite> {
     const before = known ?? (await read())
-    const text = JSON.stringify(value)
-    if (growsPastLimit(before.current.text ?? '', text)) throw new RecordError('tooManyBytes')
+    const text = storedText(value as object)
     if (!discardDamaged) for (const damaged of damagedTextsOf(before)) await setAside.add(damaged)
     // By the clock, so that it also outranks a copy that could not be read.
     const revision = Math.max(before.revision + 1, Date.now())

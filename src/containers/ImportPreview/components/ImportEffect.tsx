@@ -39,7 +39,7 @@ export function LimitNotice({ outcome: { limit, exams } }: { outcome: Foreseen }
   return (
     <Panel testID="import-limit" tone="errorPanel">
       <Announcement font="control" color="error">
-        {t(`import.limit.${limit}`, {
+        {t(limit === 'tooManyBytes' ? 'import.limit.tooManyBytes' : 'import.limit.tooManyExams', {
           exams: largeNumberText(MAX_EXAMS),
           bytes: largeNumberText(MAX_STORED_BYTES),
           total: largeNumberText(exams.length)

@@ -2,13 +2,8 @@ import { useMemo, useState } from 'react'
 import { showToast } from '@/components/overlays/Toasts'
 import type { ParsedList } from '@/domain/csv/applyAnswers'
 import { compareRows } from '@/domain/csv/compareRows'
-import {
-  importChange,
-  type ImportMode,
-  type ImportOutcome,
-  passedLimit,
-  type RowChoices
-} from '@/domain/csv/importChange'
+import { importChange, type ImportMode, type ImportOutcome, type RowChoices } from '@/domain/csv/importChange'
+import { passedLimit } from '@/domain/limits'
 import { leadingMeanText } from '@/languages/figures'
 import { i18n } from '@/languages/i18n'
 import { newExamId, record, useRecord } from '@/store/record'
@@ -39,7 +34,7 @@ export function useImport(list: ParsedList, choices: RowChoices) {
         { exams, planned: plan.planned },
         { newId: () => id, now }
       )
-      return { ...outcome, limit: passedLimit(exams, outcome.exams) }
+      return { ...outcome, limit: passedLimit({ exams }, { exams: outcome.exams }) }
     }
   }, [choices, rows, notPassed, given, exams, plan])
 
