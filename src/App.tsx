@@ -24,7 +24,7 @@ export function prepareApp() {
   void preventAutoHideAsync()
   applyLanguage(deviceLanguage())
   // Another browser tab has written to the record.
-  onWindowEvent('storage', () => record.load())
+  onWindowEvent('storage', () => record.refresh())
   return loading
 }
 

@@ -19,12 +19,21 @@ export const backupLogSchema: ObjectSchema<BackupLog> = object({
 const CHANGES_THAT_REMIND = 5
 const WAIT_MS = 90 * 24 * 60 * 60 * 1000
 
-/** The moment after which a change to these exams is news. It is later than `now` if the clock has moved back. */
-export const quietFrom = (exams: readonly Exam[], now: string) =>
-  exams.reduce((latest, { updatedAt }) => (updatedAt > latest ? updatedAt : latest), now)
+/** No time in it is ahead of the clock, whichever device made the backup. */
+export function logOfBackup(
+  { createdAt, exams }: { createdAt: string; exams: readonly Exam[] },
+  now: string
+): BackupLog {
+  const untilNow = (time: string) => (Date.parse(time) < Date.parse(now) ? time : now)
+  const newest = exams.reduce((latest, { updatedAt }) => (updatedAt > latest ? updatedAt : latest), createdAt)
+  return { lastBackupAt: untilNow(createdAt), quietSince: untilNow(newest) }
+}
 
-export function isBackupDue(exams: readonly Exam[], { quietSince }: BackupLog, now: Date) {
-  const changed = exams.filter(({ updatedAt }) => quietSince === null || updatedAt > quietSince)
+/** A time ahead of the clock says nothing about what came first, so it is passed over. */
+export function isBackupDue(exams: readonly Exam[], log: BackupLog, date: Date) {
+  const now = date.toISOString()
+  const since = log.quietSince !== null && log.quietSince <= now ? log.quietSince : null
+  const changed = exams.filter(({ updatedAt }) => updatedAt > (since ?? '') && updatedAt <= now)
   if (changed.length >= CHANGES_THAT_REMIND) return true
-  return changed.some(({ createdAt }) => now.getTime() - Date.parse(quietSince ?? createdAt) >= WAIT_MS)
+  return changed.some(({ createdAt }) => date.getTime() - Date.parse(since ?? createdAt) >= WAIT_MS)
 }

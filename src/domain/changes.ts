@@ -1,19 +1,22 @@
 import type { Exam, ExamDetails, ExamScore } from './exam'
 
-/** Saving only what was edited leaves alone what another browser tab changed meanwhile. */
-export function changedFields<Value extends object>(before: Value, after: Value): Partial<Value> {
+/**
+ * Saving only what was edited leaves alone what another browser tab changed meanwhile.
+ * The fields in `together` are only valid as a whole, so one takes the others with it.
+ */
+export function changedFields<Value extends object>(
+  before: Value,
+  after: Value,
+  together: (keyof Value)[] = []
+): Partial<Value> {
   const changes: Partial<Value> = {}
   for (const field in after) if (after[field] !== before[field]) changes[field] = after[field]
+  if (together.some((field) => field in changes)) for (const field of together) changes[field] = after[field]
   return changes
 }
 
-/** The parts of a result are only valid together, so they change together. */
-export function examChanges(before: ExamDetails, after: ExamDetails): Partial<ExamDetails> {
-  const changes = changedFields(before, after)
-  const { resultKind, grade, lode, inAverage } = after
-  const result = { resultKind, grade, lode, inAverage }
-  return Object.keys(result).some((field) => field in changes) ? { ...changes, ...result } : changes
-}
+export const examChanges = (before: ExamDetails, after: ExamDetails) =>
+  changedFields(before, after, ['resultKind', 'grade', 'lode', 'inAverage'])
 
 /** The record as it would be with the exam of this id added or changed or, for null, deleted. */
 export function recordWith(

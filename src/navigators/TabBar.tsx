@@ -1,4 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs'
+import { CommonActions } from '@react-navigation/native'
 import { memo } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Icon } from '@/components/basics/Icon'
@@ -14,9 +15,12 @@ import type { TabRoutes } from './routes'
 const ICONS = { Home: 'home', Exams: 'book', Charts: 'stats-chart', Profile: 'person' } as const
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  const source = state.routes.find(({ name }) => name === 'Exams')!.key
+  const reveal = (revealId: string) =>
+    navigation.dispatch({ ...CommonActions.setParams({ revealId }), source })
   return (
     <View role="navigation">
-      <UndoBar />
+      <UndoBar onExamRestored={reveal} />
       <View role="tablist" style={[styles.strip, { paddingBottom: insets.bottom }]}>
         {state.routes.map(({ key, name }, index) => (
           <Tab

@@ -1,8 +1,8 @@
 import { useMemo } from 'react'
 import { Page } from '@/components/layout/Page'
 import { Exams } from '@/containers/Exams'
-import { pickFileToImport } from '@/containers/shared/fileTransfer'
 import type { TabProps } from '@/navigators/routes'
+import { fileLinks } from './fileLinks'
 
 export function ExamsTab({ navigation, route }: TabProps<'Exams'>) {
   const links = useMemo(
@@ -11,7 +11,7 @@ export function ExamsTab({ navigation, route }: TabProps<'Exams'>) {
       onAdd: () => navigation.navigate('ExamForm'),
       onEdit: (examId: string) => navigation.navigate('ExamForm', { examId }),
       onPaste: () => navigation.navigate('PasteList'),
-      onImport: async () => (await pickFileToImport()) && navigation.navigate('ImportPreview')
+      ...fileLinks(navigation)
     }),
     [navigation]
   )

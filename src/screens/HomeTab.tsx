@@ -1,7 +1,7 @@
 import { Page } from '@/components/layout/Page'
 import { Home } from '@/containers/Home'
-import { pickFileToImport } from '@/containers/shared/fileTransfer'
 import type { TabProps } from '@/navigators/routes'
+import { fileLinks } from './fileLinks'
 
 export function HomeTab({ navigation }: TabProps<'Home'>) {
   return (
@@ -9,7 +9,7 @@ export function HomeTab({ navigation }: TabProps<'Home'>) {
       <Home
         onAddExam={() => navigation.navigate('ExamForm')}
         onPaste={() => navigation.navigate('PasteList')}
-        onRestore={async () => (await pickFileToImport()) && navigation.navigate('ImportPreview')}
+        onRestore={fileLinks(navigation).onRestore}
         onOpenGraduation={() => navigation.navigate('Graduation')}
         onOpenProfile={() => navigation.navigate('Profile')}
       />

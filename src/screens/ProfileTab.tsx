@@ -2,13 +2,15 @@ import { Page } from '@/components/layout/Page'
 import { TitleBar } from '@/components/layout/TitleBar'
 import { ProfileForm } from '@/containers/Profile'
 import { useTranslation } from '@/hooks/useTranslation'
+import type { TabProps } from '@/navigators/routes'
+import { fileLinks } from './fileLinks'
 
-export function ProfileTab() {
+export function ProfileTab({ navigation }: TabProps<'Profile'>) {
   const { t } = useTranslation()
   return (
     <Page>
       <TitleBar title={t('tabs.Profile')} />
-      <ProfileForm />
+      <ProfileForm onRestore={fileLinks(navigation).onRestore} />
     </Page>
   )
 }

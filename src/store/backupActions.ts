@@ -1,37 +1,31 @@
-import { quietFrom } from '@/domain/backupLog'
+import { logOfBackup } from '@/domain/backupLog'
 import type { Backup } from '@/services/storage/backupFile'
-import { checkLimits, type RecordAccess, timestamp } from './recordAccess'
-import { type RecordQueue, withoutPassed } from './recordQueue'
+import { type RecordQueue, timestamp } from './recordQueue'
+import { bulkChange } from './undo'
 
-const logOf = ({ createdAt, exams }: Backup) => ({
-  lastBackupAt: createdAt,
-  quietSince: quietFrom(exams, createdAt)
-})
-
-export const backupActions = (
-  { useStore, queued, confirm }: RecordQueue,
-  { latest, readEverything, save }: RecordAccess
-) => ({
+export const backupActions = ({ queued, read, change }: RecordQueue) => ({
   /** Fails if anything cannot be read, so that a backup is never silently incomplete. */
   makeBackup: queued(async (): Promise<Backup> => {
-    const [exams, profile, plan] = await Promise.all(readEverything())
-    return { createdAt: timestamp(), exams, profile, plan: withoutPassed(plan, exams) }
+    const { exams, profile, plan } = await read()
+    return { createdAt: timestamp(), exams, profile, plan }
   }),
 
-  logBackup: queued(async (backup: Backup) => {
-    await save({ backupLog: { ...(await latest.backupLog()), ...logOf(backup) } })
-  }),
+  logBackup: queued((backup: Backup) =>
+    change(({ backupLog }) => ({ backupLog: { ...backupLog, ...logOfBackup(backup, timestamp()) } }))
+  ),
 
-  dismissBackupReminder: queued(async () => {
-    const quietSince = quietFrom(useStore.getState().exams, timestamp())
-    await save({ backupLog: { ...(await latest.backupLog()), quietSince } })
-  }),
+  dismissBackupReminder: queued(() =>
+    change(({ backupLog }) => ({ backupLog: { ...backupLog, quietSince: timestamp() } }))
+  ),
 
-  restoreBackup: queued(async (backup: Backup) => {
-    const { exams, profile, plan } = backup
-    checkLimits({}, { exams, profile, plan })
-    await Promise.all(readEverything())
-    await save({ exams, profile, plan, backupLog: logOf(backup) })
-    confirm({ undoSteps: [] })
-  })
+  restoreBackup: queued((backup: Backup) =>
+    change((record) => ({
+      exams: backup.exams,
+      profile: backup.profile,
+      plan: backup.plan,
+      backupLog: logOfBackup(backup, timestamp()),
+      endsEra: true,
+      undo: (after) => bulkChange('restore', record, after)
+    }))
+  )
 })

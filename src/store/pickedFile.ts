@@ -1,7 +1,8 @@
 import { create } from 'zustand'
 import type { PickedFile } from '@/services/fileTypes'
 
-export type ImportSource = PickedFile & { isPasted?: boolean }
+/** `isBackup` marks a file chosen to be restored, whatever it turns out to hold. */
+export type ImportSource = PickedFile & { isPasted?: boolean; isBackup?: boolean }
 
 /** The file that the import preview shows. It cannot be a route parameter, since those must be serialisable. */
 export const usePickedFile = create<{ file: ImportSource | null }>(() => ({ file: null }))

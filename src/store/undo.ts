@@ -1,18 +1,66 @@
+import type { Exam } from '@/domain/exam'
 import { nameKey } from '@/domain/examMatching'
-import type { ExamLists } from '@/domain/plan'
-import { revert } from '@/domain/revert'
+import type { PlannedExam } from '@/domain/plan'
+import type { RecordValues } from '@/services/storage/formats'
 
-export type UndoSubject = { kind: 'deletion'; id: string; name: string } | { kind: 'import' }
+export type UndoSubject = { kind: 'deletion'; id: string; name: string } | { kind: 'import' | 'restore' }
 
-export type UndoStep = { subject: UndoSubject; before: ExamLists; after: ExamLists }
+export type UndoStep = {
+  subject: UndoSubject
+  /** The changes that take the step back. */
+  revert(record: RecordValues): Partial<RecordValues>
+  /** Whether taking it back would now destroy later work, or bring back what is there. */
+  isOutdated(record: RecordValues): boolean
+  /** Whether the record has moved on in a way that ends this offer and all the others. */
+  endsOffers?(record: RecordValues): boolean
+}
 
-export const undone = (current: ExamLists, { before, after }: UndoStep): ExamLists => ({
-  exams: revert(
-    current.exams,
-    { before: before.exams, after: after.exams },
-    ({ name, date }) => date + nameKey(name)
-  ),
-  planned: revert(current.planned, { before: before.planned, after: after.planned }, ({ name }) =>
-    nameKey(name)
-  )
-})
+type Named = { id: string; name: string }
+
+function deletion<Item extends Named>(item: Item, from: readonly Item[]) {
+  const place = from.indexOf(item)
+  return {
+    subject: { kind: 'deletion', id: item.id, name: item.name } as const,
+    putInto: (items: readonly Item[]) => [...items.slice(0, place), item, ...items.slice(place)],
+    isIn: (items: readonly Item[]) => items.some(({ id }) => id === item.id)
+  }
+}
+
+export function examDeletion(exam: Exam, before: RecordValues): UndoStep {
+  const { subject, putInto, isIn } = deletion(exam, before.exams)
+  return {
+    subject,
+    revert: ({ exams }) => ({ exams: putInto(exams) }),
+    isOutdated: ({ exams }) => isIn(exams)
+  }
+}
+
+export function plannedDeletion(exam: PlannedExam, before: RecordValues): UndoStep {
+  const { subject, putInto, isIn } = deletion(exam, before.plan.planned)
+  const key = nameKey(exam.name)
+  const names = new Map(before.exams.map(({ id, name }) => [id, name]))
+  return {
+    subject,
+    revert: ({ plan }) => ({ plan: { ...plan, planned: putInto(plan.planned) } }),
+    isOutdated: ({ plan }) => isIn(plan.planned),
+    // Recorded since, it would count twice.
+    endsOffers: ({ exams }) => exams.some(({ id, name }) => names.get(id) !== name && nameKey(name) === key)
+  }
+}
+
+/** An import or a restore, which can be taken back until the next change. Making a backup is none. */
+export function bulkChange(kind: 'import' | 'restore', before: RecordValues, after: RecordValues): UndoStep {
+  return {
+    subject: { kind },
+    revert: ({ backupLog }) => (backupLog === after.backupLog ? before : { ...before, backupLog }),
+    isOutdated: ({ exams, profile, plan }) =>
+      exams !== after.exams || profile !== after.profile || plan !== after.plan
+  }
+}
+
+/** The same list if every step still stands. */
+export function standingSteps(steps: readonly UndoStep[], record: RecordValues): readonly UndoStep[] {
+  if (steps.some((step) => step.endsOffers?.(record))) return []
+  const standing = steps.filter((step) => !step.isOutdated(record))
+  return standing.length === steps.length ? steps : standing
+}

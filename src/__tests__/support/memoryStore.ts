@@ -3,6 +3,7 @@
  * - 'refuse': nothing happens;
  * - 'cache': a write fails, yet reads see it, and the next successful write of any key saves it;
  * - 'drop': a read fails and forgets the key, and the next successful write makes that permanent.
+ * As in a browser, a write that grows the store past `quota` characters is refused.
  */
 export function memoryStore(initial = {}) {
   const store = {
@@ -11,6 +12,8 @@ export function memoryStore(initial = {}) {
     copy: memoryCopy(),
     lock: memoryLock(),
     writes: 0,
+    quota: Infinity,
+    size: () => [...store.cache].reduce((sum, [key, text]) => sum + key.length + text.length, 0),
     faultFor: (_operation, _key) => null,
     wait: async () => {},
 
@@ -26,7 +29,11 @@ export function memoryStore(initial = {}) {
       return store.cache.get(key) ?? null
     },
     getAllKeys: async () => [...store.cache.keys()],
-    setItem: (key, text) => write(key, () => store.cache.set(key, text)),
+    async setItem(key, text) {
+      const growth = text.length - (store.cache.get(key)?.length ?? -key.length)
+      if (growth > 0 && store.quota < Infinity && store.size() + growth > store.quota) throw new Error('full')
+      await write(key, () => store.cache.set(key, text))
+    },
     removeItem: (key) => write(key, () => store.cache.delete(key))
   }
 

@@ -1,6 +1,7 @@
 import { type Ref, useState } from 'react'
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native'
 import { clearToast } from '@/hooks/useToast'
+import { useReportTyping } from '@/hooks/useTyping'
 import { colors, fonts, radii, sizes, space } from '@/theme'
 
 export type InputProps = TextInputProps & { ref?: Ref<TextInput>; invalid?: boolean }
@@ -8,6 +9,7 @@ export type InputProps = TextInputProps & { ref?: Ref<TextInput>; invalid?: bool
 /** The app's filled text input. */
 export function Input({ invalid, style, onFocus, onBlur, onChangeText, ...input }: InputProps) {
   const [focused, setFocused] = useState(false)
+  useReportTyping(focused)
   return (
     <TextInput
       autoComplete="off"

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import { Button } from '@/components/basics/Button'
 import { surfaces } from '@/components/layout/surfaces'
@@ -5,8 +6,17 @@ import { useTranslation } from '@/hooks/useTranslation'
 import { DESTINATIONS } from '@/services/files'
 import { backUp } from './backUp'
 
-/** One button for each way that this device can keep a backup. `first` words it as a step before something else. */
-export function BackupButtons({ first }: { first?: boolean }) {
+type Props = {
+  /** Words it as a step before something else. */
+  first?: boolean
+  /** Runs before the backup, which is not made unless this resolves to true. */
+  prepare?: () => Promise<boolean>
+  /** Other buttons for the same row. */
+  children?: ReactNode
+}
+
+/** One button for each way that this device can keep a backup. */
+export function BackupButtons({ first, prepare, children }: Props) {
   const { t } = useTranslation()
   return (
     <View style={surfaces.wrappingRow}>
@@ -17,10 +27,12 @@ export function BackupButtons({ first }: { first?: boolean }) {
           look="tinted"
           icon={destination === 'share' ? 'shield-checkmark-outline' : 'save-outline'}
           label={first && destination === 'share' ? t('backup.first') : t(`backup.action.${destination}`)}
-          onPress={() => backUp(destination)}
+          preventDoubleTap
+          onPress={async () => (!prepare || (await prepare())) && backUp(destination)}
           style={surfaces.growing}
         />
       ))}
+      {children}
     </View>
   )
 }

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native'
 import { AppText } from '@/components/basics/AppText'
+import { Button } from '@/components/basics/Button'
 import { SectionTitle } from '@/components/basics/SectionTitle'
 import { surfaces } from '@/components/layout/surfaces'
 import { useTranslation } from '@/hooks/useTranslation'
@@ -8,7 +9,9 @@ import { useRecord } from '@/store/record'
 import { space } from '@/theme'
 import { BackupButtons } from './BackupButtons'
 
-export function BackupCard() {
+type Props = { beforeBackup: () => Promise<boolean>; onRestore: () => unknown }
+
+export function BackupCard({ beforeBackup, onRestore }: Props) {
   const { t } = useTranslation()
   const lastBackupAt = useRecord((state) => state.backupLog.lastBackupAt)
   return (
@@ -18,7 +21,17 @@ export function BackupCard() {
       <AppText testID="last-backup" font="control">
         {lastBackupAt ? t('backup.last', { date: timestampText(lastBackupAt) }) : t('backup.never')}
       </AppText>
-      <BackupButtons />
+      <BackupButtons prepare={beforeBackup}>
+        <Button
+          testID="profile-restore"
+          look="tinted"
+          icon="refresh-outline"
+          label={t('restore.open')}
+          preventDoubleTap
+          onPress={onRestore}
+          style={surfaces.growing}
+        />
+      </BackupButtons>
     </View>
   )
 }

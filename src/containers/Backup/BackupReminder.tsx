@@ -16,7 +16,7 @@ export function BackupReminder() {
   if (!due) return null
   return (
     <View testID="backup-reminder" style={styles.line}>
-      <Tappable testID="reminder-backup" onPress={() => backUp('share')} style={styles.text}>
+      <Tappable testID="reminder-backup" preventDoubleTap onPress={() => backUp('share')} style={styles.text}>
         <AppText font="meta" color="textSecondary">
           {`${t('backup.reminder')} `}
           <AppText font="meta" color="primary" style={styles.action}>

@@ -1,25 +1,22 @@
-import { useMemo, useState } from 'react'
+import { useState } from 'react'
 import { ScrollView } from 'react-native'
 import { AppText } from '@/components/basics/AppText'
 import { Button } from '@/components/basics/Button'
 import { Message } from '@/components/feedback/Message'
 import { ActionBar } from '@/components/layout/ActionBar'
 import { surfaces } from '@/components/layout/surfaces'
-import { isUntouched } from '@/domain/plan'
-import { isProfileEmpty } from '@/domain/profile'
 import { useTranslation } from '@/hooks/useTranslation'
 import { timestampText } from '@/languages/dates'
-import { type Backup, readBackup } from '@/services/storage/backupFile'
+import { type Backup, type BackupReading, isEmptyRecord } from '@/services/storage/backupFile'
 import { record, useRecord } from '@/store/record'
+import { pickFileFor } from '../shared/fileTransfer'
 import { withErrorToast } from '../shared/withErrorToast'
 import { BackupButtons } from './BackupButtons'
 import { RecordContents } from './RecordContents'
+import { RestoreLosses } from './RestoreLosses'
 
-type Props = { bytes: Uint8Array; onRestored: () => void; onPickAgain: () => unknown }
-
-export function RestorePreview({ bytes, onRestored, onPickAgain }: Props) {
+export function RestorePreview({ reading, onRestored }: { reading: BackupReading; onRestored: () => void }) {
   const { t } = useTranslation()
-  const reading = useMemo(() => readBackup(bytes), [bytes])
   if (!reading.error) return <Comparison backup={reading.backup} onRestored={onRestored} />
   return (
     <ScrollView contentContainerStyle={surfaces.content}>
@@ -29,7 +26,11 @@ export function RestorePreview({ bytes, onRestored, onPickAgain }: Props) {
         title={t('restore.refused')}
         text={t(`restore.error.${reading.error}`)}
       >
-        <Button testID="import-pick-again" label={t('restore.pickAgain')} onPress={onPickAgain} />
+        <Button
+          testID="import-pick-again"
+          label={t('restore.pickAgain')}
+          onPress={() => pickFileFor('restore')}
+        />
       </Message>
     </ScrollView>
   )
@@ -41,8 +42,7 @@ function Comparison({ backup, onRestored }: { backup: Backup; onRestored: () => 
   // From the tap on, the page keeps describing the record that is being replaced.
   const [frozen, setFrozen] = useState<typeof live>()
   const current = frozen ?? live
-  const replacesSomething =
-    current.exams.length > 0 || !isProfileEmpty(current.profile) || !isUntouched(current.plan)
+  const replacesSomething = !isEmptyRecord(current)
 
   async function restore() {
     setFrozen(current)
@@ -61,8 +61,9 @@ function Comparison({ backup, onRestored }: { backup: Backup; onRestored: () => 
         {replacesSomething ? (
           <>
             <RecordContents testID="backup-replaces" title={t('restore.replaces')} contents={current} />
-            <AppText color="error">{t('restore.warning')}</AppText>
-            <BackupButtons first />
+            <RestoreLosses record={current} backup={backup} />
+            <AppText color="textSecondary">{t('restore.warning')}</AppText>
+            {current.exams.length > 0 && <BackupButtons first />}
           </>
         ) : (
           <AppText color="textSecondary">{t('restore.replacesNothing')}</AppText>

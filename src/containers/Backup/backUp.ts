@@ -1,14 +1,18 @@
 import { showToast } from '@/components/overlays/Toasts'
 import { i18n } from '@/languages/i18n'
 import type { Destination } from '@/services/fileTypes'
-import { backupText } from '@/services/storage/backupFile'
+import { backupText, isEmptyRecord } from '@/services/storage/backupFile'
 import { record } from '@/store/record'
-import { exportText } from '../shared/fileTransfer'
+import { dated, exportText } from '../shared/fileTransfer'
 
 /** Writes the whole record to a file. It counts as a backup only once the file has left the app. */
 export async function backUp(destination: Destination) {
   const backup = await record.makeBackup().catch(() => showToast('error', i18n.t('backup.unreadable')))
-  if (!backup || !(await exportText('exam-record', 'json', backupText(backup), destination))) return
+  if (!backup) return
+  if (isEmptyRecord(backup)) return showToast('info', i18n.t('backup.nothing'))
+  // With the time in its name, it never replaces an earlier backup of the same day.
+  const stem = `${dated('exam-record')}-${new Date().toTimeString().slice(0, 8).replace(/:/g, '')}`
+  if (!(await exportText(stem, 'json', backupText(backup), destination))) return
   // The file is made either way. Without the entry, the reminder merely comes early.
   await record.logBackup(backup).catch(() => undefined)
   showToast('success', i18n.t('backup.done'))

@@ -1,4 +1,5 @@
 import { useState } from 'react'
+import { changedFields } from '@/domain/changes'
 import { type RulesDraft, rulesDraftOf, validateRules } from '@/domain/graduation/rulesDraft'
 import { DECIMAL_PLACES, DROP_RANGES, RULE_RANGES, STANDARD_RULES } from '@/domain/plan'
 import type { ErrorCode } from '@/domain/validation'
@@ -29,7 +30,8 @@ function errorText(field: keyof RulesDraft, code: ErrorCode, draft: RulesDraft):
 }
 
 export function useRulesForm() {
-  const [initial] = useState(() => rulesDraftOf(useRecord.getState().plan.rules, typedText))
+  const [original] = useState(() => useRecord.getState().plan.rules)
+  const [initial] = useState(() => rulesDraftOf(original, typedText))
   const form = useDraftForm({
     initial,
     validate: validateRules,
@@ -38,7 +40,7 @@ export function useRulesForm() {
 
   const save = (afterwards: () => void) =>
     form.submit(async (rules) => {
-      const change = record.updatePlan((plan) => ({ ...plan, rules: { ...plan.rules, ...rules } }))
+      const change = record.saveRules(changedFields(original, rules, ['dropUnit', 'dropCount']))
       if (await withErrorToast(change, i18n.t('rules.saved'))) afterwards()
     })
 

@@ -11,30 +11,36 @@ import { colors, space, useTextWidth } from '@/theme'
 import { withErrorToast } from '../shared/withErrorToast'
 import { UndoTimer } from './UndoTimer'
 
-/** Names the latest deletion or import. Each tap takes one back, until none is left. */
-export const UndoBar = memo(function UndoBar() {
+type Props = { onExamRestored?: (id: string) => void }
+
+/** Names the latest deletion, import or restore. Each tap takes one back, until none is left. */
+export const UndoBar = memo(function UndoBar(props: Props) {
   const steps = useRecord((state) => state.undoSteps)
-  return steps.length > 0 && <Offer steps={steps} />
+  return steps.length > 0 && <Offer steps={steps} {...props} />
 })
 
-function Offer({ steps }: { steps: readonly UndoStep[] }) {
+function Offer({ steps, onExamRestored }: Props & { steps: readonly UndoStep[] }) {
   const { t } = useTranslation()
-  // Each try starts the time again, so that one that fails can be repeated.
-  const [tries, setTries] = useState(0)
+  // Once it has been tapped, the offer waits until taking it succeeds.
+  const [wanted, setWanted] = useState<UndoStep>()
   const flexBasis = useTextWidth(130)
   const step = steps.at(-1)!
-  const name = step.subject.kind === 'deletion' ? step.subject.name : undefined
-  const text = (part: 'title' | 'action' | 'done') => t(`undo.${step.subject.kind}.${part}`, { name })
+  const { subject } = step
+  const name = subject.kind === 'deletion' ? subject.name : undefined
+  const text = (part: 'title' | 'action' | 'done') => t(`undo.${subject.kind}.${part}`, { name })
 
   async function undo() {
-    setTries(tries + 1)
+    setWanted(step)
     const undone = await withErrorToast(record.undo(step))
-    if (undone?.result) showToast('success', text('done'))
+    if (!undone) return
+    if (!undone.result) return showToast('info', t('undo.tooLate'))
+    showToast('success', text('done'))
+    if (subject.kind === 'deletion') onExamRestored?.(subject.id)
   }
 
   return (
     <View testID="undo-bar" style={styles.bar}>
-      <UndoTimer key={tries} steps={steps} />
+      {wanted !== step && <UndoTimer steps={steps} />}
       <View style={[styles.text, { flexBasis }]}>
         <Announcement color="onPrimary" numberOfLines={2}>
           {text('title')}

@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native'
 import { useEffect, useRef, useState, useSyncExternalStore } from 'react'
 import { AppState } from 'react-native'
 import { useHasOverlay } from '@/components/overlays/useOverlay'
+import { useIsTyping } from '@/hooks/useTyping'
 import { isScreenReaderOn } from '@/services/screenReader'
 import { record } from '@/store/record'
 import type { UndoStep } from '@/store/undo'
@@ -22,8 +23,9 @@ export function UndoTimer({ steps }: { steps: readonly UndoStep[] }) {
   const elapsed = useRef(0)
   const focused = useIsFocused()
   const covered = useHasOverlay()
+  const typing = useIsTyping()
   const inBackground = useSyncExternalStore(onAppStateChange, isInBackground)
-  const inSight = focused && !covered && !inBackground
+  const inSight = focused && !covered && !typing && !inBackground
 
   useEffect(() => {
     void isScreenReaderOn().then((on) => on && setDuration(SCREEN_READER_OFFER_MS))

@@ -22,10 +22,11 @@ type Props = {
   onAdd: () => void
   onPaste: () => void
   onImport: () => Promise<unknown>
+  onRestore: () => Promise<unknown>
   onEdit: (id: string) => void
 }
 
-export function Exams({ revealId, onRevealed, onAdd, onPaste, onImport, onEdit }: Props) {
+export function Exams({ revealId, onRevealed, onAdd, onPaste, onImport, onRestore, onEdit }: Props) {
   const exams = useRecord((state) => state.exams)
   const canSave = useCanSave()
   const { rows, query, setQuery } = useSearch(exams)
@@ -44,11 +45,11 @@ export function Exams({ revealId, onRevealed, onAdd, onPaste, onImport, onEdit }
 
   return (
     <View style={surfaces.fill} onStartShouldSetResponder={closeRowOnTap}>
-      <ExamsTitleBar onOpenMenu={swipe.close} onImport={onImport} onPaste={onPaste} />
+      <ExamsTitleBar onOpenMenu={swipe.close} onImport={onImport} onRestore={onRestore} onPaste={onPaste} />
       {exams.length === 0 ? (
         <ScrollView contentContainerStyle={surfaces.content}>
           <StorageNotices />
-          {canSave && <NoExams onAdd={onAdd} onImport={onImport} onPaste={onPaste} />}
+          {canSave && <NoExams onAdd={onAdd} onImport={onImport} onRestore={onRestore} onPaste={onPaste} />}
         </ScrollView>
       ) : (
         <>

@@ -9,7 +9,6 @@ import type { Progress } from '@/domain/csv/readList'
 import { useTranslation } from '@/hooks/useTranslation'
 import type { ImportSource } from '@/store/pickedFile'
 import { RestorePreview } from '../Backup/RestorePreview'
-import { pickFileToImport } from '../shared/fileTransfer'
 import { ListPreview } from './components/ListPreview'
 import { ImportErrorMessage } from './components/ImportErrorMessage'
 import { useFileReading } from './hooks/useFileReading'
@@ -33,7 +32,7 @@ export function ImportPreview(props: Props) {
   return (
     <>
       <TitleBar title={t('restore.open')} onBack={props.onBack} />
-      <RestorePreview bytes={reading.bytes} onRestored={props.onRestored} onPickAgain={pickFileToImport} />
+      <RestorePreview reading={reading} onRestored={props.onRestored} />
     </>
   )
 }
@@ -60,7 +59,7 @@ function NoList({ file, error, progress, onPaste, onBack }: Props & { error: unk
   const { t } = useTranslation()
   return (
     <>
-      <TitleBar title={t('import.title')} onBack={onBack} />
+      <TitleBar title={t(file.isBackup ? 'restore.open' : 'import.title')} onBack={onBack} />
       {error ? (
         <ImportErrorMessage error={error} isPasted={file.isPasted} onPaste={onPaste} onBack={onBack} />
       ) : (

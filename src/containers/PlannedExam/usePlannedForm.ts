@@ -1,6 +1,7 @@
 import { useState } from 'react'
 import { showToast } from '@/components/overlays/Toasts'
-import { OPEN, withPlanned } from '@/domain/graduation/plannedExams'
+import { changedFields } from '@/domain/changes'
+import { OPEN } from '@/domain/graduation/plannedExams'
 import type { PlannedExam } from '@/domain/plan'
 import { plannedExamSchema } from '@/domain/planSchema'
 import { numberText, readWholeNumber } from '@/domain/text'
@@ -39,7 +40,9 @@ export function usePlannedForm(original?: PlannedExam) {
   })
 
   const write = (exam: PlannedExam) =>
-    original ? editPlanned(id, exam) : withErrorToast(record.updatePlan((plan) => withPlanned(plan, exam)))
+    original
+      ? editPlanned(id, changedFields(original, exam, ['graded', 'grade', 'lode']))
+      : withErrorToast(record.addPlanned(exam))
 
   const save = (afterwards: () => void) =>
     form.submit(async (exam) => {

@@ -10,14 +10,14 @@ import { surfaces } from '@/components/layout/surfaces'
 import { LeaveConfirmation } from '@/components/overlays/LeaveConfirmation'
 import { DEGREE_TYPES, GENDERS } from '@/domain/profile'
 import type { TypedProfileField } from '@/domain/profileDraft'
-import { useLeaveGuard } from '@/hooks/useLeaveGuard'
+import { leaveTab, useLeaveGuard } from '@/hooks/useLeaveGuard'
 import { useTranslation } from '@/hooks/useTranslation'
 import { space } from '@/theme'
 import { BackupCard } from '../Backup/BackupCard'
 import { StorageNotices } from '../StorageNotices'
 import { useProfileForm } from './hooks/useProfileForm'
 
-export function ProfileForm() {
+export function ProfileForm({ onRestore }: { onRestore: () => unknown }) {
   const { t } = useTranslation()
   const { form, unsaved, save, discard } = useProfileForm()
   const guard = useLeaveGuard(unsaved.length > 0)
@@ -70,7 +70,10 @@ export function ProfileForm() {
           />
           <InputField {...typed('requiredCredits')} inputMode="numeric" onSubmitEditing={save} />
         </View>
-        <BackupCard />
+        <BackupCard
+          beforeBackup={async () => unsaved.length === 0 || save()}
+          onRestore={() => leaveTab(onRestore)}
+        />
       </FormBody>
       <ActionBar>
         {unsaved.length > 0 && (

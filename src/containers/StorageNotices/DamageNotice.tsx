@@ -7,7 +7,7 @@ import { useTranslation } from '@/hooks/useTranslation'
 import type { RecordPart } from '@/services/storage/formats'
 import { record } from '@/store/record'
 import { withErrorToast } from '../shared/withErrorToast'
-import { exportText } from '../shared/fileTransfer'
+import { dated, exportText } from '../shared/fileTransfer'
 import { NoticePanel } from './NoticePanel'
 
 export function DamageNotice({ part }: { part: RecordPart }) {
@@ -16,7 +16,7 @@ export function DamageNotice({ part }: { part: RecordPart }) {
 
   const exportRaw = () =>
     record.readDamagedTexts(part).then(
-      (texts) => exportText(`${part}-raw`, 'txt', texts.join('\n')),
+      (texts) => exportText(dated(`${part}-raw`), 'txt', texts.join('\n')),
       () => showToast('error', t('export.failed'))
     )
 
@@ -32,7 +32,7 @@ export function DamageNotice({ part }: { part: RecordPart }) {
       title={t(`storage.damaged.${part}`)}
       text={t('storage.damagedText')}
     >
-      <Button look="bare" label={t('storage.exportRaw')} onPress={exportRaw} />
+      <Button look="bare" label={t('storage.exportRaw')} preventDoubleTap onPress={exportRaw} />
       <Button look="bare" label={t('storage.discard')} preventDoubleTap onPress={() => setAsking(true)} />
       {asking && (
         <Confirmation

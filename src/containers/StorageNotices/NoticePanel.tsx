@@ -5,7 +5,7 @@ import { AppText } from '@/components/basics/AppText'
 import { surfaces } from '@/components/layout/surfaces'
 import { colors, space } from '@/theme'
 
-type Props = { testID: string; tone: 'warning' | 'error'; title: string; text: string; children: ReactNode }
+type Props = { testID: string; tone: 'warning' | 'error'; title: string; text: string; children?: ReactNode }
 
 export function NoticePanel({ testID, tone, title, text, children }: Props) {
   return (
@@ -17,13 +17,13 @@ export function NoticePanel({ testID, tone, title, text, children }: Props) {
         </AppText>
       </View>
       <AppText color={tone}>{text}</AppText>
-      <View style={[surfaces.wrappingRow, styles.actions]}>{children}</View>
+      {children && <View style={[surfaces.wrappingRow, styles.actions]}>{children}</View>}
     </View>
   )
 }
 
 const styles = StyleSheet.create({
-  panel: { gap: space.tight, paddingBottom: space.tight },
+  panel: { gap: space.tight },
   heading: { flexDirection: 'row', alignItems: 'center', gap: space.small },
-  actions: { justifyContent: 'flex-end', gap: 0 }
+  actions: { justifyContent: 'flex-end', gap: 0, marginBottom: space.tight - space.card }
 })

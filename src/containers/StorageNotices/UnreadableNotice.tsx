@@ -8,10 +8,15 @@ import { record } from '@/store/record'
 import { withErrorToast } from '../shared/withErrorToast'
 import { NoticePanel } from './NoticePanel'
 
-export function UnreadableNotice({ parts }: { parts: StorageStatus['unreadable'] }) {
+export function UnreadableNotice({ unreadable, rescued }: Pick<StorageStatus, 'unreadable' | 'rescued'>) {
   const { t } = useTranslation()
   const [asking, setAsking] = useState(false)
-  const title = parts.map((part) => t(`storage.unreadable.${part}`)).join('. ')
+  const title = unreadable.map((part) => t(`storage.unreadable.${part}`)).join('. ')
+  const text = [rescued.length > 0 && t('storage.rescued'), t('storage.unreadableText')]
+    .filter(Boolean)
+    .join(' ')
+  // What the second copy gave is not lost.
+  const doomed = new Set(unreadable.map((part) => (rescued.some((kept) => kept === part) ? 'other' : part)))
 
   async function reset() {
     await withErrorToast(record.resetUnreadable(), t('storage.resetDone'))
@@ -19,7 +24,7 @@ export function UnreadableNotice({ parts }: { parts: StorageStatus['unreadable']
   }
 
   return (
-    <NoticePanel testID="unreadable" tone="error" title={title} text={t('storage.unreadableText')}>
+    <NoticePanel testID="unreadable" tone="error" title={title} text={text}>
       <Button look="bare" label={t('storage.reset')} preventDoubleTap onPress={() => setAsking(true)} />
       {asking && (
         <Confirmation
@@ -30,7 +35,10 @@ export function UnreadableNotice({ parts }: { parts: StorageStatus['unreadable']
           onCancel={() => setAsking(false)}
         >
           <AppText>{t('storage.resetText')}</AppText>
-          <AppText font="section">{parts.map((part) => t(`storage.resetPart.${part}`)).join(', ')}</AppText>
+          <AppText font="section">
+            {[...doomed].map((part) => t(`storage.resetPart.${part}`)).join(', ')}
+          </AppText>
+          {rescued.length > 0 && <AppText>{t('storage.resetKeeps')}</AppText>}
         </Confirmation>
       )}
     </NoticePanel>

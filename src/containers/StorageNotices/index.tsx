@@ -1,13 +1,24 @@
+import { useTranslation } from '@/hooks/useTranslation'
 import { useRecord } from '@/store/record'
 import { DamageNotice } from './DamageNotice'
+import { NoticePanel } from './NoticePanel'
 import { UnreadableNotice } from './UnreadableNotice'
 
 /** Says what went wrong with stored data, if anything did. */
 export function StorageNotices() {
-  const { unreadable, damaged } = useRecord((state) => state.storageStatus)
+  const { t } = useTranslation()
+  const { unreadable, rescued, damaged, awaitsCopy } = useRecord((state) => state.storageStatus)
   return (
     <>
-      {unreadable.length > 0 && <UnreadableNotice parts={unreadable} />}
+      {unreadable.length > 0 && <UnreadableNotice unreadable={unreadable} rescued={rescued} />}
+      {awaitsCopy && (
+        <NoticePanel
+          testID="copy-unreadable"
+          tone="warning"
+          title={t('storage.copyTitle')}
+          text={t('storage.copyText')}
+        />
+      )}
       {damaged.map((part) => (
         <DamageNotice key={part} part={part} />
       ))}

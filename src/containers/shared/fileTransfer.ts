@@ -7,27 +7,31 @@ import { usePickedFile } from '@/store/pickedFile'
 
 const MIME_TYPES = { csv: 'text/csv', json: 'application/json', txt: 'text/plain' }
 
-/** Offers text as a file named after `stem` and today. Resolves to whether it left the app. */
+/** Offers text as a file. Resolves to whether it left the app. */
 export async function exportText(
   stem: string,
   extension: keyof typeof MIME_TYPES,
   text: string,
   destination: Destination = 'share'
 ) {
-  const name = `${stem}-${dayOf(new Date())}.${extension}`
   try {
-    return await sendFile({ name, mimeType: MIME_TYPES[extension], text }, destination)
+    return await sendFile(
+      { name: `${stem}.${extension}`, mimeType: MIME_TYPES[extension], text },
+      destination
+    )
   } catch {
     showToast('error', i18n.t('export.failed'))
     return false
   }
 }
 
+export const dated = (stem: string) => `${stem}-${dayOf(new Date())}`
+
 /** Resolves to whether there is a new file for the preview. */
-export async function pickFileToImport() {
+export async function pickFileFor(purpose: 'import' | 'restore') {
   try {
     const file = await pickFile()
-    if (file) usePickedFile.setState({ file })
+    if (file) usePickedFile.setState({ file: { ...file, isBackup: purpose === 'restore' } })
     return file !== null
   } catch {
     showToast('error', i18n.t('import.unreadable'))

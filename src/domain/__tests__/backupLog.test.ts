@@ -1,5 +1,5 @@
 import { anExam } from '@/__tests__/support/builders'
-import { isBackupDue, quietFrom } from '../backupLog'
+import { isBackupDue, logOfBackup } from '../backupLog'
 
 const day = (number) => new Date(Date.UTC(2026, 0, number))
 const changedOn = (number, count = 1) =>
@@ -20,7 +20,16 @@ test.each([
   expect(isBackupDue(exams, since(backupDay), day(today))).toBe(due)
 })
 
-test('the reminder can be quietened after the clock has moved back', () => {
-  const exams = changedOn(300, 5)
-  expect(isBackupDue(exams, { quietSince: quietFrom(exams, day(1).toISOString()) }, day(1))).toBe(false)
+test('a backup quietens the reminder after the clock has moved back', () => {
+  const [exams, now] = [changedOn(300, 5), day(1).toISOString()]
+  expect(isBackupDue(exams, logOfBackup({ createdAt: now, exams }, now), day(1))).toBe(false)
+})
+
+test('a backup dated ahead of the clock does not silence it', () => {
+  const backup = { createdAt: day(900).toISOString(), exams: changedOn(899, 5) }
+  const log = logOfBackup(backup, day(1).toISOString())
+  expect(log.lastBackupAt).toBe(day(1).toISOString())
+  expect(isBackupDue(backup.exams, log, day(3))).toBe(false)
+  expect(isBackupDue([...backup.exams, ...changedOn(2, 5)], log, day(3))).toBe(true)
+  expect(isBackupDue(changedOn(2, 5), since(900), day(3))).toBe(true)
 })

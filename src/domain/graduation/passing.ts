@@ -1,7 +1,7 @@
 import type { ExamDraft } from '../examDraft'
 import { nameKey } from '../examMatching'
 import { memoize } from '../memoize'
-import type { PlannedExam } from '../plan'
+import type { Plan, PlannedExam } from '../plan'
 
 /** What a planned exam fills in on being passed. Its expected grade is a guess, so the real one is asked for. */
 export const passedFields = ({ name, credits, graded }: PlannedExam): Partial<ExamDraft> => ({
@@ -18,4 +18,12 @@ export function plannedNamesake(planned: readonly PlannedExam[], name: string, c
   const key = nameKey(name)
   const namesakes = planned.filter((exam) => keyOf(exam) === key)
   return namesakes.find(({ id }) => id === chosenId) ?? namesakes[0]
+}
+
+/** Release 1.1.0 gave a passed exam the planned one's id, and could leave that in the stored plan. */
+export function withoutPassed(plan: Plan, exams: readonly { id: string }[]): Plan {
+  if (plan.planned.length === 0) return plan
+  const passed = new Set(exams.map(({ id }) => id))
+  const planned = plan.planned.filter(({ id }) => !passed.has(id))
+  return planned.length < plan.planned.length ? { ...plan, planned } : plan
 }

@@ -9,21 +9,11 @@ export const OPEN: Expectation = { graded: true, grade: null, lode: false }
 export const creditsOf = (planned: readonly PlannedExam[]) =>
   planned.reduce((sum, { credits }) => sum + credits, 0)
 
-/** Saving one form twice makes one exam. */
-export const withPlanned = (plan: Plan, added: PlannedExam): Plan => ({
-  ...plan,
-  planned: [...plan.planned.filter((exam) => exam.id !== added.id), added]
-})
-
-export const withChangedPlanned = (plan: Plan, id: string, changes: Partial<PlannedExam>): Plan => ({
-  ...plan,
-  planned: plan.planned.map((exam) => (exam.id === id ? { ...exam, ...changes } : exam))
-})
-
-export const withoutPlanned = (plan: Plan, id: string): Plan => ({
-  ...plan,
-  planned: plan.planned.filter((exam) => exam.id !== id)
-})
+/** The same plan if it has no such exam. */
+export function withoutPlanned(plan: Plan, id: string | undefined): Plan {
+  const planned = plan.planned.filter((exam) => exam.id !== id)
+  return planned.length < plan.planned.length ? { ...plan, planned } : plan
+}
 
 type Naming = { newId: () => string; nameOf: (number: number) => string }
 

@@ -9,6 +9,7 @@ export const files = {
     never: 'No backup yet',
     done: 'Backup file made',
     unreadable: 'No backup was made, because stored data could not be read.',
+    nothing: 'There is nothing to back up yet.',
     reminder: 'Some exams are only on this device.',
     dismiss: 'Dismiss the backup reminder'
   },
@@ -21,7 +22,14 @@ export const files = {
     plan_zero: 'Graduation plan',
     plan_one: 'Graduation plan, with {{count}} exam to take',
     plan_other: 'Graduation plan, with {{count}} exams to take',
-    warning: 'Your exams, profile and plan will all be replaced. This cannot be undone.',
+    warning: 'Your exams, profile and plan will all be replaced. You can undo it straight afterwards.',
+    losesNothing: 'No exam would be lost.',
+    lost_one: '{{count}} exam would be lost',
+    lost_other: '{{count}} exams would be lost',
+    changed_one: '{{count}} exam would change to the backup’s version',
+    changed_other: '{{count}} exams would change to the backup’s version',
+    lostPlanned_one: '{{count}} exam to take would be lost',
+    lostPlanned_other: '{{count}} exams to take would be lost',
     replacesNothing: 'The app is empty, so nothing is replaced.',
     action: 'Restore',
     replace: 'Replace and restore',
@@ -30,7 +38,8 @@ export const files = {
     pickAgain: 'Choose another file',
     error: {
       tooLarge: 'The file is larger than any backup of this app.',
-      cutShort: 'The file is cut short or garbled. Copy it to this device again, or choose another backup.',
+      unreadable: 'The file could not be opened. Choose the backup again.',
+      cutShort: 'This backup is cut short or garbled. Copy it to this device again, or choose another.',
       foreign: 'This file is not a backup of this app. Choose one named exam-record-….json.',
       newer: 'This backup comes from a newer version of the app. Update the app, then restore it.',
       damaged: 'Some data in this backup is damaged. Choose another backup.'

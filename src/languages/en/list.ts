@@ -15,6 +15,8 @@ export const list = {
   undo: {
     deletion: { title: 'Deleted: {{name}}', action: 'Undo', done: 'Restored: {{name}}' },
     import: { title: 'List imported', action: 'Undo', done: 'Import undone' },
+    restore: { title: 'Backup restored', action: 'Undo', done: 'Restore undone' },
+    tooLate: 'The record has changed since, so nothing was undone.',
     more_one: '{{count}} more to undo after this',
     more_other: '{{count}} more to undo after this'
   },

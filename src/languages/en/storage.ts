@@ -6,7 +6,10 @@ export const storage = {
     tooManyPlanned: 'A plan holds at most {{planned}} exams. Nothing was changed.',
     tooManyBytes:
       'A record holds at most {{bytes}} bytes. Shorten some notes or remove exams. Nothing was changed.',
-    examGone: 'This exam is no longer in your record.'
+    examGone: 'This exam is no longer in your record.',
+    plannedGone: 'This exam is no longer in your plan.',
+    rulesClash:
+      'These rules clash with those just saved in another tab. Nothing was changed. Open the rules again.'
   },
   storage: {
     unreadable: {
@@ -17,6 +20,11 @@ export const storage = {
       other: 'Some stored data could not be read'
     },
     unreadableText: 'Close and reopen the app. Until then nothing is saved, so that nothing is overwritten.',
+    rescued: 'What you see comes from the app’s second copy.',
+    copyTitle: 'The app’s second copy could not be read',
+    copyText:
+      'If exams are missing, close and reopen the app. They come back beside any that you add meanwhile.',
+    resetKeeps: 'What the app shows now stays.',
     reset: 'Reset',
     resetTitle: 'Reset what cannot be read?',
     resetText: 'Do this only if reopening the app did not help. It deletes for good:',

@@ -11,6 +11,7 @@ export const files: typeof english = {
     never: 'Ancora nessun backup',
     done: 'File di backup creato',
     unreadable: 'Nessun backup creato: non è stato possibile leggere i dati salvati.',
+    nothing: 'Non c’è ancora nulla da salvare in un backup.',
     reminder: 'Alcuni esami sono solo su questo dispositivo.',
     dismiss: 'Chiudi il promemoria del backup'
   },
@@ -23,7 +24,14 @@ export const files: typeof english = {
     plan_zero: 'Piano di laurea',
     plan_one: 'Piano di laurea, con {{count}} esame da sostenere',
     plan_other: 'Piano di laurea, con {{count}} esami da sostenere',
-    warning: 'Esami, profilo e piano verranno tutti sostituiti. Non si può annullare.',
+    warning: 'Esami, profilo e piano verranno tutti sostituiti. Subito dopo potrai annullare.',
+    losesNothing: 'Non perderesti nessun esame.',
+    lost_one: 'Perderesti {{count}} esame',
+    lost_other: 'Perderesti {{count}} esami',
+    changed_one: '{{count}} esame tornerebbe com’è nel backup',
+    changed_other: '{{count}} esami tornerebbero come sono nel backup',
+    lostPlanned_one: 'Perderesti {{count}} esame da dare',
+    lostPlanned_other: 'Perderesti {{count}} esami da dare',
     replacesNothing: 'L’app è vuota, quindi non viene sostituito nulla.',
     action: 'Ripristina',
     replace: 'Sostituisci e ripristina',
@@ -32,8 +40,9 @@ export const files: typeof english = {
     pickAgain: 'Scegli un altro file',
     error: {
       tooLarge: 'Il file è più grande di qualsiasi backup di questa app.',
+      unreadable: 'Impossibile aprire il file. Scegli di nuovo il backup.',
       cutShort:
-        'Il file è incompleto o illeggibile. Copialo di nuovo su questo dispositivo, o scegli un altro backup.',
+        'Questo backup è incompleto o illeggibile. Copialo di nuovo su questo dispositivo, o scegline un altro.',
       foreign: 'Questo file non è un backup di questa app. Scegline uno chiamato exam-record-….json.',
       newer: 'Questo backup viene da una versione più recente dell’app. Aggiorna l’app, poi ripristinalo.',
       damaged: 'Alcuni dati di questo backup sono danneggiati. Scegli un altro backup.'

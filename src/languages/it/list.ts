@@ -16,7 +16,9 @@ export const list: typeof english = {
   },
   undo: {
     deletion: { title: 'Eliminato: {{name}}', action: 'Ripristina', done: 'Ripristinato: {{name}}' },
-    import: { title: 'Elenco importato', action: 'Torna a prima', done: 'Importazione annullata' },
+    import: { title: 'Elenco importato', action: 'Annulla', done: 'Importazione annullata' },
+    restore: { title: 'Backup ripristinato', action: 'Annulla', done: 'Ripristino annullato' },
+    tooLate: 'Nel frattempo il libretto è cambiato, quindi non è stato annullato nulla.',
     more_one: 'Poi puoi ripristinarne ancora {{count}}',
     more_other: 'Poi puoi ripristinarne ancora {{count}}'
   },

@@ -8,7 +8,10 @@ export const storage: typeof english = {
     tooManyPlanned: 'Un piano contiene al massimo {{planned}} esami. Non è cambiato nulla.',
     tooManyBytes:
       'Il libretto contiene al massimo {{bytes}} byte. Accorcia le note o elimina degli esami. Non è cambiato nulla.',
-    examGone: 'Questo esame non è più nel libretto.'
+    examGone: 'Questo esame non è più nel libretto.',
+    plannedGone: 'Questo esame non è più tra quelli da dare.',
+    rulesClash:
+      'Queste regole sono in conflitto con quelle appena salvate in un’altra scheda. Non è cambiato nulla: riapri le regole.'
   },
   storage: {
     unreadable: {
@@ -20,6 +23,11 @@ export const storage: typeof english = {
     },
     unreadableText:
       'Chiudi e riapri l’app. Fino ad allora non viene salvato nulla, per non sovrascrivere niente.',
+    rescued: 'Quello che vedi viene dalla copia di riserva dell’app.',
+    copyTitle: 'Impossibile leggere la copia di riserva dell’app',
+    copyText:
+      'Se mancano degli esami, chiudi e riapri l’app: torneranno, insieme a quelli che aggiungi nel frattempo.',
+    resetKeeps: 'Ciò che l’app mostra ora resta.',
     reset: 'Azzera',
     resetTitle: 'Azzerare ciò che non si legge?',
     resetText: 'Fallo solo se riaprire l’app non è servito. Elimina per sempre:',

@@ -1,4 +1,6 @@
-import { MAX_BACKUP_BYTES } from '@/domain/limits'
+import { MAX_BACKUP_BYTES, MAX_EXAMS } from '@/domain/limits'
+import { isUntouched, MAX_PLANNED } from '@/domain/plan'
+import { isProfileEmpty } from '@/domain/profile'
 import { isObject } from '@/domain/validation'
 import { FORMATS, type RecordValues } from './formats'
 
@@ -7,7 +9,12 @@ const VERSION = 1
 
 export type Backup = Omit<RecordValues, 'backupLog'> & { createdAt: string }
 
-export type BackupErrorCode = 'tooLarge' | 'cutShort' | 'foreign' | 'newer' | 'damaged'
+type BackupErrorCode = 'tooLarge' | 'unreadable' | 'cutShort' | 'foreign' | 'newer' | 'damaged'
+
+export type BackupReading = { backup: Backup; error?: undefined } | { error: BackupErrorCode }
+
+export const isEmptyRecord = ({ exams, profile, plan }: Omit<Backup, 'createdAt'>) =>
+  exams.length === 0 && isProfileEmpty(profile) && isUntouched(plan)
 
 export const backupText = (backup: Backup) => JSON.stringify({ format: FORMAT, version: VERSION, ...backup })
 
@@ -15,20 +22,23 @@ export const backupText = (backup: Backup) => JSON.stringify({ format: FORMAT, v
 export const looksLikeBackup = (bytes: Uint8Array) =>
   /^\s*\{\s*(?:"|\}|$)/.test(new TextDecoder().decode(bytes.subarray(0, 100)))
 
+const lengthOf = (list: unknown) => (Array.isArray(list) ? list.length : 0)
+
 /** Each part goes through the migrations and checks of stored data, in which the clock has no part. */
-export function readBackup(
-  bytes: Uint8Array
-): { backup: Backup; error?: undefined } | { error: BackupErrorCode } {
+export function readBackup(bytes: Uint8Array): BackupReading {
   if (bytes.length > MAX_BACKUP_BYTES) return { error: 'tooLarge' }
   let json: unknown
   try {
     json = JSON.parse(new TextDecoder('utf-8', { fatal: true }).decode(bytes))
   } catch {
-    return { error: 'cutShort' }
+    return { error: bytes.length === 0 || looksLikeBackup(bytes) ? 'cutShort' : 'foreign' }
   }
   if (!isObject(json) || json.format !== FORMAT || typeof json.version !== 'number')
     return { error: 'foreign' }
   if (json.version > VERSION) return { error: 'newer' }
+  // Counted first, since checking millions of entries takes seconds.
+  if (lengthOf(json.exams) > MAX_EXAMS || (isObject(json.plan) && lengthOf(json.plan.planned) > MAX_PLANNED))
+    return { error: 'tooLarge' }
 
   const { createdAt } = json
   const exams = FORMATS.exams.load(json.exams)

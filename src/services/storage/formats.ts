@@ -75,3 +75,8 @@ export const FORMATS: { [Part in RecordPart]: StoredFormat<RecordValues[Part]> }
     load: (json) => soundFields(json, backupLogSchema, EMPTY_BACKUP_LOG)
   }
 }
+
+export const PARTS = Object.keys(FORMATS) as RecordPart[]
+
+export const eachPart = <Value>(valueOf: (part: RecordPart) => Value) =>
+  Object.fromEntries(PARTS.map((part) => [part, valueOf(part)])) as Record<RecordPart, Value>

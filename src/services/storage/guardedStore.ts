@@ -25,7 +25,9 @@ export function guardStore(device: KeyValueStore) {
     return text
   }
 
+  /** Only a rejected text is replaced: another browser tab may have written since. */
   async function putBack(key: string) {
+    await read(key)
     const doubt = unsettled.get(key)
     if (doubt) await put(key, doubt.confirmed)
     unsettled.delete(key)
@@ -37,19 +39,23 @@ export function guardStore(device: KeyValueStore) {
     }
   }
 
-  async function overwrite(key: string, confirmed: StoredText, text: StoredText) {
+  async function write(key: string, text: StoredText) {
+    const confirmed = await read(key)
+    if (unreadableKeys.size > 0) throw new RecordError('unreadable')
     await putBackAllBut([key])
     try {
       await put(key, text)
       unsettled.delete(key)
     } catch (error) {
-      unsettled.set(key, { confirmed, rejected: new Set(unsettled.get(key)?.rejected).add(text) })
+      if (text !== confirmed)
+        unsettled.set(key, { confirmed, rejected: new Set(unsettled.get(key)?.rejected).add(text) })
       await putBack(key)
       throw error
     }
   }
 
-  const failWrite = () => Promise.reject(new RecordError('writeFailed'))
+  const failWrite = (error: unknown) =>
+    Promise.reject(error instanceof RecordError ? error : new RecordError('writeFailed'))
 
   return {
     read,
@@ -58,13 +64,7 @@ export function guardStore(device: KeyValueStore) {
 
     unreadableKeys: () => [...unreadableKeys],
 
-    /** `confirmed` is the text that `read` last gave for the key. */
-    async replace(key: string, confirmed: StoredText, text: StoredText) {
-      // Another browser tab may have written since, and its text must not be put back over.
-      for (const doubted of [...unsettled.keys()]) await read(doubted)
-      if (unreadableKeys.size > 0) throw new RecordError('unreadable')
-      await overwrite(key, confirmed, text).catch(failWrite)
-    },
+    write: (key: string, text: StoredText) => write(key, text).catch(failWrite),
 
     /** Gives up the values that could not be read, which allows writing again. */
     async dropUnreadable() {

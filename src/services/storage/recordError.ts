@@ -1,5 +1,6 @@
-type RecordErrorCode =
-  'writeFailed' | 'unreadable' | 'tooManyExams' | 'tooManyPlanned' | 'tooManyBytes' | 'examGone'
+import type { Limit } from '@/domain/limits'
+
+type RecordErrorCode = Limit | 'writeFailed' | 'unreadable' | 'examGone' | 'plannedGone' | 'rulesClash'
 
 /** A change to the record did not happen. */
 export class RecordError extends Error {

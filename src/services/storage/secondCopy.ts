@@ -1,36 +1,26 @@
 import type { CopyStore } from './keyValueStore'
+import { readStamp, stampEntry, stampKey, valueEntry, type Version } from './stamp'
 
-/** A value's text, and the revision that tells which of two is newer. */
-export type Version = { key: string; text: string; revision: number }
-
-export const revisionKey = (key: string) => `${key}:revision`
-
-/** The text goes first, so that a revision never vouches for an older one. */
-export const entriesOf = ({ key, text, revision }: Version): [string, string][] => [
-  [key, text],
-  [revisionKey(key), String(revision)]
-]
+/** `removesItems` is asked only if the write fails. */
+export type CopyWrite = Version & { removesItems(): boolean }
 
 /** The record's second copy. It throws no error: a read that fails gives undefined. */
-export function secondCopy(device: CopyStore) {
-  const read = (key: string) => device.read(key).catch(() => undefined)
-  return {
-    textOf: read,
+export const secondCopy = (device: CopyStore) => ({
+  textOf: (key: string) => device.read(key).catch(() => undefined),
 
-    async revisionOf(key: string) {
-      const text = await read(revisionKey(key))
-      return text === undefined ? undefined : Number(text) || 0
-    },
+  stampOf: (key: string) => device.read(stampKey(key)).then(readStamp, () => undefined),
 
-    async write(versions: Version[]) {
-      const entries = versions.flatMap(entriesOf)
-      // A copy that has fallen behind could bring back what the student has deleted since.
-      await device
-        .write(entries)
-        .catch(() => device.remove(entries.map(([key]) => key)))
-        .catch(() => undefined)
+  async write(writes: CopyWrite[]) {
+    if (writes.length === 0) return
+    try {
+      // The texts go first, so that a stamp never vouches for an older one.
+      await device.write([...writes.map(valueEntry), ...writes.map(stampEntry)])
+    } catch {
+      // A copy that has fallen behind is better than none, unless it would bring back what was deleted.
+      const outdated = writes.filter((write) => write.removesItems())
+      await device.remove(outdated.flatMap(({ key }) => [key, stampKey(key)])).catch(() => undefined)
     }
   }
-}
+})
 
 export type SecondCopy = ReturnType<typeof secondCopy>

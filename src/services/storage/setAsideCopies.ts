@@ -1,7 +1,7 @@
-import type { GuardedStore } from './guardedStore'
+import type { JournaledStore } from './journaledStore'
 
 /** The copies of one value's damaged texts, each under a numbered key of its own. */
-export function setAsideCopies(store: GuardedStore, valueKey: string) {
+export function setAsideCopies(store: JournaledStore, valueKey: string) {
   const prefix = `${valueKey}:set-aside:`
 
   const isCopy = (key: string) => key.startsWith(prefix)
@@ -20,11 +20,11 @@ export function setAsideCopies(store: GuardedStore, valueKey: string) {
       const existing = await entries()
       if (existing.some((copy) => copy.text === text)) return
       const numbers = existing.map(({ key }) => Number(key.slice(prefix.length)) || 0)
-      await store.replace(`${prefix}${Math.max(0, ...numbers) + 1}`, null, text)
+      await store.write(`${prefix}${Math.max(0, ...numbers) + 1}`, text)
     },
 
     async removeAll() {
-      for (const { key, text } of await entries()) await store.replace(key, text, null)
+      for (const key of (await store.keys()).filter(isCopy)) await store.write(key, null)
     }
   }
 }

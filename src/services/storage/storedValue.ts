@@ -1,96 +1,165 @@
 import { storedText } from '@/domain/storedSize'
+import { differences, overlay } from './differences'
 import type { Salvage, StoredFormat } from './formats'
 import type { JournaledStore } from './journaledStore'
 import type { StoredText } from './keyValueStore'
-import { revisionKey, type SecondCopy, type Version } from './secondCopy'
-import { setAsideCopies } from './setAsideCopies'
+import { RecordError } from './recordError'
+import type { CopyWrite, SecondCopy } from './secondCopy'
+import { readStamp, type Stamp, stampKey, unsharedChanges } from './stamp'
 
-export type SaveOptions = {
-  /** Makes no copy of damaged text, and removes the copies made before. */
-  discardDamaged?: boolean
+export type PendingWrite = CopyWrite & {
+  /** False while the copy cannot be read, since it may hold what the store has lost. */
+  reachesCopy: boolean
+  /** Whether the text would lose to the copy's without its stamp, so that both must be written together. */
+  needsStamp: boolean
+  onWritten(): void
 }
 
-/** A checked change to one value. `previous` is what to put back if writing it fails. */
-export type PendingWrite = Version & { previous: StoredText; onWritten(): Promise<void> }
+type Parsed<Value> = Salvage<Value> & { text: StoredText }
 
-type Parsed<Value> = Salvage<Value> & { text: StoredText; isJson: boolean }
+/** What the store and the copy hold. The copy's text is read only if the store's is not both whole and the latest. */
+type Sides<Value> = { stored: Parsed<Value>; stamp: Stamp; copied?: Parsed<Value>; copyStamp?: Stamp }
 
-/** `latest` is null where there is no value, or the copy could not be read. */
-type Reading<Value> = {
-  stored: Parsed<Value>
-  current: Parsed<Value>
-  revision: number
-  latest: 'store' | 'copy' | null
-}
+type Reading<Value> = Sides<Value> & { current: Parsed<Value>; storeFailed: boolean }
+
+const isWhole = ({ text, damaged }: Parsed<unknown>) => text !== null && !damaged
+
+const isStoreWhole = ({ stored, stamp }: Sides<unknown>) => isWhole(stored) && !stamp.incomplete
+
+const isCopyNewer = ({ stamp, copyStamp }: Sides<unknown>) =>
+  !!copyStamp && copyStamp.revision > stamp.revision
 
 function parse<Value>(text: StoredText, format: StoredFormat<Value>): Parsed<Value> {
   try {
-    if (text !== null) return { ...format.load(JSON.parse(text)), text, isJson: true }
+    if (text !== null) return { ...format.load(JSON.parse(text)), text }
   } catch {}
-  return { value: format.empty, damaged: text !== null, text, isJson: false }
+  return { value: format.empty, damaged: text !== null, text }
 }
 
-/** One JSON value, read from the newer of the store and the second copy. Damaged text is set aside before it is replaced. */
-export function storedValue<Value>(store: JournaledStore, copy: SecondCopy, format: StoredFormat<Value>) {
-  const { key } = format
-  const setAside = setAsideCopies(store, key)
-  let known: Reading<Value> | undefined
+/** One JSON value, put together from the store and the second copy. */
+export function storedValue<Value extends object>(
+  store: JournaledStore,
+  copy: SecondCopy,
+  format: StoredFormat<Value>
+) {
+  const { key, empty } = format
+  let known: Reading<Value> = {
+    stored: parse(null, format),
+    stamp: readStamp(null),
+    current: parse(null, format),
+    storeFailed: false
+  }
 
   /** Unchanged text gives the same objects, so nothing is parsed or drawn again. */
   const parsed = (text: StoredText) =>
-    [known?.stored, known?.current].find((seen) => seen?.text === text) ?? parse(text, format)
+    [known.current, known.stored, known.copied].find((seen) => seen?.text === text) ?? parse(text, format)
 
-  // The copy is asked every time: another browser tab's writes reach it at once, and this tab's store a moment later.
-  async function read(): Promise<Reading<Value>> {
-    const copyRevision = await copy.revisionOf(key)
-    const revision = Number(await store.read(revisionKey(key))) || 0
-    const stored = parsed(await store.read(key))
-    const storeIsLatest = stored.isJson && copyRevision !== undefined && copyRevision <= revision
-    const copied = !storeIsLatest && copyRevision !== undefined && parsed((await copy.textOf(key)) ?? null)
-    const seen = { stored, revision: Math.max(revision, copyRevision ?? 0) }
-    if (copied && copied.isJson) return (known = { ...seen, current: copied, latest: 'copy' })
-    return (known = { ...seen, current: stored, latest: storeIsLatest ? 'store' : null })
+  /** The newer side, with what it has lost from the older one, and with what the store could not pass on. */
+  function combine(sides: Sides<Value>) {
+    const { stored, stamp, copied, copyStamp } = sides
+    if (!copyStamp || !copied || copied.text === null) return stored
+    const [older, newer] = isCopyNewer(sides) ? [stored, copied] : [copied, stored]
+    const isNewerWhole = isCopyNewer(sides) ? isWhole(copied) : isStoreWhole(sides)
+    const whole = isNewerWhole
+      ? newer.value
+      : overlay(older.value, newer.value, differences(empty, newer.value))
+    const value = stamp.unshared ? overlay(whole, stored.value, unsharedChanges(stamp, copyStamp)) : whole
+    return value === newer.value ? newer : parsed(storedText(value))
   }
 
-  const damagedTextsOf = ({ stored, current }: Reading<Value>) =>
-    [stored, current].flatMap(({ damaged, text }) => (damaged && text !== null ? text : []))
-
-  /** Prepares to replace the value that `get` last gave. */
-  async function prepare(value: Value, { discardDamaged = false }: SaveOptions = {}): Promise<PendingWrite> {
-    const before = known ?? (await read())
-    const text = storedText(value as object)
-    if (!discardDamaged) for (const damaged of damagedTextsOf(before)) await setAside.add(damaged)
-    // By the clock, so that it also outranks a copy that could not be read.
-    const revision = Math.max(before.revision + 1, Date.now())
-
-    async function onWritten() {
-      const written = { value, damaged: false, text, isJson: true }
-      known = { stored: written, current: written, revision, latest: 'store' }
-      // The value is saved by now. A copy that cannot be removed keeps its notice, from which it can be discarded.
-      if (discardDamaged) await setAside.removeAll().catch(() => undefined)
+  // The copy is asked every time: another browser tab's writes reach it at once, and this tab's store a moment later.
+  async function read() {
+    const copyStamp = await copy.stampOf(key)
+    const stamp = readStamp(await store.read(stampKey(key)).catch(() => null))
+    const text = await store.read(key).catch(() => undefined)
+    const sides: Sides<Value> = { stored: parsed(text ?? null), stamp, copyStamp }
+    if (copyStamp && (isCopyNewer(sides) || !isStoreWhole(sides))) {
+      const copyText = await copy.textOf(key)
+      if (copyText === undefined) sides.copyStamp = undefined
+      else sides.copied = parsed(copyText)
     }
-    return { key, text, revision, previous: before.current.text, onWritten }
+    known = { ...sides, current: combine(sides), storeFailed: text === undefined }
+    if (known.storeFailed && known.current.text === null) throw new RecordError('unreadable')
+    return known.current.value
+  }
+
+  const era = () => Math.max(known.stamp.era, known.copyStamp?.era ?? 0)
+
+  function nextStamp(value: Value): Omit<Stamp, 'era'> {
+    const { stamp, copyStamp, current } = known
+    if (copyStamp) {
+      const shared = stamp.unshared ? Object.keys(stamp.unshared) : copyStamp.shared
+      return { revision: Math.max(stamp.revision, copyStamp.revision) + 1, shared }
+    }
+    return {
+      revision: stamp.revision,
+      unshared: { ...stamp.unshared, [Math.random().toString(36)]: differences(current.value, value) },
+      incomplete: !isStoreWhole(known) || undefined
+    }
+  }
+
+  /** Prepares to replace the value that `read` last gave. */
+  function prepare(value: Value, endsEra = false): PendingWrite {
+    const { stored, copyStamp, current } = known
+    const written = { value, damaged: false, text: storedText(value) }
+    const stamp = { ...nextStamp(value), era: era() + (endsEra ? 1 : 0) }
+    const changes = () => Object.values(differences(current.value, value))
+    // A removal alone goes ahead without, so that it takes no room. At worst, what it removed comes back.
+    const mayLoseItems = () => changes().includes(true) || (!copyStamp && !isWhole(stored))
+    return {
+      key,
+      text: written.text,
+      stamp,
+      reachesCopy: !!copyStamp,
+      needsStamp: (!copyStamp || isCopyNewer(known)) && mayLoseItems(),
+      removesItems: () => changes().includes(false),
+      onWritten() {
+        known = {
+          stored: written,
+          stamp,
+          copyStamp: copyStamp && stamp,
+          current: written,
+          storeFailed: false
+        }
+      }
+    }
   }
 
   return {
-    get: async () => (await read()).current.value,
-
+    read,
     prepare,
+    era,
 
-    /** Brings the copy up to the store, or returns the write that puts a newer copy back. */
-    async reconcile() {
-      const { current, revision, latest } = await read()
-      if (latest === 'copy') return prepare(current.value)
-      if (latest === 'store' && current.text !== (await copy.textOf(key)))
-        await copy.write([{ key, text: current.text!, revision }])
-      return null
+    damagedTexts: () => [known.stored, known.copied].flatMap((side) => (side?.damaged ? side.text! : [])),
+
+    /** Whether the value on screen is the copy's, because the store could not be read. */
+    isRescued: () => known.storeFailed && known.current.text !== null,
+
+    /** Whether the store had lost the value, and the copy that may hold it cannot be read. */
+    awaitsCopy: () => !known.copyStamp && !isStoreWhole(known),
+
+    /** Whether the store's text holds nothing that the copy lacks. */
+    isRedundant: () =>
+      Object.keys(differences(known.copied?.value ?? empty, known.current.value)).length === 0,
+
+    /** Whether the store should be written again, for what the copy gave or for its stamp. */
+    isStoreBehind() {
+      const { stored, stamp, copyStamp, current } = known
+      return (
+        current !== stored || (!!copyStamp && isWhole(stored) && (isCopyNewer(known) || !!stamp.unshared))
+      )
     },
 
-    hasDamage: (keys: readonly string[]) =>
-      (!!known && damagedTextsOf(known).length > 0) || setAside.isAmong(keys),
-
-    damagedTexts: async () => [...new Set([...(await setAside.texts()), ...damagedTextsOf(await read())])]
+    /** Brings the copy up to a store that is whole and the latest. */
+    async refreshCopy() {
+      const { stored, stamp, copyStamp, copied } = known
+      if (!copyStamp || copied) return
+      const text = await copy.textOf(key)
+      if (text === undefined || text === stored.text) return
+      const removesItems = () => Object.values(differences(parsed(text).value, stored.value)).includes(false)
+      await copy.write([{ key, text: stored.text!, stamp, removesItems }])
+    }
   }
 }
 
-export type StoredValue<Value> = ReturnType<typeof storedValue<Value>>
+export type StoredValue<Value extends object> = ReturnType<typeof storedValue<Value>>

@@ -53,6 +53,11 @@ test('a file cut short anywhere is refused as such', () => {
 
 test.each([
   ['foreign', '{"exams":[]}'],
+  ['foreign', '<!doctype html><title>Drive</title>'],
+  ['foreign', 'name,date,credits'],
+  ['cutShort', ''],
+  ['tooLarge', altered({ exams: Array(2e6).fill({}) })],
+  ['tooLarge', altered({ plan: { planned: Array(2e6).fill({}) } })],
   ['newer', altered({ version: 2 })],
   ['damaged', altered({ exams: [anExam({ grade: 35 })] })],
   ['damaged', altered({ plan: undefined })],

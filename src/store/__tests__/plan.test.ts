@@ -1,4 +1,4 @@
-import { aPlannedExam, someDetails } from '@/__tests__/support/builders'
+import { anExam, aPlannedExam, someDetails } from '@/__tests__/support/builders'
 import { memoryStore } from '@/__tests__/support/memoryStore'
 import { EMPTY_PLAN } from '@/domain/plan'
 import { openRecord, reopen } from './openRecord'
@@ -9,22 +9,47 @@ const holding = (plan) => memoryStore({ 'plan:v1': JSON.stringify({ ...EMPTY_PLA
 test('a passed exam leaves the plan, and Delete all does not bring it back', async () => {
   const device = holding({ goal: 105 })
   const record = await openRecord(device)
-  await record.addExam(planned[0].id, someDetails())
+  await record.addExam('new', someDetails(), planned[0].id)
   expect(JSON.parse(device.disk.get('plan:v1')).planned).toEqual([planned[1]])
   await record.deleteAllExams()
   expect((await reopen(device)).state().plan).toMatchObject({ goal: 105, planned: [planned[1]] })
 })
 
-test('a passed exam counts once even if the plan cannot be written', async () => {
+test('an exam is not passed if the plan cannot be written', async () => {
   const device = holding()
   const record = await openRecord(device)
   device.faultFor = (operation, key) => operation === 'write' && key === 'plan:v1' && 'refuse'
-  await record.addExam(planned[0].id, someDetails())
-  device.faultFor = () => null
-  const reopened = await reopen(device)
-  expect(reopened.state()).toMatchObject({ exams: [{ id: planned[0].id }], plan: { planned: [planned[1]] } })
-  await reopened.deleteAllExams()
-  expect(reopened.state().plan.planned).toEqual([planned[1]])
+  await expect(record.addExam('new', someDetails(), planned[0].id)).rejects.toMatchObject({
+    code: 'writeFailed'
+  })
+  expect((await reopen(device)).state()).toMatchObject({ exams: [], plan: { planned } })
+})
+
+test('a passed exam that release 1.1.0 left in the plan counts once, also after Delete all', async () => {
+  const device = holding()
+  await device.setItem('exams:v1', JSON.stringify([anExam({ id: planned[0].id })]))
+  const record = await openRecord(device)
+  expect(record.state().plan.planned).toEqual([planned[1]])
+  await record.deleteAllExams()
+  expect((await reopen(device)).state().plan.planned).toEqual([planned[1]])
+})
+
+test('passing one row in two tabs replaces no exam', async () => {
+  const device = holding()
+  const tabs = [await openRecord(device), await openRecord(device)]
+  await tabs[0].addExam('first', someDetails({ grade: 30 }), planned[0].id)
+  await tabs[1].addExam('second', someDetails({ grade: 18 }), planned[0].id)
+  expect(tabs[1].state()).toMatchObject({
+    exams: [{ grade: 30 }, { grade: 18 }],
+    plan: { planned: [planned[1]] }
+  })
+})
+
+test('rules that clash with another tab’s are refused', async () => {
+  const device = holding()
+  await (await openRecord(device)).saveRules({ mean: 'arithmetic' })
+  const saving = (await openRecord(device)).saveRules({ dropUnit: 'credits', dropCount: 9 })
+  await expect(saving).rejects.toMatchObject({ code: 'rulesClash' })
 })
 
 test('a damaged plan keeps what is sound, and its text is set aside', async () => {

@@ -1,108 +1,161 @@
+import { isDeepStrictEqual } from 'node:util'
 import * as fc from 'fast-check'
 import { anyDetails, SEEDED } from '@/__tests__/support/arbitraries'
-import { anExam } from '@/__tests__/support/builders'
 import { memoryStore } from '@/__tests__/support/memoryStore'
-import { EMPTY_PLAN } from '@/domain/plan'
-import { EMPTY_PROFILE } from '@/domain/profile'
-import { sumsOf } from '@/domain/statistics'
 import { RecordError } from '@/services/storage/recordError'
-import { openRecord, reopen } from './openRecord'
+import { openRecord } from './openRecord'
+import { emptyModel, OPERATIONS, valuesIn } from './recordModel'
 
-const RUNS = 50
-const BURSTS_PER_RUN = 150
+const RUNS = 20
+const STEPS_PER_RUN = 150
 
-const operation = fc.record({
-  kind: fc.constantFrom(...'add add add edit edit delete delete undo undo profile plan restore'.split(' ')),
-  details: anyDetails,
-  pick: fc.nat()
-})
-// The operations of a burst start together, without waiting for one another.
-const burst = fc.oneof(
-  { weight: 6, arbitrary: fc.array(operation, { minLength: 1, maxLength: 3 }) },
-  fc.constantFrom('restart', 'lostStore', 'lostWrites')
+const operationOf = (kinds) =>
+  fc.record({
+    kind: fc.constantFrom(...kinds.split(' ')),
+    details: anyDetails,
+    pick: fc.nat(),
+    tab: fc.nat(1)
+  })
+
+const everyday = operationOf(
+  'add add add edit delete delete undo undo undo plan pass unplan import profile rules'
 )
-const scenario = fc.record({
-  bursts: fc.array(burst, { minLength: BURSTS_PER_RUN, maxLength: BURSTS_PER_RUN }),
-  dice: fc.infiniteStream(fc.noBias(fc.nat(999)))
-})
 
-function unreliableDevice(roll) {
+// The operations of a burst start together, without waiting for one another.
+const scenarioWith = (events) =>
+  fc.record({
+    steps: fc.array(
+      fc.oneof(
+        { weight: 14, arbitrary: fc.array(everyday, { minLength: 1, maxLength: 3 }) },
+        { weight: 2, arbitrary: fc.tuple(operationOf('restore restore replace deleteAll')) },
+        {
+          weight: 3,
+          arbitrary: fc.record({ event: fc.constantFrom(...events), addition: operationOf('add') })
+        }
+      ),
+      { minLength: STEPS_PER_RUN, maxLength: STEPS_PER_RUN }
+    ),
+    dice: fc.infiniteStream(fc.noBias(fc.nat(999)))
+  })
+
+/** A phone keeps failed writes in its cache and fails reads. A browser has two tabs. Both have a copy that fails. */
+function unreliableWorld(isPhone, roll) {
   const device = memoryStore()
-  const watch = { readFailed: false, writesAfterFailedRead: 0, copyFailed: false, earlierDisks: [] }
+  const world = { device, roll, isPhone, model: emptyModel(), tabs: [], earlierDisks: [], storeIsWhole: true }
   device.wait = async () => {
-    for (let ticks = roll() % 8; ticks > 0; ticks--) await null
+    for (let ticks = roll() % 4; ticks > 0; ticks--) await null
   }
-  device.faultFor = (access) => {
-    const luck = roll()
-    if (access === 'read') return luck < 2 && (watch.readFailed = true) && 'drop'
-    if (watch.readFailed) watch.writesAfterFailedRead += 1
-    watch.earlierDisks = [...watch.earlierDisks.slice(-30), device.disk]
-    return (luck < 60 && 'refuse') || (luck < 120 && 'cache')
+  device.faultFor = (access, key) => {
+    const luck = world.calm ? 999 : roll()
+    if (access === 'read')
+      return (
+        (key === world.unreadableKey || (isPhone && luck < 1 && roll() < 300)) &&
+        (world.readFailed = true) &&
+        'drop'
+      )
+    if (world.readFailed && !world.calm) world.wroteAfterFailedRead = true
+    world.earlierDisks = [...world.earlierDisks.slice(-30), device.disk]
+    return luck < 60 && (world.writeFailed = true) && (isPhone && luck < 30 ? 'cache' : 'refuse')
   }
-  device.copy.failsAt = (access) => access === 'write' && roll() < 40 && (watch.copyFailed = true)
-  return { device, watch }
+  // At random, it fails only while the store is whole: nothing could be shown if both were out of reach.
+  device.copy.failsAt = (access) =>
+    (world.copyIsDown || (!world.calm && world.storeIsWhole && roll() < (access === 'write' ? 30 : 8))) &&
+    (world.copyFailed = true)
+  return world
 }
 
-/** Starts an operation. The model, plain values, follows only if the store confirms it. */
-async function perform({ kind, details, pick }, record, model) {
-  const id = model.exams[pick % model.exams.length]?.id
-  if (kind === 'add') {
-    const exam = { ...details, name: `${model.nextId++} ${details.name}` }
-    await record.addExam(exam.name, exam)
-    model.exams.push({ id: exam.name, ...exam })
-  } else if (kind === 'edit') {
-    const changes = { inAverage: undefined, ...details, name: id }
-    await record.editExam(id, changes)
-    model.exams = model.exams.map((exam) => (exam.id === id ? { ...exam, ...changes } : exam))
-  } else if (kind === 'delete') {
-    await record.deleteExam(id)
-    const index = model.exams.findIndex((exam) => exam.id === id)
-    model.deleted[id] = { index, exam: model.exams.splice(index, 1)[0] }
-  } else if (kind === 'undo') {
-    const step = record.state().undoSteps.at(-1)
-    if (!step || !(await record.undo(step))) return
-    const { index, exam } = model.deleted[step.subject.id]
-    model.exams.splice(index, 0, exam)
-  } else if (kind === 'profile') {
-    await record.saveProfile({ firstName: details.name })
-    model.firstName = details.name
-  } else if (kind === 'plan') {
-    await record.updatePlan((plan) => ({ ...plan, goal: 66 + details.credits }))
-    model.goal = 66 + details.credits
-  } else {
-    const restored = { exams: [anExam(details)], firstName: details.date, goal: 100 + details.courseYear }
-    await record.restoreBackup({
-      createdAt: '2026-01-01T00:00:00.000Z',
-      exams: [...restored.exams],
-      profile: { ...EMPTY_PROFILE, firstName: restored.firstName },
-      plan: { ...EMPTY_PLAN, goal: restored.goal }
+async function restart(world) {
+  Object.assign(world, { readFailed: false, tabs: [] })
+  world.device.restart()
+  world.model.offers.clear()
+  for (let tab = world.isPhone ? 1 : 2; tab > 0; tab--) world.tabs.push(await openRecord(world.device))
+}
+
+async function calmly(world, task) {
+  Object.assign(world, { calm: true })
+  world.device.quota = Infinity
+  await task()
+  world.calm = false
+}
+
+/** A loss is survivable once the copy has caught up, which one start without faults must see to. */
+async function lose(world, loss) {
+  if (world.copyFailed) {
+    await calmly(world, () => restart(world))
+    world.earlierDisks = []
+  }
+  Object.assign(world, { copyFailed: false, storeIsWhole: false })
+  world.device.disk = new Map(loss(world))
+}
+
+const LOSSES = {
+  store: () => [],
+  writes: ({ earlierDisks, device, roll }) => earlierDisks[roll() % earlierDisks.length] ?? device.disk,
+  entry: ({ device }) =>
+    [...device.disk].map(([key, text]) => [
+      key,
+      key === 'exams:v1' ? text.replace('"credits"', '"cr"') : text
+    ])
+}
+
+const losing = (loss) => (world) => lose(world, loss).then(() => restart(world))
+
+const losingUnseen = (loss) => async (world, addition) => {
+  await lose(world, loss)
+  await calmly(world, async () => {
+    world.copyIsDown = true
+    await restart(world)
+    await OPERATIONS.add(world.tabs[0], world.model, addition)
+    world.copyIsDown = false
+  })
+  await restart(world)
+}
+
+const EVENTS = {
+  restart,
+  lostStore: losing(LOSSES.store),
+  lostWrites: losing(LOSSES.writes),
+  damagedEntry: losing(LOSSES.entry),
+  lostStoreWhileCopyIsDown: losingUnseen(LOSSES.store),
+  lostWritesWhileCopyIsDown: losingUnseen(LOSSES.writes),
+
+  async unreadableStore(world) {
+    await lose(world, ({ device }) => device.disk)
+    await calmly(world, async () => {
+      world.unreadableKey = 'exams:v1'
+      await restart(world)
+      world.unreadableKey = null
+      expect(valuesIn(world.tabs[0].state())).toEqual(world.model.values)
+      await world.tabs[0].resetUnreadable()
     })
-    Object.assign(model, restored)
-    return 'restored'
-  }
+    world.readFailed = false
+  },
+
+  nearlyFull: ({ device, roll }) => void (device.quota = device.size() + (roll() % 4) * roll())
 }
 
-function plainSums(exams) {
-  const total = (valueOf, among = exams) => among.reduce((sum, exam) => sum + valueOf(exam), 0)
-  const averaged = exams.filter((exam) => exam.grade && exam.inAverage !== false)
-  return {
-    takenCount: exams.length,
-    inAverageCount: averaged.length,
-    lodeCount: total((exam) => (exam.lode ? 1 : 0)),
-    totalCredits: total((exam) => exam.credits),
-    averagedCredits: total((exam) => exam.credits, averaged),
-    gradeSum: total((exam) => exam.grade, averaged),
-    weightedSum: total((exam) => exam.grade * exam.credits, averaged)
+async function perform(world, operations, count) {
+  const { tabs, model, storeIsWhole, device } = world
+  const wasClean = storeIsWhole && ![...device.cache.keys()].some((key) => key.startsWith('journal'))
+  world.writeFailed = false
+  // What the copy tells once it can be read again may end an offer, and Undo then says so.
+  for (const offer of model.offers.values()) offer.mayEnd ||= world.copyFailed
+  const tabOf = ({ tab }) => tabs[tab % tabs.length]
+  const results = await Promise.allSettled(
+    operations.map((each) => OPERATIONS[each.kind](tabOf(each), model, each))
+  )
+
+  for (const [index, { value, reason }] of results.entries()) {
+    const { kind } = operations[index]
+    if (reason && !(reason instanceof RecordError)) throw reason
+    const full = reason?.code === 'writeFailed' && !world.writeFailed
+    if (full && wasClean) expect(kind).not.toMatch(/^(delete|deleteAll|unplan)$/)
+    count(full ? 'full' : (reason?.code ?? value ?? kind))
   }
+  // Another tab learns that its offers have ended from the store or the copy, one of which must take the news.
+  if (world.writeFailed && operations.some(({ kind }) => /restore|replace|deleteAll/.test(kind)))
+    await restart(world)
 }
-
-const withoutTimestamps = (exams) => exams.map(({ createdAt, updatedAt, ...exam }) => exam)
-
-const valuesIn = ({ exams, profile, plan }) => ({
-  exams: withoutTimestamps(exams),
-  firstName: profile.firstName,
-  goal: plan.goal
-})
 
 /** What a start would find if nothing failed. */
 async function onDisk(device, { withCopy }) {
@@ -111,70 +164,44 @@ async function onDisk(device, { withCopy }) {
   return valuesIn((await openRecord(clone)).state())
 }
 
-/** Losses are survivable while the second copy has kept up, which the model does not take on trust. */
-function lose(what, device, watch, roll) {
-  if (what === 'restart' || watch.copyFailed) return 'restart'
-  device.disk =
-    what === 'lostStore' ? new Map() : (watch.earlierDisks[roll() % watch.earlierDisks.length] ?? device.disk)
-  return what
+const isEqual = (a, b) => isDeepStrictEqual(JSON.parse(JSON.stringify(a)), JSON.parse(JSON.stringify(b)))
+
+async function check(world) {
+  const { device, model, tabs, roll } = world
+  // Half of the time a tab stays behind, as one in the background does.
+  const tab = tabs[roll() % 4]
+  await tab?.refresh()
+  if (tab && !world.readFailed) expect(valuesIn(tab.state())).toEqual(model.values)
+  expect(await onDisk(device, { withCopy: true })).toEqual(model.values)
+  const inStore = await onDisk(device, { withCopy: false })
+  if (world.storeIsWhole) expect(inStore).toEqual(model.values)
+  else world.storeIsWhole = isEqual(inStore, model.values)
+  expect(world.wroteAfterFailedRead).toBeUndefined()
 }
 
-test('over unreliable storage, the record holds exactly what was confirmed', async () => {
-  const outcomes = {
-    confirmed: 0,
-    restored: 0,
-    writeFailed: 0,
-    unreadable: 0,
-    examGone: 0,
-    restart: 0,
-    lostStore: 0,
-    lostWrites: 0
-  }
+test.each([
+  ['a phone', ['unreadableStore'], ['unreadable']],
+  ['two browser tabs', ['nearlyFull', 'nearlyFull'], ['full', 'undo too late']]
+])('over unreliable storage, %s hold exactly what was confirmed', async (name, ownEvents, ownOutcomes) => {
+  const events = [...Object.keys(EVENTS).filter((event) => !/unreadable|Full/.test(event)), ...ownEvents]
+  const counts = {}
+  const count = (outcome) => (counts[outcome] = (counts[outcome] ?? 0) + 1)
 
   await fc.assert(
-    fc.asyncProperty(scenario, async ({ bursts, dice }) => {
-      const roll = () => dice.next().value
-      const { device, watch } = unreliableDevice(roll)
-      const model = { exams: [], firstName: null, goal: null, nextId: 0, deleted: {} }
-      let record = await openRecord(device)
-      let storeIsWhole = true
-
-      for (const operations of bursts) {
-        if (typeof operations === 'string') {
-          const loss = lose(operations, device, watch, roll)
-          const copyHadFailed = watch.copyFailed
-          Object.assign(watch, { readFailed: false, copyFailed: false })
-          record = await reopen(device)
-          // A start that cannot read the store cannot bring the copy up to date either.
-          if (watch.readFailed) watch.copyFailed ||= copyHadFailed
-          if (watch.copyFailed) watch.earlierDisks = []
-          storeIsWhole &&= loss === 'restart'
-          outcomes[loss] += 1
-        } else {
-          for (const { value, reason } of await Promise.allSettled(
-            operations.map((each) => perform(each, record, model))
-          )) {
-            if (reason && !(reason instanceof RecordError)) throw reason
-            outcomes[reason?.code ?? value ?? 'confirmed'] += 1
-          }
-        }
-
-        const expected = {
-          exams: withoutTimestamps(model.exams),
-          firstName: model.firstName,
-          goal: model.goal
-        }
-        if (!watch.readFailed) {
-          expect(valuesIn(record.state())).toEqual(expected)
-          expect(sumsOf(record.state().exams)).toEqual(plainSums(model.exams))
-        }
-        expect(await onDisk(device, { withCopy: !storeIsWhole })).toEqual(expected)
-        expect(watch.writesAfterFailedRead).toBe(0)
+    fc.asyncProperty(scenarioWith(events), async ({ steps, dice }) => {
+      const world = unreliableWorld(name === 'a phone', () => dice.next().value)
+      await restart(world)
+      for (const step of steps) {
+        if (step.event) {
+          await EVENTS[step.event](world, step.addition)
+          count(step.event)
+        } else await perform(world, step, count)
+        await check(world)
       }
     }),
     { ...SEEDED, numRuns: RUNS, endOnFailure: true }
   )
 
-  expect(Object.values(outcomes).reduce((sum, count) => sum + count)).toBeGreaterThan(10_000)
-  expect(Math.min(...Object.values(outcomes))).toBeGreaterThan(100)
+  for (const outcome of [...Object.keys(OPERATIONS), ...events, ...ownOutcomes, 'writeFailed', 'examGone'])
+    expect([outcome, counts[outcome] > 10]).toEqual([outcome, true])
 })

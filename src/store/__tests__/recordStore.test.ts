@@ -1,5 +1,6 @@
 import { anExam, manyExams, someDetails, threeExams } from '@/__tests__/support/builders'
 import { memoryStore } from '@/__tests__/support/memoryStore'
+import { createRecordStorage } from '@/services/storage/recordStorage'
 import { appending, openRecord, reopen, replacing } from './openRecord'
 
 const holding = (exams) => memoryStore({ 'exams:v1': JSON.stringify(exams) })
@@ -103,4 +104,14 @@ describe('limits', () => {
     await record.deleteExam(exams[0].id)
     expect(record.names()).toHaveLength(5001)
   })
+})
+
+test('the storage has the spec’s four functions', async () => {
+  const device = memoryStore()
+  const [storage, later] = [1, 2].map(() => createRecordStorage(device, device.copy))
+  const [exams, profile] = [threeExams(), { ...(await storage.getProfile()), firstName: 'Giulia' }]
+  expect(await storage.getExams()).toEqual([])
+  await storage.saveExams(exams)
+  await storage.saveProfile(profile)
+  expect([await later.getExams(), await later.getProfile()]).toEqual([exams, profile])
 })

@@ -54,12 +54,104 @@ test('a change by an older release, which knows no copy, stands', async () => {
   expect((await reopen(device)).names()).toEqual([])
 })
 
-test('a copy that cannot be written is given up, and brings no deleted exam back', async () => {
+test('a copy that misses a deletion is given up, and made again at the next start', async () => {
   const { device, record } = await withSaved('A', 'B')
   device.copy.failsAt = (operation) => operation === 'write'
   await record.deleteExam('B')
+  expect([storedNames(device), [...device.copy.disk.keys()]]).toEqual([['A'], []])
+  device.copy.failsAt = () => false
+  await reopen(device)
   device.disk = new Map()
-  expect((await reopen(device)).names()).not.toContain('B')
+  expect((await reopen(device)).names()).toEqual(['A'])
+})
+
+test('a copy that misses a new exam keeps the others', async () => {
+  const { device, record } = await withSaved('A', 'B')
+  device.copy.failsAt = (operation) => operation === 'write'
+  await record.addExam('C', someDetails({ name: 'C' }))
+  device.disk = new Map()
+  expect((await reopen(device)).names()).toEqual(['A', 'B'])
+})
+
+describe('while the copy cannot be read', () => {
+  async function visit(device, ...changes) {
+    device.copy.failsAt = (operation) => operation === 'read'
+    const record = await reopen(device)
+    for (const change of changes) await change(record)
+    device.copy.failsAt = () => false
+    return record.state().storageStatus.awaitsCopy
+  }
+  const adds = (name) => (record) => record.addExam(name, someDetails({ name }))
+
+  test('a lost store is told of, and its exams come back beside the new ones', async () => {
+    const { device, record } = await withSaved('A', 'B')
+    await record.saveProfile({ firstName: 'Giulia' })
+    device.disk = new Map()
+    expect(await visit(device)).toBe(true)
+    expect(await visit(device, adds('C'), (tab) => tab.saveProfile({ surname: 'Bianchi' }))).toBe(true)
+    expect(await visit(device, adds('D'), adds('E'), (tab) => tab.deleteExam('D'))).toBe(true)
+    expect((await reopen(device)).state()).toMatchObject({
+      profile: { firstName: 'Giulia', surname: 'Bianchi' },
+      storageStatus: { awaitsCopy: false }
+    })
+    expect(storedNames(device)).toEqual(['A', 'B', 'C', 'E'])
+  })
+
+  test('the store’s lost writes and the new ones all stand, deletions too', async () => {
+    const { device, record } = await withSaved('A', 'B', 'C')
+    const flushed = new Map(device.disk)
+    await adds('D')(record)
+    await record.deleteExam('A')
+    device.disk = flushed
+    expect(await visit(device, adds('E'), (tab) => tab.deleteExam('B'))).toBe(false)
+    expect((await reopen(device)).names()).toEqual(['C', 'D', 'E'])
+  })
+
+  test('what was added then, and deleted later, stays deleted if the store loses that deletion', async () => {
+    const { device } = await withSaved('A')
+    await visit(device, adds('B'))
+    const flushed = new Map(device.disk)
+    await (await reopen(device)).deleteExam('B')
+    device.disk = flushed
+    expect((await reopen(device)).names()).toEqual(['A'])
+  })
+})
+
+test('a store that cannot be read shows the copy, which a backup and the last resort both keep', async () => {
+  const { device } = await withSaved('A', 'B')
+  device.faultFor = (_, key) => key === 'exams:v1' && 'drop'
+  const record = await reopen(device)
+  device.faultFor = () => null
+  expect(record.state().storageStatus).toMatchObject({ unreadable: ['exams'], rescued: ['exams'] })
+  expect((await record.makeBackup()).exams).toHaveLength(2)
+  await record.resetUnreadable()
+  expect([record.names(), storedNames(device)]).toEqual([
+    ['A', 'B'],
+    ['A', 'B']
+  ])
+})
+
+test('one corrupt entry in the store is mended from the copy, and its text set aside', async () => {
+  const { device } = await withSaved('A', 'B', 'C')
+  const text = device.disk.get('exams:v1').replace('"name":"B"', '"name":7')
+  device.disk.set('exams:v1', text)
+  const record = await reopen(device)
+  expect([storedNames(device), await record.readDamagedTexts('exams')]).toEqual([['A', 'B', 'C'], [text]])
+})
+
+test('a damaged copy of a lost store is set aside before it is replaced', async () => {
+  const { device } = await withSaved('A')
+  device.disk = new Map()
+  device.copy.disk.set('exams:v1', '[{"id":"A","na')
+  await (await reopen(device)).addExam('B', someDetails({ name: 'B' }))
+  expect(await (await reopen(device)).readDamagedTexts('exams')).toEqual(['[{"id":"A","na'])
+})
+
+test('the revisions of release 1.1.0 still tell which is newer', async () => {
+  const [older, newer] = [threeExams().slice(0, 1), threeExams()].map((exams) => JSON.stringify(exams))
+  const device = memoryStore({ 'exams:v1': older, 'exams:v1:revision': '1790000000000' })
+  device.copy.disk = new Map(Object.entries({ 'exams:v1': newer, 'exams:v1:revision': '1790000000500' }))
+  expect((await openRecord(device)).names()).toHaveLength(3)
 })
 
 test('a copy that fails in every way stops nothing, and catches up later', async () => {

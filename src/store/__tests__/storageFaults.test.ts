@@ -1,4 +1,4 @@
-import { anExam, someDetails } from '@/__tests__/support/builders'
+import { anExam, manyExams, someDetails } from '@/__tests__/support/builders'
 import { memoryStore } from '@/__tests__/support/memoryStore'
 import { openRecord, reopen, valuesOn } from './openRecord'
 
@@ -47,7 +47,7 @@ describe('damaged text', () => {
     await expect(record.addExam('new', someDetails())).rejects.toThrow()
     await record.addExam('new', someDetails())
     await device.setItem('exams:v1', '["again"]')
-    await record.addExam('new', someDetails())
+    await record.addExam('next', someDetails())
     expect(await record.readDamagedTexts('exams')).toEqual([CORRUPT, '["again"]'])
     expect(valuesOn(device)).toHaveLength(3)
   })
@@ -130,10 +130,71 @@ describe('a write that fails after reaching the cache', () => {
   test('does not undo what another tab then writes', async () => {
     const device = memoryStore({ 'exams:v1': SOUND_TEXT })
     const [one, two] = [await openRecord(device), await openRecord(device)]
-    failWrites(device, 'refuse', 'refuse')
+    failWrites(device, 'cache', 'refuse')
     await expect(one.addExam('failed', someDetails({ name: 'Failed' }))).rejects.toThrow()
+    device.restart()
     await two.addExam('other', someDetails({ name: 'Other tab' }))
     await one.saveProfile({ surname: 'Bianchi' })
     expect((await reopen(device)).names()).toEqual(['Sound', 'Other tab'])
+  })
+})
+
+describe('full storage', () => {
+  const fill = (device, free = 0) => (device.quota = device.size() + free)
+
+  test('a restore that fits is whole, and the app goes on from it', async () => {
+    const device = memoryStore({ 'exams:v1': SOUND_TEXT })
+    const record = await openRecord(device)
+    const backup = { ...(await record.makeBackup()), exams: manyExams(32) }
+    fill(device, JSON.stringify(backup).length * (11 / 8))
+    await record.restoreBackup(backup)
+    await record.addExam('new', someDetails())
+    expect(JSON.parse(device.disk.get('exams:v1'))).toHaveLength(33)
+    await record.deleteAllExams()
+    expect((await reopen(device)).names()).toEqual([])
+  })
+
+  test('a restore that does not fit changes nothing, and leaves no room taken', async () => {
+    const device = memoryStore({ 'exams:v1': SOUND_TEXT })
+    const record = await openRecord(device)
+    const before = new Map(device.disk)
+    fill(device, 4000)
+    const restoring = record.restoreBackup({ ...(await record.makeBackup()), exams: manyExams(32) })
+    await expect(restoring).rejects.toMatchObject({ code: 'writeFailed' })
+    expect([record.names(), device.disk]).toEqual([['Sound'], before])
+  })
+
+  test('a restore that release 1.1.0 had no room to finish can be deleted from, and then finishes', async () => {
+    const staged = { 'journal:v1': 'committed', 'journal:v1:staged:exams:v1': JSON.stringify(manyExams(32)) }
+    const device = memoryStore({ 'exams:v1': SOUND_TEXT, ...staged })
+    fill(device, 3000)
+    const record = await openRecord(device)
+    await record.deleteExam(record.state().exams[0].id)
+    expect((await reopen(device)).names()).toHaveLength(31)
+    await record.deleteAllExams()
+    await record.addExam('new', someDetails())
+    expect(valuesOn(device)).toEqual([['exams:v1', expect.stringContaining('"new"')]])
+  })
+
+  test.each([
+    ['deleting', (record) => record.deleteExam(sound.id), SOUND_TEXT, []],
+    ['Delete all', (record) => record.deleteAllExams(), JSON.stringify([sound, 7]), []],
+    ['discarding', (record) => record.discardDamaged('exams'), JSON.stringify([sound, 7]), ['Sound']]
+  ])('%s works without a character to spare', async (_, change, text, names) => {
+    const device = memoryStore({ 'exams:v1': text })
+    fill(device)
+    await change(await openRecord(device))
+    const record = await reopen(device)
+    expect([record.names(), record.state().storageStatus.damaged]).toEqual([names, []])
+  })
+
+  test('damaged text can be discarded without room for the copy that replaces it', async () => {
+    const device = memoryStore({ 'exams:v1': SOUND_TEXT })
+    await openRecord(device)
+    await device.setItem('exams:v1', CORRUPT)
+    fill(device)
+    await (await reopen(device)).discardDamaged('exams')
+    const record = await reopen(device)
+    expect([record.names(), record.state().storageStatus.damaged]).toEqual([['Sound'], []])
   })
 })

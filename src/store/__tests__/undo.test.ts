@@ -57,13 +57,13 @@ test.each([
     'imported in another tab',
     async (device, _, exam) => (await openRecord(device)).importExams(appending(exam))
   ],
-  ['typed again', (_, record, exam) => record.addExam('again', { ...exam, name: 'fisica 1' })]
-])('makes no double of an exam that was %s', async (_, bringBack) => {
+  ['typed again', (_, record, exam) => record.addExam('again', exam)]
+])('brings an exam back whole, although its like was %s', async (_, addTwin) => {
   const { device, exams, record } = await withThreeExams()
   await record.deleteExam(exams[1].id)
-  await bringBack(device, record, detailsOf(exams[1]))
-  await record.undoLatest()
-  expect(record.names()).toHaveLength(3)
+  await addTwin(device, record, { ...detailsOf(exams[1]), notes: 'Another module' })
+  expect(await record.undoLatest()).toBe(true)
+  expect(record.state().exams).toEqual([...exams, expect.objectContaining({ notes: 'Another module' })])
 })
 
 test('brings back one of two twins', async () => {
@@ -75,31 +75,76 @@ test('brings back one of two twins', async () => {
   expect(record.names()).toEqual(['Analisi I', 'Fisica I', 'Inglese B2', 'Fisica I', 'Chimica'])
 })
 
-test('takes back Replace all, and then the deletion before it', async () => {
-  const { exams, record } = await withThreeExams()
-  await record.deleteExam(exams[1].id)
-  await record.importExams(replacing(exams.map(detailsOf)))
-  await record.undoLatest()
-  await record.undoLatest()
-  expect(record.state().exams).toEqual(exams)
+const WHOLESALE = [
+  ['Delete all', (record) => record.deleteAllExams()],
+  ['Replace all', (record) => record.importExams(replacing([named('Chimica')]), true)],
+  [
+    'a restore',
+    async (record) => record.restoreBackup({ ...(await record.makeBackup()), exams: threeExams() })
+  ]
+]
+
+test.each(WHOLESALE)('%s ends every earlier offer, in every tab', async (_, replace) => {
+  const { device, exams, record } = await withThreeExams()
+  const other = await openRecord(device)
+  await record.deleteExam(exams[0].id)
+  await other.deleteExam(exams[1].id)
+  await replace(other)
+  expect(other.state().undoSteps.map(({ subject }) => subject.kind)).not.toContain('deletion')
+  expect(await record.undoLatest()).toBe(false)
+  expect([record.state().undoSteps, record.state().exams]).toEqual([[], other.state().exams])
 })
 
-test('takes back an import’s updates and its changes to the plan, but not a later edit', async () => {
+test('takes back an import with its changes to the plan', async () => {
   const { device, exams, record } = await withThreeExams()
   const planned = [aPlannedExam({ name: 'Chimica' })]
-  await record.updatePlan((plan) => ({ ...plan, planned }))
+  await record.addPlanned(planned[0])
   await record.importExams((lists) => ({
-    exams: [
-      ...lists.exams.map((exam) => ({ ...exam, notes: 'Imported' })),
-      { ...exams[0], id: planned[0].id }
-    ],
+    exams: lists.exams.map((exam) => ({ ...exam, notes: 'Imported' })),
     planned: [aPlannedExam({ name: 'Logica' })]
   }))
-  await record.editExam(exams[2].id, { notes: 'Mine' })
   await record.undoLatest()
-  const state = (await reopen(device)).state()
-  expect(state.exams.map((exam) => exam.notes)).toEqual([null, null, 'Mine'])
-  expect(state.plan.planned).toEqual(planned)
+  expect((await reopen(device)).state()).toMatchObject({ exams, plan: { planned } })
+})
+
+test('takes back a restore, also after a backup', async () => {
+  const { device, exams, record } = await withThreeExams()
+  await record.saveProfile({ firstName: 'Marco' })
+  const backup = await record.makeBackup()
+  await record.restoreBackup({ ...backup, exams: [], profile: { ...backup.profile, firstName: 'Giulia' } })
+  await record.logBackup(await record.makeBackup())
+  await record.undoLatest()
+  expect((await reopen(device)).state()).toMatchObject({ exams, profile: { firstName: 'Marco' } })
+})
+
+test('one tap too many does not wipe an import', async () => {
+  const { record } = await withThreeExams()
+  await record.importExams(appending(named('Chimica'), named('Logica')))
+  await record.deleteExam(record.state().exams[3].id)
+  await record.undoLatest()
+  expect([record.state().undoSteps, record.names().length]).toEqual([[], 5])
+})
+
+test.each([
+  ['an edit', (tab) => tab.editExam(tab.state().exams[0].id, { notes: 'Mine' })],
+  ['the profile', (tab) => tab.saveProfile({ firstName: 'Giulia' })],
+  ['the plan', (tab) => tab.saveRules({ lodeValue: 33 })]
+])('an import is no longer taken back after a change in another tab: %s', async (_, change) => {
+  const { device, record } = await withThreeExams()
+  await record.importExams(appending(named('Chimica')))
+  await change(await openRecord(device))
+  expect([await record.undoLatest(), record.names().length]).toEqual([false, 4])
+})
+
+test('recording a deleted planned exam ends the offer, and a namesake from before does not', async () => {
+  const { record } = await withThreeExams()
+  const planned = aPlannedExam({ name: 'Fisica 1' })
+  await record.addPlanned(planned)
+  await record.deletePlanned(planned.id)
+  await record.addExam('other', named('Chimica'))
+  expect(record.state().undoSteps).toHaveLength(1)
+  await record.addExam('passed', named('fisica I'))
+  expect(record.state().undoSteps).toEqual([])
 })
 
 test('brings back a planned exam', async () => {

@@ -54,7 +54,7 @@ export function useExamForm(original?: Exam, passed?: PlannedExam) {
         original ? record.editExam(id, examChanges(original, details)) : record.addExam(id, details)
       )
       if (!saved) return
-      const mean = leadingMeanText(saved.result, useRecord.getState().plan)
+      const mean = leadingMeanText(saved.result.exams, saved.result.plan)
       showToast('success', t('form.saved', { name: details.name }), mean)
       afterwards(details)
     })

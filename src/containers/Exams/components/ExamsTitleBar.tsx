@@ -7,11 +7,21 @@ import { DESTINATIONS } from '@/services/files'
 import { useRecord } from '@/store/record'
 import { backUp } from '../../Backup/backUp'
 import { DeleteAllPrompt } from '../../Deletion/DeleteAllPrompt'
-import { exportText } from '../../shared/fileTransfer'
+import { dated, exportText } from '../../shared/fileTransfer'
 
-type Props = { onOpenMenu: () => void; onImport: () => unknown; onPaste: () => void }
+type Props = {
+  onOpenMenu: () => void
+  onImport: () => unknown
+  onRestore: () => unknown
+  onPaste: () => void
+}
 
-export const ExamsTitleBar = memo(function ExamsTitleBar({ onOpenMenu, onImport, onPaste }: Props) {
+export const ExamsTitleBar = memo(function ExamsTitleBar({
+  onOpenMenu,
+  onImport,
+  onRestore,
+  onPaste
+}: Props) {
   const { t } = useTranslation()
   const isEmpty = useRecord((state) => state.exams.length === 0)
   const hasDamage = useRecord((state) => state.storageStatus.damaged.includes('exams'))
@@ -25,7 +35,7 @@ export const ExamsTitleBar = memo(function ExamsTitleBar({ onOpenMenu, onImport,
       label: t(`export.action.${destination}`),
       icon: destination === 'share' ? 'share-outline' : 'save-outline',
       unavailable: isEmpty ? t('export.nothing') : undefined,
-      onPress: () => exportText('exams', 'csv', exportExams(useRecord.getState().exams), destination)
+      onPress: () => exportText(dated('exams'), 'csv', exportExams(useRecord.getState().exams), destination)
     })),
     ...DESTINATIONS.map((destination): MenuAction => ({
       testID: destination === 'share' ? 'menu-backup' : 'menu-backup-to-phone',
@@ -33,6 +43,7 @@ export const ExamsTitleBar = memo(function ExamsTitleBar({ onOpenMenu, onImport,
       icon: destination === 'share' ? 'shield-checkmark-outline' : 'save-outline',
       onPress: () => backUp(destination)
     })),
+    { testID: 'menu-restore', label: t('restore.open'), icon: 'refresh-outline', onPress: onRestore },
     {
       testID: 'menu-delete-all',
       label: t('list.deleteAll'),

@@ -5,9 +5,9 @@ import { Message } from '@/components/feedback/Message'
 import { useTranslation } from '@/hooks/useTranslation'
 import { colors } from '@/theme'
 
-type Props = { onAdd: () => void; onImport: () => unknown; onPaste: () => void }
+type Props = { onAdd: () => void; onImport: () => unknown; onRestore: () => unknown; onPaste: () => void }
 
-export function NoExams({ onAdd, onImport, onPaste }: Props) {
+export function NoExams({ onAdd, onImport, onRestore, onPaste }: Props) {
   const { t } = useTranslation()
   return (
     <Message
@@ -32,7 +32,7 @@ export function NoExams({ onAdd, onImport, onPaste }: Props) {
         label={t('list.import')}
         onPress={onImport}
       />
-      <Button testID="empty-restore" look="bare" label={t('restore.open')} onPress={onImport} />
+      <Button testID="empty-restore" look="bare" label={t('restore.open')} onPress={onRestore} />
     </Message>
   )
 }

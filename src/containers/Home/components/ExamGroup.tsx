@@ -4,15 +4,14 @@ import { AppText } from '@/components/basics/AppText'
 import { Button } from '@/components/basics/Button'
 import { SectionTitle } from '@/components/basics/SectionTitle'
 import { surfaces } from '@/components/layout/surfaces'
-import type { Exam } from '@/domain/exam'
 import { useTranslation } from '@/hooks/useTranslation'
 
 const FIRST_PAGE = 50
 
-type Props = { title: string; exams: readonly Exam[]; partOf: (exam: Exam) => string }
+type Props<Exam> = { title: string; exams: readonly Exam[]; partOf: (exam: Exam) => string }
 
 /** Exams, each beside its part in a figure. */
-export function ExamGroup({ title, exams, partOf }: Props) {
+export function ExamGroup<Exam extends { id: string; name: string }>({ title, exams, partOf }: Props<Exam>) {
   const { t } = useTranslation()
   const [shownCount, setShownCount] = useState(FIRST_PAGE)
   if (exams.length === 0) return null

@@ -5,7 +5,7 @@ import { surfaces } from '@/components/layout/surfaces'
 import { ImportError } from '@/domain/csv/importError'
 import { useTranslation } from '@/hooks/useTranslation'
 import { importErrorText } from '@/languages/importText'
-import { pickFileToImport } from '../../shared/fileTransfer'
+import { pickFileFor } from '../../shared/fileTransfer'
 
 type Props = { error: unknown; isPasted?: boolean; onPaste: () => void; onBack: () => void }
 
@@ -28,7 +28,7 @@ export function ImportErrorMessage({ error, isPasted, onPaste, onBack }: Props) 
               testID="import-pick-again"
               look="tinted"
               label={t('import.pickAgain')}
-              onPress={pickFileToImport}
+              onPress={() => pickFileFor('import')}
             />
           </>
         )}

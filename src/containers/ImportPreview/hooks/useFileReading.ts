@@ -2,30 +2,33 @@ import { useEffect, useState } from 'react'
 import { ImportError } from '@/domain/csv/importError'
 import { decodeFile } from '@/domain/csv/readTable'
 import { MAX_BACKUP_BYTES } from '@/domain/limits'
-import type { PickedFile } from '@/services/fileTypes'
-import { looksLikeBackup } from '@/services/storage/backupFile'
+import { type BackupReading, looksLikeBackup, readBackup } from '@/services/storage/backupFile'
+import type { ImportSource } from '@/store/pickedFile'
 
 export type FileReading =
   | { stage: 'reading' }
   | { stage: 'refused'; error: unknown }
-  | { stage: 'backup'; bytes: Uint8Array }
+  | ({ stage: 'backup' } & BackupReading)
   | { stage: 'list'; text: string }
 
 const READING: FileReading = { stage: 'reading' }
 
-async function read(file: PickedFile): Promise<FileReading> {
+async function read(file: ImportSource): Promise<FileReading> {
+  // Only its content tells a backup, which may be larger, from a list.
+  const tooLarge = (file.size ?? 0) > MAX_BACKUP_BYTES
   try {
-    // Only its content tells a backup, which may be larger, from a list.
-    if ((file.size ?? 0) > MAX_BACKUP_BYTES) throw new ImportError({ reason: 'tooLarge' })
+    if (tooLarge) throw new ImportError({ reason: 'tooLarge' })
     const bytes = await file.readBytes()
-    return looksLikeBackup(bytes) ? { stage: 'backup', bytes } : { stage: 'list', text: decodeFile(bytes) }
+    if (file.isBackup || looksLikeBackup(bytes)) return { stage: 'backup', ...readBackup(bytes) }
+    return { stage: 'list', text: decodeFile(bytes) }
   } catch (error) {
+    if (file.isBackup) return { stage: 'backup', error: tooLarge ? 'tooLarge' : 'unreadable' }
     return { stage: 'refused', error }
   }
 }
 
-export function useFileReading(file: PickedFile): FileReading {
-  const [latest, setLatest] = useState<{ file: PickedFile; reading: FileReading }>()
+export function useFileReading(file: ImportSource): FileReading {
+  const [latest, setLatest] = useState<{ file: ImportSource; reading: FileReading }>()
 
   useEffect(() => {
     let wanted = true

@@ -48,7 +48,7 @@ export function useImport(list: ParsedList, choices: RowChoices) {
         const compared = latest.exams === exams ? rows : compareRows(valid, given, latest.exams)
         outcome = importChange({ ...choices, mode, rows: compared, notPassed, given }, latest, stamp)
         return { exams: outcome.exams, planned: outcome.planned }
-      })
+      }, mode === 'replace')
     )
     if (!written || !outcome) return void setFrozen(undefined)
     showToast('success', doneText(outcome), leadingMeanText(outcome.exams, plan))

@@ -57,10 +57,14 @@ export function useProfileForm() {
     if (followed.current !== profile) follow()
   }, [profile])
 
-  const save = () =>
-    form.submit(async (details) => {
-      await withErrorToast(record.saveProfile(changesOf(details)), t('profile.saved'))
+  /** Resolves to whether it was saved. */
+  async function save() {
+    let saved = false
+    await form.submit(async (details) => {
+      saved = !!(await withErrorToast(record.saveProfile(changesOf(details)), t('profile.saved')))
     })
+    return saved
+  }
 
   return { form, unsaved, save, discard: () => form.restart(profileDraftOf(profile)) }
 }

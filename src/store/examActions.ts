@@ -1,0 +1,57 @@
+import type { ExamDetails } from '@/domain/exam'
+import { withoutPlanned } from '@/domain/graduation/plannedExams'
+import type { ExamLists } from '@/domain/plan'
+import { find, type RecordQueue, timestamp } from './recordQueue'
+import { bulkChange, examDeletion } from './undo'
+
+type Import = (lists: ExamLists, source: { newId: () => string; now: string }) => ExamLists
+
+export const examActions = ({ queued, change }: RecordQueue, newId: () => string) => ({
+  /** The form chooses the id, so that saving it twice makes one exam. The exam takes the place of `plannedId`. */
+  addExam: queued((id: string, details: ExamDetails, plannedId?: string) =>
+    change(({ exams, plan }) => {
+      if (exams.some((exam) => exam.id === id)) return {}
+      const now = timestamp()
+      return {
+        exams: [...exams, { id, ...details, createdAt: now, updatedAt: now }],
+        plan: withoutPlanned(plan, plannedId)
+      }
+    })
+  ),
+
+  editExam: queued((id: string, changes: Partial<ExamDetails>) =>
+    change(({ exams }) => {
+      const edited = { ...find(exams, id, 'examGone'), ...changes, updatedAt: timestamp() }
+      return { exams: exams.map((exam) => (exam.id === id ? edited : exam)) }
+    })
+  ),
+
+  deleteExam: queued((id: string) =>
+    change((record) => {
+      const doomed = find(record.exams, id, 'examGone')
+      return {
+        exams: record.exams.filter((exam) => exam !== doomed),
+        undo: () => examDeletion(doomed, record)
+      }
+    })
+  ),
+
+  deleteAllExams: queued(() => change(() => ({ exams: [], endsEra: true, discardDamaged: true }))),
+
+  /** `run` gets the latest stored lists. */
+  importExams: queued((run: Import, replacesAll: boolean = false) =>
+    change((record) => {
+      const { plan } = record
+      const { exams, planned } = run(
+        { exams: record.exams, planned: plan.planned },
+        { newId, now: timestamp() }
+      )
+      return {
+        exams,
+        plan: planned === plan.planned ? undefined : { ...plan, planned },
+        endsEra: replacesAll,
+        undo: (after) => bulkChange('import', record, after)
+      }
+    })
+  )
+})
