@@ -20,7 +20,7 @@ async function figures(student) {
 test('a backup moves exams, profile and plan to an empty app', async ({ student, browser }) => {
   await student.start({ exams, profile, plan, tab: 'exams' })
   const { name, bytes } = await backUp(student)
-  expect(name).toMatch(/^exam-record-\d{4}-\d\d-\d\d\.json$/)
+  expect(name).toMatch(/^exam-record-\d{4}-\d\d-\d\d-\d{6}\.json$/)
 
   const newPhone = new Student(await browser.newPage(), student.url)
   await newPhone.start()
@@ -53,18 +53,63 @@ test('through Import, the preview says what is replaced, and a failed restore ch
   await student.expectStats({ takenCount: 5 })
 })
 
-for (const [content, cause] of [
-  [FROZEN.slice(0, 700), 'cut short'],
-  ['{"name":"something else"}', 'not a backup'],
-  [JSON.stringify({ ...JSON.parse(FROZEN), version: 2 }), 'newer version']
-]) {
-  test(`a file that is refused gets its cause: ${cause}`, async ({ student }) => {
-    await student.start({ tab: 'exams' })
-    await student.importFile(content, () => student.tap('empty-restore'))
+test('after a tap on Restore, whatever is refused gets a cause that speaks of backups', async ({
+  student
+}) => {
+  await student.start({ tab: 'exams' })
+  let open = 'empty-restore'
+  for (const [content, cause] of [
+    [FROZEN.slice(0, 700), 'backup is cut short'],
+    ['{"name":"something else"}', 'not a backup'],
+    ['', 'backup is cut short'],
+    [[0xff, 0xd8, 0xff, 0xe0], 'not a backup'],
+    [JSON.stringify({ ...JSON.parse(FROZEN), version: 99 }), 'newer version'],
+    ['<!doctype html><title>Drive</title>', 'not a backup'],
+    [' '.repeat(7e6), 'larger than any backup']
+  ]) {
+    await student.importFile(content, () => student.tap(open))
     await expect(student.id('import-refused')).toContainText(cause)
-    expect(await student.stored()).toBeNull()
-  })
-}
+    open = 'import-pick-again'
+  }
+  expect(await student.stored()).toBeNull()
+})
+
+test('Restore is beside Back up, names what would be lost, and can be undone', async ({ student }) => {
+  const own = [{ ...exams[0], credits: 1 }, ...exams.slice(1), anExam({ name: 'Nuovo', grade: 29 })]
+  await student.start({ exams: own, profile, plan, tab: 'exams' })
+  await student.importFile(FROZEN, () => student.chooseFromMenu('restore'))
+  await expect(student.id('restore-losses')).toHaveText(
+    new RegExp(`^1 exam would be lostNuovo291 exam would change.*${exams[0].name}`)
+  )
+  await student.tap('go-back')
+  await student.tap('tab-profile')
+  await student.importFile(FROZEN, () => student.tap('profile-restore'))
+  await student.tap('backup-restore')
+  await student.expectStats({ takenCount: 5 })
+  await student.tap('undo-delete')
+  await student.expectToast('Restore undone')
+  expect(await storedValues(student)).toEqual([own, profile, plan])
+})
+
+test('Back up on Profile holds the fields just typed, and a double tap makes one file', async ({
+  student,
+  page
+}) => {
+  await student.start({ tab: 'profile' })
+  let files = 0
+  page.on('download', () => (files += 1))
+  await student.tap('backup-share')
+  await student.expectToast('nothing to back up')
+  await student.fill({ firstName: 'Giulia', enrolmentYear: 12 })
+  await student.tap('backup-share')
+  await expect(student.id('error-enrolmentYear')).toBeVisible()
+  await student.fill({ enrolmentYear: 2023 })
+  const { bytes } = await backUp(student, () => student.id('backup-share').dblclick({ delay: 60 }))
+  expect(JSON.parse(bytes).profile).toMatchObject({ firstName: 'Giulia', enrolmentYear: 2023 })
+  await expect(student.id('last-backup')).toContainText('Last backup')
+  await student.tap('tab-home')
+  expect(files).toBe(1)
+})
 
 test('a record at its limits is backed up, and restored over another as large', async ({ student }) => {
   const bare = manyExams(5000).map((exam) => ({ ...exam, notes: '' }))

@@ -1,4 +1,6 @@
+import { breakCopyOnce } from './support/secondCopy'
 import { Student } from './support/student'
+import { readFileSync } from 'node:fs'
 import { manyExams, threeExams } from './support/samples'
 import { expect, test } from './support/test'
 
@@ -10,6 +12,18 @@ async function trySaving(student) {
   await student.fill(CHIMICA)
   await student.tap('save-exam')
 }
+
+const fillStorage = (page, free = 0) =>
+  page.evaluate((spare) => {
+    let filler = ''
+    for (let size = 2 ** 23; size >= 1; size /= 2) {
+      try {
+        localStorage.setItem('filler', filler + 'x'.repeat(size))
+        filler += 'x'.repeat(size)
+      } catch {}
+    }
+    localStorage.setItem('filler', filler.slice(spare))
+  }, free)
 
 test('corrupt JSON is kept through a save and a restart, and can be exported and discarded', async ({
   student,
@@ -77,18 +91,60 @@ test('the last resort resets what cannot be read', async ({ student, page }) => 
 test('full storage gives a plain message and keeps the record', async ({ student, page }) => {
   const exams = threeExams()
   await student.start({ exams })
-  await page.evaluate(() => {
-    let filler = ''
-    for (let size = 2 ** 23; size >= 1; size /= 2) {
-      try {
-        localStorage.setItem('filler', filler + 'x'.repeat(size))
-        filler += 'x'.repeat(size)
-      } catch {}
-    }
-  })
+  await fillStorage(page)
   await trySaving(student)
   await student.expectToast('free storage')
   expect(await student.stored()).toEqual(exams)
+  await student.restart()
+  await student.tap('tab-exams')
+  await student.deleteRow(student.row('Fisica I'))
+  await expect.poll(() => student.stored()).toEqual([exams[0], exams[2]])
+})
+
+test('after a restore that nearly fills the storage, the app goes on', async ({ student, page }) => {
+  const frozen = JSON.parse(readFileSync('src/store/__tests__/fixtures/backup-v1.json', 'utf8'))
+  await student.start()
+  await fillStorage(page, 11_000)
+  await student.importFile(JSON.stringify({ ...frozen, exams: manyExams(28) }), () =>
+    student.tap('home-restore')
+  )
+  await student.tap('backup-restore')
+  await student.expectToast('Backup restored')
+  await student.addExam(CHIMICA)
+  expect(await student.stored()).toHaveLength(29)
+})
+
+for (const fault of ['throws', 'hangs']) {
+  test(`a second copy that ${fault} after the store was lost is told of, and kept`, async ({
+    student,
+    page
+  }) => {
+    await student.start({ exams: manyExams(23) })
+    await student.addExam({ ...CHIMICA, name: 'Logica' })
+    await page.evaluate(() => localStorage.clear())
+    await breakCopyOnce(page, fault)
+    await student.restart()
+    await expect(student.id('copy-unreadable')).toBeVisible()
+    await student.addExam(CHIMICA)
+    await student.restart()
+    await student.expectStats({ takenCount: 25 })
+    await expect(student.id('copy-unreadable')).toHaveCount(0)
+  })
+}
+
+test('a store that cannot be read shows the second copy, and Reset keeps it', async ({ student, page }) => {
+  await student.start({ exams: threeExams() })
+  await student.addExam(CHIMICA)
+  await student.breakNextRead()
+  await student.restart()
+  await expect(student.id('unreadable').first()).toContainText('second copy')
+  await student.expectStats({ takenCount: 4 })
+  await page.getByRole('button', { name: 'Reset' }).click()
+  await expect(student.dialog()).not.toContainText('all your exams')
+  await student.id('confirm-word').fill('DELETE')
+  await student.tap('confirm-accept')
+  await student.expectToast('Reset done')
+  expect(await student.stored()).toHaveLength(4)
 })
 
 test('a full record names its limit', async ({ student }) => {

@@ -127,7 +127,7 @@ if (onAndroid) {
 
     test.each([
       ['export', 'exams-2025-03-10.csv'],
-      ['backup', 'exam-record-2025-03-10.json']
+      ['backup', 'exam-record-2025-03-10-120000.json']
     ])('writes the %s where the student chose', async (item, name) => {
       await chooseFromMenu(`${item}-to-phone`)
       expect(files.disk.get(`content://downloads/${name}`)).toContain('Fisica I')

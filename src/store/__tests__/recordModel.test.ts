@@ -135,8 +135,7 @@ const EVENTS = {
 }
 
 async function perform(world, operations, count) {
-  const { tabs, model, storeIsWhole, device } = world
-  const wasClean = storeIsWhole && ![...device.cache.keys()].some((key) => key.startsWith('journal'))
+  const { tabs, model, storeIsWhole } = world
   world.writeFailed = false
   // What the copy tells once it can be read again may end an offer, and Undo then says so.
   for (const offer of model.offers.values()) offer.mayEnd ||= world.copyFailed
@@ -149,7 +148,7 @@ async function perform(world, operations, count) {
     const { kind } = operations[index]
     if (reason && !(reason instanceof RecordError)) throw reason
     const full = reason?.code === 'writeFailed' && !world.writeFailed
-    if (full && wasClean) expect(kind).not.toMatch(/^(delete|deleteAll|unplan)$/)
+    if (full && storeIsWhole) expect(kind).not.toMatch(/^(delete|deleteAll|unplan)$/)
     count(full ? 'full' : (reason?.code ?? value ?? kind))
   }
   // Another tab learns that its offers have ended from the store or the copy, one of which must take the news.
