@@ -115,6 +115,22 @@ test('a degree type fills in empty credits, and a profile without a name counts 
   await expect(student.id('set-up-profile')).toBeHidden()
 })
 
+test('credits that a degree type filled in follow the next type, also on a later visit', async ({
+  student
+}) => {
+  await student.start({ tab: 'profile' })
+  await student.fill({ degreeType: 'master' })
+  await save(student, { degreeType: 'bachelor' })
+  await student.expectToast('Profile saved')
+  await student.restart()
+  await expect(student.id('credits-progress')).toContainText('0 / 180')
+  await student.tap('tab-profile')
+  await student.fill({ degreeType: 'master' })
+  await expect(student.id('field-requiredCredits')).toHaveValue('120')
+  await student.fill({ requiredCredits: 121, degreeType: 'bachelor' })
+  await expect(student.id('field-requiredCredits')).toHaveValue('121')
+})
+
 test('stored values past today’s rules neither fill Home nor block other fields', async ({ student }) => {
   const stored = { firstName: 'Maria '.repeat(250).trim(), faculty: 'a'.repeat(1500), enrolmentYear: 2099 }
   await student.start({ profile: stored })

@@ -4,7 +4,15 @@ import { isBlank, numberText, readWholeNumber } from './text'
 export type TypedProfileField = Exclude<keyof ProfileDetails, 'gender' | 'degreeType'>
 
 /** A profile as the form holds it, with typed fields as their text. */
-export type ProfileDraft = Pick<ProfileDetails, 'gender' | 'degreeType'> & Record<TypedProfileField, string>
+export type ProfileDraft = Pick<ProfileDetails, 'gender' | 'degreeType'> &
+  Record<TypedProfileField, string> & {
+    /** The credits that a degree type filled in, and that the next type may replace. Never stored. */
+    filledInCredits: string
+  }
+
+const USUAL_CREDITS: Partial<Record<string, string>> = { bachelor: '180', master: '120' }
+
+const usualCredits = (degreeType: ProfileDetails['degreeType']) => USUAL_CREDITS[degreeType ?? ''] ?? ''
 
 export const profileDraftOf = (profile: ProfileDetails): ProfileDraft => ({
   firstName: profile.firstName ?? '',
@@ -15,13 +23,16 @@ export const profileDraftOf = (profile: ProfileDetails): ProfileDraft => ({
   faculty: profile.faculty ?? '',
   enrolmentYear: numberText(profile.enrolmentYear),
   degreeType: profile.degreeType,
-  requiredCredits: numberText(profile.requiredCredits)
+  requiredCredits: numberText(profile.requiredCredits),
+  // Nothing says who entered a stored number, so the usual one of the stored type counts as filled in.
+  filledInCredits: usualCredits(profile.degreeType)
 })
 
 const readText = (text: string) => (isBlank(text) ? null : text.trim())
 
 export const readProfileDraft = (draft: ProfileDraft): ProfileDetails => ({
-  ...draft,
+  gender: draft.gender,
+  degreeType: draft.degreeType,
   firstName: readText(draft.firstName),
   surname: readText(draft.surname),
   studentId: readText(draft.studentId),
@@ -31,10 +42,12 @@ export const readProfileDraft = (draft: ProfileDraft): ProfileDetails => ({
   requiredCredits: readWholeNumber(draft.requiredCredits)
 })
 
-const USUAL_CREDITS: Partial<Record<string, string>> = { bachelor: '180', master: '120' }
-
-/** A degree type fills in its usual credits, unless the student has given others. */
+/** The required credits follow the degree type, unless the student has typed them. */
 export function settleProfileDraft(draft: ProfileDraft, before: ProfileDraft): ProfileDraft {
-  const usual = draft.degreeType !== before.degreeType && USUAL_CREDITS[draft.degreeType ?? '']
-  return usual && draft.requiredCredits === '' ? { ...draft, requiredCredits: usual } : draft
+  if (draft.requiredCredits !== before.requiredCredits) return { ...draft, filledInCredits: '' }
+  const isNewType = draft.degreeType !== null && draft.degreeType !== before.degreeType
+  const isTyped = draft.requiredCredits !== '' && draft.requiredCredits !== draft.filledInCredits
+  if (!isNewType || isTyped) return draft
+  const usual = usualCredits(draft.degreeType)
+  return { ...draft, requiredCredits: usual, filledInCredits: usual }
 }

@@ -46,3 +46,22 @@ test.each([
   const before = draft({ requiredCredits })
   expect(settleProfileDraft({ ...before, degreeType }, before).requiredCredits).toBe(filled)
 })
+
+const [BACHELOR, MASTER] = [{ degreeType: 'bachelor' }, { degreeType: 'master' }]
+
+test.each([
+  ['filled in just now', {}, [BACHELOR, MASTER], '120'],
+  ['filled in, with the type cleared in between', {}, [BACHELOR, { degreeType: null }, MASTER], '120'],
+  ['filled in on an earlier visit', { ...BACHELOR, requiredCredits: 180 }, [MASTER], '120'],
+  ['filled in, for a type with no usual number', {}, [BACHELOR, { degreeType: 'singleCycle' }], ''],
+  ['typed first', {}, [{ requiredCredits: '180' }, BACHELOR, MASTER], '180'],
+  ['typed again', {}, [BACHELOR, { requiredCredits: '18' }, { requiredCredits: '180' }, MASTER], '180'],
+  ['stored, and not the usual ones', { ...BACHELOR, requiredCredits: 183 }, [MASTER], '183'],
+  ['stored without a type', { requiredCredits: 180 }, [MASTER], '180']
+])('another degree type, after credits that were %s', (_, stored, changes, credits) => {
+  const settled = changes.reduce(
+    (before, change) => settleProfileDraft({ ...before, ...change }, before),
+    profileDraftOf({ ...EMPTY_PROFILE, ...stored })
+  )
+  expect(settled.requiredCredits).toBe(credits)
+})

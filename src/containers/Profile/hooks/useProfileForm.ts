@@ -44,7 +44,7 @@ export function useProfileForm() {
 
   // What is typed may differ from what it means, as by a trailing space.
   const changesOf = (details: ProfileDetails) => changedFields(readProfileDraft(form.initial), details)
-  const unsaved = Object.keys(changesOf(readProfileDraft(form.draft))) as (keyof ProfileDraft)[]
+  const unsaved = Object.keys(changesOf(readProfileDraft(form.draft))) as (keyof ProfileDetails)[]
 
   // Follows the stored profile, which another browser tab may change, in the fields that are not being edited.
   const followed = useRef(profile)
