@@ -1,5 +1,5 @@
 import { anExam } from '@/__tests__/support/builders'
-import { findNamesake, searchByName } from '../examMatching'
+import { findNamesake, nameKey, searchByName } from '../examMatching'
 import { newestFirst } from '../examOrder'
 
 const names = (exams) => exams.map((exam) => exam.name)
@@ -41,6 +41,44 @@ test.each([
       )
     )
   ).toEqual([found])
+})
+
+describe('among numbered exams', () => {
+  const numbered = [
+    'Analisi I',
+    'Analisi II',
+    'Analisi III',
+    'Analisi 1 (mod. A)',
+    'Analisi infinitesimale',
+    'Fondamenti di informatica I',
+    'Fondamenti di informatica II',
+    'Biologia II',
+    'Inglese B2',
+    'Fisica2'
+  ].map((name) => anExam({ name }))
+
+  test.each([
+    ['analisi i', ['Analisi I', 'Analisi 1 (mod. A)', 'Analisi infinitesimale']],
+    ['analisi ii', ['Analisi II']],
+    ['analisi1', ['Analisi I', 'Analisi 1 (mod. A)']],
+    ['informatica i', ['Fondamenti di informatica I']],
+    ['fisica ii', ['Fisica2']],
+    ['b2', ['Inglese B2']]
+  ])('searching for %j', (query, found) => {
+    expect(names(searchByName(numbered, query))).toEqual(found)
+  })
+
+  test.each(['Analisi infinitesimale', 'Fondamenti di informatica I', 'Inglese B2', 'Fisica2'])(
+    '%s is found at every letter',
+    (name) => {
+      for (let length = 1; length <= name.length; length++)
+        expect(names(searchByName(numbered, name.slice(0, length)))).toContain(name)
+    }
+  )
+
+  test('a number without its space makes the same name', () => {
+    expect(nameKey('analisi1')).toBe(nameKey('Analisi I'))
+  })
 })
 
 test('a namesake is another exam with the same name, on the same date if there is one', () => {
