@@ -35,6 +35,18 @@ test('a search ends when it would hide an imported exam', async ({ student }) =>
   await expect(student.rows()).toHaveCount(5)
 })
 
+test('a swiped row closes when a search hides it, and the "+" comes back', async ({ student, page }) => {
+  await student.start({ exams: threeExams(), tab: 'exams' })
+  await student.tap('exam-search')
+  await student.swipe(student.row('Fisica I'), 'touch')
+  await expect(student.id('add-exam')).toBeHidden()
+  await page.keyboard.type('analisi')
+  await expect(student.rows()).toHaveText([/Analisi I/])
+  await expect(student.id('add-exam')).toBeVisible()
+  await student.row('Analisi I').click()
+  await expect(student.id('field-name')).toHaveValue('Analisi I')
+})
+
 test('a long list draws few rows, and the "+" leaves the last one clear', async ({ student }) => {
   await student.start({ exams: manyExams(5000), tab: 'exams' })
   await expect(student.rows().first()).toContainText('Esame 5000')

@@ -29,7 +29,7 @@ export function Exams({ revealId, onRevealed, onAdd, onPaste, onImport, onEdit }
   const exams = useRecord((state) => state.exams)
   const canSave = useCanSave()
   const { rows, query, setQuery } = useSearch(exams)
-  const { swipe, openId } = useRowSwipe(useRowDeleteWidth() + space.small)
+  const { swipe, openId } = useRowSwipe(rows, useRowDeleteWidth() + space.small)
   const [toDelete, setToDelete] = useState<Exam>()
 
   function closeRowOnTap() {

@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native'
-import { useCallback, useMemo, useState } from 'react'
+import { useCallback, useEffect, useMemo, useState } from 'react'
 import { Gesture } from 'react-native-gesture-handler'
 import { makeMutable, withTiming } from 'react-native-reanimated'
 import { scheduleOnRN } from 'react-native-worklets'
@@ -88,9 +88,15 @@ function createSwipe(reach: number, onOpen: (id: string | null) => void) {
 
 export type RowSwipe = ReturnType<typeof createSwipe>
 
-export function useRowSwipe(reach: number) {
+export function useRowSwipe(rows: readonly { id: string }[], reach: number) {
   const [openId, setOpenId] = useState<string | null>(null)
   const swipe = useMemo(() => createSwipe(reach, setOpenId), [reach])
   useFocusEffect(useCallback(() => swipe.close, [swipe]))
+
+  // A search or another browser tab may take the open row away.
+  useEffect(() => {
+    if (openId !== null && !rows.some(({ id }) => id === openId)) swipe.close()
+  }, [rows, openId, swipe])
+
   return { swipe, openId }
 }
