@@ -1,4 +1,5 @@
 import { anExam, CSV_HEADER, manyExams, threeExams } from './support/samples'
+import { Student } from './support/student'
 import { expect, test } from './support/test'
 
 test('search ignores case and accents, and says when nothing matches', async ({ student }) => {
@@ -79,6 +80,8 @@ test('check 7: Delete all needs the typed word, and keeps the profile', async ({
 
   await student.chooseFromMenu('delete-all')
   await expect(student.id('confirm-word')).toHaveValue('')
+  await student.id('confirm-word').fill('ELIMINA')
+  await expect(student.id('confirm-accept')).toBeDisabled()
   await student.id('confirm-word').fill('delete')
   await expect(student.id('confirm-accept')).toBeDisabled()
   await expect(student.id('confirm-hint')).toHaveText('Use capital letters: DELETE')
@@ -106,4 +109,43 @@ test('a failed Delete all leaves every exam, and a successful one withdraws Undo
   await deleteAll()
   await expect(student.id('no-exams')).toBeVisible()
   expect(await student.id('undo-delete').count()).toBe(0)
+})
+
+test('with only damaged data left, Delete all speaks of that', async ({ student }) => {
+  await student.start({ exams: '[7]', tab: 'exams' })
+  await student.chooseFromMenu('delete-all')
+  await expect(student.dialog()).toContainText('Delete the damaged exam data?The damaged data that was kept')
+  await student.id('confirm-word').fill('DELETE')
+  await student.tap('confirm-accept')
+  await student.expectToast('Damaged exam data deleted')
+})
+
+test('Delete all stops asking once another tab has deleted the last exam', async ({ student, context }) => {
+  await student.start({ exams: [anExam()], tab: 'exams' })
+  await student.chooseFromMenu('delete-all')
+  await expect(student.dialog()).toContainText('1 exam will be deleted')
+  const other = new Student(await context.newPage(), student.url)
+  await other.start({ tab: 'exams' })
+  await other.deleteRow(other.rows())
+  await expect(student.dialog()).toBeHidden()
+  await other.tap('undo-delete')
+  await expect(student.rows()).toHaveCount(1)
+  await expect(student.dialog()).toBeHidden()
+})
+
+test.describe('in Italian', () => {
+  test.use({ locale: 'it-IT' })
+  test('Delete all takes ELIMINA as well as DELETE', async ({ student }) => {
+    await student.start({ exams: threeExams(), tab: 'exams' })
+    await student.chooseFromMenu('delete-all')
+    await expect(student.dialog()).toContainText('Scrivi ELIMINA per confermare')
+    await student.id('confirm-word').fill('DELETE')
+    await expect(student.id('confirm-accept')).toBeEnabled()
+    await student.id('confirm-word').fill('elimina')
+    await expect(student.id('confirm-accept')).toBeDisabled()
+    await expect(student.id('confirm-hint')).toHaveText('Scrivilo in maiuscolo: ELIMINA')
+    await student.id('confirm-word').fill('ELIMINA')
+    await student.tap('confirm-accept')
+    await expect(student.id('no-exams')).toBeVisible()
+  })
 })

@@ -7,7 +7,7 @@ import { Input } from '../form/Input'
 import { surfaces } from '../layout/surfaces'
 import { Dialog, DialogBody } from './Dialog'
 
-/** The same in every language. */
+/** Accepted in every language, beside the language's own word. */
 const CONFIRMING_WORD = 'DELETE'
 
 type Props = {
@@ -33,9 +33,11 @@ export function Confirmation(props: Props) {
 function Question({ title, children, acceptLabel, cancelLabel, needsWord, onAccept, onCancel }: Props) {
   const { t } = useTranslation()
   const [typed, setTyped] = useState('')
-  const allowed = !needsWord || typed.trim() === CONFIRMING_WORD
-  const miscased = !allowed && typed.trim().toUpperCase() === CONFIRMING_WORD
-  const instruction = t('common.typeToConfirm', { word: CONFIRMING_WORD })
+  const ownWord = t('common.confirmingWord')
+  const word = [ownWord, CONFIRMING_WORD].find((accepted) => accepted === typed.trim().toUpperCase())
+  const allowed = !needsWord || typed.trim() === word
+  const miscased = !allowed && word !== undefined
+  const instruction = t('common.typeToConfirm', { word: ownWord })
 
   const actions = (
     <>
@@ -79,7 +81,7 @@ function Question({ title, children, acceptLabel, cancelLabel, needsWord, onAcce
           />
           {miscased && (
             <Announcement testID="confirm-hint" font="meta" color="warning">
-              {t('common.useCapitals', { word: CONFIRMING_WORD })}
+              {t('common.useCapitals', { word })}
             </Announcement>
           )}
         </>

@@ -1,3 +1,4 @@
+import { useEffect } from 'react'
 import { AppText } from '@/components/basics/AppText'
 import { Confirmation } from '@/components/overlays/Confirmation'
 import { useTranslation } from '@/hooks/useTranslation'
@@ -9,23 +10,34 @@ export function DeleteAllPrompt({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation()
   const count = useRecord((state) => state.exams.length)
   const hasDamage = useRecord((state) => state.storageStatus.damaged.includes('exams'))
+  const hasExams = count > 0
+
+  // Another browser tab may have left nothing to ask about.
+  const isSettled = !hasExams && !hasDamage
+  useEffect(() => {
+    if (isSettled) onClose()
+  }, [isSettled, onClose])
+  if (isSettled) return null
 
   async function deleteAll() {
-    await withErrorToast(record.deleteAllExams(), t('deletion.allDone'))
+    await withErrorToast(
+      record.deleteAllExams(),
+      t(hasExams ? 'deletion.allDone' : 'deletion.onlyDamagedDone')
+    )
     onClose()
   }
 
   return (
     <Confirmation
-      title={t('deletion.allTitle')}
+      title={t(hasExams ? 'deletion.allTitle' : 'deletion.onlyDamagedTitle')}
       acceptLabel={t('list.deleteAll')}
       needsWord
       onAccept={deleteAll}
       onCancel={onClose}
     >
-      <AppText>{t('deletion.allText', { count })}</AppText>
-      {hasDamage && <AppText>{t('deletion.allDamaged')}</AppText>}
-      {count > 0 && <BackupButtons first />}
+      <AppText>{hasExams ? t('deletion.allText', { count }) : t('deletion.onlyDamaged')}</AppText>
+      {hasExams && hasDamage && <AppText>{t('deletion.allDamaged')}</AppText>}
+      {hasExams && <BackupButtons first />}
     </Confirmation>
   )
 }

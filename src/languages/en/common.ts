@@ -9,6 +9,7 @@ export const common = {
     notInAverage: 'Not in average',
     noValue: 'no value',
     beforeAfter: '{{label}}: from {{before}} to {{after}}',
+    confirmingWord: 'DELETE',
     useCapitals: 'Use capital letters: {{word}}',
     typeToConfirm: 'Type {{word}} to confirm',
     credits_one: '{{count}} credit',

@@ -27,6 +27,10 @@ export const list = {
     allText_other:
       'All {{count}} exams will be deleted. This cannot be undone. Your profile and graduation plan stay.',
     allDamaged: 'The damaged data that was kept aside will be deleted too.',
+    onlyDamaged:
+      'The damaged data that was kept aside will be deleted. This cannot be undone. Your profile and graduation plan stay.',
+    onlyDamagedTitle: 'Delete the damaged exam data?',
+    onlyDamagedDone: 'Damaged exam data deleted',
     allDone: 'All exams deleted',
     nothingToDelete: 'There are no exams to delete.'
   }

@@ -11,6 +11,7 @@ export const common: typeof english = {
     notInAverage: 'Fuori media',
     noValue: 'nessun valore',
     beforeAfter: '{{label}}: da {{before}} a {{after}}',
+    confirmingWord: 'ELIMINA',
     useCapitals: 'Scrivilo in maiuscolo: {{word}}',
     typeToConfirm: 'Scrivi {{word}} per confermare',
     credits_one: '{{count}} CFU',

@@ -29,6 +29,10 @@ export const list: typeof english = {
     allText_other:
       'Verranno eliminati {{count}} esami. Non si può annullare. Il profilo e il piano di laurea restano.',
     allDamaged: 'Verranno eliminati anche i dati danneggiati messi da parte.',
+    onlyDamaged:
+      'Verranno eliminati i dati danneggiati messi da parte. Non si può annullare. Il profilo e il piano di laurea restano.',
+    onlyDamagedTitle: 'Eliminare i dati danneggiati?',
+    onlyDamagedDone: 'Dati danneggiati eliminati',
     allDone: 'Tutti gli esami sono stati eliminati',
     nothingToDelete: 'Non ci sono esami da eliminare.'
   }
