@@ -24,6 +24,21 @@ test('taking a grade away shows that the mean moves', async ({ student }) => {
   await expect(student.id('exam-effect')).toContainText('27.60 → 30.00')
 })
 
+test('a stray tap on Idoneità leaves an exam switched out of the average', async ({ student }) => {
+  await editFisica(student, [anExam({ name: 'Fisica I', inAverage: false })])
+  await student.fill({ resultKind: 'idoneita' })
+  await student.fill({ resultKind: 'grade', grade: 27 })
+  await student.tap('save-exam')
+  await expect(student.rows()).toHaveText([/Not in average27$/])
+
+  await student.row('Fisica I').click()
+  await student.fill({ resultKind: 'idoneita' })
+  await expect(student.id('draft-summary')).not.toContainText('Not in average')
+  await student.tap('save-exam')
+  await expect(student.rows()).toHaveText([/Idoneo$/])
+  expect((await student.stored())[0]).not.toHaveProperty('inAverage')
+})
+
 test('an exam can be edited after the clock moves back past its date', async ({ student }) => {
   await editFisica(student, [anExam({ name: 'Fisica I', date: '2099-01-01' })])
   await student.fill({ grade: 19 })

@@ -43,6 +43,9 @@ const spellsLode = (grade: string) => /^30 ?(?:e |con )?l(?:ode)?$/i.test(grade.
 /** A typed grade, which may be `30L`. */
 const readGrade = (grade: string) => (spellsLode(grade) ? GRADE_RANGE.max : readWholeNumber(grade))
 
+/** The switch keeps its place while another kind of result is chosen, but only a grade can be switched off. */
+export const isDraftSwitchedOff = (draft: ExamDraft) => draft.resultKind === 'grade' && !draft.inAverage
+
 export const readDraft = (draft: ExamDraft) => ({
   ...draft,
   name: draft.name.trim(),
@@ -50,7 +53,7 @@ export const readDraft = (draft: ExamDraft) => ({
   grade: readGrade(draft.grade),
   notes: trimmedOrNull(draft.notes),
   // Stored only when it is off.
-  inAverage: draft.inAverage ? undefined : false
+  inAverage: isDraftSwitchedOff(draft) ? false : undefined
 })
 
 export const allowsLode = (draft: Pick<ExamDraft, 'grade'>) => readGrade(draft.grade) === GRADE_RANGE.max
@@ -63,9 +66,9 @@ function settleLode(draft: ExamDraft, before: ExamDraft): ExamDraft {
   return { ...draft, lode: spellsLode(draft.grade) || (draft.lode && !spellsLode(before.grade)) }
 }
 
-/** Leaving Grade clears what only a graded exam has. */
+/** Leaving Grade clears the grade and lode. */
 export const settleDraft = (draft: ExamDraft, before = draft): ExamDraft =>
-  settleLode(draft.resultKind === 'grade' ? draft : { ...draft, grade: '', inAverage: true }, before)
+  settleLode(draft.resultKind === 'grade' ? draft : { ...draft, grade: '' }, before)
 
 /** From an empty field, up starts at the lowest grade and down at the highest. */
 export function stepGrade(grade: string, direction: 1 | -1): string {

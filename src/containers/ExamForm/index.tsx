@@ -8,6 +8,7 @@ import { surfaces } from '@/components/layout/surfaces'
 import { TitleBar } from '@/components/layout/TitleBar'
 import { LeaveConfirmation } from '@/components/overlays/LeaveConfirmation'
 import type { Exam } from '@/domain/exam'
+import { isDraftSwitchedOff } from '@/domain/examDraft'
 import type { PlannedExam } from '@/domain/plan'
 import { useLeaveGuard } from '@/hooks/useLeaveGuard'
 import { useTranslation } from '@/hooks/useTranslation'
@@ -88,7 +89,7 @@ export function ExamForm({ original, passed, onSaved, onOpenExam, onBack }: Prop
           date={draft.date}
           courseYear={draft.courseYear}
           examType={draft.examType}
-          inAverage={draft.inAverage}
+          inAverage={!isDraftSwitchedOff(draft)}
           onPress={showDetails}
         />
         {!hasLargeText && addAnotherButton}

@@ -59,6 +59,13 @@ test('leaving 30 clears lode, and leaving Grade clears both', () => {
   })
 })
 
+test('the average switch outlasts another kind of result, which is stored without it', () => {
+  const ungraded = settleDraft(draft({ inAverage: false, resultKind: 'idoneita' }))
+  expect(JSON.stringify(check(ungraded).value)).not.toContain('inAverage')
+  const graded = settleDraft({ ...ungraded, resultKind: 'grade', grade: '28' }, ungraded)
+  expect(check(graded).value.inAverage).toBe(false)
+})
+
 test('stepping stays within 18 to 30', () => {
   expect(['', '18', '30', '99', 'x'].map((grade) => stepGrade(grade, 1))).toEqual([
     '18',
