@@ -39,6 +39,18 @@ test('a stray tap on Idoneità leaves an exam switched out of the average', asyn
   expect((await student.stored())[0]).not.toHaveProperty('inAverage')
 })
 
+test('one of two modules does not point at the other, and warns only of the same date', async ({
+  student
+}) => {
+  await student.start({ exams: [anExam(), anExam({ date: '2024-06-14' })], tab: 'exams' })
+  await student.rows().first().click()
+  await expect(student.id('field-date')).toHaveValue('2024-06-14')
+  await expect(student.id('duplicate-warning')).toBeHidden()
+  await student.fill({ date: '2024-02-12' })
+  await expect(student.id('duplicate-warning')).toContainText('already have this exam on this date')
+  await expect(student.id('open-duplicate')).toBeHidden()
+})
+
 test('an exam can be edited after the clock moves back past its date', async ({ student }) => {
   await editFisica(student, [anExam({ name: 'Fisica I', date: '2099-01-01' })])
   await student.fill({ grade: 19 })

@@ -1,6 +1,7 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs'
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native'
 import type { StackScreenProps } from '@react-navigation/stack'
+import type { Retake } from '@/domain/retake'
 
 export type TabRoutes = {
   Home: undefined
@@ -11,8 +12,8 @@ export type TabRoutes = {
 
 export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined
-  /** `plannedId` starts from a planned exam that the student has passed. */
-  ExamForm: { examId?: string; plannedId?: string } | undefined
+  /** `plannedId` starts from a planned exam that the student has passed. `retake` is entered over the exam of `examId`. */
+  ExamForm: { examId?: string; plannedId?: string; retake?: Retake } | undefined
   PasteList: undefined
   ImportPreview: undefined
   Graduation: undefined

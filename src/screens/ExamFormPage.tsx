@@ -9,7 +9,7 @@ import { GonePage } from './GonePage'
 
 export function ExamFormPage({ navigation, route }: PageProps<'ExamForm'>) {
   const { t } = useTranslation()
-  const { examId, plannedId } = route.params ?? {}
+  const { examId, plannedId, retake } = route.params ?? {}
   const [original] = useState(() => useRecord.getState().exams.find(({ id }) => id === examId))
   const [passed] = useState(() => useRecord.getState().plan.planned.find(({ id }) => id === plannedId))
 
@@ -31,8 +31,9 @@ export function ExamFormPage({ navigation, route }: PageProps<'ExamForm'>) {
       <ExamForm
         original={original}
         passed={passed}
+        retake={retake}
         onSaved={onSaved}
-        onOpenExam={(id) => navigation.replace('ExamForm', { examId: id })}
+        onRetake={(id, entered) => navigation.replace('ExamForm', { examId: id, retake: entered })}
         onBack={navigation.goBack}
       />
     </Page>

@@ -8,6 +8,13 @@ export const formsScenes = {
     fills({ name: 'Diritto privato' }),
     shows('duplicate-warning')
   ),
+  retake: scene(
+    list,
+    'add-exam',
+    fills({ name: 'Diritto privato', grade: 28 }),
+    'open-duplicate',
+    shows('retake-note')
+  ),
   'unsaved profile': scene({ tab: 'profile' }, fills({ degreeType: 'master' }), shows('profile-unsaved')),
   'new form': scene(list, 'add-exam', shows('field-name')),
   'filled form': scene(list, 'add-exam', fills({ name: 'Fisica I', credits: 6, grade: 30, lode: true })),

@@ -10,14 +10,18 @@ import { LeaveConfirmation } from '@/components/overlays/LeaveConfirmation'
 import type { Exam } from '@/domain/exam'
 import { isDraftSwitchedOff } from '@/domain/examDraft'
 import type { PlannedExam } from '@/domain/plan'
+import { type Retake, retakeOf } from '@/domain/retake'
 import { useLeaveGuard } from '@/hooks/useLeaveGuard'
 import { useTranslation } from '@/hooks/useTranslation'
+import { dayText } from '@/languages/dates'
+import { resultText } from '@/languages/examText'
 import { useLargeText } from '@/theme'
 import { DeleteExamPrompt } from '../Deletion/DeleteExamPrompt'
 import { DraftEffect } from './components/DraftEffect'
 import { DraftSummary } from './components/DraftSummary'
 import { DuplicateWarning } from './components/DuplicateWarning'
 import { ExamFields } from './components/ExamFields'
+import { PinnedNote } from './components/PinnedNote'
 import { PlannedSuggestions } from './components/PlannedSuggestions'
 import { useExamForm } from './hooks/useExamForm'
 
@@ -26,19 +30,24 @@ type Props = {
   original?: Exam
   /** The planned exam that a new one starts from. */
   passed?: PlannedExam
+  /** Unsaved edits that `original` starts with. */
+  retake?: Retake
   onSaved: (id: string) => void
-  onOpenExam: (id: string) => void
+  /** Opens a recorded exam in place of the new one. */
+  onRetake: (id: string, retake: Retake) => void
   onBack: () => void
 }
 
-export function ExamForm({ original, passed, onSaved, onOpenExam, onBack }: Props) {
+export function ExamForm({ original, passed, retake, onSaved, onRetake, onBack }: Props) {
   const { t } = useTranslation()
-  const { form, id, finish, saveAndRestart, suggestions } = useExamForm(original, passed)
+  const { form, id, finish, saveAndRestart, suggestions } = useExamForm(original, passed, retake)
   const guard = useLeaveGuard(form.dirty)
   const hasLargeText = useLargeText()
   const [deleting, setDeleting] = useState(false)
   const { draft, focus } = form
   const saveAndLeave = () => finish((savedId) => guard.bypass(() => onSaved(savedId)))
+  const openRetake = (recorded: Exam) =>
+    guard.bypass(() => onRetake(recorded.id, retakeOf(draft, form.initial, recorded)))
   const showDetails = useCallback(() => focus.scrollTo('date'), [focus])
 
   const deleteButton = original && (
@@ -83,7 +92,13 @@ export function ExamForm({ original, passed, onSaved, onOpenExam, onBack }: Prop
         />
         {hasLargeText && addAnotherButton}
       </FormBody>
-      <DuplicateWarning draft={draft} examId={id} onOpen={onOpenExam} />
+      {original && retake?.resultKind && form.dirty && (
+        <PinnedNote
+          testID="retake-note"
+          text={t('form.replaces', { date: dayText(original.date), result: resultText(original) })}
+        />
+      )}
+      <DuplicateWarning draft={draft} examId={id} onRetake={original ? undefined : openRetake} />
       <ActionBar>
         <DraftSummary
           date={draft.date}

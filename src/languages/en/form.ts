@@ -18,6 +18,7 @@ export const form = {
     duplicate: 'You already have this exam on this date. You can still save it.',
     namesake: 'Already recorded on {{date}} ({{result}}). If you retook it, edit that one.',
     openRecorded: 'Open',
+    replaces: 'Saving replaces the result of {{date}} ({{result}}).',
     inAverage: 'Counts in the average',
     inAverageHint: 'Switch off for an extra exam or a graded thesis.',
     recognisedHint: 'If its grade counts in your average (Erasmus, a transfer), record it as a Grade.',

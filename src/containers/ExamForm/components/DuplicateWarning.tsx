@@ -1,51 +1,48 @@
-import { StyleSheet, View } from 'react-native'
 import { Button } from '@/components/basics/Button'
-import { Announcement } from '@/components/feedback/Announcement'
-import { surfaces } from '@/components/layout/surfaces'
+import type { Exam } from '@/domain/exam'
 import type { ExamDraft } from '@/domain/examDraft'
 import { findNamesake } from '@/domain/examMatching'
 import { useTranslation } from '@/hooks/useTranslation'
 import { dayText } from '@/languages/dates'
 import { resultText } from '@/languages/examText'
 import { useRecord } from '@/store/record'
-import { colors, space } from '@/theme'
+import { PinnedNote } from './PinnedNote'
 
-type Props = { draft: ExamDraft; examId: string; onOpen: (id: string) => void }
-
-/** Pinned above Save. The same date is likely a double, and another date may be a retake. */
-export function DuplicateWarning({ draft, examId, onOpen }: Props) {
-  const { t } = useTranslation()
-  const namesake = useRecord((state) => findNamesake(state.exams, draft, examId))
-  if (!namesake) return null
-
-  const sameDate = namesake.date === draft.date
-  return (
-    <View testID="duplicate-warning" style={[styles.warning, sameDate && styles.strong]}>
-      <Announcement font="meta" color={sameDate ? 'warning' : 'text'} style={surfaces.fill}>
-        {sameDate
-          ? t('form.duplicate')
-          : t('form.namesake', { date: dayText(namesake.date), result: resultText(namesake) })}
-      </Announcement>
-      <Button
-        testID="open-duplicate"
-        look="bare"
-        label={t('form.openRecorded')}
-        accessibilityHint={namesake.name}
-        preventDoubleTap
-        onPress={() => onOpen(namesake.id)}
-      />
-    </View>
-  )
+type Props = {
+  draft: ExamDraft
+  examId: string
+  /** Absent for a recorded exam, which is no retake: its namesake is another module, and would point back at it. */
+  onRetake?: (recorded: Exam) => void
 }
 
-const styles = StyleSheet.create({
-  warning: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingLeft: space.gutter,
-    paddingRight: space.small,
-    paddingVertical: 2,
-    backgroundColor: colors.tint
-  },
-  strong: { backgroundColor: colors.warningPanel }
-})
+/** The same date is likely a double, and another date may be a retake. */
+export function DuplicateWarning({ draft, examId, onRetake }: Props) {
+  const { t } = useTranslation()
+  const namesake = useRecord((state) => findNamesake(state.exams, draft, examId))
+  const sameDate = namesake?.date === draft.date
+  if (!namesake || !(sameDate || onRetake)) return null
+
+  return (
+    <PinnedNote
+      testID="duplicate-warning"
+      warns={sameDate}
+      text={
+        sameDate
+          ? t('form.duplicate')
+          : t('form.namesake', { date: dayText(namesake.date), result: resultText(namesake) })
+      }
+      action={
+        onRetake && (
+          <Button
+            testID="open-duplicate"
+            look="bare"
+            label={t('form.openRecorded')}
+            accessibilityHint={namesake.name}
+            preventDoubleTap
+            onPress={() => onRetake(namesake)}
+          />
+        )
+      }
+    />
+  )
+}

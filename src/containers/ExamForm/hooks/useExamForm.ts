@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react'
+import { useEffect, useLayoutEffect, useState } from 'react'
 import { showToast } from '@/components/overlays/Toasts'
 import { dayOf } from '@/domain/calendarDay'
 import { examChanges } from '@/domain/changes'
@@ -6,6 +6,7 @@ import type { Exam, ExamDetails } from '@/domain/exam'
 import { blankDraft, draftOf } from '@/domain/examDraft'
 import { passedFields, plannedNamesake } from '@/domain/graduation/passing'
 import { EMPTY_PLAN, type PlannedExam } from '@/domain/plan'
+import type { Retake } from '@/domain/retake'
 import { useStableCallback } from '@/hooks/useStableCallback'
 import { useTranslation } from '@/hooks/useTranslation'
 import { leadingMeanText } from '@/languages/figures'
@@ -21,7 +22,7 @@ const newEntry = (passed?: PlannedExam) => ({
 })
 
 /** `passed` is the planned exam that the student has passed, whatever name they now give it. */
-export function useExamForm(original?: Exam, passed?: PlannedExam) {
+export function useExamForm(original?: Exam, passed?: PlannedExam, retake?: Retake) {
   const { t } = useTranslation()
   const [entry, setEntry] = useState(() => newEntry(passed))
   const [chosenId, setChosenId] = useState<string>()
@@ -40,6 +41,12 @@ export function useExamForm(original?: Exam, passed?: PlannedExam) {
   useEffect(() => {
     if (passed?.graded) form.focus.moveTo('grade')
   }, [passed, form.focus])
+
+  // As edits, so that leaving asks about them.
+  const { change } = form
+  useLayoutEffect(() => {
+    if (retake) change(retake)
+  }, [retake, change])
 
   const choose = useStableCallback((exam: PlannedExam) => {
     setEntry({ ...entry, passed: undefined })

@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { Announcement } from '@/components/feedback/Announcement'
+import { colors, space } from '@/theme'
+
+type Props = { testID: string; text: string; warns?: boolean; action?: ReactNode }
+
+/** What the student should know before saving, above Save. */
+export function PinnedNote({ testID, text, warns, action }: Props) {
+  return (
+    <View testID={testID} style={[styles.note, warns && styles.warning]}>
+      <Announcement font="meta" color={warns ? 'warning' : 'text'} style={styles.text}>
+        {text}
+      </Announcement>
+      {action}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  note: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: space.gutter,
+    paddingRight: space.small,
+    paddingVertical: 2,
+    backgroundColor: colors.tint
+  },
+  warning: { backgroundColor: colors.warningPanel },
+  text: { flex: 1, paddingVertical: 6 }
+})
