@@ -88,6 +88,29 @@ test.describe('with the keyboard open', () => {
     })
   }
 
+  test.describe('on a small phone', () => {
+    test.use({ hasTouch: true })
+    // The keyboard's height decides what the scrolling form brings under the finger.
+    for (const height of [310, 340, 370, 400]) {
+      test(`a double tap on a credits chip only chooses it, in ${height} points`, async ({
+        student,
+        page
+      }) => {
+        await page.setViewportSize({ width: 360, height })
+        await openForm(student)
+        await student.fill({ name: 'Chimica' })
+        const { x, y, width } = await student.id('credits-6').boundingBox()
+        const tapChip = () => page.touchscreen.tap(x + width / 4, y + 12)
+        await tapChip()
+        await page.waitForTimeout(60)
+        await tapChip()
+        await expect(student.id('field-credits')).toHaveValue('6')
+        await expect(student.id('field-grade')).toBeFocused()
+        await expect(student.id('field-grade')).toHaveValue('')
+      })
+    }
+  })
+
   test('the focused field stays in view', async ({ student, page }) => {
     await openForm(student)
     await student.tap('field-notes')
@@ -215,11 +238,37 @@ test.describe('nothing is lost or doubled', () => {
     await student.id('save-and-add').dblclick()
     await expect(student.id('field-name')).toHaveValue('')
     await expect(student.id('error-name')).toBeHidden()
+    await expect(student.id('field-name')).toBeFocused()
     await student.fill({ ...CHIMICA, name: 'Biologia' })
     await student.id('save-exam').dblclick()
     await expect(student.rows()).toHaveCount(5)
     await expect(student.id('tab-exams')).toHaveAttribute('aria-selected', 'true')
   })
+
+  for (const [form, opens, button] of [
+    ['an exam', ['home-add-exam'], 'save-and-add'],
+    ['a planned exam', ['open-graduation', 'add-planned'], 'save-planned-and-add']
+  ]) {
+    test(`a second tap on Save and add another says that ${form} is saved`, async ({ student, page }) => {
+      const errors = page.getByTestId(/^error-/)
+      await student.start({ exams: threeExams() })
+      for (const id of opens) await student.tap(id)
+      await student.tap(button)
+      await expect(student.id('error-name')).toBeVisible()
+      await student.fill({ name: 'Chimica', credits: 6, ...(form === 'an exam' && { grade: 28 }) })
+      await student.tap(button)
+      await student.expectToast('Chimica')
+
+      await student.tap(button)
+      await student.expectToast('Already saved')
+      await expect(errors).toHaveCount(0)
+      await expect(student.id('field-name')).toBeFocused()
+
+      await student.fill({ name: 'Biologia' })
+      await student.tap(button)
+      await expect(student.id('error-credits')).toBeVisible()
+    })
+  }
 
   test('a failed write keeps the form, and the retry makes one exam', async ({ student }) => {
     await openForm(student)

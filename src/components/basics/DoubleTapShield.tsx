@@ -1,8 +1,11 @@
-import { StyleSheet, View } from 'react-native'
+import { Platform, StyleSheet, View } from 'react-native'
 import { create } from 'zustand'
 
 const DOUBLE_TAP_MS = 350
 const REACH = 20
+
+// A browser would take the focus, and so the keyboard, from the field that the first tap moved to.
+const KEEP_FOCUS = Platform.select({ web: { onMouseDown: (event: MouseEvent) => event.preventDefault() } })
 
 const useShieldedSpot = create<{ x: number; y: number } | null>(() => null)
 
@@ -16,7 +19,13 @@ export function shieldSpot(x: number, y: number) {
 export function DoubleTapShield() {
   const spot = useShieldedSpot()
   if (!spot) return null
-  return <View collapsable={false} style={[styles.shield, { left: spot.x - REACH, top: spot.y - REACH }]} />
+  return (
+    <View
+      {...KEEP_FOCUS}
+      collapsable={false}
+      style={[styles.shield, { left: spot.x - REACH, top: spot.y - REACH }]}
+    />
+  )
 }
 
 const styles = StyleSheet.create({

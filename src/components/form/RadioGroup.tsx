@@ -13,6 +13,8 @@ type Props<Value> = {
   onChoose: (value: Value) => void
   /** Fills the selected choice with purple, for choices that switch a view. */
   solid?: boolean
+  /** For a choice that moves the form under the finger. */
+  preventDoubleTap?: boolean
   style?: StyleProp<ViewStyle>
   choiceStyle?: StyleProp<ViewStyle>
 }
@@ -25,6 +27,7 @@ export function RadioGroup<Value>({
   selected,
   onChoose,
   solid,
+  preventDoubleTap,
   style,
   choiceStyle
 }: Props<Value>) {
@@ -39,6 +42,7 @@ export function RadioGroup<Value>({
             role="radio"
             aria-checked={checked}
             aria-label={choice.spoken}
+            preventDoubleTap={preventDoubleTap}
             onPress={() => onChoose(choice.value)}
             style={[styles.choice, choiceStyle, checked && (solid ? styles.solid : styles.checked)]}
           >

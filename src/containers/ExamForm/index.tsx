@@ -23,6 +23,7 @@ import { DuplicateWarning } from './components/DuplicateWarning'
 import { ExamFields } from './components/ExamFields'
 import { PinnedNote } from './components/PinnedNote'
 import { PlannedSuggestions } from './components/PlannedSuggestions'
+import { SaveAndAddButton } from './components/SaveAndAddButton'
 import { useExamForm } from './hooks/useExamForm'
 
 type Props = {
@@ -63,14 +64,7 @@ export function ExamForm({ original, passed, retake, onSaved, onRetake, onBack }
 
   // With large text it scrolls with the fields: two pinned rows would leave them no room above the keyboard.
   const addAnotherButton = !original && (
-    <Button
-      testID="save-and-add"
-      look="tinted"
-      label={t('form.saveAndAdd')}
-      preventDoubleTap
-      onPress={saveAndRestart}
-      style={surfaces.growing}
-    />
+    <SaveAndAddButton testID="save-and-add" form={form} onSave={saveAndRestart} style={surfaces.growing} />
   )
 
   return (

@@ -12,6 +12,7 @@ import type { PlannedExam } from '@/domain/plan'
 import { useLeaveGuard } from '@/hooks/useLeaveGuard'
 import { useTranslation } from '@/hooks/useTranslation'
 import { CreditsField } from '../ExamForm/components/CreditsField'
+import { SaveAndAddButton } from '../ExamForm/components/SaveAndAddButton'
 import { ExpectedGrade } from './ExpectedGrade'
 import { deletePlanned } from './plannedActions'
 import { usePlannedForm } from './usePlannedForm'
@@ -60,15 +61,7 @@ export function PlannedExamForm({ original, onBack }: Props) {
         <Field field="expected" label={t('planned.expected')} hint={t('planned.expectedHint')}>
           <ExpectedGrade graded={graded} grade={grade} lode={lode} onChoose={form.change} />
         </Field>
-        {!original && (
-          <Button
-            testID="save-planned-and-add"
-            look="tinted"
-            label={t('form.saveAndAdd')}
-            preventDoubleTap
-            onPress={saveAndRestart}
-          />
-        )}
+        {!original && <SaveAndAddButton testID="save-planned-and-add" form={form} onSave={saveAndRestart} />}
       </FormBody>
       <ActionBar>
         <Button

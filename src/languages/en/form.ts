@@ -28,6 +28,7 @@ export const form = {
     effectPending: 'Enter credits and a result to see what changes.',
     effectUngraded: 'The credits count, and the averages don’t move.',
     saved: 'Saved: {{name}}',
+    alreadySaved: 'Already saved. Enter the next exam.',
     leaveTitle: 'Discard your changes?',
     leaveText: 'What you entered has not been saved.',
     leave: 'Discard',

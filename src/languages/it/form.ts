@@ -30,6 +30,7 @@ export const form: typeof english = {
     effectPending: 'Inserisci CFU ed esito per vedere cosa cambia.',
     effectUngraded: 'I CFU contano, le medie non cambiano.',
     saved: 'Salvato: {{name}}',
+    alreadySaved: 'Già salvato. Inserisci il prossimo.',
     leaveTitle: 'Scartare le modifiche?',
     leaveText: 'Quello che hai inserito non è stato salvato.',
     leave: 'Scarta',

@@ -30,6 +30,7 @@ export const CreditsField = memo(function CreditsField({ onChoose, ...input }: P
             testID: `credits-${count}`
           }))}
           selected={readWholeNumber(input.value)}
+          preventDoubleTap
           onChoose={onChoose}
           style={surfaces.growing}
         />

@@ -31,6 +31,7 @@ export const DraftSummary = memo(function DraftSummary({
     <Tappable
       testID="draft-summary"
       accessibilityHint={t('form.summaryHint')}
+      preventDoubleTap
       onPress={onPress}
       style={styles.line}
     >
