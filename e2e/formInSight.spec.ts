@@ -1,3 +1,4 @@
+import { workedExample } from './support/graduation'
 import { anExam, threeExams } from './support/samples'
 import { expect, test } from './support/test'
 
@@ -50,6 +51,33 @@ test('with only a name typed, the warning opens the recorded exam as it is', asy
   await expect(student.id('retake-note')).toBeHidden()
   await student.tap('go-back')
   await expect(student.id('home-add-exam')).toBeVisible()
+})
+
+for (const [state, name, note, stored, height] of [
+  ['a warning and a plan', 'Fisica', 'duplicate-warning', workedExample(), 640],
+  ['a suggestion', 'Reti', 'suggestion', workedExample(), 560],
+  ['a warning and the keyboard', 'Fisica I', 'duplicate-warning', { exams: threeExams() }, 380]
+]) {
+  test(`with ${state}, the whole effect is in sight as the grade is typed`, async ({ student, page }) => {
+    await page.setViewportSize({ width: 360, height })
+    await student.start(stored)
+    await student.tap('home-add-exam')
+    await student.fill({ name })
+    await expect(student.id(note)).toBeVisible()
+    await student.tap('credits-12')
+    await page.keyboard.type('18')
+    await expect(student.id('exam-effect')).toContainText('→')
+    for (const id of ['field-grade', 'exam-effect', 'save-exam'])
+      await expect(student.id(id)).toBeInViewport({ ratio: 1 })
+  })
+}
+
+test('a name that is not in the plan gets no remark', async ({ student }) => {
+  await student.start(workedExample())
+  await student.tap('home-add-exam')
+  await expect(student.id('suggestions')).toBeVisible()
+  await student.fill({ name: 'Storia' })
+  await expect(student.id('suggestions')).toBeHidden()
 })
 
 test('each exam starts as Mandatory, and a line by Save shows what will be stored', async ({

@@ -9,6 +9,7 @@ export class FieldFocus {
   private scroll: ScrollView | null = null
   private content: View | null = null
   private readonly boxes = new Map<string, View | null>()
+  private readonly outcomes = new Map<string, View | null>()
   private readonly inputs = new Map<string, Focusable | null>()
   private viewport = { top: 0, height: 0 }
   private focused: string | null = null
@@ -16,6 +17,7 @@ export class FieldFocus {
   setScroll = (scroll: ScrollView | null) => void (this.scroll = scroll)
   setContent = (content: View | null) => void (this.content = content)
   setBox = (field: string, box: View | null) => void this.boxes.set(field, box)
+  setOutcome = (field: string, box: View | null) => void this.outcomes.set(field, box)
   setInput = (field: string, input: Focusable | null) => void this.inputs.set(field, input)
 
   scrolledTo(top: number) {
@@ -31,6 +33,11 @@ export class FieldFocus {
   entered(field: string) {
     this.focused = field
     this.reveal(field)
+  }
+
+  /** Typing may make a field's outcome taller, by the next frame. */
+  typedIn(field: string) {
+    if (this.outcomes.get(field)) requestAnimationFrame(() => this.reveal(field))
   }
 
   left(field: string) {
@@ -54,13 +61,19 @@ export class FieldFocus {
       ?.measureLayout(this.content, (_x, y) => this.scroll?.scrollTo({ y: y - space.medium }))
   }
 
+  /** Shows a field and, as far as the room allows, its outcome. */
   private reveal(field: string) {
-    if (!this.content || this.viewport.height === 0) return
-    this.boxes.get(field)?.measureLayout(this.content, (_x, y, _width, height) => {
-      const { top, height: visible } = this.viewport
-      const target = Math.min(y - space.medium, Math.max(top, y + height + space.small - visible))
-      if (target !== top) this.scroll?.scrollTo({ y: Math.max(0, target), animated: false })
-    })
+    const { content } = this
+    const box = this.boxes.get(field)
+    if (!content || !box || this.viewport.height === 0) return
+    const last = this.outcomes.get(field) ?? box
+    box.measureLayout(content, (_x, start) =>
+      last.measureLayout(content, (_lastX, y, _width, height) => {
+        const { top, height: visible } = this.viewport
+        const target = Math.min(start - space.medium, Math.max(top, y + height + space.small - visible))
+        if (target !== top) this.scroll?.scrollTo({ y: Math.max(0, target), animated: false })
+      })
+    )
   }
 }
 

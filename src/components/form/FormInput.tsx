@@ -12,7 +12,7 @@ export type FormInputProps = FieldProps &
   }
 
 /** A text input that belongs to a form. */
-export function FormInput({ field, label, error, next, onBlur, ...entry }: FormInputProps) {
+export function FormInput({ field, label, error, next, onBlur, onChangeText, ...entry }: FormInputProps) {
   const { t } = useTranslation()
   const focus = use(FieldFocusContext)
   const returnKey: InputProps = next
@@ -34,6 +34,10 @@ export function FormInput({ field, label, error, next, onBlur, ...entry }: FormI
       inputAccessoryViewButtonLabel={t(next ? 'keyboard.next' : 'keyboard.done')}
       {...returnKey}
       {...entry}
+      onChangeText={(text) => {
+        onChangeText?.(text)
+        focus?.typedIn(field)
+      }}
       onFocus={() => focus?.entered(field)}
       onBlur={(event) => {
         focus?.left(field)

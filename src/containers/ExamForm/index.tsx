@@ -2,6 +2,7 @@ import { useCallback, useState } from 'react'
 import { StyleSheet } from 'react-native'
 import { Button } from '@/components/basics/Button'
 import { IconButton } from '@/components/basics/IconButton'
+import { FieldOutcome } from '@/components/form/FieldOutcome'
 import { FormBody } from '@/components/form/FormBody'
 import { ActionBar } from '@/components/layout/ActionBar'
 import { surfaces } from '@/components/layout/surfaces'
@@ -82,7 +83,11 @@ export function ExamForm({ original, passed, retake, onSaved, onRetake, onBack }
           afterName={
             <PlannedSuggestions {...suggestions} name={draft.name} needsCredits={draft.credits === ''} />
           }
-          afterResult={<DraftEffect draft={draft} examId={id} />}
+          afterResult={
+            <FieldOutcome field="grade">
+              <DraftEffect draft={draft} examId={id} />
+            </FieldOutcome>
+          }
         />
         {hasLargeText && addAnotherButton}
       </FormBody>

@@ -68,7 +68,6 @@ export const graduation = {
       dropped: 'Your course’s rules would leave this grade out.',
       partlyDropped: 'Your course’s rules would leave out {{part}} of its {{credits}}.',
       countsAgain: 'A grade that is left out now would count again.',
-      noSuggestion: 'No planned exam has this name.',
       fromPlan: 'Saving moves it out of your plan.'
     }
   },

@@ -70,8 +70,7 @@ export const graduation: typeof english = {
       dropped: 'Le regole del tuo corso scarterebbero questo voto.',
       partlyDropped: 'Le regole del tuo corso ne scarterebbero {{part}} su {{credits}}.',
       countsAgain: 'Un voto ora scartato tornerebbe a contare.',
-      noSuggestion: 'Nessun esame da dare ha questo nome.',
-      fromPlan: 'Salvando, esce dagli esami da dare.'
+      fromPlan: 'Verrà tolto dagli esami da dare.'
     }
   },
   planned: {

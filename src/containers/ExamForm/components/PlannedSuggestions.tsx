@@ -30,6 +30,7 @@ export const PlannedSuggestions = memo(function PlannedSuggestions(props: Props)
   const height = Math.max(sizes.touch, 36 * useTextScale())
   if (planned.length === 0) return null
   const matches = replaced && !needsCredits ? [] : searchByName(planned, name).slice(0, MAX_SUGGESTIONS)
+  if (matches.length === 0 && !replaced) return <View style={[styles.row, { height }]} />
 
   return (
     <View testID="suggestions" role="group" aria-label={t('planned.title')} style={[styles.row, { height }]}>
@@ -46,13 +47,9 @@ export const PlannedSuggestions = memo(function PlannedSuggestions(props: Props)
         </ScrollView>
       ) : (
         <>
-          <Icon
-            name={replaced ? 'checkmark-circle' : 'school-outline'}
-            color={replaced ? 'success' : 'outline'}
-            size={18}
-          />
+          <Icon name="checkmark-circle" color="success" size={18} />
           <AppText font="meta" color="textSecondary" style={surfaces.fill}>
-            {t(replaced ? 'graduation.preview.fromPlan' : 'graduation.preview.noSuggestion')}
+            {t('graduation.preview.fromPlan')}
           </AppText>
         </>
       )}
