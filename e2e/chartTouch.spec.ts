@@ -51,9 +51,9 @@ for (const [name, number, figure, [first, second, third]] of [
   ]
 ]) {
   const POINTS = [
-    `Analisi I12 Feb 2024 · Grade 30L${first.join('')}`,
-    `Fisica I14 Jun 2024 · Grade 24${second.join('')}`,
-    `Chimica10 Feb 2025 · Grade 18${third.join('')}`
+    `12 Feb 2024 · Grade 30L${figure}Analisi I${first.join('')}`,
+    `14 Jun 2024 · Grade 24${figure}Fisica I${second.join('')}`,
+    `10 Feb 2025 · Grade 18${figure}Chimica${third.join('')}`
   ]
 
   test(`${name}: a finger shows the exam under it as it lands and as it moves`, async ({ student }) => {
@@ -102,6 +102,56 @@ for (const [name, number, figure, [first, second, third]] of [
   })
 }
 
+test('a tap on a dot names its exam, also among exams two days apart', async ({ student }) => {
+  const exams = [
+    ['Algebra', '2022-01-20', 26],
+    ['Reti', '2023-06-10', 28],
+    ['Fisica', '2023-06-12', 19],
+    ['Logica', '2023-06-14', 30],
+    ['Tesi', '2024-12-10', 27]
+  ].map(([name, date, grade]) => anExam({ name, date, grade }))
+  const plot = await openChart(student, 6, exams)
+  const path = await plot.locator('path[stroke-width="6"]').getAttribute('d')
+  const dots = [...path.matchAll(/M([\d.]+) ([\d.]+)/g)].map(([, x, y]) => ({ x: Number(x), y: Number(y) }))
+  for (const miss of [-3, 3]) {
+    for (const [index, { name }] of exams.entries()) {
+      await plot.tap({ position: { x: dots[index].x + miss, y: dots[index].y } })
+      await expect(student.id('chart-point')).toContainText(name)
+    }
+  }
+})
+
+for (const [width, locale, doubleText] of [
+  [360, 'en-GB', false],
+  [320, 'it-IT', false],
+  [390, 'it-IT', true]
+]) {
+  test.describe(`${width} points, ${locale}${doubleText ? ', double-size text' : ''}`, () => {
+    test.use({ locale, viewport: { width, height: 640 } })
+    test('the plot stays put from one exam to the next', async ({ student }) => {
+      if (doubleText) await student.doubleTextSize()
+      const plot = await openChart(student, 6, [
+        anExam({
+          name: 'Diritto pubblico comparato '.repeat(4).trim(),
+          date: '2023-05-28',
+          grade: 30,
+          lode: true
+        }),
+        anExam({ name: 'Fondamenti di informatica', date: '2023-11-20', grade: 18 }),
+        anExam({ name: 'Reti', date: '2024-07-01', grade: 21 })
+      ])
+      const distance = async () =>
+        (await plot.boundingBox()).y - (await student.id('chart-6').boundingBox()).y
+      const atFirst = await distance()
+      for (const name of ['Fondamenti', 'Diritto']) {
+        await plot.press('ArrowLeft')
+        await expect(student.id('chart-point')).toContainText(name)
+        expect(await distance()).toBeCloseTo(atFirst, 1)
+      }
+    })
+  })
+}
+
 test('a point opens its exam, and the line shows the saved change at that exam', async ({ student }) => {
   const plot = await openChart(student, 1)
   await plot.press('ArrowLeft')
@@ -109,7 +159,7 @@ test('a point opens its exam, and the line shows the saved change at that exam',
   await student.fill({ grade: 30 })
   await student.tap('save-exam')
   await expect(student.id('tab-charts')).toHaveAttribute('aria-selected', 'true')
-  await expect(student.id('chart-point')).toHaveText('Fisica I14 Jun 2024 · Grade 3030.00±0.00')
+  await expect(student.id('chart-point')).toHaveText('14 Jun 2024 · Grade 30Weighted meanFisica I30.00±0.00')
 })
 
 test('when the exam at a point is deleted, the line shows the newest', async ({ student }) => {
@@ -118,7 +168,7 @@ test('when the exam at a point is deleted, the line shows the newest', async ({ 
   await student.tap('chart-point')
   await student.tap('delete-exam')
   await student.tap('confirm-accept')
-  await expect(student.id('chart-point')).toHaveText('Chimica10 Feb 2025 · Grade 1822.50−7.50')
+  await expect(student.id('chart-point')).toHaveText('10 Feb 2025 · Grade 18Weighted meanChimica22.50−7.50')
 })
 
 for (const [name, number, label, title, exams] of [

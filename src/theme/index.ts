@@ -1,5 +1,5 @@
 export { type ColorName, colors, floatingShadow } from './colors'
 export { radii, sizes, space } from './metrics'
 export { useLargeText, useTextWidth } from './textLayout'
-export { useTextScale } from './textScale'
+export { styleTextScale, useTextScale } from './textScale'
 export { type FontName, fonts, HERO_MAX_SCALE, systemFontFamily } from './typography'

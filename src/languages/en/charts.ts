@@ -20,11 +20,12 @@ export const charts = {
     },
     axis: {
       exams: 'Exams',
-      gradedExams: 'Graded exams, in date order',
+      averagedExams: 'Exams in the average, in date order',
       mean: 'Mean, from {{min}} (the pass mark) to {{max}}',
       weightedMean: 'Line: weighted mean. Dots: grades.',
       weightedBase: 'Weighted base, out of 110'
     },
+    figure: { weightedMean: 'Weighted mean', weightedBase: 'Weighted base' },
     lineSummary: 'Starts at {{first}} and ends at {{last}}. Lowest {{lowest}}, highest {{highest}}.',
     noneInAverage: 'None of your graded exams counts in the average',
     first: 'first',

@@ -22,11 +22,12 @@ export const charts: typeof english = {
     },
     axis: {
       exams: 'Esami',
-      gradedExams: 'Esami con voto, in ordine di data',
+      averagedExams: 'Esami in media, in ordine di data',
       mean: 'Media, da {{min}} (la sufficienza) a {{max}}',
       weightedMean: 'Linea: media ponderata. Punti: voti.',
       weightedBase: 'Base ponderata, su 110'
     },
+    figure: { weightedMean: 'Media ponderata', weightedBase: 'Base ponderata' },
     lineSummary: 'Parte da {{first}} e arriva a {{last}}. Minimo {{lowest}}, massimo {{highest}}.',
     noneInAverage: 'Nessuno dei tuoi esami con voto fa media',
     first: 'primo',

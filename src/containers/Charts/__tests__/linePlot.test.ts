@@ -2,6 +2,7 @@ import * as fc from 'fast-check'
 import { SEEDED } from '@/__tests__/support/arbitraries'
 import { anExam, manyExams, threeExams } from '@/__tests__/support/builders'
 import { dayOf } from '@/domain/calendarDay'
+import { touchedDot } from '../geometry/linePlot'
 import { nearestStop, widthOf } from '../geometry/plot'
 import { labelsUnder, plotOf, readValue } from './plots'
 
@@ -106,6 +107,15 @@ test('between exams of one day, the height of the touch decides', () => {
     [30, 18, 27].map((grade) => anExam({ grade }))
   )
   expect(plot.stops.map(({ y }) => nearestStop(plot, { x: 0, y }))).toEqual([0, 1, 2])
+})
+
+test.each([1, 2])('a touch beside a grade’s dot finds its exam, at %d times the text size', (textScale) => {
+  const plot = plotOf('career', manyExams(40), { textScale })
+  const beside = ({ x, y }) => ({ x: x * textScale + 4, y: y * textScale })
+  // The lowest grades are far from the line.
+  const lowest = [0, 13, 26, 39]
+  expect(lowest.map((index) => touchedDot(plot, beside(plot.grades[index])))).toEqual(lowest)
+  expect(touchedDot(plot, { x: 100, y: -40 })).toBeUndefined()
 })
 
 test('of 5,000 exams only what can be seen is drawn, and each can be chosen', () => {

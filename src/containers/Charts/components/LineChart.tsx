@@ -4,7 +4,7 @@ import { useTranslation } from '@/hooks/useTranslation'
 import { colors } from '@/theme'
 import type { ChartName, LineModel } from '../chartModels'
 import { lineSummary, pointText } from '../chartText'
-import { linePlot } from '../geometry/linePlot'
+import { linePlot, touchedDot } from '../geometry/linePlot'
 import { usePlotFrame } from '../hooks/usePlotFrame'
 import { ChartCard } from './ChartCard'
 import { Dots, LineMarks, Rules } from './Marks'
@@ -36,11 +36,12 @@ export function LineChart({ name, model, onOpenExam }: Props) {
       <PlotSlider
         plot={plot}
         label={`${t(`charts.name.${name}`)}. ${summary}`}
-        axisTitle={t(model.overTime ? 'form.date' : 'charts.axis.gradedExams')}
+        axisTitle={t(model.overTime ? 'form.date' : 'charts.axis.averagedExams')}
         selected={selected}
         onSelect={(index) => setExamId(index === last ? undefined : model.points[index]!.exam.id)}
         textAt={(index) => pointText(model, index)}
         followsTouch
+        aimedAt={(at) => touchedDot(plot, at)}
       >
         <Rules rules={[{ x1: point.x, x2: point.x, y1: 0, y2: plot.base }]} color={colors.primarySoft} />
         <LineMarks plot={plot} />

@@ -6,7 +6,7 @@ import { IconButton } from '@/components/basics/IconButton'
 import { surfaces } from '@/components/layout/surfaces'
 import { useTranslation } from '@/hooks/useTranslation'
 import { space } from '@/theme'
-import { nearestStop, type Plot } from '../geometry/plot'
+import { nearestStop, type Plot, type Point } from '../geometry/plot'
 import { usePlotTouch } from '../hooks/usePlotTouch'
 
 export const NO_STOP = -1
@@ -25,15 +25,30 @@ type Props = {
   textAt: (index: number) => string
   /** Selects as a finger lands and moves. Otherwise only a tap does, so that scrolling changes nothing. */
   followsTouch?: boolean
+  /** The stop that a tap aims at, if any. A drag goes by its place along the plot, so that it skips none. */
+  aimedAt?: (at: Point) => number | undefined
   /** SVG elements. */
   children: ReactNode
 }
 
 /** A drawing whose points or bars are chosen by touch, by keys, by two buttons, or as a screen reader's slider. */
 export function PlotSlider(props: Props) {
-  const { plot, label, axisTitle, selected, onSelect, textAt, followsTouch = false, children } = props
+  const {
+    plot,
+    label,
+    axisTitle,
+    selected,
+    onSelect,
+    textAt,
+    followsTouch = false,
+    aimedAt,
+    children
+  } = props
   const { t } = useTranslation()
-  const touch = usePlotTouch((at) => onSelect(nearestStop(plot, at)), followsTouch)
+  const touch = usePlotTouch(
+    (at, drags) => onSelect((drags ? undefined : aimedAt?.(at)) ?? nearestStop(plot, at)),
+    followsTouch
+  )
   const count = plot.stops.length
   const stopAfter = (steps: number) => Math.max(0, Math.min(selected + steps, count - 1))
 

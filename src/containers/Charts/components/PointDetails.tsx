@@ -1,5 +1,4 @@
-import { useState } from 'react'
-import { type LayoutChangeEvent, StyleSheet, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { AppText } from '@/components/basics/AppText'
 import { Tappable } from '@/components/basics/Tappable'
 import { surfaces } from '@/components/layout/surfaces'
@@ -7,42 +6,55 @@ import { useTranslation } from '@/hooks/useTranslation'
 import { dayText } from '@/languages/dates'
 import { resultText } from '@/languages/examText'
 import { decimalText } from '@/languages/figures'
-import { colors, radii, space, useTextWidth } from '@/theme'
+import { colors, radii, space, styleTextScale, useLargeText, useTextScale, useTextWidth } from '@/theme'
 import type { LineModel } from '../chartModels'
 import { changeText, pointText } from '../chartText'
 
 type Props = { model: LineModel; index: number; onOpenExam: (id: string) => void }
 
-/** The exam at a point of a line, and the figure after it. */
+/** A line of the name, at normal text size. */
+const NAME_LINE = 19
+
+/**
+ * The exam at a point of a line, and the figure after it.
+ * No part takes its size from its text, or the plot below would move under the finger from one exam to the next.
+ */
 export function PointDetails({ model, index, onOpenExam }: Props) {
   const { t } = useTranslation()
   const { exam, [model.figure]: value } = model.points[index]!
-  // Once the line is in use it never shrinks, or names of one line and of two would shake the plot under a moving finger.
-  const [minHeight, setMinHeight] = useState(0)
-  const keepHeight = ({ nativeEvent }: LayoutChangeEvent) =>
-    setMinHeight(Math.floor(nativeEvent.layout.height))
+  const hasLargeText = useLargeText()
+  const nameLines = hasLargeText ? 3 : 2
+  const nameRoom = { flexBasis: useTextWidth(120), minHeight: nameLines * NAME_LINE * useTextScale() }
   return (
     <Tappable
       testID="chart-point"
       aria-label={pointText(model, index)}
       preventDoubleTap
       onPress={() => onOpenExam(exam.id)}
-      onLayout={index < model.points.length - 1 ? keepHeight : undefined}
-      style={[surfaces.wrappingRow, styles.panel, minHeight > 0 && { minHeight }]}
+      style={styles.panel}
     >
-      <View style={[styles.exam, { flexBasis: useTextWidth(120) }]}>
-        <AppText font="rowTitle">{exam.name}</AppText>
-        <AppText font="meta" color="textSecondary">
-          {`${dayText(exam.date)} · ${t('form.grade')} ${resultText(exam)}`}
+      <View style={[surfaces.wrappingRow, styles.row]}>
+        <AppText font="meta" color="textSecondary" style={[styles.exam, { flexBasis: useTextWidth(140) }]}>
+          {[dayText(exam.date), `${t('form.grade')} ${resultText(exam)}`].join(hasLargeText ? '\n' : ' · ')}
+        </AppText>
+        <AppText font="meta" color="textSecondary" style={styles.label}>
+          {t(`charts.figure.${model.figure}`)}
         </AppText>
       </View>
-      <View style={styles.figure}>
-        <AppText testID="chart-value" font="figure" color="primary">
-          {decimalText(value)}
-        </AppText>
-        <AppText font="meta" color="textSecondary">
-          {changeText(model, index) ?? t('charts.first')}
-        </AppText>
+      <View style={[surfaces.wrappingRow, styles.row]}>
+        <View style={[styles.exam, nameRoom]}>
+          <AppText font="rowTitle" numberOfLines={nameLines} style={styles.name}>
+            {exam.name}
+          </AppText>
+        </View>
+        <View style={[styles.figure, { minWidth: useTextWidth(72) }]}>
+          <AppText testID="chart-value" font="figure" color="primary">
+            {decimalText(value)}
+          </AppText>
+          <AppText font="meta" color="textSecondary">
+            {changeText(model, index) ?? t('charts.first')}
+          </AppText>
+        </View>
       </View>
     </Tappable>
   )
@@ -50,13 +62,15 @@ export function PointDetails({ model, index, onOpenExam }: Props) {
 
 const styles = StyleSheet.create({
   panel: {
-    alignItems: 'center',
-    alignContent: 'center',
+    gap: 2,
     paddingHorizontal: space.medium,
     paddingVertical: space.small,
     borderRadius: radii.button,
     backgroundColor: colors.tint
   },
-  exam: { flexGrow: 1, flexShrink: 1, gap: space.tight },
+  row: { justifyContent: 'flex-end', rowGap: 2 },
+  exam: { flexGrow: 1, flexShrink: 1 },
+  name: { lineHeight: NAME_LINE * styleTextScale },
+  label: { flexShrink: 1 },
   figure: { alignItems: 'flex-end' }
 })

@@ -7,6 +7,8 @@ import { rangeOf } from './scales'
 const MOST_DOTS = 45
 const TICK_LENGTH = 4
 const DOT_SPACING = 4
+/** Half the size of a touch target, in points on the screen. */
+const DOT_REACH = 22
 
 /** Drops points within a pixel of the one before, so that thousands cost no more to draw than the plot is wide. */
 function visibleLine(points: Point[]) {
@@ -60,4 +62,18 @@ export function linePlot(
     grades: gradeStops,
     gradeDots: visibleDots(gradeStops)
   }
+}
+
+/** The exam whose point on the line, or whose grade, is nearest to a touch, if any is within a finger's reach. */
+export function touchedDot({ stops, grades, zoom }: LinePlot, touch: Point) {
+  let touched: number | undefined
+  let least = DOT_REACH
+  for (const dots of [stops, grades])
+    dots.forEach(({ x, y }, index) => {
+      const distance = Math.hypot(x * zoom - touch.x, y * zoom - touch.y)
+      if (distance > least) return
+      least = distance
+      touched = index
+    })
+  return touched
 }

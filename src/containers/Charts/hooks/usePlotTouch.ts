@@ -2,19 +2,20 @@ import { useRef } from 'react'
 import type { GestureResponderEvent, ViewProps } from 'react-native'
 import type { Point } from '../geometry/plot'
 
-const DRAG_START = 4
+/** A finger that slips less than this is still tapping. */
+const DRAG_START = 10
 
 /**
  * Handlers for a plot and for a frame around it. The plot takes a touch and gives it up to the page's scrolling.
  * The frame takes it over once it moves sideways, and then keeps it.
  */
-export function usePlotTouch(onTouch: (at: Point) => void, follows: boolean) {
+export function usePlotTouch(onTouch: (at: Point, drags: boolean) => void, follows: boolean) {
   const start = useRef({ pageX: 0, pageY: 0, x: 0, y: 0 })
 
   // From the page's coordinates, since a finger may leave the plot.
-  function report({ nativeEvent }: GestureResponderEvent) {
+  function report({ nativeEvent }: GestureResponderEvent, drags: boolean) {
     const { pageX, pageY, x, y } = start.current
-    onTouch({ x: x + nativeEvent.pageX - pageX, y: y + nativeEvent.pageY - pageY })
+    onTouch({ x: x + nativeEvent.pageX - pageX, y: y + nativeEvent.pageY - pageY }, drags)
   }
 
   const plot: ViewProps = {
@@ -22,9 +23,9 @@ export function usePlotTouch(onTouch: (at: Point) => void, follows: boolean) {
     onResponderGrant(event) {
       const { pageX, pageY, locationX, locationY } = event.nativeEvent
       start.current = { pageX, pageY, x: locationX, y: locationY }
-      if (follows) report(event)
+      if (follows) report(event, false)
     },
-    onResponderRelease: report
+    onResponderRelease: (event) => report(event, false)
   }
 
   const frame: ViewProps = {
@@ -32,11 +33,11 @@ export function usePlotTouch(onTouch: (at: Point) => void, follows: boolean) {
       follows &&
       Math.abs(pageX - start.current.pageX) > Math.max(DRAG_START, Math.abs(pageY - start.current.pageY)),
     onResponderGrant(event) {
-      report(event)
+      report(event, true)
       // Stops Android's scroll view from taking the drag when the finger drifts.
       return true
     },
-    onResponderMove: report,
+    onResponderMove: (event) => report(event, true),
     onResponderTerminationRequest: () => false
   }
 
