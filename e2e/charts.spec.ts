@@ -12,12 +12,22 @@ test('check 10: ungraded exams draw the two counts, and the rest give the hint',
   }
 })
 
-test('without exams every chart gives the hint', async ({ student }) => {
+test('without exams every chart asks for the exams that it needs', async ({ student }) => {
   await student.start({ tab: 'charts' })
   for (const number of CHARTS) {
     await student.tap(`chart-${number}`)
-    await expect(student.id('chart-hint')).toBeVisible()
+    await expect(student.id('chart-hint')).toContainText(
+      number === 3 || number === 4 ? 'Add exams to see this chart' : 'Add graded exams to see charts'
+    )
   }
+})
+
+test('while the exams cannot be read, the charts say so and ask for none', async ({ student }) => {
+  await student.breakNextRead()
+  await student.start({ exams: threeExams(), tab: 'charts' })
+  await expect(student.id('chart-1')).toBeVisible()
+  await expect(student.id('unreadable').filter({ visible: true })).toContainText('could not be read')
+  await expect(student.id('chart-hint')).toBeHidden()
 })
 
 test('each chart tells a screen reader its values', async ({ student }) => {

@@ -1,4 +1,4 @@
-import { manyExams, threeExams } from './support/samples'
+import { anExam, manyExams, threeExams } from './support/samples'
 import { expect, test } from './support/test'
 
 test('check 1: an empty app shows placeholders and the Add button', async ({ student }) => {
@@ -50,6 +50,26 @@ test('a statistic shows its working, each exam’s part, and the exams left out'
     await expect(student.id('working-exam')).toHaveText(parts)
     await student.tap('close-working')
   }
+})
+
+test('with its only grade switched off, no figure asks for a graded exam', async ({ student }) => {
+  await student.start({ exams: [anExam({ inAverage: false })] })
+  await student.tap('stat-weightedMean')
+  await expect(student.id('working')).toHaveText('This figure needs a grade that counts in the average.')
+  await expect(student.dialog()).toContainText('as you switched them offAnalisi I')
+  await expect(student.dialog()).not.toContainText('Rounded')
+  await student.tap('close-working')
+  await student.tap('open-graduation')
+  await expect(student.id('graduation-lead')).toContainText('needs an exam in the average')
+  await student.tap('open-rules')
+  await expect(student.id('rules-effect')).toContainText('once a grade counts in the average')
+})
+
+test('while stored data cannot be read, Home does not ask for a profile', async ({ student }) => {
+  await student.breakNextRead()
+  await student.start({ exams: threeExams() })
+  await expect(student.id('unreadable')).toBeVisible()
+  await expect(student.id('set-up-profile')).toBeHidden()
 })
 
 test('a course with the arithmetic mean leads with it, and all eight figures stay', async ({

@@ -1,10 +1,8 @@
 import { memo, useMemo, useRef, useState } from 'react'
 import { ScrollView, StyleSheet } from 'react-native'
-import { Message } from '@/components/feedback/Message'
 import { RadioGroup } from '@/components/form/RadioGroup'
 import { surfaces } from '@/components/layout/surfaces'
 import { chartSeriesOf } from '@/domain/chartSeries'
-import { isSwitchedOff } from '@/domain/exam'
 import { useTranslation } from '@/hooks/useTranslation'
 import { useRecord } from '@/store/record'
 import { space, useTextWidth } from '@/theme'
@@ -12,6 +10,7 @@ import { chartModel, type ChartName, CHARTS } from './chartModels'
 import { BarChart } from './components/BarChart'
 import { LIST_PEEK } from './components/BarExams'
 import { LineChart } from './components/LineChart'
+import { NoChart } from './components/NoChart'
 
 export const Charts = memo(function Charts({ onOpenExam }: { onOpenExam: (id: string) => void }) {
   const { t } = useTranslation()
@@ -47,13 +46,7 @@ export const Charts = memo(function Charts({ onOpenExam }: { onOpenExam: (id: st
       {model?.kind === 'bars' && (
         <BarChart key={name} {...{ name, model, onOpenExam }} onListShown={revealList} />
       )}
-      {!model && (
-        <Message
-          testID="chart-hint"
-          picture="bar-chart-outline"
-          title={t(exams.some(isSwitchedOff) ? 'charts.noneInAverage' : 'charts.hint')}
-        />
-      )}
+      {!model && <NoChart name={name} exams={exams} />}
     </ScrollView>
   )
 })

@@ -2,6 +2,7 @@ export const charts = {
   charts: {
     selector: 'Chart',
     hint: 'Add graded exams to see charts',
+    noExams: 'Add exams to see this chart',
     name: {
       career: 'Career trend',
       grades: 'Grade frequency',

@@ -39,7 +39,7 @@ export const form = {
       choice: 'Choose one of these.',
       dateInFuture: 'The date cannot be later than tomorrow.',
       credits: 'Enter a whole number of credits from {{min}} to {{max}}.',
-      creditsRange: 'Credits go from {{min}} to {{max}}. Record a larger exam as separate modules.',
+      creditsRange: 'Credits go from {{min}} to {{max}}. Above {{max}}, split the exam into modules.',
       grade: 'Enter a whole grade from {{min}} to {{max}}.',
       date: 'Choose a date from 1950 up to tomorrow.'
     }

@@ -17,7 +17,7 @@ export const graduation = {
     uncovered_one: '{{count}} credit of your degree is not in the forecast yet.',
     uncovered_other: '{{count}} credits of your degree are not in the forecast yet.',
     lead: {
-      empty: 'Add exams, passed or still to take, to see your graduation mark.',
+      empty: 'Your graduation mark needs an exam in the average, passed or still to take.',
       final: 'As things stand, you would graduate with {{mark}}.',
       range: 'You would graduate with {{low}} with 18 in all open exams, or {{high}} with 30L.',
       met: 'As things stand, you would graduate with {{mark}}: your goal is met.',
@@ -145,7 +145,7 @@ export const graduation = {
     more: 'Own formula, rounding, lode threshold',
     reset: 'Back to the standard rules',
     saved: 'Rules saved',
-    noGrades: 'Add a graded exam to see the effect.',
+    noGrades: 'The effect shows once a grade counts in the average.',
     incomplete: 'Check your answers.',
     errors: {
       decimal: 'Enter a number from {{min}} to {{max}}.',

@@ -27,7 +27,7 @@ export const home = {
     switchedOff: '{{count}} switched off',
     counted: 'Counted',
     lodi: '{{lodi}} with lode, out of {{graded}} with a grade',
-    noGrades: 'Add a graded exam to see this figure.',
+    noGrades: 'This figure needs a grade that counts in the average.',
     leftOut: {
       ungraded: 'Left out, as they have no grade',
       switchedOff: 'Left out, as you switched them off'

@@ -4,6 +4,7 @@ export const charts: typeof english = {
   charts: {
     selector: 'Grafico',
     hint: 'Aggiungi esami con voto per vedere i grafici',
+    noExams: 'Aggiungi esami per vedere questo grafico',
     name: {
       career: 'Andamento carriera',
       grades: 'Frequenza voti',

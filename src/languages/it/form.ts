@@ -41,7 +41,7 @@ export const form: typeof english = {
       choice: 'Scegli una di queste opzioni.',
       dateInFuture: 'La data non può essere successiva a domani.',
       credits: 'Inserisci un numero intero di CFU da {{min}} a {{max}}.',
-      creditsRange: 'I CFU vanno da {{min}} a {{max}}. Registra un esame più grande come moduli separati.',
+      creditsRange: 'I CFU vanno da {{min}} a {{max}}. Oltre i {{max}}, dividi l’esame in moduli.',
       grade: 'Inserisci un voto intero da {{min}} a {{max}}.',
       date: 'Scegli una data dal 1950 fino a domani.'
     }

@@ -19,7 +19,7 @@ export const graduation: typeof english = {
     uncovered_one: 'Nella previsione manca ancora {{count}} CFU.',
     uncovered_other: 'Nella previsione mancano ancora {{count}} CFU.',
     lead: {
-      empty: 'Aggiungi esami, superati o da dare, per vedere il voto di laurea.',
+      empty: 'Per il voto di laurea serve un esame che faccia media, superato o da dare.',
       final: 'A oggi ti laureeresti con {{mark}}.',
       range: 'Ti laureeresti con {{low}} prendendo tutti 18, o con {{high}} prendendo tutti 30L.',
       met: 'A oggi ti laureeresti con {{mark}}: obiettivo raggiunto.',
@@ -147,7 +147,7 @@ export const graduation: typeof english = {
     more: 'Formula, arrotondamento, soglia',
     reset: 'Torna alle regole standard',
     saved: 'Regole salvate',
-    noGrades: 'Aggiungi un esame con voto per vedere l’effetto.',
+    noGrades: 'Per vedere l’effetto serve un voto che faccia media.',
     incomplete: 'Controlla le risposte.',
     errors: {
       decimal: 'Inserisci un numero da {{min}} a {{max}}.',

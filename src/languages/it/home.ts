@@ -28,7 +28,7 @@ export const home: typeof english = {
     switchedOff: '{{count}} fuori media',
     counted: 'Esami conteggiati',
     lodi: '{{lodi}} con lode, su {{graded}} con voto',
-    noGrades: 'Aggiungi un esame con voto per vedere questo valore.',
+    noGrades: 'Per questo valore serve un voto che faccia media.',
     leftOut: {
       ungraded: 'Esclusi, perché senza voto',
       switchedOff: 'Esclusi, perché li hai messi fuori media'

@@ -4,11 +4,14 @@ import { Tappable } from '@/components/basics/Tappable'
 import { AppText } from '@/components/basics/AppText'
 import { isProfileEmpty, type Profile } from '@/domain/profile'
 import { useTranslation } from '@/hooks/useTranslation'
+import { useCanSave } from '@/store/record'
 import { colors, radii, space } from '@/theme'
 
 /** The purple strip under the student's name. */
 export function ProfileBand({ profile, onOpenProfile }: { profile: Profile; onOpenProfile: () => void }) {
   const { t } = useTranslation()
+  // A profile that could not be read looks empty too.
+  const canSave = useCanSave()
   const degree = profile.degreeType && t(`profile.degreeType.${profile.degreeType}`)
   const studies = [degree, profile.faculty ?? profile.university].filter(Boolean).join(' · ')
 
@@ -20,7 +23,7 @@ export function ProfileBand({ profile, onOpenProfile }: { profile: Profile; onOp
           {studies}
         </AppText>
       )}
-      {isProfileEmpty(profile) && (
+      {isProfileEmpty(profile) && canSave && (
         <Tappable testID="set-up-profile" onPress={onOpenProfile} style={styles.prompt}>
           <AppText font="control" color="onPrimary" style={styles.promptText}>
             {t('home.setUpProfile')}

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native'
 import { AppText } from '@/components/basics/AppText'
 import { InfoDialog } from '@/components/overlays/InfoDialog'
 import type { Exam } from '@/domain/exam'
-import type { Stats } from '@/domain/statistics'
+import { type Stats, statsOf } from '@/domain/statistics'
 import { useTranslation } from '@/hooks/useTranslation'
 import { isCount } from '@/languages/figures'
 import { colors, radii, space } from '@/theme'
@@ -22,7 +22,7 @@ export function StatDetails({ field, exams, onClose }: Props) {
           {workingText(field, exams)}
         </AppText>
       </View>
-      {!isCount(field) && (
+      {!isCount(field) && statsOf(exams)[field] !== null && (
         <AppText font="meta" color="textSecondary">
           {t('working.ownRules')}
         </AppText>
