@@ -80,7 +80,10 @@ test.describe('with the keyboard open', () => {
       test.use({ locale, viewport: { width: 390, height: 500 } })
       test('name, credits, grade and Save fit together', async ({ student }) => {
         await openForm(student)
-        await student.fill({ credits: 9, grade: 30, name: 'Analisi I' })
+        await student.fill({ name: 'Analisi I', credits: 9, grade: 30 })
+        // Typing the grade scrolls on to its effect.
+        await expect(student.id('exam-effect')).toBeInViewport({ ratio: 1 })
+        await student.id('field-name').evaluate((name) => name.scrollIntoView())
         for (const id of ['field-name', 'field-credits', 'field-grade', 'field-lode', 'save-exam']) {
           await expect(student.id(id)).toBeInViewport({ ratio: 1 })
         }
