@@ -25,6 +25,12 @@ export function PointDetails({ model, index, onOpenExam }: Props) {
   const hasLargeText = useLargeText()
   const nameLines = hasLargeText ? 3 : 2
   const nameRoom = { flexBasis: useTextWidth(120), minHeight: nameLines * NAME_LINE * useTextScale() }
+  // It stays above its figure, which large text pushes below the name.
+  const label = (
+    <AppText font="meta" color="textSecondary" style={styles.label}>
+      {t(`charts.figure.${model.figure}`)}
+    </AppText>
+  )
   return (
     <Tappable
       testID="chart-point"
@@ -37,9 +43,7 @@ export function PointDetails({ model, index, onOpenExam }: Props) {
         <AppText font="meta" color="textSecondary" style={[styles.exam, { flexBasis: useTextWidth(140) }]}>
           {[dayText(exam.date), `${t('form.grade')} ${resultText(exam)}`].join(hasLargeText ? '\n' : ' · ')}
         </AppText>
-        <AppText font="meta" color="textSecondary" style={styles.label}>
-          {t(`charts.figure.${model.figure}`)}
-        </AppText>
+        {!hasLargeText && label}
       </View>
       <View style={[surfaces.wrappingRow, styles.row]}>
         <View style={[styles.exam, nameRoom]}>
@@ -48,6 +52,7 @@ export function PointDetails({ model, index, onOpenExam }: Props) {
           </AppText>
         </View>
         <View style={[styles.figure, { minWidth: useTextWidth(72) }]}>
+          {hasLargeText && label}
           <AppText testID="chart-value" font="figure" color="primary">
             {decimalText(value)}
           </AppText>
@@ -72,5 +77,5 @@ const styles = StyleSheet.create({
   exam: { flexGrow: 1, flexShrink: 1 },
   name: { lineHeight: NAME_LINE * styleTextScale },
   label: { flexShrink: 1 },
-  figure: { alignItems: 'flex-end' }
+  figure: { maxWidth: '100%', alignItems: 'flex-end' }
 })
