@@ -2,22 +2,29 @@ import { useCallback, useState } from 'react'
 import { StyleSheet } from 'react-native'
 import { Button } from '@/components/basics/Button'
 import { IconButton } from '@/components/basics/IconButton'
+import { FieldOutcome } from '@/components/form/FieldOutcome'
 import { FormBody } from '@/components/form/FormBody'
 import { ActionBar } from '@/components/layout/ActionBar'
 import { surfaces } from '@/components/layout/surfaces'
 import { TitleBar } from '@/components/layout/TitleBar'
 import { LeaveConfirmation } from '@/components/overlays/LeaveConfirmation'
 import type { Exam } from '@/domain/exam'
+import { isDraftSwitchedOff } from '@/domain/examDraft'
 import type { PlannedExam } from '@/domain/plan'
+import { type Retake, retakeOf } from '@/domain/retake'
 import { useLeaveGuard } from '@/hooks/useLeaveGuard'
 import { useTranslation } from '@/hooks/useTranslation'
+import { dayText } from '@/languages/dates'
+import { resultText } from '@/languages/examText'
 import { useLargeText } from '@/theme'
 import { DeleteExamPrompt } from '../Deletion/DeleteExamPrompt'
 import { DraftEffect } from './components/DraftEffect'
 import { DraftSummary } from './components/DraftSummary'
 import { DuplicateWarning } from './components/DuplicateWarning'
 import { ExamFields } from './components/ExamFields'
+import { PinnedNote } from './components/PinnedNote'
 import { PlannedSuggestions } from './components/PlannedSuggestions'
+import { SaveAndAddButton } from './components/SaveAndAddButton'
 import { useExamForm } from './hooks/useExamForm'
 
 type Props = {
@@ -25,19 +32,24 @@ type Props = {
   original?: Exam
   /** The planned exam that a new one starts from. */
   passed?: PlannedExam
+  /** Unsaved edits that `original` starts with. */
+  retake?: Retake
   onSaved: (id: string) => void
-  onOpenExam: (id: string) => void
+  /** Opens a recorded exam in place of the new one. */
+  onRetake: (id: string, retake: Retake) => void
   onBack: () => void
 }
 
-export function ExamForm({ original, passed, onSaved, onOpenExam, onBack }: Props) {
+export function ExamForm({ original, passed, retake, onSaved, onRetake, onBack }: Props) {
   const { t } = useTranslation()
-  const { form, id, finish, saveAndRestart, suggestions } = useExamForm(original, passed)
+  const { form, id, finish, saveAndRestart, suggestions } = useExamForm(original, passed, retake)
   const guard = useLeaveGuard(form.dirty)
   const hasLargeText = useLargeText()
   const [deleting, setDeleting] = useState(false)
   const { draft, focus } = form
   const saveAndLeave = () => finish((savedId) => guard.bypass(() => onSaved(savedId)))
+  const openRetake = (recorded: Exam) =>
+    guard.bypass(() => onRetake(recorded.id, retakeOf(draft, form.initial, recorded)))
   const showDetails = useCallback(() => focus.scrollTo('date'), [focus])
 
   const deleteButton = original && (
@@ -53,14 +65,7 @@ export function ExamForm({ original, passed, onSaved, onOpenExam, onBack }: Prop
 
   // With large text it scrolls with the fields: two pinned rows would leave them no room above the keyboard.
   const addAnotherButton = !original && (
-    <Button
-      testID="save-and-add"
-      look="tinted"
-      label={t('form.saveAndAdd')}
-      preventDoubleTap
-      onPress={saveAndRestart}
-      style={surfaces.growing}
-    />
+    <SaveAndAddButton testID="save-and-add" form={form} onSave={saveAndRestart} style={surfaces.growing} />
   )
 
   return (
@@ -78,17 +83,27 @@ export function ExamForm({ original, passed, onSaved, onOpenExam, onBack }: Prop
           afterName={
             <PlannedSuggestions {...suggestions} name={draft.name} needsCredits={draft.credits === ''} />
           }
-          afterResult={<DraftEffect draft={draft} examId={id} />}
+          afterResult={
+            <FieldOutcome field="grade">
+              <DraftEffect draft={draft} examId={id} />
+            </FieldOutcome>
+          }
         />
         {hasLargeText && addAnotherButton}
       </FormBody>
-      <DuplicateWarning draft={draft} examId={id} onOpen={onOpenExam} />
+      {original && retake?.resultKind && form.dirty && (
+        <PinnedNote
+          testID="retake-note"
+          text={t('form.replaces', { date: dayText(original.date), result: resultText(original) })}
+        />
+      )}
+      <DuplicateWarning draft={draft} examId={id} onRetake={original ? undefined : openRetake} />
       <ActionBar>
         <DraftSummary
           date={draft.date}
           courseYear={draft.courseYear}
           examType={draft.examType}
-          inAverage={draft.inAverage}
+          inAverage={!isDraftSwitchedOff(draft)}
           onPress={showDetails}
         />
         {!hasLargeText && addAnotherButton}
