@@ -1,14 +1,12 @@
 import { chromium } from '@playwright/test'
 import { browserLaunchOptions } from '../scripts/lib/chromium'
-import { test } from './support/host'
+import { isKeptOffline, test } from './support/host'
 import { paste } from './support/importing'
 import { asSafari } from './support/scenes/app'
 import { Student } from './support/student'
 import { expect } from './support/test'
 
 const CHIMICA = { name: 'Chimica', credits: 6, grade: 28 }
-
-const isKeptOffline = (page) => page.waitForFunction(() => navigator.serviceWorker.controller)
 
 /** Has the browser look for a new release, as it does on each start, and waits until it has all of it. */
 async function downloadRelease(page) {

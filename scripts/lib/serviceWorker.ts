@@ -1,36 +1,38 @@
 import { createHash } from 'node:crypto'
 import { readFileSync } from 'node:fs'
 import { join } from 'node:path'
-import { generateSW, type ManifestTransform } from 'workbox-build'
+import { build } from 'esbuild'
+import { getManifest } from 'workbox-build'
+import type { Release } from './offlineWorker'
 
-/** Without the check, a host that answers a missing script with index.html would have that kept in its place. */
-const withIntegrity =
-  (folder: string): ManifestTransform =>
-  (entries) => ({
-    manifest: entries.map((entry) => {
-      if (!entry.url.endsWith('.js')) return entry
-      const digest = createHash('sha256')
-        .update(readFileSync(join(folder, entry.url)))
-        .digest('base64')
-      return { ...entry, integrity: `sha256-${digest}` }
-    })
-  })
-
-/** Adds sw.js to a web build. It keeps every file of that build, and a newer one waits for its turn. */
-export async function writeServiceWorker(folder: string) {
-  const { warnings } = await generateSW({
+async function releaseIn(folder: string): Promise<Release> {
+  const { manifestEntries, warnings } = await getManifest({
     globDirectory: folder,
     globPatterns: ['**/*'],
     // The default would skip the icon font, which lies under assets/node_modules.
-    globIgnores: ['metadata.json', '**/*.map'],
-    maximumFileSizeToCacheInBytes: 10_000_000,
-    dontCacheBustURLsMatching: /[.-][0-9a-f]{32}\./,
-    ignoreURLParametersMatching: [/./],
-    manifestTransforms: [withIntegrity(folder)],
-    clientsClaim: true,
-    inlineWorkboxRuntime: true,
-    sourcemap: false,
-    swDest: join(folder, 'sw.js')
+    globIgnores: ['index.html', 'sw.js', 'metadata.json', '**/*.map'],
+    maximumFileSizeToCacheInBytes: 10_000_000
   })
   if (warnings.length > 0) throw new Error(warnings.join('\n'))
+
+  const files = manifestEntries.map(({ url }) => {
+    const digest = createHash('sha256')
+      .update(readFileSync(join(folder, url)))
+      .digest('base64')
+    // Kept under its digest, so that no copy which an earlier worker took unchecked can stand in for it.
+    return { url, revision: digest, integrity: `sha256-${digest}` }
+  })
+  return { page: readFileSync(join(folder, 'index.html'), 'utf8'), files }
+}
+
+/** Adds sw.js to a web build: offlineWorker.ts, with that build's page and the digests of its other files. */
+export async function writeServiceWorker(folder: string) {
+  await build({
+    entryPoints: [join(__dirname, 'offlineWorker.ts')],
+    define: { RELEASE: JSON.stringify(await releaseIn(folder)) },
+    bundle: true,
+    minify: true,
+    target: 'es2020',
+    outfile: join(folder, 'sw.js')
+  })
 }

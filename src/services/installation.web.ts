@@ -2,6 +2,7 @@ import { onWindowEvent } from './windowEvents'
 
 const OPEN_TAB_LOCK = 'exam-record:open-tab'
 const HINT_DISMISSED_KEY = 'install-hint-dismissed'
+const FIRST_RETRY_MS = 5000
 
 /** Holds a lock for as long as this tab is open, which lets the tabs count each other. */
 const joinOpenTabs = () =>
@@ -14,6 +15,25 @@ async function isOnlyTab() {
   return held.filter(({ name }) => name === OPEN_TAB_LOCK).length === 1
 }
 
+/** Resolves to whether the browser now holds a whole release. */
+async function install() {
+  const { active, installing } = await navigator.serviceWorker.register('sw.js')
+  if (active || !installing) return true
+  await new Promise((settled) => installing.addEventListener('statechange', settled))
+  return installing.state !== 'redundant'
+}
+
+const onlineOrAfter = (ms: number) =>
+  new Promise((resolve) => {
+    setTimeout(resolve, ms)
+    addEventListener('online', resolve, { once: true })
+  })
+
+/** A browser retries a failed update by itself, but forgets a first worker that failed. */
+async function installUntilDone() {
+  for (let wait = FIRST_RETRY_MS; !(await install().catch(() => false)); wait *= 2) await onlineOrAfter(wait)
+}
+
 /**
  * Installs the service worker, once `codeLoaded` has freed the network. A browser starts a waiting version only after
  * every tab has closed, so this starts it on a reload too, unless another tab is open or the student has begun.
@@ -24,7 +44,7 @@ export async function keepAppOffline(codeLoaded: Promise<unknown>) {
   for (const input of ['pointerdown', 'keydown'] as const) onWindowEvent(input, () => (untouched = false))
 
   await Promise.all([joinOpenTabs(), codeLoaded])
-  await navigator.serviceWorker.register('sw.js')
+  await installUntilDone()
   const { waiting } = await navigator.serviceWorker.ready
   if (!waiting || !(await isOnlyTab()) || !untouched) return
   navigator.serviceWorker.oncontrollerchange = () => untouched && location.reload()
