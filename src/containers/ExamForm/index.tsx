@@ -85,7 +85,7 @@ export function ExamForm({ original, passed, retake, onSaved, onRetake, onBack }
           }
           afterResult={
             <FieldOutcome field="grade">
-              <DraftEffect draft={draft} examId={id} />
+              <DraftEffect draft={draft} examId={id} plannedId={suggestions.replaced?.id} />
             </FieldOutcome>
           }
         />

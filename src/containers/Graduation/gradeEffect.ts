@@ -29,11 +29,12 @@ export function gradeEffect(
   exams: readonly Exam[],
   changed: readonly RecordedExam[],
   examId: string,
-  plan: Plan
+  plan: Plan,
+  plannedId?: string
 ) {
   const { t } = i18n
   const before = storedForecast(exams, plan)
-  const after = forecastOf(changed, withoutPlanned(plan, examId))
+  const after = forecastOf(changed, withoutPlanned(plan, plannedId))
   const change = (label: string, textOf: (forecast: Forecast) => string) => ({
     label,
     before: textOf(before),

@@ -9,16 +9,18 @@ import { useRecord } from '@/store/record'
 import { gradeEffect } from '../../Graduation/gradeEffect'
 import { StatChange } from '../../shared/StatChange'
 
-type Props = { draft: ExamDraft; examId: string }
+type Props = { draft: ExamDraft; examId: string; plannedId?: string }
 
 const SCORE_FIELDS = ['credits', 'resultKind', 'grade', 'lode', 'inAverage'] as const
 
 /** A key in the name or the notes changes no figure. */
 const sameEffect = (a: Props, b: Props) =>
-  a.examId === b.examId && SCORE_FIELDS.every((field) => a.draft[field] === b.draft[field])
+  a.examId === b.examId &&
+  a.plannedId === b.plannedId &&
+  SCORE_FIELDS.every((field) => a.draft[field] === b.draft[field])
 
 /** What saving the draft would do to the statistics and, with rules or a goal, to the graduation figures. */
-export const DraftEffect = memo(function DraftEffect({ draft, examId }: Props) {
+export const DraftEffect = memo(function DraftEffect({ draft, examId, plannedId }: Props) {
   const { t } = useTranslation()
   const exams = useRecord((state) => state.exams)
   const plan = useRecord((state) => state.plan)
@@ -35,6 +37,6 @@ export const DraftEffect = memo(function DraftEffect({ draft, examId }: Props) {
   if (!score) return <StatChange {...panel} fields={[]} remark={t('form.effectPending')} />
 
   const { mean, base } = leadingStats(plan)
-  const graduation = hasRulesOrGoal(plan) && gradeEffect(exams, changed, examId, plan)
+  const graduation = hasRulesOrGoal(plan) && gradeEffect(exams, changed, examId, plan, plannedId)
   return <StatChange {...panel} {...graduation} fields={[mean, base]} />
 }, sameEffect)

@@ -14,17 +14,10 @@ import { newExamId, record, useRecord } from '@/store/record'
 import { withErrorToast } from '../../shared/withErrorToast'
 import { useExamDraft } from './useExamDraft'
 
-/** One exam being entered. It keeps the plan as it was, so that its id does not change when it is saved. */
-const newEntry = (passed?: PlannedExam) => ({
-  newId: newExamId(),
-  planned: useRecord.getState().plan.planned,
-  passed
-})
-
 /** `passed` is the planned exam that the student has passed, whatever name they now give it. */
 export function useExamForm(original?: Exam, passed?: PlannedExam, retake?: Retake) {
   const { t } = useTranslation()
-  const [entry, setEntry] = useState(() => newEntry(passed))
+  const [entry, setEntry] = useState(() => ({ id: original?.id ?? newExamId(), passed }))
   const [chosenId, setChosenId] = useState<string>()
   const [previousId, setPreviousId] = useState<string>()
   const [initial] = useState(() => {
@@ -34,9 +27,11 @@ export function useExamForm(original?: Exam, passed?: PlannedExam, retake?: Reta
   })
   const form = useExamDraft(initial, original)
 
-  const planned = original ? EMPTY_PLAN.planned : entry.planned
-  const replaced = entry.passed ?? plannedNamesake(planned, form.draft.name, chosenId)
-  const id = original?.id ?? replaced?.id ?? entry.newId
+  const { id } = entry
+  const planned = useRecord((state) => (original ? EMPTY_PLAN : state.plan).planned)
+  const replaced =
+    planned.find((exam) => exam.id === entry.passed?.id) ??
+    plannedNamesake(planned, form.draft.name, chosenId)
 
   useEffect(() => {
     if (passed?.graded) form.focus.moveTo('grade')
@@ -58,7 +53,9 @@ export function useExamForm(original?: Exam, passed?: PlannedExam, retake?: Reta
   const save = (afterwards: (details: ExamDetails) => void) =>
     form.submit(async (details) => {
       const saved = await withErrorToast(
-        original ? record.editExam(id, examChanges(original, details)) : record.addExam(id, details)
+        original
+          ? record.editExam(id, examChanges(original, details))
+          : record.addExam(id, details, replaced?.id)
       )
       if (!saved) return
       const mean = leadingMeanText(saved.result.exams, saved.result.plan)
@@ -74,7 +71,7 @@ export function useExamForm(original?: Exam, passed?: PlannedExam, retake?: Reta
     save(({ date, courseYear }) => {
       form.focus.moveTo('name')
       setPreviousId(id)
-      setEntry(newEntry())
+      setEntry({ id: newExamId(), passed: undefined })
       form.restart(blankDraft(date, courseYear))
     })
 
