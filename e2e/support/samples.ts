@@ -5,7 +5,7 @@ export * from '../../src/__tests__/support/builders'
 
 export const CSV_HEADER = 'name,date,credits,result,lode,course_year,type,notes'
 
-export const sampleFile = (name) => readFileSync(`src/domain/csv/__tests__/fixtures/${name}`)
+export const sampleFile = (name) => readFileSync(`src/domain/importing/__tests__/fixtures/${name}`)
 
 /** A whole bachelor's career: 24 exams, 180 credits, weighted mean 23.66, base 86.74. */
 export const career = () =>

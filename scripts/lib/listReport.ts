@@ -1,6 +1,6 @@
-import { isOpen } from '@/domain/csv/answers'
-import { proposedFillIn, unfilledColumns } from '@/domain/csv/fillIn'
-import { readList } from '@/domain/csv/readList'
+import { isOpen } from '@/domain/importing/answers'
+import { proposedFillIn, unfilledColumns } from '@/domain/importing/apply/fillIn'
+import { parseList } from '@/domain/importing/parseList'
 import { printableStats, statsOf } from '@/domain/statistics'
 import { i18n } from '@/languages/i18n'
 import {
@@ -17,9 +17,9 @@ type Options = { now: Date; fillsIn?: boolean; credits?: number }
 /** What the preview would show of a list. A question that only the student can answer is a refusal. */
 export async function listReport(text: string, { now, fillsIn, credits }: Options) {
   const context = { now, enrolmentYear: null }
-  const asGiven = await readList(text, {}, context)
+  const asGiven = await parseList(text, {}, context)
   const fillIn = { ...(fillsIn && proposedFillIn(asGiven.missing, now)), credits }
-  const list = asGiven.missing.length > 0 ? await readList(text, { fillIn }, context) : asGiven
+  const list = asGiven.missing.length > 0 ? await parseList(text, { fillIn }, context) : asGiven
 
   const question = list.questions.find((asked) => asked.kind !== 'missingColumn' && isOpen(asked, {}))
   if (question) return { refused: questionText(question, list) }

@@ -1,5 +1,5 @@
-import type { Answers } from '@/domain/csv/answers'
-import type { ParsedList } from '@/domain/csv/applyAnswers'
+import type { Answers } from '@/domain/importing/answers'
+import type { ParsedList } from '@/domain/importing/apply/applyAnswers'
 import type { Column } from '@/domain/examFields'
 
 /** What a part of the preview needs to ask about a list. */

@@ -1,7 +1,7 @@
 import { memo, useState } from 'react'
 import { TitleBar } from '@/components/layout/TitleBar'
 import { type MenuAction, OverflowMenu } from '@/components/overlays/OverflowMenu'
-import { exportExams } from '@/domain/csv/exportExams'
+import { exportExams } from '@/domain/importing/csvExport/exportExams'
 import { useTranslation } from '@/hooks/useTranslation'
 import { DESTINATIONS } from '@/services/files'
 import { useRecord } from '@/store/record'

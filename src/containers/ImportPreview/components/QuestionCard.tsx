@@ -1,6 +1,6 @@
 import { AppText } from '@/components/basics/AppText'
 import { RadioGroup } from '@/components/form/RadioGroup'
-import { type Answers, isOpen, type Question } from '@/domain/csv/answers'
+import { type Answers, isOpen, type Question } from '@/domain/importing/answers'
 import { useTranslation } from '@/hooks/useTranslation'
 import { excerpt, questionText, titleText } from '@/languages/importText'
 import { type AnswerProps, columnAnswer } from '../answerProps'

@@ -1,6 +1,6 @@
 import { useState } from 'react'
 import { AppText } from '@/components/basics/AppText'
-import type { TextLine } from '@/domain/csv/reader'
+import type { TextLine } from '@/domain/importing/read/splitRows'
 import { useTranslation } from '@/hooks/useTranslation'
 import { rawText } from '@/languages/importText'
 import { Disclosure } from './Disclosure'

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react'
-import { ImportError } from '@/domain/csv/importError'
-import { decodeFile } from '@/domain/csv/readTable'
+import { ImportError } from '@/domain/importing/importError'
+import { decodeFile } from '@/domain/importing/read/tableFromText'
 import { MAX_BACKUP_BYTES } from '@/domain/limits'
 import type { PickedFile } from '@/services/fileTypes'
 import { looksLikeBackup } from '@/services/storage/backupFile'

@@ -1,8 +1,13 @@
 import { useMemo, useState } from 'react'
 import { showToast } from '@/components/overlays/Toasts'
-import type { ParsedList } from '@/domain/csv/applyAnswers'
-import { compareRows } from '@/domain/csv/compareRows'
-import { importChange, type ImportMode, type ImportOutcome, type RowChoices } from '@/domain/csv/importChange'
+import type { ParsedList } from '@/domain/importing/apply/applyAnswers'
+import { compareRows } from '@/domain/importing/compare/compareRows'
+import {
+  importChange,
+  type ImportMode,
+  type ImportOutcome,
+  type RowChoices
+} from '@/domain/importing/compare/importChange'
 import { passedLimit } from '@/domain/limits'
 import { leadingMeanText } from '@/languages/figures'
 import { i18n } from '@/languages/i18n'

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react'
-import type { Answers } from '@/domain/csv/answers'
-import type { ParsedList } from '@/domain/csv/applyAnswers'
-import { type Progress, readList } from '@/domain/csv/readList'
+import type { Answers } from '@/domain/importing/answers'
+import type { ParsedList } from '@/domain/importing/apply/applyAnswers'
+import { type Progress, parseList } from '@/domain/importing/parseList'
 import { useRecord } from '@/store/record'
 
 type Reading = { answers: Answers; list?: ParsedList; error?: unknown }
@@ -20,7 +20,7 @@ export function useListReading(text: string, answers: Answers) {
         setProgress(done)
         setTimeout(() => wanted && resume())
       })
-    readList(text, answers, context, pause).then(
+    parseList(text, answers, context, pause).then(
       (list) => wanted && setReading({ answers, list }),
       (error: unknown) => wanted && setReading({ answers, error })
     )

@@ -1,5 +1,5 @@
 import { useMemo, useState } from 'react'
-import type { Decision, RowChoices } from '@/domain/csv/importChange'
+import type { Decision, RowChoices } from '@/domain/importing/compare/importChange'
 
 const UNTOUCHED: RowChoices = { leftOut: new Set(), decisions: new Map(), addsToPlan: false }
 

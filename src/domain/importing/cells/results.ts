@@ -1,5 +1,5 @@
-import { GRADE_RANGE, type ResultKind } from '../exam'
-import { fold, readWholeNumber } from '../text'
+import { GRADE_RANGE, type ResultKind } from '../../exam'
+import { fold, readWholeNumber } from '../../text'
 import { readDate } from './dates'
 import { lodeSuffixNamed, resultNamed } from './spellings'
 

@@ -1,9 +1,9 @@
-import type { Exam, ExamDetails } from '../exam'
-import { cellText, type Column, fingerprint } from '../examFields'
-import { nameKey } from '../examMatching'
-import { memoize } from '../memoize'
-import { withoutCode } from './courseCode'
-import type { ValidRow } from './examRow'
+import type { Exam, ExamDetails } from '../../exam'
+import { cellText, type Column, fingerprint } from '../../examFields'
+import { nameKey } from '../../examMatching'
+import { memoize } from '../../memoize'
+import { withoutCode } from '../cells/courseCode'
+import type { ValidRow } from '../apply/examRow'
 
 export type ComparedRow = ValidRow &
   (

@@ -1,5 +1,5 @@
-import { MAX_EXAMS, MAX_FILE_BYTES } from '../limits'
-import type { Answers, Question } from './answers'
+import { MAX_EXAMS, MAX_FILE_BYTES } from '../../limits'
+import type { Answers, Question } from '../answers'
 import {
   type Grid,
   joinBrokenRows,
@@ -9,11 +9,11 @@ import {
   titleSymbolColumn
 } from './copiedTables'
 import { findTableStart } from './header'
-import { ImportError } from './importError'
+import { ImportError } from '../importError'
 import { isRuleRow, withoutMarkup } from './markdown'
-import { readRows, type Separator, splitLine, type TableRow, type TextLine } from './reader'
+import { splitRows, type Separator, splitLine, type TableRow, type TextLine } from './splitRows'
 import { watchQuotes } from './swallowedRows'
-import { claimedColumns, claimOf, hasAllRequired, STRENGTH } from './titles'
+import { claimedColumns, claimOf, hasAllRequired, STRENGTH } from '../cells/titles'
 
 export type Table = Grid & {
   separator: Separator
@@ -70,15 +70,15 @@ function tidy(table: Table): Table {
 }
 
 /** The first step: text becomes titles and rows of cells. */
-export function readTable(text: string, quotes?: Answers['quotes']): Table {
+export function tableFromText(text: string, quotes?: Answers['quotes']): Table {
   if (text.trim() === '') throw new ImportError({ reason: 'empty' })
   const { offset, line, separator, hasHeader } = findTableStart(text)
   const body = text.slice(offset)
-  const titles = hasHeader ? (readRows(body, separator, { firstLine: line }).next().value?.cells ?? []) : []
+  const titles = hasHeader ? (splitRows(body, separator, { firstLine: line }).next().value?.cells ?? []) : []
 
   const watch = watchQuotes(separator, titles, quotes)
   const rows: TableRow[] = []
-  for (const row of readRows(body, separator, { firstLine: line, isLiteral: watch.isLiteral })) {
+  for (const row of splitRows(body, separator, { firstLine: line, isLiteral: watch.isLiteral })) {
     if (rows.push(row) > MOST_LINES) throw new ImportError({ reason: 'tooManyRows' })
   }
 

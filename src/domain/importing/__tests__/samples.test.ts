@@ -1,11 +1,11 @@
 import { readFileSync } from 'node:fs'
 import { listReport } from '../../../../scripts/lib/listReport'
-import { decodeFile } from '../readTable'
+import { decodeFile } from '../read/tableFromText'
 import files from './fixtures/expected.json'
 import lists from './fixtures/lists/expected.json'
 import { HEADER, NOW } from './readings'
 
-const fixture = (name) => readFileSync(`src/domain/csv/__tests__/fixtures/${name}`)
+const fixture = (name) => readFileSync(`src/domain/importing/__tests__/fixtures/${name}`)
 const reportOn = (name, options?) => listReport(decodeFile(fixture(name)), { now: NOW, ...options })
 
 test.each(Object.entries(files).filter(([, known]) => !known.refused))('%s', async (name, known) => {

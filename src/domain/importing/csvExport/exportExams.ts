@@ -1,8 +1,8 @@
-import { type Exam, isSwitchedOff } from '../exam'
-import { cellText, COLUMNS } from '../examFields'
-import { oldestFirst } from '../examOrder'
+import { type Exam, isSwitchedOff } from '../../exam'
+import { cellText, COLUMNS } from '../../examFields'
+import { oldestFirst } from '../../examOrder'
 import { guardText } from './formulaGuard'
-import { ZERO_WIDTH } from './reader'
+import { ZERO_WIDTH } from '../read/splitRows'
 
 /** Excel reads accents correctly only after this mark. */
 const BYTE_ORDER_MARK = '\uFEFF'

@@ -1,18 +1,18 @@
 import type { Answers } from './answers'
-import { applyAnswers, type ParsedList, type ListContext } from './applyAnswers'
-import { guessColumns } from './guessColumns'
-import { readTable } from './readTable'
+import { applyAnswers, type ParsedList, type ListContext } from './apply/applyAnswers'
+import { guessColumns } from './guess/guessColumns'
+import { tableFromText } from './read/tableFromText'
 
 export type Progress = { done: number; total: number }
 
 /** Reads, guesses and applies, or throws an `ImportError`. `onProgress` is awaited between batches of rows. */
-export async function readList(
+export async function parseList(
   text: string,
   answers: Answers,
   context: ListContext,
   onProgress?: (progress: Progress) => Promise<void>
 ): Promise<ParsedList> {
-  const table = readTable(text, answers.quotes)
+  const table = tableFromText(text, answers.quotes)
   const batches = applyAnswers(table, guessColumns(table, answers.columns), answers, context)
   let batch = batches.next()
   for (; !batch.done; batch = batches.next()) await onProgress?.(batch.value)

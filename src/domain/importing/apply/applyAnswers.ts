@@ -1,20 +1,20 @@
-import { type Column, COLUMNS } from '../examFields'
-import { MAX_EXAMS } from '../limits'
-import { batchValidator } from '../batchValidator'
-import { examSchema } from '../examSchema'
-import { inputContext } from '../validation'
-import type { Answers, Question } from './answers'
-import { MOST_COLUMNS } from './copiedTables'
-import { dateOrderQuestion, readDate } from './dates'
+import { type Column, COLUMNS } from '../../examFields'
+import { MAX_EXAMS } from '../../limits'
+import { batchValidator } from '../../batchValidator'
+import { examSchema } from '../../examSchema'
+import { inputContext } from '../../validation'
+import type { Answers, Question } from '../answers'
+import { MOST_COLUMNS } from '../read/copiedTables'
+import { dateOrderQuestion, readDate } from '../cells/dates'
 import { dateCell, type InvalidRow, readExamRow, type RowRules, type ValidRow } from './examRow'
 import { courseYearsFrom } from './fillIn'
-import type { Layout } from './guessColumns'
-import { ImportError } from './importError'
-import { cellAt, type Separator, type TableRow, type TextLine } from './reader'
-import type { Table } from './readTable'
-import { isHighGrade, readResult } from './results'
-import { type NotPassedRow, sortRows } from './sortRows'
-import { REQUIRED_COLUMNS, type RequiredColumn } from './titles'
+import type { Layout } from '../guess/guessColumns'
+import { ImportError } from '../importError'
+import { cellAt, type Separator, type TableRow, type TextLine } from '../read/splitRows'
+import type { Table } from '../read/tableFromText'
+import { isHighGrade, readResult } from '../cells/results'
+import { type NotPassedRow, classifyRows } from './classifyRows'
+import { REQUIRED_COLUMNS, type RequiredColumn } from '../cells/titles'
 
 export type ListContext = { now: Date; enrolmentYear: number | null }
 
@@ -52,7 +52,7 @@ export function* applyAnswers(
   answers: Answers,
   { now, enrolmentYear }: ListContext
 ) {
-  const { passed, notPassed, skipped, nameOf } = sortRows(table, layout, answers.fillIn)
+  const { passed, notPassed, skipped, nameOf } = classifyRows(table, layout, answers.fillIn)
   if (passed.length + notPassed.length > MAX_EXAMS) throw new ImportError({ reason: 'tooManyRows' })
   if (table.rows.length === 0) throw new ImportError({ reason: 'noRows' })
 

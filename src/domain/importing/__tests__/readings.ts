@@ -1,5 +1,5 @@
-import { proposedFillIn } from '../fillIn'
-import { readList } from '../readList'
+import { proposedFillIn } from '../apply/fillIn'
+import { parseList } from '../parseList'
 
 export const NOW = new Date(2026, 0, 15)
 export const HEADER = 'name,date,credits,result,lode,course_year,type,notes'
@@ -8,9 +8,9 @@ export const ROW = 'Analisi I,2024-02-12,9,28,0,1,mandatory,'
 /** Reads a list as a student who accepts every proposed value. */
 export async function read(text, answers = {}, enrolmentYear = null) {
   const context = { now: NOW, enrolmentYear }
-  const { missing } = await readList(text, answers, context)
+  const { missing } = await parseList(text, answers, context)
   const fillIn = { ...proposedFillIn(missing, NOW), ...answers.fillIn }
-  const list = await readList(text, { ...answers, fillIn }, context)
+  const list = await parseList(text, { ...answers, fillIn }, context)
   return { ...list, exams: list.valid.map(({ exam }) => exam) }
 }
 

@@ -1,8 +1,8 @@
-import type { Exam, ExamDetails } from '../exam'
-import { type Column, EXAM_FIELDS } from '../examFields'
-import { type ExamLists, MAX_PLANNED } from '../plan'
+import type { Exam, ExamDetails } from '../../exam'
+import { type Column, EXAM_FIELDS } from '../../examFields'
+import { type ExamLists, MAX_PLANNED } from '../../plan'
 import { type ComparedRow, examKey } from './compareRows'
-import type { NotPassedRow } from './sortRows'
+import type { NotPassedRow } from '../apply/classifyRows'
 
 export type ImportMode = 'append' | 'replace'
 

@@ -1,4 +1,4 @@
-import { fold } from '../text'
+import { fold } from '../../text'
 import { readDate } from './dates'
 
 const LONGEST_LABEL = 80

@@ -1,11 +1,11 @@
 // Finds a field's column by what its cells hold. Each finder gives the columns that fit best: several make a question.
-import { CREDITS_RANGE, GRADE_RANGE } from '../exam'
-import { readWholeNumber } from '../text'
-import { filledCells, isName, isNumber, isResult, mostly } from './cellKinds'
-import { isCode } from './courseCode'
-import { readDate } from './dates'
-import { isGrade, readResult } from './results'
-import { courseYearNamed, flagNamed, typeNamed } from './spellings'
+import { CREDITS_RANGE, GRADE_RANGE } from '../../exam'
+import { readWholeNumber } from '../../text'
+import { filledCells, isName, isNumber, isResult, mostly } from '../cells/cellKinds'
+import { isCode } from '../cells/courseCode'
+import { readDate } from '../cells/dates'
+import { isGrade, readResult } from '../cells/results'
+import { courseYearNamed, flagNamed, typeNamed } from '../cells/spellings'
 
 /** `cells` has one entry for each row, and `filled` those that are not empty. */
 export type ColumnContent = { place: number; title: string; cells: string[]; filled: string[] }

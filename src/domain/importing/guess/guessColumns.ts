@@ -1,6 +1,6 @@
-import { type Column, COLUMNS } from '../examFields'
-import type { Answers, Question } from './answers'
-import { filledCells, isData, isFigure } from './cellKinds'
+import { type Column, COLUMNS } from '../../examFields'
+import type { Answers, Question } from '../answers'
+import { filledCells, isData, isFigure } from '../cells/cellKinds'
 import {
   type ColumnContent,
   findCourseYear,
@@ -12,10 +12,17 @@ import {
   findType,
   holdsCalendarYears
 } from './columnContent'
-import { filledWidth, MOST_COLUMNS } from './copiedTables'
-import { isTotal } from './headings'
-import type { Table } from './readTable'
-import { claimOf, hasAllRequired, isOtherTitle, isUsualTitle, REQUIRED_COLUMNS, STRENGTH } from './titles'
+import { filledWidth, MOST_COLUMNS } from '../read/copiedTables'
+import { isTotal } from '../cells/headings'
+import type { Table } from '../read/tableFromText'
+import {
+  claimOf,
+  hasAllRequired,
+  isOtherTitle,
+  isUsualTitle,
+  REQUIRED_COLUMNS,
+  STRENGTH
+} from '../cells/titles'
 
 export type Layout = {
   placeOf: Partial<Record<Column, number>>

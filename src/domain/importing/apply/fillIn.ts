@@ -1,7 +1,7 @@
-import { type CalendarDay, dayOf, EARLIEST_DAY, isCalendarDay } from '../calendarDay'
-import { COURSE_YEARS } from '../exam'
-import type { FillIn } from './answers'
-import type { RequiredColumn } from './titles'
+import { type CalendarDay, dayOf, EARLIEST_DAY, isCalendarDay } from '../../calendarDay'
+import { COURSE_YEARS } from '../../exam'
+import type { FillIn } from '../answers'
+import type { RequiredColumn } from '../cells/titles'
 
 const FIRST_MONTH_OF_YEAR = 11
 

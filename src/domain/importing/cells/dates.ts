@@ -1,7 +1,7 @@
-import { isCalendarDay, joinDay } from '../calendarDay'
-import { fold } from '../text'
-import type { Answers, Question } from './answers'
-import type { TableRow } from './reader'
+import { isCalendarDay, joinDay } from '../../calendarDay'
+import { fold } from '../../text'
+import type { Answers, Question } from '../answers'
+import type { TableRow } from '../read/splitRows'
 import { monthNamed } from './spellings'
 
 const TIME = String.raw`(?:(?:T|,?\s+(?:(?:alle )?ore |at )?)\d{1,2}[:.]\d{2}(?:[:.]\d{2}(?:[.,]\d+)?)?\s*(?:[AP]M)?\s*(?:Z|UTC|[+-]\d{2}(?::?\d{2})?)?)?`

@@ -1,4 +1,4 @@
-import { ImportError } from './importError'
+import { ImportError } from '../importError'
 
 export const SEPARATORS = [',', ';', '\t', '|'] as const
 export type Separator = (typeof SEPARATORS)[number]
@@ -52,7 +52,7 @@ function closingQuote(text: string, opening: number) {
 }
 
 /** Yields the rows that hold any text, with trimmed cells and the line on which each row starts. */
-export function* readRows(text: string, separator: Separator, { firstLine = 1, isLiteral }: Options = {}) {
+export function* splitRows(text: string, separator: Separator, { firstLine = 1, isLiteral }: Options = {}) {
   const plainText = new RegExp(`[^${separator}\\r\\n]*`, 'y')
   const emptyRows = new RegExp(`[\\s${separator}]*(?:[\\r\\n]|$)`, 'y')
   let position = 0

@@ -1,6 +1,6 @@
 // Every word that an import understands in a cell, without capitals or accents. An export writes each group's key.
-import type { ExamType } from '../exam'
-import { fold } from '../text'
+import type { ExamType } from '../../exam'
+import { fold } from '../../text'
 
 const LONGEST_WORD = 60
 
@@ -27,15 +27,8 @@ export const resultNamed = wordsFor({
   riconosciuto: genders('riconosciuto', 'convalidato'),
   notPassed: [
     ...['ins', 'insuff', 'insufficiente', 'assente', 'ass', 'rit', 'resp', 'fail', 'failed'],
-    ...genders(
-      'respinto',
-      'bocciato',
-      'ritirato',
-      'rifiutato',
-      'non superato',
-      'non idoneo',
-      'non approvato'
-    ),
+    ...genders('respinto', 'bocciato', 'ritirato', 'rifiutato'),
+    ...genders('non superato', 'non idoneo', 'non approvato'),
     ...genders('frequentato', 'pianificato', 'prenotato', 'non sostenuto'),
     ...['prenota', 'da sostenere', 'da fare', 'da dare', 'in corso']
   ]
@@ -54,18 +47,12 @@ export const typeNamed = wordsFor<ExamType>({
   other: genders('altro')
 })
 
-const ORDINALS = [
-  ['i', 'primo'],
-  ['ii', 'secondo'],
-  ['iii', 'terzo'],
-  ['iv', 'quarto'],
-  ['v', 'quinto'],
-  ['vi', 'sesto']
-]
+const ORDINALS = ['i primo', 'ii secondo', 'iii terzo', 'iv quarto', 'v quinto', 'vi sesto']
 
 export const courseYearNamed = wordsFor(
   Object.fromEntries(
-    ORDINALS.map((words, index) => {
+    ORDINALS.map((pair, index) => {
+      const words = pair.split(' ')
       const forms = [...words, ...['', '°', 'º'].map((mark) => `${index + 1}${mark}`), `${words[0]}°`]
       return [index + 1, forms.flatMap((form) => [form, `${form} anno`])]
     })

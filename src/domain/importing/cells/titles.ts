@@ -1,4 +1,4 @@
-import { type Column, COLUMNS } from '../examFields'
+import { type Column, COLUMNS } from '../../examFields'
 import { isResult } from './cellKinds'
 import { wordsFor } from './spellings'
 
@@ -50,16 +50,8 @@ export const claimOf = (title: string) =>
   mayHoldTitle(title) ? CLAIMS.get(titleNamed(title) ?? '') : undefined
 
 const USUAL_TITLES = [
-  'esame',
-  'insegnamento',
-  'data',
-  'cfu',
-  'crediti',
-  'voto',
-  'esito',
-  'anno',
-  'anno di corso',
-  'tipo'
+  ...['esame', 'insegnamento', 'data', 'cfu', 'crediti'],
+  ...['voto', 'esito', 'anno', 'anno di corso', 'tipo']
 ]
 
 /** In a header that names every field, these beat their rarer synonyms, so that an extra column raises no question. */

@@ -1,9 +1,9 @@
 import { anExam, IDONEITA, manyExams } from '@/__tests__/support/builders'
 import { MAX_PLANNED } from '../../plan'
-import { compareRows } from '../compareRows'
-import { exportExams } from '../exportExams'
-import { importChange } from '../importChange'
-import { draftOfRow, withMends } from '../mending'
+import { compareRows } from '../compare/compareRows'
+import { exportExams } from '../csvExport/exportExams'
+import { importChange } from '../compare/importChange'
+import { draftOfRow, withMends } from '../apply/mending'
 import { brief, read } from './readings'
 
 const TITLES = 'Esame;Data;CFU;Voto\n'

@@ -2,8 +2,8 @@ import * as fc from 'fast-check'
 import { anyDetails, SEEDED } from '@/__tests__/support/arbitraries'
 import { anExam, detailsOf, IDONEITA } from '@/__tests__/support/builders'
 import { oldestFirst } from '../../examOrder'
-import { exportExams } from '../exportExams'
-import { decodeFile } from '../readTable'
+import { exportExams } from '../csvExport/exportExams'
+import { decodeFile } from '../read/tableFromText'
 import { read } from './readings'
 
 const roundTrip = (exams) => read(decodeFile(Buffer.from(exportExams(exams))))

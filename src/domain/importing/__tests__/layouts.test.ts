@@ -1,6 +1,6 @@
 import { someDetails } from '@/__tests__/support/builders'
-import { decodeFile } from '../readTable'
-import { readList } from '../readList'
+import { decodeFile } from '../read/tableFromText'
+import { parseList } from '../parseList'
 import { brief, HEADER, linesOf, NOW, read, refusalOf, ROW } from './readings'
 
 const tabs = (text) => text.replaceAll(';', '\t')
@@ -106,7 +106,7 @@ describe('columns', () => {
   )
 
   test('rows fail until a missing column is filled in', async () => {
-    const { invalid } = await readList('Esame;Voto;CFU\nA;28;6', {}, { now: NOW, enrolmentYear: null })
+    const { invalid } = await parseList('Esame;Voto;CFU\nA;28;6', {}, { now: NOW, enrolmentYear: null })
     expect(invalid[0].errors).toEqual(
       ['date', 'course_year', 'type'].map((column) => ({ column, code: 'missing' }))
     )
@@ -225,7 +225,9 @@ describe('refusals', () => {
   test('5,000 rows pass, not counting empty ones and totals, and report progress', async () => {
     const onProgress = jest.fn()
     const text = `Esame;Data;CFU;Voto;Anno;Tipo${'\nA;1/2/2024;6;28;1;altro\n;;'.repeat(5000)}\nTotale;;30000`
-    expect((await readList(text, {}, { now: NOW, enrolmentYear: null }, onProgress)).valid).toHaveLength(5000)
+    expect((await parseList(text, {}, { now: NOW, enrolmentYear: null }, onProgress)).valid).toHaveLength(
+      5000
+    )
     expect(onProgress).toHaveBeenCalledWith({ done: 2000, total: 5000 })
   })
 })

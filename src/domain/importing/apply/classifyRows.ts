@@ -1,20 +1,19 @@
-import { nameKey } from '../examMatching'
-import { creditsSchema, nameSchema } from '../examSchema'
-import { readWholeNumber } from '../text'
-import type { FillIn } from './answers'
-import { filledCells, isData, isFigure, isResult } from './cellKinds'
-import { withoutCode } from './courseCode'
-
-import type { Layout } from './guessColumns'
-import { isHeading, isTotal } from './headings'
-import { cellAt, type TableRow, type TextLine } from './reader'
-import type { Table } from './readTable'
-import { readResult } from './results'
+import { nameKey } from '../../examMatching'
+import { creditsSchema, nameSchema } from '../../examSchema'
+import { readWholeNumber } from '../../text'
+import type { FillIn } from '../answers'
+import { filledCells, isData, isFigure, isResult } from '../cells/cellKinds'
+import { withoutCode } from '../cells/courseCode'
+import type { Layout } from '../guess/guessColumns'
+import { isHeading, isTotal } from '../cells/headings'
+import { cellAt, type TableRow, type TextLine } from '../read/splitRows'
+import type { Table } from '../read/tableFromText'
+import { readResult } from '../cells/results'
 
 /** `credits` is null where the list gives none that a plan could use. */
 export type NotPassedRow = TextLine & { name: string; credits: number | null }
 
-type SortedRows = {
+type RowClasses = {
   /** Rows that claim a pass. Each becomes an exam or an invalid row. */
   passed: TableRow[]
   notPassed: NotPassedRow[]
@@ -25,7 +24,7 @@ type SortedRows = {
 const unchanged = (name: string) => name
 
 /** Tells exams from headings, totals and exams that are not passed yet. */
-export function sortRows(table: Table, layout: Layout, fillIn: FillIn = {}): SortedRows {
+export function classifyRows(table: Table, layout: Layout, fillIn: FillIn = {}): RowClasses {
   if (table.isExport) return { passed: table.rows, notPassed: [], skipped: [], nameOf: unchanged }
   const { placeOf } = layout
   const cell = ({ cells }: TableRow, place?: number) => cellAt(cells, place)
