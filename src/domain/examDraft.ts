@@ -1,6 +1,7 @@
 import type { CalendarDay } from './calendarDay'
 import { type ExamDetails, type ExamScore, GRADE_RANGE, isSwitchedOff } from './exam'
 import { examSchema } from './examSchema'
+import { spellsLodeOf } from './lode'
 import { numberText, readWholeNumber, trimmedOrNull } from './text'
 import { validate } from './validation'
 
@@ -38,7 +39,7 @@ export const draftOf = (exam: ExamDetails): ExamDraft => ({
   notes: exam.notes ?? ''
 })
 
-const spellsLode = (grade: string) => /^30 ?(?:e |con )?l(?:ode)?$/i.test(grade.trim())
+const spellsLode = (grade: string) => spellsLodeOf(GRADE_RANGE.max, grade)
 
 /** A typed grade, which may be `30L`. */
 const readGrade = (grade: string) => (spellsLode(grade) ? GRADE_RANGE.max : readWholeNumber(grade))

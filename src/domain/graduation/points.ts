@@ -1,11 +1,11 @@
+import { spellsLodeOf } from '../lode'
 import { type PlanPoints } from '../plan'
 import { planPointsSchema } from '../planSchema'
 import { readWholeNumber } from '../text'
 import { validate } from '../validation'
 import { readDecimal } from './decimals'
 
-const readGoal = (text: string) =>
-  /^110 ?(?:e |con )?l(?:ode)?$/i.test(text.trim()) ? 'lode' : readWholeNumber(text)
+const readGoal = (text: string) => (spellsLodeOf(110, text) ? 'lode' : readWholeNumber(text))
 
 /** Undefined for text that is not valid. An empty field means no goal, or no points. */
 export function readPoints(field: keyof PlanPoints, text: string) {

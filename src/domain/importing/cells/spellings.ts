@@ -1,5 +1,6 @@
 // Every word that an import understands in a cell, without capitals or accents. An export writes each group's key.
 import type { ExamType } from '../../exam'
+import { LODE_SUFFIXES } from '../../lode'
 import { fold } from '../../text'
 
 const LONGEST_WORD = 60
@@ -34,7 +35,7 @@ export const resultNamed = wordsFor({
   ]
 })
 
-export const lodeSuffixNamed = wordsFor({ lode: ['l', 'e l', 'e lode', 'con lode', 'cum laude'] })
+export const lodeSuffixNamed = wordsFor({ lode: [...LODE_SUFFIXES, 'cum laude'] })
 
 export const flagNamed = wordsFor({
   yes: ['1', '1,0', '1.0', '1,00', '1.00', 'true', 'vero', 'si', "si'", 'x'],
