@@ -1,26 +1,32 @@
 import { type ComponentType, createElement, useEffect } from 'react'
 import { create } from 'zustand'
 import { LoadingPage } from '@/screens/LoadingPage'
-import { downloadAgain } from '@/services/codeDownload'
+import { canReloadApp, reloadApp } from '@/services/installation'
 
 type Screens = typeof import('@/screens/lazyScreens')
 
 // Not React.lazy, which suspends on its first draw even when the code has arrived, and never retries a failed load.
 const useScreens = create<{ screens?: Screens; failed: boolean }>(() => ({ failed: false }))
 
-const importScreens = () => import('@/screens/lazyScreens')
-
 /** Downloads the screens that come after Home. It reports a failure on screen, and never throws. */
 export async function loadLazyScreens() {
-  const { failed } = useScreens.getState()
   useScreens.setState({ failed: false })
   try {
-    const screens = await (failed ? downloadAgain(importScreens) : importScreens())
+    const screens = await import('@/screens/lazyScreens')
     useScreens.setState({ screens })
     void screens.warmUp()
   } catch {
     useScreens.setState({ failed: true })
   }
+}
+
+/**
+ * Only a reload forgets a host's wrong answer, or finds the files of a newer release.
+ * It loses nothing typed, since every form is among the screens that are missing.
+ */
+async function retry() {
+  const [canReload] = await Promise.all([canReloadApp(), loadLazyScreens()])
+  if (canReload && useScreens.getState().failed) reloadApp()
 }
 
 /** A screen whose code Home does not wait for: on the web it is a second file, half of the app's size. */
@@ -30,7 +36,7 @@ export function lazyScreen<Props extends object>(pick: (screens: Screens) => Com
     useEffect(() => {
       if (useScreens.getState().failed) void loadLazyScreens()
     }, [])
-    if (!screens) return <LoadingPage failed={failed} onRetry={loadLazyScreens} />
+    if (!screens) return <LoadingPage failed={failed} onRetry={retry} />
     return createElement(pick(screens), props)
   }
 }

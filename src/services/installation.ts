@@ -2,6 +2,10 @@
 
 export const keepAppOffline = async (_codeLoaded: Promise<unknown>): Promise<void> => undefined
 
+export const canReloadApp = async () => false
+
+export const reloadApp = (): void => undefined
+
 export const keepStorage = (): void => undefined
 
 /** Where the student should be told to install the app, if anywhere. */

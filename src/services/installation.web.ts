@@ -47,9 +47,18 @@ export async function keepAppOffline(codeLoaded: Promise<unknown>) {
   await installUntilDone()
   const { waiting } = await navigator.serviceWorker.ready
   if (!waiting || !(await isOnlyTab()) || !untouched) return
-  navigator.serviceWorker.oncontrollerchange = () => untouched && location.reload()
+  navigator.serviceWorker.oncontrollerchange = () => untouched && reloadApp()
   waiting.postMessage({ type: 'SKIP_WAITING' })
 }
+
+/** Without the host or the worker, a reload would put the browser's error page in the app's place. */
+export const canReloadApp = () =>
+  fetch(location.pathname, { cache: 'reload' }).then(
+    ({ ok }) => ok,
+    () => false
+  )
+
+export const reloadApp = () => location.reload()
 
 /** Asks the browser not to clear the record when it runs short of space. */
 export const keepStorage = () => void navigator.storage?.persist?.()
