@@ -5,8 +5,6 @@ export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
   forbidOnly: true,
-  // A test that passes only the second time is still listed, as flaky.
-  retries: process.env.CI ? 1 : 0,
   workers: '75%',
   timeout: 90_000,
   expect: { timeout: 10_000 },

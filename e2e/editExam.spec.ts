@@ -44,9 +44,9 @@ test('deleting from a changed form asks once', async ({ student }) => {
 
 test('the browser’s Forward to a deleted exam says that it is gone', async ({ student, page }) => {
   await editFisica(student)
-  await student.tap('delete-exam')
-  await student.tap('confirm-accept')
-  await expect(page).toHaveURL(/Exams/)
+  await page.goBack()
+  await student.deleteRow(student.row('Fisica I'))
+  await expect(student.rows()).toHaveCount(2)
   await page.goForward()
   await expect(student.id('exam-gone')).toBeVisible()
 })

@@ -3,6 +3,11 @@ import { Student } from './student'
 
 export { expect }
 
+export async function slowDown(page, rate) {
+  const devtools = await page.context().newCDPSession(page)
+  await devtools.send('Emulation.setCPUThrottlingRate', { rate })
+}
+
 /** Every test fails on a console error, an uncaught exception or a request to another host. */
 export const test = base.extend({
   expectedError: [null, { option: true }],
@@ -15,6 +20,7 @@ export const test = base.extend({
       if (!request.url().startsWith(url) && !/^(data|blob):/.test(request.url()))
         complaints.push(request.url())
     })
+    if (process.env.SLOWDOWN) await slowDown(page, Number(process.env.SLOWDOWN))
     await use(new Student(page, url))
     expect(complaints.filter((text) => !expectedError?.test(text))).toEqual([])
   }

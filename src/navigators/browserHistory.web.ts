@@ -1,4 +1,5 @@
 import { CommonActions, type InitialState, type NavigationContainerRef } from '@react-navigation/native'
+import { flushSync } from 'react-dom'
 import { backHandlers } from '@/services/backButton'
 import { onWindowEvent } from '@/services/windowEvents'
 import type { StackRoutes, TabRoutes } from './routes'
@@ -9,6 +10,11 @@ type Navigation = NavigationContainerRef<StackRoutes>
 type Step = { name: string; reopen: CommonActions.Action }
 
 const RESTORED_TABS: (keyof TabRoutes)[] = ['Exams', 'Charts', 'Profile']
+
+const TOUCHES = ['pointerdown', 'keydown', 'click'] as const
+
+/** For the presses of Back that close no screen: they close a dialog, or bring up a form's question. */
+const SPARE_ENTRIES = 3
 
 /** A reload returns to a tab, or else to Home: a form's draft and a picked file do not outlive the page. */
 export function initialState(): InitialState {
@@ -27,69 +33,76 @@ function stepsOf(navigation: Navigation): Step[] {
   ]
 }
 
-const entryDepth = (): number => history.state?.depth ?? 0
+const entryDepth = (): number | undefined => history.state?.depth
 
 /**
- * Makes the browser's Back do what Android's does, by keeping one history entry for each step from Home.
- * React Navigation's linking cannot: it knows no dialog, and loses an entry when one action closes a page and switches tab.
+ * Makes the browser's Back do what Android's does. React Navigation's linking cannot, as it knows no dialog.
+ *
+ * An entry stands for no screen: it is a press of Back that reaches the app. So one that is left over is used again,
+ * and the app need not step through the history to match its screens, which would race with Back and with a reload.
  */
 export function followBrowserHistory(navigation: Navigation) {
-  // Reaches past the current entry, for Forward.
-  let known: Step[] = []
-  let travelling = false
-  let timer: ReturnType<typeof setTimeout>
+  let depth = entryDepth() ?? 0
+  // What each entry showed last, for Forward.
+  const shownAt: Step[][] = []
+  let touchedSinceBack = false
 
-  function travel(distance: number) {
-    travelling = true
-    history.go(distance)
+  const latestHandler = () => backHandlers.getState().at(-1)
+  const isAtRest = () => !latestHandler() && stepsOf(navigation).length === 0
+
+  function entriesWanted() {
+    if (isAtRest()) return 0
+    // Chrome's Back skips the whole app once it adds an entry untouched, so that waits until none is left.
+    if (!touchedSinceBack) return 1
+    const hasPage = navigation.getRootState().routes.length > 1
+    return stepsOf(navigation).length + (hasPage || latestHandler() ? SPARE_ENTRIES : 0)
   }
 
   function sync() {
-    if (travelling) return
     const steps = stepsOf(navigation)
-    // Only a dialog on Home needs an entry of its own. Elsewhere it borrows the screen's.
-    const depth = Math.max(steps.length, Math.min(1, backHandlers.getState().length))
     // The screen is named in the query, so that any static host can answer a reload.
-    const url = location.pathname + (steps.length > 0 ? `?screen=${steps.at(-1)!.name}` : '')
-    if (depth < entryDepth()) return travel(depth - entryDepth())
-    known = depth > entryDepth() ? steps : [...steps, ...known.slice(steps.length)]
-    for (let next = entryDepth() + 1; next <= depth; next++) history.pushState({ depth: next }, '', url)
-    history.replaceState({ depth }, '', url)
+    const query = steps.length > 0 ? `?screen=${steps.at(-1)!.name}` : ''
+    const url = location.pathname + query
+    for (const wanted = entriesWanted(); depth < wanted;) history.pushState({ depth: ++depth }, '', url)
+    if (location.search !== query) history.replaceState({ depth }, '', url)
+    shownAt[depth] = steps
   }
 
-  function syncSoon() {
-    clearTimeout(timer)
-    timer = setTimeout(sync)
+  function back(presses: number) {
+    // Nothing is left to close, so the student's step carries on past the entries that are left over.
+    if (isAtRest()) return history.back()
+    // Each press must find what the one before it opened or closed.
+    for (let press = 0; press < presses && !isAtRest(); press++)
+      flushSync(latestHandler() ?? navigation.goBack)
   }
 
-  function followStudent(depth: number) {
-    const from = stepsOf(navigation).length
-    const handler = backHandlers.getState().at(-1)
-    if (handler && depth < Math.max(from, 1)) handler()
-    if (!handler) {
-      for (let step = from; step > depth; step--) navigation.goBack()
-      for (const { reopen } of known.slice(from, depth)) navigation.dispatch(reopen)
-    }
-    // If the screen stayed, return to its entry. Chrome's Back would skip one that was pushed anew without a tap.
-    const refused = stepsOf(navigation).length - depth
-    if (refused > 0) travel(refused)
+  function forward() {
+    if (latestHandler()) return
+    for (const { reopen } of shownAt[depth]?.slice(stepsOf(navigation).length) ?? [])
+      navigation.dispatch(reopen)
   }
 
   function arrive() {
-    const ours = travelling
-    travelling = false
-    // An entry without state is not the app's, as after editing the address's fragment.
-    if (!ours && history.state) followStudent(entryDepth())
-    syncSoon()
+    const from = depth
+    // An entry without a depth is a new one, as after editing the address's fragment.
+    const arrivedAt = entryDepth()
+    depth = arrivedAt ?? from + 1
+    touchedSinceBack = false
+    if (arrivedAt === undefined) history.replaceState({ depth }, '')
+    else if (depth < from) back(from - depth)
+    else forward()
+    sync()
   }
 
-  history.replaceState({ depth: entryDepth() }, '')
+  history.replaceState({ depth }, '')
   sync()
   const stops = [
-    navigation.addListener('state', syncSoon),
-    backHandlers.subscribe(syncSoon),
-    onWindowEvent('popstate', arrive),
-    () => clearTimeout(timer)
+    navigation.addListener('state', sync),
+    backHandlers.subscribe(sync),
+    ...TOUCHES.map((touch) => onWindowEvent(touch, () => (touchedSinceBack = true))),
+    // Makes up for the entries that Back has used, on a screen that stayed.
+    onWindowEvent('click', sync),
+    onWindowEvent('popstate', arrive)
   ]
   return () => stops.forEach((stop) => stop())
 }

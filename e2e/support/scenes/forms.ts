@@ -17,9 +17,10 @@ export const formsScenes = {
   'deleted exam’s form': scene(
     list,
     (student) => student.rows().first().click(),
-    'delete-exam',
+    (student) => student.page.goBack(),
+    (student) => student.rows().first().press('Delete'),
     'confirm-accept',
-    (student) => expect(student.page).toHaveURL(/Exams/),
+    (student) => expect(student.rows()).toHaveCount(2),
     (student) => student.page.goForward(),
     shows('exam-gone')
   ),
