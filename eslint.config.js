@@ -1,3 +1,4 @@
+const { readdirSync } = require('node:fs')
 const expo = require('eslint-config-expo/flat')
 const { defineConfig } = require('eslint/config')
 const globals = require('globals')
@@ -26,6 +27,26 @@ const importDirection = [
   { target: './src/components', from: './src/store', message: 'Shared components know no store.' }
 ]
 
+const FEATURES = readdirSync('src/containers').filter((folder) => folder !== 'shared')
+
+const throughIndexes = FEATURES.flatMap((feature) => [
+  {
+    target: [
+      './src/navigators',
+      './src/screens',
+      ...FEATURES.filter((other) => other !== feature).map((other) => `./src/containers/${other}`)
+    ],
+    from: `./src/containers/${feature}`,
+    except: ['./index.ts', './index.tsx'],
+    message: 'Use a feature through its index, or move the part to containers/shared.'
+  },
+  {
+    target: './src/containers/shared',
+    from: `./src/containers/${feature}`,
+    message: 'Shared parts know no feature.'
+  }
+])
+
 const MISSING_IN_HERMES = [
   'toSorted',
   'toReversed',
@@ -47,7 +68,16 @@ module.exports = defineConfig([
     files: ['src/**'],
     ignores: ['**/__tests__/**'],
     rules: {
-      'import/no-restricted-paths': ['error', { zones: importDirection }],
+      'import/no-restricted-paths': ['error', { zones: [...importDirection, ...throughIndexes] }],
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/order': [
+        'error',
+        {
+          groups: [['builtin', 'external'], 'internal', 'parent', ['sibling', 'index']],
+          pathGroups: [{ pattern: '@/**', group: 'internal' }],
+          alphabetize: { order: 'asc', caseInsensitive: true }
+        }
+      ],
       'no-restricted-properties': [
         'error',
         ...MISSING_IN_HERMES.map((property) => ({ property, message: 'Hermes lacks it.' }))

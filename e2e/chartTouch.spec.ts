@@ -199,12 +199,12 @@ test('the keyboard chooses a bar and goes on to its exams', async ({ student, pa
 })
 
 test('a long list comes a page at a time, to its end', async ({ student }) => {
-  const plot = await openChart(student, 4, manyExams(100))
+  const plot = await openChart(student, 4, manyExams(160))
   await tapLabel(plot, 'Mandatory')
-  await expect(student.id('chart-exam')).toHaveCount(30)
-  await student.tap('chart-more')
   await expect(student.id('chart-exam')).toHaveCount(50)
-  await expect(student.id('chart-more')).toBeHidden()
+  await student.tap('show-more')
+  await expect(student.id('chart-exam')).toHaveCount(80)
+  await expect(student.id('show-more')).toBeHidden()
 })
 
 test.describe('on a small phone', () => {

@@ -1,7 +1,7 @@
 import { isOpen } from '@/domain/importing/answers'
 import { proposedFillIn, unfilledColumns } from '@/domain/importing/apply/fillIn'
 import { parseList } from '@/domain/importing/parseList'
-import { printableStats, statsOf } from '@/domain/statistics'
+import { printableStats, statsOf } from '@/domain/exams/statistics'
 import { i18n } from '@/languages/i18n'
 import {
   allowedTexts,

@@ -1,4 +1,4 @@
-import type { Exam, ExamDetails, ExamScore } from './exam'
+import { type Exam, type ExamDetails, type ExamScore, RESULT_FIELDS } from './exams/exam'
 
 /**
  * Saving only what was edited leaves alone what another browser tab changed meanwhile.
@@ -7,7 +7,7 @@ import type { Exam, ExamDetails, ExamScore } from './exam'
 export function changedFields<Value extends object>(
   before: Value,
   after: Value,
-  together: (keyof Value)[] = []
+  together: readonly (keyof Value)[] = []
 ): Partial<Value> {
   const changes: Partial<Value> = {}
   for (const field in after) if (after[field] !== before[field]) changes[field] = after[field]
@@ -16,7 +16,7 @@ export function changedFields<Value extends object>(
 }
 
 export const examChanges = (before: ExamDetails, after: ExamDetails) =>
-  changedFields(before, after, ['resultKind', 'grade', 'lode', 'inAverage'])
+  changedFields(before, after, RESULT_FIELDS)
 
 /** The record as it would be with the exam of this id added or changed or, for null, deleted. */
 export function recordWith(

@@ -1,5 +1,5 @@
-import type { Exam } from './exam'
-import { MAX_PLANNED, type Plan } from './plan'
+import type { Exam } from './exams/exam'
+import { MAX_PLANNED, type Plan } from './graduation/plan'
 import { storedBytes, storedText } from './storedSize'
 
 export const MAX_EXAMS = 5000

@@ -31,7 +31,6 @@ export function useDraftForm<Draft extends object, Value>({
     validate: (draft) => errorsOf(draft) as FormikErrors<Draft>,
     onSubmit: async () => undefined
   })
-  const [restarted, setRestarted] = useState(false)
   const draft = formik.values
   const errors = formik.errors as FieldErrors<Draft>
 
@@ -79,8 +78,6 @@ export function useDraftForm<Draft extends object, Value>({
     draft,
     initial: formik.initialValues,
     dirty: formik.dirty,
-    /** Whether it has started again, and nothing was entered since. */
-    justRestarted: restarted && !formik.dirty,
     focus,
     change,
     setter,
@@ -88,7 +85,6 @@ export function useDraftForm<Draft extends object, Value>({
     submit,
     /** Starts again from `values`, with any `edits` as changes on top of them. */
     restart(values: Draft, edits?: Partial<Draft>) {
-      setRestarted(true)
       formik.resetForm({ values })
       if (edits) void formik.setValues({ ...values, ...edits }, false)
     },
@@ -100,3 +96,5 @@ export function useDraftForm<Draft extends object, Value>({
     })
   }
 }
+
+export type DraftForm<Draft extends object, Value> = ReturnType<typeof useDraftForm<Draft, Value>>

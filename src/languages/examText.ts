@@ -1,4 +1,4 @@
-import { type ExamDetails, type ExamScore, gradeText, isSwitchedOff } from '@/domain/exam'
+import { type ExamDetails, type ExamScore, gradeText, isSwitchedOff } from '@/domain/exams/exam'
 import { memoize } from '@/domain/memoize'
 import { dayText } from './dates'
 import { i18n } from './i18n'

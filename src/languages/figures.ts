@@ -1,6 +1,6 @@
-import type { ExamScore } from '@/domain/exam'
-import { leadingStats, type Plan } from '@/domain/plan'
-import { type Hundredths, hundredthsText, type Stats, statsOf } from '@/domain/statistics'
+import type { ExamScore } from '@/domain/exams/exam'
+import { type Hundredths, hundredthsText, type Stats, statsOf } from '@/domain/exams/statistics'
+import { leadingStats, type Plan } from '@/domain/graduation/plan'
 import { numberText } from '@/domain/text'
 import { i18n } from './i18n'
 

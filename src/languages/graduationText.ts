@@ -1,7 +1,7 @@
 import { type Exact, nearestHundredths } from '@/domain/graduation/exact'
 import type { Forecast, Needed } from '@/domain/graduation/forecast'
 import type { Mark } from '@/domain/graduation/mark'
-import { GOAL_RANGE, type PlanPoints } from '@/domain/plan'
+import { GOAL_RANGE, type PlanPoints } from '@/domain/graduation/plan'
 import { decimalText, NO_VALUE, typedText } from './figures'
 import { i18n } from './i18n'
 

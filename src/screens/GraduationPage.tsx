@@ -1,7 +1,7 @@
 import { Page } from '@/components/layout/Page'
 import { TitleBar } from '@/components/layout/TitleBar'
-import { UndoBar } from '@/containers/Deletion/UndoBar'
 import { Graduation } from '@/containers/Graduation'
+import { UndoBar } from '@/containers/UndoBar'
 import { useTranslation } from '@/hooks/useTranslation'
 import type { PageProps } from '@/navigators/routes'
 

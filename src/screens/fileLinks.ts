@@ -1,4 +1,4 @@
-import { pickFileFor } from '@/containers/shared/fileTransfer'
+import { pickFileFor } from '@/containers/shared/record/fileTransfer'
 
 type Navigation = { navigate(route: 'ImportPreview'): void }
 

@@ -1,4 +1,4 @@
-import { logOfBackup } from '@/domain/backupLog'
+import { logOfBackup } from '@/domain/backups/backupLog'
 import type { Backup } from '@/services/storage/backupFile'
 import { type RecordQueue, timestamp } from './recordQueue'
 import { bulkChange } from './undo'

@@ -1,6 +1,6 @@
-import type { ExamDetails } from '@/domain/exam'
+import type { ExamDetails } from '@/domain/exams/exam'
+import type { ExamLists } from '@/domain/graduation/plan'
 import { withoutPlanned } from '@/domain/graduation/plannedExams'
-import type { ExamLists } from '@/domain/plan'
 import { find, type RecordQueue, timestamp } from './recordQueue'
 import { bulkChange, examDeletion } from './undo'
 

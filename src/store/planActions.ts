@@ -1,6 +1,6 @@
+import type { CourseRules, Plan, PlannedExam } from '@/domain/graduation/plan'
 import { withoutPlanned } from '@/domain/graduation/plannedExams'
-import type { CourseRules, Plan, PlannedExam } from '@/domain/plan'
-import { rulesSchema } from '@/domain/planSchema'
+import { rulesSchema } from '@/domain/graduation/planSchema'
 import { validate } from '@/domain/validation'
 import { RecordError } from '@/services/storage/recordError'
 import { find, type RecordQueue } from './recordQueue'

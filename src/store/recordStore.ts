@@ -1,4 +1,4 @@
-import type { ProfileDetails } from '@/domain/profile'
+import type { ProfileDetails } from '@/domain/profile/profile'
 import type { RecordPart } from '@/services/storage/formats'
 import type { Lock, RecordStorage } from '@/services/storage/recordStorage'
 import { backupActions } from './backupActions'

@@ -1,6 +1,6 @@
-import type { Exam } from '@/domain/exam'
-import { nameKey } from '@/domain/examMatching'
-import type { PlannedExam } from '@/domain/plan'
+import type { Exam } from '@/domain/exams/exam'
+import { nameKey } from '@/domain/exams/examMatching'
+import type { PlannedExam } from '@/domain/graduation/plan'
 import type { RecordValues } from '@/services/storage/formats'
 
 export type UndoSubject = { kind: 'deletion'; id: string; name: string } | { kind: 'import' | 'restore' }

@@ -1,5 +1,5 @@
 import * as fc from 'fast-check'
-import { EMPTY_PLAN, STANDARD_RULES } from '@/domain/plan'
+import { EMPTY_PLAN, STANDARD_RULES } from '@/domain/graduation/plan'
 
 const between = (min, max) => fc.integer({ min, max })
 const decimal = (min, max, scale = 100) => between(min * scale, max * scale).map((value) => value / scale)

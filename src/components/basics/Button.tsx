@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native'
 import { type ColorName, colors, radii, sizes, space } from '@/theme'
+import { AppText } from './AppText'
 import { Icon, type IconName } from './Icon'
 import { Tappable, type TappableProps } from './Tappable'
-import { AppText } from './AppText'
 
 const LOOKS = {
   filled: { fill: 'primary', ink: 'onPrimary' },

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { colors, space } from '@/theme'
-import { Icon, type IconName } from '../basics/Icon'
 import { AppText } from '../basics/AppText'
+import { Icon, type IconName } from '../basics/Icon'
 
 type Props = {
   testID: string

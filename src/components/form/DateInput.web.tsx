@@ -1,8 +1,8 @@
 import { type CSSProperties, use } from 'react'
 import { EARLIEST_DAY } from '@/domain/calendarDay'
+import { FieldFocusContext } from '@/hooks/fieldFocus'
 import { colors, fonts, radii, sizes, space, systemFontFamily } from '@/theme'
 import type { DateInputProps } from './dateInputProps'
-import { FieldFocusContext } from '@/hooks/fieldFocus'
 import { errorIdOf } from './Field'
 
 /** The browser's date picker, whose value is already a calendar day. */

@@ -1,9 +1,9 @@
 import { type ReactNode, use } from 'react'
 import { Platform, StyleSheet, View } from 'react-native'
+import { FieldFocusContext } from '@/hooks/fieldFocus'
 import { space } from '@/theme'
 import { AppText } from '../basics/AppText'
 import { Announcement } from '../feedback/Announcement'
-import { FieldFocusContext } from '@/hooks/fieldFocus'
 
 export type FieldProps = { field: string; label: string; error?: string }
 

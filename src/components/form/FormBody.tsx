@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react'
 import { ScrollView, StyleSheet, View } from 'react-native'
-import { space } from '@/theme'
 import { type FieldFocus, FieldFocusContext } from '@/hooks/fieldFocus'
+import { space } from '@/theme'
 
 export function FormBody({ focus, children }: { focus: FieldFocus; children: ReactNode }) {
   return (

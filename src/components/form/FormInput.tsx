@@ -1,9 +1,9 @@
 import { use } from 'react'
 import { Platform } from 'react-native'
-import { useTranslation } from '@/hooks/useTranslation'
-import { Input, type InputProps } from './Input'
 import { FieldFocusContext } from '@/hooks/fieldFocus'
+import { useTranslation } from '@/hooks/useTranslation'
 import { errorIdOf, type FieldProps } from './Field'
+import { Input, type InputProps } from './Input'
 
 export type FormInputProps = FieldProps &
   InputProps & {

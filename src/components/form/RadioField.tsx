@@ -1,6 +1,6 @@
 import { memo } from 'react'
-import { RadioGroup } from './RadioGroup'
 import { type FieldProps, Field } from './Field'
+import { RadioGroup } from './RadioGroup'
 
 type Props<Value> = FieldProps & {
   hint?: string

@@ -1,7 +1,7 @@
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native'
 import { colors, radii, sizes, space } from '@/theme'
-import { Tappable } from '../basics/Tappable'
 import { AppText } from '../basics/AppText'
+import { Tappable } from '../basics/Tappable'
 
 type Choice<Value> = { value: Value; label: string; spoken?: string; testID: string }
 

@@ -1,8 +1,8 @@
 import { memo } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { colors, space } from '@/theme'
-import { Tappable } from '../basics/Tappable'
 import { AppText } from '../basics/AppText'
+import { Tappable } from '../basics/Tappable'
 
 type Props = { testID: string; label: string; hint?: string; on: boolean; onChange: (on: boolean) => void }
 

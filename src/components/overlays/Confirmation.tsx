@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from '@/hooks/useTranslation'
-import { Button } from '../basics/Button'
 import { AppText } from '../basics/AppText'
+import { Button } from '../basics/Button'
 import { Announcement } from '../feedback/Announcement'
 import { Input } from '../form/Input'
 import { surfaces } from '../layout/surfaces'

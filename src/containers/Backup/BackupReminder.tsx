@@ -2,11 +2,11 @@ import { StyleSheet, View } from 'react-native'
 import { AppText } from '@/components/basics/AppText'
 import { IconButton } from '@/components/basics/IconButton'
 import { Tappable } from '@/components/basics/Tappable'
-import { isBackupDue } from '@/domain/backupLog'
+import { withErrorToast } from '@/containers/shared/record/withErrorToast'
+import { isBackupDue } from '@/domain/backups/backupLog'
 import { useTranslation } from '@/hooks/useTranslation'
 import { record, useRecord } from '@/store/record'
 import { colors, radii, space } from '@/theme'
-import { withErrorToast } from '../shared/withErrorToast'
 import { backUp } from './backUp'
 
 /** A quiet line, once enough has changed since the last backup. */

@@ -1,9 +1,9 @@
 import { showToast } from '@/components/overlays/Toasts'
+import { dated, exportText } from '@/containers/shared/record/fileTransfer'
 import { i18n } from '@/languages/i18n'
 import type { Destination } from '@/services/fileTypes'
 import { backupText, isEmptyRecord } from '@/services/storage/backupFile'
 import { record } from '@/store/record'
-import { dated, exportText } from '../shared/fileTransfer'
 
 /** Writes the whole record to a file. It counts as a backup only once the file has left the app. */
 export async function backUp(destination: Destination) {

@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next'
-import type { CareerPoint, ChartSeries } from '@/domain/chartSeries'
-import { type Exam, EXAM_TYPES, GRADE_RANGE, isInAverage } from '@/domain/exam'
-import { DEGREE_SCALE, type Hundredths } from '@/domain/statistics'
+import type { CareerPoint, ChartSeries } from '@/domain/exams/chartSeries'
+import { type Exam, EXAM_TYPES, GRADE_RANGE, isInAverage } from '@/domain/exams/exam'
+import { DEGREE_SCALE, type Hundredths } from '@/domain/exams/statistics'
 import { decimalText } from '@/languages/figures'
 
 export const CHARTS = ['career', 'grades', 'years', 'types', 'averages', 'base'] as const

@@ -1,13 +1,13 @@
 import { useState } from 'react'
+import { withErrorToast } from '@/containers/shared/record/withErrorToast'
 import { changedFields } from '@/domain/changes'
+import { DECIMAL_PLACES, DROP_RANGES, RULE_RANGES, STANDARD_RULES } from '@/domain/graduation/plan'
 import { type RulesDraft, rulesDraftOf, validateRules } from '@/domain/graduation/rulesDraft'
-import { DECIMAL_PLACES, DROP_RANGES, RULE_RANGES, STANDARD_RULES } from '@/domain/plan'
 import type { ErrorCode } from '@/domain/validation'
 import { useDraftForm } from '@/hooks/useDraftForm'
 import { typedText } from '@/languages/figures'
 import { i18n } from '@/languages/i18n'
 import { record, useRecord } from '@/store/record'
-import { withErrorToast } from '../shared/withErrorToast'
 
 function errorText(field: keyof RulesDraft, code: ErrorCode, draft: RulesDraft): string {
   const { t } = i18n

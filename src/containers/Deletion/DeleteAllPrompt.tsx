@@ -1,10 +1,10 @@
 import { useEffect } from 'react'
 import { AppText } from '@/components/basics/AppText'
 import { Confirmation } from '@/components/overlays/Confirmation'
+import { BackupButtons } from '@/containers/Backup'
+import { withErrorToast } from '@/containers/shared/record/withErrorToast'
 import { useTranslation } from '@/hooks/useTranslation'
 import { record, useRecord } from '@/store/record'
-import { BackupButtons } from '../Backup/BackupButtons'
-import { withErrorToast } from '../shared/withErrorToast'
 
 export function DeleteAllPrompt({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation()

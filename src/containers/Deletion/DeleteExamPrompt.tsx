@@ -1,16 +1,16 @@
 import { useState } from 'react'
 import { View } from 'react-native'
-import { useTranslation } from '@/hooks/useTranslation'
-import { ExamSummary } from '../shared/ExamSummary'
-import { StatChange } from '../shared/StatChange'
 import { surfaces } from '@/components/layout/surfaces'
 import { Confirmation } from '@/components/overlays/Confirmation'
+import { ExamSummary } from '@/containers/shared/exams/ExamSummary'
+import { StatChange } from '@/containers/shared/exams/StatChange'
+import { withErrorToast } from '@/containers/shared/record/withErrorToast'
 import { recordWith } from '@/domain/changes'
-import type { Exam } from '@/domain/exam'
-import { leadingStats } from '@/domain/plan'
-import { statsOf } from '@/domain/statistics'
+import type { Exam } from '@/domain/exams/exam'
+import { statsOf } from '@/domain/exams/statistics'
+import { leadingStats } from '@/domain/graduation/plan'
+import { useTranslation } from '@/hooks/useTranslation'
 import { record, useRecord } from '@/store/record'
-import { withErrorToast } from '../shared/withErrorToast'
 
 type Props = { exam: Exam; onClose: () => void; onDeleted?: () => void }
 

@@ -8,23 +8,23 @@ import { ActionBar } from '@/components/layout/ActionBar'
 import { surfaces } from '@/components/layout/surfaces'
 import { TitleBar } from '@/components/layout/TitleBar'
 import { LeaveConfirmation } from '@/components/overlays/LeaveConfirmation'
-import type { Exam } from '@/domain/exam'
-import { isDraftSwitchedOff } from '@/domain/examDraft'
-import type { PlannedExam } from '@/domain/plan'
-import { type Retake, retakeOf } from '@/domain/retake'
+import { DeleteExamPrompt } from '@/containers/Deletion'
+import { DraftSummary } from '@/containers/shared/examFields/DraftSummary'
+import { ExamFields } from '@/containers/shared/examFields/ExamFields'
+import { SaveAndAddButton } from '@/containers/shared/examFields/SaveAndAddButton'
+import type { Exam } from '@/domain/exams/exam'
+import { isDraftSwitchedOff } from '@/domain/exams/examDraft'
+import { type Retake, retakeOf } from '@/domain/exams/retake'
+import type { PlannedExam } from '@/domain/graduation/plan'
 import { useLeaveGuard } from '@/hooks/useLeaveGuard'
 import { useTranslation } from '@/hooks/useTranslation'
 import { dayText } from '@/languages/dates'
 import { resultText } from '@/languages/examText'
 import { useLargeText } from '@/theme'
-import { DeleteExamPrompt } from '../Deletion/DeleteExamPrompt'
 import { DraftEffect } from './components/DraftEffect'
-import { DraftSummary } from './components/DraftSummary'
 import { DuplicateWarning } from './components/DuplicateWarning'
-import { ExamFields } from './components/ExamFields'
 import { PinnedNote } from './components/PinnedNote'
 import { PlannedSuggestions } from './components/PlannedSuggestions'
-import { SaveAndAddButton } from './components/SaveAndAddButton'
 import { useExamForm } from './hooks/useExamForm'
 
 type Props = {
@@ -65,7 +65,7 @@ export function ExamForm({ original, passed, retake, onSaved, onRetake, onBack }
 
   // With large text it scrolls with the fields: two pinned rows would leave them no room above the keyboard.
   const addAnotherButton = !original && (
-    <SaveAndAddButton testID="save-and-add" form={form} onSave={saveAndRestart} style={surfaces.growing} />
+    <SaveAndAddButton testID="save-and-add" onPress={saveAndRestart} style={surfaces.growing} />
   )
 
   return (

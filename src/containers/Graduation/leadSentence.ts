@@ -1,7 +1,7 @@
 import type { Forecast } from '@/domain/graduation/forecast'
 import { type Mark, reachesGoal } from '@/domain/graduation/mark'
+import type { Plan } from '@/domain/graduation/plan'
 import { LOWEST_AVERAGE } from '@/domain/graduation/search'
-import type { Plan } from '@/domain/plan'
 import { decimalText } from '@/languages/figures'
 import { amountText, finalText } from '@/languages/graduationText'
 import { i18n } from '@/languages/i18n'

@@ -1,6 +1,6 @@
+import type { Column } from '@/domain/exams/examFields'
 import type { Answers } from '@/domain/importing/answers'
 import type { ParsedList } from '@/domain/importing/apply/applyAnswers'
-import type { Column } from '@/domain/examFields'
 
 /** What a part of the preview needs to ask about a list. */
 export type AnswerProps = { list: ParsedList; answers: Answers; onAnswer: (answer: Answers) => void }

@@ -8,13 +8,14 @@ import { ActionBar } from '@/components/layout/ActionBar'
 import { surfaces } from '@/components/layout/surfaces'
 import { TitleBar } from '@/components/layout/TitleBar'
 import { LeaveConfirmation } from '@/components/overlays/LeaveConfirmation'
-import type { PlannedExam } from '@/domain/plan'
+import { CreditsField } from '@/containers/shared/examFields/CreditsField'
+import { SaveAndAddButton } from '@/containers/shared/examFields/SaveAndAddButton'
+import { ExpectedGrade } from '@/containers/shared/forecast/ExpectedGrade'
+import { withErrorToast } from '@/containers/shared/record/withErrorToast'
+import type { PlannedExam } from '@/domain/graduation/plan'
 import { useLeaveGuard } from '@/hooks/useLeaveGuard'
 import { useTranslation } from '@/hooks/useTranslation'
-import { CreditsField } from '../ExamForm/components/CreditsField'
-import { SaveAndAddButton } from '../ExamForm/components/SaveAndAddButton'
-import { ExpectedGrade } from './ExpectedGrade'
-import { deletePlanned } from './plannedActions'
+import { record } from '@/store/record'
 import { usePlannedForm } from './usePlannedForm'
 
 type Props = {
@@ -37,7 +38,7 @@ export function PlannedExamForm({ original, onBack }: Props) {
       icon="trash-outline"
       color="error"
       preventDoubleTap
-      onPress={async () => (await deletePlanned(original.id)) && leave()}
+      onPress={async () => (await withErrorToast(record.deletePlanned(original.id))) && leave()}
     />
   )
 
@@ -61,7 +62,7 @@ export function PlannedExamForm({ original, onBack }: Props) {
         <Field field="expected" label={t('planned.expected')} hint={t('planned.expectedHint')}>
           <ExpectedGrade graded={graded} grade={grade} lode={lode} onChoose={form.change} />
         </Field>
-        {!original && <SaveAndAddButton testID="save-planned-and-add" form={form} onSave={saveAndRestart} />}
+        {!original && <SaveAndAddButton testID="save-planned-and-add" onPress={saveAndRestart} />}
       </FormBody>
       <ActionBar>
         <Button

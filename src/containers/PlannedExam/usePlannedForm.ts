@@ -1,17 +1,18 @@
 import { useState } from 'react'
-import { showToast } from '@/components/overlays/Toasts'
+import { examErrorText } from '@/containers/shared/examFields/examErrorText'
+import { useSaveAndAdd } from '@/containers/shared/examFields/useSaveAndAdd'
+import { withErrorToast } from '@/containers/shared/record/withErrorToast'
 import { changedFields } from '@/domain/changes'
+import type { PlannedExam } from '@/domain/graduation/plan'
 import { OPEN } from '@/domain/graduation/plannedExams'
-import type { PlannedExam } from '@/domain/plan'
-import { plannedExamSchema } from '@/domain/planSchema'
+import { plannedExamSchema } from '@/domain/graduation/planSchema'
 import { numberText, readWholeNumber } from '@/domain/text'
 import { inputContext, validate } from '@/domain/validation'
 import { useDraftForm } from '@/hooks/useDraftForm'
 import { useTranslation } from '@/hooks/useTranslation'
-import { newExamId, record } from '@/store/record'
-import { examErrorText } from '../ExamForm/examErrorText'
-import { withErrorToast } from '../shared/withErrorToast'
-import { editPlanned } from './plannedActions'
+import { record } from '@/store/record'
+
+const schema = plannedExamSchema.omit(['id'])
 
 const BLANK = { name: '', credits: '', ...OPEN }
 
@@ -25,42 +26,24 @@ const draftOf = ({ name, credits, graded, grade, lode }: PlannedExam) => ({
 
 export function usePlannedForm(original?: PlannedExam) {
   const { t } = useTranslation()
-  const [id, setId] = useState(() => original?.id ?? newExamId())
-  const [restarted, setRestarted] = useState(false)
   const [initial] = useState(() => (original ? draftOf(original) : BLANK))
   const form = useDraftForm({
     initial,
     validate: (draft) =>
       validate(
-        plannedExamSchema,
-        { ...draft, id, name: draft.name.trim(), credits: readWholeNumber(draft.credits) },
+        schema,
+        { ...draft, name: draft.name.trim(), credits: readWholeNumber(draft.credits) },
         inputContext(new Date(), original)
       ),
     errorText: (field, code) => examErrorText(field === 'graded' ? 'resultKind' : field, code)
   })
 
-  const write = (exam: PlannedExam) =>
-    original
-      ? editPlanned(id, changedFields(original, exam, ['graded', 'grade', 'lode']))
-      : withErrorToast(record.addPlanned(exam))
-
-  const save = (afterwards: () => void) =>
-    form.submit(async (exam) => {
-      if (!(await write(exam))) return
-      showToast('success', t('planned.saved', { name: exam.name }))
-      afterwards()
-    })
-
-  return {
-    form,
-    /** After "Save and add another", an untouched form means that the student has finished. */
-    finish: (onDone: () => void) => (restarted && !form.dirty ? onDone() : save(onDone)),
-    saveAndRestart: () =>
-      save(() => {
-        form.focus.moveTo('name')
-        setRestarted(true)
-        setId(newExamId())
-        form.restart(BLANK)
-      })
+  async function write(id: string, exam: Omit<PlannedExam, 'id'>) {
+    const change = original
+      ? record.editPlanned(id, changedFields(original, exam, ['graded', 'grade', 'lode']))
+      : record.addPlanned({ id, ...exam })
+    return !!(await withErrorToast(change, t('planned.saved', { name: exam.name })))
   }
+
+  return { form, ...useSaveAndAdd(form, { originalId: original?.id, write, startNext: () => BLANK }) }
 }

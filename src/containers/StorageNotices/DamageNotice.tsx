@@ -1,14 +1,14 @@
 import { useState } from 'react'
-import { Button } from '@/components/basics/Button'
 import { AppText } from '@/components/basics/AppText'
+import { Button } from '@/components/basics/Button'
+import { NoticePanel } from '@/components/feedback/NoticePanel'
 import { Confirmation } from '@/components/overlays/Confirmation'
 import { showToast } from '@/components/overlays/Toasts'
+import { dated, exportText } from '@/containers/shared/record/fileTransfer'
+import { withErrorToast } from '@/containers/shared/record/withErrorToast'
 import { useTranslation } from '@/hooks/useTranslation'
 import type { RecordPart } from '@/services/storage/formats'
 import { record } from '@/store/record'
-import { withErrorToast } from '../shared/withErrorToast'
-import { dated, exportText } from '../shared/fileTransfer'
-import { NoticePanel } from './NoticePanel'
 
 export function DamageNotice({ part }: { part: RecordPart }) {
   const { t } = useTranslation()

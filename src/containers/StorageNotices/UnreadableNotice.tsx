@@ -1,12 +1,12 @@
 import { useState } from 'react'
-import { Button } from '@/components/basics/Button'
 import { AppText } from '@/components/basics/AppText'
+import { Button } from '@/components/basics/Button'
+import { NoticePanel } from '@/components/feedback/NoticePanel'
 import { Confirmation } from '@/components/overlays/Confirmation'
+import { withErrorToast } from '@/containers/shared/record/withErrorToast'
 import { useTranslation } from '@/hooks/useTranslation'
 import type { StorageStatus } from '@/services/storage/recordStorage'
 import { record } from '@/store/record'
-import { withErrorToast } from '../shared/withErrorToast'
-import { NoticePanel } from './NoticePanel'
 
 export function UnreadableNotice({ unreadable, rescued }: Pick<StorageStatus, 'unreadable' | 'rescued'>) {
   const { t } = useTranslation()

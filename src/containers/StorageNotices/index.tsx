@@ -1,7 +1,7 @@
+import { NoticePanel } from '@/components/feedback/NoticePanel'
 import { useTranslation } from '@/hooks/useTranslation'
 import { useRecord } from '@/store/record'
 import { DamageNotice } from './DamageNotice'
-import { NoticePanel } from './NoticePanel'
 import { UnreadableNotice } from './UnreadableNotice'
 
 /** Says what went wrong with stored data, if anything did. */

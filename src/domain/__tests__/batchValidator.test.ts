@@ -2,9 +2,9 @@ import * as fc from 'fast-check'
 import { anyDetails, SEEDED } from '@/__tests__/support/arbitraries'
 import { aPlannedExam } from '@/__tests__/support/builders'
 import { batchValidator } from '../batchValidator'
-import { EXAM_FIELDS } from '../examFields'
-import { examSchema } from '../examSchema'
-import { plannedExamSchema } from '../planSchema'
+import { EXAM_FIELDS } from '../exams/examFields'
+import { examSchema } from '../exams/examSchema'
+import { plannedExamSchema } from '../graduation/planSchema'
 import { inputContext, validate } from '../validation'
 
 const ODD_VALUES = [

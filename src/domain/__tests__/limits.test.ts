@@ -1,6 +1,6 @@
 import { aPlannedExam, manyExams } from '@/__tests__/support/builders'
 import { passedLimit } from '../limits'
-import { EMPTY_PLAN } from '../plan'
+import { EMPTY_PLAN } from '../graduation/plan'
 
 const wordy = (count) => manyExams(count).map((exam) => ({ ...exam, notes: 'a'.repeat(500) }))
 const planOf = (count) => ({ ...EMPTY_PLAN, planned: Array.from({ length: count }, () => aPlannedExam()) })

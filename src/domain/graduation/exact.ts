@@ -1,4 +1,4 @@
-import type { Hundredths } from '../statistics'
+import type { Hundredths } from '../exams/statistics'
 
 /** A fraction cut after four decimals, and whether anything was cut. That decides every rounding exactly. */
 export type Exact = { tenThousandths: number; cut: boolean }

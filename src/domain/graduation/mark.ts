@@ -1,7 +1,7 @@
-import { GRADE_RANGE } from '../exam'
-import type { CourseRules, Plan } from '../plan'
-import { DEGREE_SCALE, type Hundredths } from '../statistics'
+import { GRADE_RANGE } from '../exams/exam'
+import { DEGREE_SCALE, type Hundredths } from '../exams/statistics'
 import { type Exact, exactOf, nearestWhole, nextWhole, plus, quotient, toHundredths } from './exact'
+import type { CourseRules, Plan } from './plan'
 import { type Dropped, dropLowest, type Pool } from './pool'
 
 /** Every step from a set of exams to a final mark. */

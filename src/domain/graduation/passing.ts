@@ -1,7 +1,7 @@
-import type { ExamDraft } from '../examDraft'
-import { nameKey } from '../examMatching'
+import type { ExamDraft } from '../exams/examDraft'
+import { nameKey } from '../exams/examMatching'
 import { memoize } from '../memoize'
-import type { Plan, PlannedExam } from '../plan'
+import type { Plan, PlannedExam } from './plan'
 
 /** What a planned exam fills in on being passed. Its expected grade is a guess, so the real one is asked for. */
 export const passedFields = ({ name, credits, graded }: PlannedExam): Partial<ExamDraft> => ({

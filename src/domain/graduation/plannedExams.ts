@@ -1,4 +1,4 @@
-import { MAX_PLANNED, type Plan, type PlannedExam } from '../plan'
+import { MAX_PLANNED, type Plan, type PlannedExam } from './plan'
 
 export const FILLER_CREDITS = 6
 

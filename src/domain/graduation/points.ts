@@ -1,9 +1,9 @@
-import { spellsLodeOf } from '../lode'
-import { type PlanPoints } from '../plan'
-import { planPointsSchema } from '../planSchema'
+import { spellsLodeOf } from '../exams/lode'
 import { readWholeNumber } from '../text'
 import { validate } from '../validation'
 import { readDecimal } from './decimals'
+import { type PlanPoints } from './plan'
+import { planPointsSchema } from './planSchema'
 
 const readGoal = (text: string) => (spellsLodeOf(110, text) ? 'lode' : readWholeNumber(text))
 

@@ -1,5 +1,5 @@
-import type { CourseRules } from '../plan'
-import type { Hundredths } from '../statistics'
+import type { Hundredths } from '../exams/statistics'
+import type { CourseRules } from './plan'
 
 /** A recorded or planned exam, as the course's rules see it. */
 export type Counted = { id: string; credits: number; value: Hundredths; lode: boolean }

@@ -1,8 +1,8 @@
-import type { CourseRules } from '../plan'
-import { rulesSchema } from '../planSchema'
 import { readWholeNumber } from '../text'
 import { validate } from '../validation'
 import { readDecimal } from './decimals'
+import type { CourseRules } from './plan'
+import { rulesSchema } from './planSchema'
 
 type Chosen = 'mean' | 'dropUnit' | 'rounding'
 

@@ -1,5 +1,5 @@
-import { GRADE_RANGE } from '../exam'
-import type { Hundredths } from '../statistics'
+import { GRADE_RANGE } from '../exams/exam'
+import type { Hundredths } from '../exams/statistics'
 
 export const LOWEST_AVERAGE: Hundredths = GRADE_RANGE.min * 100
 export const HIGHEST_AVERAGE: Hundredths = GRADE_RANGE.max * 100

@@ -1,6 +1,6 @@
 import type { CalendarDay } from '../calendarDay'
-import type { ExamType } from '../exam'
-import type { Column } from '../examFields'
+import type { ExamType } from '../exams/exam'
+import type { Column } from '../exams/examFields'
 
 /** One value for each required column that a list lacks. */
 export type FillIn = {

@@ -35,7 +35,6 @@ export const charts = {
     tapBar: 'Tap a bar to see its exams.',
     noBar: 'No bar chosen',
     inAverage_one: '{{count}} exam in the average',
-    inAverage_other: '{{count}} exams in the average',
-    more: 'Show more'
+    inAverage_other: '{{count}} exams in the average'
   }
 }

@@ -6,6 +6,7 @@ export const common = {
     close: 'Close',
     delete: 'Delete',
     save: 'Save',
+    showMore: 'Show more',
     notInAverage: 'Not in average',
     noValue: 'no value',
     beforeAfter: '{{label}}: from {{before}} to {{after}}',

@@ -32,7 +32,6 @@ export const home = {
       ungraded: 'Left out, as they have no grade',
       switchedOff: 'Left out, as you switched them off'
     },
-    showMore: 'Show more',
     ownRules: 'Rounded half-up to two decimals. Your university’s own rules may differ.'
   }
 }

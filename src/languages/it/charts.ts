@@ -37,7 +37,6 @@ export const charts: typeof english = {
     tapBar: 'Tocca una barra per vederne gli esami.',
     noBar: 'Nessuna barra scelta',
     inAverage_one: '{{count}} esame in media',
-    inAverage_other: '{{count}} esami in media',
-    more: 'Mostra altri'
+    inAverage_other: '{{count}} esami in media'
   }
 }

@@ -8,6 +8,7 @@ export const common: typeof english = {
     close: 'Chiudi',
     delete: 'Elimina',
     save: 'Salva',
+    showMore: 'Mostra altri',
     notInAverage: 'Fuori media',
     noValue: 'nessun valore',
     beforeAfter: '{{label}}: da {{before}} a {{after}}',

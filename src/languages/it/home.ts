@@ -33,7 +33,6 @@ export const home: typeof english = {
       ungraded: 'Esclusi, perché senza voto',
       switchedOff: 'Esclusi, perché li hai messi fuori media'
     },
-    showMore: 'Mostra altri',
     ownRules: 'Arrotondato a due decimali, dal 5 per eccesso. Il tuo ateneo può avere regole diverse.'
   }
 }

@@ -1,6 +1,6 @@
+import { isUntouched, MAX_PLANNED } from '@/domain/graduation/plan'
 import { MAX_BACKUP_BYTES, MAX_EXAMS } from '@/domain/limits'
-import { isUntouched, MAX_PLANNED } from '@/domain/plan'
-import { isProfileEmpty } from '@/domain/profile'
+import { isProfileEmpty } from '@/domain/profile/profile'
 import { isObject } from '@/domain/validation'
 import { FORMATS, type RecordValues } from './formats'
 

@@ -1,7 +1,7 @@
 // Each step brings a value from any release up to date. It runs before the value is checked, and keeps unknown fields.
-import type { Exam } from '@/domain/exam'
-import { EMPTY_PLAN, STANDARD_RULES } from '@/domain/plan'
-import { EMPTY_PROFILE } from '@/domain/profile'
+import type { Exam } from '@/domain/exams/exam'
+import { EMPTY_PLAN, STANDARD_RULES } from '@/domain/graduation/plan'
+import { EMPTY_PROFILE } from '@/domain/profile/profile'
 import { isObject } from '@/domain/validation'
 
 type Stored = Record<string, unknown>

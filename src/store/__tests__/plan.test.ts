@@ -1,6 +1,6 @@
 import { anExam, aPlannedExam, someDetails } from '@/__tests__/support/builders'
 import { memoryStore } from '@/__tests__/support/memoryStore'
-import { EMPTY_PLAN } from '@/domain/plan'
+import { EMPTY_PLAN } from '@/domain/graduation/plan'
 import { openRecord, reopen } from './openRecord'
 
 const planned = [aPlannedExam({ name: 'Chimica' }), aPlannedExam({ name: 'Logica' })]

@@ -1,7 +1,7 @@
 // What the record should hold, as plain values. An operation changes them only once the store has confirmed it.
 import { anExam, aPlannedExam } from '@/__tests__/support/builders'
-import { EMPTY_PLAN } from '@/domain/plan'
-import { EMPTY_PROFILE } from '@/domain/profile'
+import { EMPTY_PLAN } from '@/domain/graduation/plan'
+import { EMPTY_PROFILE } from '@/domain/profile/profile'
 
 const NAMES = ['Analisi', 'Fisica', 'Chimica', 'Logica', 'Reti', 'Storia']
 

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs'
 import { memoryStore } from '@/__tests__/support/memoryStore'
-import { printableStats, statsOf } from '@/domain/statistics'
+import { printableStats, statsOf } from '@/domain/exams/statistics'
 import { openRecord } from './openRecord'
 
 // The fixtures are values that the app itself wrote. Never edit them: a new format gets fixtures of its own.

@@ -1,4 +1,4 @@
-import { chartSeriesOf } from '@/domain/chartSeries'
+import { chartSeriesOf } from '@/domain/exams/chartSeries'
 import { i18n } from '@/languages/i18n'
 import { chartModel } from '../chartModels'
 import { barPlot } from '../geometry/barPlot'

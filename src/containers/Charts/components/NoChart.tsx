@@ -1,8 +1,8 @@
 import { Message } from '@/components/feedback/Message'
-import { type Exam, isSwitchedOff } from '@/domain/exam'
+import { StorageNotices } from '@/containers/StorageNotices'
+import { type Exam, isSwitchedOff } from '@/domain/exams/exam'
 import { useTranslation } from '@/hooks/useTranslation'
 import { useCanSave } from '@/store/record'
-import { StorageNotices } from '../../StorageNotices'
 import type { ChartName } from '../chartModels'
 
 function hintFor(name: ChartName, exams: readonly Exam[]) {

@@ -1,9 +1,9 @@
+import { ChangePanel } from '@/containers/shared/exams/StatChange'
+import { useForecast } from '@/containers/shared/forecast/useForecast'
 import { forecastOf } from '@/domain/graduation/forecast'
 import { type RulesDraft, validateRules } from '@/domain/graduation/rulesDraft'
 import { useTranslation } from '@/hooks/useTranslation'
 import { figureText } from '@/languages/graduationText'
-import { useForecast } from '../../Graduation/hooks/useForecast'
-import { ChangePanel } from '../../shared/StatChange'
 
 /** The starting mark by the stored rules and by those in the form. */
 export function RulesEffect({ draft }: { draft: RulesDraft }) {

@@ -1,17 +1,15 @@
 import { memo } from 'react'
+import { StatChange } from '@/containers/shared/exams/StatChange'
 import { recordWith } from '@/domain/changes'
-import { isInAverage } from '@/domain/exam'
-import { type ExamDraft, scoreOf } from '@/domain/examDraft'
-import { hasRulesOrGoal, leadingStats } from '@/domain/plan'
-import { statsOf } from '@/domain/statistics'
+import { isInAverage, SCORE_FIELDS } from '@/domain/exams/exam'
+import { type ExamDraft, scoreOf } from '@/domain/exams/examDraft'
+import { statsOf } from '@/domain/exams/statistics'
+import { hasRulesOrGoal, leadingStats } from '@/domain/graduation/plan'
 import { useTranslation } from '@/hooks/useTranslation'
 import { useRecord } from '@/store/record'
-import { gradeEffect } from '../../Graduation/gradeEffect'
-import { StatChange } from '../../shared/StatChange'
+import { gradeEffect } from '../gradeEffect'
 
 type Props = { draft: ExamDraft; examId: string; plannedId?: string }
-
-const SCORE_FIELDS = ['credits', 'resultKind', 'grade', 'lode', 'inAverage'] as const
 
 /** A key in the name or the notes changes no figure. */
 const sameEffect = (a: Props, b: Props) =>

@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react'
 import type { FlatList, FlatListProps } from 'react-native'
 import { useRowHeights } from '@/components/lists/useRowHeights'
-import type { Exam } from '@/domain/exam'
+import type { Exam } from '@/domain/exams/exam'
 import { sizes, space, useTextScale } from '@/theme'
 
 const ROWS_IN_SIGHT = 8

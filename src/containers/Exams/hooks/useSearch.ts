@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react'
-import type { Exam } from '@/domain/exam'
-import { searchByName } from '@/domain/examMatching'
-import { newestFirst } from '@/domain/examOrder'
+import type { Exam } from '@/domain/exams/exam'
+import { searchByName } from '@/domain/exams/examMatching'
+import { newestFirst } from '@/domain/exams/examOrder'
 import { useStableCallback } from '@/hooks/useStableCallback'
 
 function hidesNewExam(query: string, before: readonly Exam[], after: readonly Exam[]) {

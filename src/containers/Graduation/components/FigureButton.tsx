@@ -1,11 +1,11 @@
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native'
 import { AppText } from '@/components/basics/AppText'
 import { Tappable } from '@/components/basics/Tappable'
+import { useForecast } from '@/containers/shared/forecast/useForecast'
 import { useTranslation } from '@/hooks/useTranslation'
 import { spokenFigure } from '@/languages/figures'
 import { HERO_MAX_SCALE } from '@/theme'
 import { type FigureName, figureOf } from '../figures'
-import { useForecast } from '../hooks/useForecast'
 
 export type ExplainProps = { onExplain: (name: FigureName) => void }
 

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native'
 import { AppText } from '@/components/basics/AppText'
 import { InfoDialog } from '@/components/overlays/InfoDialog'
+import { useForecast } from '@/containers/shared/forecast/useForecast'
 import { useTranslation } from '@/hooks/useTranslation'
 import { colors, radii, space } from '@/theme'
 import { type FigureName, figureOf } from '../figures'
-import { useForecast } from '../hooks/useForecast'
 import { workingOf } from '../workingSteps'
 
 /** Shows how a graduation figure was worked out. */

@@ -6,13 +6,14 @@ import { Icon } from '@/components/basics/Icon'
 import { IconButton } from '@/components/basics/IconButton'
 import { Tappable } from '@/components/basics/Tappable'
 import { surfaces } from '@/components/layout/surfaces'
-import type { PlannedExam } from '@/domain/plan'
+import { expectationText, ExpectedGrade } from '@/containers/shared/forecast/ExpectedGrade'
+import { useForecast } from '@/containers/shared/forecast/useForecast'
+import { withErrorToast } from '@/containers/shared/record/withErrorToast'
+import type { PlannedExam } from '@/domain/graduation/plan'
 import { useTranslation } from '@/hooks/useTranslation'
 import { amountText } from '@/languages/graduationText'
+import { record } from '@/store/record'
 import { space, useTextWidth } from '@/theme'
-import { expectationText, ExpectedGrade } from '../../PlannedExam/ExpectedGrade'
-import { deletePlanned, editPlanned } from '../../PlannedExam/plannedActions'
-import { useForecast } from '../hooks/useForecast'
 import { leadSentence } from '../leadSentence'
 
 export type RowActions = { onEdit: (id: string) => void; onPassed: (id: string) => void }
@@ -55,7 +56,7 @@ export const PlannedRow = memo(function PlannedRow({
           color="textSecondary"
           size={20}
           preventDoubleTap
-          onPress={() => deletePlanned(id)}
+          onPress={() => withErrorToast(record.deletePlanned(id))}
         />
       </View>
       <View style={[surfaces.wrappingRow, styles.actions]}>
@@ -85,7 +86,7 @@ export const PlannedRow = memo(function PlannedRow({
             graded={graded}
             grade={grade}
             lode={lode}
-            onChoose={(chosen) => editPlanned(id, chosen)}
+            onChoose={(chosen) => withErrorToast(record.editPlanned(id, chosen))}
           />
           <Outcome />
         </>

@@ -1,11 +1,11 @@
 import { AppText } from '@/components/basics/AppText'
-import { type CourseRules, ownRules } from '@/domain/plan'
+import { LinkCard } from '@/components/basics/LinkCard'
+import { type CourseRules, ownRules } from '@/domain/graduation/plan'
 import { useTranslation } from '@/hooks/useTranslation'
 import { typedText } from '@/languages/figures'
 import { amountText } from '@/languages/graduationText'
 import { i18n } from '@/languages/i18n'
 import { useRecord } from '@/store/record'
-import { LinkCard } from './LinkCard'
 
 function ruleText(rule: keyof CourseRules, rules: CourseRules) {
   const { t } = i18n

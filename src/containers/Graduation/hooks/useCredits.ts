@@ -1,5 +1,5 @@
+import { sumsOf } from '@/domain/exams/statistics'
 import { creditsOf } from '@/domain/graduation/plannedExams'
-import { sumsOf } from '@/domain/statistics'
 import { useRecord } from '@/store/record'
 
 /** The degree's credits beside the earned and planned ones. Null while the profile does not give them. */

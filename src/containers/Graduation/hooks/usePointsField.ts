@@ -1,11 +1,11 @@
 import { useEffect, useState } from 'react'
+import { withErrorToast } from '@/containers/shared/record/withErrorToast'
+import { GOAL_RANGE, type PlanPoints, POINTS_RANGE } from '@/domain/graduation/plan'
 import { readPoints } from '@/domain/graduation/points'
-import { GOAL_RANGE, type PlanPoints, POINTS_RANGE } from '@/domain/plan'
 import { clearToast } from '@/hooks/useToast'
 import { pointsText } from '@/languages/graduationText'
 import { i18n } from '@/languages/i18n'
 import { record, useRecord } from '@/store/record'
-import { withErrorToast } from '../../shared/withErrorToast'
 
 /** Long enough that "10" is no error on its way to "105". */
 const ERROR_DELAY_MS = 700

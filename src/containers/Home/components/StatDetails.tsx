@@ -1,13 +1,13 @@
 import { StyleSheet, View } from 'react-native'
 import { AppText } from '@/components/basics/AppText'
 import { InfoDialog } from '@/components/overlays/InfoDialog'
-import type { Exam } from '@/domain/exam'
-import { type Stats, statsOf } from '@/domain/statistics'
+import { ExamGroup } from '@/containers/shared/exams/ExamGroup'
+import type { Exam } from '@/domain/exams/exam'
+import { type Stats, statsOf } from '@/domain/exams/statistics'
 import { useTranslation } from '@/hooks/useTranslation'
 import { isCount } from '@/languages/figures'
 import { colors, radii, space } from '@/theme'
 import { workingGroups, workingText } from '../workingText'
-import { ExamGroup } from './ExamGroup'
 
 type Props = { field: keyof Stats; exams: readonly Exam[]; onClose: () => void }
 

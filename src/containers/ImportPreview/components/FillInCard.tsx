@@ -4,14 +4,15 @@ import { AppText } from '@/components/basics/AppText'
 import { Button } from '@/components/basics/Button'
 import { RadioField } from '@/components/form/RadioField'
 import { surfaces } from '@/components/layout/surfaces'
+import { CreditsField } from '@/containers/shared/examFields/CreditsField'
+import { DateField } from '@/containers/shared/examFields/DateField'
+import { ExamTypeField } from '@/containers/shared/examFields/ExamTypeField'
 import { latestDayFrom } from '@/domain/calendarDay'
+import { COURSE_YEARS } from '@/domain/exams/exam'
 import { unfilledColumns } from '@/domain/importing/apply/fillIn'
-import { COURSE_YEARS, EXAM_TYPES, type ExamType } from '@/domain/exam'
 import { useTranslation } from '@/hooks/useTranslation'
 import { dayText } from '@/languages/dates'
 import { missingColumnsText } from '@/languages/importText'
-import { CreditsField } from '../../ExamForm/components/CreditsField'
-import { DateField } from '../../ExamForm/components/DateField'
 import type { AnswerProps } from '../answerProps'
 import { useFillInDraft } from '../hooks/useFillInDraft'
 import { Disclosure } from './Disclosure'
@@ -26,14 +27,13 @@ export function FillInCard({ list: { missing }, answers, onAnswer }: AnswerProps
   const isAccepted = unfilledColumns(missing, answers.fillIn).length === 0
   const yearText = (year: typeof draft.courseYear) =>
     year === 'fromDates' ? t('import.fillIn.fromDates') : String(year)
-  const typeText = (type: ExamType) => t(`examType.${type}`)
 
   const values = (
     [
       ['credits', t('form.credits'), isAccepted && draft.credits],
       ['date', t('form.date'), dayText(draft.date)],
       ['course_year', t('form.courseYear'), yearText(draft.courseYear)],
-      ['type', t('form.examType'), typeText(draft.examType)]
+      ['type', t('form.examType'), t(`examType.${draft.examType}`)]
     ] as const
   ).flatMap(([column, label, value]) =>
     value && missing.includes(column) ? [t('import.fillIn.value', { label, value })] : []
@@ -91,14 +91,7 @@ export function FillInCard({ list: { missing }, answers, onAnswer }: AnswerProps
         />
       )}
       {isChanging && missing.includes('type') && (
-        <RadioField
-          field="examType"
-          label={t('form.examType')}
-          values={EXAM_TYPES}
-          labelOf={typeText}
-          selected={draft.examType}
-          onChoose={form.setter('examType')}
-        />
+        <ExamTypeField selected={draft.examType} onChoose={form.setter('examType')} />
       )}
       <View style={surfaces.wrappingRow}>
         {!isChanging && values.length > 0 && (

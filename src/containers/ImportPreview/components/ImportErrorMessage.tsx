@@ -2,10 +2,10 @@ import { ScrollView } from 'react-native'
 import { Button } from '@/components/basics/Button'
 import { Message } from '@/components/feedback/Message'
 import { surfaces } from '@/components/layout/surfaces'
+import { pickFileFor } from '@/containers/shared/record/fileTransfer'
 import { ImportError } from '@/domain/importing/importError'
 import { useTranslation } from '@/hooks/useTranslation'
 import { importErrorText } from '@/languages/importText'
-import { pickFileFor } from '../../shared/fileTransfer'
 
 type Props = { error: unknown; isPasted?: boolean; onPaste: () => void; onBack: () => void }
 

@@ -1,13 +1,13 @@
 import { useState } from 'react'
+import { examErrorText } from '@/containers/shared/examFields/examErrorText'
 import { dayOf } from '@/domain/calendarDay'
+import { examSchema } from '@/domain/exams/examSchema'
 import type { FillIn } from '@/domain/importing/answers'
 import { proposedFillIn } from '@/domain/importing/apply/fillIn'
 import type { RequiredColumn } from '@/domain/importing/cells/titles'
-import { examSchema } from '@/domain/examSchema'
 import { numberText, readWholeNumber } from '@/domain/text'
 import { inputContext, validate, type Validated } from '@/domain/validation'
 import { useDraftForm } from '@/hooks/useDraftForm'
-import { examErrorText } from '../../ExamForm/examErrorText'
 
 type FillInDraft = {
   credits: string

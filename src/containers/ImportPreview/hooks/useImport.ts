@@ -1,5 +1,6 @@
 import { useMemo, useState } from 'react'
 import { showToast } from '@/components/overlays/Toasts'
+import { withErrorToast } from '@/containers/shared/record/withErrorToast'
 import type { ParsedList } from '@/domain/importing/apply/applyAnswers'
 import { compareRows } from '@/domain/importing/compare/compareRows'
 import {
@@ -12,7 +13,6 @@ import { passedLimit } from '@/domain/limits'
 import { leadingMeanText } from '@/languages/figures'
 import { i18n } from '@/languages/i18n'
 import { newExamId, record, useRecord } from '@/store/record'
-import { withErrorToast } from '../../shared/withErrorToast'
 
 function doneText(outcome: ImportOutcome) {
   const parts = (['added', 'updated', 'newlyPlanned'] as const)

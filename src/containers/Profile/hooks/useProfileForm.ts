@@ -1,4 +1,5 @@
 import { useEffect, useEffectEvent, useRef } from 'react'
+import { withErrorToast } from '@/containers/shared/record/withErrorToast'
 import { changedFields } from '@/domain/changes'
 import {
   EARLIEST_ENROLMENT_YEAR,
@@ -6,20 +7,19 @@ import {
   type ProfileDetails,
   REQUIRED_CREDITS_RANGE,
   STUDENT_ID_MAX_LENGTH
-} from '@/domain/profile'
+} from '@/domain/profile/profile'
 import {
   type ProfileDraft,
   profileDraftOf,
   readProfileDraft,
   settleProfileDraft
-} from '@/domain/profileDraft'
-import { profileSchema } from '@/domain/profileSchema'
+} from '@/domain/profile/profileDraft'
+import { profileSchema } from '@/domain/profile/profileSchema'
 import { type ErrorCode, inputContext, validate } from '@/domain/validation'
 import { useDraftForm } from '@/hooks/useDraftForm'
 import { useTranslation } from '@/hooks/useTranslation'
 import { i18n } from '@/languages/i18n'
 import { record, useRecord } from '@/store/record'
-import { withErrorToast } from '../../shared/withErrorToast'
 
 function errorText(field: keyof ProfileDraft, code: ErrorCode) {
   const { t } = i18n

@@ -1,6 +1,6 @@
 import { aPlannedExam } from '@/__tests__/support/builders'
 import { aPlan } from '@/__tests__/support/plans'
-import { isUntouched, MAX_PLANNED, STANDARD_RULES } from '../../plan'
+import { isUntouched, MAX_PLANNED, STANDARD_RULES } from '../plan'
 import { numberText } from '../../text'
 import { filledUpTo } from '../plannedExams'
 import { readPoints } from '../points'

@@ -1,5 +1,5 @@
 import { anExam, IDONEITA, manyExams } from '@/__tests__/support/builders'
-import { MAX_PLANNED } from '../../plan'
+import { MAX_PLANNED } from '../../graduation/plan'
 import { compareRows } from '../compare/compareRows'
 import { exportExams } from '../csvExport/exportExams'
 import { importChange } from '../compare/importChange'

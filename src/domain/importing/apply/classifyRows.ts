@@ -1,14 +1,14 @@
-import { nameKey } from '../../examMatching'
-import { creditsSchema, nameSchema } from '../../examSchema'
+import { nameKey } from '../../exams/examMatching'
+import { creditsSchema, nameSchema } from '../../exams/examSchema'
 import { readWholeNumber } from '../../text'
 import type { FillIn } from '../answers'
 import { filledCells, isData, isFigure, isResult } from '../cells/cellKinds'
 import { withoutCode } from '../cells/courseCode'
-import type { Layout } from '../guess/guessColumns'
 import { isHeading, isTotal } from '../cells/headings'
+import { readResult } from '../cells/results'
+import type { Layout } from '../guess/guessColumns'
 import { cellAt, type TableRow, type TextLine } from '../read/splitRows'
 import type { Table } from '../read/tableFromText'
-import { readResult } from '../cells/results'
 
 /** `credits` is null where the list gives none that a plan could use. */
 export type NotPassedRow = TextLine & { name: string; credits: number | null }

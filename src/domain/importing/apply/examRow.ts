@@ -1,16 +1,16 @@
-import { type ExamDetails, GRADE_RANGE } from '../../exam'
-import { type Column, COLUMNS, EXAM_FIELDS } from '../../examFields'
+import { type ExamDetails, GRADE_RANGE } from '../../exams/exam'
+import { type Column, COLUMNS, EXAM_FIELDS } from '../../exams/examFields'
 import { readWholeNumber, trimmedOrNull } from '../../text'
 import type { ErrorCode, Validated } from '../../validation'
 import type { Answers, FillIn } from '../answers'
 import { isName, isNumber } from '../cells/cellKinds'
 import { readDate } from '../cells/dates'
+import { type CellResult, isHighGrade, readResult } from '../cells/results'
+import { courseYearNamed, flagNamed, typeNamed } from '../cells/spellings'
 import { unguardText } from '../csvExport/formulaGuard'
 import type { Layout } from '../guess/guessColumns'
 import { cellAt, type TableRow, type TextLine } from '../read/splitRows'
 import type { Table } from '../read/tableFromText'
-import { type CellResult, isHighGrade, readResult } from '../cells/results'
-import { courseYearNamed, flagNamed, typeNamed } from '../cells/spellings'
 
 export type RowError = { column: Column; code: ErrorCode } | { column: null; code: 'extraCells' }
 

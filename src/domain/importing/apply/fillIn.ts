@@ -1,5 +1,5 @@
 import { type CalendarDay, dayOf, EARLIEST_DAY, isCalendarDay } from '../../calendarDay'
-import { COURSE_YEARS } from '../../exam'
+import { COURSE_YEARS } from '../../exams/exam'
 import type { FillIn } from '../answers'
 import type { RequiredColumn } from '../cells/titles'
 

@@ -1,6 +1,6 @@
 import { isCalendarDay } from '../../calendarDay'
-import { COURSE_YEARS, EXAM_TYPES, type ExamDetails, RESULT_KINDS } from '../../exam'
-import { blankDraft, type ExamDraft, settleDraft } from '../../examDraft'
+import { COURSE_YEARS, EXAM_TYPES, type ExamDetails, RESULT_KINDS } from '../../exams/exam'
+import { blankDraft, type ExamDraft, settleDraft } from '../../exams/examDraft'
 import type { ParsedList } from './applyAnswers'
 import type { Candidate } from './examRow'
 

@@ -1,4 +1,4 @@
-import { GRADE_RANGE, type ResultKind } from '../../exam'
+import { GRADE_RANGE, type ResultKind } from '../../exams/exam'
 import { fold, readWholeNumber } from '../../text'
 import { readDate } from './dates'
 import { lodeSuffixNamed, resultNamed } from './spellings'

@@ -1,6 +1,6 @@
 // Every word that an import understands in a cell, without capitals or accents. An export writes each group's key.
-import type { ExamType } from '../../exam'
-import { LODE_SUFFIXES } from '../../lode'
+import type { ExamType } from '../../exams/exam'
+import { LODE_SUFFIXES } from '../../exams/lode'
 import { fold } from '../../text'
 
 const LONGEST_WORD = 60

@@ -1,4 +1,4 @@
-import { type Column, COLUMNS } from '../../examFields'
+import { type Column, COLUMNS } from '../../exams/examFields'
 import { isResult } from './cellKinds'
 import { wordsFor } from './spellings'
 

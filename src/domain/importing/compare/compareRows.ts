@@ -1,9 +1,9 @@
-import type { Exam, ExamDetails } from '../../exam'
-import { cellText, type Column, fingerprint } from '../../examFields'
-import { nameKey } from '../../examMatching'
+import type { Exam, ExamDetails } from '../../exams/exam'
+import { cellText, type Column, fingerprint } from '../../exams/examFields'
+import { nameKey } from '../../exams/examMatching'
 import { memoize } from '../../memoize'
-import { withoutCode } from '../cells/courseCode'
 import type { ValidRow } from '../apply/examRow'
+import { withoutCode } from '../cells/courseCode'
 
 export type ComparedRow = ValidRow &
   (

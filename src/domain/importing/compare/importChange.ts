@@ -1,8 +1,8 @@
-import type { Exam, ExamDetails } from '../../exam'
-import { type Column, EXAM_FIELDS } from '../../examFields'
-import { type ExamLists, MAX_PLANNED } from '../../plan'
-import { type ComparedRow, examKey } from './compareRows'
+import type { Exam, ExamDetails } from '../../exams/exam'
+import { type Column, EXAM_FIELDS } from '../../exams/examFields'
+import { type ExamLists, MAX_PLANNED } from '../../graduation/plan'
 import type { NotPassedRow } from '../apply/classifyRows'
+import { type ComparedRow, examKey } from './compareRows'
 
 export type ImportMode = 'append' | 'replace'
 

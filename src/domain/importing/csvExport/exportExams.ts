@@ -1,8 +1,8 @@
-import { type Exam, isSwitchedOff } from '../../exam'
-import { cellText, COLUMNS } from '../../examFields'
-import { oldestFirst } from '../../examOrder'
-import { guardText } from './formulaGuard'
+import { type Exam, isSwitchedOff } from '../../exams/exam'
+import { cellText, COLUMNS } from '../../exams/examFields'
+import { oldestFirst } from '../../exams/examOrder'
 import { ZERO_WIDTH } from '../read/splitRows'
+import { guardText } from './formulaGuard'
 
 /** Excel reads accents correctly only after this mark. */
 const BYTE_ORDER_MARK = '\uFEFF'

@@ -1,5 +1,5 @@
 // Finds a field's column by what its cells hold. Each finder gives the columns that fit best: several make a question.
-import { CREDITS_RANGE, GRADE_RANGE } from '../../exam'
+import { CREDITS_RANGE, GRADE_RANGE } from '../../exams/exam'
 import { readWholeNumber } from '../../text'
 import { filledCells, isName, isNumber, isResult, mostly } from '../cells/cellKinds'
 import { isCode } from '../cells/courseCode'

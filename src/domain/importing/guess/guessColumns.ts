@@ -1,6 +1,17 @@
-import { type Column, COLUMNS } from '../../examFields'
+import { type Column, COLUMNS } from '../../exams/examFields'
 import type { Answers, Question } from '../answers'
 import { filledCells, isData, isFigure } from '../cells/cellKinds'
+import { isTotal } from '../cells/headings'
+import {
+  claimOf,
+  hasAllRequired,
+  isOtherTitle,
+  isUsualTitle,
+  REQUIRED_COLUMNS,
+  STRENGTH
+} from '../cells/titles'
+import { filledWidth, MOST_COLUMNS } from '../read/copiedTables'
+import type { Table } from '../read/tableFromText'
 import {
   type ColumnContent,
   findCourseYear,
@@ -12,17 +23,6 @@ import {
   findType,
   holdsCalendarYears
 } from './columnContent'
-import { filledWidth, MOST_COLUMNS } from '../read/copiedTables'
-import { isTotal } from '../cells/headings'
-import type { Table } from '../read/tableFromText'
-import {
-  claimOf,
-  hasAllRequired,
-  isOtherTitle,
-  isUsualTitle,
-  REQUIRED_COLUMNS,
-  STRENGTH
-} from '../cells/titles'
 
 export type Layout = {
   placeOf: Partial<Record<Column, number>>

@@ -1,9 +1,9 @@
 // Copying a web page's table, or keeping several tables in one note, moves cells from under their titles.
 import { filledCells, isData, isName, isResult, mostly } from '../cells/cellKinds'
-import { headerColumns } from './header'
 import { isHeading, isTotal } from '../cells/headings'
-import type { TableRow } from './splitRows'
 import { claimedColumns, claimOf, fullRowTest } from '../cells/titles'
+import { headerColumns } from './header'
+import type { TableRow } from './splitRows'
 
 /** `titles` is empty for a list without a header. */
 export type Grid = { titles: string[]; rows: TableRow[] }

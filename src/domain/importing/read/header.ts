@@ -1,8 +1,8 @@
 import { filledCells, isData, isFigure, isResult, looksLikeExam } from '../cells/cellKinds'
 import { isTotal } from '../cells/headings'
+import { claimedColumns, claimOf, hasAllRequired, mayHoldTitle } from '../cells/titles'
 import { ImportError } from '../importError'
 import { countLineEnds, type Separator, SEPARATORS, splitLine } from './splitRows'
-import { claimedColumns, claimOf, hasAllRequired, mayHoldTitle } from '../cells/titles'
 
 /** Where a table starts, and what parts its cells. Lines above it are not parsed, so they may hold anything. */
 export type TableStart = { offset: number; line: number; separator: Separator; hasHeader: boolean }

@@ -1,7 +1,7 @@
 import type { Answers, Question } from '../answers'
 import { isFigure, isName, looksLikeExam } from '../cells/cellKinds'
-import { type QuotedSpan, type Separator, splitLine } from './splitRows'
 import { claimedColumns, fullRowTest } from '../cells/titles'
+import { type QuotedSpan, type Separator, splitLine } from './splitRows'
 
 /** Watches for a quoted cell that swallows a line which would be an exam by itself, as two ditto marks do. */
 export function watchQuotes(separator: Separator, titles: string[], answer: Answers['quotes']) {

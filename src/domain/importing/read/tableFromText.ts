@@ -1,5 +1,7 @@
 import { MAX_EXAMS, MAX_FILE_BYTES } from '../../limits'
 import type { Answers, Question } from '../answers'
+import { claimedColumns, claimOf, hasAllRequired, STRENGTH } from '../cells/titles'
+import { ImportError } from '../importError'
 import {
   type Grid,
   joinBrokenRows,
@@ -9,11 +11,9 @@ import {
   titleSymbolColumn
 } from './copiedTables'
 import { findTableStart } from './header'
-import { ImportError } from '../importError'
 import { isRuleRow, withoutMarkup } from './markdown'
 import { splitRows, type Separator, splitLine, type TableRow, type TextLine } from './splitRows'
 import { watchQuotes } from './swallowedRows'
-import { claimedColumns, claimOf, hasAllRequired, STRENGTH } from '../cells/titles'
 
 export type Table = Grid & {
   separator: Separator

@@ -1,0 +1,2 @@
+export { DeleteAllPrompt } from './DeleteAllPrompt'
+export { DeleteExamPrompt } from './DeleteExamPrompt'

@@ -1,0 +1,84 @@
+import { useState } from 'react'
+import { ScrollView } from 'react-native'
+import { AppText } from '@/components/basics/AppText'
+import { Button } from '@/components/basics/Button'
+import { Message } from '@/components/feedback/Message'
+import { ActionBar } from '@/components/layout/ActionBar'
+import { surfaces } from '@/components/layout/surfaces'
+import { BackupButtons } from '@/containers/Backup'
+import { pickFileFor } from '@/containers/shared/record/fileTransfer'
+import { withErrorToast } from '@/containers/shared/record/withErrorToast'
+import { useTranslation } from '@/hooks/useTranslation'
+import { timestampText } from '@/languages/dates'
+import { type Backup, type BackupReading, isEmptyRecord } from '@/services/storage/backupFile'
+import { record, useRecord } from '@/store/record'
+import { RecordContents } from './RecordContents'
+import { RestoreLosses } from './RestoreLosses'
+
+export function RestorePreview({ reading, onRestored }: { reading: BackupReading; onRestored: () => void }) {
+  const { t } = useTranslation()
+  if (!reading.error) return <Comparison backup={reading.backup} onRestored={onRestored} />
+  return (
+    <ScrollView contentContainerStyle={surfaces.content}>
+      <Message
+        testID="import-refused"
+        picture="document-text-outline"
+        title={t('restore.refused')}
+        text={t(`restore.error.${reading.error}`)}
+      >
+        <Button
+          testID="import-pick-again"
+          label={t('restore.pickAgain')}
+          onPress={() => pickFileFor('restore')}
+        />
+      </Message>
+    </ScrollView>
+  )
+}
+
+function Comparison({ backup, onRestored }: { backup: Backup; onRestored: () => void }) {
+  const { t } = useTranslation()
+  const live = useRecord()
+  // From the tap on, the page keeps describing the record that is being replaced.
+  const [frozen, setFrozen] = useState<typeof live>()
+  const current = frozen ?? live
+  const replacesSomething = !isEmptyRecord(current)
+
+  async function restore() {
+    setFrozen(current)
+    if (await withErrorToast(record.restoreBackup(backup), t('restore.done'))) onRestored()
+    else setFrozen(undefined)
+  }
+
+  return (
+    <>
+      <ScrollView tabIndex={0} contentContainerStyle={surfaces.content}>
+        <RecordContents
+          testID="backup-contents"
+          title={t('restore.holds', { date: timestampText(backup.createdAt) })}
+          contents={backup}
+        />
+        {replacesSomething ? (
+          <>
+            <RecordContents testID="backup-replaces" title={t('restore.replaces')} contents={current} />
+            <RestoreLosses record={current} backup={backup} />
+            <AppText color="textSecondary">{t('restore.warning')}</AppText>
+            {current.exams.length > 0 && <BackupButtons first />}
+          </>
+        ) : (
+          <AppText color="textSecondary">{t('restore.replacesNothing')}</AppText>
+        )}
+      </ScrollView>
+      <ActionBar>
+        <Button
+          testID="backup-restore"
+          look={replacesSomething ? 'danger' : 'filled'}
+          label={t(replacesSomething ? 'restore.replace' : 'restore.action')}
+          preventDoubleTap
+          onPress={restore}
+          style={surfaces.growing}
+        />
+      </ActionBar>
+    </>
+  )
+}

@@ -1,0 +1,49 @@
+import { StyleSheet } from 'react-native'
+import { InputField } from '@/components/form/InputField'
+import { RadioField } from '@/components/form/RadioField'
+import { Toggle } from '@/components/form/Toggle'
+import { COURSE_YEARS } from '@/domain/exams/exam'
+import { useTranslation } from '@/hooks/useTranslation'
+import { DateField } from './DateField'
+import { ExamTypeField } from './ExamTypeField'
+import type { ExamDraftForm } from './useExamDraft'
+
+/** The fields that have a starting value, and which most exams leave alone. */
+export function DetailFields({ form }: { form: ExamDraftForm }) {
+  const { t } = useTranslation()
+  const { draft } = form
+  return (
+    <>
+      <DateField
+        {...form.feedback('date')}
+        label={t('form.date')}
+        day={draft.date}
+        latestDay={form.latestDay}
+        onChange={form.setter('date')}
+      />
+      <RadioField
+        field="courseYear"
+        label={t('form.courseYear')}
+        values={COURSE_YEARS}
+        labelOf={String}
+        selected={draft.courseYear}
+        onChoose={form.setter('courseYear')}
+      />
+      <ExamTypeField selected={draft.examType} onChoose={form.setter('examType')} />
+      {draft.resultKind === 'grade' && (
+        <Toggle
+          testID="field-inAverage"
+          label={t('form.inAverage')}
+          hint={t('form.inAverageHint')}
+          on={draft.inAverage}
+          onChange={form.setter('inAverage')}
+        />
+      )}
+      <InputField {...form.typed('notes')} label={t('form.notes')} multiline style={styles.notes} />
+    </>
+  )
+}
+
+const styles = StyleSheet.create({
+  notes: { height: 96, textAlignVertical: 'top' }
+})

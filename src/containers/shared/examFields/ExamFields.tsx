@@ -1,0 +1,72 @@
+import { type ReactNode, useDeferredValue } from 'react'
+import { InputField } from '@/components/form/InputField'
+import { RadioField } from '@/components/form/RadioField'
+import { RESULT_KINDS, type ResultKind } from '@/domain/exams/exam'
+import { useStableCallback } from '@/hooks/useStableCallback'
+import { useTranslation } from '@/hooks/useTranslation'
+import { i18n } from '@/languages/i18n'
+import { CreditsField } from './CreditsField'
+import { DetailFields } from './DetailFields'
+import { GradeField } from './GradeField'
+import type { ExamDraftForm } from './useExamDraft'
+
+type Props = {
+  form: ExamDraftForm
+  autoFocus?: boolean
+  /** Enter on the grade, in a browser. */
+  onSubmit: () => unknown
+  afterName?: ReactNode
+  afterResult?: ReactNode
+}
+
+const kindText = (kind: ResultKind) => i18n.t(`resultKind.${kind}`)
+
+/** An exam's fields, for a `FormBody`. Each is memoised, so that a key redraws only its own. */
+export function ExamFields({ form, autoFocus, onSubmit, afterName, afterResult }: Props) {
+  const { t } = useTranslation()
+  const { draft } = form
+  const graded = draft.resultKind === 'grade'
+  // The fields that the student starts with do not wait for the rest, which follow in the next draw.
+  const drawsDetails = useDeferredValue(true, false)
+  const submit = useStableCallback(onSubmit)
+  const chooseCredits = useStableCallback((credits: number) => {
+    form.change({ credits: String(credits) })
+    if (graded && draft.grade === '') form.focus.moveTo('grade')
+  })
+
+  return (
+    <>
+      <InputField
+        {...form.typed('name')}
+        label={t('form.name')}
+        placeholder={t('form.namePlaceholder')}
+        autoFocus={autoFocus}
+        autoCapitalize="sentences"
+        next="credits"
+      />
+      {afterName}
+      <CreditsField {...form.typed('credits')} next={graded ? 'grade' : 'date'} onChoose={chooseCredits} />
+      <RadioField
+        field="resultKind"
+        idPrefix="kind"
+        label={t('form.resultKind')}
+        hint={draft.resultKind === 'riconosciuto' ? t('form.recognisedHint') : undefined}
+        values={RESULT_KINDS}
+        labelOf={kindText}
+        selected={draft.resultKind}
+        onChoose={form.setter('resultKind')}
+      />
+      {graded && (
+        <GradeField
+          {...form.typed('grade')}
+          label={t('form.grade')}
+          lode={draft.lode}
+          onChangeLode={form.setter('lode')}
+          onSubmit={submit}
+        />
+      )}
+      {afterResult}
+      {drawsDetails && <DetailFields form={form} />}
+    </>
+  )
+}

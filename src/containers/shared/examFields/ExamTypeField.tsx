@@ -1,0 +1,17 @@
+import { RadioField } from '@/components/form/RadioField'
+import { EXAM_TYPES, type ExamType } from '@/domain/exams/exam'
+import { useTranslation } from '@/hooks/useTranslation'
+
+export function ExamTypeField(choice: { selected: ExamType; onChoose: (type: ExamType) => void }) {
+  const { t } = useTranslation()
+  const labelOf = (type: ExamType) => t(`examType.${type}`)
+  return (
+    <RadioField
+      {...choice}
+      field="examType"
+      label={t('form.examType')}
+      values={EXAM_TYPES}
+      labelOf={labelOf}
+    />
+  )
+}

@@ -1,0 +1,8 @@
+import { Button } from '@/components/basics/Button'
+import type { TappableProps } from '@/components/basics/Tappable'
+import { useTranslation } from '@/hooks/useTranslation'
+
+export function SaveAndAddButton(button: Pick<TappableProps, 'testID' | 'onPress' | 'style'>) {
+  const { t } = useTranslation()
+  return <Button {...button} look="tinted" label={t('form.saveAndAdd')} preventDoubleTap />
+}

@@ -1,0 +1,26 @@
+import { CREDITS_RANGE, GRADE_RANGE, NAME_MAX_LENGTH, NOTES_MAX_LENGTH } from '@/domain/exams/exam'
+import type { ExamDraft } from '@/domain/exams/examDraft'
+import type { ErrorCode } from '@/domain/validation'
+import { i18n } from '@/languages/i18n'
+
+export function examErrorText(field: keyof ExamDraft, code: ErrorCode): string {
+  const { t } = i18n
+  switch (field) {
+    case 'name':
+      return code === 'tooLong' ? t('form.errors.tooLong', { max: NAME_MAX_LENGTH }) : t('form.errors.name')
+    case 'credits':
+      return t(code === 'outOfRange' ? 'form.errors.creditsRange' : 'form.errors.credits', CREDITS_RANGE)
+    case 'grade':
+      return t('form.errors.grade', GRADE_RANGE)
+    case 'date':
+      return t(code === 'future' ? 'form.errors.dateInFuture' : 'form.errors.date')
+    case 'notes':
+      return t('form.errors.tooLong', { max: NOTES_MAX_LENGTH })
+    case 'resultKind':
+    case 'lode':
+    case 'inAverage':
+    case 'courseYear':
+    case 'examType':
+      return t('form.errors.choice')
+  }
+}

@@ -1,0 +1,49 @@
+import { useState } from 'react'
+import { showToast } from '@/components/overlays/Toasts'
+import type { DraftForm } from '@/hooks/useDraftForm'
+import { useTranslation } from '@/hooks/useTranslation'
+import { newExamId } from '@/store/record'
+
+type Options<Draft, Value> = {
+  /** The exam that is being edited, if any. */
+  originalId?: string
+  /** Resolves to whether it was saved. */
+  write: (id: string, value: Value) => Promise<boolean>
+  /** The draft with which the next exam starts. */
+  startNext: (saved: Value) => Draft
+}
+
+/** Saving, for a form that can add one exam after another. */
+export function useSaveAndAdd<Draft extends object, Value>(
+  form: DraftForm<Draft, Value>,
+  { originalId, write, startNext }: Options<Draft, Value>
+) {
+  const { t } = useTranslation()
+  const [id, setId] = useState(() => originalId ?? newExamId())
+  const [previousId, setPreviousId] = useState<string>()
+  // An untouched form after a save is no mistake, and its errors would look as if that save had failed.
+  const justSavedId = form.dirty ? undefined : previousId
+
+  const save = (afterwards: (value: Value) => void) =>
+    form.submit(async (value) => {
+      if (await write(id, value)) afterwards(value)
+    })
+
+  function restart(saved: Value) {
+    form.focus.moveTo('name')
+    setPreviousId(id)
+    setId(newExamId())
+    form.restart(startNext(saved))
+  }
+
+  function reassure() {
+    showToast('success', t('form.alreadySaved'))
+    form.focus.moveTo('name')
+  }
+
+  return {
+    id,
+    finish: (onSaved: (id: string) => void) => (justSavedId ? onSaved(justSavedId) : save(() => onSaved(id))),
+    saveAndRestart: () => (justSavedId ? reassure() : save(restart))
+  }
+}

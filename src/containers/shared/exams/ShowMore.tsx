@@ -1,0 +1,28 @@
+import { type ReactNode, useState } from 'react'
+import { Button } from '@/components/basics/Button'
+import { useTranslation } from '@/hooks/useTranslation'
+
+/** More than a real record holds, and few enough to draw at once. */
+const FIRST_PAGE = 50
+
+type Props<Exam> = { exams: readonly Exam[]; children: (exam: Exam) => ReactNode }
+
+/** The first of any number of exams, and a button that doubles them. */
+export function ShowMore<Exam>({ exams, children }: Props<Exam>) {
+  const { t } = useTranslation()
+  const [count, setCount] = useState(FIRST_PAGE)
+  return (
+    <>
+      {exams.slice(0, count).map(children)}
+      {exams.length > count && (
+        <Button
+          testID="show-more"
+          look="tinted"
+          label={t('common.showMore')}
+          preventDoubleTap
+          onPress={() => setCount(2 * count)}
+        />
+      )}
+    </>
+  )
+}

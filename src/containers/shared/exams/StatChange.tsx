@@ -1,0 +1,82 @@
+import { StyleSheet, View } from 'react-native'
+import { AppText } from '@/components/basics/AppText'
+import { surfaces } from '@/components/layout/surfaces'
+import type { Stats } from '@/domain/exams/statistics'
+import { useTranslation } from '@/hooks/useTranslation'
+import { spokenFigure, statText } from '@/languages/figures'
+import { colors, radii, space, useTextWidth } from '@/theme'
+
+export type FigureChange = { label: string; before: string; after: string }
+
+type PanelProps = { testID: string; changes: FigureChange[]; remark?: string }
+
+type Props = Omit<PanelProps, 'changes'> & {
+  fields: (keyof Stats)[]
+  before: Stats
+  after: Stats
+  /** Other figures, shown after the statistics. */
+  more?: FigureChange[]
+}
+
+/** Statistics before and after a change that has not been made yet. */
+export function StatChange({ fields, before, after, more = [], ...panel }: Props) {
+  const { t } = useTranslation()
+  const changes = fields.map((field) => ({
+    label: t(`stats.${field}`),
+    before: statText(before, field),
+    after: statText(after, field)
+  }))
+  return <ChangePanel {...panel} changes={[...changes, ...more]} />
+}
+
+export function ChangePanel({ testID, changes, remark }: PanelProps) {
+  const { t } = useTranslation()
+  const inColumns = changes.length > 2
+  const column = { flexBasis: useTextWidth(100), minWidth: '45%' } as const
+  return (
+    <View testID={testID} style={[surfaces.wrappingRow, styles.panel]}>
+      {changes.map(({ label, before, after }) => (
+        <View
+          key={label}
+          accessible
+          role="group"
+          aria-label={t('common.beforeAfter', {
+            label,
+            before: spokenFigure(before),
+            after: spokenFigure(after)
+          })}
+          style={[styles.part, inColumns && column]}
+        >
+          <AppText font="meta" color="textSecondary">
+            {label}
+          </AppText>
+          <AppText>
+            {`${before} → `}
+            <AppText font="section" color="primary">
+              {after}
+            </AppText>
+          </AppText>
+        </View>
+      ))}
+      {remark && (
+        <AppText font="meta" color="textSecondary" style={styles.part}>
+          {remark}
+        </AppText>
+      )}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  panel: {
+    minHeight: 52,
+    alignItems: 'flex-start',
+    alignContent: 'center',
+    rowGap: space.tight,
+    paddingHorizontal: space.medium,
+    paddingVertical: space.small,
+    borderRadius: radii.button,
+    backgroundColor: colors.tint
+  },
+  part: { flexGrow: 1, maxWidth: '100%' }
+})

@@ -1,0 +1,48 @@
+import { memo } from 'react'
+import { RadioGroup } from '@/components/form/RadioGroup'
+import { GRADE_RANGE, gradeText } from '@/domain/exams/exam'
+import { type Expectation, OPEN } from '@/domain/graduation/plannedExams'
+import { useTranslation } from '@/hooks/useTranslation'
+import { i18n } from '@/languages/i18n'
+import { sizes, useTextWidth } from '@/theme'
+
+const { min, max } = GRADE_RANGE
+
+const CHOICES: Expectation[] = [
+  ...Array.from({ length: max - min + 1 }, (_, index) => ({ ...OPEN, grade: min + index })),
+  { ...OPEN, grade: max, lode: true },
+  OPEN,
+  { ...OPEN, graded: false }
+]
+
+function keyOf({ graded, grade, lode }: Expectation) {
+  if (!graded) return 'ungraded'
+  return grade === null ? 'open' : gradeText(grade, lode)
+}
+
+export function expectationText(expectation: Expectation) {
+  const key = keyOf(expectation)
+  return key === 'open' || key === 'ungraded' ? i18n.t(`planned.${key}`) : key
+}
+
+type Props = Expectation & { onChoose: (expectation: Expectation) => void }
+
+/** Every grade is one tap away, so that trying several is quick. */
+export const ExpectedGrade = memo(function ExpectedGrade({ onChoose, ...expectation }: Props) {
+  const { t } = useTranslation()
+  const minWidth = Math.max(sizes.touch, useTextWidth(36))
+  return (
+    <RadioGroup
+      testID="field-expected"
+      label={t('planned.expected')}
+      choices={CHOICES.map((value) => ({
+        value,
+        label: expectationText(value),
+        testID: `expected-${keyOf(value)}`
+      }))}
+      selected={CHOICES.find((choice) => keyOf(choice) === keyOf(expectation)) ?? null}
+      onChoose={onChoose}
+      choiceStyle={{ minWidth }}
+    />
+  )
+})

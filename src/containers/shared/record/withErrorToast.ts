@@ -1,0 +1,27 @@
+import { showToast } from '@/components/overlays/Toasts'
+import { MAX_PLANNED } from '@/domain/graduation/plan'
+import { MAX_EXAMS, MAX_STORED_BYTES } from '@/domain/limits'
+import { largeNumberText } from '@/languages/figures'
+import { i18n } from '@/languages/i18n'
+import { RecordError } from '@/services/storage/recordError'
+
+/** Waits for a change to the record. Shows `doneText` if it succeeds. If it fails, shows why and resolves to null. */
+export async function withErrorToast<Result>(
+  change: Promise<Result>,
+  doneText?: string
+): Promise<{ result: Result } | null> {
+  try {
+    const result = await change
+    if (doneText) showToast('success', doneText)
+    return { result }
+  } catch (error) {
+    const code = error instanceof RecordError ? error.code : 'writeFailed'
+    const limits = {
+      exams: largeNumberText(MAX_EXAMS),
+      planned: MAX_PLANNED,
+      bytes: largeNumberText(MAX_STORED_BYTES)
+    }
+    showToast('error', i18n.t(`recordError.${code}`, limits))
+    return null
+  }
+}

@@ -1,0 +1,52 @@
+import type { CalendarDay } from '../calendarDay'
+
+export const RESULT_KINDS = ['grade', 'idoneita', 'riconosciuto'] as const
+export const EXAM_TYPES = ['mandatory', 'elective', 'other'] as const
+export const COURSE_YEARS = [1, 2, 3, 4, 5, 6] as const
+
+export const GRADE_RANGE = { min: 18, max: 30 }
+export const CREDITS_RANGE = { min: 1, max: 30 }
+export const NAME_MAX_LENGTH = 120
+export const NOTES_MAX_LENGTH = 500
+
+export type ResultKind = (typeof RESULT_KINDS)[number]
+export type ExamType = (typeof EXAM_TYPES)[number]
+
+/** What a student enters about an exam. */
+export type ExamDetails = {
+  name: string
+  date: CalendarDay
+  credits: number
+  resultKind: ResultKind
+  grade: number | null
+  lode: boolean
+  courseYear: number
+  examType: ExamType
+  notes: string | null
+  /** False on a graded exam that the student keeps out of the means. Absent otherwise. */
+  inAverage?: boolean
+}
+
+export type Exam = ExamDetails & { id: string; createdAt: string; updatedAt: string }
+
+/** The parts of a result, which are only valid together. */
+export const RESULT_FIELDS = ['resultKind', 'grade', 'lode', 'inAverage'] as const
+
+/** The part of an exam that the statistics depend on. */
+export const SCORE_FIELDS = ['credits', ...RESULT_FIELDS] as const
+
+export type ExamScore = Pick<ExamDetails, (typeof SCORE_FIELDS)[number]>
+
+export const gradeText = (grade: number, lode: boolean) => `${grade}${lode ? 'L' : ''}`
+
+/** Why an exam stays out of the means, or null if it enters them. Every figure and explanation follows this. */
+export function exclusionOf({ grade, inAverage }: Pick<ExamScore, 'grade' | 'inAverage'>) {
+  if (grade === null) return 'ungraded'
+  return inAverage === false ? 'switchedOff' : null
+}
+
+export const isInAverage = <Score extends Pick<ExamScore, 'grade' | 'inAverage'>>(
+  exam: Score
+): exam is Score & { grade: number } => exclusionOf(exam) === null
+
+export const isSwitchedOff = (exam: ExamScore) => exclusionOf(exam) === 'switchedOff'

@@ -1,0 +1,91 @@
+import type { CalendarDay } from '../calendarDay'
+import { numberText, readWholeNumber, trimmedOrNull } from '../text'
+import { validate } from '../validation'
+import { type ExamDetails, type ExamScore, GRADE_RANGE, isSwitchedOff, SCORE_FIELDS } from './exam'
+import { examSchema } from './examSchema'
+import { spellsLodeOf } from './lode'
+
+/** An exam as the form holds it, with typed fields as their text. */
+export type ExamDraft = Required<Omit<ExamDetails, 'credits' | 'grade' | 'notes'>> & {
+  credits: string
+  grade: string
+  notes: string
+}
+
+/** Credits and grade start empty, because a wrong default would silently skew the mean. */
+export const blankDraft = (date: CalendarDay, courseYear = 1): ExamDraft => ({
+  name: '',
+  credits: '',
+  resultKind: 'grade',
+  grade: '',
+  lode: false,
+  inAverage: true,
+  date,
+  courseYear,
+  examType: 'mandatory',
+  notes: ''
+})
+
+export const draftOf = (exam: ExamDetails): ExamDraft => ({
+  name: exam.name,
+  credits: numberText(exam.credits),
+  resultKind: exam.resultKind,
+  grade: numberText(exam.grade),
+  lode: exam.lode,
+  inAverage: !isSwitchedOff(exam),
+  date: exam.date,
+  courseYear: exam.courseYear,
+  examType: exam.examType,
+  notes: exam.notes ?? ''
+})
+
+const spellsLode = (grade: string) => spellsLodeOf(GRADE_RANGE.max, grade)
+
+/** A typed grade, which may be `30L`. */
+const readGrade = (grade: string) => (spellsLode(grade) ? GRADE_RANGE.max : readWholeNumber(grade))
+
+/** The switch keeps its place while another kind of result is chosen, but only a grade can be switched off. */
+export const isDraftSwitchedOff = (draft: ExamDraft) => draft.resultKind === 'grade' && !draft.inAverage
+
+export const readDraft = (draft: ExamDraft) => ({
+  ...draft,
+  name: draft.name.trim(),
+  credits: readWholeNumber(draft.credits),
+  grade: readGrade(draft.grade),
+  notes: trimmedOrNull(draft.notes),
+  // Stored only when it is off.
+  inAverage: isDraftSwitchedOff(draft) ? false : undefined
+})
+
+export const allowsLode = (draft: Pick<ExamDraft, 'grade'>) => readGrade(draft.grade) === GRADE_RANGE.max
+
+/** Keeps a typed `30L` and the lode switch in step, and clears lode on leaving 30. */
+function settleLode(draft: ExamDraft, before: ExamDraft): ExamDraft {
+  if (!allowsLode(draft)) return { ...draft, lode: false }
+  if (draft.grade === before.grade)
+    return spellsLode(draft.grade) && !draft.lode ? { ...draft, grade: String(GRADE_RANGE.max) } : draft
+  return { ...draft, lode: spellsLode(draft.grade) || (draft.lode && !spellsLode(before.grade)) }
+}
+
+/** Leaving Grade clears the grade and lode. */
+export const settleDraft = (draft: ExamDraft, before = draft): ExamDraft =>
+  settleLode(draft.resultKind === 'grade' ? draft : { ...draft, grade: '' }, before)
+
+/** From an empty field, up starts at the lowest grade and down at the highest. */
+export function stepGrade(grade: string, direction: 1 | -1): string {
+  const { min, max } = GRADE_RANGE
+  const current = readGrade(grade)
+  if (current === null || Number.isNaN(current)) return String(direction > 0 ? min : max)
+  const stepped = Math.min(max, Math.max(min, current + direction))
+  return stepped === current ? grade : String(stepped)
+}
+
+const scoreSchema = examSchema.pick(SCORE_FIELDS)
+
+/** Null until the draft has the credits and result that the statistics need. */
+export function scoreOf(draft: ExamDraft): ExamScore | null {
+  const exam = readDraft(draft)
+  return (
+    validate(scoreSchema, Object.fromEntries(SCORE_FIELDS.map((field) => [field, exam[field]]))).value ?? null
+  )
+}

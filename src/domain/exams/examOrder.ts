@@ -1,0 +1,17 @@
+import { memoize } from '../memoize'
+import type { Exam } from './exam'
+
+function byDateThenCreation(a: Exam, b: Exam) {
+  if (a.date !== b.date) return a.date < b.date ? -1 : 1
+  if (a.createdAt !== b.createdAt) return a.createdAt < b.createdAt ? -1 : 1
+  return 0
+}
+
+/** By date, then `createdAt`, then place in the stored list, which a stable sort keeps. */
+export const oldestFirst = memoize((exams: readonly Exam[]): readonly Exam[] =>
+  exams.slice().sort(byDateThenCreation)
+)
+
+export const newestFirst = memoize((exams: readonly Exam[]): readonly Exam[] =>
+  oldestFirst(exams).slice().reverse()
+)

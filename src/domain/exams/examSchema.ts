@@ -1,0 +1,58 @@
+import { boolean, object, type ObjectSchema, string } from 'yup'
+import { EARLIEST_DAY, isCalendarDay } from '../calendarDay'
+import { isBlank } from '../text'
+import { choice, inputRule, text, wholeNumber } from '../validation'
+import {
+  COURSE_YEARS,
+  CREDITS_RANGE,
+  type Exam,
+  EXAM_TYPES,
+  type ExamDetails,
+  GRADE_RANGE,
+  NAME_MAX_LENGTH,
+  NOTES_MAX_LENGTH,
+  RESULT_KINDS
+} from './exam'
+
+export const nameSchema = text(NAME_MAX_LENGTH)
+  .required('missing')
+  .test(inputRule<string>('missing', (name) => !isBlank(name)))
+
+export const creditsSchema = wholeNumber(CREDITS_RANGE).required('missing')
+
+export const lodeSchema = boolean()
+  .typeError('invalid')
+  .required('invalid')
+  .when('grade', { is: GRADE_RANGE.max, otherwise: (lode) => lode.oneOf([false], 'needsThirty') })
+
+/** For the form, the import and loading. A rule between fields must use `when`, which `batchValidator` follows. */
+export const examSchema: ObjectSchema<ExamDetails> = object({
+  name: nameSchema,
+  date: string()
+    .typeError('invalid')
+    .required('missing')
+    .test('day', 'invalid', (date) => isCalendarDay(date))
+    .test('earliest', 'outOfRange', (date) => date >= EARLIEST_DAY)
+    .test(inputRule<string>('future', (date, { latestDay }) => date <= latestDay)),
+  credits: creditsSchema,
+  resultKind: choice(RESULT_KINDS).required('missing'),
+  grade: wholeNumber(GRADE_RANGE)
+    .nullable()
+    .defined('invalid')
+    .when('resultKind', {
+      is: 'grade',
+      then: (grade) => grade.required('missing'),
+      otherwise: (grade) => grade.oneOf([null], 'invalid')
+    }),
+  lode: lodeSchema,
+  courseYear: wholeNumber({ min: 1, max: COURSE_YEARS.length }).required('missing'),
+  examType: choice(EXAM_TYPES).required('missing'),
+  notes: text(NOTES_MAX_LENGTH).nullable().defined('invalid'),
+  inAverage: boolean().typeError('invalid').nonNullable('invalid')
+})
+
+export const storedExamSchema: ObjectSchema<Exam> = examSchema.shape({
+  id: string().defined(),
+  createdAt: string().defined(),
+  updatedAt: string().defined()
+})

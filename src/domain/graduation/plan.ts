@@ -1,0 +1,94 @@
+import type { Exam } from '../exams/exam'
+
+export const MAX_PLANNED = 200
+
+export const MEAN_KINDS = ['weighted', 'arithmetic'] as const
+export const DROP_UNITS = ['exams', 'credits'] as const
+export const ROUNDINGS = ['none', 'nearest', 'up'] as const
+
+export const DECIMAL_PLACES = { usual: 2, multiplier: 4 }
+export const GOAL_RANGE = { min: 66, max: 110 }
+export const POINTS_RANGE = { min: 0, max: 15 }
+export const DROP_RANGES = { exams: { min: 0, max: 10 }, credits: { min: 0, max: 60 } }
+export const RULE_RANGES = {
+  lodeValue: { min: 30, max: 33 },
+  multiplier: { min: 1, max: 5 },
+  offset: { min: -20, max: 40 },
+  pointsPerLode: { min: 0, max: 2 },
+  lodePointsCap: { min: 0, max: 10 },
+  lodeThreshold: { min: 110, max: 120 }
+}
+
+export type MeanKind = (typeof MEAN_KINDS)[number]
+
+/** How a course turns its exams into a starting mark. */
+export type CourseRules = {
+  mean: MeanKind
+  lodeValue: number
+  dropUnit: (typeof DROP_UNITS)[number]
+  dropCount: number
+  /** Null stands for 110/30. */
+  multiplier: number | null
+  offset: number
+  pointsPerLode: number
+  lodePointsCap: number | null
+  rounding: (typeof ROUNDINGS)[number]
+  lodeThreshold: number
+}
+
+/** An exam still to take. `grade` is the expected one, if any. */
+export type PlannedExam = {
+  id: string
+  name: string
+  credits: number
+  graded: boolean
+  grade: number | null
+  lode: boolean
+}
+
+/** The recorded exams and the planned ones, which an import changes together. */
+export type ExamLists = { exams: readonly Exam[]; planned: readonly PlannedExam[] }
+
+export type PlanPoints = { thesisPoints: number; bonusPoints: number; goal: number | 'lode' | null }
+
+export type Plan = PlanPoints & { rules: CourseRules; planned: readonly PlannedExam[] }
+
+export const STANDARD_RULES: CourseRules = {
+  mean: 'weighted',
+  lodeValue: 30,
+  dropUnit: 'exams',
+  dropCount: 0,
+  multiplier: null,
+  offset: 0,
+  pointsPerLode: 0,
+  lodePointsCap: null,
+  rounding: 'none',
+  lodeThreshold: 111
+}
+
+export const EMPTY_PLAN: Plan = {
+  rules: STANDARD_RULES,
+  thesisPoints: 0,
+  bonusPoints: 0,
+  goal: null,
+  planned: []
+}
+
+/** The statistics that lead on Home, in previews and in toasts, for each mean that a course may use. */
+const LEADING_STATS = {
+  weighted: { mean: 'weightedMean', base: 'weightedBase' },
+  arithmetic: { mean: 'arithmeticMean', base: 'arithmeticBase' }
+} as const
+
+export const leadingStats = (plan: Plan) => LEADING_STATS[plan.rules.mean]
+
+/** The rules in which a course departs from the standard ones. A unit says nothing while no grade is dropped. */
+export const ownRules = (rules: CourseRules) =>
+  (Object.keys(STANDARD_RULES) as (keyof CourseRules)[]).filter(
+    (rule) => rule !== 'dropUnit' && rules[rule] !== STANDARD_RULES[rule]
+  )
+
+export const hasRulesOrGoal = (plan: Plan) => plan.goal !== null || ownRules(plan.rules).length > 0
+
+export const isUntouched = (plan: Plan) =>
+  !hasRulesOrGoal(plan) && plan.thesisPoints === 0 && plan.bonusPoints === 0 && plan.planned.length === 0

@@ -1,0 +1,53 @@
+import { isBlank, numberText, readWholeNumber } from '../text'
+import type { ProfileDetails } from './profile'
+
+export type TypedProfileField = Exclude<keyof ProfileDetails, 'gender' | 'degreeType'>
+
+/** A profile as the form holds it, with typed fields as their text. */
+export type ProfileDraft = Pick<ProfileDetails, 'gender' | 'degreeType'> &
+  Record<TypedProfileField, string> & {
+    /** The credits that a degree type filled in, and that the next type may replace. Never stored. */
+    filledInCredits: string
+  }
+
+const USUAL_CREDITS: Partial<Record<string, string>> = { bachelor: '180', master: '120' }
+
+const usualCredits = (degreeType: ProfileDetails['degreeType']) => USUAL_CREDITS[degreeType ?? ''] ?? ''
+
+export const profileDraftOf = (profile: ProfileDetails): ProfileDraft => ({
+  firstName: profile.firstName ?? '',
+  surname: profile.surname ?? '',
+  gender: profile.gender,
+  studentId: profile.studentId ?? '',
+  university: profile.university ?? '',
+  faculty: profile.faculty ?? '',
+  enrolmentYear: numberText(profile.enrolmentYear),
+  degreeType: profile.degreeType,
+  requiredCredits: numberText(profile.requiredCredits),
+  // Nothing says who entered a stored number, so the usual one of the stored type counts as filled in.
+  filledInCredits: usualCredits(profile.degreeType)
+})
+
+const readText = (text: string) => (isBlank(text) ? null : text.trim())
+
+export const readProfileDraft = (draft: ProfileDraft): ProfileDetails => ({
+  gender: draft.gender,
+  degreeType: draft.degreeType,
+  firstName: readText(draft.firstName),
+  surname: readText(draft.surname),
+  studentId: readText(draft.studentId),
+  university: readText(draft.university),
+  faculty: readText(draft.faculty),
+  enrolmentYear: readWholeNumber(draft.enrolmentYear),
+  requiredCredits: readWholeNumber(draft.requiredCredits)
+})
+
+/** The required credits follow the degree type, unless the student has typed them. */
+export function settleProfileDraft(draft: ProfileDraft, before: ProfileDraft): ProfileDraft {
+  if (draft.requiredCredits !== before.requiredCredits) return { ...draft, filledInCredits: '' }
+  const isNewType = draft.degreeType !== null && draft.degreeType !== before.degreeType
+  const isTyped = draft.requiredCredits !== '' && draft.requiredCredits !== draft.filledInCredits
+  if (!isNewType || isTyped) return draft
+  const usual = usualCredits(draft.degreeType)
+  return { ...draft, requiredCredits: usual, filledInCredits: usual }
+}
