@@ -85,6 +85,22 @@ module.exports = defineConfig([
     }
   },
   {
+    // The compiler caches a call by its arguments, so a text from the global `t` would keep its old language.
+    files: ['src/**'],
+    ignores: [
+      '**/__tests__/**',
+      'src/App.tsx',
+      'src/containers/shared/record/*',
+      'src/containers/Backup/backUp.ts'
+    ],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { patterns: [{ regex: '/i18n$', message: 'Take `t` from useTranslation, and pass it on.' }] }
+      ]
+    }
+  },
+  {
     files: ['src/domain/**'],
     ignores: ['**/__tests__/**'],
     rules: { 'no-restricted-imports': ['error', { patterns: ['react*', 'expo*', '@react*', '@expo/*'] }] }

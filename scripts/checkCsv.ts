@@ -5,6 +5,7 @@ import { decodeFile, refuseLargeFile } from '@/domain/importing/read/tableFromTe
 import { ImportError } from '@/domain/importing/importError'
 import { creditsSchema } from '@/domain/exams/examSchema'
 import { readWholeNumber } from '@/domain/text'
+import { i18n } from '@/languages/i18n'
 import { importErrorText } from '@/languages/importText'
 import { listReport } from './lib/listReport'
 
@@ -30,7 +31,8 @@ async function check({ path, ...options }: ReturnType<typeof readArguments>) {
     return await listReport(decodeFile(readFileSync(path)), { ...options, now: new Date() })
   } catch (error) {
     return {
-      refused: error instanceof ImportError ? importErrorText(error.details) : (error as Error).message
+      refused:
+        error instanceof ImportError ? importErrorText(i18n.t, error.details) : (error as Error).message
     }
   }
 }

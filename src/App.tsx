@@ -3,7 +3,6 @@ import { useEffect } from 'react'
 import { ScreenErrorBoundary } from '@/components/feedback/ScreenErrorBoundary'
 import { AppFrame } from '@/components/layout/AppFrame'
 import { useHasPainted } from '@/hooks/useHasPainted'
-import { TranslationProvider } from '@/hooks/useTranslation'
 import { i18n, languageFor } from '@/languages/i18n'
 import { AppStack } from '@/navigators/AppStack'
 import { loadLazyScreens } from '@/navigators/lazyScreen'
@@ -40,7 +39,7 @@ export function App() {
       <BackgroundWork />
     </AppFrame>
   )
-  return <TranslationProvider>{loaded && screens}</TranslationProvider>
+  return loaded && screens
 }
 
 /** What the first screen does not wait for. It draws nothing, so its state redraws nothing. */

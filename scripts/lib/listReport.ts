@@ -22,7 +22,7 @@ export async function listReport(text: string, { now, fillsIn, credits }: Option
   const list = asGiven.missing.length > 0 ? await parseList(text, { fillIn }, context) : asGiven
 
   const question = list.questions.find((asked) => asked.kind !== 'missingColumn' && isOpen(asked, {}))
-  if (question) return { refused: questionText(question, list) }
+  if (question) return { refused: questionText(i18n.t, question, list) }
 
   const unfilled = unfilledColumns(list.missing, fillIn)
   if (unfilled.length > 0) {
@@ -32,7 +32,7 @@ export async function listReport(text: string, { now, fillsIn, credits }: Option
       unfilled.includes('credits') && '--credits N gives the credits.'
     ]
     return {
-      refused: [missingColumnsText(unfilled), ...remedies].filter(Boolean).join(' ')
+      refused: [missingColumnsText(i18n.t, unfilled), ...remedies].filter(Boolean).join(' ')
     }
   }
 
@@ -41,7 +41,7 @@ export async function listReport(text: string, { now, fillsIn, credits }: Option
     invalidLines: list.invalid.map((row) => ({
       line: row.line,
       field: row.errors[0]!.column,
-      reason: reasonText(row, list.separator)
+      reason: reasonText(i18n.t, row, list.separator)
     })),
     notPassed: list.notPassed.map(({ name }) => name),
     ignoredColumns: ignoredColumns(list)
@@ -50,6 +50,8 @@ export async function listReport(text: string, { now, fillsIn, credits }: Option
     return { validRows: exams.length, exams, ...others, statistics: printableStats(statsOf(exams)) }
 
   const [first] = list.invalid
-  const firstError = first ? [`${invalidLineText(first, list.separator)}.`, ...allowedTexts(first, [])] : []
+  const firstError = first
+    ? [`${invalidLineText(i18n.t, first, list.separator)}.`, ...allowedTexts(i18n.t, first, [])]
+    : []
   return { refused: [i18n.t('import.noValidRows'), ...firstError].join(' '), ...others }
 }

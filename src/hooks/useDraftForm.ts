@@ -1,5 +1,7 @@
 import { type FormikErrors, useFormik } from 'formik'
+import type { TFunction } from 'i18next'
 import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
 import type { ErrorCode, FieldErrors, Validated } from '@/domain/validation'
 import { FieldFocus } from './fieldFocus'
 import { useAfterPress } from './useAfterPress'
@@ -10,7 +12,7 @@ type Options<Draft, Value> = {
   /** Its keys are in the order of the fields on screen, which decides the first error. */
   initial: Draft
   validate: (draft: Draft) => Validated<Value>
-  errorText: (field: keyof Draft, code: ErrorCode) => string
+  errorText: (t: TFunction, field: keyof Draft, code: ErrorCode, draft: Draft) => string
   /** Applies the rules by which one field changes another. */
   settle?: (draft: Draft, before: Draft) => Draft
 }
@@ -24,6 +26,7 @@ export function useDraftForm<Draft extends object, Value>({
 }: Options<Draft, Value>) {
   type Field = keyof Draft & string
 
+  const { t } = useTranslation()
   const [focus] = useState(() => new FieldFocus())
   const errorsOf = (draft: Draft) => (validate(draft).errors ?? {}) as FieldErrors<Draft>
   const formik = useFormik<Draft>({
@@ -61,7 +64,11 @@ export function useDraftForm<Draft extends object, Value>({
   /** What a field needs to show its error. */
   function feedback(field: Field) {
     const code = formik.touched[field] && errors[field]
-    return { field, error: code ? errorText(field, code) : undefined, onBlur: handlers.get(field)!.blur }
+    return {
+      field,
+      error: code ? errorText(t, field, code, draft) : undefined,
+      onBlur: handlers.get(field)!.blur
+    }
   }
 
   async function submit(save: (value: Value) => Promise<void>) {

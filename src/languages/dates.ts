@@ -1,13 +1,14 @@
+import type { TFunction } from 'i18next'
 import moment from 'moment'
 import 'moment/locale/it'
 import { type CalendarDay, dayOf } from '@/domain/calendarDay'
-import { i18n } from './i18n'
 
 /** Names the locale on each call, because importing one makes it moment's default. */
-export const dateText = (date: Date, pattern: string) => moment(date).locale(i18n.language).format(pattern)
+export const dateText = (t: TFunction, date: Date, pattern: string) =>
+  moment(date).locale(t('locale')).format(pattern)
 
 /** Read and written in UTC, where every day exists. */
-export const dayText = (day: CalendarDay) =>
-  moment.utc(Date.parse(day)).locale(i18n.language).format('D MMM YYYY')
+export const dayText = (t: TFunction, day: CalendarDay) =>
+  moment.utc(Date.parse(day)).locale(t('locale')).format('D MMM YYYY')
 
-export const timestampText = (timestamp: string) => dayText(dayOf(new Date(timestamp)))
+export const timestampText = (t: TFunction, timestamp: string) => dayText(t, dayOf(new Date(timestamp)))

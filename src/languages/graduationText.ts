@@ -1,19 +1,20 @@
+import type { TFunction } from 'i18next'
 import { type Exact, nearestHundredths } from '@/domain/graduation/exact'
 import type { Forecast, Needed } from '@/domain/graduation/forecast'
 import type { Mark } from '@/domain/graduation/mark'
 import { GOAL_RANGE, type PlanPoints } from '@/domain/graduation/plan'
 import { decimalText, NO_VALUE, typedText } from './figures'
-import { i18n } from './i18n'
 
-export const figureText = (value: Exact | undefined) => decimalText(value ? nearestHundredths(value) : null)
+export const figureText = (t: TFunction, value: Exact | undefined) =>
+  decimalText(t, value ? nearestHundredths(value) : null)
 
 /** A goal or a number of points, as its field shows it. */
-export const pointsText = (value: PlanPoints['goal']) =>
-  value === 'lode' ? `${GOAL_RANGE.max}L` : typedText(value)
+export const pointsText = (t: TFunction, value: PlanPoints['goal']) =>
+  value === 'lode' ? `${GOAL_RANGE.max}L` : typedText(t, value)
 
-export function neededText(needed: Needed | null) {
+export function neededText(t: TFunction, needed: Needed | null) {
   if (!needed) return NO_VALUE
-  return needed.average === null ? i18n.t('graduation.outOfReach') : decimalText(needed.average)
+  return needed.average === null ? t('graduation.outOfReach') : decimalText(t, needed.average)
 }
 
 export const finalText = (mark: Mark | null) => (mark ? String(mark.final) : NO_VALUE)
@@ -22,4 +23,5 @@ export const finalText = (mark: Mark | null) => (mark ? String(mark.final) : NO_
 export const finalRangeText = ({ final, open }: Forecast) =>
   open ? [...new Set([open.withAll18.final, open.withAllLode.final])].join('–') : finalText(final)
 
-export const amountText = (unit: 'exams' | 'credits', count: number) => i18n.t(`common.${unit}`, { count })
+export const amountText = (t: TFunction, unit: 'exams' | 'credits', count: number) =>
+  t(`common.${unit}`, { count })

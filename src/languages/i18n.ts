@@ -1,4 +1,5 @@
 import { createInstance } from 'i18next'
+import { initReactI18next } from 'react-i18next'
 import { en } from './en'
 import { it } from './it'
 
@@ -8,7 +9,8 @@ declare module 'i18next' {
   }
 }
 
-export const i18n = createInstance()
+/** For what an event says. What is drawn takes `t` from `useTranslation`, or it would keep its old language. */
+export const i18n = createInstance().use(initReactI18next)
 
 void i18n.init({
   lng: 'en',

@@ -1,3 +1,4 @@
+import type { TFunction } from 'i18next'
 import type { ExamDetails } from '@/domain/exams/exam'
 import { cellText, type Column } from '@/domain/exams/examFields'
 import type { Question } from '@/domain/importing/answers'
@@ -9,7 +10,6 @@ import { MAX_EXAMS, MAX_FILE_MEGABYTES } from '@/domain/limits'
 import { dayText } from './dates'
 import { resultText } from './examText'
 import { largeNumberText } from './figures'
-import { i18n } from './i18n'
 
 const SEPARATOR_NAMES = { ',': 'comma', ';': 'semicolon', '\t': 'tab', '|': 'bar' } as const
 
@@ -23,80 +23,81 @@ export const rawText = (raw: string) =>
     .trim()
     .replace(/\s*[\t\r\n]\s*/g, ' · ')
 
-export const columnText = (column: Column) => i18n.t(`import.column.${column}`)
+export const columnText = (t: TFunction, column: Column) => t(`import.column.${column}`)
 
-export const columnsText = (columns: readonly Column[]) => columns.map(columnText).join(', ')
+export const columnsText = (t: TFunction, columns: readonly Column[]) =>
+  columns.map((column) => columnText(t, column)).join(', ')
 
-export const missingColumnsText = (columns: readonly Column[]) =>
-  i18n.t('import.fillIn.missing', { count: columns.length, columns: columnsText(columns) })
+export const missingColumnsText = (t: TFunction, columns: readonly Column[]) =>
+  t('import.fillIn.missing', { count: columns.length, columns: columnsText(t, columns) })
 
-export const titleText = ({ title, place }: ListColumn) =>
-  excerpt(title, 40) || i18n.t('import.untitled', { number: place + 1 })
+export const titleText = (t: TFunction, { title, place }: ListColumn) =>
+  excerpt(title, 40) || t('import.untitled', { number: place + 1 })
 
-export const ignoredColumns = ({ columns }: ParsedList) =>
-  columns.filter(({ meaning }) => !meaning).map(titleText)
+export const ignoredColumns = (t: TFunction, { columns }: ParsedList) =>
+  columns.filter(({ meaning }) => !meaning).map((column) => titleText(t, column))
 
-export const reasonText = ({ errors }: InvalidRow, separator: Separator) =>
+export const reasonText = (t: TFunction, { errors }: InvalidRow, separator: Separator) =>
   errors
     .map(({ column, code }) =>
       column
-        ? i18n.t(`import.error.${code}`, { column: columnText(column) })
-        : i18n.t(`import.extraCells.${SEPARATOR_NAMES[separator]}`)
+        ? t(`import.error.${code}`, { column: columnText(t, column) })
+        : t(`import.extraCells.${SEPARATOR_NAMES[separator]}`)
     )
     .join(', ')
 
-export const invalidLineText = (row: InvalidRow, separator: Separator) =>
-  i18n.t('import.line', { line: row.line, reason: reasonText(row, separator) })
+export const invalidLineText = (t: TFunction, row: InvalidRow, separator: Separator) =>
+  t('import.line', { line: row.line, reason: reasonText(t, row, separator) })
 
 /** What each bad cell may hold. Nothing is said where the error is in the list, or between two cells. */
-export const allowedTexts = ({ errors }: InvalidRow, missing: readonly Column[]) =>
+export const allowedTexts = (t: TFunction, { errors }: InvalidRow, missing: readonly Column[]) =>
   errors.flatMap(({ column, code }) =>
     !column || missing.includes(column) || code === 'contradictory' || code === 'needsThirty'
       ? []
-      : [i18n.t(`import.allowed.${column}`)]
+      : [t(`import.allowed.${column}`)]
   )
 
-export function valueText(exam: ExamDetails, column: Column) {
+export function valueText(t: TFunction, exam: ExamDetails, column: Column) {
   switch (column) {
     case 'date':
-      return dayText(exam.date)
+      return dayText(t, exam.date)
     case 'result':
-      return resultText(exam)
+      return resultText(t, exam)
     case 'type':
-      return i18n.t(`examType.${exam.examType}`)
+      return t(`examType.${exam.examType}`)
     case 'lode':
     case 'in_average':
-      return i18n.t(cellText(exam, column) === '1' ? 'import.yes' : 'import.no')
+      return t(cellText(exam, column) === '1' ? 'import.yes' : 'import.no')
     default:
       return excerpt(cellText(exam, column), 80) || '—'
   }
 }
 
-export function questionText(question: Question, { columns }: ParsedList): string {
+export function questionText(t: TFunction, question: Question, { columns }: ParsedList): string {
   switch (question.kind) {
     case 'quotes':
-      return i18n.t('import.question.quotes', { line: question.line, swallowed: question.swallowedLine })
+      return t('import.question.quotes', { line: question.line, swallowed: question.swallowedLine })
     case 'dateOrder':
-      return i18n.t('import.question.dateOrder', { line: question.line, date: question.date })
+      return t('import.question.dateOrder', { line: question.line, date: question.date })
     case 'highGrades':
-      return i18n.t('import.question.highGrades', { count: question.count })
+      return t('import.question.highGrades', { count: question.count })
     case 'missingColumn':
-      return i18n.t('import.question.missingColumn', { column: columnText(question.column) })
+      return t('import.question.missingColumn', { column: columnText(t, question.column) })
     case 'rivalColumns': {
       const titles = columns
         .filter(({ place }) => question.places.includes(place))
-        .map((column) => `“${titleText(column)}”`)
-      return i18n.t('import.question.rivalColumns', {
-        column: columnText(question.column),
+        .map((column) => `“${titleText(t, column)}”`)
+      return t('import.question.rivalColumns', {
+        column: columnText(t, question.column),
         titles: titles.join(', ')
       })
     }
   }
 }
 
-export const importErrorText = (cause: ImportErrorCause) =>
-  i18n.t(`import.refusal.${cause.reason}`, {
+export const importErrorText = (t: TFunction, cause: ImportErrorCause) =>
+  t(`import.refusal.${cause.reason}`, {
     megabytes: MAX_FILE_MEGABYTES,
-    rows: largeNumberText(MAX_EXAMS),
+    rows: largeNumberText(t, MAX_EXAMS),
     line: cause.reason === 'openQuote' ? cause.line : 0
   })

@@ -1,8 +1,8 @@
 import { useCallback } from 'react'
+import { useTranslation } from 'react-i18next'
 import { Page } from '@/components/layout/Page'
 import { TitleBar } from '@/components/layout/TitleBar'
 import { Charts } from '@/containers/Charts'
-import { useTranslation } from '@/hooks/useTranslation'
 import type { TabProps } from '@/navigators/routes'
 
 export function ChartsTab({ navigation }: TabProps<'Charts'>) {

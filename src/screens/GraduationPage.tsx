@@ -1,8 +1,8 @@
+import { useTranslation } from 'react-i18next'
 import { Page } from '@/components/layout/Page'
 import { TitleBar } from '@/components/layout/TitleBar'
 import { Graduation } from '@/containers/Graduation'
 import { UndoBar } from '@/containers/UndoBar'
-import { useTranslation } from '@/hooks/useTranslation'
 import type { PageProps } from '@/navigators/routes'
 
 export function GraduationPage({ navigation }: PageProps<'Graduation'>) {

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native'
+import { useTranslation } from 'react-i18next'
 import { ActivityIndicator, ScrollView } from 'react-native'
 import { Button } from '@/components/basics/Button'
 import { Message } from '@/components/feedback/Message'
 import { Page } from '@/components/layout/Page'
 import { surfaces } from '@/components/layout/surfaces'
 import { TitleBar } from '@/components/layout/TitleBar'
-import { useTranslation } from '@/hooks/useTranslation'
 import { colors } from '@/theme'
 
 /** Stands in for a tab or a page whose code is still on its way, or did not arrive. */

@@ -1,7 +1,7 @@
+import { useTranslation } from 'react-i18next'
 import { Page } from '@/components/layout/Page'
 import { TitleBar } from '@/components/layout/TitleBar'
 import { PasteList } from '@/containers/PasteList'
-import { useTranslation } from '@/hooks/useTranslation'
 import type { PageProps } from '@/navigators/routes'
 
 export function PasteListPage({ navigation }: PageProps<'PasteList'>) {

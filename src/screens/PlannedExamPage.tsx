@@ -1,7 +1,7 @@
 import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
 import { Page } from '@/components/layout/Page'
 import { PlannedExamForm } from '@/containers/PlannedExam'
-import { useTranslation } from '@/hooks/useTranslation'
 import type { PageProps } from '@/navigators/routes'
 import { useRecord } from '@/store/record'
 import { GonePage } from './GonePage'

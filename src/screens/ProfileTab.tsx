@@ -1,7 +1,7 @@
+import { useTranslation } from 'react-i18next'
 import { Page } from '@/components/layout/Page'
 import { TitleBar } from '@/components/layout/TitleBar'
 import { ProfileForm } from '@/containers/Profile'
-import { useTranslation } from '@/hooks/useTranslation'
 import type { TabProps } from '@/navigators/routes'
 import { fileLinks } from './fileLinks'
 

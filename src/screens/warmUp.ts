@@ -8,7 +8,6 @@ import { warmUpDateInput } from '@/components/form/DateInput'
 import { Charts } from '@/containers/Charts'
 import { ExamForm } from '@/containers/ExamForm'
 import { Exams } from '@/containers/Exams'
-import { dateText } from '@/languages/dates'
 import { paperTheme } from '@/theme/paperTheme'
 
 const PAUSE_MS = 20
@@ -18,7 +17,6 @@ const STEPS = [
   () => Animated,
   () => [Gesture, GestureDetector],
   () => FlatList,
-  () => dateText(new Date(), 'LL'),
   () => useFormik,
   () => warmUpDateInput(),
   () => [paperTheme, Modal, Menu],

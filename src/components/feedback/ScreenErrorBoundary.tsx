@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react'
 import { ErrorBoundary } from 'react-error-boundary'
+import { useTranslation } from 'react-i18next'
 import { ScrollView } from 'react-native'
-import { useTranslation } from '@/hooks/useTranslation'
 import { Button } from '../basics/Button'
 import { surfaces } from '../layout/surfaces'
 import { Message } from './Message'

@@ -1,9 +1,8 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker'
+import { useTranslation } from 'react-i18next'
 import { Keyboard, Platform, StyleSheet } from 'react-native'
 import { dayOf, EARLIEST_DAY, noonOf } from '@/domain/calendarDay'
-import { useTranslation } from '@/hooks/useTranslation'
 import { dayText } from '@/languages/dates'
-import { i18n } from '@/languages/i18n'
 import { colors, sizes } from '@/theme'
 import { AppText } from '../basics/AppText'
 import { Icon } from '../basics/Icon'
@@ -31,7 +30,7 @@ export function DateInput({ field, label, day, latestDay, onChange }: DateInputP
         testID={testID}
         accessibilityLabel={label}
         display="compact"
-        locale={i18n.language}
+        locale={t('locale')}
         themeVariant="light"
         accentColor={colors.primary}
         style={styles.compact}
@@ -45,7 +44,7 @@ export function DateInput({ field, label, day, latestDay, onChange }: DateInputP
     else DateTimePickerAndroid.open(picker)
   }
 
-  const text = day ? dayText(day) : t('form.noDate')
+  const text = day ? dayText(t, day) : t('form.noDate')
 
   return (
     <Tappable

@@ -1,7 +1,7 @@
 import { use } from 'react'
+import { useTranslation } from 'react-i18next'
 import { Platform } from 'react-native'
 import { FieldFocusContext } from '@/hooks/fieldFocus'
-import { useTranslation } from '@/hooks/useTranslation'
 import { errorIdOf, type FieldProps } from './Field'
 import { Input, type InputProps } from './Input'
 

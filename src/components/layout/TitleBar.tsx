@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { useToast } from '@/hooks/useToast'
-import { useTranslation } from '@/hooks/useTranslation'
 import { colors, sizes, space } from '@/theme'
 import { AppText } from '../basics/AppText'
 import { IconButton } from '../basics/IconButton'

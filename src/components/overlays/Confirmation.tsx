@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from 'react'
-import { useTranslation } from '@/hooks/useTranslation'
+import { useTranslation } from 'react-i18next'
 import { AppText } from '../basics/AppText'
 import { Button } from '../basics/Button'
 import { Announcement } from '../feedback/Announcement'

@@ -1,7 +1,7 @@
 import { type ReactNode, useEffect, useRef } from 'react'
+import { useTranslation } from 'react-i18next'
 import { Keyboard, Platform, ScrollView, StyleSheet, View } from 'react-native'
 import { Modal } from 'react-native-paper'
-import { useTranslation } from '@/hooks/useTranslation'
 import { moveReaderTo } from '@/services/screenReader'
 import { colors, radii, space } from '@/theme'
 import { paperTheme } from '@/theme/paperTheme'

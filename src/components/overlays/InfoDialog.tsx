@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react'
-import { useTranslation } from '@/hooks/useTranslation'
+import { useTranslation } from 'react-i18next'
 import { Button } from '../basics/Button'
 import { surfaces } from '../layout/surfaces'
 import { Dialog, DialogBody } from './Dialog'

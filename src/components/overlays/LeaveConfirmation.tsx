@@ -1,4 +1,4 @@
-import { useTranslation } from '@/hooks/useTranslation'
+import { useTranslation } from 'react-i18next'
 import { AppText } from '../basics/AppText'
 import { Confirmation } from './Confirmation'
 

@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react'
+import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Menu, PaperProvider } from 'react-native-paper'
-import { useTranslation } from '@/hooks/useTranslation'
 import { controlRole } from '@/services/screenReader'
 import { colors, radii, space, useTextScale } from '@/theme'
 import { paperTheme } from '@/theme/paperTheme'

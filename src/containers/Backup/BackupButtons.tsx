@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Button } from '@/components/basics/Button'
 import { surfaces } from '@/components/layout/surfaces'
-import { useTranslation } from '@/hooks/useTranslation'
 import { DESTINATIONS } from '@/services/files'
 import { backUp } from './backUp'
 

@@ -1,9 +1,9 @@
+import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { AppText } from '@/components/basics/AppText'
 import { Button } from '@/components/basics/Button'
 import { SectionTitle } from '@/components/basics/SectionTitle'
 import { surfaces } from '@/components/layout/surfaces'
-import { useTranslation } from '@/hooks/useTranslation'
 import { timestampText } from '@/languages/dates'
 import { useRecord } from '@/store/record'
 import { space } from '@/theme'
@@ -19,7 +19,7 @@ export function BackupCard({ beforeBackup, onRestore }: Props) {
       <SectionTitle>{t('backup.title')}</SectionTitle>
       <AppText color="textSecondary">{t('backup.about')}</AppText>
       <AppText testID="last-backup" font="control">
-        {lastBackupAt ? t('backup.last', { date: timestampText(lastBackupAt) }) : t('backup.never')}
+        {lastBackupAt ? t('backup.last', { date: timestampText(t, lastBackupAt) }) : t('backup.never')}
       </AppText>
       <BackupButtons prepare={beforeBackup}>
         <Button

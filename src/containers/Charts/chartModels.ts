@@ -37,7 +37,7 @@ export type LineModel = {
   points: CareerPoint[]
 }
 
-function countBars(categoryTitle: string, lists: Omit<BarGroup, 'bars'>[], t: TFunction): BarModel | null {
+function countBars(t: TFunction, categoryTitle: string, lists: Omit<BarGroup, 'bars'>[]): BarModel | null {
   const max = Math.max(...lists.map(({ exams }) => exams.length))
   if (max === 0) return null
   return {
@@ -52,15 +52,15 @@ function countBars(categoryTitle: string, lists: Omit<BarGroup, 'bars'>[], t: TF
   }
 }
 
-const yearNames = (courseYear: number, t: TFunction) => ({
+const yearNames = (t: TFunction, courseYear: number) => ({
   label: String(courseYear),
   name: `${t('form.courseYear')} ${courseYear}`
 })
 
-const meanBar = (mean: Hundredths | null): Bar[] =>
-  mean === null ? [] : [{ value: mean / 100, text: decimalText(mean) }]
+const meanBar = (t: TFunction, mean: Hundredths | null): Bar[] =>
+  mean === null ? [] : [{ value: mean / 100, text: decimalText(t, mean) }]
 
-function meanBars(years: ChartSeries['years'], t: TFunction): BarModel {
+function meanBars(t: TFunction, years: ChartSeries['years']): BarModel {
   return {
     kind: 'bars',
     categoryTitle: t('form.courseYear'),
@@ -69,8 +69,8 @@ function meanBars(years: ChartSeries['years'], t: TFunction): BarModel {
     range: GRADE_RANGE,
     legend: [t('stats.arithmeticMean'), t('stats.weightedMean')],
     groups: years.map(({ courseYear, exams, stats }) => ({
-      ...yearNames(courseYear, t),
-      bars: [...meanBar(stats.arithmeticMean), ...meanBar(stats.weightedMean)],
+      ...yearNames(t, courseYear),
+      bars: [...meanBar(t, stats.arithmeticMean), ...meanBar(t, stats.weightedMean)],
       exams: exams.filter(isInAverage)
     }))
   }
@@ -83,37 +83,37 @@ const LINES = {
 
 /** What a chart draws, or null if the record has nothing for it. */
 export function chartModel(
+  t: TFunction,
   name: ChartName,
-  { career, grades, years, types }: ChartSeries,
-  t: TFunction
+  { career, grades, years, types }: ChartSeries
 ): BarModel | LineModel | null {
   switch (name) {
     case 'career':
     case 'base':
       return career.length > 0 ? { kind: 'line', ...LINES[name], points: career } : null
     case 'averages':
-      return career.length > 0 ? meanBars(years, t) : null
+      return career.length > 0 ? meanBars(t, years) : null
     case 'grades':
       return countBars(
+        t,
         t('form.grade'),
-        grades.map((grade) => ({ ...grade, name: `${t('form.grade')} ${grade.label}` })),
-        t
+        grades.map((grade) => ({ ...grade, name: `${t('form.grade')} ${grade.label}` }))
       )
     case 'years':
       return countBars(
+        t,
         t('form.courseYear'),
-        years.map(({ courseYear, exams }) => ({ ...yearNames(courseYear, t), exams })),
-        t
+        years.map(({ courseYear, exams }) => ({ ...yearNames(t, courseYear), exams }))
       )
     case 'types':
       return countBars(
+        t,
         t('form.examType'),
         EXAM_TYPES.map((type) => ({
           label: t(`examType.${type}`),
           name: t(`examType.${type}`),
           exams: types[type]
-        })),
-        t
+        }))
       )
   }
 }

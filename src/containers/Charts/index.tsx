@@ -1,9 +1,9 @@
 import { memo, useMemo, useRef, useState } from 'react'
+import { useTranslation } from 'react-i18next'
 import { ScrollView, StyleSheet } from 'react-native'
 import { RadioGroup } from '@/components/form/RadioGroup'
 import { surfaces } from '@/components/layout/surfaces'
 import { chartSeriesOf } from '@/domain/exams/chartSeries'
-import { useTranslation } from '@/hooks/useTranslation'
 import { useRecord } from '@/store/record'
 import { space, useTextWidth } from '@/theme'
 import { chartModel, type ChartName, CHARTS } from './chartModels'
@@ -17,7 +17,7 @@ export const Charts = memo(function Charts({ onOpenExam }: { onOpenExam: (id: st
   const [name, setName] = useState<ChartName>('career')
   const exams = useRecord((state) => state.exams)
   const series = useMemo(() => chartSeriesOf(exams), [exams])
-  const model = useMemo(() => chartModel(name, series, t), [name, series, t])
+  const model = useMemo(() => chartModel(t, name, series), [name, series, t])
 
   const page = useRef<ScrollView>(null)
   const pageHeight = useRef(0)

@@ -1,4 +1,6 @@
+import type { TFunction } from 'i18next'
 import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
 import { withErrorToast } from '@/containers/shared/record/withErrorToast'
 import { changedFields } from '@/domain/changes'
 import { DECIMAL_PLACES, DROP_RANGES, RULE_RANGES, STANDARD_RULES } from '@/domain/graduation/plan'
@@ -6,11 +8,9 @@ import { type RulesDraft, rulesDraftOf, validateRules } from '@/domain/graduatio
 import type { ErrorCode } from '@/domain/validation'
 import { useDraftForm } from '@/hooks/useDraftForm'
 import { typedText } from '@/languages/figures'
-import { i18n } from '@/languages/i18n'
 import { record, useRecord } from '@/store/record'
 
-function errorText(field: keyof RulesDraft, code: ErrorCode, draft: RulesDraft): string {
-  const { t } = i18n
+function errorText(t: TFunction, field: keyof RulesDraft, code: ErrorCode, draft: RulesDraft): string {
   switch (field) {
     case 'mean':
     case 'dropUnit':
@@ -30,21 +30,26 @@ function errorText(field: keyof RulesDraft, code: ErrorCode, draft: RulesDraft):
 }
 
 export function useRulesForm() {
+  const { t } = useTranslation()
   const [original] = useState(() => useRecord.getState().plan.rules)
-  const [initial] = useState(() => rulesDraftOf(original, typedText))
+  const [initial] = useState(() => rulesDraftOf(original, (value) => typedText(t, value)))
   const form = useDraftForm({
     initial,
     validate: validateRules,
-    errorText: (field, code): string => errorText(field, code, form.draft)
+    errorText
   })
 
   const save = (afterwards: () => void) =>
     form.submit(async (rules) => {
       const change = record.saveRules(changedFields(original, rules, ['dropUnit', 'dropCount']))
-      if (await withErrorToast(change, i18n.t('rules.saved'))) afterwards()
+      if (await withErrorToast(change, t('rules.saved'))) afterwards()
     })
 
-  return { form, save, reset: () => form.change(rulesDraftOf(STANDARD_RULES, typedText)) }
+  return {
+    form,
+    save,
+    reset: () => form.change(rulesDraftOf(STANDARD_RULES, (value) => typedText(t, value)))
+  }
 }
 
 export type RulesForm = ReturnType<typeof useRulesForm>['form']

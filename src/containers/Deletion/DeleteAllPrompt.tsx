@@ -1,9 +1,9 @@
 import { useEffect } from 'react'
+import { useTranslation } from 'react-i18next'
 import { AppText } from '@/components/basics/AppText'
 import { Confirmation } from '@/components/overlays/Confirmation'
 import { BackupButtons } from '@/containers/Backup'
 import { withErrorToast } from '@/containers/shared/record/withErrorToast'
-import { useTranslation } from '@/hooks/useTranslation'
 import { record, useRecord } from '@/store/record'
 
 export function DeleteAllPrompt({ onClose }: { onClose: () => void }) {

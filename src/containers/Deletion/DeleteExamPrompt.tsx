@@ -1,4 +1,5 @@
 import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { surfaces } from '@/components/layout/surfaces'
 import { Confirmation } from '@/components/overlays/Confirmation'
@@ -9,7 +10,6 @@ import { recordWith } from '@/domain/changes'
 import type { Exam } from '@/domain/exams/exam'
 import { statsOf } from '@/domain/exams/statistics'
 import { leadingStats } from '@/domain/graduation/plan'
-import { useTranslation } from '@/hooks/useTranslation'
 import { record, useRecord } from '@/store/record'
 
 type Props = { exam: Exam; onClose: () => void; onDeleted?: () => void }

@@ -1,4 +1,5 @@
 import { useCallback, useState } from 'react'
+import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { Button } from '@/components/basics/Button'
 import { IconButton } from '@/components/basics/IconButton'
@@ -17,7 +18,6 @@ import { isDraftSwitchedOff } from '@/domain/exams/examDraft'
 import { type Retake, retakeOf } from '@/domain/exams/retake'
 import type { PlannedExam } from '@/domain/graduation/plan'
 import { useLeaveGuard } from '@/hooks/useLeaveGuard'
-import { useTranslation } from '@/hooks/useTranslation'
 import { dayText } from '@/languages/dates'
 import { resultText } from '@/languages/examText'
 import { useLargeText } from '@/theme'
@@ -94,7 +94,7 @@ export function ExamForm({ original, passed, retake, onSaved, onRetake, onBack }
       {original && retake?.resultKind && form.dirty && (
         <PinnedNote
           testID="retake-note"
-          text={t('form.replaces', { date: dayText(original.date), result: resultText(original) })}
+          text={t('form.replaces', { date: dayText(t, original.date), result: resultText(t, original) })}
         />
       )}
       <DuplicateWarning draft={draft} examId={id} onRetake={original ? undefined : openRetake} />

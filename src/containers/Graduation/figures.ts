@@ -1,3 +1,4 @@
+import type { TFunction } from 'i18next'
 import { GRADE_RANGE, gradeText } from '@/domain/exams/exam'
 import type { Forecast } from '@/domain/graduation/forecast'
 import type { Mark } from '@/domain/graduation/mark'
@@ -5,7 +6,6 @@ import { leadingStats, type Plan } from '@/domain/graduation/plan'
 import { HIGHEST_AVERAGE } from '@/domain/graduation/search'
 import { decimalText } from '@/languages/figures'
 import { figureText, finalText, neededText } from '@/languages/graduationText'
-import { i18n } from '@/languages/i18n'
 
 export type FigureName = 'mean' | 'start' | 'final' | 'withAll18' | 'withAllLode' | 'needed'
 
@@ -19,13 +19,18 @@ export type Figure = {
   openGrade?: string
 }
 
-export function figureOf(name: FigureName, { current, final, open, needed }: Forecast, plan: Plan): Figure {
-  const label = i18n.t(name === 'mean' ? `stats.${leadingStats(plan).mean}` : `graduation.${name}`)
+export function figureOf(
+  t: TFunction,
+  name: FigureName,
+  { current, final, open, needed }: Forecast,
+  plan: Plan
+): Figure {
+  const label = t(name === 'mean' ? `stats.${leadingStats(plan).mean}` : `graduation.${name}`)
   const ofMark = (mark: Mark | null = null) => ({ name, label, mark, text: finalText(mark) })
   switch (name) {
     case 'mean':
     case 'start':
-      return { ...ofMark(current), text: figureText(current?.[name]) }
+      return { ...ofMark(current), text: figureText(t, current?.[name]) }
     case 'final':
       return ofMark(final)
     case 'withAll18':
@@ -35,8 +40,8 @@ export function figureOf(name: FigureName, { current, final, open, needed }: For
     case 'needed':
       return {
         ...ofMark(needed?.mark),
-        text: neededText(needed),
-        openGrade: decimalText(needed?.average ?? HIGHEST_AVERAGE)
+        text: neededText(t, needed),
+        openGrade: decimalText(t, needed?.average ?? HIGHEST_AVERAGE)
       }
   }
 }

@@ -1,16 +1,15 @@
+import type { TFunction } from 'i18next'
 import { type Exam, exclusionOf, GRADE_RANGE, isInAverage } from '@/domain/exams/exam'
 import { newestFirst } from '@/domain/exams/examOrder'
 import { DEGREE_SCALE, type Stats, statsOf, sumsOf } from '@/domain/exams/statistics'
 import { resultText } from '@/languages/examText'
 import { statText } from '@/languages/figures'
-import { i18n } from '@/languages/i18n'
 
 const excluded = (exams: readonly Exam[], reason: ReturnType<typeof exclusionOf>) =>
   exams.filter((exam) => exclusionOf(exam) === reason)
 
 /** A statistic's sum in the student's own numbers. A base starts from the sums too, so that a calculator agrees. */
-export function workingText(field: keyof Stats, exams: readonly Exam[]): string {
-  const { t } = i18n
+export function workingText(t: TFunction, field: keyof Stats, exams: readonly Exam[]): string {
   const stats = statsOf(exams)
   if (stats[field] === null) return t('working.noGrades')
 
@@ -19,7 +18,7 @@ export function workingText(field: keyof Stats, exams: readonly Exam[]): string 
   const switchedOff = excluded(exams, 'switchedOff').length
   const bothKinds = (total: number, without: number) =>
     t('working.bothKinds', { total, graded: total - without, ungraded: without })
-  const equals = `= ${statText(stats, field)}`
+  const equals = `= ${statText(t, stats, field)}`
   const toBase = `× ${DEGREE_SCALE} ÷ ${GRADE_RANGE.max} ${equals}`
 
   switch (field) {
@@ -46,10 +45,10 @@ export function workingText(field: keyof Stats, exams: readonly Exam[]): string 
 }
 
 /** The exams that make up a statistic, each with its part, and then those that stay out of it. */
-export function workingGroups(field: keyof Stats, record: readonly Exam[]) {
-  const { t } = i18n
+export function workingGroups(t: TFunction, field: keyof Stats, record: readonly Exam[]) {
   const exams = newestFirst(record)
-  const counted = (among: readonly Exam[], partOf: (exam: Exam) => string = resultText) => ({
+  const resultOf = (exam: Exam) => resultText(t, exam)
+  const counted = (among: readonly Exam[], partOf = resultOf) => ({
     title: t('working.counted'),
     exams: among,
     partOf
@@ -57,7 +56,7 @@ export function workingGroups(field: keyof Stats, record: readonly Exam[]) {
   const leftOut = (['switchedOff', 'ungraded'] as const).map((reason) => ({
     title: t(`working.leftOut.${reason}`),
     exams: excluded(exams, reason),
-    partOf: resultText
+    partOf: resultOf
   }))
   const averaged = exams.filter(isInAverage)
 

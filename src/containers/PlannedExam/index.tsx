@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next'
 import { Keyboard } from 'react-native'
 import { Button } from '@/components/basics/Button'
 import { IconButton } from '@/components/basics/IconButton'
@@ -14,7 +15,6 @@ import { ExpectedGrade } from '@/containers/shared/forecast/ExpectedGrade'
 import { withErrorToast } from '@/containers/shared/record/withErrorToast'
 import type { PlannedExam } from '@/domain/graduation/plan'
 import { useLeaveGuard } from '@/hooks/useLeaveGuard'
-import { useTranslation } from '@/hooks/useTranslation'
 import { record } from '@/store/record'
 import { usePlannedForm } from './usePlannedForm'
 

@@ -1,4 +1,5 @@
 import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
 import { examErrorText } from '@/containers/shared/examFields/examErrorText'
 import { useSaveAndAdd } from '@/containers/shared/examFields/useSaveAndAdd'
 import { withErrorToast } from '@/containers/shared/record/withErrorToast'
@@ -9,7 +10,6 @@ import { plannedExamSchema } from '@/domain/graduation/planSchema'
 import { numberText, readWholeNumber } from '@/domain/text'
 import { inputContext, validate } from '@/domain/validation'
 import { useDraftForm } from '@/hooks/useDraftForm'
-import { useTranslation } from '@/hooks/useTranslation'
 import { record } from '@/store/record'
 
 const schema = plannedExamSchema.omit(['id'])
@@ -35,7 +35,7 @@ export function usePlannedForm(original?: PlannedExam) {
         { ...draft, name: draft.name.trim(), credits: readWholeNumber(draft.credits) },
         inputContext(new Date(), original)
       ),
-    errorText: (field, code) => examErrorText(field === 'graded' ? 'resultKind' : field, code)
+    errorText: (t, field, code) => examErrorText(t, field === 'graded' ? 'resultKind' : field, code)
   })
 
   async function write(id: string, exam: Omit<PlannedExam, 'id'>) {

@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { AppText } from '@/components/basics/AppText'
 import { Button } from '@/components/basics/Button'
@@ -13,7 +14,6 @@ import { StorageNotices } from '@/containers/StorageNotices'
 import { DEGREE_TYPES, GENDERS } from '@/domain/profile/profile'
 import type { TypedProfileField } from '@/domain/profile/profileDraft'
 import { leaveTab, useLeaveGuard } from '@/hooks/useLeaveGuard'
-import { useTranslation } from '@/hooks/useTranslation'
 import { space } from '@/theme'
 import { useProfileForm } from './hooks/useProfileForm'
 

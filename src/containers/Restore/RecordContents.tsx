@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { AppText } from '@/components/basics/AppText'
 import { SectionTitle } from '@/components/basics/SectionTitle'
@@ -5,7 +6,6 @@ import { surfaces } from '@/components/layout/surfaces'
 import { statsOf } from '@/domain/exams/statistics'
 import { isUntouched } from '@/domain/graduation/plan'
 import { fullName, isProfileEmpty } from '@/domain/profile/profile'
-import { useTranslation } from '@/hooks/useTranslation'
 import { leadingMeanText } from '@/languages/figures'
 import type { Backup } from '@/services/storage/backupFile'
 import { space } from '@/theme'
@@ -17,7 +17,7 @@ export function RecordContents({ testID, title, contents: { exams, profile, plan
   const { t } = useTranslation()
   const lines = [
     `${t('common.exams', { count: exams.length })} · ${t('common.credits', { count: statsOf(exams).totalCredits })}`,
-    leadingMeanText(exams, plan),
+    leadingMeanText(t, exams, plan),
     isProfileEmpty(profile)
       ? t('restore.noProfile')
       : [t('tabs.Profile'), fullName(profile)].filter(Boolean).join(': '),

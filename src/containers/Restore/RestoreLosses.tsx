@@ -1,10 +1,10 @@
 import { useMemo } from 'react'
+import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { AppText } from '@/components/basics/AppText'
 import { surfaces } from '@/components/layout/surfaces'
 import { ExamGroup } from '@/containers/shared/exams/ExamGroup'
 import { lossesOf } from '@/domain/backups/restoring'
-import { useTranslation } from '@/hooks/useTranslation'
 import { resultText } from '@/languages/examText'
 import { amountText } from '@/languages/graduationText'
 import type { Backup } from '@/services/storage/backupFile'
@@ -25,16 +25,20 @@ export function RestoreLosses({ record, backup }: { record: Contents; backup: Co
     return <AppText testID="restore-losses">{t('restore.losesNothing')}</AppText>
   return (
     <View testID="restore-losses" style={[surfaces.card, styles.card]}>
-      <ExamGroup title={t('restore.lost', { count: lost.length })} exams={lost} partOf={resultText} />
+      <ExamGroup
+        title={t('restore.lost', { count: lost.length })}
+        exams={lost}
+        partOf={(exam) => resultText(t, exam)}
+      />
       <ExamGroup
         title={t('restore.changed', { count: changed.length })}
         exams={changed}
-        partOf={resultText}
+        partOf={(exam) => resultText(t, exam)}
       />
       <ExamGroup
         title={t('restore.lostPlanned', { count: lostPlanned.length })}
         exams={lostPlanned}
-        partOf={({ credits }) => amountText('credits', credits)}
+        partOf={({ credits }) => amountText(t, 'credits', credits)}
       />
     </View>
   )

@@ -1,4 +1,5 @@
 import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
 import { ScrollView } from 'react-native'
 import { AppText } from '@/components/basics/AppText'
 import { Button } from '@/components/basics/Button'
@@ -8,7 +9,6 @@ import { surfaces } from '@/components/layout/surfaces'
 import { BackupButtons } from '@/containers/Backup'
 import { pickFileFor } from '@/containers/shared/record/fileTransfer'
 import { withErrorToast } from '@/containers/shared/record/withErrorToast'
-import { useTranslation } from '@/hooks/useTranslation'
 import { timestampText } from '@/languages/dates'
 import { type Backup, type BackupReading, isEmptyRecord } from '@/services/storage/backupFile'
 import { record, useRecord } from '@/store/record'
@@ -55,7 +55,7 @@ function Comparison({ backup, onRestored }: { backup: Backup; onRestored: () => 
       <ScrollView tabIndex={0} contentContainerStyle={surfaces.content}>
         <RecordContents
           testID="backup-contents"
-          title={t('restore.holds', { date: timestampText(backup.createdAt) })}
+          title={t('restore.holds', { date: timestampText(t, backup.createdAt) })}
           contents={backup}
         />
         {replacesSomething ? (

@@ -1,4 +1,5 @@
 import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
 import { AppText } from '@/components/basics/AppText'
 import { Button } from '@/components/basics/Button'
 import { NoticePanel } from '@/components/feedback/NoticePanel'
@@ -6,7 +7,6 @@ import { Confirmation } from '@/components/overlays/Confirmation'
 import { showToast } from '@/components/overlays/Toasts'
 import { dated, exportText } from '@/containers/shared/record/fileTransfer'
 import { withErrorToast } from '@/containers/shared/record/withErrorToast'
-import { useTranslation } from '@/hooks/useTranslation'
 import type { RecordPart } from '@/services/storage/formats'
 import { record } from '@/store/record'
 

@@ -1,10 +1,10 @@
 import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
 import { AppText } from '@/components/basics/AppText'
 import { Button } from '@/components/basics/Button'
 import { NoticePanel } from '@/components/feedback/NoticePanel'
 import { Confirmation } from '@/components/overlays/Confirmation'
 import { withErrorToast } from '@/containers/shared/record/withErrorToast'
-import { useTranslation } from '@/hooks/useTranslation'
 import type { StorageStatus } from '@/services/storage/recordStorage'
 import { record } from '@/store/record'
 

@@ -1,5 +1,5 @@
+import { useTranslation } from 'react-i18next'
 import { NoticePanel } from '@/components/feedback/NoticePanel'
-import { useTranslation } from '@/hooks/useTranslation'
 import { useRecord } from '@/store/record'
 import { DamageNotice } from './DamageNotice'
 import { UnreadableNotice } from './UnreadableNotice'

@@ -1,4 +1,5 @@
 export const common = {
+  locale: 'en',
   appName: 'Exam Record',
   common: {
     back: 'Back',

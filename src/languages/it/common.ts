@@ -1,6 +1,7 @@
 import type { common as english } from '../en/common'
 
 export const common: typeof english = {
+  locale: 'it',
   appName: 'Libretto esami',
   common: {
     back: 'Indietro',

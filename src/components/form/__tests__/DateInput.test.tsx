@@ -1,5 +1,5 @@
 import { fireEvent, render, screen } from '@testing-library/react-native'
-import { TranslationProvider } from '@/hooks/useTranslation'
+import '@/languages/i18n'
 import { Platform, TurboModuleRegistry } from 'react-native'
 import { DateInput } from '../DateInput'
 
@@ -8,11 +8,7 @@ test('an empty date says so, and a tap starts from today', async () => {
   jest.useFakeTimers({ now: today })
   const androidDialog = TurboModuleRegistry.getEnforcing('RNCDatePicker')
   const onChange = jest.fn()
-  render(
-    <TranslationProvider>
-      <DateInput field="date" label="Date" day="" latestDay="2025-03-11" onChange={onChange} />
-    </TranslationProvider>
-  )
+  render(<DateInput field="date" label="Date" day="" latestDay="2025-03-11" onChange={onChange} />)
   fireEvent.press(screen.getByRole('button', { name: 'Date, No date' }))
   if (Platform.OS === 'ios') expect(onChange).toHaveBeenCalledWith('2025-03-10')
   else expect(androidDialog.open).toHaveBeenCalledWith(expect.objectContaining({ value: today.getTime() }))

@@ -1,5 +1,5 @@
 import { fireEvent, render, screen } from '@testing-library/react-native'
-import { TranslationProvider } from '@/hooks/useTranslation'
+import '@/languages/i18n'
 import { threeExams } from '@/__tests__/support/builders'
 import { useRecord } from '@/store/record'
 import { Charts } from '..'
@@ -15,11 +15,7 @@ const finger = (name, x) =>
 beforeEach(() => {
   onOpenExam.mockClear()
   useRecord.setState({ exams })
-  render(
-    <TranslationProvider>
-      <Charts onOpenExam={onOpenExam} />
-    </TranslationProvider>
-  )
+  render(<Charts onOpenExam={onOpenExam} />)
 })
 
 test('a screen reader steps along a line, and opens the exam there', () => {

@@ -7,8 +7,9 @@ import { frameOf } from '../geometry/plot'
 
 /** A chart's geometry, by default in the card of a 390-point screen. */
 export function plotOf(name, exams, { width = 316, textScale = 1 } = {}) {
-  const model = chartModel(name, chartSeriesOf(exams), i18n.t)
-  return (model.kind === 'line' ? linePlot : barPlot)(model, frameOf(width, textScale))
+  const model = chartModel(i18n.t, name, chartSeriesOf(exams))
+  const frame = frameOf(width, textScale)
+  return model.kind === 'line' ? linePlot(i18n.t, model, frame) : barPlot(model, frame)
 }
 
 export const labelsUnder = (plot) => plot.labels.filter(({ y }) => y > plot.base + 1)

@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react'
+import { useTranslation } from 'react-i18next'
 import { Rect } from 'react-native-svg'
 import { AppText } from '@/components/basics/AppText'
-import { useTranslation } from '@/hooks/useTranslation'
 import { colors } from '@/theme'
 import type { BarModel, ChartName } from '../chartModels'
 import { barSummary, groupText } from '../chartText'
@@ -41,11 +41,13 @@ export function BarChart({ name, model, onOpenExam, onListShown }: Props) {
         </AppText>
         <PlotSlider
           plot={plot}
-          label={`${t(`charts.name.${name}`)}. ${barSummary(model)}`}
+          label={`${t(`charts.name.${name}`)}. ${barSummary(t, model)}`}
           axisTitle={below}
           selected={selected}
           onSelect={setChosen}
-          textAt={(index) => (index === NO_STOP ? t('charts.noBar') : groupText(model, model.groups[index]!))}
+          textAt={(index) =>
+            index === NO_STOP ? t('charts.noBar') : groupText(t, model, model.groups[index]!)
+          }
         >
           {group && <Rect {...plot.bands[selected]} rx={6} fill={colors.tintStrong} opacity={0.6} />}
           <BarMarks plot={plot} />

@@ -1,4 +1,5 @@
 import { useRef } from 'react'
+import { useTranslation } from 'react-i18next'
 import { type LayoutChangeEvent, StyleSheet, View } from 'react-native'
 import { SectionTitle } from '@/components/basics/SectionTitle'
 import { Tappable } from '@/components/basics/Tappable'
@@ -20,6 +21,7 @@ type Props = {
 }
 
 export function BarExams({ model, group, onOpenExam, onShown }: Props) {
+  const { t } = useTranslation()
   const shown = useRef(false)
 
   function onLayout({ nativeEvent }: LayoutChangeEvent) {
@@ -29,7 +31,7 @@ export function BarExams({ model, group, onOpenExam, onShown }: Props) {
 
   return (
     <View testID="chart-exams" onLayout={onLayout} style={styles.list}>
-      <SectionTitle>{groupTitle(model, group)}</SectionTitle>
+      <SectionTitle>{groupTitle(t, model, group)}</SectionTitle>
       <ShowMore key={group.label} exams={[...group.exams].reverse()}>
         {(exam) => (
           <Tappable

@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react'
+import { useTranslation } from 'react-i18next'
 import { AppText } from '@/components/basics/AppText'
-import { useTranslation } from '@/hooks/useTranslation'
 import { colors } from '@/theme'
 import type { ChartName, LineModel } from '../chartModels'
 import { lineSummary, pointText } from '../chartText'
@@ -16,8 +16,8 @@ type Props = { name: ChartName; model: LineModel; onOpenExam: (id: string) => vo
 export function LineChart({ name, model, onOpenExam }: Props) {
   const { t } = useTranslation()
   const frame = usePlotFrame()
-  const plot = useMemo(() => linePlot(model, frame), [model, frame])
-  const summary = useMemo(() => lineSummary(model), [model])
+  const plot = useMemo(() => linePlot(t, model, frame), [model, frame])
+  const summary = useMemo(() => lineSummary(t, model), [model])
 
   // By id, so that it stays on its exam when the record changes. Without one it follows the newest.
   const [examId, setExamId] = useState<string>()
@@ -39,7 +39,7 @@ export function LineChart({ name, model, onOpenExam }: Props) {
         axisTitle={t(model.overTime ? 'form.date' : 'charts.axis.averagedExams')}
         selected={selected}
         onSelect={(index) => setExamId(index === last ? undefined : model.points[index]!.exam.id)}
-        textAt={(index) => pointText(model, index)}
+        textAt={(index) => pointText(t, model, index)}
         followsTouch
         aimedAt={(at) => touchedDot(plot, at)}
       >

@@ -1,7 +1,7 @@
+import { useTranslation } from 'react-i18next'
 import { Message } from '@/components/feedback/Message'
 import { StorageNotices } from '@/containers/StorageNotices'
 import { type Exam, isSwitchedOff } from '@/domain/exams/exam'
-import { useTranslation } from '@/hooks/useTranslation'
 import { useCanSave } from '@/store/record'
 import type { ChartName } from '../chartModels'
 

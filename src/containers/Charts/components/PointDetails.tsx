@@ -1,8 +1,8 @@
+import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { AppText } from '@/components/basics/AppText'
 import { Tappable } from '@/components/basics/Tappable'
 import { surfaces } from '@/components/layout/surfaces'
-import { useTranslation } from '@/hooks/useTranslation'
 import { dayText } from '@/languages/dates'
 import { resultText } from '@/languages/examText'
 import { decimalText } from '@/languages/figures'
@@ -34,14 +34,16 @@ export function PointDetails({ model, index, onOpenExam }: Props) {
   return (
     <Tappable
       testID="chart-point"
-      aria-label={pointText(model, index)}
+      aria-label={pointText(t, model, index)}
       preventDoubleTap
       onPress={() => onOpenExam(exam.id)}
       style={styles.panel}
     >
       <View style={[surfaces.wrappingRow, styles.row]}>
         <AppText font="meta" color="textSecondary" style={[styles.exam, { flexBasis: useTextWidth(140) }]}>
-          {[dayText(exam.date), `${t('form.grade')} ${resultText(exam)}`].join(hasLargeText ? '\n' : ' · ')}
+          {[dayText(t, exam.date), `${t('form.grade')} ${resultText(t, exam)}`].join(
+            hasLargeText ? '\n' : ' · '
+          )}
         </AppText>
         {!hasLargeText && label}
       </View>
@@ -54,10 +56,10 @@ export function PointDetails({ model, index, onOpenExam }: Props) {
         <View style={[styles.figure, { minWidth: useTextWidth(72) }]}>
           {hasLargeText && label}
           <AppText testID="chart-value" font="figure" color="primary">
-            {decimalText(value)}
+            {decimalText(t, value)}
           </AppText>
           <AppText font="meta" color="textSecondary">
-            {changeText(model, index) ?? t('charts.first')}
+            {changeText(t, model, index) ?? t('charts.first')}
           </AppText>
         </View>
       </View>

@@ -1,3 +1,4 @@
+import type { TFunction } from 'i18next'
 import { dateText } from '@/languages/dates'
 import type { Range } from '../chartModels'
 import {
@@ -69,10 +70,10 @@ function* dateTicks({ min, max }: Range, most: number) {
 }
 
 /** The finest days, months or years that fit. Days and months have the year under the first tick of each year. */
-export function dateAxis(range: Range, left: number, frame: Frame): Axis {
+export function dateAxis(t: TFunction, range: Range, left: number, frame: Frame): Axis {
   let axis!: Axis
   for (const { dates, pattern } of dateTicks(range, frame.width / LABEL_SIZE)) {
-    const texts = dates.map((date) => dateText(date, pattern))
+    const texts = dates.map((date) => dateText(t, date, pattern))
     axis = labelledAxis(dates.map(Number), texts, left, frame)
     const years = axis.labels
       .map((label, index) => ({

@@ -1,3 +1,4 @@
+import type { TFunction } from 'i18next'
 import { noonOf } from '@/domain/calendarDay'
 import type { LineModel } from '../chartModels'
 import { dateAxis, sequenceAxis } from './lineAxes'
@@ -29,6 +30,7 @@ function visibleDots(dots: Point[]) {
 }
 
 export function linePlot(
+  t: TFunction,
   { points, figure, overTime, withGrades, fullMarks }: LineModel,
   frame: Frame
 ): LinePlot {
@@ -41,7 +43,7 @@ export function linePlot(
   const { y, left, labels, grid, baseline } = uprightAxis(range, frame)
 
   const places = points.map(({ exam }, index) => (overTime ? noonOf(exam.date).getTime() : index + 1))
-  const axis = overTime ? dateAxis(rangeOf(places), left, frame) : sequenceAxis(points.length, left, frame)
+  const axis = overTime ? dateAxis(t, rangeOf(places), left, frame) : sequenceAxis(points.length, left, frame)
   const stops = values.map((value, index) => ({ x: axis.x(places[index]!), y: y(value) }))
   const gradeStops = grades.map((grade, index) => ({ x: stops[index]!.x, y: y(grade) }))
 

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
 import { Keyboard, StyleSheet, View } from 'react-native'
 import { Field } from '@/components/form/Field'
 import { FormInput } from '@/components/form/FormInput'
@@ -10,7 +11,6 @@ import { GRADE_RANGE } from '@/domain/exams/exam'
 import { DEGREE_SCALE } from '@/domain/exams/statistics'
 import { DROP_UNITS, MEAN_KINDS, ROUNDINGS } from '@/domain/graduation/plan'
 import type { TypedRule } from '@/domain/graduation/rulesDraft'
-import { useTranslation } from '@/hooks/useTranslation'
 import { space, useTextWidth } from '@/theme'
 import type { RulesForm } from '../useRulesForm'
 

@@ -1,8 +1,8 @@
+import { useTranslation } from 'react-i18next'
 import { ChangePanel } from '@/containers/shared/exams/StatChange'
 import { useForecast } from '@/containers/shared/forecast/useForecast'
 import { forecastOf } from '@/domain/graduation/forecast'
 import { type RulesDraft, validateRules } from '@/domain/graduation/rulesDraft'
-import { useTranslation } from '@/hooks/useTranslation'
 import { figureText } from '@/languages/graduationText'
 
 /** The starting mark by the stored rules and by those in the form. */
@@ -16,8 +16,8 @@ export function RulesEffect({ draft }: { draft: RulesDraft }) {
   const after = rules && forecastOf(exams, { ...plan, rules, planned: [] }).current
   const change = {
     label: t('graduation.start'),
-    before: figureText(forecast.current.start),
-    after: figureText(after?.start)
+    before: figureText(t, forecast.current.start),
+    after: figureText(t, after?.start)
   }
   return (
     <ChangePanel

@@ -1,11 +1,11 @@
 import { memo } from 'react'
+import { useTranslation } from 'react-i18next'
 import { StatChange } from '@/containers/shared/exams/StatChange'
 import { recordWith } from '@/domain/changes'
 import { isInAverage, SCORE_FIELDS } from '@/domain/exams/exam'
 import { type ExamDraft, scoreOf } from '@/domain/exams/examDraft'
 import { statsOf } from '@/domain/exams/statistics'
 import { hasRulesOrGoal, leadingStats } from '@/domain/graduation/plan'
-import { useTranslation } from '@/hooks/useTranslation'
 import { useRecord } from '@/store/record'
 import { gradeEffect } from '../gradeEffect'
 
@@ -35,6 +35,6 @@ export const DraftEffect = memo(function DraftEffect({ draft, examId, plannedId 
   if (!score) return <StatChange {...panel} fields={[]} remark={t('form.effectPending')} />
 
   const { mean, base } = leadingStats(plan)
-  const graduation = hasRulesOrGoal(plan) && gradeEffect(exams, changed, examId, plan, plannedId)
+  const graduation = hasRulesOrGoal(plan) && gradeEffect(t, exams, changed, examId, plan, plannedId)
   return <StatChange {...panel} {...graduation} fields={[mean, base]} />
 }, sameEffect)

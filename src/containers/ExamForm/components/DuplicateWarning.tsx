@@ -1,8 +1,8 @@
+import { useTranslation } from 'react-i18next'
 import { Button } from '@/components/basics/Button'
 import type { Exam } from '@/domain/exams/exam'
 import type { ExamDraft } from '@/domain/exams/examDraft'
 import { findNamesake } from '@/domain/exams/examMatching'
-import { useTranslation } from '@/hooks/useTranslation'
 import { dayText } from '@/languages/dates'
 import { resultText } from '@/languages/examText'
 import { useRecord } from '@/store/record'
@@ -29,7 +29,7 @@ export function DuplicateWarning({ draft, examId, onRetake }: Props) {
       text={
         sameDate
           ? t('form.duplicate')
-          : t('form.namesake', { date: dayText(namesake.date), result: resultText(namesake) })
+          : t('form.namesake', { date: dayText(t, namesake.date), result: resultText(t, namesake) })
       }
       action={
         onRetake && (

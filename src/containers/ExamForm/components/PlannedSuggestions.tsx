@@ -1,4 +1,5 @@
 import { memo } from 'react'
+import { useTranslation } from 'react-i18next'
 import { ScrollView, StyleSheet, View } from 'react-native'
 import { AppText } from '@/components/basics/AppText'
 import { Icon } from '@/components/basics/Icon'
@@ -6,7 +7,6 @@ import { Tappable } from '@/components/basics/Tappable'
 import { surfaces } from '@/components/layout/surfaces'
 import { searchByName } from '@/domain/exams/examMatching'
 import type { PlannedExam } from '@/domain/graduation/plan'
-import { useTranslation } from '@/hooks/useTranslation'
 import { amountText } from '@/languages/graduationText'
 import { colors, radii, sizes, space, useTextScale } from '@/theme'
 
@@ -58,13 +58,14 @@ export const PlannedSuggestions = memo(function PlannedSuggestions(props: Props)
 })
 
 const Suggestion = memo(function Suggestion({ exam, onChoose }: Choose & { exam: PlannedExam }) {
+  const { t } = useTranslation()
   return (
     <Tappable testID="suggestion" preventDoubleTap onPress={() => onChoose(exam)} style={styles.chip}>
       <AppText font="label" color="primary" numberOfLines={1}>
         {exam.name}
       </AppText>
       <AppText font="meta" color="textSecondary">
-        {amountText('credits', exam.credits)}
+        {amountText(t, 'credits', exam.credits)}
       </AppText>
     </Tappable>
   )

@@ -1,4 +1,5 @@
 import { useEffect, useLayoutEffect, useState } from 'react'
+import { useTranslation } from 'react-i18next'
 import { showToast } from '@/components/overlays/Toasts'
 import { useExamDraft } from '@/containers/shared/examFields/useExamDraft'
 import { useSaveAndAdd } from '@/containers/shared/examFields/useSaveAndAdd'
@@ -11,7 +12,6 @@ import type { Retake } from '@/domain/exams/retake'
 import { passedFields, plannedNamesake } from '@/domain/graduation/passing'
 import { EMPTY_PLAN, type PlannedExam } from '@/domain/graduation/plan'
 import { useStableCallback } from '@/hooks/useStableCallback'
-import { useTranslation } from '@/hooks/useTranslation'
 import { leadingMeanText } from '@/languages/figures'
 import { record, useRecord } from '@/store/record'
 
@@ -57,7 +57,7 @@ export function useExamForm(original?: Exam, passed?: PlannedExam, retake?: Reta
     )
     if (!saved) return false
     const { exams, plan } = saved.result
-    showToast('success', t('form.saved', { name: details.name }), leadingMeanText(exams, plan))
+    showToast('success', t('form.saved', { name: details.name }), leadingMeanText(t, exams, plan))
     return true
   }
 

@@ -1,7 +1,7 @@
 import { memo } from 'react'
+import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { IconButton } from '@/components/basics/IconButton'
-import { useTranslation } from '@/hooks/useTranslation'
 import { colors, floatingShadow, sizes, space } from '@/theme'
 
 export const AddButton = memo(function AddButton({ onPress }: { onPress: () => void }) {

@@ -1,11 +1,11 @@
 import { memo, useRef } from 'react'
+import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import Animated, { useAnimatedStyle } from 'react-native-reanimated'
 import { Tappable } from '@/components/basics/Tappable'
 import { surfaces } from '@/components/layout/surfaces'
 import { ExamSummary } from '@/containers/shared/exams/ExamSummary'
 import type { Exam } from '@/domain/exams/exam'
-import { useTranslation } from '@/hooks/useTranslation'
 import { spokenExam } from '@/languages/examText'
 import { colors, radii, space } from '@/theme'
 import type { RowSwipe } from '../hooks/useRowSwipe'
@@ -58,7 +58,7 @@ export const ExamRow = memo(function ExamRow({
       <Animated.View style={[styles.slider, slide]}>
         <Tappable
           testID="exam-row"
-          aria-label={spokenExam(exam)}
+          aria-label={spokenExam(t, exam)}
           accessibilityHint={t('list.rowHint')}
           accessibilityActions={[{ name: 'delete', label: t('common.delete') }]}
           onAccessibilityAction={({ nativeEvent }) => nativeEvent.actionName === 'delete' && askToDelete()}

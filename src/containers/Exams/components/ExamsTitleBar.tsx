@@ -1,11 +1,11 @@
 import { memo, useState } from 'react'
+import { useTranslation } from 'react-i18next'
 import { TitleBar } from '@/components/layout/TitleBar'
 import { type MenuAction, OverflowMenu } from '@/components/overlays/OverflowMenu'
 import { backUp } from '@/containers/Backup'
 import { DeleteAllPrompt } from '@/containers/Deletion'
 import { dated, exportText } from '@/containers/shared/record/fileTransfer'
 import { exportExams } from '@/domain/importing/csvExport/exportExams'
-import { useTranslation } from '@/hooks/useTranslation'
 import { DESTINATIONS } from '@/services/files'
 import { useRecord } from '@/store/record'
 

@@ -1,8 +1,8 @@
+import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg'
 import { Button } from '@/components/basics/Button'
 import { Message } from '@/components/feedback/Message'
-import { useTranslation } from '@/hooks/useTranslation'
 import { colors } from '@/theme'
 
 type Props = { onAdd: () => void; onImport: () => unknown; onRestore: () => unknown; onPaste: () => void }

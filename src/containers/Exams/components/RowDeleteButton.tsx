@@ -1,8 +1,8 @@
+import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { AppText } from '@/components/basics/AppText'
 import { Icon } from '@/components/basics/Icon'
 import { Tappable } from '@/components/basics/Tappable'
-import { useTranslation } from '@/hooks/useTranslation'
 import { colors, radii, space, useTextScale } from '@/theme'
 
 export const useRowDeleteWidth = () => 32 + 48 * useTextScale()

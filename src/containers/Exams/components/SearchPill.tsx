@@ -1,9 +1,9 @@
 import { memo } from 'react'
+import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Icon } from '@/components/basics/Icon'
 import { IconButton } from '@/components/basics/IconButton'
 import { Input } from '@/components/form/Input'
-import { useTranslation } from '@/hooks/useTranslation'
 import { sizes, space } from '@/theme'
 
 type Props = { query: string; onChange: (query: string) => void; onFocus: () => void }

@@ -1,8 +1,8 @@
+import { useTranslation } from 'react-i18next'
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native'
 import { AppText } from '@/components/basics/AppText'
 import { Tappable } from '@/components/basics/Tappable'
 import { useForecast } from '@/containers/shared/forecast/useForecast'
-import { useTranslation } from '@/hooks/useTranslation'
 import { spokenFigure } from '@/languages/figures'
 import { HERO_MAX_SCALE } from '@/theme'
 import { type FigureName, figureOf } from '../figures'
@@ -15,13 +15,13 @@ type Props = ExplainProps & { name: FigureName; style?: StyleProp<ViewStyle> }
 export function FigureButton({ name, onExplain, style }: Props) {
   const { t } = useTranslation()
   const { plan, forecast } = useForecast()
-  const { label, text, mark } = figureOf(name, forecast, plan)
+  const { label, text, mark } = figureOf(t, name, forecast, plan)
   const large = name === 'mean' || name === 'start'
   const inHero = name !== 'needed'
   const remark = inHero && !large && mark?.lodePossible ? ` ${t('graduation.lodePossible')}` : ''
   return (
     <Tappable
-      aria-label={`${label}: ${spokenFigure(text)}${remark}`}
+      aria-label={`${label}: ${spokenFigure(t, text)}${remark}`}
       accessibilityHint={t('home.tapHint')}
       preventDoubleTap
       onPress={() => onExplain(name)}

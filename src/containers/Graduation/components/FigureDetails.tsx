@@ -1,8 +1,8 @@
+import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { AppText } from '@/components/basics/AppText'
 import { InfoDialog } from '@/components/overlays/InfoDialog'
 import { useForecast } from '@/containers/shared/forecast/useForecast'
-import { useTranslation } from '@/hooks/useTranslation'
 import { colors, radii, space } from '@/theme'
 import { type FigureName, figureOf } from '../figures'
 import { workingOf } from '../workingSteps'
@@ -11,9 +11,9 @@ import { workingOf } from '../workingSteps'
 export function FigureDetails({ name, onClose }: { name: FigureName; onClose: () => void }) {
   const { t } = useTranslation()
   const { exams, plan, forecast } = useForecast()
-  const figure = figureOf(name, forecast, plan)
+  const figure = figureOf(t, name, forecast, plan)
   const nameOf = (id: string) => [...plan.planned, ...exams].find((exam) => exam.id === id)?.name
-  const working = figure.mark && workingOf(figure, figure.mark, plan, nameOf)
+  const working = figure.mark && workingOf(t, figure, figure.mark, plan, nameOf)
 
   return (
     <InfoDialog title={working ? `${figure.label}: ${figure.text}` : figure.label} onClose={onClose}>

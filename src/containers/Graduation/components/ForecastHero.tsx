@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { AppText } from '@/components/basics/AppText'
 import { Hero } from '@/components/layout/Hero'
@@ -8,6 +9,7 @@ import { leadSentence } from '../leadSentence'
 import { type ExplainProps, FigureButton } from './FigureButton'
 
 export function ForecastHero({ onExplain }: ExplainProps) {
+  const { t } = useTranslation()
   const { plan, forecast } = useForecast()
   // Room for two lines, so that a short sentence does not move the controls below.
   const minHeight = 42 * useTextScale()
@@ -21,7 +23,7 @@ export function ForecastHero({ onExplain }: ExplainProps) {
         color="onPrimary"
         style={[styles.lead, { minHeight }]}
       >
-        {leadSentence(forecast, plan)}
+        {leadSentence(t, forecast, plan)}
       </AppText>
       <FigureButton name="mean" onExplain={onExplain} />
       <FigureButton name="start" onExplain={onExplain} />

@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next'
 import { Keyboard, StyleSheet, View } from 'react-native'
 import { AppText } from '@/components/basics/AppText'
 import { Button } from '@/components/basics/Button'
@@ -11,7 +12,6 @@ import { LeaveConfirmation } from '@/components/overlays/LeaveConfirmation'
 import { useForecast } from '@/containers/shared/forecast/useForecast'
 import { GOAL_RANGE } from '@/domain/graduation/plan'
 import { useLeaveGuard } from '@/hooks/useLeaveGuard'
-import { useTranslation } from '@/hooks/useTranslation'
 import { pointsText } from '@/languages/graduationText'
 import { colors, radii, space, useTextWidth } from '@/theme'
 import { usePointsField } from '../hooks/usePointsField'
@@ -38,7 +38,7 @@ export function GoalCard({ onExplain }: ExplainProps) {
             label={goal.input.label}
             choices={COMMON_GOALS.map((value) => ({
               value,
-              label: pointsText(value),
+              label: pointsText(t, value),
               spoken: value === 'lode' ? t('graduation.lodeGoal') : undefined,
               testID: `goal-${value}`
             }))}

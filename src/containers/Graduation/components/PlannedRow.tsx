@@ -1,4 +1,5 @@
 import { memo, useState } from 'react'
+import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { AppText } from '@/components/basics/AppText'
 import { Button } from '@/components/basics/Button'
@@ -10,7 +11,6 @@ import { expectationText, ExpectedGrade } from '@/containers/shared/forecast/Exp
 import { useForecast } from '@/containers/shared/forecast/useForecast'
 import { withErrorToast } from '@/containers/shared/record/withErrorToast'
 import type { PlannedExam } from '@/domain/graduation/plan'
-import { useTranslation } from '@/hooks/useTranslation'
 import { amountText } from '@/languages/graduationText'
 import { record } from '@/store/record'
 import { space, useTextWidth } from '@/theme'
@@ -29,7 +29,7 @@ export const PlannedRow = memo(function PlannedRow({
   // A button's width does not follow its label, or choosing a grade would move the choices.
   const action = [styles.action, { flexBasis }]
   const { id, name, graded, grade, lode } = exam
-  const gradeLabel = graded && grade === null ? t('planned.tryGrade') : expectationText(exam)
+  const gradeLabel = graded && grade === null ? t('planned.tryGrade') : expectationText(t, exam)
 
   return (
     <View testID="planned-row" style={[surfaces.card, styles.row]}>
@@ -44,7 +44,7 @@ export const PlannedRow = memo(function PlannedRow({
           <AppText font="rowTitle">{name}</AppText>
           <View style={styles.credits}>
             <AppText font="meta" color="textSecondary">
-              {amountText('credits', exam.credits)}
+              {amountText(t, 'credits', exam.credits)}
             </AppText>
             <Icon name="create-outline" color="primary" size={16} />
           </View>
@@ -97,10 +97,11 @@ export const PlannedRow = memo(function PlannedRow({
 
 /** Repeats the page's first sentence, which has scrolled out of sight. */
 function Outcome() {
+  const { t } = useTranslation()
   const { plan, forecast } = useForecast()
   return (
     <AppText testID="tried-outcome" font="control" color="primary">
-      {leadSentence(forecast, plan)}
+      {leadSentence(t, forecast, plan)}
     </AppText>
   )
 }

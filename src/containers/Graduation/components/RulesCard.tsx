@@ -1,31 +1,30 @@
+import type { TFunction } from 'i18next'
+import { useTranslation } from 'react-i18next'
 import { AppText } from '@/components/basics/AppText'
 import { LinkCard } from '@/components/basics/LinkCard'
 import { type CourseRules, ownRules } from '@/domain/graduation/plan'
-import { useTranslation } from '@/hooks/useTranslation'
 import { typedText } from '@/languages/figures'
 import { amountText } from '@/languages/graduationText'
-import { i18n } from '@/languages/i18n'
 import { useRecord } from '@/store/record'
 
-function ruleText(rule: keyof CourseRules, rules: CourseRules) {
-  const { t } = i18n
+function ruleText(t: TFunction, rule: keyof CourseRules, rules: CourseRules) {
   switch (rule) {
     case 'mean':
       return t('rules.summary.mean')
     case 'dropUnit':
     case 'dropCount':
-      return t('rules.summary.dropCount', { amount: amountText(rules.dropUnit, rules.dropCount) })
+      return t('rules.summary.dropCount', { amount: amountText(t, rules.dropUnit, rules.dropCount) })
     case 'rounding':
       return t(rules.rounding === 'up' ? 'rules.summary.rounding.up' : 'rules.summary.rounding.nearest')
     default:
-      return t(`rules.summary.${rule}`, { value: typedText(rules[rule]) })
+      return t(`rules.summary.${rule}`, { value: typedText(t, rules[rule]) })
   }
 }
 
 export function RulesCard({ onOpen }: { onOpen: () => void }) {
   const { t } = useTranslation()
   const rules = useRecord((state) => state.plan.rules)
-  const summary = ownRules(rules).map((rule) => ruleText(rule, rules))
+  const summary = ownRules(rules).map((rule) => ruleText(t, rule, rules))
   return (
     <LinkCard testID="open-rules" icon="options-outline" title={t('rules.title')} onPress={onOpen}>
       <AppText font="meta" color="textSecondary">

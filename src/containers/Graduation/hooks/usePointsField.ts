@@ -1,10 +1,11 @@
+import type { TFunction } from 'i18next'
 import { useEffect, useState } from 'react'
+import { useTranslation } from 'react-i18next'
 import { withErrorToast } from '@/containers/shared/record/withErrorToast'
 import { GOAL_RANGE, type PlanPoints, POINTS_RANGE } from '@/domain/graduation/plan'
 import { readPoints } from '@/domain/graduation/points'
 import { clearToast } from '@/hooks/useToast'
 import { pointsText } from '@/languages/graduationText'
-import { i18n } from '@/languages/i18n'
 import { record, useRecord } from '@/store/record'
 
 /** Long enough that "10" is no error on its way to "105". */
@@ -15,13 +16,12 @@ type Value = PlanPoints[keyof PlanPoints]
 /** `earlier` is what was stored before the student began to type this text. */
 type Edit = { text: string; earlier: Value }
 
-const errorText = (field: keyof PlanPoints) =>
-  field === 'goal'
-    ? i18n.t('graduation.errors.goal', GOAL_RANGE)
-    : i18n.t('graduation.errors.points', POINTS_RANGE)
+const errorText = (t: TFunction, field: keyof PlanPoints) =>
+  field === 'goal' ? t('graduation.errors.goal', GOAL_RANGE) : t('graduation.errors.points', POINTS_RANGE)
 
 /** A field that saves each valid text as it is typed. Text that is not what is stored says so. */
 export function usePointsField(field: keyof PlanPoints) {
+  const { t } = useTranslation()
   const stored = useRecord((state) => state.plan[field])
   const [edit, setEdit] = useState<Edit | null>(null)
   const [pausedOn, setPausedOn] = useState<Edit | null>(null)
@@ -68,12 +68,12 @@ export function usePointsField(field: keyof PlanPoints) {
     retry: showsError && typed !== undefined ? finish : undefined,
     input: {
       field,
-      label: i18n.t(`graduation.${field}`),
-      value: edit?.text ?? (stored === 0 ? '' : pointsText(stored)),
+      label: t(`graduation.${field}`),
+      value: edit?.text ?? (stored === 0 ? '' : pointsText(t, stored)),
       error: showsError
         ? typed === undefined
-          ? errorText(field)
-          : i18n.t('graduation.errors.unsaved')
+          ? errorText(t, field)
+          : t('graduation.errors.unsaved')
         : undefined,
       onChangeText: type,
       onBlur: finish

@@ -1,8 +1,8 @@
+import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { AppText } from '@/components/basics/AppText'
 import { ProgressBar } from '@/components/feedback/ProgressBar'
 import { surfaces } from '@/components/layout/surfaces'
-import { useTranslation } from '@/hooks/useTranslation'
 import { space } from '@/theme'
 
 export function CreditsCard({ earned, required }: { earned: number; required: number }) {

@@ -1,7 +1,7 @@
+import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Button } from '@/components/basics/Button'
 import { surfaces } from '@/components/layout/surfaces'
-import { useTranslation } from '@/hooks/useTranslation'
 
 export type FirstStepsProps = {
   onAddExam: () => void

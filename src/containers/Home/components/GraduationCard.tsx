@@ -1,10 +1,10 @@
+import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { AppText } from '@/components/basics/AppText'
 import { LinkCard } from '@/components/basics/LinkCard'
 import { surfaces } from '@/components/layout/surfaces'
 import { useForecast } from '@/containers/shared/forecast/useForecast'
 import { isUntouched } from '@/domain/graduation/plan'
-import { useTranslation } from '@/hooks/useTranslation'
 import { figureText, finalRangeText, neededText, pointsText } from '@/languages/graduationText'
 import { useRecord } from '@/store/record'
 import { space } from '@/theme'
@@ -35,12 +35,12 @@ function Figures() {
   const { t } = useTranslation()
   const { plan, forecast } = useForecast()
   const figures = [
-    { testID: 'card-start', label: t('graduation.start'), text: figureText(forecast.current?.start) },
+    { testID: 'card-start', label: t('graduation.start'), text: figureText(t, forecast.current?.start) },
     forecast.needed
       ? {
           testID: 'card-needed',
-          label: t('graduation.neededFor', { goal: pointsText(plan.goal) }),
-          text: neededText(forecast.needed)
+          label: t('graduation.neededFor', { goal: pointsText(t, plan.goal) }),
+          text: neededText(t, forecast.needed)
         }
       : { testID: 'card-final', label: t('graduation.final'), text: finalRangeText(forecast) }
   ]

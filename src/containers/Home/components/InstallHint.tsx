@@ -1,7 +1,7 @@
 import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
 import { Button } from '@/components/basics/Button'
 import { NoticePanel } from '@/components/feedback/NoticePanel'
-import { useTranslation } from '@/hooks/useTranslation'
 import { dismissInstallHint, installHintFor } from '@/services/installation'
 import { useCanSave } from '@/store/record'
 

@@ -1,9 +1,9 @@
+import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { AppText } from '@/components/basics/AppText'
 import { Icon } from '@/components/basics/Icon'
 import { Tappable } from '@/components/basics/Tappable'
 import { isProfileEmpty, type Profile } from '@/domain/profile/profile'
-import { useTranslation } from '@/hooks/useTranslation'
 import { useCanSave } from '@/store/record'
 import { colors, radii, space } from '@/theme'
 

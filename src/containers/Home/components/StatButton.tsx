@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native'
 import { AppText } from '@/components/basics/AppText'
 import { Tappable } from '@/components/basics/Tappable'
 import type { Stats } from '@/domain/exams/statistics'
 import type { leadingStats } from '@/domain/graduation/plan'
-import { useTranslation } from '@/hooks/useTranslation'
 import { spokenStat, statText } from '@/languages/figures'
 import { HERO_MAX_SCALE, space } from '@/theme'
 
@@ -25,7 +25,7 @@ export function StatButton({ stats, field, onExplain, inHero, style, children }:
   const label = t(`stats.${field}`)
   return (
     <Tappable
-      aria-label={`${label}: ${spokenStat(stats, field)}`}
+      aria-label={`${label}: ${spokenStat(t, stats, field)}`}
       accessibilityHint={t('home.tapHint')}
       preventDoubleTap
       onPress={() => onExplain(field)}
@@ -40,7 +40,7 @@ export function StatButton({ stats, field, onExplain, inHero, style, children }:
         maxFontSizeMultiplier={inHero ? HERO_MAX_SCALE : undefined}
         color={inHero ? 'onPrimary' : 'text'}
       >
-        {statText(stats, field)}
+        {statText(t, stats, field)}
       </AppText>
       {children}
     </Tappable>

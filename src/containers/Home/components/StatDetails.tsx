@@ -1,10 +1,10 @@
+import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { AppText } from '@/components/basics/AppText'
 import { InfoDialog } from '@/components/overlays/InfoDialog'
 import { ExamGroup } from '@/containers/shared/exams/ExamGroup'
 import type { Exam } from '@/domain/exams/exam'
 import { type Stats, statsOf } from '@/domain/exams/statistics'
-import { useTranslation } from '@/hooks/useTranslation'
 import { isCount } from '@/languages/figures'
 import { colors, radii, space } from '@/theme'
 import { workingGroups, workingText } from '../workingText'
@@ -19,7 +19,7 @@ export function StatDetails({ field, exams, onClose }: Props) {
       <AppText color="textSecondary">{t(`working.rule.${field}`)}</AppText>
       <View style={styles.sum}>
         <AppText testID="working" font="pageTitle" color="primary" centred>
-          {workingText(field, exams)}
+          {workingText(t, field, exams)}
         </AppText>
       </View>
       {!isCount(field) && statsOf(exams)[field] !== null && (
@@ -27,7 +27,7 @@ export function StatDetails({ field, exams, onClose }: Props) {
           {t('working.ownRules')}
         </AppText>
       )}
-      {workingGroups(field, exams).map((group) => (
+      {workingGroups(t, field, exams).map((group) => (
         <ExamGroup key={group.title} {...group} />
       ))}
     </InfoDialog>

@@ -1,9 +1,9 @@
+import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { AppText } from '@/components/basics/AppText'
 import { Hero } from '@/components/layout/Hero'
 import { GRADE_RANGE } from '@/domain/exams/exam'
 import { DEGREE_SCALE } from '@/domain/exams/statistics'
-import { useTranslation } from '@/hooks/useTranslation'
 import { StatButton, type LeadProps } from './StatButton'
 
 export function StatHero({ lead, ...props }: LeadProps) {

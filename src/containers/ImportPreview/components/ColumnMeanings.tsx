@@ -1,4 +1,5 @@
 import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { Button } from '@/components/basics/Button'
 import { RadioGroup } from '@/components/form/RadioGroup'
@@ -6,7 +7,6 @@ import { surfaces } from '@/components/layout/surfaces'
 import { Dialog, DialogBody } from '@/components/overlays/Dialog'
 import { type Column, COLUMNS } from '@/domain/exams/examFields'
 import type { ListColumn } from '@/domain/importing/apply/applyAnswers'
-import { useTranslation } from '@/hooks/useTranslation'
 import { columnsText, columnText, excerpt, ignoredColumns, titleText } from '@/languages/importText'
 import { type AnswerProps, columnAnswer } from '../answerProps'
 import { Disclosure } from './Disclosure'
@@ -18,13 +18,18 @@ export function ColumnMeanings({ list, answers, onAnswer }: AnswerProps) {
   const [expanded, setExpanded] = useState(false)
   const [asked, setAsked] = useState<ListColumn>()
   const close = () => setAsked(undefined)
-  const meaningText = (meaning: Column | null) => (meaning ? columnText(meaning) : t('import.ignore'))
-  const ignored = ignoredColumns(list).join(', ')
+  const meaningText = (meaning: Column | null) => (meaning ? columnText(t, meaning) : t('import.ignore'))
+  const ignored = ignoredColumns(t, list).join(', ')
   const summary = [
-    t('import.readAs', { columns: columnsText(list.columns.flatMap(({ meaning }) => meaning ?? [])) }),
+    t('import.readAs', {
+      columns: columnsText(
+        t,
+        list.columns.flatMap(({ meaning }) => meaning ?? [])
+      )
+    }),
     ignored && t('import.ignored', { titles: excerpt(ignored, 200) })
   ]
-  const question = asked ? t('import.meaningOf', { title: titleText(asked) }) : ''
+  const question = asked ? t('import.meaningOf', { title: titleText(t, asked) }) : ''
 
   return (
     <>
@@ -41,7 +46,7 @@ export function ColumnMeanings({ list, answers, onAnswer }: AnswerProps) {
             <Disclosure
               key={column.place}
               testID={`import-column-${column.place}`}
-              title={`${titleText(column)} → ${meaningText(column.meaning)}`}
+              title={`${titleText(t, column)} → ${meaningText(column.meaning)}`}
               lines={[excerpt(column.sample, 60)]}
               onPress={() => setAsked(column)}
             />

@@ -1,4 +1,5 @@
 import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
 import { Keyboard, View } from 'react-native'
 import { AppText } from '@/components/basics/AppText'
 import { Button } from '@/components/basics/Button'
@@ -10,7 +11,6 @@ import { ExamTypeField } from '@/containers/shared/examFields/ExamTypeField'
 import { latestDayFrom } from '@/domain/calendarDay'
 import { COURSE_YEARS } from '@/domain/exams/exam'
 import { unfilledColumns } from '@/domain/importing/apply/fillIn'
-import { useTranslation } from '@/hooks/useTranslation'
 import { dayText } from '@/languages/dates'
 import { missingColumnsText } from '@/languages/importText'
 import type { AnswerProps } from '../answerProps'
@@ -31,7 +31,7 @@ export function FillInCard({ list: { missing }, answers, onAnswer }: AnswerProps
   const values = (
     [
       ['credits', t('form.credits'), isAccepted && draft.credits],
-      ['date', t('form.date'), dayText(draft.date)],
+      ['date', t('form.date'), dayText(t, draft.date)],
       ['course_year', t('form.courseYear'), yearText(draft.courseYear)],
       ['type', t('form.examType'), t(`examType.${draft.examType}`)]
     ] as const
@@ -59,7 +59,7 @@ export function FillInCard({ list: { missing }, answers, onAnswer }: AnswerProps
   return (
     <Panel testID="import-missing" tone={isChanging ? undefined : 'warningPanel'}>
       <AppText font="control" color="warning">
-        {missingColumnsText(missing)}
+        {missingColumnsText(t, missing)}
       </AppText>
       <AppText font="meta" color="textSecondary">
         {t('import.fillIn.proposal')}

@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { AppText } from '@/components/basics/AppText'
 import { Announcement } from '@/components/feedback/Announcement'
@@ -6,7 +7,6 @@ import type { Exam } from '@/domain/exams/exam'
 import { statsOf } from '@/domain/exams/statistics'
 import { leadingStats, type Plan } from '@/domain/graduation/plan'
 import { MAX_EXAMS, MAX_STORED_BYTES } from '@/domain/limits'
-import { useTranslation } from '@/hooks/useTranslation'
 import { largeNumberText } from '@/languages/figures'
 import { space } from '@/theme'
 import type { Foreseen } from '../hooks/useImport'
@@ -40,9 +40,9 @@ export function LimitNotice({ outcome: { limit, exams } }: { outcome: Foreseen }
     <Panel testID="import-limit" tone="errorPanel">
       <Announcement font="control" color="error">
         {t(limit === 'tooManyBytes' ? 'import.limit.tooManyBytes' : 'import.limit.tooManyExams', {
-          exams: largeNumberText(MAX_EXAMS),
-          bytes: largeNumberText(MAX_STORED_BYTES),
-          total: largeNumberText(exams.length)
+          exams: largeNumberText(t, MAX_EXAMS),
+          bytes: largeNumberText(t, MAX_STORED_BYTES),
+          total: largeNumberText(t, exams.length)
         })}
       </Announcement>
     </Panel>

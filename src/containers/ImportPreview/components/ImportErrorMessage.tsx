@@ -1,10 +1,10 @@
+import { useTranslation } from 'react-i18next'
 import { ScrollView } from 'react-native'
 import { Button } from '@/components/basics/Button'
 import { Message } from '@/components/feedback/Message'
 import { surfaces } from '@/components/layout/surfaces'
 import { pickFileFor } from '@/containers/shared/record/fileTransfer'
 import { ImportError } from '@/domain/importing/importError'
-import { useTranslation } from '@/hooks/useTranslation'
 import { importErrorText } from '@/languages/importText'
 
 type Props = { error: unknown; isPasted?: boolean; onPaste: () => void; onBack: () => void }
@@ -17,7 +17,7 @@ export function ImportErrorMessage({ error, isPasted, onPaste, onBack }: Props) 
         testID="import-refused"
         picture="document-text-outline"
         title={t('import.refusedTitle')}
-        text={error instanceof ImportError ? importErrorText(error.details) : t('import.unreadable')}
+        text={error instanceof ImportError ? importErrorText(t, error.details) : t('import.unreadable')}
       >
         {isPasted ? (
           <Button testID="import-edit-text" label={t('paste.edit')} preventDoubleTap onPress={onBack} />

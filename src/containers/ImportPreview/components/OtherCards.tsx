@@ -1,4 +1,5 @@
 import { memo } from 'react'
+import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { AppText } from '@/components/basics/AppText'
 import { Tappable } from '@/components/basics/Tappable'
@@ -6,7 +7,6 @@ import type { ParsedList } from '@/domain/importing/apply/applyAnswers'
 import type { NotPassedRow } from '@/domain/importing/apply/classifyRows'
 import type { InvalidRow } from '@/domain/importing/apply/examRow'
 import type { PlanObstacle } from '@/domain/importing/compare/importChange'
-import { useTranslation } from '@/hooks/useTranslation'
 import { allowedTexts, invalidLineText, rawText } from '@/languages/importText'
 import { colors, radii, space } from '@/theme'
 import type { RowActions } from '../hooks/useRowChoices'
@@ -16,7 +16,7 @@ type InvalidProps = { row: InvalidRow; list: ParsedList; onEdit: (row: InvalidRo
 
 export const InvalidCard = memo(function InvalidCard({ row, list, onEdit }: InvalidProps) {
   const { t } = useTranslation()
-  const allowed = allowedTexts(row, list.missing).join(' ')
+  const allowed = allowedTexts(t, row, list.missing).join(' ')
   return (
     <Tappable
       testID="import-invalid-row"
@@ -26,7 +26,7 @@ export const InvalidCard = memo(function InvalidCard({ row, list, onEdit }: Inva
       style={styles.invalid}
     >
       <AppText font="control" color="error">
-        {invalidLineText(row, list.separator)}
+        {invalidLineText(t, row, list.separator)}
       </AppText>
       {allowed !== '' && (
         <AppText font="meta" color="error">

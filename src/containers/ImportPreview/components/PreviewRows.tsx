@@ -1,4 +1,5 @@
 import { type ReactNode, useMemo } from 'react'
+import { useTranslation } from 'react-i18next'
 import { FlatList, StyleSheet, View } from 'react-native'
 import { AppText } from '@/components/basics/AppText'
 import { SectionTitle } from '@/components/basics/SectionTitle'
@@ -9,7 +10,6 @@ import type { NotPassedRow } from '@/domain/importing/apply/classifyRows'
 import type { InvalidRow, ValidRow } from '@/domain/importing/apply/examRow'
 import type { ComparedRow } from '@/domain/importing/compare/compareRows'
 import type { ImportOutcome, RowChoices } from '@/domain/importing/compare/importChange'
-import { useTranslation } from '@/hooks/useTranslation'
 import { largeNumberText } from '@/languages/figures'
 import { space, useTextScale } from '@/theme'
 import type { RowActions } from '../hooks/useRowChoices'
@@ -59,7 +59,7 @@ export function PreviewRows({ list, rows, choices, outcome, actions, onEdit, chi
         <SectionTitle>
           {t('import.groupTitle', {
             group: t(`import.group.${group}`),
-            total: largeNumberText(members.length)
+            total: largeNumberText(t, members.length)
           })}
         </SectionTitle>
         {group === 'same' && (

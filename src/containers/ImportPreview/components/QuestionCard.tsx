@@ -1,7 +1,7 @@
+import { useTranslation } from 'react-i18next'
 import { AppText } from '@/components/basics/AppText'
 import { RadioGroup } from '@/components/form/RadioGroup'
 import { type Answers, isOpen, type Question } from '@/domain/importing/answers'
-import { useTranslation } from '@/hooks/useTranslation'
 import { excerpt, questionText, titleText } from '@/languages/importText'
 import { type AnswerProps, columnAnswer } from '../answerProps'
 import { Panel } from './Panel'
@@ -14,7 +14,7 @@ const OPTIONS = {
 
 export function QuestionCard({ question, list, answers, onAnswer }: AnswerProps & { question: Question }) {
   const { t } = useTranslation()
-  const text = questionText(question, list)
+  const text = questionText(t, question, list)
   const isAnswered = !('places' in question) && !!answers[question.kind]
 
   return (
@@ -32,7 +32,7 @@ export function QuestionCard({ question, list, answers, onAnswer }: AnswerProps 
             .filter(({ place }) => question.places.includes(place))
             .map((column) => ({
               value: column.place,
-              label: [titleText(column), excerpt(column.sample, 24)].filter(Boolean).join(': '),
+              label: [titleText(t, column), excerpt(column.sample, 24)].filter(Boolean).join(': '),
               testID: `answer-${question.column}-${column.place}`
             }))}
           selected={null}

@@ -1,10 +1,10 @@
+import { useTranslation } from 'react-i18next'
 import { AppText } from '@/components/basics/AppText'
 import { Confirmation } from '@/components/overlays/Confirmation'
 import { InfoDialog } from '@/components/overlays/InfoDialog'
 import { BackupButtons } from '@/containers/Backup'
 import type { Exam } from '@/domain/exams/exam'
 import type { Plan } from '@/domain/graduation/plan'
-import { useTranslation } from '@/hooks/useTranslation'
 import type { Foreseen } from '../hooks/useImport'
 import { ImportEffect, LimitNotice } from './ImportEffect'
 

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { AppText } from '@/components/basics/AppText'
 import { IconButton } from '@/components/basics/IconButton'
 import { surfaces } from '@/components/layout/surfaces'
-import { useTranslation } from '@/hooks/useTranslation'
 import { colors, space } from '@/theme'
 
 type Props = {

@@ -1,7 +1,7 @@
+import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { AppText } from '@/components/basics/AppText'
 import { surfaces } from '@/components/layout/surfaces'
-import { useTranslation } from '@/hooks/useTranslation'
 import { colors, radii, space, useTextWidth } from '@/theme'
 
 const LOOKS = {

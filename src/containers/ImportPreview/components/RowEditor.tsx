@@ -1,5 +1,6 @@
 import { usePreventRemove } from '@react-navigation/native'
 import { useEffect, useEffectEvent, useState } from 'react'
+import { useTranslation } from 'react-i18next'
 import { Keyboard } from 'react-native'
 import { AppText } from '@/components/basics/AppText'
 import { Button } from '@/components/basics/Button'
@@ -15,7 +16,6 @@ import type { ExamDetails } from '@/domain/exams/exam'
 import type { InvalidRow, ValidRow } from '@/domain/importing/apply/examRow'
 import { draftOfRow } from '@/domain/importing/apply/mending'
 import type { Separator } from '@/domain/importing/read/splitRows'
-import { useTranslation } from '@/hooks/useTranslation'
 import { rawText, reasonText } from '@/languages/importText'
 import { Panel } from './Panel'
 
@@ -59,7 +59,7 @@ export function RowEditor({ row, separator, onMend, onClose }: Props) {
           </AppText>
           {isInvalid && (
             <AppText font="meta" color="error">
-              {reasonText(row, separator)}
+              {reasonText(t, row, separator)}
             </AppText>
           )}
         </Panel>

@@ -1,7 +1,7 @@
 import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
 import { AppText } from '@/components/basics/AppText'
 import type { TextLine } from '@/domain/importing/read/splitRows'
-import { useTranslation } from '@/hooks/useTranslation'
 import { rawText } from '@/languages/importText'
 import { Disclosure } from './Disclosure'
 import { Panel } from './Panel'

@@ -1,4 +1,6 @@
+import type { TFunction } from 'i18next'
 import { memo } from 'react'
+import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { AppText } from '@/components/basics/AppText'
 import { Tappable } from '@/components/basics/Tappable'
@@ -6,9 +8,7 @@ import { RadioGroup } from '@/components/form/RadioGroup'
 import { ExamSummary } from '@/containers/shared/exams/ExamSummary'
 import type { ComparedRow } from '@/domain/importing/compare/compareRows'
 import { type Decision, DECISIONS } from '@/domain/importing/compare/importChange'
-import { useTranslation } from '@/hooks/useTranslation'
 import { spokenExam } from '@/languages/examText'
-import { i18n } from '@/languages/i18n'
 import { columnText, valueText } from '@/languages/importText'
 import type { RowActions } from '../hooks/useRowChoices'
 import { RowCard } from './RowCard'
@@ -22,14 +22,14 @@ type Props = {
 }
 
 /** How the row stands to the record. */
-function remarksOn(row: ComparedRow) {
+function remarksOn(t: TFunction, row: ComparedRow) {
   if (row.status === 'new' && row.namesake) {
     const { namesake } = row
     return [
-      i18n.t('import.namesake', {
+      t('import.namesake', {
         name: namesake.name,
-        date: valueText(namesake, 'date'),
-        result: valueText(namesake, 'result')
+        date: valueText(t, namesake, 'date'),
+        result: valueText(t, namesake, 'result')
       })
     ]
   }
@@ -37,10 +37,10 @@ function remarksOn(row: ComparedRow) {
   // A result's text shows its lode.
   const columns = new Set(row.differences.map((column) => (column === 'lode' ? 'result' : column)))
   return [...columns].map((column) =>
-    i18n.t('import.difference', {
-      column: columnText(column),
-      recorded: valueText(row.recorded, column),
-      incoming: valueText(row.exam, column)
+    t('import.difference', {
+      column: columnText(t, column),
+      recorded: valueText(t, row.recorded, column),
+      incoming: valueText(t, row.exam, column)
     })
   )
 }
@@ -48,7 +48,7 @@ function remarksOn(row: ComparedRow) {
 export const ValidCard = memo(function ValidCard({ row, isLeftOut, decision, actions, onEdit }: Props) {
   const { t } = useTranslation()
   const { line, exam, status } = row
-  const remarks = remarksOn(row)
+  const remarks = remarksOn(t, row)
   const showsDecision = status === 'changed' || (status === 'same' && !!decision)
   const decisions = DECISIONS.filter((value) => status === 'changed' || value !== 'update')
 
@@ -83,7 +83,7 @@ export const ValidCard = memo(function ValidCard({ row, isLeftOut, decision, act
       footer={footer}
     >
       <Tappable
-        aria-label={spokenExam(exam)}
+        aria-label={spokenExam(t, exam)}
         accessibilityHint={status === 'same' ? undefined : t('import.rowHint')}
         preventDoubleTap
         onPress={() => (status === 'same' ? actions.decide(line, decision ?? 'skip') : onEdit(row))}

@@ -1,4 +1,6 @@
+import type { TFunction } from 'i18next'
 import { useMemo, useState } from 'react'
+import { useTranslation } from 'react-i18next'
 import { showToast } from '@/components/overlays/Toasts'
 import { withErrorToast } from '@/containers/shared/record/withErrorToast'
 import type { ParsedList } from '@/domain/importing/apply/applyAnswers'
@@ -11,18 +13,18 @@ import {
 } from '@/domain/importing/compare/importChange'
 import { passedLimit } from '@/domain/limits'
 import { leadingMeanText } from '@/languages/figures'
-import { i18n } from '@/languages/i18n'
 import { newExamId, record, useRecord } from '@/store/record'
 
-function doneText(outcome: ImportOutcome) {
+function doneText(t: TFunction, outcome: ImportOutcome) {
   const parts = (['added', 'updated', 'newlyPlanned'] as const)
     .filter((part) => outcome[part].length > 0)
-    .map((part) => i18n.t(`import.done.${part}`, { count: outcome[part].length }))
-  return parts.join(', ') || i18n.t('import.done.nothing')
+    .map((part) => t(`import.done.${part}`, { count: outcome[part].length }))
+  return parts.join(', ') || t('import.done.nothing')
 }
 
 /** Compares a list with the record, foresees what importing it would do, and imports it. */
 export function useImport(list: ParsedList, choices: RowChoices) {
+  const { t } = useTranslation()
   const live = { exams: useRecord((state) => state.exams), plan: useRecord((state) => state.plan) }
   // From the tap on, the preview keeps describing the record that it was offered for.
   const [frozen, setFrozen] = useState<typeof live>()
@@ -56,7 +58,7 @@ export function useImport(list: ParsedList, choices: RowChoices) {
       }, mode === 'replace')
     )
     if (!written || !outcome) return void setFrozen(undefined)
-    showToast('success', doneText(outcome), leadingMeanText(outcome.exams, plan))
+    showToast('success', doneText(t, outcome), leadingMeanText(t, outcome.exams, plan))
     return outcome
   }
 

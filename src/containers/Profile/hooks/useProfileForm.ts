@@ -1,4 +1,6 @@
+import type { TFunction } from 'i18next'
 import { useEffect, useEffectEvent, useRef } from 'react'
+import { useTranslation } from 'react-i18next'
 import { withErrorToast } from '@/containers/shared/record/withErrorToast'
 import { changedFields } from '@/domain/changes'
 import {
@@ -17,12 +19,9 @@ import {
 import { profileSchema } from '@/domain/profile/profileSchema'
 import { type ErrorCode, inputContext, validate } from '@/domain/validation'
 import { useDraftForm } from '@/hooks/useDraftForm'
-import { useTranslation } from '@/hooks/useTranslation'
-import { i18n } from '@/languages/i18n'
 import { record, useRecord } from '@/store/record'
 
-function errorText(field: keyof ProfileDraft, code: ErrorCode) {
-  const { t } = i18n
+function errorText(t: TFunction, field: keyof ProfileDraft, code: ErrorCode) {
   if (code === 'tooLong')
     return t('form.errors.tooLong', {
       max: field === 'studentId' ? STUDENT_ID_MAX_LENGTH : PROFILE_TEXT_MAX_LENGTH

@@ -1,4 +1,5 @@
 import { memo } from 'react'
+import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Field } from '@/components/form/Field'
 import type { FormInputProps } from '@/components/form/FormInput'
@@ -7,7 +8,6 @@ import { RangeInput } from '@/components/form/RangeInput'
 import { surfaces } from '@/components/layout/surfaces'
 import { CREDITS_RANGE } from '@/domain/exams/exam'
 import { readWholeNumber } from '@/domain/text'
-import { useTranslation } from '@/hooks/useTranslation'
 import { space } from '@/theme'
 
 const COMMON_CREDITS = [3, 6, 9, 12]

@@ -1,4 +1,5 @@
 import { memo } from 'react'
+import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { AppText } from '@/components/basics/AppText'
 import { Icon } from '@/components/basics/Icon'
@@ -6,7 +7,6 @@ import { Tappable } from '@/components/basics/Tappable'
 import { surfaces } from '@/components/layout/surfaces'
 import { isCalendarDay } from '@/domain/calendarDay'
 import type { ExamDraft } from '@/domain/exams/examDraft'
-import { useTranslation } from '@/hooks/useTranslation'
 import { dayText } from '@/languages/dates'
 import { space } from '@/theme'
 
@@ -22,7 +22,7 @@ export const DraftSummary = memo(function DraftSummary({
 }: Props) {
   const { t } = useTranslation()
   const parts = [
-    isCalendarDay(date) ? dayText(date) : t('form.noDate'),
+    isCalendarDay(date) ? dayText(t, date) : t('form.noDate'),
     t('form.year', { year: courseYear }),
     t(`examType.${examType}`),
     ...(inAverage ? [] : [t('common.notInAverage')])

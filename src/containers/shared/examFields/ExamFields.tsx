@@ -1,10 +1,9 @@
 import { type ReactNode, useDeferredValue } from 'react'
+import { useTranslation } from 'react-i18next'
 import { InputField } from '@/components/form/InputField'
 import { RadioField } from '@/components/form/RadioField'
-import { RESULT_KINDS, type ResultKind } from '@/domain/exams/exam'
+import { RESULT_KINDS } from '@/domain/exams/exam'
 import { useStableCallback } from '@/hooks/useStableCallback'
-import { useTranslation } from '@/hooks/useTranslation'
-import { i18n } from '@/languages/i18n'
 import { CreditsField } from './CreditsField'
 import { DetailFields } from './DetailFields'
 import { GradeField } from './GradeField'
@@ -18,8 +17,6 @@ type Props = {
   afterName?: ReactNode
   afterResult?: ReactNode
 }
-
-const kindText = (kind: ResultKind) => i18n.t(`resultKind.${kind}`)
 
 /** An exam's fields, for a `FormBody`. Each is memoised, so that a key redraws only its own. */
 export function ExamFields({ form, autoFocus, onSubmit, afterName, afterResult }: Props) {
@@ -52,7 +49,7 @@ export function ExamFields({ form, autoFocus, onSubmit, afterName, afterResult }
         label={t('form.resultKind')}
         hint={draft.resultKind === 'riconosciuto' ? t('form.recognisedHint') : undefined}
         values={RESULT_KINDS}
-        labelOf={kindText}
+        labelOf={(kind) => t(`resultKind.${kind}`)}
         selected={draft.resultKind}
         onChoose={form.setter('resultKind')}
       />

@@ -1,6 +1,6 @@
+import { useTranslation } from 'react-i18next'
 import { RadioField } from '@/components/form/RadioField'
 import { EXAM_TYPES, type ExamType } from '@/domain/exams/exam'
-import { useTranslation } from '@/hooks/useTranslation'
 
 export function ExamTypeField(choice: { selected: ExamType; onChoose: (type: ExamType) => void }) {
   const { t } = useTranslation()

@@ -1,4 +1,5 @@
 import { memo } from 'react'
+import { useTranslation } from 'react-i18next'
 import { Keyboard, Platform, StyleSheet, View } from 'react-native'
 import { Field } from '@/components/form/Field'
 import type { FormInputProps } from '@/components/form/FormInput'
@@ -8,7 +9,6 @@ import { Toggle } from '@/components/form/Toggle'
 import { surfaces } from '@/components/layout/surfaces'
 import { GRADE_RANGE } from '@/domain/exams/exam'
 import { allowsLode, stepGrade } from '@/domain/exams/examDraft'
-import { useTranslation } from '@/hooks/useTranslation'
 import { space } from '@/theme'
 
 type Props = FormInputProps & {

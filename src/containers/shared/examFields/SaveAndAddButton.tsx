@@ -1,6 +1,6 @@
+import { useTranslation } from 'react-i18next'
 import { Button } from '@/components/basics/Button'
 import type { TappableProps } from '@/components/basics/Tappable'
-import { useTranslation } from '@/hooks/useTranslation'
 
 export function SaveAndAddButton(button: Pick<TappableProps, 'testID' | 'onPress' | 'style'>) {
   const { t } = useTranslation()

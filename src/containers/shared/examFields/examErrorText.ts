@@ -1,10 +1,9 @@
+import type { TFunction } from 'i18next'
 import { CREDITS_RANGE, GRADE_RANGE, NAME_MAX_LENGTH, NOTES_MAX_LENGTH } from '@/domain/exams/exam'
 import type { ExamDraft } from '@/domain/exams/examDraft'
 import type { ErrorCode } from '@/domain/validation'
-import { i18n } from '@/languages/i18n'
 
-export function examErrorText(field: keyof ExamDraft, code: ErrorCode): string {
-  const { t } = i18n
+export function examErrorText(t: TFunction, field: keyof ExamDraft, code: ErrorCode): string {
   switch (field) {
     case 'name':
       return code === 'tooLong' ? t('form.errors.tooLong', { max: NAME_MAX_LENGTH }) : t('form.errors.name')

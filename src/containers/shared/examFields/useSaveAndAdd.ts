@@ -1,7 +1,7 @@
 import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
 import { showToast } from '@/components/overlays/Toasts'
 import type { DraftForm } from '@/hooks/useDraftForm'
-import { useTranslation } from '@/hooks/useTranslation'
 import { newExamId } from '@/store/record'
 
 type Options<Draft, Value> = {

@@ -1,14 +1,13 @@
+import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { AppText } from '@/components/basics/AppText'
 import { type ExamDetails, isInAverage } from '@/domain/exams/exam'
-import { useTranslation } from '@/hooks/useTranslation'
 import { detailsText, resultText } from '@/languages/examText'
 import { colors, radii, space, useTextWidth } from '@/theme'
 
 /** An exam's name, date, credits and result. */
 export function ExamSummary({ exam }: { exam: ExamDetails }) {
-  // Draws again when the language changes.
-  useTranslation()
+  const { t } = useTranslation()
   const flexBasis = useTextWidth(110)
   const counts = isInAverage(exam)
   return (
@@ -16,7 +15,7 @@ export function ExamSummary({ exam }: { exam: ExamDetails }) {
       <View style={[styles.text, { flexBasis }]}>
         <AppText font="rowTitle">{exam.name}</AppText>
         <AppText font="meta" color="textSecondary">
-          {detailsText(exam)}
+          {detailsText(t, exam)}
         </AppText>
       </View>
       <AppText
@@ -25,7 +24,7 @@ export function ExamSummary({ exam }: { exam: ExamDetails }) {
         centred
         style={[styles.pill, counts && styles.gradePill]}
       >
-        {resultText(exam)}
+        {resultText(t, exam)}
       </AppText>
     </View>
   )

@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react'
+import { useTranslation } from 'react-i18next'
 import { Button } from '@/components/basics/Button'
-import { useTranslation } from '@/hooks/useTranslation'
 
 /** More than a real record holds, and few enough to draw at once. */
 const FIRST_PAGE = 50

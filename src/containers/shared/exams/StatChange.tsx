@@ -1,8 +1,8 @@
+import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { AppText } from '@/components/basics/AppText'
 import { surfaces } from '@/components/layout/surfaces'
 import type { Stats } from '@/domain/exams/statistics'
-import { useTranslation } from '@/hooks/useTranslation'
 import { spokenFigure, statText } from '@/languages/figures'
 import { colors, radii, space, useTextWidth } from '@/theme'
 
@@ -23,8 +23,8 @@ export function StatChange({ fields, before, after, more = [], ...panel }: Props
   const { t } = useTranslation()
   const changes = fields.map((field) => ({
     label: t(`stats.${field}`),
-    before: statText(before, field),
-    after: statText(after, field)
+    before: statText(t, before, field),
+    after: statText(t, after, field)
   }))
   return <ChangePanel {...panel} changes={[...changes, ...more]} />
 }
@@ -42,8 +42,8 @@ export function ChangePanel({ testID, changes, remark }: PanelProps) {
           role="group"
           aria-label={t('common.beforeAfter', {
             label,
-            before: spokenFigure(before),
-            after: spokenFigure(after)
+            before: spokenFigure(t, before),
+            after: spokenFigure(t, after)
           })}
           style={[styles.part, inColumns && column]}
         >

@@ -1,9 +1,9 @@
+import type { TFunction } from 'i18next'
 import { memo } from 'react'
+import { useTranslation } from 'react-i18next'
 import { RadioGroup } from '@/components/form/RadioGroup'
 import { GRADE_RANGE, gradeText } from '@/domain/exams/exam'
 import { type Expectation, OPEN } from '@/domain/graduation/plannedExams'
-import { useTranslation } from '@/hooks/useTranslation'
-import { i18n } from '@/languages/i18n'
 import { sizes, useTextWidth } from '@/theme'
 
 const { min, max } = GRADE_RANGE
@@ -20,9 +20,9 @@ function keyOf({ graded, grade, lode }: Expectation) {
   return grade === null ? 'open' : gradeText(grade, lode)
 }
 
-export function expectationText(expectation: Expectation) {
+export function expectationText(t: TFunction, expectation: Expectation) {
   const key = keyOf(expectation)
-  return key === 'open' || key === 'ungraded' ? i18n.t(`planned.${key}`) : key
+  return key === 'open' || key === 'ungraded' ? t(`planned.${key}`) : key
 }
 
 type Props = Expectation & { onChoose: (expectation: Expectation) => void }
@@ -37,7 +37,7 @@ export const ExpectedGrade = memo(function ExpectedGrade({ onChoose, ...expectat
       label={t('planned.expected')}
       choices={CHOICES.map((value) => ({
         value,
-        label: expectationText(value),
+        label: expectationText(t, value),
         testID: `expected-${keyOf(value)}`
       }))}
       selected={CHOICES.find((choice) => keyOf(choice) === keyOf(expectation)) ?? null}

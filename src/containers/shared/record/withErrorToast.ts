@@ -17,9 +17,9 @@ export async function withErrorToast<Result>(
   } catch (error) {
     const code = error instanceof RecordError ? error.code : 'writeFailed'
     const limits = {
-      exams: largeNumberText(MAX_EXAMS),
+      exams: largeNumberText(i18n.t, MAX_EXAMS),
       planned: MAX_PLANNED,
-      bytes: largeNumberText(MAX_STORED_BYTES)
+      bytes: largeNumberText(i18n.t, MAX_STORED_BYTES)
     }
     showToast('error', i18n.t(`recordError.${code}`, limits))
     return null
