@@ -6,6 +6,21 @@ import { chromium } from '@playwright/test'
 const BROWSER_NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable', 'chrome']
 const MAC_CHROME = '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome'
 
+const FEATURES_OFF = [
+  // Every window would load the address bar's two hidden pages, which take as much CPU as a test.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  // This list replaces Playwright's own, so it repeats those that call other hosts or upset a test.
+  'AimEnabled',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PreconnectToSearch',
+  'PaintHolding',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose'
+]
+
 function findBrowser(): string | undefined {
   const folders: string[] = (process.env.PATH ?? '').split(delimiter)
   const onPath = BROWSER_NAMES.flatMap((name) => folders.map((folder) => join(folder, name)))
@@ -26,5 +41,5 @@ function installBrowser() {
 /** Playwright's launch options for the browser in CHROME_PATH or on PATH. Installs one if there is none. */
 export function browserLaunchOptions() {
   if (!findBrowser()) installBrowser()
-  return { executablePath: findBrowser() }
+  return { executablePath: findBrowser(), args: [`--disable-features=${FEATURES_OFF.join(',')}`] }
 }
