@@ -11,10 +11,10 @@ const UNTRANSPILED = [
   'react-error-boundary'
 ]
 
-const project = (platform) => ({
+const project = (platform, ...tests) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
-  testMatch: ['<rootDir>/src/**/__tests__/*.test.ts?(x)'],
+  testMatch: tests.map((test) => `<rootDir>/src/${test}`),
   resolver: 'react-native-worklets/jest/resolver.js',
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/src/__tests__/support/nativeMocks.ts'],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
@@ -22,4 +22,11 @@ const project = (platform) => ({
   transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED.join('|')})`]
 })
 
-module.exports = { projects: ['ios', 'android'].map(project), testTimeout: 180_000 }
+module.exports = {
+  projects: [
+    // Plain logic runs here alone. It needs a phone's preset all the same, for Expo's own TextDecoder.
+    project('ios', '**/__tests__/*.test.ts?(x)'),
+    project('android', '**/__tests__/*.test.tsx', '**/__tests__/phone*.test.ts', 'services/**/*.test.ts')
+  ],
+  testTimeout: 180_000
+}

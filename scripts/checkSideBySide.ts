@@ -1,0 +1,21 @@
+// The steps of `npm test` that come before the browser tests. None of them keeps every core busy, so they overlap.
+import { spawn } from 'node:child_process'
+import { once } from 'node:events'
+
+// The two exports share Metro's cache, so they take turns.
+const LANES = [['lint'], ['test:unit'], ['build:web', 'test:phones']]
+
+/** Prints a step's output in one piece, once it has ended. */
+async function run(script: string) {
+  const step = spawn(`npm run -s ${script} 2>&1`, { shell: true, stdio: ['ignore', 'pipe', 'inherit'] })
+  const [output, [code]] = await Promise.all([step.stdout.toArray(), once(step, 'close')])
+  console.log(`${Buffer.concat(output)}\n${script} ${code === 0 ? 'passed' : 'FAILED'}\n`)
+  if (code !== 0) process.exitCode = 1
+}
+
+async function runInTurn(scripts: string[]) {
+  for (const script of scripts) await run(script)
+}
+
+console.log(`Running ${LANES.flat().join(', ')}…\n`)
+for (const lane of LANES) void runInTurn(lane)
