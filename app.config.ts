@@ -34,7 +34,7 @@ const config: ExpoConfig = {
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: PURPLE }
   },
   web: { output: 'single', favicon: './assets/favicon.png', themeColor: PURPLE },
-  experiments: { baseUrl: process.env.WEB_BASE_URL },
+  experiments: { baseUrl: process.env.WEB_BASE_URL, reactCompiler: true },
   // react-native-share's plugin stays out: it crashes the configuration, and sharing a file does not need it.
   plugins: [
     // iOS 27 stops an app at launch unless it adopts the scene life cycle.

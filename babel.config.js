@@ -1,5 +1,6 @@
 module.exports = {
-  presets: ['babel-preset-expo'],
+  // Nothing is memoised by hand, so a component that React Compiler would skip fails the build.
+  presets: [['babel-preset-expo', { 'react-compiler': { panicThreshold: 'all_errors' } }]],
   env: {
     // Bundles only the Paper components that are imported.
     production: { plugins: ['react-native-paper/babel'] },

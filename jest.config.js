@@ -18,7 +18,14 @@ const project = (platform, ...tests) => ({
   resolver: 'react-native-worklets/jest/resolver.js',
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/src/__tests__/support/nativeMocks.ts'],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
-  transform: { '\\.mjs$': 'babel-jest' },
+  transform: {
+    // Through React Compiler, as in the app.
+    '/src/(?!.*__tests__).*\\.tsx?$': [
+      'babel-jest',
+      { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } }
+    ],
+    '\\.mjs$': 'babel-jest'
+  },
   transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED.join('|')})`]
 })
 

@@ -1,5 +1,4 @@
 // Writes dist/. Further arguments go to `expo export`.
-import { compileAhead } from './lib/compileAhead'
 import { runExpo } from './lib/expoCli'
 import { writeServiceWorker } from './lib/serviceWorker'
 
@@ -7,5 +6,4 @@ import { writeServiceWorker } from './lib/serviceWorker'
 runExpo(['export', '--platform', 'web', '--output-dir', 'dist', ...process.argv.slice(2)], {
   env: { WEB_BASE_URL: '.' }
 })
-compileAhead('dist')
 void writeServiceWorker('dist')

@@ -44,7 +44,7 @@ export async function listReport(text: string, { now, fillsIn, credits }: Option
       reason: reasonText(i18n.t, row, list.separator)
     })),
     notPassed: list.notPassed.map(({ name }) => name),
-    ignoredColumns: ignoredColumns(list)
+    ignoredColumns: ignoredColumns(i18n.t, list)
   }
   if (exams.length > 0)
     return { validRows: exams.length, exams, ...others, statistics: printableStats(statsOf(exams)) }

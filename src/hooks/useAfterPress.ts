@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useRef } from 'react'
+import { useEffect, useRef } from 'react'
 import { onWindowEvent } from '@/services/windowEvents'
 
 /** Holds an action back until no pointer is down. A browser blurs a field as a press starts, and a phone after it. */
@@ -12,12 +12,12 @@ export function useAfterPress() {
       waiting.current = null
     }
     const stops = [
-      onWindowEvent('pointerdown', () => (waiting.current ??= [])),
+      onWindowEvent('pointerdown', () => (waiting.current = waiting.current ?? [])),
       onWindowEvent('pointerup', release),
       onWindowEvent('pointercancel', release)
     ]
     return () => stops.forEach((stop) => stop())
   }, [])
 
-  return useCallback((action: () => void) => void (waiting.current?.push(action) ?? setTimeout(action)), [])
+  return (action: () => void) => void (waiting.current?.push(action) ?? setTimeout(action))
 }

@@ -4,8 +4,7 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import type { ErrorCode, FieldErrors, Validated } from '@/domain/validation'
 import { FieldFocus } from './fieldFocus'
-import { useAfterPress } from './useAfterPress'
-import { useStableCallback } from './useStableCallback'
+import { useFieldHandlers } from './useFieldHandlers'
 import { clearToast } from './useToast'
 
 type Options<Draft, Value> = {
@@ -17,12 +16,14 @@ type Options<Draft, Value> = {
   settle?: (draft: Draft, before: Draft) => Draft
 }
 
-/** A form that validates on blur and on Save, and moves to its first error. Its handlers keep their identity. */
+const unsettled = <Draft>(draft: Draft) => draft
+
+/** A form that validates on blur and on Save, and moves to its first error. */
 export function useDraftForm<Draft extends object, Value>({
   initial,
   validate,
   errorText,
-  settle
+  settle = unsettled
 }: Options<Draft, Value>) {
   type Field = keyof Draft & string
 
@@ -37,27 +38,14 @@ export function useDraftForm<Draft extends object, Value>({
   const draft = formik.values
   const errors = formik.errors as FieldErrors<Draft>
 
-  const change = useStableCallback((changes: Partial<Draft>) => {
-    const changed = { ...draft, ...changes }
-    // A new error waits for the field's blur, so only those that are known need another look.
-    void formik.setValues(settle?.(changed, draft) ?? changed, Object.keys(errors).length > 0)
-  })
+  const { setValues, setFieldTouched } = formik
+  // A new error waits for the field's blur, so only those that are known need another look.
+  const hasErrors = Object.keys(errors).length > 0
 
-  // An empty field waits for Save, as the student may be coming back to it.
-  const touch = useStableCallback(
-    (field: Field) => void (draft[field] !== '' && formik.setFieldTouched(field))
-  )
-  // An error that appeared during a press would move the control under the finger.
-  const afterPress = useAfterPress()
+  const change = (changes: Partial<Draft>) =>
+    void setValues((before) => settle({ ...before, ...changes }, before), hasErrors)
 
-  const [handlers] = useState(() => {
-    const fields = Object.keys(initial) as Field[]
-    const handlersOf = (field: Field) => ({
-      set: (value: unknown) => change({ [field]: value } as Partial<Draft>),
-      blur: () => afterPress(() => touch(field))
-    })
-    return new Map(fields.map((field) => [field, handlersOf(field)]))
-  })
+  const handlers = useFieldHandlers(draft, change, setFieldTouched)
 
   const setter = <Name extends Field>(field: Name): ((value: Draft[Name]) => void) => handlers.get(field)!.set
 

@@ -1,6 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs'
 import { CommonActions } from '@react-navigation/native'
-import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { AppText } from '@/components/basics/AppText'
@@ -11,10 +10,12 @@ import { leaveTab } from '@/hooks/useLeaveGuard'
 import { controlRole } from '@/services/screenReader'
 import { colors, space, useLargeText } from '@/theme'
 import type { TabRoutes } from './routes'
+import { usePreloadedTabs } from './usePreloadedTabs'
 
 const ICONS = { Home: 'home', Exams: 'book', Charts: 'stats-chart', Profile: 'person' } as const
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  usePreloadedTabs(navigation)
   const source = state.routes.find(({ name }) => name === 'Exams')!.key
   const reveal = (revealId: string) =>
     navigation.dispatch({ ...CommonActions.setParams({ revealId }), source })
@@ -37,7 +38,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 
 type TabProps = { name: keyof TabRoutes; active: boolean; navigation: BottomTabBarProps['navigation'] }
 
-const Tab = memo(function Tab({ name, active, navigation }: TabProps) {
+function Tab({ name, active, navigation }: TabProps) {
   const { t } = useTranslation()
   const largeText = useLargeText()
   const color = active ? 'primary' : 'textSecondary'
@@ -55,7 +56,7 @@ const Tab = memo(function Tab({ name, active, navigation }: TabProps) {
       </AppText>
     </Tappable>
   )
-})
+}
 
 const styles = StyleSheet.create({
   strip: {

@@ -8,13 +8,13 @@ type Screens = typeof import('@/screens/lazyScreens')
 // Not React.lazy, which suspends on its first draw even when the code has arrived, and never retries a failed load.
 const useScreens = create<{ screens?: Screens; failed: boolean }>(() => ({ failed: false }))
 
+export const useHasLazyScreens = () => useScreens(({ screens }) => screens !== undefined)
+
 /** Downloads the screens that come after Home. It reports a failure on screen, and never throws. */
 export async function loadLazyScreens() {
   useScreens.setState({ failed: false })
   try {
-    const screens = await import('@/screens/lazyScreens')
-    useScreens.setState({ screens })
-    void screens.warmUp()
+    useScreens.setState({ screens: await import('@/screens/lazyScreens') })
   } catch {
     useScreens.setState({ failed: true })
   }

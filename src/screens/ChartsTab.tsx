@@ -1,4 +1,3 @@
-import { useCallback } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Page } from '@/components/layout/Page'
 import { TitleBar } from '@/components/layout/TitleBar'
@@ -7,7 +6,7 @@ import type { TabProps } from '@/navigators/routes'
 
 export function ChartsTab({ navigation }: TabProps<'Charts'>) {
   const { t } = useTranslation()
-  const open = useCallback((examId: string) => navigation.navigate('ExamForm', { examId }), [navigation])
+  const open = (examId: string) => navigation.navigate('ExamForm', { examId })
   return (
     <Page>
       <TitleBar title={t('tabs.Charts')} />

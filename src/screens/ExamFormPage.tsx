@@ -4,14 +4,14 @@ import { useTranslation } from 'react-i18next'
 import { Page } from '@/components/layout/Page'
 import { ExamForm } from '@/containers/ExamForm'
 import type { PageProps } from '@/navigators/routes'
-import { useRecord } from '@/store/record'
+import { currentRecord } from '@/store/record'
 import { GonePage } from './GonePage'
 
 export function ExamFormPage({ navigation, route }: PageProps<'ExamForm'>) {
   const { t } = useTranslation()
   const { examId, plannedId, retake } = route.params ?? {}
-  const [original] = useState(() => useRecord.getState().exams.find(({ id }) => id === examId))
-  const [passed] = useState(() => useRecord.getState().plan.planned.find(({ id }) => id === plannedId))
+  const [original] = useState(() => currentRecord().exams.find(({ id }) => id === examId))
+  const [passed] = useState(() => currentRecord().plan.planned.find(({ id }) => id === plannedId))
 
   function onSaved(id: string) {
     const fromChart = original && getFocusedRouteNameFromRoute(navigation.getState().routes[0]!) === 'Charts'

@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next'
 import { Page } from '@/components/layout/Page'
 import { PlannedExamForm } from '@/containers/PlannedExam'
 import type { PageProps } from '@/navigators/routes'
-import { useRecord } from '@/store/record'
+import { currentRecord } from '@/store/record'
 import { GonePage } from './GonePage'
 
 export function PlannedExamPage({ navigation, route }: PageProps<'PlannedExam'>) {
   const { t } = useTranslation()
   const plannedId = route.params?.plannedId
-  const [original] = useState(() => useRecord.getState().plan.planned.find(({ id }) => id === plannedId))
+  const [original] = useState(() => currentRecord().plan.planned.find(({ id }) => id === plannedId))
 
   if (plannedId !== undefined && !original)
     return <GonePage title={t('planned.formTitle')} message={t('planned.gone')} onBack={navigation.goBack} />

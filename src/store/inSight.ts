@@ -1,4 +1,4 @@
-import { createContext, use, useCallback, useRef, useSyncExternalStore } from 'react'
+import { createContext, use, useRef, useSyncExternalStore } from 'react'
 import type { StoreApi } from 'zustand'
 
 /** Knows whether a screen can be seen, and tells its components when it can be again. */
@@ -21,25 +21,21 @@ export class Sight {
 export const SightContext = createContext(new Sight(() => true))
 
 /** A store's hook, for which a screen that is out of sight does not redraw: it catches up when it is shown. */
-export function whileInSight<State>(store: StoreApi<State>) {
-  function useSelection<Selected = State>(select = (state: State) => state as unknown as Selected) {
-    const sight = use(SightContext)
-    const seen = useRef(store.getState())
-    const subscribe = useCallback(
-      (listener: () => void) => {
-        const unsubscribe = store.subscribe(listener)
-        sight.listeners.add(listener)
-        return () => {
-          unsubscribe()
-          sight.listeners.delete(listener)
-        }
-      },
-      [sight]
-    )
-    return useSyncExternalStore(subscribe, () => {
-      if (seen.current !== store.getState() && sight.isInSight()) seen.current = store.getState()
-      return select(seen.current)
-    })
+export function useWhileInSight<State, Selected>(store: StoreApi<State>, select: (state: State) => Selected) {
+  const sight = use(SightContext)
+  const seen = useRef(store.getState())
+
+  function subscribe(listener: () => void) {
+    const unsubscribe = store.subscribe(listener)
+    sight.listeners.add(listener)
+    return () => {
+      unsubscribe()
+      sight.listeners.delete(listener)
+    }
   }
-  return Object.assign(useSelection, store)
+
+  return useSyncExternalStore(subscribe, () => {
+    if (seen.current !== store.getState() && sight.isInSight()) seen.current = store.getState()
+    return select(seen.current)
+  })
 }

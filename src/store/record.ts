@@ -1,14 +1,18 @@
 import { randomUUID } from 'expo-crypto'
 import { deviceLock, deviceStorage } from '@/services/storage/deviceStorage'
-import { whileInSight } from './inSight'
+import { useWhileInSight } from './inSight'
+import type { RecordState } from './recordQueue'
 import { createRecordStore } from './recordStore'
 
 export const newExamId = () => randomUUID()
 
-const { useStore, actions } = createRecordStore(deviceStorage, deviceLock, newExamId)
+export const { store: recordStore, actions: record } = createRecordStore(deviceStorage, deviceLock, newExamId)
 
-export const record = actions
-export const useRecord = whileInSight(useStore)
+/** For an event, or for what a screen starts from. */
+export const currentRecord = recordStore.getState
+
+export const useRecord = <Selected>(select: (state: RecordState) => Selected) =>
+  useWhileInSight(recordStore, select)
 
 /** False while stored data cannot be read, when every change would be refused. */
 export const useCanSave = () => useRecord((state) => state.storageStatus.unreadable.length === 0)

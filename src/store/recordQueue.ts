@@ -1,4 +1,4 @@
-import { create } from 'zustand'
+import { createStore } from 'zustand'
 import { withoutPassed } from '@/domain/graduation/passing'
 import { passedLimit } from '@/domain/limits'
 import { eachPart, FORMATS, PARTS, type RecordValues } from '@/services/storage/formats'
@@ -23,7 +23,7 @@ export const timestamp = () => new Date().toISOString()
 
 /** The state on screen, and the queue through which it changes. */
 export function createRecordQueue(storage: RecordStorage, lock: Lock) {
-  const useStore = create<RecordState>(() => ({
+  const store = createStore<RecordState>(() => ({
     ...(eachPart((part) => FORMATS[part].empty) as RecordValues),
     loaded: false,
     storageStatus: { unreadable: [], rescued: [], damaged: [], awaitsCopy: false },
@@ -32,7 +32,7 @@ export function createRecordQueue(storage: RecordStorage, lock: Lock) {
 
   let queue: Promise<unknown> = Promise.resolve()
   /** What the storage has confirmed. It is shown in one update when the running action ends. */
-  let state = useStore.getState()
+  let state = store.getState()
   let era = 0
 
   function confirm(changes: Partial<RecordState>) {
@@ -45,7 +45,7 @@ export function createRecordQueue(storage: RecordStorage, lock: Lock) {
   async function show() {
     const storageStatus = await storage.getStatus()
     if (JSON.stringify(storageStatus) !== JSON.stringify(state.storageStatus)) confirm({ storageStatus })
-    useStore.setState(state)
+    store.setState(state)
   }
 
   /** Runs actions one at a time, in order, so that none builds on a value that another is replacing. */
@@ -87,7 +87,7 @@ export function createRecordQueue(storage: RecordStorage, lock: Lock) {
       : after
   }
 
-  return { useStore, queued, confirm, read, change }
+  return { store, queued, confirm, read, change }
 }
 
 export type RecordQueue = ReturnType<typeof createRecordQueue>

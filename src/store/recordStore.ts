@@ -10,7 +10,7 @@ import type { UndoStep } from './undo'
 /** Every action either takes effect, in storage first and then on screen, or rejects with a `RecordError`. */
 export function createRecordStore(storage: RecordStorage, lock: Lock, newId: () => string) {
   const queue = createRecordQueue(storage, lock)
-  const { useStore, queued, confirm, read, change } = queue
+  const { store, queued, confirm, read, change } = queue
 
   // A value that cannot be read shows as a notice, by way of `storageStatus`.
   const refresh = () => read().catch(() => undefined)
@@ -41,7 +41,7 @@ export function createRecordStore(storage: RecordStorage, lock: Lock, newId: () 
 
     /** Ends the offer, unless another step has joined it. */
     withdrawUndo: queued(async (steps: readonly UndoStep[]) => {
-      if (useStore.getState().undoSteps === steps) confirm({ undoSteps: [] })
+      if (store.getState().undoSteps === steps) confirm({ undoSteps: [] })
     }),
 
     readDamagedTexts: queued(storage.getDamagedTexts),
@@ -51,5 +51,5 @@ export function createRecordStore(storage: RecordStorage, lock: Lock, newId: () 
     resetUnreadable: queued(() => storage.dropUnreadable().then(storage.reconcile).then(refresh))
   }
 
-  return { useStore, actions }
+  return { store, actions }
 }

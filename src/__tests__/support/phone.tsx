@@ -3,7 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage'
 import { act, fireEvent, render, screen } from '@testing-library/react-native'
 import { BackHandler, Platform, View } from 'react-native'
 import { App, prepareApp } from '@/App'
-import { useRecord } from '@/store/record'
+import { recordStore } from '@/store/record'
 import { threeExams } from './builders'
 import { files } from './memoryFiles'
 
@@ -53,7 +53,7 @@ export async function restart() {
 }
 
 async function launch() {
-  useRecord.setState(useRecord.getInitialState())
+  recordStore.setState(recordStore.getInitialState())
   await prepareApp()
   render(<App />)
   await wait(500)

@@ -1,12 +1,11 @@
-import { StyleSheet, type TextProps } from 'react-native'
+import { StyleSheet, Text, type TextProps } from 'react-native'
 import { type ColorName, colors, type FontName, fonts } from '@/theme'
-import { BaseText } from './BaseText'
 
 export type AppTextProps = TextProps & { font?: FontName; color?: ColorName; centred?: boolean }
 
 /** Text in one of the theme's fonts and colours. */
 export function AppText({ font = 'body', color = 'text', centred, style, ...text }: AppTextProps) {
-  return <BaseText {...text} style={[styles[font], inks[color], centred && styles.centred, style]} />
+  return <Text {...text} style={[styles[font], inks[color], centred && styles.centred, style]} />
 }
 
 const inks = StyleSheet.create(

@@ -1,5 +1,4 @@
 import Ionicons from '@expo/vector-icons/Ionicons'
-import { memo } from 'react'
 import { View } from 'react-native'
 import { type ColorName, colors } from '@/theme'
 
@@ -7,11 +6,11 @@ export type IconName = keyof typeof Ionicons.glyphMap
 
 type Props = { name: IconName; color?: ColorName; size?: number }
 
-export const Icon = memo(function Icon({ name, color = 'text', size = 22 }: Props) {
+export function Icon({ name, color = 'text', size = 22 }: Props) {
   return (
     // The box keeps the layout still while the icon font loads.
     <View aria-hidden style={{ width: size, height: size, alignItems: 'center', justifyContent: 'center' }}>
       <Ionicons name={name} size={size} color={colors[color]} />
     </View>
   )
-})
+}

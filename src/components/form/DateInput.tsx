@@ -63,6 +63,3 @@ const styles = StyleSheet.create({
   compact: { alignSelf: 'flex-start', minHeight: sizes.touch },
   row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' }
 })
-
-/** The system's picker has nothing to prepare. */
-export const warmUpDateInput = (): void => undefined

@@ -26,15 +26,6 @@ export function DateInput({ field, label, error, day, latestDay, onChange, onBlu
   )
 }
 
-/** A browser loads its date formats and its picker's styles for the first date input that it lays out. */
-export function warmUpDateInput() {
-  const input = Object.assign(document.createElement('input'), { type: 'date', value: EARLIEST_DAY })
-  input.style.position = 'fixed'
-  document.body.append(input)
-  input.getBoundingClientRect()
-  input.remove()
-}
-
 const style: CSSProperties = {
   boxSizing: 'border-box',
   width: '100%',

@@ -1,4 +1,3 @@
-import { memo } from 'react'
 import { type FieldProps, Field } from './Field'
 import { RadioGroup } from './RadioGroup'
 
@@ -12,7 +11,7 @@ type Props<Value> = FieldProps & {
   idPrefix?: string
 }
 
-function UnmemoisedRadioField<Value extends string | number>(props: Props<Value>) {
+export function RadioField<Value extends string | number>(props: Props<Value>) {
   const { field, label, hint, values, labelOf, selected, onChoose, idPrefix = field } = props
   const choices = values.map((value) => ({ value, label: labelOf(value), testID: `${idPrefix}-${value}` }))
   return (
@@ -27,6 +26,3 @@ function UnmemoisedRadioField<Value extends string | number>(props: Props<Value>
     </Field>
   )
 }
-
-// The cast keeps the type parameter, which `memo` drops.
-export const RadioField = memo(UnmemoisedRadioField) as typeof UnmemoisedRadioField

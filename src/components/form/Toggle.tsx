@@ -1,4 +1,3 @@
-import { memo } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { colors, space } from '@/theme'
 import { AppText } from '../basics/AppText'
@@ -7,7 +6,7 @@ import { Tappable } from '../basics/Tappable'
 type Props = { testID: string; label: string; hint?: string; on: boolean; onChange: (on: boolean) => void }
 
 /** A switch whose label is part of its target. */
-export const Toggle = memo(function Toggle({ testID, label, hint, on, onChange }: Props) {
+export function Toggle({ testID, label, hint, on, onChange }: Props) {
   return (
     <Tappable
       testID={testID}
@@ -29,7 +28,7 @@ export const Toggle = memo(function Toggle({ testID, label, hint, on, onChange }
       </View>
     </Tappable>
   )
-})
+}
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: space.small },

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
+import { Portal } from 'react-native-paper'
 import { SafeAreaProvider } from 'react-native-safe-area-context'
 import { colors, sizes } from '@/theme'
 import { DoubleTapShield } from '../basics/DoubleTapShield'
-import { OverlayLayer } from '../overlays/OverlayLayer'
 import { Toasts } from '../overlays/Toasts'
 import { useHasOverlay } from '../overlays/useOverlay'
 import { Inert } from './Inert'
@@ -14,8 +14,9 @@ export function AppFrame({ children }: { children: ReactNode }) {
   return (
     <SafeAreaProvider style={styles.window}>
       <KeyboardProvider>
-        <Column>{children}</Column>
-        <OverlayLayer />
+        <Portal.Host>
+          <Column>{children}</Column>
+        </Portal.Host>
       </KeyboardProvider>
       <Toasts />
       <DoubleTapShield />

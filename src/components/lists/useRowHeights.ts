@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react'
+import { useState } from 'react'
 import type { LayoutChangeEvent } from 'react-native'
 import { RowHeights } from './rowHeights'
 
@@ -7,18 +7,14 @@ export function useRowHeights<Row>(keyOf: (row: Row) => string, estimate: number
   const [heights] = useState(() => new RowHeights(keyOf, estimate))
   const [revision, setRevision] = useState(0)
 
-  const calls = useMemo(
-    () => ({
-      getItemLayout: (rows: ArrayLike<Row> | null | undefined, index: number) =>
-        heights.layoutOf(rows ?? [], index),
-      measureHeader: ({ nativeEvent }: LayoutChangeEvent) => heights.setHeader(nativeEvent.layout.height),
-      measureRow(row: Row, height: number) {
-        // A hidden screen reports its rows as empty.
-        if (height > 0 && heights.setRow(row, height)) setRevision((count) => count + 1)
-      }
-    }),
-    [heights]
-  )
-
-  return { ...calls, revision }
+  return {
+    revision,
+    getItemLayout: (rows: ArrayLike<Row> | null | undefined, index: number) =>
+      heights.layoutOf(rows ?? [], index),
+    measureHeader: ({ nativeEvent }: LayoutChangeEvent) => heights.setHeader(nativeEvent.layout.height),
+    measureRow(row: Row, height: number) {
+      // A hidden screen reports its rows as empty.
+      if (height > 0 && heights.setRow(row, height)) setRevision((count) => count + 1)
+    }
+  }
 }

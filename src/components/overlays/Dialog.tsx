@@ -1,23 +1,22 @@
 import { type ReactNode, useEffect, useRef } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Keyboard, Platform, ScrollView, StyleSheet, View } from 'react-native'
-import { Modal } from 'react-native-paper'
+import { Modal, Portal } from 'react-native-paper'
 import { moveReaderTo } from '@/services/screenReader'
 import { colors, radii, space } from '@/theme'
 import { paperTheme } from '@/theme/paperTheme'
 import { AppText } from '../basics/AppText'
 import { KeyboardRoom } from '../layout/KeyboardRoom'
 import { surfaces } from '../layout/surfaces'
-import { Overlay } from './OverlayLayer'
 import { useOverlay } from './useOverlay'
 
-/** A dialog, open while it is mounted. State that its fields edit belongs inside it: an overlay passes props on late. */
+/** A dialog, open while it is mounted. State that its fields edit belongs inside it: a portal passes props on late. */
 export function Dialog({ onDismiss, children }: { onDismiss: () => void; children: ReactNode }) {
   const { t } = useTranslation()
   useOverlay(onDismiss)
   useEffect(() => Keyboard.dismiss(), [])
   return (
-    <Overlay>
+    <Portal>
       <KeyboardRoom style={surfaces.fill}>
         <View style={surfaces.fill}>
           <Modal
@@ -33,7 +32,7 @@ export function Dialog({ onDismiss, children }: { onDismiss: () => void; childre
           </Modal>
         </View>
       </KeyboardRoom>
-    </Overlay>
+    </Portal>
   )
 }
 

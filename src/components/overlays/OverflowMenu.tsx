@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { Menu, PaperProvider } from 'react-native-paper'
+import { Menu } from 'react-native-paper'
 import { controlRole } from '@/services/screenReader'
 import { colors, radii, space, useTextScale } from '@/theme'
 import { paperTheme } from '@/theme/paperTheme'
@@ -9,7 +9,6 @@ import { AppText } from '../basics/AppText'
 import { Icon, type IconName } from '../basics/Icon'
 import { IconButton } from '../basics/IconButton'
 import { Tappable } from '../basics/Tappable'
-import { Overlay } from './OverlayLayer'
 import { showToast } from './Toasts'
 import { useOverlay } from './useOverlay'
 
@@ -60,40 +59,36 @@ function OpenMenu({ corner, label, actions, onClose }: OpenProps) {
   }
 
   return (
-    <Overlay>
-      <PaperProvider theme={paperTheme}>
-        <Menu
-          visible
-          theme={{ animation: { scale: 0 } }}
-          anchor={{ x: corner.x - width, y: corner.y }}
-          onDismiss={onClose}
-          overlayAccessibilityLabel={t('common.close')}
-          contentStyle={[styles.menu, { width }]}
-        >
-          <View role="menu" aria-label={label}>
-            {actions.map((action) => {
-              const color = action.unavailable ? 'textSecondary' : action.destroys ? 'error' : 'text'
-              return (
-                <Tappable
-                  key={action.testID}
-                  testID={action.testID}
-                  role={controlRole('menuitem')}
-                  accessibilityHint={action.unavailable}
-                  preventDoubleTap
-                  onPress={() => choose(action)}
-                  style={styles.item}
-                >
-                  <Icon name={action.icon} color={action.unavailable ? 'outline' : color} size={20} />
-                  <AppText font={action.unavailable ? 'body' : 'control'} color={color} style={styles.label}>
-                    {action.label}
-                  </AppText>
-                </Tappable>
-              )
-            })}
-          </View>
-        </Menu>
-      </PaperProvider>
-    </Overlay>
+    <Menu
+      visible
+      theme={{ ...paperTheme, animation: { scale: 0 } }}
+      anchor={{ x: corner.x - width, y: corner.y }}
+      onDismiss={onClose}
+      overlayAccessibilityLabel={t('common.close')}
+      contentStyle={[styles.menu, { width }]}
+    >
+      <View role="menu" aria-label={label}>
+        {actions.map((action) => {
+          const color = action.unavailable ? 'textSecondary' : action.destroys ? 'error' : 'text'
+          return (
+            <Tappable
+              key={action.testID}
+              testID={action.testID}
+              role={controlRole('menuitem')}
+              accessibilityHint={action.unavailable}
+              preventDoubleTap
+              onPress={() => choose(action)}
+              style={styles.item}
+            >
+              <Icon name={action.icon} color={action.unavailable ? 'outline' : color} size={20} />
+              <AppText font={action.unavailable ? 'body' : 'control'} color={color} style={styles.label}>
+                {action.label}
+              </AppText>
+            </Tappable>
+          )
+        })}
+      </View>
+    </Menu>
   )
 }
 

@@ -1,4 +1,4 @@
-import { memo, useMemo, useRef, useState } from 'react'
+import { useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, StyleSheet } from 'react-native'
 import { RadioGroup } from '@/components/form/RadioGroup'
@@ -12,12 +12,12 @@ import { LIST_PEEK } from './components/BarExams'
 import { LineChart } from './components/LineChart'
 import { NoChart } from './components/NoChart'
 
-export const Charts = memo(function Charts({ onOpenExam }: { onOpenExam: (id: string) => void }) {
+export function Charts({ onOpenExam }: { onOpenExam: (id: string) => void }) {
   const { t } = useTranslation()
   const [name, setName] = useState<ChartName>('career')
   const exams = useRecord((state) => state.exams)
-  const series = useMemo(() => chartSeriesOf(exams), [exams])
-  const model = useMemo(() => chartModel(t, name, series), [name, series, t])
+  const series = chartSeriesOf(exams)
+  const model = chartModel(t, name, series)
 
   const page = useRef<ScrollView>(null)
   const pageHeight = useRef(0)
@@ -49,7 +49,7 @@ export const Charts = memo(function Charts({ onOpenExam }: { onOpenExam: (id: st
       {!model && <NoChart name={name} exams={exams} />}
     </ScrollView>
   )
-})
+}
 
 const styles = StyleSheet.create({
   segment: { flexBasis: '30%', paddingHorizontal: space.choices }

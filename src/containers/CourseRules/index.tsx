@@ -8,14 +8,13 @@ import { ActionBar } from '@/components/layout/ActionBar'
 import { LeaveConfirmation } from '@/components/overlays/LeaveConfirmation'
 import { ownRules } from '@/domain/graduation/plan'
 import { useLeaveGuard } from '@/hooks/useLeaveGuard'
-import { useRecord } from '@/store/record'
+import { currentRecord } from '@/store/record'
 import { colors, useTextWidth } from '@/theme'
 import { CommonQuestions, RARE_RULES, RareQuestions } from './components/RuleQuestions'
 import { RulesEffect } from './components/RulesEffect'
 import { useRulesForm } from './useRulesForm'
 
-const usesRareRules = () =>
-  ownRules(useRecord.getState().plan.rules).some((rule) => RARE_RULES.includes(rule))
+const usesRareRules = () => ownRules(currentRecord().plan.rules).some((rule) => RARE_RULES.includes(rule))
 
 export function CourseRulesForm({ onSaved }: { onSaved: () => void }) {
   const { t } = useTranslation()

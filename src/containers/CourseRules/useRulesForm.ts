@@ -8,7 +8,7 @@ import { type RulesDraft, rulesDraftOf, validateRules } from '@/domain/graduatio
 import type { ErrorCode } from '@/domain/validation'
 import { useDraftForm } from '@/hooks/useDraftForm'
 import { typedText } from '@/languages/figures'
-import { record, useRecord } from '@/store/record'
+import { currentRecord, record } from '@/store/record'
 
 function errorText(t: TFunction, field: keyof RulesDraft, code: ErrorCode, draft: RulesDraft): string {
   switch (field) {
@@ -31,7 +31,7 @@ function errorText(t: TFunction, field: keyof RulesDraft, code: ErrorCode, draft
 
 export function useRulesForm() {
   const { t } = useTranslation()
-  const [original] = useState(() => useRecord.getState().plan.rules)
+  const [original] = useState(() => currentRecord().plan.rules)
   const [initial] = useState(() => rulesDraftOf(original, (value) => typedText(t, value)))
   const form = useDraftForm({
     initial,

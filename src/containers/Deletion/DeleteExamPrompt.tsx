@@ -10,7 +10,7 @@ import { recordWith } from '@/domain/changes'
 import type { Exam } from '@/domain/exams/exam'
 import { statsOf } from '@/domain/exams/statistics'
 import { leadingStats } from '@/domain/graduation/plan'
-import { record, useRecord } from '@/store/record'
+import { currentRecord, record } from '@/store/record'
 
 type Props = { exam: Exam; onClose: () => void; onDeleted?: () => void }
 
@@ -18,7 +18,7 @@ type Props = { exam: Exam; onClose: () => void; onDeleted?: () => void }
 export function DeleteExamPrompt({ exam, onClose, onDeleted }: Props) {
   const { t } = useTranslation()
   // The question describes the record as it was asked about, and is not drawn again for its own answer.
-  const [{ exams, plan }] = useState(useRecord.getState)
+  const [{ exams, plan }] = useState(currentRecord)
   const stored = exams.find(({ id }) => id === exam.id)
 
   async function deleteExam() {

@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react'
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { Button } from '@/components/basics/Button'
@@ -50,7 +50,7 @@ export function ExamForm({ original, passed, retake, onSaved, onRetake, onBack }
   const saveAndLeave = () => finish((savedId) => guard.bypass(() => onSaved(savedId)))
   const openRetake = (recorded: Exam) =>
     guard.bypass(() => onRetake(recorded.id, retakeOf(draft, form.initial, recorded)))
-  const showDetails = useCallback(() => focus.scrollTo('date'), [focus])
+  const showDetails = () => focus.scrollTo('date')
 
   const deleteButton = original && (
     <IconButton

@@ -1,4 +1,3 @@
-import { useMemo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { AppText } from '@/components/basics/AppText'
@@ -17,10 +16,7 @@ const listsOf = ({ exams, plan }: Contents) => ({ exams, planned: plan.planned }
 /** Names the exams that a restore would remove or change. */
 export function RestoreLosses({ record, backup }: { record: Contents; backup: Contents }) {
   const { t } = useTranslation()
-  const { lost, changed, lostPlanned } = useMemo(
-    () => lossesOf(listsOf(record), listsOf(backup)),
-    [record, backup]
-  )
+  const { lost, changed, lostPlanned } = lossesOf(listsOf(record), listsOf(backup))
   if (lost.length + changed.length + lostPlanned.length === 0)
     return <AppText testID="restore-losses">{t('restore.losesNothing')}</AppText>
   return (

@@ -38,7 +38,7 @@ export function RestorePreview({ reading, onRestored }: { reading: BackupReading
 
 function Comparison({ backup, onRestored }: { backup: Backup; onRestored: () => void }) {
   const { t } = useTranslation()
-  const live = useRecord()
+  const live = useRecord((state) => state)
   // From the tap on, the page keeps describing the record that is being replaced.
   const [frozen, setFrozen] = useState<typeof live>()
   const current = frozen ?? live

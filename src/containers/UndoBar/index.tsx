@@ -1,4 +1,4 @@
-import { memo, useState } from 'react'
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { AppText } from '@/components/basics/AppText'
@@ -14,10 +14,10 @@ import { UndoTimer } from './UndoTimer'
 type Props = { onExamRestored?: (id: string) => void }
 
 /** Names the latest deletion, import or restore. Each tap takes one back, until none is left. */
-export const UndoBar = memo(function UndoBar(props: Props) {
+export function UndoBar(props: Props) {
   const steps = useRecord((state) => state.undoSteps)
   return steps.length > 0 && <Offer steps={steps} {...props} />
-})
+}
 
 function Offer({ steps, onExamRestored }: Props & { steps: readonly UndoStep[] }) {
   const { t } = useTranslation()

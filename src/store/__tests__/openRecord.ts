@@ -5,7 +5,7 @@ import { createRecordStore } from '../recordStore'
 
 /** Starts the app's store on a device, as a launch or a second browser tab does. */
 export async function openRecord(device) {
-  const { useStore, actions } = createRecordStore(
+  const { store, actions } = createRecordStore(
     createRecordStorage(device, device.copy),
     device.lock,
     randomUUID
@@ -13,9 +13,9 @@ export async function openRecord(device) {
   await actions.load()
   return {
     ...actions,
-    state: useStore.getState,
-    names: () => useStore.getState().exams.map((exam) => exam.name),
-    undoLatest: () => actions.undo(useStore.getState().undoSteps.at(-1))
+    state: store.getState,
+    names: () => store.getState().exams.map((exam) => exam.name),
+    undoLatest: () => actions.undo(store.getState().undoSteps.at(-1))
   }
 }
 

@@ -1,7 +1,7 @@
 import { fireEvent, render, screen } from '@testing-library/react-native'
 import '@/languages/i18n'
 import { threeExams } from '@/__tests__/support/builders'
-import { useRecord } from '@/store/record'
+import { recordStore } from '@/store/record'
 import { Charts } from '..'
 
 const exams = threeExams()
@@ -14,7 +14,7 @@ const finger = (name, x) =>
 
 beforeEach(() => {
   onOpenExam.mockClear()
-  useRecord.setState({ exams })
+  recordStore.setState({ exams })
   render(<Charts onOpenExam={onOpenExam} />)
 })
 

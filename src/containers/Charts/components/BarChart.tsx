@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react'
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Rect } from 'react-native-svg'
 import { AppText } from '@/components/basics/AppText'
@@ -24,7 +24,7 @@ type Props = {
 export function BarChart({ name, model, onOpenExam, onListShown }: Props) {
   const { t } = useTranslation()
   const frame = usePlotFrame()
-  const plot = useMemo(() => barPlot(model, frame), [model, frame])
+  const plot = barPlot(model, frame)
   const [chosen, setChosen] = useState(NO_STOP)
   // A course year goes when its last exam does.
   const selected = chosen < model.groups.length ? chosen : NO_STOP

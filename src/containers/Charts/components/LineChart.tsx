@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react'
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { AppText } from '@/components/basics/AppText'
 import { colors } from '@/theme'
@@ -13,14 +13,14 @@ import { PointDetails } from './PointDetails'
 
 type Props = { name: ChartName; model: LineModel; onOpenExam: (id: string) => void }
 
+/** A hook of its own, so that a touch does not work the plot out again. */
+const useLinePlot = (model: LineModel) => linePlot(useTranslation().t, model, usePlotFrame())
+
 export function LineChart({ name, model, onOpenExam }: Props) {
   const { t } = useTranslation()
-  const frame = usePlotFrame()
-  const plot = useMemo(() => linePlot(t, model, frame), [model, frame])
-  const summary = useMemo(() => lineSummary(t, model), [model])
-
   // By id, so that it stays on its exam when the record changes. Without one it follows the newest.
   const [examId, setExamId] = useState<string>()
+  const plot = useLinePlot(model)
   const last = model.points.length - 1
   const found = examId ? model.points.findIndex(({ exam }) => exam.id === examId) : -1
   const selected = found < 0 ? last : found
@@ -35,7 +35,7 @@ export function LineChart({ name, model, onOpenExam }: Props) {
       </AppText>
       <PlotSlider
         plot={plot}
-        label={`${t(`charts.name.${name}`)}. ${summary}`}
+        label={`${t(`charts.name.${name}`)}. ${lineSummary(t, model)}`}
         axisTitle={t(model.overTime ? 'form.date' : 'charts.axis.averagedExams')}
         selected={selected}
         onSelect={(index) => setExamId(index === last ? undefined : model.points[index]!.exam.id)}

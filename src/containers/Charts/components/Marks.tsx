@@ -1,4 +1,3 @@
-import { memo } from 'react'
 import { G, Path, Rect, Text } from 'react-native-svg'
 import { colors, systemFontFamily } from '@/theme'
 import { type BarPlot, LABEL_SIZE, type LinePlot, type Plot, type Point, type Rule } from '../geometry/plot'
@@ -39,7 +38,7 @@ const Labels = ({ labels }: Pick<Plot, 'labels'>) => (
   </G>
 )
 
-export const LineMarks = memo(function LineMarks({ plot }: { plot: LinePlot }) {
+export function LineMarks({ plot }: { plot: LinePlot }) {
   return (
     <>
       <Rules rules={plot.grid} color={colors.hairline} />
@@ -56,9 +55,9 @@ export const LineMarks = memo(function LineMarks({ plot }: { plot: LinePlot }) {
       <Labels labels={plot.labels} />
     </>
   )
-})
+}
 
-export const BarMarks = memo(function BarMarks({ plot }: { plot: BarPlot }) {
+export function BarMarks({ plot }: { plot: BarPlot }) {
   return (
     <>
       <Rules rules={plot.grid} color={colors.hairline} />
@@ -69,4 +68,4 @@ export const BarMarks = memo(function BarMarks({ plot }: { plot: BarPlot }) {
       <Labels labels={plot.labels} />
     </>
   )
-})
+}

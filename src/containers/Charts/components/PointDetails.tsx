@@ -21,7 +21,8 @@ const NAME_LINE = 19
  */
 export function PointDetails({ model, index, onOpenExam }: Props) {
   const { t } = useTranslation()
-  const { exam, [model.figure]: value } = model.points[index]!
+  const point = model.points[index]!
+  const { exam } = point
   const hasLargeText = useLargeText()
   const nameLines = hasLargeText ? 3 : 2
   const nameRoom = { flexBasis: useTextWidth(120), minHeight: nameLines * NAME_LINE * useTextScale() }
@@ -56,7 +57,7 @@ export function PointDetails({ model, index, onOpenExam }: Props) {
         <View style={[styles.figure, { minWidth: useTextWidth(72) }]}>
           {hasLargeText && label}
           <AppText testID="chart-value" font="figure" color="primary">
-            {decimalText(t, value)}
+            {decimalText(t, point[model.figure])}
           </AppText>
           <AppText font="meta" color="textSecondary">
             {changeText(t, model, index) ?? t('charts.first')}

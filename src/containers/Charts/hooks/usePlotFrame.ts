@@ -1,4 +1,3 @@
-import { useMemo } from 'react'
 import { useWindowDimensions } from 'react-native'
 import { sizes, space, useTextScale } from '@/theme'
 import { frameOf } from '../geometry/plot'
@@ -9,8 +8,5 @@ const CARD_BORDER = 1
 export function usePlotFrame() {
   const page = Math.min(useWindowDimensions().width, sizes.column)
   const textScale = useTextScale()
-  return useMemo(
-    () => frameOf(page - 2 * (space.gutter + space.card + CARD_BORDER), textScale),
-    [page, textScale]
-  )
+  return frameOf(page - 2 * (space.gutter + space.card + CARD_BORDER), textScale)
 }

@@ -1,8 +1,8 @@
-import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
+import { useShallow } from 'zustand/react/shallow'
 import { StatChange } from '@/containers/shared/exams/StatChange'
 import { recordWith } from '@/domain/changes'
-import { isInAverage, SCORE_FIELDS } from '@/domain/exams/exam'
+import { isInAverage } from '@/domain/exams/exam'
 import { type ExamDraft, scoreOf } from '@/domain/exams/examDraft'
 import { statsOf } from '@/domain/exams/statistics'
 import { hasRulesOrGoal, leadingStats } from '@/domain/graduation/plan'
@@ -11,19 +11,16 @@ import { gradeEffect } from '../gradeEffect'
 
 type Props = { draft: ExamDraft; examId: string; plannedId?: string }
 
-/** A key in the name or the notes changes no figure. */
-const sameEffect = (a: Props, b: Props) =>
-  a.examId === b.examId &&
-  a.plannedId === b.plannedId &&
-  SCORE_FIELDS.every((field) => a.draft[field] === b.draft[field])
+/** The same object while its fields are equal, since a key in the name or the notes changes no figure. */
+const useScore = (draft: ExamDraft) => useShallow(scoreOf)(draft)
 
 /** What saving the draft would do to the statistics and, with rules or a goal, to the graduation figures. */
-export const DraftEffect = memo(function DraftEffect({ draft, examId, plannedId }: Props) {
+export function DraftEffect({ draft, examId, plannedId }: Props) {
   const { t } = useTranslation()
   const exams = useRecord((state) => state.exams)
   const plan = useRecord((state) => state.plan)
   const stored = exams.find(({ id }) => id === examId)
-  const score = scoreOf(draft)
+  const score = useScore(draft)
   const changed = score ? recordWith(exams, examId, score) : exams
   const panel = { testID: 'exam-effect', before: statsOf(exams), after: statsOf(changed) }
 
@@ -37,4 +34,4 @@ export const DraftEffect = memo(function DraftEffect({ draft, examId, plannedId 
   const { mean, base } = leadingStats(plan)
   const graduation = hasRulesOrGoal(plan) && gradeEffect(t, exams, changed, examId, plan, plannedId)
   return <StatChange {...panel} {...graduation} fields={[mean, base]} />
-}, sameEffect)
+}

@@ -1,4 +1,3 @@
-import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, StyleSheet, View } from 'react-native'
 import { AppText } from '@/components/basics/AppText'
@@ -24,7 +23,7 @@ type Props = Choose & {
 }
 
 /** One row whose height never changes, so that nothing below it moves. Without a plan there is none. */
-export const PlannedSuggestions = memo(function PlannedSuggestions(props: Props) {
+export function PlannedSuggestions(props: Props) {
   const { planned, replaced, name, needsCredits, onChoose } = props
   const { t } = useTranslation()
   const height = Math.max(sizes.touch, 36 * useTextScale())
@@ -55,9 +54,9 @@ export const PlannedSuggestions = memo(function PlannedSuggestions(props: Props)
       )}
     </View>
   )
-})
+}
 
-const Suggestion = memo(function Suggestion({ exam, onChoose }: Choose & { exam: PlannedExam }) {
+function Suggestion({ exam, onChoose }: Choose & { exam: PlannedExam }) {
   const { t } = useTranslation()
   return (
     <Tappable testID="suggestion" preventDoubleTap onPress={() => onChoose(exam)} style={styles.chip}>
@@ -69,7 +68,7 @@ const Suggestion = memo(function Suggestion({ exam, onChoose }: Choose & { exam:
       </AppText>
     </Tappable>
   )
-})
+}
 
 const styles = StyleSheet.create({
   row: {

@@ -1,4 +1,4 @@
-import { useEffect, useLayoutEffect, useState } from 'react'
+import { useEffect, useEffectEvent, useLayoutEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { showToast } from '@/components/overlays/Toasts'
 import { useExamDraft } from '@/containers/shared/examFields/useExamDraft'
@@ -11,9 +11,8 @@ import { blankDraft, draftOf } from '@/domain/exams/examDraft'
 import type { Retake } from '@/domain/exams/retake'
 import { passedFields, plannedNamesake } from '@/domain/graduation/passing'
 import { EMPTY_PLAN, type PlannedExam } from '@/domain/graduation/plan'
-import { useStableCallback } from '@/hooks/useStableCallback'
 import { leadingMeanText } from '@/languages/figures'
-import { record, useRecord } from '@/store/record'
+import { currentRecord, record, useRecord } from '@/store/record'
 
 /** `passed` is the planned exam that the student has passed, whatever name they now give it. */
 export function useExamForm(original?: Exam, passed?: PlannedExam, retake?: Retake) {
@@ -22,7 +21,7 @@ export function useExamForm(original?: Exam, passed?: PlannedExam, retake?: Reta
   const [chosenId, setChosenId] = useState<string>()
   const [initial] = useState(() => {
     if (original) return draftOf(original)
-    const blank = blankDraft(dayOf(new Date()), useRecord.getState().exams.at(-1)?.courseYear)
+    const blank = blankDraft(dayOf(new Date()), currentRecord().exams.at(-1)?.courseYear)
     return passed ? { ...blank, ...passedFields(passed) } : blank
   })
   const form = useExamDraft(initial, original)
@@ -37,17 +36,15 @@ export function useExamForm(original?: Exam, passed?: PlannedExam, retake?: Reta
   }, [passed, form.focus])
 
   // As edits, so that leaving asks about them.
-  const { change } = form
-  useLayoutEffect(() => {
-    if (retake) change(retake)
-  }, [retake, change])
+  const applyRetake = useEffectEvent(() => retake && form.change(retake))
+  useLayoutEffect(() => applyRetake(), [])
 
-  const choose = useStableCallback((exam: PlannedExam) => {
+  const choose = (exam: PlannedExam) => {
     setStillPassing(false)
     setChosenId(exam.id)
     form.change(passedFields(exam))
     form.focus.moveTo(exam.graded ? 'grade' : 'resultKind')
-  })
+  }
 
   async function write(id: string, details: ExamDetails) {
     const saved = await withErrorToast(

@@ -1,10 +1,9 @@
-import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { IconButton } from '@/components/basics/IconButton'
 import { colors, floatingShadow, sizes, space } from '@/theme'
 
-export const AddButton = memo(function AddButton({ onPress }: { onPress: () => void }) {
+export function AddButton({ onPress }: { onPress: () => void }) {
   const { t } = useTranslation()
   return (
     <IconButton
@@ -18,7 +17,7 @@ export const AddButton = memo(function AddButton({ onPress }: { onPress: () => v
       style={styles.button}
     />
   )
-})
+}
 
 const styles = StyleSheet.create({
   button: {

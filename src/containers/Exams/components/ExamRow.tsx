@@ -1,4 +1,4 @@
-import { memo, useRef } from 'react'
+import { useRef } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import Animated, { useAnimatedStyle } from 'react-native-reanimated'
@@ -21,7 +21,7 @@ type Props = {
   onMeasure: (exam: Exam, height: number) => void
 }
 
-export const ExamRow = memo(function ExamRow({
+export function ExamRow({
   exam,
   open,
 
@@ -77,7 +77,7 @@ export const ExamRow = memo(function ExamRow({
       </Animated.View>
     </View>
   )
-})
+}
 
 const styles = StyleSheet.create({
   row: { paddingBottom: space.tiles },

@@ -1,4 +1,3 @@
-import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { FlatList, Platform, StyleSheet, View, type ViewStyle } from 'react-native'
 import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler'
@@ -22,16 +21,7 @@ type Props = {
   onDelete: (exam: Exam) => void
 }
 
-export const ExamRows = memo(function ExamRows({
-  rows,
-  query,
-  openId,
-  revealId,
-  swipe,
-  onRevealed,
-  onEdit,
-  onDelete
-}: Props) {
+export function ExamRows({ rows, query, openId, revealId, swipe, onRevealed, onEdit, onDelete }: Props) {
   const { t } = useTranslation()
   const { list, listProps, measureRow, measureHeader } = useRowScrolling({
     rows,
@@ -81,7 +71,7 @@ export const ExamRows = memo(function ExamRows({
       </GestureDetector>
     </GestureHandlerRootView>
   )
-})
+}
 
 const styles = StyleSheet.create({
   content: {

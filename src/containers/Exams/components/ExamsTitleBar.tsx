@@ -1,4 +1,4 @@
-import { memo, useState } from 'react'
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { TitleBar } from '@/components/layout/TitleBar'
 import { type MenuAction, OverflowMenu } from '@/components/overlays/OverflowMenu'
@@ -7,7 +7,7 @@ import { DeleteAllPrompt } from '@/containers/Deletion'
 import { dated, exportText } from '@/containers/shared/record/fileTransfer'
 import { exportExams } from '@/domain/importing/csvExport/exportExams'
 import { DESTINATIONS } from '@/services/files'
-import { useRecord } from '@/store/record'
+import { currentRecord, useRecord } from '@/store/record'
 
 type Props = {
   onOpenMenu: () => void
@@ -16,12 +16,7 @@ type Props = {
   onPaste: () => void
 }
 
-export const ExamsTitleBar = memo(function ExamsTitleBar({
-  onOpenMenu,
-  onImport,
-  onRestore,
-  onPaste
-}: Props) {
+export function ExamsTitleBar({ onOpenMenu, onImport, onRestore, onPaste }: Props) {
   const { t } = useTranslation()
   const isEmpty = useRecord((state) => state.exams.length === 0)
   const hasDamage = useRecord((state) => state.storageStatus.damaged.includes('exams'))
@@ -35,7 +30,7 @@ export const ExamsTitleBar = memo(function ExamsTitleBar({
       label: t(`export.action.${destination}`),
       icon: destination === 'share' ? 'share-outline' : 'save-outline',
       unavailable: isEmpty ? t('export.nothing') : undefined,
-      onPress: () => exportText(dated('exams'), 'csv', exportExams(useRecord.getState().exams), destination)
+      onPress: () => exportText(dated('exams'), 'csv', exportExams(currentRecord().exams), destination)
     })),
     ...DESTINATIONS.map((destination): MenuAction => ({
       testID: destination === 'share' ? 'menu-backup' : 'menu-backup-to-phone',
@@ -65,4 +60,4 @@ export const ExamsTitleBar = memo(function ExamsTitleBar({
       {deletingAll && <DeleteAllPrompt onClose={() => setDeletingAll(false)} />}
     </>
   )
-})
+}

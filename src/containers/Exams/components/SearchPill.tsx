@@ -1,4 +1,3 @@
-import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Icon } from '@/components/basics/Icon'
@@ -8,7 +7,7 @@ import { sizes, space } from '@/theme'
 
 type Props = { query: string; onChange: (query: string) => void; onFocus: () => void }
 
-export const SearchPill = memo(function SearchPill({ query, onChange, onFocus }: Props) {
+export function SearchPill({ query, onChange, onFocus }: Props) {
   const { t } = useTranslation()
   return (
     <View style={styles.frame}>
@@ -40,7 +39,7 @@ export const SearchPill = memo(function SearchPill({ query, onChange, onFocus }:
       )}
     </View>
   )
-})
+}
 
 const styles = StyleSheet.create({
   frame: { justifyContent: 'center', marginHorizontal: space.gutter, marginVertical: space.medium },

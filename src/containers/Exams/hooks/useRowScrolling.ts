@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react'
+import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react'
 import type { FlatList, FlatListProps } from 'react-native'
 import { useRowHeights } from '@/components/lists/useRowHeights'
 import type { Exam } from '@/domain/exams/exam'
@@ -28,14 +28,14 @@ export function useRowScrolling({ rows, query, revealId, onRevealed, onScroll }:
   const { getItemLayout, measureRow, measureHeader, revision } = useRowHeights(idOf, 42 + 40 * useTextScale())
   const [scrolledOn, setScrolledOn] = useState<readonly Exam[]>()
 
-  const scrollTo = useCallback((offset: number) => {
+  const scrollTo = useEffectEvent((offset: number) => {
     scrollTop.current = offset
     list.current?.scrollToOffset({ offset, animated: false })
-  }, [])
+  })
 
   useLayoutEffect(() => {
     if (scrollTop.current > 0) scrollTo(0)
-  }, [query, scrollTo])
+  }, [query])
 
   useEffect(() => {
     const index = revealId ? rows.findIndex(({ id }) => id === revealId) : -1
@@ -44,7 +44,7 @@ export function useRowScrolling({ rows, query, revealId, onRevealed, onScroll }:
     const spare = Math.max(0, listHeight - ADD_BUTTON_ROOM - length)
     const inView = offset >= scrollTop.current && offset <= scrollTop.current + spare
     if (!inView) scrollTo(Math.max(0, offset - spare / 2))
-  }, [revealId, rows, listHeight, revision, getItemLayout, scrollTo])
+  }, [revealId, rows, listHeight, revision, getItemLayout])
 
   const endReveal = useEffectEvent(onRevealed)
   useEffect(() => {

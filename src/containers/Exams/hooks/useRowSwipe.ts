@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native'
-import { useCallback, useEffect, useMemo, useState } from 'react'
+import { useEffect, useState } from 'react'
 import { Gesture } from 'react-native-gesture-handler'
 import { makeMutable, withTiming } from 'react-native-reanimated'
 import { scheduleOnRN } from 'react-native-worklets'
@@ -90,8 +90,8 @@ export type RowSwipe = ReturnType<typeof createSwipe>
 
 export function useRowSwipe(rows: readonly { id: string }[], reach: number) {
   const [openId, setOpenId] = useState<string | null>(null)
-  const swipe = useMemo(() => createSwipe(reach, setOpenId), [reach])
-  useFocusEffect(useCallback(() => swipe.close, [swipe]))
+  const swipe = createSwipe(reach, setOpenId)
+  useFocusEffect(() => swipe.close)
 
   // A search or another browser tab may take the open row away.
   useEffect(() => {

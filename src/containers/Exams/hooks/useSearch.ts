@@ -1,8 +1,7 @@
-import { useMemo, useState } from 'react'
+import { useState } from 'react'
 import type { Exam } from '@/domain/exams/exam'
 import { searchByName } from '@/domain/exams/examMatching'
 import { newestFirst } from '@/domain/exams/examOrder'
-import { useStableCallback } from '@/hooks/useStableCallback'
 
 function hidesNewExam(query: string, before: readonly Exam[], after: readonly Exam[]) {
   const names = new Map(before.map(({ id, name }) => [id, name]))
@@ -17,7 +16,7 @@ export function useSearch(exams: readonly Exam[]) {
     const ends = exams.length === 0 || hidesNewExam(query, typedOn, exams)
     setSearch({ query: ends ? '' : query, typedOn: exams })
   }
-  const rows = useMemo(() => searchByName(newestFirst(exams), query), [exams, query])
-  const setQuery = useStableCallback((typed: string) => setSearch({ query: typed, typedOn: exams }))
+  const rows = searchByName(newestFirst(exams), query)
+  const setQuery = (typed: string) => setSearch({ query: typed, typedOn: exams })
   return { rows, query, setQuery }
 }

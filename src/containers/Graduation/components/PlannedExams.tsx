@@ -1,4 +1,4 @@
-import { memo, useState } from 'react'
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { AppText } from '@/components/basics/AppText'
 import { Button } from '@/components/basics/Button'
@@ -6,7 +6,6 @@ import { SectionTitle } from '@/components/basics/SectionTitle'
 import { Confirmation } from '@/components/overlays/Confirmation'
 import { withErrorToast } from '@/containers/shared/record/withErrorToast'
 import { useHasPainted } from '@/hooks/useHasPainted'
-import { useStableCallback } from '@/hooks/useStableCallback'
 import { record, useRecord } from '@/store/record'
 import { CreditsGap } from './CreditsGap'
 import { PlannedRow, type RowActions } from './PlannedRow'
@@ -16,12 +15,11 @@ const FIRST_ROWS = 2
 
 export type PlannedActions = RowActions & { onAdd: () => void }
 
-export const PlannedExams = memo(function PlannedExams({ onAdd, onEdit, onPassed }: PlannedActions) {
+export function PlannedExams({ onAdd, ...actions }: PlannedActions) {
   const { t } = useTranslation()
   const planned = useRecord((state) => state.plan.planned)
   const [clearing, setClearing] = useState(false)
   const shown = useHasPainted() ? planned : planned.slice(0, FIRST_ROWS)
-  const actions = { onEdit: useStableCallback(onEdit), onPassed: useStableCallback(onPassed) }
 
   async function clear() {
     if (await withErrorToast(record.updatePlan((plan) => ({ ...plan, planned: [] })))) setClearing(false)
@@ -64,4 +62,4 @@ export const PlannedExams = memo(function PlannedExams({ onAdd, onEdit, onPassed
       )}
     </>
   )
-})
+}

@@ -1,4 +1,4 @@
-import { memo, useState } from 'react'
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { AppText } from '@/components/basics/AppText'
@@ -18,11 +18,7 @@ import { leadSentence } from '../leadSentence'
 
 export type RowActions = { onEdit: (id: string) => void; onPassed: (id: string) => void }
 
-export const PlannedRow = memo(function PlannedRow({
-  exam,
-  onEdit,
-  onPassed
-}: RowActions & { exam: PlannedExam }) {
+export function PlannedRow({ exam, onEdit, onPassed }: RowActions & { exam: PlannedExam }) {
   const { t } = useTranslation()
   const [trying, setTrying] = useState(false)
   const flexBasis = useTextWidth(120)
@@ -93,7 +89,7 @@ export const PlannedRow = memo(function PlannedRow({
       )}
     </View>
   )
-})
+}
 
 /** Repeats the page's first sentence, which has scrolled out of sight. */
 function Outcome() {

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react'
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Button } from '@/components/basics/Button'
@@ -37,10 +37,10 @@ export function ListPreview({ name, isStale, answers, onAnswer, onImported, onBa
   const [mends, setMends] = useState<ReadonlyMap<number, ExamDetails>>(new Map())
   const [editing, setEditing] = useState<ValidRow | InvalidRow>()
   const [askingToReplace, setAskingToReplace] = useState(false)
-  const list = useMemo(() => withMends(asRead, mends), [asRead, mends])
+  const list = withMends(asRead, mends)
   const { choices, actions } = useRowChoices()
   const { recorded, plan, rows, foresee, run } = useImport(list, choices)
-  const appended = useMemo(() => foresee('append'), [foresee])
+  const appended = foresee('append')
   const guard = useLeaveGuard(mends.size > 0 && !editing)
 
   const isAsking = list.questions.some((question) => isOpen(question, answers))

@@ -1,4 +1,3 @@
-import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { AppText } from '@/components/basics/AppText'
@@ -14,7 +13,7 @@ import { RowCard } from './RowCard'
 
 type InvalidProps = { row: InvalidRow; list: ParsedList; onEdit: (row: InvalidRow) => void }
 
-export const InvalidCard = memo(function InvalidCard({ row, list, onEdit }: InvalidProps) {
+export function InvalidCard({ row, list, onEdit }: InvalidProps) {
   const { t } = useTranslation()
   const allowed = allowedTexts(t, row, list.missing).join(' ')
   return (
@@ -38,7 +37,7 @@ export const InvalidCard = memo(function InvalidCard({ row, list, onEdit }: Inva
       </AppText>
     </Tappable>
   )
-})
+}
 
 type NotPassedProps = {
   row: NotPassedRow
@@ -48,13 +47,7 @@ type NotPassedProps = {
   actions: RowActions
 }
 
-export const NotPassedCard = memo(function NotPassedCard({
-  row,
-  isLeftOut,
-  canLeaveOut,
-  obstacle,
-  actions
-}: NotPassedProps) {
+export function NotPassedCard({ row, isLeftOut, canLeaveOut, obstacle, actions }: NotPassedProps) {
   const { t } = useTranslation()
   const details = [
     row.credits && t('common.credits', { count: row.credits }),
@@ -69,7 +62,7 @@ export const NotPassedCard = memo(function NotPassedCard({
       </AppText>
     </RowCard>
   )
-})
+}
 
 const styles = StyleSheet.create({
   invalid: {

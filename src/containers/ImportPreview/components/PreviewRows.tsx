@@ -1,4 +1,4 @@
-import { type ReactNode, useMemo } from 'react'
+import { type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { FlatList, StyleSheet, View } from 'react-native'
 import { AppText } from '@/components/basics/AppText'
@@ -48,8 +48,8 @@ function groupsOf({ invalid, notPassed, missing }: ParsedList, rows: ComparedRow
 export function PreviewRows({ list, rows, choices, outcome, actions, onEdit, children }: Props) {
   const { t } = useTranslation()
   const { getItemLayout, measureRow, measureHeader } = useRowHeights(lineOf, 44 + 38 * useTextScale())
-  const groups = useMemo(() => groupsOf(list, rows), [list, rows])
-  const data = useMemo(() => groups.flatMap(({ members }): Row[] => members), [groups])
+  const groups = groupsOf(list, rows)
+  const data = groups.flatMap(({ members }): Row[] => members)
 
   function headingOver(row: Row) {
     const { group, members } = groups.find((candidate) => candidate.members[0] === row) ?? {}

@@ -1,5 +1,4 @@
 import type { TFunction } from 'i18next'
-import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { AppText } from '@/components/basics/AppText'
@@ -45,7 +44,7 @@ function remarksOn(t: TFunction, row: ComparedRow) {
   )
 }
 
-export const ValidCard = memo(function ValidCard({ row, isLeftOut, decision, actions, onEdit }: Props) {
+export function ValidCard({ row, isLeftOut, decision, actions, onEdit }: Props) {
   const { t } = useTranslation()
   const { line, exam, status } = row
   const remarks = remarksOn(t, row)
@@ -93,7 +92,7 @@ export const ValidCard = memo(function ValidCard({ row, isLeftOut, decision, act
       </Tappable>
     </RowCard>
   )
-})
+}
 
 const styles = StyleSheet.create({
   summary: { justifyContent: 'center' }

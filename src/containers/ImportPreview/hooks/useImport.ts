@@ -1,5 +1,5 @@
 import type { TFunction } from 'i18next'
-import { useMemo, useState } from 'react'
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { showToast } from '@/components/overlays/Toasts'
 import { withErrorToast } from '@/containers/shared/record/withErrorToast'
@@ -30,20 +30,18 @@ export function useImport(list: ParsedList, choices: RowChoices) {
   const [frozen, setFrozen] = useState<typeof live>()
   const { exams, plan } = frozen ?? live
   const { valid, notPassed, given } = list
-  const rows = useMemo(() => compareRows(valid, given, exams), [valid, given, exams])
+  const rows = compareRows(valid, given, exams)
 
-  const foresee = useMemo(() => {
+  function foresee(mode: ImportMode) {
     // As long as the real ones, so that the record's size is foreseen exactly.
     const [id, now] = [newExamId(), new Date().toISOString()]
-    return (mode: ImportMode) => {
-      const outcome = importChange(
-        { ...choices, mode, rows, notPassed, given },
-        { exams, planned: plan.planned },
-        { newId: () => id, now }
-      )
-      return { ...outcome, limit: passedLimit({ exams }, { exams: outcome.exams }) }
-    }
-  }, [choices, rows, notPassed, given, exams, plan])
+    const outcome = importChange(
+      { ...choices, mode, rows, notPassed, given },
+      { exams, planned: plan.planned },
+      { newId: () => id, now }
+    )
+    return { ...outcome, limit: passedLimit({ exams }, { exams: outcome.exams }) }
+  }
 
   /** Resolves to what was done, or to undefined if nothing could be written. */
   async function run(mode: ImportMode) {

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react'
 import type { Answers } from '@/domain/importing/answers'
 import type { ParsedList } from '@/domain/importing/apply/applyAnswers'
 import { type Progress, parseList } from '@/domain/importing/parseList'
-import { useRecord } from '@/store/record'
+import { currentRecord } from '@/store/record'
 
 type Reading = { answers: Answers; list?: ParsedList; error?: unknown }
 
@@ -13,7 +13,7 @@ export function useListReading(text: string, answers: Answers) {
 
   useEffect(() => {
     let wanted = true
-    const context = { now: new Date(), enrolmentYear: useRecord.getState().profile.enrolmentYear }
+    const context = { now: new Date(), enrolmentYear: currentRecord().profile.enrolmentYear }
     // A reading that is no longer wanted is never resumed.
     const pause = (done: Progress) =>
       new Promise<void>((resume) => {

@@ -1,26 +1,22 @@
-import { useMemo, useState } from 'react'
+import { useState } from 'react'
 import type { Decision, RowChoices } from '@/domain/importing/compare/importChange'
 
 const UNTOUCHED: RowChoices = { leftOut: new Set(), decisions: new Map(), addsToPlan: false }
 
-/** The actions keep their identity, so that a choice redraws only its own row. */
 export function useRowChoices() {
   const [choices, setChoices] = useState(UNTOUCHED)
 
-  const actions = useMemo(
-    () => ({
-      toggleLeftOut: (line: number) =>
-        setChoices((before) => {
-          const leftOut = new Set(before.leftOut)
-          if (!leftOut.delete(line)) leftOut.add(line)
-          return { ...before, leftOut }
-        }),
-      decide: (line: number, decision: Decision) =>
-        setChoices((before) => ({ ...before, decisions: new Map(before.decisions).set(line, decision) })),
-      setAddsToPlan: (addsToPlan: boolean) => setChoices((before) => ({ ...before, addsToPlan }))
-    }),
-    []
-  )
+  const actions = {
+    toggleLeftOut: (line: number) =>
+      setChoices((before) => {
+        const leftOut = new Set(before.leftOut)
+        if (!leftOut.delete(line)) leftOut.add(line)
+        return { ...before, leftOut }
+      }),
+    decide: (line: number, decision: Decision) =>
+      setChoices((before) => ({ ...before, decisions: new Map(before.decisions).set(line, decision) })),
+    setAddsToPlan: (addsToPlan: boolean) => setChoices((before) => ({ ...before, addsToPlan }))
+  }
 
   return { choices, actions }
 }

@@ -1,4 +1,3 @@
-import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Field } from '@/components/form/Field'
@@ -14,7 +13,7 @@ const COMMON_CREDITS = [3, 6, 9, 12]
 
 type Props = Omit<FormInputProps, 'label'> & { value: string; onChoose: (credits: number) => void }
 
-export const CreditsField = memo(function CreditsField({ onChoose, ...input }: Props) {
+export function CreditsField({ onChoose, ...input }: Props) {
   const { t } = useTranslation()
   const label = t('form.credits')
   return (
@@ -37,7 +36,7 @@ export const CreditsField = memo(function CreditsField({ onChoose, ...input }: P
       </View>
     </Field>
   )
-})
+}
 
 const styles = StyleSheet.create({
   row: { gap: space.small }

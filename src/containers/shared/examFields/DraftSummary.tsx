@@ -1,4 +1,3 @@
-import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { AppText } from '@/components/basics/AppText'
@@ -13,13 +12,7 @@ import { space } from '@/theme'
 type Props = Pick<ExamDraft, 'date' | 'courseYear' | 'examType' | 'inAverage'> & { onPress: () => void }
 
 /** What the fields below the fold will store, in one line by Save. */
-export const DraftSummary = memo(function DraftSummary({
-  date,
-  courseYear,
-  examType,
-  inAverage,
-  onPress
-}: Props) {
+export function DraftSummary({ date, courseYear, examType, inAverage, onPress }: Props) {
   const { t } = useTranslation()
   const parts = [
     isCalendarDay(date) ? dayText(t, date) : t('form.noDate'),
@@ -41,7 +34,7 @@ export const DraftSummary = memo(function DraftSummary({
       <Icon name="create-outline" color="primary" size={18} />
     </Tappable>
   )
-})
+}
 
 const styles = StyleSheet.create({
   // It fills a row of the action bar, and its target reaches into the bar's spacing.

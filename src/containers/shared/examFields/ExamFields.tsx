@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next'
 import { InputField } from '@/components/form/InputField'
 import { RadioField } from '@/components/form/RadioField'
 import { RESULT_KINDS } from '@/domain/exams/exam'
-import { useStableCallback } from '@/hooks/useStableCallback'
 import { CreditsField } from './CreditsField'
 import { DetailFields } from './DetailFields'
 import { GradeField } from './GradeField'
@@ -18,18 +17,17 @@ type Props = {
   afterResult?: ReactNode
 }
 
-/** An exam's fields, for a `FormBody`. Each is memoised, so that a key redraws only its own. */
+/** An exam's fields, for a `FormBody`. */
 export function ExamFields({ form, autoFocus, onSubmit, afterName, afterResult }: Props) {
   const { t } = useTranslation()
   const { draft } = form
   const graded = draft.resultKind === 'grade'
   // The fields that the student starts with do not wait for the rest, which follow in the next draw.
   const drawsDetails = useDeferredValue(true, false)
-  const submit = useStableCallback(onSubmit)
-  const chooseCredits = useStableCallback((credits: number) => {
+  const chooseCredits = (credits: number) => {
     form.change({ credits: String(credits) })
     if (graded && draft.grade === '') form.focus.moveTo('grade')
-  })
+  }
 
   return (
     <>
@@ -59,7 +57,7 @@ export function ExamFields({ form, autoFocus, onSubmit, afterName, afterResult }
           label={t('form.grade')}
           lode={draft.lode}
           onChangeLode={form.setter('lode')}
-          onSubmit={submit}
+          onSubmit={onSubmit}
         />
       )}
       {afterResult}

@@ -1,4 +1,3 @@
-import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Keyboard, Platform, StyleSheet, View } from 'react-native'
 import { Field } from '@/components/form/Field'
@@ -19,7 +18,7 @@ type Props = FormInputProps & {
   onSubmit: () => void
 }
 
-export const GradeField = memo(function GradeField({ lode, onChangeLode, onSubmit, ...input }: Props) {
+export function GradeField({ lode, onChangeLode, onSubmit, ...input }: Props) {
   const { t } = useTranslation()
   const step = (direction: 1 | -1) => input.onChangeText(stepGrade(input.value, direction))
 
@@ -47,7 +46,7 @@ export const GradeField = memo(function GradeField({ lode, onChangeLode, onSubmi
       </View>
     </Field>
   )
-})
+}
 
 const styles = StyleSheet.create({
   row: { justifyContent: 'space-between' },

@@ -1,5 +1,4 @@
 import type { TFunction } from 'i18next'
-import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { RadioGroup } from '@/components/form/RadioGroup'
 import { GRADE_RANGE, gradeText } from '@/domain/exams/exam'
@@ -28,7 +27,7 @@ export function expectationText(t: TFunction, expectation: Expectation) {
 type Props = Expectation & { onChoose: (expectation: Expectation) => void }
 
 /** Every grade is one tap away, so that trying several is quick. */
-export const ExpectedGrade = memo(function ExpectedGrade({ onChoose, ...expectation }: Props) {
+export function ExpectedGrade({ onChoose, ...expectation }: Props) {
   const { t } = useTranslation()
   const minWidth = Math.max(sizes.touch, useTextWidth(36))
   return (
@@ -45,4 +44,4 @@ export const ExpectedGrade = memo(function ExpectedGrade({ onChoose, ...expectat
       choiceStyle={{ minWidth }}
     />
   )
-})
+}

@@ -1,0 +1,11 @@
+const PAUSE_MS = 100
+
+/** Runs a task when nothing else is waiting or, in Safari, which cannot tell, after a pause. Returns what cancels it. */
+export function whenIdle(task: () => void) {
+  if (typeof requestIdleCallback === 'undefined') {
+    const timer = setTimeout(task, PAUSE_MS)
+    return () => clearTimeout(timer)
+  }
+  const request = requestIdleCallback(task)
+  return () => cancelIdleCallback(request)
+}
