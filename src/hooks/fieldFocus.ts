@@ -44,6 +44,11 @@ export class FieldFocus {
     if (this.focused === field) this.focused = null
   }
 
+  /** Unless the student has been quicker. */
+  startAt(field: string) {
+    if (!this.focused) this.inputs.get(field)?.focus()
+  }
+
   moveTo(field: string) {
     const input = this.inputs.get(field)
     if (input) input.focus()

@@ -1,11 +1,9 @@
 import { useEffect, useState } from 'react'
+import { afterPaint } from '@/services/scheduling'
 
 /** False until the caller's first draw is on screen, for work that the start need not wait for. */
 export function useHasPainted() {
   const [painted, setPainted] = useState(false)
-  useEffect(() => {
-    const frame = requestAnimationFrame(() => setTimeout(() => setPainted(true)))
-    return () => cancelAnimationFrame(frame)
-  }, [])
+  useEffect(() => afterPaint(() => setPainted(true)), [])
   return painted
 }

@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs'
 import { useEffect } from 'react'
-import { whenIdle } from '@/services/idle'
+import { whenIdle } from '@/services/scheduling'
 import { useHasLazyScreens } from './lazyScreen'
 
 const TABS = ['Exams', 'Charts', 'Profile']

@@ -13,3 +13,6 @@ export function holdKeyboardFocus(onEscape: () => void) {
     })
   }
 }
+
+/** A focus makes the browser lay the page out before its time. But Safari opens the keyboard only for one that follows the tap. */
+export const FOCUS_AFTER_PAINT = !('standalone' in navigator)

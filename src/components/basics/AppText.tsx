@@ -5,11 +5,16 @@ export type AppTextProps = TextProps & { font?: FontName; color?: ColorName; cen
 
 /** Text in one of the theme's fonts and colours. */
 export function AppText({ font = 'body', color = 'text', centred, style, ...text }: AppTextProps) {
-  return <Text {...text} style={[styles[font], inks[color], centred && styles.centred, style]} />
+  return <Text {...text} style={[styles.text, styles[font], inks[color], centred && styles.centred, style]} />
 }
 
 const inks = StyleSheet.create(
   Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }]))
 )
 
-const styles = StyleSheet.create({ ...fonts, centred: { textAlign: 'center' } })
+const styles = StyleSheet.create({
+  ...fonts,
+  // A browser would not let a text in a row shrink below its longest word.
+  text: { minWidth: 0 },
+  centred: { textAlign: 'center' }
+})

@@ -1,7 +1,9 @@
-import { use } from 'react'
+import { use, useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Platform } from 'react-native'
 import { FieldFocusContext } from '@/hooks/fieldFocus'
+import { FOCUS_AFTER_PAINT } from '@/services/keyboardFocus'
+import { afterPaint } from '@/services/scheduling'
 import { errorIdOf, type FieldProps } from './Field'
 import { Input, type InputProps } from './Input'
 
@@ -12,9 +14,21 @@ export type FormInputProps = FieldProps &
   }
 
 /** A text input that belongs to a form. */
-export function FormInput({ field, label, error, next, onBlur, onChangeText, ...entry }: FormInputProps) {
+export function FormInput({
+  field,
+  label,
+  error,
+  next,
+  autoFocus,
+  onBlur,
+  onChangeText,
+  ...entry
+}: FormInputProps) {
   const { t } = useTranslation()
   const focus = use(FieldFocusContext)
+  useEffect(() => {
+    if (autoFocus && FOCUS_AFTER_PAINT) return afterPaint(() => focus?.startAt(field))
+  }, [autoFocus, focus, field])
   const returnKey: InputProps = next
     ? { enterKeyHint: 'next', onSubmitEditing: () => focus?.moveTo(next) }
     : { enterKeyHint: entry.multiline ? 'enter' : 'done' }
@@ -24,6 +38,7 @@ export function FormInput({ field, label, error, next, onBlur, onChangeText, ...
       testID={`field-${field}`}
       aria-label={label}
       accessibilityHint={error}
+      autoFocus={autoFocus && !FOCUS_AFTER_PAINT}
       invalid={!!error}
       submitBehavior={entry.multiline ? 'newline' : 'submit'}
       // The web build knows `blurOnSubmit` and not `submitBehavior`.

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 import { NoticePanel } from '@/components/feedback/NoticePanel'
 import { useRecord } from '@/store/record'
@@ -8,6 +9,8 @@ import { UnreadableNotice } from './UnreadableNotice'
 export function StorageNotices() {
   const { t } = useTranslation()
   const { unreadable, rescued, damaged, awaitsCopy } = useRecord((state) => state.storageStatus)
+  // Several tabs have them, and only the one in sight needs them drawn.
+  if (!useIsFocused()) return null
   return (
     <>
       {unreadable.length > 0 && <UnreadableNotice unreadable={unreadable} rescued={rescued} />}

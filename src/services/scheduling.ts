@@ -9,3 +9,13 @@ export function whenIdle(task: () => void) {
   const request = requestIdleCallback(task)
   return () => cancelIdleCallback(request)
 }
+
+/** Runs a task once what has been drawn is on screen. Returns what cancels it. */
+export function afterPaint(task: () => void) {
+  let timer: ReturnType<typeof setTimeout>
+  const frame = requestAnimationFrame(() => (timer = setTimeout(task)))
+  return () => {
+    cancelAnimationFrame(frame)
+    clearTimeout(timer)
+  }
+}
