@@ -54,7 +54,7 @@ export function followBrowserHistory(navigation: Navigation) {
     if (isAtRest()) return 0
     // Chrome's Back skips the whole app once it adds an entry untouched, so that waits until none is left.
     if (!touchedSinceBack) return 1
-    const hasPage = navigation.getRootState().routes.length > 1
+    const hasPage = (navigation.getRootState()?.index ?? 0) > 0
     return stepsOf(navigation).length + (hasPage || latestHandler() ? SPARE_ENTRIES : 0)
   }
 
