@@ -1,4 +1,4 @@
-import { Dimensions } from 'react-native'
+import { useWindowDimensions } from 'react-native'
 import { sizes, space } from './metrics'
 import { useTextScale } from './textScale'
 
@@ -6,6 +6,6 @@ export const useLargeText = () => useTextScale() > 1.2
 
 /** A width that grows with the text, but never past the room between a page's gutters. */
 export function useTextWidth(width: number) {
-  const room = Math.min(Dimensions.get('window').width, sizes.column) - 2 * space.gutter
+  const room = Math.min(useWindowDimensions().width, sizes.column) - 2 * space.gutter
   return Math.min(width * useTextScale(), room)
 }
