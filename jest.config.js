@@ -11,10 +11,14 @@ const UNTRANSPILED = [
   'react-error-boundary'
 ]
 
-const project = (platform, ...tests) => ({
-  displayName: platform,
+// The tests that can differ between the phones.
+const BY_PLATFORM = ['**/*.test.tsx', '**/phone*.test.ts', '**/src/services/**/*.test.ts']
+
+const project = (displayName, platform, testMatch) => ({
+  displayName,
   preset: `jest-expo/${platform}`,
-  testMatch: tests.map((test) => `<rootDir>/src/${test}`),
+  roots: ['<rootDir>/src'],
+  testMatch,
   resolver: 'react-native-worklets/jest/resolver.js',
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/src/__tests__/support/nativeMocks.ts'],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
@@ -24,9 +28,10 @@ const project = (platform, ...tests) => ({
 
 module.exports = {
   projects: [
-    // Plain logic runs here alone. It needs a phone's preset all the same, for Expo's own TextDecoder.
-    project('ios', '**/__tests__/*.test.ts?(x)'),
-    project('android', '**/__tests__/*.test.tsx', '**/__tests__/phone*.test.ts', 'services/**/*.test.ts')
+    project('ios', 'ios', BY_PLATFORM),
+    project('android', 'android', BY_PLATFORM),
+    // Plain logic runs once. It needs a phone's preset all the same, for Expo's own TextDecoder.
+    project('logic', 'ios', ['**/*.test.ts', ...BY_PLATFORM.map((tests) => `!${tests}`)])
   ],
   testTimeout: 180_000
 }

@@ -2,8 +2,11 @@
 import { spawn } from 'node:child_process'
 import { once } from 'node:events'
 
+// One process for each project: on a cold cache, each of Jest's workers would compile all of React Native for itself.
+const jest = (project: string) => `test:unit -- --runInBand --selectProjects ${project}`
+
 // The two exports share Metro's cache, so they take turns.
-const LANES = [['lint'], ['test:unit'], ['build:web', 'test:phones']]
+const LANES = [[jest('ios')], [jest('android')], ['lint', jest('logic')], ['build:web', 'test:phones']]
 
 /** Prints a step's output in one piece, once it has ended. */
 async function run(script: string) {
@@ -17,5 +20,5 @@ async function runInTurn(scripts: string[]) {
   for (const script of scripts) await run(script)
 }
 
-console.log(`Running ${LANES.flat().join(', ')}…\n`)
+console.log('Running the linters, Jest and the exports…\n')
 for (const lane of LANES) void runInTurn(lane)
