@@ -1,10 +1,11 @@
 import { type FormikErrors, useFormik } from 'formik'
 import type { TFunction } from 'i18next'
-import { useState } from 'react'
+import { useLayoutEffect, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import { useShallow } from 'zustand/react/shallow'
 import type { ErrorCode, FieldErrors, Validated } from '@/domain/validation'
 import { FieldFocus } from './fieldFocus'
-import { useFieldHandlers } from './useFieldHandlers'
+import { useAfterPress } from './useAfterPress'
 import { clearToast } from './useToast'
 
 type Options<Draft, Value> = {
@@ -18,6 +19,15 @@ type Options<Draft, Value> = {
 
 const unsettled = <Draft>(draft: Draft) => draft
 
+/** One function for each field. A hook of its own, so that they outlast a change of the draft. */
+function useHandlers<Draft extends object, Handler>(
+  draft: Draft,
+  handlerOf: (field: keyof Draft & string) => Handler
+) {
+  const [fields] = useState(() => Object.keys(draft) as (keyof Draft & string)[])
+  return Object.fromEntries(fields.map((field) => [field, handlerOf(field)])) as Record<keyof Draft, Handler>
+}
+
 /** A form that validates on blur and on Save, and moves to its first error. */
 export function useDraftForm<Draft extends object, Value>({
   initial,
@@ -25,48 +35,60 @@ export function useDraftForm<Draft extends object, Value>({
   errorText,
   settle = unsettled
 }: Options<Draft, Value>) {
-  type Field = keyof Draft & string
-
   const { t } = useTranslation()
   const [focus] = useState(() => new FieldFocus())
-  const errorsOf = (draft: Draft) => (validate(draft).errors ?? {}) as FieldErrors<Draft>
   const formik = useFormik<Draft>({
     initialValues: initial,
-    validate: (draft) => errorsOf(draft) as FormikErrors<Draft>,
+    validate: (draft) => (validate(draft).errors ?? {}) as FormikErrors<Draft>,
     onSubmit: async () => undefined
   })
-  const draft = formik.values
+  const { values: draft, touched, setValues, setFieldTouched, submitForm, resetForm } = formik
   const errors = formik.errors as FieldErrors<Draft>
 
-  const { setValues, setFieldTouched } = formik
+  // Handlers read the draft from here, so that a key redraws only its own field.
+  const latest = useRef(draft)
+  useLayoutEffect(() => void (latest.current = draft))
+
   // A new error waits for the field's blur, so only those that are known need another look.
   const hasErrors = Object.keys(errors).length > 0
-
   const change = (changes: Partial<Draft>) =>
     void setValues((before) => settle({ ...before, ...changes }, before), hasErrors)
+  const set = useHandlers(draft, (field) => (value: unknown) => change({ [field]: value } as Partial<Draft>))
 
-  const handlers = useFieldHandlers(draft, change, setFieldTouched)
-
-  const setter = <Name extends Field>(field: Name): ((value: Draft[Name]) => void) => handlers.get(field)!.set
-
-  /** What a field needs to show its error. */
-  function feedback(field: Field) {
-    const code = formik.touched[field] && errors[field]
-    return {
-      field,
-      error: code ? errorText(t, field, code, draft) : undefined,
-      onBlur: handlers.get(field)!.blur
-    }
-  }
+  // An error that appeared during a press would move the control under the finger.
+  const afterPress = useAfterPress()
+  // An empty field waits for Save, as the student may be coming back to it.
+  const blur = useHandlers(
+    draft,
+    (field) => () => afterPress(() => latest.current[field] !== '' && setFieldTouched(field))
+  )
 
   async function submit(save: (value: Value) => Promise<void>) {
     clearToast()
-    const { value, errors: invalid = {} } = validate(draft)
+    const { value, errors: invalid = {} } = validate(latest.current)
     if (value) return save(value)
     // Shows every error.
-    await formik.submitForm()
-    const firstInvalid = Object.keys(draft).find((field) => field in invalid)
+    await submitForm()
+    const firstInvalid = Object.keys(latest.current).find((field) => field in invalid)
     if (firstInvalid) focus.moveTo(firstInvalid)
+  }
+
+  /** Starts again from `values`, with any `edits` as changes on top of them. */
+  function restart(values: Draft, edits?: Partial<Draft>) {
+    resetForm({ values })
+    if (edits) void setValues({ ...values, ...edits }, false)
+  }
+
+  /** What a text input needs to edit a field. */
+  function typed(field: keyof Draft & string) {
+    const code = touched[field] && errors[field]
+    return {
+      field,
+      value: String(draft[field]),
+      error: code ? errorText(t, field, code, draft) : undefined,
+      onChangeText: set[field] as (text: string) => void,
+      onBlur: blur[field]
+    }
   }
 
   return {
@@ -74,22 +96,16 @@ export function useDraftForm<Draft extends object, Value>({
     initial: formik.initialValues,
     dirty: formik.dirty,
     focus,
+    set: set as { [Field in keyof Draft]: (value: Draft[Field]) => void },
     change,
-    setter,
-    feedback,
     submit,
-    /** Starts again from `values`, with any `edits` as changes on top of them. */
-    restart(values: Draft, edits?: Partial<Draft>) {
-      formik.resetForm({ values })
-      if (edits) void formik.setValues({ ...values, ...edits }, false)
-    },
-    /** What a text input needs to edit a field. */
-    typed: (field: Field) => ({
-      ...feedback(field),
-      value: String(draft[field]),
-      onChangeText: setter(field) as (text: string) => void
-    })
+    restart,
+    typed
   }
 }
 
 export type DraftForm<Draft extends object, Value> = ReturnType<typeof useDraftForm<Draft, Value>>
+
+/** `form.typed`, as the same object until that field changes. */
+export const useField = <Field, Props>(form: { typed: (field: Field) => Props }, field: Field) =>
+  useShallow(form.typed)(field)

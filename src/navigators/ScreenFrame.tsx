@@ -3,7 +3,7 @@ import { type ReactNode, useLayoutEffect, useState } from 'react'
 import { Platform, StyleSheet, View, type ViewStyle } from 'react-native'
 import { ScreenErrorBoundary } from '@/components/feedback/ScreenErrorBoundary'
 import { surfaces } from '@/components/layout/surfaces'
-import { Sight, SightContext } from '@/store/inSight'
+import { Sight, SightContext } from '@/services/inSight'
 
 /** Around every screen. One that is out of sight costs nothing: it is neither redrawn, laid out nor reachable. */
 export function ScreenFrame({ children, onBack }: { children: ReactNode; onBack?: () => void }) {

@@ -15,7 +15,7 @@ import { usePreloadedTabs } from './usePreloadedTabs'
 const ICONS = { Home: 'home', Exams: 'book', Charts: 'stats-chart', Profile: 'person' } as const
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
-  usePreloadedTabs(navigation)
+  usePreloadedTabs({ state, navigation })
   const source = state.routes.find(({ name }) => name === 'Exams')!.key
   const reveal = (revealId: string) =>
     navigation.dispatch({ ...CommonActions.setParams({ revealId }), source })

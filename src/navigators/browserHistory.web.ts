@@ -1,6 +1,7 @@
 import { CommonActions, type InitialState, type NavigationContainerRef } from '@react-navigation/native'
 import { flushSync } from 'react-dom'
 import { backHandlers } from '@/services/backButton'
+import { afterPaint } from '@/services/scheduling'
 import { onWindowEvent } from '@/services/windowEvents'
 import type { StackRoutes, TabRoutes } from './routes'
 
@@ -58,14 +59,21 @@ export function followBrowserHistory(navigation: Navigation) {
     return stepsOf(navigation).length + (hasPage || latestHandler() ? SPARE_ENTRIES : 0)
   }
 
+  /** The screen is named in the query, so that any static host can answer a reload. */
+  function address() {
+    const screen = stepsOf(navigation).at(-1)?.name
+    return location.pathname + (screen ? `?screen=${screen}` : '')
+  }
+
   function sync() {
-    const steps = stepsOf(navigation)
-    // The screen is named in the query, so that any static host can answer a reload.
-    const query = steps.length > 0 ? `?screen=${steps.at(-1)!.name}` : ''
-    const url = location.pathname + query
-    for (const wanted = entriesWanted(); depth < wanted;) history.pushState({ depth: ++depth }, '', url)
-    if (location.search !== query) history.replaceState({ depth }, '', url)
-    shownAt[depth] = steps
+    for (const wanted = entriesWanted(); depth < wanted;) history.pushState({ depth: ++depth }, '', address())
+    shownAt[depth] = stepsOf(navigation)
+    // Changing the address makes the browser lay the page out, so it waits for the paint.
+    afterPaint(
+      () =>
+        location.pathname + location.search === address() ||
+        history.replaceState(history.state, '', address())
+    )
   }
 
   function back(presses: number) {

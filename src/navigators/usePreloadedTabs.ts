@@ -1,23 +1,20 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs'
-import { useEffect } from 'react'
+import { useEffect, useRef } from 'react'
 import { whenIdle } from '@/services/scheduling'
 import { useHasLazyScreens } from './lazyScreen'
 
-const TABS = ['Exams', 'Charts', 'Profile']
-
-/** Draws the other tabs ahead of their first tap, one in each idle moment, so that no press waits for long. */
-export function usePreloadedTabs(navigation: BottomTabBarProps['navigation']) {
+/** Draws the tabs ahead of their first tap, one in each idle moment. A change of tab goes first. */
+export function usePreloadedTabs({ state, navigation }: Pick<BottomTabBarProps, 'state' | 'navigation'>) {
   const ready = useHasLazyScreens()
+  const drawn = useRef(new Set<string>())
   useEffect(() => {
-    let cancel: (() => void) | undefined
-    function preload([next, ...later]: string[]) {
-      if (!next) return
-      cancel = whenIdle(() => {
-        navigation.preload(next)
-        preload(later)
-      })
-    }
-    if (ready) preload(TABS)
-    return () => cancel?.()
-  }, [ready, navigation])
+    drawn.current.add(state.routeNames[state.index]!)
+    const next = state.routeNames.find((name) => !drawn.current.has(name))
+    if (!ready || !next) return
+    // Preloading changes the state, which brings the next tab's turn.
+    return whenIdle(() => {
+      drawn.current.add(next)
+      navigation.preload(next)
+    })
+  }, [ready, state, navigation])
 }

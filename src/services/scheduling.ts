@@ -1,13 +1,11 @@
 const PAUSE_MS = 100
 
-/** Runs a task when nothing else is waiting or, in Safari, which cannot tell, after a pause. Returns what cancels it. */
+/** Runs a task after a pause, once nothing else is waiting, which Safari cannot tell. Returns what cancels it. */
 export function whenIdle(task: () => void) {
-  if (typeof requestIdleCallback === 'undefined') {
-    const timer = setTimeout(task, PAUSE_MS)
-    return () => clearTimeout(timer)
-  }
-  const request = requestIdleCallback(task)
-  return () => cancelIdleCallback(request)
+  let wanted = true
+  const run = () => wanted && task()
+  setTimeout(() => (globalThis.requestIdleCallback ? requestIdleCallback(run) : run()), PAUSE_MS)
+  return () => void (wanted = false)
 }
 
 /** Runs a task once what has been drawn is on screen. Returns what cancels it. */

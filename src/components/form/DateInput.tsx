@@ -11,7 +11,7 @@ import type { DateInputProps } from './dateInputProps'
 import { inputStyles } from './Input'
 
 /** The system's date picker: a dialog on Android, the compact control on iOS. */
-export function DateInput({ field, label, day, latestDay, onChange }: DateInputProps) {
+export function DateInput({ field, label, value: day, latestDay, onChangeText: onChange }: DateInputProps) {
   const { t } = useTranslation()
   const testID = `field-${field}`
   const picker = {

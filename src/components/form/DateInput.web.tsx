@@ -6,7 +6,15 @@ import type { DateInputProps } from './dateInputProps'
 import { errorIdOf } from './Field'
 
 /** The browser's date picker, whose value is already a calendar day. */
-export function DateInput({ field, label, error, day, latestDay, onChange, onBlur }: DateInputProps) {
+export function DateInput({
+  field,
+  label,
+  error,
+  value: day,
+  latestDay,
+  onChangeText: onChange,
+  onBlur
+}: DateInputProps) {
   const focus = use(FieldFocusContext)
   return (
     <input

@@ -3,8 +3,8 @@ import type { FieldProps } from './Field'
 
 export type DateInputProps = FieldProps & {
   /** Empty for an imported row whose date could not be read. */
-  day: CalendarDay
+  value: CalendarDay
   latestDay: CalendarDay
-  onChange: (day: CalendarDay) => void
+  onChangeText: (day: CalendarDay) => void
   onBlur: () => void
 }

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import Toast, { type ToastConfigParams } from 'react-native-toast-message'
 import { useHasPainted } from '@/hooks/useHasPainted'
-import { clearToast, useToast } from '@/hooks/useToast'
+import { clearToast, shownToast, useToast } from '@/hooks/useToast'
 import { colors, radii, sizes, space } from '@/theme'
 import { AppText } from '../basics/AppText'
 import { Announcement } from '../feedback/Announcement'
@@ -24,7 +24,7 @@ let toastsShown = 0
 /** A success passes by itself. Anything else waits for the student's next action. */
 export function showToast(kind: Kind, message: string, detail?: string) {
   const serial = ++toastsShown
-  useToast.setState({ serial })
+  shownToast.setState({ serial })
   Toast.show({
     type: kind,
     text1: message,
@@ -45,7 +45,7 @@ function ToastBody({ type, text1 = '', text2, props }: ToastConfigParams<{ seria
         // The key has a repeated message announced again.
         key={props.serial}
         testID="toast"
-        onLayout={({ nativeEvent }) => useToast.setState({ height: nativeEvent.layout.height })}
+        onLayout={({ nativeEvent }) => shownToast.setState({ height: nativeEvent.layout.height })}
         style={[styles.toast, { backgroundColor: colors[panel], borderColor: colors[ink] }]}
       >
         <Announcement

@@ -43,13 +43,13 @@ type Props = {
 export function ExamForm({ original, passed, retake, onSaved, onRetake, onBack }: Props) {
   const { t } = useTranslation()
   const { form, id, finish, saveAndRestart, suggestions } = useExamForm(original, passed, retake)
-  const guard = useLeaveGuard(form.dirty)
+  const { bypass, ...guard } = useLeaveGuard(form.dirty)
   const hasLargeText = useLargeText()
   const [deleting, setDeleting] = useState(false)
   const { draft, focus } = form
-  const saveAndLeave = () => finish((savedId) => guard.bypass(() => onSaved(savedId)))
+  const saveAndLeave = () => finish((savedId) => bypass(() => onSaved(savedId)))
   const openRetake = (recorded: Exam) =>
-    guard.bypass(() => onRetake(recorded.id, retakeOf(draft, form.initial, recorded)))
+    bypass(() => onRetake(recorded.id, retakeOf(draft, form.initial, recorded)))
   const showDetails = () => focus.scrollTo('date')
 
   const deleteButton = original && (
@@ -120,7 +120,7 @@ export function ExamForm({ original, passed, retake, onSaved, onRetake, onBack }
         <DeleteExamPrompt
           exam={original}
           onClose={() => setDeleting(false)}
-          onDeleted={() => guard.bypass(onBack)}
+          onDeleted={() => bypass(onBack)}
         />
       )}
       <LeaveConfirmation {...guard} />

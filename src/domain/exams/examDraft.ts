@@ -82,10 +82,11 @@ export function stepGrade(grade: string, direction: 1 | -1): string {
 
 const scoreSchema = examSchema.pick(SCORE_FIELDS)
 
-/** Null until the draft has the credits and result that the statistics need. */
-export function scoreOf(draft: ExamDraft): ExamScore | null {
+/** What the draft has of the statistics' fields, which may not be valid yet. */
+export function scoreFieldsOf(draft: ExamDraft) {
   const exam = readDraft(draft)
-  return (
-    validate(scoreSchema, Object.fromEntries(SCORE_FIELDS.map((field) => [field, exam[field]]))).value ?? null
-  )
+  return Object.fromEntries(SCORE_FIELDS.map((field) => [field, exam[field]]))
 }
+
+/** Null until there are the credits and result that the statistics need. */
+export const scoreOf = (fields: object): ExamScore | null => validate(scoreSchema, fields).value ?? null

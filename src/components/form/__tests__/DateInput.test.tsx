@@ -8,7 +8,7 @@ test('an empty date says so, and a tap starts from today', async () => {
   jest.useFakeTimers({ now: today })
   const androidDialog = TurboModuleRegistry.getEnforcing('RNCDatePicker')
   const onChange = jest.fn()
-  render(<DateInput field="date" label="Date" day="" latestDay="2025-03-11" onChange={onChange} />)
+  render(<DateInput field="date" label="Date" value="" latestDay="2025-03-11" onChangeText={onChange} />)
   fireEvent.press(screen.getByRole('button', { name: 'Date, No date' }))
   if (Platform.OS === 'ios') expect(onChange).toHaveBeenCalledWith('2025-03-10')
   else expect(androidDialog.open).toHaveBeenCalledWith(expect.objectContaining({ value: today.getTime() }))

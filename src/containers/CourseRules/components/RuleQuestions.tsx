@@ -62,7 +62,7 @@ export function CommonQuestions({ form }: Props) {
           values={MEAN_KINDS}
           labelOf={(mean) => t(`rules.mean.${mean}`)}
           selected={form.draft.mean}
-          onChoose={form.setter('mean')}
+          onChoose={form.set.mean}
         />
       </View>
       <NumberQuestion form={form} rule="lodeValue" />
@@ -75,7 +75,7 @@ export function CommonQuestions({ form }: Props) {
             testID: `dropUnit-${value}`
           }))}
           selected={form.draft.dropUnit}
-          onChoose={form.setter('dropUnit')}
+          onChoose={form.set.dropUnit}
           style={styles.units}
         />
       </NumberQuestion>
@@ -101,7 +101,7 @@ export function RareQuestions({ form }: Props) {
           values={ROUNDINGS}
           labelOf={(rounding) => t(`rules.rounding.${rounding}`)}
           selected={form.draft.rounding}
-          onChoose={form.setter('rounding')}
+          onChoose={form.set.rounding}
         />
       </View>
       <NumberQuestion form={form} rule="lodeThreshold" />

@@ -3,7 +3,7 @@ import { useShallow } from 'zustand/react/shallow'
 import { StatChange } from '@/containers/shared/exams/StatChange'
 import { recordWith } from '@/domain/changes'
 import { isInAverage } from '@/domain/exams/exam'
-import { type ExamDraft, scoreOf } from '@/domain/exams/examDraft'
+import { type ExamDraft, scoreFieldsOf, scoreOf } from '@/domain/exams/examDraft'
 import { statsOf } from '@/domain/exams/statistics'
 import { hasRulesOrGoal, leadingStats } from '@/domain/graduation/plan'
 import { useRecord } from '@/store/record'
@@ -12,15 +12,16 @@ import { gradeEffect } from '../gradeEffect'
 type Props = { draft: ExamDraft; examId: string; plannedId?: string }
 
 /** The same object while its fields are equal, since a key in the name or the notes changes no figure. */
-const useScore = (draft: ExamDraft) => useShallow(scoreOf)(draft)
+const useScoreFields = (draft: ExamDraft) => useShallow(scoreFieldsOf)(draft)
 
 /** What saving the draft would do to the statistics and, with rules or a goal, to the graduation figures. */
 export function DraftEffect({ draft, examId, plannedId }: Props) {
   const { t } = useTranslation()
   const exams = useRecord((state) => state.exams)
   const plan = useRecord((state) => state.plan)
+  const scoreFields = useScoreFields(draft)
   const stored = exams.find(({ id }) => id === examId)
-  const score = useScore(draft)
+  const score = scoreOf(scoreFields)
   const changed = score ? recordWith(exams, examId, score) : exams
   const panel = { testID: 'exam-effect', before: statsOf(exams), after: statsOf(changed) }
 

@@ -25,6 +25,7 @@ export function useExamForm(original?: Exam, passed?: PlannedExam, retake?: Reta
     return passed ? { ...blank, ...passedFields(passed) } : blank
   })
   const form = useExamDraft(initial, original)
+  const { change, focus } = form
 
   const planned = useRecord((state) => (original ? EMPTY_PLAN : state.plan).planned)
   const replaced =
@@ -32,18 +33,18 @@ export function useExamForm(original?: Exam, passed?: PlannedExam, retake?: Reta
     plannedNamesake(planned, form.draft.name, chosenId)
 
   useEffect(() => {
-    if (passed?.graded) form.focus.moveTo('grade')
-  }, [passed, form.focus])
+    if (passed?.graded) focus.moveTo('grade')
+  }, [passed, focus])
 
   // As edits, so that leaving asks about them.
-  const applyRetake = useEffectEvent(() => retake && form.change(retake))
+  const applyRetake = useEffectEvent(() => retake && change(retake))
   useLayoutEffect(() => applyRetake(), [])
 
   const choose = (exam: PlannedExam) => {
     setStillPassing(false)
     setChosenId(exam.id)
-    form.change(passedFields(exam))
-    form.focus.moveTo(exam.graded ? 'grade' : 'resultKind')
+    change(passedFields(exam))
+    focus.moveTo(exam.graded ? 'grade' : 'resultKind')
   }
 
   async function write(id: string, details: ExamDetails) {

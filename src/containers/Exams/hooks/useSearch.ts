@@ -11,12 +11,11 @@ function hidesNewExam(query: string, before: readonly Exam[], after: readonly Ex
 
 /** The rows to list. A search ends when it would hide an exam that has just been added, renamed or brought back. */
 export function useSearch(exams: readonly Exam[]) {
-  const [{ query, typedOn }, setSearch] = useState({ query: '', typedOn: exams })
-  if (query !== '' && exams !== typedOn) {
-    const ends = exams.length === 0 || hidesNewExam(query, typedOn, exams)
-    setSearch({ query: ends ? '' : query, typedOn: exams })
+  const [query, setQuery] = useState('')
+  const [seen, setSeen] = useState(exams)
+  if (exams !== seen) {
+    setSeen(exams)
+    if (query !== '' && (exams.length === 0 || hidesNewExam(query, seen, exams))) setQuery('')
   }
-  const rows = searchByName(newestFirst(exams), query)
-  const setQuery = (typed: string) => setSearch({ query: typed, typedOn: exams })
-  return { rows, query, setQuery }
+  return { rows: searchByName(newestFirst(exams), query), query, setQuery }
 }

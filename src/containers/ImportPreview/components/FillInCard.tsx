@@ -72,13 +72,7 @@ export function FillInCard({ list: { missing }, answers, onAnswer }: AnswerProps
       )}
       {!isChanging && values.length > 0 && <AppText>{values.join('\n')}</AppText>}
       {isChanging && missing.includes('date') && (
-        <DateField
-          {...form.feedback('date')}
-          label={t('form.date')}
-          day={draft.date}
-          latestDay={latestDayFrom(new Date())}
-          onChange={form.setter('date')}
-        />
+        <DateField {...form.typed('date')} label={t('form.date')} latestDay={latestDayFrom(new Date())} />
       )}
       {isChanging && missing.includes('course_year') && (
         <RadioField
@@ -87,11 +81,11 @@ export function FillInCard({ list: { missing }, answers, onAnswer }: AnswerProps
           values={missing.includes('date') ? COURSE_YEARS : ['fromDates' as const, ...COURSE_YEARS]}
           labelOf={yearText}
           selected={draft.courseYear}
-          onChoose={form.setter('courseYear')}
+          onChoose={form.set.courseYear}
         />
       )}
       {isChanging && missing.includes('type') && (
-        <ExamTypeField selected={draft.examType} onChoose={form.setter('examType')} />
+        <ExamTypeField selected={draft.examType} onChoose={form.set.examType} />
       )}
       <View style={surfaces.wrappingRow}>
         {!isChanging && values.length > 0 && (

@@ -6,40 +6,37 @@ import { Toggle } from '@/components/form/Toggle'
 import { COURSE_YEARS } from '@/domain/exams/exam'
 import { DateField } from './DateField'
 import { ExamTypeField } from './ExamTypeField'
+import { useField } from '@/hooks/useDraftForm'
 import type { ExamDraftForm } from './useExamDraft'
 
 /** The fields that have a starting value, and which most exams leave alone. */
 export function DetailFields({ form }: { form: ExamDraftForm }) {
   const { t } = useTranslation()
   const { draft } = form
+  const date = useField(form, 'date')
+  const notes = useField(form, 'notes')
   return (
     <>
-      <DateField
-        {...form.feedback('date')}
-        label={t('form.date')}
-        day={draft.date}
-        latestDay={form.latestDay}
-        onChange={form.setter('date')}
-      />
+      <DateField {...date} label={t('form.date')} latestDay={form.latestDay} />
       <RadioField
         field="courseYear"
         label={t('form.courseYear')}
         values={COURSE_YEARS}
         labelOf={String}
         selected={draft.courseYear}
-        onChoose={form.setter('courseYear')}
+        onChoose={form.set.courseYear}
       />
-      <ExamTypeField selected={draft.examType} onChoose={form.setter('examType')} />
+      <ExamTypeField selected={draft.examType} onChoose={form.set.examType} />
       {draft.resultKind === 'grade' && (
         <Toggle
           testID="field-inAverage"
           label={t('form.inAverage')}
           hint={t('form.inAverageHint')}
           on={draft.inAverage}
-          onChange={form.setter('inAverage')}
+          onChange={form.set.inAverage}
         />
       )}
-      <InputField {...form.typed('notes')} label={t('form.notes')} multiline style={styles.notes} />
+      <InputField {...notes} label={t('form.notes')} multiline style={styles.notes} />
     </>
   )
 }

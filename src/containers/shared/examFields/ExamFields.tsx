@@ -6,6 +6,7 @@ import { RESULT_KINDS } from '@/domain/exams/exam'
 import { CreditsField } from './CreditsField'
 import { DetailFields } from './DetailFields'
 import { GradeField } from './GradeField'
+import { useField } from '@/hooks/useDraftForm'
 import type { ExamDraftForm } from './useExamDraft'
 
 type Props = {
@@ -20,19 +21,22 @@ type Props = {
 /** An exam's fields, for a `FormBody`. */
 export function ExamFields({ form, autoFocus, onSubmit, afterName, afterResult }: Props) {
   const { t } = useTranslation()
-  const { draft } = form
+  const { draft, change, focus } = form
+  const name = useField(form, 'name')
+  const credits = useField(form, 'credits')
+  const grade = useField(form, 'grade')
   const graded = draft.resultKind === 'grade'
   // The fields that the student starts with do not wait for the rest, which follow in the next draw.
   const drawsDetails = useDeferredValue(true, false)
-  const chooseCredits = (credits: number) => {
-    form.change({ credits: String(credits) })
-    if (graded && draft.grade === '') form.focus.moveTo('grade')
+  const chooseCredits = (count: number) => {
+    change({ credits: String(count) })
+    if (graded && grade.value === '') focus.moveTo('grade')
   }
 
   return (
     <>
       <InputField
-        {...form.typed('name')}
+        {...name}
         label={t('form.name')}
         placeholder={t('form.namePlaceholder')}
         autoFocus={autoFocus}
@@ -40,7 +44,7 @@ export function ExamFields({ form, autoFocus, onSubmit, afterName, afterResult }
         next="credits"
       />
       {afterName}
-      <CreditsField {...form.typed('credits')} next={graded ? 'grade' : 'date'} onChoose={chooseCredits} />
+      <CreditsField {...credits} next={graded ? 'grade' : 'date'} onChoose={chooseCredits} />
       <RadioField
         field="resultKind"
         idPrefix="kind"
@@ -49,18 +53,18 @@ export function ExamFields({ form, autoFocus, onSubmit, afterName, afterResult }
         values={RESULT_KINDS}
         labelOf={(kind) => t(`resultKind.${kind}`)}
         selected={draft.resultKind}
-        onChoose={form.setter('resultKind')}
+        onChoose={form.set.resultKind}
       />
       {graded && (
         <GradeField
-          {...form.typed('grade')}
+          {...grade}
           label={t('form.grade')}
           lode={draft.lode}
-          onChangeLode={form.setter('lode')}
+          onChangeLode={form.set.lode}
           onSubmit={onSubmit}
         />
       )}
-      {afterResult}
+      {drawsDetails && afterResult}
       {drawsDetails && <DetailFields form={form} />}
     </>
   )

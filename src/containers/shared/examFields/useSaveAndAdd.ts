@@ -15,35 +15,35 @@ type Options<Draft, Value> = {
 
 /** Saving, for a form that can add one exam after another. */
 export function useSaveAndAdd<Draft extends object, Value>(
-  form: DraftForm<Draft, Value>,
+  { dirty, focus, submit, restart }: DraftForm<Draft, Value>,
   { originalId, write, startNext }: Options<Draft, Value>
 ) {
   const { t } = useTranslation()
   const [id, setId] = useState(() => originalId ?? newExamId())
   const [previousId, setPreviousId] = useState<string>()
   // An untouched form after a save is no mistake, and its errors would look as if that save had failed.
-  const justSavedId = form.dirty ? undefined : previousId
+  const justSavedId = dirty ? undefined : previousId
 
   const save = (afterwards: (value: Value) => void) =>
-    form.submit(async (value) => {
+    submit(async (value) => {
       if (await write(id, value)) afterwards(value)
     })
 
-  function restart(saved: Value) {
-    form.focus.moveTo('name')
+  function next(saved: Value) {
+    focus.moveTo('name')
     setPreviousId(id)
     setId(newExamId())
-    form.restart(startNext(saved))
+    restart(startNext(saved))
   }
 
   function reassure() {
     showToast('success', t('form.alreadySaved'))
-    form.focus.moveTo('name')
+    focus.moveTo('name')
   }
 
   return {
     id,
     finish: (onSaved: (id: string) => void) => (justSavedId ? onSaved(justSavedId) : save(() => onSaved(id))),
-    saveAndRestart: () => (justSavedId ? reassure() : save(restart))
+    saveAndRestart: () => (justSavedId ? reassure() : save(next))
   }
 }
