@@ -4,7 +4,7 @@ const PAUSE_MS = 100
 export function whenIdle(task: () => void) {
   let wanted = true
   const run = () => wanted && task()
-  setTimeout(() => (globalThis.requestIdleCallback ? requestIdleCallback(run) : run()), PAUSE_MS)
+  setTimeout(() => ('requestIdleCallback' in globalThis ? requestIdleCallback(run) : run()), PAUSE_MS)
   return () => void (wanted = false)
 }
 
