@@ -13,12 +13,12 @@ import { Tabs } from './Tabs'
 
 const Stack = createStackNavigator<StackRoutes>()
 
-const ExamFormPage = lazyScreen((screens) => screens.ExamFormPage)
-const ImportPreviewPage = lazyScreen((screens) => screens.ImportPreviewPage)
-const CourseRulesPage = lazyScreen((screens) => screens.CourseRulesPage)
-const GraduationPage = lazyScreen((screens) => screens.GraduationPage)
-const PasteListPage = lazyScreen((screens) => screens.PasteListPage)
-const PlannedExamPage = lazyScreen((screens) => screens.PlannedExamPage)
+const ExamFormPage = lazyScreen('ExamFormPage')
+const ImportPreviewPage = lazyScreen('ImportPreviewPage')
+const CourseRulesPage = lazyScreen('CourseRulesPage')
+const GraduationPage = lazyScreen('GraduationPage')
+const PasteListPage = lazyScreen('PasteListPage')
+const PlannedExamPage = lazyScreen('PlannedExamPage')
 
 const PAGE_OPTIONS: StackNavigationOptions = {
   headerShown: false,

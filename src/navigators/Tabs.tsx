@@ -7,9 +7,9 @@ import { TabBar } from './TabBar'
 
 const Tab = createBottomTabNavigator<TabRoutes>()
 
-const ExamsTab = lazyScreen((screens) => screens.ExamsTab)
-const ChartsTab = lazyScreen((screens) => screens.ChartsTab)
-const ProfileTab = lazyScreen((screens) => screens.ProfileTab)
+const ExamsTab = lazyScreen('ExamsTab')
+const ChartsTab = lazyScreen('ChartsTab')
+const ProfileTab = lazyScreen('ProfileTab')
 
 export function Tabs() {
   return (

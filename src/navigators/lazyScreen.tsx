@@ -30,13 +30,13 @@ async function retry() {
 }
 
 /** A screen whose code Home does not wait for: on the web it is a second file, half of the app's size. */
-export function lazyScreen<Props extends object>(pick: (screens: Screens) => ComponentType<Props>) {
-  return function LazyScreen(props: Props) {
+export function lazyScreen(name: keyof Screens) {
+  return function LazyScreen(props: object) {
     const { screens, failed } = useScreens()
     useEffect(() => {
       if (useScreens.getState().failed) void loadLazyScreens()
     }, [])
     if (!screens) return <LoadingPage failed={failed} onRetry={retry} />
-    return createElement(pick(screens), props)
+    return createElement(screens[name] as ComponentType, props)
   }
 }

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next'
 import { Page } from '@/components/layout/Page'
-import { TitleBar } from '@/components/layout/TitleBar'
 import { Charts } from '@/containers/Charts'
 import type { TabProps } from '@/navigators/routes'
 
@@ -8,8 +7,7 @@ export function ChartsTab({ navigation }: TabProps<'Charts'>) {
   const { t } = useTranslation()
   const open = (examId: string) => navigation.navigate('ExamForm', { examId })
   return (
-    <Page>
-      <TitleBar title={t('tabs.Charts')} />
+    <Page title={t('tabs.Charts')}>
       <Charts onOpenExam={open} />
     </Page>
   )

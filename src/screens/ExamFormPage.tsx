@@ -19,12 +19,8 @@ export function ExamFormPage({ navigation, route }: PageProps<'ExamForm'>) {
     else navigation.popTo('Tabs', { screen: 'Exams', params: { revealId: id } })
   }
 
-  if (examId && !original)
-    return (
-      <GonePage title={t('form.editTitle')} message={t('recordError.examGone')} onBack={navigation.goBack} />
-    )
-  if (plannedId && !passed)
-    return <GonePage title={t('form.newTitle')} message={t('planned.gone')} onBack={navigation.goBack} />
+  if (examId && !original) return <GonePage title={t('form.editTitle')} message={t('recordError.examGone')} />
+  if (plannedId && !passed) return <GonePage title={t('form.newTitle')} message={t('planned.gone')} />
 
   return (
     <Page pushed>

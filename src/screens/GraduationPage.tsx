@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next'
 import { Page } from '@/components/layout/Page'
-import { TitleBar } from '@/components/layout/TitleBar'
 import { Graduation } from '@/containers/Graduation'
 import { UndoBar } from '@/containers/UndoBar'
 import type { PageProps } from '@/navigators/routes'
@@ -8,8 +7,7 @@ import type { PageProps } from '@/navigators/routes'
 export function GraduationPage({ navigation }: PageProps<'Graduation'>) {
   const { t } = useTranslation()
   return (
-    <Page pushed>
-      <TitleBar title={t('graduation.title')} onBack={navigation.goBack} />
+    <Page pushed title={t('graduation.title')}>
       <Graduation
         onOpenRules={() => navigation.navigate('CourseRules')}
         onAdd={() => navigation.navigate('PlannedExam')}

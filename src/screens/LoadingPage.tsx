@@ -5,18 +5,15 @@ import { Button } from '@/components/basics/Button'
 import { Message } from '@/components/feedback/Message'
 import { Page } from '@/components/layout/Page'
 import { surfaces } from '@/components/layout/surfaces'
-import { TitleBar } from '@/components/layout/TitleBar'
 import { colors } from '@/theme'
 
 /** Stands in for a tab or a page whose code is still on its way, or did not arrive. */
 export function LoadingPage({ failed, onRetry }: { failed: boolean; onRetry: () => void }) {
   const { t } = useTranslation()
-  const navigation = useNavigation()
-  const pushed = navigation.getState()?.type === 'stack'
+  const pushed = useNavigation().getState()?.type === 'stack'
   const spinner = <ActivityIndicator size="large" color={colors.primary} aria-label={t('download.waiting')} />
   return (
-    <Page pushed={pushed}>
-      <TitleBar title={t('appName')} onBack={pushed ? navigation.goBack : undefined} />
+    <Page pushed={pushed} title={t('appName')}>
       <ScrollView tabIndex={0} contentContainerStyle={surfaces.content}>
         {failed ? (
           <Message

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next'
 import { Page } from '@/components/layout/Page'
-import { TitleBar } from '@/components/layout/TitleBar'
 import { ProfileForm } from '@/containers/Profile'
 import type { TabProps } from '@/navigators/routes'
 import { fileLinks } from './fileLinks'
@@ -8,8 +7,7 @@ import { fileLinks } from './fileLinks'
 export function ProfileTab({ navigation }: TabProps<'Profile'>) {
   const { t } = useTranslation()
   return (
-    <Page>
-      <TitleBar title={t('tabs.Profile')} />
+    <Page title={t('tabs.Profile')}>
       <ProfileForm onRestore={fileLinks(navigation).onRestore} />
     </Page>
   )

@@ -1,6 +1,6 @@
 import { randomUUID } from 'expo-crypto'
-import { deviceLock, deviceStorage } from '@/services/storage/deviceStorage'
 import { useWhileInSight } from '@/services/inSight'
+import { deviceLock, deviceStorage } from '@/services/storage/deviceStorage'
 import type { RecordState } from './recordQueue'
 import { createRecordStore } from './recordStore'
 

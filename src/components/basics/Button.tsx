@@ -17,7 +17,11 @@ type Props = Omit<TappableProps, 'children'> & { label: string; icon?: IconName;
 export function Button({ label, icon, look = 'filled', style, ...tappable }: Props) {
   const { fill, ink } = LOOKS[tappable.disabled ? 'disabled' : look]
   return (
-    <Tappable {...tappable} style={[styles.button, { backgroundColor: colors[fill] }, style]}>
+    <Tappable
+      preventDoubleTap
+      {...tappable}
+      style={[styles.button, { backgroundColor: colors[fill] }, style]}
+    >
       {icon && <Icon name={icon} color={ink} size={20} />}
       <AppText font="control" color={ink} centred style={styles.label}>
         {label}

@@ -1,13 +1,16 @@
-import { useIsFocused } from '@react-navigation/native'
+import { useIsFocused, useNavigation } from '@react-navigation/native'
 import type { ReactNode } from 'react'
 import { StatusBar, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { colors } from '@/theme'
 import { KeyboardRoom } from './KeyboardRoom'
 import { surfaces } from './surfaces'
+import { TitleBar } from './TitleBar'
 
 type Props = {
   children: ReactNode
+  /** Absent where the feature draws its own title bar. */
+  title?: string
   /** Purple under the status bar, in place of white. */
   branded?: boolean
   /** A page over the tabs: white, and clear of the home bar by itself. */
@@ -15,13 +18,15 @@ type Props = {
 }
 
 /** Owns a screen's safe area, status bar and room for the keyboard. */
-export function Page({ children, branded, pushed }: Props) {
+export function Page({ children, title, branded, pushed }: Props) {
+  const { goBack } = useNavigation()
   const { top, bottom } = useSafeAreaInsets()
   return (
     <KeyboardRoom covered={pushed ? bottom : 0} style={pushed ? styles.pushed : styles.tab}>
       <FocusedStatusBar light={branded} />
       <View style={{ height: top, backgroundColor: branded ? colors.primary : colors.card }} />
       <View role="main" style={[surfaces.fill, pushed && { marginBottom: bottom }]}>
+        {title && <TitleBar title={title} onBack={pushed ? goBack : undefined} />}
         {children}
       </View>
     </KeyboardRoom>

@@ -45,7 +45,6 @@ function Question({ title, children, acceptLabel, cancelLabel, needsWord, onAcce
         testID="confirm-cancel"
         look="bare"
         label={cancelLabel ?? t('common.cancel')}
-        preventDoubleTap
         onPress={onCancel}
         style={surfaces.growing}
       />
@@ -54,7 +53,6 @@ function Question({ title, children, acceptLabel, cancelLabel, needsWord, onAcce
         look="danger"
         label={acceptLabel}
         disabled={!allowed}
-        preventDoubleTap
         onPress={onAccept}
         style={surfaces.growing}
       />

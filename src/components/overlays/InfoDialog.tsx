@@ -14,7 +14,6 @@ export function InfoDialog({ title, onClose, children }: Props) {
       testID="close-working"
       look="tinted"
       label={t('common.close')}
-      preventDoubleTap
       onPress={onClose}
       style={surfaces.growing}
     />

@@ -27,7 +27,6 @@ export function BackupButtons({ first, prepare, children }: Props) {
           look="tinted"
           icon={destination === 'share' ? 'shield-checkmark-outline' : 'save-outline'}
           label={first && destination === 'share' ? t('backup.first') : t(`backup.action.${destination}`)}
-          preventDoubleTap
           onPress={async () => (!prepare || (await prepare())) && backUp(destination)}
           style={surfaces.growing}
         />

@@ -27,7 +27,6 @@ export function BackupCard({ beforeBackup, onRestore }: Props) {
           look="tinted"
           icon="refresh-outline"
           label={t('restore.open')}
-          preventDoubleTap
           onPress={onRestore}
           style={surfaces.growing}
         />

@@ -37,7 +37,6 @@ export function CourseRulesForm({ onSaved }: { onSaved: () => void }) {
             look="tinted"
             icon="chevron-down"
             label={t('rules.more')}
-            preventDoubleTap
             onPress={() => setUnfolded(true)}
           />
         )}
@@ -50,7 +49,6 @@ export function CourseRulesForm({ onSaved }: { onSaved: () => void }) {
         <Button
           testID="save-rules"
           label={t('common.save')}
-          preventDoubleTap
           onPress={() => save(() => guard.bypass(onSaved))}
           style={styles.save}
         />

@@ -12,7 +12,6 @@ import { LeaveConfirmation } from '@/components/overlays/LeaveConfirmation'
 import { DeleteExamPrompt } from '@/containers/Deletion'
 import { DraftSummary } from '@/containers/shared/examFields/DraftSummary'
 import { ExamFields } from '@/containers/shared/examFields/ExamFields'
-import { SaveAndAddButton } from '@/containers/shared/examFields/SaveAndAddButton'
 import type { Exam } from '@/domain/exams/exam'
 import { isDraftSwitchedOff } from '@/domain/exams/examDraft'
 import { type Retake, retakeOf } from '@/domain/exams/retake'
@@ -65,7 +64,13 @@ export function ExamForm({ original, passed, retake, onSaved, onRetake, onBack }
 
   // With large text it scrolls with the fields: two pinned rows would leave them no room above the keyboard.
   const addAnotherButton = !original && (
-    <SaveAndAddButton testID="save-and-add" onPress={saveAndRestart} style={surfaces.growing} />
+    <Button
+      look="tinted"
+      label={t('form.saveAndAdd')}
+      testID="save-and-add"
+      onPress={saveAndRestart}
+      style={surfaces.growing}
+    />
   )
 
   return (
@@ -107,13 +112,7 @@ export function ExamForm({ original, passed, retake, onSaved, onRetake, onBack }
           onPress={showDetails}
         />
         {!hasLargeText && addAnotherButton}
-        <Button
-          testID="save-exam"
-          label={t('common.save')}
-          preventDoubleTap
-          onPress={saveAndLeave}
-          style={styles.save}
-        />
+        <Button testID="save-exam" label={t('common.save')} onPress={saveAndLeave} style={styles.save} />
       </ActionBar>
 
       {deleting && original && (

@@ -10,7 +10,6 @@ import { surfaces } from '@/components/layout/surfaces'
 import { TitleBar } from '@/components/layout/TitleBar'
 import { LeaveConfirmation } from '@/components/overlays/LeaveConfirmation'
 import { CreditsField } from '@/containers/shared/examFields/CreditsField'
-import { SaveAndAddButton } from '@/containers/shared/examFields/SaveAndAddButton'
 import { ExpectedGrade } from '@/containers/shared/forecast/ExpectedGrade'
 import { withErrorToast } from '@/containers/shared/record/withErrorToast'
 import type { PlannedExam } from '@/domain/graduation/plan'
@@ -62,13 +61,19 @@ export function PlannedExamForm({ original, onBack }: Props) {
         <Field field="expected" label={t('planned.expected')} hint={t('planned.expectedHint')}>
           <ExpectedGrade graded={graded} grade={grade} lode={lode} onChoose={form.change} />
         </Field>
-        {!original && <SaveAndAddButton testID="save-planned-and-add" onPress={saveAndRestart} />}
+        {!original && (
+          <Button
+            look="tinted"
+            label={t('form.saveAndAdd')}
+            testID="save-planned-and-add"
+            onPress={saveAndRestart}
+          />
+        )}
       </FormBody>
       <ActionBar>
         <Button
           testID="save-planned"
           label={t('common.save')}
-          preventDoubleTap
           onPress={() => finish(leave)}
           style={surfaces.growing}
         />

@@ -74,7 +74,6 @@ function Comparison({ backup, onRestored }: { backup: Backup; onRestored: () => 
           testID="backup-restore"
           look={replacesSomething ? 'danger' : 'filled'}
           label={t(replacesSomething ? 'restore.replace' : 'restore.action')}
-          preventDoubleTap
           onPress={restore}
           style={surfaces.growing}
         />

@@ -32,8 +32,8 @@ export function DamageNotice({ part }: { part: RecordPart }) {
       title={t(`storage.damaged.${part}`)}
       text={t('storage.damagedText')}
     >
-      <Button look="bare" label={t('storage.exportRaw')} preventDoubleTap onPress={exportRaw} />
-      <Button look="bare" label={t('storage.discard')} preventDoubleTap onPress={() => setAsking(true)} />
+      <Button look="bare" label={t('storage.exportRaw')} onPress={exportRaw} />
+      <Button look="bare" label={t('storage.discard')} onPress={() => setAsking(true)} />
       {asking && (
         <Confirmation
           title={t('storage.discardTitle')}

@@ -25,7 +25,7 @@ export function UnreadableNotice({ unreadable, rescued }: Pick<StorageStatus, 'u
 
   return (
     <NoticePanel testID="unreadable" tone="error" title={title} text={text}>
-      <Button look="bare" label={t('storage.reset')} preventDoubleTap onPress={() => setAsking(true)} />
+      <Button look="bare" label={t('storage.reset')} onPress={() => setAsking(true)} />
       {asking && (
         <Confirmation
           title={t('storage.resetTitle')}

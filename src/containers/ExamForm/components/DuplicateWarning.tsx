@@ -38,7 +38,6 @@ export function DuplicateWarning({ draft, examId, onRetake }: Props) {
             look="bare"
             label={t('form.openRecorded')}
             accessibilityHint={namesake.name}
-            preventDoubleTap
             onPress={() => onRetake(namesake)}
           />
         )

@@ -16,13 +16,12 @@ export function NoExams({ onAdd, onImport, onRestore, onPaste }: Props) {
       title={t('list.empty')}
       text={t('list.emptyHint')}
     >
-      <Button testID="add-exam" icon="add" label={t('list.add')} preventDoubleTap onPress={onAdd} />
+      <Button testID="add-exam" icon="add" label={t('list.add')} onPress={onAdd} />
       <Button
         testID="empty-paste"
         look="tinted"
         icon="clipboard-outline"
         label={t('list.paste')}
-        preventDoubleTap
         onPress={onPaste}
       />
       <Button

@@ -53,14 +53,7 @@ export function CreditsGap() {
           {notes.join(' ')}
         </AppText>
       )}
-      {canFill && (
-        <Button
-          testID="fill-credits"
-          label={t('planned.fill', { count: gap })}
-          preventDoubleTap
-          onPress={fill}
-        />
-      )}
+      {canFill && <Button testID="fill-credits" label={t('planned.fill', { count: gap })} onPress={fill} />}
     </View>
   )
 }

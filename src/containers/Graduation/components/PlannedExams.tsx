@@ -30,14 +30,7 @@ export function PlannedExams({ onAdd, ...actions }: PlannedActions) {
       <SectionTitle>{t('planned.title')}</SectionTitle>
       {planned.length === 0 && <AppText color="textSecondary">{t('planned.empty')}</AppText>}
       <CreditsGap />
-      <Button
-        testID="add-planned"
-        look="tinted"
-        icon="add"
-        label={t('planned.add')}
-        preventDoubleTap
-        onPress={onAdd}
-      />
+      <Button testID="add-planned" look="tinted" icon="add" label={t('planned.add')} onPress={onAdd} />
       {shown.map((exam) => (
         <PlannedRow key={exam.id} exam={exam} {...actions} />
       ))}
@@ -46,7 +39,6 @@ export function PlannedExams({ onAdd, ...actions }: PlannedActions) {
           testID="clear-planned"
           look="bare"
           label={t('planned.clear')}
-          preventDoubleTap
           onPress={() => setClearing(true)}
         />
       )}

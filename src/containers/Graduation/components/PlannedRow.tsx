@@ -63,6 +63,7 @@ export function PlannedRow({ exam, onEdit, onPassed }: RowActions & { exam: Plan
           label={gradeLabel}
           aria-label={`${gradeLabel}: ${name}`}
           aria-expanded={trying}
+          preventDoubleTap={false}
           onPress={() => setTrying(!trying)}
           style={action}
         />
@@ -71,7 +72,6 @@ export function PlannedRow({ exam, onEdit, onPassed }: RowActions & { exam: Plan
           look="bare"
           label={t('planned.passed')}
           aria-label={`${t('planned.passed')}: ${name}`}
-          preventDoubleTap
           onPress={() => onPassed(id)}
           style={action}
         />

@@ -18,7 +18,6 @@ export function FirstSteps({ onAddExam, onPaste, onRestore }: FirstStepsProps) {
         testID="add-first-exam"
         icon="add"
         label={t('home.addFirstExam')}
-        preventDoubleTap
         onPress={onAddExam}
         style={styles.main}
       />
@@ -26,7 +25,6 @@ export function FirstSteps({ onAddExam, onPaste, onRestore }: FirstStepsProps) {
         testID="home-paste"
         look="tinted"
         label={t('list.paste')}
-        preventDoubleTap
         onPress={onPaste}
         style={surfaces.growing}
       />

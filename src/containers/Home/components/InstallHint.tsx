@@ -25,13 +25,7 @@ export function InstallHint() {
       title={t('install.title')}
       text={t('install.text', { how: t(`install.how.${device}`) })}
     >
-      <Button
-        testID="install-hint-dismiss"
-        look="bare"
-        label={t('install.dismiss')}
-        preventDoubleTap
-        onPress={dismiss}
-      />
+      <Button testID="install-hint-dismiss" look="bare" label={t('install.dismiss')} onPress={dismiss} />
     </NoticePanel>
   )
 }

@@ -4,9 +4,9 @@ import { InputField } from '@/components/form/InputField'
 import { RadioField } from '@/components/form/RadioField'
 import { Toggle } from '@/components/form/Toggle'
 import { COURSE_YEARS } from '@/domain/exams/exam'
+import { useField } from '@/hooks/useDraftForm'
 import { DateField } from './DateField'
 import { ExamTypeField } from './ExamTypeField'
-import { useField } from '@/hooks/useDraftForm'
 import type { ExamDraftForm } from './useExamDraft'
 
 /** The fields that have a starting value, and which most exams leave alone. */

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next'
 import { InputField } from '@/components/form/InputField'
 import { RadioField } from '@/components/form/RadioField'
 import { RESULT_KINDS } from '@/domain/exams/exam'
+import { useField } from '@/hooks/useDraftForm'
 import { CreditsField } from './CreditsField'
 import { DetailFields } from './DetailFields'
 import { GradeField } from './GradeField'
-import { useField } from '@/hooks/useDraftForm'
 import type { ExamDraftForm } from './useExamDraft'
 
 type Props = {

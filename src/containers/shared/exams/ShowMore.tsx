@@ -19,7 +19,6 @@ export function ShowMore<Exam>({ exams, children }: Props<Exam>) {
           testID="show-more"
           look="tinted"
           label={t('common.showMore')}
-          preventDoubleTap
           onPress={() => setCount(2 * count)}
         />
       )}
