@@ -4,7 +4,8 @@ import { Student } from './support/student'
 import { expect, test } from './support/test'
 
 const FROZEN = readFileSync('src/store/__tests__/fixtures/backup-v1.json', 'utf8')
-const { exams, profile, plan } = JSON.parse(FROZEN)
+const { exams, profile } = JSON.parse(FROZEN)
+const plan = { ...JSON.parse(FROZEN).plan, ungradedCredits: null }
 
 const backUp = (student, open = () => student.chooseFromMenu('backup')) => student.download(open)
 const storedValues = (student) => Promise.all(['exams:v1', 'profile:v1', 'plan:v1'].map(student.stored))

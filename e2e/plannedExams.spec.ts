@@ -8,18 +8,61 @@ const inRow = (student, name, testId) =>
   student.id('planned-row').filter({ hasText: name }).getByTestId(testId)
 const plannedIds = async (student) => (await student.stored('plan:v1')).planned.map(({ id }) => id)
 
-test('a first-year student gets an answer in three taps', async ({ student }) => {
-  await openGraduation(student, { exams: threeExams() })
-  for (const id of ['goal-105', 'degreeCredits-180', 'fill-credits']) await student.tap(id)
-  await expectFigures(student, { lead: 'To graduate with 105 you need an average of 28.59 in 162 credits.' })
-  await expect(student.id('planned-row')).toHaveCount(27)
-  await expect(student.id('credits-gap')).toContainText('Set the thesis and any idoneità to “No grade”')
-  await expect(student.id('fill-credits')).toBeHidden()
-
+test('a plan past the degree’s credits says so at the figure, on Home too, until it is cleared', async ({
+  student
+}) => {
+  await student.start({ ...workedExample(), profile: { requiredCredits: 48 } })
+  await expect(student.id('open-graduation')).toContainText('3 credits more than your degree’s 48')
+  await student.tap('open-graduation')
+  await expect(student.id('graduation-surplus')).toContainText('3 credits more')
   await student.tap('clear-planned')
   await student.tap('confirm-accept')
-  await expect(student.id('planned-row')).toHaveCount(0)
-  expect(await student.stored('plan:v1')).toEqual(aPlan({ goal: 105 }))
+  await expectFigures(student, { rest: '12' })
+  await expect(student.id('graduation-surplus')).toBeHidden()
+})
+
+test('a guess is told of on Home, and is no part of the form’s “before”', async ({ student }) => {
+  await openGraduation(student, workedExample())
+  await inRow(student, 'Reti', 'try-grade').click()
+  await student.tap('expected-27')
+  await student.tap('go-back')
+  await expect(student.id('open-graduation')).toContainText('expected grades are in this figure')
+  await student.tap('open-graduation')
+  await inRow(student, 'Reti', 'planned-passed').click()
+  await student.fill({ grade: 28 })
+  await expect(student.id('exam-effect')).toContainText('26.97 → 25.41')
+})
+
+test('a module, a renaming, a retake and planning a recorded name all show what stays planned', async ({
+  student
+}) => {
+  const planned = async () =>
+    (await student.stored('plan:v1')).planned.map(({ name, credits }) => `${name} ${credits}`)
+  await openGraduation(student, workedExample())
+  await inRow(student, 'Reti', 'planned-passed').click()
+  await student.fill({ credits: 6, grade: 28 })
+  await expect(student.id('suggestions')).toContainText('the other 3 credits stay')
+  await student.tap('save-exam')
+  await expect(inRow(student, 'Reti', 'also-recorded')).toContainText('(28)')
+
+  await student.tap('add-planned')
+  await student.fill({ name: 'chimica', credits: 12 })
+  await expect(student.id('duplicate-warning')).toContainText('Also recorded')
+  await student.tap('save-planned')
+  await inRow(student, 'chimica', 'planned-passed').click()
+  await student.fill({ grade: 25 })
+  await student.tap('open-duplicate')
+  await student.tap('save-exam')
+  await expect.poll(planned).toEqual(['Reti di calcolatori 3', 'Basi di dati 6'])
+
+  await student.tap('go-back')
+  await student.tap('tab-exams')
+  await student.row('Fisica').click()
+  await student.fill({ name: 'Basi di dati' })
+  await expect(student.id('suggestions')).toContainText('out of your plan')
+  await student.tap('save-exam')
+  await expect.poll(planned).toEqual(['Reti di calcolatori 3'])
+  expect(await student.stored()).toHaveLength(5)
 })
 
 test('a planned exam is added, edited, deleted and brought back', async ({ student }) => {
@@ -54,7 +97,7 @@ test('a grade is tried on the row, which stays under the finger', async ({ stude
   await expect(student.id('tried-outcome')).toContainText('any pass will do')
   const place = await student.id('expected-18').boundingBox()
   await student.tap('expected-18')
-  await expect(student.id('tried-outcome')).toContainText('105 is out of reach')
+  await expect(student.id('tried-outcome')).toContainText(/105 it takes .* more thesis/)
   expect(await student.id('expected-18').boundingBox()).toEqual(place)
   await student.tap('expected-open')
   await expectFigures(student, { needed: '26.97' })

@@ -29,7 +29,9 @@ export function ExamFormPage({ navigation, route }: PageProps<'ExamForm'>) {
         passed={passed}
         retake={retake}
         onSaved={onSaved}
-        onRetake={(id, entered) => navigation.replace('ExamForm', { examId: id, retake: entered })}
+        onRetake={(id, entered, passedId) =>
+          navigation.replace('ExamForm', { examId: id, retake: entered, plannedId: passedId })
+        }
         onBack={navigation.goBack}
       />
     </Page>

@@ -1,28 +1,33 @@
 import type { ExamDetails } from '@/domain/exams/exam'
+import { placeTaken, planAfterPass } from '@/domain/graduation/passing'
 import type { ExamLists } from '@/domain/graduation/plan'
-import { withoutPlanned } from '@/domain/graduation/plannedExams'
 import { find, type RecordQueue, timestamp } from './recordQueue'
 import { bulkChange, examDeletion } from './undo'
 
 type Import = (lists: ExamLists, source: { newId: () => string; now: string }) => ExamLists
 
 export const examActions = ({ queued, change }: RecordQueue, newId: () => string) => ({
-  /** The form chooses the id, so that saving it twice makes one exam. The exam takes the place of `plannedId`. */
-  addExam: queued((id: string, details: ExamDetails, plannedId?: string) =>
+  /** The form chooses the id, so that saving it twice makes one exam. It takes the place of `passedId`, or of a planned namesake. */
+  addExam: queued((id: string, details: ExamDetails, passedId?: string) =>
     change(({ exams, plan }) => {
       if (exams.some((exam) => exam.id === id)) return {}
       const now = timestamp()
       return {
         exams: [...exams, { id, ...details, createdAt: now, updatedAt: now }],
-        plan: withoutPlanned(plan, plannedId)
+        plan: planAfterPass(plan, placeTaken(plan.planned, { name: details.name, passedId }), details.credits)
       }
     })
   ),
 
-  editExam: queued((id: string, changes: Partial<ExamDetails>) =>
-    change(({ exams }) => {
-      const edited = { ...find(exams, id, 'examGone'), ...changes, updatedAt: timestamp() }
-      return { exams: exams.map((exam) => (exam.id === id ? edited : exam)) }
+  editExam: queued((id: string, changes: Partial<ExamDetails>, passedId?: string) =>
+    change(({ exams, plan }) => {
+      const stored = find(exams, id, 'examGone')
+      const edited = { ...stored, ...changes, updatedAt: timestamp() }
+      const passed = placeTaken(plan.planned, { name: edited.name, oldName: stored.name, passedId })
+      return {
+        exams: exams.map((exam) => (exam === stored ? edited : exam)),
+        plan: planAfterPass(plan, passed, edited.credits)
+      }
     })
   ),
 

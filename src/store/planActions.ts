@@ -1,4 +1,5 @@
-import type { CourseRules, Plan, PlannedExam } from '@/domain/graduation/plan'
+import { passedUngraded } from '@/domain/graduation/degreeCredits'
+import { type CourseRules, type Plan, type PlannedExam, UNGRADED_RANGE } from '@/domain/graduation/plan'
 import { withoutPlanned } from '@/domain/graduation/plannedExams'
 import { rulesSchema } from '@/domain/graduation/planSchema'
 import { validate } from '@/domain/validation'
@@ -11,6 +12,16 @@ export function planActions({ queued, change }: RecordQueue) {
 
   return {
     updatePlan,
+
+    /** It is asked of the credits that are left, and stored for the whole degree, so that it never goes stale. */
+    saveUngradedLeft: queued((left: number | null) =>
+      change(({ exams, plan }) => ({
+        plan: {
+          ...plan,
+          ungradedCredits: left === null ? null : Math.min(UNGRADED_RANGE.max, left + passedUngraded(exams))
+        }
+      }))
+    ),
 
     /** Another browser tab may have changed a rule with which these cannot stand. */
     saveRules: (changes: Partial<CourseRules>) =>

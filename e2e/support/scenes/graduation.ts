@@ -9,6 +9,7 @@ const plan = aPlan({
   planned: [
     aPlannedExam({ name: 'Istituzioni di diritto processuale amministrativo', credits: 30 }),
     aPlannedExam({ name: 'Reti', grade: 27 }),
+    aPlannedExam({ name: 'Diritto privato' }),
     aPlannedExam({ name: 'Prova finale', graded: false })
   ]
 })
@@ -20,8 +21,12 @@ const tapsFirst = (testId) => (student) => student.id(testId).first().click()
 export const graduationScenes = {
   'Home with a plan': scene(planned, shows('card-needed')),
   'empty graduation': page({}),
-  'graduation without a plan': page(filled, shows('fill-credits')),
+  'graduation without a plan': page(filled, shows('graduation-rest')),
   graduation: page(planned, tapsFirst('try-grade'), shows('tried-outcome')),
+  'graduation past the degree’s credits': page(
+    { ...planned, profile: { requiredCredits: 60 } },
+    shows('graduation-surplus')
+  ),
   'graduation errors': page(planned, fills({ goal: 120, thesisPoints: 16 }), shows('error-thesisPoints')),
   'graduation working': page(planned, 'graduation-withAllLode', shows('working')),
   'planned exam form': page(planned, tapsFirst('edit-planned'), shows('delete-planned')),

@@ -38,24 +38,43 @@ function markOf(exams, { rules, thesisPoints, bonusPoints }) {
   return { mean: inHundredths(mean), start: inHundredths(start), total }
 }
 
-export function bruteForce(exams, plan) {
+const creditsIn = (exams) => exams.reduce((sum, { credits }) => sum + credits, 0)
+
+/** Deals the rest out one credit at a time. */
+function restOf(counted, all, { ungradedCredits }, required) {
+  const ungraded = Math.max(creditsIn(all) - creditsIn(counted), ungradedCredits ?? 0)
+  const rest = required === null ? 0 : Math.max(0, required - creditsIn(counted) - ungraded)
+  const count = counted.length > 0 ? fraction(rest * counted.length, creditsIn(counted)) : fraction(rest, 9)
+  const exams = Array.from({ length: rest && Math.max(1, halfUp(count)) }, () => ({
+    credits: 0,
+    grade: null
+  }))
+  for (let credit = 0; credit < rest; credit++) exams[credit % exams.length].credits += 1
+  return exams
+}
+
+export function bruteForce(exams, plan, required = null) {
   const { rules, goal } = plan
   const lodeValue = inHundredths(written(rules.lodeValue))
   const valued = (exam) => ({ ...exam, value: exam.lode ? lodeValue : exam.grade * 100 })
   const recorded = exams.filter((exam) => exam.grade !== null && exam.inAverage !== false).map(valued)
-  const graded = plan.planned.filter((exam) => exam.graded)
+  const listed = plan.planned.filter((exam) => exam.graded)
+  const rest = restOf([...recorded, ...listed], [...exams, ...plan.planned], plan, required)
+  const graded = [...listed, ...rest]
   const totalWith = (value, lode = false) =>
     markOf(
       [...recorded, ...graded.map((exam) => (exam.grade ? valued(exam) : { ...exam, value, lode }))],
       plan
     )?.total
-  const reaches = (value) => totalWith(value) >= (goal === 'lode' ? rules.lodeThreshold : goal)
+  const target = goal === 'lode' ? rules.lodeThreshold : goal
+  const reaches = (value) => totalWith(value) >= target
 
-  let needed
+  let needed, verdict
   if (goal !== null && graded.some(({ grade }) => grade === null)) {
-    needed = null
     for (let value = 3000; value >= 1800 && reaches(value); value--) needed = value
-  }
+    if (needed) verdict = needed > 1800 ? 'average' : 'safe'
+    else verdict = totalWith(lodeValue, true) >= target ? 'lodi' : 'short'
+  } else if (goal !== null && totalWith(3000) !== undefined) verdict = reaches(3000) ? 'met' : 'missed'
   const current = markOf(recorded, plan)
   return {
     figures: {
@@ -63,7 +82,11 @@ export function bruteForce(exams, plan) {
       start: current?.start,
       withAll18: totalWith(1800),
       withAllLode: totalWith(lodeValue, true),
-      needed
+      needed,
+      verdict,
+      pointsShort: verdict && Math.max(0, target - totalWith(3000)),
+      restCredits: creditsIn(rest),
+      restExams: rest.length
     },
     reaches
   }

@@ -1,4 +1,6 @@
 import * as fc from 'fast-check'
+import { nearestHundredths } from '@/domain/graduation/exact'
+import { forecastOf } from '@/domain/graduation/forecast'
 import { EMPTY_PLAN, STANDARD_RULES } from '@/domain/graduation/plan'
 
 const between = (min, max) => fc.integer({ min, max })
@@ -53,6 +55,7 @@ export const anyPlan = fc.record({
   thesisPoints: decimal(0, 15),
   bonusPoints: usuallyOr(0, decimal(0, 15)),
   goal: fc.oneof({ weight: 8, arbitrary: between(85, 110) }, fc.constantFrom('lode', 66, null)),
+  ungradedCredits: usuallyOr(null, between(0, 60)),
   planned: listOf(
     fc.tuple(
       fc.record({ credits, graded: fc.nat(5).map((draw) => draw < 5) }),
@@ -68,3 +71,21 @@ export const aPlan = ({ rules, ...rest } = {}) => ({
   ...rest,
   rules: { ...STANDARD_RULES, ...rules }
 })
+
+export const anyRequiredCredits = fc.oneof(fc.constantFrom(null, 120, 180, 300), between(1, 400))
+
+/** The app's figures, in the shape of the brute force's. */
+export function figuresOf(exams, plan, required = null) {
+  const { current, final, open, verdict, credits } = forecastOf(exams, plan, required)
+  return {
+    mean: current ? nearestHundredths(current.mean) : undefined,
+    start: current ? nearestHundredths(current.start) : undefined,
+    withAll18: (open?.withAll18 ?? final)?.total,
+    withAllLode: (open?.withAllLode ?? final)?.total,
+    needed: verdict?.average ?? undefined,
+    verdict: verdict?.kind,
+    pointsShort: verdict?.pointsShort,
+    restCredits: credits.rest,
+    restExams: credits.restExams.length
+  }
+}

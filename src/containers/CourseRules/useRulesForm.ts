@@ -10,7 +10,12 @@ import { useDraftForm } from '@/hooks/useDraftForm'
 import { typedText } from '@/languages/figures'
 import { currentRecord, record } from '@/store/record'
 
-function errorText(t: TFunction, field: keyof RulesDraft, code: ErrorCode, draft: RulesDraft): string {
+export function ruleErrorText(
+  t: TFunction,
+  field: keyof RulesDraft,
+  code: ErrorCode,
+  draft: RulesDraft
+): string {
   switch (field) {
     case 'mean':
     case 'dropUnit':
@@ -36,7 +41,7 @@ export function useRulesForm() {
   const form = useDraftForm({
     initial,
     validate: validateRules,
-    errorText
+    errorText: ruleErrorText
   })
 
   const save = (afterwards: () => void) =>

@@ -12,6 +12,7 @@ import { LeaveConfirmation } from '@/components/overlays/LeaveConfirmation'
 import { DeleteExamPrompt } from '@/containers/Deletion'
 import { DraftSummary } from '@/containers/shared/examFields/DraftSummary'
 import { ExamFields } from '@/containers/shared/examFields/ExamFields'
+import { PinnedNote } from '@/containers/shared/examFields/PinnedNote'
 import type { Exam } from '@/domain/exams/exam'
 import { isDraftSwitchedOff } from '@/domain/exams/examDraft'
 import { type Retake, retakeOf } from '@/domain/exams/retake'
@@ -22,7 +23,6 @@ import { resultText } from '@/languages/examText'
 import { useLargeText } from '@/theme'
 import { DraftEffect } from './components/DraftEffect'
 import { DuplicateWarning } from './components/DuplicateWarning'
-import { PinnedNote } from './components/PinnedNote'
 import { PlannedSuggestions } from './components/PlannedSuggestions'
 import { useExamForm } from './hooks/useExamForm'
 
@@ -35,7 +35,7 @@ type Props = {
   retake?: Retake
   onSaved: (id: string) => void
   /** Opens a recorded exam in place of the new one. */
-  onRetake: (id: string, retake: Retake) => void
+  onRetake: (id: string, retake: Retake, plannedId?: string) => void
   onBack: () => void
 }
 
@@ -48,7 +48,7 @@ export function ExamForm({ original, passed, retake, onSaved, onRetake, onBack }
   const { draft, focus } = form
   const saveAndLeave = () => finish((savedId) => bypass(() => onSaved(savedId)))
   const openRetake = (recorded: Exam) =>
-    bypass(() => onRetake(recorded.id, retakeOf(draft, form.initial, recorded)))
+    bypass(() => onRetake(recorded.id, retakeOf(draft, form.initial, recorded), suggestions.replaced?.id))
   const showDetails = () => focus.scrollTo('date')
 
   const deleteButton = original && (
@@ -85,12 +85,10 @@ export function ExamForm({ original, passed, retake, onSaved, onRetake, onBack }
           form={form}
           autoFocus={!original && !passed}
           onSubmit={saveAndLeave}
-          afterName={
-            <PlannedSuggestions {...suggestions} name={draft.name} needsCredits={draft.credits === ''} />
-          }
+          afterName={<PlannedSuggestions {...suggestions} name={draft.name} credits={draft.credits} />}
           afterResult={
             <FieldOutcome field="grade">
-              <DraftEffect draft={draft} examId={id} plannedId={suggestions.replaced?.id} />
+              <DraftEffect draft={draft} examId={id} passed={suggestions.replaced} />
             </FieldOutcome>
           }
         />

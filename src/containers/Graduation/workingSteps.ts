@@ -11,7 +11,9 @@ import type { Figure } from './figures'
 
 export type Step = { label: string; lines: string[] }
 
-type NameOf = (id: string) => string | undefined
+type NameOf = (id: string | null) => string
+
+type Context = { plan: Plan; rest: number; nameOf: NameOf }
 
 const step = (label: string, ...lines: string[]): Step => ({ label, lines })
 const shortText = (t: TFunction, value: Hundredths) => typedText(t, value / 100)
@@ -82,7 +84,12 @@ function finalSteps(t: TFunction, mark: Mark, { thesisPoints, bonusPoints }: Pla
 }
 
 /** Each step from the grades to a figure, with the sentences that go before and after them. */
-export function workingOf(t: TFunction, { name, openGrade }: Figure, mark: Mark, plan: Plan, nameOf: NameOf) {
+export function workingOf(
+  t: TFunction,
+  { name, openGrade }: Figure,
+  mark: Mark,
+  { plan, rest, nameOf }: Context
+) {
   const steps = meanSteps(t, mark, plan.rules, nameOf)
   if (name !== 'mean') steps.push(...startSteps(t, mark, plan.rules))
   if (name === 'mean' || name === 'start')
@@ -90,7 +97,8 @@ export function workingOf(t: TFunction, { name, openGrade }: Figure, mark: Mark,
 
   const intro = [
     t('graduation.working.planned'),
-    openGrade && t('graduation.working.open', { grade: openGrade })
+    openGrade && t('graduation.working.open', { grade: openGrade }),
+    rest > 0 && t('graduation.working.rest', { credits: amountText(t, 'credits', rest) })
   ]
   const notes = [
     mark.final === DEGREE_SCALE &&

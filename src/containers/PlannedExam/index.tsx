@@ -10,7 +10,9 @@ import { surfaces } from '@/components/layout/surfaces'
 import { TitleBar } from '@/components/layout/TitleBar'
 import { LeaveConfirmation } from '@/components/overlays/LeaveConfirmation'
 import { CreditsField } from '@/containers/shared/examFields/CreditsField'
+import { PinnedNote } from '@/containers/shared/examFields/PinnedNote'
 import { ExpectedGrade } from '@/containers/shared/forecast/ExpectedGrade'
+import { useRecordedNote } from '@/containers/shared/forecast/useRecordedNote'
 import { withErrorToast } from '@/containers/shared/record/withErrorToast'
 import type { PlannedExam } from '@/domain/graduation/plan'
 import { useLeaveGuard } from '@/hooks/useLeaveGuard'
@@ -28,6 +30,7 @@ export function PlannedExamForm({ original, onBack }: Props) {
   const { form, finish, saveAndRestart } = usePlannedForm(original)
   const guard = useLeaveGuard(form.dirty)
   const { graded, grade, lode } = form.draft
+  const recorded = useRecordedNote(form.draft.name)
   const leave = () => guard.bypass(onBack)
 
   const deleteButton = original && (
@@ -70,6 +73,7 @@ export function PlannedExamForm({ original, onBack }: Props) {
           />
         )}
       </FormBody>
+      {recorded && <PinnedNote testID="duplicate-warning" warns text={recorded} />}
       <ActionBar>
         <Button
           testID="save-planned"

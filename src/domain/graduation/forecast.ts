@@ -1,26 +1,26 @@
 import { type ExamScore, isInAverage } from '../exams/exam'
 import type { Hundredths } from '../exams/statistics'
+import { type DegreeCredits, degreeCreditsOf } from './degreeCredits'
 import { toHundredths } from './exact'
-import { type Mark, markOf, reachesGoal } from './mark'
+import { type Mark, markOf } from './mark'
 import type { CourseRules, Plan, PlannedExam } from './plan'
 import { creditsOf } from './plannedExams'
 import { addToPool, type Counted, EMPTY_POOL } from './pool'
-import { HIGHEST_AVERAGE, leastAverage, LOWEST_AVERAGE } from './search'
+import { LOWEST_AVERAGE } from './search'
+import { type Verdict, verdictOf } from './verdict'
 
 export type RecordedExam = ExamScore & { id: string }
-
-/** Where no average reaches the goal, `average` is null and `mark` is what 30 in all gives. */
-export type Needed = { average: Hundredths | null; mark: Mark }
 
 export type Forecast = {
   /** From the recorded exams alone. Null while none of them counts. */
   current: Mark | null
-  /** With the planned exams. Null while one of them is open, or no exam counts. */
+  /** With the planned exams. Null while anything is open, or no exam counts. */
   final: Mark | null
-  /** The graded planned exams without an expected grade. Null if there are none. */
+  /** The rest, and the graded planned exams without an expected grade. Null if there are none. */
   open: { count: number; credits: number; withAll18: Mark; withAllLode: Mark } | null
-  /** Null without a goal or an open exam. */
-  needed: Needed | null
+  /** Null without a goal, or while no exam counts or is open. */
+  verdict: Verdict | null
+  credits: DegreeCredits
 }
 
 type Gradable = Pick<PlannedExam, 'id' | 'credits' | 'grade' | 'lode'>
@@ -37,35 +37,44 @@ function countedOf(exams: readonly Gradable[], rules: CourseRules) {
 }
 
 /** Every graduation figure. The record is read once, so the search costs the same whatever its size. */
-export function forecastOf(exams: readonly RecordedExam[], plan: Plan): Forecast {
+export function forecastOf(
+  exams: readonly RecordedExam[],
+  plan: Plan,
+  requiredCredits: number | null
+): Forecast {
   const { rules, goal } = plan
+  const credits = degreeCreditsOf(exams, plan, requiredCredits)
   const graded = plan.planned.filter((exam) => exam.graded)
   const recorded = addToPool(EMPTY_POOL, countedOf(exams, rules), rules)
   const known = addToPool(recorded, countedOf(graded, rules), rules)
   const current = markOf(recorded, plan)
 
-  const open = graded.filter((exam) => exam.grade === null)
-  if (open.length === 0) return { current, final: markOf(known, plan), open: null, needed: null }
+  const open = [
+    ...graded.filter((exam) => exam.grade === null),
+    ...credits.restExams.map((size) => ({ id: null, credits: size }))
+  ]
+  if (open.length === 0) {
+    const final = markOf(known, plan)
+    return {
+      current,
+      final,
+      open: null,
+      verdict: goal === null || !final ? null : verdictOf(goal, rules, final),
+      credits
+    }
+  }
 
   function withAll(value: Hundredths, lode = false) {
-    const assumed = open.map(({ id, credits }) => ({ id, credits, lode, value }))
+    const assumed = open.map((exam) => ({ id: exam.id, credits: exam.credits, lode, value }))
     return markOf(addToPool(known, assumed, rules), plan)!
   }
 
-  function neededFor(target: number | 'lode'): Needed {
-    const average = leastAverage((value) => reachesGoal(withAll(value), target))
-    return { average, mark: withAll(average ?? HIGHEST_AVERAGE) }
-  }
-
+  const withAllLode = withAll(toHundredths(rules.lodeValue), true)
   return {
     current,
     final: null,
-    open: {
-      count: open.length,
-      credits: creditsOf(open),
-      withAll18: withAll(LOWEST_AVERAGE),
-      withAllLode: withAll(toHundredths(rules.lodeValue), true)
-    },
-    needed: goal === null ? null : neededFor(goal)
+    open: { count: open.length, credits: creditsOf(open), withAll18: withAll(LOWEST_AVERAGE), withAllLode },
+    verdict: goal === null ? null : verdictOf(goal, rules, { withAll, withAllLode }),
+    credits
   }
 }

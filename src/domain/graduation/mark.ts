@@ -65,6 +65,3 @@ export function markOf(pool: Pool, { rules, thesisPoints, bonusPoints }: Plan): 
     lodePossible: total >= rules.lodeThreshold
   }
 }
-
-export const reachesGoal = (mark: Mark, goal: number | 'lode') =>
-  goal === 'lode' ? mark.lodePossible : mark.final >= goal

@@ -12,13 +12,40 @@ export const passedFields = ({ name, credits, graded }: PlannedExam): Partial<Ex
 
 const keyOf = memoize(({ name }: PlannedExam) => nameKey(name))
 
-/** The planned exam whose place a new exam of this name takes: among several, the one that was chosen. */
-export function plannedNamesake(planned: readonly PlannedExam[], name: string, chosenId?: string) {
-  if (planned.length === 0) return undefined
+type Saving = {
+  name: string
+  /** The name that a recorded exam had. Keeping it takes nothing more from the plan. */
+  oldName?: string
+  /** The planned exam that the student said they passed, whatever name they now give it. */
+  passedId?: string
+  /** Tells namesakes apart. */
+  chosenId?: string
+}
+
+/** The planned exam whose place an exam takes when it is saved. */
+export function placeTaken(planned: readonly PlannedExam[], { name, oldName, passedId, chosenId }: Saving) {
+  const passed = planned.find(({ id }) => id === passedId)
+  if (passed || planned.length === 0) return passed
   const key = nameKey(name)
+  if (oldName !== undefined && nameKey(oldName) === key) return undefined
   const namesakes = planned.filter((exam) => keyOf(exam) === key)
   return namesakes.find(({ id }) => id === chosenId) ?? namesakes[0]
 }
+
+/** A pass with fewer credits than the planned exam is a module, and the other credits stay planned. */
+export const withPassed = (
+  planned: readonly PlannedExam[],
+  plannedId: string,
+  credits: number
+): readonly PlannedExam[] =>
+  planned.flatMap((exam) => {
+    if (exam.id !== plannedId) return exam
+    return credits < exam.credits ? { ...exam, credits: exam.credits - credits } : []
+  })
+
+/** The plan once `passed`, if there is one, has been passed with these credits. */
+export const planAfterPass = (plan: Plan, passed: PlannedExam | undefined, credits: number): Plan =>
+  passed ? { ...plan, planned: withPassed(plan.planned, passed.id, credits) } : plan
 
 /** Release 1.1.0 gave a passed exam the planned one's id, and could leave that in the stored plan. */
 export function withoutPassed(plan: Plan, exams: readonly { id: string }[]): Plan {

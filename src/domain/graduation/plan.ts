@@ -9,6 +9,7 @@ export const ROUNDINGS = ['none', 'nearest', 'up'] as const
 export const DECIMAL_PLACES = { usual: 2, multiplier: 4 }
 export const GOAL_RANGE = { min: 66, max: 110 }
 export const POINTS_RANGE = { min: 0, max: 15 }
+export const UNGRADED_RANGE = { min: 0, max: 400 }
 export const DROP_RANGES = { exams: { min: 0, max: 10 }, credits: { min: 0, max: 60 } }
 export const RULE_RANGES = {
   lodeValue: { min: 30, max: 33 },
@@ -49,7 +50,15 @@ export type PlannedExam = {
 /** The recorded exams and the planned ones, which an import changes together. */
 export type ExamLists = { exams: readonly Exam[]; planned: readonly PlannedExam[] }
 
-export type PlanPoints = { thesisPoints: number; bonusPoints: number; goal: number | 'lode' | null }
+export type Goal = number | 'lode'
+
+export type PlanPoints = {
+  thesisPoints: number
+  bonusPoints: number
+  goal: Goal | null
+  /** The whole degree's credits without a grade, the passed ones too. Null until the student has said. */
+  ungradedCredits: number | null
+}
 
 export type Plan = PlanPoints & { rules: CourseRules; planned: readonly PlannedExam[] }
 
@@ -71,6 +80,7 @@ export const EMPTY_PLAN: Plan = {
   thesisPoints: 0,
   bonusPoints: 0,
   goal: null,
+  ungradedCredits: null,
   planned: []
 }
 
@@ -90,5 +100,16 @@ export const ownRules = (rules: CourseRules) =>
 
 export const hasRulesOrGoal = (plan: Plan) => plan.goal !== null || ownRules(plan.rules).length > 0
 
+/** Until then the thesis counts for nothing, which would make most goals look out of reach. */
+export const isThesisAnswered = (plan: Plan) => plan.thesisPoints > 0 || plan.ungradedCredits !== null
+
 export const isUntouched = (plan: Plan) =>
-  !hasRulesOrGoal(plan) && plan.thesisPoints === 0 && plan.bonusPoints === 0 && plan.planned.length === 0
+  !hasRulesOrGoal(plan) && !isThesisAnswered(plan) && plan.bonusPoints === 0 && plan.planned.length === 0
+
+/** Where a weighted mean drops whole exams, unequal grades can do worse than equal ones of the same average. */
+export const needsEqualGrades = ({ mean, dropUnit, dropCount }: CourseRules) =>
+  mean === 'weighted' && dropUnit === 'exams' && dropCount > 0
+
+/** Whether the figures depend on how many exams the credits are split into. */
+export const countsExams = (rules: CourseRules) =>
+  rules.mean === 'arithmetic' || needsEqualGrades(rules) || rules.pointsPerLode > 0

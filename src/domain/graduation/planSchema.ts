@@ -13,7 +13,8 @@ import {
   type PlanPoints,
   POINTS_RANGE,
   ROUNDINGS,
-  RULE_RANGES
+  RULE_RANGES,
+  UNGRADED_RANGE
 } from './plan'
 
 const decimal = ({ min, max }: Range, places = DECIMAL_PLACES.usual) =>
@@ -64,6 +65,7 @@ const goalMark = wholeNumber(GOAL_RANGE)
 export const planPointsSchema: ObjectSchema<PlanPoints> = object({
   thesisPoints: decimal(POINTS_RANGE).required('missing'),
   bonusPoints: decimal(POINTS_RANGE).required('missing'),
+  ungradedCredits: wholeNumber(UNGRADED_RANGE).nullable().defined('invalid'),
   goal: mixed<number | 'lode'>()
     .nullable()
     .defined('invalid')

@@ -2,13 +2,18 @@ import { spellsLodeOf } from '../exams/lode'
 import { readWholeNumber } from '../text'
 import { validate } from '../validation'
 import { readDecimal } from './decimals'
-import { type PlanPoints } from './plan'
+import { GOAL_RANGE, type PlanPoints } from './plan'
 import { planPointsSchema } from './planSchema'
 
-const readGoal = (text: string) => (spellsLodeOf(110, text) ? 'lode' : readWholeNumber(text))
+const readAmount = (text: string) => readDecimal(text) ?? 0
 
-/** Undefined for text that is not valid. An empty field means no goal, or no points. */
-export function readPoints(field: keyof PlanPoints, text: string) {
-  const value = field === 'goal' ? readGoal(text) : (readDecimal(text) ?? 0)
-  return validate(planPointsSchema.pick([field]), { [field]: value }).value?.[field]
+const READERS: Record<keyof PlanPoints, (text: string) => unknown> = {
+  goal: (text) => (spellsLodeOf(GOAL_RANGE.max, text) ? 'lode' : readWholeNumber(text)),
+  thesisPoints: readAmount,
+  bonusPoints: readAmount,
+  ungradedCredits: readWholeNumber
 }
+
+/** Undefined for text that is not valid. An empty field means no points, or no answer. */
+export const readPoints = (field: keyof PlanPoints, text: string) =>
+  validate(planPointsSchema.pick([field]), { [field]: READERS[field](text) }).value?.[field]

@@ -1,8 +1,8 @@
 import type { Hundredths } from '../exams/statistics'
 import type { CourseRules } from './plan'
 
-/** A recorded or planned exam, as the course's rules see it. */
-export type Counted = { id: string; credits: number; value: Hundredths; lode: boolean }
+/** A recorded or planned exam, as the course's rules see it. One of the rest has no id. */
+export type Counted = { id: string | null; credits: number; value: Hundredths; lode: boolean }
 
 /** What the rules need of any number of exams: their sums, and the few that could be dropped. */
 export type Pool = {

@@ -9,6 +9,7 @@ import { importing } from './importing'
 import { list } from './list'
 import { profile } from './profile'
 import { storage } from './storage'
+import { verdict } from './verdict'
 
 export const en = {
   ...app,
@@ -21,5 +22,6 @@ export const en = {
   ...importing,
   ...list,
   ...profile,
-  ...storage
+  ...storage,
+  ...verdict
 }

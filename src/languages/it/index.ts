@@ -9,6 +9,7 @@ import { importing } from './importing'
 import { list } from './list'
 import { profile } from './profile'
 import { storage } from './storage'
+import { verdict } from './verdict'
 
 export const it = {
   ...app,
@@ -21,5 +22,6 @@ export const it = {
   ...importing,
   ...list,
   ...profile,
-  ...storage
+  ...storage,
+  ...verdict
 }

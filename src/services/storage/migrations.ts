@@ -28,7 +28,17 @@ export const migrateExam = (stored: Stored): Stored => ({ ...ADDED_EXAM_FIELDS, 
 
 export const migrateProfile = (stored: Stored): Stored => ({ ...EMPTY_PROFILE, ...stored })
 
+/** Release 1.1.0 filled the missing credits with such exams. The forecast's rest now stands for them. */
+const isUntouchedFiller = (exam: unknown) =>
+  isObject(exam) &&
+  /^(?:Exam|Esame) \d+$/.test(String(exam.name)) &&
+  exam.graded === true &&
+  exam.grade === null &&
+  Number(exam.credits) <= 6
+
 export function migratePlan(stored: Stored): Stored {
-  const plan = { ...EMPTY_PLAN, ...stored }
+  const plan: Stored = { ...EMPTY_PLAN, ...stored }
+  if (!('ungradedCredits' in stored) && Array.isArray(plan.planned))
+    plan.planned = plan.planned.filter((exam) => !isUntouchedFiller(exam))
   return isObject(plan.rules) ? { ...plan, rules: { ...STANDARD_RULES, ...plan.rules } } : plan
 }

@@ -1,4 +1,4 @@
-import { anExam, aPlannedExam, someDetails } from '@/__tests__/support/builders'
+import { anExam, aPlannedExam, IDONEITA, someDetails } from '@/__tests__/support/builders'
 import { memoryStore } from '@/__tests__/support/memoryStore'
 import { EMPTY_PLAN } from '@/domain/graduation/plan'
 import { openRecord, reopen } from './openRecord'
@@ -45,6 +45,27 @@ test('passing one row in two tabs replaces no exam', async () => {
   })
 })
 
+test('a pass with fewer credits is a module, and an edit of it takes no more', async () => {
+  const record = await openRecord(holding())
+  await record.addExam('module', someDetails({ name: 'chimica', credits: 4 }))
+  await record.editExam('module', { name: 'Chimica', grade: 30 })
+  expect(record.state().plan.planned).toEqual([{ ...planned[0], credits: 2 }, planned[1]])
+})
+
+test('an exam that is renamed to a planned name takes its place', async () => {
+  const record = await openRecord(holding())
+  await record.addExam('typo', someDetails({ name: 'Logca' }))
+  await record.editExam('typo', { name: 'Logica' })
+  expect(record.state().plan.planned).toEqual([planned[0]])
+})
+
+test('the ungraded credits that are left are stored with those passed', async () => {
+  const record = await openRecord(holding())
+  await record.addExam('english', someDetails({ ...IDONEITA, credits: 3 }))
+  await record.saveUngradedLeft(12)
+  expect(record.state().plan.ungradedCredits).toBe(15)
+})
+
 test('rules that clash with another tab’s are refused', async () => {
   const device = holding()
   await (await openRecord(device)).saveRules({ mean: 'arithmetic' })
@@ -68,6 +89,7 @@ test('a damaged plan keeps what is sound, and its text is set aside', async () =
     goal: 105,
     thesisPoints: 0,
     bonusPoints: 1,
+    ungradedCredits: null,
     planned: [planned[0]],
     later: 1
   })

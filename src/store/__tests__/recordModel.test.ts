@@ -105,7 +105,7 @@ const losingUnseen = (loss) => async (world, addition) => {
   await calmly(world, async () => {
     world.copyIsDown = true
     await restart(world)
-    await OPERATIONS.add(world.tabs[0], world.model, addition)
+    await OPERATIONS.add(world.tabs[0], world.model, { ...addition, name: 'Never planned' })
     world.copyIsDown = false
   })
   await restart(world)

@@ -46,10 +46,10 @@ function isSafe({ list, item, after }, values) {
 }
 
 /** Few names and dates, so that namesakes and twins are common. */
-const nextExam = (model, { details, pick }) => ({
+const nextExam = (model, { details, pick, name = NAMES[pick % NAMES.length] }) => ({
   ...details,
   id: `exam ${model.serial++}`,
-  name: NAMES[pick % NAMES.length],
+  name,
   date: '2024-02-12'
 })
 
@@ -58,11 +58,14 @@ const chosen = (items, { pick }) => items[pick % items.length]?.id
 
 async function add(tab, model, operation, plannedId) {
   const { id, ...details } = nextExam(model, operation)
-  await tab.addExam(id, details, plannedId)
+  const after = await tab.addExam(id, details, plannedId)
   const { exams, planned } = model.values
+  // Which of several namesakes goes depends on their stored order, which the model does not keep.
+  const isGone = ({ id, name }) => name === details.name && !after.plan.planned.some((exam) => exam.id === id)
+  const passed = planned.find((exam) => exam.id === plannedId) ?? planned.find(isGone)
   confirm(model, {
     exams: [...exams, { id, ...details }],
-    planned: planned.filter((exam) => exam.id !== plannedId)
+    planned: planned.filter((exam) => exam !== passed)
   })
 }
 
@@ -100,7 +103,7 @@ export const OPERATIONS = {
   },
 
   async plan(tab, model, { pick }) {
-    const exam = aPlannedExam({ name: NAMES[pick % NAMES.length] })
+    const exam = aPlannedExam({ name: NAMES[pick % NAMES.length], credits: 1 })
     await tab.addPlanned(exam)
     confirm(model, { planned: [...model.values.planned, exam] })
   },
@@ -129,7 +132,7 @@ export const OPERATIONS = {
       createdAt: '2026-01-01T00:00:00.000Z',
       exams: Array.from({ length: operation.pick % 8 }, () => anExam(nextExam(model, operation))),
       profile: { ...EMPTY_PROFILE, firstName: `Name ${model.serial++}` },
-      plan: { ...EMPTY_PLAN, planned: [aPlannedExam()] }
+      plan: { ...EMPTY_PLAN, planned: [aPlannedExam({ credits: 1 })] }
     }
     await tab.restoreBackup(backup)
     model.offers.clear()

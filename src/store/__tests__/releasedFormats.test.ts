@@ -1,6 +1,8 @@
 import { readFileSync } from 'node:fs'
 import { memoryStore } from '@/__tests__/support/memoryStore'
 import { printableStats, statsOf } from '@/domain/exams/statistics'
+import { aPlannedExam } from '@/__tests__/support/builders'
+import { readBackup } from '@/services/storage/backupFile'
 import { openRecord } from './openRecord'
 
 // The fixtures are values that the app itself wrote. Never edit them: a new format gets fixtures of its own.
@@ -30,7 +32,38 @@ test('what version 1 let through opens whole: a nameless exam and an over-long f
 
 test('a plan of version 1 opens whole', async () => {
   const state = (await openRecord(memoryStore({ 'plan:v1': fixture('plan-v1') }))).state()
-  expect([state.plan, state.storageStatus.damaged]).toEqual([JSON.parse(fixture('plan-v1')), []])
+  expect([state.plan, state.storageStatus.damaged]).toEqual([
+    { ...JSON.parse(fixture('plan-v1')), ungradedCredits: null },
+    []
+  ])
+})
+
+describe('the fillers of release 1.1.0', () => {
+  const filled = fixture('plan-v1-filled')
+  const KEPT = ['Basi di dati', 'Reti', 'Prova finale', 'Esame 2', 'Esame 3', 'Esame 4']
+  const namesIn = ({ plan }) => plan.planned.map(({ name }) => name)
+
+  test.each(['Esame', 'Exam'])(
+    'named %s go if they are untouched, and every other row stays',
+    async (word) => {
+      const state = (await openRecord(memoryStore({ 'plan:v1': filled.replace(/Esame/g, word) }))).state()
+      expect([namesIn(state), state.storageStatus.damaged]).toEqual([
+        KEPT.map((name) => name.replace('Esame', word)),
+        []
+      ])
+    }
+  )
+
+  test('go from a backup too', () => {
+    const text = JSON.stringify({ ...JSON.parse(fixture('backup-v1')), plan: JSON.parse(filled) })
+    expect(namesIn(readBackup(new TextEncoder().encode(text)).backup)).toEqual(KEPT)
+  })
+
+  test('are not confused with an exam of that name that is planned later', async () => {
+    const device = memoryStore({ 'plan:v1': filled })
+    await (await openRecord(device)).addPlanned(aPlannedExam({ name: 'Esame 1' }))
+    expect(namesIn((await openRecord(device)).state())).toEqual([...KEPT, 'Esame 1'])
+  })
 })
 
 test('fields that an older value lacks get their starting values, and are no damage', async () => {

@@ -10,9 +10,9 @@ import { surfaces } from '@/components/layout/surfaces'
 import { GRADE_RANGE } from '@/domain/exams/exam'
 import { DEGREE_SCALE } from '@/domain/exams/statistics'
 import { DROP_UNITS, MEAN_KINDS, ROUNDINGS } from '@/domain/graduation/plan'
-import type { TypedRule } from '@/domain/graduation/rulesDraft'
+import { type TypedRule, validateRules } from '@/domain/graduation/rulesDraft'
 import { space, useTextWidth } from '@/theme'
-import type { RulesForm } from '../useRulesForm'
+import { ruleErrorText, type RulesForm } from '../useRulesForm'
 
 type Props = { form: RulesForm }
 
@@ -31,7 +31,11 @@ function NumberQuestion({ form, rule, children }: Props & { rule: TypedRule; chi
     multiplier: `${DEGREE_SCALE} ÷ ${GRADE_RANGE.max}`
   }
   const width = 28 + useTextWidth(68)
-  const input = { ...form.typed(rule), label: t(`rules.questions.${rule}`) }
+  const typed = form.typed(rule)
+  // The mean and the unit can make the count wrong, though it is not touched.
+  const conflict = rule === 'dropCount' && validateRules(form.draft).errors?.dropCount
+  const error = conflict ? ruleErrorText(t, rule, conflict, form.draft) : typed.error
+  const input = { ...typed, error, label: t(`rules.questions.${rule}`) }
   return (
     <View style={surfaces.card}>
       <Field {...input} hint={t(`rules.examples.${rule}`)}>

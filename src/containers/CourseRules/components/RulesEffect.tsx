@@ -13,7 +13,7 @@ export function RulesEffect({ draft }: { draft: RulesDraft }) {
     return <ChangePanel testID="rules-effect" changes={[]} remark={t('rules.noGrades')} />
 
   const rules = validateRules(draft).value
-  const after = rules && forecastOf(exams, { ...plan, rules, planned: [] }).current
+  const after = rules && forecastOf(exams, { ...plan, rules, planned: [] }, null).current
   const change = {
     label: t('graduation.start'),
     before: figureText(t, forecast.current.start),

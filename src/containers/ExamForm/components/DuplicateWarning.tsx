@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next'
 import { Button } from '@/components/basics/Button'
+import { PinnedNote } from '@/containers/shared/examFields/PinnedNote'
 import type { Exam } from '@/domain/exams/exam'
 import type { ExamDraft } from '@/domain/exams/examDraft'
 import { findNamesake } from '@/domain/exams/examMatching'
 import { dayText } from '@/languages/dates'
 import { resultText } from '@/languages/examText'
 import { useRecord } from '@/store/record'
-import { PinnedNote } from './PinnedNote'
 
 type Props = {
   draft: ExamDraft

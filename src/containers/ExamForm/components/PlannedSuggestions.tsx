@@ -6,6 +6,7 @@ import { Tappable } from '@/components/basics/Tappable'
 import { surfaces } from '@/components/layout/surfaces'
 import { searchByName } from '@/domain/exams/examMatching'
 import type { PlannedExam } from '@/domain/graduation/plan'
+import { readWholeNumber } from '@/domain/text'
 import { amountText } from '@/languages/graduationText'
 import { colors, radii, sizes, space, useTextScale } from '@/theme'
 
@@ -18,17 +19,18 @@ type Props = Choose & {
   /** The planned exam whose place the new one takes. */
   replaced?: PlannedExam
   name: string
-  /** Whether the form still needs credits, which a suggestion would fill in. */
-  needsCredits: boolean
+  /** As typed. While there are none, a suggestion would fill them in. */
+  credits: string
 }
 
 /** One row whose height never changes, so that nothing below it moves. Without a plan there is none. */
 export function PlannedSuggestions(props: Props) {
-  const { planned, replaced, name, needsCredits, onChoose } = props
+  const { planned, replaced, name, credits, onChoose } = props
   const { t } = useTranslation()
   const height = Math.max(sizes.touch, 36 * useTextScale())
-  if (planned.length === 0) return null
-  const matches = replaced && !needsCredits ? [] : searchByName(planned, name).slice(0, MAX_SUGGESTIONS)
+  if (planned.length === 0 && !replaced) return null
+  const matches = replaced && credits !== '' ? [] : searchByName(planned, name).slice(0, MAX_SUGGESTIONS)
+  const staying = replaced ? replaced.credits - (readWholeNumber(credits) || replaced.credits) : 0
   if (matches.length === 0 && !replaced) return <View style={[styles.row, { height }]} />
 
   return (
@@ -48,7 +50,9 @@ export function PlannedSuggestions(props: Props) {
         <>
           <Icon name="checkmark-circle" color="success" size={18} />
           <AppText font="meta" color="textSecondary" style={surfaces.fill}>
-            {t('graduation.preview.fromPlan')}
+            {staying > 0
+              ? t('graduation.preview.module', { count: staying })
+              : t('graduation.preview.fromPlan')}
           </AppText>
         </>
       )}

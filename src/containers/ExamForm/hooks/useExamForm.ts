@@ -9,7 +9,7 @@ import { examChanges } from '@/domain/changes'
 import type { Exam, ExamDetails } from '@/domain/exams/exam'
 import { blankDraft, draftOf } from '@/domain/exams/examDraft'
 import type { Retake } from '@/domain/exams/retake'
-import { passedFields, plannedNamesake } from '@/domain/graduation/passing'
+import { passedFields, placeTaken } from '@/domain/graduation/passing'
 import { EMPTY_PLAN, type PlannedExam } from '@/domain/graduation/plan'
 import { leadingMeanText } from '@/languages/figures'
 import { currentRecord, record, useRecord } from '@/store/record'
@@ -27,10 +27,9 @@ export function useExamForm(original?: Exam, passed?: PlannedExam, retake?: Reta
   const form = useExamDraft(initial, original)
   const { change, focus } = form
 
-  const planned = useRecord((state) => (original ? EMPTY_PLAN : state.plan).planned)
-  const replaced =
-    planned.find((exam) => stillPassing && exam.id === passed?.id) ??
-    plannedNamesake(planned, form.draft.name, chosenId)
+  const planned = useRecord((state) => state.plan.planned)
+  const passedId = stillPassing ? passed?.id : undefined
+  const replaced = placeTaken(planned, { name: form.draft.name, oldName: original?.name, passedId, chosenId })
 
   useEffect(() => {
     if (passed?.graded) focus.moveTo('grade')
@@ -50,7 +49,7 @@ export function useExamForm(original?: Exam, passed?: PlannedExam, retake?: Reta
   async function write(id: string, details: ExamDetails) {
     const saved = await withErrorToast(
       original
-        ? record.editExam(id, examChanges(original, details))
+        ? record.editExam(id, examChanges(original, details), replaced?.id)
         : record.addExam(id, details, replaced?.id)
     )
     if (!saved) return false
@@ -65,5 +64,9 @@ export function useExamForm(original?: Exam, passed?: PlannedExam, retake?: Reta
     startNext: ({ date, courseYear }) => blankDraft(date, courseYear)
   })
 
-  return { form, ...saving, suggestions: { planned, replaced, onChoose: choose } }
+  return {
+    form,
+    ...saving,
+    suggestions: { planned: original ? EMPTY_PLAN.planned : planned, replaced, onChoose: choose }
+  }
 }

@@ -1,44 +1,46 @@
 import { useTranslation } from 'react-i18next'
-import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native'
+import { StyleSheet } from 'react-native'
 import { AppText } from '@/components/basics/AppText'
 import { Tappable } from '@/components/basics/Tappable'
-import { useForecast } from '@/containers/shared/forecast/useForecast'
 import { spokenFigure } from '@/languages/figures'
 import { HERO_MAX_SCALE } from '@/theme'
-import { type FigureName, figureOf } from '../figures'
+import type { Figure, FigureName } from '../figures'
 
 export type ExplainProps = { onExplain: (name: FigureName) => void }
 
-type Props = ExplainProps & { name: FigureName; style?: StyleProp<ViewStyle> }
+type Props = ExplainProps & {
+  figure: Figure
+  /** Large, and white on the hero. */
+  leads?: boolean
+}
 
-/** A graduation figure, which shows its working when tapped. All but the average needed stand in the hero. */
-export function FigureButton({ name, onExplain, style }: Props) {
+const FINAL_MARKS: FigureName[] = ['final', 'withAll18', 'withAllLode']
+
+/** A graduation figure, which shows its working when tapped. */
+export function FigureButton({ figure: { name, label, text, mark }, leads, onExplain }: Props) {
   const { t } = useTranslation()
-  const { plan, forecast } = useForecast()
-  const { label, text, mark } = figureOf(t, name, forecast, plan)
-  const large = name === 'mean' || name === 'start'
-  const inHero = name !== 'needed'
-  const remark = inHero && !large && mark?.lodePossible ? ` ${t('graduation.lodePossible')}` : ''
+  const remark = FINAL_MARKS.includes(name) && mark?.lodePossible ? ` ${t('graduation.lodePossible')}` : ''
+  const quiet = leads ? 'onPrimary' : 'textSecondary'
   return (
     <Tappable
       aria-label={`${label}: ${spokenFigure(t, text)}${remark}`}
       accessibilityHint={t('home.tapHint')}
       preventDoubleTap
       onPress={() => onExplain(name)}
-      style={[styles.figure, style]}
+      style={styles.figure}
     >
-      <AppText font="meta" color={inHero ? 'onPrimary' : 'textSecondary'}>
+      <AppText font={leads ? 'label' : 'meta'} color={quiet}>
         {label}
       </AppText>
       <AppText
         testID={`graduation-${name}`}
-        font={large ? 'hero' : 'figure'}
-        maxFontSizeMultiplier={large ? HERO_MAX_SCALE : undefined}
-        color={inHero ? 'onPrimary' : 'primary'}
+        font={leads ? 'hero' : 'figure'}
+        maxFontSizeMultiplier={leads ? HERO_MAX_SCALE : undefined}
+        color={leads ? 'onPrimary' : 'primary'}
       >
         {text}
         {remark !== '' && (
-          <AppText font="meta" color="onPrimary">
+          <AppText font="meta" color={quiet}>
             {remark}
           </AppText>
         )}

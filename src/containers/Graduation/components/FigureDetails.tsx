@@ -4,16 +4,17 @@ import { AppText } from '@/components/basics/AppText'
 import { InfoDialog } from '@/components/overlays/InfoDialog'
 import { useForecast } from '@/containers/shared/forecast/useForecast'
 import { colors, radii, space } from '@/theme'
-import { type FigureName, figureOf } from '../figures'
+import type { Figure } from '../figures'
 import { workingOf } from '../workingSteps'
 
 /** Shows how a graduation figure was worked out. */
-export function FigureDetails({ name, onClose }: { name: FigureName; onClose: () => void }) {
+export function FigureDetails({ figure, onClose }: { figure: Figure; onClose: () => void }) {
   const { t } = useTranslation()
   const { exams, plan, forecast } = useForecast()
-  const figure = figureOf(t, name, forecast, plan)
-  const nameOf = (id: string) => [...plan.planned, ...exams].find((exam) => exam.id === id)?.name
-  const working = figure.mark && workingOf(t, figure, figure.mark, plan, nameOf)
+  const nameOf = (id: string | null) =>
+    [...plan.planned, ...exams].find((exam) => exam.id === id)?.name ?? t('graduation.working.restExam')
+  const working =
+    figure.mark && workingOf(t, figure, figure.mark, { plan, rest: forecast.credits.rest, nameOf })
 
   return (
     <InfoDialog title={working ? `${figure.label}: ${figure.text}` : figure.label} onClose={onClose}>

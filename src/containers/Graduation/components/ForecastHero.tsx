@@ -2,41 +2,48 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { AppText } from '@/components/basics/AppText'
 import { Hero } from '@/components/layout/Hero'
-import { surfaces } from '@/components/layout/surfaces'
 import { useForecast } from '@/containers/shared/forecast/useForecast'
+import { forecastSentence, surplusText } from '@/languages/verdictText'
 import { colors, space, useTextScale } from '@/theme'
-import { leadSentence } from '../leadSentence'
+import { type Figure, openQuestion } from '../figures'
+import { CreditsAccount } from './CreditsAccount'
 import { type ExplainProps, FigureButton } from './FigureButton'
 
-export function ForecastHero({ onExplain }: ExplainProps) {
+/** The answer or, until there is one, the starting mark and the next question. */
+export function ForecastHero({ figure, onExplain }: ExplainProps & { figure: Figure }) {
   const { t } = useTranslation()
   const { plan, forecast } = useForecast()
-  // Room for two lines, so that a short sentence does not move the controls below.
-  const minHeight = 42 * useTextScale()
-  const outcomes = forecast.open ? (['withAll18', 'withAllLode'] as const) : (['final'] as const)
+  const question = openQuestion(forecast, plan)
+  const surplus = surplusText(t, forecast)
+  // Room for three lines, so that a shorter sentence does not move the controls below.
+  const minHeight = 57 * useTextScale()
   return (
     <Hero>
-      <AppText
-        testID="graduation-lead"
-        aria-live="polite"
-        font="pageTitle"
-        color="onPrimary"
-        style={[styles.lead, { minHeight }]}
-      >
-        {leadSentence(t, forecast, plan)}
-      </AppText>
-      <FigureButton name="mean" onExplain={onExplain} />
-      <FigureButton name="start" onExplain={onExplain} />
-      <View style={[surfaces.wrappingRow, styles.outcomes]}>
-        {outcomes.map((name) => (
-          <FigureButton key={name} name={name} onExplain={onExplain} />
-        ))}
+      <View style={styles.column}>
+        <FigureButton leads figure={figure} onExplain={onExplain} />
+        {surplus && (
+          <AppText testID="graduation-surplus" font="section" color="onPrimary">
+            {surplus}
+          </AppText>
+        )}
+        <AppText
+          testID="graduation-lead"
+          aria-live="polite"
+          font="control"
+          color="onPrimary"
+          style={{ minHeight }}
+        >
+          {question ? t(`graduation.ask.${question}`) : forecastSentence(t, forecast, plan)}
+        </AppText>
+        <View style={styles.account}>
+          <CreditsAccount credits={forecast.credits} />
+        </View>
       </View>
     </Hero>
   )
 }
 
 const styles = StyleSheet.create({
-  lead: { width: '100%' },
-  outcomes: { width: '100%', paddingTop: space.medium, borderTopWidth: 1, borderColor: colors.primarySoft }
+  column: { width: '100%', gap: space.tight },
+  account: { paddingTop: space.small, borderTopWidth: 1, borderColor: colors.primarySoft }
 })

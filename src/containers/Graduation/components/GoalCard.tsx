@@ -4,34 +4,37 @@ import { AppText } from '@/components/basics/AppText'
 import { Button } from '@/components/basics/Button'
 import { SectionTitle } from '@/components/basics/SectionTitle'
 import { Field } from '@/components/form/Field'
+import { FormInput } from '@/components/form/FormInput'
 import { InputField } from '@/components/form/InputField'
 import { RadioGroup } from '@/components/form/RadioGroup'
 import { RangeInput } from '@/components/form/RangeInput'
 import { surfaces } from '@/components/layout/surfaces'
 import { LeaveConfirmation } from '@/components/overlays/LeaveConfirmation'
-import { useForecast } from '@/containers/shared/forecast/useForecast'
-import { GOAL_RANGE } from '@/domain/graduation/plan'
+import { GOAL_RANGE, isThesisAnswered } from '@/domain/graduation/plan'
 import { useLeaveGuard } from '@/hooks/useLeaveGuard'
 import { pointsText } from '@/languages/graduationText'
-import { colors, radii, space, useTextWidth } from '@/theme'
+import { useRecord } from '@/store/record'
+import { space, useTextWidth } from '@/theme'
 import { usePointsField } from '../hooks/usePointsField'
-import { type ExplainProps, FigureButton } from './FigureButton'
+import { DegreeCreditsField } from './DegreeCreditsField'
 
 const COMMON_GOALS = [100, 105, 110, 'lode'] as const
 
-export function GoalCard({ onExplain }: ExplainProps) {
+export function GoalCard() {
   const { t } = useTranslation()
-  const { forecast } = useForecast()
+  const plan = useRecord((state) => state.plan)
   const flexBasis = useTextWidth(100)
   const goal = usePointsField('goal')
   const points = [usePointsField('thesisPoints'), usePointsField('bonusPoints')]
-  const fields = [goal, ...points]
+  const ungraded = usePointsField('ungradedCredits')
+  const fields = [goal, ...points, ungraded]
   const guard = useLeaveGuard(fields.some(({ unsaved }) => unsaved))
 
   return (
     <View style={[surfaces.card, styles.card]}>
       <SectionTitle>{t('graduation.goalTitle')}</SectionTitle>
-      <Field {...goal.input} hint={t('graduation.commission')}>
+      <DegreeCreditsField />
+      <Field {...goal.input} hint={plan.goal === 'lode' ? t('graduation.commission') : undefined}>
         <View style={[surfaces.wrappingRow, styles.goals]}>
           <RangeInput {...goal.input} range={GOAL_RANGE} onSubmitEditing={Keyboard.dismiss} />
           <RadioGroup
@@ -55,9 +58,17 @@ export function GoalCard({ onExplain }: ExplainProps) {
           </View>
         ))}
       </View>
-      <AppText font="meta" color="textSecondary">
-        {t('graduation.pointsHint')}
-      </AppText>
+      <Field
+        {...ungraded.input}
+        hint={plan.ungradedCredits === null ? t('graduation.ungradedHint') : undefined}
+      >
+        <FormInput {...ungraded.input} inputMode="numeric" onSubmitEditing={Keyboard.dismiss} />
+      </Field>
+      {!isThesisAnswered(plan) && (
+        <AppText font="meta" color="textSecondary">
+          {t('graduation.pointsHint')}
+        </AppText>
+      )}
       {fields.some(({ retry }) => retry) && (
         <Button
           testID="retry-points"
@@ -65,16 +76,6 @@ export function GoalCard({ onExplain }: ExplainProps) {
           label={t('graduation.errors.retry')}
           onPress={() => fields.forEach(({ retry }) => retry?.())}
         />
-      )}
-      {/* Both are as tall, so that trying a grade does not move the rows below. */}
-      {forecast.needed ? (
-        <FigureButton name="needed" onExplain={onExplain} style={styles.needed} />
-      ) : (
-        <View style={styles.needed}>
-          <AppText font="meta" color="textSecondary">
-            {t(goal.stored === null ? 'graduation.goalHint' : 'graduation.neededHint')}
-          </AppText>
-        </View>
       )}
       <LeaveConfirmation {...guard} />
     </View>
@@ -85,13 +86,5 @@ const styles = StyleSheet.create({
   card: { gap: space.medium },
   goals: { gap: space.choices },
   commonGoals: { flexGrow: 1, maxWidth: '100%' },
-  points: { flexGrow: 1, flexShrink: 1 },
-  needed: {
-    minHeight: 68,
-    justifyContent: 'center',
-    paddingHorizontal: space.medium,
-    paddingVertical: space.small,
-    borderRadius: radii.button,
-    backgroundColor: colors.tint
-  }
+  points: { flexGrow: 1, flexShrink: 1 }
 })

@@ -7,7 +7,6 @@ import { Confirmation } from '@/components/overlays/Confirmation'
 import { withErrorToast } from '@/containers/shared/record/withErrorToast'
 import { useHasPainted } from '@/hooks/useHasPainted'
 import { record, useRecord } from '@/store/record'
-import { CreditsGap } from './CreditsGap'
 import { PlannedRow, type RowActions } from './PlannedRow'
 
 /** The rest are below the fold, so the page opens without them. */
@@ -29,7 +28,6 @@ export function PlannedExams({ onAdd, ...actions }: PlannedActions) {
     <>
       <SectionTitle>{t('planned.title')}</SectionTitle>
       {planned.length === 0 && <AppText color="textSecondary">{t('planned.empty')}</AppText>}
-      <CreditsGap />
       <Button testID="add-planned" look="tinted" icon="add" label={t('planned.add')} onPress={onAdd} />
       {shown.map((exam) => (
         <PlannedRow key={exam.id} exam={exam} {...actions} />

@@ -9,12 +9,13 @@ import { Tappable } from '@/components/basics/Tappable'
 import { surfaces } from '@/components/layout/surfaces'
 import { expectationText, ExpectedGrade } from '@/containers/shared/forecast/ExpectedGrade'
 import { useForecast } from '@/containers/shared/forecast/useForecast'
+import { useRecordedNote } from '@/containers/shared/forecast/useRecordedNote'
 import { withErrorToast } from '@/containers/shared/record/withErrorToast'
 import type { PlannedExam } from '@/domain/graduation/plan'
 import { amountText } from '@/languages/graduationText'
+import { forecastSentence } from '@/languages/verdictText'
 import { record } from '@/store/record'
 import { space, useTextWidth } from '@/theme'
-import { leadSentence } from '../leadSentence'
 
 export type RowActions = { onEdit: (id: string) => void; onPassed: (id: string) => void }
 
@@ -25,6 +26,7 @@ export function PlannedRow({ exam, onEdit, onPassed }: RowActions & { exam: Plan
   // A button's width does not follow its label, or choosing a grade would move the choices.
   const action = [styles.action, { flexBasis }]
   const { id, name, graded, grade, lode } = exam
+  const recorded = useRecordedNote(name)
   const gradeLabel = graded && grade === null ? t('planned.tryGrade') : expectationText(t, exam)
 
   return (
@@ -55,6 +57,11 @@ export function PlannedRow({ exam, onEdit, onPassed }: RowActions & { exam: Plan
           onPress={() => withErrorToast(record.deletePlanned(id))}
         />
       </View>
+      {recorded && (
+        <AppText testID="also-recorded" font="meta" color="warning">
+          {recorded}
+        </AppText>
+      )}
       <View style={[surfaces.wrappingRow, styles.actions]}>
         <Button
           testID="try-grade"
@@ -97,7 +104,7 @@ function Outcome() {
   const { plan, forecast } = useForecast()
   return (
     <AppText testID="tried-outcome" font="control" color="primary">
-      {leadSentence(t, forecast, plan)}
+      {forecastSentence(t, forecast, plan)}
     </AppText>
   )
 }

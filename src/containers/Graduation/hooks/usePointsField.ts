@@ -1,32 +1,26 @@
-import type { TFunction } from 'i18next'
 import { useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { withErrorToast } from '@/containers/shared/record/withErrorToast'
-import { GOAL_RANGE, type PlanPoints, POINTS_RANGE } from '@/domain/graduation/plan'
-import { readPoints } from '@/domain/graduation/points'
+import type { PlanPoints } from '@/domain/graduation/plan'
 import { clearToast } from '@/hooks/useToast'
-import { pointsText } from '@/languages/graduationText'
-import { record, useRecord } from '@/store/record'
+import { useRecord } from '@/store/record'
+import { pointsField, type PointsValue as Value } from './pointsFields'
 
 /** Long enough that "10" is no error on its way to "105". */
 const ERROR_DELAY_MS = 700
 
-type Value = PlanPoints[keyof PlanPoints]
-
 /** `earlier` is what was stored before the student began to type this text. */
 type Edit = { text: string; earlier: Value }
-
-const errorText = (t: TFunction, field: keyof PlanPoints) =>
-  field === 'goal' ? t('graduation.errors.goal', GOAL_RANGE) : t('graduation.errors.points', POINTS_RANGE)
 
 /** A field that saves each valid text as it is typed. Text that is not what is stored says so. */
 export function usePointsField(field: keyof PlanPoints) {
   const { t } = useTranslation()
-  const stored = useRecord((state) => state.plan[field])
+  const record = useRecord((state) => state)
+  const { stored, text: storedText, invalid, read, write } = pointsField(t, field, record)
   const [edit, setEdit] = useState<Edit | null>(null)
   const [pausedOn, setPausedOn] = useState<Edit | null>(null)
   const [writes, setWrites] = useState(0)
-  const typed = edit ? readPoints(field, edit.text) : stored
+  const typed = edit ? read(edit.text) : stored
   const unsaved = typed !== stored && writes === 0
 
   useEffect(() => {
@@ -38,7 +32,7 @@ export function usePointsField(field: keyof PlanPoints) {
   async function save(value: Value) {
     if (value === stored && writes === 0) return true
     setWrites((count) => count + 1)
-    const saved = await withErrorToast(record.updatePlan((plan) => ({ ...plan, [field]: value })))
+    const saved = await withErrorToast(write(value))
     setWrites((count) => count - 1)
     return saved !== null
   }
@@ -46,7 +40,7 @@ export function usePointsField(field: keyof PlanPoints) {
   function type(text: string) {
     const goesOn = edit && (text.startsWith(edit.text) || edit.text.startsWith(text) || typed === undefined)
     const next = { text, earlier: goesOn ? edit.earlier : (typed ?? null) }
-    const value = readPoints(field, text)
+    const value = read(text)
     clearToast()
     setEdit(next)
     // "16" is out of range, so the 1 that was saved on the way to it must not stay.
@@ -69,12 +63,8 @@ export function usePointsField(field: keyof PlanPoints) {
     input: {
       field,
       label: t(`graduation.${field}`),
-      value: edit?.text ?? (stored === 0 ? '' : pointsText(t, stored)),
-      error: showsError
-        ? typed === undefined
-          ? errorText(t, field)
-          : t('graduation.errors.unsaved')
-        : undefined,
+      value: edit?.text ?? storedText,
+      error: showsError ? (typed === undefined ? invalid : t('graduation.errors.unsaved')) : undefined,
       onChangeText: type,
       onBlur: finish
     }

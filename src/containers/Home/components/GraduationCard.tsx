@@ -4,8 +4,11 @@ import { AppText } from '@/components/basics/AppText'
 import { LinkCard } from '@/components/basics/LinkCard'
 import { surfaces } from '@/components/layout/surfaces'
 import { useForecast } from '@/containers/shared/forecast/useForecast'
-import { isUntouched } from '@/domain/graduation/plan'
-import { figureText, finalRangeText, neededText, pointsText } from '@/languages/graduationText'
+import { statsOf } from '@/domain/exams/statistics'
+import { isUntouched, leadingStats } from '@/domain/graduation/plan'
+import { statText } from '@/languages/figures'
+import { figureText, finalRangeText } from '@/languages/graduationText'
+import { assumptionsOf, surplusText, verdictFigure } from '@/languages/verdictText'
 import { useRecord } from '@/store/record'
 import { space } from '@/theme'
 
@@ -33,30 +36,43 @@ export function GraduationCard({ onOpen }: { onOpen: () => void }) {
 
 function Figures() {
   const { t } = useTranslation()
-  const { plan, forecast } = useForecast()
-  const figures = [
-    { testID: 'card-start', label: t('graduation.start'), text: figureText(t, forecast.current?.start) },
-    forecast.needed
-      ? {
-          testID: 'card-needed',
-          label: t('graduation.neededFor', { goal: pointsText(t, plan.goal) }),
-          text: neededText(t, forecast.needed)
-        }
-      : { testID: 'card-final', label: t('graduation.final'), text: finalRangeText(forecast) }
-  ]
+  const { exams, plan, forecast } = useForecast()
+  const start = figureText(t, forecast.current?.start)
+  const answer = forecast.verdict
+    ? { testID: 'card-needed', ...verdictFigure(t, forecast.verdict, plan.rules) }
+    : { testID: 'card-final', label: t('graduation.final'), text: finalRangeText(forecast) }
+  // The hero above shows the base already.
+  const isBase = start === statText(t, statsOf(exams), leadingStats(plan).base)
+  const figures = isBase
+    ? [answer]
+    : [{ testID: 'card-start', label: t('graduation.start'), text: start }, answer]
+  const surplus = surplusText(t, forecast)
+  const assumptions = assumptionsOf(t, forecast, plan)
   return (
-    <View style={[surfaces.wrappingRow, styles.figures]}>
-      {figures.map(({ testID, label, text }) => (
-        <View key={testID} style={styles.figure}>
-          <AppText font="meta" color="textSecondary">
-            {label}
-          </AppText>
-          <AppText testID={testID} font="figure" color="primary">
-            {text}
-          </AppText>
-        </View>
-      ))}
-    </View>
+    <>
+      <View style={[surfaces.wrappingRow, styles.figures]}>
+        {figures.map(({ testID, label, text }) => (
+          <View key={testID} style={styles.figure}>
+            <AppText font="meta" color="textSecondary">
+              {label}
+            </AppText>
+            <AppText testID={testID} font="figure" color="primary">
+              {text}
+            </AppText>
+          </View>
+        ))}
+      </View>
+      {surplus && (
+        <AppText font="meta" color="warning">
+          {surplus}
+        </AppText>
+      )}
+      {assumptions.length > 0 && (
+        <AppText font="meta" color="textSecondary">
+          {assumptions.join(' ')}
+        </AppText>
+      )}
+    </>
   )
 }
 

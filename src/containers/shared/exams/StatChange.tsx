@@ -8,7 +8,7 @@ import { colors, radii, space, useTextWidth } from '@/theme'
 
 export type FigureChange = { label: string; before: string; after: string }
 
-type PanelProps = { testID: string; changes: FigureChange[]; remark?: string }
+type PanelProps = { testID: string; headline?: string; changes: FigureChange[]; remark?: string }
 
 type Props = Omit<PanelProps, 'changes'> & {
   fields: (keyof Stats)[]
@@ -29,12 +29,17 @@ export function StatChange({ fields, before, after, more = [], ...panel }: Props
   return <ChangePanel {...panel} changes={[...changes, ...more]} />
 }
 
-export function ChangePanel({ testID, changes, remark }: PanelProps) {
+export function ChangePanel({ testID, headline, changes, remark }: PanelProps) {
   const { t } = useTranslation()
   const inColumns = changes.length > 2
   const column = { flexBasis: useTextWidth(100), minWidth: '45%' } as const
   return (
     <View testID={testID} style={[surfaces.wrappingRow, styles.panel]}>
+      {headline && (
+        <AppText testID="effect-headline" font="section" color="primary" style={styles.line}>
+          {headline}
+        </AppText>
+      )}
       {changes.map(({ label, before, after }) => (
         <View
           key={label}
@@ -58,7 +63,7 @@ export function ChangePanel({ testID, changes, remark }: PanelProps) {
           </AppText>
         </View>
       ))}
-      {remark && (
+      {!!remark && (
         <AppText font="meta" color="textSecondary" style={styles.part}>
           {remark}
         </AppText>
@@ -78,5 +83,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.button,
     backgroundColor: colors.tint
   },
+  line: { width: '100%' },
   part: { flexGrow: 1, maxWidth: '100%' }
 })

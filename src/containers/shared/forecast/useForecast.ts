@@ -2,15 +2,17 @@ import type { Exam } from '@/domain/exams/exam'
 import { forecastOf } from '@/domain/graduation/forecast'
 import type { Plan } from '@/domain/graduation/plan'
 import { memoize } from '@/domain/memoize'
+import type { Profile } from '@/domain/profile/profile'
 import { useRecord } from '@/store/record'
 
-const forecasts = memoize((exams: readonly Exam[]) => memoize((plan: Plan) => forecastOf(exams, plan)))
-
-/** Worked out once for each stored record and plan, however many places show it. */
-export const storedForecast = (exams: readonly Exam[], plan: Plan) => forecasts(exams)(plan)
+/** Worked out once for each stored record, however many places show it. */
+const storedForecast = memoize((exams: readonly Exam[]) =>
+  memoize((plan: Plan) => memoize((profile: Profile) => forecastOf(exams, plan, profile.requiredCredits)))
+)
 
 export function useForecast() {
   const plan = useRecord((state) => state.plan)
   const exams = useRecord((state) => state.exams)
-  return { plan, exams, forecast: storedForecast(exams, plan) }
+  const profile = useRecord((state) => state.profile)
+  return { plan, exams, forecast: storedForecast(exams)(plan)(profile) }
 }

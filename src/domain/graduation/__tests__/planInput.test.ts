@@ -1,8 +1,7 @@
 import { aPlannedExam } from '@/__tests__/support/builders'
 import { aPlan } from '@/__tests__/support/plans'
-import { isUntouched, MAX_PLANNED, STANDARD_RULES } from '../plan'
+import { isUntouched, STANDARD_RULES } from '../plan'
 import { numberText } from '../../text'
-import { filledUpTo } from '../plannedExams'
 import { readPoints } from '../points'
 import { rulesDraftOf, validateRules } from '../rulesDraft'
 import cases from './fixtures/graduation.json'
@@ -69,29 +68,9 @@ test('a plan is untouched until something in it could change a figure', () => {
   const touches = [
     { goal: 100 },
     { bonusPoints: 1 },
+    { ungradedCredits: 0 },
     { rules: { lodeValue: 31 } },
     { planned: [aPlannedExam()] }
   ]
-  expect(touches.map((touch) => isUntouched(aPlan(touch)))).toEqual([false, false, false, false])
-})
-
-describe('filling the missing credits', () => {
-  const fill = (planned, credits) =>
-    filledUpTo(aPlan({ planned }), credits, { newId: () => 'new', nameOf: (number) => `Exam ${number}` })
-      .planned
-
-  test('adds open exams with unused names, the last with what remains', () => {
-    expect(fill([aPlannedExam({ name: 'Exam 2', credits: 9 })], 23)).toMatchObject([
-      { name: 'Exam 2', credits: 9 },
-      { name: 'Exam 1', credits: 6, graded: true, grade: null },
-      { name: 'Exam 3', credits: 6 },
-      { name: 'Exam 4', credits: 2 }
-    ])
-  })
-
-  test('adds nothing once they are covered, and stops at the limit', () => {
-    expect(fill([aPlannedExam()], 6)).toHaveLength(1)
-    const nearlyFull = Array.from({ length: MAX_PLANNED - 1 }, () => aPlannedExam({ credits: 1 }))
-    expect(fill(nearlyFull, 400)).toHaveLength(MAX_PLANNED)
-  })
+  expect(touches.map((touch) => isUntouched(aPlan(touch)))).toEqual(Array(5).fill(false))
 })

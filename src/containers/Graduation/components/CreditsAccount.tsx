@@ -1,0 +1,26 @@
+import { Fragment } from 'react'
+import { useTranslation } from 'react-i18next'
+import { AppText } from '@/components/basics/AppText'
+import type { DegreeCredits } from '@/domain/graduation/degreeCredits'
+
+const PARTS = ['passed', 'planned', 'rest', 'ungraded'] as const
+
+/** Accounts for the degree in one line: 120 passed + 18 planned + 30 others + 12 without a grade = 180. */
+export function CreditsAccount({ credits }: { credits: DegreeCredits }) {
+  const { t } = useTranslation()
+  const parts = PARTS.filter((part) => part === 'passed' || credits[part] > 0)
+  return (
+    <AppText testID="credits-account" font="meta" color="onPrimary">
+      {parts.map((part, index) => (
+        <Fragment key={part}>
+          {index > 0 && ' + '}
+          <AppText testID={part === 'rest' ? 'graduation-rest' : undefined} font="meta" color="onPrimary">
+            {credits[part]}
+          </AppText>
+          {` ${t(`graduation.credits.${part}`)}`}
+        </Fragment>
+      ))}
+      {` = ${t('common.credits', { count: credits.total })}`}
+    </AppText>
+  )
+}

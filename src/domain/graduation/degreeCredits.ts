@@ -1,0 +1,64 @@
+import type { ExamScore } from '../exams/exam'
+import { sumsOf } from '../exams/statistics'
+import type { Plan } from './plan'
+import { creditsOf } from './plannedExams'
+
+const USUAL_EXAM_CREDITS = 9
+
+/** Where each credit of the degree stands. Without `required`, nothing is known beyond the exams listed. */
+export type DegreeCredits = {
+  required: number | null
+  passed: number
+  planned: number
+  /** Graded credits that are neither recorded nor planned. */
+  rest: number
+  /** The credits of each exam that the rest stands for. */
+  restExams: number[]
+  /** Credits without a grade that are neither recorded nor planned. */
+  ungraded: number
+  total: number
+  /** How far the plan takes the total past the required credits. */
+  surplus: number
+}
+
+/** Credits that are recorded, and in no mean. */
+export const passedUngraded = (exams: readonly ExamScore[]) =>
+  sumsOf(exams).totalCredits - sumsOf(exams).averagedCredits
+
+/** Into exams of the student's usual size, as evenly as whole numbers allow. */
+function split(rest: number, credits: number, exams: number) {
+  if (rest === 0) return []
+  const [size, per] = exams === 0 ? [USUAL_EXAM_CREDITS, 1] : [credits, exams]
+  const count = Math.max(1, Math.floor((2 * rest * per + size) / (2 * size)))
+  return Array.from(
+    { length: count },
+    (_, index) => Math.floor(rest / count) + (index < rest % count ? 1 : 0)
+  )
+}
+
+export function degreeCreditsOf(
+  exams: readonly ExamScore[],
+  plan: Plan,
+  required: number | null
+): DegreeCredits {
+  const { totalCredits: passed, averagedCredits, inAverageCount } = sumsOf(exams)
+  const planned = creditsOf(plan.planned)
+  const gradedPlanned = plan.planned.filter(({ graded }) => graded)
+  const graded = averagedCredits + creditsOf(gradedPlanned)
+
+  const left = Math.max(0, (required ?? 0) - passed)
+  const unlisted = (plan.ungradedCredits ?? 0) - (passed + planned - graded)
+  const ungraded = Math.min(left, Math.max(0, unlisted))
+  const rest = Math.max(0, left - planned - ungraded)
+  const total = passed + planned + rest + ungraded
+  return {
+    required,
+    passed,
+    planned,
+    rest,
+    restExams: split(rest, graded, inAverageCount + gradedPlanned.length),
+    ungraded,
+    total,
+    surplus: required === null || planned === 0 ? 0 : total - required
+  }
+}
