@@ -75,9 +75,7 @@ test('three questions give an answer, which is the largest thing on the page', a
   await student.fill({ ungradedCredits: 12 })
   await expectFigures(student, { lead: 'To graduate with 110 you need an average of 28.29 in 150 credits.' })
   expect(await largest()).toBe('graduation-needed')
-  await expect(student.id('credits-account')).toHaveText(
-    '18 passed + 150 others + 12 without a grade = 180 credits'
-  )
+  await expect(student.id('credits-account')).toHaveText('18 passed + 150 others + 12 without a grade = 180')
   await expect(student.id('hint-ungradedCredits')).toBeHidden()
   expect(await student.stored('plan:v1')).toEqual(aPlan({ goal: 110, thesisPoints: 6, ungradedCredits: 15 }))
 

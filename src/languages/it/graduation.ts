@@ -21,7 +21,7 @@ export const graduation: typeof english = {
     credits: {
       passed: 'acquisiti',
       planned: 'da dare',
-      rest: 'rimanenti',
+      rest: 'altri',
       ungraded: 'senza voto'
     },
     degreeCredits: 'Quanti CFU richiede la tua laurea?',

@@ -11,6 +11,7 @@ export function CreditsAccount({ credits }: { credits: DegreeCredits }) {
   const parts = PARTS.filter((part) => part === 'passed' || credits[part] > 0)
   return (
     <AppText testID="credits-account" font="meta" color="onPrimary">
+      {parts.length === 1 && `${t('form.credits')}: `}
       {parts.map((part, index) => (
         <Fragment key={part}>
           {index > 0 && ' + '}
@@ -20,7 +21,7 @@ export function CreditsAccount({ credits }: { credits: DegreeCredits }) {
           {` ${t(`graduation.credits.${part}`)}`}
         </Fragment>
       ))}
-      {` = ${t('common.credits', { count: credits.total })}`}
+      {parts.length > 1 && ` = ${credits.total}`}
     </AppText>
   )
 }
