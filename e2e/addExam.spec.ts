@@ -335,3 +335,12 @@ for (const [timezoneId, now] of [
     })
   })
 }
+
+test('a form that stays open overnight lets the new day be picked', async ({ student, page }) => {
+  await page.clock.install({ time: new Date('2025-06-10T23:00:00+02:00') })
+  await student.start()
+  await student.tap('add-first-exam')
+  await expect(student.id('field-date')).toHaveAttribute('max', '2025-06-11')
+  await page.clock.fastForward('50:00:00')
+  await expect(student.id('field-date')).toHaveAttribute('max', '2025-06-14')
+})

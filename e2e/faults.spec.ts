@@ -70,6 +70,8 @@ test('after a failed read nothing is written, and a restart finds the exams', as
   await expect(student.id('unreadable').last()).toBeVisible()
   await expect(student.id('no-exams')).toBeHidden()
   await expect(student.id('add-exam')).toBeHidden()
+  await student.chooseFromMenu('export')
+  await student.expectToast('could not be read')
   await student.tap('tab-profile')
   await student.tap('save-profile')
   await student.expectToast('could not be read')
@@ -160,10 +162,11 @@ test('two tabs used in turn see and keep each other’s changes', async ({ stude
 
   await student.row('Fisica I').click()
   await other.row('Fisica I').click()
-  await other.fill({ notes: 'Orale' })
+  await other.fill({ notes: 'Orale', credits: 12 })
   await other.tap('save-exam')
   await other.addExam(CHIMICA)
   await student.fill({ grade: 27 })
+  await expect(student.id('exam-effect')).toContainText('26.89 → 28.22')
   await student.tap('save-exam')
   await other.deleteRow(other.row('Inglese B2'))
 

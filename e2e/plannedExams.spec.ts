@@ -186,6 +186,11 @@ test('two tabs keep each other’s rules, edits and passes', async ({ student, c
   const other = new Student(await context.newPage(), student.url)
   await openGraduation(other)
 
+  await student.fill({ thesisPoints: 5 })
+  await expect(other.id('field-thesisPoints')).toHaveValue('5')
+  await other.fill({ thesisPoints: 6 })
+  await expect(student.id('field-thesisPoints')).toHaveValue('6')
+
   async function inBothTabs(open, save, ...values) {
     for (const tab of [student, other]) await open(tab)
     for (const tab of [student, other]) {
@@ -209,6 +214,7 @@ test('two tabs keep each other’s rules, edits and passes', async ({ student, c
   )
 
   expect(await other.stored('plan:v1')).toMatchObject({
+    thesisPoints: 6,
     rules: { lodeValue: 32, pointsPerLode: 1 },
     planned: [{ name: 'Basi', credits: 12 }]
   })

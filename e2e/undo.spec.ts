@@ -115,11 +115,20 @@ test('Delete all in another tab ends the offer', async ({ student, context }) =>
   expect(await student.id('undo-bar').count()).toBe(0)
 })
 
-test('a restored exam is scrolled into view', async ({ student }) => {
+test('a restored exam is scrolled into view, also from another tab', async ({ student, page }) => {
   await student.start({ exams: manyExams(60), tab: 'exams' })
   await student.deleteRow(student.row('Esame 60'))
   await student.id('exam-list').evaluate((list) => (list.scrollTop = 3000))
   await expect(student.row('Esame 59')).not.toBeInViewport()
   await student.tap('undo-delete')
   await expect(student.row('Esame 60')).toBeInViewport()
+
+  await student.deleteRow(student.row('Esame 59'))
+  await student.id('exam-list').evaluate((list) => (list.scrollTop = 3000))
+  await student.tap('tab-home')
+  await student.tap('undo-delete')
+  await student.expectToast('Restored: Esame 59')
+  await page.clock.fastForward(5000)
+  await student.tap('tab-exams')
+  await expect(student.row('Esame 59')).toBeInViewport()
 })

@@ -41,6 +41,8 @@ export function planActions({ queued, change }: RecordQueue) {
         return { ...plan, planned: plan.planned.map((exam) => (exam.id === id ? edited : exam)) }
       }),
 
+    deleteAllPlanned: queued(() => change(({ plan }) => ({ plan: { ...plan, planned: [] }, endsEra: true }))),
+
     deletePlanned: queued((id: string) =>
       change((record) => {
         const doomed = find(record.plan.planned, id, 'plannedGone')

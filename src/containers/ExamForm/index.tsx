@@ -88,7 +88,7 @@ export function ExamForm({ original, passed, retake, onSaved, onRetake, onBack }
           afterName={<PlannedSuggestions {...suggestions} name={draft.name} credits={draft.credits} />}
           afterResult={
             <FieldOutcome field="grade">
-              <DraftEffect draft={draft} examId={id} passed={suggestions.replaced} />
+              <DraftEffect draft={draft} examId={id} original={original} passed={suggestions.replaced} />
             </FieldOutcome>
           }
         />

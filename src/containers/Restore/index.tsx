@@ -43,6 +43,7 @@ function Comparison({ backup, onRestored }: { backup: Backup; onRestored: () => 
   const [frozen, setFrozen] = useState<typeof live>()
   const current = frozen ?? live
   const replacesSomething = !isEmptyRecord(current)
+  const isAllRead = !current.storageStatus.awaitsCopy && current.storageStatus.unreadable.length === 0
 
   async function restore() {
     setFrozen(current)
@@ -66,7 +67,9 @@ function Comparison({ backup, onRestored }: { backup: Backup; onRestored: () => 
             {current.exams.length > 0 && <BackupButtons first />}
           </>
         ) : (
-          <AppText color="textSecondary">{t('restore.replacesNothing')}</AppText>
+          <AppText color="textSecondary">
+            {t(isAllRead ? 'restore.replacesNothing' : 'restore.replacesUnread')}
+          </AppText>
         )}
       </ScrollView>
       <ActionBar>

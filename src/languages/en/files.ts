@@ -31,6 +31,8 @@ export const files = {
     lostPlanned_one: '{{count}} exam to take would be lost',
     lostPlanned_other: '{{count}} exams to take would be lost',
     replacesNothing: 'The app is empty, so nothing is replaced.',
+    replacesUnread:
+      'Some stored data cannot be read now. Any exams in it are kept, and come back once it can be.',
     action: 'Restore',
     replace: 'Replace and restore',
     done: 'Backup restored',

@@ -33,6 +33,8 @@ export const files: typeof english = {
     lostPlanned_one: 'Perderesti {{count}} esame da dare',
     lostPlanned_other: 'Perderesti {{count}} esami da dare',
     replacesNothing: 'L’app è vuota, quindi non viene sostituito nulla.',
+    replacesUnread:
+      'Alcuni dati salvati ora non si leggono. Gli esami che contengono restano, e torneranno appena possibile.',
     action: 'Ripristina',
     replace: 'Sostituisci e ripristina',
     done: 'Backup ripristinato',

@@ -19,7 +19,7 @@ export type StorageStatus = {
 }
 
 export type SaveOptions = {
-  /** Marks the exams as replaced whole, which changes their `era`. */
+  /** Marks the values as replaced whole, which changes their `era`. */
   endsEra?: boolean
   /** Makes no copy of damaged text, and removes the copies made before. */
   discardDamaged?: boolean
@@ -78,8 +78,8 @@ export function createRecordStorage(device: KeyValueStore, copyDevice: CopyStore
     getProfile: () => get('profile'),
     saveProfile: (profile: RecordValues['profile']) => save({ profile }),
 
-    /** Changes whenever any tab replaces the exams whole. */
-    era: values.exams.era,
+    /** Grows whenever any tab replaces a value whole. */
+    era: () => PARTS.reduce((sum, part) => sum + values[part].era(), 0),
 
     /** Takes back a change that was cut off, and makes the store and the second copy agree. What fails waits for the next start. */
     async reconcile() {

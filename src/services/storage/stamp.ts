@@ -1,5 +1,5 @@
 import { isObject } from '@/domain/validation'
-import type { Differences } from './differences'
+import { type Differences, inSum } from './differences'
 import type { StoredText } from './keyValueStore'
 
 /** Stored beside a value, in the store and in the second copy. */
@@ -38,8 +38,8 @@ export function readStamp(text: StoredText): Stamp {
 
 /** What the store has changed that the copy has not taken in. */
 export function unsharedChanges({ unshared = {} }: Stamp, { shared = [] }: Stamp): Differences {
-  const writes = Object.entries(unshared).filter(([id]) => !shared.includes(id))
-  return Object.fromEntries(writes.flatMap(([, changes]) => Object.entries(changes)))
+  const pending = Object.keys(unshared).filter((id) => !shared.includes(id))
+  return inSum(pending.map((id) => unshared[id]!))
 }
 
 export type Version = { key: string; text: string; stamp: Stamp }

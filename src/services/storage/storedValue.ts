@@ -1,5 +1,5 @@
 import { storedText } from '@/domain/storedSize'
-import { differences, overlay } from './differences'
+import { differences, onlyRemovesItems, overlay, removesItems } from './differences'
 import type { Salvage, StoredFormat } from './formats'
 import type { JournaledStore } from './journaledStore'
 import type { StoredText } from './keyValueStore'
@@ -103,16 +103,16 @@ export function storedValue<Value extends object>(
     const { stored, copyStamp, current } = known
     const written = { value, damaged: false, text: storedText(value) }
     const stamp = { ...nextStamp(value), era: era() + (endsEra ? 1 : 0) }
-    const changes = () => Object.values(differences(current.value, value))
+    const changes = () => differences(current.value, value)
     // A removal alone goes ahead without, so that it takes no room. At worst, what it removed comes back.
-    const mayLoseItems = () => changes().includes(true) || (!copyStamp && !isWhole(stored))
+    const mayLoseItems = () => !onlyRemovesItems(changes()) || (!copyStamp && !isWhole(stored))
     return {
       key,
       text: written.text,
       stamp,
       reachesCopy: !!copyStamp,
       needsStamp: (!copyStamp || isCopyNewer(known)) && mayLoseItems(),
-      removesItems: () => changes().includes(false),
+      removesItems: () => removesItems(changes()),
       onWritten() {
         known = {
           stored: written,
@@ -156,8 +156,8 @@ export function storedValue<Value extends object>(
       if (!copyStamp || copied) return
       const text = await copy.textOf(key)
       if (text === undefined || text === stored.text) return
-      const removesItems = () => Object.values(differences(parsed(text).value, stored.value)).includes(false)
-      await copy.write([{ key, text: stored.text!, stamp, removesItems }])
+      const missed = () => removesItems(differences(parsed(text).value, stored.value))
+      await copy.write([{ key, text: stored.text!, stamp, removesItems: missed }])
     }
   }
 }

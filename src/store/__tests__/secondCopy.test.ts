@@ -107,6 +107,38 @@ describe('while the copy cannot be read', () => {
     expect((await reopen(device)).names()).toEqual(['C', 'D', 'E'])
   })
 
+  test.each([
+    ['a restore', false],
+    ['a restore and its Undo', true]
+  ])('%s takes nothing from the copy of a lost store', async (_, undoes) => {
+    const { device, record } = await withSaved('A', 'B')
+    await record.saveProfile({ firstName: 'Giulia' })
+    await record.addPlanned(aPlannedExam())
+    const backup = await record.makeBackup()
+    backup.exams = backup.exams.map((exam) => ({ ...exam, updatedAt: '2020-01-01T00:00:00.000Z' }))
+    const { exams, profile, plan } = await record.editExam('A', { grade: 30 })
+    device.disk = new Map()
+    await visit(
+      device,
+      (tab) => tab.restoreBackup(backup),
+      (tab) => undoes && tab.undoLatest()
+    )
+    expect((await reopen(device)).state()).toMatchObject({ exams, profile, plan })
+  })
+
+  test('a deletion and its Undo leave alone an edit that the store had lost', async () => {
+    const { device, record } = await withSaved('A')
+    const flushed = new Map(device.disk)
+    await record.editExam('A', { grade: 30 })
+    device.disk = flushed
+    await visit(
+      device,
+      (tab) => tab.deleteExam('A'),
+      (tab) => tab.undoLatest()
+    )
+    expect((await reopen(device)).state().exams).toMatchObject([{ grade: 30 }])
+  })
+
   test('what was added then, and deleted later, stays deleted if the store loses that deletion', async () => {
     const { device } = await withSaved('A')
     await visit(device, adds('B'))

@@ -77,6 +77,7 @@ test('brings back one of two twins', async () => {
 
 const WHOLESALE = [
   ['Delete all', (record) => record.deleteAllExams()],
+  ['deleting all planned exams', (record) => record.deleteAllPlanned()],
   ['Replace all', (record) => record.importExams(replacing([named('Chimica')]), true)],
   [
     'a restore',

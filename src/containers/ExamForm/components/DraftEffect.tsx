@@ -1,28 +1,33 @@
 import { useTranslation } from 'react-i18next'
 import { useShallow } from 'zustand/react/shallow'
 import { StatChange } from '@/containers/shared/exams/StatChange'
-import { recordWith } from '@/domain/changes'
-import { isInAverage } from '@/domain/exams/exam'
+import { changedFields, recordWith } from '@/domain/changes'
+import { type Exam, type ExamScore, isInAverage, RESULT_FIELDS } from '@/domain/exams/exam'
 import { type ExamDraft, scoreFieldsOf, scoreOf } from '@/domain/exams/examDraft'
 import { statsOf } from '@/domain/exams/statistics'
 import { hasRulesOrGoal, leadingStats, type PlannedExam } from '@/domain/graduation/plan'
 import { useRecord } from '@/store/record'
 import { gradeEffect } from '../gradeEffect'
 
-type Props = { draft: ExamDraft; examId: string; passed?: PlannedExam }
+type Props = { draft: ExamDraft; examId: string; original?: Exam; passed?: PlannedExam }
 
 /** The same object while its fields are equal, since a key in the name or the notes changes no figure. */
 const useScoreFields = (draft: ExamDraft) => useShallow(scoreFieldsOf)(draft)
 
 /** What saving the draft would do to the statistics and, with rules or a goal, to the graduation figures. */
-export function DraftEffect({ draft, examId, passed }: Props) {
+export function DraftEffect({ draft, examId, original, passed }: Props) {
   const { t } = useTranslation()
   const exams = useRecord((state) => state.exams)
   const plan = useRecord((state) => state.plan)
   const requiredCredits = useRecord((state) => state.profile.requiredCredits)
   const scoreFields = useScoreFields(draft)
   const stored = exams.find(({ id }) => id === examId)
-  const score = scoreOf(scoreFields)
+  const typed = scoreOf(scoreFields)
+  // Save writes only what was edited, beside what another browser tab has changed meanwhile.
+  const score =
+    typed && stored && original
+      ? { ...stored, ...changedFields<ExamScore>(original, typed, RESULT_FIELDS) }
+      : typed
   const changed = score ? recordWith(exams, examId, score) : exams
   const panel = { testID: 'exam-effect', before: statsOf(exams), after: statsOf(changed) }
 

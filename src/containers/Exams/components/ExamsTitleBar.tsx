@@ -20,6 +20,10 @@ export function ExamsTitleBar({ onOpenMenu, onImport, onRestore, onPaste }: Prop
   const { t } = useTranslation()
   const isEmpty = useRecord((state) => state.exams.length === 0)
   const hasDamage = useRecord((state) => state.storageStatus.damaged.includes('exams'))
+  const isUnread = useRecord(
+    ({ storageStatus }) => storageStatus.awaitsCopy || storageStatus.unreadable.length > 0
+  )
+  const whyNot = (noExams: string) => (isUnread ? t('storage.unreadable.other') : noExams)
   const [deletingAll, setDeletingAll] = useState(false)
 
   const actions: MenuAction[] = [
@@ -29,7 +33,7 @@ export function ExamsTitleBar({ onOpenMenu, onImport, onRestore, onPaste }: Prop
       testID: destination === 'share' ? 'menu-export' : 'menu-export-to-phone',
       label: t(`export.action.${destination}`),
       icon: destination === 'share' ? 'share-outline' : 'save-outline',
-      unavailable: isEmpty ? t('export.nothing') : undefined,
+      unavailable: isEmpty ? whyNot(t('export.nothing')) : undefined,
       onPress: () => exportText(dated('exams'), 'csv', exportExams(currentRecord().exams), destination)
     })),
     ...DESTINATIONS.map((destination): MenuAction => ({
@@ -44,7 +48,7 @@ export function ExamsTitleBar({ onOpenMenu, onImport, onRestore, onPaste }: Prop
       label: t('list.deleteAll'),
       icon: 'trash-outline',
       destroys: true,
-      unavailable: isEmpty && !hasDamage ? t('deletion.nothingToDelete') : undefined,
+      unavailable: isEmpty && !hasDamage ? whyNot(t('deletion.nothingToDelete')) : undefined,
       onPress: () => setDeletingAll(true)
     }
   ]

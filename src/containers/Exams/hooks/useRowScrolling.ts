@@ -1,3 +1,4 @@
+import { useFocusEffect } from '@react-navigation/native'
 import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react'
 import type { FlatList, FlatListProps } from 'react-native'
 import { useRowHeights } from '@/components/lists/useRowHeights'
@@ -46,12 +47,12 @@ export function useRowScrolling({ rows, query, revealId, onRevealed, onScroll }:
     if (!inView) scrollTo(Math.max(0, offset - spare / 2))
   }, [revealId, rows, listHeight, revision, getItemLayout])
 
-  const endReveal = useEffectEvent(onRevealed)
-  useEffect(() => {
+  // Its time starts once the list is in sight.
+  useFocusEffect(() => {
     if (!revealId) return
-    const timer = setTimeout(() => endReveal(), REVEAL_MS)
+    const timer = setTimeout(onRevealed, REVEAL_MS)
     return () => clearTimeout(timer)
-  }, [revealId])
+  })
 
   const listProps = {
     keyExtractor: idOf,

@@ -21,7 +21,7 @@ export function PlannedExams({ onAdd, ...actions }: PlannedActions) {
   const shown = useHasPainted() ? planned : planned.slice(0, FIRST_ROWS)
 
   async function clear() {
-    if (await withErrorToast(record.updatePlan((plan) => ({ ...plan, planned: [] })))) setClearing(false)
+    if (await withErrorToast(record.deleteAllPlanned())) setClearing(false)
   }
 
   return (

@@ -17,9 +17,14 @@ export function usePointsField(field: keyof PlanPoints) {
   const { t } = useTranslation()
   const record = useRecord((state) => state)
   const { stored, text: storedText, invalid, read, write } = pointsField(t, field, record)
-  const [edit, setEdit] = useState<Edit | null>(null)
+  const [lastEdit, setEdit] = useState<Edit | null>(null)
   const [pausedOn, setPausedOn] = useState<Edit | null>(null)
   const [writes, setWrites] = useState(0)
+  const [failed, setFailed] = useState(false)
+  // Text that was saved gives way to what another browser tab has saved since.
+  const isOvertaken =
+    lastEdit && writes === 0 && !failed && ![undefined, stored].includes(read(lastEdit.text))
+  const edit = isOvertaken ? null : lastEdit
   const typed = edit ? read(edit.text) : stored
   const unsaved = typed !== stored && writes === 0
 
@@ -33,6 +38,7 @@ export function usePointsField(field: keyof PlanPoints) {
     if (value === stored && writes === 0) return true
     setWrites((count) => count + 1)
     const saved = await withErrorToast(write(value))
+    setFailed(saved === null)
     setWrites((count) => count - 1)
     return saved !== null
   }

@@ -1,9 +1,10 @@
-import { latestDayFrom } from '@/domain/calendarDay'
+import { latestDayFrom, noonOf } from '@/domain/calendarDay'
 import type { ExamDetails } from '@/domain/exams/exam'
 import { type ExamDraft, readDraft, settleDraft } from '@/domain/exams/examDraft'
 import { examSchema } from '@/domain/exams/examSchema'
 import { inputContext, validate } from '@/domain/validation'
 import { useDraftForm } from '@/hooks/useDraftForm'
+import { useToday } from '@/hooks/useToday'
 import { examErrorText } from './examErrorText'
 
 /** The state behind `ExamFields`. `saved` is the stored exam, if one is being edited. */
@@ -14,7 +15,7 @@ export function useExamDraft(initial: ExamDraft, saved?: ExamDetails) {
     errorText: examErrorText,
     settle: settleDraft
   })
-  const tomorrow = latestDayFrom(new Date())
+  const tomorrow = latestDayFrom(noonOf(useToday()))
   // The picker must be able to show a stored date after the clock moves back past it.
   return { ...form, latestDay: saved && saved.date > tomorrow ? saved.date : tomorrow }
 }
