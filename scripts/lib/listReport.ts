@@ -1,5 +1,6 @@
-import { isOpen } from '@/domain/importing/answers'
-import { proposedFillIn, unfilledColumns } from '@/domain/importing/apply/fillIn'
+import { type FillIn, isOpen } from '@/domain/importing/answers'
+import type { ParsedList } from '@/domain/importing/apply/applyAnswers'
+import { printedFigures } from '@/domain/importing/apply/printedFigures'
 import { parseList } from '@/domain/importing/parseList'
 import { printableStats, statsOf } from '@/domain/statistics'
 import { i18n } from '@/languages/i18n'
@@ -8,33 +9,39 @@ import {
   ignoredColumns,
   invalidLineText,
   missingColumnsText,
+  printedFigureText,
   questionText,
   reasonText
 } from '@/languages/importText'
 
 type Options = { now: Date; fillsIn?: boolean; credits?: number }
 
+/** Why rows still wait, if they do, and the flags that would end the wait. */
+function waitingText({ missing, unfilled, waiting }: ParsedList, accepted: FillIn) {
+  const lacking = missing.filter((column) => column === 'name' || column === 'result' || !accepted[column])
+  if (unfilled.length === 0 && !lacking.includes('name') && !lacking.includes('result')) return undefined
+  const undated = missing.includes('date') ? [] : waiting.filter(({ waitsFor }) => waitsFor.includes('date'))
+  return [
+    lacking.length > 0 && missingColumnsText(lacking),
+    undated[0] && i18n.t('import.fillIn.undated', { count: undated.length, line: undated[0].line }),
+    unfilled.some((column) => column !== 'credits') &&
+      '--fill-in accepts the values that the preview proposes.',
+    unfilled.includes('credits') && '--credits N gives the credits.'
+  ]
+    .filter(Boolean)
+    .join(' ')
+}
+
 /** What the preview would show of a list. A question that only the student can answer is a refusal. */
 export async function listReport(text: string, { now, fillsIn, credits }: Options) {
   const context = { now, enrolmentYear: null }
   const asGiven = await parseList(text, {}, context)
-  const fillIn = { ...(fillsIn && proposedFillIn(asGiven.missing, now)), credits }
-  const list = asGiven.missing.length > 0 ? await parseList(text, { fillIn }, context) : asGiven
+  const fillIn = { ...(fillsIn && asGiven.fillIn), credits }
+  const list = Object.keys(asGiven.fillIn).length > 0 ? await parseList(text, { fillIn }, context) : asGiven
 
   const question = list.questions.find((asked) => asked.kind !== 'missingColumn' && isOpen(asked, {}))
-  if (question) return { refused: questionText(question, list) }
-
-  const unfilled = unfilledColumns(list.missing, fillIn)
-  if (unfilled.length > 0) {
-    const remedies = [
-      Object.keys(proposedFillIn(unfilled, now)).length > 0 &&
-        '--fill-in accepts the values that the preview proposes.',
-      unfilled.includes('credits') && '--credits N gives the credits.'
-    ]
-    return {
-      refused: [missingColumnsText(unfilled), ...remedies].filter(Boolean).join(' ')
-    }
-  }
+  const cause = question ? questionText(question, list) : waitingText(list, fillIn)
+  if (cause) return { refused: cause }
 
   const exams = list.valid.map(({ exam }) => exam)
   const others = {
@@ -46,8 +53,13 @@ export async function listReport(text: string, { now, fillsIn, credits }: Option
     notPassed: list.notPassed.map(({ name }) => name),
     ignoredColumns: ignoredColumns(list)
   }
-  if (exams.length > 0)
-    return { validRows: exams.length, exams, ...others, statistics: printableStats(statsOf(exams)) }
+  if (exams.length > 0) {
+    const warnings = printedFigures(list.skipped, exams)
+      .filter(({ agrees }) => !agrees)
+      .map(printedFigureText)
+    const statistics = printableStats(statsOf(exams))
+    return { validRows: exams.length, exams, ...others, statistics, ...(warnings.length > 0 && { warnings }) }
+  }
 
   const [first] = list.invalid
   const firstError = first ? [`${invalidLineText(first, list.separator)}.`, ...allowedTexts(first, [])] : []

@@ -1,6 +1,8 @@
 import type { Question } from '@/domain/importing/answers'
 import type { ParsedList, ListColumn } from '@/domain/importing/apply/applyAnswers'
 import type { InvalidRow } from '@/domain/importing/apply/examRow'
+import type { PrintedFigure } from '@/domain/importing/apply/printedFigures'
+import type { Meaning } from '@/domain/importing/cells/titles'
 import type { ImportErrorCause } from '@/domain/importing/importError'
 import type { Separator } from '@/domain/importing/read/splitRows'
 import type { ExamDetails } from '@/domain/exam'
@@ -8,7 +10,7 @@ import { cellText, type Column } from '@/domain/examFields'
 import { MAX_EXAMS, MAX_FILE_MEGABYTES } from '@/domain/limits'
 import { dayText } from './dates'
 import { resultText } from './examText'
-import { largeNumberText } from './figures'
+import { decimalText, isCount, largeNumberText } from './figures'
 import { i18n } from './i18n'
 
 const SEPARATOR_NAMES = { ',': 'comma', ';': 'semicolon', '\t': 'tab', '|': 'bar' } as const
@@ -23,9 +25,9 @@ export const rawText = (raw: string) =>
     .trim()
     .replace(/\s*[\t\r\n]\s*/g, ' · ')
 
-export const columnText = (column: Column) => i18n.t(`import.column.${column}`)
+export const columnText = (column: Meaning) => i18n.t(`import.column.${column}`)
 
-export const columnsText = (columns: readonly Column[]) => columns.map(columnText).join(', ')
+export const columnsText = (columns: readonly Meaning[]) => columns.map(columnText).join(', ')
 
 export const missingColumnsText = (columns: readonly Column[]) =>
   i18n.t('import.fillIn.missing', { count: columns.length, columns: columnsText(columns) })
@@ -80,6 +82,14 @@ export function questionText(question: Question, { columns }: ParsedList): strin
       return i18n.t('import.question.dateOrder', { line: question.line, date: question.date })
     case 'highGrades':
       return i18n.t('import.question.highGrades', { count: question.count })
+    case 'starred':
+      return i18n.t('import.question.starred', { count: question.count, line: question.line })
+    case 'cardOrder':
+      return i18n.t('import.question.cardOrder', {
+        line: question.line,
+        value: excerpt(question.value, 40),
+        name: excerpt(question.name, 60)
+      })
     case 'missingColumn':
       return i18n.t('import.question.missingColumn', { column: columnText(question.column) })
     case 'rivalColumns': {
@@ -94,9 +104,17 @@ export function questionText(question: Question, { columns }: ParsedList): strin
   }
 }
 
+export const printedFigureText = ({ figure, ours, agrees, printed, line }: PrintedFigure) =>
+  i18n.t(agrees ? 'import.printed.agrees' : 'import.printed.differs', {
+    figure: i18n.t(`stats.${figure}`),
+    ours: isCount(figure) ? String(ours) : decimalText(ours),
+    printed,
+    line
+  })
+
 export const importErrorText = (cause: ImportErrorCause) =>
   i18n.t(`import.refusal.${cause.reason}`, {
     megabytes: MAX_FILE_MEGABYTES,
     rows: largeNumberText(MAX_EXAMS),
-    line: cause.reason === 'openQuote' ? cause.line : 0
+    line: 'line' in cause ? cause.line : 0
   })

@@ -1,8 +1,9 @@
 import type { CalendarDay } from '../calendarDay'
-import type { ExamType } from '../exam'
+import type { ExamDetails, ExamType } from '../exam'
 import type { Column } from '../examFields'
+import type { Meaning } from './cells/titles'
 
-/** One value for each required column that a list lacks. */
+/** One value for each required column that a list lacks. The date also serves the passes that have none. */
 export type FillIn = {
   date?: CalendarDay
   credits?: number
@@ -10,15 +11,28 @@ export type FillIn = {
   type?: ExamType
 }
 
+/** The fields that the student typed for one row. The others still follow the list and the other answers. */
+export type Mend = Partial<ExamDetails>
+
+/** The questions that have fixed answers. */
+export const OPTIONS = {
+  /** Whether the quotes that swallow an exam are only text, or make one cell. */
+  quotes: ['rows', 'oneCell'],
+  dateOrder: ['dayFirst', 'monthFirst'],
+  highGrades: ['lode', 'invalid'],
+  /** Whether the grades marked with a star count in the means. */
+  starred: ['inAverage', 'outOfAverage'],
+  /** Whether a card's first values stand above its name, or all of them follow it. */
+  cardOrder: ['valuesFirst', 'nameFirst']
+} as const
+
 /** What the student has said about a list. */
-export type Answers = {
-  /** Whether a quoted cell that swallows an exam is meant as one cell, or its quotes are only text. */
-  quotes?: 'oneCell' | 'rows'
+export type Answers = { [Kind in keyof typeof OPTIONS]?: (typeof OPTIONS)[Kind][number] } & {
   /** Meanings by the column's place. Null ignores the column. */
-  columns?: Record<number, Column | null>
-  dateOrder?: 'dayFirst' | 'monthFirst'
-  highGrades?: 'lode' | 'invalid'
+  columns?: Record<number, Meaning | null>
   fillIn?: FillIn
+  /** By line. */
+  mends?: ReadonlyMap<number, Mend>
 }
 
 /** A `required` question holds the import back until it is answered. The others offer a way to read invalid rows. */
@@ -27,6 +41,8 @@ export type Question = { required: boolean } & (
   | { kind: 'rivalColumns' | 'missingColumn'; column: Column; places: number[] }
   | { kind: 'dateOrder'; line: number; date: string }
   | { kind: 'highGrades'; count: number }
+  | { kind: 'starred'; count: number; line: number }
+  | { kind: 'cardOrder'; line: number; value: string; name: string }
 )
 
 /** A question about a column is no longer asked once it has its answer. */

@@ -1,6 +1,9 @@
 export type ImportErrorCause =
-  | { reason: 'tooLarge' | 'tooManyRows' | 'notUtf8' | 'empty' | 'noTable' | 'noRows' }
-  | { reason: 'openQuote'; line: number }
+  | {
+      reason:
+        'tooLarge' | 'tooManyRows' | 'notUtf8' | 'empty' | 'noTable' | 'noRows' | 'byColumns' | 'garbled'
+    }
+  | { reason: 'openQuote' | 'unclear'; line: number }
 
 /** A whole list cannot be imported. */
 export class ImportError extends Error {

@@ -1,5 +1,6 @@
 import type { Answers } from './answers'
-import { applyAnswers, type ParsedList, type ListContext } from './apply/applyAnswers'
+import { applyAnswers, type ParsedList } from './apply/applyAnswers'
+import type { ListContext } from './apply/fillIn'
 import { guessColumns } from './guess/guessColumns'
 import { tableFromText } from './read/tableFromText'
 
@@ -12,7 +13,7 @@ export async function parseList(
   context: ListContext,
   onProgress?: (progress: Progress) => Promise<void>
 ): Promise<ParsedList> {
-  const table = tableFromText(text, answers.quotes)
+  const table = tableFromText(text, answers)
   const batches = applyAnswers(table, guessColumns(table, answers.columns), answers, context)
   let batch = batches.next()
   for (; !batch.done; batch = batches.next()) await onProgress?.(batch.value)

@@ -25,7 +25,8 @@ export const importing = {
     noValidRows: 'The list has no valid rows, so there is nothing to import.',
     group: {
       invalid: 'Invalid: tap to mend',
-      unfilled: 'Waiting for the missing columns',
+      unfilled: 'Waiting for a date or credits',
+      unsure: 'Maybe already recorded',
       new: 'New',
       changed: 'Already recorded, with differences',
       same: 'Already recorded',
@@ -37,6 +38,19 @@ export const importing = {
     namesake: 'You already have “{{name}}” ({{date}}, {{result}}). This one is added too.',
     difference: '{{column}}: {{recorded}} → {{incoming}}',
     decision: { skip: 'Skip', update: 'Update', add: 'Add' },
+    unsure: {
+      sameName: 'You already have “{{name}}” ({{date}}, {{result}}). Is this the same exam, or another one?',
+      otherName:
+        'This looks like your “{{name}}” ({{date}}, {{result}}). Is it the same exam, or another one?',
+      planned: 'This looks like “{{name}}” in your plan. Is it the same exam?',
+      answer: { skip: 'Same: keep mine', update: 'Same: update it', add: 'Another exam' },
+      planAnswer: { same: 'Same exam', another: 'Another exam' },
+      forAll: 'Same answer for all'
+    },
+    printed: {
+      agrees: '{{figure}}: {{ours}}, as the text says.',
+      differs: '{{figure}}: {{ours}} here, but {{printed}} on line {{line}} of the text. Check the rows.'
+    },
     leaveOut: 'Leave out {{name}}',
     putBack: 'Put back {{name}}',
     leftOut: 'Left out',
@@ -59,11 +73,13 @@ export const importing = {
     meaningOf: 'What does “{{title}}” hold?',
     skipped_one: '{{count}} line skipped',
     skipped_other: '{{count}} lines skipped',
-    skippedHint: 'Headings, totals and earlier attempts',
+    skippedHint: 'Headings, other text, totals and earlier attempts',
     skippedMore: '…and {{more}} more',
     fillIn: {
       missing_one: 'This column is missing: {{columns}}.',
       missing_other: 'These columns are missing: {{columns}}.',
+      undated_one: 'The exam on line {{line}} has no date.',
+      undated_other: '{{count}} exams have no date, the first on line {{line}}.',
       proposal: 'Every exam can get these values, and you can edit each one later.',
       filled: 'Filled in for every exam',
       value: '{{label}}: {{value}}',
@@ -76,6 +92,10 @@ export const importing = {
       dateOrder: 'The dates may be month-first ({{date}} on line {{line}}). In which order are they?',
       highGrades_one: '{{count}} result is 31, 32 or 33. Does it mean 30 with lode?',
       highGrades_other: '{{count}} results are 31, 32 or 33. Do they mean 30 with lode?',
+      starred_one: 'The exam on line {{line}} has a mark such as *. Does it count in the mean?',
+      starred_other:
+        '{{count}} exams have a mark such as *, the first on line {{line}}. Do they count in the mean?',
+      cardOrder: '“{{value}}” on line {{line}} stands above “{{name}}”. Does it belong to that exam?',
       rivalColumns: 'More than one column could be the {{column}}: {{titles}}. Which is it?',
       missingColumn: 'The {{column}} column is missing. If the list has it, choose it here or under Columns.'
     },
@@ -85,7 +105,11 @@ export const importing = {
       dayFirst: 'Day first',
       monthFirst: 'Month first',
       lode: 'Read as 30L',
-      invalid: 'No'
+      invalid: 'No',
+      inAverage: 'Count in the mean',
+      outOfAverage: 'Leave out of the mean',
+      valuesFirst: 'Yes, it comes before the name',
+      nameFirst: 'No, it ends another exam'
     },
     limit: {
       tooManyExams:
@@ -122,7 +146,8 @@ export const importing = {
       course_year: 'course_year',
       type: 'type',
       notes: 'notes',
-      in_average: 'in_average'
+      in_average: 'in_average',
+      status: 'status'
     },
     allowed: {
       name: 'A name has 1 to 120 characters.',
@@ -154,10 +179,15 @@ export const importing = {
       tooLarge: 'The list is larger than {{megabytes}} MB. Keep only the table of exams.',
       tooManyRows: 'The list has more than {{rows}} rows, which is more than a record holds.',
       notUtf8:
-        'This is a workbook, or some other file that is not UTF-8 text. Open it, copy its cells and paste them here, or save it as CSV UTF-8.',
+        'This file is not UTF-8 text, but you can paste what it holds. From a workbook, copy the cells, or save it as CSV UTF-8. From a PDF, select all and copy. From a picture, copy the text with your phone’s text recognition.',
       empty: 'The list is empty. It needs one exam on each line.',
-      noTable:
-        'No table of exams was found. Each line needs a name and a result, with a tab, a semicolon or a comma between them: Analisi I; 28; 9',
+      noTable: 'No exams were found. Each needs a name and a result, such as: Analisi I; 28; 9',
+      byColumns:
+        'The text came column by column, so its grades cannot be matched with their exams. Copy it from another app or from the portal, or type one exam on each line.',
+      garbled:
+        'The text is unreadable, as some PDFs are when copied. Take a screenshot, and copy its text with your phone’s text recognition.',
+      unclear:
+        'From line {{line}} on, it is not clear which values belong to which exam. Put each exam on a line of its own, such as: Analisi I; 28; 9',
       noRows: 'The list has a header line but no exams.',
       openQuote: 'A quote opened on line {{line}} is never closed. Close or remove it.'
     }

@@ -5,7 +5,7 @@ export const importing: typeof english = {
     long: 'L’elenco è lungo, quindi ne vedi solo l’inizio. Verrà letto tutto.',
     clear: 'Svuota l’elenco',
     title: 'Incolla un elenco',
-    help: 'Apri il libretto sul portale dell’università, o il tuo foglio di calcolo. Seleziona tutta la tabella con i titoli, copiala e incollala qui.',
+    help: 'Apri il libretto sul portale dell’università, o il tuo foglio di calcolo. Seleziona tutta la tabella con le intestazioni, copiala e incollala qui.',
     label: 'Il tuo elenco di esami',
     placeholder: 'Esame; Voto; CFU\nAnalisi I; 28; 9\nFisica I; 30L; 6',
     continue: 'Continua',
@@ -27,7 +27,8 @@ export const importing: typeof english = {
     noValidRows: 'L’elenco non ha righe valide, quindi non c’è nulla da importare.',
     group: {
       invalid: 'Non valide: tocca per correggere',
-      unfilled: 'In attesa delle colonne mancanti',
+      unfilled: 'In attesa della data o dei CFU',
+      unsure: 'Forse già registrati',
       new: 'Nuovi',
       changed: 'Già registrati, con differenze',
       same: 'Già registrati',
@@ -39,6 +40,18 @@ export const importing: typeof english = {
     namesake: 'Hai già “{{name}}” ({{date}}, {{result}}). Viene aggiunto anche questo.',
     difference: '{{column}}: {{recorded}} → {{incoming}}',
     decision: { skip: 'Salta', update: 'Aggiorna', add: 'Aggiungi' },
+    unsure: {
+      sameName: 'Hai già “{{name}}” ({{date}}, {{result}}). È lo stesso esame o un altro?',
+      otherName: 'Somiglia a “{{name}}” ({{date}}, {{result}}), che hai già. È lo stesso esame o un altro?',
+      planned: 'Somiglia a “{{name}}”, che hai nel piano. È lo stesso esame?',
+      answer: { skip: 'Lo stesso: tieni il mio', update: 'Lo stesso: aggiornalo', add: 'Un altro esame' },
+      planAnswer: { same: 'Lo stesso esame', another: 'Un altro esame' },
+      forAll: 'Stessa risposta per tutti'
+    },
+    printed: {
+      agrees: '{{figure}}: {{ours}}, come nel testo.',
+      differs: '{{figure}}: qui {{ours}}, ma nel testo {{printed}} (riga {{line}}). Controlla le righe.'
+    },
     leaveOut: 'Escludi {{name}}',
     putBack: 'Includi {{name}}',
     leftOut: 'Escluso',
@@ -61,13 +74,15 @@ export const importing: typeof english = {
     meaningOf: 'Che cosa contiene “{{title}}”?',
     skipped_one: '{{count}} riga saltata',
     skipped_other: '{{count}} righe saltate',
-    skippedHint: 'Titoli, totali e tentativi precedenti',
+    skippedHint: 'Intestazioni, altro testo, totali e tentativi precedenti',
     skippedMore: '…e altre {{more}}',
     fillIn: {
       missing_one: 'Manca questa colonna: {{columns}}.',
       missing_other: 'Mancano queste colonne: {{columns}}.',
+      undated_one: 'L’esame alla riga {{line}} non ha la data.',
+      undated_other: '{{count}} esami non hanno la data, il primo alla riga {{line}}.',
       proposal: 'Puoi dare questi valori a tutti gli esami e modificarli poi uno per uno.',
-      filled: 'Valori dati a tutti gli esami',
+      filled: 'Valori applicati a tutti gli esami',
       value: '{{label}}: {{value}}',
       fromDates: 'Dalle date',
       accept: 'Usa questi valori'
@@ -78,6 +93,9 @@ export const importing: typeof english = {
       dateOrder: 'Le date potrebbero iniziare con il mese ({{date}} alla riga {{line}}). In che ordine sono?',
       highGrades_one: '{{count}} voto è 31, 32 o 33. Significa 30 e lode?',
       highGrades_other: '{{count}} voti sono 31, 32 o 33. Significano 30 e lode?',
+      starred_one: 'L’esame alla riga {{line}} ha un segno come *. Fa media?',
+      starred_other: '{{count}} esami hanno un segno come *, il primo alla riga {{line}}. Fanno media?',
+      cardOrder: '“{{value}}”, alla riga {{line}}, viene prima di “{{name}}”. Si riferisce a questo esame?',
       rivalColumns: 'Più colonne possono essere il campo {{column}}: {{titles}}. Qual è quella giusta?',
       missingColumn: 'Manca la colonna {{column}}. Se l’elenco ce l’ha, sceglila qui o in Colonne.'
     },
@@ -87,7 +105,11 @@ export const importing: typeof english = {
       dayFirst: 'Prima il giorno',
       monthFirst: 'Prima il mese',
       lode: 'Leggi come 30L',
-      invalid: 'No'
+      invalid: 'No',
+      inAverage: 'Fa media',
+      outOfAverage: 'Non fa media',
+      valuesFirst: 'Sì, precede il nome',
+      nameFirst: 'No, è di un altro esame'
     },
     limit: {
       tooManyExams:
@@ -124,7 +146,8 @@ export const importing: typeof english = {
       course_year: 'anno di corso',
       type: 'tipo',
       notes: 'note',
-      in_average: 'in media'
+      in_average: 'in media',
+      status: 'stato'
     },
     allowed: {
       name: 'Il nome va da 1 a 120 caratteri.',
@@ -156,10 +179,15 @@ export const importing: typeof english = {
       tooLarge: 'L’elenco supera i {{megabytes}} MB. Tieni solo la tabella degli esami.',
       tooManyRows: 'L’elenco ha più di {{rows}} righe, più di quante ne stiano nel libretto.',
       notUtf8:
-        'Questa è una cartella di lavoro, o un altro file che non è testo UTF-8. Aprilo, copia le celle e incollale qui, oppure salvalo come CSV UTF-8.',
+        'Questo file non è testo UTF-8, ma puoi incollarne il contenuto. Da un file Excel, copia le celle oppure salvalo come CSV UTF-8. Da un PDF, seleziona tutto e copia. Da un’immagine, copia le scritte con il riconoscimento del testo del telefono.',
       empty: 'L’elenco è vuoto. Serve un esame per riga.',
-      noTable:
-        'Non c’è una tabella di esami. Ogni riga deve avere un nome e un esito, separati da tabulazione, punto e virgola o virgola: Analisi I; 28; 9',
+      noTable: 'Nessun esame trovato. Per ognuno servono il nome e l’esito, ad esempio: Analisi I; 28; 9',
+      byColumns:
+        'Il testo è stato copiato una colonna alla volta, quindi non si possono abbinare i voti agli esami. Copialo da un’altra app o dal portale, oppure scrivi un esame per riga.',
+      garbled:
+        'Il testo è illeggibile: succede copiando da alcuni PDF. Fai uno screenshot e copia le scritte con il riconoscimento del testo del telefono.',
+      unclear:
+        'Dalla riga {{line}} non si capisce a quale esame appartengano i valori. Scrivi un esame per riga, ad esempio: Analisi I; 28; 9',
       noRows: 'L’elenco ha l’intestazione ma nessun esame.',
       openQuote: 'Le virgolette aperte alla riga {{line}} non vengono mai chiuse. Chiudile o toglile.'
     }

@@ -165,7 +165,7 @@ test('any text gives rows, a question or a refusal', async () => {
       async (text) => {
         const outcome = await read(text).catch((error) => error)
         if (outcome instanceof Error) return expect(outcome).toBeInstanceOf(ImportError)
-        const lines = [outcome.valid, outcome.invalid, outcome.notPassed, outcome.skipped]
+        const lines = [outcome.valid, outcome.waiting, outcome.invalid, outcome.notPassed, outcome.skipped]
           .flat()
           .map(({ line }) => line)
         expect(lines.length + outcome.questions.length).toBeGreaterThan(0)

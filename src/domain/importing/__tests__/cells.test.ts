@@ -29,21 +29,34 @@ test.each([
     ],
     { date: '2025-06-09' }
   ),
-  ...each('credits', ['9,0', '9.0', '09', ' 9 ', '\u00a09\u200b'], { credits: 9 }),
-  ...each('result', ['24/30', '24 / 30', '24,0', 'Verbalizzato: 24', '24 - 01/02/2024'], {
+  ...each('credits', ['9,0', '9.0', '09', ' 9 ', '\u00a09\u200b', '9 CFU', '9cfu', 'Crediti: 9'], {
+    credits: 9
+  }),
+  ...each('result', ['24/30', '24 / 30', '24,0', 'Verbalizzato: 24', '24 - 01/02/2024', 'Ventiquattro/30'], {
     grade: 24,
     lode: false
   }),
-  ...each('result', ['30L', '30 l', '30 E LODE', '30/30 e lode', '30L/30', '30/30 cum laude'], {
-    grade: 30,
-    lode: true
-  }),
-  ...each('result', ['IDONEITÀ', 'Idonea', 'ID', 'APPR', 'superata', 'Pass', 'ottimo', 'Buona'], {
-    resultKind: 'idoneita',
-    grade: null
-  }),
-  ...each('result', ['Riconosciuta', 'convalidato'], { resultKind: 'riconosciuto', grade: null }),
-  ...['1', 'TRUE', 'vero', 'yes', 'Sì', 'x'].map((lode) => [{ result: 30, lode }, { lode: true }]),
+  ...each(
+    'result',
+    ['30L', '30 l', '30 E LODE', '30/30 e lode', '30L/30', '30/30 cum laude', 'trenta e lode'],
+    {
+      grade: 30,
+      lode: true
+    }
+  ),
+  ...each(
+    'result',
+    ['IDONEITÀ', 'Idonea', 'ID', 'APPR', 'superata', 'Pass', 'ottimo', 'Buona', 'SUP', 'OTT', 'approved'],
+    {
+      resultKind: 'idoneita',
+      grade: null
+    }
+  ),
+  ...each('result', ['Riconosciuta', 'convalidato', 'RIC'], { resultKind: 'riconosciuto', grade: null }),
+  ...['1', 'TRUE', 'vero', 'yes', 'Sì', 'x', 'L', 'Lode'].map((lode) => [
+    { result: 30, lode },
+    { lode: true }
+  ]),
   ...['0', 'false', 'FALSO', 'no', ''].map((lode) => [{ result: 30, lode }, { lode: false }]),
   ...each('in_average', ['0', 'No', 'falso'], { inAverage: false }),
   ...each('course_year', ['2', '2°', 'II', '2,0', 'secondo anno'], { courseYear: 2 }),

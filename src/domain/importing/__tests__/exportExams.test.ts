@@ -4,7 +4,7 @@ import { anExam, detailsOf, IDONEITA } from '@/__tests__/support/builders'
 import { oldestFirst } from '../../examOrder'
 import { exportExams } from '../csvExport/exportExams'
 import { decodeFile } from '../read/tableFromText'
-import { read } from './readings'
+import { read, ROW } from './readings'
 
 const roundTrip = (exams) => read(decodeFile(Buffer.from(exportExams(exams))))
 
@@ -49,6 +49,16 @@ test('invisible characters at the ends of a text come back', async () => {
   const exam = anExam({ name: '\u200bTesi', notes: 'Orale\u2060' })
   expect((await roundTrip([exam])).exams).toEqual([detailsOf(exam)])
 })
+
+test.each(['\n', '\r\n'])(
+  'a note that holds an exam’s line after %j asks nothing, while added ditto marks do',
+  async (lineEnd) => {
+    const exam = anExam({ notes: `Vedi${lineEnd}${ROW}` })
+    expect(await roundTrip([exam])).toMatchObject({ exams: [detailsOf(exam)], questions: [] })
+    const edited = await read(`${exportExams([exam])}${ROW}"\r\n${ROW}"\r\n`)
+    expect(edited.questions).toMatchObject([{ kind: 'quotes' }])
+  }
+)
 
 test('export then import returns any exams unchanged, and asks nothing', async () => {
   await fc.assert(

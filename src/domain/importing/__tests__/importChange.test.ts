@@ -1,37 +1,31 @@
-import { anExam, IDONEITA, manyExams } from '@/__tests__/support/builders'
+import { anExam, aPlannedExam, IDONEITA, manyExams } from '@/__tests__/support/builders'
+import { readDraft, settleDraft } from '../../examDraft'
 import { MAX_PLANNED } from '../../plan'
+import { listState } from '../apply/listState'
+import { draftOfRow, withMend } from '../apply/mending'
+import { NO_CHOICES, withAnswer } from '../compare/choices'
 import { compareRows } from '../compare/compareRows'
-import { exportExams } from '../csvExport/exportExams'
 import { importChange } from '../compare/importChange'
-import { draftOfRow, withMends } from '../apply/mending'
-import { brief, read } from './readings'
+import { exportExams } from '../csvExport/exportExams'
+import { brief, open, read } from './readings'
 
 const TITLES = 'Esame;Data;CFU;Voto\n'
 const NOW = '2026-01-15T10:00:00.000Z'
-const aPlanned = (name) => ({
-  id: `planned-${name}`,
-  name,
-  credits: 6,
-  graded: true,
-  grade: null,
-  lode: false
-})
+const aPlanned = (name, credits = 6) => aPlannedExam({ id: `planned-${name}`, name, credits })
 
-async function compare(text, exams) {
-  const { valid, given } = await read(text)
-  return compareRows(valid, given, exams)
-}
+const compare = async (text, exams) => compareRows((await read(text)).valid, exams)
 
-async function importing(text, { exams = [], planned = [] }, choices = {}) {
-  const { valid, given, notPassed } = await read(text)
-  const request = { mode: 'append', leftOut: new Set(), decisions: new Map(), addsToPlan: false, ...choices }
+async function importing(text, { exams = [], planned = [] }, choices = {}, answers = {}) {
+  const { valid, notPassed } = await read(text, answers)
   let serial = 0
   return importChange(
-    { ...request, rows: compareRows(valid, given, exams), notPassed, given },
+    { ...NO_CHOICES, mode: 'append', ...choices, rows: compareRows(valid, exams), notPassed },
     { exams, planned },
     { newId: () => `new-${++serial}`, now: NOW }
   )
 }
+
+const deciding = (decision) => ({ decisions: new Map([[2, decision]]) })
 
 describe('comparing', () => {
   const recorded = anExam({ name: 'Probabilità II', notes: 'Orale', courseYear: 3 })
@@ -41,17 +35,25 @@ describe('comparing', () => {
     ["MAT0012 - PROBABILITA' 2;12/2/2024;9;28\nFisica;1/1/2024;6;18", { status: 'same' }],
     ['Probabilità II;12/2/2024;6;27', { status: 'changed', differences: ['credits', 'result'] }],
     ['Probabilità II;13/2/2024;9;28', { status: 'changed', differences: ['date'] }],
-    ['Probabilità II;13/2/2024;9;30', { status: 'new', namesake: recorded }],
-    ['Probabilità I;12/2/2024;9;28', { status: 'new', namesake: undefined }]
+    [
+      'Probabilità II;13/2/2024;9;30',
+      { status: 'unsure', doubt: 'sameName', differences: ['date', 'result'] }
+    ],
+    ['Calcolo;12/2/2024;9;28', { status: 'unsure', doubt: 'otherName', recorded, differences: [] }],
+    ['Calcolo delle probabilità;13/2/2024;9;28', { status: 'unsure', doubt: 'otherName', recorded }],
+    ['Calcolo delle probabilità;13/2/2024;9;27', { status: 'new' }],
+    ['Fisica II;13/2/2024;9;28', { status: 'new', namesake: undefined }],
+    ['Probabilità II;1/7/2024;3;30\nProbabilità II;12/2/2024;9;28', { status: 'new', namesake: recorded }]
   ])('%j is %j', async (rows, outcome) => {
     expect((await compare(TITLES + rows, [recorded]))[0]).toMatchObject(outcome)
   })
 
-  test('a value that was filled in is not compared', async () => {
-    expect(await compare('Esame;CFU;Voto\nProbabilità II;9;28', [recorded])).toMatchObject([
-      { status: 'same' }
-    ])
-  })
+  test.each(['Esame;CFU;Voto\nProbabilità II;9;28', 'Esame;CFU;Voto;Data;Note\nProbabilità II;9;28;;'])(
+    'neither a filled-in value nor an empty cell is compared in %j',
+    async (text) => {
+      expect(await compare(text, [recorded])).toMatchObject([{ status: 'same' }])
+    }
+  )
 
   test('the closest row takes the exam, and its twin is kept', async () => {
     const rows = await compare(
@@ -59,6 +61,21 @@ describe('comparing', () => {
       [anExam()]
     )
     expect(rows.map(({ status }) => status)).toEqual(['new', 'same', 'new'])
+  })
+
+  test('renamed exams are told apart by their numerals', async () => {
+    const exams = [anExam({ name: 'Analisi 2' }), anExam({ name: 'Analisi 1' })]
+    const rows = await compare('Esame;CFU;Voto\nANALISI MATEMATICA I;9;28\nANALISI MATEMATICA II;9;28', exams)
+    expect(rows.map((row) => row.recorded.name)).toEqual(['Analisi 1', 'Analisi 2'])
+  })
+
+  test('without dates, credits and result alone raise a doubt only in a list that was imported before', async () => {
+    const exams = [anExam({ name: 'AM1' }), anExam({ name: 'Reti', grade: 24 })]
+    const statusOf = async (rows) => (await compare(`Esame;CFU;Voto\n${rows}`, exams))[0].status
+    expect([await statusOf('Analisi;9;28'), await statusOf('Analisi;9;28\nReti;9;24')]).toEqual([
+      'new',
+      'unsure'
+    ])
   })
 })
 
@@ -70,15 +87,16 @@ describe('importing', () => {
     const after = await importing(exportExams(exams), before)
     expect(after.exams).toBe(before.exams)
     expect(after.planned).toBe(before.planned)
+    expect(after.unanswered).toEqual([])
   })
 
-  test('Update changes only what the list gives', async () => {
+  test('Update changes only what the list gives, and an empty cell erases nothing', async () => {
     const exam = anExam({ notes: 'Orale', courseYear: 3, inAverage: false })
     const update = (result) =>
       importing(
-        `${TITLES}ANALISI 1;12/2/2024;6;${result}`,
+        `Esame;Data;CFU;Voto;Note;in_average\nANALISI 1;12/2/2024;6;${result};;`,
         { exams: [exam] },
-        { decisions: new Map([[2, 'update']]) }
+        deciding('update')
       )
     expect((await update('30L')).exams).toEqual([
       { ...exam, credits: 6, grade: 30, lode: true, updatedAt: NOW }
@@ -89,8 +107,35 @@ describe('importing', () => {
   })
 
   test.each([
+    [undefined, ['Fisica 24/6'], [2]],
+    ['skip', ['Fisica 24/6'], []],
+    ['update', ['Fisica 24/9'], []],
+    ['add', ['Fisica 24/6', 'Fisica 24/9'], []]
+  ])('corrected credits in a sheet without dates, answered %j', async (decision, exams, unanswered) => {
+    const recorded = [anExam({ name: 'Fisica', grade: 24, credits: 6, date: '2026-01-13' })]
+    const outcome = await importing('Esame;Voto;CFU\nFisica;24;9', { exams: recorded }, deciding(decision))
+    expect([outcome.exams.map(brief), outcome.exams[0].date, outcome.unanswered]).toEqual([
+      exams,
+      '2026-01-13',
+      unanswered
+    ])
+  })
+
+  test('one answer serves all the doubts, and a renamed exam keeps the student’s name', async () => {
+    const exams = [anExam({ name: 'Analisi 1' }), anExam({ name: 'Fisica', grade: 24, date: '2024-03-01' })]
+    const text = `${TITLES}ANALISI MATEMATICA I;12/2/2024;9;28\nFISICA;1/7/2024;9;30`
+    const decisions = withAnswer(new Map(), await compare(text, exams), 'update')
+    const outcome = await importing(text, { exams }, { decisions })
+    expect([outcome.exams.map(brief), outcome.updated.length, outcome.unanswered]).toEqual([
+      ['Analisi 1 28/9', 'Fisica 30/9'],
+      1,
+      []
+    ])
+  })
+
+  test.each([
     [{}, ['Analisi I 28/9', 'Fisica 24/6']],
-    [{ decisions: new Map([[2, 'add']]), leftOut: new Set([3]) }, ['Analisi I 28/9', 'Analisi I 27/9']],
+    [{ ...deciding('add'), leftOut: new Set([3]) }, ['Analisi I 28/9', 'Analisi I 27/9']],
     [{ mode: 'replace' }, ['Analisi I 27/9', 'Fisica 24/6']],
     [{ mode: 'replace', leftOut: new Set([2]) }, ['Fisica 24/6']]
   ])('choices %#', async (choices, exams) => {
@@ -101,12 +146,48 @@ describe('importing', () => {
     )
     expect(outcome.exams.map(brief)).toEqual(exams)
   })
+})
 
-  test('a pass takes the place of its planned namesake', async () => {
+describe('the plan', () => {
+  test('a pass takes the place of its planned namesake, under an id of its own', async () => {
     const planned = [aPlanned('Reti'), aPlanned('Fisica I')]
     const outcome = await importing(`${TITLES}FISICA 1;1/3/2024;6;24\nFISICA 1;1/4/2024;6;25`, { planned })
-    expect(outcome.exams.map(({ id }) => id)).toEqual(['planned-Fisica I', 'new-1'])
+    expect(outcome.exams.map(({ id }) => id)).toEqual(['new-1', 'new-2'])
     expect(outcome.planned).toEqual([planned[0]])
+  })
+
+  test('a module leaves the other credits planned, also when the list replaces the record later', async () => {
+    const text = `${TITLES}Fisica;1/3/2024;5;24`
+    const first = await importing(text, { planned: [aPlanned('Fisica', 12)] })
+    expect(first.planned).toEqual([aPlanned('Fisica', 7)])
+    expect((await importing(text, first, { mode: 'replace' })).planned).toBe(first.planned)
+  })
+
+  test.each([
+    [undefined, 2, [2]],
+    ['another', 2, []],
+    ['same', 1, []]
+  ])('a pass that resembles a planned exam, answered %j', async (answer, plannedCount, unanswered) => {
+    const planned = [aPlanned('Analisi 2', 9), aPlanned('Analisi numerica', 6)]
+    const planAnswers = new Map(answer ? [[2, answer]] : [])
+    const outcome = await importing(
+      `${TITLES}ANALISI MATEMATICA II;1/3/2024;9;24`,
+      { planned },
+      { planAnswers }
+    )
+    expect(outcome.planQuestions).toMatchObject([{ line: 2, planned: planned[0] }])
+    expect([outcome.planned.length, outcome.unanswered]).toEqual([plannedCount, unanswered])
+  })
+
+  test('a planned exam that the list names is not asked about, and a renamed one is not planned twice', async () => {
+    const planned = [aPlanned('Fisica II'), aPlanned('Basi')]
+    const text = `${TITLES}Fisica I;1/3/2024;6;24\nFisica 2;;6;\nBasi di dati;;6;`
+    const outcome = await importing(
+      text,
+      { planned },
+      { addsToPlan: true, planAnswers: new Map([[4, 'same']]) }
+    )
+    expect([outcome.planQuestions, outcome.planned]).toMatchObject([[{ line: 4 }], planned])
   })
 
   test('what is not passed goes to the plan on request, without doubles and while there is room', async () => {
@@ -114,21 +195,96 @@ describe('importing', () => {
     const text = `${TITLES}Fisica;1/3/2024;6;24\nAnalisi 1;;9;\nPiano 7;;6;\nTesi;;;\nReti;;12;\nLogica;;6;`
     expect((await importing(text, { planned })).planned).toBe(planned)
     const outcome = await importing(text, { exams: [anExam()], planned }, { addsToPlan: true })
-    expect(outcome.planned).toEqual([...planned, { ...aPlanned('Reti'), id: 'new-2', credits: 12 }])
+    expect(outcome.planned).toEqual([...planned, { ...aPlanned('Reti', 12), id: 'new-2' }])
     expect([...outcome.obstacles.values()]).toEqual(['recorded', 'planned', 'noCredits', 'planFull'])
+  })
+
+  test('a thesis, a final exam and an internship are planned as ungraded', async () => {
+    const names = ['Tesi di laurea', 'PROVA FINALE', 'Tirocinio II', 'Internship', 'Protesi dentaria']
+    const { planned } = await importing(
+      TITLES + names.map((name) => `${name};;6;`).join('\n'),
+      {},
+      { addsToPlan: true }
+    )
+    expect(planned.map(({ graded }) => graded)).toEqual([false, false, false, false, true])
   })
 })
 
-test('a mended row keeps what could be read, and its place', async () => {
-  const list = await read(
-    `${TITLES}Probabilità; statistica;1/3/2024;6;24\nFisica;31/2/2024;7,5;30L\nReti;1/3/2024;6;24`
-  )
-  expect(list.invalid.map(({ candidate }) => draftOfRow(candidate))).toMatchObject([
-    { name: 'Probabilità; statistica', date: '2024-03-01', credits: '6', grade: '24' },
-    { name: 'Fisica', date: '', credits: '', grade: '30', lode: true }
-  ])
-  expect(withMends(list, new Map([[3, anExam()]]))).toMatchObject({
-    valid: [{ line: 3 }, { line: 4 }],
-    invalid: [{ line: 2 }]
+describe('mending', () => {
+  /** The answers after the student opens a row, types this and taps Done. */
+  const typing = (row, typed, answers = {}) =>
+    withMend(answers, row, readDraft(settleDraft({ ...draftOfRow(row), ...typed }, draftOfRow(row))))
+
+  test('a row opens with what could be read, its lode too', async () => {
+    const rows = [
+      'Probabilità; statistica;1/3/2024;6;24;',
+      'Fisica;31/2/2024;7,5;30;L',
+      'Reti;1/3/2024;6;3O;1',
+      'Logica;1/3/2024;6;28L;'
+    ]
+    const list = await read(['Esame;Data;CFU;Voto;Lode', ...rows].join('\n'))
+    expect(list.invalid.map(draftOfRow)).toMatchObject([
+      { name: 'Probabilità; statistica', date: '2024-03-01', credits: '6', grade: '24' },
+      { name: 'Fisica', date: '', credits: '', grade: '30', lode: true },
+      { grade: 'L' },
+      { grade: '28L' }
+    ])
   })
+
+  test('a row that needs only a look is mended by Done, and keeps its place', async () => {
+    const text =
+      'Esame;Data;CFU;Voto;Lode\nProbabilità; statistica;1/3/2024;6;24;\nFisica;1/3/2024;6;30L;no\nReti;1/3/2024;6;24;'
+    const [first, second] = (await read(text)).invalid
+    const { exams } = await read(text, typing(second, {}, typing(first, {})))
+    expect(exams.map(brief)).toEqual(['Probabilità; statistica 24/6', 'Fisica 30L/6', 'Reti 24/6'])
+  })
+
+  test('the course year follows a mended date, unless the student chose one', async () => {
+    const text = `${TITLES}Reti;1/3/2023;6;24\nFisica;31/2/2025;6;24`
+    const [row] = (await read(text)).invalid
+    const yearAfter = async (typed) =>
+      (await read(text, typing(row, { date: '2025-02-28', ...typed }))).exams[1].courseYear
+    expect([await yearAfter({}), await yearAfter({ courseYear: 5 })]).toEqual([3, 5])
+  })
+
+  test('values filled in later reach a mended row, but not what was typed in it', async () => {
+    const text = 'Esame;Voto\nFisica;35\nReti;24'
+    const answers = typing((await open(text)).invalid[0], { grade: '25', credits: '9' })
+    expect((await open(text, answers)).waiting).toMatchObject([
+      { waitsFor: ['date'] },
+      { waitsFor: ['date', 'credits'] }
+    ])
+    const fillIn = { date: '2024-06-03', credits: 6, course_year: 2, type: 'elective' }
+    expect((await read(text, { ...answers, fillIn })).exams).toMatchObject(
+      [9, 6].map((credits) => ({ credits, date: '2024-06-03', courseYear: 2, examType: 'elective' }))
+    )
+  })
+
+  test('a note and a name typed on a recorded row are stored', async () => {
+    const [text, exam] = [`${TITLES}ANALISI 1;12/2/2024;9;28`, anExam()]
+    const answers = typing((await read(text)).valid[0], { name: 'Analisi 1', notes: 'Orale' })
+    expect((await importing(text, { exams: [exam] }, {}, answers)).exams).toEqual([
+      { ...exam, name: 'Analisi 1', notes: 'Orale', updatedAt: NOW }
+    ])
+  })
+
+  test('a not-passed row becomes an exam with a result, and can be planned with credits', async () => {
+    const text = `${TITLES}Fisica;1/3/2024;6;rifiutato\nTesi;;;`
+    const [failed, thesis] = (await read(text)).notPassed
+    const list = await read(text, typing(failed, { grade: '30L' }, withMend({}, thesis, { credits: 12 })))
+    expect([list.exams.map(brief), list.notPassed]).toMatchObject([
+      ['Fisica 30L/6'],
+      [{ name: 'Tesi', credits: 12 }]
+    ])
+  })
+})
+
+test.each([
+  ['Esame;Voto;CFU;Data\nReti;28;6;1/2/2024', 'ready'],
+  ['Esame;Voto;CFU\nReti;28;6', 'waiting'],
+  ['Reti 28* 6\nFisica 24 6', 'asking'],
+  [`Esame;Voto;CFU${'\nReti;A+;6'.repeat(80)}`, 'hopeless'],
+  ['Esame;Voto;CFU\nReti;A+;6', 'ready']
+])('the state of list %#', async (text, state) => {
+  expect(listState(await open(text), {})).toBe(state)
 })

@@ -1,7 +1,7 @@
 import { someDetails } from '@/__tests__/support/builders'
 import { decodeFile } from '../read/tableFromText'
 import { parseList } from '../parseList'
-import { brief, HEADER, linesOf, NOW, read, refusalOf, ROW } from './readings'
+import { brief, HEADER, linesOf, NOW, open, read, refusalOf, ROW } from './readings'
 
 const tabs = (text) => text.replaceAll(';', '\t')
 
@@ -88,6 +88,13 @@ describe('columns', () => {
     expect([exams.map(brief), questions]).toEqual([['Tesi 30/24', 'Stage 28/18'], []])
   })
 
+  test('words for a pass under another title are no status', async () => {
+    expect(await read('Esame;CFU;Scritto;Voto\nReti;6;superato;')).toMatchObject({
+      exams: [],
+      notPassed: [{}]
+    })
+  })
+
   test('a column of ticks is not taken for the lode', async () => {
     expect((await read('Esame;Voto;CFU;Fatto\nA;30;6;TRUE\nB;;6;FALSE')).exams.map(brief)).toEqual(['A 30/6'])
   })
@@ -105,12 +112,60 @@ describe('columns', () => {
     }
   )
 
-  test('rows fail until a missing column is filled in', async () => {
-    const { invalid } = await parseList('Esame;Voto;CFU\nA;28;6', {}, { now: NOW, enrolmentYear: null })
-    expect(invalid[0].errors).toEqual(
+  test('the type and the course year apply at once, and the date and the credits wait', async () => {
+    expect(await open('Esame;Voto;CFU;Data\nA;28;6;1/2/2024')).toMatchObject({
+      valid: [{ exam: { courseYear: 1, examType: 'mandatory' } }],
+      fillIn: { course_year: 'fromDates', type: 'mandatory' },
+      unfilled: []
+    })
+    expect(await open('Esame;Voto\nA;28\nB;35')).toMatchObject({
+      valid: [],
+      waiting: [{ line: 2, waitsFor: ['date', 'credits'] }],
+      invalid: [{ line: 3, errors: [{ column: 'result' }] }],
+      fillIn: { date: '2026-01-15', credits: undefined, course_year: 1 },
+      unfilled: ['date', 'credits']
+    })
+  })
+
+  test('a pass without a date waits for the proposed one, among those that have theirs', async () => {
+    const text = 'Esame;Voto;CFU;Data\nA;28;6;1/2/2024\nB;RIC;6;'
+    expect(await open(text)).toMatchObject({ valid: [{}], waiting: [{ line: 3 }], unfilled: ['date'] })
+    expect((await read(text)).exams.map(({ date }) => date)).toEqual(['2024-02-01', '2026-01-15'])
+  })
+
+  test('under the export’s own titles, rows fail until a missing column is filled in', async () => {
+    const text = 'name,result,credits\nA,28,6'
+    expect((await open(text)).invalid[0].errors).toEqual(
       ['date', 'course_year', 'type'].map((column) => ({ column, code: 'missing' }))
     )
+    expect((await read(text)).exams).toHaveLength(1)
   })
+
+  test.each([
+    [
+      ['Base', 'B - Caratterizzante', 'Affine/Integrativa', 'A scelta dello studente', 'Lingua/Prova Finale'],
+      ['mandatory', 'mandatory', 'mandatory', 'elective', 'other']
+    ],
+    [
+      ['Scritto', 'Orale', 'altro'],
+      ['mandatory', 'mandatory', 'mandatory']
+    ]
+  ])('the types %j are %j', async (cells, types) => {
+    const { exams } = await read(
+      `Esame;Voto;CFU;Tipologia\n${cells.map((cell) => `Reti;28;6;${cell}`).join('\n')}`
+    )
+    expect(exams.map(({ examType }) => examType)).toEqual(types)
+  })
+
+  test.each(['Esame;CFU;Esito;Voto', 'Esame;CFU;Situazione;Voto', 'Esame;CFU;Stato;Valutazione', ''])(
+    'a status is read with the grade beside it, under %j',
+    async (titles) => {
+      const rows = ['A;9;Superato;28', 'B;3;Superata;', 'C;6;Rifiutato;19', 'D;6;Convalidato;27', 'E;6;;']
+      const { exams, notPassed, questions } = await read([titles, ...rows].join('\n'))
+      expect(exams.map(brief)).toEqual(['A 28/9', 'B idoneita/3', 'D 27/6'])
+      expect([notPassed.map(({ name }) => name), questions]).toEqual([['C', 'E'], []])
+    }
+  )
 
   test.each([
     [null, [1, 2, 6]],
@@ -119,7 +174,7 @@ describe('columns', () => {
   ])('course years turn on 1 November, from enrolment in %j', async (enrolmentYear, years) => {
     const text =
       'Esame;Voto;CFU;Anno;Data\nA;28;6;2017/18;31/10/2018\nB;28;6;2018/19;1/11/2018\nC;28;6;2024/25;1/2/2025'
-    expect((await read(text, {}, enrolmentYear)).exams.map(({ courseYear }) => courseYear)).toEqual(years)
+    expect((await read(text, {}, { enrolmentYear })).exams.map(({ courseYear }) => courseYear)).toEqual(years)
   })
 })
 

@@ -1,108 +1,121 @@
-import { type Column, COLUMNS } from '../../examFields'
-import { MAX_EXAMS } from '../../limits'
 import { batchValidator } from '../../batchValidator'
 import { examSchema } from '../../examSchema'
+import { MAX_EXAMS } from '../../limits'
 import { inputContext } from '../../validation'
-import type { Answers, Question } from '../answers'
-import { MOST_COLUMNS } from '../read/copiedTables'
+import type { Answers, FillIn, Question } from '../answers'
 import { dateOrderQuestion, readDate } from '../cells/dates'
-import { dateCell, type InvalidRow, readExamRow, type RowRules, type ValidRow } from './examRow'
-import { courseYearsFrom } from './fillIn'
+import { isGrade, isHighGrade, readResult } from '../cells/results'
+import { type Meaning, REQUIRED_COLUMNS, type RequiredColumn } from '../cells/titles'
 import type { Layout } from '../guess/guessColumns'
 import { ImportError } from '../importError'
-import { cellAt, type Separator, type TableRow, type TextLine } from '../read/splitRows'
+import { MOST_COLUMNS } from '../read/copiedTables'
+import type { Separator, TableRow, TextLine } from '../read/splitRows'
 import type { Table } from '../read/tableFromText'
-import { isHighGrade, readResult } from '../cells/results'
-import { type NotPassedRow, classifyRows } from './classifyRows'
-import { REQUIRED_COLUMNS, type RequiredColumn } from '../cells/titles'
+import { classifyRows } from './classifyRows'
+import {
+  type InvalidRow,
+  type NotPassedRow,
+  readExamRow,
+  readNotPassedRow,
+  type RowRules,
+  type ValidRow,
+  type WaitingRow
+} from './examRow'
+import { FILL_COLUMNS, type FillColumn, fillingIn, type ListContext } from './fillIn'
+import type { ListRow } from './rowTexts'
 
-export type ListContext = { now: Date; enrolmentYear: number | null }
-
-export type ListColumn = { place: number; title: string; sample: string; meaning: Column | null }
+export type ListColumn = { place: number; title: string; sample: string; meaning: Meaning | null }
 
 export type ParsedList = {
   valid: ValidRow[]
+  waiting: WaitingRow[]
   invalid: InvalidRow[]
   notPassed: NotPassedRow[]
   skipped: TextLine[]
   questions: Question[]
   columns: ListColumn[]
-  /** The fields that the list itself gives. */
-  given: Column[]
   /** Required columns that the list lacks, whether or not they are filled in. */
   missing: RequiredColumn[]
+  /** A key for each column that is filled in, with the student's value or else the proposed one, if any. */
+  fillIn: FillIn
+  /** The keys of `fillIn` that hold rows back until they are in the answers. The others apply already. */
+  unfilled: FillColumn[]
   separator: Separator
 }
 
 const ROWS_PER_BATCH = 1000
 
-function columnsOf({ titles }: Table, { placeOf, width }: Layout, rows: TableRow[]): ListColumn[] {
+function columnsOf({ titles, isLoose }: Table, { placeOf, width }: Layout, rows: TableRow[]): ListColumn[] {
+  const meanings = Object.keys(placeOf) as Meaning[]
   return Array.from({ length: Math.min(width, MOST_COLUMNS) }, (_, place) => ({
     place,
-    title: titles[place] ?? '',
-    sample: rows.find(({ cells }) => cells[place])?.cells[place] ?? '',
-    meaning: COLUMNS.find((column) => placeOf[column] === place) ?? null
+    title: isLoose ? '' : (titles[place] ?? ''),
+    sample: rows.find(({ cells, loose }) => !loose && cells[place])?.cells[place] ?? '',
+    meaning: meanings.find((meaning) => placeOf[meaning] === place) ?? null
   })).filter(({ title, sample }) => title || sample)
 }
 
+function highGradesQuestion(rows: ListRow[]): Question | undefined {
+  const count = rows.filter(({ texts }) => isHighGrade(readResult(texts.result))).length
+  return count > 0 ? { kind: 'highGrades', required: false, count } : undefined
+}
+
 /** The third step: rows become exams or errors. It yields its progress between batches, so that a screen can draw. */
-export function* applyAnswers(
-  table: Table,
-  layout: Layout,
-  answers: Answers,
-  { now, enrolmentYear }: ListContext
-) {
-  const { passed, notPassed, skipped, nameOf } = classifyRows(table, layout, answers.fillIn)
+export function* applyAnswers(table: Table, layout: Layout, answers: Answers, context: ListContext) {
+  const { passed, notPassed, skipped, nameOf } = classifyRows(table, layout, answers.mends)
   if (passed.length + notPassed.length > MAX_EXAMS) throw new ImportError({ reason: 'tooManyRows' })
   if (table.rows.length === 0) throw new ImportError({ reason: 'noRows' })
 
-  const { placeOf } = layout
-  const dateOf = ({ cells }: TableRow) => dateCell(cells, layout)
-  const has = (column: Column) => placeOf[column] !== undefined || (column === 'date' && passed.some(dateOf))
-  const year = answers.fillIn?.course_year ?? null
-  const rules: RowRules = {
-    table,
-    layout,
-    answers,
-    // What was filled in for a column no longer applies once the student has found that column.
-    fillIn: { ...answers.fillIn, ...(has('date') && { date: undefined }) },
-    validateExam: batchValidator(examSchema, inputContext(now)),
-    nameOf,
-    courseYearOn:
-      year === 'fromDates'
-        ? courseYearsFrom(
-            passed.map((row) => readDate(dateOf(row), answers.dateOrder)),
-            enrolmentYear
-          )
-        : () => year
+  const dateOf = ({ texts }: ListRow) => texts.date
+  const hasDates = layout.placeOf.date !== undefined || passed.some((row) => !row.loose && dateOf(row))
+  const missing = REQUIRED_COLUMNS.filter((column) =>
+    column === 'date' ? !hasDates : layout.placeOf[column] === undefined
+  )
+  const hasUndated = !table.hasOwnTitles && !passed.every(dateOf)
+  const gaps = {
+    lacking: FILL_COLUMNS.filter((column) => missing.includes(column) || (column === 'date' && hasUndated)),
+    hasDates,
+    waitsForAll: table.hasOwnTitles,
+    datesOf: () =>
+      passed.map((row) => answers.mends?.get(row.line)?.date ?? readDate(dateOf(row), answers.dateOrder))
   }
+  const { standIns, fillIn } = fillingIn(gaps, answers.fillIn, context)
+  const validateExam = batchValidator(examSchema, inputContext(context.now))
+  const rules: RowRules = { table, layout, answers, standIns, validateExam, nameOf }
 
-  const [valid, invalid]: [ValidRow[], InvalidRow[]] = [[], []]
+  const starred = passed.filter(({ isStarred, texts }) => isStarred && isGrade(readResult(texts.result)))
+  if (answers.starred)
+    for (const { texts } of starred) texts.in_average = answers.starred === 'inAverage' ? '1' : '0'
+
+  const [valid, waiting, invalid]: [ValidRow[], WaitingRow[], InvalidRow[]] = [[], [], []]
   for (let done = 0; done < passed.length; done++) {
     if (done > 0 && done % ROWS_PER_BATCH === 0) yield { done, total: passed.length }
     const row = readExamRow(passed[done]!, rules)
     if ('exam' in row) valid.push(row)
-    else invalid.push(row)
+    else if ('errors' in row) invalid.push(row)
+    else waiting.push(row)
   }
 
-  const suspects = answers.highGrades || invalid.length > 0 ? passed : []
-  const count = suspects.filter(({ cells }) => isHighGrade(readResult(cellAt(cells, placeOf.result)))).length
-  const highGrades: Question | undefined =
-    count > 0 ? { kind: 'highGrades', required: false, count } : undefined
+  const questions: (Question | undefined)[] = [
+    table.question,
+    ...layout.questions,
+    dateOrderQuestion([...passed, ...notPassed], dateOf),
+    starred[0] && { kind: 'starred', required: true, count: starred.length, line: starred[0].line },
+    answers.highGrades || invalid.length > 0 ? highGradesQuestion(passed) : undefined
+  ]
   const list: ParsedList = {
     valid,
+    waiting,
     invalid,
-    notPassed,
+    notPassed: notPassed.map((row) => readNotPassedRow(row, rules)),
     skipped: [...table.skipped, ...skipped].sort((a, b) => a.line - b.line),
-    questions: [
-      table.question,
-      ...layout.questions,
-      dateOrderQuestion(table.rows, dateOf),
-      highGrades
-    ].filter((question) => !!question),
+    questions: questions.filter((question) => !!question),
     columns: columnsOf(table, layout, passed.length > 0 ? passed : table.rows),
-    given: COLUMNS.filter((column) => has(column === 'lode' ? 'result' : column)),
-    missing: REQUIRED_COLUMNS.filter((column) => !has(column)),
+    missing,
+    fillIn,
+    unfilled: standIns.unaccepted.filter(
+      (column) => table.hasOwnTitles || waiting.some(({ waitsFor }) => waitsFor.includes(column))
+    ),
     separator: table.separator
   }
   return list

@@ -1,22 +1,19 @@
 import { nameKey } from '../../examMatching'
-import { creditsSchema, nameSchema } from '../../examSchema'
-import { readWholeNumber } from '../../text'
-import type { FillIn } from '../answers'
-import { filledCells, isData, isFigure, isResult } from '../cells/cellKinds'
+import { nameSchema } from '../../examSchema'
+import type { Answers } from '../answers'
+import { filledCells, isData, isFigure, isNumber, isResult, mostly } from '../cells/cellKinds'
 import { withoutCode } from '../cells/courseCode'
-import type { Layout } from '../guess/guessColumns'
 import { isHeading, isTotal } from '../cells/headings'
-import { cellAt, type TableRow, type TextLine } from '../read/splitRows'
-import type { Table } from '../read/tableFromText'
 import { readResult } from '../cells/results'
-
-/** `credits` is null where the list gives none that a plan could use. */
-export type NotPassedRow = TextLine & { name: string; credits: number | null }
+import type { Layout } from '../guess/guessColumns'
+import type { TextLine } from '../read/splitRows'
+import type { Table } from '../read/tableFromText'
+import { type ListRow, textsOf } from './rowTexts'
 
 type RowClasses = {
-  /** Rows that claim a pass. Each becomes an exam or an invalid row. */
-  passed: TableRow[]
-  notPassed: NotPassedRow[]
+  /** Rows that claim a pass. Each becomes an exam, or waits, or is invalid. */
+  passed: ListRow[]
+  notPassed: ListRow[]
   skipped: TextLine[]
   nameOf: (cell: string) => string
 }
@@ -24,58 +21,57 @@ type RowClasses = {
 const unchanged = (name: string) => name
 
 /** Tells exams from headings, totals and exams that are not passed yet. */
-export function classifyRows(table: Table, layout: Layout, fillIn: FillIn = {}): RowClasses {
-  if (table.isExport) return { passed: table.rows, notPassed: [], skipped: [], nameOf: unchanged }
+export function classifyRows(table: Table, layout: Layout, mends: Answers['mends']): RowClasses {
+  const all = table.rows.map((row): ListRow => {
+    const { line, raw, cells, loose, isStarred } = row
+    return { line, raw, cells, loose, isStarred, texts: textsOf(row, layout) }
+  })
+  if (table.isExport) return { passed: all, notPassed: [], skipped: [], nameOf: unchanged }
   const { placeOf } = layout
-  const cell = ({ cells }: TableRow, place?: number) => cellAt(cells, place)
   const firstExamLine = table.rows.find(({ cells }) => cells.some(isData))?.line ?? 0
 
-  function isNoExam(row: TableRow) {
-    const filled = filledCells(row.cells)
-    const name = cell(row, placeOf.name)
-    if (isTotal(row.cells)) return true
-    if (filled.length > 1)
-      return !filled.some(isData) && (!name || (table.titles.length === 0 && row.line < firstExamLine))
-    if (!name) return !isResult(cell(row, placeOf.result))
+  function isNoExam({ line, cells, loose, texts: { name, result } }: ListRow) {
+    if (table.isLoose || loose || mends?.has(line)) return false
+    if (isTotal(cells)) return true
+    const filled = filledCells(cells)
+    const isAboveExams = table.titles.length === 0 && line < firstExamLine
+    if (filled.length > 1) return !filled.some(isData) && (!name || isAboveExams)
+    if (!name) return !isResult(result)
     // A name alone is an exam still to take, unless it stands outside the table's columns.
-    const isOutside =
-      row.cells.length === 1 &&
-      (placeOf.credits !== undefined || (table.titles.length === 0 && row.line < firstExamLine))
+    const isOutside = cells.length === 1 && (placeOf.credits !== undefined || isAboveExams)
     return isHeading(name) || (isOutside && withoutCode(name) === name)
   }
 
   const skipped: TextLine[] = []
-  const rows = table.rows.filter((row) => !(isNoExam(row) && skipped.push(row)))
-  const names = filledCells(rows.map((row) => cell(row, placeOf.name)))
-  const nameOf = names.every((name) => withoutCode(name) !== name) ? withoutCode : unchanged
+  const rows = all.filter((row) => !(isNoExam(row) && skipped.push(row)))
+  const names = filledCells(rows.map(({ texts }) => texts.name))
+  const nameOf = mostly(names, (name) => withoutCode(name) !== name) ? withoutCode : unchanged
 
-  const isNotPassed = (row: TableRow) =>
+  /** As in `Fisica;27`, where a cell was left out and the grade slipped under the credits. */
+  const hasStrayResult = ({ cells, loose, texts: { credits } }: ListRow) =>
+    !loose &&
+    isResult(credits) &&
+    readResult(credits).kind !== 'notPassed' &&
+    (cells.length <= placeOf.result! || !isNumber(credits))
+
+  const isNotPassed = (row: ListRow) =>
     placeOf.result !== undefined &&
-    readResult(cell(row, placeOf.result)).kind === 'notPassed' &&
-    nameSchema.isValidSync(nameOf(cell(row, placeOf.name))) &&
+    readResult(row.texts.result).kind === 'notPassed' &&
+    !mends?.get(row.line)?.resultKind &&
+    nameSchema.isValidSync(nameOf(row.texts.name)) &&
+    !hasStrayResult(row) &&
     !row.cells.slice(layout.width).some(isFigure)
-  const waiting = new Set(rows.filter(isNotPassed))
-  const passed = rows.filter((row) => !waiting.has(row))
+  const attempts = new Set(rows.filter(isNotPassed))
+  const passed = rows.filter((row) => !attempts.has(row))
 
-  const keyOf = (row: TableRow) => nameKey(nameOf(cell(row, placeOf.name)))
-  const seen = new Set(waiting.size > 0 ? passed.map(keyOf) : [])
-  const notPassed: NotPassedRow[] = []
-  for (const row of waiting) {
+  const keyOf = ({ texts }: ListRow) => nameKey(nameOf(texts.name))
+  const seen = new Set(attempts.size > 0 ? passed.map(keyOf) : [])
+  const notPassed: ListRow[] = []
+  for (const row of attempts) {
     // A failed attempt at an exam that the list names again says nothing new.
-    if (seen.has(keyOf(row))) {
-      skipped.push(row)
-      continue
-    }
+    if (seen.has(keyOf(row))) skipped.push(row)
+    else notPassed.push(row)
     seen.add(keyOf(row))
-    const credits =
-      placeOf.credits === undefined ? fillIn.credits : readWholeNumber(cell(row, placeOf.credits))
-    const name = nameOf(cell(row, placeOf.name))
-    notPassed.push({
-      line: row.line,
-      raw: row.raw,
-      name,
-      credits: creditsSchema.isValidSync(credits, { strict: true }) ? credits : null
-    })
   }
   return { passed, notPassed, skipped, nameOf }
 }

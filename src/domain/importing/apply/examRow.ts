@@ -1,91 +1,62 @@
-import { type ExamDetails, GRADE_RANGE } from '../../exam'
+import type { ExamDetails } from '../../exam'
 import { type Column, COLUMNS, EXAM_FIELDS } from '../../examFields'
-import { readWholeNumber, trimmedOrNull } from '../../text'
+import { creditsSchema } from '../../examSchema'
 import type { ErrorCode, Validated } from '../../validation'
-import type { Answers, FillIn } from '../answers'
+import type { Mend } from '../answers'
 import { isName, isNumber } from '../cells/cellKinds'
-import { readDate } from '../cells/dates'
-import { unguardText } from '../csvExport/formulaGuard'
+import { lodeFlagNamed } from '../cells/spellings'
 import type { Layout } from '../guess/guessColumns'
-import { cellAt, type TableRow, type TextLine } from '../read/splitRows'
+import type { TextLine } from '../read/splitRows'
 import type { Table } from '../read/tableFromText'
-import { type CellResult, isHighGrade, readResult } from '../cells/results'
-import { courseYearNamed, flagNamed, typeNamed } from '../cells/spellings'
+import { type Candidate, candidateOf, type CellRules, editable, mended } from './candidate'
+import type { FillColumn } from './fillIn'
+import { type ListRow, type RowTexts, textsOf } from './rowTexts'
 
 export type RowError = { column: Column; code: ErrorCode } | { column: null; code: 'extraCells' }
 
-/** A row's values before they are validated. Text that means nothing stays as it is, so that the schema rejects it. */
-export type Candidate = { [Field in keyof ExamDetails]: unknown }
+type Source = TextLine & { texts: RowTexts; mend?: Mend }
 
-export type ValidRow = TextLine & { exam: ExamDetails }
-export type InvalidRow = TextLine & { candidate: Candidate; errors: RowError[] }
+export type ValidRow = Source & { exam: ExamDetails }
+export type InvalidRow = Source & { candidate: Candidate; errors: RowError[] }
+/** Sound, but for values that the student has yet to accept or give. Its candidate has the proposed date. */
+export type WaitingRow = Source & { candidate: Candidate; waitsFor: FillColumn[] }
+/** `credits` is null where the list gives none that a plan could use. */
+export type NotPassedRow = Source & { candidate: Candidate; name: string; credits: number | null }
 
-export type RowRules = {
+type PassedRow = ValidRow | WaitingRow | InvalidRow
+
+export type RowRules = CellRules & {
   table: Table
   layout: Layout
-  answers: Answers
-  fillIn: FillIn
   validateExam: (candidate: Candidate) => Validated<ExamDetails>
-  nameOf: (cell: string) => string
-  /** The course year of an exam on this date, where the list has no such column. */
-  courseYearOn: (date: string) => number | null
 }
 
 const EXTRA_CELLS: RowError[] = [{ column: null, code: 'extraCells' }]
+const FIELDS = { date: 'date', credits: 'credits', course_year: 'courseYear', type: 'examType' } as const
 
-/** A date column that is absent or empty leaves the date that follows the result. */
-export const dateCell = (cells: string[], { placeOf }: Layout) =>
-  cellAt(cells, placeOf.date) || readResult(cellAt(cells, placeOf.result)).date
-
-/** A failure gets this far only in an export's format, which has no word for one, or on a row without a name. */
-function gradeOf(cell: string, result: CellResult) {
-  return result.kind === 'notPassed' && cell !== '' ? NaN : result.grade
+/** A row's values with the student's mend, and then with what is filled in. */
+function valuesOf(texts: RowTexts, mend: Mend | undefined, rules: RowRules) {
+  const { standIns } = rules
+  const own = candidateOf(texts, rules)
+  const candidate = mend ? mended(own, mend) : own
+  const { lacking } = standIns
+  if (lacking.size > 0) {
+    if (lacking.has('date')) candidate.date ||= standIns.date
+    if (lacking.has('credits')) candidate.credits ??= standIns.credits
+    if (lacking.has('course_year')) candidate.courseYear ??= standIns.courseYearOn(candidate.date)
+    if (lacking.has('type')) candidate.examType ??= standIns.type
+  }
+  return mend ? editable(candidate, standIns) : candidate
 }
 
-function candidateOf(cells: string[], { layout, answers, fillIn, nameOf, courseYearOn }: RowRules) {
-  const { placeOf } = layout
-  const resultCell = cellAt(cells, placeOf.result)
-  const result = readResult(resultCell)
-  const isLode = answers.highGrades === 'lode' && isHighGrade(result)
-  const saysLode = result.saysLode || isLode
-  const lode = cellAt(cells, placeOf.lode)
-  const lodeFlag = lode && flagNamed(lode)
-  const dateText = dateCell(cells, layout)
-  const date = (readDate(dateText, answers.dateOrder) ?? dateText) || (fillIn.date ?? '')
-  const year = cellAt(cells, placeOf.course_year)
-  const type = cellAt(cells, placeOf.type)
-  const notes = cellAt(cells, placeOf.notes)
-
-  const candidate: Candidate = {
-    name: nameOf(unguardText(cellAt(cells, placeOf.name)).trim()),
-    date,
-    credits:
-      placeOf.credits === undefined
-        ? (fillIn.credits ?? null)
-        : readWholeNumber(cellAt(cells, placeOf.credits)),
-    resultKind: result.kind === 'notPassed' ? 'grade' : result.kind,
-    grade: isLode ? GRADE_RANGE.max : gradeOf(resultCell, result),
-    lode: lodeFlag === undefined ? lode : saysLode || lodeFlag === 'yes',
-    courseYear:
-      placeOf.course_year === undefined
-        ? courseYearOn(date)
-        : Number(courseYearNamed(year)) || readWholeNumber(year),
-    examType: placeOf.type === undefined ? (fillIn.type ?? null) : (typeNamed(type) ?? trimmedOrNull(type)),
-    notes: notes === '' ? null : trimmedOrNull(unguardText(notes))
-  }
-  const inAverage = cellAt(cells, placeOf.in_average)
-  if (inAverage) {
-    const flag = flagNamed(inAverage)
-    if (!flag) candidate.inAverage = inAverage
-    else if (flag === 'no' && result.grade !== null) candidate.inAverage = false
-  }
-  return { candidate, contradictsLode: saysLode && lodeFlag === 'no' }
-}
-
-function check({ line, raw }: TextLine, cells: string[], rules: RowRules): ValidRow | InvalidRow {
-  const { candidate, contradictsLode } = candidateOf(cells, rules)
+function check({ line, raw }: TextLine, texts: RowTexts, rules: RowRules, mend?: Mend): PassedRow {
+  const candidate = valuesOf(texts, mend, rules)
   const { value, errors } = rules.validateExam(candidate)
-  if (value && !contradictsLode) return { line, raw, exam: value }
+  const contradictsLode = !mend && candidate.lode === true && lodeFlagNamed(texts.lode) === 'no'
+  const { unaccepted } = rules.standIns
+  const waitsFor =
+    unaccepted.length > 0 ? unaccepted.filter((column) => !texts[column] && !mend?.[FIELDS[column]]) : []
+  if (value && !contradictsLode && waitsFor.length === 0) return { line, raw, texts, mend, exam: value }
 
   const codes = new Map(
     Object.entries(errors ?? {}).map(([field, code]) => [
@@ -96,39 +67,54 @@ function check({ line, raw }: TextLine, cells: string[], rules: RowRules): Valid
   if (contradictsLode) codes.set('lode', codes.get('lode') ?? 'contradictory')
   // Beside a bad result, a lode is not a second error.
   if (codes.has('result') && codes.get('lode') !== 'invalid') codes.delete('lode')
+  for (const column of waitsFor) {
+    if (rules.table.hasOwnTitles) codes.set(column, 'missing')
+    else codes.delete(column)
+  }
+  const source = { line, raw, texts, mend, candidate: editable(candidate, rules.standIns) }
+  if (codes.size === 0) return { ...source, waitsFor }
   return {
-    line,
-    raw,
-    candidate,
+    ...source,
     errors: COLUMNS.flatMap((column) => (codes.has(column) ? [{ column, code: codes.get(column)! }] : []))
   }
 }
 
-/** The row as it would be if its name held a separator without quotes, provided that it is then valid. */
-function withWholeName(row: TableRow, rules: RowRules) {
+/** The row as it would be if its name held a separator without quotes, provided that it is then sound. */
+function withWholeName(row: ListRow, rules: RowRules) {
   const place = rules.layout.placeOf.name ?? Infinity
   const { cells } = row
-  if (!cells[place] || !(isName(cells[place + 1] ?? '') || cells.length > rules.layout.width))
-    return undefined
+  if (rules.table.isLoose || !cells[place]) return undefined
+  if (!isName(cells[place + 1] ?? '') && cells.length <= rules.layout.width) return undefined
   const name = `${cells[place]}${rules.table.separator} ${cells[place + 1]}`
-  const joined = check(row, [...cells.slice(0, place), name, ...cells.slice(place + 2)], rules)
-  return 'exam' in joined ? joined.exam : undefined
+  const joined = [...cells.slice(0, place), name, ...cells.slice(place + 2)]
+  const checked = check(row, textsOf({ cells: joined }, rules.layout), rules)
+  return 'errors' in checked ? undefined : checked
 }
 
 /** Without a header, text at the end of a row may be a remark, but a number is the rest of a split cell. */
-function hasExtraCells({ cells }: TableRow, { table, layout }: RowRules) {
+function hasExtraCells({ cells }: ListRow, { table, layout }: RowRules) {
   return (
     cells.length > layout.width &&
     cells.slice(layout.width).some(table.titles.length > 0 ? Boolean : isNumber)
   )
 }
 
-export function readExamRow(row: TableRow, rules: RowRules): ValidRow | InvalidRow {
-  const checked = check(row, row.cells, rules)
-  const overflows = hasExtraCells(row, rules)
-  if ('exam' in checked && !overflows) return checked
+export function readExamRow(row: ListRow, rules: RowRules): PassedRow {
+  const mend = rules.answers.mends?.get(row.line)
+  const checked = check(row, row.texts, rules)
   // A split cell moves all that follow it, so their errors would point at the wrong thing.
-  const whole = 'exam' in checked ? checked.exam : withWholeName(row, rules)
-  if (whole) return { line: row.line, raw: row.raw, candidate: whole, errors: EXTRA_CELLS }
-  return overflows ? { ...(checked as InvalidRow), errors: EXTRA_CELLS } : checked
+  const whole = 'errors' in checked ? withWholeName(row, rules) : undefined
+  if (mend) return check(row, (whole ?? row).texts, rules, mend)
+  if (!whole && !hasExtraCells(row, rules)) return checked
+  const { line, raw, texts } = whole ?? checked
+  const candidate = editable(valuesOf(texts, undefined, rules), rules.standIns)
+  return { line, raw, texts, candidate, errors: EXTRA_CELLS }
+}
+
+export function readNotPassedRow({ line, raw, texts }: ListRow, rules: RowRules): NotPassedRow {
+  const mend = rules.answers.mends?.get(line)
+  const candidate = editable(valuesOf({ ...texts, result: '', lode: '' }, mend, rules), rules.standIns)
+  const { name, credits } = candidate
+  const isUsable = creditsSchema.isValidSync(credits, { strict: true })
+  return { line, raw, texts, mend, candidate, name: String(name), credits: isUsable ? credits : null }
 }

@@ -1,11 +1,13 @@
 // What a cell or a line looks like by itself, before the columns' meanings are known.
+import { hasCreditUnit } from './credits'
 import { readDate } from './dates'
 import { isGrade, readResult } from './results'
 import { courseYearNamed, typeNamed } from './spellings'
 
 export const isNumber = (cell: string) => /^\d+(?:[.,]\d+)?$/.test(cell)
 
-export const isFigure = (cell: string) => isNumber(cell) || readDate(cell) !== undefined
+export const isFigure = (cell: string) =>
+  isNumber(cell) || hasCreditUnit(cell) || readDate(cell) !== undefined
 
 /** A grade, or a word for a pass or a failure. */
 export function isResult(cell: string) {
@@ -22,5 +24,16 @@ export const filledCells = (cells: string[]) => cells.filter(Boolean)
 
 export const looksLikeExam = (cells: string[]) => cells.some(isResult) && cells.some(isName)
 
-export const mostly = <Item>(items: Item[], holds: (item: Item) => unknown) =>
-  items.filter(holds).length * 2 > items.length
+/** Whether more than half pass the test. It stops as soon as that is known. */
+export function mostly<Item>(items: Item[], holds: (item: Item) => unknown) {
+  let lead = 0
+  for (let index = 0; Math.abs(lead) <= items.length - index && index < items.length; index++)
+    lead += holds(items[index]!) ? 1 : -1
+  return lead > 0
+}
+
+/** Those that pass the test, or all of them if none does. */
+export function preferring<Item>(items: Item[], test: (item: Item) => unknown) {
+  const passing = items.filter(test)
+  return passing.length > 0 ? passing : items
+}

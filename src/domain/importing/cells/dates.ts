@@ -1,7 +1,7 @@
 import { isCalendarDay, joinDay } from '../../calendarDay'
 import { fold } from '../../text'
 import type { Answers, Question } from '../answers'
-import type { TableRow } from '../read/splitRows'
+import type { TextLine } from '../read/splitRows'
 import { monthNamed } from './spellings'
 
 const TIME = String.raw`(?:(?:T|,?\s+(?:(?:alle )?ore |at )?)\d{1,2}[:.]\d{2}(?:[:.]\d{2}(?:[.,]\d+)?)?\s*(?:[AP]M)?\s*(?:Z|UTC|[+-]\d{2}(?::?\d{2})?)?)?`
@@ -51,8 +51,11 @@ export function readDate(text: string, order: Answers['dateOrder'] = 'dayFirst')
 }
 
 /** In a month-first list, a date such as 02/12/2024 would pass as the wrong day. */
-export function dateOrderQuestion(rows: TableRow[], dateOf: (row: TableRow) => string): Question | undefined {
-  let monthFirstOnly: TableRow | undefined
+export function dateOrderQuestion<Row extends TextLine>(
+  rows: Row[],
+  dateOf: (row: Row) => string
+): Question | undefined {
+  let monthFirstOnly: Row | undefined
   let someFitBoth = false
   for (const row of rows) {
     const readings = bothReadings(dateOf(row))

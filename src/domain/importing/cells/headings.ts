@@ -6,13 +6,16 @@ const LONGEST_LABEL = 80
 const words = (list: string) => `(?:${list.split(' ').join('|')})`
 
 const SUM = words(
-  'tot totale totali total totals somma sum media medie mean average avg gpa base cfu crediti credits esami exams lodi voto'
+  'tot subtotale subtotal totale totali total totals somma sum media medie mean average avg gpa base cfu crediti credits esami exams lodi voto'
 )
 const OF_SUM = words(
-  'ponderata pesata aritmetica semplice generale finale complessiva attuale parziale weighted arithmetic overall di dei degli del in su laurea partenza voti grade anno year primo secondo terzo semestre acquisiti conseguiti ottenuti mancanti sostenuti superati validi earned'
+  'ponderata pesata aritmetica semplice generale finale complessiva attuale parziale weighted arithmetic overall di dei degli del in su laurea partenza voti grade anno year semestre semester i ii iii iv v vi primo secondo terzo quarto quinto sesto first second third st nd rd o totali maturati acquisiti conseguiti ottenuti mancanti sostenuti superati validi earned'
 )
 // An exam may be called "Media digitali" or "Total quality", so a label is a total only if it has no other word.
 const TOTAL = new RegExp(`^(?:${OF_SUM} )*${SUM}(?: (?:${SUM}|${OF_SUM}))*$|^total[ei]\\b`)
+
+/** A quick test, since folding every name of a long list takes time. */
+const MAY_BE_TOTAL = new RegExp(SUM, 'i')
 
 const HEADING = new RegExp(
   `^#|^'''|^~~~|:$|: ?\\d+(?:[.,]\\d+)?$|^${words('esami exams laurea triennale magistrale libretto carriera obbligatori opzionali')}\\b|^a scelta$|\\b${words('anno semestre year semester sessione a\\.a')}\\b`
@@ -20,6 +23,7 @@ const HEADING = new RegExp(
 
 const isSumLabel = (cell: string) =>
   cell.length <= LONGEST_LABEL &&
+  MAY_BE_TOTAL.test(cell) &&
   TOTAL.test(
     fold(cell)
       .replace(/[^a-z]+/g, ' ')

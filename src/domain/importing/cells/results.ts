@@ -1,7 +1,7 @@
 import { GRADE_RANGE, type ResultKind } from '../../exam'
 import { fold, readWholeNumber } from '../../text'
 import { readDate } from './dates'
-import { lodeSuffixNamed, resultNamed } from './spellings'
+import { gradeNamed, lodeSuffixNamed, resultNamed } from './spellings'
 
 export type CellResult = {
   kind: ResultKind | 'notPassed'
@@ -35,7 +35,10 @@ function readBareResult(text: string, date: string): CellResult {
 }
 
 function readSpelledResult(cell: string): CellResult {
-  const text = fold(cell.replace(EMOJI, '')).replace(/^verbalizzat[oa] ?: ?(?=.)/, '')
+  const text = fold(cell.replace(EMOJI, ''))
+    .replace(/^verbalizzat[oa] ?: ?(?=.)/, '')
+    .replace(/^[a-z]+'?/, (word) => gradeNamed(word) ?? word)
+    .replace(/(?:\/|su) ?trent(?:a|esimi)\b/, '/30')
   // A tick alone says that the exam was passed, but not with what.
   if (text === '' && TICK.test(cell)) return NONSENSE
   const [, result = '', date = ''] = BEFORE_DATE.exec(text) ?? []
@@ -54,6 +57,16 @@ export function readResult(cell: string): CellResult {
     remembered.set(cell, (result = readSpelledResult(cell)))
   }
   return result
+}
+
+const saysNothing = (cell: string) => DASHES.test(cell)
+
+/** A status beside the grade stands in for a missing one, and a failure there outweighs any grade. */
+export function resultWithStatus(result: string, status: string) {
+  if (saysNothing(status)) return result
+  const stated = readResult(status)
+  if (Number.isNaN(stated.grade)) return result
+  return stated.kind === 'notPassed' || saysNothing(result) ? status : result
 }
 
 /** Some sheets write 30 with lode as 31, 32 or 33. */

@@ -1,5 +1,5 @@
 // Every word that an import understands in a cell, without capitals or accents. An export writes each group's key.
-import type { ExamType } from '../../exam'
+import { type ExamType, GRADE_RANGE } from '../../exam'
 import { LODE_SUFFIXES } from '../../lode'
 import { fold } from '../../text'
 
@@ -22,18 +22,28 @@ const genders = (...words: string[]) => words.flatMap((word) => [word, word.repl
 
 export const resultNamed = wordsFor({
   idoneita: [
-    ...["idoneita'", 'id', 'ido', 'appr', 'pass', 'passed', 'sufficiente'],
+    ...["idoneita'", 'id', 'ido', 'appr', 'approved', 'sup', 'pass', 'passed', 'ott', 'sufficiente'],
     ...genders('idoneo', 'approvato', 'superato', 'ottimo', 'distinto', 'buono', 'discreto')
   ],
-  riconosciuto: genders('riconosciuto', 'convalidato'),
+  riconosciuto: ['ric', 'recognised', 'recognized', ...genders('riconosciuto', 'convalidato')],
   notPassed: [
     ...['ins', 'insuff', 'insufficiente', 'assente', 'ass', 'rit', 'resp', 'fail', 'failed'],
-    ...genders('respinto', 'bocciato', 'ritirato', 'rifiutato'),
-    ...genders('non superato', 'non idoneo', 'non approvato'),
-    ...genders('frequentato', 'pianificato', 'prenotato', 'non sostenuto'),
-    ...['prenota', 'da sostenere', 'da fare', 'da dare', 'in corso']
+    ...['absent', 'withdrawn', 'refused', 'rejected', 'not passed', 'not approved'],
+    ...genders('respinto', 'bocciato', 'ritirato', 'rifiutato', 'voto rifiutato', 'annullato'),
+    ...genders('non superato', 'non ancora superato', 'non idoneo', 'non approvato', 'non accettato'),
+    ...genders('frequentato', 'pianificato', 'prenotato', 'previsto', 'non sostenuto'),
+    ...['prenota', 'da sostenere', 'da superare', 'da fare', 'da rifare', 'da dare', 'in corso']
   ]
 })
+
+const GRADE_WORDS = [
+  ...['diciotto', 'diciannove', 'venti', 'ventuno', 'ventidue', 'ventitre', 'ventiquattro'],
+  ...['venticinque', 'ventisei', 'ventisette', 'ventotto', 'ventinove', 'trenta']
+]
+
+export const gradeNamed = wordsFor<string>(
+  Object.fromEntries(GRADE_WORDS.map((word, index) => [GRADE_RANGE.min + index, [word, `${word}'`]]))
+)
 
 export const lodeSuffixNamed = wordsFor({ lode: [...LODE_SUFFIXES, 'cum laude'] })
 
@@ -42,11 +52,24 @@ export const flagNamed = wordsFor({
   no: ['0', '0,0', '0.0', '0,00', '0.00', 'false', 'falso']
 })
 
+export const lodeFlagNamed = (word: string) => flagNamed(word) ?? (lodeSuffixNamed(word) && 'yes')
+
 export const typeNamed = wordsFor<ExamType>({
   mandatory: genders('obbligatorio'),
   elective: ['a scelta', 'opzionale'],
   other: genders('altro')
 })
+
+const MINISTRY_KINDS: [ExamType, RegExp][] = [
+  ['elective', /\ba scelta\b/],
+  ['mandatory', /\b(?:base|caratterizzant[ei]|affin[ei]|integrativ[ae])\b/],
+  ['other', /\b(?:altr[eo]|ulteriori|prova finale|lingua|stages?|tirocinio?)\b/]
+]
+
+/** Also knows the ministry's kinds, which are worded in many ways. Some are names of exams too, so only for a type's cell. */
+export const readType = (cell: string) =>
+  typeNamed(cell) ??
+  (cell.length > 2 * LONGEST_WORD ? undefined : MINISTRY_KINDS.find(([, kind]) => kind.test(fold(cell)))?.[0])
 
 const ORDINALS = ['i primo', 'ii secondo', 'iii terzo', 'iv quarto', 'v quinto', 'vi sesto']
 
@@ -60,7 +83,7 @@ export const courseYearNamed = wordsFor(
   )
 )
 
-export const monthNamed = wordsFor<string>({
+export const MONTH_NAMES = {
   1: ['gennaio', 'gen', 'january', 'jan'],
   2: ['febbraio', 'february', 'feb'],
   3: ['marzo', 'march', 'mar'],
@@ -73,4 +96,6 @@ export const monthNamed = wordsFor<string>({
   10: ['ottobre', 'ott', 'october', 'oct'],
   11: ['novembre', 'november', 'nov'],
   12: ['dicembre', 'dic', 'december', 'dec']
-})
+}
+
+export const monthNamed = wordsFor<string>(MONTH_NAMES)

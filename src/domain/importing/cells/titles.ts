@@ -4,6 +4,9 @@ import { wordsFor } from './spellings'
 
 export const REQUIRED_COLUMNS = ['name', 'date', 'credits', 'result', 'course_year', 'type'] as const
 
+/** A status is read together with the result, and is no field of its own. */
+export type Meaning = Column | 'status'
+
 export type RequiredColumn = (typeof REQUIRED_COLUMNS)[number]
 
 /** Of two columns that claim one field, the stronger title wins. A status yields even to a column of grades without one. */
@@ -22,7 +25,7 @@ const TITLES: Record<Column, Partial<Record<keyof typeof STRENGTH, string[]>>> =
   },
   date: { strong: ['data', 'data esame'] },
   credits: { strong: ['cfu', 'crediti', 'peso in crediti', 'ects'] },
-  result: { strong: ['voto', 'esito', 'grade', 'voto - data esame'], status: ['stato'] },
+  result: { strong: ['voto', 'esito', 'grade', 'voto - data esame'], status: ['stato', 'status'] },
   lode: { strong: ['lodi'] },
   course_year: { strong: ['anno', 'anno di corso', 'year'] },
   type: { strong: ['tipo', 'tipologia'] },
@@ -57,6 +60,11 @@ const USUAL_TITLES = [
 /** In a header that names every field, these beat their rarer synonyms, so that an extra column raises no question. */
 export const isUsualTitle = (title: string) => USUAL_TITLES.includes(titleNamed(title) ?? '')
 
+/** Beside a column of grades, a column under one of these says whether they count. */
+export const isStatusTitle = wordsFor({
+  status: ['stato', 'stato esame', 'situazione', 'esito', 'risultato']
+})
+
 /** The fields that a line's titles claim with at least this strength. */
 export const claimedColumns = (titles: string[], strength = STRENGTH.status) =>
   new Set(
@@ -68,6 +76,12 @@ export const claimedColumns = (titles: string[], strength = STRENGTH.status) =>
 
 export const hasAllRequired = (columns: Set<Column>) =>
   REQUIRED_COLUMNS.every((column) => columns.has(column))
+
+/** Whether every title that we know is one of the export's own. */
+export function hasOwnTitles(titles: string[]) {
+  const claims = titles.flatMap((title) => claimOf(title) ?? [])
+  return claims.length > 0 && claims.every(({ strength }) => strength === STRENGTH.own)
+}
 
 /** Columns that look like credits, a grade or a name, and are something else. */
 export const isOtherTitle = (title: string) =>

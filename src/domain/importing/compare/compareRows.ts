@@ -1,67 +1,115 @@
 import type { Exam, ExamDetails } from '../../exam'
-import { cellText, type Column, fingerprint } from '../../examFields'
-import { nameKey } from '../../examMatching'
+import { cellText, type Column, COLUMNS, EXAM_FIELDS, fingerprint } from '../../examFields'
 import { memoize } from '../../memoize'
-import { withoutCode } from '../cells/courseCode'
 import type { ValidRow } from '../apply/examRow'
+import { examKey, pairUp, SHARED_WORD } from './matching'
+
+/** `sameName` may be a retake, a correction or a module, and `otherName` an exam that the student renamed. */
+type Doubt = 'sameName' | 'otherName'
+
+type Match = { recorded: Exam; differences: Column[] }
 
 export type ComparedRow = ValidRow &
   (
     | { status: 'new'; namesake?: Exam }
-    | { status: 'same'; recorded: Exam }
-    | { status: 'changed'; recorded: Exam; differences: Column[] }
+    | ({ status: 'same' | 'changed' } & Match)
+    | ({ status: 'unsure'; doubt: Doubt } & Match)
   )
 
-export const examKey = memoize(({ name }: Pick<ExamDetails, 'name'>) => nameKey(withoutCode(name)))
+export const typedColumns = ({ mend = {} }: ValidRow): Column[] =>
+  (Object.keys(mend) as (keyof ExamDetails)[]).map((field) => EXAM_FIELDS[field].column)
 
-/** Besides the name, what a row and an exam must share to be a match, the closest first. */
-function closeness(given: Column[]): Column[][] {
-  const score = given.filter((column) => column === 'credits' || column === 'result')
-  return [
-    given,
-    given.filter((column) => column !== 'name'),
-    ['date', ...score],
-    ['date', 'result'],
-    ['date'],
-    score
-  ]
+/** What a row itself says or the student typed, and so no empty cell and nothing filled in. A result says its lode. */
+const givenColumns = memoize((row: ValidRow) => {
+  const typed = typedColumns(row)
+  return COLUMNS.filter((column) => column === 'lode' || row.texts[column] !== '' || typed.includes(column))
+})
+
+type Likeness = {
+  /** What a row that gives these columns must share with an exam. Null if it gives too little to be compared so. */
+  columns: (given: Column[]) => Column[] | null
+  names: (exam: ExamDetails) => string[]
+  doubt?: Doubt
+  /** Too weak a sign, unless other rows show that the list was imported before. */
+  needsOtherMatches?: boolean
 }
 
-/** The fourth step: rows are matched with recorded exams one for one, so twins within a list are kept. */
-export function compareRows(
-  rows: readonly ValidRow[],
-  given: Column[],
-  recorded: readonly Exam[]
-): ComparedRow[] {
-  if (recorded.length === 0) return rows.map((row) => ({ ...row, status: 'new' }))
-  const namesakes = new Map(recorded.map((exam) => [examKey(exam), exam]))
-  const matches = new Map<ValidRow, Exam>()
-  const unmatched = new Set(recorded)
-  let waiting = rows.filter(({ exam }) => namesakes.has(examKey(exam)))
+const sameName = (exam: ExamDetails) => [examKey(exam)]
+const anyName = () => ['']
+const score = (given: Column[]) => given.filter((column) => column === 'credits' || column === 'result')
+const dated = (columns: (given: Column[]) => Column[]) => (given: Column[]) =>
+  given.includes('date') ? ['date' as const, ...columns(given)] : null
 
-  for (const columns of closeness(given)) {
-    if (waiting.length === 0) break
-    const keyOf = (exam: ExamDetails) => fingerprint(exam, columns) + examKey(exam)
-    const groups = new Map<string, Exam[]>()
-    for (const exam of [...unmatched].reverse()) {
-      const key = keyOf(exam)
-      if (!groups.get(key)?.push(exam)) groups.set(key, [exam])
+/** The closest first. */
+const LIKENESSES: Likeness[] = [
+  { names: sameName, columns: (given) => given },
+  { names: sameName, columns: (given) => given.filter((column) => column !== 'name') },
+  { names: sameName, columns: dated(score) },
+  { names: sameName, columns: dated(() => ['result']) },
+  { names: sameName, columns: dated(() => []) },
+  { names: sameName, columns: score },
+  { names: sameName, columns: () => [], doubt: 'sameName' },
+  ...[
+    ...[...SHARED_WORD, anyName].map((names) => ({ names, columns: dated(score) })),
+    ...SHARED_WORD.map((names) => ({ names, columns: score })),
+    ...SHARED_WORD.map((names) => ({ names, columns: dated(() => []) })),
+    // Without a date, nothing else is left of an exam that got a whole new name.
+    {
+      names: anyName,
+      columns: (given: Column[]) => (given.includes('date') ? null : score(given)),
+      needsOtherMatches: true
     }
-    for (const row of waiting) {
-      const exam = groups.get(keyOf(row.exam))?.pop()
-      if (exam && unmatched.delete(exam)) matches.set(row, exam)
+  ].map((likeness) => ({ ...likeness, doubt: 'otherName' as const }))
+]
+
+/** Rows by the columns that they give. Those that give more come first, as their matches are closer. */
+function groupsOf(rows: readonly ValidRow[]) {
+  const groups = new Map<string, ValidRow[]>()
+  for (const row of rows) {
+    const key = givenColumns(row).join()
+    if (!groups.get(key)?.push(row)) groups.set(key, [row])
+  }
+  return [...groups.values()]
+    .map((members) => ({ given: givenColumns(members[0]!), members }))
+    .sort((a, b) => b.given.length - a.given.length)
+}
+
+/** The student's own name for an exam stays, unless they type another. */
+const differencesOf = (row: ValidRow, exam: Exam) =>
+  givenColumns(row).filter(
+    (column) =>
+      (column !== 'name' || row.mend?.name !== undefined) &&
+      cellText(exam, column) !== cellText(row.exam, column)
+  )
+
+/** The fourth step: rows are matched with recorded exams one for one, so twins within a list are kept. */
+export function compareRows(rows: readonly ValidRow[], recorded: readonly Exam[]): ComparedRow[] {
+  if (recorded.length === 0) return rows.map((row) => ({ ...row, status: 'new' }))
+  const matches = new Map<ValidRow, { exam: Exam; doubt?: Doubt }>()
+  const free = new Set(recorded)
+  const groups = groupsOf(rows)
+
+  for (const { columns, names, doubt, needsOtherMatches } of LIKENESSES) {
+    if (free.size === 0 || (needsOtherMatches && matches.size === 0)) continue
+    for (const { given, members } of groups) {
+      const shared = columns(given)
+      if (!shared) continue
+      const keysOf = (exam: ExamDetails) => {
+        const values = fingerprint(exam, shared)
+        return names(exam).map((name) => values + name)
+      }
+      const unmatched = members.filter((row) => !matches.has(row))
+      for (const [row, exam] of pairUp(unmatched, free, (row) => keysOf(row.exam), keysOf))
+        matches.set(row, { exam, doubt })
     }
-    waiting = waiting.filter((row) => !matches.has(row))
   }
 
+  const namesakes = new Map(recorded.map((exam) => [examKey(exam), exam]))
   return rows.map((row) => {
-    const exam = matches.get(row)
+    const { exam, doubt } = matches.get(row) ?? {}
     if (!exam) return { ...row, status: 'new', namesake: namesakes.get(examKey(row.exam)) }
-    const differences = given.filter(
-      (column) => column !== 'name' && cellText(exam, column) !== cellText(row.exam, column)
-    )
-    return differences.length > 0
-      ? { ...row, status: 'changed', recorded: exam, differences }
-      : { ...row, status: 'same', recorded: exam }
+    const match = { ...row, recorded: exam, differences: differencesOf(row, exam) }
+    if (doubt) return { ...match, status: 'unsure', doubt }
+    return { ...match, status: match.differences.length > 0 ? 'changed' : 'same' }
   })
 }

@@ -1,35 +1,19 @@
 import type { Exam, ExamDetails } from '../../exam'
 import { type Column, EXAM_FIELDS } from '../../examFields'
-import { type ExamLists, MAX_PLANNED } from '../../plan'
-import { type ComparedRow, examKey } from './compareRows'
-import type { NotPassedRow } from '../apply/classifyRows'
+import type { ExamLists } from '../../plan'
+import type { NotPassedRow } from '../apply/examRow'
+import { decisionOn, type ImportMode, type RowChoices } from './choices'
+import type { ComparedRow } from './compareRows'
+import { type Pass, planChange } from './planChange'
 
-export type ImportMode = 'append' | 'replace'
-
-export const DECISIONS = ['skip', 'update', 'add'] as const
-export type Decision = (typeof DECISIONS)[number]
-
-/** What the student chose for single rows, by line. */
-export type RowChoices = {
-  leftOut: ReadonlySet<number>
-  /** What Append does with a row that matches a recorded exam. It skips those without an entry. */
-  decisions: ReadonlyMap<number, Decision>
-  addsToPlan: boolean
-}
-
-export type ImportRequest = RowChoices & {
-  mode: ImportMode
-  rows: ComparedRow[]
-  notPassed: NotPassedRow[]
-  given: Column[]
-}
+export type ImportRequest = RowChoices & { mode: ImportMode; rows: ComparedRow[]; notPassed: NotPassedRow[] }
 
 export type Stamp = { newId: () => string; now: string }
 
-/** Changes only what the list gives, so that a note or a date typed in the app stays. */
-function updated(exam: Exam, row: ExamDetails, given: Column[], now: string): Exam {
-  const fields = (Object.keys(EXAM_FIELDS) as (keyof ExamDetails)[]).filter(
-    (field) => field !== 'name' && given.includes(EXAM_FIELDS[field].column)
+/** Changes only the differences that the preview shows, so that a note or a date typed in the app stays. */
+function updated(exam: Exam, row: ExamDetails, differences: Column[], now: string): Exam {
+  const fields = (Object.keys(EXAM_FIELDS) as (keyof ExamDetails)[]).filter((field) =>
+    differences.includes(EXAM_FIELDS[field].column)
   )
   const { inAverage, ...rest }: Exam = {
     ...exam,
@@ -39,46 +23,30 @@ function updated(exam: Exam, row: ExamDetails, given: Column[], now: string): Ex
   return inAverage === false && rest.grade !== null ? { ...rest, inAverage } : rest
 }
 
-export type PlanObstacle = 'recorded' | 'planned' | 'noCredits' | 'planFull'
-
-/** Why a row that is not passed yet cannot go to the plan, by line. */
-function planObstacles(rows: NotPassedRow[], { exams, planned }: ExamLists) {
-  const obstacles = new Map<number, PlanObstacle>()
-  if (rows.length === 0) return obstacles
-  const [recordedNames, plannedNames] = [new Set(exams.map(examKey)), new Set(planned.map(examKey))]
-  let room = MAX_PLANNED - planned.length
-  for (const row of rows) {
-    if (recordedNames.has(examKey(row))) obstacles.set(row.line, 'recorded')
-    else if (plannedNames.has(examKey(row))) obstacles.set(row.line, 'planned')
-    else if (row.credits === null) obstacles.set(row.line, 'noCredits')
-    else if (room-- <= 0) obstacles.set(row.line, 'planFull')
-  }
-  return obstacles
-}
-
-/** The record and the plan after an import, and what it did. */
+/** The record and the plan after an import, and what it did. It must not be stored while `unanswered` has a line. */
 export function importChange(request: ImportRequest, before: ExamLists, { newId, now }: Stamp) {
-  const { mode, rows, given, leftOut, decisions } = request
-  const stillPlanned = [...before.planned]
-  const plannedNames = new Set(stillPlanned.map(examKey))
-
-  /** A pass takes the place, and so the id, of its planned namesake. */
-  function idFor(exam: ExamDetails) {
-    const index =
-      plannedNames.size > 0 && plannedNames.has(examKey(exam))
-        ? stillPlanned.findIndex((planned) => examKey(planned) === examKey(exam))
-        : -1
-    return index === -1 ? newId() : stillPlanned.splice(index, 1)[0]!.id
-  }
-
+  const { mode, notPassed } = request
   const added: Exam[] = []
   const updates = new Map<string, Exam>()
-  for (const row of rows) {
-    if (leftOut.has(row.line)) continue
-    if (mode === 'replace' || row.status === 'new' || decisions.get(row.line) === 'add')
-      added.push({ id: idFor(row.exam), ...row.exam, createdAt: now, updatedAt: now })
-    else if (row.status === 'changed' && decisions.get(row.line) === 'update')
-      updates.set(row.recorded.id, updated(row.recorded, row.exam, given, now))
+  const passes: Pass[] = []
+  const unanswered: number[] = []
+
+  for (const row of request.rows) {
+    const { line, exam } = row
+    if (request.leftOut.has(line)) continue
+    const decision = decisionOn(row, request)
+    // An exam that was recorded before has had its effect on the plan.
+    let entersRecord = decision === 'add'
+    if (mode === 'replace' || decision === 'add') {
+      added.push({ id: newId(), ...exam, createdAt: now, updatedAt: now })
+      entersRecord ||= decision === undefined
+    } else if (!decision) unanswered.push(line)
+    else if (decision === 'update' && row.status !== 'new' && row.differences.length > 0) {
+      updates.set(row.recorded.id, updated(row.recorded, exam, row.differences, now))
+      entersRecord = row.differences.includes('name')
+    }
+    if (entersRecord)
+      passes.push({ line, name: exam.name, credits: exam.credits, mayAsk: decision === 'add' })
   }
   const appended = () =>
     added.length + updates.size === 0
@@ -86,30 +54,9 @@ export function importChange(request: ImportRequest, before: ExamLists, { newId,
       : [...before.exams.map((exam) => updates.get(exam.id) ?? exam), ...added]
   const exams = mode === 'replace' ? added : appended()
 
-  const wanted = request.notPassed.filter(({ line }) => !leftOut.has(line))
-  const obstacles = planObstacles(wanted, { exams, planned: stillPlanned })
-  const plannable = wanted.filter(({ line }) => !obstacles.has(line))
-  const newlyPlanned = (request.addsToPlan ? plannable : []).map(({ name, credits }) => ({
-    id: newId(),
-    name,
-    credits: credits!,
-    graded: true,
-    grade: null,
-    lode: false
-  }))
-
-  return {
-    exams,
-    planned:
-      newlyPlanned.length === 0 && stillPlanned.length === before.planned.length
-        ? before.planned
-        : [...stillPlanned, ...newlyPlanned],
-    added,
-    updated: [...updates.values()],
-    newlyPlanned,
-    plannableCount: plannable.length,
-    obstacles
-  }
+  const plan = planChange({ passes, notPassed, choices: request, exams }, before.planned, newId)
+  for (const { line } of plan.planQuestions) if (!request.planAnswers.has(line)) unanswered.push(line)
+  return { exams, added, updated: [...updates.values()], ...plan, unanswered }
 }
 
 export type ImportOutcome = ReturnType<typeof importChange>

@@ -15,8 +15,15 @@ function quoted(text: string) {
   return NEEDS_QUOTES.test(guarded) ? `"${guarded.replace(/"/g, '""')}"` : guarded
 }
 
+const USUAL_COLUMNS = COLUMNS.filter((column) => column !== 'in_average')
+
+const lineOf = (cells: string[]) => `${cells.join(',')}\r\n`
+
+export const startsAsExport = (text: string) =>
+  [COLUMNS, USUAL_COLUMNS].some((columns) => text.startsWith(BYTE_ORDER_MARK + lineOf(columns)))
+
 export function exportExams(exams: readonly Exam[]) {
-  const columns = exams.some(isSwitchedOff) ? COLUMNS : COLUMNS.filter((column) => column !== 'in_average')
+  const columns = exams.some(isSwitchedOff) ? COLUMNS : USUAL_COLUMNS
   const rows = oldestFirst(exams).map((exam) => columns.map((column) => quoted(cellText(exam, column))))
-  return BYTE_ORDER_MARK + [columns, ...rows].map((cells) => `${cells.join(',')}\r\n`).join('')
+  return BYTE_ORDER_MARK + [columns, ...rows].map(lineOf).join('')
 }

@@ -1,23 +1,18 @@
 // Finds a field's column by what its cells hold. Each finder gives the columns that fit best: several make a question.
 import { CREDITS_RANGE, GRADE_RANGE } from '../../exam'
 import { readWholeNumber } from '../../text'
-import { filledCells, isName, isNumber, isResult, mostly } from '../cells/cellKinds'
+import { filledCells, isName, isNumber, isResult, mostly, preferring } from '../cells/cellKinds'
 import { isCode } from '../cells/courseCode'
+import { hasCreditUnit, readCredits } from '../cells/credits'
 import { readDate } from '../cells/dates'
 import { isGrade, readResult } from '../cells/results'
-import { courseYearNamed, flagNamed, typeNamed } from '../cells/spellings'
+import { courseYearNamed, flagNamed, lodeFlagNamed, readType, resultNamed } from '../cells/spellings'
 
 /** `cells` has one entry for each row, and `filled` those that are not empty. */
 export type ColumnContent = { place: number; title: string; cells: string[]; filled: string[] }
 
 /** Semesters, years and attempts are small numbers too, and seldom reach this. */
 const USUAL_CREDITS = 4
-
-/** Those that pass the test, or all of them if none does. */
-function preferring<Item>(items: Item[], test: (item: Item) => unknown) {
-  const passing = items.filter(test)
-  return passing.length > 0 ? passing : items
-}
 
 const isDense = ({ cells, filled }: ColumnContent) => filled.length * 2 >= cells.length
 
@@ -31,11 +26,21 @@ export const holdsCalendarYears = (cells: string[]) =>
     /^(?:a\.? ?a\.? ?)?(?:\d{4}|\d{2}(?:\d{2})? ?[/–-] ?\d{2}(?:\d{2})?)$/i.test(cell)
   )
 
+/** Such as `Scritto` and `Orale` under `Tipo`. A column with no word at all says nothing either. */
+export const holdsOtherTypes = (cells: string[]) => {
+  const filled = filledCells(cells)
+  return filled.length === 0 || mostly(filled, (cell) => !readType(cell))
+}
+
+export const holdsStatuses = (cells: string[]) => mostly(filledCells(cells), resultNamed)
+
+export const holdsGrades = (cells: string[]) => cells.some((cell) => isGrade(readResult(cell)))
+
 export function findResult(columns: ColumnContent[]) {
   const isPass = (cell: string) => isResult(cell) && readResult(cell).kind !== 'notPassed'
   const fitting = columns.filter(({ filled }) => mostly(filled, isResult) && filled.some(isPass))
   // A column of words alone is more likely a status, and one with "30L" or "idoneo" cannot be the credits.
-  const withGrades = preferring(fitting, ({ filled }) => filled.some((cell) => isGrade(readResult(cell))))
+  const withGrades = preferring(fitting, ({ filled }) => holdsGrades(filled))
   return preferring(withGrades, ({ filled }) => !filled.every(isNumber))
 }
 
@@ -52,8 +57,12 @@ export function findName(columns: ColumnContent[]) {
 }
 
 export function findCredits(columns: ColumnContent[]) {
-  const between = (min: number) => (cell: string) =>
-    isNumber(cell) && parseInt(cell, 10) >= min && parseInt(cell, 10) <= CREDITS_RANGE.max
+  const withUnit = columns.filter(({ filled }) => mostly(filled, hasCreditUnit))
+  if (withUnit.length > 0) return withUnit
+  const between = (min: number) => (cell: string) => {
+    const credits = isNumber(cell) ? parseInt(cell, 10) : (readCredits(cell) ?? NaN)
+    return credits >= min && credits <= CREDITS_RANGE.max
+  }
   const fitting = columns.filter(
     (column) => isDense(column) && !isRowNumber(column) && mostly(column.filled, between(CREDITS_RANGE.min))
   )
@@ -72,17 +81,17 @@ export const findCourseYear = (columns: ColumnContent[]) =>
   )
 
 export const findType = (columns: ColumnContent[]) =>
-  columns.filter((column) => isDense(column) && mostly(column.filled, typeNamed))
+  columns.filter((column) => isDense(column) && mostly(column.filled, readType))
 
 /** Yes and no, where every yes stands beside a 30. Under a title such as "Done", that would be chance. */
 export const findLode = (columns: ColumnContent[], results: string[]) =>
   columns.filter(({ title, cells, filled }) => {
-    const marked = results.filter((_, row) => flagNamed(cells[row] ?? '') === 'yes')
+    const marked = results.filter((_, row) => lodeFlagNamed(cells[row] ?? '') === 'yes')
     // A column that says 1 on every row may as well be the course year.
     const isPlausible = title ? /lod|laud|hono/i.test(title) : marked.length < cells.length
     return (
       isPlausible &&
-      filled.every(flagNamed) &&
+      filled.every(lodeFlagNamed) &&
       marked.length > 0 &&
       marked.every((result) => readResult(result).grade === GRADE_RANGE.max)
     )

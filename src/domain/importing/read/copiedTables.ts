@@ -107,6 +107,7 @@ export function mergeTables(grid: Grid): Grid & { headers: TableRow[] } {
   const titles = [...grid.titles]
   const [rows, headers]: [TableRow[], TableRow[]] = [[], []]
   const keyOf = (title: string) => claimOf(title)?.column ?? title
+  const firstHeader = filledCells(titles).join()
   let places: number[] | undefined
 
   function placeOf(title: string, own: number) {
@@ -118,7 +119,7 @@ export function mergeTables(grid: Grid): Grid & { headers: TableRow[] } {
   for (const row of grid.rows) {
     if (!row.cells.some(isData) && headerColumns(row.cells)) {
       headers.push(row)
-      const isSame = filledCells(row.cells).join() === filledCells(grid.titles).join()
+      const isSame = filledCells(row.cells).join() === firstHeader
       const canMove = titles.length > 0 && titles.length + row.cells.length <= MOST_COLUMNS
       places = isSame || !canMove ? undefined : row.cells.map(placeOf)
     } else if (places) {

@@ -4,10 +4,15 @@ export const SEPARATORS = [',', ';', '\t', '|'] as const
 export type Separator = (typeof SEPARATORS)[number]
 
 export type TextLine = { line: number; raw: string }
-export type TableRow = TextLine & { cells: string[] }
+
+/** What can be told apart by shape alone. */
+export type LooseCells = Record<'name' | 'date' | 'credits' | 'result', string>
+
+/** `loose` is on a line that lacks its table's separator, and `isStarred` on one with a mark such as `*`. */
+export type TableRow = TextLine & { cells: string[]; loose?: LooseCells; isStarred?: boolean }
 
 /** A quoted cell that passes the end of its line. `lines` are the whole lines that it touches, or null if it never closes. */
-export type QuotedSpan = { line: number; lines: string[] | null }
+export type QuotedSpan = { line: number; lines: string[] | null; quoted: string | null }
 
 type Options = {
   firstLine?: number
@@ -19,7 +24,7 @@ export const ZERO_WIDTH = '\u200b-\u200f\u2060'
 
 const HAS_ZERO_WIDTH = new RegExp(`[${ZERO_WIDTH}]`)
 const SPACE = new RegExp(`[\\s${ZERO_WIDTH}]`)
-const LINE_END = /\r\n?|\n/g
+export const LINE_END = /\r\n?|\n/g
 const REST_OF_LINE = /[^\r\n]*/y
 
 /** Empty for a column that the list lacks, and beyond the end of a short row. */
@@ -40,8 +45,11 @@ function trimCell(cell: string) {
 /** A line's cells, with no meaning given to quotes. */
 export function splitLine(line: string, separator: Separator) {
   if (separator !== '|') return line.split(separator).map(HAS_ZERO_WIDTH.test(line) ? trimCell : trim)
-  const inner = trimCell(line).replace(/^\||(?<!\\)\|$/g, '')
-  return inner.split(/(?<!\\)\|/).map((cell) => trimCell(cell.replace(/\\\|/g, '|')))
+  // A line holds no line break, so one can stand in for an escaped bar.
+  const inner = trimCell(line)
+    .replace(/\\\|/g, '\n')
+    .replace(/^\||\|$/g, '')
+  return inner.split('|').map((cell) => trimCell(cell.replace(/\n/g, '|')))
 }
 
 /** The index of the quote that closes the one at `opening`, or -1. A doubled quote is part of the text. */
@@ -81,7 +89,8 @@ export function* splitRows(text: string, separator: Separator, { firstLine = 1, 
     const quoted = closing === -1 ? null : text.slice(opening + 1, closing)
     const lineEnds = quoted === null ? 0 : countLineEnds(quoted)
     if (quoted === null || lineEnds > 0) {
-      if (isLiteral?.({ line, lines: quoted === null ? null : linesAround(opening, closing) })) return plain
+      if (isLiteral?.({ line, lines: quoted === null ? null : linesAround(opening, closing), quoted }))
+        return plain
     }
     if (quoted === null) throw new ImportError({ reason: 'openQuote', line })
 

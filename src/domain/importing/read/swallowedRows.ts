@@ -4,7 +4,12 @@ import { type QuotedSpan, type Separator, splitLine } from './splitRows'
 import { claimedColumns, fullRowTest } from '../cells/titles'
 
 /** Watches for a quoted cell that swallows a line which would be an exam by itself, as two ditto marks do. */
-export function watchQuotes(separator: Separator, titles: string[], answer: Answers['quotes']) {
+export function watchQuotes(
+  separator: Separator,
+  titles: string[],
+  answer: Answers['quotes'],
+  isOurs: boolean
+) {
   const isFullRow = claimedColumns(titles).has('result') ? fullRowTest(titles) : () => true
   const cellsOf = (line: string) => splitLine(line, separator)
   const isExam = (cells: string[]) => looksLikeExam(cells) && isFullRow(cells)
@@ -22,7 +27,9 @@ export function watchQuotes(separator: Separator, titles: string[], answer: Answ
   const watch = {
     question: undefined as Question | undefined,
     /** Until the student has answered, every line shows as a row. */
-    isLiteral({ line, lines }: QuotedSpan) {
+    isLiteral({ line, lines, quoted }: QuotedSpan) {
+      // An export may quote any text, but none that starts with a line break, as ditto marks added to it would.
+      if (isOurs && quoted && quoted === quoted.trim()) return false
       const index = lines ? swallowedIndex(lines) : -1
       if (index !== -1)
         watch.question ??= { kind: 'quotes', required: true, line, swallowedLine: line + index }

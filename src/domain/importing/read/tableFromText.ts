@@ -9,39 +9,50 @@ import {
   titleSymbolColumn
 } from './copiedTables'
 import { findTableStart } from './header'
+import { startsAsExport } from '../csvExport/exportExams'
 import { ImportError } from '../importError'
+import { looseTable } from './looseText/looseTable'
+import { withStrayLines } from './looseText/strayLines'
 import { isRuleRow, withoutMarkup } from './markdown'
-import { splitRows, type Separator, splitLine, type TableRow, type TextLine } from './splitRows'
+import { LINE_END, splitRows, type Separator, splitLine, type TableRow, type TextLine } from './splitRows'
 import { watchQuotes } from './swallowedRows'
-import { claimedColumns, claimOf, hasAllRequired, STRENGTH } from '../cells/titles'
+import { claimedColumns, claimOf, hasAllRequired, hasOwnTitles, STRENGTH } from '../cells/titles'
 
 export type Table = Grid & {
   separator: Separator
   /** A file with the export's own titles is read to the letter, so that an export comes back unchanged. */
   isExport: boolean
+  /** Whether its titles are the export's, though some may be missing. */
+  hasOwnTitles: boolean
+  /** Whether it was made from text without a table, so that its titles are ours. */
+  isLoose: boolean
   skipped: TextLine[]
   question?: Question
 }
 
 /** Room for rows that take two lines, and for headings. The exact limit is checked once those are known. */
 const MOST_LINES = 3 * MAX_EXAMS
+/** A card takes several lines, and a screen's text may have an empty one after each. */
+const MOST_LOOSE_LINES = 20 * MAX_EXAMS
 
 export function refuseLargeFile(byteCount: number) {
   if (byteCount > MAX_FILE_BYTES) throw new ImportError({ reason: 'tooLarge' })
 }
 
+/** Keeps the byte-order mark, which is one of the signs of an export. */
 export function decodeFile(bytes: Uint8Array) {
   refuseLargeFile(bytes.length)
   try {
-    return new TextDecoder('utf-8', { fatal: true }).decode(bytes)
+    return new TextDecoder('utf-8', { fatal: true, ignoreBOM: true }).decode(bytes)
   } catch {
     throw new ImportError({ reason: 'notUtf8' })
   }
 }
 
 function linesOf(text: string): TextLine[] {
-  const lines = text.split(/\r\n?|\n/, MOST_LINES).map((raw, index) => ({ line: index + 1, raw }))
-  return lines.filter(({ raw }) => /[^\s,;|]/.test(raw))
+  const lines = text.split(LINE_END, MOST_LOOSE_LINES + 1)
+  if (lines.length > MOST_LOOSE_LINES) throw new ImportError({ reason: 'tooManyRows' })
+  return lines.map((raw, index) => ({ line: index + 1, raw })).filter(({ raw }) => /[^\s,;|]/.test(raw))
 }
 
 /** Makes one plain table of what a student copied or typed. */
@@ -62,21 +73,33 @@ function tidy(table: Table): Table {
   const lineAbove = splitLine(table.skipped.at(-1)?.raw ?? '', separator)
   const unwrapped = separator === '\t' && titles.length > 0 ? joinWrappedTitles(found, lineAbove) : found
   const { headers, ...merged } = mergeTables(unwrapped)
+  const joined = joinBrokenRows(titleSymbolColumn(merged))
   return {
     ...table,
-    ...joinBrokenRows(titleSymbolColumn(merged)),
+    titles: joined.titles,
+    rows: withStrayLines(joined.rows),
     skipped: [...table.skipped, ...above, ...headers]
   }
 }
 
 /** The first step: text becomes titles and rows of cells. */
-export function tableFromText(text: string, quotes?: Answers['quotes']): Table {
+export function tableFromText(text: string, answers: Answers = {}): Table {
   if (text.trim() === '') throw new ImportError({ reason: 'empty' })
-  const { offset, line, separator, hasHeader } = findTableStart(text)
+  const start = findTableStart(text)
+  if (!start)
+    return {
+      ...looseTable(linesOf(text), answers),
+      separator: '\t',
+      isExport: false,
+      hasOwnTitles: false,
+      isLoose: true
+    }
+
+  const { offset, line, separator, hasHeader } = start
   const body = text.slice(offset)
   const titles = hasHeader ? (splitRows(body, separator, { firstLine: line }).next().value?.cells ?? []) : []
 
-  const watch = watchQuotes(separator, titles, quotes)
+  const watch = watchQuotes(separator, titles, answers.quotes, startsAsExport(text))
   const rows: TableRow[] = []
   for (const row of splitRows(body, separator, { firstLine: line, isLiteral: watch.isLiteral })) {
     if (rows.push(row) > MOST_LINES) throw new ImportError({ reason: 'tooManyRows' })
@@ -87,6 +110,8 @@ export function tableFromText(text: string, quotes?: Answers['quotes']): Table {
     rows: hasHeader ? rows.slice(1) : rows,
     separator,
     isExport: separator !== '|' && hasAllRequired(claimedColumns(titles, STRENGTH.own)),
+    hasOwnTitles: separator !== '|' && hasOwnTitles(titles),
+    isLoose: false,
     skipped: linesOf(text.slice(0, offset)),
     question: watch.question
   }

@@ -1,0 +1,43 @@
+import { type ComparedRow, typedColumns } from './compareRows'
+
+export type ImportMode = 'append' | 'replace'
+
+/** For a row that may be a recorded exam, the first two say that it is, and the last that it is another. */
+export const DECISIONS = ['skip', 'update', 'add'] as const
+export type Decision = (typeof DECISIONS)[number]
+
+export const PLAN_ANSWERS = ['same', 'another'] as const
+export type PlanAnswer = (typeof PLAN_ANSWERS)[number]
+
+/** What the student chose for single rows, by line. */
+export type RowChoices = {
+  leftOut: ReadonlySet<number>
+  /** What Append does with a row that matches a recorded exam. */
+  decisions: ReadonlyMap<number, Decision>
+  /** Whether a row is the planned exam that it resembles. */
+  planAnswers: ReadonlyMap<number, PlanAnswer>
+  addsToPlan: boolean
+}
+
+export const NO_CHOICES: RowChoices = {
+  leftOut: new Set(),
+  decisions: new Map(),
+  planAnswers: new Map(),
+  addsToPlan: false
+}
+
+/** What Append does with a row. Undefined until the student has said whether it is the recorded exam. */
+export function decisionOn(row: ComparedRow, { decisions }: RowChoices): Decision | undefined {
+  if (row.status === 'new') return 'add'
+  const chosen = decisions.get(row.line)
+  if (chosen || row.status === 'unsure') return chosen
+  // What the student typed in the preview is meant to be stored.
+  return typedColumns(row).some((column) => row.differences.includes(column)) ? 'update' : 'skip'
+}
+
+/** `decisions` or `planAnswers` with one answer for all these rows. */
+export const withAnswer = <Answer>(
+  answers: ReadonlyMap<number, Answer>,
+  rows: readonly { line: number }[],
+  answer: Answer
+): ReadonlyMap<number, Answer> => new Map([...answers, ...rows.map(({ line }) => [line, answer] as const)])

@@ -1,0 +1,49 @@
+import type { ExamDetails } from '../../exam'
+import { nameKey } from '../../examMatching'
+import { memoize } from '../../memoize'
+import { withoutCode } from '../cells/courseCode'
+
+type Named = Pick<ExamDetails, 'name'>
+
+export const examKey = memoize(({ name }: Named) => nameKey(withoutCode(name)))
+
+const EMPTY_WORDS = /^(?:d[ae]l+[aeo]?|dei|degli|al+[aeo]?|agli|nel+[aeo]?|per|con|gli|and|the|for)$/
+
+/** Enough of a word to know `Micro` for `Microeconomia`. */
+const STEM_LENGTH = 5
+
+const stemsOf = memoize((named: Named) =>
+  (examKey(named).match(/\p{L}{3,}/gu) ?? [])
+    .filter((word) => !EMPTY_WORDS.test(word))
+    .map((word) => word.slice(0, STEM_LENGTH))
+)
+
+/** Ways to share a word of the name. With the numeral first, `Analisi 2` goes to `Analisi matematica II` and not to `I`. */
+export const SHARED_WORD = [
+  (named: Named) => stemsOf(named).map((stem) => stem + examKey(named).replace(/\D/g, '')),
+  stemsOf
+]
+
+/** Pairs rows with the free items that share a key with them, one for one and in order. It takes those items out of `free`. */
+export function pairUp<Row, Item>(
+  rows: readonly Row[],
+  free: Set<Item>,
+  keysOfRow: (row: Row) => readonly string[],
+  keysOfItem: (item: Item) => readonly string[]
+) {
+  const pairs = new Map<Row, Item>()
+  if (rows.length === 0) return pairs
+  const stacks = new Map<string, Item[]>()
+  for (const item of [...free].reverse())
+    for (const key of keysOfItem(item)) if (!stacks.get(key)?.push(item)) stacks.set(key, [item])
+
+  for (const row of rows)
+    for (const key of keysOfRow(row)) {
+      const stack = stacks.get(key) ?? []
+      while (stack.length > 0 && !pairs.has(row)) {
+        const item = stack.pop()!
+        if (free.delete(item)) pairs.set(row, item)
+      }
+    }
+  return pairs
+}

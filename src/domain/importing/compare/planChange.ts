@@ -1,0 +1,118 @@
+// What an import does to the plan: passes leave it, and exams that are not passed yet may join it.
+import type { Exam } from '../../exam'
+import { OPEN } from '../../graduation/plannedExams'
+import { MAX_PLANNED, type PlannedExam } from '../../plan'
+import type { NotPassedRow } from '../apply/examRow'
+import type { RowChoices } from './choices'
+import { examKey, pairUp, SHARED_WORD } from './matching'
+
+type Planned = readonly PlannedExam[]
+
+export type PlanRow = { line: number; name: string; credits: number | null }
+
+/** A pass that enters the record. `mayAsk` is false where the preview shows no question about it. */
+export type Pass = PlanRow & { credits: number; mayAsk: boolean }
+
+/** A row has the credits of a planned exam and a word of its name. */
+export type PlanQuestion = { line: number; name: string; planned: PlannedExam }
+
+export type PlanObstacle = 'recorded' | 'planned' | 'noCredits' | 'planFull'
+
+const UNGRADED =
+  /\b(?:tesi|thesis|dissertation|(?:prova|esame|elaborato) finale|final (?:exam|examination)|tirocinio?|stage|internship|traineeship)\b/
+
+/** A pass with fewer credits is a module, and the other credits stay planned. */
+const withPassed = (planned: Planned, plannedId: string, credits: number): Planned =>
+  planned.flatMap((exam) => {
+    if (exam.id !== plannedId) return [exam]
+    return credits < exam.credits ? [{ ...exam, credits: exam.credits - credits }] : []
+  })
+
+function resemblances<Row extends PlanRow>(rows: Row[], candidates: Planned) {
+  const free = new Set(candidates)
+  const pairs = new Map<Row, PlannedExam>()
+  for (const words of free.size > 0 ? SHARED_WORD : []) {
+    const keysOf = (named: PlanRow | PlannedExam) => words(named).map((word) => `${named.credits} ${word}`)
+    const unpaired = rows.filter((row) => !pairs.has(row))
+    for (const [row, planned] of pairUp(unpaired, free, keysOf, keysOf)) pairs.set(row, planned)
+  }
+  return pairs
+}
+
+type Request = {
+  passes: Pass[]
+  notPassed: NotPassedRow[]
+  choices: RowChoices
+  /** The record after the import. */
+  exams: readonly Exam[]
+}
+
+export function planChange(
+  { passes, notPassed, choices, exams }: Request,
+  before: Planned,
+  newId: () => string
+) {
+  let planned = before
+  /** The planned exams whose place is taken, as they were, by the line of the pass. */
+  const taken = new Map<number, PlannedExam>()
+  function takePlace({ line, credits }: Pass, exam: PlannedExam) {
+    taken.set(line, exam)
+    planned = withPassed(planned, exam.id, credits)
+  }
+
+  const plannedNames = new Set(before.map(examKey))
+  for (const pass of plannedNames.size > 0 ? passes : []) {
+    const namesakes = plannedNames.has(examKey(pass))
+      ? planned.filter((exam) => examKey(exam) === examKey(pass))
+      : []
+    const namesake = namesakes.find(({ credits }) => credits === pass.credits) ?? namesakes[0]
+    if (namesake) takePlace(pass, namesake)
+  }
+
+  const wanted = notPassed.filter(({ line }) => !choices.leftOut.has(line))
+  const obstacles = new Map<number, PlanObstacle>()
+  const recordedNames = new Set(wanted.length > 0 ? exams.map(examKey) : [])
+  for (const row of wanted) {
+    if (recordedNames.has(examKey(row))) obstacles.set(row.line, 'recorded')
+    else if (plannedNames.has(examKey(row))) obstacles.set(row.line, 'planned')
+    else if (row.credits === null) obstacles.set(row.line, 'noCredits')
+  }
+  const hasNoObstacle = ({ line }: PlanRow) => !obstacles.has(line)
+
+  // A planned exam that the list names is accounted for. Any other may have been renamed.
+  const listedNames = new Set(before.length > 0 ? [...passes, ...notPassed].map(examKey) : [])
+  const alike = resemblances<Pass | NotPassedRow>(
+    [
+      ...passes.filter(({ line, mayAsk }) => mayAsk && !taken.has(line)),
+      ...(choices.addsToPlan ? wanted.filter(hasNoObstacle) : [])
+    ],
+    planned.filter((exam) => !listedNames.has(examKey(exam)))
+  )
+  const planQuestions: PlanQuestion[] = []
+  for (const [row, exam] of alike) {
+    planQuestions.push({ line: row.line, name: row.name, planned: exam })
+    if (choices.planAnswers.get(row.line) !== 'same') continue
+    if ('mayAsk' in row) takePlace(row, exam)
+    else obstacles.set(row.line, 'planned')
+  }
+
+  const room = Math.max(0, MAX_PLANNED - planned.length)
+  for (const { line } of wanted.filter(hasNoObstacle).slice(room)) obstacles.set(line, 'planFull')
+  const plannable = wanted.filter(hasNoObstacle)
+  const newlyPlanned = (choices.addsToPlan ? plannable : []).map((row): PlannedExam => ({
+    id: newId(),
+    name: row.name,
+    credits: row.credits!,
+    ...OPEN,
+    graded: !UNGRADED.test(examKey(row))
+  }))
+
+  return {
+    planned: newlyPlanned.length > 0 ? [...planned, ...newlyPlanned] : planned,
+    newlyPlanned,
+    plannableCount: plannable.length,
+    obstacles,
+    taken,
+    planQuestions: planQuestions.sort((a, b) => a.line - b.line)
+  }
+}

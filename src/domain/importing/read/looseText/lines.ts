@@ -1,0 +1,127 @@
+// Parts each line into a name and values.
+import { flagNamed } from '../../cells/spellings'
+import { withoutMarkup } from '../markdown'
+import type { TextLine } from '../splitRows'
+import { type CutLine, markLabelled } from './labels'
+import { type Role, roleOf } from './lineRoles'
+import { mayBeInName, nameSpan } from './nameSpan'
+import { isBulleted, type Token, tokenizer } from './tokens'
+import { hasKind, HIGHEST_NUMERAL, isValue, mayBeResult, ofKind, type Value, wholeOf } from './values'
+import { TEACHER } from './words'
+
+export type LooseLine = TextLine & {
+  role: Role
+  name: string
+  values: Value[]
+  isBulleted: boolean
+  /** Whether a bullet, a code or a value comes before the name. */
+  hasLead: boolean
+  hasCode: boolean
+  /** A star at the very start may be a bullet. */
+  star?: 'leading' | 'inside'
+  isAfterGap: boolean
+}
+
+/** Longer than any paragraph of a certificate. Such a line is a list that lost its line breaks, or no list at all. */
+export const LONGEST_LINE = 5000
+
+const TEACHER_LABEL = new RegExp(`^${TEACHER}:?$`)
+
+/** A name's last word leaves out the bracket or quote that closes it. */
+function withClosing(text: string, start: number, end: number) {
+  const name = text.slice(start, end)
+  const isOpen =
+    name.lastIndexOf('(') > name.lastIndexOf(')') || (name.match(/["“”«»]/g)?.length ?? 0) % 2 === 1
+  return name + ((isOpen && /^\.?[)"”»]/.exec(text.slice(end, end + 2))?.[0]) || '')
+}
+
+function nameAndValues({ text, tokens }: CutLine, line: number) {
+  const valueOf = ({ kind, text }: Token): Value => ({ kind, text, line })
+  const span = nameSpan(tokens)
+  if (!span) return { name: '', values: tokens.filter(isValue).map(valueOf), hasLead: false }
+
+  const before = tokens.slice(0, span.first).filter(isValue)
+  const after = tokens.slice(span.last + 1).filter(isValue)
+  let end = tokens[span.last]!.end
+  const continuesName = (token: Token) =>
+    (token.kind === 'number' || mayBeInName(token)) &&
+    token.start - end < 4 &&
+    /^\.? {0,2}$/.test(text.slice(end, token.start))
+  // With no other value on its line, a numeral is the name's, even after a dash.
+  const [only] = before.length === 0 && after.length === 1 ? after : []
+  if (
+    only?.kind === 'number' &&
+    wholeOf(only) <= HIGHEST_NUMERAL &&
+    /^[.\s-]{0,3}$/.test(text.slice(end, only.start))
+  )
+    end = after.pop()!.end
+  const name = withClosing(text, tokens[span.first]!.start, end).replace(/\s+/g, ' ')
+
+  const values: Value[] = before.map((token) => ({ ...valueOf(token), isBeforeName: true }))
+  for (const token of after) {
+    const spelling = continuesName(token) ? text.slice(token.start, (end = token.end)) : undefined
+    values.push({ ...valueOf(token), spelling })
+  }
+  return { name, values, hasLead: span.first > 0 }
+}
+
+function readLine({ line, raw }: TextLine, cut: CutLine, isAfterGap: boolean): LooseLine {
+  const { text, tokens } = cut
+  const { name, values, hasLead } = nameAndValues(cut, line)
+  const starCount = ofKind(tokens, 'star').length
+  const hasBullet = isBulleted(text)
+  return {
+    line,
+    raw,
+    role: roleOf(cut, name, values),
+    name,
+    values,
+    isBulleted: hasBullet,
+    hasLead: hasLead || hasBullet,
+    hasCode: hasKind(tokens, 'code'),
+    star: starCount === 0 ? undefined : starCount === 1 && text.startsWith('* ') ? 'leading' : 'inside',
+    isAfterGap
+  }
+}
+
+/** Some lines are known only by the others: the text under a label, and prose that card after card repeats. */
+function markCardWording(lines: LooseLine[]) {
+  const firstByWording = new Map<string, LooseLine>()
+  lines.forEach((line, index) => {
+    const above = lines[index - 1]
+    const label = above?.raw.trim().toLowerCase() ?? ''
+    const flag = /^lode:?$/.test(label) && flagNamed(line.raw.trim())
+    if (flag) above!.role = flag === 'yes' ? 'exam' : 'aside'
+    if (flag || (TEACHER_LABEL.test(label) && line.values.length === 0)) line.role = 'aside'
+    if (line.role !== 'prose' || line.values.some(mayBeResult)) return
+    const wording = line.raw.replace(/\d/g, '')
+    const first = firstByWording.get(wording)
+    if (first) first.role = line.role = 'aside'
+    else firstByWording.set(wording, line)
+  })
+}
+
+const plainText = (raw: string) =>
+  withoutMarkup(raw)
+    .replace(/[\p{Cf}\ufe0f]/gu, '')
+    .replace(/[^\S\t ]/g, ' ')
+    .replace(/\bc\.f\.u\b\.?/gi, 'CFU')
+    .trim()
+
+/** `sources` are the lines that hold any text. */
+export function readLines(sources: readonly TextLine[]): LooseLine[] {
+  const cut = tokenizer()
+  const cutLines = sources.map(({ raw }) => {
+    const text = plainText(raw)
+    return { text, tokens: cut(text) }
+  })
+  markLabelled(cutLines)
+  const follows = (index: number) => sources[index - 1]?.line === sources[index]!.line - 1
+  // Where nearly every line stands alone, an empty line parts nothing.
+  const isSpacedOut = sources.filter((_, index) => follows(index)).length * 5 < sources.length
+  const lines = sources.map((source, index) =>
+    readLine(source, cutLines[index]!, !isSpacedOut && !follows(index))
+  )
+  markCardWording(lines)
+  return lines
+}
