@@ -195,6 +195,11 @@ describe('rows', () => {
     expect(linesOf(skipped)).toEqual([2, 5, 7, 8])
   })
 
+  test('a total is known by its name, whatever the other cells say', async () => {
+    const { exams } = await read('Esame;Voto;CFU;Note\nR;28;6 CFU;\nMedia I anno;28;6 CFU;provvisoria')
+    expect(exams.map(brief)).toEqual(['R 28/6'])
+  })
+
   test('a code fence is no exam to take', async () => {
     const { notPassed, skipped } = await read('```csv\nEsame,Voto\nA,28\n```')
     expect([notPassed, linesOf(skipped)]).toEqual([[], [1, 4]])

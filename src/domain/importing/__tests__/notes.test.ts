@@ -78,7 +78,7 @@ test.each([
   ['two exams on one line', 'Analisi 28/30 9 Fisica 24 6', ['refused: unclear']],
   [
     'a line in another table’s order',
-    'Esame;CFU;Voto\nFisica;6;24\nReti 28 9\nLogica, 6, 30L\nOttica 6 cfu',
+    'Esame;CFU;Voto\nFisica;6;24\nReti 28 9;;\nLogica, 6, 30L\nOttica 6 cfu',
     ['Fisica 24/6', 'Reti 28/9', 'Logica 30L/6', 'not passed: Ottica/6']
   ],
   [

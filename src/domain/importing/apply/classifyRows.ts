@@ -3,7 +3,7 @@ import { nameSchema } from '../../examSchema'
 import type { Answers } from '../answers'
 import { filledCells, isData, isFigure, isNumber, isResult, mostly } from '../cells/cellKinds'
 import { withoutCode } from '../cells/courseCode'
-import { isHeading, isTotal } from '../cells/headings'
+import { isHeading, isLabel, isTotal } from '../cells/headings'
 import { readResult } from '../cells/results'
 import type { Layout } from '../guess/guessColumns'
 import type { TextLine } from '../read/splitRows'
@@ -30,9 +30,10 @@ export function classifyRows(table: Table, layout: Layout, mends: Answers['mends
   const { placeOf } = layout
   const firstExamLine = table.rows.find(({ cells }) => cells.some(isData))?.line ?? 0
 
-  function isNoExam({ line, cells, loose, texts: { name, result } }: ListRow) {
+  function isNoExam({ line, cells, loose, texts: { name, date, result } }: ListRow) {
     if (table.isLoose || loose || mends?.has(line)) return false
-    if (isTotal(cells)) return true
+    // A remark in another column does not make an exam of a total.
+    if (isTotal(isLabel(name) ? [name, date] : cells)) return true
     const filled = filledCells(cells)
     const isAboveExams = table.titles.length === 0 && line < firstExamLine
     if (filled.length > 1) return !filled.some(isData) && (!name || isAboveExams)

@@ -1,4 +1,5 @@
 import { fold } from '../../text'
+import { hasCreditUnit } from './credits'
 import { readDate } from './dates'
 
 const LONGEST_LABEL = 80
@@ -30,9 +31,11 @@ const isSumLabel = (cell: string) =>
       .trim()
   )
 
+export const isLabel = (cell: string) => /\p{L}{2}/u.test(cell) && !hasCreditUnit(cell)
+
 /** A row such as `Totale CFU;;24` or `Media ponderata: 27,86`. What has a date is an exam. */
 export function isTotal(cells: string[]) {
-  const labels = cells.filter((cell) => /[a-z]{2}/i.test(cell))
+  const labels = cells.filter(isLabel)
   return labels.length > 0 && labels.every(isSumLabel) && !cells.some((cell) => readDate(cell))
 }
 

@@ -1,11 +1,9 @@
 import { type Exam, isSwitchedOff } from '../../exam'
 import { cellText, COLUMNS } from '../../examFields'
 import { oldestFirst } from '../../examOrder'
+import { BYTE_ORDER_MARK, lineOf, USUAL_COLUMNS } from './fileFormat'
 import { guardText } from './formulaGuard'
 import { ZERO_WIDTH } from '../read/splitRows'
-
-/** Excel reads accents correctly only after this mark. */
-const BYTE_ORDER_MARK = '\uFEFF'
 
 /** An import drops invisible characters around a cell that has no quotes. */
 const NEEDS_QUOTES = new RegExp(`[,;"\\r\\n]|^[${ZERO_WIDTH}]|[${ZERO_WIDTH}]$`)
@@ -14,13 +12,6 @@ function quoted(text: string) {
   const guarded = guardText(text)
   return NEEDS_QUOTES.test(guarded) ? `"${guarded.replace(/"/g, '""')}"` : guarded
 }
-
-const USUAL_COLUMNS = COLUMNS.filter((column) => column !== 'in_average')
-
-const lineOf = (cells: string[]) => `${cells.join(',')}\r\n`
-
-export const startsAsExport = (text: string) =>
-  [COLUMNS, USUAL_COLUMNS].some((columns) => text.startsWith(BYTE_ORDER_MARK + lineOf(columns)))
 
 export function exportExams(exams: readonly Exam[]) {
   const columns = exams.some(isSwitchedOff) ? COLUMNS : USUAL_COLUMNS

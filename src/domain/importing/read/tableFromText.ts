@@ -9,7 +9,7 @@ import {
   titleSymbolColumn
 } from './copiedTables'
 import { findTableStart } from './header'
-import { startsAsExport } from '../csvExport/exportExams'
+import { startsAsExport } from '../csvExport/fileFormat'
 import { ImportError } from '../importError'
 import { looseTable } from './looseText/looseTable'
 import { withStrayLines } from './looseText/strayLines'

@@ -1,7 +1,7 @@
 // Some cards have their grade above their name. Read as usual, each grade would go to the exam before its own.
 import type { Answers, Question } from '../../answers'
 import { mostly } from '../../cells/cellKinds'
-import { type Entry, hasResult, valuesOf } from './entries'
+import { type Entry, hasResult, valuesOf } from './entry'
 import type { LooseLine } from './lines'
 import { fieldOf } from './values'
 

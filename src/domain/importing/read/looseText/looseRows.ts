@@ -2,7 +2,7 @@
 import { fold } from '../../../text'
 import { isResult, mostly } from '../../cells/cellKinds'
 import type { LooseCells, TextLine } from '../splitRows'
-import { type Entry, hasResult, valuesOf } from './entries'
+import { type Entry, hasResult, valuesOf } from './entry'
 import { figuresOf } from './figures'
 import { type ExamValues, habitsOf } from './habits'
 import type { LooseLine } from './lines'

@@ -5,7 +5,7 @@ import { mostly } from '../../cells/cellKinds'
 import { ImportError } from '../../importError'
 import type { TableRow, TextLine } from '../splitRows'
 import { withCardOrder } from './cardOrder'
-import { entriesOf } from './entries'
+import { gatherEntries } from './gatherEntries'
 import { LONGEST_LINE, readLines } from './lines'
 import { type LooseRow, looseRows } from './looseRows'
 import { mayBeResult } from './values'
@@ -46,7 +46,7 @@ export function looseTable(sources: readonly TextLine[], answers: Answers) {
   if (overlong) throw new ImportError({ reason: 'unclear', line: overlong.line })
 
   const lines = readLines(sources)
-  const { entries, question } = withCardOrder(entriesOf(lines), answers.cardOrder)
+  const { entries, question } = withCardOrder(gatherEntries(lines), answers.cardOrder)
   const titles = lines.filter(({ role }) => role === 'aside').map(({ raw }) => fold(raw))
   const found = looseRows(entries, titles.join(' '))
   refuseHopeless(found)

@@ -6,7 +6,9 @@ import { mayBeResult } from './values'
 
 /** Reads each such row by its shape, by itself, as it need not follow the order of the table or of the others. */
 export function withStrayLines(rows: TableRow[]): TableRow[] {
-  const strays = rows.filter(({ cells, raw }) => cells.length === 1 && raw.length <= LONGEST_LINE)
+  const strays = rows.filter(
+    ({ cells, raw }) => raw.length <= LONGEST_LINE && cells.every((cell, place) => place === 0 || !cell)
+  )
   const found = readLines(strays)
     .filter(({ role, values }) => role === 'exam' && values.length > 0)
     .flatMap((line) => looseRows([{ names: line.name ? [line] : [], details: [line] }]))
@@ -14,7 +16,9 @@ export function withStrayLines(rows: TableRow[]): TableRow[] {
   const byLine = new Map(found.map((row) => [row.line, row]))
   return rows.map((row) => {
     const stray = byLine.get(row.line)
-    return stray ? { ...row, loose: stray.cells, isStarred: stray.isStarred } : row
+    // With empty cells after it the line may be only a name, such as `Laboratorio 20`, unless it is a whole exam.
+    const isStray = stray && (row.cells.length === 1 || (stray.cells.result && stray.cells.credits))
+    return isStray ? { ...row, loose: stray.cells, isStarred: stray.isStarred } : row
   })
 }
 

@@ -50,8 +50,8 @@ export const ASIDE_WORDS = new RegExp(
 
 const HEADING_WORD = anyOf(`
   il la i le gli mio mia miei mie tutti di dei degli da e con elenco lista esami voti libretto carriera piano studi
-  fatti dati superati sostenuti sostenere fare dare mancanti sessione accademico anno estiva invernale autunnale laurea triennale
-  magistrale universitario home profilo statistiche my exams grades passed of records? transcript career`)
+  fatti dati superati sostenuti sostenere fare dare mancanti sessione accademico anno estiva invernale autunnale
+  laurea triennale magistrale universitario home profilo statistiche my exams grades passed of records? transcript career`)
 
 export const HEADING = new RegExp(`^[^a-z\\d]*(?:${HEADING_WORD}(?:[^a-z\\d]+|$)){1,8}$`)
 
@@ -60,12 +60,12 @@ export const PROSE = new RegExp(
   [
     `^[^a-z]*${anyOf(`
       universita university politecnico alma_mater ateneo dipartimento department facolta segreteria ufficio
-      autocertificazione legenda? studente studentessa student cognome firma
-      via viale piazza tel fax nb n\\.b`)}\\b`,
+      autocertificazione legenda? studente studentessa student cognome firma via viale piazza tel fax nb n\\.b`)}\\b`,
     `\\b${anyOf(`
       sottoscritt[oa] dichiar(?:a|o|ante|azione) certifica attesta certif(?:y|ies|ied) declares? hereby
-      nat[oa]_(?:a|il) born of_birth family_name di_nascita residente iscritt[oa] immatricolat[oa] enrolled matricola corso_di_(?:laurea|studi[o]?)
-      degree_programme ai_sensi d\\.p\\.r art\\. minim[oa] minimum maximum sufficienza corrispond(?:e|ono) equival(?:e|gono)
+      nat[oa]_(?:a|il) born of_birth family_name di_nascita residente iscritt[oa] immatricolat[oa] enrolled
+      matricola corso_di_(?:laurea|studio?) degree_programme ai_sensi d\\.p\\.r art\\.
+      minim[oa] minimum maximum sufficienza corrispond(?:e|ono) equival(?:e|gono)
       concorr(?:e|ono) (?:ha|aver|avere|sono|essere)_(?:superat|sostenut|conseguit|espress|acquisit)[oaie]
       la_media voto_di_laurea iscrizione con_esami grading distribuzione_dei_voti`)}(?![a-z])`
   ].join('|')
