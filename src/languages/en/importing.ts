@@ -3,7 +3,7 @@ export const importing = {
     long: 'The list is long, so only its start is shown. All of it will be read.',
     clear: 'Clear the list',
     title: 'Paste a list',
-    help: 'Open your exams on the university’s portal, or your own spreadsheet. Select the whole table with its titles, copy it, and paste it here.',
+    help: 'Copy your exams and paste them here, or type them.\nPortal or spreadsheet: open your exams, Select all, Copy.\nPDF certificate: open it, Select all, Copy.\nScreenshot: hold a finger on its text, Select all, Copy.',
     label: 'Your list of exams',
     placeholder: 'Esame; Voto; CFU\nAnalisi I; 28; 9\nFisica I; 30L; 6',
     continue: 'Continue',

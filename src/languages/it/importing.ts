@@ -5,7 +5,7 @@ export const importing: typeof english = {
     long: 'L’elenco è lungo, quindi ne vedi solo l’inizio. Verrà letto tutto.',
     clear: 'Svuota l’elenco',
     title: 'Incolla un elenco',
-    help: 'Apri il libretto sul portale dell’università, o il tuo foglio di calcolo. Seleziona tutta la tabella con le intestazioni, copiala e incollala qui.',
+    help: 'Copia i tuoi esami e incollali qui, oppure scrivili.\nPortale o foglio di calcolo: apri il libretto, Seleziona tutto, Copia.\nCertificato in PDF: aprilo, Seleziona tutto, Copia.\nScreenshot: tieni premuto sul testo, Seleziona tutto, Copia.',
     label: 'Il tuo elenco di esami',
     placeholder: 'Esame; Voto; CFU\nAnalisi I; 28; 9\nFisica I; 30L; 6',
     continue: 'Continua',
