@@ -102,6 +102,12 @@ describe('a grade above the first name', () => {
     expect(await summaryOf(text, { cardOrder: 'valuesFirst' })).toEqual(BOTH)
   })
 
+  test('may come with all the other values', async () => {
+    const text = lines('28/30 9 CFU|Analisi 1|30L 6 CFU|Fisica')
+    expect(await summaryOf(text)).toEqual(['asks: cardOrder'])
+    expect(await summaryOf(text, { cardOrder: 'valuesFirst' })).toEqual(BOTH)
+  })
+
   test('may end a card that was cut off, and then stays in sight', async () => {
     const text = lines('21|Analisi 1|9 CFU|28|Fisica|6 CFU|30L')
     expect(await summaryOf(text)).toEqual(['asks: cardOrder'])

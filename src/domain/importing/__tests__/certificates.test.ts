@@ -187,6 +187,14 @@ INF0277 - SISTEMI OPERATIVI
     ['asks: rivalColumns']
   ],
   [
+    'credits for each sector, which are not taken for the exam’s',
+    `BOTANICA 12/02/2024 28 BIO/01 6
+ZOOLOGIA 03/07/2024 24 BIO/05 9
+IGIENE 04/07/2024 27 MED/01 4
+MED/42 4`,
+    ['BOTANICA 28/6 2024-02-12', 'ZOOLOGIA 24/9 2024-07-03', 'line 3: credits']
+  ],
+  [
     'a mark on some rows',
     `BOTANICA 12/02/2024 28/30 6\nZOOLOGIA (*) 03/07/2024 24/30 9\n(*) esame in soprannumero`,
     ['asks: starred']

@@ -1,5 +1,5 @@
 // Copying a web page's table, or keeping several tables in one note, moves cells from under their titles.
-import { filledCells, isData, isName, isResult, mostly } from '../cells/cellKinds'
+import { filledCells, isData, isName, isNumber, isResult, mostly } from '../cells/cellKinds'
 import { headerColumns } from './header'
 import { isHeading, isTotal } from '../cells/headings'
 import type { TableRow } from './splitRows'
@@ -117,7 +117,8 @@ export function mergeTables(grid: Grid): Grid & { headers: TableRow[] } {
   }
 
   for (const row of grid.rows) {
-    if (!row.cells.some(isData) && headerColumns(row.cells)) {
+    // Most rows have a number, which is the quickest to find.
+    if (!row.cells.some(isNumber) && !row.cells.some(isData) && headerColumns(row.cells)) {
       headers.push(row)
       const isSame = filledCells(row.cells).join() === firstHeader
       const canMove = titles.length > 0 && titles.length + row.cells.length <= MOST_COLUMNS

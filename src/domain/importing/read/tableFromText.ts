@@ -13,7 +13,7 @@ import { startsAsExport } from '../csvExport/fileFormat'
 import { ImportError } from '../importError'
 import { looseTable } from './looseText/looseTable'
 import { withStrayLines } from './looseText/strayLines'
-import { isRuleRow, withoutMarkup } from './markdown'
+import { isRuleRow, mayHoldMarkup, withoutMarkup } from './markdown'
 import { LINE_END, splitRows, type Separator, splitLine, type TableRow, type TextLine } from './splitRows'
 import { watchQuotes } from './swallowedRows'
 import { claimedColumns, claimOf, hasAllRequired, hasOwnTitles, STRENGTH } from '../cells/titles'
@@ -63,10 +63,11 @@ function tidy(table: Table): Table {
   const notes = separator === '|' ? -1 : titles.findIndex((title) => claimOf(title)?.column === 'notes')
   const rows = table.rows
     .filter(({ cells }) => !isRuleRow(cells))
-    .map((row) => ({
-      ...row,
-      cells: row.cells.map((cell, place) => (place === notes ? cell : withoutMarkup(cell)))
-    }))
+    .map((row) =>
+      mayHoldMarkup(row.raw)
+        ? { ...row, cells: row.cells.map((cell, place) => (place === notes ? cell : withoutMarkup(cell))) }
+        : row
+    )
 
   const { above = [], ...found } =
     titles.length > 0 ? { titles, rows, above: [] } : takeUnknownTitles({ titles, rows })

@@ -64,7 +64,7 @@ export function withCardOrder(
   const isOnlyDate = models.map(shapeOf).join() === 'date'
   if (
     mostly(joints, ({ tail, name }) => !tail || (name?.isAfterGap && !tail.isAfterGap)) ||
-    (!lacksTail && (isOnlyDate || joints.length === 0))
+    (!lacksTail && isOnlyDate)
   )
     return asRead
 
@@ -78,7 +78,9 @@ export function withCardOrder(
   if (!isCertain && (answer ? answer === 'nameFirst' : !lacksTail)) return { ...asRead, question }
 
   if (lacksTail) tails[cards.length] = []
-  const shifted = [...cards, { names: [], details: [] }].map(({ names, details }, place) => ({
+  // Where all the values come first, the last name has none under it.
+  const lastName = { names: cards.at(-1)!.below?.slice(0, 1) ?? [], details: [] }
+  const shifted = [...cards, lastName].map(({ names, details }, place) => ({
     names,
     details: [...tails[place]!, ...details.slice(0, details.length - (tails[place + 1]?.length ?? 0))]
   }))

@@ -106,6 +106,13 @@ export function figuresOf(exam: ExamValues, habits: Habits): Figures {
     lone &&
     !(lone.spelling && sizeOf(lone) <= HIGHEST_NUMERAL) &&
     (lone.line === result.line || !hasKind(values, 'date'))
+  // An exam of several sectors has credits for each, and the usual place may hold just one sector's.
+  const shares = [...slots.values()].filter(
+    (number) => number !== usual && number.isAfterCode && !number.isBeforeName
+  )
+  const isTotal =
+    usual && !usual.isAfterCode && wholeOf(usual) === shares.reduce((sum, share) => sum + wholeOf(share), 0)
+  const otherShares = isTotal ? [] : free.filter((number) => shares.includes(number) && fitsCredits(number))
   const credits = usual ? [...marked, usual] : marked.length === 0 && isLone ? free : marked
 
   return {
@@ -114,7 +121,7 @@ export function figuresOf(exam: ExamValues, habits: Habits): Figures {
       values,
       free.filter((number) => isGradeNumber(number) && !credits.includes(number))
     ),
-    credits: creditsText(credits),
+    credits: [creditsText(credits), ...(usual ? otherShares : []).map(({ text }) => text)].join(' '),
     otherCredits: rival?.text ?? '',
     used: [
       result,

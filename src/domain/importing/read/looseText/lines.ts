@@ -36,7 +36,13 @@ function withClosing(text: string, start: number, end: number) {
 }
 
 function nameAndValues({ text, tokens }: CutLine, line: number) {
-  const valueOf = ({ kind, text }: Token): Value => ({ kind, text, line })
+  const afterCodes = new Set(tokens.filter((_, index) => tokens[index - 1]?.kind === 'code'))
+  const valueOf = (token: Token): Value => ({
+    kind: token.kind,
+    text: token.text,
+    line,
+    isAfterCode: afterCodes.has(token)
+  })
   const span = nameSpan(tokens)
   if (!span) return { name: '', values: tokens.filter(isValue).map(valueOf), hasLead: false }
 

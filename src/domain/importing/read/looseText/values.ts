@@ -5,8 +5,14 @@ import type { Token } from './tokens'
 
 type Piece = Pick<Token, 'kind' | 'text'>
 
-/** `spelling` is set on a value that follows the name so closely that it may be the name's end. */
-export type Value = Piece & { line: number; spelling?: string; isBeforeName?: boolean }
+export type Value = Piece & {
+  line: number
+  /** As it is written, on a value that follows the name so closely that it may be the name's end. */
+  spelling?: string
+  isBeforeName?: boolean
+  /** Whether it comes right after a sector or an id. */
+  isAfterCode?: boolean
+}
 
 const VALUE_KINDS = new Set(['number', 'grade', 'credits', 'verdict', 'lode', 'date', 'fraction'])
 
