@@ -5,7 +5,8 @@ import { RadioGroup } from '@/components/form/RadioGroup'
 import { surfaces } from '@/components/layout/surfaces'
 import { Dialog, DialogBody } from '@/components/overlays/Dialog'
 import type { ListColumn } from '@/domain/importing/apply/applyAnswers'
-import { type Column, COLUMNS } from '@/domain/examFields'
+import type { Meaning } from '@/domain/importing/cells/titles'
+import { COLUMNS } from '@/domain/examFields'
 import { useTranslation } from '@/hooks/useTranslation'
 import { columnsText, columnText, excerpt, ignoredColumns, titleText } from '@/languages/importText'
 import { type AnswerProps, columnAnswer } from '../answerProps'
@@ -18,7 +19,7 @@ export function ColumnMeanings({ list, answers, onAnswer }: AnswerProps) {
   const [expanded, setExpanded] = useState(false)
   const [asked, setAsked] = useState<ListColumn>()
   const close = () => setAsked(undefined)
-  const meaningText = (meaning: Column | null) => (meaning ? columnText(meaning) : t('import.ignore'))
+  const meaningText = (meaning: Meaning | null) => (meaning ? columnText(meaning) : t('import.ignore'))
   const ignored = ignoredColumns(list).join(', ')
   const summary = [
     t('import.readAs', { columns: columnsText(list.columns.flatMap(({ meaning }) => meaning ?? [])) }),
@@ -63,7 +64,7 @@ export function ColumnMeanings({ list, answers, onAnswer }: AnswerProps) {
               />
             }
           >
-            <RadioGroup<Column | 'ignored'>
+            <RadioGroup<Meaning | 'ignored'>
               label={question}
               choices={[...COLUMNS, 'ignored' as const].map((value) => ({
                 value,

@@ -5,7 +5,6 @@ import { Button } from '@/components/basics/Button'
 import { RadioField } from '@/components/form/RadioField'
 import { surfaces } from '@/components/layout/surfaces'
 import { latestDayFrom } from '@/domain/calendarDay'
-import { unfilledColumns } from '@/domain/importing/apply/fillIn'
 import { COURSE_YEARS, EXAM_TYPES, type ExamType } from '@/domain/exam'
 import { useTranslation } from '@/hooks/useTranslation'
 import { dayText } from '@/languages/dates'
@@ -18,12 +17,12 @@ import { Disclosure } from './Disclosure'
 import { Panel } from './Panel'
 
 /** Proposes one value for each column that the list lacks. */
-export function FillInCard({ list: { missing }, answers, onAnswer }: AnswerProps) {
+export function FillInCard({ list: { missing, fillIn, unfilled }, onAnswer }: AnswerProps) {
   const { t } = useTranslation()
-  const form = useFillInDraft(missing, answers.fillIn)
+  const form = useFillInDraft(fillIn)
   const [isChanging, setChanging] = useState(false)
   const { draft } = form
-  const isAccepted = unfilledColumns(missing, answers.fillIn).length === 0
+  const isAccepted = unfilled.length === 0
   const yearText = (year: typeof draft.courseYear) =>
     year === 'fromDates' ? t('import.fillIn.fromDates') : String(year)
   const typeText = (type: ExamType) => t(`examType.${type}`)

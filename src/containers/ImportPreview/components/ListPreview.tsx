@@ -8,10 +8,8 @@ import { TitleBar } from '@/components/layout/TitleBar'
 import { LeaveConfirmation } from '@/components/overlays/LeaveConfirmation'
 import { isOpen } from '@/domain/importing/answers'
 import type { InvalidRow, ValidRow } from '@/domain/importing/apply/examRow'
-import { unfilledColumns } from '@/domain/importing/apply/fillIn'
-import type { ImportMode } from '@/domain/importing/compare/importChange'
-import { withMends } from '@/domain/importing/apply/mending'
-import type { ExamDetails } from '@/domain/exam'
+import type { ImportMode } from '@/domain/importing/compare/choices'
+import { withMend } from '@/domain/importing/apply/mending'
 import { useLeaveGuard } from '@/hooks/useLeaveGuard'
 import { useTranslation } from '@/hooks/useTranslation'
 import { colors } from '@/theme'
@@ -32,19 +30,17 @@ type Props = AnswerProps & {
   onBack: () => void
 }
 
-export function ListPreview({ name, isStale, answers, onAnswer, onImported, onBack, list: asRead }: Props) {
+export function ListPreview({ name, isStale, answers, onAnswer, onImported, onBack, list }: Props) {
   const { t } = useTranslation()
-  const [mends, setMends] = useState<ReadonlyMap<number, ExamDetails>>(new Map())
   const [editing, setEditing] = useState<ValidRow | InvalidRow>()
   const [askingToReplace, setAskingToReplace] = useState(false)
-  const list = useMemo(() => withMends(asRead, mends), [asRead, mends])
   const { choices, actions } = useRowChoices()
   const { recorded, plan, rows, foresee, run } = useImport(list, choices)
   const appended = useMemo(() => foresee('append'), [foresee])
-  const guard = useLeaveGuard(mends.size > 0 && !editing)
+  const guard = useLeaveGuard(!!answers.mends && !editing)
 
   const isAsking = list.questions.some((question) => isOpen(question, answers))
-  const isReady = !isStale && !isAsking
+  const isReady = !isStale && !isAsking && list.unfilled.length === 0
   const hasExams = rows.some(({ line }) => !choices.leftOut.has(line))
 
   async function runImport(mode: ImportMode) {
@@ -66,13 +62,7 @@ export function ListPreview({ name, isStale, answers, onAnswer, onImported, onBa
           actions={actions}
           onEdit={setEditing}
         >
-          <ListSummary
-            name={name}
-            list={list}
-            answers={answers}
-            onAnswer={onAnswer}
-            isSettled={isReady && unfilledColumns(list.missing, answers.fillIn).length === 0}
-          >
+          <ListSummary name={name} list={list} answers={answers} onAnswer={onAnswer} isSettled={isReady}>
             {rows.length > 0 && !isAsking && (
               <ImportEffect
                 testID="import-effect"
@@ -98,7 +88,12 @@ export function ListPreview({ name, isStale, answers, onAnswer, onImported, onBa
           <Button
             testID="import-append"
             label={t('import.append')}
-            disabled={!isReady || !!appended.limit || (!hasExams && appended.newlyPlanned.length === 0)}
+            disabled={
+              !isReady ||
+              appended.unanswered.length > 0 ||
+              !!appended.limit ||
+              (!hasExams && appended.newlyPlanned.length === 0)
+            }
             preventDoubleTap
             onPress={() => runImport('append')}
             style={surfaces.growing}
@@ -111,7 +106,7 @@ export function ListPreview({ name, isStale, answers, onAnswer, onImported, onBa
           <RowEditor
             row={editing}
             separator={list.separator}
-            onMend={(exam) => setMends(new Map(mends).set(editing.line, exam))}
+            onMend={(exam) => onAnswer(withMend(answers, editing, exam))}
             onClose={() => setEditing(undefined)}
           />
         </View>

@@ -36,7 +36,9 @@ export function ListSummary({ name, isSettled, children, ...asking }: Props) {
           {...asking}
         />
       ))}
-      {list.missing.length > 0 && !asksForColumn && <FillInCard key={list.missing.join()} {...asking} />}
+      {Object.keys(list.fillIn).length > 0 && !asksForColumn && (
+        <FillInCard key={list.missing.join()} {...asking} />
+      )}
       <RowCounts valid={list.valid.length} invalid={list.invalid.length} />
       {isSettled && list.valid.length === 0 && (
         <Panel testID="import-refused" tone="errorPanel">

@@ -6,9 +6,9 @@ import { Toggle } from '@/components/form/Toggle'
 import { useRowHeights } from '@/components/lists/useRowHeights'
 import type { ParsedList } from '@/domain/importing/apply/applyAnswers'
 import type { ComparedRow } from '@/domain/importing/compare/compareRows'
-import type { InvalidRow, ValidRow } from '@/domain/importing/apply/examRow'
-import type { ImportOutcome, RowChoices } from '@/domain/importing/compare/importChange'
-import type { NotPassedRow } from '@/domain/importing/apply/classifyRows'
+import type { InvalidRow, NotPassedRow, ValidRow } from '@/domain/importing/apply/examRow'
+import type { ImportOutcome } from '@/domain/importing/compare/importChange'
+import type { RowChoices } from '@/domain/importing/compare/choices'
 import { useTranslation } from '@/hooks/useTranslation'
 import { largeNumberText } from '@/languages/figures'
 import { space, useTextScale } from '@/theme'
@@ -38,6 +38,7 @@ function groupsOf({ invalid, notPassed, missing }: ParsedList, rows: ComparedRow
   const withStatus = (wanted: ComparedRow['status']) => rows.filter(({ status }) => status === wanted)
   return [
     { group: invalid.some(lacksColumn) ? 'unfilled' : 'invalid', members: invalid },
+    { group: 'unsure', members: withStatus('unsure') },
     { group: 'new', members: withStatus('new') },
     { group: 'changed', members: withStatus('changed') },
     { group: 'same', members: withStatus('same') },

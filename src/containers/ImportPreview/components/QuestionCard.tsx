@@ -1,16 +1,10 @@
 import { AppText } from '@/components/basics/AppText'
 import { RadioGroup } from '@/components/form/RadioGroup'
-import { type Answers, isOpen, type Question } from '@/domain/importing/answers'
+import { isOpen, OPTIONS, type Question } from '@/domain/importing/answers'
 import { useTranslation } from '@/hooks/useTranslation'
 import { excerpt, questionText, titleText } from '@/languages/importText'
 import { type AnswerProps, columnAnswer } from '../answerProps'
 import { Panel } from './Panel'
-
-const OPTIONS = {
-  quotes: ['rows', 'oneCell'],
-  dateOrder: ['dayFirst', 'monthFirst'],
-  highGrades: ['lode', 'invalid']
-} as const satisfies { [Kind in keyof Answers]: readonly Answers[Kind][] }
 
 export function QuestionCard({ question, list, answers, onAnswer }: AnswerProps & { question: Question }) {
   const { t } = useTranslation()

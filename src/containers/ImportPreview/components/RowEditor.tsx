@@ -30,7 +30,7 @@ type Props = {
 export function RowEditor({ row, separator, onMend, onClose }: Props) {
   const { t } = useTranslation()
   const isInvalid = 'errors' in row
-  const [initial] = useState(() => draftOfRow(isInvalid ? row.candidate : row.exam))
+  const [initial] = useState(() => draftOfRow(row))
   const form = useExamDraft(initial)
   const [isAsking, setAsking] = useState(false)
   const { date, courseYear, examType, inAverage } = form.draft

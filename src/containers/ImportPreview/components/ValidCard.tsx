@@ -4,7 +4,7 @@ import { AppText } from '@/components/basics/AppText'
 import { Tappable } from '@/components/basics/Tappable'
 import { RadioGroup } from '@/components/form/RadioGroup'
 import type { ComparedRow } from '@/domain/importing/compare/compareRows'
-import { type Decision, DECISIONS } from '@/domain/importing/compare/importChange'
+import { type Decision, DECISIONS } from '@/domain/importing/compare/choices'
 import { useTranslation } from '@/hooks/useTranslation'
 import { i18n } from '@/languages/i18n'
 import { spokenExam } from '@/languages/examText'
@@ -49,8 +49,8 @@ export const ValidCard = memo(function ValidCard({ row, isLeftOut, decision, act
   const { t } = useTranslation()
   const { line, exam, status } = row
   const remarks = remarksOn(row)
-  const showsDecision = status === 'changed' || (status === 'same' && !!decision)
-  const decisions = DECISIONS.filter((value) => status === 'changed' || value !== 'update')
+  const showsDecision = status === 'changed' || status === 'unsure' || (status === 'same' && !!decision)
+  const decisions = DECISIONS.filter((value) => status !== 'same' || value !== 'update')
 
   const footer = (remarks.length > 0 || showsDecision) && (
     <>
@@ -67,7 +67,7 @@ export const ValidCard = memo(function ValidCard({ row, isLeftOut, decision, act
             label: t(`import.decision.${value}`),
             testID: `decide-${value}`
           }))}
-          selected={decisions.find((value) => value === decision) ?? 'skip'}
+          selected={decisions.find((value) => value === decision) ?? (status === 'unsure' ? null : 'skip')}
           onChoose={(value) => actions.decide(line, value)}
         />
       )}

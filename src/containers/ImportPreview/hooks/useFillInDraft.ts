@@ -1,8 +1,6 @@
 import { useState } from 'react'
 import { dayOf } from '@/domain/calendarDay'
 import type { FillIn } from '@/domain/importing/answers'
-import { proposedFillIn } from '@/domain/importing/apply/fillIn'
-import type { RequiredColumn } from '@/domain/importing/cells/titles'
 import { examSchema } from '@/domain/examSchema'
 import { numberText, readWholeNumber } from '@/domain/text'
 import { inputContext, validate, type Validated } from '@/domain/validation'
@@ -17,15 +15,10 @@ type FillInDraft = {
 }
 
 /** The values for a list's missing columns, starting from what was accepted before or else from the proposal. */
-export function useFillInDraft(missing: RequiredColumn[], accepted?: FillIn) {
+export function useFillInDraft(fillIn: FillIn) {
   const [initial] = useState((): FillInDraft => {
     const now = new Date()
-    const {
-      credits = null,
-      date = dayOf(now),
-      course_year = 1,
-      type = 'mandatory'
-    } = { ...proposedFillIn(missing, now), ...accepted }
+    const { credits = null, date = dayOf(now), course_year = 1, type = 'mandatory' } = fillIn
     return { credits: numberText(credits), date, courseYear: course_year, examType: type }
   })
 
@@ -36,14 +29,12 @@ export function useFillInDraft(missing: RequiredColumn[], accepted?: FillIn) {
       course_year: draft.courseYear,
       type: draft.examType
     }
-    const schema = examSchema.pick((['credits', 'date'] as const).filter((field) => missing.includes(field)))
+    const schema = examSchema.pick((['credits', 'date'] as const).filter((field) => field in fillIn))
     const { errors } = validate(schema, all, inputContext(new Date()))
     return errors
       ? { errors }
       : {
-          value: Object.fromEntries(
-            Object.entries(all).filter(([column]) => missing.some((lacking) => lacking === column))
-          )
+          value: Object.fromEntries(Object.entries(all).filter(([column]) => column in fillIn))
         }
   }
 

@@ -2,12 +2,8 @@ import { useMemo, useState } from 'react'
 import { showToast } from '@/components/overlays/Toasts'
 import type { ParsedList } from '@/domain/importing/apply/applyAnswers'
 import { compareRows } from '@/domain/importing/compare/compareRows'
-import {
-  importChange,
-  type ImportMode,
-  type ImportOutcome,
-  type RowChoices
-} from '@/domain/importing/compare/importChange'
+import type { ImportMode, RowChoices } from '@/domain/importing/compare/choices'
+import { importChange, type ImportOutcome } from '@/domain/importing/compare/importChange'
 import { passedLimit } from '@/domain/limits'
 import { leadingMeanText } from '@/languages/figures'
 import { i18n } from '@/languages/i18n'
@@ -27,21 +23,21 @@ export function useImport(list: ParsedList, choices: RowChoices) {
   // From the tap on, the preview keeps describing the record that it was offered for.
   const [frozen, setFrozen] = useState<typeof live>()
   const { exams, plan } = frozen ?? live
-  const { valid, notPassed, given } = list
-  const rows = useMemo(() => compareRows(valid, given, exams), [valid, given, exams])
+  const { valid, notPassed } = list
+  const rows = useMemo(() => compareRows(valid, exams), [valid, exams])
 
   const foresee = useMemo(() => {
     // As long as the real ones, so that the record's size is foreseen exactly.
     const [id, now] = [newExamId(), new Date().toISOString()]
     return (mode: ImportMode) => {
       const outcome = importChange(
-        { ...choices, mode, rows, notPassed, given },
+        { ...choices, mode, rows, notPassed },
         { exams, planned: plan.planned },
         { newId: () => id, now }
       )
       return { ...outcome, limit: passedLimit({ exams }, { exams: outcome.exams }) }
     }
-  }, [choices, rows, notPassed, given, exams, plan])
+  }, [choices, rows, notPassed, exams, plan])
 
   /** Resolves to what was done, or to undefined if nothing could be written. */
   async function run(mode: ImportMode) {
@@ -50,8 +46,8 @@ export function useImport(list: ParsedList, choices: RowChoices) {
     const written = await withErrorToast(
       record.importExams((latest, stamp) => {
         // Another browser tab may have changed the record since the preview was drawn.
-        const compared = latest.exams === exams ? rows : compareRows(valid, given, latest.exams)
-        outcome = importChange({ ...choices, mode, rows: compared, notPassed, given }, latest, stamp)
+        const compared = latest.exams === exams ? rows : compareRows(valid, latest.exams)
+        outcome = importChange({ ...choices, mode, rows: compared, notPassed }, latest, stamp)
         return { exams: outcome.exams, planned: outcome.planned }
       })
     )

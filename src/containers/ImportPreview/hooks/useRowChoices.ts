@@ -1,11 +1,9 @@
 import { useMemo, useState } from 'react'
-import type { Decision, RowChoices } from '@/domain/importing/compare/importChange'
-
-const UNTOUCHED: RowChoices = { leftOut: new Set(), decisions: new Map(), addsToPlan: false }
+import { type Decision, NO_CHOICES } from '@/domain/importing/compare/choices'
 
 /** The actions keep their identity, so that a choice redraws only its own row. */
 export function useRowChoices() {
-  const [choices, setChoices] = useState(UNTOUCHED)
+  const [choices, setChoices] = useState(NO_CHOICES)
 
   const actions = useMemo(
     () => ({
