@@ -11,15 +11,34 @@ const UNTRANSPILED = [
   'react-error-boundary'
 ]
 
-const project = (platform) => ({
-  displayName: platform,
+// The tests that can differ between the phones.
+const BY_PLATFORM = ['**/*.test.tsx', '**/phone*.test.ts', '**/src/services/**/*.test.ts']
+
+const project = (displayName, platform, testMatch) => ({
+  displayName,
   preset: `jest-expo/${platform}`,
-  testMatch: ['<rootDir>/src/**/__tests__/*.test.ts?(x)'],
+  roots: ['<rootDir>/src'],
+  testMatch,
   resolver: 'react-native-worklets/jest/resolver.js',
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/src/__tests__/support/nativeMocks.ts'],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
-  transform: { '\\.mjs$': 'babel-jest' },
+  transform: {
+    // Through React Compiler, as in the app.
+    '/src/(?!.*__tests__).*\\.tsx?$': [
+      'babel-jest',
+      { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } }
+    ],
+    '\\.mjs$': 'babel-jest'
+  },
   transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED.join('|')})`]
 })
 
-module.exports = { projects: ['ios', 'android'].map(project), testTimeout: 180_000 }
+module.exports = {
+  projects: [
+    project('ios', 'ios', BY_PLATFORM),
+    project('android', 'android', BY_PLATFORM),
+    // Plain logic runs once. It needs a phone's preset all the same, for Expo's own TextDecoder.
+    project('logic', 'ios', ['**/*.test.ts', ...BY_PLATFORM.map((tests) => `!${tests}`)])
+  ],
+  testTimeout: 180_000
+}

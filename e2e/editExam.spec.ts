@@ -24,6 +24,33 @@ test('taking a grade away shows that the mean moves', async ({ student }) => {
   await expect(student.id('exam-effect')).toContainText('27.60 → 30.00')
 })
 
+test('a stray tap on Idoneità leaves an exam switched out of the average', async ({ student }) => {
+  await editFisica(student, [anExam({ name: 'Fisica I', inAverage: false })])
+  await student.fill({ resultKind: 'idoneita' })
+  await student.fill({ resultKind: 'grade', grade: 27 })
+  await student.tap('save-exam')
+  await expect(student.rows()).toHaveText([/Not in average27$/])
+
+  await student.row('Fisica I').click()
+  await student.fill({ resultKind: 'idoneita' })
+  await expect(student.id('draft-summary')).not.toContainText('Not in average')
+  await student.tap('save-exam')
+  await expect(student.rows()).toHaveText([/Idoneo$/])
+  expect((await student.stored())[0]).not.toHaveProperty('inAverage')
+})
+
+test('one of two modules does not point at the other, and warns only of the same date', async ({
+  student
+}) => {
+  await student.start({ exams: [anExam(), anExam({ date: '2024-06-14' })], tab: 'exams' })
+  await student.rows().first().click()
+  await expect(student.id('field-date')).toHaveValue('2024-06-14')
+  await expect(student.id('duplicate-warning')).toBeHidden()
+  await student.fill({ date: '2024-02-12' })
+  await expect(student.id('duplicate-warning')).toContainText('already have this exam on this date')
+  await expect(student.id('open-duplicate')).toBeHidden()
+})
+
 test('an exam can be edited after the clock moves back past its date', async ({ student }) => {
   await editFisica(student, [anExam({ name: 'Fisica I', date: '2099-01-01' })])
   await student.fill({ grade: 19 })
@@ -44,9 +71,9 @@ test('deleting from a changed form asks once', async ({ student }) => {
 
 test('the browser’s Forward to a deleted exam says that it is gone', async ({ student, page }) => {
   await editFisica(student)
-  await student.tap('delete-exam')
-  await student.tap('confirm-accept')
-  await expect(page).toHaveURL(/Exams/)
+  await page.goBack()
+  await student.deleteRow(student.row('Fisica I'))
+  await expect(student.rows()).toHaveCount(2)
   await page.goForward()
   await expect(student.id('exam-gone')).toBeVisible()
 })

@@ -1,3 +1,4 @@
+import { workedExample } from './support/graduation'
 import { anExam, threeExams } from './support/samples'
 import { expect, test } from './support/test'
 
@@ -22,15 +23,61 @@ test('the duplicate warning stays in sight with Save, and is softer for another 
   await expect(student.id('save-exam')).toBeInViewport({ ratio: 1 })
 })
 
-test('the warning opens the recorded exam, after asking about what was typed', async ({ student }) => {
+test('the warning opens the recorded exam with the new grade and date, still unsaved', async ({
+  student
+}) => {
+  const exams = threeExams()
+  await openForm(student, exams)
+  await student.fill({ name: 'fisica 1', grade: 30, lode: true, date: '2025-07-01' })
+  await student.tap('open-duplicate')
+  await expect(student.id('retake-note')).toHaveText('Saving replaces the result of 14 Jun 2024 (24).')
+  await expect(student.id('exam-effect')).toContainText('27.60 → 30.00')
+  await student.tap('go-back')
+  await student.tap('confirm-cancel')
+  expect(await student.stored()).toEqual(exams)
+
+  await student.tap('save-exam')
+  await expect(student.rows()).toHaveCount(3)
+  const retaken = { grade: 30, lode: true, date: '2025-07-01', updatedAt: expect.any(String) }
+  expect((await student.stored())[1]).toEqual({ ...exams[1], ...retaken })
+})
+
+test('with only a name typed, the warning opens the recorded exam as it is', async ({ student }) => {
   await openForm(student)
   await student.fill({ name: 'fisica I' })
   await student.tap('open-duplicate')
-  await student.tap('confirm-accept')
   await expect(student.id('field-grade')).toHaveValue('24')
-  await student.fill({ grade: 27 })
-  await student.tap('save-exam')
-  await student.expectStats({ takenCount: 3, weightedMean: '28.80' })
+  await expect(student.id('field-date')).toHaveValue('2024-06-14')
+  await expect(student.id('retake-note')).toBeHidden()
+  await student.tap('go-back')
+  await expect(student.id('home-add-exam')).toBeVisible()
+})
+
+for (const [state, name, note, stored, height] of [
+  ['a warning and a plan', 'Fisica', 'duplicate-warning', workedExample(), 640],
+  ['a suggestion', 'Reti', 'suggestion', workedExample(), 560],
+  ['a warning and the keyboard', 'Fisica I', 'duplicate-warning', { exams: threeExams() }, 360]
+]) {
+  test(`with ${state}, the whole effect is in sight as the grade is typed`, async ({ student, page }) => {
+    await page.setViewportSize({ width: 360, height })
+    await student.start(stored)
+    await student.tap('home-add-exam')
+    await student.fill({ name })
+    await expect(student.id(note)).toBeVisible()
+    await student.tap('credits-12')
+    await page.keyboard.type('18')
+    await expect(student.id('exam-effect')).toContainText('→')
+    for (const id of ['field-grade', 'exam-effect', 'save-exam'])
+      await expect(student.id(id)).toBeInViewport({ ratio: 1 })
+  })
+}
+
+test('a name that is not in the plan gets no remark', async ({ student }) => {
+  await student.start(workedExample())
+  await student.tap('home-add-exam')
+  await expect(student.id('suggestions')).toBeVisible()
+  await student.fill({ name: 'Storia' })
+  await expect(student.id('suggestions')).toBeHidden()
 })
 
 test('each exam starts as Mandatory, and a line by Save shows what will be stored', async ({

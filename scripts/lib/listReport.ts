@@ -2,7 +2,7 @@ import { type FillIn, isOpen } from '@/domain/importing/answers'
 import type { ParsedList } from '@/domain/importing/apply/applyAnswers'
 import { printedFigures } from '@/domain/importing/apply/printedFigures'
 import { parseList } from '@/domain/importing/parseList'
-import { printableStats, statsOf } from '@/domain/statistics'
+import { printableStats, statsOf } from '@/domain/exams/statistics'
 import { i18n } from '@/languages/i18n'
 import {
   allowedTexts,
@@ -11,19 +11,20 @@ import {
   missingColumnsText,
   printedFigureText,
   questionText,
-  reasonText
+  reasonText,
+  undatedText
 } from '@/languages/importText'
 
 type Options = { now: Date; fillsIn?: boolean; credits?: number }
 
 /** Why rows still wait, if they do, and the flags that would end the wait. */
-function waitingText({ missing, unfilled, waiting }: ParsedList, accepted: FillIn) {
+function waitingText(list: ParsedList, accepted: FillIn) {
+  const { missing, unfilled } = list
   const lacking = missing.filter((column) => column === 'name' || column === 'result' || !accepted[column])
   if (unfilled.length === 0 && !lacking.includes('name') && !lacking.includes('result')) return undefined
-  const undated = missing.includes('date') ? [] : waiting.filter(({ waitsFor }) => waitsFor.includes('date'))
   return [
-    lacking.length > 0 && missingColumnsText(lacking),
-    undated[0] && i18n.t('import.fillIn.undated', { count: undated.length, line: undated[0].line }),
+    lacking.length > 0 && missingColumnsText(i18n.t, lacking),
+    undatedText(i18n.t, list),
     unfilled.some((column) => column !== 'credits') &&
       '--fill-in accepts the values that the preview proposes.',
     unfilled.includes('credits') && '--credits N gives the credits.'
@@ -40,7 +41,7 @@ export async function listReport(text: string, { now, fillsIn, credits }: Option
   const list = Object.keys(asGiven.fillIn).length > 0 ? await parseList(text, { fillIn }, context) : asGiven
 
   const question = list.questions.find((asked) => asked.kind !== 'missingColumn' && isOpen(asked, {}))
-  const cause = question ? questionText(question, list) : waitingText(list, fillIn)
+  const cause = question ? questionText(i18n.t, question, list) : waitingText(list, fillIn)
   if (cause) return { refused: cause }
 
   const exams = list.valid.map(({ exam }) => exam)
@@ -48,20 +49,22 @@ export async function listReport(text: string, { now, fillsIn, credits }: Option
     invalidLines: list.invalid.map((row) => ({
       line: row.line,
       field: row.errors[0]!.column,
-      reason: reasonText(row, list.separator)
+      reason: reasonText(i18n.t, row, list)
     })),
     notPassed: list.notPassed.map(({ name }) => name),
-    ignoredColumns: ignoredColumns(list)
+    ignoredColumns: ignoredColumns(i18n.t, list)
   }
   if (exams.length > 0) {
     const warnings = printedFigures(list.skipped, exams)
       .filter(({ agrees }) => !agrees)
-      .map(printedFigureText)
+      .map((figure) => printedFigureText(i18n.t, figure))
     const statistics = printableStats(statsOf(exams))
     return { validRows: exams.length, exams, ...others, statistics, ...(warnings.length > 0 && { warnings }) }
   }
 
   const [first] = list.invalid
-  const firstError = first ? [`${invalidLineText(first, list.separator)}.`, ...allowedTexts(first, [])] : []
+  const firstError = first
+    ? [`${invalidLineText(i18n.t, first, list)}.`, ...allowedTexts(i18n.t, first, [])]
+    : []
   return { refused: [i18n.t('import.noValidRows'), ...firstError].join(' '), ...others }
 }

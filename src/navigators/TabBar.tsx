@@ -1,22 +1,27 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs'
-import { memo } from 'react'
+import { CommonActions } from '@react-navigation/native'
+import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
+import { AppText } from '@/components/basics/AppText'
 import { Icon } from '@/components/basics/Icon'
 import { Tappable } from '@/components/basics/Tappable'
-import { AppText } from '@/components/basics/AppText'
-import { UndoBar } from '@/containers/Deletion/UndoBar'
+import { UndoBar } from '@/containers/UndoBar'
 import { leaveTab } from '@/hooks/useLeaveGuard'
-import { useTranslation } from '@/hooks/useTranslation'
 import { controlRole } from '@/services/screenReader'
 import { colors, space, useLargeText } from '@/theme'
 import type { TabRoutes } from './routes'
+import { usePreloadedTabs } from './usePreloadedTabs'
 
 const ICONS = { Home: 'home', Exams: 'book', Charts: 'stats-chart', Profile: 'person' } as const
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  usePreloadedTabs({ state, navigation })
+  const source = state.routes.find(({ name }) => name === 'Exams')!.key
+  const reveal = (revealId: string) =>
+    navigation.dispatch({ ...CommonActions.setParams({ revealId }), source })
   return (
     <View role="navigation">
-      <UndoBar />
+      <UndoBar onExamRestored={reveal} />
       <View role="tablist" style={[styles.strip, { paddingBottom: insets.bottom }]}>
         {state.routes.map(({ key, name }, index) => (
           <Tab
@@ -33,7 +38,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 
 type TabProps = { name: keyof TabRoutes; active: boolean; navigation: BottomTabBarProps['navigation'] }
 
-const Tab = memo(function Tab({ name, active, navigation }: TabProps) {
+function Tab({ name, active, navigation }: TabProps) {
   const { t } = useTranslation()
   const largeText = useLargeText()
   const color = active ? 'primary' : 'textSecondary'
@@ -51,7 +56,7 @@ const Tab = memo(function Tab({ name, active, navigation }: TabProps) {
       </AppText>
     </Tappable>
   )
-})
+}
 
 const styles = StyleSheet.create({
   strip: {

@@ -8,6 +8,13 @@ export const formsScenes = {
     fills({ name: 'Diritto privato' }),
     shows('duplicate-warning')
   ),
+  retake: scene(
+    list,
+    'add-exam',
+    fills({ name: 'Diritto privato', grade: 28 }),
+    'open-duplicate',
+    shows('retake-note')
+  ),
   'unsaved profile': scene({ tab: 'profile' }, fills({ degreeType: 'master' }), shows('profile-unsaved')),
   'new form': scene(list, 'add-exam', shows('field-name')),
   'filled form': scene(list, 'add-exam', fills({ name: 'Fisica I', credits: 6, grade: 30, lode: true })),
@@ -17,9 +24,10 @@ export const formsScenes = {
   'deleted exam’s form': scene(
     list,
     (student) => student.rows().first().click(),
-    'delete-exam',
+    (student) => student.page.goBack(),
+    (student) => student.rows().first().press('Delete'),
     'confirm-accept',
-    (student) => expect(student.page).toHaveURL(/Exams/),
+    (student) => expect(student.rows()).toHaveCount(2),
     (student) => student.page.goForward(),
     shows('exam-gone')
   ),

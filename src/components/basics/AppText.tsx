@@ -1,16 +1,20 @@
-import { StyleSheet, type TextProps } from 'react-native'
+import { StyleSheet, Text, type TextProps } from 'react-native'
 import { type ColorName, colors, type FontName, fonts } from '@/theme'
-import { BaseText } from './BaseText'
 
 export type AppTextProps = TextProps & { font?: FontName; color?: ColorName; centred?: boolean }
 
 /** Text in one of the theme's fonts and colours. */
 export function AppText({ font = 'body', color = 'text', centred, style, ...text }: AppTextProps) {
-  return <BaseText {...text} style={[styles[font], inks[color], centred && styles.centred, style]} />
+  return <Text {...text} style={[styles.text, styles[font], inks[color], centred && styles.centred, style]} />
 }
 
 const inks = StyleSheet.create(
   Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }]))
 )
 
-const styles = StyleSheet.create({ ...fonts, centred: { textAlign: 'center' } })
+const styles = StyleSheet.create({
+  ...fonts,
+  // A browser would not let a text in a row shrink below its longest word.
+  text: { minWidth: 0 },
+  centred: { textAlign: 'center' }
+})

@@ -1,12 +1,20 @@
 import { type CSSProperties, use } from 'react'
 import { EARLIEST_DAY } from '@/domain/calendarDay'
+import { FieldFocusContext } from '@/hooks/fieldFocus'
 import { colors, fonts, radii, sizes, space, systemFontFamily } from '@/theme'
 import type { DateInputProps } from './dateInputProps'
-import { FieldFocusContext } from '@/hooks/fieldFocus'
 import { errorIdOf } from './Field'
 
 /** The browser's date picker, whose value is already a calendar day. */
-export function DateInput({ field, label, error, day, latestDay, onChange, onBlur }: DateInputProps) {
+export function DateInput({
+  field,
+  label,
+  error,
+  value: day,
+  latestDay,
+  onChangeText: onChange,
+  onBlur
+}: DateInputProps) {
   const focus = use(FieldFocusContext)
   return (
     <input
@@ -24,15 +32,6 @@ export function DateInput({ field, label, error, day, latestDay, onChange, onBlu
       style={{ ...style, borderColor: error ? colors.error : colors.inputFill }}
     />
   )
-}
-
-/** A browser loads its date formats and its picker's styles for the first date input that it lays out. */
-export function warmUpDateInput() {
-  const input = Object.assign(document.createElement('input'), { type: 'date', value: EARLIEST_DAY })
-  input.style.position = 'fixed'
-  document.body.append(input)
-  input.getBoundingClientRect()
-  input.remove()
 }
 
 const style: CSSProperties = {

@@ -1,9 +1,11 @@
-import { use } from 'react'
-import { Platform } from 'react-native'
-import { useTranslation } from '@/hooks/useTranslation'
-import { Input, type InputProps } from './Input'
+import { use, useEffect } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Keyboard, Platform } from 'react-native'
 import { FieldFocusContext } from '@/hooks/fieldFocus'
+import { FOCUS_AFTER_PAINT } from '@/services/keyboardFocus'
+import { afterPaint } from '@/services/scheduling'
 import { errorIdOf, type FieldProps } from './Field'
+import { Input, type InputProps } from './Input'
 
 export type FormInputProps = FieldProps &
   InputProps & {
@@ -12,18 +14,33 @@ export type FormInputProps = FieldProps &
   }
 
 /** A text input that belongs to a form. */
-export function FormInput({ field, label, error, next, onBlur, ...entry }: FormInputProps) {
+export function FormInput({
+  field,
+  label,
+  error,
+  next,
+  autoFocus,
+  onBlur,
+  onChangeText,
+  ...entry
+}: FormInputProps) {
   const { t } = useTranslation()
   const focus = use(FieldFocusContext)
+  useEffect(() => {
+    if (autoFocus && FOCUS_AFTER_PAINT) return afterPaint(() => focus?.startAt(field))
+  }, [autoFocus, focus, field])
   const returnKey: InputProps = next
     ? { enterKeyHint: 'next', onSubmitEditing: () => focus?.moveTo(next) }
-    : { enterKeyHint: entry.multiline ? 'enter' : 'done' }
+    : entry.multiline
+      ? { enterKeyHint: 'enter' }
+      : { enterKeyHint: 'done', onSubmitEditing: Keyboard.dismiss }
   return (
     <Input
       ref={(input) => focus?.setInput(field, input)}
       testID={`field-${field}`}
       aria-label={label}
       accessibilityHint={error}
+      autoFocus={autoFocus && !FOCUS_AFTER_PAINT}
       invalid={!!error}
       submitBehavior={entry.multiline ? 'newline' : 'submit'}
       // The web build knows `blurOnSubmit` and not `submitBehavior`.
@@ -34,6 +51,10 @@ export function FormInput({ field, label, error, next, onBlur, ...entry }: FormI
       inputAccessoryViewButtonLabel={t(next ? 'keyboard.next' : 'keyboard.done')}
       {...returnKey}
       {...entry}
+      onChangeText={(text) => {
+        onChangeText?.(text)
+        focus?.typedIn(field)
+      }}
       onFocus={() => focus?.entered(field)}
       onBlur={(event) => {
         focus?.left(field)

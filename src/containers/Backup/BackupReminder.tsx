@@ -1,12 +1,12 @@
+import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { AppText } from '@/components/basics/AppText'
 import { IconButton } from '@/components/basics/IconButton'
 import { Tappable } from '@/components/basics/Tappable'
-import { isBackupDue } from '@/domain/backupLog'
-import { useTranslation } from '@/hooks/useTranslation'
+import { withErrorToast } from '@/containers/shared/record/withErrorToast'
+import { isBackupDue } from '@/domain/backups/backupLog'
 import { record, useRecord } from '@/store/record'
 import { colors, radii, space } from '@/theme'
-import { withErrorToast } from '../shared/withErrorToast'
 import { backUp } from './backUp'
 
 /** A quiet line, once enough has changed since the last backup. */
@@ -16,7 +16,7 @@ export function BackupReminder() {
   if (!due) return null
   return (
     <View testID="backup-reminder" style={styles.line}>
-      <Tappable testID="reminder-backup" onPress={() => backUp('share')} style={styles.text}>
+      <Tappable testID="reminder-backup" preventDoubleTap onPress={() => backUp('share')} style={styles.text}>
         <AppText font="meta" color="textSecondary">
           {`${t('backup.reminder')} `}
           <AppText font="meta" color="primary" style={styles.action}>

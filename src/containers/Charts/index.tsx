@@ -1,24 +1,23 @@
-import { memo, useMemo, useRef, useState } from 'react'
+import { useRef, useState } from 'react'
+import { useTranslation } from 'react-i18next'
 import { ScrollView, StyleSheet } from 'react-native'
-import { Message } from '@/components/feedback/Message'
 import { RadioGroup } from '@/components/form/RadioGroup'
 import { surfaces } from '@/components/layout/surfaces'
-import { chartSeriesOf } from '@/domain/chartSeries'
-import { isSwitchedOff } from '@/domain/exam'
-import { useTranslation } from '@/hooks/useTranslation'
+import { chartSeriesOf } from '@/domain/exams/chartSeries'
 import { useRecord } from '@/store/record'
 import { space, useTextWidth } from '@/theme'
 import { chartModel, type ChartName, CHARTS } from './chartModels'
 import { BarChart } from './components/BarChart'
 import { LIST_PEEK } from './components/BarExams'
 import { LineChart } from './components/LineChart'
+import { NoChart } from './components/NoChart'
 
-export const Charts = memo(function Charts({ onOpenExam }: { onOpenExam: (id: string) => void }) {
+export function Charts({ onOpenExam }: { onOpenExam: (id: string) => void }) {
   const { t } = useTranslation()
   const [name, setName] = useState<ChartName>('career')
   const exams = useRecord((state) => state.exams)
-  const series = useMemo(() => chartSeriesOf(exams), [exams])
-  const model = useMemo(() => chartModel(name, series, t), [name, series, t])
+  const series = chartSeriesOf(exams)
+  const model = chartModel(t, name, series)
 
   const page = useRef<ScrollView>(null)
   const pageHeight = useRef(0)
@@ -47,16 +46,10 @@ export const Charts = memo(function Charts({ onOpenExam }: { onOpenExam: (id: st
       {model?.kind === 'bars' && (
         <BarChart key={name} {...{ name, model, onOpenExam }} onListShown={revealList} />
       )}
-      {!model && (
-        <Message
-          testID="chart-hint"
-          picture="bar-chart-outline"
-          title={t(exams.some(isSwitchedOff) ? 'charts.noneInAverage' : 'charts.hint')}
-        />
-      )}
+      {!model && <NoChart name={name} exams={exams} />}
     </ScrollView>
   )
-})
+}
 
 const styles = StyleSheet.create({
   segment: { flexBasis: '30%', paddingHorizontal: space.choices }

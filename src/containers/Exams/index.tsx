@@ -1,11 +1,11 @@
 import { useState } from 'react'
 import { ScrollView, View } from 'react-native'
 import { surfaces } from '@/components/layout/surfaces'
-import type { Exam } from '@/domain/exam'
+import { DeleteExamPrompt } from '@/containers/Deletion'
+import { StorageNotices } from '@/containers/StorageNotices'
+import type { Exam } from '@/domain/exams/exam'
 import { useCanSave, useRecord } from '@/store/record'
 import { space } from '@/theme'
-import { DeleteExamPrompt } from '../Deletion/DeleteExamPrompt'
-import { StorageNotices } from '../StorageNotices'
 import { AddButton } from './components/AddButton'
 import { ExamRows } from './components/ExamRows'
 import { ExamsTitleBar } from './components/ExamsTitleBar'
@@ -22,14 +22,15 @@ type Props = {
   onAdd: () => void
   onPaste: () => void
   onImport: () => Promise<unknown>
+  onRestore: () => Promise<unknown>
   onEdit: (id: string) => void
 }
 
-export function Exams({ revealId, onRevealed, onAdd, onPaste, onImport, onEdit }: Props) {
+export function Exams({ revealId, onRevealed, onAdd, onPaste, onImport, onRestore, onEdit }: Props) {
   const exams = useRecord((state) => state.exams)
   const canSave = useCanSave()
   const { rows, query, setQuery } = useSearch(exams)
-  const { swipe, openId } = useRowSwipe(useRowDeleteWidth() + space.small)
+  const { swipe, openId } = useRowSwipe(rows, useRowDeleteWidth() + space.small)
   const [toDelete, setToDelete] = useState<Exam>()
 
   function closeRowOnTap() {
@@ -44,11 +45,11 @@ export function Exams({ revealId, onRevealed, onAdd, onPaste, onImport, onEdit }
 
   return (
     <View style={surfaces.fill} onStartShouldSetResponder={closeRowOnTap}>
-      <ExamsTitleBar onOpenMenu={swipe.close} onImport={onImport} onPaste={onPaste} />
+      <ExamsTitleBar onOpenMenu={swipe.close} onImport={onImport} onRestore={onRestore} onPaste={onPaste} />
       {exams.length === 0 ? (
         <ScrollView contentContainerStyle={surfaces.content}>
           <StorageNotices />
-          {canSave && <NoExams onAdd={onAdd} onImport={onImport} onPaste={onPaste} />}
+          {canSave && <NoExams onAdd={onAdd} onImport={onImport} onRestore={onRestore} onPaste={onPaste} />}
         </ScrollView>
       ) : (
         <>

@@ -1,18 +1,16 @@
-import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { AppText } from '@/components/basics/AppText'
 import { ProgressBar } from '@/components/feedback/ProgressBar'
 import { surfaces } from '@/components/layout/surfaces'
 import { TitleBar } from '@/components/layout/TitleBar'
-import type { Answers } from '@/domain/importing/answers'
+import { RestorePreview } from '@/containers/Restore'
 import type { Progress } from '@/domain/importing/parseList'
-import { useTranslation } from '@/hooks/useTranslation'
 import type { ImportSource } from '@/store/pickedFile'
-import { RestorePreview } from '../Backup/RestorePreview'
-import { pickFileToImport } from '../shared/fileTransfer'
-import { ListPreview } from './components/ListPreview'
 import { ImportErrorMessage } from './components/ImportErrorMessage'
+import { ListPreview } from './components/ListPreview'
 import { useFileReading } from './hooks/useFileReading'
+import { useListAnswers } from './hooks/useListAnswers'
 import { useListReading } from './hooks/useListReading'
 
 type Props = {
@@ -33,22 +31,24 @@ export function ImportPreview(props: Props) {
   return (
     <>
       <TitleBar title={t('restore.open')} onBack={props.onBack} />
-      <RestorePreview bytes={reading.bytes} onRestored={props.onRestored} onPickAgain={pickFileToImport} />
+      <RestorePreview reading={reading} onRestored={props.onRestored} />
     </>
   )
 }
 
 function ListReader({ text, ...props }: Props & { text: string }) {
-  const [answers, setAnswers] = useState<Answers>({})
+  const { answers, onAnswer, choices, actions } = useListAnswers()
   const { list, error, progress, isStale } = useListReading(text, answers)
   if (!list) return <NoList {...props} error={error} progress={progress} />
   return (
     <ListPreview
-      name={props.file.name}
+      fileName={props.file.isPasted ? undefined : props.file.name}
       list={list}
       isStale={isStale}
       answers={answers}
-      onAnswer={(answer) => setAnswers((before) => ({ ...before, ...answer }))}
+      onAnswer={onAnswer}
+      choices={choices}
+      actions={actions}
       onImported={props.onImported}
       onBack={props.onBack}
     />
@@ -60,7 +60,7 @@ function NoList({ file, error, progress, onPaste, onBack }: Props & { error: unk
   const { t } = useTranslation()
   return (
     <>
-      <TitleBar title={t('import.title')} onBack={onBack} />
+      <TitleBar title={t(file.isBackup ? 'restore.open' : 'import.title')} onBack={onBack} />
       {error ? (
         <ImportErrorMessage error={error} isPasted={file.isPasted} onPaste={onPaste} onBack={onBack} />
       ) : (

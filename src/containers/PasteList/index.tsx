@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native'
 import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
 import { Keyboard, ScrollView, StyleSheet } from 'react-native'
 import { AppText } from '@/components/basics/AppText'
 import { Button } from '@/components/basics/Button'
@@ -10,7 +11,6 @@ import { surfaces } from '@/components/layout/surfaces'
 import { LeaveConfirmation } from '@/components/overlays/LeaveConfirmation'
 import { isBlank } from '@/domain/text'
 import { useLeaveGuard } from '@/hooks/useLeaveGuard'
-import { useTranslation } from '@/hooks/useTranslation'
 import { pickPastedText } from '@/store/pickedFile'
 import { useTextScale } from '@/theme'
 import { usePastedText } from './usePastedText'
@@ -18,7 +18,7 @@ import { usePastedText } from './usePastedText'
 export function PasteList({ onContinue }: { onContinue: () => void }) {
   const { t } = useTranslation()
   const focused = useIsFocused()
-  const { text, setText, isLong, shown } = usePastedText(focused)
+  const { text, isLong, shown, edit, clear } = usePastedText(focused)
   const [hasTried, setTried] = useState(false)
   const leastHeight = 120 * useTextScale()
   const isEmpty = isBlank(text)
@@ -54,7 +54,7 @@ export function PasteList({ onContinue }: { onContinue: () => void }) {
           spellCheck={false}
           value={shown}
           readOnly={isLong}
-          onChangeText={setText}
+          onChangeText={edit}
           style={[styles.text, { height: leastHeight }]}
         />
         {isLong && (
@@ -62,7 +62,7 @@ export function PasteList({ onContinue }: { onContinue: () => void }) {
             <AppText font="meta" color="textSecondary">
               {t('paste.long')}
             </AppText>
-            <Button testID="paste-clear" look="tinted" label={t('paste.clear')} onPress={() => setText('')} />
+            <Button testID="paste-clear" look="tinted" label={t('paste.clear')} onPress={clear} />
           </>
         )}
       </ScrollView>

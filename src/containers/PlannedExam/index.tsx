@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next'
 import { Keyboard } from 'react-native'
 import { Button } from '@/components/basics/Button'
 import { IconButton } from '@/components/basics/IconButton'
@@ -8,12 +9,13 @@ import { ActionBar } from '@/components/layout/ActionBar'
 import { surfaces } from '@/components/layout/surfaces'
 import { TitleBar } from '@/components/layout/TitleBar'
 import { LeaveConfirmation } from '@/components/overlays/LeaveConfirmation'
-import type { PlannedExam } from '@/domain/plan'
+import { CreditsField } from '@/containers/shared/examFields/CreditsField'
+import { SaveAndAddButton } from '@/containers/shared/examFields/SaveAndAddButton'
+import { ExpectedGrade } from '@/containers/shared/forecast/ExpectedGrade'
+import { withErrorToast } from '@/containers/shared/record/withErrorToast'
+import type { PlannedExam } from '@/domain/graduation/plan'
 import { useLeaveGuard } from '@/hooks/useLeaveGuard'
-import { useTranslation } from '@/hooks/useTranslation'
-import { CreditsField } from '../ExamForm/components/CreditsField'
-import { ExpectedGrade } from './ExpectedGrade'
-import { deletePlanned } from './plannedActions'
+import { record } from '@/store/record'
 import { usePlannedForm } from './usePlannedForm'
 
 type Props = {
@@ -36,7 +38,7 @@ export function PlannedExamForm({ original, onBack }: Props) {
       icon="trash-outline"
       color="error"
       preventDoubleTap
-      onPress={async () => (await deletePlanned(original.id)) && leave()}
+      onPress={async () => (await withErrorToast(record.deletePlanned(original.id))) && leave()}
     />
   )
 
@@ -60,15 +62,7 @@ export function PlannedExamForm({ original, onBack }: Props) {
         <Field field="expected" label={t('planned.expected')} hint={t('planned.expectedHint')}>
           <ExpectedGrade graded={graded} grade={grade} lode={lode} onChoose={form.change} />
         </Field>
-        {!original && (
-          <Button
-            testID="save-planned-and-add"
-            look="tinted"
-            label={t('form.saveAndAdd')}
-            preventDoubleTap
-            onPress={saveAndRestart}
-          />
-        )}
+        {!original && <SaveAndAddButton testID="save-planned-and-add" onPress={saveAndRestart} />}
       </FormBody>
       <ActionBar>
         <Button

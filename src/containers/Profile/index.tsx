@@ -1,23 +1,23 @@
+import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
+import { AppText } from '@/components/basics/AppText'
 import { Button } from '@/components/basics/Button'
 import { SectionTitle } from '@/components/basics/SectionTitle'
-import { AppText } from '@/components/basics/AppText'
-import { RadioField } from '@/components/form/RadioField'
 import { FormBody } from '@/components/form/FormBody'
 import { InputField } from '@/components/form/InputField'
+import { RadioField } from '@/components/form/RadioField'
 import { ActionBar } from '@/components/layout/ActionBar'
 import { surfaces } from '@/components/layout/surfaces'
 import { LeaveConfirmation } from '@/components/overlays/LeaveConfirmation'
-import { DEGREE_TYPES, GENDERS } from '@/domain/profile'
-import type { TypedProfileField } from '@/domain/profileDraft'
-import { useLeaveGuard } from '@/hooks/useLeaveGuard'
-import { useTranslation } from '@/hooks/useTranslation'
+import { BackupCard } from '@/containers/Backup'
+import { StorageNotices } from '@/containers/StorageNotices'
+import { DEGREE_TYPES, GENDERS } from '@/domain/profile/profile'
+import type { TypedProfileField } from '@/domain/profile/profileDraft'
+import { leaveTab, useLeaveGuard } from '@/hooks/useLeaveGuard'
 import { space } from '@/theme'
-import { BackupCard } from '../Backup/BackupCard'
-import { StorageNotices } from '../StorageNotices'
 import { useProfileForm } from './hooks/useProfileForm'
 
-export function ProfileForm() {
+export function ProfileForm({ onRestore }: { onRestore: () => unknown }) {
   const { t } = useTranslation()
   const { form, unsaved, save, discard } = useProfileForm()
   const guard = useLeaveGuard(unsaved.length > 0)
@@ -70,7 +70,10 @@ export function ProfileForm() {
           />
           <InputField {...typed('requiredCredits')} inputMode="numeric" onSubmitEditing={save} />
         </View>
-        <BackupCard />
+        <BackupCard
+          beforeBackup={async () => unsaved.length === 0 || save()}
+          onRestore={() => leaveTab(onRestore)}
+        />
       </FormBody>
       <ActionBar>
         {unsaved.length > 0 && (

@@ -1,14 +1,14 @@
 import { useState } from 'react'
-import { Button } from '@/components/basics/Button'
+import { useTranslation } from 'react-i18next'
 import { AppText } from '@/components/basics/AppText'
+import { Button } from '@/components/basics/Button'
+import { NoticePanel } from '@/components/feedback/NoticePanel'
 import { Confirmation } from '@/components/overlays/Confirmation'
 import { showToast } from '@/components/overlays/Toasts'
-import { useTranslation } from '@/hooks/useTranslation'
+import { dated, exportText } from '@/containers/shared/record/fileTransfer'
+import { withErrorToast } from '@/containers/shared/record/withErrorToast'
 import type { RecordPart } from '@/services/storage/formats'
 import { record } from '@/store/record'
-import { withErrorToast } from '../shared/withErrorToast'
-import { exportText } from '../shared/fileTransfer'
-import { NoticePanel } from './NoticePanel'
 
 export function DamageNotice({ part }: { part: RecordPart }) {
   const { t } = useTranslation()
@@ -16,7 +16,7 @@ export function DamageNotice({ part }: { part: RecordPart }) {
 
   const exportRaw = () =>
     record.readDamagedTexts(part).then(
-      (texts) => exportText(`${part}-raw`, 'txt', texts.join('\n')),
+      (texts) => exportText(dated(`${part}-raw`), 'txt', texts.join('\n')),
       () => showToast('error', t('export.failed'))
     )
 
@@ -32,7 +32,7 @@ export function DamageNotice({ part }: { part: RecordPart }) {
       title={t(`storage.damaged.${part}`)}
       text={t('storage.damagedText')}
     >
-      <Button look="bare" label={t('storage.exportRaw')} onPress={exportRaw} />
+      <Button look="bare" label={t('storage.exportRaw')} preventDoubleTap onPress={exportRaw} />
       <Button look="bare" label={t('storage.discard')} preventDoubleTap onPress={() => setAsking(true)} />
       {asking && (
         <Confirmation

@@ -1,6 +1,6 @@
 import type { CalendarDay } from '../calendarDay'
-import type { ExamDetails, ExamType } from '../exam'
-import type { Column } from '../examFields'
+import type { ExamDetails, ExamType } from '../exams/exam'
+import type { Column } from '../exams/examFields'
 import type { Meaning } from './cells/titles'
 
 /** One value for each required column that a list lacks. The date also serves the passes that have none. */

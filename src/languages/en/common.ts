@@ -1,4 +1,5 @@
 export const common = {
+  locale: 'en',
   appName: 'Exam Record',
   common: {
     back: 'Back',
@@ -6,9 +7,11 @@ export const common = {
     close: 'Close',
     delete: 'Delete',
     save: 'Save',
+    showMore: 'Show more',
     notInAverage: 'Not in average',
     noValue: 'no value',
     beforeAfter: '{{label}}: from {{before}} to {{after}}',
+    confirmingWord: 'DELETE',
     useCapitals: 'Use capital letters: {{word}}',
     typeToConfirm: 'Type {{word}} to confirm',
     credits_one: '{{count}} credit',

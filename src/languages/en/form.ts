@@ -18,6 +18,7 @@ export const form = {
     duplicate: 'You already have this exam on this date. You can still save it.',
     namesake: 'Already recorded on {{date}} ({{result}}). If you retook it, edit that one.',
     openRecorded: 'Open',
+    replaces: 'Saving replaces the result of {{date}} ({{result}}).',
     inAverage: 'Counts in the average',
     inAverageHint: 'Switch off for an extra exam or a graded thesis.',
     recognisedHint: 'If its grade counts in your average (Erasmus, a transfer), record it as a Grade.',
@@ -27,6 +28,7 @@ export const form = {
     effectPending: 'Enter credits and a result to see what changes.',
     effectUngraded: 'The credits count, and the averages don’t move.',
     saved: 'Saved: {{name}}',
+    alreadySaved: 'Already saved. Enter the next exam.',
     leaveTitle: 'Discard your changes?',
     leaveText: 'What you entered has not been saved.',
     leave: 'Discard',
@@ -37,7 +39,7 @@ export const form = {
       choice: 'Choose one of these.',
       dateInFuture: 'The date cannot be later than tomorrow.',
       credits: 'Enter a whole number of credits from {{min}} to {{max}}.',
-      creditsRange: 'Credits go from {{min}} to {{max}}. Record a larger exam as separate modules.',
+      creditsRange: 'Credits go from {{min}} to {{max}}. Above {{max}}, split the exam into modules.',
       grade: 'Enter a whole grade from {{min}} to {{max}}.',
       date: 'Choose a date from 1950 up to tomorrow.'
     }

@@ -16,17 +16,22 @@ export const importing = {
     reading: 'Reading the list…',
     valid_one: 'valid row',
     valid_other: 'valid rows',
+    waiting_one: 'waiting row',
+    waiting_other: 'waiting rows',
     invalid_one: 'invalid row',
     invalid_other: 'invalid rows',
     yes: 'yes',
     no: 'no',
     change: 'Change',
     effect: 'After Append',
+    effectSoFar: 'So far',
+    hopeless: 'Check under Columns how it was read, or go back and correct the text.',
     noValidRows: 'The list has no valid rows, so there is nothing to import.',
     group: {
       invalid: 'Invalid: tap to mend',
       unfilled: 'Waiting for a date or credits',
       unsure: 'Maybe already recorded',
+      maybePlanned: 'Maybe in your plan',
       new: 'New',
       changed: 'Already recorded, with differences',
       same: 'Already recorded',
@@ -47,6 +52,16 @@ export const importing = {
       planAnswer: { same: 'Same exam', another: 'Another exam' },
       forAll: 'Same answer for all'
     },
+    unanswered_one: 'Answer {{count}} question to append',
+    unanswered_other: 'Answer {{count}} questions to append',
+    recordChanged: 'Your record has just changed, so nothing was imported. Check the rows again.',
+    regrouped: 'The list was read again, without your changes to its rows.',
+    takesPlace: 'Takes the place of “{{name}}” in your plan.',
+    module_one: 'A module of “{{name}}”: {{count}} credit stays in your plan.',
+    module_other: 'A module of “{{name}}”: {{count}} credits stay in your plan.',
+    noCredits: 'No credits',
+    passed: 'I have passed it',
+    passedHint: 'Switch on to give its result.',
     printed: {
       agrees: '{{figure}}: {{ours}}, as the text says.',
       differs: '{{figure}}: {{ours}} here, but {{printed}} on line {{line}} of the text. Check the rows.'
@@ -80,8 +95,10 @@ export const importing = {
       missing_other: 'These columns are missing: {{columns}}.',
       undated_one: 'The exam on line {{line}} has no date.',
       undated_other: '{{count}} exams have no date, the first on line {{line}}.',
-      proposal: 'Every exam can get these values, and you can edit each one later.',
+      proposal: 'These values fill the gaps, and you can edit each exam later.',
       filled: 'Filled in for every exam',
+      filledGaps: 'Filled in where the list has none',
+      missingDate: 'Missing date',
       value: '{{label}}: {{value}}',
       fromDates: 'From the dates',
       accept: 'Use these values'
@@ -121,7 +138,6 @@ export const importing = {
     replace: 'Replace all',
     replaceTitle: 'Replace all exams?',
     replaceText: 'Your record of {{recorded}} will be replaced by {{incoming}} from the list.',
-    replaceEmpty: 'Your record will hold {{incoming}} from the list.',
     replaceInvalid_one: '{{count}} invalid row is left out.',
     replaceInvalid_other: '{{count}} invalid rows are left out.',
     done: {
@@ -143,10 +159,12 @@ export const importing = {
       credits: 'credits',
       result: 'result',
       lode: 'lode',
-      course_year: 'course_year',
+      course_year: 'course year',
+      course_year_title: 'course_year',
       type: 'type',
       notes: 'notes',
-      in_average: 'in_average',
+      in_average: 'in the mean',
+      in_average_title: 'in_average',
       status: 'status'
     },
     allowed: {
@@ -158,7 +176,7 @@ export const importing = {
       course_year: 'A course year is 1 to 6.',
       type: 'A type is mandatory, elective or other.',
       notes: 'Notes have up to 500 characters.',
-      in_average: 'in_average is 1 or 0.'
+      in_average: 'Write 1 if it counts in the mean, or 0.'
     },
     error: {
       missing: '{{column}} missing',

@@ -15,6 +15,8 @@ export const list = {
   undo: {
     deletion: { title: 'Deleted: {{name}}', action: 'Undo', done: 'Restored: {{name}}' },
     import: { title: 'List imported', action: 'Undo', done: 'Import undone' },
+    restore: { title: 'Backup restored', action: 'Undo', done: 'Restore undone' },
+    tooLate: 'The record has changed since, so nothing was undone.',
     more_one: '{{count}} more to undo after this',
     more_other: '{{count}} more to undo after this'
   },
@@ -27,6 +29,10 @@ export const list = {
     allText_other:
       'All {{count}} exams will be deleted. This cannot be undone. Your profile and graduation plan stay.',
     allDamaged: 'The damaged data that was kept aside will be deleted too.',
+    onlyDamaged:
+      'The damaged data that was kept aside will be deleted. This cannot be undone. Your profile and graduation plan stay.',
+    onlyDamagedTitle: 'Delete the damaged exam data?',
+    onlyDamagedDone: 'Damaged exam data deleted',
     allDone: 'All exams deleted',
     nothingToDelete: 'There are no exams to delete.'
   }

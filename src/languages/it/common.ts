@@ -1,6 +1,7 @@
 import type { common as english } from '../en/common'
 
 export const common: typeof english = {
+  locale: 'it',
   appName: 'Libretto esami',
   common: {
     back: 'Indietro',
@@ -8,9 +9,11 @@ export const common: typeof english = {
     close: 'Chiudi',
     delete: 'Elimina',
     save: 'Salva',
+    showMore: 'Mostra altri',
     notInAverage: 'Fuori media',
     noValue: 'nessun valore',
     beforeAfter: '{{label}}: da {{before}} a {{after}}',
+    confirmingWord: 'ELIMINA',
     useCapitals: 'Scrivilo in maiuscolo: {{word}}',
     typeToConfirm: 'Scrivi {{word}} per confermare',
     credits_one: '{{count}} CFU',

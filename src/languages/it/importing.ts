@@ -18,17 +18,22 @@ export const importing: typeof english = {
     reading: 'Lettura dell’elenco…',
     valid_one: 'riga valida',
     valid_other: 'righe valide',
+    waiting_one: 'riga in attesa',
+    waiting_other: 'righe in attesa',
     invalid_one: 'riga non valida',
     invalid_other: 'righe non valide',
     yes: 'sì',
     no: 'no',
     change: 'Modifica',
     effect: 'Dopo l’aggiunta',
+    effectSoFar: 'Per ora',
+    hopeless: 'Controlla in Colonne come è stato letto, oppure torna indietro e correggi il testo.',
     noValidRows: 'L’elenco non ha righe valide, quindi non c’è nulla da importare.',
     group: {
       invalid: 'Non valide: tocca per correggere',
       unfilled: 'In attesa della data o dei CFU',
       unsure: 'Forse già registrati',
+      maybePlanned: 'Forse già nel piano',
       new: 'Nuovi',
       changed: 'Già registrati, con differenze',
       same: 'Già registrati',
@@ -48,6 +53,16 @@ export const importing: typeof english = {
       planAnswer: { same: 'Lo stesso esame', another: 'Un altro esame' },
       forAll: 'Stessa risposta per tutti'
     },
+    unanswered_one: 'Prima rispondi a {{count}} domanda',
+    unanswered_other: 'Prima rispondi a {{count}} domande',
+    recordChanged: 'Il libretto è appena cambiato, quindi non è stato importato nulla. Ricontrolla le righe.',
+    regrouped: 'L’elenco è stato riletto, senza le tue modifiche alle righe.',
+    takesPlace: 'Prende il posto di “{{name}}” nel piano.',
+    module_one: 'È un modulo di “{{name}}”: nel piano resta {{count}} CFU.',
+    module_other: 'È un modulo di “{{name}}”: nel piano restano {{count}} CFU.',
+    noCredits: 'Senza CFU',
+    passed: 'L’ho superato',
+    passedHint: 'Attiva per inserire l’esito.',
     printed: {
       agrees: '{{figure}}: {{ours}}, come nel testo.',
       differs: '{{figure}}: qui {{ours}}, ma nel testo {{printed}} (riga {{line}}). Controlla le righe.'
@@ -81,8 +96,10 @@ export const importing: typeof english = {
       missing_other: 'Mancano queste colonne: {{columns}}.',
       undated_one: 'L’esame alla riga {{line}} non ha la data.',
       undated_other: '{{count}} esami non hanno la data, il primo alla riga {{line}}.',
-      proposal: 'Puoi dare questi valori a tutti gli esami e modificarli poi uno per uno.',
+      proposal: 'Questi valori si applicano dove mancano. Potrai poi modificare ogni esame.',
       filled: 'Valori applicati a tutti gli esami',
+      filledGaps: 'Valori applicati dove mancano',
+      missingDate: 'Data mancante',
       value: '{{label}}: {{value}}',
       fromDates: 'Dalle date',
       accept: 'Usa questi valori'
@@ -121,7 +138,6 @@ export const importing: typeof english = {
     replace: 'Sostituisci tutto',
     replaceTitle: 'Sostituire tutti gli esami?',
     replaceText: 'Il tuo libretto di {{recorded}} verrà sostituito con {{incoming}} dall’elenco.',
-    replaceEmpty: 'Il tuo libretto conterrà {{incoming}} dall’elenco.',
     replaceInvalid_one: '{{count}} riga non valida resta esclusa.',
     replaceInvalid_other: '{{count}} righe non valide restano escluse.',
     done: {
@@ -144,9 +160,11 @@ export const importing: typeof english = {
       result: 'esito',
       lode: 'lode',
       course_year: 'anno di corso',
+      course_year_title: 'course_year',
       type: 'tipo',
       notes: 'note',
-      in_average: 'in media',
+      in_average: 'fa media',
+      in_average_title: 'in_average',
       status: 'stato'
     },
     allowed: {
@@ -158,7 +176,7 @@ export const importing: typeof english = {
       course_year: 'L’anno di corso va da 1 a 6.',
       type: 'Il tipo è obbligatorio, a scelta o altro.',
       notes: 'Le note arrivano a 500 caratteri.',
-      in_average: 'in_average è 1 o 0.'
+      in_average: 'Scrivi 1 se fa media, altrimenti 0.'
     },
     error: {
       missing: 'campo {{column}} mancante',
@@ -172,7 +190,7 @@ export const importing: typeof english = {
     extraCells: {
       comma: 'troppe celle; metti tra virgolette i testi con una virgola',
       semicolon: 'troppe celle; metti tra virgolette i testi con un punto e virgola',
-      tab: 'troppe celle; togli la tabulazione in più, o dai un titolo a ogni colonna',
+      tab: 'troppe celle; togli la tabulazione in più, o dai un’intestazione a ogni colonna',
       bar: 'troppe celle; in un testo scrivi la barra come \\|'
     },
     refusal: {

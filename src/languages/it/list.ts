@@ -16,7 +16,9 @@ export const list: typeof english = {
   },
   undo: {
     deletion: { title: 'Eliminato: {{name}}', action: 'Ripristina', done: 'Ripristinato: {{name}}' },
-    import: { title: 'Elenco importato', action: 'Torna a prima', done: 'Importazione annullata' },
+    import: { title: 'Elenco importato', action: 'Annulla', done: 'Importazione annullata' },
+    restore: { title: 'Backup ripristinato', action: 'Annulla', done: 'Ripristino annullato' },
+    tooLate: 'Nel frattempo il libretto è cambiato, quindi non è stato annullato nulla.',
     more_one: 'Poi puoi ripristinarne ancora {{count}}',
     more_other: 'Poi puoi ripristinarne ancora {{count}}'
   },
@@ -29,6 +31,10 @@ export const list: typeof english = {
     allText_other:
       'Verranno eliminati {{count}} esami. Non si può annullare. Il profilo e il piano di laurea restano.',
     allDamaged: 'Verranno eliminati anche i dati danneggiati messi da parte.',
+    onlyDamaged:
+      'Verranno eliminati i dati danneggiati messi da parte. Non si può annullare. Il profilo e il piano di laurea restano.',
+    onlyDamagedTitle: 'Eliminare i dati danneggiati?',
+    onlyDamagedDone: 'Dati danneggiati eliminati',
     allDone: 'Tutti gli esami sono stati eliminati',
     nothingToDelete: 'Non ci sono esami da eliminare.'
   }

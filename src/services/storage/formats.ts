@@ -1,12 +1,12 @@
 import type { ObjectSchema, Schema } from 'yup'
-import { type BackupLog, backupLogSchema, EMPTY_BACKUP_LOG } from '@/domain/backupLog'
+import { type BackupLog, backupLogSchema, EMPTY_BACKUP_LOG } from '@/domain/backups/backupLog'
 import { batchValidator } from '@/domain/batchValidator'
-import type { Exam } from '@/domain/exam'
-import { storedExamSchema } from '@/domain/examSchema'
-import { EMPTY_PLAN, type Plan, STANDARD_RULES } from '@/domain/plan'
-import { plannedExamSchema, planPointsSchema, rulesSchema } from '@/domain/planSchema'
-import { EMPTY_PROFILE, type Profile } from '@/domain/profile'
-import { profileSchema } from '@/domain/profileSchema'
+import type { Exam } from '@/domain/exams/exam'
+import { storedExamSchema } from '@/domain/exams/examSchema'
+import { EMPTY_PLAN, type Plan, STANDARD_RULES } from '@/domain/graduation/plan'
+import { plannedExamSchema, planPointsSchema, rulesSchema } from '@/domain/graduation/planSchema'
+import { EMPTY_PROFILE, type Profile } from '@/domain/profile/profile'
+import { profileSchema } from '@/domain/profile/profileSchema'
 import { isObject, validate } from '@/domain/validation'
 import { migrateExam, migratePlan, migrateProfile } from './migrations'
 
@@ -75,3 +75,8 @@ export const FORMATS: { [Part in RecordPart]: StoredFormat<RecordValues[Part]> }
     load: (json) => soundFields(json, backupLogSchema, EMPTY_BACKUP_LOG)
   }
 }
+
+export const PARTS = Object.keys(FORMATS) as RecordPart[]
+
+export const eachPart = <Value>(valueOf: (part: RecordPart) => Value) =>
+  Object.fromEntries(PARTS.map((part) => [part, valueOf(part)])) as Record<RecordPart, Value>

@@ -1,7 +1,7 @@
 import { fireEvent, render, screen } from '@testing-library/react-native'
-import { TranslationProvider } from '@/hooks/useTranslation'
+import '@/languages/i18n'
 import { threeExams } from '@/__tests__/support/builders'
-import { useRecord } from '@/store/record'
+import { recordStore } from '@/store/record'
 import { Charts } from '..'
 
 const exams = threeExams()
@@ -14,12 +14,8 @@ const finger = (name, x) =>
 
 beforeEach(() => {
   onOpenExam.mockClear()
-  useRecord.setState({ exams })
-  render(
-    <TranslationProvider>
-      <Charts onOpenExam={onOpenExam} />
-    </TranslationProvider>
-  )
+  recordStore.setState({ exams })
+  render(<Charts onOpenExam={onOpenExam} />)
 })
 
 test('a screen reader steps along a line, and opens the exam there', () => {

@@ -1,10 +1,10 @@
-import { useMemo, useState } from 'react'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
 import { AppText } from '@/components/basics/AppText'
-import { useTranslation } from '@/hooks/useTranslation'
 import { colors } from '@/theme'
 import type { ChartName, LineModel } from '../chartModels'
 import { lineSummary, pointText } from '../chartText'
-import { linePlot } from '../geometry/linePlot'
+import { linePlot, touchedDot } from '../geometry/linePlot'
 import { usePlotFrame } from '../hooks/usePlotFrame'
 import { ChartCard } from './ChartCard'
 import { Dots, LineMarks, Rules } from './Marks'
@@ -13,14 +13,14 @@ import { PointDetails } from './PointDetails'
 
 type Props = { name: ChartName; model: LineModel; onOpenExam: (id: string) => void }
 
+/** A hook of its own, so that a touch does not work the plot out again. */
+const useLinePlot = (model: LineModel) => linePlot(useTranslation().t, model, usePlotFrame())
+
 export function LineChart({ name, model, onOpenExam }: Props) {
   const { t } = useTranslation()
-  const frame = usePlotFrame()
-  const plot = useMemo(() => linePlot(model, frame), [model, frame])
-  const summary = useMemo(() => lineSummary(model), [model])
-
   // By id, so that it stays on its exam when the record changes. Without one it follows the newest.
   const [examId, setExamId] = useState<string>()
+  const plot = useLinePlot(model)
   const last = model.points.length - 1
   const found = examId ? model.points.findIndex(({ exam }) => exam.id === examId) : -1
   const selected = found < 0 ? last : found
@@ -35,12 +35,13 @@ export function LineChart({ name, model, onOpenExam }: Props) {
       </AppText>
       <PlotSlider
         plot={plot}
-        label={`${t(`charts.name.${name}`)}. ${summary}`}
-        axisTitle={t(model.overTime ? 'form.date' : 'charts.axis.gradedExams')}
+        label={`${t(`charts.name.${name}`)}. ${lineSummary(t, model)}`}
+        axisTitle={t(model.overTime ? 'form.date' : 'charts.axis.averagedExams')}
         selected={selected}
         onSelect={(index) => setExamId(index === last ? undefined : model.points[index]!.exam.id)}
-        textAt={(index) => pointText(model, index)}
+        textAt={(index) => pointText(t, model, index)}
         followsTouch
+        aimedAt={(at) => touchedDot(plot, at)}
       >
         <Rules rules={[{ x1: point.x, x2: point.x, y1: 0, y2: plot.base }]} color={colors.primarySoft} />
         <LineMarks plot={plot} />

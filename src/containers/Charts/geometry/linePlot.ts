@@ -1,3 +1,4 @@
+import type { TFunction } from 'i18next'
 import { noonOf } from '@/domain/calendarDay'
 import type { LineModel } from '../chartModels'
 import { dateAxis, sequenceAxis } from './lineAxes'
@@ -7,6 +8,8 @@ import { rangeOf } from './scales'
 const MOST_DOTS = 45
 const TICK_LENGTH = 4
 const DOT_SPACING = 4
+/** Half the size of a touch target, in points on the screen. */
+const DOT_REACH = 22
 
 /** Drops points within a pixel of the one before, so that thousands cost no more to draw than the plot is wide. */
 function visibleLine(points: Point[]) {
@@ -27,6 +30,7 @@ function visibleDots(dots: Point[]) {
 }
 
 export function linePlot(
+  t: TFunction,
   { points, figure, overTime, withGrades, fullMarks }: LineModel,
   frame: Frame
 ): LinePlot {
@@ -39,7 +43,7 @@ export function linePlot(
   const { y, left, labels, grid, baseline } = uprightAxis(range, frame)
 
   const places = points.map(({ exam }, index) => (overTime ? noonOf(exam.date).getTime() : index + 1))
-  const axis = overTime ? dateAxis(rangeOf(places), left, frame) : sequenceAxis(points.length, left, frame)
+  const axis = overTime ? dateAxis(t, rangeOf(places), left, frame) : sequenceAxis(points.length, left, frame)
   const stops = values.map((value, index) => ({ x: axis.x(places[index]!), y: y(value) }))
   const gradeStops = grades.map((grade, index) => ({ x: stops[index]!.x, y: y(grade) }))
 
@@ -60,4 +64,18 @@ export function linePlot(
     grades: gradeStops,
     gradeDots: visibleDots(gradeStops)
   }
+}
+
+/** The exam whose point on the line, or whose grade, is nearest to a touch, if any is within a finger's reach. */
+export function touchedDot({ stops, grades, zoom }: LinePlot, touch: Point) {
+  let touched: number | undefined
+  let least = DOT_REACH
+  for (const dots of [stops, grades])
+    dots.forEach(({ x, y }, index) => {
+      const distance = Math.hypot(x * zoom - touch.x, y * zoom - touch.y)
+      if (distance > least) return
+      least = distance
+      touched = index
+    })
+  return touched
 }

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
 import { Keyboard, StyleSheet, View } from 'react-native'
 import { Field } from '@/components/form/Field'
 import { FormInput } from '@/components/form/FormInput'
@@ -6,11 +7,10 @@ import type { InputProps } from '@/components/form/Input'
 import { RadioField } from '@/components/form/RadioField'
 import { RadioGroup } from '@/components/form/RadioGroup'
 import { surfaces } from '@/components/layout/surfaces'
-import { GRADE_RANGE } from '@/domain/exam'
+import { GRADE_RANGE } from '@/domain/exams/exam'
+import { DEGREE_SCALE } from '@/domain/exams/statistics'
+import { DROP_UNITS, MEAN_KINDS, ROUNDINGS } from '@/domain/graduation/plan'
 import type { TypedRule } from '@/domain/graduation/rulesDraft'
-import { DROP_UNITS, MEAN_KINDS, ROUNDINGS } from '@/domain/plan'
-import { DEGREE_SCALE } from '@/domain/statistics'
-import { useTranslation } from '@/hooks/useTranslation'
 import { space, useTextWidth } from '@/theme'
 import type { RulesForm } from '../useRulesForm'
 
@@ -62,7 +62,7 @@ export function CommonQuestions({ form }: Props) {
           values={MEAN_KINDS}
           labelOf={(mean) => t(`rules.mean.${mean}`)}
           selected={form.draft.mean}
-          onChoose={form.setter('mean')}
+          onChoose={form.set.mean}
         />
       </View>
       <NumberQuestion form={form} rule="lodeValue" />
@@ -75,7 +75,7 @@ export function CommonQuestions({ form }: Props) {
             testID: `dropUnit-${value}`
           }))}
           selected={form.draft.dropUnit}
-          onChoose={form.setter('dropUnit')}
+          onChoose={form.set.dropUnit}
           style={styles.units}
         />
       </NumberQuestion>
@@ -101,7 +101,7 @@ export function RareQuestions({ form }: Props) {
           values={ROUNDINGS}
           labelOf={(rounding) => t(`rules.rounding.${rounding}`)}
           selected={form.draft.rounding}
-          onChoose={form.setter('rounding')}
+          onChoose={form.set.rounding}
         />
       </View>
       <NumberQuestion form={form} rule="lodeThreshold" />

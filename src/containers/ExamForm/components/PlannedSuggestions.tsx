@@ -1,12 +1,11 @@
-import { memo } from 'react'
+import { useTranslation } from 'react-i18next'
 import { ScrollView, StyleSheet, View } from 'react-native'
 import { AppText } from '@/components/basics/AppText'
 import { Icon } from '@/components/basics/Icon'
 import { Tappable } from '@/components/basics/Tappable'
 import { surfaces } from '@/components/layout/surfaces'
-import { searchByName } from '@/domain/examMatching'
-import type { PlannedExam } from '@/domain/plan'
-import { useTranslation } from '@/hooks/useTranslation'
+import { searchByName } from '@/domain/exams/examMatching'
+import type { PlannedExam } from '@/domain/graduation/plan'
 import { amountText } from '@/languages/graduationText'
 import { colors, radii, sizes, space, useTextScale } from '@/theme'
 
@@ -24,12 +23,13 @@ type Props = Choose & {
 }
 
 /** One row whose height never changes, so that nothing below it moves. Without a plan there is none. */
-export const PlannedSuggestions = memo(function PlannedSuggestions(props: Props) {
+export function PlannedSuggestions(props: Props) {
   const { planned, replaced, name, needsCredits, onChoose } = props
   const { t } = useTranslation()
   const height = Math.max(sizes.touch, 36 * useTextScale())
   if (planned.length === 0) return null
   const matches = replaced && !needsCredits ? [] : searchByName(planned, name).slice(0, MAX_SUGGESTIONS)
+  if (matches.length === 0 && !replaced) return <View style={[styles.row, { height }]} />
 
   return (
     <View testID="suggestions" role="group" aria-label={t('planned.title')} style={[styles.row, { height }]}>
@@ -46,32 +46,29 @@ export const PlannedSuggestions = memo(function PlannedSuggestions(props: Props)
         </ScrollView>
       ) : (
         <>
-          <Icon
-            name={replaced ? 'checkmark-circle' : 'school-outline'}
-            color={replaced ? 'success' : 'outline'}
-            size={18}
-          />
+          <Icon name="checkmark-circle" color="success" size={18} />
           <AppText font="meta" color="textSecondary" style={surfaces.fill}>
-            {t(replaced ? 'graduation.preview.fromPlan' : 'graduation.preview.noSuggestion')}
+            {t('graduation.preview.fromPlan')}
           </AppText>
         </>
       )}
     </View>
   )
-})
+}
 
-const Suggestion = memo(function Suggestion({ exam, onChoose }: Choose & { exam: PlannedExam }) {
+function Suggestion({ exam, onChoose }: Choose & { exam: PlannedExam }) {
+  const { t } = useTranslation()
   return (
     <Tappable testID="suggestion" preventDoubleTap onPress={() => onChoose(exam)} style={styles.chip}>
       <AppText font="label" color="primary" numberOfLines={1}>
         {exam.name}
       </AppText>
       <AppText font="meta" color="textSecondary">
-        {amountText('credits', exam.credits)}
+        {amountText(t, 'credits', exam.credits)}
       </AppText>
     </Tappable>
   )
-})
+}
 
 const styles = StyleSheet.create({
   row: {

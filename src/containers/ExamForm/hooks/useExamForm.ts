@@ -1,75 +1,69 @@
-import { useEffect, useState } from 'react'
+import { useEffect, useEffectEvent, useLayoutEffect, useState } from 'react'
+import { useTranslation } from 'react-i18next'
 import { showToast } from '@/components/overlays/Toasts'
+import { useExamDraft } from '@/containers/shared/examFields/useExamDraft'
+import { useSaveAndAdd } from '@/containers/shared/examFields/useSaveAndAdd'
+import { withErrorToast } from '@/containers/shared/record/withErrorToast'
 import { dayOf } from '@/domain/calendarDay'
 import { examChanges } from '@/domain/changes'
-import type { Exam, ExamDetails } from '@/domain/exam'
-import { blankDraft, draftOf } from '@/domain/examDraft'
+import type { Exam, ExamDetails } from '@/domain/exams/exam'
+import { blankDraft, draftOf } from '@/domain/exams/examDraft'
+import type { Retake } from '@/domain/exams/retake'
 import { passedFields, plannedNamesake } from '@/domain/graduation/passing'
-import { EMPTY_PLAN, type PlannedExam } from '@/domain/plan'
-import { useStableCallback } from '@/hooks/useStableCallback'
-import { useTranslation } from '@/hooks/useTranslation'
+import { EMPTY_PLAN, type PlannedExam } from '@/domain/graduation/plan'
 import { leadingMeanText } from '@/languages/figures'
-import { newExamId, record, useRecord } from '@/store/record'
-import { withErrorToast } from '../../shared/withErrorToast'
-import { useExamDraft } from './useExamDraft'
-
-/** One exam being entered. It keeps the plan as it was, so that its id does not change when it is saved. */
-const newEntry = (passed?: PlannedExam) => ({
-  newId: newExamId(),
-  planned: useRecord.getState().plan.planned,
-  passed
-})
+import { currentRecord, record, useRecord } from '@/store/record'
 
 /** `passed` is the planned exam that the student has passed, whatever name they now give it. */
-export function useExamForm(original?: Exam, passed?: PlannedExam) {
+export function useExamForm(original?: Exam, passed?: PlannedExam, retake?: Retake) {
   const { t } = useTranslation()
-  const [entry, setEntry] = useState(() => newEntry(passed))
+  const [stillPassing, setStillPassing] = useState(true)
   const [chosenId, setChosenId] = useState<string>()
-  const [previousId, setPreviousId] = useState<string>()
   const [initial] = useState(() => {
     if (original) return draftOf(original)
-    const blank = blankDraft(dayOf(new Date()), useRecord.getState().exams.at(-1)?.courseYear)
+    const blank = blankDraft(dayOf(new Date()), currentRecord().exams.at(-1)?.courseYear)
     return passed ? { ...blank, ...passedFields(passed) } : blank
   })
   const form = useExamDraft(initial, original)
+  const { change, focus } = form
 
-  const planned = original ? EMPTY_PLAN.planned : entry.planned
-  const replaced = entry.passed ?? plannedNamesake(planned, form.draft.name, chosenId)
-  const id = original?.id ?? replaced?.id ?? entry.newId
+  const planned = useRecord((state) => (original ? EMPTY_PLAN : state.plan).planned)
+  const replaced =
+    planned.find((exam) => stillPassing && exam.id === passed?.id) ??
+    plannedNamesake(planned, form.draft.name, chosenId)
 
   useEffect(() => {
-    if (passed?.graded) form.focus.moveTo('grade')
-  }, [passed, form.focus])
+    if (passed?.graded) focus.moveTo('grade')
+  }, [passed, focus])
 
-  const choose = useStableCallback((exam: PlannedExam) => {
-    setEntry({ ...entry, passed: undefined })
+  // As edits, so that leaving asks about them.
+  const applyRetake = useEffectEvent(() => retake && change(retake))
+  useLayoutEffect(() => applyRetake(), [])
+
+  const choose = (exam: PlannedExam) => {
+    setStillPassing(false)
     setChosenId(exam.id)
-    form.change(passedFields(exam))
-    form.focus.moveTo(exam.graded ? 'grade' : 'resultKind')
+    change(passedFields(exam))
+    focus.moveTo(exam.graded ? 'grade' : 'resultKind')
+  }
+
+  async function write(id: string, details: ExamDetails) {
+    const saved = await withErrorToast(
+      original
+        ? record.editExam(id, examChanges(original, details))
+        : record.addExam(id, details, replaced?.id)
+    )
+    if (!saved) return false
+    const { exams, plan } = saved.result
+    showToast('success', t('form.saved', { name: details.name }), leadingMeanText(t, exams, plan))
+    return true
+  }
+
+  const saving = useSaveAndAdd(form, {
+    originalId: original?.id,
+    write,
+    startNext: ({ date, courseYear }) => blankDraft(date, courseYear)
   })
 
-  const save = (afterwards: (details: ExamDetails) => void) =>
-    form.submit(async (details) => {
-      const saved = await withErrorToast(
-        original ? record.editExam(id, examChanges(original, details)) : record.addExam(id, details)
-      )
-      if (!saved) return
-      const mean = leadingMeanText(saved.result, useRecord.getState().plan)
-      showToast('success', t('form.saved', { name: details.name }), mean)
-      afterwards(details)
-    })
-
-  /** After "Save and add another", an untouched form means that the student has finished. */
-  const finish = (onSaved: (id: string) => void) =>
-    previousId && !form.dirty ? onSaved(previousId) : save(() => onSaved(id))
-
-  const saveAndRestart = () =>
-    save(({ date, courseYear }) => {
-      form.focus.moveTo('name')
-      setPreviousId(id)
-      setEntry(newEntry())
-      form.restart(blankDraft(date, courseYear))
-    })
-
-  return { form, id, finish, saveAndRestart, suggestions: { planned, replaced, onChoose: choose } }
+  return { form, ...saving, suggestions: { planned, replaced, onChoose: choose } }
 }

@@ -1,13 +1,13 @@
-import { memo, useRef } from 'react'
+import { useRef } from 'react'
+import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import Animated, { useAnimatedStyle } from 'react-native-reanimated'
 import { Tappable } from '@/components/basics/Tappable'
 import { surfaces } from '@/components/layout/surfaces'
-import type { Exam } from '@/domain/exam'
-import { useTranslation } from '@/hooks/useTranslation'
+import { ExamSummary } from '@/containers/shared/exams/ExamSummary'
+import type { Exam } from '@/domain/exams/exam'
 import { spokenExam } from '@/languages/examText'
 import { colors, radii, space } from '@/theme'
-import { ExamSummary } from '../../shared/ExamSummary'
 import type { RowSwipe } from '../hooks/useRowSwipe'
 import { RowDeleteButton } from './RowDeleteButton'
 
@@ -21,7 +21,7 @@ type Props = {
   onMeasure: (exam: Exam, height: number) => void
 }
 
-export const ExamRow = memo(function ExamRow({
+export function ExamRow({
   exam,
   open,
 
@@ -58,7 +58,7 @@ export const ExamRow = memo(function ExamRow({
       <Animated.View style={[styles.slider, slide]}>
         <Tappable
           testID="exam-row"
-          aria-label={spokenExam(exam)}
+          aria-label={spokenExam(t, exam)}
           accessibilityHint={t('list.rowHint')}
           accessibilityActions={[{ name: 'delete', label: t('common.delete') }]}
           onAccessibilityAction={({ nativeEvent }) => nativeEvent.actionName === 'delete' && askToDelete()}
@@ -77,7 +77,7 @@ export const ExamRow = memo(function ExamRow({
       </Animated.View>
     </View>
   )
-})
+}
 
 const styles = StyleSheet.create({
   row: { paddingBottom: space.tiles },

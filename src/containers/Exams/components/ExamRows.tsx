@@ -1,12 +1,11 @@
-import { memo } from 'react'
+import { useTranslation } from 'react-i18next'
 import { FlatList, Platform, StyleSheet, View, type ViewStyle } from 'react-native'
 import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler'
 import { Message } from '@/components/feedback/Message'
 import { surfaces } from '@/components/layout/surfaces'
-import type { Exam } from '@/domain/exam'
-import { useTranslation } from '@/hooks/useTranslation'
+import { StorageNotices } from '@/containers/StorageNotices'
+import type { Exam } from '@/domain/exams/exam'
 import { space } from '@/theme'
-import { StorageNotices } from '../../StorageNotices'
 import { ADD_BUTTON_ROOM, useRowScrolling } from '../hooks/useRowScrolling'
 import type { RowSwipe } from '../hooks/useRowSwipe'
 import { ExamRow } from './ExamRow'
@@ -22,16 +21,7 @@ type Props = {
   onDelete: (exam: Exam) => void
 }
 
-export const ExamRows = memo(function ExamRows({
-  rows,
-  query,
-  openId,
-  revealId,
-  swipe,
-  onRevealed,
-  onEdit,
-  onDelete
-}: Props) {
+export function ExamRows({ rows, query, openId, revealId, swipe, onRevealed, onEdit, onDelete }: Props) {
   const { t } = useTranslation()
   const { list, listProps, measureRow, measureHeader } = useRowScrolling({
     rows,
@@ -81,7 +71,7 @@ export const ExamRows = memo(function ExamRows({
       </GestureDetector>
     </GestureHandlerRootView>
   )
-})
+}
 
 const styles = StyleSheet.create({
   content: {

@@ -1,8 +1,7 @@
-import { useMemo, useState } from 'react'
-import type { Exam } from '@/domain/exam'
-import { searchByName } from '@/domain/examMatching'
-import { newestFirst } from '@/domain/examOrder'
-import { useStableCallback } from '@/hooks/useStableCallback'
+import { useState } from 'react'
+import type { Exam } from '@/domain/exams/exam'
+import { searchByName } from '@/domain/exams/examMatching'
+import { newestFirst } from '@/domain/exams/examOrder'
 
 function hidesNewExam(query: string, before: readonly Exam[], after: readonly Exam[]) {
   const names = new Map(before.map(({ id, name }) => [id, name]))
@@ -12,12 +11,11 @@ function hidesNewExam(query: string, before: readonly Exam[], after: readonly Ex
 
 /** The rows to list. A search ends when it would hide an exam that has just been added, renamed or brought back. */
 export function useSearch(exams: readonly Exam[]) {
-  const [{ query, typedOn }, setSearch] = useState({ query: '', typedOn: exams })
-  if (query !== '' && exams !== typedOn) {
-    const ends = exams.length === 0 || hidesNewExam(query, typedOn, exams)
-    setSearch({ query: ends ? '' : query, typedOn: exams })
+  const [query, setQuery] = useState('')
+  const [seen, setSeen] = useState(exams)
+  if (exams !== seen) {
+    setSeen(exams)
+    if (query !== '' && (exams.length === 0 || hidesNewExam(query, seen, exams))) setQuery('')
   }
-  const rows = useMemo(() => searchByName(newestFirst(exams), query), [exams, query])
-  const setQuery = useStableCallback((typed: string) => setSearch({ query: typed, typedOn: exams }))
-  return { rows, query, setQuery }
+  return { rows: searchByName(newestFirst(exams), query), query, setQuery }
 }

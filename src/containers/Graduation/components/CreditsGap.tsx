@@ -1,14 +1,14 @@
+import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { AppText } from '@/components/basics/AppText'
 import { Button } from '@/components/basics/Button'
 import { RadioField } from '@/components/form/RadioField'
 import { surfaces } from '@/components/layout/surfaces'
+import { withErrorToast } from '@/containers/shared/record/withErrorToast'
+import { MAX_PLANNED } from '@/domain/graduation/plan'
 import { filledUpTo, FILLER_CREDITS } from '@/domain/graduation/plannedExams'
-import { MAX_PLANNED } from '@/domain/plan'
-import { useTranslation } from '@/hooks/useTranslation'
 import { newExamId, record, useRecord } from '@/store/record'
 import { space } from '@/theme'
-import { withErrorToast } from '../../shared/withErrorToast'
 import { useCredits } from '../hooks/useCredits'
 
 const COMMON_DEGREE_CREDITS = [120, 180, 300, 360]

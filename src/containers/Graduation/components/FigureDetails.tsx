@@ -1,19 +1,19 @@
+import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { AppText } from '@/components/basics/AppText'
 import { InfoDialog } from '@/components/overlays/InfoDialog'
-import { useTranslation } from '@/hooks/useTranslation'
+import { useForecast } from '@/containers/shared/forecast/useForecast'
 import { colors, radii, space } from '@/theme'
 import { type FigureName, figureOf } from '../figures'
-import { useForecast } from '../hooks/useForecast'
 import { workingOf } from '../workingSteps'
 
 /** Shows how a graduation figure was worked out. */
 export function FigureDetails({ name, onClose }: { name: FigureName; onClose: () => void }) {
   const { t } = useTranslation()
   const { exams, plan, forecast } = useForecast()
-  const figure = figureOf(name, forecast, plan)
+  const figure = figureOf(t, name, forecast, plan)
   const nameOf = (id: string) => [...plan.planned, ...exams].find((exam) => exam.id === id)?.name
-  const working = figure.mark && workingOf(figure, figure.mark, plan, nameOf)
+  const working = figure.mark && workingOf(t, figure, figure.mark, plan, nameOf)
 
   return (
     <InfoDialog title={working ? `${figure.label}: ${figure.text}` : figure.label} onClose={onClose}>

@@ -1,4 +1,5 @@
-import { memo, useState } from 'react'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { AppText } from '@/components/basics/AppText'
 import { Button } from '@/components/basics/Button'
@@ -6,29 +7,25 @@ import { Icon } from '@/components/basics/Icon'
 import { IconButton } from '@/components/basics/IconButton'
 import { Tappable } from '@/components/basics/Tappable'
 import { surfaces } from '@/components/layout/surfaces'
-import type { PlannedExam } from '@/domain/plan'
-import { useTranslation } from '@/hooks/useTranslation'
+import { expectationText, ExpectedGrade } from '@/containers/shared/forecast/ExpectedGrade'
+import { useForecast } from '@/containers/shared/forecast/useForecast'
+import { withErrorToast } from '@/containers/shared/record/withErrorToast'
+import type { PlannedExam } from '@/domain/graduation/plan'
 import { amountText } from '@/languages/graduationText'
+import { record } from '@/store/record'
 import { space, useTextWidth } from '@/theme'
-import { expectationText, ExpectedGrade } from '../../PlannedExam/ExpectedGrade'
-import { deletePlanned, editPlanned } from '../../PlannedExam/plannedActions'
-import { useForecast } from '../hooks/useForecast'
 import { leadSentence } from '../leadSentence'
 
 export type RowActions = { onEdit: (id: string) => void; onPassed: (id: string) => void }
 
-export const PlannedRow = memo(function PlannedRow({
-  exam,
-  onEdit,
-  onPassed
-}: RowActions & { exam: PlannedExam }) {
+export function PlannedRow({ exam, onEdit, onPassed }: RowActions & { exam: PlannedExam }) {
   const { t } = useTranslation()
   const [trying, setTrying] = useState(false)
   const flexBasis = useTextWidth(120)
   // A button's width does not follow its label, or choosing a grade would move the choices.
   const action = [styles.action, { flexBasis }]
   const { id, name, graded, grade, lode } = exam
-  const gradeLabel = graded && grade === null ? t('planned.tryGrade') : expectationText(exam)
+  const gradeLabel = graded && grade === null ? t('planned.tryGrade') : expectationText(t, exam)
 
   return (
     <View testID="planned-row" style={[surfaces.card, styles.row]}>
@@ -43,7 +40,7 @@ export const PlannedRow = memo(function PlannedRow({
           <AppText font="rowTitle">{name}</AppText>
           <View style={styles.credits}>
             <AppText font="meta" color="textSecondary">
-              {amountText('credits', exam.credits)}
+              {amountText(t, 'credits', exam.credits)}
             </AppText>
             <Icon name="create-outline" color="primary" size={16} />
           </View>
@@ -55,7 +52,7 @@ export const PlannedRow = memo(function PlannedRow({
           color="textSecondary"
           size={20}
           preventDoubleTap
-          onPress={() => deletePlanned(id)}
+          onPress={() => withErrorToast(record.deletePlanned(id))}
         />
       </View>
       <View style={[surfaces.wrappingRow, styles.actions]}>
@@ -85,21 +82,22 @@ export const PlannedRow = memo(function PlannedRow({
             graded={graded}
             grade={grade}
             lode={lode}
-            onChoose={(chosen) => editPlanned(id, chosen)}
+            onChoose={(chosen) => withErrorToast(record.editPlanned(id, chosen))}
           />
           <Outcome />
         </>
       )}
     </View>
   )
-})
+}
 
 /** Repeats the page's first sentence, which has scrolled out of sight. */
 function Outcome() {
+  const { t } = useTranslation()
   const { plan, forecast } = useForecast()
   return (
     <AppText testID="tried-outcome" font="control" color="primary">
-      {leadSentence(forecast, plan)}
+      {leadSentence(t, forecast, plan)}
     </AppText>
   )
 }

@@ -1,13 +1,13 @@
 import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { Button } from '@/components/basics/Button'
 import { RadioGroup } from '@/components/form/RadioGroup'
 import { surfaces } from '@/components/layout/surfaces'
 import { Dialog, DialogBody } from '@/components/overlays/Dialog'
+import { COLUMNS } from '@/domain/exams/examFields'
 import type { ListColumn } from '@/domain/importing/apply/applyAnswers'
 import type { Meaning } from '@/domain/importing/cells/titles'
-import { COLUMNS } from '@/domain/examFields'
-import { useTranslation } from '@/hooks/useTranslation'
 import { columnsText, columnText, excerpt, ignoredColumns, titleText } from '@/languages/importText'
 import { type AnswerProps, columnAnswer } from '../answerProps'
 import { Disclosure } from './Disclosure'
@@ -19,13 +19,18 @@ export function ColumnMeanings({ list, answers, onAnswer }: AnswerProps) {
   const [expanded, setExpanded] = useState(false)
   const [asked, setAsked] = useState<ListColumn>()
   const close = () => setAsked(undefined)
-  const meaningText = (meaning: Meaning | null) => (meaning ? columnText(meaning) : t('import.ignore'))
-  const ignored = ignoredColumns(list).join(', ')
+  const meaningText = (meaning: Meaning | null) => (meaning ? columnText(t, meaning) : t('import.ignore'))
+  const ignored = ignoredColumns(t, list).join(', ')
   const summary = [
-    t('import.readAs', { columns: columnsText(list.columns.flatMap(({ meaning }) => meaning ?? [])) }),
+    t('import.readAs', {
+      columns: columnsText(
+        t,
+        list.columns.flatMap(({ meaning }) => meaning ?? [])
+      )
+    }),
     ignored && t('import.ignored', { titles: excerpt(ignored, 200) })
   ]
-  const question = asked ? t('import.meaningOf', { title: titleText(asked) }) : ''
+  const question = asked ? t('import.meaningOf', { title: titleText(t, asked) }) : ''
 
   return (
     <>
@@ -42,7 +47,7 @@ export function ColumnMeanings({ list, answers, onAnswer }: AnswerProps) {
             <Disclosure
               key={column.place}
               testID={`import-column-${column.place}`}
-              title={`${titleText(column)} → ${meaningText(column.meaning)}`}
+              title={`${titleText(t, column)} → ${meaningText(column.meaning)}`}
               lines={[excerpt(column.sample, 60)]}
               onPress={() => setAsked(column)}
             />
@@ -66,7 +71,7 @@ export function ColumnMeanings({ list, answers, onAnswer }: AnswerProps) {
           >
             <RadioGroup<Meaning | 'ignored'>
               label={question}
-              choices={[...COLUMNS, 'ignored' as const].map((value) => ({
+              choices={([...COLUMNS, 'status', 'ignored'] as const).map((value) => ({
                 value,
                 label: meaningText(value === 'ignored' ? null : value),
                 testID: `meaning-${value}`

@@ -1,103 +1,99 @@
 import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
 import { Keyboard, View } from 'react-native'
 import { AppText } from '@/components/basics/AppText'
 import { Button } from '@/components/basics/Button'
 import { RadioField } from '@/components/form/RadioField'
 import { surfaces } from '@/components/layout/surfaces'
+import { CreditsField } from '@/containers/shared/examFields/CreditsField'
+import { DateField } from '@/containers/shared/examFields/DateField'
+import { ExamTypeField } from '@/containers/shared/examFields/ExamTypeField'
 import { latestDayFrom } from '@/domain/calendarDay'
-import { COURSE_YEARS, EXAM_TYPES, type ExamType } from '@/domain/exam'
-import { useTranslation } from '@/hooks/useTranslation'
+import { COURSE_YEARS } from '@/domain/exams/exam'
 import { dayText } from '@/languages/dates'
-import { missingColumnsText } from '@/languages/importText'
-import { CreditsField } from '../../ExamForm/components/CreditsField'
-import { DateField } from '../../ExamForm/components/DateField'
+import { missingColumnsText, undatedText } from '@/languages/importText'
 import type { AnswerProps } from '../answerProps'
 import { useFillInDraft } from '../hooks/useFillInDraft'
 import { Disclosure } from './Disclosure'
 import { Panel } from './Panel'
 
-/** Proposes one value for each column that the list lacks. */
-export function FillInCard({ list: { missing, fillIn, unfilled }, onAnswer }: AnswerProps) {
+/** One value for each column that the list lacks: proposed while rows wait for it, and else shown as applied. */
+export function FillInCard({ list, onAnswer }: AnswerProps) {
   const { t } = useTranslation()
+  const { fillIn, missing, unfilled } = list
   const form = useFillInDraft(fillIn)
   const [isChanging, setChanging] = useState(false)
   const { draft } = form
   const isAccepted = unfilled.length === 0
+  const isForAll = !('date' in fillIn) || missing.includes('date')
+  const lacking = unfilled.filter((column) => missing.includes(column))
+  const gaps = [lacking.length > 0 && missingColumnsText(t, lacking), undatedText(t, list)].filter(Boolean)
   const yearText = (year: typeof draft.courseYear) =>
     year === 'fromDates' ? t('import.fillIn.fromDates') : String(year)
-  const typeText = (type: ExamType) => t(`examType.${type}`)
 
+  const dateLabel = t(isForAll ? 'form.date' : 'import.fillIn.missingDate')
   const values = (
     [
       ['credits', t('form.credits'), isAccepted && draft.credits],
-      ['date', t('form.date'), dayText(draft.date)],
+      ['date', dateLabel, draft.date && dayText(t, draft.date)],
       ['course_year', t('form.courseYear'), yearText(draft.courseYear)],
-      ['type', t('form.examType'), typeText(draft.examType)]
+      ['type', t('form.examType'), t(`examType.${draft.examType}`)]
     ] as const
   ).flatMap(([column, label, value]) =>
-    value && missing.includes(column) ? [t('import.fillIn.value', { label, value })] : []
+    value && column in fillIn ? [t('import.fillIn.value', { label, value })] : []
   )
 
   const accept = () =>
-    form.submit(async (fillIn) => {
+    form.submit(async (accepted) => {
       Keyboard.dismiss()
       setChanging(false)
-      onAnswer({ fillIn })
+      onAnswer({ fillIn: accepted })
     })
 
   if (isAccepted && !isChanging)
     return (
-      <Disclosure
-        testID="import-filled"
-        title={t('import.fillIn.filled')}
-        lines={[values.join(' · ')]}
-        onPress={() => setChanging(true)}
-      />
+      values.length > 0 && (
+        <Disclosure
+          testID="import-filled"
+          title={t(isForAll ? 'import.fillIn.filled' : 'import.fillIn.filledGaps')}
+          lines={[values.join(' · ')]}
+          onPress={() => setChanging(true)}
+        />
+      )
     )
 
   return (
     <Panel testID="import-missing" tone={isChanging ? undefined : 'warningPanel'}>
-      <AppText font="control" color="warning">
-        {missingColumnsText(missing)}
-      </AppText>
+      {gaps.length > 0 && (
+        <AppText font="control" color="warning">
+          {gaps.join(' ')}
+        </AppText>
+      )}
       <AppText font="meta" color="textSecondary">
         {t('import.fillIn.proposal')}
       </AppText>
-      {missing.includes('credits') && (
+      {'credits' in fillIn && (
         <CreditsField
           {...form.typed('credits')}
           onChoose={(credits) => form.change({ credits: String(credits) })}
         />
       )}
       {!isChanging && values.length > 0 && <AppText>{values.join('\n')}</AppText>}
-      {isChanging && missing.includes('date') && (
-        <DateField
-          {...form.feedback('date')}
-          label={t('form.date')}
-          day={draft.date}
-          latestDay={latestDayFrom(new Date())}
-          onChange={form.setter('date')}
-        />
+      {isChanging && 'date' in fillIn && (
+        <DateField {...form.typed('date')} label={dateLabel} latestDay={latestDayFrom(new Date())} />
       )}
-      {isChanging && missing.includes('course_year') && (
+      {isChanging && 'course_year' in fillIn && (
         <RadioField
           field="courseYear"
           label={t('form.courseYear')}
           values={missing.includes('date') ? COURSE_YEARS : ['fromDates' as const, ...COURSE_YEARS]}
           labelOf={yearText}
           selected={draft.courseYear}
-          onChoose={form.setter('courseYear')}
+          onChoose={form.set.courseYear}
         />
       )}
-      {isChanging && missing.includes('type') && (
-        <RadioField
-          field="examType"
-          label={t('form.examType')}
-          values={EXAM_TYPES}
-          labelOf={typeText}
-          selected={draft.examType}
-          onChoose={form.setter('examType')}
-        />
+      {isChanging && 'type' in fillIn && (
+        <ExamTypeField selected={draft.examType} onChoose={form.set.examType} />
       )}
       <View style={surfaces.wrappingRow}>
         {!isChanging && values.length > 0 && (

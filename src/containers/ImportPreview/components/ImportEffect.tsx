@@ -1,14 +1,14 @@
+import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { AppText } from '@/components/basics/AppText'
 import { Announcement } from '@/components/feedback/Announcement'
-import type { Exam } from '@/domain/exam'
+import { StatChange } from '@/containers/shared/exams/StatChange'
+import type { Exam } from '@/domain/exams/exam'
+import { statsOf } from '@/domain/exams/statistics'
+import { leadingStats, type Plan } from '@/domain/graduation/plan'
 import { MAX_EXAMS, MAX_STORED_BYTES } from '@/domain/limits'
-import { leadingStats, type Plan } from '@/domain/plan'
-import { statsOf } from '@/domain/statistics'
-import { useTranslation } from '@/hooks/useTranslation'
 import { largeNumberText } from '@/languages/figures'
 import { space } from '@/theme'
-import { StatChange } from '../../shared/StatChange'
 import type { Foreseen } from '../hooks/useImport'
 import { Panel } from './Panel'
 
@@ -40,9 +40,9 @@ export function LimitNotice({ outcome: { limit, exams } }: { outcome: Foreseen }
     <Panel testID="import-limit" tone="errorPanel">
       <Announcement font="control" color="error">
         {t(limit === 'tooManyBytes' ? 'import.limit.tooManyBytes' : 'import.limit.tooManyExams', {
-          exams: largeNumberText(MAX_EXAMS),
-          bytes: largeNumberText(MAX_STORED_BYTES),
-          total: largeNumberText(exams.length)
+          exams: largeNumberText(t, MAX_EXAMS),
+          bytes: largeNumberText(t, MAX_STORED_BYTES),
+          total: largeNumberText(t, exams.length)
         })}
       </Announcement>
     </Panel>

@@ -1,34 +1,38 @@
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { AppText } from '@/components/basics/AppText'
-import { Announcement } from '@/components/feedback/Announcement'
-import { useTranslation } from '@/hooks/useTranslation'
+import type { ListState } from '@/domain/importing/apply/listState'
 import { space } from '@/theme'
 import type { AnswerProps } from '../answerProps'
+import { faultyRows } from '../rowGroups'
 import { ColumnMeanings } from './ColumnMeanings'
 import { FillInCard } from './FillInCard'
-import { Panel } from './Panel'
+import { NoValidRows } from './NoValidRows'
 import { QuestionCard } from './QuestionCard'
 import { RowCounts } from './RowCounts'
 import { SkippedLines } from './SkippedLines'
 
 type Props = AnswerProps & {
-  name: string
-  /** Whether nothing is left to ask. */
-  isSettled: boolean
+  fileName?: string
+  state: ListState
   /** What the import would do. */
   children: ReactNode
 }
 
 /** The top of the preview: what it must ask, then what the list holds. */
-export function ListSummary({ name, isSettled, children, ...asking }: Props) {
-  const { t } = useTranslation()
+export function ListSummary({ fileName, state, children, ...asking }: Props) {
   const { list } = asking
+  const { valid, waiting, invalid, notPassed } = list
   // Until the columns are settled, it is not known which are missing.
   const asksForColumn = list.questions.some((question) => 'places' in question)
+  const waits = list.unfilled.length > 0 && !asksForColumn
+  const isSettled = state === 'ready' || state === 'hopeless'
+  const isOnlyPlan = invalid.length === 0 && notPassed.length > 0
+  // A new proposal, or the student's answer, starts the card's draft again.
+  const fillIn = <FillInCard key={Object.entries(list.fillIn).join()} {...asking} />
   return (
     <View style={styles.summary}>
-      <AppText font="rowTitle">{name}</AppText>
+      {fileName && <AppText font="rowTitle">{fileName}</AppText>}
       {list.questions.map((question) => (
         <QuestionCard
           key={'column' in question ? question.column : question.kind}
@@ -36,19 +40,14 @@ export function ListSummary({ name, isSettled, children, ...asking }: Props) {
           {...asking}
         />
       ))}
-      {Object.keys(list.fillIn).length > 0 && !asksForColumn && (
-        <FillInCard key={list.missing.join()} {...asking} />
-      )}
-      <RowCounts valid={list.valid.length} invalid={list.invalid.length} />
-      {isSettled && list.valid.length === 0 && (
-        <Panel testID="import-refused" tone="errorPanel">
-          <Announcement font="control" color="error">
-            {t('import.noValidRows')}
-          </Announcement>
-        </Panel>
+      {waits && fillIn}
+      <RowCounts valid={valid.length} waiting={waiting.length} invalid={faultyRows(list, state).length} />
+      {isSettled && valid.length === 0 && !isOnlyPlan && (
+        <NoValidRows list={list} isHopeless={state === 'hopeless'} />
       )}
       {children}
       <View>
+        {list.unfilled.length === 0 && valid.length > 0 && fillIn}
         <ColumnMeanings {...asking} />
         {list.skipped.length > 0 && <SkippedLines lines={list.skipped} />}
       </View>
@@ -57,5 +56,5 @@ export function ListSummary({ name, isSettled, children, ...asking }: Props) {
 }
 
 const styles = StyleSheet.create({
-  summary: { gap: space.medium, paddingTop: space.card }
+  summary: { gap: space.small, paddingTop: space.medium }
 })

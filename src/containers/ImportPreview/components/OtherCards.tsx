@@ -1,21 +1,23 @@
-import { memo } from 'react'
+import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { AppText } from '@/components/basics/AppText'
 import { Tappable } from '@/components/basics/Tappable'
+import { ExamLine } from '@/containers/shared/exams/ExamSummary'
 import type { ParsedList } from '@/domain/importing/apply/applyAnswers'
-import type { InvalidRow, NotPassedRow } from '@/domain/importing/apply/examRow'
+import type { InvalidRow, NotPassedRow, WaitingRow } from '@/domain/importing/apply/examRow'
 import type { PlanObstacle } from '@/domain/importing/compare/planChange'
-import { useTranslation } from '@/hooks/useTranslation'
+import { dayText } from '@/languages/dates'
 import { allowedTexts, invalidLineText, rawText } from '@/languages/importText'
 import { colors, radii, space } from '@/theme'
-import type { RowActions } from '../hooks/useRowChoices'
+import type { CardProps, PlanProps } from './cardProps'
+import { PlannedQuestion } from './RowAnswers'
 import { RowCard } from './RowCard'
 
 type InvalidProps = { row: InvalidRow; list: ParsedList; onEdit: (row: InvalidRow) => void }
 
-export const InvalidCard = memo(function InvalidCard({ row, list, onEdit }: InvalidProps) {
+export function InvalidCard({ row, list, onEdit }: InvalidProps) {
   const { t } = useTranslation()
-  const allowed = allowedTexts(row, list.missing).join(' ')
+  const allowed = allowedTexts(t, row, list.missing).join(' ')
   return (
     <Tappable
       testID="import-invalid-row"
@@ -25,7 +27,7 @@ export const InvalidCard = memo(function InvalidCard({ row, list, onEdit }: Inva
       style={styles.invalid}
     >
       <AppText font="control" color="error">
-        {invalidLineText(row, list.separator)}
+        {invalidLineText(t, row, list)}
       </AppText>
       {allowed !== '' && (
         <AppText font="meta" color="error">
@@ -37,38 +39,70 @@ export const InvalidCard = memo(function InvalidCard({ row, list, onEdit }: Inva
       </AppText>
     </Tappable>
   )
-})
-
-type NotPassedProps = {
-  row: NotPassedRow
-  isLeftOut: boolean
-  canLeaveOut: boolean
-  obstacle?: PlanObstacle
-  actions: RowActions
 }
 
-export const NotPassedCard = memo(function NotPassedCard({
+export function WaitingCard({ row, isLeftOut, actions, onEdit }: CardProps<WaitingRow>) {
+  const { t } = useTranslation()
+  const { candidate: exam, waitsFor } = row
+  const details = [
+    waitsFor.includes('date') ? t('form.noDate') : dayText(t, exam.date),
+    exam.credits === null ? t('import.noCredits') : t('common.credits', { count: exam.credits })
+  ]
+  return (
+    <RowCard
+      testID="import-waiting-row"
+      name={exam.name}
+      summary={<ExamLine exam={exam} details={details.join(' · ')} />}
+      onPress={() => onEdit(row)}
+      isLeftOut={isLeftOut}
+      onToggle={() => actions.toggleLeftOut(row.line)}
+    />
+  )
+}
+
+type NotPassedProps = CardProps<NotPassedRow> & PlanProps & { canLeaveOut: boolean; obstacle?: PlanObstacle }
+
+export function NotPassedCard({
   row,
   isLeftOut,
   canLeaveOut,
   obstacle,
-  actions
+  resembles,
+  planAnswer,
+  actions,
+  onEdit
 }: NotPassedProps) {
   const { t } = useTranslation()
   const details = [
     row.credits && t('common.credits', { count: row.credits }),
     obstacle && t(`import.obstacle.${obstacle}`)
   ]
-  const onToggle = isLeftOut || (canLeaveOut && !obstacle) ? () => actions.toggleLeftOut(row.line) : undefined
   return (
-    <RowCard testID="import-not-passed-row" name={row.name} isLeftOut={isLeftOut} onToggle={onToggle}>
-      <AppText font="rowTitle">{row.name}</AppText>
-      <AppText font="meta" color="textSecondary">
-        {details.filter(Boolean).join(' · ')}
-      </AppText>
+    <RowCard
+      testID="import-not-passed-row"
+      name={row.name}
+      summary={
+        <>
+          <AppText font="rowTitle">{row.name}</AppText>
+          <AppText font="meta" color="textSecondary">
+            {details.filter(Boolean).join(' · ')}
+          </AppText>
+        </>
+      }
+      onPress={() => onEdit(row)}
+      isLeftOut={isLeftOut}
+      onToggle={isLeftOut || (canLeaveOut && !obstacle) ? () => actions.toggleLeftOut(row.line) : undefined}
+    >
+      {resembles && (
+        <PlannedQuestion
+          planned={resembles}
+          selected={planAnswer}
+          onChoose={(answer) => actions.answerForPlan([row], answer)}
+        />
+      )}
     </RowCard>
   )
-})
+}
 
 const styles = StyleSheet.create({
   invalid: {

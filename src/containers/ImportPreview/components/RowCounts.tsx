@@ -1,35 +1,36 @@
+import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { AppText } from '@/components/basics/AppText'
 import { surfaces } from '@/components/layout/surfaces'
-import { useTranslation } from '@/hooks/useTranslation'
-import { colors, radii, space, useTextWidth } from '@/theme'
+import { largeNumberText } from '@/languages/figures'
+import { colors, radii, space } from '@/theme'
 
 const LOOKS = {
   valid: { ink: 'success', panel: colors.successPanel },
-  invalid: { ink: 'error', panel: colors.errorPanel },
-  none: { ink: 'textSecondary', panel: colors.inputFill }
+  waiting: { ink: 'textSecondary', panel: colors.inputFill },
+  invalid: { ink: 'error', panel: colors.errorPanel }
 } as const
 
-export function RowCounts({ valid, invalid }: { valid: number; invalid: number }) {
+type Kind = keyof typeof LOOKS
+
+/** A tile for each kind of row that the list has. */
+export function RowCounts(counts: Record<Kind, number>) {
   const { t } = useTranslation()
-  const flexBasis = useTextWidth(110)
-  const tiles = [
-    { kind: 'valid', count: valid, ...(valid > 0 ? LOOKS.valid : LOOKS.none) },
-    { kind: 'invalid', count: invalid, ...(invalid > 0 ? LOOKS.invalid : LOOKS.none) }
-  ] as const
+  const kinds = (Object.keys(LOOKS) as Kind[]).filter((kind) => counts[kind] > 0)
+  if (kinds.length === 0) return null
 
   return (
     <View style={surfaces.wrappingRow}>
-      {tiles.map(({ kind, count, ink, panel }) => (
+      {kinds.map((kind) => (
         <View
           key={kind}
           testID={`import-${kind}-count`}
           accessible
-          style={[styles.tile, { flexBasis, backgroundColor: panel }]}
+          style={[styles.tile, { backgroundColor: LOOKS[kind].panel }]}
         >
-          <AppText font="figure" color={ink}>{`${count} `}</AppText>
-          <AppText font="meta" color={ink}>
-            {t(`import.${kind}`, { count })}
+          <AppText font="meta" color={LOOKS[kind].ink}>
+            <AppText font="figure" color={LOOKS[kind].ink}>{`${largeNumberText(t, counts[kind])} `}</AppText>
+            {t(`import.${kind}`, { count: counts[kind] })}
           </AppText>
         </View>
       ))}
@@ -40,7 +41,9 @@ export function RowCounts({ valid, invalid }: { valid: number; invalid: number }
 const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
-    padding: space.medium,
+    maxWidth: '100%',
+    paddingHorizontal: space.medium,
+    paddingVertical: space.small,
     borderRadius: radii.button
   }
 })

@@ -1,51 +1,51 @@
 import { usePreventRemove } from '@react-navigation/native'
 import { useEffect, useEffectEvent, useState } from 'react'
+import { useTranslation } from 'react-i18next'
 import { Keyboard } from 'react-native'
 import { AppText } from '@/components/basics/AppText'
 import { Button } from '@/components/basics/Button'
 import { FormBody } from '@/components/form/FormBody'
+import { InputField } from '@/components/form/InputField'
+import { Toggle } from '@/components/form/Toggle'
 import { ActionBar } from '@/components/layout/ActionBar'
 import { surfaces } from '@/components/layout/surfaces'
 import { TitleBar } from '@/components/layout/TitleBar'
 import { LeaveConfirmation } from '@/components/overlays/LeaveConfirmation'
-import type { InvalidRow, ValidRow } from '@/domain/importing/apply/examRow'
-import { draftOfRow } from '@/domain/importing/apply/mending'
-import type { Separator } from '@/domain/importing/read/splitRows'
-import type { ExamDetails } from '@/domain/exam'
-import { useTranslation } from '@/hooks/useTranslation'
+import { CreditsField } from '@/containers/shared/examFields/CreditsField'
+import { DraftSummary } from '@/containers/shared/examFields/DraftSummary'
+import { ExamFields } from '@/containers/shared/examFields/ExamFields'
+import type { Mend } from '@/domain/importing/answers'
+import type { ParsedList } from '@/domain/importing/apply/applyAnswers'
+import type { EditableRow } from '@/domain/importing/apply/mending'
+import { useBackSwipeLock } from '@/hooks/useBackSwipeLock'
 import { rawText, reasonText } from '@/languages/importText'
-import { DraftSummary } from '../../ExamForm/components/DraftSummary'
-import { ExamFields } from '../../ExamForm/components/ExamFields'
-import { useExamDraft } from '../../ExamForm/hooks/useExamDraft'
+import { useRowDraft } from '../hooks/useRowDraft'
 import { Panel } from './Panel'
 
-type Props = {
-  row: ValidRow | InvalidRow
-  separator: Separator
-  onMend: (exam: ExamDetails) => void
-  onClose: () => void
-}
+type Props = { row: EditableRow; list: ParsedList; onMend: (edited: Mend) => void; onClose: () => void }
 
 /** One row in the exam form's fields. Nothing is written until the list is imported. */
-export function RowEditor({ row, separator, onMend, onClose }: Props) {
+export function RowEditor({ row, list, onMend, onClose }: Props) {
   const { t } = useTranslation()
   const isInvalid = 'errors' in row
-  const [initial] = useState(() => draftOfRow(row))
-  const form = useExamDraft(initial)
+  const { form, wasPassed, isPassed, setPassed, submit } = useRowDraft(row)
   const [isAsking, setAsking] = useState(false)
   const { date, courseYear, examType, inAverage } = form.draft
 
   const goBack = () => (form.dirty ? setAsking(true) : onClose())
   // The system's Back closes the editor, and leaves the preview open.
   usePreventRemove(true, goBack)
+  useBackSwipeLock(true)
 
-  const showErrors = useEffectEvent(() => void form.submit(async () => undefined))
+  const showErrors = useEffectEvent(() => {
+    if (isInvalid) void form.submit(async () => undefined)
+  })
   useEffect(() => showErrors(), [])
 
   const finish = () =>
-    form.submit(async (exam) => {
+    submit((edited) => {
       Keyboard.dismiss()
-      if (isInvalid || form.dirty) onMend(exam)
+      if (edited) onMend(edited)
       onClose()
     })
 
@@ -59,17 +59,43 @@ export function RowEditor({ row, separator, onMend, onClose }: Props) {
           </AppText>
           {isInvalid && (
             <AppText font="meta" color="error">
-              {reasonText(row, separator)}
+              {reasonText(t, row, list)}
             </AppText>
           )}
         </Panel>
-        <ExamFields form={form} onSubmit={finish} />
+        {!wasPassed && (
+          <Toggle
+            testID="import-passed"
+            label={t('import.passed')}
+            hint={t('import.passedHint')}
+            on={isPassed}
+            onChange={setPassed}
+          />
+        )}
+        {isPassed ? (
+          <ExamFields form={form} onSubmit={finish} />
+        ) : (
+          <>
+            <InputField
+              {...form.typed('name')}
+              label={t('form.name')}
+              autoCapitalize="sentences"
+              next="credits"
+            />
+            <CreditsField
+              {...form.typed('credits')}
+              onChoose={(credits) => form.set.credits(String(credits))}
+            />
+          </>
+        )}
       </FormBody>
       <ActionBar>
-        <DraftSummary
-          {...{ date, courseYear, examType, inAverage }}
-          onPress={() => form.focus.scrollTo('date')}
-        />
+        {isPassed && (
+          <DraftSummary
+            {...{ date, courseYear, examType, inAverage }}
+            onPress={() => form.focus.scrollTo('date')}
+          />
+        )}
         <Button
           testID="save-exam"
           label={t('import.mendDone')}

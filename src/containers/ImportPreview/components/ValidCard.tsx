@@ -1,100 +1,106 @@
-import { memo } from 'react'
-import { StyleSheet } from 'react-native'
+import type { TFunction } from 'i18next'
+import { useTranslation } from 'react-i18next'
 import { AppText } from '@/components/basics/AppText'
-import { Tappable } from '@/components/basics/Tappable'
-import { RadioGroup } from '@/components/form/RadioGroup'
+import { ExamSummary } from '@/containers/shared/exams/ExamSummary'
+import type { ExamDetails } from '@/domain/exams/exam'
+import type { PlannedExam } from '@/domain/graduation/plan'
+import type { Decision } from '@/domain/importing/compare/choices'
 import type { ComparedRow } from '@/domain/importing/compare/compareRows'
-import { type Decision, DECISIONS } from '@/domain/importing/compare/choices'
-import { useTranslation } from '@/hooks/useTranslation'
-import { i18n } from '@/languages/i18n'
 import { spokenExam } from '@/languages/examText'
 import { columnText, valueText } from '@/languages/importText'
-import { ExamSummary } from '../../shared/ExamSummary'
-import type { RowActions } from '../hooks/useRowChoices'
+import type { CardProps, PlanProps } from './cardProps'
+import { Decisions, PlannedQuestion } from './RowAnswers'
 import { RowCard } from './RowCard'
 
-type Props = {
-  row: ComparedRow
-  isLeftOut: boolean
-  decision?: Decision
-  actions: RowActions
-  onEdit: (row: ComparedRow) => void
-}
+type Props = CardProps<ComparedRow> &
+  PlanProps & {
+    decision?: Decision
+    hasChosen: boolean
+    /** The planned exam whose place it takes. */
+    taken?: PlannedExam
+  }
+
+const named = (t: TFunction, exam: ExamDetails) => ({
+  name: exam.name,
+  date: valueText(t, exam, 'date'),
+  result: valueText(t, exam, 'result')
+})
 
 /** How the row stands to the record. */
-function remarksOn(row: ComparedRow) {
-  if (row.status === 'new' && row.namesake) {
-    const { namesake } = row
-    return [
-      i18n.t('import.namesake', {
-        name: namesake.name,
-        date: valueText(namesake, 'date'),
-        result: valueText(namesake, 'result')
-      })
-    ]
-  }
-  if (row.status !== 'changed') return []
+function remarksOn(t: TFunction, row: ComparedRow) {
+  if (row.status === 'new') return row.namesake ? [t('import.namesake', named(t, row.namesake))] : []
   // A result's text shows its lode.
   const columns = new Set(row.differences.map((column) => (column === 'lode' ? 'result' : column)))
-  return [...columns].map((column) =>
-    i18n.t('import.difference', {
-      column: columnText(column),
-      recorded: valueText(row.recorded, column),
-      incoming: valueText(row.exam, column)
+  const differences = [...columns].map((column) =>
+    t('import.difference', {
+      column: columnText(t, column),
+      recorded: valueText(t, row.recorded, column),
+      incoming: valueText(t, row.exam, column)
     })
   )
+  return row.status === 'unsure'
+    ? [t(`import.unsure.${row.doubt}`, named(t, row.recorded)), ...differences]
+    : differences
 }
 
-export const ValidCard = memo(function ValidCard({ row, isLeftOut, decision, actions, onEdit }: Props) {
+function takenText(t: TFunction, { name, credits }: PlannedExam, pass: ExamDetails) {
+  const count = credits - pass.credits
+  return count > 0 ? t('import.module', { name, count }) : t('import.takesPlace', { name })
+}
+
+export function ValidCard({
+  row,
+  isLeftOut,
+  decision,
+  hasChosen,
+  taken,
+  resembles,
+  planAnswer,
+  actions,
+  onEdit
+}: Props) {
   const { t } = useTranslation()
   const { line, exam, status } = row
-  const remarks = remarksOn(row)
-  const showsDecision = status === 'changed' || status === 'unsure' || (status === 'same' && !!decision)
-  const decisions = DECISIONS.filter((value) => status !== 'same' || value !== 'update')
-
-  const footer = (remarks.length > 0 || showsDecision) && (
-    <>
-      {remarks.length > 0 && (
-        <AppText testID="import-remark" font="meta" color="warning">
-          {remarks.join('\n')}
-        </AppText>
-      )}
-      {showsDecision && (
-        <RadioGroup
-          label={exam.name}
-          choices={decisions.map((value) => ({
-            value,
-            label: t(`import.decision.${value}`),
-            testID: `decide-${value}`
-          }))}
-          selected={decisions.find((value) => value === decision) ?? (status === 'unsure' ? null : 'skip')}
-          onChoose={(value) => actions.decide(line, value)}
-        />
-      )}
-    </>
-  )
+  const remarks = remarksOn(t, row)
+  const isFolded = status === 'same' && !hasChosen
 
   return (
     <RowCard
       testID="import-row"
       name={exam.name}
+      summary={<ExamSummary exam={exam} />}
+      spoken={spokenExam(t, exam)}
+      staysOnPage={isFolded}
+      onPress={() => (isFolded ? actions.decide([row], 'skip') : onEdit(row))}
       isLeftOut={isLeftOut}
       onToggle={() => actions.toggleLeftOut(line)}
-      footer={footer}
     >
-      <Tappable
-        aria-label={spokenExam(exam)}
-        accessibilityHint={status === 'same' ? undefined : t('import.rowHint')}
-        preventDoubleTap
-        onPress={() => (status === 'same' ? actions.decide(line, decision ?? 'skip') : onEdit(row))}
-        style={styles.summary}
-      >
-        <ExamSummary exam={exam} />
-      </Tappable>
+      {remarks.length > 0 && (
+        <AppText testID="import-remark" font="meta" color="warning">
+          {remarks.join('\n')}
+        </AppText>
+      )}
+      {row.status !== 'new' && !isFolded && (
+        <Decisions
+          label={exam.name}
+          isUnsure={status === 'unsure'}
+          canUpdate={row.differences.length > 0}
+          selected={decision}
+          onChoose={(value) => actions.decide([row], value)}
+        />
+      )}
+      {resembles && (
+        <PlannedQuestion
+          planned={resembles}
+          selected={planAnswer}
+          onChoose={(answer) => actions.answerForPlan([row], answer)}
+        />
+      )}
+      {taken && (
+        <AppText testID="import-taken" font="meta" color="textSecondary">
+          {takenText(t, taken, exam)}
+        </AppText>
+      )}
     </RowCard>
   )
-})
-
-const styles = StyleSheet.create({
-  summary: { justifyContent: 'center' }
-})
+}

@@ -1,11 +1,10 @@
 import { useState } from 'react'
-import { dayOf } from '@/domain/calendarDay'
+import { examErrorText } from '@/containers/shared/examFields/examErrorText'
+import { examSchema } from '@/domain/exams/examSchema'
 import type { FillIn } from '@/domain/importing/answers'
-import { examSchema } from '@/domain/examSchema'
 import { numberText, readWholeNumber } from '@/domain/text'
 import { inputContext, validate, type Validated } from '@/domain/validation'
 import { useDraftForm } from '@/hooks/useDraftForm'
-import { examErrorText } from '../../ExamForm/examErrorText'
 
 type FillInDraft = {
   credits: string
@@ -17,8 +16,7 @@ type FillInDraft = {
 /** The values for a list's missing columns, starting from what was accepted before or else from the proposal. */
 export function useFillInDraft(fillIn: FillIn) {
   const [initial] = useState((): FillInDraft => {
-    const now = new Date()
-    const { credits = null, date = dayOf(now), course_year = 1, type = 'mandatory' } = fillIn
+    const { credits = null, date = '', course_year = 1, type = 'mandatory' } = fillIn
     return { credits: numberText(credits), date, courseYear: course_year, examType: type }
   })
 

@@ -1,4 +1,7 @@
+import type { TFunction } from 'i18next'
 import { useEffect, useEffectEvent, useRef } from 'react'
+import { useTranslation } from 'react-i18next'
+import { withErrorToast } from '@/containers/shared/record/withErrorToast'
 import { changedFields } from '@/domain/changes'
 import {
   EARLIEST_ENROLMENT_YEAR,
@@ -6,23 +9,19 @@ import {
   type ProfileDetails,
   REQUIRED_CREDITS_RANGE,
   STUDENT_ID_MAX_LENGTH
-} from '@/domain/profile'
+} from '@/domain/profile/profile'
 import {
   type ProfileDraft,
   profileDraftOf,
   readProfileDraft,
   settleProfileDraft
-} from '@/domain/profileDraft'
-import { profileSchema } from '@/domain/profileSchema'
+} from '@/domain/profile/profileDraft'
+import { profileSchema } from '@/domain/profile/profileSchema'
 import { type ErrorCode, inputContext, validate } from '@/domain/validation'
 import { useDraftForm } from '@/hooks/useDraftForm'
-import { useTranslation } from '@/hooks/useTranslation'
-import { i18n } from '@/languages/i18n'
 import { record, useRecord } from '@/store/record'
-import { withErrorToast } from '../../shared/withErrorToast'
 
-function errorText(field: keyof ProfileDraft, code: ErrorCode) {
-  const { t } = i18n
+function errorText(t: TFunction, field: keyof ProfileDraft, code: ErrorCode) {
   if (code === 'tooLong')
     return t('form.errors.tooLong', {
       max: field === 'studentId' ? STUDENT_ID_MAX_LENGTH : PROFILE_TEXT_MAX_LENGTH
@@ -44,7 +43,7 @@ export function useProfileForm() {
 
   // What is typed may differ from what it means, as by a trailing space.
   const changesOf = (details: ProfileDetails) => changedFields(readProfileDraft(form.initial), details)
-  const unsaved = Object.keys(changesOf(readProfileDraft(form.draft))) as (keyof ProfileDraft)[]
+  const unsaved = Object.keys(changesOf(readProfileDraft(form.draft))) as (keyof ProfileDetails)[]
 
   // Follows the stored profile, which another browser tab may change, in the fields that are not being edited.
   const followed = useRef(profile)
@@ -57,10 +56,14 @@ export function useProfileForm() {
     if (followed.current !== profile) follow()
   }, [profile])
 
-  const save = () =>
-    form.submit(async (details) => {
-      await withErrorToast(record.saveProfile(changesOf(details)), t('profile.saved'))
+  /** Resolves to whether it was saved. */
+  async function save() {
+    let saved = false
+    await form.submit(async (details) => {
+      saved = !!(await withErrorToast(record.saveProfile(changesOf(details)), t('profile.saved')))
     })
+    return saved
+  }
 
   return { form, unsaved, save, discard: () => form.restart(profileDraftOf(profile)) }
 }

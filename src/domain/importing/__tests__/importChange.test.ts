@@ -1,6 +1,6 @@
 import { anExam, aPlannedExam, IDONEITA, manyExams } from '@/__tests__/support/builders'
-import { readDraft, settleDraft } from '../../examDraft'
-import { MAX_PLANNED } from '../../plan'
+import { readDraft, settleDraft } from '../../exams/examDraft'
+import { MAX_PLANNED } from '../../graduation/plan'
 import { listState } from '../apply/listState'
 import { draftOfRow, withMend } from '../apply/mending'
 import { NO_CHOICES, withAnswer } from '../compare/choices'

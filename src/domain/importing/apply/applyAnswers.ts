@@ -1,5 +1,5 @@
 import { batchValidator } from '../../batchValidator'
-import { examSchema } from '../../examSchema'
+import { examSchema } from '../../exams/examSchema'
 import { MAX_EXAMS } from '../../limits'
 import { inputContext } from '../../validation'
 import type { Answers, FillIn, Question } from '../answers'
@@ -41,6 +41,8 @@ export type ParsedList = {
   /** The keys of `fillIn` that hold rows back until they are in the answers. The others apply already. */
   unfilled: FillColumn[]
   separator: Separator
+  /** Whether its titles are the export's own. Its rows then fail while a column is missing. */
+  hasOwnTitles: boolean
 }
 
 const ROWS_PER_BATCH = 1000
@@ -71,13 +73,13 @@ export function* applyAnswers(table: Table, layout: Layout, answers: Answers, co
   const missing = REQUIRED_COLUMNS.filter((column) =>
     column === 'date' ? !hasDates : layout.placeOf[column] === undefined
   )
-  const hasUndated = !table.hasOwnTitles && !passed.every(dateOf)
+  const typedDateOf = ({ line }: ListRow) => answers.mends?.get(line)?.date
+  const hasUndated = !table.hasOwnTitles && passed.some((row) => !dateOf(row) && !typedDateOf(row))
   const gaps = {
     lacking: FILL_COLUMNS.filter((column) => missing.includes(column) || (column === 'date' && hasUndated)),
     hasDates,
     waitsForAll: table.hasOwnTitles,
-    datesOf: () =>
-      passed.map((row) => answers.mends?.get(row.line)?.date ?? readDate(dateOf(row), answers.dateOrder))
+    datesOf: () => passed.map((row) => typedDateOf(row) ?? readDate(dateOf(row), answers.dateOrder))
   }
   const { standIns, fillIn } = fillingIn(gaps, answers.fillIn, context)
   const validateExam = batchValidator(examSchema, inputContext(context.now))
@@ -116,7 +118,8 @@ export function* applyAnswers(table: Table, layout: Layout, answers: Answers, co
     unfilled: standIns.unaccepted.filter(
       (column) => table.hasOwnTitles || waiting.some(({ waitsFor }) => waitsFor.includes(column))
     ),
-    separator: table.separator
+    separator: table.separator,
+    hasOwnTitles: table.hasOwnTitles
   }
   return list
 }

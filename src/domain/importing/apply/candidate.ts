@@ -1,4 +1,4 @@
-import { COURSE_YEARS, EXAM_TYPES, type ExamDetails, GRADE_RANGE } from '../../exam'
+import { COURSE_YEARS, EXAM_TYPES, type ExamDetails, GRADE_RANGE } from '../../exams/exam'
 import { readWholeNumber, trimmedOrNull } from '../../text'
 import type { Answers, Mend } from '../answers'
 import { readCredits } from '../cells/credits'

@@ -1,5 +1,5 @@
-import { nameKey } from '../../examMatching'
-import { nameSchema } from '../../examSchema'
+import { nameKey } from '../../exams/examMatching'
+import { nameSchema } from '../../exams/examSchema'
 import type { Answers } from '../answers'
 import { filledCells, isData, isFigure, isNumber, isResult, mostly } from '../cells/cellKinds'
 import { withoutCode } from '../cells/courseCode'
@@ -38,8 +38,9 @@ export function classifyRows(table: Table, layout: Layout, mends: Answers['mends
     const isAboveExams = table.titles.length === 0 && line < firstExamLine
     if (filled.length > 1) return !filled.some(isData) && (!name || isAboveExams)
     if (!name) return !isResult(result)
-    // A name alone is an exam still to take, unless it stands outside the table's columns.
-    const isOutside = cells.length === 1 && (placeOf.credits !== undefined || isAboveExams)
+    // A name alone is an exam still to take, unless two signs say that it stands outside the table.
+    const isOutside =
+      [cells.length === 1, placeOf.credits !== undefined, isAboveExams].filter(Boolean).length > 1
     return isHeading(name) || (isOutside && withoutCode(name) === name)
   }
 

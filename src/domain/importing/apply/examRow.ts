@@ -1,6 +1,6 @@
-import type { ExamDetails } from '../../exam'
-import { type Column, COLUMNS, EXAM_FIELDS } from '../../examFields'
-import { creditsSchema } from '../../examSchema'
+import type { ExamDetails } from '../../exams/exam'
+import { type Column, COLUMNS, EXAM_FIELDS } from '../../exams/examFields'
+import { creditsSchema } from '../../exams/examSchema'
 import type { ErrorCode, Validated } from '../../validation'
 import type { Mend } from '../answers'
 import { isName, isNumber } from '../cells/cellKinds'
@@ -19,7 +19,10 @@ type Source = TextLine & { texts: RowTexts; mend?: Mend }
 export type ValidRow = Source & { exam: ExamDetails }
 export type InvalidRow = Source & { candidate: Candidate; errors: RowError[] }
 /** Sound, but for values that the student has yet to accept or give. Its candidate has the proposed date. */
-export type WaitingRow = Source & { candidate: Candidate; waitsFor: FillColumn[] }
+export type WaitingRow = Source & {
+  candidate: Omit<ExamDetails, 'credits'> & { credits: number | null }
+  waitsFor: FillColumn[]
+}
 /** `credits` is null where the list gives none that a plan could use. */
 export type NotPassedRow = Source & { candidate: Candidate; name: string; credits: number | null }
 
@@ -72,7 +75,7 @@ function check({ line, raw }: TextLine, texts: RowTexts, rules: RowRules, mend?:
     else codes.delete(column)
   }
   const source = { line, raw, texts, mend, candidate: editable(candidate, rules.standIns) }
-  if (codes.size === 0) return { ...source, waitsFor }
+  if (codes.size === 0) return { ...source, waitsFor } as WaitingRow
   return {
     ...source,
     errors: COLUMNS.flatMap((column) => (codes.has(column) ? [{ column, code: codes.get(column)! }] : []))

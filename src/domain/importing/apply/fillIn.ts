@@ -1,5 +1,5 @@
 import { type CalendarDay, dayOf, EARLIEST_DAY, isCalendarDay } from '../../calendarDay'
-import { COURSE_YEARS, type ExamType } from '../../exam'
+import { COURSE_YEARS, type ExamType } from '../../exams/exam'
 import type { FillIn } from '../answers'
 
 export const FILL_COLUMNS = ['date', 'credits', 'course_year', 'type'] as const

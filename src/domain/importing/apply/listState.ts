@@ -14,3 +14,5 @@ export function listState(list: ParsedList, answers: Answers) {
   if (list.unfilled.length > 0) return 'waiting'
   return list.valid.length === 0 && list.invalid.length > FEW_ROWS ? 'hopeless' : 'ready'
 }
+
+export type ListState = ReturnType<typeof listState>

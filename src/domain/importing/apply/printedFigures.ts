@@ -1,6 +1,6 @@
 // A total or a mean that the text prints is the student's own check on how it was read.
-import type { ExamScore } from '../../exam'
-import { type Stats, statsOf, sumsOf } from '../../statistics'
+import type { ExamScore } from '../../exams/exam'
+import { type Stats, statsOf, sumsOf } from '../../exams/statistics'
 import { fold } from '../../text'
 import type { TextLine } from '../read/splitRows'
 

@@ -1,4 +1,4 @@
-import type { Column } from '../../examFields'
+import type { Column } from '../../exams/examFields'
 import { readResult, resultWithStatus } from '../cells/results'
 import type { Layout } from '../guess/guessColumns'
 import { cellAt, type TableRow } from '../read/splitRows'

@@ -1,5 +1,5 @@
-import type { Exam, ExamDetails } from '../../exam'
-import { cellText, type Column, COLUMNS, EXAM_FIELDS, fingerprint } from '../../examFields'
+import type { Exam, ExamDetails } from '../../exams/exam'
+import { cellText, type Column, COLUMNS, EXAM_FIELDS, fingerprint } from '../../exams/examFields'
 import { memoize } from '../../memoize'
 import type { ValidRow } from '../apply/examRow'
 import { examKey, pairUp, SHARED_WORD } from './matching'

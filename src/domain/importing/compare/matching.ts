@@ -1,5 +1,5 @@
-import type { ExamDetails } from '../../exam'
-import { nameKey } from '../../examMatching'
+import type { ExamDetails } from '../../exams/exam'
+import { nameKey } from '../../exams/examMatching'
 import { memoize } from '../../memoize'
 import { withoutCode } from '../cells/courseCode'
 

@@ -1,7 +1,7 @@
 // What an import does to the plan: passes leave it, and exams that are not passed yet may join it.
-import type { Exam } from '../../exam'
+import type { Exam } from '../../exams/exam'
+import { MAX_PLANNED, type PlannedExam } from '../../graduation/plan'
 import { OPEN } from '../../graduation/plannedExams'
-import { MAX_PLANNED, type PlannedExam } from '../../plan'
 import type { NotPassedRow } from '../apply/examRow'
 import type { RowChoices } from './choices'
 import { examKey, pairUp, SHARED_WORD } from './matching'

@@ -1,9 +1,9 @@
-import { type Exam, isSwitchedOff } from '../../exam'
-import { cellText, COLUMNS } from '../../examFields'
-import { oldestFirst } from '../../examOrder'
+import { type Exam, isSwitchedOff } from '../../exams/exam'
+import { cellText, COLUMNS } from '../../exams/examFields'
+import { oldestFirst } from '../../exams/examOrder'
+import { ZERO_WIDTH } from '../read/splitRows'
 import { BYTE_ORDER_MARK, lineOf, USUAL_COLUMNS } from './fileFormat'
 import { guardText } from './formulaGuard'
-import { ZERO_WIDTH } from '../read/splitRows'
 
 /** An import drops invisible characters around a cell that has no quotes. */
 const NEEDS_QUOTES = new RegExp(`[,;"\\r\\n]|^[${ZERO_WIDTH}]|[${ZERO_WIDTH}]$`)

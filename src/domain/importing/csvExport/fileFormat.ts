@@ -1,4 +1,4 @@
-import { COLUMNS } from '../../examFields'
+import { COLUMNS } from '../../exams/examFields'
 
 /** Excel reads accents correctly only after this mark. */
 export const BYTE_ORDER_MARK = '\uFEFF'

@@ -1,5 +1,8 @@
 import { MAX_EXAMS, MAX_FILE_BYTES } from '../../limits'
 import type { Answers, Question } from '../answers'
+import { claimedColumns, claimOf, hasAllRequired, hasOwnTitles, STRENGTH } from '../cells/titles'
+import { startsAsExport } from '../csvExport/fileFormat'
+import { ImportError } from '../importError'
 import {
   type Grid,
   joinBrokenRows,
@@ -9,14 +12,11 @@ import {
   titleSymbolColumn
 } from './copiedTables'
 import { findTableStart } from './header'
-import { startsAsExport } from '../csvExport/fileFormat'
-import { ImportError } from '../importError'
 import { looseTable } from './looseText/looseTable'
 import { withStrayLines } from './looseText/strayLines'
 import { isRuleRow, mayHoldMarkup, withoutMarkup } from './markdown'
 import { LINE_END, splitRows, type Separator, splitLine, type TableRow, type TextLine } from './splitRows'
 import { watchQuotes } from './swallowedRows'
-import { claimedColumns, claimOf, hasAllRequired, hasOwnTitles, STRENGTH } from '../cells/titles'
 
 export type Table = Grid & {
   separator: Separator

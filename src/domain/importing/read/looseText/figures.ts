@@ -1,6 +1,6 @@
 // Turns an exam's values into the texts of its result and its credits. Values that disagree all go into the text,
 // which then fails its row.
-import { GRADE_RANGE } from '../../../exam'
+import { GRADE_RANGE } from '../../../exams/exam'
 import { readResult } from '../../cells/results'
 import { type ExamValues, type Habits, mayStandByGrade, resultOf, slotsAround } from './habits'
 import {

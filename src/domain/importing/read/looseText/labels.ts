@@ -1,5 +1,5 @@
 // Gives numbers the meaning of the label or the unit beside them.
-import { GRADE_RANGE } from '../../../exam'
+import { GRADE_RANGE } from '../../../exams/exam'
 import { gradeNamed } from '../../cells/spellings'
 import { mayBeInName } from './nameSpan'
 import type { Token } from './tokens'

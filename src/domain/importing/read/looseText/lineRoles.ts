@@ -1,5 +1,5 @@
 // Tells the lines of exams from what stands around them.
-import { CREDITS_RANGE } from '../../../exam'
+import { CREDITS_RANGE } from '../../../exams/exam'
 import { fold } from '../../../text'
 import { isTotal } from '../../cells/headings'
 import type { CutLine } from './labels'

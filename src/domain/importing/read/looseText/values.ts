@@ -1,4 +1,4 @@
-import { CREDITS_RANGE } from '../../../exam'
+import { CREDITS_RANGE } from '../../../exams/exam'
 import { readWholeNumber } from '../../../text'
 import { isGrade, readResult } from '../../cells/results'
 import type { Token } from './tokens'

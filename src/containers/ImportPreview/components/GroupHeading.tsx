@@ -1,0 +1,67 @@
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { AppText } from '@/components/basics/AppText'
+import { SectionTitle } from '@/components/basics/SectionTitle'
+import type { RowChoices } from '@/domain/importing/compare/choices'
+import { largeNumberText } from '@/languages/figures'
+import { space } from '@/theme'
+import type { RowActions } from '../hooks/useListAnswers'
+import type { RowGroup } from '../rowGroups'
+import { Panel } from './Panel'
+import { Decisions, PlanAnswers } from './RowAnswers'
+
+type Props = { group: RowGroup; choices: RowChoices; actions: RowActions }
+
+function sharedAnswer<Answer>(rows: readonly { line: number }[], answers: ReadonlyMap<number, Answer>) {
+  const [first, ...others] = new Set(rows.map(({ line }) => answers.get(line)))
+  return others.length === 0 ? first : undefined
+}
+
+export function GroupHeading({ group, choices, actions }: Props) {
+  const { t } = useTranslation()
+  const { name, members } = group
+  const forAll = t('import.unsure.forAll')
+  return (
+    <View testID={`import-group-${name}`} style={styles.heading}>
+      <SectionTitle>
+        {t('import.groupTitle', {
+          group: t(`import.group.${name}`),
+          total: largeNumberText(t, members.length)
+        })}
+      </SectionTitle>
+      {name === 'same' && (
+        <AppText font="meta" color="textSecondary">
+          {t('import.sameHint')}
+        </AppText>
+      )}
+      {(name === 'unsure' || name === 'maybePlanned') && members.length > 1 && (
+        <Panel testID="import-for-all" tone="warningPanel">
+          <AppText font="control" color="warning">
+            {forAll}
+          </AppText>
+          {group.name === 'unsure' ? (
+            <Decisions
+              label={forAll}
+              isForAll
+              isUnsure
+              canUpdate={group.members.some((row) => 'differences' in row && row.differences.length > 0)}
+              selected={sharedAnswer(members, choices.decisions)}
+              onChoose={(decision) => actions.decide(members, decision)}
+            />
+          ) : (
+            <PlanAnswers
+              label={forAll}
+              isForAll
+              selected={sharedAnswer(members, choices.planAnswers)}
+              onChoose={(answer) => actions.answerForPlan(members, answer)}
+            />
+          )}
+        </Panel>
+      )}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  heading: { gap: space.small, paddingTop: space.small, paddingBottom: space.small }
+})
