@@ -11,7 +11,7 @@ test('a long pasted list shows its start, is read whole, and can be cleared', as
   await expect(student.id('paste-text')).toHaveValue(/^Esame\tVoto[^]{900,1000}…$/)
   await student.tap('paste-continue')
   await student.tap('import-fill-in')
-  await expect(student.id('import-valid-count')).toContainText(/5,?000/)
+  await expect(student.id('import-valid-count')).toContainText('5,000')
   await student.id('go-back').filter({ visible: true }).click()
   await student.tap('paste-clear')
   await expect(student.id('paste-text')).toHaveValue('')

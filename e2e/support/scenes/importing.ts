@@ -1,5 +1,5 @@
 import { paste } from '../importing'
-import { sampleFile } from '../samples'
+import { aPlannedExam, sampleFile } from '../samples'
 import { imports, list, scene, shows } from './steps'
 
 const pastes = (text) => (student) => paste(student, text)
@@ -13,10 +13,55 @@ const AGAINST_RECORD = [
   'Sistemi operativi;;9;;2;obbligatorio'
 ].join('\n')
 
+const DOUBTFUL = [
+  'Esame;Data;CFU;Voto',
+  'Diritto privato;01/09/2025;12;27',
+  'Lingua inglese;12/02/2024;9;Idoneo',
+  'Economia politica;01/09/2025;6;24'
+].join('\n')
+
+const CERTIFICATE = [
+  'BOTANICA 12/02/2024 28/30 6',
+  'ZOOLOGIA (*) 03/07/2024 24/30 9',
+  'ECOLOGIA 6 CFU',
+  'Media ponderata 27,50'
+].join('\n')
+
+const planning = { ...list, plan: { planned: [aPlannedExam({ name: 'Economia' })] } }
+
 export const importingScenes = {
   'paste a list': scene(list, 'exams-menu', 'menu-paste', 'paste-continue', shows('error-paste')),
   'import preview': scene(list, imports('bad-rows.csv'), shows('import-invalid-row')),
   'import against the record': scene(list, pastes(AGAINST_RECORD), scrollsTo('decide-update')),
+  'import with doubts': scene(planning, pastes(DOUBTFUL), 'import-unanswered', shows('import-for-all')),
+  'import of a certificate': scene(
+    list,
+    pastes(CERTIFICATE),
+    'answer-inAverage',
+    shows('import-printed-warning')
+  ),
+  'import with no hope': scene(
+    list,
+    pastes(`Esame;Voto;CFU${'\nReti;35;6'.repeat(4)}`),
+    shows('import-refused')
+  ),
+  'import with waiting rows': scene(
+    list,
+    imports('lists/status-beside-grade.csv'),
+    scrollsTo('import-waiting-row')
+  ),
+  'import editor of a row not passed': scene(
+    list,
+    pastes('Esame;Voto;CFU\nReti;;6'),
+    tapsFirst('import-not-passed-row'),
+    shows('import-passed')
+  ),
+  'replace question about the plan': scene(
+    planning,
+    pastes(DOUBTFUL),
+    'import-replace',
+    shows('close-working')
+  ),
   'import question': scene(list, imports('month-first.csv'), shows('import-question')),
   'import with missing columns': scene(
     list,
@@ -27,7 +72,6 @@ export const importingScenes = {
   'import columns': scene(
     list,
     pastes(sampleFile('lists/delphi.txt')),
-    'import-fill-in',
     'import-columns',
     'import-skipped',
     shows('import-skipped-lines')

@@ -5,6 +5,14 @@ import { brief, HEADER, linesOf, NOW, open, read, refusalOf, ROW } from './readi
 
 const tabs = (text) => text.replaceAll(';', '\t')
 
+test.each(['I miei voti;;', '123456 - Mario Rossi'])(
+  '%s, above a table without a header, is no exam',
+  async (title) => {
+    const { skipped, notPassed } = await read(`${title}\nAnalisi;28;9\nReti;;\nFisica;24;6`)
+    expect([linesOf(skipped), linesOf(notPassed)]).toEqual([[1], [3]])
+  }
+)
+
 test.each([
   ['tabs', `${HEADER}\n${ROW}`.replaceAll(',', '\t')],
   ['carriage returns', `${HEADER}\r${ROW}\r`],

@@ -41,7 +41,7 @@ export function classifyRows(table: Table, layout: Layout, mends: Answers['mends
     // A name alone is an exam still to take, unless two signs say that it stands outside the table.
     const isOutside =
       [cells.length === 1, placeOf.credits !== undefined, isAboveExams].filter(Boolean).length > 1
-    return isHeading(name) || (isOutside && withoutCode(name) === name)
+    return isHeading(name) || (isOutside && (isAboveExams || withoutCode(name) === name))
   }
 
   const skipped: TextLine[] = []
