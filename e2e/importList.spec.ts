@@ -47,6 +47,14 @@ test('a portal’s table opens on its exams and its mean, with Append ready', as
   await expect(student.id('import-append')).toBeEnabled()
   for (const absent of ['import-fill-in', 'import-invalid-count', 'import-replace'])
     await expect(student.id(absent)).toHaveCount(0)
+
+  await student.tap('import-filled')
+  await student.fill({ examType: 'elective' })
+  await expect(student.id('import-append')).toBeDisabled()
+  await student.tap('import-fill-in')
+  await student.tap('import-append')
+  await student.expectToast('3 exams imported')
+  expect((await student.stored())[0].examType).toBe('elective')
 })
 
 test('a certificate’s marked grades are asked about, and its printed figures compared', async ({
@@ -56,7 +64,9 @@ test('a certificate’s marked grades are asked about, and its printed figures c
   await paste(student, 'BOTANICA 12/02/2024 28/30 6\nZOOLOGIA (*) 03/07/2024 24/30 9\nMedia ponderata 28,00')
   await expect(student.id('import-append')).toBeDisabled()
   await student.tap('answer-inAverage')
-  await expect(student.id('import-printed-warning')).toContainText('25.60 here, but 28,00 on line 3')
+  await expect(student.id('import-printed-warning')).toContainText(
+    '25.60 from these rows, but 28,00 on line 3'
+  )
   await expect(student.id('import-append')).toBeEnabled()
   await student.tap('answer-outOfAverage')
   await expect(student.id('import-printed')).toHaveText('Weighted mean: 28.00, as the text says.')
@@ -123,7 +133,7 @@ test('the proposed values and a column’s meaning can be changed, and the credi
   await student.start({ tab: 'exams' })
   await paste(student, 'Esame;Voto;Docente\nReti;33;Rossi')
   await student.tap('answer-lode')
-  await expect(student.id('import-waiting-row')).toHaveText('RetiNo date · No credits30L')
+  await expect(student.id('import-waiting-row')).toHaveText(/^RetiNo\sdate · No credits30L$/)
   await expect(student.id('import-append')).toBeDisabled()
   await student.tap('import-fill-in')
   await expect(student.id('error-credits')).toBeVisible()

@@ -6,8 +6,9 @@ import type { ComparedRow } from '@/domain/importing/compare/compareRows'
 export type PreviewRow = ComparedRow | WaitingRow | InvalidRow | NotPassedRow
 
 /** Rows that fail only until a question is answered are not wrong, and a hopeless list gets one message. */
-export function faultyRows({ invalid, hasOwnTitles }: ParsedList, state: ListState) {
-  return state === 'hopeless' || (state === 'asking' && !hasOwnTitles) ? [] : invalid
+export function faultyRows({ invalid, hasOwnTitles, missing }: ParsedList, state: ListState) {
+  const failsAnyway = hasOwnTitles && missing.length > 0
+  return state === 'hopeless' || (state === 'asking' && !failsAnyway) ? [] : invalid
 }
 
 /** What needs the student comes first, so that it is not lost under a long list. */

@@ -13,6 +13,7 @@ import { isBlank } from '@/domain/text'
 import { useLeaveGuard } from '@/hooks/useLeaveGuard'
 import { pickPastedText } from '@/store/pickedFile'
 import { useTextScale } from '@/theme'
+import { PasteHelp } from './PasteHelp'
 import { usePastedText } from './usePastedText'
 
 export function PasteList({ onContinue }: { onContinue: () => void }) {
@@ -37,7 +38,7 @@ export function PasteList({ onContinue }: { onContinue: () => void }) {
   return (
     <>
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={surfaces.content}>
-        <AppText color="textSecondary">{t('paste.help')}</AppText>
+        <PasteHelp />
         {showsError && (
           <Announcement testID="error-paste" font="meta" color="error">
             {t('paste.empty')}

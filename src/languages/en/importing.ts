@@ -3,7 +3,12 @@ export const importing = {
     long: 'The list is long, so only its start is shown. All of it will be read.',
     clear: 'Clear the list',
     title: 'Paste a list',
-    help: 'Copy your exams and paste them here, or type them.\nPortal or spreadsheet: open your exams, Select all, Copy.\nPDF certificate: open it, Select all, Copy.\nScreenshot: hold a finger on its text, Select all, Copy.',
+    help: 'Copy your exams and paste them here, or type them.',
+    from: {
+      portal: { name: 'Portal or spreadsheet', steps: 'open your exams, Select all, Copy.' },
+      pdf: { name: 'PDF certificate', steps: 'open it, Select all, Copy.' },
+      screenshot: { name: 'Screenshot', steps: 'hold a finger on its text, Select all, Copy.' }
+    },
     label: 'Your list of exams',
     placeholder: 'Esame; Voto; CFU\nAnalisi I; 28; 9\nFisica I; 30L; 6',
     continue: 'Continue',
@@ -64,7 +69,8 @@ export const importing = {
     passedHint: 'Switch on to give its result.',
     printed: {
       agrees: '{{figure}}: {{ours}}, as the text says.',
-      differs: '{{figure}}: {{ours}} here, but {{printed}} on line {{line}} of the text. Check the rows.'
+      differs:
+        '{{figure}}: {{ours}} from these rows, but {{printed}} on line {{line}} of the text. Check them.'
     },
     leaveOut: 'Leave out {{name}}',
     putBack: 'Put back {{name}}',

@@ -5,7 +5,12 @@ export const importing: typeof english = {
     long: 'L’elenco è lungo, quindi ne vedi solo l’inizio. Verrà letto tutto.',
     clear: 'Svuota l’elenco',
     title: 'Incolla un elenco',
-    help: 'Copia i tuoi esami e incollali qui, oppure scrivili.\nPortale o foglio di calcolo: apri il libretto, Seleziona tutto, Copia.\nCertificato in PDF: aprilo, Seleziona tutto, Copia.\nScreenshot: tieni premuto sul testo, Seleziona tutto, Copia.',
+    help: 'Copia i tuoi esami e incollali qui, oppure scrivili.',
+    from: {
+      portal: { name: 'Portale o foglio di calcolo', steps: 'apri il libretto, Seleziona tutto, Copia.' },
+      pdf: { name: 'Certificato in PDF', steps: 'aprilo, Seleziona tutto, Copia.' },
+      screenshot: { name: 'Screenshot', steps: 'tieni premuto sul testo, Seleziona tutto, Copia.' }
+    },
     label: 'Il tuo elenco di esami',
     placeholder: 'Esame; Voto; CFU\nAnalisi I; 28; 9\nFisica I; 30L; 6',
     continue: 'Continua',
@@ -65,7 +70,7 @@ export const importing: typeof english = {
     passedHint: 'Attiva per inserire l’esito.',
     printed: {
       agrees: '{{figure}}: {{ours}}, come nel testo.',
-      differs: '{{figure}}: qui {{ours}}, ma nel testo {{printed}} (riga {{line}}). Controlla le righe.'
+      differs: '{{figure}}: {{ours}} da queste righe, ma {{printed}} nel testo (riga {{line}}). Controllale.'
     },
     leaveOut: 'Escludi {{name}}',
     putBack: 'Includi {{name}}',

@@ -1,4 +1,4 @@
-import { useState } from 'react'
+import { useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Keyboard, View } from 'react-native'
 import { AppText } from '@/components/basics/AppText'
@@ -17,12 +17,21 @@ import { useFillInDraft } from '../hooks/useFillInDraft'
 import { Disclosure } from './Disclosure'
 import { Panel } from './Panel'
 
+type Props = AnswerProps & {
+  /** Told while the card shows values that do not apply yet. */
+  onDrafting: (isDrafting: boolean) => void
+}
+
 /** One value for each column that the list lacks: proposed while rows wait for it, and else shown as applied. */
-export function FillInCard({ list, onAnswer }: AnswerProps) {
+export function FillInCard({ list, onAnswer, onDrafting }: Props) {
   const { t } = useTranslation()
   const { fillIn, missing, unfilled } = list
   const form = useFillInDraft(fillIn)
   const [isChanging, setChanging] = useState(false)
+  useEffect(() => {
+    onDrafting(isChanging)
+    return () => onDrafting(false)
+  }, [isChanging, onDrafting])
   const { draft } = form
   const isAccepted = unfilled.length === 0
   const isForAll = !('date' in fillIn) || missing.includes('date')

@@ -49,6 +49,7 @@ export function ListPreview({
   const { t } = useTranslation()
   const [editing, setEditing] = useState<PreviewRow>()
   const [askingToReplace, setAskingToReplace] = useState(false)
+  const [isDrafting, setDrafting] = useState(false)
   const scroller = useRef<FlatList<PreviewRow>>(null)
   const state = listState(list, answers)
   const { recorded, plan, rows, foresee, run } = useImport(list, choices)
@@ -88,7 +89,14 @@ export function ListPreview({
           actions={actions}
           onEdit={setEditing}
         >
-          <ListSummary fileName={fileName} state={state} list={list} answers={answers} onAnswer={onAnswer}>
+          <ListSummary
+            fileName={fileName}
+            state={state}
+            list={list}
+            answers={answers}
+            onAnswer={onAnswer}
+            onDrafting={setDrafting}
+          >
             {state === 'ready' && rows.length > 0 && (
               <>
                 <ImportEffect
@@ -114,7 +122,7 @@ export function ListPreview({
           </ListSummary>
         </PreviewRows>
         <ImportActions
-          isReady={state === 'ready' && !isStale}
+          isReady={state === 'ready' && !isStale && !isDrafting}
           hasExams={rows.some(({ line }) => !choices.leftOut.has(line))}
           appended={appended}
           onShowUnanswered={showUnanswered}

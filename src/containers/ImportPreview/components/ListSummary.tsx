@@ -15,12 +15,13 @@ import { SkippedLines } from './SkippedLines'
 type Props = AnswerProps & {
   fileName?: string
   state: ListState
+  onDrafting: (isDrafting: boolean) => void
   /** What the import would do. */
   children: ReactNode
 }
 
 /** The top of the preview: what it must ask, then what the list holds. */
-export function ListSummary({ fileName, state, children, ...asking }: Props) {
+export function ListSummary({ fileName, state, onDrafting, children, ...asking }: Props) {
   const { list } = asking
   const { valid, waiting, invalid, notPassed } = list
   // Until the columns are settled, it is not known which are missing.
@@ -29,7 +30,7 @@ export function ListSummary({ fileName, state, children, ...asking }: Props) {
   const isSettled = state === 'ready' || state === 'hopeless'
   const isOnlyPlan = invalid.length === 0 && notPassed.length > 0
   // A new proposal, or the student's answer, starts the card's draft again.
-  const fillIn = <FillInCard key={Object.entries(list.fillIn).join()} {...asking} />
+  const fillIn = <FillInCard key={Object.entries(list.fillIn).join()} onDrafting={onDrafting} {...asking} />
   return (
     <View style={styles.summary}>
       {fileName && <AppText font="rowTitle">{fileName}</AppText>}
