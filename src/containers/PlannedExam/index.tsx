@@ -10,8 +10,9 @@ import { surfaces } from '@/components/layout/surfaces'
 import { TitleBar } from '@/components/layout/TitleBar'
 import { LeaveConfirmation } from '@/components/overlays/LeaveConfirmation'
 import { CreditsField } from '@/containers/shared/examFields/CreditsField'
-import { SaveAndAddButton } from '@/containers/shared/examFields/SaveAndAddButton'
+import { PinnedNote } from '@/containers/shared/examFields/PinnedNote'
 import { ExpectedGrade } from '@/containers/shared/forecast/ExpectedGrade'
+import { useRecordedNote } from '@/containers/shared/forecast/useRecordedNote'
 import { withErrorToast } from '@/containers/shared/record/withErrorToast'
 import type { PlannedExam } from '@/domain/graduation/plan'
 import { useLeaveGuard } from '@/hooks/useLeaveGuard'
@@ -29,6 +30,7 @@ export function PlannedExamForm({ original, onBack }: Props) {
   const { form, finish, saveAndRestart } = usePlannedForm(original)
   const guard = useLeaveGuard(form.dirty)
   const { graded, grade, lode } = form.draft
+  const recorded = useRecordedNote(form.draft.name)
   const leave = () => guard.bypass(onBack)
 
   const deleteButton = original && (
@@ -62,13 +64,20 @@ export function PlannedExamForm({ original, onBack }: Props) {
         <Field field="expected" label={t('planned.expected')} hint={t('planned.expectedHint')}>
           <ExpectedGrade graded={graded} grade={grade} lode={lode} onChoose={form.change} />
         </Field>
-        {!original && <SaveAndAddButton testID="save-planned-and-add" onPress={saveAndRestart} />}
+        {!original && (
+          <Button
+            look="tinted"
+            label={t('form.saveAndAdd')}
+            testID="save-planned-and-add"
+            onPress={saveAndRestart}
+          />
+        )}
       </FormBody>
+      {recorded && <PinnedNote testID="duplicate-warning" warns text={recorded} />}
       <ActionBar>
         <Button
           testID="save-planned"
           label={t('common.save')}
-          preventDoubleTap
           onPress={() => finish(leave)}
           style={surfaces.growing}
         />
