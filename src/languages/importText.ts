@@ -29,8 +29,15 @@ export const columnText = (t: TFunction, column: Meaning) => t(`import.column.${
 export const columnsText = (t: TFunction, columns: readonly Meaning[]) =>
   columns.map((column) => columnText(t, column)).join(', ')
 
-export const missingColumnsText = (t: TFunction, columns: readonly Column[]) =>
-  t('import.fillIn.missing', { count: columns.length, columns: columnsText(t, columns) })
+/** A file with the export's own titles gets its errors under those titles. */
+const faultyColumnText = (t: TFunction, column: Column, { hasOwnTitles }: ParsedList) =>
+  t(`import.column.${column}`, { context: hasOwnTitles ? 'title' : undefined })
+
+export const missingColumnsText = (t: TFunction, columns: readonly Column[], list: ParsedList) =>
+  t('import.fillIn.missing', {
+    count: columns.length,
+    columns: columns.map((column) => faultyColumnText(t, column, list)).join(', ')
+  })
 
 /** Empty unless the list has dates, and some passes wait for theirs. */
 export function undatedText(t: TFunction, { missing, waiting }: ParsedList) {
@@ -43,10 +50,6 @@ export const titleText = (t: TFunction, { title, place }: ListColumn) =>
 
 export const ignoredColumns = (t: TFunction, { columns }: ParsedList) =>
   columns.filter(({ meaning }) => !meaning).map((column) => titleText(t, column))
-
-/** A file with the export's own titles gets its errors under those titles. */
-const faultyColumnText = (t: TFunction, column: Column, { hasOwnTitles }: ParsedList) =>
-  t(`import.column.${column}`, { context: hasOwnTitles ? 'title' : undefined })
 
 export const reasonText = (t: TFunction, { errors }: InvalidRow, list: ParsedList) =>
   errors

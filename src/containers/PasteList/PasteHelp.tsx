@@ -12,7 +12,7 @@ export function PasteHelp() {
       <AppText>{t('paste.help')}</AppText>
       {SOURCES.map((source) => (
         <AppText key={source} font="meta" color="textSecondary">
-          <AppText font="meta" color="primary">{`${t(`paste.from.${source}.name`)}: `}</AppText>
+          <AppText font="meta">{`${t(`paste.from.${source}.name`)}: `}</AppText>
           {t(`paste.from.${source}.steps`)}
         </AppText>
       ))}
