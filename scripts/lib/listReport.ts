@@ -23,7 +23,7 @@ function waitingText(list: ParsedList, accepted: FillIn) {
   const lacking = missing.filter((column) => column === 'name' || column === 'result' || !accepted[column])
   if (unfilled.length === 0 && !lacking.includes('name') && !lacking.includes('result')) return undefined
   return [
-    lacking.length > 0 && missingColumnsText(i18n.t, lacking, list),
+    lacking.length > 0 && missingColumnsText(i18n.t, lacking, true),
     undatedText(i18n.t, list),
     unfilled.some((column) => column !== 'credits') &&
       '--fill-in accepts the values that the preview proposes.',

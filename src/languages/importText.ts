@@ -29,14 +29,14 @@ export const columnText = (t: TFunction, column: Meaning) => t(`import.column.${
 export const columnsText = (t: TFunction, columns: readonly Meaning[]) =>
   columns.map((column) => columnText(t, column)).join(', ')
 
-/** A file with the export's own titles gets its errors under those titles. */
-const faultyColumnText = (t: TFunction, column: Column, { hasOwnTitles }: ParsedList) =>
-  t(`import.column.${column}`, { context: hasOwnTitles ? 'title' : undefined })
+/** `asTitle` names it as the export's header does, for a file that has such titles. */
+const faultyColumnText = (t: TFunction, column: Column, asTitle: boolean) =>
+  t(`import.column.${column}`, { context: asTitle ? 'title' : undefined })
 
-export const missingColumnsText = (t: TFunction, columns: readonly Column[], list: ParsedList) =>
+export const missingColumnsText = (t: TFunction, columns: readonly Column[], asTitles: boolean) =>
   t('import.fillIn.missing', {
     count: columns.length,
-    columns: columns.map((column) => faultyColumnText(t, column, list)).join(', ')
+    columns: columns.map((column) => faultyColumnText(t, column, asTitles)).join(', ')
   })
 
 /** Empty unless the list has dates, and some passes wait for theirs. */
@@ -55,7 +55,7 @@ export const reasonText = (t: TFunction, { errors }: InvalidRow, list: ParsedLis
   errors
     .map(({ column, code }) =>
       column
-        ? t(`import.error.${code}`, { column: faultyColumnText(t, column, list) })
+        ? t(`import.error.${code}`, { column: faultyColumnText(t, column, list.hasOwnTitles) })
         : t(`import.extraCells.${SEPARATOR_NAMES[list.separator]}`)
     )
     .join(', ')

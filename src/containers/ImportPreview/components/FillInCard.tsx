@@ -36,9 +36,10 @@ export function FillInCard({ list, onAnswer, onDrafting }: Props) {
   const isAccepted = unfilled.length === 0
   const isForAll = !('date' in fillIn) || missing.includes('date')
   const lacking = unfilled.filter((column) => missing.includes(column))
-  const gaps = [lacking.length > 0 && missingColumnsText(t, lacking, list), undatedText(t, list)].filter(
-    Boolean
-  )
+  const gaps = [
+    lacking.length > 0 && missingColumnsText(t, lacking, list.hasOwnTitles),
+    undatedText(t, list)
+  ].filter(Boolean)
   const yearText = (year: typeof draft.courseYear) =>
     year === 'fromDates' ? t('import.fillIn.fromDates') : String(year)
 
