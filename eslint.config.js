@@ -57,6 +57,12 @@ const MISSING_IN_HERMES = [
   'Segmenter'
 ]
 
+// Safari before 16.4 cannot even load a file that has one.
+const LOOKBEHIND = ['Literal[regex.pattern=', 'Literal[value=', 'TemplateElement[value.raw='].map((node) => ({
+  selector: String.raw`${node}/\(\?<[=!]/]`,
+  message: 'Older Safari lacks lookbehind.'
+}))
+
 module.exports = defineConfig([
   { ignores: ['dist', '.expo', 'android', 'ios', 'test-results'] },
   expo,
@@ -78,6 +84,7 @@ module.exports = defineConfig([
           alphabetize: { order: 'asc', caseInsensitive: true }
         }
       ],
+      'no-restricted-syntax': ['error', ...LOOKBEHIND],
       'no-restricted-properties': [
         'error',
         ...MISSING_IN_HERMES.map((property) => ({ property, message: 'Hermes lacks it.' }))

@@ -1,5 +1,6 @@
-import { isOpen } from '@/domain/importing/answers'
-import { proposedFillIn, unfilledColumns } from '@/domain/importing/apply/fillIn'
+import { type FillIn, isOpen } from '@/domain/importing/answers'
+import type { ParsedList } from '@/domain/importing/apply/applyAnswers'
+import { printedFigures } from '@/domain/importing/apply/printedFigures'
 import { parseList } from '@/domain/importing/parseList'
 import { printableStats, statsOf } from '@/domain/exams/statistics'
 import { i18n } from '@/languages/i18n'
@@ -8,50 +9,62 @@ import {
   ignoredColumns,
   invalidLineText,
   missingColumnsText,
+  printedFigureText,
   questionText,
-  reasonText
+  reasonText,
+  undatedText
 } from '@/languages/importText'
 
 type Options = { now: Date; fillsIn?: boolean; credits?: number }
+
+/** Why rows still wait, if they do, and the flags that would end the wait. */
+function waitingText(list: ParsedList, accepted: FillIn) {
+  const { missing, unfilled } = list
+  const lacking = missing.filter((column) => column === 'name' || column === 'result' || !accepted[column])
+  if (unfilled.length === 0 && !lacking.includes('name') && !lacking.includes('result')) return undefined
+  return [
+    lacking.length > 0 && missingColumnsText(i18n.t, lacking, true),
+    undatedText(i18n.t, list),
+    unfilled.some((column) => column !== 'credits') &&
+      '--fill-in accepts the values that the preview proposes.',
+    unfilled.includes('credits') && '--credits N gives the credits.'
+  ]
+    .filter(Boolean)
+    .join(' ')
+}
 
 /** What the preview would show of a list. A question that only the student can answer is a refusal. */
 export async function listReport(text: string, { now, fillsIn, credits }: Options) {
   const context = { now, enrolmentYear: null }
   const asGiven = await parseList(text, {}, context)
-  const fillIn = { ...(fillsIn && proposedFillIn(asGiven.missing, now)), credits }
-  const list = asGiven.missing.length > 0 ? await parseList(text, { fillIn }, context) : asGiven
+  const fillIn = { ...(fillsIn && asGiven.fillIn), credits }
+  const list = Object.keys(asGiven.fillIn).length > 0 ? await parseList(text, { fillIn }, context) : asGiven
 
   const question = list.questions.find((asked) => asked.kind !== 'missingColumn' && isOpen(asked, {}))
-  if (question) return { refused: questionText(i18n.t, question, list) }
-
-  const unfilled = unfilledColumns(list.missing, fillIn)
-  if (unfilled.length > 0) {
-    const remedies = [
-      Object.keys(proposedFillIn(unfilled, now)).length > 0 &&
-        '--fill-in accepts the values that the preview proposes.',
-      unfilled.includes('credits') && '--credits N gives the credits.'
-    ]
-    return {
-      refused: [missingColumnsText(i18n.t, unfilled), ...remedies].filter(Boolean).join(' ')
-    }
-  }
+  const cause = question ? questionText(i18n.t, question, list) : waitingText(list, fillIn)
+  if (cause) return { refused: cause }
 
   const exams = list.valid.map(({ exam }) => exam)
   const others = {
     invalidLines: list.invalid.map((row) => ({
       line: row.line,
       field: row.errors[0]!.column,
-      reason: reasonText(i18n.t, row, list.separator)
+      reason: reasonText(i18n.t, row, list)
     })),
     notPassed: list.notPassed.map(({ name }) => name),
     ignoredColumns: ignoredColumns(i18n.t, list)
   }
-  if (exams.length > 0)
-    return { validRows: exams.length, exams, ...others, statistics: printableStats(statsOf(exams)) }
+  if (exams.length > 0) {
+    const warnings = printedFigures(list.skipped, exams)
+      .filter(({ agrees }) => !agrees)
+      .map((figure) => printedFigureText(i18n.t, figure))
+    const statistics = printableStats(statsOf(exams))
+    return { validRows: exams.length, exams, ...others, statistics, ...(warnings.length > 0 && { warnings }) }
+  }
 
   const [first] = list.invalid
   const firstError = first
-    ? [`${invalidLineText(i18n.t, first, list.separator)}.`, ...allowedTexts(i18n.t, first, [])]
+    ? [`${invalidLineText(i18n.t, first, list)}.`, ...allowedTexts(i18n.t, first, [])]
     : []
   return { refused: [i18n.t('import.noValidRows'), ...firstError].join(' '), ...others }
 }

@@ -1,8 +1,8 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native'
 import { useEffect, useRef, useState } from 'react'
-import { Platform } from 'react-native'
 import { onBack } from '@/services/backButton'
 import { onWindowEvent } from '@/services/windowEvents'
+import { useBackSwipeLock } from './useBackSwipeLock'
 
 type Departure = { go: () => void }
 
@@ -42,10 +42,7 @@ export function useLeaveGuard(changed: boolean) {
     }
   }, [changed, focused, navigation])
 
-  // When iOS's back swipe is refused, the stack reopens the keyboard, which would cover the question.
-  useEffect(() => {
-    if (Platform.OS === 'ios') navigation.setOptions({ gestureEnabled: !changed })
-  }, [changed, navigation])
+  useBackSwipeLock(changed)
 
   return {
     asking: heldBack !== null,

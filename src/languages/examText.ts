@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next'
 import { type ExamDetails, type ExamScore, gradeText, isSwitchedOff } from '@/domain/exams/exam'
 import { dayText } from './dates'
 
-export function resultText(t: TFunction, { resultKind, grade, lode }: ExamScore) {
+export function resultText(t: TFunction, { resultKind, grade, lode }: Omit<ExamScore, 'credits'>) {
   return resultKind === 'grade' ? gradeText(grade!, lode) : t(`result.${resultKind}`)
 }
 

@@ -4,12 +4,13 @@ import { cellText, type Column } from '@/domain/exams/examFields'
 import type { Question } from '@/domain/importing/answers'
 import type { ParsedList, ListColumn } from '@/domain/importing/apply/applyAnswers'
 import type { InvalidRow } from '@/domain/importing/apply/examRow'
+import type { PrintedFigure } from '@/domain/importing/apply/printedFigures'
+import type { Meaning } from '@/domain/importing/cells/titles'
 import type { ImportErrorCause } from '@/domain/importing/importError'
-import type { Separator } from '@/domain/importing/read/splitRows'
 import { MAX_EXAMS, MAX_FILE_MEGABYTES } from '@/domain/limits'
 import { dayText } from './dates'
 import { resultText } from './examText'
-import { largeNumberText } from './figures'
+import { decimalText, isCount, largeNumberText } from './figures'
 
 const SEPARATOR_NAMES = { ',': 'comma', ';': 'semicolon', '\t': 'tab', '|': 'bar' } as const
 
@@ -23,13 +24,26 @@ export const rawText = (raw: string) =>
     .trim()
     .replace(/\s*[\t\r\n]\s*/g, ' · ')
 
-export const columnText = (t: TFunction, column: Column) => t(`import.column.${column}`)
+export const columnText = (t: TFunction, column: Meaning) => t(`import.column.${column}`)
 
-export const columnsText = (t: TFunction, columns: readonly Column[]) =>
+export const columnsText = (t: TFunction, columns: readonly Meaning[]) =>
   columns.map((column) => columnText(t, column)).join(', ')
 
-export const missingColumnsText = (t: TFunction, columns: readonly Column[]) =>
-  t('import.fillIn.missing', { count: columns.length, columns: columnsText(t, columns) })
+/** `asTitle` names it as the export's header does, for a file that has such titles. */
+const faultyColumnText = (t: TFunction, column: Column, asTitle: boolean) =>
+  t(`import.column.${column}`, { context: asTitle ? 'title' : undefined })
+
+export const missingColumnsText = (t: TFunction, columns: readonly Column[], asTitles: boolean) =>
+  t('import.fillIn.missing', {
+    count: columns.length,
+    columns: columns.map((column) => faultyColumnText(t, column, asTitles)).join(', ')
+  })
+
+/** Empty unless the list has dates, and some passes wait for theirs. */
+export function undatedText(t: TFunction, { missing, waiting }: ParsedList) {
+  const undated = missing.includes('date') ? [] : waiting.filter(({ waitsFor }) => waitsFor.includes('date'))
+  return undated[0] ? t('import.fillIn.undated', { count: undated.length, line: undated[0].line }) : ''
+}
 
 export const titleText = (t: TFunction, { title, place }: ListColumn) =>
   excerpt(title, 40) || t('import.untitled', { number: place + 1 })
@@ -37,17 +51,17 @@ export const titleText = (t: TFunction, { title, place }: ListColumn) =>
 export const ignoredColumns = (t: TFunction, { columns }: ParsedList) =>
   columns.filter(({ meaning }) => !meaning).map((column) => titleText(t, column))
 
-export const reasonText = (t: TFunction, { errors }: InvalidRow, separator: Separator) =>
+export const reasonText = (t: TFunction, { errors }: InvalidRow, list: ParsedList) =>
   errors
     .map(({ column, code }) =>
       column
-        ? t(`import.error.${code}`, { column: columnText(t, column) })
-        : t(`import.extraCells.${SEPARATOR_NAMES[separator]}`)
+        ? t(`import.error.${code}`, { column: faultyColumnText(t, column, list.hasOwnTitles) })
+        : t(`import.extraCells.${SEPARATOR_NAMES[list.separator]}`)
     )
     .join(', ')
 
-export const invalidLineText = (t: TFunction, row: InvalidRow, separator: Separator) =>
-  t('import.line', { line: row.line, reason: reasonText(t, row, separator) })
+export const invalidLineText = (t: TFunction, row: InvalidRow, list: ParsedList) =>
+  t('import.line', { line: row.line, reason: reasonText(t, row, list) })
 
 /** What each bad cell may hold. Nothing is said where the error is in the list, or between two cells. */
 export const allowedTexts = (t: TFunction, { errors }: InvalidRow, missing: readonly Column[]) =>
@@ -81,6 +95,14 @@ export function questionText(t: TFunction, question: Question, { columns }: Pars
       return t('import.question.dateOrder', { line: question.line, date: question.date })
     case 'highGrades':
       return t('import.question.highGrades', { count: question.count })
+    case 'starred':
+      return t('import.question.starred', { count: question.count, line: question.line })
+    case 'cardOrder':
+      return t('import.question.cardOrder', {
+        line: question.line,
+        value: excerpt(question.value, 40),
+        name: excerpt(question.name, 60)
+      })
     case 'missingColumn':
       return t('import.question.missingColumn', { column: columnText(t, question.column) })
     case 'rivalColumns': {
@@ -95,9 +117,17 @@ export function questionText(t: TFunction, question: Question, { columns }: Pars
   }
 }
 
+export const printedFigureText = (t: TFunction, { figure, ours, agrees, printed, line }: PrintedFigure) =>
+  t(agrees ? 'import.printed.agrees' : 'import.printed.differs', {
+    figure: t(`stats.${figure}`),
+    ours: isCount(figure) ? String(ours) : decimalText(t, ours),
+    printed,
+    line
+  })
+
 export const importErrorText = (t: TFunction, cause: ImportErrorCause) =>
   t(`import.refusal.${cause.reason}`, {
     megabytes: MAX_FILE_MEGABYTES,
     rows: largeNumberText(t, MAX_EXAMS),
-    line: cause.reason === 'openQuote' ? cause.line : 0
+    line: 'line' in cause ? cause.line : 0
   })

@@ -1,6 +1,6 @@
 import { use, useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Platform } from 'react-native'
+import { Keyboard, Platform } from 'react-native'
 import { FieldFocusContext } from '@/hooks/fieldFocus'
 import { FOCUS_AFTER_PAINT } from '@/services/keyboardFocus'
 import { afterPaint } from '@/services/scheduling'
@@ -31,7 +31,9 @@ export function FormInput({
   }, [autoFocus, focus, field])
   const returnKey: InputProps = next
     ? { enterKeyHint: 'next', onSubmitEditing: () => focus?.moveTo(next) }
-    : { enterKeyHint: entry.multiline ? 'enter' : 'done' }
+    : entry.multiline
+      ? { enterKeyHint: 'enter' }
+      : { enterKeyHint: 'done', onSubmitEditing: Keyboard.dismiss }
   return (
     <Input
       ref={(input) => focus?.setInput(field, input)}

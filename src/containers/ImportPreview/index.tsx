@@ -1,4 +1,3 @@
-import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { AppText } from '@/components/basics/AppText'
@@ -6,12 +5,12 @@ import { ProgressBar } from '@/components/feedback/ProgressBar'
 import { surfaces } from '@/components/layout/surfaces'
 import { TitleBar } from '@/components/layout/TitleBar'
 import { RestorePreview } from '@/containers/Restore'
-import type { Answers } from '@/domain/importing/answers'
 import type { Progress } from '@/domain/importing/parseList'
 import type { ImportSource } from '@/store/pickedFile'
 import { ImportErrorMessage } from './components/ImportErrorMessage'
 import { ListPreview } from './components/ListPreview'
 import { useFileReading } from './hooks/useFileReading'
+import { useListAnswers } from './hooks/useListAnswers'
 import { useListReading } from './hooks/useListReading'
 
 type Props = {
@@ -38,16 +37,18 @@ export function ImportPreview(props: Props) {
 }
 
 function ListReader({ text, ...props }: Props & { text: string }) {
-  const [answers, setAnswers] = useState<Answers>({})
+  const { answers, onAnswer, choices, actions } = useListAnswers()
   const { list, error, progress, isStale } = useListReading(text, answers)
   if (!list) return <NoList {...props} error={error} progress={progress} />
   return (
     <ListPreview
-      name={props.file.name}
+      fileName={props.file.isPasted ? undefined : props.file.name}
       list={list}
       isStale={isStale}
       answers={answers}
-      onAnswer={(answer) => setAnswers((before) => ({ ...before, ...answer }))}
+      onAnswer={onAnswer}
+      choices={choices}
+      actions={actions}
       onImported={props.onImported}
       onBack={props.onBack}
     />

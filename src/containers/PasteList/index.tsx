@@ -13,12 +13,13 @@ import { isBlank } from '@/domain/text'
 import { useLeaveGuard } from '@/hooks/useLeaveGuard'
 import { pickPastedText } from '@/store/pickedFile'
 import { useTextScale } from '@/theme'
+import { PasteHelp } from './PasteHelp'
 import { usePastedText } from './usePastedText'
 
 export function PasteList({ onContinue }: { onContinue: () => void }) {
   const { t } = useTranslation()
   const focused = useIsFocused()
-  const { text, setText, isLong, shown } = usePastedText(focused)
+  const { text, isLong, shown, edit, clear } = usePastedText(focused)
   const [hasTried, setTried] = useState(false)
   const leastHeight = 120 * useTextScale()
   const isEmpty = isBlank(text)
@@ -37,7 +38,7 @@ export function PasteList({ onContinue }: { onContinue: () => void }) {
   return (
     <>
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={surfaces.content}>
-        <AppText color="textSecondary">{t('paste.help')}</AppText>
+        <PasteHelp />
         {showsError && (
           <Announcement testID="error-paste" font="meta" color="error">
             {t('paste.empty')}
@@ -54,7 +55,7 @@ export function PasteList({ onContinue }: { onContinue: () => void }) {
           spellCheck={false}
           value={shown}
           readOnly={isLong}
-          onChangeText={setText}
+          onChangeText={edit}
           style={[styles.text, { height: leastHeight }]}
         />
         {isLong && (
@@ -62,7 +63,7 @@ export function PasteList({ onContinue }: { onContinue: () => void }) {
             <AppText font="meta" color="textSecondary">
               {t('paste.long')}
             </AppText>
-            <Button testID="paste-clear" look="tinted" label={t('paste.clear')} onPress={() => setText('')} />
+            <Button testID="paste-clear" look="tinted" label={t('paste.clear')} onPress={clear} />
           </>
         )}
       </ScrollView>

@@ -20,5 +20,12 @@ export function usePastedText(listening: boolean) {
   }, [listening])
 
   const isLong = text.length > LONGEST_SHOWN
-  return { text, setText, isLong, shown: isLong ? `${text.slice(0, START_LENGTH)}…` : text }
+  return {
+    text,
+    isLong,
+    shown: isLong ? `${text.slice(0, START_LENGTH)}…` : text,
+    // iOS can report the shown start as a change, which must not replace the whole.
+    edit: (edited: string) => setText((before) => (before.length > LONGEST_SHOWN ? before : edited)),
+    clear: () => setText('')
+  }
 }

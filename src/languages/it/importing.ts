@@ -5,7 +5,12 @@ export const importing: typeof english = {
     long: 'L’elenco è lungo, quindi ne vedi solo l’inizio. Verrà letto tutto.',
     clear: 'Svuota l’elenco',
     title: 'Incolla un elenco',
-    help: 'Apri il libretto sul portale dell’università, o il tuo foglio di calcolo. Seleziona tutta la tabella con i titoli, copiala e incollala qui.',
+    help: 'Copia i tuoi esami e incollali qui, oppure scrivili.',
+    from: {
+      portal: { name: 'Portale o foglio di calcolo', steps: 'apri il libretto, Seleziona tutto, Copia.' },
+      pdf: { name: 'Certificato in PDF', steps: 'aprilo, Seleziona tutto, Copia.' },
+      screenshot: { name: 'Screenshot', steps: 'tieni premuto sul testo, Seleziona tutto, Copia.' }
+    },
     label: 'Il tuo elenco di esami',
     placeholder: 'Esame; Voto; CFU\nAnalisi I; 28; 9\nFisica I; 30L; 6',
     continue: 'Continua',
@@ -18,16 +23,22 @@ export const importing: typeof english = {
     reading: 'Lettura dell’elenco…',
     valid_one: 'riga valida',
     valid_other: 'righe valide',
+    waiting_one: 'riga in attesa',
+    waiting_other: 'righe in attesa',
     invalid_one: 'riga non valida',
     invalid_other: 'righe non valide',
     yes: 'sì',
     no: 'no',
     change: 'Modifica',
     effect: 'Dopo l’aggiunta',
+    effectSoFar: 'Per ora',
+    hopeless: 'Controlla in Colonne come è stato letto, oppure torna indietro e correggi il testo.',
     noValidRows: 'L’elenco non ha righe valide, quindi non c’è nulla da importare.',
     group: {
       invalid: 'Non valide: tocca per correggere',
-      unfilled: 'In attesa delle colonne mancanti',
+      unfilled: 'In attesa della data o dei CFU',
+      unsure: 'Forse già registrati',
+      maybePlanned: 'Forse già nel piano',
       new: 'Nuovi',
       changed: 'Già registrati, con differenze',
       same: 'Già registrati',
@@ -39,6 +50,28 @@ export const importing: typeof english = {
     namesake: 'Hai già “{{name}}” ({{date}}, {{result}}). Viene aggiunto anche questo.',
     difference: '{{column}}: {{recorded}} → {{incoming}}',
     decision: { skip: 'Salta', update: 'Aggiorna', add: 'Aggiungi' },
+    unsure: {
+      sameName: 'Hai già “{{name}}” ({{date}}, {{result}}). È lo stesso esame o un altro?',
+      otherName: 'Somiglia a “{{name}}” ({{date}}, {{result}}), che hai già. È lo stesso esame o un altro?',
+      planned: 'Somiglia a “{{name}}”, che hai nel piano. È lo stesso esame?',
+      answer: { skip: 'Lo stesso: tieni il mio', update: 'Lo stesso: aggiornalo', add: 'Un altro esame' },
+      planAnswer: { same: 'Lo stesso esame', another: 'Un altro esame' },
+      forAll: 'Stessa risposta per tutti'
+    },
+    unanswered_one: 'Prima rispondi a {{count}} domanda',
+    unanswered_other: 'Prima rispondi a {{count}} domande',
+    recordChanged: 'Il libretto è appena cambiato, quindi non è stato importato nulla. Ricontrolla le righe.',
+    regrouped: 'L’elenco è stato riletto, senza le tue modifiche alle righe.',
+    takesPlace: 'Prende il posto di “{{name}}” nel piano.',
+    module_one: 'È un modulo di “{{name}}”: nel piano resta {{count}} CFU.',
+    module_other: 'È un modulo di “{{name}}”: nel piano restano {{count}} CFU.',
+    noCredits: 'Senza CFU',
+    passed: 'L’ho superato',
+    passedHint: 'Attiva per inserire l’esito.',
+    printed: {
+      agrees: '{{figure}}: {{ours}}, come nel testo.',
+      differs: '{{figure}}: {{ours}} da queste righe, ma {{printed}} nel testo (riga {{line}}). Controllale.'
+    },
     leaveOut: 'Escludi {{name}}',
     putBack: 'Includi {{name}}',
     leftOut: 'Escluso',
@@ -61,13 +94,17 @@ export const importing: typeof english = {
     meaningOf: 'Che cosa contiene “{{title}}”?',
     skipped_one: '{{count}} riga saltata',
     skipped_other: '{{count}} righe saltate',
-    skippedHint: 'Titoli, totali e tentativi precedenti',
+    skippedHint: 'Intestazioni, altro testo, totali e tentativi precedenti',
     skippedMore: '…e altre {{more}}',
     fillIn: {
       missing_one: 'Manca questa colonna: {{columns}}.',
       missing_other: 'Mancano queste colonne: {{columns}}.',
-      proposal: 'Puoi dare questi valori a tutti gli esami e modificarli poi uno per uno.',
-      filled: 'Valori dati a tutti gli esami',
+      undated_one: 'L’esame alla riga {{line}} non ha la data.',
+      undated_other: '{{count}} esami non hanno la data, il primo alla riga {{line}}.',
+      proposal: 'Questi valori si applicano dove mancano. Potrai poi modificare ogni esame.',
+      filled: 'Valori applicati a tutti gli esami',
+      filledGaps: 'Valori applicati dove mancano',
+      missingDate: 'Data mancante',
       value: '{{label}}: {{value}}',
       fromDates: 'Dalle date',
       accept: 'Usa questi valori'
@@ -78,6 +115,9 @@ export const importing: typeof english = {
       dateOrder: 'Le date potrebbero iniziare con il mese ({{date}} alla riga {{line}}). In che ordine sono?',
       highGrades_one: '{{count}} voto è 31, 32 o 33. Significa 30 e lode?',
       highGrades_other: '{{count}} voti sono 31, 32 o 33. Significano 30 e lode?',
+      starred_one: 'L’esame alla riga {{line}} ha un segno come *. Fa media?',
+      starred_other: '{{count}} esami hanno un segno come *, il primo alla riga {{line}}. Fanno media?',
+      cardOrder: '“{{value}}”, alla riga {{line}}, viene prima di “{{name}}”. Si riferisce a questo esame?',
       rivalColumns: 'Più colonne possono essere il campo {{column}}: {{titles}}. Qual è quella giusta?',
       missingColumn: 'Manca la colonna {{column}}. Se l’elenco ce l’ha, sceglila qui o in Colonne.'
     },
@@ -87,7 +127,11 @@ export const importing: typeof english = {
       dayFirst: 'Prima il giorno',
       monthFirst: 'Prima il mese',
       lode: 'Leggi come 30L',
-      invalid: 'No'
+      invalid: 'No',
+      inAverage: 'Fa media',
+      outOfAverage: 'Non fa media',
+      valuesFirst: 'Sì, precede il nome',
+      nameFirst: 'No, è di un altro esame'
     },
     limit: {
       tooManyExams:
@@ -99,7 +143,6 @@ export const importing: typeof english = {
     replace: 'Sostituisci tutto',
     replaceTitle: 'Sostituire tutti gli esami?',
     replaceText: 'Il tuo libretto di {{recorded}} verrà sostituito con {{incoming}} dall’elenco.',
-    replaceEmpty: 'Il tuo libretto conterrà {{incoming}} dall’elenco.',
     replaceInvalid_one: '{{count}} riga non valida resta esclusa.',
     replaceInvalid_other: '{{count}} righe non valide restano escluse.',
     done: {
@@ -122,9 +165,12 @@ export const importing: typeof english = {
       result: 'esito',
       lode: 'lode',
       course_year: 'anno di corso',
+      course_year_title: 'course_year',
       type: 'tipo',
       notes: 'note',
-      in_average: 'in media'
+      in_average: 'fa media',
+      in_average_title: 'in_average',
+      status: 'stato'
     },
     allowed: {
       name: 'Il nome va da 1 a 120 caratteri.',
@@ -135,7 +181,7 @@ export const importing: typeof english = {
       course_year: 'L’anno di corso va da 1 a 6.',
       type: 'Il tipo è obbligatorio, a scelta o altro.',
       notes: 'Le note arrivano a 500 caratteri.',
-      in_average: 'in_average è 1 o 0.'
+      in_average: 'Scrivi 1 se fa media, altrimenti 0.'
     },
     error: {
       missing: 'campo {{column}} mancante',
@@ -149,17 +195,22 @@ export const importing: typeof english = {
     extraCells: {
       comma: 'troppe celle; metti tra virgolette i testi con una virgola',
       semicolon: 'troppe celle; metti tra virgolette i testi con un punto e virgola',
-      tab: 'troppe celle; togli la tabulazione in più, o dai un titolo a ogni colonna',
+      tab: 'troppe celle; togli la tabulazione in più, o dai un’intestazione a ogni colonna',
       bar: 'troppe celle; in un testo scrivi la barra come \\|'
     },
     refusal: {
       tooLarge: 'L’elenco supera i {{megabytes}} MB. Tieni solo la tabella degli esami.',
       tooManyRows: 'L’elenco ha più di {{rows}} righe, più di quante ne stiano nel libretto.',
       notUtf8:
-        'Questa è una cartella di lavoro, o un altro file che non è testo UTF-8. Aprilo, copia le celle e incollale qui, oppure salvalo come CSV UTF-8.',
+        'Questo file non è testo UTF-8, ma puoi incollarne il contenuto. Da un file Excel, copia le celle oppure salvalo come CSV UTF-8. Da un PDF, seleziona tutto e copia. Da un’immagine, copia le scritte con il riconoscimento del testo del telefono.',
       empty: 'L’elenco è vuoto. Serve un esame per riga.',
-      noTable:
-        'Non c’è una tabella di esami. Ogni riga deve avere un nome e un esito, separati da tabulazione, punto e virgola o virgola: Analisi I; 28; 9',
+      noTable: 'Nessun esame trovato. Per ognuno servono il nome e l’esito, ad esempio: Analisi I; 28; 9',
+      byColumns:
+        'Il testo è stato copiato una colonna alla volta, quindi non si possono abbinare i voti agli esami. Copialo da un’altra app o dal portale, oppure scrivi un esame per riga.',
+      garbled:
+        'Il testo è illeggibile: succede copiando da alcuni PDF. Fai uno screenshot e copia le scritte con il riconoscimento del testo del telefono.',
+      unclear:
+        'Dalla riga {{line}} non si capisce a quale esame appartengano i valori. Scrivi un esame per riga, ad esempio: Analisi I; 28; 9',
       noRows: 'L’elenco ha l’intestazione ma nessun esame.',
       openQuote: 'Le virgolette aperte alla riga {{line}} non vengono mai chiuse. Chiudile o toglile.'
     }

@@ -5,8 +5,9 @@ import { Button } from '@/components/basics/Button'
 import { RadioGroup } from '@/components/form/RadioGroup'
 import { surfaces } from '@/components/layout/surfaces'
 import { Dialog, DialogBody } from '@/components/overlays/Dialog'
-import { type Column, COLUMNS } from '@/domain/exams/examFields'
+import { COLUMNS } from '@/domain/exams/examFields'
 import type { ListColumn } from '@/domain/importing/apply/applyAnswers'
+import type { Meaning } from '@/domain/importing/cells/titles'
 import { columnsText, columnText, excerpt, ignoredColumns, titleText } from '@/languages/importText'
 import { type AnswerProps, columnAnswer } from '../answerProps'
 import { Disclosure } from './Disclosure'
@@ -18,7 +19,7 @@ export function ColumnMeanings({ list, answers, onAnswer }: AnswerProps) {
   const [expanded, setExpanded] = useState(false)
   const [asked, setAsked] = useState<ListColumn>()
   const close = () => setAsked(undefined)
-  const meaningText = (meaning: Column | null) => (meaning ? columnText(t, meaning) : t('import.ignore'))
+  const meaningText = (meaning: Meaning | null) => (meaning ? columnText(t, meaning) : t('import.ignore'))
   const ignored = ignoredColumns(t, list).join(', ')
   const summary = [
     t('import.readAs', {
@@ -68,9 +69,9 @@ export function ColumnMeanings({ list, answers, onAnswer }: AnswerProps) {
               />
             }
           >
-            <RadioGroup<Column | 'ignored'>
+            <RadioGroup<Meaning | 'ignored'>
               label={question}
-              choices={[...COLUMNS, 'ignored' as const].map((value) => ({
+              choices={([...COLUMNS, 'status', 'ignored'] as const).map((value) => ({
                 value,
                 label: meaningText(value === 'ignored' ? null : value),
                 testID: `meaning-${value}`

@@ -1,4 +1,4 @@
-import { useState } from 'react'
+import { useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Keyboard, View } from 'react-native'
 import { AppText } from '@/components/basics/AppText'
@@ -10,71 +10,91 @@ import { DateField } from '@/containers/shared/examFields/DateField'
 import { ExamTypeField } from '@/containers/shared/examFields/ExamTypeField'
 import { latestDayFrom } from '@/domain/calendarDay'
 import { COURSE_YEARS } from '@/domain/exams/exam'
-import { unfilledColumns } from '@/domain/importing/apply/fillIn'
 import { dayText } from '@/languages/dates'
-import { missingColumnsText } from '@/languages/importText'
+import { missingColumnsText, undatedText } from '@/languages/importText'
 import type { AnswerProps } from '../answerProps'
 import { useFillInDraft } from '../hooks/useFillInDraft'
 import { Disclosure } from './Disclosure'
 import { Panel } from './Panel'
 
-/** Proposes one value for each column that the list lacks. */
-export function FillInCard({ list: { missing }, answers, onAnswer }: AnswerProps) {
+type Props = AnswerProps & {
+  /** Told while the card shows values that do not apply yet. */
+  onDrafting: (isDrafting: boolean) => void
+}
+
+/** One value for each column that the list lacks: proposed while rows wait for it, and else shown as applied. */
+export function FillInCard({ list, onAnswer, onDrafting }: Props) {
   const { t } = useTranslation()
-  const form = useFillInDraft(missing, answers.fillIn)
+  const { fillIn, missing, unfilled } = list
+  const form = useFillInDraft(fillIn)
   const [isChanging, setChanging] = useState(false)
+  useEffect(() => {
+    onDrafting(isChanging)
+    return () => onDrafting(false)
+  }, [isChanging, onDrafting])
   const { draft } = form
-  const isAccepted = unfilledColumns(missing, answers.fillIn).length === 0
+  const isAccepted = unfilled.length === 0
+  const isForAll = !('date' in fillIn) || missing.includes('date')
+  const lacking = unfilled.filter((column) => missing.includes(column))
+  const gaps = [
+    lacking.length > 0 && missingColumnsText(t, lacking, list.hasOwnTitles),
+    undatedText(t, list)
+  ].filter(Boolean)
   const yearText = (year: typeof draft.courseYear) =>
     year === 'fromDates' ? t('import.fillIn.fromDates') : String(year)
 
+  const dateLabel = t(isForAll ? 'form.date' : 'import.fillIn.missingDate')
   const values = (
     [
       ['credits', t('form.credits'), isAccepted && draft.credits],
-      ['date', t('form.date'), dayText(t, draft.date)],
+      ['date', dateLabel, draft.date && dayText(t, draft.date)],
       ['course_year', t('form.courseYear'), yearText(draft.courseYear)],
       ['type', t('form.examType'), t(`examType.${draft.examType}`)]
     ] as const
   ).flatMap(([column, label, value]) =>
-    value && missing.includes(column) ? [t('import.fillIn.value', { label, value })] : []
+    value && column in fillIn ? [t('import.fillIn.value', { label, value })] : []
   )
 
   const accept = () =>
-    form.submit(async (fillIn) => {
+    form.submit(async (accepted) => {
       Keyboard.dismiss()
       setChanging(false)
-      onAnswer({ fillIn })
+      onAnswer({ fillIn: accepted })
     })
 
   if (isAccepted && !isChanging)
     return (
-      <Disclosure
-        testID="import-filled"
-        title={t('import.fillIn.filled')}
-        lines={[values.join(' · ')]}
-        onPress={() => setChanging(true)}
-      />
+      values.length > 0 && (
+        <Disclosure
+          testID="import-filled"
+          title={t(isForAll ? 'import.fillIn.filled' : 'import.fillIn.filledGaps')}
+          lines={[values.join(' · ')]}
+          onPress={() => setChanging(true)}
+        />
+      )
     )
 
   return (
     <Panel testID="import-missing" tone={isChanging ? undefined : 'warningPanel'}>
-      <AppText font="control" color="warning">
-        {missingColumnsText(t, missing)}
-      </AppText>
+      {gaps.length > 0 && (
+        <AppText font="control" color="warning">
+          {gaps.join(' ')}
+        </AppText>
+      )}
       <AppText font="meta" color="textSecondary">
         {t('import.fillIn.proposal')}
       </AppText>
-      {missing.includes('credits') && (
+      {'credits' in fillIn && (
         <CreditsField
           {...form.typed('credits')}
           onChoose={(credits) => form.change({ credits: String(credits) })}
         />
       )}
       {!isChanging && values.length > 0 && <AppText>{values.join('\n')}</AppText>}
-      {isChanging && missing.includes('date') && (
-        <DateField {...form.typed('date')} label={t('form.date')} latestDay={latestDayFrom(new Date())} />
+      {isChanging && 'date' in fillIn && (
+        <DateField {...form.typed('date')} label={dateLabel} latestDay={latestDayFrom(new Date())} />
       )}
-      {isChanging && missing.includes('course_year') && (
+      {isChanging && 'course_year' in fillIn && (
         <RadioField
           field="courseYear"
           label={t('form.courseYear')}
@@ -84,7 +104,7 @@ export function FillInCard({ list: { missing }, answers, onAnswer }: AnswerProps
           onChoose={form.set.courseYear}
         />
       )}
-      {isChanging && missing.includes('type') && (
+      {isChanging && 'type' in fillIn && (
         <ExamTypeField selected={draft.examType} onChoose={form.set.examType} />
       )}
       <View style={surfaces.wrappingRow}>

@@ -1,56 +1,77 @@
-import { useState } from 'react'
+import { useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
-import { Button } from '@/components/basics/Button'
-import { ActionBar } from '@/components/layout/ActionBar'
+import { type FlatList, StyleSheet, View } from 'react-native'
+import { Toggle } from '@/components/form/Toggle'
 import { Inert } from '@/components/layout/Inert'
 import { surfaces } from '@/components/layout/surfaces'
 import { TitleBar } from '@/components/layout/TitleBar'
 import { LeaveConfirmation } from '@/components/overlays/LeaveConfirmation'
-import type { ExamDetails } from '@/domain/exams/exam'
-import { isOpen } from '@/domain/importing/answers'
-import type { InvalidRow, ValidRow } from '@/domain/importing/apply/examRow'
-import { unfilledColumns } from '@/domain/importing/apply/fillIn'
-import { withMends } from '@/domain/importing/apply/mending'
-import type { ImportMode } from '@/domain/importing/compare/importChange'
+import type { Mend } from '@/domain/importing/answers'
+import { listState } from '@/domain/importing/apply/listState'
+import { withMend } from '@/domain/importing/apply/mending'
+import type { ImportMode, RowChoices } from '@/domain/importing/compare/choices'
 import { useLeaveGuard } from '@/hooks/useLeaveGuard'
 import { colors } from '@/theme'
 import type { AnswerProps } from '../answerProps'
 import { useImport } from '../hooks/useImport'
-import { useRowChoices } from '../hooks/useRowChoices'
+import type { RowActions } from '../hooks/useListAnswers'
+import { useRowGroups } from '../hooks/useRowGroups'
+import type { PreviewRow } from '../rowGroups'
+import { ImportActions } from './ImportActions'
 import { ImportEffect, LimitNotice } from './ImportEffect'
 import { ListSummary } from './ListSummary'
 import { PreviewRows } from './PreviewRows'
+import { PrintedFigures } from './PrintedFigures'
 import { ReplacePrompt } from './ReplacePrompt'
 import { RowEditor } from './RowEditor'
 
 type Props = AnswerProps & {
-  name: string
+  fileName?: string
   /** Whether `list` has yet to follow the latest answer. */
   isStale: boolean
+  choices: RowChoices
+  actions: RowActions
   onImported: (examId?: string) => void
   onBack: () => void
 }
 
-export function ListPreview({ name, isStale, answers, onAnswer, onImported, onBack, list: asRead }: Props) {
+export function ListPreview({
+  fileName,
+  list,
+  isStale,
+  answers,
+  onAnswer,
+  choices,
+  actions,
+  onImported,
+  onBack
+}: Props) {
   const { t } = useTranslation()
-  const [mends, setMends] = useState<ReadonlyMap<number, ExamDetails>>(new Map())
-  const [editing, setEditing] = useState<ValidRow | InvalidRow>()
+  const [editing, setEditing] = useState<PreviewRow>()
   const [askingToReplace, setAskingToReplace] = useState(false)
-  const list = withMends(asRead, mends)
-  const { choices, actions } = useRowChoices()
+  const [isDrafting, setDrafting] = useState(false)
+  const scroller = useRef<FlatList<PreviewRow>>(null)
+  const state = listState(list, answers)
   const { recorded, plan, rows, foresee, run } = useImport(list, choices)
   const appended = foresee('append')
-  const guard = useLeaveGuard(mends.size > 0 && !editing)
-
-  const isAsking = list.questions.some((question) => isOpen(question, answers))
-  const isReady = !isStale && !isAsking
-  const hasExams = rows.some(({ line }) => !choices.leftOut.has(line))
+  const { groups, all } = useRowGroups(list, state, rows, appended.planQuestions)
+  const guard = useLeaveGuard(!!answers.mends && !editing)
 
   async function runImport(mode: ImportMode) {
     const outcome = await run(mode)
     setAskingToReplace(false)
     if (outcome) guard.bypass(() => onImported((outcome.added.at(-1) ?? outcome.updated[0])?.id))
+  }
+
+  function showUnanswered() {
+    const lines = new Set(appended.unanswered)
+    const index = all.findIndex(({ line }) => lines.has(line))
+    if (index >= 0) scroller.current?.scrollToIndex({ index })
+  }
+
+  function mend(row: PreviewRow, edited: Mend) {
+    actions.stopSkipping(row.line)
+    onAnswer(withMend(answers, row, edited))
   }
 
   return (
@@ -59,59 +80,63 @@ export function ListPreview({ name, isStale, answers, onAnswer, onImported, onBa
       <Inert when={!!editing} style={surfaces.fill}>
         <TitleBar title={t('import.title')} onBack={onBack} />
         <PreviewRows
+          ref={scroller}
           list={list}
-          rows={rows}
+          groups={groups}
+          all={all}
           choices={choices}
           outcome={appended}
           actions={actions}
           onEdit={setEditing}
         >
           <ListSummary
-            name={name}
+            fileName={fileName}
+            state={state}
             list={list}
             answers={answers}
             onAnswer={onAnswer}
-            isSettled={isReady && unfilledColumns(list.missing, answers.fillIn).length === 0}
+            onDrafting={setDrafting}
           >
-            {rows.length > 0 && !isAsking && (
-              <ImportEffect
-                testID="import-effect"
-                title={t('import.effect')}
-                before={recorded}
-                after={appended.exams}
-                plan={plan}
-              />
+            {state === 'ready' && rows.length > 0 && (
+              <>
+                <ImportEffect
+                  testID="import-effect"
+                  title={t(appended.unanswered.length > 0 ? 'import.effectSoFar' : 'import.effect')}
+                  before={recorded}
+                  after={appended.exams}
+                  plan={plan}
+                />
+                <PrintedFigures list={list} />
+              </>
             )}
             <LimitNotice outcome={appended} />
+            {state === 'ready' && (appended.plannableCount > 0 || choices.addsToPlan) && (
+              <Toggle
+                testID="import-plan"
+                label={t('import.addToPlan', { count: appended.plannableCount })}
+                hint={t('import.addToPlanHint')}
+                on={choices.addsToPlan}
+                onChange={actions.setAddsToPlan}
+              />
+            )}
           </ListSummary>
         </PreviewRows>
-        <ActionBar>
-          <Button
-            testID="import-replace"
-            look="tinted"
-            label={t('import.replace')}
-            disabled={!isReady || !hasExams}
-            preventDoubleTap
-            onPress={() => setAskingToReplace(true)}
-            style={surfaces.growing}
-          />
-          <Button
-            testID="import-append"
-            label={t('import.append')}
-            disabled={!isReady || !!appended.limit || (!hasExams && appended.newlyPlanned.length === 0)}
-            preventDoubleTap
-            onPress={() => runImport('append')}
-            style={surfaces.growing}
-          />
-        </ActionBar>
+        <ImportActions
+          isReady={state === 'ready' && !isStale && !isDrafting}
+          hasExams={rows.some(({ line }) => !choices.leftOut.has(line))}
+          appended={appended}
+          onShowUnanswered={showUnanswered}
+          onAppend={() => runImport('append')}
+          onReplace={recorded.length > 0 ? () => setAskingToReplace(true) : undefined}
+        />
       </Inert>
 
       {editing && (
         <View style={[StyleSheet.absoluteFill, styles.editor]}>
           <RowEditor
             row={editing}
-            separator={list.separator}
-            onMend={(exam) => setMends(new Map(mends).set(editing.line, exam))}
+            list={list}
+            onMend={(edited) => mend(editing, edited)}
             onClose={() => setEditing(undefined)}
           />
         </View>
@@ -122,6 +147,7 @@ export function ListPreview({ name, isStale, answers, onAnswer, onImported, onBa
           plan={plan}
           outcome={foresee('replace')}
           invalidCount={list.invalid.length}
+          actions={actions}
           onAccept={() => runImport('replace')}
           onCancel={() => setAskingToReplace(false)}
         />

@@ -1,113 +1,75 @@
-import { type ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
+import type { ReactNode, Ref } from 'react'
 import { FlatList, StyleSheet, View } from 'react-native'
-import { AppText } from '@/components/basics/AppText'
-import { SectionTitle } from '@/components/basics/SectionTitle'
-import { Toggle } from '@/components/form/Toggle'
 import { useRowHeights } from '@/components/lists/useRowHeights'
 import type { ParsedList } from '@/domain/importing/apply/applyAnswers'
-import type { NotPassedRow } from '@/domain/importing/apply/classifyRows'
-import type { InvalidRow, ValidRow } from '@/domain/importing/apply/examRow'
-import type { ComparedRow } from '@/domain/importing/compare/compareRows'
-import type { ImportOutcome, RowChoices } from '@/domain/importing/compare/importChange'
-import { largeNumberText } from '@/languages/figures'
+import { decisionOn, type RowChoices } from '@/domain/importing/compare/choices'
+import type { ImportOutcome } from '@/domain/importing/compare/importChange'
 import { space, useTextScale } from '@/theme'
-import type { RowActions } from '../hooks/useRowChoices'
-import { InvalidCard, NotPassedCard } from './OtherCards'
+import type { RowActions } from '../hooks/useListAnswers'
+import type { PreviewRow, RowGroup } from '../rowGroups'
+import { GroupHeading } from './GroupHeading'
+import { InvalidCard, NotPassedCard, WaitingCard } from './OtherCards'
 import { ValidCard } from './ValidCard'
 
-type Row = ComparedRow | InvalidRow | NotPassedRow
-
 type Props = {
+  ref: Ref<FlatList<PreviewRow>>
   list: ParsedList
-  rows: ComparedRow[]
+  groups: readonly RowGroup[]
+  /** The rows of all the groups. */
+  all: PreviewRow[]
   choices: RowChoices
   outcome: ImportOutcome
   actions: RowActions
-  onEdit: (row: ValidRow | InvalidRow) => void
+  onEdit: (row: PreviewRow) => void
   /** Scrolls above the rows. */
   children: ReactNode
 }
 
-const lineOf = (row: Row) => String(row.line)
+const lineOf = (row: PreviewRow) => String(row.line)
 
-/** What needs the student comes first, so that it is not lost under a long list. */
-function groupsOf({ invalid, notPassed, missing }: ParsedList, rows: ComparedRow[]) {
-  const lacksColumn = ({ errors }: InvalidRow) =>
-    errors.some((error) => missing.some((column) => column === error.column))
-  const withStatus = (wanted: ComparedRow['status']) => rows.filter(({ status }) => status === wanted)
-  return [
-    { group: invalid.some(lacksColumn) ? 'unfilled' : 'invalid', members: invalid },
-    { group: 'new', members: withStatus('new') },
-    { group: 'changed', members: withStatus('changed') },
-    { group: 'same', members: withStatus('same') },
-    { group: 'notPassed', members: notPassed }
-  ] as const
-}
-
-export function PreviewRows({ list, rows, choices, outcome, actions, onEdit, children }: Props) {
-  const { t } = useTranslation()
+export function PreviewRows({ ref, list, groups, all, choices, outcome, actions, onEdit, children }: Props) {
   const { getItemLayout, measureRow, measureHeader } = useRowHeights(lineOf, 44 + 38 * useTextScale())
-  const groups = groupsOf(list, rows)
-  const data = groups.flatMap(({ members }): Row[] => members)
 
-  function headingOver(row: Row) {
-    const { group, members } = groups.find((candidate) => candidate.members[0] === row) ?? {}
-    if (!group || !members) return null
-    return (
-      <View testID={`import-group-${group}`} style={styles.heading}>
-        <SectionTitle>
-          {t('import.groupTitle', {
-            group: t(`import.group.${group}`),
-            total: largeNumberText(t, members.length)
-          })}
-        </SectionTitle>
-        {group === 'same' && (
-          <AppText font="meta" color="textSecondary">
-            {t('import.sameHint')}
-          </AppText>
-        )}
-        {group === 'notPassed' && outcome.plannableCount > 0 && (
-          <Toggle
-            testID="import-plan"
-            label={t('import.addToPlan', { count: outcome.plannableCount })}
-            hint={t('import.addToPlanHint')}
-            on={choices.addsToPlan}
-            onChange={actions.setAddsToPlan}
-          />
-        )}
-      </View>
-    )
+  function headingOver(row: PreviewRow) {
+    const group = groups.find(({ members }) => members[0] === row)
+    return group && <GroupHeading group={group} choices={choices} actions={actions} />
   }
 
-  function cardOf(row: Row) {
-    const isLeftOut = choices.leftOut.has(row.line)
+  // Each card gets only its own part of the choices, so that a choice redraws no other.
+  function cardOf(row: PreviewRow) {
+    const { line } = row
     if ('errors' in row) return <InvalidCard row={row} list={list} onEdit={onEdit} />
-    if ('exam' in row)
-      return (
-        <ValidCard
-          row={row}
-          isLeftOut={isLeftOut}
-          decision={choices.decisions.get(row.line)}
-          actions={actions}
-          onEdit={onEdit}
-        />
-      )
-    return (
+    const common = { isLeftOut: choices.leftOut.has(line), actions, onEdit }
+    if ('waitsFor' in row) return <WaitingCard row={row} {...common} />
+    const asked = {
+      resembles: outcome.planQuestions.find((question) => question.line === line)?.planned,
+      planAnswer: choices.planAnswers.get(line)
+    }
+    return 'exam' in row ? (
+      <ValidCard
+        row={row}
+        decision={decisionOn(row, choices)}
+        hasChosen={choices.decisions.has(line)}
+        taken={outcome.taken.get(line)}
+        {...asked}
+        {...common}
+      />
+    ) : (
       <NotPassedCard
         row={row}
-        isLeftOut={isLeftOut}
-        obstacle={outcome.obstacles.get(row.line)}
+        obstacle={outcome.obstacles.get(line)}
         canLeaveOut={choices.addsToPlan}
-        actions={actions}
+        {...asked}
+        {...common}
       />
     )
   }
 
   return (
     <FlatList
+      ref={ref}
       testID="import-lines"
-      data={data}
+      data={all}
       keyExtractor={lineOf}
       getItemLayout={getItemLayout}
       renderItem={({ item }) => (
@@ -126,6 +88,5 @@ export function PreviewRows({ list, rows, choices, outcome, actions, onEdit, chi
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: space.gutter, paddingBottom: space.medium },
-  row: { paddingBottom: space.small },
-  heading: { gap: space.small, paddingTop: space.medium, paddingBottom: space.small }
+  row: { paddingBottom: space.small }
 })

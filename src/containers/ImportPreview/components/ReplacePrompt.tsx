@@ -1,3 +1,4 @@
+import { Fragment } from 'react'
 import { useTranslation } from 'react-i18next'
 import { AppText } from '@/components/basics/AppText'
 import { Confirmation } from '@/components/overlays/Confirmation'
@@ -6,25 +7,47 @@ import { BackupButtons } from '@/containers/Backup'
 import type { Exam } from '@/domain/exams/exam'
 import type { Plan } from '@/domain/graduation/plan'
 import type { Foreseen } from '../hooks/useImport'
+import type { RowActions } from '../hooks/useListAnswers'
 import { ImportEffect, LimitNotice } from './ImportEffect'
+import { PlannedQuestion } from './RowAnswers'
 
 type Props = {
   recorded: readonly Exam[]
   plan: Plan
   outcome: Foreseen
   invalidCount: number
+  actions: RowActions
   onAccept: () => unknown
   onCancel: () => void
 }
 
-export function ReplacePrompt({ recorded, plan, outcome, invalidCount, onAccept, onCancel }: Props) {
+export function ReplacePrompt({ recorded, plan, outcome, invalidCount, actions, onAccept, onCancel }: Props) {
   const { t } = useTranslation()
   const incoming = t('common.exams', { count: outcome.exams.length })
+  // Replacing can raise questions about the plan that Append does not, and which no row shows.
+  const open = outcome.planQuestions.filter(({ line }) => outcome.unanswered.includes(line))
 
   if (outcome.limit) {
     return (
       <InfoDialog title={t('import.replace')} onClose={onCancel}>
         <LimitNotice outcome={outcome} />
+      </InfoDialog>
+    )
+  }
+
+  if (open.length > 0) {
+    return (
+      <InfoDialog title={t('import.group.maybePlanned')} onClose={onCancel}>
+        {open.map((question) => (
+          <Fragment key={question.line}>
+            <AppText font="rowTitle">{question.name}</AppText>
+            <PlannedQuestion
+              planned={question.planned}
+              preventDoubleTap
+              onChoose={(answer) => actions.answerForPlan([question], answer)}
+            />
+          </Fragment>
+        ))}
       </InfoDialog>
     )
   }
@@ -37,15 +60,13 @@ export function ReplacePrompt({ recorded, plan, outcome, invalidCount, onAccept,
       onCancel={onCancel}
     >
       <AppText>
-        {recorded.length > 0
-          ? t('import.replaceText', { recorded: t('common.exams', { count: recorded.length }), incoming })
-          : t('import.replaceEmpty', { incoming })}
+        {t('import.replaceText', { recorded: t('common.exams', { count: recorded.length }), incoming })}
       </AppText>
       {invalidCount > 0 && (
         <AppText color="error">{t('import.replaceInvalid', { count: invalidCount })}</AppText>
       )}
       <ImportEffect testID="replace-effect" before={recorded} after={outcome.exams} plan={plan} />
-      {recorded.length > 0 && <BackupButtons first />}
+      <BackupButtons first />
     </Confirmation>
   )
 }

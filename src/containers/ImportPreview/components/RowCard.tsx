@@ -1,29 +1,52 @@
-import type { ReactNode } from 'react'
+import { Children, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { AppText } from '@/components/basics/AppText'
 import { IconButton } from '@/components/basics/IconButton'
+import { Tappable } from '@/components/basics/Tappable'
 import { surfaces } from '@/components/layout/surfaces'
 import { colors, space } from '@/theme'
 
 type Props = {
   testID: string
   name: string
+  summary: ReactNode
+  spoken?: string
+  /** Whether a tap does something other than open the editor. */
+  staysOnPage?: boolean
+  onPress: () => void
   isLeftOut: boolean
   /** Absent where the row is not going anywhere. */
   onToggle?: () => void
-  children: ReactNode
-  /** Under the row, while it is not left out. */
-  footer?: ReactNode
+  /** Under the summary, while the row is not left out. */
+  children?: ReactNode
 }
 
 /** A row of the preview, with the button that leaves it out. */
-export function RowCard({ testID, name, isLeftOut, onToggle, children, footer }: Props) {
+export function RowCard({
+  testID,
+  name,
+  summary,
+  spoken,
+  staysOnPage,
+  onPress,
+  isLeftOut,
+  onToggle,
+  children
+}: Props) {
   const { t } = useTranslation()
   return (
     <View testID={testID} style={[surfaces.card, styles.card, isLeftOut && styles.leftOut]}>
       <View style={styles.top}>
-        <View style={[styles.content, !onToggle && styles.alone]}>{children}</View>
+        <Tappable
+          aria-label={spoken}
+          accessibilityHint={staysOnPage ? undefined : t('import.rowHint')}
+          preventDoubleTap
+          onPress={onPress}
+          style={[styles.summary, !onToggle && styles.alone]}
+        >
+          {summary}
+        </Tappable>
         {onToggle && (
           <IconButton
             testID="import-leave-out"
@@ -34,14 +57,14 @@ export function RowCard({ testID, name, isLeftOut, onToggle, children, footer }:
           />
         )}
       </View>
-      {(isLeftOut || footer) && (
+      {(isLeftOut || Children.toArray(children).length > 0) && (
         <View style={styles.footer}>
           {isLeftOut ? (
             <AppText font="meta" color="textSecondary">
               {t('import.leftOut')}
             </AppText>
           ) : (
-            footer
+            children
           )}
         </View>
       )}
@@ -53,7 +76,7 @@ const styles = StyleSheet.create({
   card: { paddingVertical: space.medium, paddingRight: 0, gap: space.tight },
   leftOut: { backgroundColor: colors.inputFill },
   top: { flexDirection: 'row', alignItems: 'center' },
-  content: { flex: 1 },
+  summary: { flex: 1, justifyContent: 'center' },
   alone: { paddingRight: space.card },
   footer: { gap: space.small, paddingRight: space.card }
 })

@@ -3,14 +3,11 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { showToast } from '@/components/overlays/Toasts'
 import { withErrorToast } from '@/containers/shared/record/withErrorToast'
+import type { ExamLists } from '@/domain/graduation/plan'
 import type { ParsedList } from '@/domain/importing/apply/applyAnswers'
+import type { ImportMode, RowChoices } from '@/domain/importing/compare/choices'
 import { compareRows } from '@/domain/importing/compare/compareRows'
-import {
-  importChange,
-  type ImportMode,
-  type ImportOutcome,
-  type RowChoices
-} from '@/domain/importing/compare/importChange'
+import { importChange, type ImportOutcome, type ImportRequest } from '@/domain/importing/compare/importChange'
 import { passedLimit } from '@/domain/limits'
 import { leadingMeanText } from '@/languages/figures'
 import { newExamId, record, useRecord } from '@/store/record'
@@ -22,45 +19,60 @@ function doneText(t: TFunction, outcome: ImportOutcome) {
   return parts.join(', ') || t('import.done.nothing')
 }
 
-/** Compares a list with the record, foresees what importing it would do, and imports it. */
-export function useImport(list: ParsedList, choices: RowChoices) {
-  const { t } = useTranslation()
-  const live = { exams: useRecord((state) => state.exams), plan: useRecord((state) => state.plan) }
-  // From the tap on, the preview keeps describing the record that it was offered for.
-  const [frozen, setFrozen] = useState<typeof live>()
-  const { exams, plan } = frozen ?? live
-  const { valid, notPassed, given } = list
-  const rows = compareRows(valid, given, exams)
+function foreseen(request: ImportRequest, before: ExamLists) {
+  // As long as the real ones, so that the record's size is foreseen exactly.
+  const [id, now] = [newExamId(), new Date().toISOString()]
+  const outcome = importChange(request, before, { newId: () => id, now })
+  return { ...outcome, limit: passedLimit({ exams: before.exams }, { exams: outcome.exams }) }
+}
 
-  function foresee(mode: ImportMode) {
-    // As long as the real ones, so that the record's size is foreseen exactly.
-    const [id, now] = [newExamId(), new Date().toISOString()]
-    const outcome = importChange(
-      { ...choices, mode, rows, notPassed, given },
-      { exams, planned: plan.planned },
-      { newId: () => id, now }
-    )
-    return { ...outcome, limit: passedLimit({ exams }, { exams: outcome.exams }) }
+export type Foreseen = ReturnType<typeof foreseen>
+
+class Unanswered extends Error {}
+
+/** Resolves to what was done, or to undefined if the stored record raises a question that has no answer. */
+async function store(request: ImportRequest, comparedWith: ExamLists['exams']) {
+  let outcome: ImportOutcome | undefined
+  try {
+    await record.importExams((latest, stamp) => {
+      // Another browser tab may have changed the record since the preview was drawn.
+      const rows = latest.exams === comparedWith ? request.rows : compareRows(request.rows, latest.exams)
+      outcome = importChange({ ...request, rows }, latest, stamp)
+      if (outcome.unanswered.length > 0) throw new Unanswered()
+      return { exams: outcome.exams, planned: outcome.planned }
+    }, request.mode === 'replace')
+  } catch (error) {
+    if (error instanceof Unanswered) return undefined
+    throw error
   }
+  return outcome
+}
 
-  /** Resolves to what was done, or to undefined if nothing could be written. */
+/** The record and the plan. While frozen, the preview keeps describing those that it was offered for. */
+function useShownRecord() {
+  const live = { exams: useRecord((state) => state.exams), plan: useRecord((state) => state.plan) }
+  const [frozen, setFrozen] = useState<typeof live>()
+  return { ...(frozen ?? live), freeze: () => setFrozen(live), thaw: () => setFrozen(undefined) }
+}
+
+/** Compares a list with the record, foresees what importing it would do, and imports it. */
+export function useImport({ valid, notPassed }: ParsedList, choices: RowChoices) {
+  const { t } = useTranslation()
+  const { exams, plan, freeze, thaw } = useShownRecord()
+  const rows = compareRows(valid, exams)
+  const before = { exams, planned: plan.planned }
+
+  const foresee = (mode: ImportMode) => foreseen({ ...choices, mode, rows, notPassed }, before)
+
   async function run(mode: ImportMode) {
-    setFrozen({ exams, plan })
-    let outcome: ImportOutcome | undefined
-    const written = await withErrorToast(
-      record.importExams((latest, stamp) => {
-        // Another browser tab may have changed the record since the preview was drawn.
-        const compared = latest.exams === exams ? rows : compareRows(valid, given, latest.exams)
-        outcome = importChange({ ...choices, mode, rows: compared, notPassed, given }, latest, stamp)
-        return { exams: outcome.exams, planned: outcome.planned }
-      }, mode === 'replace')
-    )
-    if (!written || !outcome) return void setFrozen(undefined)
-    showToast('success', doneText(t, outcome), leadingMeanText(t, outcome.exams, plan))
+    freeze()
+    const written = await withErrorToast(store({ ...choices, mode, rows, notPassed }, exams))
+    const outcome = written?.result
+    if (outcome) showToast('success', doneText(t, outcome), leadingMeanText(t, outcome.exams, plan))
+    else thaw()
+    if (written && !outcome) showToast('error', t('import.recordChanged'))
     return outcome
   }
 
   return { recorded: exams, plan, rows, foresee, run }
 }
-
-export type Foreseen = ReturnType<ReturnType<typeof useImport>['foresee']>

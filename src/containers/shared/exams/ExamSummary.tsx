@@ -8,6 +8,14 @@ import { colors, radii, space, useTextWidth } from '@/theme'
 /** An exam's name, date, credits and result. */
 export function ExamSummary({ exam }: { exam: ExamDetails }) {
   const { t } = useTranslation()
+  return <ExamLine exam={exam} details={detailsText(t, exam)} />
+}
+
+type LineProps = { exam: Omit<ExamDetails, 'credits'>; details: string }
+
+/** An exam's name and result, with a line of details. */
+export function ExamLine({ exam, details }: LineProps) {
+  const { t } = useTranslation()
   const flexBasis = useTextWidth(110)
   const counts = isInAverage(exam)
   return (
@@ -15,7 +23,7 @@ export function ExamSummary({ exam }: { exam: ExamDetails }) {
       <View style={[styles.text, { flexBasis }]}>
         <AppText font="rowTitle">{exam.name}</AppText>
         <AppText font="meta" color="textSecondary">
-          {detailsText(t, exam)}
+          {details}
         </AppText>
       </View>
       <AppText

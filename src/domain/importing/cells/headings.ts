@@ -1,4 +1,5 @@
 import { fold } from '../../text'
+import { hasCreditUnit } from './credits'
 import { readDate } from './dates'
 
 const LONGEST_LABEL = 80
@@ -6,13 +7,16 @@ const LONGEST_LABEL = 80
 const words = (list: string) => `(?:${list.split(' ').join('|')})`
 
 const SUM = words(
-  'tot totale totali total totals somma sum media medie mean average avg gpa base cfu crediti credits esami exams lodi voto'
+  'tot subtotale subtotal totale totali total totals somma sum media medie mean average avg gpa base cfu crediti credits esami exams lodi voto'
 )
 const OF_SUM = words(
-  'ponderata pesata aritmetica semplice generale finale complessiva attuale parziale weighted arithmetic overall di dei degli del in su laurea partenza voti grade anno year primo secondo terzo semestre acquisiti conseguiti ottenuti mancanti sostenuti superati validi earned'
+  'ponderata pesata aritmetica semplice generale finale complessiva attuale parziale weighted arithmetic overall di dei degli del in su laurea partenza voti grade anno year semestre semester i ii iii iv v vi primo secondo terzo quarto quinto sesto first second third st nd rd o totali maturati acquisiti conseguiti ottenuti mancanti sostenuti superati validi earned'
 )
 // An exam may be called "Media digitali" or "Total quality", so a label is a total only if it has no other word.
 const TOTAL = new RegExp(`^(?:${OF_SUM} )*${SUM}(?: (?:${SUM}|${OF_SUM}))*$|^total[ei]\\b`)
+
+/** A quick test, since folding every name of a long list takes time. */
+const MAY_BE_TOTAL = new RegExp(SUM, 'i')
 
 const HEADING = new RegExp(
   `^#|^'''|^~~~|:$|: ?\\d+(?:[.,]\\d+)?$|^${words('esami exams laurea triennale magistrale libretto carriera obbligatori opzionali')}\\b|^a scelta$|\\b${words('anno semestre year semester sessione a\\.a')}\\b`
@@ -20,15 +24,18 @@ const HEADING = new RegExp(
 
 const isSumLabel = (cell: string) =>
   cell.length <= LONGEST_LABEL &&
+  MAY_BE_TOTAL.test(cell) &&
   TOTAL.test(
     fold(cell)
       .replace(/[^a-z]+/g, ' ')
       .trim()
   )
 
+export const isLabel = (cell: string) => /\p{L}{2}/u.test(cell) && !hasCreditUnit(cell)
+
 /** A row such as `Totale CFU;;24` or `Media ponderata: 27,86`. What has a date is an exam. */
 export function isTotal(cells: string[]) {
-  const labels = cells.filter((cell) => /[a-z]{2}/i.test(cell))
+  const labels = cells.filter(isLabel)
   return labels.length > 0 && labels.every(isSumLabel) && !cells.some((cell) => readDate(cell))
 }
 

@@ -2,10 +2,8 @@ import { type Exam, isSwitchedOff } from '../../exams/exam'
 import { cellText, COLUMNS } from '../../exams/examFields'
 import { oldestFirst } from '../../exams/examOrder'
 import { ZERO_WIDTH } from '../read/splitRows'
+import { BYTE_ORDER_MARK, lineOf, USUAL_COLUMNS } from './fileFormat'
 import { guardText } from './formulaGuard'
-
-/** Excel reads accents correctly only after this mark. */
-const BYTE_ORDER_MARK = '\uFEFF'
 
 /** An import drops invisible characters around a cell that has no quotes. */
 const NEEDS_QUOTES = new RegExp(`[,;"\\r\\n]|^[${ZERO_WIDTH}]|[${ZERO_WIDTH}]$`)
@@ -16,7 +14,7 @@ function quoted(text: string) {
 }
 
 export function exportExams(exams: readonly Exam[]) {
-  const columns = exams.some(isSwitchedOff) ? COLUMNS : COLUMNS.filter((column) => column !== 'in_average')
+  const columns = exams.some(isSwitchedOff) ? COLUMNS : USUAL_COLUMNS
   const rows = oldestFirst(exams).map((exam) => columns.map((column) => quoted(cellText(exam, column))))
-  return BYTE_ORDER_MARK + [columns, ...rows].map((cells) => `${cells.join(',')}\r\n`).join('')
+  return BYTE_ORDER_MARK + [columns, ...rows].map(lineOf).join('')
 }

@@ -1,22 +1,11 @@
-import { filledCells, isData, isFigure, isResult, looksLikeExam } from '../cells/cellKinds'
+import { filledCells, isFigure, looksLikeExam } from '../cells/cellKinds'
 import { isTotal } from '../cells/headings'
 import { claimedColumns, claimOf, hasAllRequired, mayHoldTitle } from '../cells/titles'
-import { ImportError } from '../importError'
-import { countLineEnds, type Separator, SEPARATORS, splitLine } from './splitRows'
+import { isTable, likeliestSeparator, splitsOf, TELLING_LENGTH, TOP_LINES, topLinesOf } from './separators'
+import { countLineEnds, type Separator } from './splitRows'
 
 /** Where a table starts, and what parts its cells. Lines above it are not parsed, so they may hold anything. */
 export type TableStart = { offset: number; line: number; separator: Separator; hasHeader: boolean }
-
-/** How many lines count as near the top. */
-const TOP_LINES = 60
-/** Beyond this, a line's text does not help to tell what the line is. */
-const TELLING_LENGTH = 2000
-
-const splitsOf = (line: string) =>
-  SEPARATORS.filter((separator) => line.includes(separator)).map((separator) => ({
-    separator,
-    cells: splitLine(line, separator).map((cell) => cell.replace(/^["*]+|["*]{1,3}$/g, ''))
-  }))
 
 /** As in `Nome;Mario;Anno;2`. */
 const hasLabelledValue = (cells: string[]) =>
@@ -30,30 +19,23 @@ export function headerColumns(cells: string[]) {
 
 const isExamRow = (cells: string[]) => looksLikeExam(cells) && !isTotal(cells)
 
-/** The separator that makes exams of the most lines. A comma comes last, as names and decimals hold it too. */
-function likeliestSeparator(topLines: string[]) {
-  const splits = topLines
-    .flatMap(splitsOf)
-    .filter(({ cells }) => filledCells(cells).length > 1 && cells.some(isData))
-  if (!splits.some(({ cells }) => cells.some(isResult))) throw new ImportError({ reason: 'noTable' })
-  const counts = SEPARATORS.map((separator) => splits.filter((split) => split.separator === separator).length)
-  return SEPARATORS[counts.lastIndexOf(Math.max(...counts))]!
-}
-
-/** The header is the line with the most known titles above the first exam. One that names every field may be anywhere. */
-export function findTableStart(text: string): TableStart {
-  const topLines: string[] = []
-  let best: { offset: number; separator: Separator; count: number } | undefined
+/**
+ * The header is the line with the most known titles above the first exam. One that names every field may be anywhere.
+ * Undefined for text without a table.
+ */
+export function findTableStart(text: string): TableStart | undefined {
+  let topLineCount = 0
+  let best: { offset: number; separator: Separator; count: number; width: number } | undefined
   let isNearTop = true
   let examLines = 0
+  let isComplete = false
 
   for (const { 0: line, index: offset } of text.matchAll(/[^\r\n]{3,}/g)) {
-    let isComplete = false
     for (const { separator, cells } of mayHoldTitle(line) ? splitsOf(line) : []) {
       const columns = headerColumns(cells)
       if (!columns || columns.size <= (best?.count ?? 0)) continue
       isComplete = hasAllRequired(columns)
-      if (isNearTop || isComplete) best = { offset, separator, count: columns.size }
+      if (isNearTop || isComplete) best = { offset, separator, count: columns.size, width: cells.length }
     }
     if (isComplete) break
     if (!isNearTop || !/[^\s,;|]/.test(line)) continue
@@ -64,11 +46,16 @@ export function findTableStart(text: string): TableStart {
       splitsOf(start).some(({ cells }) => isExamRow(cells) && filledCells(cells).length > 2)
     // One such line above the header may be the student's own details.
     if (isExam) examLines += best ? 2 : 1
-    isNearTop = topLines.push(start) < TOP_LINES && examLines < 2
+    isNearTop = ++topLineCount < TOP_LINES && examLines < 2
     if (!isNearTop && best && best.count > 2) break
   }
 
-  if (!best) return { offset: 0, line: 1, separator: likeliestSeparator(topLines), hasHeader: false }
-  const { offset, separator } = best
+  if (!best) {
+    const lines = topLinesOf(text)
+    const separator = likeliestSeparator(lines)
+    return isTable(lines, separator) ? { offset: 0, line: 1, separator, hasHeader: false } : undefined
+  }
+  const { offset, separator, width } = best
+  if (!isComplete && !isTable(topLinesOf(text.slice(offset)).slice(1), separator, width)) return undefined
   return { offset, line: 1 + countLineEnds(text.slice(0, offset)), separator, hasHeader: true }
 }

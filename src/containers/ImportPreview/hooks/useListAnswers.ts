@@ -1,0 +1,51 @@
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { showToast } from '@/components/overlays/Toasts'
+import type { Answers } from '@/domain/importing/answers'
+import { type Decision, NO_CHOICES, type PlanAnswer, withAnswer } from '@/domain/importing/compare/choices'
+
+type Rows = readonly { line: number }[]
+
+/** These decide where a row starts, so after a change a line may hold another exam. */
+const REGROUPING = ['quotes', 'cardOrder'] as const
+
+/** What the student has said about a list, and chosen for its rows. */
+export function useListAnswers() {
+  const { t } = useTranslation()
+  const [answers, setAnswers] = useState<Answers>({})
+  const [choices, setChoices] = useState(NO_CHOICES)
+
+  function onAnswer(answer: Answers) {
+    const next = { ...answers, ...answer }
+    if (REGROUPING.every((kind) => next[kind] === answers[kind])) return setAnswers(next)
+    if (answers.mends || choices !== NO_CHOICES) showToast('info', t('import.regrouped'))
+    setAnswers({ ...next, mends: undefined })
+    setChoices(NO_CHOICES)
+  }
+
+  const actions = {
+    toggleLeftOut: (line: number) =>
+      setChoices((before) => {
+        const leftOut = new Set(before.leftOut)
+        if (!leftOut.delete(line)) leftOut.add(line)
+        return { ...before, leftOut }
+      }),
+    decide: (rows: Rows, decision: Decision) =>
+      setChoices((before) => ({ ...before, decisions: withAnswer(before.decisions, rows, decision) })),
+    /** An earlier Skip or ⊖ would drop what the student has just typed in the row. */
+    stopSkipping: (line: number) =>
+      setChoices((before) => {
+        const [decisions, leftOut] = [new Map(before.decisions), new Set(before.leftOut)]
+        if (decisions.get(line) === 'skip') decisions.delete(line)
+        leftOut.delete(line)
+        return { ...before, decisions, leftOut }
+      }),
+    answerForPlan: (rows: Rows, answer: PlanAnswer) =>
+      setChoices((before) => ({ ...before, planAnswers: withAnswer(before.planAnswers, rows, answer) })),
+    setAddsToPlan: (addsToPlan: boolean) => setChoices((before) => ({ ...before, addsToPlan }))
+  }
+
+  return { answers, onAnswer, choices, actions }
+}
+
+export type RowActions = ReturnType<typeof useListAnswers>['actions']

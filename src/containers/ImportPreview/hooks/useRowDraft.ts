@@ -1,0 +1,31 @@
+import { useState } from 'react'
+import { useExamDraft } from '@/containers/shared/examFields/useExamDraft'
+import { readDraft } from '@/domain/exams/examDraft'
+import { examSchema } from '@/domain/exams/examSchema'
+import type { Mend } from '@/domain/importing/answers'
+import { draftOfRow, type EditableRow } from '@/domain/importing/apply/mending'
+import { inputContext, validate } from '@/domain/validation'
+
+/** All that an exam has before it is passed. */
+const PLAN_FIELDS = ['name', 'credits'] as const
+
+/** A row as a form. One that is not passed stays so, unless the student says that it is. */
+export function useRowDraft(row: EditableRow) {
+  const [initial] = useState(() => draftOfRow(row))
+  const form = useExamDraft(initial)
+  const wasPassed = !('name' in row)
+  const [isPassed, setPassed] = useState(wasPassed)
+
+  /** Shows the errors, or calls `save`: with what to mend, unless the row is fine as it was. */
+  async function submit(save: (edited?: Mend) => void) {
+    if (isPassed) return form.submit(async (exam) => save(form.dirty || 'errors' in row ? exam : undefined))
+    const changed = PLAN_FIELDS.filter((field) => form.draft[field] !== initial[field])
+    const values = readDraft(form.draft)
+    const edited = Object.fromEntries(changed.map((field) => [field, values[field]]))
+    const { errors } = validate(examSchema.pick(changed), edited, inputContext(new Date()))
+    if (errors) return form.submit(async () => undefined)
+    save(changed.length > 0 ? edited : undefined)
+  }
+
+  return { form, wasPassed, isPassed, setPassed, submit }
+}
