@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next'
-import { Keyboard } from 'react-native'
 import { Button } from '@/components/basics/Button'
 import { IconButton } from '@/components/basics/IconButton'
 import { Field } from '@/components/form/Field'
@@ -58,7 +57,6 @@ export function PlannedExamForm({ original, onBack }: Props) {
         />
         <CreditsField
           {...form.typed('credits')}
-          onSubmitEditing={Keyboard.dismiss}
           onChoose={(credits) => form.change({ credits: String(credits) })}
         />
         <Field field="expected" label={t('planned.expected')} hint={t('planned.expectedHint')}>

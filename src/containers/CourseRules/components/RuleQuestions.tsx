@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Keyboard, StyleSheet, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { Field } from '@/components/form/Field'
 import { FormInput } from '@/components/form/FormInput'
 import type { InputProps } from '@/components/form/Input'
@@ -44,7 +44,6 @@ function NumberQuestion({ form, rule, children }: Props & { rule: TypedRule; chi
             {...input}
             {...(KEYPADS[rule] ?? { inputMode: 'decimal' })}
             placeholder={placeholders[rule]}
-            onSubmitEditing={Keyboard.dismiss}
             style={[styles.input, { width }]}
           />
           {children}

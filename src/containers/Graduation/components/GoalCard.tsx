@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next'
-import { Keyboard, StyleSheet, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { AppText } from '@/components/basics/AppText'
 import { Button } from '@/components/basics/Button'
 import { SectionTitle } from '@/components/basics/SectionTitle'
@@ -36,7 +36,7 @@ export function GoalCard() {
       <DegreeCreditsField />
       <Field {...goal.input} hint={plan.goal === 'lode' ? t('graduation.commission') : undefined}>
         <View style={[surfaces.wrappingRow, styles.goals]}>
-          <RangeInput {...goal.input} range={GOAL_RANGE} onSubmitEditing={Keyboard.dismiss} />
+          <RangeInput {...goal.input} range={GOAL_RANGE} />
           <RadioGroup
             label={goal.input.label}
             choices={COMMON_GOALS.map((value) => ({
@@ -54,7 +54,7 @@ export function GoalCard() {
       <View style={surfaces.wrappingRow}>
         {points.map(({ input }) => (
           <View key={input.field} style={[styles.points, { flexBasis }]}>
-            <InputField {...input} inputMode="decimal" placeholder="0" onSubmitEditing={Keyboard.dismiss} />
+            <InputField {...input} inputMode="decimal" placeholder="0" />
           </View>
         ))}
       </View>
@@ -62,7 +62,7 @@ export function GoalCard() {
         {...ungraded.input}
         hint={plan.ungradedCredits === null ? t('graduation.ungradedHint') : undefined}
       >
-        <FormInput {...ungraded.input} inputMode="numeric" onSubmitEditing={Keyboard.dismiss} />
+        <FormInput {...ungraded.input} inputMode="numeric" />
       </Field>
       {!isThesisAnswered(plan) && (
         <AppText font="meta" color="textSecondary">

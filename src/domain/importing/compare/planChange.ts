@@ -1,5 +1,6 @@
 // What an import does to the plan: passes leave it, and exams that are not passed yet may join it.
 import type { Exam } from '../../exams/exam'
+import { withPassed } from '../../graduation/passing'
 import { MAX_PLANNED, type PlannedExam } from '../../graduation/plan'
 import { OPEN } from '../../graduation/plannedExams'
 import type { NotPassedRow } from '../apply/examRow'
@@ -20,13 +21,6 @@ export type PlanObstacle = 'recorded' | 'planned' | 'noCredits' | 'planFull'
 
 const UNGRADED =
   /\b(?:tesi|thesis|dissertation|(?:prova|esame|elaborato) finale|final (?:exam|examination)|tirocinio?|stage|internship|traineeship)\b/
-
-/** A pass with fewer credits is a module, and the other credits stay planned. */
-const withPassed = (planned: Planned, plannedId: string, credits: number): Planned =>
-  planned.flatMap((exam) => {
-    if (exam.id !== plannedId) return [exam]
-    return credits < exam.credits ? [{ ...exam, credits: exam.credits - credits }] : []
-  })
 
 function resemblances<Row extends PlanRow>(rows: Row[], candidates: Planned) {
   const free = new Set(candidates)
