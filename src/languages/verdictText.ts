@@ -2,13 +2,7 @@
 import type { TFunction } from 'i18next'
 import type { Forecast } from '@/domain/graduation/forecast'
 import type { Mark } from '@/domain/graduation/mark'
-import {
-  countsExams,
-  type CourseRules,
-  isThesisAnswered,
-  needsEqualGrades,
-  type Plan
-} from '@/domain/graduation/plan'
+import { countsExams, type CourseRules, needsEqualGrades, type Plan } from '@/domain/graduation/plan'
 import type { Verdict } from '@/domain/graduation/verdict'
 import { decimalText } from './figures'
 import { amountText, finalText, pointsText } from './graduationText'
@@ -79,7 +73,8 @@ export function assumptionsOf(t: TFunction, { credits, open, final }: Forecast, 
   return [
     credits.required === null && t('verdict.assumes.listed'),
     plan.planned.some(({ graded, grade }) => graded && grade !== null) && t('verdict.assumes.expected'),
-    !isThesisAnswered(plan) && t('verdict.assumes.noThesis')
+    plan.thesisPoints === 0 && t('verdict.assumes.noThesis'),
+    plan.ungradedCredits === null && credits.rest > 0 && t('verdict.assumes.allGraded')
   ].flatMap((text) => text || [])
 }
 
@@ -97,5 +92,6 @@ export function turningPoint(t: TFunction, before: Verdict, after: Verdict, rule
   const words = wordsOf(t, after)
   if (isLost(after) && !isLost(before)) return t('verdict.turn.ends', words)
   if (after.kind === 'lodi' && before.pointsShort === 0) return t('verdict.turn.lodi', words)
-  return isCertain(after, rules) && !isCertain(before, rules) ? t('verdict.turn.secures', words) : undefined
+  if (!isCertain(after, rules) || isCertain(before, rules)) return undefined
+  return t(after.goal === 'lode' ? 'verdict.turn.allowsLode' : 'verdict.turn.secures', words)
 }

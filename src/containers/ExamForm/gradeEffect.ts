@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next'
 import type { FigureChange } from '@/containers/shared/exams/StatChange'
 import { statsOf } from '@/domain/exams/statistics'
-import { type Forecast, forecastOf, type RecordedExam } from '@/domain/graduation/forecast'
+import { type Forecast, forecastOf, openQuestion, type RecordedExam } from '@/domain/graduation/forecast'
 import { planAfterPass } from '@/domain/graduation/passing'
 import { leadingStats, type Plan, type PlannedExam } from '@/domain/graduation/plan'
 import { statText } from '@/languages/figures'
@@ -47,10 +47,9 @@ function outcomeChange(t: TFunction, before: Forecast, after: Forecast, { rules 
   }
 }
 
-/** The grade that the student had guessed is about to be known, so it is no part of "before". */
-const withoutGuess = (plan: Plan, passed?: PlannedExam): Plan => ({
+const withoutGuesses = (plan: Plan, among: (exam: PlannedExam) => boolean = () => true): Plan => ({
   ...plan,
-  planned: plan.planned.map((exam) => (exam === passed ? { ...exam, grade: null, lode: false } : exam))
+  planned: plan.planned.map((exam) => (among(exam) ? { ...exam, grade: null, lode: false } : exam))
 })
 
 type Saving = {
@@ -66,7 +65,12 @@ type Saving = {
 /** Should I refuse this grade? What saving would do to the graduation figures. */
 export function gradeEffect(t: TFunction, { exams, changed, saved, plan, passed, requiredCredits }: Saving) {
   const planAfter = planAfterPass(plan, passed, saved.credits)
-  const before = forecastOf(exams, withoutGuess(plan, passed), requiredCredits)
+  // The grade that the student had guessed is about to be known.
+  const before = forecastOf(
+    exams,
+    withoutGuesses(plan, (exam) => exam === passed),
+    requiredCredits
+  )
   const after = forecastOf(changed, planAfter, requiredCredits)
 
   const start = {
@@ -76,17 +80,23 @@ export function gradeEffect(t: TFunction, { exams, changed, saved, plan, passed,
   }
   const baseOf = (record: readonly RecordedExam[]) => statText(t, statsOf(record), leadingStats(plan).base)
   const isBase = start.before === baseOf(exams) && start.after === baseOf(changed)
-  const remarks = [
-    droppedRemark(t, before, after, saved.id),
-    surplusText(t, after),
-    ...assumptionsOf(t, after, planAfter)
-  ]
+  const startChange = isBase ? [] : [start]
+  const dropped = droppedRemark(t, before, after, saved.id)
+  const question = openQuestion(before, plan)
+  if (question === 'credits' || question === 'thesis') return { more: startChange, remark: dropped }
+
+  // Only what holds for the whole degree, and whatever the other exams bring, decides the goal.
+  const was = forecastOf(exams, withoutGuesses(plan), requiredCredits).verdict
+  const is = forecastOf(changed, withoutGuesses(planAfter), requiredCredits).verdict
+  const remarks = [dropped, surplusText(t, after), ...assumptionsOf(t, after, planAfter)]
   return {
-    headline:
-      before.verdict && after.verdict
-        ? turningPoint(t, before.verdict, after.verdict, plan.rules)
-        : undefined,
-    more: [...(isBase ? [] : [start]), outcomeChange(t, before, after, plan)],
-    remark: remarks.filter(Boolean).join(' ')
+    headline: was && is && requiredCredits !== null ? turningPoint(t, was, is, plan.rules) : undefined,
+    more: [...startChange, outcomeChange(t, before, after, plan)],
+    remark: remarks.filter(Boolean).join(' '),
+    /** Set if the exam uses up credits that were expected without a grade. */
+    ungradedRemark:
+      after.credits.ungraded < before.credits.ungraded
+        ? t('graduation.preview.usesUngraded', { count: before.credits.ungraded })
+        : undefined
   }
 }

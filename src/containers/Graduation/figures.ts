@@ -1,8 +1,8 @@
 import type { TFunction } from 'i18next'
 import { GRADE_RANGE, gradeText } from '@/domain/exams/exam'
-import type { Forecast } from '@/domain/graduation/forecast'
+import { type Forecast, openQuestion } from '@/domain/graduation/forecast'
 import type { Mark } from '@/domain/graduation/mark'
-import { isThesisAnswered, leadingStats, type Plan } from '@/domain/graduation/plan'
+import { leadingStats, type Plan } from '@/domain/graduation/plan'
 import { figureText, finalText } from '@/languages/graduationText'
 import { verdictFigure } from '@/languages/verdictText'
 
@@ -53,13 +53,6 @@ export function figuresOf(t: TFunction, { current, final, open, verdict }: Forec
     return [{ ...answer, name: 'short', openGrade: String(GRADE_RANGE.max) }, ...recorded, ...outcomes]
   const short: Figure = { name: 'short', label: t('graduation.short'), text: String(pointsShort), mark }
   return [{ ...answer, name: 'final' }, ...recorded, ...(pointsShort > 0 ? [short] : [])]
-}
-
-/** The first of the three questions that stands between the student and an answer. */
-export function openQuestion({ credits, open }: Forecast, plan: Plan) {
-  if (credits.required === null && plan.planned.length === 0) return 'credits'
-  if (plan.goal === null && open) return 'goal'
-  return isThesisAnswered(plan) ? null : 'thesis'
 }
 
 /** The figure that leads the page: the starting mark until there is an answer. */

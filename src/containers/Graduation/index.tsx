@@ -5,6 +5,7 @@ import { AppText } from '@/components/basics/AppText'
 import { FormBody } from '@/components/form/FormBody'
 import { surfaces } from '@/components/layout/surfaces'
 import { useForecast } from '@/containers/shared/forecast/useForecast'
+import { openQuestion } from '@/domain/graduation/forecast'
 import { FieldFocus } from '@/hooks/fieldFocus'
 import { assumptionsOf } from '@/languages/verdictText'
 import { colors } from '@/theme'
@@ -14,7 +15,7 @@ import { ForecastHero } from './components/ForecastHero'
 import { GoalCard } from './components/GoalCard'
 import { type PlannedActions, PlannedExams } from './components/PlannedExams'
 import { RulesCard } from './components/RulesCard'
-import { type FigureName, figuresOf, leadingFigure, openQuestion } from './figures'
+import { type FigureName, figuresOf, leadingFigure } from './figures'
 
 export function Graduation({ onOpenRules, ...actions }: PlannedActions & { onOpenRules: () => void }) {
   const { t } = useTranslation()

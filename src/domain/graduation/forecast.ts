@@ -3,7 +3,7 @@ import type { Hundredths } from '../exams/statistics'
 import { type DegreeCredits, degreeCreditsOf } from './degreeCredits'
 import { toHundredths } from './exact'
 import { type Mark, markOf } from './mark'
-import type { CourseRules, Plan, PlannedExam } from './plan'
+import { type CourseRules, isThesisAnswered, type Plan, type PlannedExam } from './plan'
 import { creditsOf } from './plannedExams'
 import { addToPool, type Counted, EMPTY_POOL } from './pool'
 import { LOWEST_AVERAGE } from './search'
@@ -77,4 +77,11 @@ export function forecastOf(
     verdict: goal === null ? null : verdictOf(goal, rules, { withAll, withAllLode }),
     credits
   }
+}
+
+/** The first of the three questions that stands between the student and an answer. */
+export function openQuestion({ credits, open }: Forecast, plan: Plan) {
+  if (credits.required === null && plan.planned.length === 0) return 'credits'
+  if (plan.goal === null && open) return 'goal'
+  return isThesisAnswered(plan) ? null : 'thesis'
 }

@@ -16,7 +16,7 @@ type Saving = {
   name: string
   /** The name that a recorded exam had. Keeping it takes nothing more from the plan. */
   oldName?: string
-  /** The planned exam that the student said they passed, whatever name they now give it. */
+  /** The planned exam that the student said they passed, under any name but another planned exam's. */
   passedId?: string
   /** Tells namesakes apart. */
   chosenId?: string
@@ -25,11 +25,10 @@ type Saving = {
 /** The planned exam whose place an exam takes when it is saved. */
 export function placeTaken(planned: readonly PlannedExam[], { name, oldName, passedId, chosenId }: Saving) {
   const passed = planned.find(({ id }) => id === passedId)
-  if (passed || planned.length === 0) return passed
   const key = nameKey(name)
-  if (oldName !== undefined && nameKey(oldName) === key) return undefined
-  const namesakes = planned.filter((exam) => keyOf(exam) === key)
-  return namesakes.find(({ id }) => id === chosenId) ?? namesakes[0]
+  const isNewName = oldName === undefined || nameKey(oldName) !== key
+  const namesakes = isNewName ? planned.filter((exam) => keyOf(exam) === key) : []
+  return namesakes.find(({ id }) => id === (passedId ?? chosenId)) ?? namesakes[0] ?? passed
 }
 
 /** A pass with fewer credits than the planned exam is a module, and the other credits stay planned. */

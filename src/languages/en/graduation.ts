@@ -12,7 +12,7 @@ export const graduation = {
     lodePossible: 'lode possible',
     commission: 'On lode, the commission always decides.',
     ask: {
-      credits: 'How many credits does your degree need? Answer below to see what your goal takes.',
+      credits: 'How many credits does your degree need?',
       goal: 'What mark do you aim for? Choose it below to see the average it takes.',
       thesis: 'How many points do you expect for the thesis, and how many credits left carry no grade?'
     },
@@ -71,7 +71,9 @@ export const graduation = {
       goal: 'Goal {{goal}}',
       module_one: 'A module: the other {{count}} credit stays in your plan.',
       module_other: 'A module: the other {{count}} credits stay in your plan.',
-      fromPlan: 'Saving moves it out of your plan.'
+      fromPlan: 'Saving moves it out of your plan: {{name}}',
+      usesUngraded:
+        'They come out of the {{count}} that you expect without a grade. If they replace a graded exam, enter that number again in Graduation.'
     }
   },
   planned: {

@@ -45,6 +45,8 @@ export const importing = {
     groupTitle: '{{group}} ({{total}})',
     sameHint: 'Append skips these. Tap one to add it again.',
     rowHint: 'Opens the row for editing',
+    otherModule:
+      'You also have “{{name}}” ({{date}}, {{result}}), which stays. If this row covers both, delete that one.',
     namesake: 'You already have “{{name}}” ({{date}}, {{result}}). This one is added too.',
     difference: '{{column}}: {{recorded}} → {{incoming}}',
     decision: { skip: 'Skip', update: 'Update', add: 'Add' },
@@ -80,6 +82,7 @@ export const importing = {
     addToPlanHint: 'They count in your graduation forecast, not in your averages.',
     obstacle: {
       recorded: 'Already in your record',
+      likeRecorded: 'Seems to be in your record under a shorter name',
       planned: 'Already in your plan',
       noCredits: 'Cannot be planned without its credits',
       planFull: 'The plan is full'

@@ -32,7 +32,7 @@ export const verdict = {
     sentence: {
       average: '{{aim}} you need an average of {{average}} in {{open}}.',
       safe: '{{aim}} any pass will do in the {{open}} left.',
-      each: '{{aim}} you need {{average}} in every exam of the {{open}} left. Unequal grades can give less.',
+      each: '{{aim}} you need at least {{average}} in every exam of the {{open}} left. Unequal grades can give less.',
       each18: '{{aim}} 18 in every exam of the {{open}} left is enough. Unequal grades can give less.',
       lodi: '{{aim}} it takes lodi or, with 30 in all, {{morePoints}}.',
       short: '{{aim}} it takes {{morePoints}}, even with 30 in all.',
@@ -45,13 +45,15 @@ export const verdict = {
     assumes: {
       listed: 'This covers only the exams listed.',
       expected: 'Your expected grades are in this figure.',
-      noThesis: 'No thesis points are counted yet.'
+      noThesis: 'No thesis points are counted.',
+      allGraded: 'All the other credits are taken to carry a grade.'
     },
     surplus_one: 'Counts {{count}} credit more than your degree’s {{required}}.',
     surplus_other: 'Counts {{count}} credits more than your degree’s {{required}}.',
     turn: {
       ends: 'This result ends your goal of {{goal}}.',
       lodi: 'After this result, {{goal}} takes lodi.',
+      allowsLode: 'This result makes 110 e lode possible. The commission decides.',
       secures: 'This result secures your goal of {{goal}}.'
     }
   }

@@ -14,14 +14,14 @@ export const graduation: typeof english = {
     lodePossible: 'lode possibile',
     commission: 'Sulla lode decide sempre la commissione.',
     ask: {
-      credits: 'Quanti CFU richiede la tua laurea? Rispondi qui sotto per sapere cosa ti serve.',
+      credits: 'Quanti CFU richiede la tua laurea?',
       goal: 'A che voto punti? Sceglilo qui sotto per sapere che media ti serve.',
       thesis: 'Quanti punti ti aspetti dalla tesi, e quanti dei CFU che restano sono senza voto?'
     },
     credits: {
       passed: 'acquisiti',
       planned: 'da dare',
-      rest: 'altri',
+      rest: 'di altri esami',
       ungraded: 'senza voto'
     },
     degreeCredits: 'Quanti CFU richiede la tua laurea?',
@@ -73,7 +73,9 @@ export const graduation: typeof english = {
       goal: 'Obiettivo {{goal}}',
       module_one: 'È un modulo: resta da dare {{count}} CFU.',
       module_other: 'È un modulo: restano da dare {{count}} CFU.',
-      fromPlan: 'Verrà tolto dagli esami da dare.'
+      fromPlan: 'Verrà tolto dagli esami da dare: {{name}}',
+      usesUngraded:
+        'Vengono scalati dai CFU che prevedi senza voto ({{count}}). Se sostituiscono un esame con voto, reinserisci quel numero in Laurea.'
     }
   },
   planned: {

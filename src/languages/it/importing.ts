@@ -47,6 +47,8 @@ export const importing: typeof english = {
     groupTitle: '{{group}} ({{total}})',
     sameHint: 'Non vengono aggiunti. Toccane uno per aggiungerlo di nuovo.',
     rowHint: 'Apre la riga per modificarla',
+    otherModule:
+      'Hai anche “{{name}}” ({{date}}, {{result}}), che resta. Se questa riga li comprende entrambi, eliminalo.',
     namesake: 'Hai già “{{name}}” ({{date}}, {{result}}). Viene aggiunto anche questo.',
     difference: '{{column}}: {{recorded}} → {{incoming}}',
     decision: { skip: 'Salta', update: 'Aggiorna', add: 'Aggiungi' },
@@ -80,6 +82,7 @@ export const importing: typeof english = {
     addToPlanHint: 'Contano nella previsione di laurea, non nelle medie.',
     obstacle: {
       recorded: 'Già nel libretto',
+      likeRecorded: 'Sembra già nel libretto, con un nome più corto',
       planned: 'Già nel piano',
       noCredits: 'Senza CFU non può entrare nel piano',
       planFull: 'Il piano è pieno'
@@ -104,7 +107,7 @@ export const importing: typeof english = {
       proposal: 'Questi valori si applicano dove mancano. Potrai poi modificare ogni esame.',
       filled: 'Valori applicati a tutti gli esami',
       filledGaps: 'Valori applicati dove mancano',
-      missingDate: 'Data mancante',
+      missingDate: 'Data da usare',
       value: '{{label}}: {{value}}',
       fromDates: 'Dalle date',
       accept: 'Usa questi valori'

@@ -32,15 +32,15 @@ export const verdict: typeof english = {
       missed: 'mancato per {{points}}'
     },
     sentence: {
-      average: '{{aim}} ti serve la media del {{average}} nei {{open}} che restano.',
-      safe: '{{aim}} ti basta superare i {{open}} che restano.',
-      each: '{{aim}} ti serve {{average}} in ogni esame che resta: {{open}}. Con voti diversi tra loro puoi ottenere meno.',
+      average: '{{aim}} ti serve la media del {{average}} negli esami con voto che restano: {{open}}.',
+      safe: '{{aim}} ti basta superare gli esami che restano: {{open}}.',
+      each: '{{aim}} ti serve almeno {{average}} in ogni esame che resta: {{open}}. Con voti diversi tra loro puoi ottenere meno.',
       each18:
         '{{aim}} basta 18 in ogni esame che resta: {{open}}. Con voti diversi tra loro puoi ottenere meno.',
       lodi: '{{aim}} servono delle lodi oppure, con tutti 30, {{morePoints}}.',
       short: '{{aim}} devi ottenere {{morePoints}}, anche con tutti 30.',
       met: 'Ti laureeresti con {{mark}}: obiettivo raggiunto.',
-      missed: 'Ti laureeresti con {{mark}}, mancando {{goal}} per {{points}}.'
+      missed: 'Ti laureeresti con {{mark}}, a {{points}} dal {{goal}}.'
     },
     range: 'Ti laureeresti con {{low}} prendendo tutti 18, o con {{high}} prendendo tutti 30L.',
     final: 'Ti laureeresti con {{mark}}.',
@@ -48,13 +48,15 @@ export const verdict: typeof english = {
     assumes: {
       listed: 'Vale solo per gli esami in elenco.',
       expected: 'Il calcolo include i voti che prevedi.',
-      noThesis: 'I punti della tesi non sono ancora inclusi.'
+      noThesis: 'Il calcolo non include punti di tesi.',
+      allGraded: 'Si ipotizza che tutti gli altri CFU abbiano un voto.'
     },
-    surplus_one: 'Conta {{count}} CFU oltre i {{required}} della tua laurea.',
-    surplus_other: 'Conta {{count}} CFU oltre i {{required}} della tua laurea.',
+    surplus_one: 'Il calcolo include {{count}} CFU oltre i {{required}} della tua laurea.',
+    surplus_other: 'Il calcolo include {{count}} CFU oltre i {{required}} della tua laurea.',
     turn: {
       ends: 'Con questo esito non arrivi più a {{goal}}.',
       lodi: 'Con questo esito, per {{goal}} servono delle lodi.',
+      allowsLode: 'Con questo esito il 110 e lode è possibile. Decide la commissione.',
       secures: 'Con questo esito ti assicuri {{goal}}.'
     }
   }

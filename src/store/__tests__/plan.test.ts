@@ -59,6 +59,12 @@ test('an exam that is renamed to a planned name takes its place', async () => {
   expect(record.state().plan.planned).toEqual([planned[0]])
 })
 
+test('a pass that is given another planned exam’s name takes that one’s place', async () => {
+  const record = await openRecord(holding())
+  await record.addExam('new', someDetails({ name: 'Logica' }), planned[0].id)
+  expect(record.state().plan.planned).toEqual([planned[0]])
+})
+
 test('the ungraded credits that are left are stored with those passed', async () => {
   const record = await openRecord(holding())
   await record.addExam('english', someDetails({ ...IDONEITA, credits: 3 }))

@@ -62,7 +62,7 @@ async function add(tab, model, operation, plannedId) {
   const { exams, planned } = model.values
   // Which of several namesakes goes depends on their stored order, which the model does not keep.
   const isGone = ({ id, name }) => name === details.name && !after.plan.planned.some((exam) => exam.id === id)
-  const passed = planned.find((exam) => exam.id === plannedId) ?? planned.find(isGone)
+  const passed = planned.find(isGone) ?? planned.find((exam) => exam.id === plannedId)
   confirm(model, {
     exams: [...exams, { id, ...details }],
     planned: planned.filter((exam) => exam !== passed)

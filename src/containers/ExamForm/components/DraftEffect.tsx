@@ -54,7 +54,7 @@ export function DraftEffect({ draft, examId, original, passed }: Props) {
         headline={graduation?.headline}
         fields={score ? ['totalCredits'] : []}
         more={moved}
-        remark={t('form.effectUngraded')}
+        remark={[t('form.effectUngraded'), graduation?.ungradedRemark].filter(Boolean).join(' ')}
       />
     )
   }

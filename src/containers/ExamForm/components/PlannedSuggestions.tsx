@@ -49,10 +49,10 @@ export function PlannedSuggestions(props: Props) {
       ) : (
         <>
           <Icon name="checkmark-circle" color="success" size={18} />
-          <AppText font="meta" color="textSecondary" style={surfaces.fill}>
+          <AppText font="meta" color="textSecondary" numberOfLines={2} style={surfaces.fill}>
             {staying > 0
               ? t('graduation.preview.module', { count: staying })
-              : t('graduation.preview.fromPlan')}
+              : t('graduation.preview.fromPlan', { name: replaced?.name })}
           </AppText>
         </>
       )}

@@ -1,13 +1,7 @@
 import type { TFunction } from 'i18next'
 import { sumsOf } from '@/domain/exams/statistics'
 import { passedUngraded } from '@/domain/graduation/degreeCredits'
-import {
-  GOAL_RANGE,
-  isThesisAnswered,
-  type PlanPoints,
-  POINTS_RANGE,
-  UNGRADED_RANGE
-} from '@/domain/graduation/plan'
+import { GOAL_RANGE, type PlanPoints, POINTS_RANGE, UNGRADED_RANGE } from '@/domain/graduation/plan'
 import { readPoints } from '@/domain/graduation/points'
 import { pointsText } from '@/languages/graduationText'
 import { record } from '@/store/record'
@@ -21,8 +15,7 @@ export function pointsField(t: TFunction, field: keyof PlanPoints, { exams, plan
   if (field !== 'ungradedCredits')
     return {
       stored,
-      text:
-        stored === 0 && !(field === 'thesisPoints' && isThesisAnswered(plan)) ? '' : pointsText(t, stored),
+      text: stored === 0 ? '' : pointsText(t, stored),
       invalid:
         field === 'goal'
           ? t('graduation.errors.goal', GOAL_RANGE)

@@ -5,6 +5,7 @@ import { LinkCard } from '@/components/basics/LinkCard'
 import { surfaces } from '@/components/layout/surfaces'
 import { useForecast } from '@/containers/shared/forecast/useForecast'
 import { statsOf } from '@/domain/exams/statistics'
+import { openQuestion } from '@/domain/graduation/forecast'
 import { isUntouched, leadingStats } from '@/domain/graduation/plan'
 import { statText } from '@/languages/figures'
 import { figureText, finalRangeText } from '@/languages/graduationText'
@@ -43,11 +44,15 @@ function Figures() {
     : { testID: 'card-final', label: t('graduation.final'), text: finalRangeText(forecast) }
   // The hero above shows the base already.
   const isBase = start === statText(t, statsOf(exams), leadingStats(plan).base)
-  const figures = isBase
-    ? [answer]
-    : [{ testID: 'card-start', label: t('graduation.start'), text: start }, answer]
-  const surplus = surplusText(t, forecast)
-  const assumptions = assumptionsOf(t, forecast, plan)
+  // Without a goal there is still a range of marks. Without the other answers, a figure would mislead.
+  const question = openQuestion(forecast, plan)
+  const asks = question === 'credits' || question === 'thesis'
+  const figures = [
+    ...(isBase ? [] : [{ testID: 'card-start', label: t('graduation.start'), text: start }]),
+    ...(asks ? [] : [answer])
+  ]
+  const surplus = !asks && surplusText(t, forecast)
+  const notes = asks ? [t(`graduation.ask.${question}`)] : assumptionsOf(t, forecast, plan)
   return (
     <>
       <View style={[surfaces.wrappingRow, styles.figures]}>
@@ -67,9 +72,9 @@ function Figures() {
           {surplus}
         </AppText>
       )}
-      {assumptions.length > 0 && (
+      {notes.length > 0 && (
         <AppText font="meta" color="textSecondary">
-          {assumptions.join(' ')}
+          {notes.join(' ')}
         </AppText>
       )}
     </>

@@ -38,6 +38,8 @@ function remarksOn(t: TFunction, row: ComparedRow) {
       incoming: valueText(t, row.exam, column)
     })
   )
+  if (row.namesake && differences.length > 0)
+    differences.push(t('import.otherModule', named(t, row.namesake)))
   return row.status === 'unsure'
     ? [t(`import.unsure.${row.doubt}`, named(t, row.recorded)), ...differences]
     : differences

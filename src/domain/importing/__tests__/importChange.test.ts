@@ -190,6 +190,42 @@ describe('the plan', () => {
     expect([outcome.planQuestions, outcome.planned]).toMatchObject([[{ line: 4 }], planned])
   })
 
+  test.each([
+    [['Economia aziendale', 'Economia politica'], 'ISTITUZIONI DI ECONOMIA POLITICA', 'Economia politica'],
+    [['Diritto privato', 'Diritto pubblico'], 'DIRITTO PUBBLICO ITALIANO', 'Diritto pubblico'],
+    [['Analisi 1', 'Analisi 2'], 'ANALISI MATEMATICA II', 'Analisi 2'],
+    [['Reti', 'Tesi'], 'PROVA FINALE', 'Tesi']
+  ])('of %j, the closest to %s is asked about', async (names, name, closest) => {
+    const planned = names.map((each) => aPlanned(each))
+    const { planQuestions } = await importing(`${TITLES}${name};1/3/2024;6;24`, { planned })
+    expect(planQuestions).toMatchObject([{ planned: { name: closest } }])
+  })
+
+  test('modules that hold a planned name are asked about, and take its credits between them', async () => {
+    const planned = [aPlanned('Reti', 12), aPlanned('Basi di dati', 12), aPlanned('Fisica I', 12)]
+    const rows = ['RETI - MODULO 1', 'RETI - MODULO 2', 'BASI DI DATI E SISTEMI', 'FISICA II']
+    const text = TITLES + rows.map((name) => `${name};1/3/2024;6;24`).join('\n')
+    const planAnswers = new Map([2, 3, 4].map((line) => [line, 'same']))
+    const outcome = await importing(text, { planned }, { planAnswers })
+    expect([outcome.unanswered, outcome.planned]).toEqual([[], [{ ...planned[1], credits: 6 }, planned[2]]])
+  })
+
+  test('a row that was passed by hand under a shorter name is not planned again', async () => {
+    const exams = [anExam({ name: 'Geometria', credits: 6 })]
+    const text = `${TITLES}GEOMETRIA E ALGEBRA;;6;\nGEOMETRIA II;;6;`
+    const outcome = await importing(text, { exams }, { addsToPlan: true })
+    expect([[...outcome.obstacles], outcome.planned]).toMatchObject([
+      [[2, 'likeRecorded']],
+      [{ name: 'GEOMETRIA II' }]
+    ])
+  })
+
+  test('a row for two recorded modules names the one that it does not update', async () => {
+    const exams = [28, 24].map((grade) => anExam({ name: 'Reti', credits: 6, grade }))
+    const { valid } = await read(`${TITLES}RETI;1/3/2024;12;26`)
+    expect(compareRows(valid, exams)).toMatchObject([{ recorded: exams[0], namesake: exams[1] }])
+  })
+
   test('what is not passed goes to the plan on request, without doubles and while there is room', async () => {
     const planned = Array.from({ length: MAX_PLANNED - 1 }, (_, index) => aPlanned(`Piano ${index}`))
     const text = `${TITLES}Fisica;1/3/2024;6;24\nAnalisi 1;;9;\nPiano 7;;6;\nTesi;;;\nReti;;12;\nLogica;;6;`
@@ -200,13 +236,20 @@ describe('the plan', () => {
   })
 
   test('a thesis, a final exam and an internship are planned as ungraded', async () => {
-    const names = ['Tesi di laurea', 'PROVA FINALE', 'Tirocinio II', 'Internship', 'Protesi dentaria']
+    const names = [
+      'Tesi di laurea',
+      'PROVA FINALE',
+      'Tirocinio II',
+      'Idoneità inglese',
+      'Internship',
+      'Protesi dentaria'
+    ]
     const { planned } = await importing(
       TITLES + names.map((name) => `${name};;6;`).join('\n'),
       {},
       { addsToPlan: true }
     )
-    expect(planned.map(({ graded }) => graded)).toEqual([false, false, false, false, true])
+    expect(planned.map(({ graded }) => graded)).toEqual([false, false, false, false, false, true])
   })
 })
 

@@ -7,7 +7,8 @@ import { examKey, pairUp, SHARED_WORD } from './matching'
 /** `sameName` may be a retake, a correction or a module, and `otherName` an exam that the student renamed. */
 type Doubt = 'sameName' | 'otherName'
 
-type Match = { recorded: Exam; differences: Column[] }
+/** `namesake` is another exam of that name, such as a second module, for which no row stands. */
+type Match = { recorded: Exam; differences: Column[]; namesake?: Exam }
 
 export type ComparedRow = ValidRow &
   (
@@ -105,10 +106,16 @@ export function compareRows(rows: readonly ValidRow[], recorded: readonly Exam[]
   }
 
   const namesakes = new Map(recorded.map((exam) => [examKey(exam), exam]))
+  const unmatched = new Map([...free].map((exam) => [examKey(exam), exam]))
   return rows.map((row) => {
     const { exam, doubt } = matches.get(row) ?? {}
     if (!exam) return { ...row, status: 'new', namesake: namesakes.get(examKey(row.exam)) }
-    const match = { ...row, recorded: exam, differences: differencesOf(row, exam) }
+    const match = {
+      ...row,
+      recorded: exam,
+      differences: differencesOf(row, exam),
+      namesake: unmatched.get(examKey(exam))
+    }
     if (doubt) return { ...match, status: 'unsure', doubt }
     return { ...match, status: match.differences.length > 0 ? 'changed' : 'same' }
   })

@@ -54,7 +54,9 @@ export function importChange(request: ImportRequest, before: ExamLists, { newId,
       : [...before.exams.map((exam) => updates.get(exam.id) ?? exam), ...added]
   const exams = mode === 'replace' ? added : appended()
 
-  const plan = planChange({ passes, notPassed, choices: request, exams }, before.planned, newId)
+  const listed = new Set(request.rows.map((row) => row.status !== 'new' && row.recorded))
+  const unaccounted = mode === 'replace' ? [] : before.exams.filter((exam) => !listed.has(exam))
+  const plan = planChange({ passes, notPassed, choices: request, exams, unaccounted }, before.planned, newId)
   for (const { line } of plan.planQuestions) if (!request.planAnswers.has(line)) unanswered.push(line)
   return { exams, added, updated: [...updates.values()], ...plan, unanswered }
 }

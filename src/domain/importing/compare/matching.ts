@@ -12,17 +12,24 @@ const EMPTY_WORDS = /^(?:d[ae]l+[aeo]?|dei|degli|al+[aeo]?|agli|nel+[aeo]?|per|c
 /** Enough of a word to know `Micro` for `Microeconomia`. */
 const STEM_LENGTH = 5
 
-const stemsOf = memoize((named: Named) =>
-  (examKey(named).match(/\p{L}{3,}/gu) ?? [])
+/** A degree's last exam, under its many names. */
+export const THESIS =
+  /\b(?:tesi|thesis|dissertation|(?:prova|esame|elaborato) finale|final (?:exam|examination))\b/
+
+export const stemsOf = memoize((named: Named) =>
+  (
+    examKey(named)
+      .replace(THESIS, 'tesi')
+      .match(/\p{L}{3,}/gu) ?? []
+  )
     .filter((word) => !EMPTY_WORDS.test(word))
     .map((word) => word.slice(0, STEM_LENGTH))
 )
 
+export const numeralsOf = (named: Named) => examKey(named).replace(/\D/g, '')
+
 /** Ways to share a word of the name. With the numeral first, `Analisi 2` goes to `Analisi matematica II` and not to `I`. */
-export const SHARED_WORD = [
-  (named: Named) => stemsOf(named).map((stem) => stem + examKey(named).replace(/\D/g, '')),
-  stemsOf
-]
+export const SHARED_WORD = [(named: Named) => stemsOf(named).map((stem) => stem + numeralsOf(named)), stemsOf]
 
 /** Pairs rows with the free items that share a key with them, one for one and in order. It takes those items out of `free`. */
 export function pairUp<Row, Item>(

@@ -5,7 +5,8 @@ import { MAX_PLANNED, type PlannedExam } from '../../graduation/plan'
 import { OPEN } from '../../graduation/plannedExams'
 import type { NotPassedRow } from '../apply/examRow'
 import type { RowChoices } from './choices'
-import { examKey, pairUp, SHARED_WORD } from './matching'
+import { examKey, THESIS } from './matching'
+import { resemblances, shorterNames } from './resemblance'
 
 type Planned = readonly PlannedExam[]
 
@@ -14,24 +15,12 @@ export type PlanRow = { line: number; name: string; credits: number | null }
 /** A pass that enters the record. `mayAsk` is false where the preview shows no question about it. */
 export type Pass = PlanRow & { credits: number; mayAsk: boolean }
 
-/** A row has the credits of a planned exam and a word of its name. */
+/** A row resembles a planned exam. */
 export type PlanQuestion = { line: number; name: string; planned: PlannedExam }
 
-export type PlanObstacle = 'recorded' | 'planned' | 'noCredits' | 'planFull'
+export type PlanObstacle = 'recorded' | 'likeRecorded' | 'planned' | 'noCredits' | 'planFull'
 
-const UNGRADED =
-  /\b(?:tesi|thesis|dissertation|(?:prova|esame|elaborato) finale|final (?:exam|examination)|tirocinio?|stage|internship|traineeship)\b/
-
-function resemblances<Row extends PlanRow>(rows: Row[], candidates: Planned) {
-  const free = new Set(candidates)
-  const pairs = new Map<Row, PlannedExam>()
-  for (const words of free.size > 0 ? SHARED_WORD : []) {
-    const keysOf = (named: PlanRow | PlannedExam) => words(named).map((word) => `${named.credits} ${word}`)
-    const unpaired = rows.filter((row) => !pairs.has(row))
-    for (const [row, planned] of pairUp(unpaired, free, keysOf, keysOf)) pairs.set(row, planned)
-  }
-  return pairs
-}
+const UNGRADED = /\b(?:tirocinio?|stage|internship|traineeship|idoneita)\b/
 
 type Request = {
   passes: Pass[]
@@ -39,10 +28,12 @@ type Request = {
   choices: RowChoices
   /** The record after the import. */
   exams: readonly Exam[]
+  /** Those of its exams that no row of the list stands for. */
+  unaccounted: readonly Exam[]
 }
 
 export function planChange(
-  { passes, notPassed, choices, exams }: Request,
+  { passes, notPassed, choices, exams, unaccounted }: Request,
   before: Planned,
   newId: () => string
 ) {
@@ -50,7 +41,7 @@ export function planChange(
   /** The planned exams whose place is taken, as they were, by the line of the pass. */
   const taken = new Map<number, PlannedExam>()
   function takePlace({ line, credits }: Pass, exam: PlannedExam) {
-    taken.set(line, exam)
+    taken.set(line, planned.find(({ id }) => id === exam.id) ?? exam)
     planned = withPassed(planned, exam.id, credits)
   }
 
@@ -66,16 +57,18 @@ export function planChange(
   const wanted = notPassed.filter(({ line }) => !choices.leftOut.has(line))
   const obstacles = new Map<number, PlanObstacle>()
   const recordedNames = new Set(wanted.length > 0 ? exams.map(examKey) : [])
+  const isRecordedShorter = shorterNames(wanted.length > 0 ? unaccounted : [])
   for (const row of wanted) {
     if (recordedNames.has(examKey(row))) obstacles.set(row.line, 'recorded')
     else if (plannedNames.has(examKey(row))) obstacles.set(row.line, 'planned')
+    else if (isRecordedShorter(row)) obstacles.set(row.line, 'likeRecorded')
     else if (row.credits === null) obstacles.set(row.line, 'noCredits')
   }
   const hasNoObstacle = ({ line }: PlanRow) => !obstacles.has(line)
 
   // A planned exam that the list names is accounted for. Any other may have been renamed.
   const listedNames = new Set(before.length > 0 ? [...passes, ...notPassed].map(examKey) : [])
-  const alike = resemblances<Pass | NotPassedRow>(
+  const alike = resemblances<Pass | NotPassedRow, PlannedExam>(
     [
       ...passes.filter(({ line, mayAsk }) => mayAsk && !taken.has(line)),
       ...(choices.addsToPlan ? wanted.filter(hasNoObstacle) : [])
@@ -98,7 +91,7 @@ export function planChange(
     name: row.name,
     credits: row.credits!,
     ...OPEN,
-    graded: !UNGRADED.test(examKey(row))
+    graded: ![THESIS, UNGRADED].some((words) => words.test(examKey(row)))
   }))
 
   return {
