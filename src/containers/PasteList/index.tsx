@@ -71,7 +71,6 @@ export function PasteList({ onContinue }: { onContinue: () => void }) {
         <Button
           testID="paste-continue"
           label={t('paste.continue')}
-          preventDoubleTap
           onPress={proceed}
           style={surfaces.growing}
         />

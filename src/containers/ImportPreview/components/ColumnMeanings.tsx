@@ -63,7 +63,6 @@ export function ColumnMeanings({ list, answers, onAnswer }: AnswerProps) {
                 testID="confirm-cancel"
                 look="bare"
                 label={t('common.cancel')}
-                preventDoubleTap
                 onPress={close}
                 style={surfaces.growing}
               />

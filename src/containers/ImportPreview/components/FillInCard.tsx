@@ -120,7 +120,6 @@ export function FillInCard({ list, onAnswer, onDrafting }: Props) {
         <Button
           testID="import-fill-in"
           label={t('import.fillIn.accept')}
-          preventDoubleTap
           onPress={accept}
           style={surfaces.growing}
         />

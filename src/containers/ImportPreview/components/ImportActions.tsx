@@ -39,7 +39,6 @@ export function ImportActions({ isReady, hasExams, appended, onShowUnanswered, o
           look="tinted"
           label={t('import.replace')}
           disabled={!isReady || !hasExams}
-          preventDoubleTap
           onPress={onReplace}
           style={surfaces.growing}
         />
@@ -50,7 +49,6 @@ export function ImportActions({ isReady, hasExams, appended, onShowUnanswered, o
         disabled={
           !isReady || count > 0 || !!appended.limit || (!hasExams && appended.newlyPlanned.length === 0)
         }
-        preventDoubleTap
         onPress={onAppend}
         style={surfaces.growing}
       />

@@ -20,10 +20,10 @@ export function ImportErrorMessage({ error, isPasted, onPaste, onBack }: Props) 
         text={error instanceof ImportError ? importErrorText(t, error.details) : t('import.unreadable')}
       >
         {isPasted ? (
-          <Button testID="import-edit-text" label={t('paste.edit')} preventDoubleTap onPress={onBack} />
+          <Button testID="import-edit-text" label={t('paste.edit')} onPress={onBack} />
         ) : (
           <>
-            <Button testID="import-paste" label={t('paste.title')} preventDoubleTap onPress={onPaste} />
+            <Button testID="import-paste" label={t('paste.title')} onPress={onPaste} />
             <Button
               testID="import-pick-again"
               look="tinted"

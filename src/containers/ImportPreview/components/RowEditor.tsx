@@ -96,13 +96,7 @@ export function RowEditor({ row, list, onMend, onClose }: Props) {
             onPress={() => form.focus.scrollTo('date')}
           />
         )}
-        <Button
-          testID="save-exam"
-          label={t('import.mendDone')}
-          preventDoubleTap
-          onPress={finish}
-          style={surfaces.growing}
-        />
+        <Button testID="save-exam" label={t('import.mendDone')} onPress={finish} style={surfaces.growing} />
       </ActionBar>
       <LeaveConfirmation asking={isAsking} leave={onClose} stay={() => setAsking(false)} />
     </>
