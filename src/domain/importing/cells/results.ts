@@ -1,7 +1,7 @@
 import { GRADE_RANGE, type ResultKind } from '../../exams/exam'
 import { fold, readWholeNumber } from '../../text'
 import { readDate } from './dates'
-import { gradeNamed, lodeSuffixNamed, resultNamed } from './spellings'
+import { flagNamed, gradeNamed, isUnsureWord, lodeSuffixNamed, resultNamed } from './spellings'
 
 export type CellResult = {
   kind: ResultKind | 'notPassed'
@@ -61,11 +61,19 @@ export function readResult(cell: string): CellResult {
 
 const saysNothing = (cell: string) => DASHES.test(cell)
 
+/** A status in free words, such as `Rifiutato dallo studente`, or a `no` under `Superato`. */
+function withWordedStatus(result: string, status: string) {
+  const words = fold(status.slice(0, LONGEST_RESULT)).split(/[^a-z]+/)
+  if (flagNamed(status) === 'no' || words.some((word) => resultNamed(word) === 'notPassed')) return '-'
+  // Together they fail the row, so the student decides.
+  return !saysNothing(result) && words.some(isUnsureWord) ? `${result} ${status}` : result
+}
+
 /** A status beside the grade stands in for a missing one, and a failure there outweighs any grade. */
 export function resultWithStatus(result: string, status: string) {
   if (saysNothing(status)) return result
   const stated = readResult(status)
-  if (Number.isNaN(stated.grade)) return result
+  if (Number.isNaN(stated.grade) || flagNamed(status)) return withWordedStatus(result, status)
   return stated.kind === 'notPassed' || saysNothing(result) ? status : result
 }
 

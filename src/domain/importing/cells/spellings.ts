@@ -20,6 +20,9 @@ export function wordsFor<Meaning extends string>(groups: Record<Meaning, string[
 /** Each word in the masculine and the feminine. */
 const genders = (...words: string[]) => words.flatMap((word) => [word, word.replace(/o$/, 'a')])
 
+/** Each is an exam's status, or the heading of a part of the list. */
+const STILL_TO_TAKE = ['da sostenere', 'da superare', 'da fare', 'da rifare', 'da dare', 'in corso', 'to do']
+
 export const resultNamed = wordsFor({
   idoneita: [
     ...["idoneita'", 'id', 'ido', 'appr', 'approved', 'sup', 'pass', 'passed', 'ott', 'sufficiente'],
@@ -32,8 +35,16 @@ export const resultNamed = wordsFor({
     ...genders('respinto', 'bocciato', 'ritirato', 'rifiutato', 'voto rifiutato', 'annullato'),
     ...genders('non superato', 'non ancora superato', 'non idoneo', 'non approvato', 'non accettato'),
     ...genders('frequentato', 'pianificato', 'prenotato', 'previsto', 'non sostenuto'),
-    ...['prenota', 'da sostenere', 'da superare', 'da fare', 'da rifare', 'da dare', 'in corso']
+    ...['prenota', 'da accettare', 'in attesa di accettazione', 'tbd'],
+    ...STILL_TO_TAKE
   ]
+})
+
+export const isStillToTake = wordsFor({ 'da fare': STILL_TO_TAKE })
+
+/** Beside one of these, a grade may be only hoped for, or a part's, or not final. */
+export const isUnsureWord = wordsFor({
+  forse: ['spero', 'manca', 'attesa', 'parziale', 'pending', 'maybe', ...genders('provvisorio', 'simulato')]
 })
 
 const GRADE_WORDS = [

@@ -62,7 +62,19 @@ export const isUsualTitle = (title: string) => USUAL_TITLES.includes(titleNamed(
 
 /** Beside a column of grades, a column under one of these says whether they count. */
 export const isStatusTitle = wordsFor({
-  status: ['stato', 'stato esame', 'situazione', 'esito', 'risultato']
+  status: [
+    'stato',
+    'stato esame',
+    'situazione',
+    'esito',
+    'risultato',
+    'superato',
+    'passato',
+    'accettato',
+    'fatto',
+    'passed',
+    'done'
+  ]
 })
 
 /** The fields that a line's titles claim with at least this strength. */

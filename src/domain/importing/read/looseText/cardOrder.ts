@@ -30,9 +30,18 @@ function tailOf({ details }: Entry, models: LooseLine[]) {
   return details.slice(start)
 }
 
+/** The first entry with a result, past stray numbers that stand further above the cards. */
+function firstResultOf(entries: Entry[]) {
+  const isWhole = (entry: Entry) => entry.names.length > 0 && valuesOf(entry).length > 1
+  const whole = entries.findIndex((entry) => isWhole(entry) && hasResult(entry))
+  const above = entries[whole - 1]
+  const isLead = above && above.names.length === 0 && hasResult(above)
+  return isLead ? whole - 1 : entries.findIndex(hasResult)
+}
+
 /** The index of the entry whose values may be the first card's: they have no name, or stand under a title. */
 function leadOf(entries: Entry[], last: Entry) {
-  const first = entries.findIndex(hasResult)
+  const first = firstResultOf(entries)
   const [before, entry, next] = [entries[first - 1], entries[first], entries[first + 1]]
   if (!entry) return -1
   if (entry.names.length === 0) return first

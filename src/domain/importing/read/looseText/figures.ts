@@ -48,7 +48,9 @@ function withoutResult({ values, numeral }: ExamValues, { creditSlots, otherSlot
     value.kind === 'number' && credits
       ? wholeOf(value) !== wholeOf(credits) && sizeOf(value) > highestOther
       : (value.kind === 'fraction' || hasDecimals(value)) && sizeOf(value) >= GRADE_RANGE.min
-  const unread = grades.length > 0 ? grades : [...numbers, ...ofKind(values, 'fraction')].filter(isStrayGrade)
+  // Beside credits, `25/07` is the day of a sitting.
+  const fractions = ofKind(values, 'fraction').filter(({ text }) => !marked[0] || !text.includes('/0'))
+  const unread = grades.length > 0 ? grades : [...numbers, ...fractions].filter(isStrayGrade)
   // Of two bare numbers neither is known, so the student gives both.
   const isKnown =
     marked.length > 0 || !unread.some((value) => value.kind === 'fraction' || fitsCredits(value))
@@ -68,7 +70,11 @@ function repeats(result: Value, other: Value, values: Value[]) {
   if (other.kind === 'verdict') return result.kind === 'verdict' && other.text !== result.text
   const isBeside =
     other.line === result.line && Math.abs(values.indexOf(other) - values.indexOf(result)) === 1
-  return isBeside && other.kind === 'grade' && readResult(other.text).grade === readResult(result.text).grade
+  return (
+    isBeside &&
+    (result.isInWords || other.kind === 'grade') &&
+    readResult(other.text).grade === readResult(result.text).grade
+  )
 }
 
 function resultText(result: Value, values: Value[], spareGrades: Value[]) {

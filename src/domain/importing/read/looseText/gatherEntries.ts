@@ -1,13 +1,27 @@
 // Gathers lines into exams: a line with a name starts one, and lines of only values join it.
 import { mostly } from '../../cells/cellKinds'
+import { isStillToTake } from '../../cells/spellings'
 import { type Draft, type Entry, hasResult, isCard, valuesOf } from './entry'
 import type { LooseLine } from './lines'
 import { dropSubtitles, joinWrappedNames } from './nameLines'
-import { fieldOf, hasKind } from './values'
+import { fieldOf, hasKind, mayBeResult } from './values'
 import { type WrapTest, wrapTest } from './wrapTest'
 
 /** No name takes more lines, so of a longer run of words only the ends matter. */
 const MOST_NAME_LINES = 5
+
+const figureCount = (entry: Entry) =>
+  valuesOf(entry).filter((value) => value.kind === 'number' || mayBeResult(value)).length
+
+/** `Da fare` under an exam that has its result is the heading of those below, and not that exam's status. */
+function headsNext({ name, values }: LooseLine, drafts: Draft[]) {
+  const [previous, last] = [drafts.at(-2), drafts.at(-1)]
+  if (name || values.length !== 1 || !isStillToTake(values[0]!.text) || !last || !hasResult(last))
+    return false
+  // On a card of bare numbers, credits of 18 or more look like a result, but the card is then one number short.
+  const isBare = isCard(last) && valuesOf(last).every(({ kind }) => kind === 'number')
+  return !isBare || (!!previous && figureCount(last) >= figureCount(previous))
+}
 
 function draftsOf(lines: LooseLine[]) {
   const drafts: Draft[] = []
@@ -23,11 +37,12 @@ function draftsOf(lines: LooseLine[]) {
       isCut ||= !line.hasCode
       continue
     }
-    if (line.role !== 'exam' || (line.name !== '' && (isCut || line.isAfterGap))) {
+    const isApart = line.role !== 'exam' || (isUnder && run.length === 0 && headsNext(line, drafts))
+    if (isApart || (line.name !== '' && (isCut || line.isAfterGap))) {
       run = []
       isUnder = isCut = false
     }
-    if (line.role !== 'exam') open = undefined
+    if (isApart) open = undefined
     else if (line.values.length === 0) {
       run = [...run.slice(1 - MOST_NAME_LINES), line]
       if (isUnder && open!.below.length < MOST_NAME_LINES) open!.below.push(line)

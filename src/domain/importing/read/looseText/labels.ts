@@ -20,21 +20,24 @@ function markGrades({ tokens }: CutLine) {
     const isLabelled = label?.kind === 'word' && GRADE_LABEL.test(label.text)
     const inWords = token.kind === 'verdict' && gradeNamed(token.text)
     const isScored = after?.kind === 'lode' || (after?.kind === 'aside' && /^(?:\/|su)/i.test(after.text))
-    const isWorded = inWords && (isLabelled || !ALSO_IN_NAMES.test(token.text) || isScored)
+    const isRepeat = before?.text === inWords
+    const isWorded = inWords && (isLabelled || !ALSO_IN_NAMES.test(token.text) || isScored || isRepeat)
     if (isWorded || (token.kind === 'number' && isLabelled)) {
       token.kind = 'grade'
       token.text = inWords || token.text
+      token.isInWords = !!inWords
     }
     if (isLabelled && mayBeResult(token)) label.kind = 'break'
   })
 }
 
-/** The numbers that a unit could belong to. A colon points forward, and other punctuation parts. */
+/** The numbers that a unit could belong to. A colon or an equals sign points forward, and other punctuation parts. */
 function neighboursOf({ text, tokens }: CutLine, index: number): Neighbours {
   const [before, unit, next] = [tokens[index - 1], tokens[index]!, tokens[index + 1]]
   const after = next?.kind === 'break' && /^\s/.test(next.text) ? tokens[index + 2] : next
   const gap = after?.kind === 'number' ? gapBetween(text, unit, after) : undefined
-  const isBefore = before?.kind === 'number' && gap !== ':' && gapBetween(text, before, unit) === ''
+  const isBefore =
+    before?.kind === 'number' && gap !== ':' && gap !== '=' && gapBetween(text, before, unit) === ''
   const isAfter = gap !== undefined && (isBefore ? /^\.?$/ : /^[.:=(]?$/).test(gap)
   return { before: isBefore ? before : undefined, after: isAfter ? after : undefined }
 }

@@ -16,12 +16,13 @@ import {
   sizeOf,
   type Value
 } from './values'
-import { ASIDE_WORDS, HEADING, MEAN, PROSE, TITLE_WORD } from './words'
+import { ASIDE_WORDS, DONE, HEADING, MEAN, PROSE, TITLE_WORD } from './words'
 
 /** An `aside`, such as a label or a page number, leaves the exam around it open, while `prose` and a `total` end it. */
 export type Role = 'exam' | 'aside' | 'prose' | 'total'
 
 const LONGEST_NAME = 130
+const FEWEST_SENTENCE_WORDS = 6
 
 /** A result with credits or a date beside it is an exam's, whatever words stand around it. */
 function holdsWholeExam(tokens: Token[]) {
@@ -52,18 +53,30 @@ function isLegend({ text, tokens }: CutLine) {
   return first?.kind === 'star' && (/^\(|^\*+ ?=/.test(text) || !tokens.some(isValue))
 }
 
+/** Such as `Exams passed`, or a screen's tabs with their counts. */
+const isListTitle = (folded: string, name: string, values: Value[]) =>
+  name !== '' &&
+  !values.some((value) => value.kind === 'grade' || isGradeNumber(value)) &&
+  HEADING.test(folded.replace(/\d/g, ''))
+
+/** A name has no full stop, unless its last word is cut short. */
+const isSentence = (text: string, values: Value[]) =>
+  values.length === 0 && /\p{Ll}{5}\.$/u.test(text) && text.split(' ').length >= FEWEST_SENTENCE_WORDS
+
 export function roleOf(line: CutLine, name: string, values: Value[]): Role {
   const { text, tokens } = line
   const folded = fold(text)
   const isLabels = values.every(({ kind }) => kind === 'lode') && isTitles(tokens)
   if (ASIDE_WORDS.test(folded) || isLabels || (name === '' && values.length === 0)) return 'aside'
   if (MEAN.test(folded) || (name !== '' && isTotal([name]) && isTotal([text]))) return 'total'
+  if (isListTitle(folded, name, values)) return 'prose'
   if (holdsWholeExam(tokens)) return 'exam'
-  if (PROSE.test(folded) || isLegend(line)) return 'prose'
+  if (PROSE.test(folded) || isLegend(line) || isSentence(text, values)) return 'prose'
   // A share beside a grade is a line of the grading scale.
   if (values.some((value) => mayBeResult(value) && !isFailure(value)))
     return text.includes('%') ? 'prose' : 'exam'
   const isHeading = [HEADING, ASIDE_WORDS].some((words) => words.test(fold(name))) || text.startsWith('#')
   if (ofKind(values, 'credits').some((credits) => sizeOf(credits) > CREDITS_RANGE.max)) return 'total'
-  return isHeading || text.includes('=') || name.length > LONGEST_NAME ? 'prose' : 'exam'
+  const isDefinition = text.includes('=') && !tokens.some((token) => DONE.test(token.text))
+  return isHeading || isDefinition || name.length > LONGEST_NAME ? 'prose' : 'exam'
 }

@@ -1,31 +1,30 @@
 // Parts each line into a name and values.
-import { flagNamed } from '../../cells/spellings'
-import { withoutMarkup } from '../markdown'
 import type { TextLine } from '../splitRows'
 import { type CutLine, markLabelled } from './labels'
 import { type Role, roleOf } from './lineRoles'
 import { mayBeInName, nameSpan } from './nameSpan'
+import { reviseByNeighbours } from './neighbours'
+import { plainText } from './plainText'
+import { type Remarks, remarksOf, withoutSideMarks } from './remarks'
 import { isBulleted, type Token, tokenizer } from './tokens'
-import { hasKind, HIGHEST_NUMERAL, isValue, mayBeResult, ofKind, type Value, wholeOf } from './values'
-import { TEACHER } from './words'
+import { hasKind, HIGHEST_NUMERAL, isValue, ofKind, type Value, wholeOf } from './values'
 
-export type LooseLine = TextLine & {
-  role: Role
-  name: string
-  values: Value[]
-  isBulleted: boolean
-  /** Whether a bullet, a code or a value comes before the name. */
-  hasLead: boolean
-  hasCode: boolean
-  /** A star at the very start may be a bullet. */
-  star?: 'leading' | 'inside'
-  isAfterGap: boolean
-}
+export type LooseLine = TextLine &
+  Remarks & {
+    role: Role
+    name: string
+    values: Value[]
+    isBulleted: boolean
+    /** Whether a bullet, a code or a value comes before the name. */
+    hasLead: boolean
+    hasCode: boolean
+    /** A star at the very start may be a bullet. */
+    star?: 'leading' | 'inside'
+    isAfterGap: boolean
+  }
 
 /** Longer than any paragraph of a certificate. Such a line is a list that lost its line breaks, or no list at all. */
 export const LONGEST_LINE = 5000
-
-const TEACHER_LABEL = new RegExp(`^${TEACHER}:?$`)
 
 /** A name's last word leaves out the bracket or quote that closes it. */
 function withClosing(text: string, start: number, end: number) {
@@ -40,6 +39,7 @@ function nameAndValues({ text, tokens }: CutLine, line: number) {
   const valueOf = (token: Token): Value => ({
     kind: token.kind,
     text: token.text,
+    isInWords: token.isInWords,
     line,
     isAfterCode: afterCodes.has(token)
   })
@@ -68,12 +68,12 @@ function nameAndValues({ text, tokens }: CutLine, line: number) {
     const spelling = continuesName(token) ? text.slice(token.start, (end = token.end)) : undefined
     values.push({ ...valueOf(token), spelling })
   }
-  return { name, values, hasLead: span.first > 0 }
+  return { name, values, hasLead: span.first > 0, nameEnd: span.last }
 }
 
 function readLine({ line, raw }: TextLine, cut: CutLine, isAfterGap: boolean): LooseLine {
   const { text, tokens } = cut
-  const { name, values, hasLead } = nameAndValues(cut, line)
+  const { name, values, hasLead, nameEnd } = nameAndValues(cut, line)
   const starCount = ofKind(tokens, 'star').length
   const hasBullet = isBulleted(text)
   return {
@@ -86,33 +86,10 @@ function readLine({ line, raw }: TextLine, cut: CutLine, isAfterGap: boolean): L
     hasLead: hasLead || hasBullet,
     hasCode: hasKind(tokens, 'code'),
     star: starCount === 0 ? undefined : starCount === 1 && text.startsWith('* ') ? 'leading' : 'inside',
-    isAfterGap
+    isAfterGap,
+    ...remarksOf(cut, nameEnd)
   }
 }
-
-/** Some lines are known only by the others: the text under a label, and prose that card after card repeats. */
-function markCardWording(lines: LooseLine[]) {
-  const firstByWording = new Map<string, LooseLine>()
-  lines.forEach((line, index) => {
-    const above = lines[index - 1]
-    const label = above?.raw.trim().toLowerCase() ?? ''
-    const flag = /^lode:?$/.test(label) && flagNamed(line.raw.trim())
-    if (flag) above!.role = flag === 'yes' ? 'exam' : 'aside'
-    if (flag || (TEACHER_LABEL.test(label) && line.values.length === 0)) line.role = 'aside'
-    if (line.role !== 'prose' || line.values.some(mayBeResult)) return
-    const wording = line.raw.replace(/\d/g, '')
-    const first = firstByWording.get(wording)
-    if (first) first.role = line.role = 'aside'
-    else firstByWording.set(wording, line)
-  })
-}
-
-const plainText = (raw: string) =>
-  withoutMarkup(raw)
-    .replace(/[\p{Cf}\ufe0f]/gu, '')
-    .replace(/[^\S\t ]/g, ' ')
-    .replace(/\bc\.f\.u\b\.?/gi, 'CFU')
-    .trim()
 
 /** `sources` are the lines that hold any text. */
 export function readLines(sources: readonly TextLine[]): LooseLine[] {
@@ -126,8 +103,8 @@ export function readLines(sources: readonly TextLine[]): LooseLine[] {
   // Where nearly every line stands alone, an empty line parts nothing.
   const isSpacedOut = sources.filter((_, index) => follows(index)).length * 5 < sources.length
   const lines = sources.map((source, index) =>
-    readLine(source, cutLines[index]!, !isSpacedOut && !follows(index))
+    readLine(source, withoutSideMarks(cutLines[index]!), !isSpacedOut && !follows(index))
   )
-  markCardWording(lines)
+  reviseByNeighbours(lines)
   return lines
 }

@@ -10,6 +10,7 @@ import {
   hasDecimals,
   hasKind,
   HIGHEST_NUMERAL,
+  isFailure,
   isGradeNumber,
   mayBeResult,
   ofKind,
@@ -92,7 +93,17 @@ function nameOf({ names }: Entry, ending: Value[]) {
     (CONNECTIVE.test(fold(word)) || FILLER.test(word) || `${before} ${word}` === 'in data')
   while (words.length > 1 && isFiller(words.at(-1)!, words.at(-2))) words.pop()
   if (words.length > 1 && names[0]?.hasLead && /^(?:in|di|ad?)$/.test(words[0]!)) words.shift()
-  return names.length > 0 ? words.join(' ') : ''
+  return names.length > 0 ? words.join(' ').replace(/,$/, '') : ''
+}
+
+/** Where the remarks and the result disagree, a question mark joins the result, which then fails its row. */
+function resultAmid(lines: LooseLine[], result: string, heedsDoubts: boolean) {
+  const isUnsure =
+    lines.some(({ hasSecondExam }) => hasSecondExam) ||
+    (result === ''
+      ? lines.some(({ isTicked }) => isTicked)
+      : heedsDoubts && !isFailure({ text: result }) && lines.some(({ isDoubted }) => isDoubted))
+  return isUnsure ? `${result}?` : result
 }
 
 /** `titles` is the folded text of the lines that hold only titles. */
@@ -126,6 +137,9 @@ export function looseRows(entries: Entry[], titles = ''): LooseRow[] {
       ({ entry, ending }) => !hasResult(entry) || (isPrinted(entry) && ending.at(-1)?.kind === 'number')
     )
   const hasBullets = mostly(exams, ({ names }) => names[0]?.isBulleted || names[0]?.star === 'leading')
+  // An empty box before every exam is only a bullet.
+  const heedsDoubts =
+    exams.length === 1 || !exams.every((entry) => linesOf(entry).some(({ isDoubted }) => isDoubted))
 
   return read.flatMap(({ entry, values, ending, result, credits, otherCredits, isClear }) => {
     const isExam =
@@ -140,10 +154,15 @@ export function looseRows(entries: Entry[], titles = ''): LooseRow[] {
     return {
       line: lines[0]!.line,
       raw: lines.map(({ raw }) => raw).join('\n'),
-      cells: { name, date: ofKind(values, 'date')[0]?.text ?? '', credits, result },
+      cells: {
+        name,
+        date: ofKind(values, 'date')[0]?.text ?? '',
+        credits,
+        result: resultAmid(lines, result, heedsDoubts)
+      },
       otherCredits,
       isStarred: lines.some(({ star }) => star === 'inside' || (star && !hasBullets)),
-      isClear: isClear && name !== '',
+      isClear: isClear && name !== '' && !lines.some(({ hasSecondExam }) => hasSecondExam),
       lines
     }
   })

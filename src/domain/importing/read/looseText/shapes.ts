@@ -31,6 +31,8 @@ const r = String.raw
 
 const MONTH = r`(?:${Object.values(MONTH_NAMES).flat().join('|')})\b\.?`
 const YEAR = r`(?:19|20)\d\d`
+/** In `27 Jan 23, 2023` the day follows the month, so the number before it is something else. */
+const MONTH_AFTER_DAY = r`${MONTH}(?! \d\d?(?:st|nd|rd|th)?,? ${YEAR}\b(?![/-]))`
 const OUT_OF_30 = ' ?(?:/|su) ?(?:30(?!0)|trenta|trentesimi)'
 const LODE = r`(?:(?:e|con|cum|with) ?)?(?:lode|laude|honou?rs|l(?![a-z\d'’]|-[a-z])|[/(]l(?![\w'’-]))`
 /** The ministry's areas, so that a sector can be cut from a name that it is glued to. */
@@ -47,15 +49,22 @@ export const SHAPES: [TokenKind, string][] = [
   // 12-02-24 could start with its year. It fails its row, and its parts are no grades.
   ['date', r`\b\d\d?[.-](?:0\d|1[0-2])[.-]\d\d\b`],
   // 12 feb 2024, February 12, 2024
-  ['date', r`\b\d\d?(?:°|st|nd|rd|th)?[ /-]${MONTH},?[ /-](?:${YEAR}|\d\d(?![\d/:]| ?(?:${CREDIT_UNIT})))`],
+  [
+    'date',
+    r`\b\d\d?(?:°|st|nd|rd|th)?[ /-]${MONTH_AFTER_DAY},?[ /-](?:${YEAR}|\d\d(?![\d/:]| ?(?:${CREDIT_UNIT})))`
+  ],
   ['date', r`\b${MONTH} \d\d?(?:st|nd|rd|th)?,? ${YEAR}`],
   // 2023/2024, a.a. 23/24
   ['aside', r`${YEAR} ?[/–-] ?(?:${YEAR}|\d\d)|\ba\.? ?a\b\.?(?::? ?\d\d[/-]\d\d\b)?`],
   // feb 2024, 12 feb, 9:41, 87%
   [
     'aside',
-    r`\b${MONTH} ${YEAR}|\b\d\d? (?!ott\b)${MONTH}|\b\d\d?:\d\d(?::\d\d)?\b|\d{1,3}(?:[.,]\d\d?)? ?%`
+    r`\b${MONTH} ${YEAR}|\b\d\d? (?!ott\b)${MONTH_AFTER_DAY}|\b\d\d?:\d\d(?::\d\d)?\b|\d{1,3}(?:[.,]\d\d?)? ?%`
   ],
+  // A degree's class, as in L-31, and an act's number, as in n. 28 del
+  ['aside', r`\bnr?[.°] ?\d{1,4} del\b|\bL-\d\d\b|\bLM(?:G|CU)?-\d\d?\b`],
+  // A grade that is only aimed at
+  ['aside', r`\b(?:obiettivo|goal|target|punto al?)[:=]? ?(?:1[89]|2\d|30)\b(?:${OUT_OF_30})?(?: ?${LODE})?`],
   // MAT/05, BIOS-14/A, and NN for an activity with no sector
   ['code', r`(?:${AREAS}) ?/ ?\d\d|[a-z]{3,4}-\d\d/[a-z]|\b[a-z]{1,5}(?:-[a-z]{1,5}){0,2}/(?!30)\d\d|\bNN\b`],
   // 28/30, 30 e lode, 30L/30
@@ -63,6 +72,8 @@ export const SHAPES: [TokenKind, string][] = [
     'grade',
     r`\d\d(?:[.,]\d\d?)?${OUT_OF_30}(?: ?${LODE})?|(?:1[89]|2\d|30) ?${LODE}(?:${OUT_OF_30})?|\b30\+`
   ],
+  // A card's grade with a digit taken for a letter, as in 2B. It fails its row.
+  ['grade', '^[12][a-z]$'],
   // What is left of "ventotto/30", and marks out of 100 or 110
   [
     'aside',

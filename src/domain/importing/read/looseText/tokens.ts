@@ -6,7 +6,7 @@ import { PLAIN, SHAPES, type TokenKind } from './shapes'
 import { CONNECTIVE } from './words'
 
 /** `text` is the value for a cell, and for a word its folded form. */
-export type Token = { kind: TokenKind; text: string; start: number; end: number }
+export type Token = { kind: TokenKind; text: string; start: number; end: number; isInWords?: boolean }
 
 const patternOf = (shapes: [TokenKind, string][], flags: string) =>
   new RegExp(shapes.map(([, source]) => `(${source})`).join('|'), flags)
@@ -17,7 +17,7 @@ const BULLET = /^\s*(?:[-–—•·▪●○◦>+] ?|\d{1,3}(?:\)|\.(?= *[^\d\s
 const UNIT = new RegExp(`^(?:${CREDIT_UNIT})$`)
 /** Such as `MAT0012` or `16ACFOA`, and not `B2` or `ANALISI28`. */
 const COURSE_CODE = /^(?=.{5,20}$)(?:\d{2,}[A-Z]|[A-Z]{1,6}\d{3})[A-Z\d]*$/
-const STARTS_PHRASE = /^(?:non|not|da|in|voto)$/
+const STARTS_PHRASE = /^(?:non|not|da|in|to|voto)$/
 
 /** Such as `23/24`. */
 const isAcademicYear = (text: string) => Number(text.slice(3)) === parseInt(text, 10) + 1
@@ -82,7 +82,7 @@ function withPhrases(tokens: Token[]) {
     const phraseOf = (length: number) => tokens.slice(index, index + length).map(({ text }) => text)
     const length =
       STARTS_PHRASE.test(token.text) &&
-      [3, 2].find((size) => tokens[index + size - 1] && resultNamed(phraseOf(size).join(' ')))
+      [4, 3, 2].find((size) => tokens[index + size - 1] && resultNamed(phraseOf(size).join(' ')))
     if (length) {
       joined.push({
         ...token,

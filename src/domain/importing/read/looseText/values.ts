@@ -5,14 +5,15 @@ import type { Token } from './tokens'
 
 type Piece = Pick<Token, 'kind' | 'text'>
 
-export type Value = Piece & {
-  line: number
-  /** As it is written, on a value that follows the name so closely that it may be the name's end. */
-  spelling?: string
-  isBeforeName?: boolean
-  /** Whether it comes right after a sector or an id. */
-  isAfterCode?: boolean
-}
+export type Value = Piece &
+  Pick<Token, 'isInWords'> & {
+    line: number
+    /** As it is written, on a value that follows the name so closely that it may be the name's end. */
+    spelling?: string
+    isBeforeName?: boolean
+    /** Whether it comes right after a sector or an id. */
+    isAfterCode?: boolean
+  }
 
 const VALUE_KINDS = new Set(['number', 'grade', 'credits', 'verdict', 'lode', 'date', 'fraction'])
 
@@ -42,7 +43,7 @@ export const fitsCredits = (number: Piece) =>
 export const isGradeNumber = ({ kind, text }: Piece) =>
   kind === 'number' && text.length === 2 && isGrade(readResult(text))
 
-export const isFailure = ({ text }: Piece) => readResult(text).kind === 'notPassed'
+export const isFailure = ({ text }: Pick<Piece, 'text'>) => readResult(text).kind === 'notPassed'
 
 export const mayBeResult = (piece: Piece) =>
   piece.kind === 'grade' || piece.kind === 'verdict' || isGradeNumber(piece)

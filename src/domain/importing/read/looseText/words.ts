@@ -23,6 +23,9 @@ export const FIELD_LABEL = wholly(FIELD_LABELS)
 /** These stand between a name and its values. */
 export const FILLER = wholly('ho preso sostenut[oa] verbalizzat[oa] conseguit[oa]')
 
+/** These say that an exam is done, but not with what result. */
+export const DONE = wholly('ok fatt[oa] passat[oa] done')
+
 export const TITLE_WORD = wholly(`${FIELD_LABELS}
   esam[ei] insegnament[oi] materia attivita'? didattic[ah]e? formativ[ae] corso denominazione descrizione nome
   codice cod n ssd s settore scientifico disciplinare anno aa accademico semestre periodo tipo tipologia taf ambito
