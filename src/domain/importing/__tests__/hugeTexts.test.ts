@@ -18,6 +18,7 @@ test.each([
   ['long lines of digits', filled(`Analisi 28 9 ${filled('1', 4900)}x\n`)],
   ['long lines of numbers', filled(`Analisi ${filled('28 9 cfu ', 4900)}\n`, 2e5)],
   ['one card without end', `Analisi\n${filled('9\n', 100_000)}`],
+  ['one status without end', `Analisi\n${filled('da fare\n', 400_000)}`],
   ['one name without end', `${filled('Storia di\n', 400_000)}Roma 28 9`]
 ])('%s', async (_, text) => {
   const outcome = await open(text).catch((error) => error)

@@ -4,10 +4,12 @@ import type { Answers } from '../answers'
 import { filledCells, isData, isFigure, isNumber, isResult, mostly } from '../cells/cellKinds'
 import { withoutCode } from '../cells/courseCode'
 import { isHeading, isLabel, isTotal } from '../cells/headings'
-import { readResult } from '../cells/results'
+import { isGrade, readResult } from '../cells/results'
+import { courseYearNamed, resultNamed } from '../cells/spellings'
 import type { Layout } from '../guess/guessColumns'
 import type { TextLine } from '../read/splitRows'
 import type { Table } from '../read/tableFromText'
+import { modulesOf } from './modules'
 import { type ListRow, textsOf } from './rowTexts'
 
 type RowClasses = {
@@ -19,6 +21,16 @@ type RowClasses = {
 }
 
 const unchanged = (name: string) => name
+
+/** A subtotal may be called only by its year, as in `1° anno;15;26`. */
+const isYearTotal = (name: string, date: string) => !date && /anno/i.test(name) && !!courseYearNamed(name)
+
+/** A note that is only `rifiutato` may speak of this grade or of an earlier one, so it joins the grade and fails the row. */
+function withFailureNote(row: ListRow): ListRow {
+  const { result, notes } = row.texts
+  const isAtOdds = notes !== '' && resultNamed(notes) === 'notPassed' && isGrade(readResult(result))
+  return isAtOdds ? { ...row, texts: { ...row.texts, result: `${result} ${notes}` } } : row
+}
 
 /** Tells exams from headings, totals and exams that are not passed yet. */
 export function classifyRows(table: Table, layout: Layout, mends: Answers['mends']): RowClasses {
@@ -33,7 +45,7 @@ export function classifyRows(table: Table, layout: Layout, mends: Answers['mends
   function isNoExam({ line, cells, loose, texts: { name, date, result } }: ListRow) {
     if (table.isLoose || loose || mends?.has(line)) return false
     // A remark in another column does not make an exam of a total.
-    if (isTotal(isLabel(name) ? [name, date] : cells)) return true
+    if (isTotal(isLabel(name) ? [name, date] : cells) || isYearTotal(name, date)) return true
     const filled = filledCells(cells)
     const isAboveExams = table.titles.length === 0 && line < firstExamLine
     if (filled.length > 1) return !filled.some(isData) && (!name || isAboveExams)
@@ -45,7 +57,10 @@ export function classifyRows(table: Table, layout: Layout, mends: Answers['mends
   }
 
   const skipped: TextLine[] = []
-  const rows = all.filter((row) => !(isNoExam(row) && skipped.push(row)))
+  const modules = modulesOf(all)
+  const rows = all
+    .filter((row) => !((modules.has(row) || isNoExam(row)) && skipped.push(row)))
+    .map(withFailureNote)
   const names = filledCells(rows.map(({ texts }) => texts.name))
   const nameOf = mostly(names, (name) => withoutCode(name) !== name) ? withoutCode : unchanged
 

@@ -10,7 +10,7 @@ const SUM = words(
   'tot subtotale subtotal totale totali total totals parziale complessivo riepilogo somma sum media medie mean average avg gpa base cfu crediti credits esami exams lodi voto'
 )
 const OF_SUM = words(
-  'ponderata pesata aritmetica semplice generale finale complessiva attuale weighted arithmetic overall di dei degli del in su laurea partenza voti grade anno year semestre semester i ii iii iv v vi primo secondo terzo quarto quinto sesto first second third st nd rd o totali maturati acquisiti conseguiti ottenuti mancanti sostenuti superati validi earned'
+  'ponderata pesata aritmetica semplice generale finale complessiva attuale weighted arithmetic overall di dei degli del in su laurea partenza voti grade anno year semestre semester i ii iii iv v vi primo secondo terzo quarto quinto sesto first second third st nd rd o totali maturati acquisiti conseguiti ottenuti mancanti sostenuti superati validi earned numero number of mark corso'
 )
 // An exam may be called "Media digitali" or "Total quality", so a label is a total only if it has no other word.
 const TOTAL = new RegExp(`^(?:${OF_SUM} )*${SUM}(?: (?:${SUM}|${OF_SUM}))*$|^total[ei]\\b`)

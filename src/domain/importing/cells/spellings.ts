@@ -44,7 +44,18 @@ export const isStillToTake = wordsFor({ 'da fare': STILL_TO_TAKE })
 
 /** Beside one of these, a grade may be only hoped for, or a part's, or not final. */
 export const isUnsureWord = wordsFor({
-  forse: ['spero', 'manca', 'attesa', 'parziale', 'pending', 'maybe', ...genders('provvisorio', 'simulato')]
+  forse: [
+    'spero',
+    'vorrei',
+    'devo',
+    'almeno',
+    'manca',
+    'attesa',
+    'parziale',
+    'pending',
+    'maybe',
+    ...genders('provvisorio', 'simulato')
+  ]
 })
 
 const GRADE_WORDS = [

@@ -70,11 +70,7 @@ function repeats(result: Value, other: Value, values: Value[]) {
   if (other.kind === 'verdict') return result.kind === 'verdict' && other.text !== result.text
   const isBeside =
     other.line === result.line && Math.abs(values.indexOf(other) - values.indexOf(result)) === 1
-  return (
-    isBeside &&
-    (result.isInWords || other.kind === 'grade') &&
-    readResult(other.text).grade === readResult(result.text).grade
-  )
+  return isBeside && other.kind === 'grade' && readResult(other.text).grade === readResult(result.text).grade
 }
 
 function resultText(result: Value, values: Value[], spareGrades: Value[]) {

@@ -9,6 +9,8 @@ import { type WrapTest, wrapTest } from './wrapTest'
 
 /** No name takes more lines, so of a longer run of words only the ends matter. */
 const MOST_NAME_LINES = 5
+/** No card has more, and looking over a longer run at each line would take quadratic time. */
+const MOST_CARD_LINES = 20
 
 const figureCount = (entry: Entry) =>
   valuesOf(entry).filter((value) => value.kind === 'number' || mayBeResult(value)).length
@@ -16,8 +18,8 @@ const figureCount = (entry: Entry) =>
 /** `Da fare` under an exam that has its result is the heading of those below, and not that exam's status. */
 function headsNext({ name, values }: LooseLine, drafts: Draft[]) {
   const [previous, last] = [drafts.at(-2), drafts.at(-1)]
-  if (name || values.length !== 1 || !isStillToTake(values[0]!.text) || !last || !hasResult(last))
-    return false
+  if (name || values.length !== 1 || !isStillToTake(values[0]!.text)) return false
+  if (!last || last.details.length > MOST_CARD_LINES || !hasResult(last)) return false
   // On a card of bare numbers, credits of 18 or more look like a result, but the card is then one number short.
   const isBare = isCard(last) && valuesOf(last).every(({ kind }) => kind === 'number')
   return !isBare || (!!previous && figureCount(last) >= figureCount(previous))

@@ -20,12 +20,13 @@ function markGrades({ tokens }: CutLine) {
     const isLabelled = label?.kind === 'word' && GRADE_LABEL.test(label.text)
     const inWords = token.kind === 'verdict' && gradeNamed(token.text)
     const isScored = after?.kind === 'lode' || (after?.kind === 'aside' && /^(?:\/|su)/i.test(after.text))
-    const isRepeat = before?.text === inWords
+    // As in `27 (ventisette)`.
+    const isRepeat = before?.kind === 'number' && before.text === inWords
+    if (isRepeat) before.kind = 'grade'
     const isWorded = inWords && (isLabelled || !ALSO_IN_NAMES.test(token.text) || isScored || isRepeat)
     if (isWorded || (token.kind === 'number' && isLabelled)) {
       token.kind = 'grade'
       token.text = inWords || token.text
-      token.isInWords = !!inWords
     }
     if (isLabelled && mayBeResult(token)) label.kind = 'break'
   })

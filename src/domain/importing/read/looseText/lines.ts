@@ -39,7 +39,6 @@ function nameAndValues({ text, tokens }: CutLine, line: number) {
   const valueOf = (token: Token): Value => ({
     kind: token.kind,
     text: token.text,
-    isInWords: token.isInWords,
     line,
     isAfterCode: afterCodes.has(token)
   })

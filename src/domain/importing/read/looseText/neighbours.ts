@@ -3,8 +3,8 @@ import { fold } from '../../../text'
 import { mostly } from '../../cells/cellKinds'
 import { flagNamed } from '../../cells/spellings'
 import type { LooseLine } from './lines'
-import { mayBeResult, wholeOf } from './values'
-import { HEADING, TEACHER } from './words'
+import { hasKind, mayBeResult, wholeOf } from './values'
+import { HEADING, TEACHER, UNSURE_HEADING } from './words'
 
 const TEACHER_LABEL = new RegExp(`^${TEACHER}:?$`)
 
@@ -12,6 +12,9 @@ const CLOCK = /^\s*\d\d?:\d\d\b/
 const NETWORK = /\b(?:wi-?fi|lte|[45]g)\b/i
 
 const isWordsOnly = (line?: LooseLine) => line?.role === 'exam' && line.values.length === 0
+
+const isTypedExam = ({ role, name, values }: LooseLine) =>
+  role === 'exam' && name !== '' && values.length > 0 && !hasKind(values, 'date')
 
 const isValuesOnly = (line?: LooseLine) => line?.role === 'exam' && line.name === ''
 
@@ -74,10 +77,24 @@ function dropLastColumns(lines: LooseLine[]) {
   })
 }
 
+/** The same words may be a card's status or a screen's tab, so they count only as a note's heading. */
+function markUnsureSections(lines: LooseLine[]) {
+  let heading: LooseLine | undefined
+  lines.forEach((line, index) => {
+    const above = lines[index - 1]
+    if (UNSURE_HEADING.test(fold(line.raw))) {
+      const isSetApart = line.raw.includes(':') || (above && (line.isAfterGap || isTypedExam(above)))
+      heading = isSetApart ? line : undefined
+    } else if (!isTypedExam(line) || (line.isAfterGap && above !== heading)) heading = undefined
+    else if (heading) line.isDoubted = true
+  })
+}
+
 export function reviseByNeighbours(lines: LooseLine[]) {
   markStatusBar(lines)
   markCardWording(lines)
   markMeans(lines)
   markNameEnds(lines)
   dropLastColumns(lines)
+  markUnsureSections(lines)
 }

@@ -11,7 +11,7 @@ export type Remarks = {
   isTicked: boolean
   /** Whether a cross, an empty box, a question mark or a word says that its result may not stand. */
   isDoubted: boolean
-  /** Whether another name and its result follow the first. */
+  /** Whether another exam follows the first. */
   hasSecondExam: boolean
 }
 
@@ -31,23 +31,27 @@ export function withoutSideMarks(line: CutLine): CutLine {
   return isSideMark ? { text, tokens: tokens.filter((token) => !isInside(token)) } : line
 }
 
-/** `rest` is what follows the first name. A teacher's name may stand amid values too, but follows no comma. */
+/** `rest` is what follows the first name. Another exam has a name, and then credits or a result once more. */
 function hasSecondExam(text: string, rest: Token[]) {
-  const afterResult = rest.findIndex(mayBeResult) + 1
-  const others = afterResult > 0 ? rest.slice(afterResult) : []
-  const span = nameSpan(others)
+  const start = rest.findIndex((token) => mayBeResult(token) || token.kind === 'credits')
+  const span = start === -1 ? undefined : nameSpan(rest.slice(start))
   if (!span) return false
-  const joint = text.slice(rest[afterResult - 1]!.end, others[span.last]!.start)
-  return /[,;]\s|\se\s/.test(joint) && others.slice(span.last).some(mayBeResult)
+  const [before, after] = [rest.slice(start, start + span.first), rest.slice(start + span.last)]
+  if (hasKind(before, 'credits') && hasKind(after, 'credits')) return true
+  // A teacher's name may stand between hours and a grade, but follows no comma.
+  const joint = text.slice(before[0]?.end, after[0]!.start)
+  return /[,;/]\s|\se\s/.test(joint) && before.some(mayBeResult) && after.some(mayBeResult)
 }
 
 /** `nameEnd` is the place of the name's last token, which may be a remark that follows it with no pause. */
 export function remarksOf({ text, tokens }: CutLine, nameEnd = 0): Remarks {
   const rest = tokens.slice(nameEnd)
   const words = rest.filter(isWord).map(({ text }) => text)
+  // In `esame il 22` the number may be a day.
+  const mayBeDay = tokens.some((token, index) => isGradeNumber(token) && tokens[index - 1]?.text === 'il')
   return {
     isTicked: TICK.test(text) || words.some((word) => DONE.test(word)),
-    isDoubted: DOUBT.test(text) || words.some(isUnsureWord),
+    isDoubted: DOUBT.test(text) || words.some(isUnsureWord) || mayBeDay,
     hasSecondExam: hasSecondExam(text, rest)
   }
 }

@@ -34,7 +34,7 @@ const YEAR = r`(?:19|20)\d\d`
 /** In `27 Jan 23, 2023` the day follows the month, so the number before it is something else. */
 const MONTH_AFTER_DAY = r`${MONTH}(?! \d\d?(?:st|nd|rd|th)?,? ${YEAR}\b(?![/-]))`
 const OUT_OF_30 = ' ?(?:/|su) ?(?:30(?!0)|trenta|trentesimi)'
-const LODE = r`(?:(?:e|con|cum|with) ?)?(?:lode|laude|honou?rs|l(?![a-z\d'’]|-[a-z])|[/(]l(?![\w'’-]))`
+const LODE = r`(?:(?:e|con|cum|with) ?)?(?:lode|laude|honou?rs|distinction|l(?![a-z\d'’]|-[a-z])|[/(]l(?![\w'’-]))`
 /** The ministry's areas, so that a sector can be cut from a name that it is glued to. */
 const AREAS =
   'MAT|INF|FIS|CHIM|GEO|BIO|MED|AGR|VET|ICAR|IUS|SPS|ING-IN[DF]|SECS-[PS]|L-(?:ANT|ART|FIL-LET|LIN|OR)|M-(?:DEA|EDF|FIL|GGR|PED|PSI|STO)'
@@ -80,12 +80,15 @@ export const SHAPES: [TokenKind, string][] = [
     r`(?:/|\bsu) ?(?:30|trenta|trentesimi)\b|\b\d{1,3} ?(?:/|su) ?\d{3}\b(?: ?${LODE})?|110 ?${LODE}`
   ],
   ['aside', r`\blode ?:? ?no\b`],
-  ['lode', r`\b(?:(?:e|con|cum|with) )?(?:lode|laude)\b(?: ?: ?s[iì])?|\bwith honou?rs`],
+  ['lode', r`\b(?:(?:e|con|cum|with) )?(?:lode|laude)\b(?: ?: ?s[iì])?|\bwith (?:honou?rs|distinction)`],
   // Pagina 1 di 2, 72 ore, 2° anno, Semestre: 1
   ['aside', r`\b(?:pag(?:ina|e|\.)?|foglio):? ?\d{1,3}(?: ?(?:di|of|/) ?\d{1,3})?`],
   ['aside', r`\b\d{1,3} (?:ore|hours|minuti|giorni|anni|esami|exams|lodi)\b(?! ?\d\d?[:.])`],
   ['aside', r`\b\d(?:[°º^]|st|nd|rd|th) ?(?:anno|year|sem[a-z]{0,6})\b(?: di corso)?`],
-  ['aside', r`\b(?:anno(?: di corso)?|year|semestre|semester|periodo|aula|ore)(?:: ?\d{1,3}| [1-6])\b`],
+  [
+    'aside',
+    r`\b(?:anno(?: di corso)?|year|semestre|semester|periodo|aula|ore|verbale)(?:: ?\d{1,3}| [1-6])\b`
+  ],
   ['aside', r`\b(?:note|nota|notes|commento) ?:.*`],
   ['label', r`\b${TEACHER}\b|\b(?:prof|dott)(?:\.ssa|\.|\b)|\bs\.?s\.?d\b\.?`],
   [

@@ -6,7 +6,7 @@ import { PLAIN, SHAPES, type TokenKind } from './shapes'
 import { CONNECTIVE } from './words'
 
 /** `text` is the value for a cell, and for a word its folded form. */
-export type Token = { kind: TokenKind; text: string; start: number; end: number; isInWords?: boolean }
+export type Token = { kind: TokenKind; text: string; start: number; end: number }
 
 const patternOf = (shapes: [TokenKind, string][], flags: string) =>
   new RegExp(shapes.map(([, source]) => `(${source})`).join('|'), flags)
@@ -54,7 +54,7 @@ export function tokenizer() {
     if (token.kind === 'fraction' && isAcademicYear(token.text)) return { ...token, kind: 'aside' }
     if (token.kind !== 'grade') return token
     const number = /^[\d.,+]+/.exec(token.text)![0]
-    return { ...token, text: /l|hon/i.test(token.text) ? `${number}L` : number }
+    return { ...token, text: /l|hon|dist/i.test(token.text) ? `${number}L` : number }
   }
 
   return (text: string) => {

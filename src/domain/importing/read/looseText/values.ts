@@ -5,15 +5,14 @@ import type { Token } from './tokens'
 
 type Piece = Pick<Token, 'kind' | 'text'>
 
-export type Value = Piece &
-  Pick<Token, 'isInWords'> & {
-    line: number
-    /** As it is written, on a value that follows the name so closely that it may be the name's end. */
-    spelling?: string
-    isBeforeName?: boolean
-    /** Whether it comes right after a sector or an id. */
-    isAfterCode?: boolean
-  }
+export type Value = Piece & {
+  line: number
+  /** As it is written, on a value that follows the name so closely that it may be the name's end. */
+  spelling?: string
+  isBeforeName?: boolean
+  /** Whether it comes right after a sector or an id. */
+  isAfterCode?: boolean
+}
 
 const VALUE_KINDS = new Set(['number', 'grade', 'credits', 'verdict', 'lode', 'date', 'fraction'])
 

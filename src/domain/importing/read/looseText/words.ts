@@ -29,7 +29,7 @@ export const DONE = wholly('ok fatt[oa] passat[oa] done')
 export const TITLE_WORD = wholly(`${FIELD_LABELS}
   esam[ei] insegnament[oi] materia attivita'? didattic[ah]e? formativ[ae] corso denominazione descrizione nome
   codice cod n ssd s settore scientifico disciplinare anno aa accademico semestre periodo tipo tipologia taf ambito
-  docente note ore freq frequenza verbale
+  docente note ore freq frequenza verbale numero
   exams? courses? subject learning activit(?:y|ies) name title code sector year semester type teacher scale hours`)
 
 export const CREDITS_TITLE = /\b(?:cfu|ects|crediti|credits)\b/
@@ -58,6 +58,13 @@ const HEADING_WORD = anyOf(`
 
 export const HEADING = new RegExp(`^[^a-z\\d]*(?:${HEADING_WORD}(?:[^a-z\\d]+|$)){1,8}$`)
 
+/** Grades under such a heading are refused ones, or only hoped for. */
+export const UNSURE_HEADING = new RegExp(
+  `^[^a-z\\d]*(?:${HEADING_WORD} ){0,3}${anyOf(`
+    rifiutati bocciati non_(?:superati|passati) previsti previsioni simulazion[ei] obiettivi prossimi(?:_esami)? mancanti
+    da_(?:fare|rifare|dare|sostenere|superare) in_corso to_do expected(?:_grades)? goals`)}[^a-z\\d]*$`
+)
+
 /** What certificates say around their exams: who, where, under which law, and what the marks mean. */
 export const PROSE = new RegExp(
   [
@@ -76,7 +83,7 @@ export const PROSE = new RegExp(
 
 /** A mean is no grade, even where it is whole and has a date. */
 export const MEAN =
-  /\b(?:media (?:ponderata|pesata|aritmetica|dei voti|voti|esami)|(?:weighted|arithmetic) (?:mean|average))\b/
+  /\b(?:media (?:ponderata|pesata|aritmetica|dei voti|voti|esami)|(?:weighted|arithmetic) (?:mean|average))\b|\d di media\b/
 
 /** Results that are also words of names, as in `Controllo ottimo`, `Analisi sup.` and `Prova di idoneità`. */
 export const ALSO_IN_NAMES = wholly(`
