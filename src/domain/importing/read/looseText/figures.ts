@@ -48,7 +48,9 @@ function withoutResult({ values, numeral }: ExamValues, { creditSlots, otherSlot
     value.kind === 'number' && credits
       ? wholeOf(value) !== wholeOf(credits) && sizeOf(value) > highestOther
       : (value.kind === 'fraction' || hasDecimals(value)) && sizeOf(value) >= GRADE_RANGE.min
-  const unread = grades.length > 0 ? grades : [...numbers, ...ofKind(values, 'fraction')].filter(isStrayGrade)
+  // Beside credits, `25/07` is the day of a sitting.
+  const fractions = ofKind(values, 'fraction').filter(({ text }) => !marked[0] || !text.includes('/0'))
+  const unread = grades.length > 0 ? grades : [...numbers, ...fractions].filter(isStrayGrade)
   // Of two bare numbers neither is known, so the student gives both.
   const isKnown =
     marked.length > 0 || !unread.some((value) => value.kind === 'fraction' || fitsCredits(value))

@@ -17,7 +17,7 @@ const BULLET = /^\s*(?:[-–—•·▪●○◦>+] ?|\d{1,3}(?:\)|\.(?= *[^\d\s
 const UNIT = new RegExp(`^(?:${CREDIT_UNIT})$`)
 /** Such as `MAT0012` or `16ACFOA`, and not `B2` or `ANALISI28`. */
 const COURSE_CODE = /^(?=.{5,20}$)(?:\d{2,}[A-Z]|[A-Z]{1,6}\d{3})[A-Z\d]*$/
-const STARTS_PHRASE = /^(?:non|not|da|in|voto)$/
+const STARTS_PHRASE = /^(?:non|not|da|in|to|voto)$/
 
 /** Such as `23/24`. */
 const isAcademicYear = (text: string) => Number(text.slice(3)) === parseInt(text, 10) + 1
@@ -54,7 +54,7 @@ export function tokenizer() {
     if (token.kind === 'fraction' && isAcademicYear(token.text)) return { ...token, kind: 'aside' }
     if (token.kind !== 'grade') return token
     const number = /^[\d.,+]+/.exec(token.text)![0]
-    return { ...token, text: /l|hon/i.test(token.text) ? `${number}L` : number }
+    return { ...token, text: /l|hon|dist/i.test(token.text) ? `${number}L` : number }
   }
 
   return (text: string) => {
@@ -82,7 +82,7 @@ function withPhrases(tokens: Token[]) {
     const phraseOf = (length: number) => tokens.slice(index, index + length).map(({ text }) => text)
     const length =
       STARTS_PHRASE.test(token.text) &&
-      [3, 2].find((size) => tokens[index + size - 1] && resultNamed(phraseOf(size).join(' ')))
+      [4, 3, 2].find((size) => tokens[index + size - 1] && resultNamed(phraseOf(size).join(' ')))
     if (length) {
       joined.push({
         ...token,

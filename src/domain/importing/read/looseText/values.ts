@@ -42,7 +42,7 @@ export const fitsCredits = (number: Piece) =>
 export const isGradeNumber = ({ kind, text }: Piece) =>
   kind === 'number' && text.length === 2 && isGrade(readResult(text))
 
-export const isFailure = ({ text }: Piece) => readResult(text).kind === 'notPassed'
+export const isFailure = ({ text }: Pick<Piece, 'text'>) => readResult(text).kind === 'notPassed'
 
 export const mayBeResult = (piece: Piece) =>
   piece.kind === 'grade' || piece.kind === 'verdict' || isGradeNumber(piece)
