@@ -53,7 +53,11 @@ test('a statistic shows its working, each exam’s part, and the exams left out'
 })
 
 test('with its only grade switched off, no figure asks for a graded exam', async ({ student }) => {
-  await student.start({ exams: [anExam({ inAverage: false })] })
+  await student.start({
+    exams: [anExam({ inAverage: false })],
+    profile: { requiredCredits: 180 },
+    plan: { ungradedCredits: 171 }
+  })
   await student.tap('stat-weightedMean')
   await expect(student.id('working')).toHaveText('This figure needs a grade that counts in the average.')
   await expect(student.dialog()).toContainText('as you switched them offAnalisi I')

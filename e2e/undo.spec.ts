@@ -122,9 +122,12 @@ test('a restored exam is scrolled into view, also from another tab', async ({ st
   await expect(student.row('Esame 59')).not.toBeInViewport()
   await student.tap('undo-delete')
   await expect(student.row('Esame 60')).toBeInViewport()
+  // Until then the list holds it in view.
+  await page.clock.fastForward(5000)
 
   await student.deleteRow(student.row('Esame 59'))
   await student.id('exam-list').evaluate((list) => (list.scrollTop = 3000))
+  await expect(student.row('Esame 58')).not.toBeInViewport()
   await student.tap('tab-home')
   await student.tap('undo-delete')
   await student.expectToast('Restored: Esame 59')

@@ -23,10 +23,11 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
     <View role="navigation">
       <UndoBar onExamRestored={reveal} />
       <View role="tablist" style={[styles.strip, { paddingBottom: insets.bottom }]}>
-        {state.routes.map(({ key, name }, index) => (
+        {state.routes.map(({ key, name, params }, index) => (
           <Tab
             key={key}
             name={name as keyof TabRoutes}
+            params={params}
             active={index === state.index}
             navigation={navigation}
           />
@@ -36,9 +37,15 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   )
 }
 
-type TabProps = { name: keyof TabRoutes; active: boolean; navigation: BottomTabBarProps['navigation'] }
+type TabProps = {
+  name: keyof TabRoutes
+  /** Such as the exam to reveal. Navigating without them would drop them. */
+  params?: object
+  active: boolean
+  navigation: BottomTabBarProps['navigation']
+}
 
-function Tab({ name, active, navigation }: TabProps) {
+function Tab({ name, params, active, navigation }: TabProps) {
   const { t } = useTranslation()
   const largeText = useLargeText()
   const color = active ? 'primary' : 'textSecondary'
@@ -47,7 +54,7 @@ function Tab({ name, active, navigation }: TabProps) {
       testID={`tab-${name.toLowerCase()}`}
       role={controlRole('tab')}
       aria-selected={active}
-      onPress={() => active || leaveTab(() => navigation.navigate(name))}
+      onPress={() => active || leaveTab(() => navigation.navigate(name, params))}
       style={[styles.tab, largeText && styles.roomyTab]}
     >
       <Icon name={active ? ICONS[name] : `${ICONS[name]}-outline`} color={color} />
