@@ -96,7 +96,8 @@ export function questionText(t: TFunction, question: Question, { columns }: Pars
     case 'highGrades':
       return t('import.question.highGrades', { count: question.count })
     case 'starred':
-      return t('import.question.starred', { count: question.count, line: question.line })
+    case 'repeats':
+      return t(`import.question.${question.kind}`, { count: question.count, line: question.line })
     case 'cardOrder':
       return t('import.question.cardOrder', {
         line: question.line,

@@ -22,6 +22,8 @@ export const OPTIONS = {
   highGrades: ['lode', 'invalid'],
   /** Whether the grades marked with a star count in the means. */
   starred: ['inAverage', 'outOfAverage'],
+  /** Whether an exam that a text shows again, as screenshots that overlap do, counts again. */
+  repeats: ['once', 'eachTime'],
   /** Whether a card's first values stand above its name, or all of them follow it. */
   cardOrder: ['valuesFirst', 'nameFirst']
 } as const
@@ -41,7 +43,7 @@ export type Question = { required: boolean } & (
   | { kind: 'rivalColumns' | 'missingColumn'; column: Column; places: number[] }
   | { kind: 'dateOrder'; line: number; date: string }
   | { kind: 'highGrades'; count: number }
-  | { kind: 'starred'; count: number; line: number }
+  | { kind: 'starred' | 'repeats'; count: number; line: number }
   | { kind: 'cardOrder'; line: number; value: string; name: string }
 )
 

@@ -121,6 +121,10 @@ export const importing = {
       starred_one: 'The exam on line {{line}} has a mark such as *. Does it count in the mean?',
       starred_other:
         '{{count}} exams have a mark such as *, the first on line {{line}}. Do they count in the mean?',
+      repeats_one:
+        'The exam on line {{line}} is already in the list, with the same values. Does it count again?',
+      repeats_other:
+        '{{count}} exams are already in the list with the same values, the first on line {{line}}. Do they count again?',
       cardOrder: '“{{value}}” on line {{line}} stands above “{{name}}”. Does it belong to that exam?',
       rivalColumns: 'More than one column could be the {{column}}: {{titles}}. Which is it?',
       missingColumn: 'The {{column}} column is missing. If the list has it, choose it here or under Columns.'
@@ -134,6 +138,8 @@ export const importing = {
       invalid: 'No',
       inAverage: 'Count in the mean',
       outOfAverage: 'Leave out of the mean',
+      once: 'No, it was copied twice',
+      eachTime: 'Yes, it is another exam',
       valuesFirst: 'Yes, it comes before the name',
       nameFirst: 'No, it ends another exam'
     },

@@ -120,6 +120,10 @@ export const importing: typeof english = {
       highGrades_other: '{{count}} voti sono 31, 32 o 33. Significano 30 e lode?',
       starred_one: 'L’esame alla riga {{line}} ha un segno come *. Fa media?',
       starred_other: '{{count}} esami hanno un segno come *, il primo alla riga {{line}}. Fanno media?',
+      repeats_one:
+        'L’esame alla riga {{line}} è già nell’elenco, con gli stessi valori. Va contato di nuovo?',
+      repeats_other:
+        '{{count}} esami sono già nell’elenco con gli stessi valori, il primo alla riga {{line}}. Vanno contati di nuovo?',
       cardOrder: '“{{value}}”, alla riga {{line}}, viene prima di “{{name}}”. Si riferisce a questo esame?',
       rivalColumns: 'Più colonne possono essere il campo {{column}}: {{titles}}. Qual è quella giusta?',
       missingColumn: 'Manca la colonna {{column}}. Se l’elenco ce l’ha, sceglila qui o in Colonne.'
@@ -133,6 +137,8 @@ export const importing: typeof english = {
       invalid: 'No',
       inAverage: 'Fa media',
       outOfAverage: 'Non fa media',
+      once: 'No, è stato copiato due volte',
+      eachTime: 'Sì, è un altro esame',
       valuesFirst: 'Sì, precede il nome',
       nameFirst: 'No, è di un altro esame'
     },

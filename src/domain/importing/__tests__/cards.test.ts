@@ -114,3 +114,10 @@ describe('a grade above the first name', () => {
     expect(await summaryOf(text, { cardOrder: 'nameFirst' })).toEqual([...BOTH, 'line 1: name, credits'])
   })
 })
+
+test('a card that two screenshots show counts once, unless the student says that it is another exam', async () => {
+  const text = lines('Analisi 1|9 CFU|28|Fisica|6 CFU|30L|Fisica|6 CFU|30L|Chimica|6 CFU|24')
+  expect(await summaryOf(text)).toEqual(['asks: repeats'])
+  expect(await summaryOf(text, { repeats: 'once' })).toEqual([...BOTH, 'Chimica 24/6'])
+  expect(await summaryOf(text, { repeats: 'eachTime' })).toEqual([...BOTH, 'Fisica 30L/6', 'Chimica 24/6'])
+})

@@ -64,7 +64,7 @@ function highGradesQuestion(rows: ListRow[]): Question | undefined {
 
 /** The third step: rows become exams or errors. It yields its progress between batches, so that a screen can draw. */
 export function* applyAnswers(table: Table, layout: Layout, answers: Answers, context: ListContext) {
-  const { passed, notPassed, skipped, nameOf } = classifyRows(table, layout, answers.mends)
+  const { passed, notPassed, repeats, skipped, nameOf } = classifyRows(table, layout, answers)
   if (passed.length + notPassed.length > MAX_EXAMS) throw new ImportError({ reason: 'tooManyRows' })
   if (table.rows.length === 0) throw new ImportError({ reason: 'noRows' })
 
@@ -103,6 +103,7 @@ export function* applyAnswers(table: Table, layout: Layout, answers: Answers, co
     ...layout.questions,
     dateOrderQuestion([...passed, ...notPassed], dateOf),
     starred[0] && { kind: 'starred', required: true, count: starred.length, line: starred[0].line },
+    repeats[0] && { kind: 'repeats', required: true, count: repeats.length, line: repeats[0].line },
     answers.highGrades || invalid.length > 0 ? highGradesQuestion(passed) : undefined
   ]
   const list: ParsedList = {

@@ -10,12 +10,15 @@ import type { Layout } from '../guess/guessColumns'
 import type { TextLine } from '../read/splitRows'
 import type { Table } from '../read/tableFromText'
 import { modulesOf } from './modules'
+import { repeatsOf } from './repeats'
 import { type ListRow, textsOf } from './rowTexts'
 
 type RowClasses = {
   /** Rows that claim a pass. Each becomes an exam, or waits, or is invalid. */
   passed: ListRow[]
   notPassed: ListRow[]
+  /** Passes that a text without a table shows again. They are among `passed` or `skipped`, as the student says. */
+  repeats: ListRow[]
   skipped: TextLine[]
   nameOf: (cell: string) => string
 }
@@ -33,12 +36,13 @@ function withFailureNote(row: ListRow): ListRow {
 }
 
 /** Tells exams from headings, totals and exams that are not passed yet. */
-export function classifyRows(table: Table, layout: Layout, mends: Answers['mends']): RowClasses {
+export function classifyRows(table: Table, layout: Layout, answers: Answers): RowClasses {
+  const { mends } = answers
   const all = table.rows.map((row): ListRow => {
     const { line, raw, cells, loose, isStarred } = row
     return { line, raw, cells, loose, isStarred, texts: textsOf(row, layout) }
   })
-  if (table.isExport) return { passed: all, notPassed: [], skipped: [], nameOf: unchanged }
+  if (table.isExport) return { passed: all, notPassed: [], repeats: [], skipped: [], nameOf: unchanged }
   const { placeOf } = layout
   const firstExamLine = table.rows.find(({ cells }) => cells.some(isData))?.line ?? 0
 
@@ -79,7 +83,11 @@ export function classifyRows(table: Table, layout: Layout, mends: Answers['mends
     !hasStrayResult(row) &&
     !row.cells.slice(layout.width).some(isFigure)
   const attempts = new Set(rows.filter(isNotPassed))
-  const passed = rows.filter((row) => !attempts.has(row))
+  const passes = rows.filter((row) => !attempts.has(row))
+  const repeats = repeatsOf(table.isLoose ? passes : [])
+  const passed = passes.filter(
+    (row) => !(answers.repeats === 'once' && repeats.has(row) && skipped.push(row))
+  )
 
   const keyOf = ({ texts }: ListRow) => nameKey(nameOf(texts.name))
   const seen = new Set(attempts.size > 0 ? passed.map(keyOf) : [])
@@ -90,5 +98,5 @@ export function classifyRows(table: Table, layout: Layout, mends: Answers['mends
     else notPassed.push(row)
     seen.add(keyOf(row))
   }
-  return { passed, notPassed, skipped, nameOf }
+  return { passed, notPassed, repeats: [...repeats], skipped, nameOf }
 }
