@@ -2,9 +2,9 @@ module.exports = {
   // Nothing is memoised by hand, so a component that React Compiler would skip fails the build.
   presets: [['babel-preset-expo', { 'react-compiler': { panicThreshold: 'all_errors' } }]],
   env: {
-    // Bundles only the Paper components that are imported.
+    // Paper's plugin loads only the components that are imported.
     production: { plugins: ['react-native-paper/babel'] },
     // Jest runs CommonJS, which has no import().
-    test: { plugins: ['@babel/plugin-transform-dynamic-import'] }
+    test: { plugins: ['react-native-paper/babel', '@babel/plugin-transform-dynamic-import'] }
   }
 }

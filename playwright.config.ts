@@ -1,5 +1,5 @@
 import { defineConfig } from '@playwright/test'
-import { browserLaunchOptions } from './scripts/lib/chromium'
+import { lightLaunchOptions } from './scripts/lib/chromium'
 
 export default defineConfig({
   testDir: 'e2e',
@@ -11,7 +11,9 @@ export default defineConfig({
   reporter: 'list',
   globalSetup: './e2e/support/serveExport.ts',
   use: {
-    launchOptions: browserLaunchOptions(),
+    launchOptions: lightLaunchOptions(),
+    // Each test would store the whole app again. The tests of working offline allow it.
+    serviceWorkers: 'block',
     viewport: { width: 390, height: 844 },
     locale: 'en-GB',
     timezoneId: 'Europe/Rome',

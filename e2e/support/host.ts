@@ -27,6 +27,7 @@ export async function makeNextRelease(folder) {
 
 /** Gives the test a host of its own, which has the app in a folder, and can be stopped or given a new release. */
 export const test = base.extend({
+  serviceWorkers: 'allow',
   host: async ({}, use) => {
     const root = mkdtempSync(join(tmpdir(), 'exam-record-host-'))
     const folder = join(root, PATH)
