@@ -37,6 +37,7 @@ test('the warning opens the recorded exam with the new grade and date, still uns
   expect(await student.stored()).toEqual(exams)
 
   await student.tap('save-exam')
+  await student.expectToast('Saved: Fisica I')
   await expect(student.rows()).toHaveCount(3)
   const retaken = { grade: 30, lode: true, date: '2025-07-01', updatedAt: expect.any(String) }
   expect((await student.stored())[1]).toEqual({ ...exams[1], ...retaken })

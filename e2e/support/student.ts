@@ -14,10 +14,13 @@ export class Student {
   rows = () => this.id('exam-row')
   row = (text) => this.rows().filter({ has: this.page.getByText(text, { exact: true }) })
   dialog = () => this.page.getByRole('dialog')
-  stored = async (key = 'exams:v1') =>
-    JSON.parse(await this.page.evaluate((name) => localStorage.getItem(name), key))
 
-  storedKeys = async () => (await this.page.evaluate(() => Object.keys(localStorage))).sort()
+  /** It takes its turn at the app's lock, and so waits for a change that has begun. */
+  storage = () =>
+    this.page.evaluate(() => navigator.locks.request('exam-record', () => ({ ...localStorage })))
+
+  stored = async (key = 'exams:v1') => JSON.parse((await this.storage())[key] ?? null)
+  storedKeys = async () => Object.keys(await this.storage()).sort()
 
   /** Starts the app on the given stored values, as objects or as raw text. */
   async start({ exams, profile, plan, tab } = {}) {
