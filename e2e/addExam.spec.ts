@@ -249,7 +249,7 @@ test.describe('nothing is lost or doubled', () => {
 
   for (const [form, opens, button] of [
     ['an exam', ['home-add-exam'], 'save-and-add'],
-    ['a planned exam', ['open-graduation', 'add-planned'], 'save-planned-and-add']
+    ['a planned exam', ['tab-exams', 'exams-to-take', 'add-exam'], 'save-planned-and-add']
   ]) {
     test(`a second tap on Save and add another says that ${form} is saved`, async ({ student, page }) => {
       const errors = page.getByTestId(/^error-/)

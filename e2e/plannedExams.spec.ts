@@ -1,11 +1,18 @@
 import { aPlan } from '../src/__tests__/support/plans'
-import { expectFigures, openGraduation, workedExample } from './support/graduation'
+import {
+  expectFigures,
+  expectForecast,
+  inRow,
+  openGraduation,
+  openPlanned,
+  showPlanned,
+  tellOutcome,
+  workedExample
+} from './support/graduation'
 import { aPlannedExam, threeExams } from './support/samples'
 import { Student } from './support/student'
 import { expect, test } from './support/test'
 
-const inRow = (student, name, testId) =>
-  student.id('planned-row').filter({ hasText: name }).getByTestId(testId)
 const plannedIds = async (student) => (await student.stored('plan:v1')).planned.map(({ id }) => id)
 
 test('a plan past the degree’s credits says so at the figure, on Home too, until it is cleared', async ({
@@ -15,20 +22,25 @@ test('a plan past the degree’s credits says so at the figure, on Home too, unt
   await expect(student.id('open-graduation')).toContainText('3 credits more than your degree’s 48')
   await student.tap('open-graduation')
   await expect(student.id('graduation-surplus')).toContainText('3 credits more')
-  await student.tap('clear-planned')
+  await expect(student.id('open-planned')).toContainText('2 exams · 15 credits')
+  await student.tap('open-planned')
+  await student.chooseFromMenu('delete-planned')
   await student.tap('confirm-accept')
+  await student.expectStats({ takenCount: 4 })
+  await student.tap('open-graduation')
   await expectFigures(student, { rest: '12' })
   await expect(student.id('graduation-surplus')).toBeHidden()
 })
 
 test('a guess is told of on Home, and is no part of the form’s “before”', async ({ student }) => {
-  await openGraduation(student, workedExample())
+  await openPlanned(student, workedExample())
   await inRow(student, 'Reti', 'try-grade').click()
   await student.tap('expected-27')
-  await student.tap('go-back')
+  await student.tap('close-working')
+  await student.tap('tab-home')
   await expect(student.id('open-graduation')).toContainText('expected grades are in this figure')
-  await student.tap('open-graduation')
-  await inRow(student, 'Reti', 'planned-passed').click()
+  await showPlanned(student)
+  await tellOutcome(student, 'Reti', 'passed')
   await student.fill({ grade: 28 })
   await expect(student.id('exam-effect')).toContainText('26.97 → 25.41')
 })
@@ -38,25 +50,24 @@ test('a module, a renaming, a retake and planning a recorded name all show what 
 }) => {
   const planned = async () =>
     (await student.stored('plan:v1')).planned.map(({ name, credits }) => `${name} ${credits}`)
-  await openGraduation(student, workedExample())
-  await inRow(student, 'Reti', 'planned-passed').click()
+  await openPlanned(student, workedExample())
+  await tellOutcome(student, 'Reti', 'passed')
   await student.fill({ credits: 6, grade: 28 })
   await expect(student.id('suggestions')).toContainText('the other 3 credits stay')
   await student.tap('save-exam')
   await expect(inRow(student, 'Reti', 'also-recorded')).toContainText('(28)')
 
-  await student.tap('add-planned')
+  await student.tap('add-exam')
   await student.fill({ name: 'chimica', credits: 12 })
   await expect(student.id('duplicate-warning')).toContainText('Also recorded')
   await student.tap('save-planned')
-  await inRow(student, 'chimica', 'planned-passed').click()
+  await tellOutcome(student, 'chimica', 'passed')
   await student.fill({ grade: 25 })
   await student.tap('open-duplicate')
   await student.tap('save-exam')
   await expect.poll(planned).toEqual(['Reti di calcolatori 3', 'Basi di dati 6'])
 
-  await student.tap('go-back')
-  await student.tap('tab-exams')
+  await student.tap('exams-passed')
   await student.row('Fisica').click()
   await student.fill({ name: 'Basi di dati' })
   await expect(student.id('suggestions')).toContainText('out of your plan')
@@ -66,8 +77,8 @@ test('a module, a renaming, a retake and planning a recorded name all show what 
 })
 
 test('a planned exam is added, edited, deleted and brought back', async ({ student }) => {
-  await openGraduation(student, { exams: threeExams() })
-  await student.tap('add-planned')
+  await openPlanned(student, { exams: threeExams() })
+  await student.tap('add-exam')
   await student.fill({ name: 'Reti', credits: 31 })
   await student.tap('save-planned')
   await expect(student.id('error-credits')).toBeVisible()
@@ -75,23 +86,26 @@ test('a planned exam is added, edited, deleted and brought back', async ({ stude
   await student.tap('save-planned-and-add')
   await expect(student.id('field-name')).toHaveValue('')
   await student.tap('save-planned')
-  await expectFigures(student, { withAll18: '84', withAllLode: '106' })
+  await expectForecast(student, { withAll18: '84', withAllLode: '106' })
 
   await student.tap('edit-planned')
   await student.tap('expected-24')
   await student.tap('save-planned')
-  await expectFigures(student, { final: '95' })
+  await expectForecast(student, { final: '95' })
 
-  await student.tap('row-delete-planned')
-  await expectFigures(student, { final: '101' })
-  await student.page.getByRole('button', { name: 'Undo' }).click()
-  await expectFigures(student, { final: '95' })
-  await student.tap('go-back')
+  await student.swipe(student.id('planned-row'))
+  await student.tap('row-delete')
+  await student.tap('confirm-accept')
+  await expect(student.id('no-planned')).toBeVisible()
+  await student.tap('exams-passed')
+  await student.tap('undo-delete')
+  await expect(student.id('planned-row')).toContainText('24?')
+  await expectForecast(student, { final: '95' })
   await student.expectStats({ takenCount: 3, totalCredits: 18 })
 })
 
 test('a grade is tried on the row, which stays under the finger', async ({ student }) => {
-  await openGraduation(student, workedExample())
+  await openPlanned(student, workedExample())
   await inRow(student, 'Reti', 'try-grade').click()
   await student.tap('expected-30L')
   await expect(student.id('tried-outcome')).toContainText('any pass will do')
@@ -100,18 +114,19 @@ test('a grade is tried on the row, which stays under the finger', async ({ stude
   await expect(student.id('tried-outcome')).toContainText(/105 it takes .* more thesis/)
   expect(await student.id('expected-18').boundingBox()).toEqual(place)
   await student.tap('expected-open')
-  await expectFigures(student, { needed: '26.97' })
+  await student.tap('close-working')
+  await expectForecast(student, { needed: '26.97' })
 })
 
-test('“I passed it” moves the exam to the record, under any name', async ({ student }) => {
-  await openGraduation(student, workedExample())
-  await inRow(student, 'Reti', 'planned-passed').click()
+test('Passed moves the exam to the record, under any name', async ({ student }) => {
+  await openPlanned(student, workedExample())
+  await tellOutcome(student, 'Reti', 'passed')
   await expect(student.id('field-credits')).toHaveValue('9')
   await expect(student.id('field-grade')).toBeFocused()
   await student.fill({ name: 'Reti logiche', grade: 28 })
   await expect(student.id('exam-effect')).toContainText(/101.13 → 101.64.*26.97 → 25.41/)
   await student.tap('save-exam')
-  await expectFigures(student, { start: '101.64', needed: '25.41' })
+  await expectForecast(student, { start: '101.64', needed: '25.41' })
   expect((await student.stored()).at(-1)).toMatchObject({ name: 'Reti logiche', grade: 28 })
   await expect.poll(() => plannedIds(student)).toEqual(['basi'])
 })
@@ -200,18 +215,14 @@ test('two tabs keep each other’s rules, edits and passes', async ({ student, c
     }
   }
   await inBothTabs((tab) => tab.tap('open-rules'), 'save-rules', { lodeValue: 32 }, { pointsPerLode: 1 })
+  for (const tab of [student, other]) await tab.tap('open-planned')
   await inBothTabs(
     (tab) => inRow(tab, 'Basi', 'edit-planned').click(),
     'save-planned',
     { name: 'Basi' },
     { credits: 12 }
   )
-  await inBothTabs(
-    (tab) => inRow(tab, 'Reti', 'planned-passed').click(),
-    'save-exam',
-    { grade: 30 },
-    { grade: 18 }
-  )
+  await inBothTabs((tab) => tellOutcome(tab, 'Reti', 'passed'), 'save-exam', { grade: 30 }, { grade: 18 })
 
   expect(await other.stored('plan:v1')).toMatchObject({
     thesisPoints: 6,

@@ -46,3 +46,29 @@ export async function setRules(student, { mean, dropUnit, rounding, ...typed }) 
   await student.tap('save-rules')
   await expect(student.id('save-rules')).toBeHidden()
 }
+
+export async function openPlanned(student, stored) {
+  await student.start(stored)
+  await showPlanned(student)
+}
+
+export async function showPlanned(student) {
+  await student.tap('tab-exams')
+  await student.tap('exams-to-take')
+}
+
+export const inRow = (student, name, testId) =>
+  student.id('planned-row').filter({ hasText: name }).getByTestId(testId)
+
+export async function tellOutcome(student, name, outcome) {
+  await inRow(student, name, 'how-did-it-go').click()
+  await student.tap(`outcome-${outcome}`)
+}
+
+/** Looks at Graduation from a tab, and goes on to the exams to take. */
+export async function expectForecast(student, figures) {
+  await student.tap('tab-home')
+  await student.tap('open-graduation')
+  await expectFigures(student, figures)
+  await student.tap('open-planned')
+}

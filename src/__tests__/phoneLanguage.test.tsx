@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native'
 import { record } from '@/store/record'
-import { aPlannedExam } from './support/builders'
+import { aDeadline, aPlannedExam } from './support/builders'
 import { useDevice } from './support/deviceLanguage'
 import { restart, startOnThreeExams, tap, wait } from './support/phone'
 import { aPlan } from './support/plans'
@@ -28,14 +28,17 @@ const allWords = () => [screen.toJSON()].flat().flatMap(wordsIn)
 test.each([
   [['tab-exams', 'tab-charts', 'chart-5', 'tab-profile', 'tab-home', 'stat-weightedMean']],
   [['tab-charts', 'chart-6', 'tab-exams', 'add-exam', 'credits-6', 'grade-up', 'save-exam']],
-  [['open-graduation', 'try-grade', 'graduation-start']],
+  [['open-graduation', 'graduation-start']],
+  [['tab-exams', 'exams-to-take', 'try-grade']],
+  [['tab-profile', 'profile-deadlines', 'deadline-exams']],
   [['open-graduation', 'open-rules', 'more-rules']]
 ])('a live change of language gives every text as a start in that language does: %j', async (taps) => {
   const plan = aPlan({
     goal: 105,
     thesisPoints: 4.5,
     rules: { pointsPerLode: 0.5 },
-    planned: [aPlannedExam()]
+    planned: [aPlannedExam({ date: '2090-01-10', attempts: [{ date: '2025-01-10', grade: 19 }] })],
+    deadlines: [aDeadline({ by: '2090-08-10' })]
   })
   await act(() => record.updatePlan(() => plan))
   await tap(...taps)

@@ -2,6 +2,13 @@
 export type CalendarDay = string
 
 export const EARLIEST_DAY = '1950-01-01'
+/** For the days that may lie ahead: a sitting, a deadline. */
+export const LAST_DAY = '2099-12-31'
+
+/** What a date field holds while its text is no day, such as 31/02. An empty one would pass for "no date". */
+export const UNREADABLE_DAY = '?'
+
+const DAY_MS = 24 * 60 * 60 * 1000
 
 const DAY_PATTERN = /^\d{4}-(?:0[1-9]|1[0-2])-(?:0[1-9]|[12]\d|3[01])$/
 const SHORTEST_MONTH = 28
@@ -27,3 +34,9 @@ export function isCalendarDay(value: unknown): value is CalendarDay {
 /** The latest day that may be entered: the device's tomorrow. */
 export const latestDayFrom = (now: Date) =>
   dayOf(new Date(now.getFullYear(), now.getMonth(), now.getDate() + 1, 12))
+
+/** Counted in UTC, where every day has 24 hours. Negative if `to` comes first. */
+export const daysBetween = (from: CalendarDay, to: CalendarDay) =>
+  (Date.parse(to) - Date.parse(from)) / DAY_MS
+
+export const compareDays = (a: CalendarDay, b: CalendarDay) => (a === b ? 0 : a < b ? -1 : 1)

@@ -27,3 +27,9 @@ export function recordWith(
   const others = exams.filter((exam) => exam.id !== id)
   return score ? [...others, { ...score, id }] : others
 }
+
+/** In the place of the item with its id, or else last. So saving one form twice makes one item. */
+export const withItem = <Item extends { id: string }>(items: readonly Item[], item: Item) =>
+  items.some(({ id }) => id === item.id)
+    ? items.map((other) => (other.id === item.id ? item : other))
+    : [...items, item]

@@ -1,5 +1,6 @@
+import { MAX_DEADLINES } from './deadlines/deadline'
 import type { Exam } from './exams/exam'
-import { MAX_PLANNED, type Plan } from './graduation/plan'
+import { MAX_ATTEMPTS, MAX_PLANNED, type Plan } from './graduation/plan'
 import { storedBytes, storedText } from './storedSize'
 
 export const MAX_EXAMS = 5000
@@ -16,7 +17,8 @@ export const MAX_BACKUP_BYTES = 6 * 1024 * 1024
 
 const MOST_BYTES_PER_CHARACTER = 3
 
-export type Limit = 'tooManyExams' | 'tooManyPlanned' | 'tooManyBytes'
+export type Limit =
+  'tooManyExams' | 'tooManyPlanned' | 'tooManyAttempts' | 'tooManyDeadlines' | 'tooManyBytes'
 
 type Values = { exams?: readonly Exam[]; plan?: Plan } & Record<string, object | undefined>
 
@@ -32,6 +34,8 @@ export function passedLimit(before: Values, changes: Values): Limit | null {
     is.length > Math.max(limit, was?.length ?? 0)
   if (outgrows(MAX_EXAMS, before.exams, changes.exams)) return 'tooManyExams'
   if (outgrows(MAX_PLANNED, before.plan?.planned, changes.plan?.planned)) return 'tooManyPlanned'
+  if (changes.plan?.planned.some(({ attempts }) => attempts.length > MAX_ATTEMPTS)) return 'tooManyAttempts'
+  if (outgrows(MAX_DEADLINES, before.plan?.deadlines, changes.plan?.deadlines)) return 'tooManyDeadlines'
   return Object.entries(changes).some(([part, value]) => value && growsTooLarge(before[part], value))
     ? 'tooManyBytes'
     : null

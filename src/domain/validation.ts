@@ -1,5 +1,5 @@
-import { number, type Schema, string, type TestConfig, ValidationError } from 'yup'
-import { type CalendarDay, latestDayFrom } from './calendarDay'
+import { boolean, number, type Schema, string, type TestConfig, ValidationError } from 'yup'
+import { type CalendarDay, EARLIEST_DAY, isCalendarDay, LAST_DAY, latestDayFrom } from './calendarDay'
 
 /** Each rule's yup message is one of these, so that a screen can word it. */
 export type ErrorCode =
@@ -53,6 +53,21 @@ export const text = (maxLength = Infinity) =>
 
 export const choice = <Choice extends string>(choices: readonly Choice[]) =>
   string<Choice>().typeError('invalid').oneOf(choices, 'invalid')
+
+export const flag = boolean().typeError('invalid').required('invalid')
+
+const day = string()
+  .typeError('invalid')
+  .test('day', 'invalid', (date) => !date || isCalendarDay(date))
+  .test('earliest', 'outOfRange', (date) => !date || date >= EARLIEST_DAY)
+
+/** The day of something that has happened. */
+export const pastDay = day
+  .required('missing')
+  .test(inputRule<string>('future', (date, { latestDay }) => date <= latestDay))
+
+/** A day that may lie ahead. */
+export const anyDay = day.min(1, 'missing').test('last', 'outOfRange', (date) => !date || date <= LAST_DAY)
 
 /** Strict, since yup's casts read `1e1` as 10. */
 export const STRICT = { strict: true, abortEarly: false, disableStackTrace: true }

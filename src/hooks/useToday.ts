@@ -1,12 +1,18 @@
 import { useSyncExternalStore } from 'react'
+import { AppState } from 'react-native'
 import { dayOf } from '@/domain/calendarDay'
 
 const MINUTE_MS = 60_000
 
-function everyMinute(listener: () => void) {
+/** Timers stand still in the background, so coming back looks at the clock too. */
+function watchClock(listener: () => void) {
   const timer = setInterval(listener, MINUTE_MS)
-  return () => clearInterval(timer)
+  const returns = AppState.addEventListener('change', listener)
+  return () => {
+    clearInterval(timer)
+    returns.remove()
+  }
 }
 
 /** The device's day. A `new Date()` in what is drawn would be cached, and outlast midnight. */
-export const useToday = () => useSyncExternalStore(everyMinute, () => dayOf(new Date()))
+export const useToday = () => useSyncExternalStore(watchClock, () => dayOf(new Date()))

@@ -19,6 +19,9 @@ const CourseRulesPage = lazyScreen('CourseRulesPage')
 const GraduationPage = lazyScreen('GraduationPage')
 const PasteListPage = lazyScreen('PasteListPage')
 const PlannedExamPage = lazyScreen('PlannedExamPage')
+const SittingPage = lazyScreen('SittingPage')
+const DeadlinesPage = lazyScreen('DeadlinesPage')
+const DeadlinePage = lazyScreen('DeadlinePage')
 
 const PAGE_OPTIONS: StackNavigationOptions = {
   headerShown: false,
@@ -52,6 +55,9 @@ export function AppStack() {
         <Stack.Screen name="Graduation" component={GraduationPage} />
         <Stack.Screen name="PasteList" component={PasteListPage} />
         <Stack.Screen name="PlannedExam" component={PlannedExamPage} />
+        <Stack.Screen name="Sitting" component={SittingPage} />
+        <Stack.Screen name="Deadlines" component={DeadlinesPage} />
+        <Stack.Screen name="Deadline" component={DeadlinePage} />
       </Stack.Navigator>
     </NavigationContainer>
   )

@@ -27,7 +27,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
           <Tab
             key={key}
             name={name as keyof TabRoutes}
-            params={params}
+            revealId={(params as TabRoutes['Exams'])?.revealId}
             active={index === state.index}
             navigation={navigation}
           />
@@ -39,13 +39,13 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 
 type TabProps = {
   name: keyof TabRoutes
-  /** Such as the exam to reveal. Navigating without them would drop them. */
-  params?: object
+  /** The one parameter that outlasts a change of tab. So the list opens on Passed, or on the exam to reveal. */
+  revealId?: string
   active: boolean
   navigation: BottomTabBarProps['navigation']
 }
 
-function Tab({ name, params, active, navigation }: TabProps) {
+function Tab({ name, revealId, active, navigation }: TabProps) {
   const { t } = useTranslation()
   const largeText = useLargeText()
   const color = active ? 'primary' : 'textSecondary'
@@ -54,7 +54,7 @@ function Tab({ name, params, active, navigation }: TabProps) {
       testID={`tab-${name.toLowerCase()}`}
       role={controlRole('tab')}
       aria-selected={active}
-      onPress={() => active || leaveTab(() => navigation.navigate(name, params))}
+      onPress={() => active || leaveTab(() => navigation.navigate(name, revealId ? { revealId } : undefined))}
       style={[styles.tab, largeText && styles.roomyTab]}
     >
       <Icon name={active ? ICONS[name] : `${ICONS[name]}-outline`} color={color} />

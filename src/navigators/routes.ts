@@ -1,11 +1,12 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs'
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native'
 import type { StackScreenProps } from '@react-navigation/stack'
+import type { Segment } from '@/containers/Exams'
 import type { Retake } from '@/domain/exams/retake'
 
 export type TabRoutes = {
   Home: undefined
-  Exams: { revealId?: string } | undefined
+  Exams: { segment?: Segment; revealId?: string } | undefined
   Charts: undefined
   Profile: undefined
 }
@@ -19,6 +20,9 @@ export type StackRoutes = {
   Graduation: undefined
   CourseRules: undefined
   PlannedExam: { plannedId: string } | undefined
+  Sitting: { plannedId: string }
+  Deadlines: undefined
+  Deadline: { deadlineId: string } | undefined
 }
 
 export type PageProps<Name extends keyof StackRoutes> = StackScreenProps<StackRoutes, Name>

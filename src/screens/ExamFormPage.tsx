@@ -13,10 +13,12 @@ export function ExamFormPage({ navigation, route }: PageProps<'ExamForm'>) {
   const [original] = useState(() => currentRecord().exams.find(({ id }) => id === examId))
   const [passed] = useState(() => currentRecord().plan.planned.find(({ id }) => id === plannedId))
 
-  function onSaved(id: string) {
-    const fromChart = original && getFocusedRouteNameFromRoute(navigation.getState().routes[0]!) === 'Charts'
-    if (passed || fromChart) navigation.goBack()
-    else navigation.popTo('Tabs', { screen: 'Exams', params: { revealId: id } })
+  /** Shows the exam in its list, unless the student came from a place that tells its effect. */
+  function leave(revealId: string) {
+    const { routes } = navigation.getState()
+    const fromFigures = routes.length > 2 || getFocusedRouteNameFromRoute(routes[0]!) === 'Charts'
+    if (passed || (original && fromFigures)) navigation.goBack()
+    else navigation.popTo('Tabs', { screen: 'Exams', params: { revealId } })
   }
 
   if (examId && !original) return <GonePage title={t('form.editTitle')} message={t('recordError.examGone')} />
@@ -28,7 +30,8 @@ export function ExamFormPage({ navigation, route }: PageProps<'ExamForm'>) {
         original={original}
         passed={passed}
         retake={retake}
-        onSaved={onSaved}
+        onSaved={leave}
+        onPlanned={leave}
         onRetake={(id, entered, passedId) =>
           navigation.replace('ExamForm', { examId: id, retake: entered, plannedId: passedId })
         }

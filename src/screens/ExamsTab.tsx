@@ -7,10 +7,13 @@ export function ExamsTab({ navigation, route }: TabProps<'Exams'>) {
   return (
     <Page>
       <Exams
+        segment={route.params?.segment}
         revealId={route.params?.revealId}
-        onRevealed={() => navigation.setParams({ revealId: undefined })}
-        onAdd={() => navigation.navigate('ExamForm')}
+        onShow={(segment) => navigation.setParams({ segment, revealId: undefined })}
+        onAdd={(segment) => navigation.navigate(segment === 'passed' ? 'ExamForm' : 'PlannedExam')}
         onEdit={(examId) => navigation.navigate('ExamForm', { examId })}
+        onEditPlanned={(plannedId) => navigation.navigate('PlannedExam', { plannedId })}
+        onSitting={(plannedId) => navigation.navigate('Sitting', { plannedId })}
         onPaste={() => navigation.navigate('PasteList')}
         {...fileLinks(navigation)}
       />

@@ -11,6 +11,9 @@ export function HomeTab({ navigation }: TabProps<'Home'>) {
         onPaste={() => navigation.navigate('PasteList')}
         onRestore={fileLinks(navigation).onRestore}
         onOpenGraduation={() => navigation.navigate('Graduation')}
+        onOpenDeadlines={() => navigation.navigate('Deadlines')}
+        onOpenPlanned={() => navigation.navigate('Exams', { segment: 'toTake' })}
+        onSitting={(plannedId) => navigation.navigate('Sitting', { plannedId })}
         onOpenProfile={() => navigation.navigate('Profile')}
       />
     </Page>

@@ -16,7 +16,11 @@ export function PlannedExamPage({ navigation, route }: PageProps<'PlannedExam'>)
 
   return (
     <Page pushed>
-      <PlannedExamForm original={original} onBack={navigation.goBack} />
+      <PlannedExamForm
+        original={original}
+        onSaved={(revealId) => navigation.popTo('Tabs', { screen: 'Exams', params: { revealId } })}
+        onBack={navigation.goBack}
+      />
     </Page>
   )
 }

@@ -8,7 +8,10 @@ export function ProfileTab({ navigation }: TabProps<'Profile'>) {
   const { t } = useTranslation()
   return (
     <Page title={t('tabs.Profile')}>
-      <ProfileForm onRestore={fileLinks(navigation).onRestore} />
+      <ProfileForm
+        onRestore={fileLinks(navigation).onRestore}
+        onOpenDeadlines={() => navigation.navigate('Deadlines')}
+      />
     </Page>
   )
 }

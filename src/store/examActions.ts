@@ -14,7 +14,7 @@ export const examActions = ({ queued, change }: RecordQueue, newId: () => string
       const now = timestamp()
       return {
         exams: [...exams, { id, ...details, createdAt: now, updatedAt: now }],
-        plan: planAfterPass(plan, placeTaken(plan.planned, { name: details.name, passedId }), details.credits)
+        plan: planAfterPass(plan, placeTaken(plan.planned, { name: details.name, passedId }), details)
       }
     })
   ),
@@ -26,7 +26,7 @@ export const examActions = ({ queued, change }: RecordQueue, newId: () => string
       const passed = placeTaken(plan.planned, { name: edited.name, oldName: stored.name, passedId })
       return {
         exams: exams.map((exam) => (exam === stored ? edited : exam)),
-        plan: planAfterPass(plan, passed, edited.credits)
+        plan: planAfterPass(plan, passed, edited)
       }
     })
   ),

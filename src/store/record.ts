@@ -4,9 +4,9 @@ import { deviceLock, deviceStorage } from '@/services/storage/deviceStorage'
 import type { RecordState } from './recordQueue'
 import { createRecordStore } from './recordStore'
 
-export const newExamId = () => randomUUID()
+export const newId = () => randomUUID()
 
-export const { store: recordStore, actions: record } = createRecordStore(deviceStorage, deviceLock, newExamId)
+export const { store: recordStore, actions: record } = createRecordStore(deviceStorage, deviceLock, newId)
 
 /** For an event, or for what a screen starts from. */
 export const currentRecord = recordStore.getState

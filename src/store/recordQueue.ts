@@ -2,7 +2,7 @@ import { createStore } from 'zustand'
 import { withoutPassed } from '@/domain/graduation/passing'
 import { passedLimit } from '@/domain/limits'
 import { eachPart, FORMATS, PARTS, type RecordValues } from '@/services/storage/formats'
-import { RecordError } from '@/services/storage/recordError'
+import { type Gone, RecordError } from '@/services/storage/recordError'
 import type { Lock, RecordStorage, SaveOptions, StorageStatus } from '@/services/storage/recordStorage'
 import { standingSteps, type UndoStep } from './undo'
 
@@ -93,11 +93,7 @@ export function createRecordQueue(storage: RecordStorage, lock: Lock) {
 export type RecordQueue = ReturnType<typeof createRecordQueue>
 
 /** Another browser tab may have removed the item. */
-export function find<Item extends { id: string }>(
-  items: readonly Item[],
-  id: string,
-  gone: 'examGone' | 'plannedGone'
-) {
+export function find<Item extends { id: string }>(items: readonly Item[], id: string, gone: Gone) {
   const item = items.find((other) => other.id === id)
   if (!item) throw new RecordError(gone)
   return item

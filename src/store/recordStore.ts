@@ -2,8 +2,10 @@ import type { ProfileDetails } from '@/domain/profile/profile'
 import type { RecordPart } from '@/services/storage/formats'
 import type { Lock, RecordStorage } from '@/services/storage/recordStorage'
 import { backupActions } from './backupActions'
+import { deadlineActions } from './deadlineActions'
 import { examActions } from './examActions'
 import { planActions } from './planActions'
+import { plannedActions } from './plannedActions'
 import { createRecordQueue, timestamp } from './recordQueue'
 import type { UndoStep } from './undo'
 
@@ -18,6 +20,8 @@ export function createRecordStore(storage: RecordStorage, lock: Lock, newId: () 
   const actions = {
     ...examActions(queue, newId),
     ...planActions(queue),
+    ...plannedActions(queue, newId),
+    ...deadlineActions(queue),
     ...backupActions(queue),
 
     /** Shows the record, and only then makes the store and its second copy agree. */

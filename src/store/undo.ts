@@ -1,9 +1,13 @@
+import type { Deadline } from '@/domain/deadlines/deadline'
 import type { Exam } from '@/domain/exams/exam'
 import { nameKey } from '@/domain/exams/examMatching'
 import type { PlannedExam } from '@/domain/graduation/plan'
+import { withoutPlanned } from '@/domain/graduation/plannedExams'
+import { differences } from '@/services/storage/differences'
 import type { RecordValues } from '@/services/storage/formats'
 
-export type UndoSubject = { kind: 'deletion'; id: string; name: string } | { kind: 'import' | 'restore' }
+export type UndoSubject =
+  { kind: 'deletion' | 'move'; id: string; name: string } | { kind: 'import' | 'restore' }
 
 export type UndoStep = {
   subject: UndoSubject
@@ -15,19 +19,17 @@ export type UndoStep = {
   endsOffers?(record: RecordValues): boolean
 }
 
-type Named = { id: string; name: string }
-
-function deletion<Item extends Named>(item: Item, from: readonly Item[]) {
+function deletion<Item extends { id: string }>(item: Item, name: string, from: readonly Item[]) {
   const place = from.indexOf(item)
   return {
-    subject: { kind: 'deletion', id: item.id, name: item.name } as const,
+    subject: { kind: 'deletion', id: item.id, name } as const,
     putInto: (items: readonly Item[]) => [...items.slice(0, place), item, ...items.slice(place)],
     isIn: (items: readonly Item[]) => items.some(({ id }) => id === item.id)
   }
 }
 
 export function examDeletion(exam: Exam, before: RecordValues): UndoStep {
-  const { subject, putInto, isIn } = deletion(exam, before.exams)
+  const { subject, putInto, isIn } = deletion(exam, exam.name, before.exams)
   return {
     subject,
     revert: ({ exams }) => ({ exams: putInto(exams) }),
@@ -36,7 +38,7 @@ export function examDeletion(exam: Exam, before: RecordValues): UndoStep {
 }
 
 export function plannedDeletion(exam: PlannedExam, before: RecordValues): UndoStep {
-  const { subject, putInto, isIn } = deletion(exam, before.plan.planned)
+  const { subject, putInto, isIn } = deletion(exam, exam.name, before.plan.planned)
   const key = nameKey(exam.name)
   const names = new Map(before.exams.map(({ id, name }) => [id, name]))
   return {
@@ -45,6 +47,27 @@ export function plannedDeletion(exam: PlannedExam, before: RecordValues): UndoSt
     isOutdated: ({ plan }) => isIn(plan.planned),
     // Recorded since, it would count twice.
     endsOffers: ({ exams }) => exams.some(({ id, name }) => names.get(id) !== name && nameKey(name) === key)
+  }
+}
+
+export function deadlineDeletion(deadline: Deadline, title: string, before: RecordValues): UndoStep {
+  const { subject, putInto, isIn } = deletion(deadline, title, before.plan.deadlines)
+  return {
+    subject,
+    revert: ({ plan }) => ({ plan: { ...plan, deadlines: putInto(plan.deadlines) } }),
+    isOutdated: ({ plan }) => isIn(plan.deadlines)
+  }
+}
+
+/** A recorded exam that became `planned`. It can be taken back while that is as the move left it. */
+export function movingBack(exam: Exam, planned: PlannedExam, before: RecordValues): UndoStep {
+  const { subject, putInto, isIn } = deletion(exam, exam.name, before.exams)
+  const isAsLeft = (other: PlannedExam) =>
+    other.id === planned.id && Object.keys(differences(planned, other)).length === 0
+  return {
+    subject: { ...subject, kind: 'move' },
+    revert: ({ exams, plan }) => ({ exams: putInto(exams), plan: withoutPlanned(plan, planned.id) }),
+    isOutdated: ({ exams, plan }) => isIn(exams) || !plan.planned.some(isAsLeft)
   }
 }
 

@@ -16,21 +16,18 @@ const plan = aPlan({
 
 const planned = { ...filled, plan }
 const page = (stored, ...steps) => scene(stored, 'open-graduation', shows('graduation-lead'), ...steps)
-const tapsFirst = (testId) => (student) => student.id(testId).first().click()
 
 export const graduationScenes = {
   'Home with a plan': scene(planned, shows('card-needed')),
   'empty graduation': page({}),
   'graduation without a plan': page(filled, shows('graduation-rest')),
-  graduation: page(planned, tapsFirst('try-grade'), shows('tried-outcome')),
+  graduation: page(planned),
   'graduation past the degree’s credits': page(
     { ...planned, profile: { requiredCredits: 60 } },
     shows('graduation-surplus')
   ),
   'graduation errors': page(planned, fills({ goal: 120, thesisPoints: 16 }), shows('error-thesisPoints')),
   'graduation working': page(planned, 'graduation-withAllLode', shows('working')),
-  'planned exam form': page(planned, tapsFirst('edit-planned'), shows('delete-planned')),
-  'planned exam errors': page({}, 'add-planned', 'save-planned', shows('error-name')),
   'course rules': page(filled, 'open-rules', shows('more-rules')),
   'course rules errors': page(
     planned,
@@ -44,11 +41,5 @@ export const graduationScenes = {
     'add-exam',
     fills({ name: 'ret' }),
     shows('suggestion')
-  ),
-  'form of a passed exam': page(
-    planned,
-    tapsFirst('planned-passed'),
-    fills({ grade: 18 }),
-    shows('exam-effect')
   )
 }

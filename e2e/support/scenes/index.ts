@@ -7,6 +7,7 @@ import { homeScenes } from './home'
 import { importingScenes } from './importing'
 import { listScenes } from './list'
 import { storageScenes } from './storage'
+import { termScenes } from './term'
 
 /** Every screen and dialog, by name. */
 export const SCENES = {
@@ -18,5 +19,6 @@ export const SCENES = {
   ...homeScenes,
   ...importingScenes,
   ...listScenes,
-  ...storageScenes
+  ...storageScenes,
+  ...termScenes
 }

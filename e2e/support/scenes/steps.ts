@@ -31,6 +31,7 @@ export const shows = (testId) => (student) =>
   expect(student.id(testId).filter({ visible: true }).first()).toBeVisible()
 export const fills = (values) => (student) => student.fill(values)
 export const imports = (name) => (student) => student.importFile(sampleFile(name))
+export const tapsFirst = (testId) => (student) => student.id(testId).first().click()
 export const tapsLastButtonOf = (testId) => (student) =>
   student.id(testId).last().getByRole('button').last().click()
 export const holdsLongRow = (student) =>

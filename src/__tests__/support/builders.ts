@@ -60,5 +60,18 @@ export const aPlannedExam = (overrides = {}) => ({
   graded: true,
   grade: null,
   lode: false,
+  date: null,
+  notes: null,
+  attempts: [],
+  ...overrides
+})
+
+export const aDeadline = (overrides = {}) => ({
+  id: `deadline-${++serial}`,
+  name: null,
+  credits: 30,
+  from: null,
+  by: '2025-08-10',
+  countsRecognised: false,
   ...overrides
 })

@@ -1,5 +1,5 @@
-import { type CSSProperties, use } from 'react'
-import { EARLIEST_DAY } from '@/domain/calendarDay'
+import { type CSSProperties, type SyntheticEvent, use } from 'react'
+import { EARLIEST_DAY, UNREADABLE_DAY } from '@/domain/calendarDay'
 import { FieldFocusContext } from '@/hooks/fieldFocus'
 import { colors, fonts, radii, sizes, space, systemFontFamily } from '@/theme'
 import type { DateInputProps } from './dateInputProps'
@@ -16,6 +16,12 @@ export function DateInput({
   onBlur
 }: DateInputProps) {
   const focus = use(FieldFocusContext)
+
+  function report({ currentTarget: { value, validity } }: SyntheticEvent<HTMLInputElement>) {
+    const typed = validity.badInput ? UNREADABLE_DAY : value
+    if (typed !== day) onChange(typed)
+  }
+
   return (
     <input
       ref={(input) => focus?.setInput(field, input)}
@@ -26,8 +32,10 @@ export function DateInput({
       aria-describedby={error && errorIdOf(field)}
       min={EARLIEST_DAY}
       max={latestDay}
-      value={day}
-      onChange={(event) => onChange(event.target.value)}
+      value={day === UNREADABLE_DAY ? '' : day}
+      onChange={report}
+      // A half-typed date has no value, and so is no change.
+      onKeyUp={report}
       onBlur={onBlur}
       style={{ ...style, borderColor: error ? colors.error : colors.inputFill }}
     />

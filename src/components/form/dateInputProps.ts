@@ -2,7 +2,7 @@ import type { CalendarDay } from '@/domain/calendarDay'
 import type { FieldProps } from './Field'
 
 export type DateInputProps = FieldProps & {
-  /** Empty for an imported row whose date could not be read. */
+  /** Empty while there is none. */
   value: CalendarDay
   latestDay: CalendarDay
   onChangeText: (day: CalendarDay) => void

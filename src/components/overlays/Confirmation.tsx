@@ -17,11 +17,13 @@ type Props = {
   cancelLabel?: string
   /** For what cannot be undone: the button works only once the word is typed. */
   needsWord?: boolean
+  /** For an action that destroys nothing, and so is not red. */
+  harmless?: boolean
   onAccept: () => unknown
   onCancel: () => void
 }
 
-/** Asks before an action that destroys something. */
+/** Asks before an action. */
 export function Confirmation(props: Props) {
   return (
     <Dialog onDismiss={props.onCancel}>
@@ -30,7 +32,9 @@ export function Confirmation(props: Props) {
   )
 }
 
-function Question({ title, children, acceptLabel, cancelLabel, needsWord, onAccept, onCancel }: Props) {
+/** The same question, for a `Dialog` whose fields keep their state inside it. */
+export function Question(props: Props) {
+  const { title, children, acceptLabel, cancelLabel, needsWord, harmless, onAccept, onCancel } = props
   const { t } = useTranslation()
   const [typed, setTyped] = useState('')
   const ownWord = t('common.confirmingWord')
@@ -50,7 +54,7 @@ function Question({ title, children, acceptLabel, cancelLabel, needsWord, onAcce
       />
       <Button
         testID="confirm-accept"
-        look="danger"
+        look={harmless ? 'filled' : 'danger'}
         label={acceptLabel}
         disabled={!allowed}
         onPress={onAccept}

@@ -10,8 +10,15 @@ import { KeyboardRoom } from '../layout/KeyboardRoom'
 import { surfaces } from '../layout/surfaces'
 import { useOverlay } from './useOverlay'
 
+type Props = {
+  onDismiss: () => void
+  /** Stands at the top and not in the middle, so that its controls stay put when it grows. */
+  atTop?: boolean
+  children: ReactNode
+}
+
 /** A dialog, open while it is mounted. State that its fields edit belongs inside it: a portal passes props on late. */
-export function Dialog({ onDismiss, children }: { onDismiss: () => void; children: ReactNode }) {
+export function Dialog({ onDismiss, atTop, children }: Props) {
   const { t } = useTranslation()
   useOverlay(onDismiss)
   useEffect(() => Keyboard.dismiss(), [])
@@ -25,7 +32,7 @@ export function Dialog({ onDismiss, children }: { onDismiss: () => void; childre
             testID="dialog"
             onDismiss={onDismiss}
             overlayAccessibilityLabel={t('common.close')}
-            style={styles.area}
+            style={[styles.area, atTop && styles.top]}
             contentContainerStyle={styles.dialog}
           >
             {children}
@@ -58,6 +65,7 @@ export function DialogBody({ title, children, actions }: BodyProps) {
 
 const styles = StyleSheet.create({
   area: { alignItems: 'center', padding: space.gutter },
+  top: { justifyContent: 'flex-start', paddingTop: 3 * space.gutter },
   dialog: {
     width: '100%',
     maxWidth: 400,

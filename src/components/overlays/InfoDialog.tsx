@@ -4,10 +4,10 @@ import { Button } from '../basics/Button'
 import { surfaces } from '../layout/surfaces'
 import { Dialog, DialogBody } from './Dialog'
 
-type Props = { title: string; onClose: () => void; children: ReactNode }
+type Props = { title: string; atTop?: boolean; onClose: () => void; children: ReactNode }
 
 /** A dialog that only tells, such as the explanation of a figure. */
-export function InfoDialog({ title, onClose, children }: Props) {
+export function InfoDialog({ title, atTop, onClose, children }: Props) {
   const { t } = useTranslation()
   const close = (
     <Button
@@ -19,7 +19,7 @@ export function InfoDialog({ title, onClose, children }: Props) {
     />
   )
   return (
-    <Dialog onDismiss={onClose}>
+    <Dialog atTop={atTop} onDismiss={onClose}>
       <DialogBody title={title} actions={close}>
         {children}
       </DialogBody>

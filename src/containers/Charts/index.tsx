@@ -12,6 +12,8 @@ import { LIST_PEEK } from './components/BarExams'
 import { LineChart } from './components/LineChart'
 import { NoChart } from './components/NoChart'
 
+export { CreditsChart } from './components/CreditsChart'
+
 export function Charts({ onOpenExam }: { onOpenExam: (id: string) => void }) {
   const { t } = useTranslation()
   const [name, setName] = useState<ChartName>('career')

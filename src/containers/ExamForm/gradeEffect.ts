@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next'
 import type { FigureChange } from '@/containers/shared/exams/StatChange'
 import { statsOf } from '@/domain/exams/statistics'
 import { type Forecast, forecastOf, openQuestion, type RecordedExam } from '@/domain/graduation/forecast'
-import { planAfterPass } from '@/domain/graduation/passing'
+import { type Pass, planAfterPass } from '@/domain/graduation/passing'
 import { leadingStats, type Plan, type PlannedExam } from '@/domain/graduation/plan'
 import { statText } from '@/languages/figures'
 import { amountText, figureText, finalRangeText, pointsText } from '@/languages/graduationText'
@@ -56,7 +56,7 @@ type Saving = {
   exams: readonly RecordedExam[]
   /** The exams once this one is saved, and this one among them. */
   changed: readonly RecordedExam[]
-  saved: Pick<RecordedExam, 'id' | 'credits'>
+  saved: Pass & { id: string }
   plan: Plan
   passed?: PlannedExam
   requiredCredits: number | null
@@ -64,7 +64,7 @@ type Saving = {
 
 /** Should I refuse this grade? What saving would do to the graduation figures. */
 export function gradeEffect(t: TFunction, { exams, changed, saved, plan, passed, requiredCredits }: Saving) {
-  const planAfter = planAfterPass(plan, passed, saved.credits)
+  const planAfter = planAfterPass(plan, passed, saved)
   // The grade that the student had guessed is about to be known.
   const before = forecastOf(
     exams,

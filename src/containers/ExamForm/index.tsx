@@ -13,17 +13,19 @@ import { DeleteExamPrompt } from '@/containers/Deletion'
 import { DraftSummary } from '@/containers/shared/examFields/DraftSummary'
 import { ExamFields } from '@/containers/shared/examFields/ExamFields'
 import { PinnedNote } from '@/containers/shared/examFields/PinnedNote'
-import type { Exam } from '@/domain/exams/exam'
-import { isDraftSwitchedOff } from '@/domain/exams/examDraft'
+import type { Exam, ExamDetails } from '@/domain/exams/exam'
+import { canBeRefused, isDraftSwitchedOff } from '@/domain/exams/examDraft'
 import { type Retake, retakeOf } from '@/domain/exams/retake'
 import type { PlannedExam } from '@/domain/graduation/plan'
 import { useLeaveGuard } from '@/hooks/useLeaveGuard'
 import { dayText } from '@/languages/dates'
 import { resultText } from '@/languages/examText'
-import { useLargeText } from '@/theme'
+import { space, useLargeText } from '@/theme'
 import { DraftEffect } from './components/DraftEffect'
 import { DuplicateWarning } from './components/DuplicateWarning'
+import { MoveBackPrompt } from './components/MoveBackPrompt'
 import { PlannedSuggestions } from './components/PlannedSuggestions'
+import { RefusePrompt } from './components/RefusePrompt'
 import { useExamForm } from './hooks/useExamForm'
 
 type Props = {
@@ -34,21 +36,26 @@ type Props = {
   /** Unsaved edits that `original` starts with. */
   retake?: Retake
   onSaved: (id: string) => void
+  /** The exam is among those to take, after refusing its grade or moving it back. */
+  onPlanned: (plannedId: string) => void
   /** Opens a recorded exam in place of the new one. */
   onRetake: (id: string, retake: Retake, plannedId?: string) => void
   onBack: () => void
 }
 
-export function ExamForm({ original, passed, retake, onSaved, onRetake, onBack }: Props) {
+export function ExamForm({ original, passed, retake, onSaved, onPlanned, onRetake, onBack }: Props) {
   const { t } = useTranslation()
   const { form, id, finish, saveAndRestart, suggestions } = useExamForm(original, passed, retake)
   const { bypass, ...guard } = useLeaveGuard(form.dirty)
   const hasLargeText = useLargeText()
-  const [deleting, setDeleting] = useState(false)
+  const [asking, setAsking] = useState<'delete' | 'moveBack'>()
+  const [refused, setRefused] = useState<ExamDetails>()
   const { draft, focus } = form
   const saveAndLeave = () => finish((savedId) => bypass(() => onSaved(savedId)))
   const openRetake = (recorded: Exam) =>
     bypass(() => onRetake(recorded.id, retakeOf(draft, form.initial, recorded), suggestions.replaced?.id))
+  const leavePlanned = (plannedId: string) => bypass(() => onPlanned(plannedId))
+  const endAsking = () => setAsking(undefined)
   const showDetails = () => focus.scrollTo('date')
 
   const deleteButton = original && (
@@ -58,7 +65,7 @@ export function ExamForm({ original, passed, retake, onSaved, onRetake, onBack }
       icon="trash-outline"
       color="error"
       preventDoubleTap
-      onPress={() => setDeleting(true)}
+      onPress={() => setAsking('delete')}
     />
   )
 
@@ -89,10 +96,27 @@ export function ExamForm({ original, passed, retake, onSaved, onRetake, onBack }
           afterResult={
             <FieldOutcome field="grade">
               <DraftEffect draft={draft} examId={id} original={original} passed={suggestions.replaced} />
+              {!original && canBeRefused(draft) && (
+                <Button
+                  testID="refuse-grade"
+                  look="bare"
+                  label={t('sitting.refuse')}
+                  onPress={() => form.submit(async (details) => setRefused(details))}
+                  style={styles.refuse}
+                />
+              )}
             </FieldOutcome>
           }
         />
         {hasLargeText && addAnotherButton}
+        {original && (
+          <Button
+            testID="move-back"
+            look="bare"
+            label={t('planned.moveBack')}
+            onPress={() => setAsking('moveBack')}
+          />
+        )}
       </FormBody>
       {original && retake?.resultKind && form.dirty && (
         <PinnedNote
@@ -113,11 +137,18 @@ export function ExamForm({ original, passed, retake, onSaved, onRetake, onBack }
         <Button testID="save-exam" label={t('common.save')} onPress={saveAndLeave} style={styles.save} />
       </ActionBar>
 
-      {deleting && original && (
-        <DeleteExamPrompt
-          exam={original}
-          onClose={() => setDeleting(false)}
-          onDeleted={() => bypass(onBack)}
+      {asking === 'delete' && original && (
+        <DeleteExamPrompt exam={original} onClose={endAsking} onDeleted={() => bypass(onBack)} />
+      )}
+      {asking === 'moveBack' && original && (
+        <MoveBackPrompt exam={original} edited={form.dirty} onMoved={leavePlanned} onClose={endAsking} />
+      )}
+      {refused && (
+        <RefusePrompt
+          details={refused}
+          planned={suggestions.replaced}
+          onRefused={leavePlanned}
+          onClose={() => setRefused(undefined)}
         />
       )}
       <LeaveConfirmation {...guard} />
@@ -126,5 +157,7 @@ export function ExamForm({ original, passed, retake, onSaved, onRetake, onBack }
 }
 
 const styles = StyleSheet.create({
-  save: { flexGrow: 6 }
+  save: { flexGrow: 6 },
+  // Its target reaches into the form's spacing.
+  refuse: { alignSelf: 'flex-end', marginBottom: -space.medium }
 })

@@ -1,37 +1,66 @@
 import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
 import { ScrollView, View } from 'react-native'
+import { Button } from '@/components/basics/Button'
 import { surfaces } from '@/components/layout/surfaces'
-import { DeleteExamPrompt } from '@/containers/Deletion'
+import { DeleteExamPrompt, DeletePlannedPrompt } from '@/containers/Deletion'
 import { StorageNotices } from '@/containers/StorageNotices'
 import type { Exam } from '@/domain/exams/exam'
 import { useCanSave, useRecord } from '@/store/record'
 import { space } from '@/theme'
 import { AddButton } from './components/AddButton'
+import { ExamRow } from './components/ExamRow'
 import { ExamRows } from './components/ExamRows'
 import { ExamsTitleBar } from './components/ExamsTitleBar'
 import { NoExams } from './components/NoExams'
+import { NoPlanned } from './components/NoPlanned'
+import { PlannedRows } from './components/PlannedRows'
 import { useRowDeleteWidth } from './components/RowDeleteButton'
 import { SearchPill } from './components/SearchPill'
+import { type Segment, Segments } from './components/Segments'
+import type { RowProps } from './components/SwipeRow'
 import { useRowSwipe } from './hooks/useRowSwipe'
 import { useSearch } from './hooks/useSearch'
 
+export type { Segment }
+
 type Props = {
-  /** An exam to bring into view. `onRevealed` follows once it has been shown. */
+  segment?: Segment
+  /** An exam to bring into view, in whichever segment it is. */
   revealId?: string
-  onRevealed: () => void
-  onAdd: () => void
+  /** Follows a tap on a segment, and the end of revealing. */
+  onShow: (segment: Segment) => void
+  onAdd: (segment: Segment) => void
+  onEdit: (id: string) => void
+  onEditPlanned: (id: string) => void
+  onSitting: (id: string) => void
   onPaste: () => void
   onImport: () => Promise<unknown>
   onRestore: () => Promise<unknown>
-  onEdit: (id: string) => void
 }
 
-export function Exams({ revealId, onRevealed, onAdd, onPaste, onImport, onRestore, onEdit }: Props) {
+const renderExam = (row: RowProps<Exam>) => <ExamRow {...row} />
+
+const withId = <Item extends { id: string }>(items: readonly Item[], id?: string) =>
+  id === undefined ? undefined : items.find((item) => item.id === id)
+
+export function Exams(props: Props) {
+  const { revealId, onShow, onAdd, onEdit, onEditPlanned, onSitting, onPaste, onImport, onRestore } = props
+  const { t } = useTranslation()
   const exams = useRecord((state) => state.exams)
+  const planned = useRecord((state) => state.plan.planned)
   const canSave = useCanSave()
-  const { rows, query, setQuery } = useSearch(exams)
-  const { swipe, openId } = useRowSwipe(rows, useRowDeleteWidth() + space.small)
-  const [toDelete, setToDelete] = useState<Exam>()
+  const revealed = withId(planned, revealId) ? 'toTake' : withId(exams, revealId) && 'passed'
+  const segment = revealed ?? props.segment ?? 'passed'
+  const isPassed = segment === 'passed'
+  const other = isPassed ? 'toTake' : 'passed'
+  const { matches, query, setQuery } = useSearch(exams, planned)
+  const { swipe, openId } = useRowSwipe(matches[segment], useRowDeleteWidth() + space.small)
+  const [doomedId, setDoomedId] = useState<string>()
+  // A question closes in the draw that removes its row, and not in one after it.
+  const [doomedExam, doomedPlanned] = [withId(exams, doomedId), withId(planned, doomedId)]
+  const files = { onImport, onRestore, onPaste }
+  const add = () => onAdd(segment)
 
   function closeRowOnTap() {
     swipe.close()
@@ -39,33 +68,52 @@ export function Exams({ revealId, onRevealed, onAdd, onPaste, onImport, onRestor
   }
 
   function endPrompt() {
-    setToDelete(undefined)
+    setDoomedId(undefined)
     swipe.close()
+  }
+
+  const elsewhere = query.trim() === '' ? 0 : matches[other].length
+  const note = elsewhere > 0 && (
+    <Button
+      testID="other-matches"
+      look="tinted"
+      label={t(`list.elsewhere.${other}`, { count: elsewhere })}
+      onPress={() => onShow(other)}
+    />
+  )
+  const list = {
+    query,
+    openId,
+    revealId,
+    swipe,
+    note,
+    onRevealed: () => onShow(segment),
+    onDelete: setDoomedId
   }
 
   return (
     <View style={surfaces.fill} onStartShouldSetResponder={closeRowOnTap}>
-      <ExamsTitleBar onOpenMenu={swipe.close} onImport={onImport} onRestore={onRestore} onPaste={onPaste} />
-      {exams.length === 0 ? (
+      <ExamsTitleBar segment={segment} onOpenMenu={swipe.close} {...files} />
+      <Segments selected={segment} onChoose={onShow} />
+      {(isPassed ? exams : planned).length === 0 ? (
         <ScrollView contentContainerStyle={surfaces.content}>
           <StorageNotices />
-          {canSave && <NoExams onAdd={onAdd} onImport={onImport} onRestore={onRestore} onPaste={onPaste} />}
+          {canSave && (isPassed ? <NoExams onAdd={add} {...files} /> : <NoPlanned onAdd={add} />)}
         </ScrollView>
       ) : (
         <>
           <SearchPill query={query} onChange={setQuery} onFocus={swipe.close} />
-          <ExamRows
-            {...{ rows, query, openId, revealId, swipe, onRevealed, onEdit }}
-            onDelete={setToDelete}
-          />
+          {isPassed ? (
+            <ExamRows {...list} rows={matches.passed} renderRow={renderExam} onEdit={onEdit} />
+          ) : (
+            <PlannedRows {...list} rows={matches.toTake} onEdit={onEditPlanned} onSitting={onSitting} />
+          )}
           {/* It would cover the Delete of the lowest row. */}
-          {canSave && !openId && <AddButton onPress={onAdd} />}
+          {canSave && !openId && <AddButton label={t(isPassed ? 'list.add' : 'planned.add')} onPress={add} />}
         </>
       )}
-      {/* It closes in the draw that removes the row, and not in one after it. */}
-      {toDelete && exams.some(({ id }) => id === toDelete.id) && (
-        <DeleteExamPrompt exam={toDelete} onClose={endPrompt} />
-      )}
+      {doomedExam && <DeleteExamPrompt exam={doomedExam} onClose={endPrompt} />}
+      {doomedPlanned && <DeletePlannedPrompt exam={doomedPlanned} onClose={endPrompt} />}
     </View>
   )
 }

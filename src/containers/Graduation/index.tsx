@@ -13,11 +13,13 @@ import { FigureButton } from './components/FigureButton'
 import { FigureDetails } from './components/FigureDetails'
 import { ForecastHero } from './components/ForecastHero'
 import { GoalCard } from './components/GoalCard'
-import { type PlannedActions, PlannedExams } from './components/PlannedExams'
+import { PlannedCard } from './components/PlannedCard'
 import { RulesCard } from './components/RulesCard'
 import { type FigureName, figuresOf, leadingFigure } from './figures'
 
-export function Graduation({ onOpenRules, ...actions }: PlannedActions & { onOpenRules: () => void }) {
+type Props = { onOpenRules: () => void; onOpenPlanned: () => void }
+
+export function Graduation({ onOpenRules, onOpenPlanned }: Props) {
   const { t } = useTranslation()
   const [focus] = useState(() => new FieldFocus())
   const [explained, setExplained] = useState<FigureName | null>(null)
@@ -43,8 +45,8 @@ export function Graduation({ onOpenRules, ...actions }: PlannedActions & { onOpe
             {[...notes, t('home.tapHint')].join(' ')}
           </AppText>
         </View>
+        <PlannedCard onOpen={onOpenPlanned} />
         <RulesCard onOpen={onOpenRules} />
-        <PlannedExams {...actions} />
       </FormBody>
       {details && <FigureDetails figure={details} onClose={() => setExplained(null)} />}
     </View>

@@ -10,6 +10,7 @@ import { BackupReminder } from '@/containers/Backup'
 import { StorageNotices } from '@/containers/StorageNotices'
 import { type Stats, statsOf } from '@/domain/exams/statistics'
 import { leadingStats } from '@/domain/graduation/plan'
+import { nextSitting } from '@/domain/graduation/sittings'
 import { fullName } from '@/domain/profile/profile'
 import { useCanSave, useRecord } from '@/store/record'
 import { colors, radii, space } from '@/theme'
@@ -17,18 +18,22 @@ import { CreditsCard } from './components/CreditsCard'
 import { FirstSteps, type FirstStepsProps } from './components/FirstSteps'
 import { GraduationCard } from './components/GraduationCard'
 import { InstallHint } from './components/InstallHint'
+import { NextSitting, type SittingLinks } from './components/NextSitting'
 import { ProfileBand } from './components/ProfileBand'
 import { StatDetails } from './components/StatDetails'
 import { StatHero } from './components/StatHero'
 import { StatTiles } from './components/StatTiles'
 
-type Props = FirstStepsProps & { onOpenProfile: () => void; onOpenGraduation: () => void }
+type Props = FirstStepsProps &
+  SittingLinks & { onOpenProfile: () => void; onOpenGraduation: () => void; onOpenDeadlines: () => void }
 
-export function Home({ onOpenProfile, onOpenGraduation, ...firstSteps }: Props) {
+export function Home(props: Props) {
+  const { onOpenProfile, onOpenGraduation, onOpenDeadlines, onOpenPlanned, onSitting, ...firstSteps } = props
   const { t } = useTranslation()
   const exams = useRecord((state) => state.exams)
   const profile = useRecord((state) => state.profile)
   const lead = useRecord((state) => leadingStats(state.plan))
+  const sitting = useRecord((state) => nextSitting(state.plan.planned))
   const canSave = useCanSave()
   const [explained, setExplained] = useState<keyof Stats | null>(null)
   const figures = { stats: statsOf(exams), lead, onExplain: setExplained }
@@ -55,9 +60,8 @@ export function Home({ onOpenProfile, onOpenGraduation, ...firstSteps }: Props) 
           <InstallHint />
           <StatHero {...figures} />
           {exams.length === 0 && canSave && <FirstSteps {...firstSteps} />}
-          {profile.requiredCredits !== null && (
-            <CreditsCard earned={figures.stats.totalCredits} required={profile.requiredCredits} />
-          )}
+          {sitting && <NextSitting exam={sitting} onOpenPlanned={onOpenPlanned} onSitting={onSitting} />}
+          <CreditsCard onOpen={onOpenDeadlines} />
           <GraduationCard onOpen={onOpenGraduation} />
           {canSave && <BackupReminder />}
           <View style={styles.section}>

@@ -1,36 +1,40 @@
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Button } from '@/components/basics/Button'
 import { IconButton } from '@/components/basics/IconButton'
 import { Field } from '@/components/form/Field'
 import { FormBody } from '@/components/form/FormBody'
 import { InputField } from '@/components/form/InputField'
+import { OptionalDateField } from '@/components/form/OptionalDateField'
 import { ActionBar } from '@/components/layout/ActionBar'
 import { surfaces } from '@/components/layout/surfaces'
 import { TitleBar } from '@/components/layout/TitleBar'
 import { LeaveConfirmation } from '@/components/overlays/LeaveConfirmation'
+import { DeletePlannedPrompt } from '@/containers/Deletion'
 import { CreditsField } from '@/containers/shared/examFields/CreditsField'
+import { NotesField } from '@/containers/shared/examFields/NotesField'
 import { PinnedNote } from '@/containers/shared/examFields/PinnedNote'
 import { ExpectedGrade } from '@/containers/shared/forecast/ExpectedGrade'
 import { useRecordedNote } from '@/containers/shared/forecast/useRecordedNote'
-import { withErrorToast } from '@/containers/shared/record/withErrorToast'
 import type { PlannedExam } from '@/domain/graduation/plan'
 import { useLeaveGuard } from '@/hooks/useLeaveGuard'
-import { record } from '@/store/record'
+import { Attempts } from './Attempts'
 import { usePlannedForm } from './usePlannedForm'
 
 type Props = {
   /** The planned exam to edit, as it was when the form opened. Absent for a new one. */
   original?: PlannedExam
+  onSaved: (id: string) => void
   onBack: () => void
 }
 
-export function PlannedExamForm({ original, onBack }: Props) {
+export function PlannedExamForm({ original, onSaved, onBack }: Props) {
   const { t } = useTranslation()
   const { form, finish, saveAndRestart } = usePlannedForm(original)
   const guard = useLeaveGuard(form.dirty)
-  const { graded, grade, lode } = form.draft
+  const { graded, grade, lode, removedDays } = form.draft
+  const [deleting, setDeleting] = useState(false)
   const recorded = useRecordedNote(form.draft.name)
-  const leave = () => guard.bypass(onBack)
 
   const deleteButton = original && (
     <IconButton
@@ -39,7 +43,7 @@ export function PlannedExamForm({ original, onBack }: Props) {
       icon="trash-outline"
       color="error"
       preventDoubleTap
-      onPress={async () => (await withErrorToast(record.deletePlanned(original.id))) && leave()}
+      onPress={() => setDeleting(true)}
     />
   )
 
@@ -59,6 +63,12 @@ export function PlannedExamForm({ original, onBack }: Props) {
           {...form.typed('credits')}
           onChoose={(credits) => form.change({ credits: String(credits) })}
         />
+        <OptionalDateField {...form.typed('date')} label={t('planned.date')} />
+        <Attempts
+          attempts={original?.attempts.filter(({ date }) => !removedDays.includes(date)) ?? []}
+          onRemove={(day) => form.change({ removedDays: [...removedDays, day] })}
+        />
+        <NotesField {...form.typed('notes')} />
         <Field field="expected" label={t('planned.expected')} hint={t('planned.expectedHint')}>
           <ExpectedGrade graded={graded} grade={grade} lode={lode} onChoose={form.change} />
         </Field>
@@ -76,10 +86,17 @@ export function PlannedExamForm({ original, onBack }: Props) {
         <Button
           testID="save-planned"
           label={t('common.save')}
-          onPress={() => finish(leave)}
+          onPress={() => finish((id) => guard.bypass(() => onSaved(id)))}
           style={surfaces.growing}
         />
       </ActionBar>
+      {deleting && original && (
+        <DeletePlannedPrompt
+          exam={original}
+          onClose={() => setDeleting(false)}
+          onDeleted={() => guard.bypass(onBack)}
+        />
+      )}
       <LeaveConfirmation {...guard} />
     </>
   )

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { AppText } from '@/components/basics/AppText'
 import { Button } from '@/components/basics/Button'
+import { LinkCard } from '@/components/basics/LinkCard'
 import { SectionTitle } from '@/components/basics/SectionTitle'
 import { FormBody } from '@/components/form/FormBody'
 import { InputField } from '@/components/form/InputField'
@@ -17,7 +18,9 @@ import { leaveTab, useLeaveGuard } from '@/hooks/useLeaveGuard'
 import { space } from '@/theme'
 import { useProfileForm } from './hooks/useProfileForm'
 
-export function ProfileForm({ onRestore }: { onRestore: () => unknown }) {
+type Props = { onRestore: () => unknown; onOpenDeadlines: () => void }
+
+export function ProfileForm({ onRestore, onOpenDeadlines }: Props) {
   const { t } = useTranslation()
   const { form, unsaved, save, discard } = useProfileForm()
   const guard = useLeaveGuard(unsaved.length > 0)
@@ -70,6 +73,16 @@ export function ProfileForm({ onRestore }: { onRestore: () => unknown }) {
           />
           <InputField {...typed('requiredCredits')} inputMode="numeric" onSubmitEditing={save} />
         </View>
+        <LinkCard
+          testID="profile-deadlines"
+          icon="flag-outline"
+          title={t('deadlines.title')}
+          onPress={() => leaveTab(onOpenDeadlines)}
+        >
+          <AppText font="meta" color="textSecondary">
+            {t('deadlines.about')}
+          </AppText>
+        </LinkCard>
         <BackupCard
           beforeBackup={async () => unsaved.length === 0 || save()}
           onRestore={() => leaveTab(onRestore)}

@@ -13,7 +13,7 @@ import { UndoTimer } from './UndoTimer'
 
 type Props = { onExamRestored?: (id: string) => void }
 
-/** Names the latest deletion, import or restore. Each tap takes one back, until none is left. */
+/** Names the latest deletion, move, import or restore. Each tap takes one back, until none is left. */
 export function UndoBar(props: Props) {
   const steps = useRecord((state) => state.undoSteps)
   return steps.length > 0 && <Offer steps={steps} {...props} />
@@ -26,7 +26,7 @@ function Offer({ steps, onExamRestored }: Props & { steps: readonly UndoStep[] }
   const flexBasis = useTextWidth(130)
   const step = steps.at(-1)!
   const { subject } = step
-  const name = subject.kind === 'deletion' ? subject.name : undefined
+  const name = 'name' in subject ? subject.name : undefined
   const text = (part: 'title' | 'action' | 'done') => t(`undo.${subject.kind}.${part}`, { name })
 
   async function undo() {
@@ -35,7 +35,7 @@ function Offer({ steps, onExamRestored }: Props & { steps: readonly UndoStep[] }
     if (!undone) return
     if (!undone.result) return showToast('info', t('undo.tooLate'))
     showToast('success', text('done'))
-    if (subject.kind === 'deletion') onExamRestored?.(subject.id)
+    if ('id' in subject) onExamRestored?.(subject.id)
   }
 
   return (

@@ -59,6 +59,12 @@ export const readDraft = (draft: ExamDraft) => ({
 
 export const allowsLode = (draft: Pick<ExamDraft, 'grade'>) => readGrade(draft.grade) === GRADE_RANGE.max
 
+/** Whether it has a grade that could be bettered. */
+export function canBeRefused({ grade, lode }: ExamDraft) {
+  const value = readGrade(grade)
+  return value !== null && value >= GRADE_RANGE.min && value <= GRADE_RANGE.max && !lode
+}
+
 /** Keeps a typed `30L` and the lode switch in step, and clears lode on leaving 30. */
 function settleLode(draft: ExamDraft, before: ExamDraft): ExamDraft {
   if (!allowsLode(draft)) return { ...draft, lode: false }

@@ -1,7 +1,6 @@
 import { boolean, object, type ObjectSchema, string } from 'yup'
-import { EARLIEST_DAY, isCalendarDay } from '../calendarDay'
 import { isBlank } from '../text'
-import { choice, inputRule, text, wholeNumber } from '../validation'
+import { choice, flag, inputRule, pastDay, text, wholeNumber } from '../validation'
 import {
   COURSE_YEARS,
   CREDITS_RANGE,
@@ -20,20 +19,19 @@ export const nameSchema = text(NAME_MAX_LENGTH)
 
 export const creditsSchema = wholeNumber(CREDITS_RANGE).required('missing')
 
-export const lodeSchema = boolean()
-  .typeError('invalid')
-  .required('invalid')
-  .when('grade', { is: GRADE_RANGE.max, otherwise: (lode) => lode.oneOf([false], 'needsThirty') })
+export const notesSchema = text(NOTES_MAX_LENGTH).nullable().defined('invalid')
+
+export const courseYearSchema = wholeNumber({ min: 1, max: COURSE_YEARS.length })
+
+export const lodeSchema = flag.when('grade', {
+  is: GRADE_RANGE.max,
+  otherwise: (lode) => lode.oneOf([false], 'needsThirty')
+})
 
 /** For the form, the import and loading. A rule between fields must use `when`, which `batchValidator` follows. */
 export const examSchema: ObjectSchema<ExamDetails> = object({
   name: nameSchema,
-  date: string()
-    .typeError('invalid')
-    .required('missing')
-    .test('day', 'invalid', (date) => isCalendarDay(date))
-    .test('earliest', 'outOfRange', (date) => date >= EARLIEST_DAY)
-    .test(inputRule<string>('future', (date, { latestDay }) => date <= latestDay)),
+  date: pastDay,
   credits: creditsSchema,
   resultKind: choice(RESULT_KINDS).required('missing'),
   grade: wholeNumber(GRADE_RANGE)
@@ -45,9 +43,9 @@ export const examSchema: ObjectSchema<ExamDetails> = object({
       otherwise: (grade) => grade.oneOf([null], 'invalid')
     }),
   lode: lodeSchema,
-  courseYear: wholeNumber({ min: 1, max: COURSE_YEARS.length }).required('missing'),
+  courseYear: courseYearSchema.required('missing'),
   examType: choice(EXAM_TYPES).required('missing'),
-  notes: text(NOTES_MAX_LENGTH).nullable().defined('invalid'),
+  notes: notesSchema,
   inAverage: boolean().typeError('invalid').nonNullable('invalid')
 })
 

@@ -1,6 +1,9 @@
-import type { Exam } from '../exams/exam'
+import type { CalendarDay } from '../calendarDay'
+import type { Deadline } from '../deadlines/deadline'
+import type { Exam, ExamType } from '../exams/exam'
 
 export const MAX_PLANNED = 200
+export const MAX_ATTEMPTS = 50
 
 export const MEAN_KINDS = ['weighted', 'arithmetic'] as const
 export const DROP_UNITS = ['exams', 'credits'] as const
@@ -37,6 +40,9 @@ export type CourseRules = {
   lodeThreshold: number
 }
 
+/** A sitting that did not pass the exam. `grade` is the one that was refused, if any. It enters no statistic. */
+export type Attempt = { date: CalendarDay; grade: number | null }
+
 /** An exam still to take. `grade` is the expected one, if any. */
 export type PlannedExam = {
   id: string
@@ -45,6 +51,14 @@ export type PlannedExam = {
   graded: boolean
   grade: number | null
   lode: boolean
+  /** Its next sitting. */
+  date: CalendarDay | null
+  notes: string | null
+  /** Oldest first, and one for a day. */
+  attempts: readonly Attempt[]
+  /** Known if the exam was once entered in the Exam Form. */
+  courseYear?: number
+  examType?: ExamType
 }
 
 /** The recorded exams and the planned ones, which an import changes together. */
@@ -60,7 +74,11 @@ export type PlanPoints = {
   ungradedCredits: number | null
 }
 
-export type Plan = PlanPoints & { rules: CourseRules; planned: readonly PlannedExam[] }
+export type Plan = PlanPoints & {
+  rules: CourseRules
+  planned: readonly PlannedExam[]
+  deadlines: readonly Deadline[]
+}
 
 export const STANDARD_RULES: CourseRules = {
   mean: 'weighted',
@@ -81,7 +99,8 @@ export const EMPTY_PLAN: Plan = {
   bonusPoints: 0,
   goal: null,
   ungradedCredits: null,
-  planned: []
+  planned: [],
+  deadlines: []
 }
 
 /** The statistics that lead on Home, in previews and in toasts, for each mean that a course may use. */
@@ -103,8 +122,11 @@ export const hasRulesOrGoal = (plan: Plan) => plan.goal !== null || ownRules(pla
 /** Until then the thesis counts for nothing, which would make most goals look out of reach. */
 export const isThesisAnswered = (plan: Plan) => plan.thesisPoints > 0 || plan.ungradedCredits !== null
 
+/** Whether there is nothing for a forecast to go on. */
 export const isUntouched = (plan: Plan) =>
   !hasRulesOrGoal(plan) && !isThesisAnswered(plan) && plan.bonusPoints === 0 && plan.planned.length === 0
+
+export const isPlanEmpty = (plan: Plan) => isUntouched(plan) && plan.deadlines.length === 0
 
 /** Where a weighted mean drops whole exams, unequal grades can do worse than equal ones of the same average. */
 export const needsEqualGrades = ({ mean, dropUnit, dropCount }: CourseRules) =>

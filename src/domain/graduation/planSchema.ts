@@ -1,13 +1,15 @@
-import { boolean, mixed, number, object, type ObjectSchema, string } from 'yup'
-import { GRADE_RANGE } from '../exams/exam'
-import { creditsSchema, lodeSchema, nameSchema } from '../exams/examSchema'
-import { choice, type Range, wholeNumber } from '../validation'
+import { mixed, number, object, type ObjectSchema, string } from 'yup'
+import { EXAM_TYPES, GRADE_RANGE } from '../exams/exam'
+import { courseYearSchema, creditsSchema, lodeSchema, nameSchema, notesSchema } from '../exams/examSchema'
+import { anyDay, choice, flag, pastDay, type Range, validate, wholeNumber } from '../validation'
 import {
+  type Attempt,
   type CourseRules,
   DECIMAL_PLACES,
   DROP_RANGES,
   DROP_UNITS,
   GOAL_RANGE,
+  MAX_ATTEMPTS,
   MEAN_KINDS,
   type PlannedExam,
   type PlanPoints,
@@ -23,8 +25,6 @@ const decimal = ({ min, max }: Range, places = DECIMAL_PLACES.usual) =>
     .min(min, 'outOfRange')
     .max(max, 'outOfRange')
     .test('places', 'tooLong', (value) => !value || Number(value.toFixed(places)) === value)
-
-const flag = boolean().typeError('invalid').required('invalid')
 
 /** Rules between fields report at `dropCount`, since leaving nothing out suits every unit and mean. */
 export const rulesSchema: ObjectSchema<CourseRules> = object({
@@ -51,13 +51,34 @@ export const rulesSchema: ObjectSchema<CourseRules> = object({
   lodeThreshold: wholeNumber(RULE_RANGES.lodeThreshold).required('missing')
 })
 
+const optionalGrade = wholeNumber(GRADE_RANGE).nullable().defined('invalid')
+
+export const attemptSchema: ObjectSchema<Attempt> = object({ date: pastDay, grade: optionalGrade }).defined()
+
+// Counted first, since yup's own lists check every item of one that is too long.
+const attemptsSchema = mixed<readonly Attempt[]>()
+  .required('invalid')
+  .test(
+    'attempts',
+    'invalid',
+    (list) =>
+      Array.isArray(list) &&
+      list.length <= MAX_ATTEMPTS &&
+      list.every((item) => validate(attemptSchema, item).value)
+  )
+
 export const plannedExamSchema: ObjectSchema<PlannedExam> = object({
   id: string().typeError('invalid').defined('invalid'),
   name: nameSchema,
   credits: creditsSchema,
   graded: flag,
-  grade: wholeNumber(GRADE_RANGE).nullable().defined('invalid'),
-  lode: lodeSchema
+  grade: optionalGrade,
+  lode: lodeSchema,
+  date: anyDay.nullable().defined('invalid'),
+  notes: notesSchema,
+  attempts: attemptsSchema,
+  courseYear: courseYearSchema,
+  examType: choice(EXAM_TYPES)
 })
 
 const goalMark = wholeNumber(GOAL_RANGE)

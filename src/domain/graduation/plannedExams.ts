@@ -1,8 +1,17 @@
+import { withItem } from '../changes'
+import { type ExamDetails, isInAverage } from '../exams/exam'
 import type { Plan, PlannedExam } from './plan'
 
 export type Expectation = Pick<PlannedExam, 'graded' | 'grade' | 'lode'>
 
 export const OPEN: Expectation = { graded: true, grade: null, lode: false }
+
+/** An exam that has just been planned. */
+export const NO_SITTINGS: Pick<PlannedExam, 'date' | 'notes' | 'attempts'> = {
+  date: null,
+  notes: null,
+  attempts: []
+}
 
 export const creditsOf = (exams: readonly { credits: number }[]) =>
   exams.reduce((sum, { credits }) => sum + credits, 0)
@@ -10,4 +19,23 @@ export const creditsOf = (exams: readonly { credits: number }[]) =>
 export const withoutPlanned = (plan: Plan, id: string): Plan => ({
   ...plan,
   planned: plan.planned.filter((exam) => exam.id !== id)
+})
+
+/** In the place of the exam with its id, or else last. */
+export const withPlanned = (plan: Plan, exam: PlannedExam): Plan => ({
+  ...plan,
+  planned: withItem(plan.planned, exam)
+})
+
+/** What is left of an exam once its result is taken away. */
+export const plannedFrom = (id: string, exam: ExamDetails): PlannedExam => ({
+  id,
+  name: exam.name,
+  credits: exam.credits,
+  ...OPEN,
+  graded: isInAverage(exam),
+  ...NO_SITTINGS,
+  notes: exam.notes,
+  courseYear: exam.courseYear,
+  examType: exam.examType
 })

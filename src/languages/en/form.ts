@@ -24,6 +24,7 @@ export const form = {
     recognisedHint: 'If its grade counts in your average (Erasmus, a transfer), record it as a Grade.',
     year: 'Year {{year}}',
     noDate: 'No date',
+    clearDate: 'Remove the date',
     summaryHint: 'Shows the date, course year and type',
     effectPending: 'Enter credits and a result to see what changes.',
     effectUngraded: 'The credits count, and the averages don’t move.',
@@ -41,6 +42,7 @@ export const form = {
       credits: 'Enter a whole number of credits from {{min}} to {{max}}.',
       creditsRange: 'Credits go from {{min}} to {{max}}. Above {{max}}, split the exam into modules.',
       grade: 'Enter a whole grade from {{min}} to {{max}}.',
+      anyDate: 'Choose a whole date, from 1950 to 2099.',
       date: 'Choose a date from 1950 up to tomorrow.'
     }
   }

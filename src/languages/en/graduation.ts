@@ -76,26 +76,6 @@ export const graduation = {
         'They come out of the {{count}} that you expect without a grade. If they replace a graded exam, enter that number again in Graduation.'
     }
   },
-  planned: {
-    title: 'Exams still to take',
-    empty: 'The forecast needs no list. Add an exam to try a grade on it.',
-    recorded: 'Also recorded, on {{date}} ({{result}}). Unless this is another module, it counts twice.',
-    add: 'Add an exam to take',
-    formTitle: 'Exam to take',
-    editHint: 'Edits the planned exam',
-    expected: 'Expected grade',
-    expectedHint: 'Leave it open to see the average you need. A thesis or an idoneità has no grade.',
-    tryGrade: 'Try a grade',
-    open: 'Open',
-    ungraded: 'No grade',
-    passed: 'I passed it',
-    delete: 'Delete {{name}}',
-    saved: 'Planned: {{name}}',
-    gone: 'This exam is no longer in your plan.',
-    clear: 'Delete all planned exams',
-    clearTitle: 'Delete all planned exams?',
-    clearText: 'This cannot be undone. Your recorded exams, goal and rules stay.'
-  },
   rules: {
     title: 'Your course’s rules',
     standard: 'Standard: weighted mean × 110 ÷ 30',

@@ -1,12 +1,14 @@
 import { app } from './app'
 import { charts } from './charts'
 import { common } from './common'
+import { deadlines } from './deadlines'
 import { files } from './files'
 import { form } from './form'
 import { graduation } from './graduation'
 import { home } from './home'
 import { importing } from './importing'
 import { list } from './list'
+import { planned } from './planned'
 import { profile } from './profile'
 import { storage } from './storage'
 import { verdict } from './verdict'
@@ -15,12 +17,14 @@ export const en = {
   ...app,
   ...charts,
   ...common,
+  ...deadlines,
   ...files,
   ...form,
   ...graduation,
   ...home,
   ...importing,
   ...list,
+  ...planned,
   ...profile,
   ...storage,
   ...verdict

@@ -6,6 +6,13 @@ export const list = {
     empty: 'No exams yet',
     emptyHint: 'Add an exam to see your averages, or bring in the list that you already have.',
     noMatches: 'No exams match your search',
+    segment: { passed: 'Passed', toTake: 'To take' },
+    elsewhere: {
+      passed_one: '{{count}} match among the passed exams',
+      passed_other: '{{count}} matches among the passed exams',
+      toTake_one: '{{count}} match among the exams to take',
+      toTake_other: '{{count}} matches among the exams to take'
+    },
     menu: 'More actions',
     paste: 'Paste a list',
     import: 'Import CSV',
@@ -14,6 +21,7 @@ export const list = {
   },
   undo: {
     deletion: { title: 'Deleted: {{name}}', action: 'Undo', done: 'Restored: {{name}}' },
+    move: { title: 'To take again: {{name}}', action: 'Undo', done: 'Recorded again: {{name}}' },
     import: { title: 'List imported', action: 'Undo', done: 'Import undone' },
     restore: { title: 'Backup restored', action: 'Undo', done: 'Restore undone' },
     tooLate: 'The record has changed since, so nothing was undone.',

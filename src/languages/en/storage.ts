@@ -4,10 +4,13 @@ export const storage = {
     unreadable: 'Could not save, because stored data could not be read. Close and reopen the app.',
     tooManyExams: 'A record holds at most {{exams}} exams. Nothing was changed.',
     tooManyPlanned: 'A plan holds at most {{planned}} exams. Nothing was changed.',
+    tooManyAttempts: 'An exam holds at most {{attempts}} attempts. Remove one first.',
+    tooManyDeadlines: 'There can be at most {{deadlines}} deadlines. Nothing was changed.',
     tooManyBytes:
       'A record holds at most {{bytes}} bytes. Shorten some notes or remove exams. Nothing was changed.',
     examGone: 'This exam is no longer in your record.',
     plannedGone: 'This exam is no longer in your plan.',
+    deadlineGone: 'This deadline has been deleted.',
     rulesClash:
       'These rules clash with those just saved in another tab. Nothing was changed. Open the rules again.'
   },

@@ -26,6 +26,7 @@ export const form: typeof english = {
     recognisedHint: 'Se il suo voto fa media (Erasmus, trasferimento), registralo come Voto.',
     year: '{{year}}° anno',
     noDate: 'Nessuna data',
+    clearDate: 'Togli la data',
     summaryHint: 'Mostra data, anno di corso e tipo',
     effectPending: 'Inserisci CFU ed esito per vedere cosa cambia.',
     effectUngraded: 'I CFU contano, le medie non cambiano.',
@@ -43,6 +44,7 @@ export const form: typeof english = {
       credits: 'Inserisci un numero intero di CFU da {{min}} a {{max}}.',
       creditsRange: 'I CFU vanno da {{min}} a {{max}}. Oltre i {{max}}, dividi l’esame in moduli.',
       grade: 'Inserisci un voto intero da {{min}} a {{max}}.',
+      anyDate: 'Scegli una data completa, tra il 1950 e il 2099.',
       date: 'Scegli una data dal 1950 fino a domani.'
     }
   }

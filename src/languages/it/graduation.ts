@@ -78,26 +78,6 @@ export const graduation: typeof english = {
         'Vengono scalati dai CFU che prevedi senza voto ({{count}}). Se sostituiscono un esame con voto, reinserisci quel numero in Laurea.'
     }
   },
-  planned: {
-    title: 'Esami da dare',
-    empty: 'Per la previsione non serve elencarli. Aggiungine uno per provare un voto.',
-    recorded: 'È anche nel libretto: {{date}} ({{result}}). Se non è un altro modulo, conta due volte.',
-    add: 'Aggiungi un esame da dare',
-    formTitle: 'Esame da dare',
-    editHint: 'Modifica l’esame da dare',
-    expected: 'Voto previsto',
-    expectedHint: 'Lascialo da definire per vedere la media che ti serve. Tesi e idoneità sono senza voto.',
-    tryGrade: 'Prova un voto',
-    open: 'Da definire',
-    ungraded: 'Senza voto',
-    passed: 'L’ho superato',
-    delete: 'Elimina {{name}}',
-    saved: 'Da dare: {{name}}',
-    gone: 'Questo esame non è più tra quelli da dare.',
-    clear: 'Elimina tutti gli esami da dare',
-    clearTitle: 'Eliminare tutti gli esami da dare?',
-    clearText: 'Non si può annullare. Gli esami registrati, l’obiettivo e le regole restano.'
-  },
   rules: {
     title: 'Regole del tuo corso',
     standard: 'Standard: media ponderata × 110 ÷ 30',

@@ -8,6 +8,13 @@ export const list: typeof english = {
     empty: 'Ancora nessun esame',
     emptyHint: 'Aggiungi un esame per vedere la tua media, o porta qui il libretto che hai già.',
     noMatches: 'Nessun esame corrisponde alla ricerca',
+    segment: { passed: 'Superati', toTake: 'Da dare' },
+    elsewhere: {
+      passed_one: '{{count}} risultato tra gli esami superati',
+      passed_other: '{{count}} risultati tra gli esami superati',
+      toTake_one: '{{count}} risultato tra gli esami da dare',
+      toTake_other: '{{count}} risultati tra gli esami da dare'
+    },
     menu: 'Altre azioni',
     paste: 'Incolla un elenco',
     import: 'Importa CSV',
@@ -16,6 +23,7 @@ export const list: typeof english = {
   },
   undo: {
     deletion: { title: 'Eliminato: {{name}}', action: 'Ripristina', done: 'Ripristinato: {{name}}' },
+    move: { title: 'Di nuovo da dare: {{name}}', action: 'Annulla', done: 'Di nuovo nel libretto: {{name}}' },
     import: { title: 'Elenco importato', action: 'Annulla', done: 'Importazione annullata' },
     restore: { title: 'Backup ripristinato', action: 'Annulla', done: 'Ripristino annullato' },
     tooLate: 'Nel frattempo il libretto è cambiato, quindi non è stato annullato nulla.',

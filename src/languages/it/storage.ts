@@ -6,10 +6,13 @@ export const storage: typeof english = {
     unreadable: 'Salvataggio non riuscito, perché i dati salvati non si leggono. Chiudi e riapri l’app.',
     tooManyExams: 'Il libretto contiene al massimo {{exams}} esami. Non è cambiato nulla.',
     tooManyPlanned: 'Un piano contiene al massimo {{planned}} esami. Non è cambiato nulla.',
+    tooManyAttempts: 'Un esame può avere al massimo {{attempts}} tentativi. Prima togline uno.',
+    tooManyDeadlines: 'Puoi avere al massimo {{deadlines}} scadenze. Non è cambiato nulla.',
     tooManyBytes:
       'Il libretto contiene al massimo {{bytes}} byte. Accorcia le note o elimina degli esami. Non è cambiato nulla.',
     examGone: 'Questo esame non è più nel libretto.',
     plannedGone: 'Questo esame non è più tra quelli da dare.',
+    deadlineGone: 'Questa scadenza è stata eliminata.',
     rulesClash:
       'Queste regole sono in conflitto con quelle appena salvate in un’altra scheda. Non è cambiato nulla: riapri le regole.'
   },

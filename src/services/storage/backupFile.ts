@@ -1,4 +1,5 @@
-import { isUntouched, MAX_PLANNED } from '@/domain/graduation/plan'
+import { MAX_DEADLINES } from '@/domain/deadlines/deadline'
+import { isPlanEmpty, MAX_PLANNED } from '@/domain/graduation/plan'
 import { MAX_BACKUP_BYTES, MAX_EXAMS } from '@/domain/limits'
 import { isProfileEmpty } from '@/domain/profile/profile'
 import { isObject } from '@/domain/validation'
@@ -14,7 +15,7 @@ type BackupErrorCode = 'tooLarge' | 'unreadable' | 'cutShort' | 'foreign' | 'new
 export type BackupReading = { backup: Backup; error?: undefined } | { error: BackupErrorCode }
 
 export const isEmptyRecord = ({ exams, profile, plan }: Omit<Backup, 'createdAt'>) =>
-  exams.length === 0 && isProfileEmpty(profile) && isUntouched(plan)
+  exams.length === 0 && isProfileEmpty(profile) && isPlanEmpty(plan)
 
 export const backupText = (backup: Backup) => JSON.stringify({ format: FORMAT, version: VERSION, ...backup })
 
@@ -37,7 +38,12 @@ export function readBackup(bytes: Uint8Array): BackupReading {
     return { error: 'foreign' }
   if (json.version > VERSION) return { error: 'newer' }
   // Counted first, since checking millions of entries takes seconds.
-  if (lengthOf(json.exams) > MAX_EXAMS || (isObject(json.plan) && lengthOf(json.plan.planned) > MAX_PLANNED))
+  const { planned, deadlines } = isObject(json.plan) ? json.plan : ({} as Record<string, unknown>)
+  if (
+    lengthOf(json.exams) > MAX_EXAMS ||
+    lengthOf(planned) > MAX_PLANNED ||
+    lengthOf(deadlines) > MAX_DEADLINES
+  )
     return { error: 'tooLarge' }
 
   const { createdAt } = json

@@ -1,6 +1,7 @@
 import type { ObjectSchema, Schema } from 'yup'
 import { type BackupLog, backupLogSchema, EMPTY_BACKUP_LOG } from '@/domain/backups/backupLog'
 import { batchValidator } from '@/domain/batchValidator'
+import { deadlineSchema } from '@/domain/deadlines/deadlineSchema'
 import type { Exam } from '@/domain/exams/exam'
 import { storedExamSchema } from '@/domain/exams/examSchema'
 import { EMPTY_PLAN, type Plan, STANDARD_RULES } from '@/domain/graduation/plan'
@@ -50,9 +51,10 @@ function loadPlan(json: unknown): Salvage<Plan> {
   const plan = soundFields(migrated(json, migratePlan), planPointsSchema, EMPTY_PLAN)
   const rules = soundFields(plan.value.rules, rulesSchema, STANDARD_RULES)
   const planned = soundItems(plan.value.planned, plannedExamSchema)
+  const deadlines = soundItems(plan.value.deadlines, deadlineSchema)
   return {
-    value: { ...plan.value, rules: rules.value, planned: planned.value },
-    damaged: plan.damaged || rules.damaged || planned.damaged
+    value: { ...plan.value, rules: rules.value, planned: planned.value, deadlines: deadlines.value },
+    damaged: [plan, rules, planned, deadlines].some(({ damaged }) => damaged)
   }
 }
 

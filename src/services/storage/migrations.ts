@@ -1,6 +1,7 @@
 // Each step brings a value from any release up to date. It runs before the value is checked, and keeps unknown fields.
 import type { Exam } from '@/domain/exams/exam'
 import { EMPTY_PLAN, STANDARD_RULES } from '@/domain/graduation/plan'
+import { NO_SITTINGS } from '@/domain/graduation/plannedExams'
 import { EMPTY_PROFILE } from '@/domain/profile/profile'
 import { isObject } from '@/domain/validation'
 
@@ -38,7 +39,10 @@ const isUntouchedFiller = (exam: unknown) =>
 
 export function migratePlan(stored: Stored): Stored {
   const plan: Stored = { ...EMPTY_PLAN, ...stored }
-  if (!('ungradedCredits' in stored) && Array.isArray(plan.planned))
-    plan.planned = plan.planned.filter((exam) => !isUntouchedFiller(exam))
+  const hasFillers = !('ungradedCredits' in stored)
+  if (Array.isArray(plan.planned))
+    plan.planned = plan.planned
+      .filter((exam) => !hasFillers || !isUntouchedFiller(exam))
+      .map((exam) => (isObject(exam) ? { ...NO_SITTINGS, ...exam } : exam))
   return isObject(plan.rules) ? { ...plan, rules: { ...STANDARD_RULES, ...plan.rules } } : plan
 }

@@ -1,6 +1,8 @@
 import type { Limit } from '@/domain/limits'
 
-type RecordErrorCode = Limit | 'writeFailed' | 'unreadable' | 'examGone' | 'plannedGone' | 'rulesClash'
+export type Gone = 'examGone' | 'plannedGone' | 'deadlineGone'
+
+type RecordErrorCode = Limit | 'writeFailed' | 'unreadable' | Gone | 'rulesClash'
 
 /** A change to the record did not happen. */
 export class RecordError extends Error {

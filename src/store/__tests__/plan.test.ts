@@ -91,6 +91,7 @@ test('a damaged plan keeps what is sound, and its text is set aside', async () =
   await (await openRecord(device)).updatePlan((plan) => ({ ...plan, bonusPoints: 1 }))
   const record = await reopen(device)
   expect(record.state().plan).toEqual({
+    ...EMPTY_PLAN,
     rules: { ...EMPTY_PLAN.rules, lodeValue: 33 },
     goal: 105,
     thesisPoints: 0,

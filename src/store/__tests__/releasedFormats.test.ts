@@ -32,8 +32,10 @@ test('what version 1 let through opens whole: a nameless exam and an over-long f
 
 test('a plan of version 1 opens whole', async () => {
   const state = (await openRecord(memoryStore({ 'plan:v1': fixture('plan-v1') }))).state()
+  const plan = JSON.parse(fixture('plan-v1'))
+  const planned = plan.planned.map((exam) => ({ ...exam, date: null, notes: null, attempts: [] }))
   expect([state.plan, state.storageStatus.damaged]).toEqual([
-    { ...JSON.parse(fixture('plan-v1')), ungradedCredits: null },
+    { ...plan, planned, ungradedCredits: null, deadlines: [] },
     []
   ])
 })

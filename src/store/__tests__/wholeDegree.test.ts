@@ -4,6 +4,7 @@ import { bruteForce } from '@/__tests__/support/bruteForce'
 import { anExam, aPlannedExam, IDONEITA, someDetails } from '@/__tests__/support/builders'
 import { memoryStore } from '@/__tests__/support/memoryStore'
 import { anyPlan, figuresOf } from '@/__tests__/support/plans'
+import { joinDay } from '@/domain/calendarDay'
 import { findNamesake } from '@/domain/exams/examMatching'
 import { degreeCreditsOf } from '@/domain/graduation/degreeCredits'
 import { read } from '@/domain/importing/__tests__/readings'
@@ -21,7 +22,9 @@ const courseOf = ({ name }) => Number(/\d+/.exec(name))
 
 const anyStep = fc.record({
   kind: fc.constantFrom(
-    ...'add add edit rename delete undo plan plan guess unplan pass pass import ungraded'.split(' ')
+    ...'add add add edit rename delete undo plan plan guess unplan pass pass import ungraded fail refuse moveBack'.split(
+      ' '
+    )
   ),
   pick: fc.nat(),
   course: fc.integer({ min: 10, max: 39 }),
@@ -35,6 +38,8 @@ function detailsOf({ course, typed, credits, mark }) {
   const result = { 31: { grade: 30, lode: true }, 32: IDONEITA, 33: { grade: 25, inAverage: false } }
   return someDetails({ name: courseName(course, typed), credits, ...(result[mark] ?? { grade: mark }) })
 }
+
+const dayOf = ({ course }) => joinDay(2025, 1, course - 9)
 
 const creditsIn = (exams) => exams.reduce((sum, { credits }) => sum + credits, 0)
 const plannedFor = ({ plan }, course) => plan.planned.filter((exam) => courseOf(exam) === course)
@@ -82,6 +87,16 @@ async function take(record, step, id) {
     await record.addPlanned(aPlannedExam({ name: details.name, credits, graded: mark < 32 }))
   if (kind === 'guess' && planned) await record.editPlanned(planned.id, { grade: mark > 30 ? null : mark })
   if (kind === 'unplan' && planned) await record.deletePlanned(planned.id)
+  if (kind === 'fail' && planned)
+    await record.noteAttempt(planned.id, { date: dayOf(step), grade: null }, '2090-01-01')
+  if (kind === 'refuse' && mark <= 30)
+    await record.refuseGrade(
+      id,
+      { ...details, date: dayOf(step) },
+      null,
+      plannedFor(record.state(), course)[0]?.id
+    )
+  if (kind === 'moveBack' && exam) await record.moveBack(exam.id, step.typed && exam.grade !== null)
   if (kind === 'ungraded') await record.saveUngradedLeft(credits)
 }
 
@@ -95,12 +110,18 @@ test('through a whole degree the credits add up, a pass leaves the plan, and the
         const device = memoryStore()
         const record = await openRecord(device)
         await record.saveProfile({ requiredCredits: REQUIRED })
-        await record.updatePlan(() => ({ ...startingPlan, planned: [] }))
+        await record.updatePlan((plan) => ({ ...plan, ...startingPlan, planned: [] }))
 
         for (const [index, step] of steps.entries()) {
           const before = record.state()
           const pass = await take(record, step, `exam ${index}`)
           const { exams, plan } = record.state()
+
+          if (['fail', 'refuse'].includes(step.kind)) expect(exams).toBe(before.exams)
+          if (['fail', 'moveBack'].includes(step.kind))
+            expect(creditsIn([...exams, ...plan.planned])).toBe(
+              creditsIn([...before.exams, ...before.plan.planned])
+            )
 
           const [namesake, twin] = pass ? plannedFor(before, pass.course) : []
           if (namesake && !twin)
@@ -120,6 +141,7 @@ test('through a whole degree the credits add up, a pass leaves the plan, and the
           )
 
           const stored = (await reopen(device)).state()
+          expect([stored.plan, stored.storageStatus.damaged]).toEqual([plan, []])
           const figures = figuresOf(exams, plan, REQUIRED)
           expect(figures).toEqual(
             bruteForce(stored.exams, stored.plan, stored.profile.requiredCredits).figures

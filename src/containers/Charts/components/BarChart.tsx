@@ -34,7 +34,7 @@ export function BarChart({ name, model, onOpenExam, onListShown }: Props) {
 
   return (
     <>
-      <ChartCard name={name}>
+      <ChartCard title={t(`charts.name.${name}`)} about={t(`charts.about.${name}`)}>
         {model.legend && <Legend names={model.legend} />}
         <AppText font="meta" color="textSecondary">
           {above}

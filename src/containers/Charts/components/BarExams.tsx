@@ -2,10 +2,7 @@ import { useRef } from 'react'
 import { useTranslation } from 'react-i18next'
 import { type LayoutChangeEvent, StyleSheet, View } from 'react-native'
 import { SectionTitle } from '@/components/basics/SectionTitle'
-import { Tappable } from '@/components/basics/Tappable'
-import { surfaces } from '@/components/layout/surfaces'
-import { ExamSummary } from '@/containers/shared/exams/ExamSummary'
-import { ShowMore } from '@/containers/shared/exams/ShowMore'
+import { ExamLinks } from '@/containers/shared/exams/ExamLinks'
 import { space } from '@/theme'
 import type { BarGroup, BarModel } from '../chartModels'
 import { groupTitle } from '../chartText'
@@ -32,19 +29,12 @@ export function BarExams({ model, group, onOpenExam, onShown }: Props) {
   return (
     <View testID="chart-exams" onLayout={onLayout} style={styles.list}>
       <SectionTitle>{groupTitle(t, model, group)}</SectionTitle>
-      <ShowMore key={group.label} exams={[...group.exams].reverse()}>
-        {(exam) => (
-          <Tappable
-            key={exam.id}
-            testID="chart-exam"
-            preventDoubleTap
-            onPress={() => onOpenExam(exam.id)}
-            style={surfaces.card}
-          >
-            <ExamSummary exam={exam} />
-          </Tappable>
-        )}
-      </ShowMore>
+      <ExamLinks
+        key={group.label}
+        testID="chart-exam"
+        exams={[...group.exams].reverse()}
+        onOpen={onOpenExam}
+      />
     </View>
   )
 }

@@ -28,7 +28,7 @@ export function LineChart({ name, model, onOpenExam }: Props) {
   const grade = plot.grades.slice(selected, selected + 1)
 
   return (
-    <ChartCard name={name}>
+    <ChartCard title={t(`charts.name.${name}`)} about={t(`charts.about.${name}`)}>
       <PointDetails model={model} index={selected} onOpenExam={onOpenExam} />
       <AppText font="meta" color="textSecondary">
         {t(`charts.axis.${model.figure}`)}

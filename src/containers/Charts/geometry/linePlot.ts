@@ -1,18 +1,17 @@
 import type { TFunction } from 'i18next'
 import { noonOf } from '@/domain/calendarDay'
 import type { LineModel } from '../chartModels'
-import { dateAxis, sequenceAxis } from './lineAxes'
+import { dateAxis, sequenceAxis, withAxes } from './lineAxes'
 import { type Frame, type LinePlot, type Point, uprightAxis } from './plot'
 import { rangeOf } from './scales'
 
 const MOST_DOTS = 45
-const TICK_LENGTH = 4
 const DOT_SPACING = 4
 /** Half the size of a touch target, in points on the screen. */
 const DOT_REACH = 22
 
 /** Drops points within a pixel of the one before, so that thousands cost no more to draw than the plot is wide. */
-function visibleLine(points: Point[]) {
+export function visibleLine(points: Point[]) {
   let kept: Point | undefined
   return points.filter((point, index) => {
     const hidden = kept && index < points.length - 1 && point.x - kept.x < 1 && Math.abs(point.y - kept.y) < 1
@@ -40,7 +39,8 @@ export function linePlot(
   // A flat line still needs an axis around it.
   const margin = min === max ? 1 : 0
   const range = { min: min - margin, max: Math.min(fullMarks, max + margin) }
-  const { y, left, labels, grid, baseline } = uprightAxis(range, frame)
+  const upright = uprightAxis(range, frame)
+  const { y, left } = upright
 
   const places = points.map(({ exam }, index) => (overTime ? noonOf(exam.date).getTime() : index + 1))
   const axis = overTime ? dateAxis(t, rangeOf(places), left, frame) : sequenceAxis(points.length, left, frame)
@@ -48,16 +48,8 @@ export function linePlot(
   const gradeStops = grades.map((grade, index) => ({ x: stops[index]!.x, y: y(grade) }))
 
   return {
-    ...frame,
-    height: axis.height,
-    grid,
-    axis: [
-      baseline,
-      ...axis.marks.map((x) => ({ x1: x, x2: x, y1: frame.base, y2: frame.base + TICK_LENGTH }))
-    ],
-    labels: [...labels, ...axis.labels],
+    ...withAxes(frame, upright, axis),
     stops,
-    along: 'x',
     line: visibleLine(stops),
     // Beside the grades' dots, a second set would be mistaken for them.
     dots: withGrades || stops.length > MOST_DOTS ? [] : stops,

@@ -36,7 +36,7 @@ export function DraftEffect({ draft, examId, original, passed }: Props) {
       ? gradeEffect(t, {
           exams,
           changed,
-          saved: { id: examId, credits: score.credits },
+          saved: { id: examId, credits: score.credits, date: draft.date },
           plan,
           passed,
           requiredCredits

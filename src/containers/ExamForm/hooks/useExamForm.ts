@@ -5,7 +5,7 @@ import { useExamDraft } from '@/containers/shared/examFields/useExamDraft'
 import { useSaveAndAdd } from '@/containers/shared/examFields/useSaveAndAdd'
 import { withErrorToast } from '@/containers/shared/record/withErrorToast'
 import { dayOf } from '@/domain/calendarDay'
-import { examChanges } from '@/domain/changes'
+import { changedFields, examChanges } from '@/domain/changes'
 import type { Exam, ExamDetails } from '@/domain/exams/exam'
 import { blankDraft, draftOf } from '@/domain/exams/examDraft'
 import type { Retake } from '@/domain/exams/retake'
@@ -21,8 +21,9 @@ export function useExamForm(original?: Exam, passed?: PlannedExam, retake?: Reta
   const [chosenId, setChosenId] = useState<string>()
   const [initial] = useState(() => {
     if (original) return draftOf(original)
-    const blank = blankDraft(dayOf(new Date()), currentRecord().exams.at(-1)?.courseYear)
-    return passed ? { ...blank, ...passedFields(passed) } : blank
+    const today = dayOf(new Date())
+    const blank = blankDraft(today, currentRecord().exams.at(-1)?.courseYear)
+    return passed ? { ...blank, ...passedFields(passed, today) } : blank
   })
   const form = useExamDraft(initial, original)
   const { change, focus } = form
@@ -42,11 +43,17 @@ export function useExamForm(original?: Exam, passed?: PlannedExam, retake?: Reta
   const choose = (exam: PlannedExam) => {
     setStillPassing(false)
     setChosenId(exam.id)
-    change(passedFields(exam))
+    const filled = passedFields(exam, dayOf(new Date()))
+    // What the student has set below the result stays.
+    const { name, credits, resultKind, ...edited } = changedFields(form.initial, form.draft)
+    change({ ...filled, ...edited })
     focus.moveTo(exam.graded ? 'grade' : 'resultKind')
   }
 
-  async function write(id: string, details: ExamDetails) {
+  async function write(id: string, entered: ExamDetails) {
+    // The notes on a planned exam go with it, also where they were never filled in to be seen.
+    const wasFilledIn = !original && [passed?.id, chosenId].includes(replaced?.id)
+    const details = wasFilledIn ? entered : { ...entered, notes: entered.notes ?? replaced?.notes ?? null }
     const saved = await withErrorToast(
       original
         ? record.editExam(id, examChanges(original, details), replaced?.id)

@@ -1,14 +1,12 @@
-import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { IconButton } from '@/components/basics/IconButton'
 import { colors, floatingShadow, sizes, space } from '@/theme'
 
-export function AddButton({ onPress }: { onPress: () => void }) {
-  const { t } = useTranslation()
+export function AddButton({ label, onPress }: { label: string; onPress: () => void }) {
   return (
     <IconButton
       testID="add-exam"
-      label={t('list.add')}
+      label={label}
       icon="add"
       color="onPrimary"
       size={30}

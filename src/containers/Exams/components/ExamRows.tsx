@@ -1,27 +1,35 @@
+import type { ReactElement, ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { FlatList, Platform, StyleSheet, View, type ViewStyle } from 'react-native'
 import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler'
 import { Message } from '@/components/feedback/Message'
 import { surfaces } from '@/components/layout/surfaces'
 import { StorageNotices } from '@/containers/StorageNotices'
-import type { Exam } from '@/domain/exams/exam'
 import { space } from '@/theme'
 import { ADD_BUTTON_ROOM, useRowScrolling } from '../hooks/useRowScrolling'
 import type { RowSwipe } from '../hooks/useRowSwipe'
-import { ExamRow } from './ExamRow'
+import type { RowProps } from './SwipeRow'
 
-type Props = {
-  rows: readonly Exam[]
+export type ListProps = {
   query: string
   openId: string | null
   revealId?: string
   swipe: RowSwipe
+  /** Stands above the rows. */
+  note: ReactNode
   onRevealed: () => void
-  onEdit: (id: string) => void
-  onDelete: (exam: Exam) => void
+  onDelete: (id: string) => void
 }
 
-export function ExamRows({ rows, query, openId, revealId, swipe, onRevealed, onEdit, onDelete }: Props) {
+type Props<Row> = ListProps & {
+  rows: readonly Row[]
+  renderRow: (row: RowProps<Row>) => ReactElement
+  onEdit: (id: string) => void
+}
+
+/** The list of either segment. */
+export function ExamRows<Row extends { id: string }>(props: Props<Row>) {
+  const { rows, renderRow, query, openId, revealId, swipe, note, onRevealed, onEdit, onDelete } = props
   const { t } = useTranslation()
   const { list, listProps, measureRow, measureHeader } = useRowScrolling({
     rows,
@@ -44,20 +52,21 @@ export function ExamRows({ rows, query, openId, revealId, swipe, onRevealed, onE
             {...listProps}
             testID="exam-list"
             data={rows}
-            renderItem={({ item }) => (
-              <ExamRow
-                exam={item}
-                open={item.id === openId}
-                highlighted={item.id === revealId}
-                swipe={swipe}
-                onEdit={onEdit}
-                onDelete={onDelete}
-                onMeasure={measureRow}
-              />
-            )}
+            renderItem={({ item }) =>
+              renderRow({
+                exam: item,
+                open: item.id === openId,
+                highlighted: item.id === revealId,
+                swipe,
+                onEdit,
+                onDelete,
+                onMeasure: measureRow
+              })
+            }
             ListHeaderComponent={
               <View onLayout={measureHeader} style={styles.header}>
                 <StorageNotices />
+                {note}
                 <View />
               </View>
             }

@@ -3,28 +3,46 @@ import { useTranslation } from 'react-i18next'
 import { TitleBar } from '@/components/layout/TitleBar'
 import { type MenuAction, OverflowMenu } from '@/components/overlays/OverflowMenu'
 import { backUp } from '@/containers/Backup'
-import { DeleteAllPrompt } from '@/containers/Deletion'
+import { DeleteAllPlannedPrompt, DeleteAllPrompt } from '@/containers/Deletion'
 import { dated, exportText } from '@/containers/shared/record/fileTransfer'
 import { exportExams } from '@/domain/importing/csvExport/exportExams'
 import { DESTINATIONS } from '@/services/files'
 import { currentRecord, useRecord } from '@/store/record'
+import type { Segment } from './Segments'
 
 type Props = {
+  segment: Segment
   onOpenMenu: () => void
   onImport: () => unknown
   onRestore: () => unknown
   onPaste: () => void
 }
 
-export function ExamsTitleBar({ onOpenMenu, onImport, onRestore, onPaste }: Props) {
+export function ExamsTitleBar({ segment, onOpenMenu, onImport, onRestore, onPaste }: Props) {
   const { t } = useTranslation()
   const isEmpty = useRecord((state) => state.exams.length === 0)
+  const hasPlanned = useRecord((state) => state.plan.planned.length > 0)
   const hasDamage = useRecord((state) => state.storageStatus.damaged.includes('exams'))
   const isUnread = useRecord(
     ({ storageStatus }) => storageStatus.awaitsCopy || storageStatus.unreadable.length > 0
   )
   const whyNot = (noExams: string) => (isUnread ? t('storage.unreadable.other') : noExams)
   const [deletingAll, setDeletingAll] = useState(false)
+
+  // Each segment deletes only what it shows.
+  const deletions = {
+    passed: {
+      testID: 'menu-delete-all',
+      label: t('list.deleteAll'),
+      unavailable: isEmpty && !hasDamage ? whyNot(t('deletion.nothingToDelete')) : undefined
+    },
+    toTake: {
+      testID: 'menu-delete-planned',
+      label: t('planned.clear'),
+      unavailable: hasPlanned ? undefined : whyNot(t('planned.nothingToClear'))
+    }
+  }
+  const Prompt = segment === 'passed' ? DeleteAllPrompt : DeleteAllPlannedPrompt
 
   const actions: MenuAction[] = [
     { testID: 'menu-paste', label: t('list.paste'), icon: 'clipboard-outline', onPress: onPaste },
@@ -43,14 +61,7 @@ export function ExamsTitleBar({ onOpenMenu, onImport, onRestore, onPaste }: Prop
       onPress: () => backUp(destination)
     })),
     { testID: 'menu-restore', label: t('restore.open'), icon: 'refresh-outline', onPress: onRestore },
-    {
-      testID: 'menu-delete-all',
-      label: t('list.deleteAll'),
-      icon: 'trash-outline',
-      destroys: true,
-      unavailable: isEmpty && !hasDamage ? whyNot(t('deletion.nothingToDelete')) : undefined,
-      onPress: () => setDeletingAll(true)
-    }
+    { ...deletions[segment], icon: 'trash-outline', destroys: true, onPress: () => setDeletingAll(true) }
   ]
 
   return (
@@ -61,7 +72,7 @@ export function ExamsTitleBar({ onOpenMenu, onImport, onRestore, onPaste }: Prop
           <OverflowMenu testID="exams-menu" label={t('list.menu')} actions={actions} onOpen={onOpenMenu} />
         }
       />
-      {deletingAll && <DeleteAllPrompt onClose={() => setDeletingAll(false)} />}
+      {deletingAll && <Prompt onClose={() => setDeletingAll(false)} />}
     </>
   )
 }

@@ -42,7 +42,7 @@ export function SearchPill({ query, onChange, onFocus }: Props) {
 }
 
 const styles = StyleSheet.create({
-  frame: { justifyContent: 'center', marginHorizontal: space.gutter, marginVertical: space.medium },
+  frame: { justifyContent: 'center', marginHorizontal: space.gutter, marginVertical: space.small },
   input: { paddingLeft: 40, borderRadius: sizes.control },
   clearable: { paddingRight: sizes.touch },
   magnifier: { position: 'absolute', left: 14, pointerEvents: 'none' },

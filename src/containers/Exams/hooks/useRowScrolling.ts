@@ -2,7 +2,6 @@ import { useFocusEffect } from '@react-navigation/native'
 import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react'
 import type { FlatList, FlatListProps } from 'react-native'
 import { useRowHeights } from '@/components/lists/useRowHeights'
-import type { Exam } from '@/domain/exams/exam'
 import { sizes, space, useTextScale } from '@/theme'
 
 const ROWS_IN_SIGHT = 8
@@ -11,10 +10,10 @@ const REVEAL_MS = 1200
 /** The strip at the foot of the list over which the "+" floats. */
 export const ADD_BUTTON_ROOM = sizes.floatingButton + space.gutter + space.small
 
-const idOf = (exam: Exam) => exam.id
+const idOf = ({ id }: { id: string }) => id
 
-type Options = {
-  rows: readonly Exam[]
+type Options<Row> = {
+  rows: readonly Row[]
   query: string
   revealId?: string
   onRevealed: () => void
@@ -22,12 +21,21 @@ type Options = {
 }
 
 /** Starts each search at the top, and holds the exam to reveal in view while the rows around it are measured. */
-export function useRowScrolling({ rows, query, revealId, onRevealed, onScroll }: Options) {
-  const list = useRef<FlatList<Exam>>(null)
+export function useRowScrolling<Row extends { id: string }>({
+  rows,
+  query,
+  revealId,
+  onRevealed,
+  onScroll
+}: Options<Row>) {
+  const list = useRef<FlatList<Row>>(null)
   const scrollTop = useRef(0)
   const [listHeight, setListHeight] = useState(0)
-  const { getItemLayout, measureRow, measureHeader, revision } = useRowHeights(idOf, 42 + 40 * useTextScale())
-  const [scrolledOn, setScrolledOn] = useState<readonly Exam[]>()
+  const { getItemLayout, measureRow, measureHeader, revision } = useRowHeights<Row>(
+    idOf,
+    42 + 40 * useTextScale()
+  )
+  const [scrolledOn, setScrolledOn] = useState<readonly Row[]>()
 
   const scrollTo = useEffectEvent((offset: number) => {
     scrollTop.current = offset
@@ -68,7 +76,7 @@ export function useRowScrolling({ rows, query, revealId, onRevealed, onScroll }:
       setScrolledOn(rows)
       onScroll()
     }
-  } satisfies Partial<FlatListProps<Exam>>
+  } satisfies Partial<FlatListProps<Row>>
 
   return { list, listProps, measureRow, measureHeader }
 }

@@ -82,7 +82,12 @@ function createSwipe(reach: number, onOpen: (id: string | null) => void) {
       return false
     },
     isSwiping: () => endSwipe !== null,
-    isAnyOpen: () => anyOpen
+    /** A tap that ends a swipe or closes an open row does nothing else. */
+    tap(action: () => void) {
+      if (endSwipe !== null) return
+      if (anyOpen) close()
+      else action()
+    }
   }
 }
 

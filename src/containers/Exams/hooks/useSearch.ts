@@ -1,21 +1,30 @@
 import { useState } from 'react'
-import type { Exam } from '@/domain/exams/exam'
 import { searchByName } from '@/domain/exams/examMatching'
 import { newestFirst } from '@/domain/exams/examOrder'
+import type { ExamLists } from '@/domain/graduation/plan'
+import { soonestFirst } from '@/domain/graduation/sittings'
 
-function hidesNewExam(query: string, before: readonly Exam[], after: readonly Exam[]) {
+type Named = { id: string; name: string }
+
+function endsSearch(query: string, before: readonly Named[], after: readonly Named[]) {
+  if (before === after) return false
   const names = new Map(before.map(({ id, name }) => [id, name]))
   const arrived = after.filter(({ id, name }) => names.get(id) !== name)
-  return searchByName(arrived, query).length < arrived.length
+  return (before.length > 0 && after.length === 0) || searchByName(arrived, query).length < arrived.length
 }
 
-/** The rows to list. A search ends when it would hide an exam that has just been added, renamed or brought back. */
-export function useSearch(exams: readonly Exam[]) {
+/** The rows of both segments. A search ends when it would hide an exam that has just been added, renamed or brought back. */
+export function useSearch(exams: ExamLists['exams'], planned: ExamLists['planned']) {
   const [query, setQuery] = useState('')
-  const [seen, setSeen] = useState(exams)
-  if (exams !== seen) {
-    setSeen(exams)
-    if (query !== '' && (exams.length === 0 || hidesNewExam(query, seen, exams))) setQuery('')
+  const [seen, setSeen] = useState({ exams, planned })
+  if (exams !== seen.exams || planned !== seen.planned) {
+    setSeen({ exams, planned })
+    if (query !== '' && (endsSearch(query, seen.exams, exams) || endsSearch(query, seen.planned, planned)))
+      setQuery('')
   }
-  return { rows: searchByName(newestFirst(exams), query), query, setQuery }
+  const matches = {
+    passed: searchByName(newestFirst(exams), query),
+    toTake: searchByName(soonestFirst(planned), query)
+  }
+  return { matches, query, setQuery }
 }

@@ -10,7 +10,7 @@ import { compareRows } from '@/domain/importing/compare/compareRows'
 import { importChange, type ImportOutcome, type ImportRequest } from '@/domain/importing/compare/importChange'
 import { passedLimit } from '@/domain/limits'
 import { leadingMeanText } from '@/languages/figures'
-import { newExamId, record, useRecord } from '@/store/record'
+import { newId, record, useRecord } from '@/store/record'
 
 function doneText(t: TFunction, outcome: ImportOutcome) {
   const parts = (['added', 'updated', 'newlyPlanned'] as const)
@@ -21,7 +21,7 @@ function doneText(t: TFunction, outcome: ImportOutcome) {
 
 function foreseen(request: ImportRequest, before: ExamLists) {
   // As long as the real ones, so that the record's size is foreseen exactly.
-  const [id, now] = [newExamId(), new Date().toISOString()]
+  const [id, now] = [newId(), new Date().toISOString()]
   const outcome = importChange(request, before, { newId: () => id, now })
   return { ...outcome, limit: passedLimit({ exams: before.exams }, { exams: outcome.exams }) }
 }

@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next'
-import { StyleSheet } from 'react-native'
-import { InputField } from '@/components/form/InputField'
+import { DateField } from '@/components/form/DateField'
 import { RadioField } from '@/components/form/RadioField'
 import { Toggle } from '@/components/form/Toggle'
 import { COURSE_YEARS } from '@/domain/exams/exam'
 import { useField } from '@/hooks/useDraftForm'
-import { DateField } from './DateField'
 import { ExamTypeField } from './ExamTypeField'
+import { NotesField } from './NotesField'
 import type { ExamDraftForm } from './useExamDraft'
 
 /** The fields that have a starting value, and which most exams leave alone. */
@@ -36,11 +35,7 @@ export function DetailFields({ form }: { form: ExamDraftForm }) {
           onChange={form.set.inAverage}
         />
       )}
-      <InputField {...notes} label={t('form.notes')} multiline style={styles.notes} />
+      <NotesField {...notes} />
     </>
   )
 }
-
-const styles = StyleSheet.create({
-  notes: { height: 96, textAlignVertical: 'top' }
-})

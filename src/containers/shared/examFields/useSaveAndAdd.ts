@@ -2,7 +2,7 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { showToast } from '@/components/overlays/Toasts'
 import type { DraftForm } from '@/hooks/useDraftForm'
-import { newExamId } from '@/store/record'
+import { newId } from '@/store/record'
 
 type Options<Draft, Value> = {
   /** The exam that is being edited, if any. */
@@ -19,7 +19,7 @@ export function useSaveAndAdd<Draft extends object, Value>(
   { originalId, write, startNext }: Options<Draft, Value>
 ) {
   const { t } = useTranslation()
-  const [id, setId] = useState(() => originalId ?? newExamId())
+  const [id, setId] = useState(() => originalId ?? newId())
   const [previousId, setPreviousId] = useState<string>()
   // An untouched form after a save is no mistake, and its errors would look as if that save had failed.
   const justSavedId = dirty ? undefined : previousId
@@ -32,7 +32,7 @@ export function useSaveAndAdd<Draft extends object, Value>(
   function next(saved: Value) {
     focus.moveTo('name')
     setPreviousId(id)
-    setId(newExamId())
+    setId(newId())
     restart(startNext(saved))
   }
 

@@ -2,7 +2,9 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { AppText } from '@/components/basics/AppText'
 import { type ExamDetails, isInAverage } from '@/domain/exams/exam'
+import type { PlannedExam } from '@/domain/graduation/plan'
 import { detailsText, resultText } from '@/languages/examText'
+import { plannedDetails } from '@/languages/plannedText'
 import { colors, radii, space, useTextWidth } from '@/theme'
 
 /** An exam's name, date, credits and result. */
@@ -21,16 +23,13 @@ export function ExamLine({ exam, details }: LineProps) {
   return (
     <View style={styles.summary}>
       <View style={[styles.text, { flexBasis }]}>
-        <AppText font="rowTitle">{exam.name}</AppText>
-        <AppText font="meta" color="textSecondary">
-          {details}
-        </AppText>
+        <NameAndDetails name={exam.name} details={details} />
       </View>
       <AppText
         font={exam.grade === null ? 'meta' : 'section'}
         color={counts ? 'primary' : 'textSecondary'}
         centred
-        style={[styles.pill, counts && styles.gradePill]}
+        style={[pillStyles.pill, counts && pillStyles.grade]}
       >
         {resultText(t, exam)}
       </AppText>
@@ -38,9 +37,31 @@ export function ExamLine({ exam, details }: LineProps) {
   )
 }
 
+/** A planned exam's name, next sitting, credits and attempt. */
+export function PlannedSummary({ exam }: { exam: PlannedExam }) {
+  const { t } = useTranslation()
+  return (
+    <View style={styles.text}>
+      <NameAndDetails name={exam.name} details={plannedDetails(t, exam)} />
+    </View>
+  )
+}
+
+const NameAndDetails = ({ name, details }: { name: string; details: string }) => (
+  <>
+    <AppText font="rowTitle">{name}</AppText>
+    <AppText font="meta" color="textSecondary">
+      {details}
+    </AppText>
+  </>
+)
+
 const styles = StyleSheet.create({
   summary: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.small },
-  text: { flexGrow: 1, flexShrink: 1, gap: space.tight },
+  text: { flexGrow: 1, flexShrink: 1, gap: space.tight }
+})
+
+export const pillStyles = StyleSheet.create({
   pill: {
     minWidth: 48,
     paddingHorizontal: space.medium,
@@ -49,5 +70,5 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     backgroundColor: colors.inputFill
   },
-  gradePill: { backgroundColor: colors.tintStrong }
+  grade: { backgroundColor: colors.tintStrong }
 })

@@ -1,5 +1,6 @@
 import { showToast } from '@/components/overlays/Toasts'
-import { MAX_PLANNED } from '@/domain/graduation/plan'
+import { MAX_DEADLINES } from '@/domain/deadlines/deadline'
+import { MAX_ATTEMPTS, MAX_PLANNED } from '@/domain/graduation/plan'
 import { MAX_EXAMS, MAX_STORED_BYTES } from '@/domain/limits'
 import { largeNumberText } from '@/languages/figures'
 import { i18n } from '@/languages/i18n'
@@ -19,6 +20,8 @@ export async function withErrorToast<Result>(
     const limits = {
       exams: largeNumberText(i18n.t, MAX_EXAMS),
       planned: MAX_PLANNED,
+      attempts: MAX_ATTEMPTS,
+      deadlines: MAX_DEADLINES,
       bytes: largeNumberText(i18n.t, MAX_STORED_BYTES)
     }
     showToast('error', i18n.t(`recordError.${code}`, limits))

@@ -26,7 +26,7 @@ function updated(exam: Exam, row: ExamDetails, differences: Column[], now: strin
 /** The record and the plan after an import, and what it did. It must not be stored while `unanswered` has a line. */
 export function importChange(request: ImportRequest, before: ExamLists, { newId, now }: Stamp) {
   const { mode, notPassed } = request
-  const added: Exam[] = []
+  const additions = new Map<number, Exam>()
   const updates = new Map<string, Exam>()
   const passes: Pass[] = []
   const unanswered: number[] = []
@@ -38,7 +38,7 @@ export function importChange(request: ImportRequest, before: ExamLists, { newId,
     // An exam that was recorded before has had its effect on the plan.
     let entersRecord = decision === 'add'
     if (mode === 'replace' || decision === 'add') {
-      added.push({ id: newId(), ...exam, createdAt: now, updatedAt: now })
+      additions.set(line, { id: newId(), ...exam, createdAt: now, updatedAt: now })
       entersRecord ||= decision === undefined
     } else if (!decision) unanswered.push(line)
     else if (decision === 'update' && row.status !== 'new' && row.differences.length > 0) {
@@ -46,19 +46,35 @@ export function importChange(request: ImportRequest, before: ExamLists, { newId,
       entersRecord = row.differences.includes('name')
     }
     if (entersRecord)
-      passes.push({ line, name: exam.name, credits: exam.credits, mayAsk: decision === 'add' })
+      passes.push({
+        line,
+        name: exam.name,
+        credits: exam.credits,
+        date: exam.date,
+        mayAsk: decision === 'add'
+      })
   }
-  const appended = () =>
-    added.length + updates.size === 0
-      ? before.exams
-      : [...before.exams.map((exam) => updates.get(exam.id) ?? exam), ...added]
-  const exams = mode === 'replace' ? added : appended()
+  function recordWith(added: Exam[]) {
+    if (mode === 'replace') return added
+    if (added.length + updates.size === 0) return before.exams
+    return [...before.exams.map((exam) => updates.get(exam.id) ?? exam), ...added]
+  }
 
   const listed = new Set(request.rows.map((row) => row.status !== 'new' && row.recorded))
   const unaccounted = mode === 'replace' ? [] : before.exams.filter((exam) => !listed.has(exam))
-  const plan = planChange({ passes, notPassed, choices: request, exams, unaccounted }, before.planned, newId)
+  const plan = planChange(
+    { passes, notPassed, choices: request, exams: recordWith([...additions.values()]), unaccounted },
+    before.planned,
+    newId
+  )
+  // The student's notes on a planned exam go with it.
+  for (const [line, { notes }] of plan.taken) {
+    const exam = additions.get(line)
+    if (exam?.notes === null) additions.set(line, { ...exam, notes })
+  }
+  const added = [...additions.values()]
   for (const { line } of plan.planQuestions) if (!request.planAnswers.has(line)) unanswered.push(line)
-  return { exams, added, updated: [...updates.values()], ...plan, unanswered }
+  return { exams: recordWith(added), added, updated: [...updates.values()], ...plan, unanswered }
 }
 
 export type ImportOutcome = ReturnType<typeof importChange>

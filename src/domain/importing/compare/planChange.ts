@@ -1,8 +1,9 @@
 // What an import does to the plan: passes leave it, and exams that are not passed yet may join it.
+import type { CalendarDay } from '../../calendarDay'
 import type { Exam } from '../../exams/exam'
 import { withPassed } from '../../graduation/passing'
 import { MAX_PLANNED, type PlannedExam } from '../../graduation/plan'
-import { OPEN } from '../../graduation/plannedExams'
+import { NO_SITTINGS, OPEN } from '../../graduation/plannedExams'
 import type { NotPassedRow } from '../apply/examRow'
 import type { RowChoices } from './choices'
 import { examKey, THESIS } from './matching'
@@ -13,7 +14,7 @@ type Planned = readonly PlannedExam[]
 export type PlanRow = { line: number; name: string; credits: number | null }
 
 /** A pass that enters the record. `mayAsk` is false where the preview shows no question about it. */
-export type Pass = PlanRow & { credits: number; mayAsk: boolean }
+export type Pass = PlanRow & { credits: number; date: CalendarDay; mayAsk: boolean }
 
 /** A row resembles a planned exam. */
 export type PlanQuestion = { line: number; name: string; planned: PlannedExam }
@@ -40,9 +41,9 @@ export function planChange(
   let planned = before
   /** The planned exams whose place is taken, as they were, by the line of the pass. */
   const taken = new Map<number, PlannedExam>()
-  function takePlace({ line, credits }: Pass, exam: PlannedExam) {
-    taken.set(line, planned.find(({ id }) => id === exam.id) ?? exam)
-    planned = withPassed(planned, exam.id, credits)
+  function takePlace(pass: Pass, exam: PlannedExam) {
+    taken.set(pass.line, planned.find(({ id }) => id === exam.id) ?? exam)
+    planned = withPassed(planned, exam.id, pass)
   }
 
   const plannedNames = new Set(before.map(examKey))
@@ -91,6 +92,7 @@ export function planChange(
     name: row.name,
     credits: row.credits!,
     ...OPEN,
+    ...NO_SITTINGS,
     graded: ![THESIS, UNGRADED].some((words) => words.test(examKey(row)))
   }))
 

@@ -1,6 +1,6 @@
-import { DateInput } from '@/components/form/DateInput'
-import type { DateInputProps } from '@/components/form/dateInputProps'
-import { Field } from '@/components/form/Field'
+import { DateInput } from './DateInput'
+import type { DateInputProps } from './dateInputProps'
+import { Field } from './Field'
 
 export function DateField(input: DateInputProps) {
   return (

@@ -1,0 +1,46 @@
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { LAST_DAY } from '@/domain/calendarDay'
+import { IconButton } from '../basics/IconButton'
+import { surfaces } from '../layout/surfaces'
+import { DateInput } from './DateInput'
+import type { DateInputProps } from './dateInputProps'
+import { Field } from './Field'
+
+/** A day that may lie ahead, or be left out. The system's pickers cannot be emptied, so it has a button for that. */
+export function OptionalDateField({ hint, ...input }: Omit<DateInputProps, 'latestDay'> & { hint?: string }) {
+  const { t } = useTranslation()
+  // Only a new input forgets a half-typed date, which is no value of the browser's.
+  const [clearings, setClearings] = useState(0)
+
+  function clear() {
+    setClearings(clearings + 1)
+    input.onChangeText('')
+  }
+
+  return (
+    <Field field={input.field} label={input.label} error={input.error} hint={hint}>
+      <View style={styles.row}>
+        <View style={surfaces.fill}>
+          <DateInput key={clearings} {...input} latestDay={LAST_DAY} />
+        </View>
+        {input.value !== '' && (
+          <IconButton
+            testID={`clear-${input.field}`}
+            label={t('form.clearDate')}
+            icon="close-circle"
+            color="textSecondary"
+            size={20}
+            preventDoubleTap
+            onPress={clear}
+          />
+        )}
+      </View>
+    </Field>
+  )
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' }
+})

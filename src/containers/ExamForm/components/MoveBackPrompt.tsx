@@ -1,0 +1,70 @@
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { AppText } from '@/components/basics/AppText'
+import { Toggle } from '@/components/form/Toggle'
+import { Question } from '@/components/overlays/Confirmation'
+import { Dialog } from '@/components/overlays/Dialog'
+import { RemovalEffect } from '@/containers/shared/exams/RemovalEffect'
+import { withErrorToast } from '@/containers/shared/record/withErrorToast'
+import type { Exam } from '@/domain/exams/exam'
+import { placeTaken } from '@/domain/graduation/passing'
+import { amountText } from '@/languages/graduationText'
+import { currentRecord, record } from '@/store/record'
+
+type Props = {
+  exam: Exam
+  /** Whether the form has edits, which the move leaves behind. */
+  edited: boolean
+  onMoved: (plannedId: string) => void
+  onClose: () => void
+}
+
+export function MoveBackPrompt(props: Props) {
+  return (
+    <Dialog onDismiss={props.onClose}>
+      <MoveBack {...props} />
+    </Dialog>
+  )
+}
+
+function MoveBack({ exam, edited, onMoved, onClose }: Props) {
+  const { t } = useTranslation()
+  const { grade } = exam
+  const [asRefused, setAsRefused] = useState(grade !== null)
+  const [namesake] = useState(() => placeTaken(currentRecord().plan.planned, exam))
+  const notes = [
+    namesake && t('planned.alsoPlanned', { credits: amountText(t, 'credits', namesake.credits) }),
+    edited && t('planned.unsavedEdits')
+  ].filter(Boolean)
+
+  async function move() {
+    const moved = await withErrorToast(record.moveBack(exam.id, asRefused))
+    onClose()
+    if (moved) onMoved(moved.result)
+  }
+
+  return (
+    <Question
+      harmless
+      title={t('planned.moveTitle')}
+      acceptLabel={t('planned.move')}
+      onAccept={move}
+      onCancel={onClose}
+    >
+      <RemovalEffect exam={exam} />
+      {grade !== null && (
+        <Toggle
+          testID="field-asRefused"
+          label={t('planned.asRefused', { grade })}
+          on={asRefused}
+          onChange={setAsRefused}
+        />
+      )}
+      {notes.length > 0 && (
+        <AppText font="meta" color="warning">
+          {notes.join(' ')}
+        </AppText>
+      )}
+    </Question>
+  )
+}

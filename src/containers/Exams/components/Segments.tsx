@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
+import { RadioGroup } from '@/components/form/RadioGroup'
+import { sizes, space, useTextWidth } from '@/theme'
+
+export type Segment = 'passed' | 'toTake'
+
+export function Segments({
+  selected,
+  onChoose
+}: {
+  selected: Segment
+  onChoose: (segment: Segment) => void
+}) {
+  const { t } = useTranslation()
+  const flexBasis = useTextWidth(64)
+  return (
+    <RadioGroup
+      solid
+      label={t('tabs.Exams')}
+      choices={[
+        { value: 'passed', label: t('list.segment.passed'), testID: 'exams-passed' },
+        { value: 'toTake', label: t('list.segment.toTake'), testID: 'exams-to-take' }
+      ]}
+      selected={selected}
+      onChoose={onChoose}
+      style={styles.segments}
+      choiceStyle={{ flexBasis, minHeight: sizes.touch }}
+    />
+  )
+}
+
+const styles = StyleSheet.create({
+  segments: { marginHorizontal: space.gutter, marginTop: space.small }
+})

@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+import Animated, { useAnimatedStyle } from 'react-native-reanimated'
+import { colors, radii, space } from '@/theme'
+import type { RowSwipe } from '../hooks/useRowSwipe'
+import { RowDeleteButton } from './RowDeleteButton'
+
+/** What the list gives each of its rows. */
+export type RowProps<Item> = {
+  exam: Item
+  open: boolean
+  highlighted: boolean
+  swipe: RowSwipe
+  onEdit: (id: string) => void
+  onDelete: (id: string) => void
+  onMeasure: (exam: Item, height: number) => void
+}
+
+/** Slides its card aside, over a Delete button. */
+export function SwipeRow<Item extends { id: string }>(props: RowProps<Item> & { children: ReactNode }) {
+  const { exam, open, swipe, onDelete, onMeasure, children } = props
+  const { id } = exam
+  const { movedId, shift } = swipe
+  const slide = useAnimatedStyle(() => ({
+    transform: [{ translateX: movedId.get() === id ? shift.get() : 0 }]
+  }))
+  return (
+    <View
+      onLayout={({ nativeEvent }) => onMeasure(exam, nativeEvent.layout.height)}
+      onStartShouldSetResponderCapture={() => swipe.noteTouch(id)}
+      style={styles.row}
+    >
+      {/* Absent while closed, so that neither a screen reader nor the keyboard finds it. */}
+      {open && <RowDeleteButton onPress={() => onDelete(id)} />}
+      <Animated.View style={[styles.slider, slide]}>{children}</Animated.View>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  row: { paddingBottom: space.tiles },
+  // Opaque, since a pressed row is see-through.
+  slider: { borderRadius: radii.row, backgroundColor: colors.page }
+})
+
+export const rowStyles = StyleSheet.create({
+  highlighted: { borderColor: colors.primary, backgroundColor: colors.tint }
+})

@@ -1,0 +1,73 @@
+import * as fc from 'fast-check'
+import { SEEDED } from '@/__tests__/support/arbitraries'
+import { aDeadline, anExam, aPlannedExam, IDONEITA, RICONOSCIUTO } from '@/__tests__/support/builders'
+import { creditSeriesOf } from '../creditSeries'
+import { usualDays } from '../deadline'
+import { nearestUnmet, progressOf } from '../progress'
+
+const NOTHING = { exams: [], planned: [] }
+const deadline = aDeadline({ credits: 20, from: '2024-08-11', by: '2025-08-10' })
+const EDGES = ['2024-08-10', '2024-08-11', '2025-08-10', '2025-08-11']
+const onEachEdge = (build) => EDGES.map((date, index) => build({ date, credits: 2 ** index }))
+
+test('the first and the last day count, for exams and for sittings, and the days beside them do not', () => {
+  const lists = { exams: onEachEdge(anExam), planned: [...onEachEdge(aPlannedExam), aPlannedExam()] }
+  expect(progressOf(deadline, lists, '2025-01-01')).toMatchObject({
+    earned: 6,
+    missing: 14,
+    sittingCredits: 6
+  })
+  expect(progressOf({ ...deadline, from: null }, lists, '2025-01-01').earned).toBe(7)
+})
+
+test('every result counts, and recognised credits only if the deadline says so', () => {
+  const results = [IDONEITA, { inAverage: false }, RICONOSCIUTO]
+  const exams = results.map((result) => anExam({ date: '2025-01-01', credits: 7, ...result }))
+  const progress = (countsRecognised) =>
+    progressOf({ ...deadline, countsRecognised }, { exams, planned: [] }, '2025-01-01')
+  expect([progress(false), progress(true)]).toMatchObject([
+    { earned: 14, missing: 6 },
+    { earned: 21, missing: 0 }
+  ])
+})
+
+test.each([
+  ['2025-08-10', '2025-08-10', 0],
+  ['2025-08-11', '2025-08-10', -1],
+  // Italy's clocks change on 30 March and 26 October.
+  ['2025-03-29', '2025-03-31', 2],
+  ['2025-10-25', '2025-10-27', 2],
+  ['2024-02-28', '2024-03-01', 2]
+])('from %s to %s there are %i days left', (today, by, days) => {
+  expect(progressOf(aDeadline({ by }), NOTHING, today).daysLeft).toBe(days)
+})
+
+test('a deadline that is over is not the nearest', () => {
+  const later = aDeadline({ by: '2026-08-10' })
+  const nearest = (today) => nearestUnmet([later, deadline], NOTHING, today)?.deadline
+  expect(['2025-08-10', '2025-08-11', '2026-08-11'].map(nearest)).toEqual([deadline, later, undefined])
+})
+
+test('the starting points end on the next 10 August, which may be today', () => {
+  expect(usualDays('scholarship', '2025-08-10')).toEqual({ from: null, by: '2025-08-10' })
+  expect(usualDays('noTaxArea', '2025-08-11')).toEqual({ from: '2025-08-11', by: '2026-08-10' })
+})
+
+test('on its last day, the line stands as far below a deadline’s dot as credits are missing', () => {
+  const anyExam = fc.record({
+    date: fc.constantFrom(...EDGES),
+    credits: fc.integer({ min: 1, max: 30 }),
+    resultKind: fc.constantFrom('idoneita', 'riconosciuto')
+  })
+  fc.assert(
+    fc.property(fc.array(anyExam), (drawn) => {
+      const exams = drawn.map(anExam)
+      const points = creditSeriesOf(exams, [deadline])
+      const dot = points.findIndex((point) => point.deadline)
+      expect(Math.max(0, points[dot].total - (points[dot - 1]?.total ?? 0))).toBe(
+        progressOf(deadline, { exams, planned: [] }, '2025-01-01').missing
+      )
+    }),
+    SEEDED
+  )
+})

@@ -1,0 +1,25 @@
+import { type CalendarDay, joinDay } from '../calendarDay'
+
+export const MAX_DEADLINES = 20
+export const DEADLINE_CREDITS_RANGE = { min: 1, max: 400 }
+export const DEADLINE_NAME_MAX_LENGTH = 60
+
+/** So many credits between two days, both included. */
+export type Deadline = {
+  id: string
+  name: string | null
+  credits: number
+  from: CalendarDay | null
+  by: CalendarDay
+  countsRecognised: boolean
+}
+
+export const STARTING_POINTS = ['scholarship', 'noTaxArea'] as const
+export type StartingPoint = (typeof STARTING_POINTS)[number]
+
+/** Both end on the next 10 August, which may be today. */
+export function usualDays(point: StartingPoint, today: CalendarDay): Pick<Deadline, 'from' | 'by'> {
+  const thisYear = Number(today.slice(0, 4))
+  const year = today > joinDay(thisYear, 8, 10) ? thisYear + 1 : thisYear
+  return { from: point === 'noTaxArea' ? joinDay(year - 1, 8, 11) : null, by: joinDay(year, 8, 10) }
+}

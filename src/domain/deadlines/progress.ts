@@ -1,0 +1,45 @@
+import { type CalendarDay, compareDays, daysBetween } from '../calendarDay'
+import type { Exam } from '../exams/exam'
+import type { ExamLists } from '../graduation/plan'
+import { creditsOf } from '../graduation/plannedExams'
+import { isDated, soonestFirst } from '../graduation/sittings'
+import type { Deadline } from './deadline'
+
+const isWithin = ({ from, by }: Deadline, day: CalendarDay) => day <= by && (from === null || day >= from)
+
+/** Why an exam's credits do not count towards a deadline, or null if they do. */
+export function whyNotCounted(deadline: Deadline, { date, resultKind }: Exam) {
+  if (!isWithin(deadline, date)) return 'outside'
+  return resultKind === 'riconosciuto' && !deadline.countsRecognised ? 'recognised' : null
+}
+
+export function progressOf(deadline: Deadline, { exams, planned }: ExamLists, today: CalendarDay) {
+  const counted = exams.filter((exam) => !whyNotCounted(deadline, exam))
+  const earned = creditsOf(counted)
+  const sittings = soonestFirst(planned)
+    .filter(isDated)
+    .filter(({ date }) => isWithin(deadline, date))
+  return {
+    deadline,
+    counted,
+    earned,
+    missing: Math.max(0, deadline.credits - earned),
+    /** 0 on the last day, and negative after it. */
+    daysLeft: daysBetween(today, deadline.by),
+    sittings,
+    sittingCredits: creditsOf(sittings)
+  }
+}
+
+export type Progress = ReturnType<typeof progressOf>
+
+/** Those still running come first, the nearest first. Then those that are over, the latest first. */
+export function inOrderOfUrgency(deadlines: readonly Deadline[], today: CalendarDay) {
+  const sorted = [...deadlines].sort((a, b) => compareDays(a.by, b.by))
+  return [...sorted.filter(({ by }) => by >= today), ...sorted.filter(({ by }) => by < today).reverse()]
+}
+
+export const nearestUnmet = (deadlines: readonly Deadline[], lists: ExamLists, today: CalendarDay) =>
+  inOrderOfUrgency(deadlines, today)
+    .map((deadline) => progressOf(deadline, lists, today))
+    .find(({ missing, daysLeft }) => missing > 0 && daysLeft >= 0)

@@ -1,0 +1,56 @@
+import type { deadlines as english } from '../en/deadlines'
+
+export const deadlines: typeof english = {
+  deadlines: {
+    title: 'CFU entro una scadenza',
+    about: 'Per borsa di studio, no tax area o sbarramento.',
+    empty: 'Ancora nessuna scadenza',
+    emptyHint:
+      'Borse di studio, esoneri e sbarramenti chiedono un certo numero di CFU entro una data. Aggiungi una scadenza per vedere a che punto sei.',
+    add: 'Aggiungi scadenza',
+    full: 'Hai {{max}} scadenze, il massimo. Eliminane una per aggiungerne un’altra.',
+    formTitle: 'Scadenza',
+    edit: 'Modifica {{name}}',
+    delete: 'Elimina questa scadenza',
+    saved: 'Scadenza salvata',
+    startFrom: 'Compila le date per',
+    startingPoint: { scholarship: 'Borsa di studio', noTaxArea: 'No tax area' },
+    name: 'Nome (facoltativo)',
+    credits: 'CFU richiesti',
+    creditsHint: 'Li trovi nel tuo bando: cambiano con la regione e l’anno.',
+    by: 'Ultimo giorno',
+    from: 'Primo giorno (facoltativo)',
+    fromHint: 'Se manca, contano tutti gli esami precedenti. Primo e ultimo giorno sono compresi.',
+    countsRecognised: 'Contano i CFU riconosciuti',
+    errors: { order: 'Il primo giorno non può venire dopo l’ultimo.' },
+    unnamed: 'Scadenza per {{credits}}',
+    until: 'Scadenza: {{by}}',
+    between: '{{from}} – {{by}}',
+    met: 'CFU raggiunti',
+    missing_one: 'Manca {{count}} CFU',
+    missing_other: 'Mancano {{count}} CFU',
+    missed_one: 'Scaduta: mancava {{count}} CFU',
+    missed_other: 'Scaduta: mancavano {{count}} CFU',
+    lastDay: 'scade oggi',
+    daysLeft_one: 'scade domani',
+    daysLeft_other: 'scade tra {{count}} giorni',
+    noSittings: 'Non hai appelli in programma in questo periodo.',
+    covered: 'Gli appelli in programma valgono {{credits}}: basterebbero.',
+    uncovered_one: 'Gli appelli in programma valgono {{credits}}: ne mancherebbe ancora {{count}}.',
+    uncovered_other: 'Gli appelli in programma valgono {{credits}}: ne mancherebbero ancora {{count}}.',
+    showExams: 'Esami conteggiati: {{count}}',
+    mendHint: 'Tocca un esame per correggerne la data.',
+    sittings: 'Appelli in programma',
+    notCounted: { outside: 'Fuori dal periodo', recognised: 'Riconosciuti, quindi esclusi' },
+    registration:
+      'Qui i CFU contano dalla data dell’esame. Gli uffici potrebbero guardare quella di verbalizzazione.',
+    chart: {
+      title: 'CFU nel tempo',
+      about: 'Rispetti una scadenza se la linea arriva al suo punto.',
+      total: 'CFU totali',
+      deadline: 'Scadenza',
+      point: '{{date}}: {{credits}} in tutto',
+      target: '{{date}}, {{name}}: devi arrivare a {{credits}} in tutto'
+    }
+  }
+}

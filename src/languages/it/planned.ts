@@ -1,0 +1,62 @@
+import type { planned as english } from '../en/planned'
+
+export const planned: typeof english = {
+  planned: {
+    title: 'Esami da dare',
+    none: 'Aggiungili con le date degli appelli e prova un voto.',
+    empty: 'Nessun esame da dare',
+    emptyHint: 'Aggiungi gli esami che vuoi dare. Se indichi la data, la Home conta i giorni all’appello.',
+    recorded: 'È anche nel libretto: {{date}} ({{result}}). Se non è un altro modulo, conta due volte.',
+    add: 'Aggiungi un esame da dare',
+    formTitle: 'Esame da dare',
+    date: 'Prossimo appello (facoltativo)',
+    expected: 'Voto previsto',
+    expectedHint: 'Lascialo da definire per vedere la media che ti serve. Tesi e idoneità sono senza voto.',
+    tryGrade: 'Prova un voto',
+    try: 'Prova',
+    open: 'Da definire',
+    ungraded: 'Senza voto',
+    delete: 'Elimina {{name}}',
+    deleteTitle: 'Eliminare questo esame da dare?',
+    saved: 'Da dare: {{name}}',
+    gone: 'Questo esame non è più tra quelli da dare.',
+    clear: 'Elimina tutti gli esami da dare',
+    clearTitle: 'Eliminare tutti gli esami da dare?',
+    clearText: 'Non si può annullare. Gli esami registrati, l’obiettivo e le regole restano.',
+    nothingToClear: 'Non ci sono esami da dare.',
+    moveBack: 'Rimetti tra gli esami da dare',
+    moveTitle: 'Rimetterlo tra gli esami da dare?',
+    move: 'Rimetti',
+    asRefused: 'Segna come voto rifiutato ({{grade}})',
+    alsoPlanned: 'Hai già un esame da dare con questo nome, da {{credits}}. Resteranno entrambi.',
+    unsavedEdits: 'Le modifiche fatte qui non verranno salvate.'
+  },
+  sitting: {
+    ahead_one: '{{name}}, domani',
+    ahead_other: '{{name}}, tra {{count}} giorni',
+    today: '{{name}}, oggi. Com’è andata?',
+    past: '{{name}}, {{date}}. Com’è andata?',
+    question: 'Com’è andata?',
+    outcome: {
+      passed: 'Superato',
+      failed: 'Non superato',
+      refused: 'Ho rifiutato il voto',
+      skipped: 'Non l’ho dato'
+    },
+    date: 'Data dell’appello',
+    refusedGrade: 'Voto rifiutato',
+    next: 'Prossimo appello (facoltativo)',
+    stays: 'Resta tra gli esami da dare. I tentativi non contano nelle statistiche.',
+    noted: 'Tentativo segnato: {{name}}',
+    attempt: '{{place}} tentativo',
+    attempts: 'Tentativi precedenti',
+    removeAttempt: 'Togli il tentativo: {{attempt}}',
+    wasFailed: 'non superato',
+    wasRefused: '{{grade}} rifiutato',
+    refuse: 'Rifiuta il voto',
+    refuseTitle: 'Rifiutare questo {{grade}}?',
+    refuseText: 'Troverai {{name}} tra gli esami da dare, con questo tentativo. Le statistiche non cambiano.',
+    refuseAction: 'Rifiuta',
+    errors: { later: 'Scegli un giorno successivo all’appello ({{date}}).' }
+  }
+}

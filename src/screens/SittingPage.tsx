@@ -1,0 +1,24 @@
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Page } from '@/components/layout/Page'
+import { Sitting } from '@/containers/Sitting'
+import type { PageProps } from '@/navigators/routes'
+import { currentRecord } from '@/store/record'
+import { GonePage } from './GonePage'
+
+export function SittingPage({ navigation, route }: PageProps<'Sitting'>) {
+  const { t } = useTranslation()
+  const { plannedId } = route.params
+  const [exam] = useState(() => currentRecord().plan.planned.find(({ id }) => id === plannedId))
+  if (!exam) return <GonePage title={t('sitting.question')} message={t('planned.gone')} />
+
+  return (
+    <Page pushed title={t('sitting.question')}>
+      <Sitting
+        exam={exam}
+        onPassed={() => navigation.replace('ExamForm', { plannedId })}
+        onSaved={navigation.goBack}
+      />
+    </Page>
+  )
+}
