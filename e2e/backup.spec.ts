@@ -1,11 +1,12 @@
 import { readFileSync } from 'node:fs'
-import { anExam, manyExams, threeExams } from './support/samples'
+import { aPlan } from '../src/__tests__/support/plans'
+import { anExam, aPlannedExam, manyExams, threeExams } from './support/samples'
 import { Student } from './support/student'
 import { expect, test } from './support/test'
 
 const FROZEN = readFileSync('src/store/__tests__/fixtures/backup-v1.json', 'utf8')
 const { exams, profile } = JSON.parse(FROZEN)
-const plan = { ...JSON.parse(FROZEN).plan, ungradedCredits: null }
+const plan = aPlan({ ...JSON.parse(FROZEN).plan, planned: JSON.parse(FROZEN).plan.planned.map(aPlannedExam) })
 
 const backUp = (student, open = () => student.chooseFromMenu('backup')) => student.download(open)
 const storedValues = (student) => Promise.all(['exams:v1', 'profile:v1', 'plan:v1'].map(student.stored))
@@ -106,7 +107,7 @@ test('Back up on Profile holds the fields just typed, and a double tap makes one
   await expect(student.id('error-enrolmentYear')).toBeVisible()
   await student.fill({ enrolmentYear: 2023 })
   const { bytes } = await backUp(student, () => student.id('backup-share').dblclick({ delay: 60 }))
-  expect(JSON.parse(bytes).profile).toMatchObject({ firstName: 'Giulia', enrolmentYear: 2023 })
+  expect(JSON.parse(bytes).degrees[0].profile).toMatchObject({ firstName: 'Giulia', enrolmentYear: 2023 })
   await expect(student.id('last-backup')).toContainText('Last backup')
   await student.tap('tab-home')
   expect(files).toBe(1)
@@ -158,7 +159,7 @@ test('Delete all offers a backup first, and leaves the plan', async ({ student }
   await student.chooseFromMenu('delete-all')
   await expect(student.dialog()).toContainText('graduation plan stay')
   const { bytes } = await backUp(student, () => student.tap('backup-first-share'))
-  expect(JSON.parse(bytes).exams).toEqual(exams)
+  expect(JSON.parse(bytes).degrees[0].exams).toEqual(exams)
   await student.id('confirm-word').fill('DELETE')
   await student.tap('confirm-accept')
   await expect.poll(() => storedValues(student)).toEqual([[], profile, plan])

@@ -82,7 +82,7 @@ test('after a failed read nothing is written, and a restart finds the exams', as
 test('the last resort resets what cannot be read', async ({ student, page }) => {
   await student.breakNextRead()
   await student.start({ exams: threeExams() })
-  await page.getByRole('button', { name: 'Reset' }).click()
+  await page.getByRole('button', { name: 'Delete unreadable data' }).click()
   await expect(student.id('confirm-accept')).toBeDisabled()
   await student.id('confirm-word').fill('DELETE')
   await student.tap('confirm-accept')
@@ -134,18 +134,21 @@ for (const fault of ['throws', 'hangs']) {
   })
 }
 
-test('a store that cannot be read shows the second copy, and Reset keeps it', async ({ student, page }) => {
+test('a store that cannot be read shows the second copy, and the last resort keeps it', async ({
+  student,
+  page
+}) => {
   await student.start({ exams: threeExams() })
   await student.addExam(CHIMICA)
   await student.breakNextRead()
   await student.restart()
   await expect(student.id('unreadable').first()).toContainText('second copy')
   await student.expectStats({ takenCount: 4 })
-  await page.getByRole('button', { name: 'Reset' }).click()
+  await page.getByRole('button', { name: 'Delete unreadable data' }).click()
   await expect(student.dialog()).not.toContainText('all your exams')
   await student.id('confirm-word').fill('DELETE')
   await student.tap('confirm-accept')
-  await student.expectToast('Reset done')
+  await student.expectToast('Unreadable data deleted')
   expect(await student.stored()).toHaveLength(4)
 })
 

@@ -109,7 +109,7 @@ test('the form says when a grade ends the goal or secures it, on the last exam t
   await student.fill({ grade: 30, credits: 30 })
   await expect(effect).toContainText(/^This result secures your goal of 105.*met, with 106$/)
   await student.fill({ grade: 28, credits: 12 })
-  await expect(effect).toContainText(/^Weighted mean.*Average for 10526.82 → 26.04/)
+  await expect(effect).toContainText(/^Weighted mean.*Average needed for 10526.82 → 26.04/)
   await student.tap('go-back')
   await student.tap('confirm-accept')
 
@@ -189,7 +189,7 @@ test('the page and the card answer with the average needed, and a tap shows the 
   student
 }) => {
   await student.start(workedExample())
-  await expect(student.id('open-graduation')).toContainText(/Starting mark101.13Average for 10526.97/)
+  await expect(student.id('open-graduation')).toContainText(/Starting mark101.13Average needed for 10526.97/)
   await student.tap('open-graduation')
   await expectFigures(student, {
     lead: 'To graduate with 105 you need an average of 26.97 in 15 credits (2 exams). This covers only the exams listed.',

@@ -30,10 +30,12 @@ DIRITTO ROMANO;21/01/2025;6;21`
   await student.tap('import-unanswered')
   await expect(previewRow(student, 'BASI DI DATI')).toBeInViewport()
   await answer(student, 'BASI DI DATI', 'import-same')
-  await expect(student.id('import-taken')).toHaveText('Takes the place of “Basi dati” in your plan.')
+  await expect(student.id('import-taken')).toHaveText(
+    'Takes the place of “Basi dati”, which you had to take.'
+  )
 
   await student.tap('import-replace')
-  await expect(student.dialog()).toContainText('This looks like “Diritto” in your plan')
+  await expect(student.dialog()).toContainText('This looks like “Diritto”, which you have to take')
   await expect(student.id('confirm-accept')).toHaveCount(0)
   await student.dialog().getByTestId('import-another').click()
   await expect(student.dialog()).toContainText('Replace all exams?')

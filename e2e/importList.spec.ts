@@ -224,7 +224,7 @@ test('a row that is not passed can be corrected for the plan, or given its resul
   await expect(student.id('import-filled')).not.toContainText(/date:/i)
   await student.tap('import-plan')
   await student.tap('import-append')
-  await student.expectToast('2 exams imported, 1 added to your plan')
+  await student.expectToast('2 exams imported, 1 added to the exams to take')
   expect((await student.stored())[1]).toMatchObject({ name: 'Ottica', grade: 27, date: '2024-06-03' })
   expect((await student.stored('plan:v1')).planned).toMatchObject([{ name: 'Reti', credits: 6 }])
 })
@@ -243,14 +243,14 @@ test('a pass leaves the plan, what is not passed joins it, and the course’s me
   await student.start({ plan, tab: 'exams' })
   await paste(student, sampleFile('lists/esse3-two-lines.txt'))
   await expect(student.id('import-taken')).toHaveText([
-    'Takes the place of “Algebra lineare” in your plan.',
-    'A module of “Inglese B1”: 2 credits stay in your plan.'
+    'Takes the place of “Algebra lineare”, which you had to take.',
+    'A module of “Inglese B1”: 2 credits are still to take.'
   ])
   await expect(student.id('import-effect')).toContainText('Arithmetic mean— → 27.00')
-  await expect(student.id('import-plan')).toContainText('Add 1 exam to my plan')
+  await expect(student.id('import-plan')).toContainText('Add 1 exam to those to take')
   await student.tap('import-plan')
   await student.tap('import-append')
-  await student.expectToast('3 exams imported, 1 added to your plan')
+  await student.expectToast('3 exams imported, 1 added to the exams to take')
   expect((await student.stored('plan:v1')).planned).toMatchObject([
     { name: 'Reti' },
     { name: 'Inglese B1', credits: 2 },

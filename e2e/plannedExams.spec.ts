@@ -70,7 +70,7 @@ test('a module, a renaming, a retake and planning a recorded name all show what 
   await student.tap('exams-passed')
   await student.row('Fisica').click()
   await student.fill({ name: 'Basi di dati' })
-  await expect(student.id('suggestions')).toContainText('out of your plan')
+  await expect(student.id('suggestions')).toContainText('out of your exams to take')
   await student.tap('save-exam')
   await expect.poll(planned).toEqual(['Reti di calcolatori 3'])
   expect(await student.stored()).toHaveLength(5)

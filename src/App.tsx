@@ -2,6 +2,7 @@ import { hide, preventAutoHideAsync } from 'expo-splash-screen'
 import { useEffect } from 'react'
 import { ScreenErrorBoundary } from '@/components/feedback/ScreenErrorBoundary'
 import { AppFrame } from '@/components/layout/AppFrame'
+import { showToast } from '@/components/overlays/Toasts'
 import { useHasPainted } from '@/hooks/useHasPainted'
 import { i18n, languageFor } from '@/languages/i18n'
 import { AppStack } from '@/navigators/AppStack'
@@ -23,7 +24,10 @@ export function prepareApp() {
   void preventAutoHideAsync()
   applyLanguage(deviceLanguage())
   // Another browser tab has written to the record.
-  onWindowEvent('storage', () => record.refresh())
+  onWindowEvent(
+    'storage',
+    async () => (await record.refresh()) && showToast('info', i18n.t('degrees.goneElsewhere'))
+  )
   return loading
 }
 
@@ -52,7 +56,7 @@ function BackgroundWork() {
     if (painted) keepAppOffline(loadLazyScreens()).catch(() => undefined)
   }, [painted])
 
-  const hasExams = useRecord((state) => state.exams.length > 0)
+  const hasExams = useRecord((state) => state.degrees.some(({ exams }) => exams.length > 0))
   useEffect(() => {
     if (painted && hasExams) keepStorage()
   }, [painted, hasExams])

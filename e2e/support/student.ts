@@ -22,9 +22,9 @@ export class Student {
   stored = async (key = 'exams:v1') => JSON.parse((await this.storage())[key] ?? null)
   storedKeys = async () => Object.keys(await this.storage()).sort()
 
-  /** Starts the app on the given stored values, as objects or as raw text. */
-  async start({ exams, profile, plan, tab } = {}) {
-    const values = Object.entries({ 'exams:v1': exams, 'profile:v1': profile, 'plan:v1': plan })
+  /** Starts the app on the given stored values, as objects or as raw text. `keys` holds any others. */
+  async start({ exams, profile, plan, keys, tab } = {}) {
+    const values = Object.entries({ 'exams:v1': exams, 'profile:v1': profile, 'plan:v1': plan, ...keys })
       .filter(([, value]) => value !== undefined)
       .map(([key, value]) => [key, asText(value)])
     if (values.length > 0) {

@@ -1,5 +1,7 @@
-import { screen } from '@testing-library/react-native'
+import { act, screen } from '@testing-library/react-native'
 import { PanGestureHandler } from 'react-native-gesture-handler'
+import { record } from '@/store/record'
+import { aDeadline, aPlannedExam } from './support/builders'
 import {
   fire,
   onAndroid,
@@ -16,6 +18,7 @@ startOnThreeExams()
 
 const expectTab = (tab) => expect(screen.getByTestId(`tab-${tab}`)).toBeSelected()
 const question = () => screen.queryByText('Discard your changes?')
+const canSwipeBack = () => screen.UNSAFE_getAllByType(PanGestureHandler).at(-1).props.enabled
 
 test('Back closes the menu, then goes to Home, then leaves the app', async () => {
   await tap('tab-exams', 'exams-menu')
@@ -61,7 +64,6 @@ test.each([
 )
 
 test('only iOS has a back swipe, and not while the form is changed', async () => {
-  const canSwipeBack = () => screen.UNSAFE_getAllByType(PanGestureHandler).at(-1).props.enabled
   await tap('tab-exams', 'add-exam')
   await wait(1000)
   expect(canSwipeBack()).toBe(!onAndroid)
@@ -69,4 +71,61 @@ test('only iOS has a back swipe, and not while the form is changed', async () =>
   expect(canSwipeBack()).toBe(false)
   await type('name', '')
   expect(canSwipeBack()).toBe(!onAndroid)
+})
+
+describe('with a sitting and a deadline', () => {
+  beforeEach(() =>
+    act(async () => {
+      await record.addPlanned(aPlannedExam({ date: '2025-03-07' }))
+      await record.addDeadline(aDeadline())
+    })
+  )
+
+  test.each([
+    [
+      'exam to take',
+      ['tab-exams', 'exams-to-take', 'edit-planned'],
+      () => type('name', 'Reti'),
+      'edit-planned'
+    ],
+    [
+      'outcome',
+      ['next-sitting'],
+      () => tap('outcome-refused').then(() => type('grade', '21')),
+      'next-sitting'
+    ],
+    ['deadline', ['open-deadlines', 'edit-deadline'], () => type('credits', '25'), 'edit-deadline'],
+    ['final mark', ['tab-profile', 'degree-new', 'degree-finish'], () => type('mark', '99'), 'degree-finish']
+  ])('Back on a changed %s asks, and then leads to where it was opened', async (_, taps, change, opener) => {
+    await tap(...taps)
+    await wait(1000)
+    await change()
+    expect([screen.queryByTestId(opener), canSwipeBack()]).toEqual([null, false])
+    await pressBack()
+    await tap('confirm-accept')
+    await wait(1000)
+    expect(screen.getByTestId(opener)).toBeOnTheScreen()
+  })
+
+  test('Back closes the deadlines', async () => {
+    await tap('open-deadlines')
+    expect(screen.queryByTestId('tab-home')).toBeNull()
+    await pressBack()
+    expectTab('home')
+  })
+})
+
+test('Back closes the list of degrees, and never returns to a page of another degree', async () => {
+  await tap('tab-profile', 'degree-new', 'newDegree-master', 'save-degree')
+  await wait(1000)
+  await tap('degree-switch')
+  expect(screen.getAllByTestId('degree-row')).toHaveLength(2)
+  await pressBack()
+  expect(screen.getByTestId('stat-takenCount')).toHaveTextContent('0')
+
+  await tap('degree-switch')
+  await fire(screen.getAllByTestId('degree-row')[0], 'press')
+  await wait(1000)
+  expect(screen.getByTestId('stat-takenCount')).toHaveTextContent('3')
+  expect(await pressBack()).toBe(false)
 })

@@ -1,6 +1,6 @@
 import { MAX_DEADLINES } from './deadlines/deadline'
-import type { Exam } from './exams/exam'
-import { MAX_ATTEMPTS, MAX_PLANNED, type Plan } from './graduation/plan'
+import { DEGREE_PARTS, type DegreeValues, MAX_DEGREES } from './degrees/degree'
+import { MAX_ATTEMPTS, MAX_PLANNED } from './graduation/plan'
 import { storedBytes, storedText } from './storedSize'
 
 export const MAX_EXAMS = 5000
@@ -12,31 +12,58 @@ export const MAX_STORED_BYTES = 1_900_000
 export const MAX_FILE_MEGABYTES = 2
 export const MAX_FILE_BYTES = MAX_FILE_MEGABYTES * 1024 * 1024
 
-/** Room for the exams, the profile and the plan, each at its limit. */
+/** Room for the exams, the profiles and the plans, each at its limit. */
 export const MAX_BACKUP_BYTES = 6 * 1024 * 1024
 
 const MOST_BYTES_PER_CHARACTER = 3
 
 export type Limit =
-  'tooManyExams' | 'tooManyPlanned' | 'tooManyAttempts' | 'tooManyDeadlines' | 'tooManyBytes'
+  | 'tooManyDegrees'
+  | 'tooManyExams'
+  | 'tooManyPlanned'
+  | 'tooManyAttempts'
+  | 'tooManyDeadlines'
+  | 'tooManyBytes'
 
-type Values = { exams?: readonly Exam[]; plan?: Plan } & Record<string, object | undefined>
+type Degrees = readonly DegreeValues[]
 
-function growsTooLarge(before: object | undefined, after: object) {
-  if (storedText(after).length * MOST_BYTES_PER_CHARACTER <= MAX_STORED_BYTES) return false
-  const bytes = storedBytes(after)
-  return bytes > MAX_STORED_BYTES && (!before || bytes > storedBytes(before))
+const sum = (numbers: number[]) => numbers.reduce((total, number) => total + number, 0)
+
+/** Exams count over all the degrees together, and the lists of a plan in each by itself. */
+const COUNTS: [Limit, max: number, count: (degrees: Degrees) => number][] = [
+  ['tooManyDegrees', MAX_DEGREES, (degrees) => degrees.length],
+  ['tooManyExams', MAX_EXAMS, (degrees) => sum(degrees.map(({ exams }) => exams.length))],
+  ['tooManyPlanned', MAX_PLANNED, (degrees) => Math.max(...degrees.map(({ plan }) => plan.planned.length))],
+  [
+    'tooManyDeadlines',
+    MAX_DEADLINES,
+    (degrees) => Math.max(...degrees.map(({ plan }) => plan.deadlines.length))
+  ],
+  [
+    'tooManyAttempts',
+    MAX_ATTEMPTS,
+    (degrees) =>
+      Math.max(...degrees.flatMap(({ plan }) => plan.planned.map(({ attempts }) => attempts.length)))
+  ]
+]
+
+function growsTooLarge(before: object[], after: object[]) {
+  if (after.every((value) => before.includes(value))) return false
+  const characters = sum(after.map((value) => storedText(value).length))
+  if (characters * MOST_BYTES_PER_CHARACTER <= MAX_STORED_BYTES) return false
+  const bytes = sum(after.map(storedBytes))
+  return bytes > MAX_STORED_BYTES && bytes > sum(before.map(storedBytes))
 }
 
-/** The limit that changing stored values would pass, if any. What is over a limit already may still shrink. */
-export function passedLimit(before: Values, changes: Values): Limit | null {
-  const outgrows = (limit: number, was?: readonly unknown[], is: readonly unknown[] = []) =>
-    is.length > Math.max(limit, was?.length ?? 0)
-  if (outgrows(MAX_EXAMS, before.exams, changes.exams)) return 'tooManyExams'
-  if (outgrows(MAX_PLANNED, before.plan?.planned, changes.plan?.planned)) return 'tooManyPlanned'
-  if (changes.plan?.planned.some(({ attempts }) => attempts.length > MAX_ATTEMPTS)) return 'tooManyAttempts'
-  if (outgrows(MAX_DEADLINES, before.plan?.deadlines, changes.plan?.deadlines)) return 'tooManyDeadlines'
-  return Object.entries(changes).some(([part, value]) => value && growsTooLarge(before[part], value))
-    ? 'tooManyBytes'
-    : null
+/** The limit that a change would pass, if any. What is over a limit already may still shrink. */
+export function passedLimit(before: Degrees, after: Degrees): Limit | null {
+  const counted = COUNTS.find(([, max, count]) => count(after) > Math.max(max, count(before)))
+  if (counted) return counted[0]
+  const isTooLarge = DEGREE_PARTS.some((part) =>
+    growsTooLarge(
+      before.map((degree) => degree[part]),
+      after.map((degree) => degree[part])
+    )
+  )
+  return isTooLarge ? 'tooManyBytes' : null
 }

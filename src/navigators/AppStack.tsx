@@ -4,6 +4,9 @@ import { useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Platform } from 'react-native'
 import { surfaces } from '@/components/layout/surfaces'
+import { SubtitleContext } from '@/components/layout/TitleBar'
+import { useOpenDegreeName } from '@/containers/shared/record/useOpenDegreeName'
+import { useRecord } from '@/store/record'
 import { navigationTheme } from '@/theme/navigationTheme'
 import { followBrowserHistory, initialState } from './browserHistory'
 import { lazyScreen } from './lazyScreen'
@@ -22,6 +25,9 @@ const PlannedExamPage = lazyScreen('PlannedExamPage')
 const SittingPage = lazyScreen('SittingPage')
 const DeadlinesPage = lazyScreen('DeadlinesPage')
 const DeadlinePage = lazyScreen('DeadlinePage')
+const DegreesPage = lazyScreen('DegreesPage')
+const NewDegreePage = lazyScreen('NewDegreePage')
+const DegreePage = lazyScreen('DegreePage')
 
 const PAGE_OPTIONS: StackNavigationOptions = {
   headerShown: false,
@@ -34,6 +40,8 @@ const PAGE_OPTIONS: StackNavigationOptions = {
 export function AppStack() {
   const { t } = useTranslation()
   const navigation = useNavigationContainerRef<StackRoutes>()
+  const degreeId = useRecord((state) => state.degreeId)
+  const degreeName = useOpenDegreeName()
   useEffect(() => followBrowserHistory(navigation), [navigation])
   return (
     <NavigationContainer
@@ -42,23 +50,33 @@ export function AppStack() {
       initialState={initialState()}
       documentTitle={{ formatter: () => t('appName') }}
     >
-      <Stack.Navigator
-        screenOptions={PAGE_OPTIONS}
-        screenLayout={({ children, navigation, route }) => (
-          <ScreenFrame onBack={route.name === 'Tabs' ? undefined : navigation.goBack}>{children}</ScreenFrame>
-        )}
-      >
-        <Stack.Screen name="Tabs" component={Tabs} />
-        <Stack.Screen name="ExamForm" component={ExamFormPage} />
-        <Stack.Screen name="ImportPreview" component={ImportPreviewPage} />
-        <Stack.Screen name="CourseRules" component={CourseRulesPage} />
-        <Stack.Screen name="Graduation" component={GraduationPage} />
-        <Stack.Screen name="PasteList" component={PasteListPage} />
-        <Stack.Screen name="PlannedExam" component={PlannedExamPage} />
-        <Stack.Screen name="Sitting" component={SittingPage} />
-        <Stack.Screen name="Deadlines" component={DeadlinesPage} />
-        <Stack.Screen name="Deadline" component={DeadlinePage} />
-      </Stack.Navigator>
+      <SubtitleContext value={degreeName}>
+        <Stack.Navigator
+          screenOptions={PAGE_OPTIONS}
+          screenLayout={({ children, navigation, route }) => (
+            <ScreenFrame onBack={route.name === 'Tabs' ? undefined : navigation.goBack}>
+              {children}
+            </ScreenFrame>
+          )}
+        >
+          {/* No screen outlives its degree, so none can write to another. A new key leaves only Home. */}
+          <Stack.Group navigationKey={degreeId}>
+            <Stack.Screen name="Tabs" component={Tabs} />
+            <Stack.Screen name="ExamForm" component={ExamFormPage} />
+            <Stack.Screen name="ImportPreview" component={ImportPreviewPage} />
+            <Stack.Screen name="CourseRules" component={CourseRulesPage} />
+            <Stack.Screen name="Graduation" component={GraduationPage} />
+            <Stack.Screen name="PasteList" component={PasteListPage} />
+            <Stack.Screen name="PlannedExam" component={PlannedExamPage} />
+            <Stack.Screen name="Sitting" component={SittingPage} />
+            <Stack.Screen name="Deadlines" component={DeadlinesPage} />
+            <Stack.Screen name="Deadline" component={DeadlinePage} />
+            <Stack.Screen name="Degrees" component={DegreesPage} />
+            <Stack.Screen name="NewDegree" component={NewDegreePage} />
+            <Stack.Screen name="Degree" component={DegreePage} />
+          </Stack.Group>
+        </Stack.Navigator>
+      </SubtitleContext>
     </NavigationContainer>
   )
 }

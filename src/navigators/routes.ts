@@ -21,6 +21,9 @@ export type StackRoutes = {
   CourseRules: undefined
   PlannedExam: { plannedId: string } | undefined
   Sitting: { plannedId: string }
+  Degrees: undefined
+  NewDegree: undefined
+  Degree: { degreeId: string }
   Deadlines: undefined
   Deadline: { deadlineId: string } | undefined
 }

@@ -14,6 +14,8 @@ export function HomeTab({ navigation }: TabProps<'Home'>) {
         onOpenDeadlines={() => navigation.navigate('Deadlines')}
         onOpenPlanned={() => navigation.navigate('Exams', { segment: 'toTake' })}
         onSitting={(plannedId) => navigation.navigate('Sitting', { plannedId })}
+        onOpenDegrees={() => navigation.navigate('Degrees')}
+        onOpenDegree={(degreeId) => navigation.navigate('Degree', { degreeId })}
         onOpenProfile={() => navigation.navigate('Profile')}
       />
     </Page>

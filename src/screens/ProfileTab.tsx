@@ -11,6 +11,8 @@ export function ProfileTab({ navigation }: TabProps<'Profile'>) {
       <ProfileForm
         onRestore={fileLinks(navigation).onRestore}
         onOpenDeadlines={() => navigation.navigate('Deadlines')}
+        onOpenDegrees={() => navigation.navigate('Degrees')}
+        onStartDegree={() => navigation.navigate('NewDegree')}
       />
     </Page>
   )

@@ -1,13 +1,14 @@
 import { logOfBackup } from '@/domain/backups/backupLog'
+import { type DegreeValues, withEarlierDegree } from '@/domain/degrees/degree'
 import type { Backup } from '@/services/storage/backupFile'
 import { type RecordQueue, timestamp } from './recordQueue'
 import { bulkChange } from './undo'
 
-export const backupActions = ({ queued, read, change }: RecordQueue) => ({
+export const backupActions = ({ queued, read, change, current }: RecordQueue, newId: () => string) => ({
   /** Fails if anything cannot be read, so that a backup is never silently incomplete. */
   makeBackup: queued(async (): Promise<Backup> => {
-    const { exams, profile, plan } = await read()
-    return { createdAt: timestamp(), exams, profile, plan }
+    await read()
+    return { createdAt: timestamp(), openId: current().degreeId, degrees: current().degrees }
   }),
 
   logBackup: queued((backup: Backup) =>
@@ -20,12 +21,24 @@ export const backupActions = ({ queued, read, change }: RecordQueue) => ({
 
   restoreBackup: queued((backup: Backup) =>
     change((record) => ({
-      exams: backup.exams,
-      profile: backup.profile,
-      plan: backup.plan,
+      degrees: backup.degrees,
+      openId: backup.openId,
+      rewritesAll: true,
       backupLog: logOfBackup(backup, timestamp()),
       endsEra: true,
       undo: (after) => bulkChange('restore', record, after)
     }))
+  ),
+
+  /** Adds a backup's degree beside the others, and opens it. */
+  addDegree: queued((values: DegreeValues) =>
+    change((record) => {
+      const degree = { ...values, id: newId() }
+      return {
+        degrees: withEarlierDegree(record.degrees, degree),
+        openId: degree.id,
+        undo: (after) => bulkChange('degree', record, after)
+      }
+    })
   )
 })

@@ -1,30 +1,60 @@
 import { createStore } from 'zustand'
+import { withItem } from '@/domain/changes'
+import {
+  type Degree,
+  DEGREE_PARTS,
+  type DegreeValues,
+  EMPTY_DEGREE,
+  FIRST_DEGREE_ID
+} from '@/domain/degrees/degree'
 import { withoutPassed } from '@/domain/graduation/passing'
 import { passedLimit } from '@/domain/limits'
-import { eachPart, FORMATS, PARTS, type RecordValues } from '@/services/storage/formats'
 import { type Gone, RecordError } from '@/services/storage/recordError'
-import type { Lock, RecordStorage, SaveOptions, StorageStatus } from '@/services/storage/recordStorage'
+import type { Lock, RecordStorage, StorageStatus } from '@/services/storage/recordStorage'
+import {
+  EMPTY_RECORD,
+  idToOpen,
+  readRecord,
+  type RecordChange,
+  reusing,
+  saveRecord,
+  type WholeRecord
+} from '@/services/storage/wholeRecord'
 import { standingSteps, type UndoStep } from './undo'
 
-export type RecordState = RecordValues & {
-  loaded: boolean
-  storageStatus: StorageStatus
-  /** What Undo can take back, oldest first. */
-  undoSteps: readonly UndoStep[]
-}
-
-export type Change = Partial<RecordValues> &
-  SaveOptions & {
-    /** The step to offer, given the record after the change. */
-    undo?: (after: RecordValues) => UndoStep
+/** `exams`, `profile` and `plan` are those of the open degree, which each browser tab has for itself. */
+export type RecordState = WholeRecord &
+  DegreeValues & {
+    degreeId: string
+    loaded: boolean
+    storageStatus: StorageStatus
+    /** What Undo can take back, oldest first. */
+    undoSteps: readonly UndoStep[]
   }
 
+/** It gives values of the open degree, or else all the `degrees`. `openId` opens one here too. */
+export type Change = Partial<DegreeValues & RecordChange> & {
+  /** The step to offer, given the record after the change. */
+  undo?: (after: RecordState) => UndoStep
+}
+
 export const timestamp = () => new Date().toISOString()
+
+export const openIn = ({ degrees, degreeId }: RecordState) => degrees.find(({ id }) => id === degreeId)!
+
+function degreesAfter(before: RecordState, made: Change) {
+  const changed = DEGREE_PARTS.filter((part) => made[part]).map((part) => ({ [part]: made[part] }))
+  return made.degrees ?? withItem(before.degrees, Object.assign({ ...openIn(before) }, ...changed))
+}
+
+const withSoundPlan = (degree: Degree) => ({ ...degree, plan: withoutPassed(degree.plan, degree.exams) })
 
 /** The state on screen, and the queue through which it changes. */
 export function createRecordQueue(storage: RecordStorage, lock: Lock) {
   const store = createStore<RecordState>(() => ({
-    ...(eachPart((part) => FORMATS[part].empty) as RecordValues),
+    ...EMPTY_RECORD,
+    ...EMPTY_DEGREE,
+    degreeId: FIRST_DEGREE_ID,
     loaded: false,
     storageStatus: { unreadable: [], rescued: [], damaged: [], awaitsCopy: false },
     undoSteps: []
@@ -34,16 +64,27 @@ export function createRecordQueue(storage: RecordStorage, lock: Lock) {
   /** What the storage has confirmed. It is shown in one update when the running action ends. */
   let state = store.getState()
   let era = 0
+  /** The degree that was on screen when the running action was asked for. */
+  let askedIn = state.degreeId
 
   function confirm(changes: Partial<RecordState>) {
-    state = { ...state, ...changes }
-    state.undoSteps = standingSteps(storage.era() > era ? [] : state.undoSteps, state)
-    era = Math.max(era, storage.era())
+    const next = { ...state, ...changes }
+    const degreeId = idToOpen(
+      next.degrees.map(({ id }) => id),
+      next.degreeId,
+      next.degreeList.openId
+    )
+    const { exams, profile, plan } = openIn({ ...next, degreeId })
+    const isSameDegree = degreeId === state.degreeId
+    const latestEra = storage.era(degreeId)
+    state = { ...next, degreeId, exams, profile, plan }
+    state.undoSteps = standingSteps(isSameDegree && latestEra <= era ? state.undoSteps : [], state)
+    era = isSameDegree ? Math.max(era, latestEra) : latestEra
     return state
   }
 
   async function show() {
-    const storageStatus = await storage.getStatus()
+    const storageStatus = await storage.getStatus(state.degreeId)
     if (JSON.stringify(storageStatus) !== JSON.stringify(state.storageStatus)) confirm({ storageStatus })
     store.setState(state)
   }
@@ -52,42 +93,48 @@ export function createRecordQueue(storage: RecordStorage, lock: Lock) {
   const queued =
     <Args extends unknown[], Result>(action: (...args: Args) => Promise<Result>) =>
     (...args: Args): Promise<Result> => {
-      const result = queue.then(() => lock(() => action(...args)).finally(show))
+      const { degreeId } = store.getState()
+      function run() {
+        askedIn = degreeId
+        return action(...args)
+      }
+      const result = queue.then(() => lock(run).finally(show))
       queue = result.catch(() => undefined)
       return result
     }
 
   /** The latest stored values. Those that can be read are shown even if it rejects for another. */
   async function read() {
-    const results = await Promise.allSettled(PARTS.map(async (part) => ({ [part]: await storage.get(part) })))
-    const stored: RecordState = Object.assign(
-      { ...state },
-      ...results.map((result) => 'value' in result && result.value)
-    )
-    confirm({ ...stored, plan: withoutPassed(stored.plan, stored.exams), loaded: true })
-    for (const result of results) if ('reason' in result) throw result.reason
-    return stored
+    // The first screen does not wait for the other degrees.
+    const { record, failure } = await readRecord(storage, state, state.loaded ? undefined : 'open')
+    confirm({
+      ...record,
+      degrees: reusing(state.degrees, record.degrees.map(withSoundPlan)),
+      degreeId: state.loaded ? state.degreeId : record.degreeList.openId,
+      loaded: true
+    })
+    if (failure) throw failure
+    return record
   }
 
   /** Every change goes this way: it builds on the latest values, keeps within the limits, and is saved whole or not at all. */
   async function change(make: (record: RecordState) => Change): Promise<RecordState> {
     const stored = await read()
-    if (state.plan !== stored.plan) await storage.save({ plan: state.plan })
+    if (state.degreeId !== askedIn) throw new RecordError('otherDegreeOpen')
+    if (state.degrees !== stored.degrees) await saveRecord(storage, stored, { degrees: state.degrees })
     const before = state
     const made = make(before)
-    const parts = PARTS.filter((part) => made[part] && (made[part] !== before[part] || made.endsEra))
-    const changes: Partial<RecordValues> = Object.fromEntries(parts.map((part) => [part, made[part]]))
-    const limit = passedLimit({ ...eachPart((part) => before[part]) } as RecordValues, changes)
+    const degrees = degreesAfter(before, made)
+    const limit = passedLimit(before.degrees, degrees)
     if (limit) throw new RecordError(limit)
 
-    await storage.save(changes, made)
-    const after = confirm(changes)
-    return made.undo && parts.length > 0
-      ? confirm({ undoSteps: [...after.undoSteps, made.undo(after)] })
-      : after
+    const saved = await saveRecord(storage, before, { ...made, degrees })
+    const after = confirm({ ...saved, degreeId: made.openId ?? before.degreeId })
+    const isChanged = after.degrees !== before.degrees || made.rewritesAll
+    return made.undo && isChanged ? confirm({ undoSteps: [...after.undoSteps, made.undo(after)] }) : after
   }
 
-  return { store, queued, confirm, read, change }
+  return { store, queued, confirm, read, change, current: () => state }
 }
 
 export type RecordQueue = ReturnType<typeof createRecordQueue>

@@ -1,8 +1,10 @@
 import type { ProfileDetails } from '@/domain/profile/profile'
 import type { RecordPart } from '@/services/storage/formats'
 import type { Lock, RecordStorage } from '@/services/storage/recordStorage'
+import { saveRecord } from '@/services/storage/wholeRecord'
 import { backupActions } from './backupActions'
 import { deadlineActions } from './deadlineActions'
+import { degreeActions } from './degreeActions'
 import { examActions } from './examActions'
 import { planActions } from './planActions'
 import { plannedActions } from './plannedActions'
@@ -12,25 +14,36 @@ import type { UndoStep } from './undo'
 /** Every action either takes effect, in storage first and then on screen, or rejects with a `RecordError`. */
 export function createRecordStore(storage: RecordStorage, lock: Lock, newId: () => string) {
   const queue = createRecordQueue(storage, lock)
-  const { store, queued, confirm, read, change } = queue
+  const { store, queued, confirm, read, change, current } = queue
 
   // A value that cannot be read shows as a notice, by way of `storageStatus`.
   const refresh = () => read().catch(() => undefined)
+
+  async function reconcile() {
+    await refresh()
+    await storage.reconcile()
+    await saveRecord(storage, current(), { degrees: current().degrees }).then(confirm, () => undefined)
+  }
 
   const actions = {
     ...examActions(queue, newId),
     ...planActions(queue),
     ...plannedActions(queue, newId),
     ...deadlineActions(queue),
-    ...backupActions(queue),
+    ...degreeActions(queue, newId),
+    ...backupActions(queue, newId),
 
-    /** Shows the record, and only then makes the store and its second copy agree. */
+    /** Shows the open degree, and only then reads the others and makes the store and its second copy agree. */
     async load() {
-      await Promise.all([queued(refresh)(), queued(storage.reconcile)()])
+      await Promise.all([queued(refresh)(), queued(reconcile)()])
     },
 
-    /** Shows what another browser tab has written. */
-    refresh: queued(refresh),
+    /** Shows what another browser tab has written. Resolves to whether that tab has removed the open degree. */
+    refresh: queued(async () => {
+      const { degreeId } = current()
+      await refresh()
+      return current().degreeId !== degreeId
+    }),
 
     saveProfile: queued((changes: Partial<ProfileDetails>) =>
       change(({ profile }) => ({ profile: { ...profile, ...changes, updatedAt: timestamp() } }))
@@ -48,11 +61,13 @@ export function createRecordStore(storage: RecordStorage, lock: Lock, newId: () 
       if (store.getState().undoSteps === steps) confirm({ undoSteps: [] })
     }),
 
-    readDamagedTexts: queued(storage.getDamagedTexts),
+    readDamagedTexts: queued((part: RecordPart) => storage.getDamagedTexts(part, current().degreeId)),
 
-    discardDamaged: queued((part: RecordPart) => storage.discardDamaged(part).then(refresh)),
+    discardDamaged: queued((part: RecordPart) =>
+      storage.discardDamaged(part, current().degreeId).then(refresh)
+    ),
 
-    resetUnreadable: queued(() => storage.dropUnreadable().then(storage.reconcile).then(refresh))
+    resetUnreadable: queued(() => storage.dropUnreadable().then(reconcile))
   }
 
   return { store, actions }

@@ -1,22 +1,27 @@
 import type { Deadline } from '@/domain/deadlines/deadline'
+import type { DegreeValues } from '@/domain/degrees/degree'
 import type { Exam } from '@/domain/exams/exam'
 import { nameKey } from '@/domain/exams/examMatching'
 import type { PlannedExam } from '@/domain/graduation/plan'
 import { withoutPlanned } from '@/domain/graduation/plannedExams'
 import { differences } from '@/services/storage/differences'
-import type { RecordValues } from '@/services/storage/formats'
+import type { RecordChange, WholeRecord } from '@/services/storage/wholeRecord'
 
-export type UndoSubject =
-  { kind: 'deletion' | 'move'; id: string; name: string } | { kind: 'import' | 'restore' }
+type BulkKind = 'import' | 'restore' | 'degree'
+
+/** The whole record, with the values of the open degree at hand. */
+type OpenRecord = WholeRecord & DegreeValues & { degreeId: string }
+
+export type UndoSubject = { kind: 'deletion' | 'move'; id: string; name: string } | { kind: BulkKind }
 
 export type UndoStep = {
   subject: UndoSubject
   /** The changes that take the step back. */
-  revert(record: RecordValues): Partial<RecordValues>
+  revert(record: OpenRecord): Partial<DegreeValues & RecordChange>
   /** Whether taking it back would now destroy later work, or bring back what is there. */
-  isOutdated(record: RecordValues): boolean
+  isOutdated(record: OpenRecord): boolean
   /** Whether the record has moved on in a way that ends this offer and all the others. */
-  endsOffers?(record: RecordValues): boolean
+  endsOffers?(record: OpenRecord): boolean
 }
 
 function deletion<Item extends { id: string }>(item: Item, name: string, from: readonly Item[]) {
@@ -28,7 +33,7 @@ function deletion<Item extends { id: string }>(item: Item, name: string, from: r
   }
 }
 
-export function examDeletion(exam: Exam, before: RecordValues): UndoStep {
+export function examDeletion(exam: Exam, before: DegreeValues): UndoStep {
   const { subject, putInto, isIn } = deletion(exam, exam.name, before.exams)
   return {
     subject,
@@ -37,7 +42,7 @@ export function examDeletion(exam: Exam, before: RecordValues): UndoStep {
   }
 }
 
-export function plannedDeletion(exam: PlannedExam, before: RecordValues): UndoStep {
+export function plannedDeletion(exam: PlannedExam, before: DegreeValues): UndoStep {
   const { subject, putInto, isIn } = deletion(exam, exam.name, before.plan.planned)
   const key = nameKey(exam.name)
   const names = new Map(before.exams.map(({ id, name }) => [id, name]))
@@ -50,7 +55,7 @@ export function plannedDeletion(exam: PlannedExam, before: RecordValues): UndoSt
   }
 }
 
-export function deadlineDeletion(deadline: Deadline, title: string, before: RecordValues): UndoStep {
+export function deadlineDeletion(deadline: Deadline, title: string, before: DegreeValues): UndoStep {
   const { subject, putInto, isIn } = deletion(deadline, title, before.plan.deadlines)
   return {
     subject,
@@ -60,7 +65,7 @@ export function deadlineDeletion(deadline: Deadline, title: string, before: Reco
 }
 
 /** A recorded exam that became `planned`. It can be taken back while that is as the move left it. */
-export function movingBack(exam: Exam, planned: PlannedExam, before: RecordValues): UndoStep {
+export function movingBack(exam: Exam, planned: PlannedExam, before: DegreeValues): UndoStep {
   const { subject, putInto, isIn } = deletion(exam, exam.name, before.exams)
   const isAsLeft = (other: PlannedExam) =>
     other.id === planned.id && Object.keys(differences(planned, other)).length === 0
@@ -71,18 +76,21 @@ export function movingBack(exam: Exam, planned: PlannedExam, before: RecordValue
   }
 }
 
-/** An import or a restore, which can be taken back until the next change. Making a backup is none. */
-export function bulkChange(kind: 'import' | 'restore', before: RecordValues, after: RecordValues): UndoStep {
+/** An import, a restore or a degree from a backup, which can be taken back until the next change. Making a backup is none. */
+export function bulkChange(kind: BulkKind, before: OpenRecord, after: OpenRecord): UndoStep {
   return {
     subject: { kind },
-    revert: ({ backupLog }) => (backupLog === after.backupLog ? before : { ...before, backupLog }),
-    isOutdated: ({ exams, profile, plan }) =>
-      exams !== after.exams || profile !== after.profile || plan !== after.plan
+    revert: ({ backupLog }) => ({
+      degrees: before.degrees,
+      openId: before.degreeId === after.degreeId ? undefined : before.degreeId,
+      backupLog: backupLog === after.backupLog ? before.backupLog : backupLog
+    }),
+    isOutdated: ({ degrees }) => degrees !== after.degrees
   }
 }
 
 /** The same list if every step still stands. */
-export function standingSteps(steps: readonly UndoStep[], record: RecordValues): readonly UndoStep[] {
+export function standingSteps(steps: readonly UndoStep[], record: OpenRecord): readonly UndoStep[] {
   if (steps.some((step) => step.endsOffers?.(record))) return []
   const standing = steps.filter((step) => !step.isOutdated(record))
   return standing.length === steps.length ? steps : standing

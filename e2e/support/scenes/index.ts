@@ -1,5 +1,6 @@
 import { appScenes } from './app'
 import { chartsScenes } from './charts'
+import { degreesScenes } from './degrees'
 import { filesScenes } from './files'
 import { formsScenes } from './forms'
 import { graduationScenes } from './graduation'
@@ -13,6 +14,7 @@ import { termScenes } from './term'
 export const SCENES = {
   ...appScenes,
   ...chartsScenes,
+  ...degreesScenes,
   ...filesScenes,
   ...formsScenes,
   ...graduationScenes,

@@ -1,3 +1,5 @@
+import { EMPTY_DEGREE } from '../../domain/degrees/degree'
+
 let serial = 0
 
 export const someDetails = (overrides = {}) => ({
@@ -73,5 +75,13 @@ export const aDeadline = (overrides = {}) => ({
   from: null,
   by: '2025-08-10',
   countsRecognised: false,
+  ...overrides
+})
+
+export const aDegree = ({ profile, plan, ...overrides } = {}) => ({
+  id: `degree-${++serial}`,
+  exams: [],
+  profile: { ...EMPTY_DEGREE.profile, ...profile },
+  plan: { ...EMPTY_DEGREE.plan, ...plan },
   ...overrides
 })

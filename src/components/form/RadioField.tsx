@@ -12,10 +12,10 @@ type Props<Value> = FieldProps & {
 }
 
 export function RadioField<Value extends string | number>(props: Props<Value>) {
-  const { field, label, hint, values, labelOf, selected, onChoose, idPrefix = field } = props
+  const { field, label, error, hint, values, labelOf, selected, onChoose, idPrefix = field } = props
   const choices = values.map((value) => ({ value, label: labelOf(value), testID: `${idPrefix}-${value}` }))
   return (
-    <Field field={field} label={label} hint={hint}>
+    <Field field={field} label={label} error={error} hint={hint}>
       <RadioGroup
         testID={`field-${field}`}
         label={label}

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react'
+import { createContext, type ReactNode, use } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { useToast } from '@/hooks/useToast'
@@ -15,9 +15,13 @@ type Props = {
   branded?: boolean
 }
 
+/** A line under the title of every bar inside it. */
+export const SubtitleContext = createContext<string | undefined>(undefined)
+
 /** A tab's title stands left. With `onBack` the title is centred after a chevron. */
 export function TitleBar({ title, onBack, action, branded }: Props) {
   const { t } = useTranslation()
+  const subtitle = use(SubtitleContext)
   // The bar holds the toast, which would otherwise cover the controls below.
   const minHeight = useToast(({ height }) => Math.max(onBack ? 50 : 60, height + 2 * space.tight))
   const underToast = useToast(({ serial }) => serial !== null)
@@ -32,16 +36,22 @@ export function TitleBar({ title, onBack, action, branded }: Props) {
           onPress={onBack}
         />
       )}
-      <AppText
-        role="heading"
-        font={onBack ? 'pageTitle' : 'tabTitle'}
-        color={branded ? 'onPrimary' : 'text'}
-        centred={!!onBack}
-        numberOfLines={branded ? 2 : undefined}
-        style={[styles.title, underToast && styles.hidden]}
-      >
-        {title}
-      </AppText>
+      <View style={[styles.title, underToast && styles.hidden]}>
+        <AppText
+          role="heading"
+          font={onBack ? 'pageTitle' : 'tabTitle'}
+          color={branded ? 'onPrimary' : 'text'}
+          centred={!!onBack}
+          numberOfLines={branded ? 2 : undefined}
+        >
+          {title}
+        </AppText>
+        {subtitle && !branded && (
+          <AppText testID="open-degree" font="meta" color="primary" centred={!!onBack} numberOfLines={2}>
+            {subtitle}
+          </AppText>
+        )}
+      </View>
       <View style={styles.action}>{action}</View>
     </View>
   )

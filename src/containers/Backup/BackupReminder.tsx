@@ -5,6 +5,7 @@ import { IconButton } from '@/components/basics/IconButton'
 import { Tappable } from '@/components/basics/Tappable'
 import { withErrorToast } from '@/containers/shared/record/withErrorToast'
 import { isBackupDue } from '@/domain/backups/backupLog'
+import { examsOf } from '@/domain/degrees/degree'
 import { record, useRecord } from '@/store/record'
 import { colors, radii, space } from '@/theme'
 import { backUp } from './backUp'
@@ -12,7 +13,7 @@ import { backUp } from './backUp'
 /** A quiet line, once enough has changed since the last backup. */
 export function BackupReminder() {
   const { t } = useTranslation()
-  const due = useRecord(({ exams, backupLog }) => isBackupDue(exams, backupLog, new Date()))
+  const due = useRecord(({ degrees, backupLog }) => isBackupDue(examsOf(degrees), backupLog, new Date()))
   if (!due) return null
   return (
     <View testID="backup-reminder" style={styles.line}>

@@ -12,9 +12,10 @@ import { type Stats, statsOf } from '@/domain/exams/statistics'
 import { leadingStats } from '@/domain/graduation/plan'
 import { nextSitting } from '@/domain/graduation/sittings'
 import { fullName } from '@/domain/profile/profile'
-import { useCanSave, useRecord } from '@/store/record'
+import { currentRecord, useCanSave, useRecord } from '@/store/record'
 import { colors, radii, space } from '@/theme'
 import { CreditsCard } from './components/CreditsCard'
+import { FinishedCard } from './components/FinishedCard'
 import { FirstSteps, type FirstStepsProps } from './components/FirstSteps'
 import { GraduationCard } from './components/GraduationCard'
 import { InstallHint } from './components/InstallHint'
@@ -25,15 +26,22 @@ import { StatHero } from './components/StatHero'
 import { StatTiles } from './components/StatTiles'
 
 type Props = FirstStepsProps &
-  SittingLinks & { onOpenProfile: () => void; onOpenGraduation: () => void; onOpenDeadlines: () => void }
+  SittingLinks & {
+    onOpenProfile: () => void
+    onOpenGraduation: () => void
+    onOpenDeadlines: () => void
+    onOpenDegrees: () => void
+    onOpenDegree: (id: string) => void
+  }
 
 export function Home(props: Props) {
-  const { onOpenProfile, onOpenGraduation, onOpenDeadlines, onOpenPlanned, onSitting, ...firstSteps } = props
+  const { onAddExam, onPaste, onRestore, onOpenPlanned, onSitting } = props
   const { t } = useTranslation()
   const exams = useRecord((state) => state.exams)
   const profile = useRecord((state) => state.profile)
   const lead = useRecord((state) => leadingStats(state.plan))
   const sitting = useRecord((state) => nextSitting(state.plan.planned))
+  const finished = useRecord((state) => state.plan.finished)
   const canSave = useCanSave()
   const [explained, setExplained] = useState<keyof Stats | null>(null)
   const figures = { stats: statsOf(exams), lead, onExplain: setExplained }
@@ -46,7 +54,7 @@ export function Home(props: Props) {
       color="onPrimary"
       size={36}
       preventDoubleTap
-      onPress={firstSteps.onAddExam}
+      onPress={onAddExam}
     />
   )
 
@@ -54,15 +62,22 @@ export function Home(props: Props) {
     <View testID="home" style={surfaces.fill}>
       <TitleBar branded title={fullName(profile) || t('home.title')} action={addButton} />
       <ScrollView contentContainerStyle={surfaces.growing}>
-        <ProfileBand profile={profile} onOpenProfile={onOpenProfile} />
+        <ProfileBand
+          profile={profile}
+          onOpenProfile={props.onOpenProfile}
+          onOpenDegrees={props.onOpenDegrees}
+        />
         <View style={[surfaces.content, styles.sheet]}>
           <StorageNotices />
           <InstallHint />
           <StatHero {...figures} />
-          {exams.length === 0 && canSave && <FirstSteps {...firstSteps} />}
-          {sitting && <NextSitting exam={sitting} onOpenPlanned={onOpenPlanned} onSitting={onSitting} />}
-          <CreditsCard onOpen={onOpenDeadlines} />
-          <GraduationCard onOpen={onOpenGraduation} />
+          {exams.length === 0 && canSave && <FirstSteps {...{ onAddExam, onPaste, onRestore }} />}
+          {finished && (
+            <FinishedCard finish={finished} onOpen={() => props.onOpenDegree(currentRecord().degreeId)} />
+          )}
+          {!finished && sitting && <NextSitting exam={sitting} {...{ onOpenPlanned, onSitting }} />}
+          <CreditsCard onOpen={props.onOpenDeadlines} />
+          {!finished && <GraduationCard onOpen={props.onOpenGraduation} />}
           {canSave && <BackupReminder />}
           <View style={styles.section}>
             <SectionTitle>{t('home.statistics')}</SectionTitle>

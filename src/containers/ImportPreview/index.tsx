@@ -3,7 +3,7 @@ import { View } from 'react-native'
 import { AppText } from '@/components/basics/AppText'
 import { ProgressBar } from '@/components/feedback/ProgressBar'
 import { surfaces } from '@/components/layout/surfaces'
-import { TitleBar } from '@/components/layout/TitleBar'
+import { SubtitleContext, TitleBar } from '@/components/layout/TitleBar'
 import { RestorePreview } from '@/containers/Restore'
 import type { Progress } from '@/domain/importing/parseList'
 import type { ImportSource } from '@/store/pickedFile'
@@ -30,7 +30,10 @@ export function ImportPreview(props: Props) {
     return <NoList {...props} error={reading.stage === 'refused' ? reading.error : undefined} />
   return (
     <>
-      <TitleBar title={t('restore.open')} onBack={props.onBack} />
+      {/* A backup is of all the degrees. */}
+      <SubtitleContext value={undefined}>
+        <TitleBar title={t('restore.open')} onBack={props.onBack} />
+      </SubtitleContext>
       <RestorePreview reading={reading} onRestored={props.onRestored} />
     </>
   )

@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { AppText } from '@/components/basics/AppText'
 import { Button } from '@/components/basics/Button'
-import { LinkCard } from '@/components/basics/LinkCard'
 import { SectionTitle } from '@/components/basics/SectionTitle'
 import { FormBody } from '@/components/form/FormBody'
 import { InputField } from '@/components/form/InputField'
@@ -17,10 +16,9 @@ import type { TypedProfileField } from '@/domain/profile/profileDraft'
 import { leaveTab, useLeaveGuard } from '@/hooks/useLeaveGuard'
 import { space } from '@/theme'
 import { useProfileForm } from './hooks/useProfileForm'
+import { type ProfileLinkProps, ProfileLinks } from './ProfileLinks'
 
-type Props = { onRestore: () => unknown; onOpenDeadlines: () => void }
-
-export function ProfileForm({ onRestore, onOpenDeadlines }: Props) {
+export function ProfileForm({ onRestore, ...links }: ProfileLinkProps & { onRestore: () => unknown }) {
   const { t } = useTranslation()
   const { form, unsaved, save, discard } = useProfileForm()
   const guard = useLeaveGuard(unsaved.length > 0)
@@ -73,16 +71,7 @@ export function ProfileForm({ onRestore, onOpenDeadlines }: Props) {
           />
           <InputField {...typed('requiredCredits')} inputMode="numeric" onSubmitEditing={save} />
         </View>
-        <LinkCard
-          testID="profile-deadlines"
-          icon="flag-outline"
-          title={t('deadlines.title')}
-          onPress={() => leaveTab(onOpenDeadlines)}
-        >
-          <AppText font="meta" color="textSecondary">
-            {t('deadlines.about')}
-          </AppText>
-        </LinkCard>
+        <ProfileLinks {...links} />
         <BackupCard
           beforeBackup={async () => unsaved.length === 0 || save()}
           onRestore={() => leaveTab(onRestore)}

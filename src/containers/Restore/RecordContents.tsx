@@ -1,43 +1,28 @@
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { AppText } from '@/components/basics/AppText'
 import { SectionTitle } from '@/components/basics/SectionTitle'
 import { surfaces } from '@/components/layout/surfaces'
-import { statsOf } from '@/domain/exams/statistics'
-import { isUntouched } from '@/domain/graduation/plan'
-import { fullName, isProfileEmpty } from '@/domain/profile/profile'
-import { leadingMeanText } from '@/languages/figures'
-import type { Backup } from '@/services/storage/backupFile'
+import { DegreeContents } from '@/containers/shared/record/DegreeContents'
+import type { Degree } from '@/domain/degrees/degree'
+import { degreeName, studiesText } from '@/languages/degreeText'
 import { space } from '@/theme'
 
-type Props = { testID: string; title: string; contents: Omit<Backup, 'createdAt'> }
+type Props = { testID: string; title: string; degrees: readonly Degree[] }
 
-/** Enough of a record to tell it from another. */
-export function RecordContents({ testID, title, contents: { exams, profile, plan } }: Props) {
+export function RecordContents({ testID, title, degrees }: Props) {
   const { t } = useTranslation()
-  const lines = [
-    `${t('common.exams', { count: exams.length })} · ${t('common.credits', { count: statsOf(exams).totalCredits })}`,
-    leadingMeanText(t, exams, plan),
-    isProfileEmpty(profile)
-      ? t('restore.noProfile')
-      : [t('tabs.Profile'), fullName(profile)].filter(Boolean).join(': '),
-    isUntouched(plan) ? t('restore.noPlan') : t('restore.plan', { count: plan.planned.length })
-  ]
+  const nameOf = ({ id, profile }: Degree) =>
+    degrees.length > 1 ? degreeName(t, degrees, id) : studiesText(t, profile) || undefined
   return (
     <View testID={testID} style={[surfaces.card, styles.card]}>
       <SectionTitle>{title}</SectionTitle>
-      {lines.map(
-        (line, index) =>
-          line && (
-            <AppText key={index} numberOfLines={3}>
-              {line}
-            </AppText>
-          )
-      )}
+      {degrees.map((degree) => (
+        <DegreeContents key={degree.id} name={nameOf(degree)} degree={degree} />
+      ))}
     </View>
   )
 }
 
 const styles = StyleSheet.create({
-  card: { gap: space.small }
+  card: { gap: space.medium }
 })

@@ -4,37 +4,44 @@ import { AppText } from '@/components/basics/AppText'
 import { surfaces } from '@/components/layout/surfaces'
 import { ExamGroup } from '@/containers/shared/exams/ExamGroup'
 import { lossesOf } from '@/domain/backups/restoring'
+import type { Degree } from '@/domain/degrees/degree'
+import { dayText } from '@/languages/dates'
+import { deadlineTitle } from '@/languages/deadlineText'
 import { resultText } from '@/languages/examText'
-import { amountText } from '@/languages/graduationText'
-import type { Backup } from '@/services/storage/backupFile'
+import { plannedDetails } from '@/languages/plannedText'
 import { colors, space } from '@/theme'
 
-type Contents = Pick<Backup, 'exams' | 'plan'>
-
-const listsOf = ({ exams, plan }: Contents) => ({ exams, planned: plan.planned })
-
-/** Names the exams that a restore would remove or change. */
-export function RestoreLosses({ record, backup }: { record: Contents; backup: Contents }) {
+/** Names what a restore would remove or change. */
+export function RestoreLosses({ record, backup }: { record: readonly Degree[]; backup: readonly Degree[] }) {
   const { t } = useTranslation()
-  const { lost, changed, lostPlanned } = lossesOf(listsOf(record), listsOf(backup))
-  if (lost.length + changed.length + lostPlanned.length === 0)
+  const losses = lossesOf(record, backup)
+  if (Object.values(losses).every(({ lost, changed }) => lost.length + changed.length === 0))
     return <AppText testID="restore-losses">{t('restore.losesNothing')}</AppText>
+
+  const { exams, planned } = losses
+  const deadlines = [...losses.deadlines.lost, ...losses.deadlines.changed]
   return (
     <View testID="restore-losses" style={[surfaces.card, styles.card]}>
+      {(['lost', 'changed'] as const).map((fate) => (
+        <ExamGroup
+          key={fate}
+          title={t(`restore.${fate}`, { count: exams[fate].length })}
+          exams={exams[fate]}
+          partOf={(exam) => resultText(t, exam)}
+        />
+      ))}
+      {(['lost', 'changed'] as const).map((fate) => (
+        <ExamGroup
+          key={fate}
+          title={t(`restore.${fate}Planned`, { count: planned[fate].length })}
+          exams={planned[fate]}
+          partOf={(exam) => plannedDetails(t, exam)}
+        />
+      ))}
       <ExamGroup
-        title={t('restore.lost', { count: lost.length })}
-        exams={lost}
-        partOf={(exam) => resultText(t, exam)}
-      />
-      <ExamGroup
-        title={t('restore.changed', { count: changed.length })}
-        exams={changed}
-        partOf={(exam) => resultText(t, exam)}
-      />
-      <ExamGroup
-        title={t('restore.lostPlanned', { count: lostPlanned.length })}
-        exams={lostPlanned}
-        partOf={({ credits }) => amountText(t, 'credits', credits)}
+        title={t('restore.deadlines', { count: deadlines.length })}
+        exams={deadlines.map((deadline) => ({ ...deadline, name: deadlineTitle(t, deadline) }))}
+        partOf={({ by }) => dayText(t, by)}
       />
     </View>
   )

@@ -9,6 +9,7 @@ import { surfaces } from '@/components/layout/surfaces'
 import { BackupButtons } from '@/containers/Backup'
 import { pickFileFor } from '@/containers/shared/record/fileTransfer'
 import { withErrorToast } from '@/containers/shared/record/withErrorToast'
+import { examsOf, MAX_DEGREES } from '@/domain/degrees/degree'
 import { timestampText } from '@/languages/dates'
 import { type Backup, type BackupReading, isEmptyRecord } from '@/services/storage/backupFile'
 import { record, useRecord } from '@/store/record'
@@ -45,9 +46,13 @@ function Comparison({ backup, onRestored }: { backup: Backup; onRestored: () => 
   const replacesSomething = !isEmptyRecord(current)
   const isAllRead = !current.storageStatus.awaitsCopy && current.storageStatus.unreadable.length === 0
 
-  async function restore() {
+  const { degrees } = current
+  const [only, second] = backup.degrees
+  const canAdd = !second && examsOf(degrees).length > 0 && degrees.length < MAX_DEGREES
+
+  async function restore(change: Promise<unknown>, doneText: string) {
     setFrozen(current)
-    if (await withErrorToast(record.restoreBackup(backup), t('restore.done'))) onRestored()
+    if (await withErrorToast(change, doneText)) onRestored()
     else setFrozen(undefined)
   }
 
@@ -57,14 +62,28 @@ function Comparison({ backup, onRestored }: { backup: Backup; onRestored: () => 
         <RecordContents
           testID="backup-contents"
           title={t('restore.holds', { date: timestampText(t, backup.createdAt) })}
-          contents={backup}
+          degrees={backup.degrees}
         />
+        {canAdd && (
+          <>
+            <AppText color="textSecondary">{t('restore.addText')}</AppText>
+            <Button
+              testID="backup-add"
+              look="tinted"
+              icon="add"
+              label={t('restore.add')}
+              onPress={() => restore(record.addDegree(only!), t('undo.degree.title'))}
+            />
+          </>
+        )}
         {replacesSomething ? (
           <>
-            <RecordContents testID="backup-replaces" title={t('restore.replaces')} contents={current} />
-            <RestoreLosses record={current} backup={backup} />
-            <AppText color="textSecondary">{t('restore.warning')}</AppText>
-            {current.exams.length > 0 && <BackupButtons first />}
+            <RecordContents testID="backup-replaces" title={t('restore.replaces')} degrees={degrees} />
+            <RestoreLosses record={degrees} backup={backup.degrees} />
+            <AppText color="textSecondary">
+              {degrees.length > 1 ? t('restore.warningAll', { count: degrees.length }) : t('restore.warning')}
+            </AppText>
+            {examsOf(degrees).length > 0 && <BackupButtons first />}
           </>
         ) : (
           <AppText color="textSecondary">
@@ -77,7 +96,7 @@ function Comparison({ backup, onRestored }: { backup: Backup; onRestored: () => 
           testID="backup-restore"
           look={replacesSomething ? 'danger' : 'filled'}
           label={t(replacesSomething ? 'restore.replace' : 'restore.action')}
-          onPress={restore}
+          onPress={() => restore(record.restoreBackup(backup), t('restore.done'))}
           style={surfaces.growing}
         />
       </ActionBar>

@@ -29,7 +29,7 @@ export function UnreadableNotice({ unreadable, rescued }: Pick<StorageStatus, 'u
       {asking && (
         <Confirmation
           title={t('storage.resetTitle')}
-          acceptLabel={t('storage.reset')}
+          acceptLabel={t('common.delete')}
           needsWord
           onAccept={reset}
           onCancel={() => setAsking(false)}

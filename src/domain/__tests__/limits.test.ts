@@ -1,17 +1,21 @@
-import { aPlannedExam, manyExams } from '@/__tests__/support/builders'
+import { aDegree, aPlannedExam, manyExams } from '@/__tests__/support/builders'
 import { passedLimit } from '../limits'
-import { EMPTY_PLAN } from '../graduation/plan'
 
-const wordy = (count) => manyExams(count).map((exam) => ({ ...exam, notes: 'a'.repeat(500) }))
-const planOf = (count) => ({ ...EMPTY_PLAN, planned: Array.from({ length: count }, () => aPlannedExam()) })
+const many = (count) => ({ exams: manyExams(count) })
+const wordy = (count) => ({ exams: manyExams(count).map((exam) => ({ ...exam, notes: 'a'.repeat(500) })) })
+const planning = (count) => ({ plan: { planned: Array.from({ length: count }, () => aPlannedExam()) } })
 
 test.each([
-  [null, {}, { exams: manyExams(5000), plan: planOf(200) }],
-  ['tooManyExams', {}, { exams: manyExams(5001) }],
-  ['tooManyPlanned', {}, { plan: planOf(201) }],
-  ['tooManyBytes', {}, { exams: wordy(3000) }],
-  ['tooManyBytes', { exams: wordy(3000) }, { exams: wordy(3001) }],
-  [null, { exams: wordy(5002), plan: planOf(202) }, { exams: wordy(5001), plan: planOf(201) }]
-])('the limit passed is %s', (limit, before, changes) => {
-  expect(passedLimit(before, changes)).toBe(limit)
+  [null, [{}], [{ ...many(5000), ...planning(200) }]],
+  ['tooManyExams', [{}], [many(5001)]],
+  ['tooManyExams', [many(2500), {}], [many(2500), many(2501)]],
+  ['tooManyPlanned', [{}], [planning(201)]],
+  [null, [{}], Array(6).fill(planning(200))],
+  ['tooManyDegrees', [{}], Array(7).fill({})],
+  ['tooManyBytes', [{}], [wordy(3000)]],
+  ['tooManyBytes', [wordy(1500)], [wordy(1500), wordy(1500)]],
+  ['tooManyBytes', [wordy(3000)], [wordy(3001)]],
+  [null, [{ ...wordy(5002), ...planning(202) }], [{ ...wordy(5001), ...planning(201) }]]
+])('the limit passed is %s', (limit, before, after) => {
+  expect(passedLimit(before.map(aDegree), after.map(aDegree))).toBe(limit)
 })

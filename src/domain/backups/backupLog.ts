@@ -1,4 +1,5 @@
 import { object, type ObjectSchema, string } from 'yup'
+import { type DegreeValues, examsOf } from '../degrees/degree'
 import type { Exam } from '../exams/exam'
 
 /** Both are timestamps. The reminder counts from `quietSince`: the last backup, or when it was last dismissed. */
@@ -21,11 +22,14 @@ const WAIT_MS = 90 * 24 * 60 * 60 * 1000
 
 /** No time in it is ahead of the clock, whichever device made the backup. */
 export function logOfBackup(
-  { createdAt, exams }: { createdAt: string; exams: readonly Exam[] },
+  { createdAt, degrees }: { createdAt: string; degrees: readonly DegreeValues[] },
   now: string
 ): BackupLog {
   const untilNow = (time: string) => (Date.parse(time) < Date.parse(now) ? time : now)
-  const newest = exams.reduce((latest, { updatedAt }) => (updatedAt > latest ? updatedAt : latest), createdAt)
+  const newest = examsOf(degrees).reduce(
+    (latest, { updatedAt }) => (updatedAt > latest ? updatedAt : latest),
+    createdAt
+  )
   return { lastBackupAt: untilNow(createdAt), quietSince: untilNow(newest) }
 }
 

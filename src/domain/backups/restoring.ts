@@ -1,23 +1,49 @@
+import type { Deadline } from '../deadlines/deadline'
+import { type DegreeValues, examsOf } from '../degrees/degree'
 import type { Exam } from '../exams/exam'
 import { fingerprint } from '../exams/examFields'
-import type { ExamLists } from '../graduation/plan'
+import type { PlannedExam } from '../graduation/plan'
 
-/** What restoring a backup would take from the record. An exam that it holds under another id is not lost. */
-export function lossesOf(record: ExamLists, backup: ExamLists) {
-  const inRecord = new Set(record.exams.map(({ id }) => id))
-  const byId = new Map(backup.exams.map((exam) => [exam.id, exam]))
+type Degrees = readonly DegreeValues[]
+
+/** An item that the backup holds under another id is not lost. */
+function losses<Item extends { id: string }>(
+  record: readonly Item[],
+  backup: readonly Item[],
+  keyOf: (item: Item) => string
+) {
+  const inRecord = new Set(record.map(({ id }) => id))
+  const byId = new Map(backup.map((item) => [item.id, item]))
   const spare = new Map<string, number>()
-  for (const key of backup.exams.filter(({ id }) => !inRecord.has(id)).map((exam) => fingerprint(exam)))
+  for (const key of backup.filter(({ id }) => !inRecord.has(id)).map(keyOf))
     spare.set(key, (spare.get(key) ?? 0) + 1)
 
-  const [lost, changed]: [Exam[], Exam[]] = [[], []]
-  for (const exam of record.exams) {
-    const [own, key] = [byId.get(exam.id), fingerprint(exam)]
+  const [lost, changed]: [Item[], Item[]] = [[], []]
+  for (const item of record) {
+    const [own, key] = [byId.get(item.id), keyOf(item)]
     const twins = spare.get(key) ?? 0
-    if (own && fingerprint(own) !== key) changed.push(exam)
+    if (own && keyOf(own) !== key) changed.push(item)
     else if (!own && twins > 0) spare.set(key, twins - 1)
-    else if (!own) lost.push(exam)
+    else if (!own) lost.push(item)
   }
-  const stillPlanned = new Set(backup.planned.map(({ name }) => name))
-  return { lost, changed, lostPlanned: record.planned.filter(({ name }) => !stillPlanned.has(name)) }
+  return { lost, changed }
 }
+
+const examKey = (exam: Exam) => fingerprint(exam)
+
+// An expected grade is a guess, and no loss.
+const plannedKey = ({ name, credits, date, notes, attempts }: PlannedExam) =>
+  JSON.stringify([name, credits, date, notes, attempts])
+
+const deadlineKey = ({ name, credits, from, by, countsRecognised }: Deadline) =>
+  JSON.stringify([name, credits, from, by, countsRecognised])
+
+const plannedOf = (degrees: Degrees) => degrees.flatMap(({ plan }) => plan.planned)
+const deadlinesOf = (degrees: Degrees) => degrees.flatMap(({ plan }) => plan.deadlines)
+
+/** What restoring a backup would take from the record, or change in it, over all the degrees. */
+export const lossesOf = (record: Degrees, backup: Degrees) => ({
+  exams: losses(examsOf(record), examsOf(backup), examKey),
+  planned: losses(plannedOf(record), plannedOf(backup), plannedKey),
+  deadlines: losses(deadlinesOf(record), deadlinesOf(backup), deadlineKey)
+})

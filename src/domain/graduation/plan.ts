@@ -1,5 +1,6 @@
 import type { CalendarDay } from '../calendarDay'
 import type { Deadline } from '../deadlines/deadline'
+import { type Finish, MARK_RANGE } from '../degrees/finish'
 import type { Exam, ExamType } from '../exams/exam'
 
 export const MAX_PLANNED = 200
@@ -10,7 +11,7 @@ export const DROP_UNITS = ['exams', 'credits'] as const
 export const ROUNDINGS = ['none', 'nearest', 'up'] as const
 
 export const DECIMAL_PLACES = { usual: 2, multiplier: 4 }
-export const GOAL_RANGE = { min: 66, max: 110 }
+export const GOAL_RANGE = MARK_RANGE
 export const POINTS_RANGE = { min: 0, max: 15 }
 export const UNGRADED_RANGE = { min: 0, max: 400 }
 export const DROP_RANGES = { exams: { min: 0, max: 10 }, credits: { min: 0, max: 60 } }
@@ -78,6 +79,7 @@ export type Plan = PlanPoints & {
   rules: CourseRules
   planned: readonly PlannedExam[]
   deadlines: readonly Deadline[]
+  finished: Finish | null
 }
 
 export const STANDARD_RULES: CourseRules = {
@@ -100,7 +102,8 @@ export const EMPTY_PLAN: Plan = {
   goal: null,
   ungradedCredits: null,
   planned: [],
-  deadlines: []
+  deadlines: [],
+  finished: null
 }
 
 /** The statistics that lead on Home, in previews and in toasts, for each mean that a course may use. */
@@ -126,7 +129,8 @@ export const isThesisAnswered = (plan: Plan) => plan.thesisPoints > 0 || plan.un
 export const isUntouched = (plan: Plan) =>
   !hasRulesOrGoal(plan) && !isThesisAnswered(plan) && plan.bonusPoints === 0 && plan.planned.length === 0
 
-export const isPlanEmpty = (plan: Plan) => isUntouched(plan) && plan.deadlines.length === 0
+export const isPlanEmpty = (plan: Plan) =>
+  isUntouched(plan) && plan.deadlines.length === 0 && plan.finished === null
 
 /** Where a weighted mean drops whole exams, unequal grades can do worse than equal ones of the same average. */
 export const needsEqualGrades = ({ mean, dropUnit, dropCount }: CourseRules) =>

@@ -6,6 +6,13 @@ export const PROFILE_TEXT_MAX_LENGTH = 100
 export const EARLIEST_ENROLMENT_YEAR = 1950
 export const REQUIRED_CREDITS_RANGE = { min: 1, max: 400 }
 
+export type DegreeType = (typeof DEGREE_TYPES)[number]
+
+const USUAL_CREDITS: Partial<Record<DegreeType, number>> = { bachelor: 180, master: 120 }
+
+/** Null for a type whose credits differ from course to course. */
+export const usualCredits = (type: DegreeType | null) => (type && USUAL_CREDITS[type]) ?? null
+
 export type ProfileDetails = {
   firstName: string | null
   surname: string | null
@@ -14,7 +21,7 @@ export type ProfileDetails = {
   university: string | null
   faculty: string | null
   enrolmentYear: number | null
-  degreeType: (typeof DEGREE_TYPES)[number] | null
+  degreeType: DegreeType | null
   requiredCredits: number | null
 }
 

@@ -1,5 +1,5 @@
 import { isBlank, numberText, readWholeNumber } from '../text'
-import type { ProfileDetails } from './profile'
+import { type ProfileDetails, usualCredits } from './profile'
 
 export type TypedProfileField = Exclude<keyof ProfileDetails, 'gender' | 'degreeType'>
 
@@ -9,10 +9,6 @@ export type ProfileDraft = Pick<ProfileDetails, 'gender' | 'degreeType'> &
     /** The credits that a degree type filled in, and that the next type may replace. Never stored. */
     filledInCredits: string
   }
-
-const USUAL_CREDITS: Partial<Record<string, string>> = { bachelor: '180', master: '120' }
-
-const usualCredits = (degreeType: ProfileDetails['degreeType']) => USUAL_CREDITS[degreeType ?? ''] ?? ''
 
 export const profileDraftOf = (profile: ProfileDetails): ProfileDraft => ({
   firstName: profile.firstName ?? '',
@@ -25,7 +21,7 @@ export const profileDraftOf = (profile: ProfileDetails): ProfileDraft => ({
   degreeType: profile.degreeType,
   requiredCredits: numberText(profile.requiredCredits),
   // Nothing says who entered a stored number, so the usual one of the stored type counts as filled in.
-  filledInCredits: usualCredits(profile.degreeType)
+  filledInCredits: numberText(usualCredits(profile.degreeType))
 })
 
 const readText = (text: string) => (isBlank(text) ? null : text.trim())
@@ -48,6 +44,6 @@ export function settleProfileDraft(draft: ProfileDraft, before: ProfileDraft): P
   const isNewType = draft.degreeType !== null && draft.degreeType !== before.degreeType
   const isTyped = draft.requiredCredits !== '' && draft.requiredCredits !== draft.filledInCredits
   if (!isNewType || isTyped) return draft
-  const usual = usualCredits(draft.degreeType)
+  const usual = numberText(usualCredits(draft.degreeType))
   return { ...draft, requiredCredits: usual, filledInCredits: usual }
 }

@@ -10,7 +10,7 @@ export const files = {
     done: 'Backup file made',
     unreadable: 'No backup was made, because stored data could not be read.',
     nothing: 'There is nothing to back up yet.',
-    reminder: 'Some exams are only on this device.',
+    reminder: 'You have exams with no backup.',
     dismiss: 'Dismiss the backup reminder'
   },
   restore: {
@@ -30,6 +30,13 @@ export const files = {
     changed_other: '{{count}} exams would change to the backup’s version',
     lostPlanned_one: '{{count}} exam to take would be lost',
     lostPlanned_other: '{{count}} exams to take would be lost',
+    warningAll: 'All {{count}} of your degrees will be replaced. You can undo it straight afterwards.',
+    addText: 'If this backup is of an earlier degree, add it beside what you have. Nothing is then replaced.',
+    add: 'Add as another degree',
+    changedPlanned_one: '{{count}} exam to take would change to the backup’s version',
+    changedPlanned_other: '{{count}} exams to take would change to the backup’s version',
+    deadlines_one: '{{count}} deadline would be lost or changed',
+    deadlines_other: '{{count}} deadlines would be lost or changed',
     replacesNothing: 'The app is empty, so nothing is replaced.',
     replacesUnread:
       'Some stored data cannot be read now. Any exams in it are kept, and come back once it can be.',

@@ -70,8 +70,8 @@ export const graduation = {
       countsAgain: 'A grade that is left out now would count again.',
       goal: 'Goal {{goal}}',
       module_one: 'A module: the other {{count}} credit stays in your plan.',
-      module_other: 'A module: the other {{count}} credits stay in your plan.',
-      fromPlan: 'Saving moves it out of your plan: {{name}}',
+      module_other: 'A module: the other {{count}} credits are still to take.',
+      fromPlan: 'Saving moves it out of your exams to take: {{name}}',
       usesUngraded:
         'They come out of the {{count}} that you expect without a grade. If they replace a graded exam, enter that number again in Graduation.'
     }
@@ -89,7 +89,7 @@ export const graduation = {
       pointsPerLode: 'How many points does each lode add?',
       lodePointsCap: 'Up to how many lode points in all?',
       multiplier: 'What is the mean multiplied by?',
-      offset: 'What is then added?',
+      offset: 'Fixed points to add',
       rounding: 'Is the starting mark rounded?',
       lodeThreshold: 'From what total is 110 e lode possible?'
     },
@@ -110,7 +110,7 @@ export const graduation = {
     summary: {
       mean: 'arithmetic mean',
       lodeValue: '30L worth {{value}}',
-      dropCount: '{{amount}} left out',
+      dropCount: 'worst grades left out ({{amount}})',
       pointsPerLode: '+{{value}} per lode',
       lodePointsCap: 'lode points up to {{value}}',
       multiplier: 'mean × {{value}}',

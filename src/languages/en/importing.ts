@@ -36,7 +36,7 @@ export const importing = {
       invalid: 'Invalid: tap to mend',
       unfilled: 'Waiting for a date or credits',
       unsure: 'Maybe already recorded',
-      maybePlanned: 'Maybe in your plan',
+      maybePlanned: 'Maybe an exam to take',
       new: 'New',
       changed: 'Already recorded, with differences',
       same: 'Already recorded',
@@ -54,7 +54,7 @@ export const importing = {
       sameName: 'You already have “{{name}}” ({{date}}, {{result}}). Is this the same exam, or another one?',
       otherName:
         'This looks like your “{{name}}” ({{date}}, {{result}}). Is it the same exam, or another one?',
-      planned: 'This looks like “{{name}}” in your plan. Is it the same exam?',
+      planned: 'This looks like “{{name}}”, which you have to take. Is it the same exam?',
       answer: { skip: 'Same: keep mine', update: 'Same: update it', add: 'Another exam' },
       planAnswer: { same: 'Same exam', another: 'Another exam' },
       forAll: 'Same answer for all'
@@ -63,9 +63,9 @@ export const importing = {
     unanswered_other: 'Answer {{count}} questions to append',
     recordChanged: 'Your record has just changed, so nothing was imported. Check the rows again.',
     regrouped: 'The list was read again, without your changes to its rows.',
-    takesPlace: 'Takes the place of “{{name}}” in your plan.',
-    module_one: 'A module of “{{name}}”: {{count}} credit stays in your plan.',
-    module_other: 'A module of “{{name}}”: {{count}} credits stay in your plan.',
+    takesPlace: 'Takes the place of “{{name}}”, which you had to take.',
+    module_one: 'A module of “{{name}}”: {{count}} credit is still to take.',
+    module_other: 'A module of “{{name}}”: {{count}} credits are still to take.',
     noCredits: 'No credits',
     passed: 'I have passed it',
     passedHint: 'Switch on to give its result.',
@@ -77,15 +77,15 @@ export const importing = {
     leaveOut: 'Leave out {{name}}',
     putBack: 'Put back {{name}}',
     leftOut: 'Left out',
-    addToPlan_one: 'Add {{count}} exam to my plan',
-    addToPlan_other: 'Add {{count}} exams to my plan',
+    addToPlan_one: 'Add {{count}} exam to those to take',
+    addToPlan_other: 'Add {{count}} exams to those to take',
     addToPlanHint: 'They count in your graduation forecast, not in your averages.',
     obstacle: {
       recorded: 'Already in your record',
       likeRecorded: 'Seems to be in your record under a shorter name',
-      planned: 'Already in your plan',
+      planned: 'Already an exam to take',
       noCredits: 'Cannot be planned without its credits',
-      planFull: 'The plan is full'
+      planFull: 'No room for more exams to take'
     },
     mendTitle: 'Line {{line}}',
     mendDone: 'Done',
@@ -161,8 +161,8 @@ export const importing = {
       added_other: '{{count}} exams imported',
       updated_one: '{{count}} exam updated',
       updated_other: '{{count}} exams updated',
-      newlyPlanned_one: '{{count}} added to your plan',
-      newlyPlanned_other: '{{count}} added to your plan'
+      newlyPlanned_one: '{{count}} added to the exams to take',
+      newlyPlanned_other: '{{count}} added to the exams to take'
     },
     refusedTitle: 'Nothing was imported',
     pickAgain: 'Choose another file',

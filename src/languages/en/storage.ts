@@ -2,15 +2,19 @@ export const storage = {
   recordError: {
     writeFailed: 'Could not save, so nothing was changed. Check that there is free storage and try again.',
     unreadable: 'Could not save, because stored data could not be read. Close and reopen the app.',
-    tooManyExams: 'A record holds at most {{exams}} exams. Nothing was changed.',
-    tooManyPlanned: 'A plan holds at most {{planned}} exams. Nothing was changed.',
+    tooManyDegrees: 'There can be at most {{degrees}} degrees. Nothing was changed.',
+    tooManyExams: 'The app holds at most {{exams}} exams in all. Nothing was changed.',
+    tooManyPlanned: 'There can be at most {{planned}} exams to take. Nothing was changed.',
     tooManyAttempts: 'An exam holds at most {{attempts}} attempts. Remove one first.',
     tooManyDeadlines: 'There can be at most {{deadlines}} deadlines. Nothing was changed.',
     tooManyBytes:
-      'A record holds at most {{bytes}} bytes. Shorten some notes or remove exams. Nothing was changed.',
+      'The app holds at most {{bytes}} bytes in all. Shorten some notes or remove exams. Nothing was changed.',
     examGone: 'This exam is no longer in your record.',
-    plannedGone: 'This exam is no longer in your plan.',
+    plannedGone: 'This exam is no longer among those to take.',
     deadlineGone: 'This deadline has been deleted.',
+    degreeGone: 'This degree has been deleted.',
+    otherDegreeOpen: 'That degree is no longer open, so nothing was changed.',
+    lastDegree: 'This is your only degree now, so it was not deleted.',
     rulesClash:
       'These rules clash with those just saved in another tab. Nothing was changed. Open the rules again.'
   },
@@ -20,6 +24,8 @@ export const storage = {
       profile: 'Your profile could not be read',
       plan: 'Your graduation plan could not be read',
       backupLog: 'The date of your last backup could not be read',
+      degreeList: 'The list of your degrees could not be read',
+      otherDegree: 'Another of your degrees could not be read',
       other: 'Some stored data could not be read'
     },
     unreadableText: 'Close and reopen the app. Until then nothing is saved, so that nothing is overwritten.',
@@ -28,20 +34,23 @@ export const storage = {
     copyText:
       'If exams are missing, close and reopen the app. They come back beside any that you add meanwhile.',
     resetKeeps: 'What the app shows now stays.',
-    reset: 'Reset',
-    resetTitle: 'Reset what cannot be read?',
+    reset: 'Delete unreadable data',
+    resetTitle: 'Delete the unreadable data?',
     resetText: 'Do this only if reopening the app did not help. It deletes for good:',
     resetPart: {
       exams: 'all your exams',
       profile: 'your profile',
       plan: 'your graduation plan',
       backupLog: 'the date of your last backup',
+      degreeList: 'the order of your degrees',
+      otherDegree: 'the exams, profile or plan of that other degree',
       other: 'the data that cannot be read'
     },
-    resetDone: 'Reset done. You can save again.',
+    resetDone: 'Unreadable data deleted. You can save again.',
     damaged: {
       plan: 'Some of your saved graduation plan is damaged',
       backupLog: 'The date of your last backup is damaged',
+      degreeList: 'The list of your degrees is damaged',
       exams: 'Some saved exam data is damaged',
       profile: 'Some saved profile data is damaged'
     },

@@ -10,8 +10,8 @@ export const verdict = {
     inExams: '{{amount}} ({{exams}})',
     aboutExams: '{{amount}} (about {{exams}})',
     label: {
-      average: 'Average for {{goal}}',
-      safe: 'Average for {{goal}}',
+      average: 'Average needed for {{goal}}',
+      safe: 'Average needed for {{goal}}',
       each: 'Grade in every exam for {{goal}}',
       each18: 'Grade in every exam for {{goal}}',
       lodi: 'Points short of {{goal}} without lodi',

@@ -10,7 +10,7 @@ export const common: typeof english = {
     delete: 'Elimina',
     save: 'Salva',
     showMore: 'Mostra altri',
-    notInAverage: 'Fuori media',
+    notInAverage: 'Non fa media',
     noValue: 'nessun valore',
     beforeAfter: '{{label}}: da {{before}} a {{after}}',
     confirmingWord: 'ELIMINA',

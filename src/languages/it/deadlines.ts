@@ -17,7 +17,7 @@ export const deadlines: typeof english = {
     startingPoint: { scholarship: 'Borsa di studio', noTaxArea: 'No tax area' },
     name: 'Nome (facoltativo)',
     credits: 'CFU richiesti',
-    creditsHint: 'Li trovi nel tuo bando: cambiano con la regione e l’anno.',
+    creditsHint: 'Li trovi nel tuo bando: cambiano a seconda della regione e dell’anno.',
     by: 'Ultimo giorno',
     from: 'Primo giorno (facoltativo)',
     fromHint: 'Se manca, contano tutti gli esami precedenti. Primo e ultimo giorno sono compresi.',
@@ -46,7 +46,7 @@ export const deadlines: typeof english = {
       'Qui i CFU contano dalla data dell’esame. Gli uffici potrebbero guardare quella di verbalizzazione.',
     chart: {
       title: 'CFU nel tempo',
-      about: 'Rispetti una scadenza se la linea arriva al suo punto.',
+      about: 'Ogni punto è una scadenza: sei in regola se la linea lo raggiunge.',
       total: 'CFU totali',
       deadline: 'Scadenza',
       point: '{{date}}: {{credits}} in tutto',

@@ -4,7 +4,7 @@ export const files: typeof english = {
   backup: {
     title: 'Backup',
     about:
-      'I dati restano su questo dispositivo. Un file di backup contiene esami, profilo e piano, e serve per cambiare telefono.',
+      'I dati restano su questo dispositivo. Un file di backup li contiene tutti, e ti serve quando cambi telefono.',
     action: { share: 'Fai un backup', phone: 'Backup sul telefono' },
     first: 'Prima fai un backup',
     last: 'Ultimo backup: {{date}}',
@@ -12,12 +12,12 @@ export const files: typeof english = {
     done: 'File di backup creato',
     unreadable: 'Nessun backup creato: non è stato possibile leggere i dati salvati.',
     nothing: 'Non c’è ancora nulla da salvare in un backup.',
-    reminder: 'Alcuni esami sono solo su questo dispositivo.',
+    reminder: 'Hai esami senza backup.',
     dismiss: 'Chiudi il promemoria del backup'
   },
   restore: {
     open: 'Ripristina backup',
-    holds: 'Backup del {{date}}',
+    holds: 'Backup: {{date}}',
     replaces: 'Sostituisce',
     noProfile: 'Nessun profilo',
     noPlan: 'Nessun piano di laurea',
@@ -32,6 +32,14 @@ export const files: typeof english = {
     changed_other: '{{count}} esami tornerebbero come sono nel backup',
     lostPlanned_one: 'Perderesti {{count}} esame da dare',
     lostPlanned_other: 'Perderesti {{count}} esami da dare',
+    warningAll: 'Verranno sostituite tutte le tue carriere ({{count}}). Subito dopo potrai annullare.',
+    addText:
+      'Se è il backup di una carriera precedente, puoi aggiungerla a quello che hai, senza sostituire nulla.',
+    add: 'Aggiungi come altra carriera',
+    changedPlanned_one: '{{count}} esame da dare tornerebbe com’è nel backup',
+    changedPlanned_other: '{{count}} esami da dare tornerebbero come sono nel backup',
+    deadlines_one: '{{count}} scadenza andrebbe persa o cambierebbe',
+    deadlines_other: '{{count}} scadenze andrebbero perse o cambierebbero',
     replacesNothing: 'L’app è vuota, quindi non viene sostituito nulla.',
     replacesUnread:
       'Alcuni dati salvati ora non si leggono. Gli esami che contengono restano, e torneranno appena possibile.',

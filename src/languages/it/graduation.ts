@@ -91,7 +91,7 @@ export const graduation: typeof english = {
       pointsPerLode: 'Quanti punti aggiunge ogni lode?',
       lodePointsCap: 'Fino a quanti punti per le lodi?',
       multiplier: 'Per quanto si moltiplica la media?',
-      offset: 'Quanto si aggiunge poi?',
+      offset: 'Punti fissi da aggiungere',
       rounding: 'Il voto di partenza si arrotonda?',
       lodeThreshold: 'Da quale totale è possibile il 110 e lode?'
     },
@@ -112,11 +112,11 @@ export const graduation: typeof english = {
     summary: {
       mean: 'media aritmetica',
       lodeValue: '30L vale {{value}}',
-      dropCount: 'scarto di {{amount}}',
+      dropCount: 'esclusi i voti peggiori ({{amount}})',
       pointsPerLode: '+{{value}} per lode',
       lodePointsCap: 'punti lode fino a {{value}}',
       multiplier: 'media × {{value}}',
-      offset: 'aggiunta di {{value}}',
+      offset: 'punti fissi: {{value}}',
       rounding: { nearest: 'arrotondato', up: 'arrotondato per eccesso' },
       lodeThreshold: 'lode da {{value}}'
     },

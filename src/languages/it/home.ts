@@ -8,13 +8,13 @@ export const home: typeof english = {
     statistics: 'Statistiche',
     tapHint: 'Tocca un valore per vedere come è calcolato.',
     outOf: 'su {{scale}}',
-    progress: 'CFU verso la laurea',
+    progress: 'CFU acquisiti',
     progressSpoken: '{{earned}} su {{required}}'
   },
   working: {
     rule: {
       takenCount: 'Contano tutti gli esami, con o senza voto.',
-      inAverageCount: 'Fanno media gli esami con un voto, tranne quelli che metti fuori media.',
+      inAverageCount: 'Fanno media gli esami con un voto, tranne quelli che escludi tu.',
       arithmeticMean: 'La somma dei voti, divisa per il numero di esami in media. Il 30L vale 30.',
       weightedMean:
         'La somma di ogni voto per i suoi CFU, divisa per i CFU degli esami in media. Il 30L vale 30.',
@@ -25,14 +25,14 @@ export const home: typeof english = {
     },
     bothKinds: '{{graded}} con voto + {{ungraded}} senza = {{total}}',
     ungraded: '{{count}} senza voto',
-    switchedOff: '{{count}} fuori media',
+    switchedOff: '{{count}} per tua scelta',
     counted: 'Esami conteggiati',
     lodi: '{{lodi}} con lode, su {{graded}} con voto',
     noGrades: 'Per questo valore serve un voto che faccia media.',
     leftOut: {
       ungraded: 'Esclusi, perché senza voto',
-      switchedOff: 'Esclusi, perché li hai messi fuori media'
+      switchedOff: 'Esclusi, perché hai indicato che non fanno media'
     },
-    ownRules: 'Arrotondato a due decimali, dal 5 per eccesso. Il tuo ateneo può avere regole diverse.'
+    ownRules: 'Arrotondato a due decimali. Il tuo ateneo può avere regole diverse.'
   }
 }

@@ -38,7 +38,7 @@ export const importing: typeof english = {
       invalid: 'Non valide: tocca per correggere',
       unfilled: 'In attesa della data o dei CFU',
       unsure: 'Forse già registrati',
-      maybePlanned: 'Forse già nel piano',
+      maybePlanned: 'Forse tra gli esami da dare',
       new: 'Nuovi',
       changed: 'Già registrati, con differenze',
       same: 'Già registrati',
@@ -55,7 +55,7 @@ export const importing: typeof english = {
     unsure: {
       sameName: 'Hai già “{{name}}” ({{date}}, {{result}}). È lo stesso esame o un altro?',
       otherName: 'Somiglia a “{{name}}” ({{date}}, {{result}}), che hai già. È lo stesso esame o un altro?',
-      planned: 'Somiglia a “{{name}}”, che hai nel piano. È lo stesso esame?',
+      planned: 'Somiglia a “{{name}}”, che hai tra gli esami da dare. È lo stesso esame?',
       answer: { skip: 'Lo stesso: tieni il mio', update: 'Lo stesso: aggiornalo', add: 'Un altro esame' },
       planAnswer: { same: 'Lo stesso esame', another: 'Un altro esame' },
       forAll: 'Stessa risposta per tutti'
@@ -64,9 +64,9 @@ export const importing: typeof english = {
     unanswered_other: 'Prima rispondi a {{count}} domande',
     recordChanged: 'Il libretto è appena cambiato, quindi non è stato importato nulla. Ricontrolla le righe.',
     regrouped: 'L’elenco è stato riletto, senza le tue modifiche alle righe.',
-    takesPlace: 'Prende il posto di “{{name}}” nel piano.',
-    module_one: 'È un modulo di “{{name}}”: nel piano resta {{count}} CFU.',
-    module_other: 'È un modulo di “{{name}}”: nel piano restano {{count}} CFU.',
+    takesPlace: 'Prende il posto di “{{name}}”, che era da dare.',
+    module_one: 'È un modulo di “{{name}}”: resta da dare {{count}} CFU.',
+    module_other: 'È un modulo di “{{name}}”: restano da dare {{count}} CFU.',
     noCredits: 'Senza CFU',
     passed: 'L’ho superato',
     passedHint: 'Attiva per inserire l’esito.',
@@ -77,15 +77,15 @@ export const importing: typeof english = {
     leaveOut: 'Escludi {{name}}',
     putBack: 'Includi {{name}}',
     leftOut: 'Escluso',
-    addToPlan_one: 'Aggiungi {{count}} esame al mio piano',
-    addToPlan_other: 'Aggiungi {{count}} esami al mio piano',
+    addToPlan_one: 'Aggiungi {{count}} esame a quelli da dare',
+    addToPlan_other: 'Aggiungi {{count}} esami a quelli da dare',
     addToPlanHint: 'Contano nella previsione di laurea, non nelle medie.',
     obstacle: {
       recorded: 'Già nel libretto',
       likeRecorded: 'Sembra già nel libretto, con un nome più corto',
-      planned: 'Già nel piano',
-      noCredits: 'Senza CFU non può entrare nel piano',
-      planFull: 'Il piano è pieno'
+      planned: 'Già tra gli esami da dare',
+      noCredits: 'Per aggiungerlo agli esami da dare servono i CFU',
+      planFull: 'Hai già il massimo di esami da dare'
     },
     mendTitle: 'Riga {{line}}',
     mendDone: 'Fatto',
@@ -160,8 +160,8 @@ export const importing: typeof english = {
       added_other: '{{count}} esami importati',
       updated_one: '{{count}} esame aggiornato',
       updated_other: '{{count}} esami aggiornati',
-      newlyPlanned_one: '{{count}} aggiunto al piano',
-      newlyPlanned_other: '{{count}} aggiunti al piano'
+      newlyPlanned_one: '{{count}} aggiunto a quelli da dare',
+      newlyPlanned_other: '{{count}} aggiunti a quelli da dare'
     },
     refusedTitle: 'Non è stato importato nulla',
     pickAgain: 'Scegli un altro file',

@@ -2,6 +2,7 @@ import { app } from './app'
 import { charts } from './charts'
 import { common } from './common'
 import { deadlines } from './deadlines'
+import { degrees } from './degrees'
 import { files } from './files'
 import { form } from './form'
 import { graduation } from './graduation'
@@ -18,6 +19,7 @@ export const it = {
   ...charts,
   ...common,
   ...deadlines,
+  ...degrees,
   ...files,
   ...form,
   ...graduation,

@@ -1,21 +1,23 @@
 import { MAX_DEADLINES } from '@/domain/deadlines/deadline'
-import { isPlanEmpty, MAX_PLANNED } from '@/domain/graduation/plan'
+import { type Degree, FIRST_DEGREE_ID, isDegreeEmpty, MAX_DEGREES } from '@/domain/degrees/degree'
+import { degreeIdSchema } from '@/domain/degrees/degreeList'
+import { MAX_PLANNED } from '@/domain/graduation/plan'
 import { MAX_BACKUP_BYTES, MAX_EXAMS } from '@/domain/limits'
-import { isProfileEmpty } from '@/domain/profile/profile'
-import { isObject } from '@/domain/validation'
-import { FORMATS, type RecordValues } from './formats'
+import { isObject, validate } from '@/domain/validation'
+import { FORMATS } from './formats'
 
 const FORMAT = 'university-exam-record-backup'
-const VERSION = 1
+const VERSION = 2
 
-export type Backup = Omit<RecordValues, 'backupLog'> & { createdAt: string }
+export type Backup = { createdAt: string; openId: string; degrees: readonly Degree[] }
+
+type Stored = Record<string, unknown>
 
 type BackupErrorCode = 'tooLarge' | 'unreadable' | 'cutShort' | 'foreign' | 'newer' | 'damaged'
 
 export type BackupReading = { backup: Backup; error?: undefined } | { error: BackupErrorCode }
 
-export const isEmptyRecord = ({ exams, profile, plan }: Omit<Backup, 'createdAt'>) =>
-  exams.length === 0 && isProfileEmpty(profile) && isPlanEmpty(plan)
+export const isEmptyRecord = ({ degrees }: Pick<Backup, 'degrees'>) => degrees.every(isDegreeEmpty)
 
 export const backupText = (backup: Backup) => JSON.stringify({ format: FORMAT, version: VERSION, ...backup })
 
@@ -24,6 +26,25 @@ export const looksLikeBackup = (bytes: Uint8Array) =>
   /^\s*\{\s*(?:"|\}|$)/.test(new TextDecoder().decode(bytes.subarray(0, 100)))
 
 const lengthOf = (list: unknown) => (Array.isArray(list) ? list.length : 0)
+
+/** Counted first, since checking millions of entries takes seconds. */
+const isTooLarge = (degrees: Stored[]) =>
+  degrees.length > MAX_DEGREES ||
+  degrees.reduce((sum, { exams }) => sum + lengthOf(exams), 0) > MAX_EXAMS ||
+  degrees.some(
+    ({ plan }) =>
+      isObject(plan) && (lengthOf(plan.planned) > MAX_PLANNED || lengthOf(plan.deadlines) > MAX_DEADLINES)
+  )
+
+/** Undefined if any part is damaged. */
+function loadDegree(stored: Stored): Degree | undefined {
+  const id = validate(degreeIdSchema, stored.id).value
+  const exams = FORMATS.exams.load(stored.exams)
+  const profile = FORMATS.profile.load(stored.profile)
+  const plan = FORMATS.plan.load(stored.plan)
+  if (!id || exams.damaged || profile.damaged || plan.damaged) return undefined
+  return { id, exams: exams.value, profile: profile.value, plan: plan.value }
+}
 
 /** Each part goes through the migrations and checks of stored data, in which the clock has no part. */
 export function readBackup(bytes: Uint8Array): BackupReading {
@@ -37,26 +58,16 @@ export function readBackup(bytes: Uint8Array): BackupReading {
   if (!isObject(json) || json.format !== FORMAT || typeof json.version !== 'number')
     return { error: 'foreign' }
   if (json.version > VERSION) return { error: 'newer' }
-  // Counted first, since checking millions of entries takes seconds.
-  const { planned, deadlines } = isObject(json.plan) ? json.plan : ({} as Record<string, unknown>)
-  if (
-    lengthOf(json.exams) > MAX_EXAMS ||
-    lengthOf(planned) > MAX_PLANNED ||
-    lengthOf(deadlines) > MAX_DEADLINES
-  )
-    return { error: 'tooLarge' }
+  // Version 1 is one degree, with its parts at the top.
+  const stored = json.version === 1 ? [{ ...json, id: FIRST_DEGREE_ID }] : json.degrees
+  if (!Array.isArray(stored) || !stored.every(isObject)) return { error: 'damaged' }
+  if (isTooLarge(stored)) return { error: 'tooLarge' }
 
-  const { createdAt } = json
-  const exams = FORMATS.exams.load(json.exams)
-  const profile = FORMATS.profile.load(json.profile)
-  const plan = FORMATS.plan.load(json.plan)
-  if (
-    typeof createdAt !== 'string' ||
-    Number.isNaN(Date.parse(createdAt)) ||
-    exams.damaged ||
-    profile.damaged ||
-    plan.damaged
-  )
+  const { createdAt, openId } = json
+  const degrees = stored.flatMap((degree) => loadDegree(degree) ?? [])
+  const open = degrees.find(({ id }) => id === openId) ?? degrees.at(-1)
+  const isWhole = new Set(degrees.map(({ id }) => id)).size === stored.length
+  if (!open || !isWhole || typeof createdAt !== 'string' || Number.isNaN(Date.parse(createdAt)))
     return { error: 'damaged' }
-  return { backup: { createdAt, exams: exams.value, profile: profile.value, plan: plan.value } }
+  return { backup: { createdAt, openId: open.id, degrees } }
 }

@@ -2,16 +2,19 @@ import type { ObjectSchema, Schema } from 'yup'
 import { type BackupLog, backupLogSchema, EMPTY_BACKUP_LOG } from '@/domain/backups/backupLog'
 import { batchValidator } from '@/domain/batchValidator'
 import { deadlineSchema } from '@/domain/deadlines/deadlineSchema'
-import type { Exam } from '@/domain/exams/exam'
+import { type DegreeValues, EMPTY_DEGREE } from '@/domain/degrees/degree'
+import { degreeEntrySchema, type DegreeList, FIRST_LIST, openDegreeSchema } from '@/domain/degrees/degreeList'
+import { finishSchema } from '@/domain/degrees/finish'
 import { storedExamSchema } from '@/domain/exams/examSchema'
 import { EMPTY_PLAN, type Plan, STANDARD_RULES } from '@/domain/graduation/plan'
 import { plannedExamSchema, planPointsSchema, rulesSchema } from '@/domain/graduation/planSchema'
-import { EMPTY_PROFILE, type Profile } from '@/domain/profile/profile'
+import { EMPTY_PROFILE } from '@/domain/profile/profile'
 import { profileSchema } from '@/domain/profile/profileSchema'
 import { isObject, validate } from '@/domain/validation'
 import { migrateExam, migratePlan, migrateProfile } from './migrations'
 
-export type RecordValues = { exams: readonly Exam[]; profile: Profile; plan: Plan; backupLog: BackupLog }
+/** Each degree has its own `DegreeValues`. The others are stored once. */
+export type RecordValues = DegreeValues & { backupLog: BackupLog; degreeList: DegreeList }
 export type RecordPart = keyof RecordValues
 
 /** The sound part of a stored value, and whether anything had to be left out. */
@@ -52,16 +55,29 @@ function loadPlan(json: unknown): Salvage<Plan> {
   const rules = soundFields(plan.value.rules, rulesSchema, STANDARD_RULES)
   const planned = soundItems(plan.value.planned, plannedExamSchema)
   const deadlines = soundItems(plan.value.deadlines, deadlineSchema)
+  const finished = validate(finishSchema.nullable(), plan.value.finished)
   return {
-    value: { ...plan.value, rules: rules.value, planned: planned.value, deadlines: deadlines.value },
-    damaged: [plan, rules, planned, deadlines].some(({ damaged }) => damaged)
+    value: {
+      ...plan.value,
+      rules: rules.value,
+      planned: planned.value,
+      deadlines: deadlines.value,
+      finished: finished.value ?? null
+    },
+    damaged: [plan, rules, planned, deadlines].some(({ damaged }) => damaged) || !!finished.errors
   }
+}
+
+function loadDegreeList(json: unknown): Salvage<DegreeList> {
+  const list = soundFields(json, openDegreeSchema, FIRST_LIST)
+  const entries = soundItems(list.value.entries, degreeEntrySchema)
+  return { value: { ...list.value, entries: entries.value }, damaged: list.damaged || entries.damaged }
 }
 
 export const FORMATS: { [Part in RecordPart]: StoredFormat<RecordValues[Part]> } = {
   exams: {
     key: 'exams:v1',
-    empty: [],
+    empty: EMPTY_DEGREE.exams,
     load: (json) =>
       soundItems(Array.isArray(json) && json.map((exam) => migrated(exam, migrateExam)), storedExamSchema)
   },
@@ -75,10 +91,8 @@ export const FORMATS: { [Part in RecordPart]: StoredFormat<RecordValues[Part]> }
     key: 'backup-log:v1',
     empty: EMPTY_BACKUP_LOG,
     load: (json) => soundFields(json, backupLogSchema, EMPTY_BACKUP_LOG)
-  }
+  },
+  degreeList: { key: 'degrees:v1', empty: FIRST_LIST, load: loadDegreeList }
 }
 
 export const PARTS = Object.keys(FORMATS) as RecordPart[]
-
-export const eachPart = <Value>(valueOf: (part: RecordPart) => Value) =>
-  Object.fromEntries(PARTS.map((part) => [part, valueOf(part)])) as Record<RecordPart, Value>

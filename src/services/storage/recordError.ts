@@ -1,8 +1,9 @@
 import type { Limit } from '@/domain/limits'
 
-export type Gone = 'examGone' | 'plannedGone' | 'deadlineGone'
+export type Gone = 'examGone' | 'plannedGone' | 'deadlineGone' | 'degreeGone'
 
-type RecordErrorCode = Limit | 'writeFailed' | 'unreadable' | Gone | 'rulesClash'
+type RecordErrorCode =
+  Limit | 'writeFailed' | 'unreadable' | Gone | 'rulesClash' | 'otherDegreeOpen' | 'lastDegree'
 
 /** A change to the record did not happen. */
 export class RecordError extends Error {

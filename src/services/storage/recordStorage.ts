@@ -1,15 +1,18 @@
-import { eachPart, FORMATS, PARTS, type RecordPart, type RecordValues } from './formats'
+import { DEGREE_PARTS, FIRST_DEGREE_ID } from '@/domain/degrees/degree'
+import { FORMATS, PARTS, type RecordPart, type RecordValues } from './formats'
 import { guardStore } from './guardedStore'
 import { journalStore } from './journaledStore'
+import { degreesAmong, keyOf } from './keys'
 import type { CopyStore, KeyValueStore } from './keyValueStore'
 import { secondCopy } from './secondCopy'
 import { setAsideCopies } from './setAsideCopies'
 import { stampEntry, valueEntry } from './stamp'
-import { type PendingWrite, storedValue, type StoredValue } from './storedValue'
+import { type PendingWrite, storedValue } from './storedValue'
 
+/** Of one degree, and of the values that are stored once. */
 export type StorageStatus = {
   /** What could not be read from the store. While there is any, nothing is written. */
-  unreadable: (RecordPart | 'other')[]
+  unreadable: (RecordPart | 'otherDegree' | 'other')[]
   /** Those of them that the second copy has given. */
   rescued: RecordPart[]
   /** The parts with damaged text, in place or set aside. */
@@ -25,6 +28,9 @@ export type SaveOptions = {
   discardDamaged?: boolean
 }
 
+/** `degreeId` means nothing for a value that is stored once. */
+export type Write = { part: RecordPart; degreeId: string; value: RecordValues[RecordPart] }
+
 /** Runs a task while no other instance of the app runs one. */
 export type Lock = <Result>(task: () => Promise<Result>) => Promise<Result>
 
@@ -34,9 +40,20 @@ const ignore = () => undefined
 export function createRecordStorage(device: KeyValueStore, copyDevice: CopyStore) {
   const store = journalStore(guardStore(device))
   const copy = secondCopy(copyDevice)
-  const setAside = eachPart((part) => setAsideCopies(store, FORMATS[part].key))
-  const values = eachPart((part) => storedValue<object>(store, copy, FORMATS[part])) as {
-    [Part in RecordPart]: StoredValue<RecordValues[Part]>
+  const slots = new Map<string, ReturnType<typeof createSlot>>()
+
+  const createSlot = (part: RecordPart, degreeId: string, key: string) => ({
+    part,
+    degreeId,
+    ...storedValue<RecordValues[RecordPart]>(store, copy, { ...FORMATS[part], key }),
+    setAside: setAsideCopies(store, key)
+  })
+
+  /** Every value of every degree is kept by the same code, under its own key. */
+  function slotOf(part: RecordPart, degreeId: string) {
+    const key = keyOf(part, degreeId)
+    if (!slots.has(key)) slots.set(key, createSlot(part, degreeId, key))
+    return slots.get(key)!
   }
 
   async function writeToStore(writes: PendingWrite[]) {
@@ -50,77 +67,98 @@ export function createRecordStorage(device: KeyValueStore, copyDevice: CopyStore
   }
 
   /** The one route of every write: all of the values are saved, or none. Damaged text is set aside first. */
-  async function save(changes: Partial<RecordValues>, { endsEra, discardDamaged }: SaveOptions = {}) {
-    const parts = PARTS.filter((part) => changes[part])
-    for (const part of discardDamaged ? [] : parts)
-      for (const text of values[part].damagedTexts()) await setAside[part].add(text)
+  async function save(changes: Write[], { endsEra, discardDamaged }: SaveOptions = {}) {
+    const changed = changes.map(({ part, degreeId }) => slotOf(part, degreeId))
+    for (const slot of discardDamaged ? [] : changed)
+      for (const text of slot.damagedTexts()) await slot.setAside.add(text)
 
-    const writes = parts.map(<Part extends RecordPart>(part: Part) =>
-      values[part].prepare(changes[part]!, endsEra)
-    )
+    const writes = changed.map((slot, index) => slot.prepare(changes[index]!.value, endsEra))
     await writeToStore(writes)
     await copy.write(writes.filter(({ reachesCopy }) => reachesCopy))
     for (const write of writes) write.onWritten()
 
     // A text that cannot be removed keeps its notice, from which it can be discarded.
-    for (const part of discardDamaged ? parts : []) await setAside[part].removeAll().catch(ignore)
+    for (const { setAside } of discardDamaged ? changed : []) await setAside.removeAll().catch(ignore)
   }
 
-  const get = <Part extends RecordPart>(part: Part): Promise<RecordValues[Part]> => values[part].read()
+  const get = <Part extends RecordPart>(part: Part, degreeId = FIRST_DEGREE_ID) =>
+    slotOf(part, degreeId).read() as Promise<RecordValues[Part]>
 
-  const partUnder = (key: string) => PARTS.find((part) => FORMATS[part].key === key)
+  const keys = () => store.keys().catch(() => [])
 
   return {
     get,
     save,
-    getExams: () => get('exams'),
-    saveExams: (exams: RecordValues['exams']) => save({ exams }),
-    getProfile: () => get('profile'),
-    saveProfile: (profile: RecordValues['profile']) => save({ profile }),
+    getExams: (degreeId?: string) => get('exams', degreeId),
+    saveExams: (value: RecordValues['exams'], degreeId = FIRST_DEGREE_ID) =>
+      save([{ part: 'exams', degreeId, value }]),
+    getProfile: (degreeId?: string) => get('profile', degreeId),
+    saveProfile: (value: RecordValues['profile'], degreeId = FIRST_DEGREE_ID) =>
+      save([{ part: 'profile', degreeId, value }]),
 
-    /** Grows whenever any tab replaces a value whole. */
-    era: () => PARTS.reduce((sum, part) => sum + values[part].era(), 0),
+    /** The degrees of which the store has a value, listed or not. */
+    getDegreeIds: () => keys().then(degreesAmong),
+
+    /** Grows whenever any tab replaces a value of this degree whole. */
+    era: (degreeId: string) => DEGREE_PARTS.reduce((sum, part) => sum + slotOf(part, degreeId).era(), 0),
 
     /** Takes back a change that was cut off, and makes the store and the second copy agree. What fails waits for the next start. */
     async reconcile() {
       await store.settle().catch(ignore)
-      for (const part of PARTS) {
-        const { read, isStoreBehind, refreshCopy } = values[part]
+      for (const { part, degreeId, read, isStoreBehind, refreshCopy } of slots.values()) {
         await read()
-          .then((value) => (isStoreBehind() ? save({ [part]: value }) : refreshCopy()))
+          .then((value) => (isStoreBehind() ? save([{ part, degreeId, value }]) : refreshCopy()))
           .catch(ignore)
       }
     },
 
-    async getDamagedTexts(part: RecordPart) {
-      await get(part)
-      return [...new Set([...(await setAside[part].texts()), ...values[part].damagedTexts()])]
+    /** Empty values stay, whose revisions tell a store that has lost this change from the copy. */
+    async clearDegree(degreeId: string) {
+      for (const part of DEGREE_PARTS) {
+        const { read, damagedTexts, setAside } = slotOf(part, degreeId)
+        const value = FORMATS[part].empty
+        if ((await read()) === value && damagedTexts().length === 0) await setAside.removeAll()
+        else await save([{ part, degreeId, value }], { discardDamaged: true })
+      }
     },
 
-    async discardDamaged(part: RecordPart) {
-      const value = await get(part)
-      await setAside[part].removeAll()
-      if (values[part].damagedTexts().length === 0) return
-      await save({ [part]: value }, { discardDamaged: true }).catch((error) => {
+    async getDamagedTexts(part: RecordPart, degreeId: string) {
+      const { read, setAside, damagedTexts } = slotOf(part, degreeId)
+      await read()
+      return [...new Set([...(await setAside.texts()), ...damagedTexts()])]
+    },
+
+    async discardDamaged(part: RecordPart, degreeId: string) {
+      const { read, setAside, damagedTexts, isRedundant } = slotOf(part, degreeId)
+      const value = await read()
+      await setAside.removeAll()
+      if (damagedTexts().length === 0) return
+      await save([{ part, degreeId, value }], { discardDamaged: true }).catch((error) => {
         // Without room for the copy's value, the damaged text can still go.
-        if (!values[part].isRedundant()) throw error
-        return store.write(FORMATS[part].key, null)
+        if (!isRedundant()) throw error
+        return store.write(keyOf(part, degreeId), null)
       })
     },
 
     /** Gives up what the store could not read. What the second copy holds of it stays. */
     dropUnreadable: store.dropUnreadable,
 
-    async getStatus(): Promise<StorageStatus> {
-      const keys = await store.keys().catch(() => [])
-      const unreadable = [...new Set(store.unreadableKeys().map((key) => partUnder(key) ?? 'other'))]
+    async getStatus(degreeId: string): Promise<StorageStatus> {
+      const stored = await keys()
+      const own = PARTS.map((part) => slotOf(part, degreeId))
+      function nameOf(key: string) {
+        const slot = slots.get(key)
+        if (slot && own.includes(slot)) return slot.part
+        return slot && !slot.isRescued() ? 'otherDegree' : 'other'
+      }
+      const unreadable = [...new Set(store.unreadableKeys().map(nameOf))]
       return {
         unreadable,
-        rescued: PARTS.filter((part) => values[part].isRescued()),
-        damaged: PARTS.filter(
-          (part) => values[part].damagedTexts().length > 0 || setAside[part].isAmong(keys)
-        ),
-        awaitsCopy: unreadable.length === 0 && values.exams.awaitsCopy()
+        rescued: own.filter((slot) => slot.isRescued()).map(({ part }) => part),
+        damaged: own
+          .filter((slot) => slot.damagedTexts().length > 0 || slot.setAside.isAmong(stored))
+          .map(({ part }) => part),
+        awaitsCopy: unreadable.length === 0 && slotOf('exams', degreeId).awaitsCopy()
       }
     }
   }

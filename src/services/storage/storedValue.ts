@@ -161,5 +161,3 @@ export function storedValue<Value extends object>(
     }
   }
 }
-
-export type StoredValue<Value extends object> = ReturnType<typeof storedValue<Value>>

@@ -6,12 +6,15 @@ import { memoryStore } from '@/__tests__/support/memoryStore'
 import { backupText, looksLikeBackup, readBackup } from '@/services/storage/backupFile'
 import { openRecord, reopen, valuesOn } from './openRecord'
 
-// The app itself wrote this file. Never edit it: a new format gets a fixture of its own.
+// The app itself wrote these files. Never edit them: a new format gets a fixture of its own.
 const FROZEN = readFileSync('src/store/__tests__/fixtures/backup-v1.json', 'utf8')
+const TWO_DEGREES = readFileSync('src/store/__tests__/fixtures/backup-v2.json', 'utf8')
+const [bachelor, master] = JSON.parse(TWO_DEGREES).degrees
 
 const bytesOf = (text) => new TextEncoder().encode(text)
 const read = (text) => readBackup(bytesOf(text))
 const altered = (changes) => JSON.stringify({ ...JSON.parse(FROZEN), ...changes })
+const holding = (degrees) => JSON.stringify({ ...JSON.parse(TWO_DEGREES), degrees })
 const contentsOf = ({ exams, profile, plan }) => ({ exams, profile, plan })
 const inUse = () =>
   memoryStore({ 'exams:v1': JSON.stringify(threeExams()), 'profile:v1': '{"firstName":"Marco"}' })
@@ -25,6 +28,14 @@ test('a backup of version 1 restores whole, and leaves no journal', async () => 
       .map(([key]) => key)
       .sort()
   ).toEqual(['backup-log:v1', 'exams:v1', 'plan:v1', 'profile:v1'])
+})
+
+test('a backup of version 2 restores every degree, and opens the one that was open', async () => {
+  const device = inUse()
+  await (await openRecord(device)).restoreBackup(read(TWO_DEGREES).backup)
+  const record = await reopen(device)
+  expect(record.state()).toMatchObject({ degrees: [bachelor, master], degreeId: master.id })
+  expect(read(backupText(await record.makeBackup())).backup.degrees).toEqual(record.state().degrees)
 })
 
 test('any record comes back equal, with unknown fields and dates ahead of the clock', async () => {
@@ -58,7 +69,12 @@ test.each([
   ['cutShort', ''],
   ['tooLarge', altered({ exams: Array(2e6).fill({}) })],
   ['tooLarge', altered({ plan: { planned: Array(2e6).fill({}) } })],
-  ['newer', altered({ version: 2 })],
+  ['newer', altered({ version: 3 })],
+  ['tooLarge', holding(Array(7).fill(master))],
+  ['damaged', holding([])],
+  ['damaged', holding([master, master])],
+  ['damaged', holding([bachelor, { ...master, id: '../exams' }])],
+  ['damaged', holding([bachelor, { ...master, exams: [7] }])],
   ['damaged', altered({ exams: [anExam({ grade: 35 })] })],
   ['damaged', altered({ plan: undefined })],
   ['tooLarge', FROZEN.padEnd(7e6)]
@@ -78,19 +94,33 @@ test('no backup is made of a record that cannot be read', async () => {
   await expect((await openRecord(device)).makeBackup()).rejects.toMatchObject({ code: 'unreadable' })
 })
 
-describe('a restore is all or nothing', () => {
-  const { backup } = read(FROZEN)
+describe.each([
+  ['one degree over one', FROZEN, 0],
+  ['one degree over three', FROZEN, 2],
+  ['two degrees over two others', TWO_DEGREES, 1]
+])('a restore of %s is all or nothing', (_, text, laterDegrees) => {
+  const { backup } = read(text)
+  const RESTORED = { degrees: backup.degrees, degreeId: backup.openId }
+  const wholeOf = ({ degrees, degreeId }) => ({ degrees, degreeId })
+
+  async function opened() {
+    const device = inUse()
+    const record = await openRecord(device)
+    for (let place = 0; place < laterDegrees; place++) {
+      await record.startDegree('master')
+      await record.addExam(`later ${place}`, someDetails())
+    }
+    device.writes = 0
+    return { device, record, before: wholeOf(record.state()) }
+  }
 
   /** Runs `check` once for each write of a restore, counted from 1. */
   async function atEachWrite(check) {
-    const whole = inUse()
-    await (await openRecord(whole)).restoreBackup(backup)
+    const whole = await opened()
+    await whole.record.restoreBackup(backup)
     const outcomes = new Set()
-    for (let write = 1; write <= whole.writes; write++) {
-      const device = inUse()
-      const record = await openRecord(device)
-      outcomes.add(await check({ device, record, write, before: contentsOf(record.state()) }))
-    }
+    for (let write = 1; write <= whole.device.writes; write++)
+      outcomes.add(await check({ ...(await opened()), write }))
     expect(outcomes).toEqual(new Set([true, false]))
   }
 
@@ -107,14 +137,15 @@ describe('a restore is all or nothing', () => {
         () => true,
         () => false
       )
-      const expected = restored ? contentsOf(backup) : before
-      expect(contentsOf(record.state())).toEqual(expected)
+      const expected = restored ? RESTORED : before
+      expect(wholeOf(record.state())).toEqual(expected)
 
       device.faultFor = () => null
+      await record.openDegree('first')
       await record.addExam('next', someDetails())
       device.copy.disk.clear()
-      const { exams, ...rest } = contentsOf((await reopen(device)).state())
-      expect({ ...rest, exams: exams.slice(0, -1) }).toEqual(expected)
+      const [first, ...others] = (await reopen(device)).state().degrees
+      expect([{ ...first, exams: first.exams.slice(0, -1) }, ...others]).toEqual(expected.degrees)
       return restored
     })
   )
@@ -128,9 +159,9 @@ describe('a restore is all or nothing', () => {
         killed.copy.disk = new Map(device.copy.disk)
       }
       await record.restoreBackup(backup)
-      const found = contentsOf((await openRecord(killed)).state())
+      const found = (await openRecord(killed)).state()
       const restored = found.profile.firstName !== 'Marco'
-      expect(found).toEqual(restored ? contentsOf(backup) : before)
+      expect(wholeOf(found)).toEqual(restored ? RESTORED : before)
       expect([...killed.disk.keys()].filter((key) => key.startsWith('journal'))).toEqual([])
       return restored
     }))

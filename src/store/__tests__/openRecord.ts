@@ -32,3 +32,9 @@ export const replacing = (details) => (lists) => ({ ...lists, exams: details.map
 
 /** The stored values, without their revisions. */
 export const valuesOn = (device) => [...device.disk].filter(([key]) => !key.endsWith(':revision'))
+
+/** A backup of a record with one degree, which has other values in it. */
+export async function backupWith(record, values) {
+  const backup = await record.makeBackup()
+  return { ...backup, degrees: [{ ...backup.degrees[0], ...values }] }
+}

@@ -4,7 +4,7 @@ import { anyDetails, SEEDED } from '@/__tests__/support/arbitraries'
 import { memoryStore } from '@/__tests__/support/memoryStore'
 import { RecordError } from '@/services/storage/recordError'
 import { openRecord } from './openRecord'
-import { emptyModel, OPERATIONS, valuesIn } from './recordModel'
+import { degreeOnScreen, emptyModel, OPERATIONS, valuesIn } from './recordModel'
 
 const RUNS = 20
 const STEPS_PER_RUN = 150
@@ -18,7 +18,7 @@ const operationOf = (kinds) =>
   })
 
 const everyday = operationOf(
-  'add add add edit delete delete undo undo undo plan pass unplan import profile rules'
+  'add add add edit delete delete undo undo undo plan pass unplan import profile rules switch'
 )
 
 // The operations of a burst start together, without waiting for one another.
@@ -28,6 +28,7 @@ const scenarioWith = (events) =>
       fc.oneof(
         { weight: 14, arbitrary: fc.array(everyday, { minLength: 1, maxLength: 3 }) },
         { weight: 2, arbitrary: fc.tuple(operationOf('restore restore replace deleteAll')) },
+        { weight: 2, arbitrary: fc.tuple(operationOf('startDegree addDegree deleteDegree'), everyday) },
         {
           weight: 3,
           arbitrary: fc.record({ event: fc.constantFrom(...events), addition: operationOf('add') })
@@ -78,9 +79,9 @@ async function calmly(world, task) {
   world.calm = false
 }
 
-/** A loss is survivable once the copy has caught up, which one start without faults must see to. */
+/** A loss is survivable once the copy has caught up and deleted degrees are cleared, which one start without faults must see to. */
 async function lose(world, loss) {
-  if (world.copyFailed) {
+  if (world.copyFailed || world.device.copy.disk.get('degrees:v1')?.includes('"gone"')) {
     await calmly(world, () => restart(world))
     world.earlierDisks = []
   }
@@ -105,7 +106,7 @@ const losingUnseen = (loss) => async (world, addition) => {
   await calmly(world, async () => {
     world.copyIsDown = true
     await restart(world)
-    await OPERATIONS.add(world.tabs[0], world.model, { ...addition, name: 'Never planned' })
+    await OPERATIONS.add(degreeOnScreen(world.tabs[0], world.model), { ...addition, name: 'Never planned' })
     world.copyIsDown = false
   })
   await restart(world)
@@ -125,7 +126,7 @@ const EVENTS = {
       world.unreadableKey = 'exams:v1'
       await restart(world)
       world.unreadableKey = null
-      expect(valuesIn(world.tabs[0].state())).toEqual(world.model.values)
+      expect(valuesIn(world.tabs[0].state())).toEqual(world.model.degrees)
       await world.tabs[0].resetUnreadable()
     })
     world.readFailed = false
@@ -141,14 +142,14 @@ async function perform(world, operations, count) {
   for (const offer of model.offers.values()) offer.mayEnd ||= world.copyFailed
   const tabOf = ({ tab }) => tabs[tab % tabs.length]
   const results = await Promise.allSettled(
-    operations.map((each) => OPERATIONS[each.kind](tabOf(each), model, each))
+    operations.map((each) => OPERATIONS[each.kind](degreeOnScreen(tabOf(each), model), each))
   )
 
   for (const [index, { value, reason }] of results.entries()) {
     const { kind } = operations[index]
     if (reason && !(reason instanceof RecordError)) throw reason
     const full = reason?.code === 'writeFailed' && !world.writeFailed
-    if (full && storeIsWhole) expect(kind).not.toMatch(/^(delete|deleteAll|unplan)$/)
+    if (full && storeIsWhole) expect(kind).not.toMatch(/^(delete|deleteAll|deleteDegree|unplan)$/)
     count(full ? 'full' : (reason?.code ?? value ?? kind))
   }
   // Another tab learns that its offers have ended from the store or the copy, one of which must take the news.
@@ -170,11 +171,11 @@ async function check(world) {
   // Half of the time a tab stays behind, as one in the background does.
   const tab = tabs[roll() % 4]
   await tab?.refresh()
-  if (tab && !world.readFailed) expect(valuesIn(tab.state())).toEqual(model.values)
-  expect(await onDisk(device, { withCopy: true })).toEqual(model.values)
+  if (tab && !world.readFailed) expect(valuesIn(tab.state())).toEqual(model.degrees)
+  expect(await onDisk(device, { withCopy: true })).toEqual(model.degrees)
   const inStore = await onDisk(device, { withCopy: false })
-  if (world.storeIsWhole) expect(inStore).toEqual(model.values)
-  else world.storeIsWhole = isEqual(inStore, model.values)
+  if (world.storeIsWhole) expect(inStore).toEqual(model.degrees)
+  else world.storeIsWhole = isEqual(inStore, model.degrees)
   expect(world.wroteAfterFailedRead).toBeUndefined()
 }
 
@@ -201,6 +202,13 @@ test.each([
     { ...SEEDED, numRuns: RUNS, endOnFailure: true }
   )
 
-  for (const outcome of [...Object.keys(OPERATIONS), ...events, ...ownOutcomes, 'writeFailed', 'examGone'])
+  for (const outcome of [
+    ...Object.keys(OPERATIONS),
+    ...events,
+    ...ownOutcomes,
+    'writeFailed',
+    'examGone',
+    'otherDegreeOpen'
+  ])
     expect([outcome, counts[outcome] > 10]).toEqual([outcome, true])
 })

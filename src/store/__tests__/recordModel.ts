@@ -5,8 +5,10 @@ import { EMPTY_PROFILE } from '@/domain/profile/profile'
 
 const NAMES = ['Analisi', 'Fisica', 'Chimica', 'Logica', 'Reti', 'Storia']
 
+const NOTHING = { exams: [], planned: [], firstName: null, offset: 0, lodeValue: 30 }
+
 export const emptyModel = () => ({
-  values: { exams: [], planned: [], firstName: null, offset: 0, lodeValue: 30 },
+  degrees: { first: NOTHING },
   /** The steps that Undo may still take back, in any tab. */
   offers: new Map(),
   serial: 0
@@ -17,7 +19,7 @@ const byId = (items) => [...items].sort((a, b) => (a.id < b.id ? -1 : 1))
 
 const withoutTimestamps = (exams) => exams.map(({ createdAt, updatedAt, ...exam }) => exam)
 
-export const valuesIn = ({ exams, profile, plan }) => ({
+const valuesOf = ({ exams, profile, plan }) => ({
   exams: byId(withoutTimestamps(exams)),
   planned: byId(plan.planned),
   firstName: profile.firstName,
@@ -25,24 +27,42 @@ export const valuesIn = ({ exams, profile, plan }) => ({
   lodeValue: plan.rules.lodeValue
 })
 
-function confirm(model, changes) {
-  const before = model.values
-  const after = { ...before, ...changes }
-  model.values = { ...after, exams: byId(after.exams), planned: byId(after.planned) }
+export const valuesIn = ({ degrees }) =>
+  Object.fromEntries(degrees.map((degree) => [degree.id, valuesOf(degree)]))
+
+function confirmDegrees(model, degrees) {
+  const before = model.degrees
+  model.degrees = degrees
   const offers = [...model.offers.values()]
-  const recordsPlanned = offers.some((offer) => offer.list && !isSafe(offer, model.values))
+  const recordsPlanned = offers.some((offer) => offer.list && !isSafe(offer, degrees))
   for (const offer of offers) offer.mayEnd ||= recordsPlanned || !offer.list
   return before
 }
 
-const offer = (model, tab, details) =>
-  model.offers.set(tab.state().undoSteps.at(-1), { ...details, after: model.values })
-
 /** Whether taking a step back would destroy no later work, and count nothing twice. */
-function isSafe({ list, item, after }, values) {
-  if (!list) return JSON.stringify(values) === JSON.stringify(after)
-  const isNew = ({ id }) => !after.exams.some((exam) => exam.id === id)
-  return list === 'exams' || !values.exams.some((exam) => exam.name === item.name && isNew(exam))
+function isSafe({ list, item, after, degreeId }, degrees) {
+  if (!list) return JSON.stringify(degrees) === JSON.stringify(after)
+  if (!degrees[degreeId]) return false
+  const isNew = ({ id }) => !after[degreeId].exams.some((exam) => exam.id === id)
+  return list === 'exams' || !degrees[degreeId].exams.some((exam) => exam.name === item.name && isNew(exam))
+}
+
+/** The degree on the tab's screen as an operation begins, which is the only one that it may change. */
+export function degreeOnScreen(tab, model) {
+  const { degreeId } = tab.state()
+  const values = () => model.degrees[degreeId] ?? NOTHING
+  return {
+    tab,
+    model,
+    values,
+    confirm(changes) {
+      const { exams, planned, ...rest } = { ...values(), ...changes }
+      const after = { exams: byId(exams), planned: byId(planned), ...rest }
+      return confirmDegrees(model, { ...model.degrees, [degreeId]: after })
+    },
+    offer: (details) =>
+      model.offers.set(tab.state().undoSteps.at(-1), { ...details, degreeId, after: model.degrees })
+  }
 }
 
 /** Few names and dates, so that namesakes and twins are common. */
@@ -53,93 +73,119 @@ const nextExam = (model, { details, pick, name = NAMES[pick % NAMES.length] }) =
   date: '2024-02-12'
 })
 
+const backedUpDegree = (model, operation, id) => ({
+  id,
+  exams: Array.from({ length: operation.pick % 8 }, () => anExam(nextExam(model, operation))),
+  profile: { ...EMPTY_PROFILE, firstName: `Name ${model.serial++}` },
+  plan: { ...EMPTY_PLAN, planned: [aPlannedExam({ credits: 1 })] }
+})
+
 /** From the tab's own screen, which may be behind the other tab. */
 const chosen = (items, { pick }) => items[pick % items.length]?.id
 
-async function add(tab, model, operation, plannedId) {
+async function add({ tab, model, values, confirm }, operation, plannedId) {
   const { id, ...details } = nextExam(model, operation)
   const after = await tab.addExam(id, details, plannedId)
-  const { exams, planned } = model.values
+  const { exams, planned } = values()
   // Which of several namesakes goes depends on their stored order, which the model does not keep.
   const isGone = ({ id, name }) => name === details.name && !after.plan.planned.some((exam) => exam.id === id)
   const passed = planned.find(isGone) ?? planned.find((exam) => exam.id === plannedId)
-  confirm(model, {
-    exams: [...exams, { id, ...details }],
-    planned: planned.filter((exam) => exam !== passed)
-  })
+  confirm({ exams: [...exams, { id, ...details }], planned: planned.filter((exam) => exam !== passed) })
 }
 
-async function remove(tab, model, list, id) {
+async function remove({ tab, values, confirm, offer }, list, id) {
   await (list === 'exams' ? tab.deleteExam(id) : tab.deletePlanned(id))
-  const before = confirm(model, { [list]: model.values[list].filter((exam) => exam.id !== id) })[list]
-  offer(model, tab, { list, item: before.find((exam) => exam.id === id) })
+  const before = values()[list]
+  confirm({ [list]: before.filter((exam) => exam.id !== id) })
+  offer({ list, item: before.find((exam) => exam.id === id) })
 }
 
-async function importOne(tab, model, operation, replaces) {
+async function importOne({ tab, model, values, confirm, offer }, operation, replaces) {
   const exam = nextExam(model, operation)
   await tab.importExams(
     (lists) => ({ ...lists, exams: [...(replaces ? [] : lists.exams), anExam(exam)] }),
     replaces
   )
-  if (replaces) model.offers.clear()
-  offer(model, tab, { before: confirm(model, { exams: [...(replaces ? [] : model.values.exams), exam] }) })
+  if (replaces) endOffers(model, tab)
+  offer({ before: confirm({ exams: [...(replaces ? [] : values().exams), exam] }) })
+}
+
+function endOffers(model, tab) {
+  for (const [step, { degreeId }] of model.offers)
+    if (degreeId === tab.state().degreeId) model.offers.delete(step)
 }
 
 export const OPERATIONS = {
   add,
-  pass: (tab, model, operation) => add(tab, model, operation, chosen(tab.state().plan.planned, operation)),
-  delete: (tab, model, operation) => remove(tab, model, 'exams', chosen(tab.state().exams, operation)),
-  unplan: (tab, model, operation) =>
-    remove(tab, model, 'planned', chosen(tab.state().plan.planned, operation)),
-  import: (tab, model, operation) => importOne(tab, model, operation, false),
-  replace: (tab, model, operation) => importOne(tab, model, operation, true),
+  pass: (open, operation) => add(open, operation, chosen(open.tab.state().plan.planned, operation)),
+  delete: (open, operation) => remove(open, 'exams', chosen(open.tab.state().exams, operation)),
+  unplan: (open, operation) => remove(open, 'planned', chosen(open.tab.state().plan.planned, operation)),
+  import: (open, operation) => importOne(open, operation, false),
+  replace: (open, operation) => importOne(open, operation, true),
 
-  async edit(tab, model, operation) {
+  async edit({ tab, values, confirm }, operation) {
     const [id, { notes, credits }] = [chosen(tab.state().exams, operation), operation.details]
     await tab.editExam(id, { notes, credits })
-    confirm(model, {
-      exams: model.values.exams.map((exam) => (exam.id === id ? { ...exam, notes, credits } : exam))
-    })
+    confirm({ exams: values().exams.map((exam) => (exam.id === id ? { ...exam, notes, credits } : exam)) })
   },
 
-  async plan(tab, model, { pick }) {
+  async plan({ tab, values, confirm }, { pick }) {
     const exam = aPlannedExam({ name: NAMES[pick % NAMES.length], credits: 1 })
     await tab.addPlanned(exam)
-    confirm(model, { planned: [...model.values.planned, exam] })
+    confirm({ planned: [...values().planned, exam] })
   },
 
-  async profile(tab, model) {
+  async profile({ tab, model, confirm }) {
     const firstName = `Name ${model.serial++}`
     await tab.saveProfile({ firstName })
-    confirm(model, { firstName })
+    confirm({ firstName })
   },
 
-  async rules(tab, model, { pick }) {
+  async rules({ tab, model, confirm }, { pick }) {
     const hundredths = ++model.serial % 300
     const rule = pick % 2 ? { offset: hundredths / 100 } : { lodeValue: (3000 + hundredths) / 100 }
     await tab.saveRules(rule)
-    confirm(model, rule)
+    confirm(rule)
   },
 
-  async deleteAll(tab, model) {
+  async deleteAll({ tab, model, confirm }) {
     await tab.deleteAllExams()
-    model.offers.clear()
-    confirm(model, { exams: [] })
+    endOffers(model, tab)
+    confirm({ exams: [] })
   },
 
-  async restore(tab, model, operation) {
-    const backup = {
-      createdAt: '2026-01-01T00:00:00.000Z',
-      exams: Array.from({ length: operation.pick % 8 }, () => anExam(nextExam(model, operation))),
-      profile: { ...EMPTY_PROFILE, firstName: `Name ${model.serial++}` },
-      plan: { ...EMPTY_PLAN, planned: [aPlannedExam({ credits: 1 })] }
-    }
-    await tab.restoreBackup(backup)
-    model.offers.clear()
-    offer(model, tab, { before: confirm(model, valuesIn(backup)) })
+  async startDegree({ tab, model, values }) {
+    const { degreeId } = await tab.startDegree('master')
+    confirmDegrees(model, { ...model.degrees, [degreeId]: { ...NOTHING, firstName: values().firstName } })
   },
 
-  async undo(tab, model) {
+  async switch({ tab }, operation) {
+    const id = chosen(tab.state().degrees, operation)
+    expect((await tab.openDegree(id)).degreeId).toBe(id)
+  },
+
+  async deleteDegree({ tab, model }, operation) {
+    const id = chosen(tab.state().degrees, operation)
+    await tab.deleteDegree(id)
+    const { [id]: gone, ...others } = model.degrees
+    confirmDegrees(model, others)
+  },
+
+  async addDegree({ tab, model, offer }, operation) {
+    const degree = backedUpDegree(model, operation, 'first')
+    const { degreeId } = await tab.addDegree(degree)
+    offer({ before: confirmDegrees(model, { ...model.degrees, [degreeId]: valuesOf(degree) }) })
+  },
+
+  async restore({ tab, model, offer }, operation) {
+    const ids = [['first'], ['first', 'second'], ['second', 'third']][operation.pick % 3]
+    const degrees = ids.map((id) => backedUpDegree(model, operation, id))
+    await tab.restoreBackup({ createdAt: '2026-01-01T00:00:00.000Z', openId: ids[0], degrees })
+    model.offers.clear()
+    offer({ before: confirmDegrees(model, valuesIn({ degrees })) })
+  },
+
+  async undo({ tab, model, values, confirm }) {
     const step = tab.state().undoSteps.at(-1)
     if (!step) return 'nothing to undo'
     const undone = await tab.undo(step)
@@ -148,9 +194,10 @@ export const OPERATIONS = {
       expect(offered?.mayEnd ?? !offered).toBe(true)
       return 'undo too late'
     }
-    expect(offered && isSafe(offered, model.values)).toBe(true)
+    expect(offered && isSafe(offered, model.degrees)).toBe(true)
     const { before, list, item } = offered
     model.offers.delete(step)
-    confirm(model, before ?? { [list]: [...model.values[list], item] })
+    if (before) confirmDegrees(model, before)
+    else confirm({ [list]: [...values()[list], item] })
   }
 }

@@ -35,9 +35,20 @@ test('a plan of version 1 opens whole', async () => {
   const plan = JSON.parse(fixture('plan-v1'))
   const planned = plan.planned.map((exam) => ({ ...exam, date: null, notes: null, attempts: [] }))
   expect([state.plan, state.storageStatus.damaged]).toEqual([
-    { ...plan, planned, ungradedCredits: null, deadlines: [] },
+    { ...plan, planned, ungradedCredits: null, deadlines: [], finished: null },
     []
   ])
+})
+
+test('two degrees open whole, with a final mark, a sitting, attempts and a deadline', async () => {
+  const state = (await openRecord(memoryStore(JSON.parse(fixture('store-two-degrees'))))).state()
+  const { degrees, openId } = JSON.parse(fixture('backup-v2'))
+  expect(state).toMatchObject({ degrees, degreeId: openId, storageStatus: { damaged: [], unreadable: [] } })
+  expect(state.degrees[0].plan.finished).toEqual({ date: '2025-07-18', mark: 110, lode: true })
+  expect(state.plan).toMatchObject({
+    planned: [{ date: '2027-02-01', notes: 'Aula 3', attempts: [{ grade: null }, { grade: 21 }] }],
+    deadlines: [{ credits: 25, from: '2026-08-11', by: '2027-08-10' }]
+  })
 })
 
 describe('the fillers of release 1.1.0', () => {
@@ -58,7 +69,7 @@ describe('the fillers of release 1.1.0', () => {
 
   test('go from a backup too', () => {
     const text = JSON.stringify({ ...JSON.parse(fixture('backup-v1')), plan: JSON.parse(filled) })
-    expect(namesIn(readBackup(new TextEncoder().encode(text)).backup)).toEqual(KEPT)
+    expect(namesIn(readBackup(new TextEncoder().encode(text)).backup.degrees[0])).toEqual(KEPT)
   })
 
   test('are not confused with an exam of that name that is planned later', async () => {

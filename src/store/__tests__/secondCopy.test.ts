@@ -1,6 +1,6 @@
 import { aPlannedExam, someDetails, threeExams } from '@/__tests__/support/builders'
 import { memoryStore } from '@/__tests__/support/memoryStore'
-import { openRecord, reopen } from './openRecord'
+import { backupWith, openRecord, reopen } from './openRecord'
 
 async function withSaved(...names) {
   const device = memoryStore()
@@ -114,8 +114,8 @@ describe('while the copy cannot be read', () => {
     const { device, record } = await withSaved('A', 'B')
     await record.saveProfile({ firstName: 'Giulia' })
     await record.addPlanned(aPlannedExam())
-    const backup = await record.makeBackup()
-    backup.exams = backup.exams.map((exam) => ({ ...exam, updatedAt: '2020-01-01T00:00:00.000Z' }))
+    const older = record.state().exams.map((exam) => ({ ...exam, updatedAt: '2020-01-01T00:00:00.000Z' }))
+    const backup = await backupWith(record, { exams: older })
     const { exams, profile, plan } = await record.editExam('A', { grade: 30 })
     device.disk = new Map()
     await visit(
@@ -155,7 +155,7 @@ test('a store that cannot be read shows the copy, which a backup and the last re
   const record = await reopen(device)
   device.faultFor = () => null
   expect(record.state().storageStatus).toMatchObject({ unreadable: ['exams'], rescued: ['exams'] })
-  expect((await record.makeBackup()).exams).toHaveLength(2)
+  expect((await record.makeBackup()).degrees[0].exams).toHaveLength(2)
   await record.resetUnreadable()
   expect([record.names(), storedNames(device)]).toEqual([
     ['A', 'B'],

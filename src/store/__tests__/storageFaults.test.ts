@@ -1,6 +1,6 @@
 import { anExam, manyExams, someDetails } from '@/__tests__/support/builders'
 import { memoryStore } from '@/__tests__/support/memoryStore'
-import { openRecord, reopen, valuesOn } from './openRecord'
+import { backupWith, openRecord, reopen, valuesOn } from './openRecord'
 
 const sound = anExam({ name: 'Sound' })
 const SOUND_TEXT = JSON.stringify([sound])
@@ -145,7 +145,7 @@ describe('full storage', () => {
   test('a restore that fits is whole, and the app goes on from it', async () => {
     const device = memoryStore({ 'exams:v1': SOUND_TEXT })
     const record = await openRecord(device)
-    const backup = { ...(await record.makeBackup()), exams: manyExams(32) }
+    const backup = await backupWith(record, { exams: manyExams(32) })
     fill(device, JSON.stringify(backup).length * (11 / 8))
     await record.restoreBackup(backup)
     await record.addExam('new', someDetails())
@@ -159,7 +159,7 @@ describe('full storage', () => {
     const record = await openRecord(device)
     const before = new Map(device.disk)
     fill(device, 4000)
-    const restoring = record.restoreBackup({ ...(await record.makeBackup()), exams: manyExams(32) })
+    const restoring = record.restoreBackup(await backupWith(record, { exams: manyExams(32) }))
     await expect(restoring).rejects.toMatchObject({ code: 'writeFailed' })
     expect([record.names(), device.disk]).toEqual([['Sound'], before])
   })

@@ -1,6 +1,6 @@
 import { aPlannedExam, detailsOf, someDetails, threeExams } from '@/__tests__/support/builders'
 import { memoryStore } from '@/__tests__/support/memoryStore'
-import { appending, openRecord, reopen, replacing } from './openRecord'
+import { appending, backupWith, openRecord, reopen, replacing } from './openRecord'
 
 const named = (name) => someDetails({ name })
 
@@ -79,10 +79,7 @@ const WHOLESALE = [
   ['Delete all', (record) => record.deleteAllExams()],
   ['deleting all planned exams', (record) => record.deleteAllPlanned()],
   ['Replace all', (record) => record.importExams(replacing([named('Chimica')]), true)],
-  [
-    'a restore',
-    async (record) => record.restoreBackup({ ...(await record.makeBackup()), exams: threeExams() })
-  ]
+  ['a restore', async (record) => record.restoreBackup(await backupWith(record, { exams: threeExams() }))]
 ]
 
 test.each(WHOLESALE)('%s ends every earlier offer, in every tab', async (_, replace) => {
@@ -111,8 +108,8 @@ test('takes back an import with its changes to the plan', async () => {
 test('takes back a restore, also after a backup', async () => {
   const { device, exams, record } = await withThreeExams()
   await record.saveProfile({ firstName: 'Marco' })
-  const backup = await record.makeBackup()
-  await record.restoreBackup({ ...backup, exams: [], profile: { ...backup.profile, firstName: 'Giulia' } })
+  const profile = { ...record.state().profile, firstName: 'Giulia' }
+  await record.restoreBackup(await backupWith(record, { exams: [], profile }))
   await record.logBackup(await record.makeBackup())
   await record.undoLatest()
   expect((await reopen(device)).state()).toMatchObject({ exams, profile: { firstName: 'Marco' } })

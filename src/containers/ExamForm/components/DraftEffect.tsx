@@ -32,7 +32,7 @@ export function DraftEffect({ draft, examId, original, passed }: Props) {
   const panel = { testID: 'exam-effect', before: statsOf(exams), after: statsOf(changed) }
 
   const graduation =
-    score && hasRulesOrGoal(plan)
+    score && hasRulesOrGoal(plan) && !plan.finished
       ? gradeEffect(t, {
           exams,
           changed,

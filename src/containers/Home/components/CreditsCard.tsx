@@ -16,9 +16,9 @@ import { space } from '@/theme'
 export function CreditsCard({ onOpen }: { onOpen: () => void }) {
   const { t } = useTranslation()
   const exams = useRecord((state) => state.exams)
-  const { deadlines, planned } = useRecord((state) => state.plan)
+  const { deadlines, planned, finished } = useRecord((state) => state.plan)
   const required = useRecord((state) => state.profile.requiredCredits)
-  const nearest = nearestUnmet(deadlines, { exams, planned }, useToday())
+  const nearest = nearestUnmet(finished ? [] : deadlines, { exams, planned }, useToday())
   if (required === null && !nearest) return null
 
   const earned = sumsOf(exams).totalCredits

@@ -3,22 +3,40 @@ import { StyleSheet, View } from 'react-native'
 import { AppText } from '@/components/basics/AppText'
 import { Icon } from '@/components/basics/Icon'
 import { Tappable } from '@/components/basics/Tappable'
+import { useOpenDegreeName } from '@/containers/shared/record/useOpenDegreeName'
 import { isProfileEmpty, type Profile } from '@/domain/profile/profile'
+import { studiesText } from '@/languages/degreeText'
 import { useCanSave } from '@/store/record'
 import { colors, radii, space } from '@/theme'
 
+type Props = { profile: Profile; onOpenProfile: () => void; onOpenDegrees: () => void }
+
 /** The purple strip under the student's name. */
-export function ProfileBand({ profile, onOpenProfile }: { profile: Profile; onOpenProfile: () => void }) {
+export function ProfileBand({ profile, onOpenProfile, onOpenDegrees }: Props) {
   const { t } = useTranslation()
   // A profile that could not be read looks empty too.
   const canSave = useCanSave()
-  const degree = profile.degreeType && t(`profile.degreeType.${profile.degreeType}`)
-  const studies = [degree, profile.faculty ?? profile.university].filter(Boolean).join(' · ')
+  const openDegree = useOpenDegreeName()
+  const studies = studiesText(t, profile)
 
   return (
     <View style={styles.band}>
       <View style={styles.overscroll} />
-      {studies !== '' && (
+      {openDegree && (
+        <Tappable
+          testID="degree-switch"
+          aria-label={t('degrees.switch', { name: openDegree })}
+          preventDoubleTap
+          onPress={onOpenDegrees}
+          style={styles.prompt}
+        >
+          <AppText font="control" color="onPrimary" numberOfLines={3} style={styles.promptText}>
+            {openDegree}
+          </AppText>
+          <Icon name="chevron-down" color="onPrimary" size={16} />
+        </Tappable>
+      )}
+      {!openDegree && studies !== '' && (
         <AppText font="label" color="onPrimary" numberOfLines={3} style={styles.studies}>
           {studies}
         </AppText>

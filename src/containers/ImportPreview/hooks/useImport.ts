@@ -3,6 +3,8 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { showToast } from '@/components/overlays/Toasts'
 import { withErrorToast } from '@/containers/shared/record/withErrorToast'
+import { withItem } from '@/domain/changes'
+import type { Degree } from '@/domain/degrees/degree'
 import type { ExamLists } from '@/domain/graduation/plan'
 import type { ParsedList } from '@/domain/importing/apply/applyAnswers'
 import type { ImportMode, RowChoices } from '@/domain/importing/compare/choices'
@@ -11,6 +13,7 @@ import { importChange, type ImportOutcome, type ImportRequest } from '@/domain/i
 import { passedLimit } from '@/domain/limits'
 import { leadingMeanText } from '@/languages/figures'
 import { newId, record, useRecord } from '@/store/record'
+import { openIn } from '@/store/recordQueue'
 
 function doneText(t: TFunction, outcome: ImportOutcome) {
   const parts = (['added', 'updated', 'newlyPlanned'] as const)
@@ -19,11 +22,15 @@ function doneText(t: TFunction, outcome: ImportOutcome) {
   return parts.join(', ') || t('import.done.nothing')
 }
 
-function foreseen(request: ImportRequest, before: ExamLists) {
+/** All the degrees, since the limits hold for them together. */
+type Shown = { degrees: readonly Degree[]; open: Degree }
+
+function foreseen(request: ImportRequest, { degrees, open }: Shown) {
+  const before = { exams: open.exams, planned: open.plan.planned }
   // As long as the real ones, so that the record's size is foreseen exactly.
   const [id, now] = [newId(), new Date().toISOString()]
   const outcome = importChange(request, before, { newId: () => id, now })
-  return { ...outcome, limit: passedLimit({ exams: before.exams }, { exams: outcome.exams }) }
+  return { ...outcome, limit: passedLimit(degrees, withItem(degrees, { ...open, exams: outcome.exams })) }
 }
 
 export type Foreseen = ReturnType<typeof foreseen>
@@ -48,21 +55,22 @@ async function store(request: ImportRequest, comparedWith: ExamLists['exams']) {
   return outcome
 }
 
-/** The record and the plan. While frozen, the preview keeps describing those that it was offered for. */
+/** While frozen, the preview keeps describing the record that it was offered for. */
 function useShownRecord() {
-  const live = { exams: useRecord((state) => state.exams), plan: useRecord((state) => state.plan) }
-  const [frozen, setFrozen] = useState<typeof live>()
-  return { ...(frozen ?? live), freeze: () => setFrozen(live), thaw: () => setFrozen(undefined) }
+  const degrees = useRecord((state) => state.degrees)
+  const live = { degrees, open: useRecord(openIn) }
+  const [frozen, setFrozen] = useState<Shown>()
+  return { shown: frozen ?? live, freeze: () => setFrozen(live), thaw: () => setFrozen(undefined) }
 }
 
 /** Compares a list with the record, foresees what importing it would do, and imports it. */
 export function useImport({ valid, notPassed }: ParsedList, choices: RowChoices) {
   const { t } = useTranslation()
-  const { exams, plan, freeze, thaw } = useShownRecord()
+  const { shown, freeze, thaw } = useShownRecord()
+  const { exams, plan } = shown.open
   const rows = compareRows(valid, exams)
-  const before = { exams, planned: plan.planned }
 
-  const foresee = (mode: ImportMode) => foreseen({ ...choices, mode, rows, notPassed }, before)
+  const foresee = (mode: ImportMode) => foreseen({ ...choices, mode, rows, notPassed }, shown)
 
   async function run(mode: ImportMode) {
     freeze()

@@ -1,5 +1,6 @@
 import { showToast } from '@/components/overlays/Toasts'
 import { MAX_DEADLINES } from '@/domain/deadlines/deadline'
+import { MAX_DEGREES } from '@/domain/degrees/degree'
 import { MAX_ATTEMPTS, MAX_PLANNED } from '@/domain/graduation/plan'
 import { MAX_EXAMS, MAX_STORED_BYTES } from '@/domain/limits'
 import { largeNumberText } from '@/languages/figures'
@@ -19,6 +20,7 @@ export async function withErrorToast<Result>(
     const code = error instanceof RecordError ? error.code : 'writeFailed'
     const limits = {
       exams: largeNumberText(i18n.t, MAX_EXAMS),
+      degrees: MAX_DEGREES,
       planned: MAX_PLANNED,
       attempts: MAX_ATTEMPTS,
       deadlines: MAX_DEADLINES,

@@ -22,14 +22,14 @@ test.each([
 
 test('a backup quietens the reminder after the clock has moved back', () => {
   const [exams, now] = [changedOn(300, 5), day(1).toISOString()]
-  expect(isBackupDue(exams, logOfBackup({ createdAt: now, exams }, now), day(1))).toBe(false)
+  expect(isBackupDue(exams, logOfBackup({ createdAt: now, degrees: [{ exams }] }, now), day(1))).toBe(false)
 })
 
 test('a backup dated ahead of the clock does not silence it', () => {
-  const backup = { createdAt: day(900).toISOString(), exams: changedOn(899, 5) }
-  const log = logOfBackup(backup, day(1).toISOString())
+  const exams = changedOn(899, 5)
+  const log = logOfBackup({ createdAt: day(900).toISOString(), degrees: [{ exams }] }, day(1).toISOString())
   expect(log.lastBackupAt).toBe(day(1).toISOString())
-  expect(isBackupDue(backup.exams, log, day(3))).toBe(false)
-  expect(isBackupDue([...backup.exams, ...changedOn(2, 5)], log, day(3))).toBe(true)
+  expect(isBackupDue(exams, log, day(3))).toBe(false)
+  expect(isBackupDue([...exams, ...changedOn(2, 5)], log, day(3))).toBe(true)
   expect(isBackupDue(changedOn(2, 5), since(900), day(3))).toBe(true)
 })

@@ -1,0 +1,3 @@
+export { DegreeForm } from './DegreeForm'
+export { Degrees } from './Degrees'
+export { NewDegreeForm } from './NewDegreeForm'

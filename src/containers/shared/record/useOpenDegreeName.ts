@@ -1,0 +1,11 @@
+import { useTranslation } from 'react-i18next'
+import { degreeName } from '@/languages/degreeText'
+import { useRecord } from '@/store/record'
+
+/** Undefined for a student with one degree, who is never told of others. */
+export function useOpenDegreeName() {
+  const { t } = useTranslation()
+  return useRecord(({ degrees, degreeId }) =>
+    degrees.length > 1 ? degreeName(t, degrees, degreeId) : undefined
+  )
+}

@@ -1,0 +1,53 @@
+import type { Exam } from '../exams/exam'
+import { oldestFirst } from '../exams/examOrder'
+import { EMPTY_PLAN, isPlanEmpty, type Plan } from '../graduation/plan'
+import {
+  type DegreeType,
+  EMPTY_PROFILE,
+  isProfileEmpty,
+  type Profile,
+  usualCredits
+} from '../profile/profile'
+
+export const MAX_DEGREES = 6
+
+/** The degree that every record starts with. */
+export const FIRST_DEGREE_ID = 'first'
+
+export type DegreeValues = { exams: readonly Exam[]; profile: Profile; plan: Plan }
+export type DegreePart = keyof DegreeValues
+
+export type Degree = DegreeValues & { id: string }
+
+export const EMPTY_DEGREE: DegreeValues = { exams: [], profile: EMPTY_PROFILE, plan: EMPTY_PLAN }
+
+export const DEGREE_PARTS = Object.keys(EMPTY_DEGREE) as DegreePart[]
+
+export const isDegreeEmpty = ({ exams, profile, plan }: DegreeValues) =>
+  exams.length === 0 && isProfileEmpty(profile) && isPlanEmpty(plan)
+
+export const examsOf = (degrees: readonly DegreeValues[]) =>
+  degrees.length === 1 ? degrees[0]!.exams : degrees.flatMap(({ exams }) => exams)
+
+export const proposedType = ({ degreeType }: Profile): DegreeType | null =>
+  degreeType === 'bachelor' ? 'master' : null
+
+/** It takes nothing from the degree before but the student's name and gender. */
+export function startingDegree(id: string, degreeType: DegreeType, before: Profile, now: string): Degree {
+  const { firstName, surname, gender } = before
+  const requiredCredits = usualCredits(degreeType)
+  return {
+    id,
+    ...EMPTY_DEGREE,
+    profile: { ...EMPTY_PROFILE, firstName, surname, gender, degreeType, requiredCredits, updatedAt: now }
+  }
+}
+
+const firstDayOf = ({ exams }: Degree) => oldestFirst(exams)[0]?.date
+
+/** Oldest first: a degree from a backup goes before the first whose exams began later. */
+export function withEarlierDegree(degrees: readonly Degree[], degree: Degree) {
+  const start = firstDayOf(degree)
+  const later = degrees.findIndex((other) => start !== undefined && (firstDayOf(other) ?? start) > start)
+  return later === -1 ? [...degrees, degree] : [...degrees.slice(0, later), degree, ...degrees.slice(later)]
+}

@@ -1,0 +1,14 @@
+import { object, type ObjectSchema } from 'yup'
+import type { CalendarDay } from '../calendarDay'
+import { flag, pastDay, wholeNumber } from '../validation'
+
+export const MARK_RANGE = { min: 66, max: 110 }
+
+/** When a degree was finished, and its real final mark. */
+export type Finish = { date: CalendarDay; mark: number; lode: boolean }
+
+export const finishSchema: ObjectSchema<Finish> = object({
+  date: pastDay,
+  mark: wholeNumber(MARK_RANGE).required('missing'),
+  lode: flag.when('mark', { is: MARK_RANGE.max, otherwise: (lode) => lode.oneOf([false], 'contradictory') })
+})

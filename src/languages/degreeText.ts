@@ -1,0 +1,28 @@
+import type { TFunction } from 'i18next'
+import type { Degree } from '@/domain/degrees/degree'
+import type { Finish } from '@/domain/degrees/finish'
+import { sumsOf } from '@/domain/exams/statistics'
+import type { Profile } from '@/domain/profile/profile'
+import { leadingMeanText } from './figures'
+import { amountText } from './graduationText'
+
+/** The degree's type and course. Empty if the profile has neither. */
+export const studiesText = (t: TFunction, { degreeType, faculty, university }: Profile) =>
+  [degreeType && t(`profile.degreeType.${degreeType}`), faculty ?? university].filter(Boolean).join(' · ')
+
+/** No two degrees have the same name: where their profiles do not tell them apart, their places do. */
+export function degreeName(t: TFunction, degrees: readonly Degree[], id: string) {
+  const names = degrees.map(({ profile }) => studiesText(t, profile))
+  const index = degrees.findIndex((degree) => degree.id === id)
+  const [name, place] = [names[index], index + 1]
+  if (!name) return t('degrees.unnamed', { place })
+  return names.filter((other) => other === name).length > 1 ? `${name} (${place})` : name
+}
+
+export const degreeFigures = (t: TFunction, { exams, plan }: Degree) =>
+  [amountText(t, 'credits', sumsOf(exams).totalCredits), leadingMeanText(t, exams, plan)]
+    .filter(Boolean)
+    .join(' · ')
+
+export const markText = (t: TFunction, { mark, lode }: Finish) =>
+  lode ? t('graduation.lodeGoal') : String(mark)

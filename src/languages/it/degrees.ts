@@ -1,0 +1,38 @@
+import type { degrees as english } from '../en/degrees'
+
+export const degrees: typeof english = {
+  degrees: {
+    title: 'Le tue carriere',
+    about: 'Cambia carriera, concludila o eliminala.',
+    unnamed: 'Carriera {{place}}',
+    switch: 'Carriera aperta: {{name}}. Cambia',
+    open: 'Aperta',
+    edit: 'Concludi o elimina: {{name}}',
+    start: 'Inizia una nuova carriera',
+    startAbout: 'Per esempio la magistrale. Questa resta com’è.',
+    startText:
+      'La nuova carriera parte con il tuo nome e le regole standard, senza esami né obiettivo. Quello che hai ora resta com’è, e dalla Home passi da una carriera all’altra.',
+    startAction: 'Inizia',
+    started: 'Nuova carriera iniziata',
+    full: 'Hai {{max}} carriere, il massimo. Eliminane una per iniziarne un’altra.',
+    graduated: 'Hai finito? Inserisci il voto di laurea',
+    formTitle: 'Voto di laurea',
+    finishText:
+      'Per una carriera conclusa la Home mostra il voto di laurea, senza previsioni, appelli o scadenze.',
+    mark: 'Voto di laurea',
+    date: 'Data della laurea',
+    finish: 'Segna come conclusa',
+    finished: 'Carriera conclusa',
+    finishedWith: 'Conclusa con {{mark}}',
+    unfinish: 'Non è ancora conclusa',
+    unfinished: 'La carriera è di nuovo in corso',
+    errors: { type: 'Scegli il tipo di laurea.', mark: 'Inserisci un voto intero da {{min}} a {{max}}.' },
+    delete: 'Elimina questa carriera',
+    deleteTitle: 'Eliminare {{name}}?',
+    deleteText: 'Tutto questo verrà eliminato, e non si può annullare. Le altre carriere restano.',
+    deleted: 'Carriera eliminata',
+    goneElsewhere: 'La carriera che avevi aperto qui è stata rimossa in un’altra scheda.',
+    deadlines_one: '{{count}} scadenza',
+    deadlines_other: '{{count}} scadenze'
+  }
+}

@@ -1,0 +1,36 @@
+import { withItem } from '@/domain/changes'
+import { startingDegree } from '@/domain/degrees/degree'
+import type { Finish } from '@/domain/degrees/finish'
+import type { DegreeType } from '@/domain/profile/profile'
+import { RecordError } from '@/services/storage/recordError'
+import { find, type RecordQueue, timestamp } from './recordQueue'
+
+export const degreeActions = ({ queued, change }: RecordQueue, newId: () => string) => ({
+  startDegree: queued((type: DegreeType) =>
+    change(({ degrees, profile }) => {
+      const degree = startingDegree(newId(), type, profile, timestamp())
+      return { degrees: [...degrees, degree], openId: degree.id }
+    })
+  ),
+
+  openDegree: queued((id: string) =>
+    change(({ degrees }) => ({ openId: find(degrees, id, 'degreeGone').id }))
+  ),
+
+  /** Null marks it as still going on. */
+  finishDegree: queued((id: string, finished: Finish | null) =>
+    change(({ degrees }) => {
+      const degree = find(degrees, id, 'degreeGone')
+      return { degrees: withItem(degrees, { ...degree, plan: { ...degree.plan, finished } }) }
+    })
+  ),
+
+  deleteDegree: queued((id: string) =>
+    change(({ degrees }) => {
+      const doomed = find(degrees, id, 'degreeGone')
+      // Another browser tab may have deleted the others.
+      if (degrees.length === 1) throw new RecordError('lastDegree')
+      return { degrees: degrees.filter((degree) => degree !== doomed) }
+    })
+  )
+})
