@@ -22,7 +22,8 @@ export function ExamFormPage({ navigation, route }: PageProps<'ExamForm'>) {
   }
 
   if (examId && !original) return <GonePage title={t('form.editTitle')} message={t('recordError.examGone')} />
-  if (plannedId && !passed) return <GonePage title={t('form.newTitle')} message={t('planned.gone')} />
+  if (plannedId && !passed)
+    return <GonePage title={t('form.newTitle')} message={t('recordError.plannedGone')} />
 
   return (
     <Page pushed>

@@ -12,7 +12,7 @@ export function PlannedExamPage({ navigation, route }: PageProps<'PlannedExam'>)
   const [original] = useState(() => currentRecord().plan.planned.find(({ id }) => id === plannedId))
 
   if (plannedId !== undefined && !original)
-    return <GonePage title={t('planned.formTitle')} message={t('planned.gone')} />
+    return <GonePage title={t('planned.formTitle')} message={t('recordError.plannedGone')} />
 
   return (
     <Page pushed>

@@ -10,7 +10,7 @@ export function SittingPage({ navigation, route }: PageProps<'Sitting'>) {
   const { t } = useTranslation()
   const { plannedId } = route.params
   const [exam] = useState(() => currentRecord().plan.planned.find(({ id }) => id === plannedId))
-  if (!exam) return <GonePage title={t('sitting.question')} message={t('planned.gone')} />
+  if (!exam) return <GonePage title={t('sitting.question')} message={t('recordError.plannedGone')} />
 
   return (
     <Page pushed title={t('sitting.question')}>

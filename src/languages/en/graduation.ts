@@ -69,7 +69,7 @@ export const graduation = {
       partlyDropped: 'Your course’s rules would leave out {{part}} of its {{credits}}.',
       countsAgain: 'A grade that is left out now would count again.',
       goal: 'Goal {{goal}}',
-      module_one: 'A module: the other {{count}} credit stays in your plan.',
+      module_one: 'A module: the other {{count}} credit is still to take.',
       module_other: 'A module: the other {{count}} credits are still to take.',
       fromPlan: 'Saving moves it out of your exams to take: {{name}}',
       usesUngraded:

@@ -17,7 +17,6 @@ export const planned = {
     delete: 'Delete {{name}}',
     deleteTitle: 'Delete this exam to take?',
     saved: 'Planned: {{name}}',
-    gone: 'This exam is no longer in your plan.',
     clear: 'Delete all exams to take',
     clearTitle: 'Delete all exams to take?',
     clearText: 'This cannot be undone. Your recorded exams, goal and rules stay.',

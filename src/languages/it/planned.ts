@@ -19,7 +19,6 @@ export const planned: typeof english = {
     delete: 'Elimina {{name}}',
     deleteTitle: 'Eliminare questo esame da dare?',
     saved: 'Da dare: {{name}}',
-    gone: 'Questo esame non è più tra quelli da dare.',
     clear: 'Elimina tutti gli esami da dare',
     clearTitle: 'Eliminare tutti gli esami da dare?',
     clearText: 'Non si può annullare. Gli esami registrati, l’obiettivo e le regole restano.',
