@@ -28,6 +28,9 @@ test('dated exams come first, soonest first, and Home shows the next one only if
     await student.tap('save-planned')
   }
   await expect(student.id('planned-row')).toHaveText([/^Fisica II22 Jan 2026 · 9 credits/, /^Reti/, /^Tesi/])
+  await student.tap('tab-charts')
+  await student.tap('tab-exams')
+  await expect(student.id('exams-passed')).toBeChecked()
   await student.expectStats(UNTOUCHED)
   await expect(student.id('next-sitting')).toContainText('Fisica II, in 12 days')
   await student.tap('next-sitting')

@@ -15,6 +15,11 @@ Probabilità e statistica,2025-02-17,6,29,2,mandatory
 Basi di dati,2025-06-09,9,30L,2,mandatory
 Economia aziendale,2025-07-01,6,28,2,elective`
 
+const SITTINGS = [
+  ['Fisica II', '2026-01-22'],
+  ['Sistemi operativi', '2026-02-09']
+] as const
+
 async function main() {
   const server = await serveFolder('dist')
   const browser = await chromium.launch(browserLaunchOptions())
@@ -31,6 +36,7 @@ async function main() {
     await page.screenshot({ path: `docs/screenshots/${name}.png` })
   }
 
+  await page.clock.setSystemTime(new Date(2026, 0, 10, 12))
   await page.goto(server.url)
   await id('tab-profile').click()
   await id('field-faculty').fill('Ingegneria')
@@ -45,6 +51,24 @@ async function main() {
   await id('undo-bar').waitFor()
   await id('undo-bar').waitFor({ state: 'hidden' })
   await shoot('exams')
+
+  await id('exams-to-take').click()
+  for (const [name, date] of SITTINGS) {
+    await id('add-exam').click()
+    await id('field-name').fill(name)
+    await id('credits-9').click()
+    await id('field-date').fill(date)
+    await id('save-planned').click()
+  }
+  await id('tab-profile').click()
+  await id('profile-deadlines').click()
+  await id('add-deadline').click()
+  await id('start-scholarship').click()
+  await id('field-credits').fill('105')
+  await id('save-deadline').click()
+  await id('toast').waitFor()
+  await shoot('deadlines')
+  await id('go-back').click()
 
   await id('tab-home').click()
   await id('reminder-dismiss').click()

@@ -1,4 +1,4 @@
-import { useFocusEffect } from '@react-navigation/native'
+import { useFocusEffect, useNavigation } from '@react-navigation/native'
 import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react'
 import type { FlatList, FlatListProps } from 'react-native'
 import { useRowHeights } from '@/components/lists/useRowHeights'
@@ -55,12 +55,16 @@ export function useRowScrolling<Row extends { id: string }>({
     if (!inView) scrollTo(Math.max(0, offset - spare / 2))
   }, [revealId, rows, listHeight, revision, getItemLayout])
 
-  // Its time starts once the list is in sight.
+  // Its time starts once the list is in sight, and ends early if the student moves on.
   useFocusEffect(() => {
     if (!revealId) return
     const timer = setTimeout(onRevealed, REVEAL_MS)
     return () => clearTimeout(timer)
   })
+  const navigation = useNavigation()
+  useEffect(() => {
+    if (revealId) return navigation.addListener('blur', onRevealed)
+  }, [navigation, revealId, onRevealed])
 
   const listProps = {
     keyExtractor: idOf,
