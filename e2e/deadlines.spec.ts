@@ -89,3 +89,15 @@ test('twenty deadlines are the most', async ({ student }) => {
   await expect(student.id('deadlines-full')).toContainText('20 deadlines')
   await expect(student.id('add-deadline')).toBeHidden()
 })
+
+test('a sitting that is over is not called planned', async ({ student }) => {
+  const plan = aPlan({
+    deadlines: [aDeadline({ credits: 6 })],
+    planned: [aPlannedExam({ date: '2025-07-25' })]
+  })
+  await student.start({ plan })
+  await student.tap('open-deadlines')
+  await expect(student.id('deadline-cover')).toContainText(
+    'The sittings with no outcome yet are worth 6 credits'
+  )
+})

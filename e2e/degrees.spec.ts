@@ -134,6 +134,20 @@ test('deleting a degree names what goes and offers a backup, which brings both b
   await student.expectStats(BACHELOR)
 })
 
+test('a restore says beside its button what would be lost, and a missing degree can be added alone', async ({
+  student
+}) => {
+  await student.start({ ...both, tab: 'exams' })
+  await student.importFile(readFileSync('src/store/__tests__/fixtures/backup-v2.json'))
+  await expect(student.id('restore-warning')).toHaveText(
+    /1 degree would be lost: Master.*4 exams would be lost/
+  )
+  await expect(student.id('restore-warning')).toBeInViewport({ ratio: 1 })
+  await student.tap('backup-add')
+  await student.tap('degree-switch')
+  await expect(student.id('degree-row')).toHaveText([/27\.60/, /21\.00/, /28\.00/])
+})
+
 test('a backup of version 1 can be added as another degree, and Undo takes it out', async ({ student }) => {
   await student.start({ ...master, tab: 'exams' })
   await student.importFile(readFileSync('src/store/__tests__/fixtures/backup-v1.json'))

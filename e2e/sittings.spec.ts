@@ -162,3 +162,29 @@ test('of 200 exams to take, only those in sight are drawn', async ({ student }) 
   await expect(student.id('planned-row').first()).toBeVisible()
   expect(await student.id('planned-row').count()).toBeLessThan(15)
 })
+
+test('a typed name brings its sitting’s date, until the student sets one', async ({ student }) => {
+  await student.start({ ...planning({ name: 'Reti', date: '2025-12-15' }), tab: 'exams' })
+  await student.tap('add-exam')
+  for (const [typed, date] of [
+    [{ name: 'reti' }, '2025-12-15'],
+    [{ name: 'reti neurali' }, '2026-01-10'],
+    [{ date: '2026-01-08', name: 'reti' }, '2026-01-08']
+  ]) {
+    await student.fill(typed)
+    await expect(student.id('field-date')).toHaveValue(date)
+  }
+})
+
+test('an import sets a refused grade apart, and leaves it out', async ({ student }) => {
+  await student.start({
+    ...planning({ name: 'Reti', attempts: [{ date: '2025-12-15', grade: 21 }] }),
+    tab: 'exams'
+  })
+  await student.importFile('Esame;Data;CFU;Voto\nReti;15/12/2025;6;21\nLogica;16/12/2025;6;30')
+  await expect(student.id('import-group-refused')).toContainText('Grades that you refused (1)')
+  await expect(student.id('decide-skip')).toBeChecked()
+  await student.tap('import-append')
+  await student.expectToast('1 exam imported')
+  expect(await planned(student)).toMatchObject([{ name: 'Reti' }])
+})

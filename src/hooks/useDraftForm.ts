@@ -8,13 +8,15 @@ import { FieldFocus } from './fieldFocus'
 import { useAfterPress } from './useAfterPress'
 import { clearToast } from './useToast'
 
+/** Applies the rules by which one field changes another. */
+export type Settle<Draft> = (draft: Draft, before: Draft, initial: Draft) => Draft
+
 type Options<Draft, Value> = {
   /** Its keys are in the order of the fields on screen, which decides the first error. */
   initial: Draft
   validate: (draft: Draft) => Validated<Value>
   errorText: (t: TFunction, field: keyof Draft, code: ErrorCode, draft: Draft) => string
-  /** Applies the rules by which one field changes another. */
-  settle?: (draft: Draft, before: Draft) => Draft
+  settle?: Settle<Draft>
 }
 
 const unsettled = <Draft>(draft: Draft) => draft
@@ -42,7 +44,7 @@ export function useDraftForm<Draft extends object, Value>({
     validate: (draft) => (validate(draft).errors ?? {}) as FormikErrors<Draft>,
     onSubmit: async () => undefined
   })
-  const { values: draft, touched, setValues, setFieldTouched, submitForm, resetForm } = formik
+  const { values: draft, initialValues, touched, setValues, setFieldTouched, submitForm, resetForm } = formik
   const errors = formik.errors as FieldErrors<Draft>
 
   // Handlers read the draft from here, so that a key redraws only its own field.
@@ -52,7 +54,7 @@ export function useDraftForm<Draft extends object, Value>({
   // A new error waits for the field's blur, so only those that are known need another look.
   const hasErrors = Object.keys(errors).length > 0
   const change = (changes: Partial<Draft>) =>
-    void setValues((before) => settle({ ...before, ...changes }, before), hasErrors)
+    void setValues((before) => settle({ ...before, ...changes }, before, initialValues), hasErrors)
   const set = useHandlers(draft, (field) => (value: unknown) => change({ [field]: value } as Partial<Draft>))
 
   // An error that appeared during a press would move the control under the finger.
@@ -93,7 +95,7 @@ export function useDraftForm<Draft extends object, Value>({
 
   return {
     draft,
-    initial: formik.initialValues,
+    initial: initialValues,
     dirty: formik.dirty,
     focus,
     set: set as { [Field in keyof Draft]: (value: Draft[Field]) => void },

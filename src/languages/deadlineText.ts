@@ -20,11 +20,16 @@ export function standingText(t: TFunction, { missing, daysLeft }: Progress) {
 }
 
 /** Whether the planned sittings would cover the gap. Undefined where there is none, or nothing can close it any more. */
-export function coverText(t: TFunction, { missing, daysLeft, sittings, sittingCredits }: Progress) {
+export function coverText(
+  t: TFunction,
+  { missing, daysLeft, sittings, pastSittings, sittingCredits }: Progress
+) {
   if (missing === 0 || (daysLeft < 0 && sittings.length === 0)) return undefined
   if (sittings.length === 0) return t('deadlines.noSittings')
   const credits = amountText(t, 'credits', sittingCredits)
+  const when = pastSittings === 0 ? 'ahead' : pastSittings === sittings.length ? 'past' : 'both'
+  const which = t(`deadlines.which.${when}`)
   return sittingCredits >= missing
-    ? t('deadlines.covered', { credits })
-    : t('deadlines.uncovered', { credits, count: missing - sittingCredits })
+    ? t('deadlines.covered', { which, credits })
+    : t('deadlines.uncovered', { which, credits, count: missing - sittingCredits })
 }

@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next'
 import { type CalendarDay, daysBetween } from '@/domain/calendarDay'
-import type { Attempt, PlannedExam } from '@/domain/graduation/plan'
+import type { Attempt } from '@/domain/exams/attempt'
+import type { PlannedExam } from '@/domain/graduation/plan'
 import { dayText } from './dates'
 import { amountText } from './graduationText'
 

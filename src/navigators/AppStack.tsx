@@ -40,7 +40,7 @@ const PAGE_OPTIONS: StackNavigationOptions = {
 export function AppStack() {
   const { t } = useTranslation()
   const navigation = useNavigationContainerRef<StackRoutes>()
-  const degreeId = useRecord((state) => state.degreeId)
+  const opening = useRecord((state) => state.opening)
   const degreeName = useOpenDegreeName()
   useEffect(() => followBrowserHistory(navigation), [navigation])
   return (
@@ -60,7 +60,7 @@ export function AppStack() {
           )}
         >
           {/* No screen outlives its degree, so none can write to another. A new key leaves only Home. */}
-          <Stack.Group navigationKey={degreeId}>
+          <Stack.Group navigationKey={String(opening)}>
             <Stack.Screen name="Tabs" component={Tabs} />
             <Stack.Screen name="ExamForm" component={ExamFormPage} />
             <Stack.Screen name="ImportPreview" component={ImportPreviewPage} />

@@ -1,5 +1,5 @@
 import type { ExamDetails } from '@/domain/exams/exam'
-import { placeTaken, planAfterPass } from '@/domain/graduation/passing'
+import { attemptsKept, placeTaken, planAfterPass } from '@/domain/graduation/passing'
 import type { ExamLists } from '@/domain/graduation/plan'
 import { find, type RecordQueue, timestamp } from './recordQueue'
 import { bulkChange, examDeletion } from './undo'
@@ -12,9 +12,13 @@ export const examActions = ({ queued, change }: RecordQueue, newId: () => string
     change(({ exams, plan }) => {
       if (exams.some((exam) => exam.id === id)) return {}
       const now = timestamp()
+      const passed = placeTaken(plan.planned, { name: details.name, passedId })
       return {
-        exams: [...exams, { id, ...details, createdAt: now, updatedAt: now }],
-        plan: planAfterPass(plan, placeTaken(plan.planned, { name: details.name, passedId }), details)
+        exams: [
+          ...exams,
+          { id, ...details, ...attemptsKept(passed, details), createdAt: now, updatedAt: now }
+        ],
+        plan: planAfterPass(plan, passed, details)
       }
     })
   ),
@@ -23,9 +27,9 @@ export const examActions = ({ queued, change }: RecordQueue, newId: () => string
     change(({ exams, plan }) => {
       const stored = find(exams, id, 'examGone')
       const edited = { ...stored, ...changes, updatedAt: timestamp() }
-      const passed = placeTaken(plan.planned, { name: edited.name, oldName: stored.name, passedId })
+      const passed = placeTaken(plan.planned, { name: edited.name, old: stored, passedId })
       return {
-        exams: exams.map((exam) => (exam === stored ? edited : exam)),
+        exams: exams.map((exam) => (exam === stored ? { ...edited, ...attemptsKept(passed, edited) } : exam)),
         plan: planAfterPass(plan, passed, edited)
       }
     })

@@ -1,6 +1,7 @@
 import type { CalendarDay } from '@/domain/calendarDay'
+import type { Attempt } from '@/domain/exams/attempt'
 import type { ExamDetails } from '@/domain/exams/exam'
-import type { Attempt, Plan, PlannedExam } from '@/domain/graduation/plan'
+import type { Plan, PlannedExam } from '@/domain/graduation/plan'
 import { plannedFrom, withoutPlanned, withPlanned } from '@/domain/graduation/plannedExams'
 import { withAttempt } from '@/domain/graduation/sittings'
 import { find, type RecordQueue } from './recordQueue'

@@ -5,7 +5,8 @@ import {
   DEGREE_PARTS,
   type DegreeValues,
   EMPTY_DEGREE,
-  FIRST_DEGREE_ID
+  FIRST_DEGREE_ID,
+  isSameDegree
 } from '@/domain/degrees/degree'
 import { withoutPassed } from '@/domain/graduation/passing'
 import { passedLimit } from '@/domain/limits'
@@ -20,12 +21,14 @@ import {
   saveRecord,
   type WholeRecord
 } from '@/services/storage/wholeRecord'
-import { standingSteps, type UndoStep } from './undo'
+import { outlastsSwitch, standingSteps, type UndoStep } from './undo'
 
 /** `exams`, `profile` and `plan` are those of the open degree, which each browser tab has for itself. */
 export type RecordState = WholeRecord &
   DegreeValues & {
     degreeId: string
+    /** Grows whenever another degree takes the open one's place, which a restore can do under the same id. */
+    opening: number
     loaded: boolean
     storageStatus: StorageStatus
     /** What Undo can take back, oldest first. */
@@ -55,6 +58,7 @@ export function createRecordQueue(storage: RecordStorage, lock: Lock) {
     ...EMPTY_RECORD,
     ...EMPTY_DEGREE,
     degreeId: FIRST_DEGREE_ID,
+    opening: 0,
     loaded: false,
     storageStatus: { unreadable: [], rescued: [], damaged: [], awaitsCopy: false },
     undoSteps: []
@@ -64,8 +68,8 @@ export function createRecordQueue(storage: RecordStorage, lock: Lock) {
   /** What the storage has confirmed. It is shown in one update when the running action ends. */
   let state = store.getState()
   let era = 0
-  /** The degree that was on screen when the running action was asked for. */
-  let askedIn = state.degreeId
+  /** The opening that was on screen when the running action was asked for. */
+  let askedIn = state.opening
 
   function confirm(changes: Partial<RecordState>) {
     const next = { ...state, ...changes }
@@ -74,12 +78,14 @@ export function createRecordQueue(storage: RecordStorage, lock: Lock) {
       next.degreeId,
       next.degreeList.openId
     )
-    const { exams, profile, plan } = openIn({ ...next, degreeId })
-    const isSameDegree = degreeId === state.degreeId
+    const open = openIn({ ...next, degreeId })
+    const { exams, profile, plan } = open
+    const stays = isSameDegree(openIn(state), open)
     const latestEra = storage.era(degreeId)
-    state = { ...next, degreeId, exams, profile, plan }
-    state.undoSteps = standingSteps(isSameDegree && latestEra <= era ? state.undoSteps : [], state)
-    era = isSameDegree ? Math.max(era, latestEra) : latestEra
+    const steps = stays ? next.undoSteps : next.undoSteps.filter(outlastsSwitch)
+    state = { ...next, degreeId, exams, profile, plan, opening: state.opening + (stays ? 0 : 1) }
+    state.undoSteps = standingSteps(stays && latestEra > era ? [] : steps, state)
+    era = stays ? Math.max(era, latestEra) : latestEra
     return state
   }
 
@@ -93,9 +99,9 @@ export function createRecordQueue(storage: RecordStorage, lock: Lock) {
   const queued =
     <Args extends unknown[], Result>(action: (...args: Args) => Promise<Result>) =>
     (...args: Args): Promise<Result> => {
-      const { degreeId } = store.getState()
+      const { opening } = store.getState()
       function run() {
-        askedIn = degreeId
+        askedIn = opening
         return action(...args)
       }
       const result = queue.then(() => lock(run).finally(show))
@@ -120,7 +126,7 @@ export function createRecordQueue(storage: RecordStorage, lock: Lock) {
   /** Every change goes this way: it builds on the latest values, keeps within the limits, and is saved whole or not at all. */
   async function change(make: (record: RecordState) => Change): Promise<RecordState> {
     const stored = await read()
-    if (state.degreeId !== askedIn) throw new RecordError('otherDegreeOpen')
+    if (state.opening !== askedIn) throw new RecordError('otherDegreeOpen')
     if (state.degrees !== stored.degrees) await saveRecord(storage, stored, { degrees: state.degrees })
     const before = state
     const made = make(before)

@@ -40,9 +40,9 @@ export function createRecordStore(storage: RecordStorage, lock: Lock, newId: () 
 
     /** Shows what another browser tab has written. Resolves to whether that tab has removed the open degree. */
     refresh: queued(async () => {
-      const { degreeId } = current()
+      const { opening } = current()
       await refresh()
-      return current().degreeId !== degreeId
+      return current().opening !== opening
     }),
 
     saveProfile: queued((changes: Partial<ProfileDetails>) =>

@@ -80,14 +80,18 @@ export function movingBack(exam: Exam, planned: PlannedExam, before: DegreeValue
 export function bulkChange(kind: BulkKind, before: OpenRecord, after: OpenRecord): UndoStep {
   return {
     subject: { kind },
-    revert: ({ backupLog }) => ({
+    revert: ({ backupLog, degreeId }) => ({
       degrees: before.degrees,
-      openId: before.degreeId === after.degreeId ? undefined : before.degreeId,
+      openId: before.degreeId === degreeId ? undefined : before.degreeId,
       backupLog: backupLog === after.backupLog ? before.backupLog : backupLog
     }),
     isOutdated: ({ degrees }) => degrees !== after.degrees
   }
 }
+
+/** These concern all the degrees, and the student may open another to see what they did. */
+export const outlastsSwitch = ({ subject }: UndoStep) =>
+  subject.kind === 'restore' || subject.kind === 'degree'
 
 /** The same list if every step still stands. */
 export function standingSteps(steps: readonly UndoStep[], record: OpenRecord): readonly UndoStep[] {

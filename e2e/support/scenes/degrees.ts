@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs'
 import { aPlan } from '../../../src/__tests__/support/plans'
 import { laterDegrees } from '../degrees'
 import { filled, scene, shows, tapsFirst } from './steps'
@@ -13,5 +14,10 @@ export const degreesScenes = {
   'form that names its degree': scene({ ...two, tab: 'exams' }, 'add-exam', shows('save-exam')),
   degrees: scene(two, 'degree-switch', shows('degree-row')),
   'final mark': scene(two, 'degree-switch', tapsFirst('degree-edit'), 'save-finish', shows('error-mark')),
+  'restore over several degrees': scene(
+    { ...two, tab: 'exams' },
+    (student) => student.importFile(readFileSync('src/store/__tests__/fixtures/backup-v2.json')),
+    shows('restore-warning')
+  ),
   'deleting a degree': scene(two, 'open-finished', 'delete-degree', shows('confirm-word'))
 }

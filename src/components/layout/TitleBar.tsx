@@ -68,7 +68,7 @@ const styles = StyleSheet.create({
   },
   tabBar: { paddingLeft: space.gutter },
   branded: { borderColor: colors.primary, backgroundColor: colors.primary },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: space.tight },
   hidden: { opacity: 0 },
   action: { minWidth: sizes.touch }
 })

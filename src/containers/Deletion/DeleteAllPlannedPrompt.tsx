@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import { AppText } from '@/components/basics/AppText'
 import { Confirmation } from '@/components/overlays/Confirmation'
+import { OnlyOpenDegree } from '@/containers/shared/record/OnlyOpenDegree'
 import { withErrorToast } from '@/containers/shared/record/withErrorToast'
 import { record } from '@/store/record'
 
@@ -13,6 +14,7 @@ export function DeleteAllPlannedPrompt({ onClose }: { onClose: () => void }) {
       onAccept={() => withErrorToast(record.deleteAllPlanned()).then(onClose)}
       onCancel={onClose}
     >
+      <OnlyOpenDegree />
       <AppText>{t('planned.clearText')}</AppText>
     </Confirmation>
   )

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { Button } from '@/components/basics/Button'
 import { IconButton } from '@/components/basics/IconButton'
+import { PinnedNote } from '@/components/feedback/PinnedNote'
 import { FieldOutcome } from '@/components/form/FieldOutcome'
 import { FormBody } from '@/components/form/FormBody'
 import { ActionBar } from '@/components/layout/ActionBar'
@@ -12,7 +13,6 @@ import { LeaveConfirmation } from '@/components/overlays/LeaveConfirmation'
 import { DeleteExamPrompt } from '@/containers/Deletion'
 import { DraftSummary } from '@/containers/shared/examFields/DraftSummary'
 import { ExamFields } from '@/containers/shared/examFields/ExamFields'
-import { PinnedNote } from '@/containers/shared/examFields/PinnedNote'
 import type { Exam, ExamDetails } from '@/domain/exams/exam'
 import { canBeRefused, isDraftSwitchedOff } from '@/domain/exams/examDraft'
 import { type Retake, retakeOf } from '@/domain/exams/retake'
@@ -124,7 +124,11 @@ export function ExamForm({ original, passed, retake, onSaved, onPlanned, onRetak
           text={t('form.replaces', { date: dayText(t, original.date), result: resultText(t, original) })}
         />
       )}
-      <DuplicateWarning draft={draft} examId={id} onRetake={original ? undefined : openRetake} />
+      <DuplicateWarning
+        draft={draft}
+        examId={id}
+        onRetake={original || passed?.isRemainder ? undefined : openRetake}
+      />
       <ActionBar>
         <DraftSummary
           date={draft.date}

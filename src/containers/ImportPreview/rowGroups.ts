@@ -21,12 +21,14 @@ export function rowGroups(
   const withStatus = (wanted: ComparedRow['status']) => rows.filter(({ status }) => status === wanted)
   const isAsked = ({ line }: PreviewRow) => maybePlanned.has(line)
   const isNotAsked = (row: PreviewRow) => !isAsked(row)
-  const [fresh, notPassed] = [withStatus('new'), state === 'hopeless' ? [] : list.notPassed]
+  const fresh = rows.filter((row) => row.status === 'new' && !row.wasRefused)
+  const notPassed = state === 'hopeless' ? [] : list.notPassed
   const groups = [
     { name: 'invalid', members: faultyRows(list, state) },
     { name: 'unfilled', members: list.waiting },
     { name: 'unsure', members: withStatus('unsure') },
     { name: 'maybePlanned', members: [...fresh, ...notPassed].filter(isAsked) },
+    { name: 'refused', members: rows.filter((row) => row.status === 'new' && row.wasRefused) },
     { name: 'new', members: fresh.filter(isNotAsked) },
     { name: 'changed', members: withStatus('changed') },
     { name: 'same', members: withStatus('same') },

@@ -5,7 +5,7 @@ import { IconButton } from '@/components/basics/IconButton'
 import { SectionTitle } from '@/components/basics/SectionTitle'
 import { surfaces } from '@/components/layout/surfaces'
 import type { CalendarDay } from '@/domain/calendarDay'
-import type { Attempt } from '@/domain/graduation/plan'
+import type { Attempt } from '@/domain/exams/attempt'
 import { attemptText } from '@/languages/plannedText'
 
 type Props = { attempts: readonly Attempt[]; onRemove: (day: CalendarDay) => void }

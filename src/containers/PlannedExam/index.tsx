@@ -2,6 +2,7 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Button } from '@/components/basics/Button'
 import { IconButton } from '@/components/basics/IconButton'
+import { PinnedNote } from '@/components/feedback/PinnedNote'
 import { Field } from '@/components/form/Field'
 import { FormBody } from '@/components/form/FormBody'
 import { InputField } from '@/components/form/InputField'
@@ -13,7 +14,6 @@ import { LeaveConfirmation } from '@/components/overlays/LeaveConfirmation'
 import { DeletePlannedPrompt } from '@/containers/Deletion'
 import { CreditsField } from '@/containers/shared/examFields/CreditsField'
 import { NotesField } from '@/containers/shared/examFields/NotesField'
-import { PinnedNote } from '@/containers/shared/examFields/PinnedNote'
 import { ExpectedGrade } from '@/containers/shared/forecast/ExpectedGrade'
 import { useRecordedNote } from '@/containers/shared/forecast/useRecordedNote'
 import type { PlannedExam } from '@/domain/graduation/plan'
@@ -34,7 +34,8 @@ export function PlannedExamForm({ original, onSaved, onBack }: Props) {
   const guard = useLeaveGuard(form.dirty)
   const { graded, grade, lode, removedDays } = form.draft
   const [deleting, setDeleting] = useState(false)
-  const recorded = useRecordedNote(form.draft.name)
+  const isRemainder = original?.isRemainder && original.name === form.draft.name
+  const recorded = useRecordedNote(form.draft.name, isRemainder)
 
   const deleteButton = original && (
     <IconButton
@@ -81,7 +82,7 @@ export function PlannedExamForm({ original, onSaved, onBack }: Props) {
           />
         )}
       </FormBody>
-      {recorded && <PinnedNote testID="duplicate-warning" warns text={recorded} />}
+      {recorded && <PinnedNote testID="duplicate-warning" warns={!isRemainder} text={recorded} />}
       <ActionBar>
         <Button
           testID="save-planned"

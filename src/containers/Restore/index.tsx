@@ -9,10 +9,12 @@ import { surfaces } from '@/components/layout/surfaces'
 import { BackupButtons } from '@/containers/Backup'
 import { pickFileFor } from '@/containers/shared/record/fileTransfer'
 import { withErrorToast } from '@/containers/shared/record/withErrorToast'
-import { examsOf, MAX_DEGREES } from '@/domain/degrees/degree'
+import { examsOf } from '@/domain/degrees/degree'
 import { timestampText } from '@/languages/dates'
 import { type Backup, type BackupReading, isEmptyRecord } from '@/services/storage/backupFile'
 import { record, useRecord } from '@/store/record'
+import { AddDegrees } from './AddDegrees'
+import { LossWarning } from './LossWarning'
 import { RecordContents } from './RecordContents'
 import { RestoreLosses } from './RestoreLosses'
 
@@ -47,8 +49,6 @@ function Comparison({ backup, onRestored }: { backup: Backup; onRestored: () => 
   const isAllRead = !current.storageStatus.awaitsCopy && current.storageStatus.unreadable.length === 0
 
   const { degrees } = current
-  const [only, second] = backup.degrees
-  const canAdd = !second && examsOf(degrees).length > 0 && degrees.length < MAX_DEGREES
 
   async function restore(change: Promise<unknown>, doneText: string) {
     setFrozen(current)
@@ -64,18 +64,11 @@ function Comparison({ backup, onRestored }: { backup: Backup; onRestored: () => 
           title={t('restore.holds', { date: timestampText(t, backup.createdAt) })}
           degrees={backup.degrees}
         />
-        {canAdd && (
-          <>
-            <AppText color="textSecondary">{t('restore.addText')}</AppText>
-            <Button
-              testID="backup-add"
-              look="tinted"
-              icon="add"
-              label={t('restore.add')}
-              onPress={() => restore(record.addDegree(only!), t('undo.degree.title'))}
-            />
-          </>
-        )}
+        <AddDegrees
+          record={degrees}
+          backup={backup.degrees}
+          onAdd={(degree) => restore(record.addDegree(degree), t('undo.degree.title'))}
+        />
         {replacesSomething ? (
           <>
             <RecordContents testID="backup-replaces" title={t('restore.replaces')} degrees={degrees} />
@@ -91,6 +84,7 @@ function Comparison({ backup, onRestored }: { backup: Backup; onRestored: () => 
           </AppText>
         )}
       </ScrollView>
+      <LossWarning record={degrees} backup={backup.degrees} />
       <ActionBar>
         <Button
           testID="backup-restore"

@@ -76,6 +76,6 @@ const styles = StyleSheet.create({
     paddingVertical: 2,
     backgroundColor: colors.text
   },
-  text: { flexGrow: 1, flexShrink: 1 },
+  text: { flexGrow: 1, flexShrink: 1, paddingVertical: space.tight },
   undo: { justifyContent: 'center', paddingHorizontal: space.gutter }
 })

@@ -1,10 +1,10 @@
 import type { Deadline } from '../deadlines/deadline'
-import { type DegreeValues, examsOf } from '../degrees/degree'
+import { type Degree, examsOf, isSameDegree, sharesExams } from '../degrees/degree'
 import type { Exam } from '../exams/exam'
 import { fingerprint } from '../exams/examFields'
 import type { PlannedExam } from '../graduation/plan'
 
-type Degrees = readonly DegreeValues[]
+type Degrees = readonly Degree[]
 
 /** An item that the backup holds under another id is not lost. */
 function losses<Item extends { id: string }>(
@@ -40,6 +40,12 @@ const deadlineKey = ({ name, credits, from, by, countsRecognised }: Deadline) =>
 
 const plannedOf = (degrees: Degrees) => degrees.flatMap(({ plan }) => plan.planned)
 const deadlinesOf = (degrees: Degrees) => degrees.flatMap(({ plan }) => plan.deadlines)
+
+/** One that was added from a backup has a new id, and is known by its exams. */
+export const degreesMissingFrom = (others: Degrees, degrees: Degrees) =>
+  degrees.filter(
+    (degree) => !others.some((other) => isSameDegree(degree, other) || sharesExams(degree, other))
+  )
 
 /** What restoring a backup would take from the record, or change in it, over all the degrees. */
 export const lossesOf = (record: Degrees, backup: Degrees) => ({

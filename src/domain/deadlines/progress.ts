@@ -27,6 +27,8 @@ export function progressOf(deadline: Deadline, { exams, planned }: ExamLists, to
     /** 0 on the last day, and negative after it. */
     daysLeft: daysBetween(today, deadline.by),
     sittings,
+    /** How many of them are over, with no outcome given. */
+    pastSittings: sittings.filter(({ date }) => date < today).length,
     sittingCredits: creditsOf(sittings)
   }
 }

@@ -29,6 +29,19 @@ export const isDegreeEmpty = ({ exams, profile, plan }: DegreeValues) =>
 export const examsOf = (degrees: readonly DegreeValues[]) =>
   degrees.length === 1 ? degrees[0]!.exams : degrees.flatMap(({ exams }) => exams)
 
+export function sharesExams(a: DegreeValues, b: DegreeValues) {
+  const ids = new Set(a.exams.map(({ id }) => id))
+  return b.exams.some(({ id }) => ids.has(id))
+}
+
+/** Every record's first degree has the same id, so one from a backup must also be of the same course or exams. */
+export function isSameDegree(a: Degree, b: Degree) {
+  if (a.id !== b.id) return false
+  const isSameCourse =
+    a.profile.degreeType === b.profile.degreeType && a.profile.faculty === b.profile.faculty
+  return isSameCourse || a.exams.length === 0 || b.exams.length === 0 || sharesExams(a, b)
+}
+
 export const proposedType = ({ degreeType }: Profile): DegreeType | null =>
   degreeType === 'bachelor' ? 'master' : null
 

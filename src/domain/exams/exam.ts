@@ -1,4 +1,5 @@
 import type { CalendarDay } from '../calendarDay'
+import type { Attempt } from './attempt'
 
 export const RESULT_KINDS = ['grade', 'idoneita', 'riconosciuto'] as const
 export const EXAM_TYPES = ['mandatory', 'elective', 'other'] as const
@@ -27,7 +28,13 @@ export type ExamDetails = {
   inAverage?: boolean
 }
 
-export type Exam = ExamDetails & { id: string; createdAt: string; updatedAt: string }
+export type Exam = ExamDetails & {
+  id: string
+  createdAt: string
+  updatedAt: string
+  /** Those noted while it was an exam to take, for when it is moved back. Absent if there were none. */
+  attempts?: readonly Attempt[]
+}
 
 /** The parts of a result, which are only valid together. */
 export const RESULT_FIELDS = ['resultKind', 'grade', 'lode', 'inAverage'] as const

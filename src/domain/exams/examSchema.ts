@@ -1,6 +1,7 @@
-import { boolean, object, type ObjectSchema, string } from 'yup'
+import { boolean, mixed, object, type ObjectSchema, string } from 'yup'
 import { isBlank } from '../text'
-import { choice, flag, inputRule, pastDay, text, wholeNumber } from '../validation'
+import { choice, flag, inputRule, pastDay, text, validate, wholeNumber } from '../validation'
+import { type Attempt, MAX_ATTEMPTS } from './attempt'
 import {
   COURSE_YEARS,
   CREDITS_RANGE,
@@ -28,20 +29,31 @@ export const lodeSchema = flag.when('grade', {
   otherwise: (lode) => lode.oneOf([false], 'needsThirty')
 })
 
+export const optionalGrade = wholeNumber(GRADE_RANGE).nullable().defined('invalid')
+
+const attemptSchema: ObjectSchema<Attempt> = object({ date: pastDay, grade: optionalGrade }).defined()
+
+// Counted first, since yup's own lists check every item of one that is too long.
+export const attemptsSchema = mixed<readonly Attempt[]>().test(
+  'attempts',
+  'invalid',
+  (list = []) =>
+    Array.isArray(list) &&
+    list.length <= MAX_ATTEMPTS &&
+    list.every((item) => validate(attemptSchema, item).value)
+)
+
 /** For the form, the import and loading. A rule between fields must use `when`, which `batchValidator` follows. */
 export const examSchema: ObjectSchema<ExamDetails> = object({
   name: nameSchema,
   date: pastDay,
   credits: creditsSchema,
   resultKind: choice(RESULT_KINDS).required('missing'),
-  grade: wholeNumber(GRADE_RANGE)
-    .nullable()
-    .defined('invalid')
-    .when('resultKind', {
-      is: 'grade',
-      then: (grade) => grade.required('missing'),
-      otherwise: (grade) => grade.oneOf([null], 'invalid')
-    }),
+  grade: optionalGrade.when('resultKind', {
+    is: 'grade',
+    then: (grade) => grade.required('missing'),
+    otherwise: (grade) => grade.oneOf([null], 'invalid')
+  }),
   lode: lodeSchema,
   courseYear: courseYearSchema.required('missing'),
   examType: choice(EXAM_TYPES).required('missing'),
@@ -52,5 +64,6 @@ export const examSchema: ObjectSchema<ExamDetails> = object({
 export const storedExamSchema: ObjectSchema<Exam> = examSchema.shape({
   id: string().defined(),
   createdAt: string().defined(),
-  updatedAt: string().defined()
+  updatedAt: string().defined(),
+  attempts: attemptsSchema
 })

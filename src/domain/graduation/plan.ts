@@ -1,10 +1,10 @@
 import type { CalendarDay } from '../calendarDay'
 import type { Deadline } from '../deadlines/deadline'
 import { type Finish, MARK_RANGE } from '../degrees/finish'
+import type { Attempt } from '../exams/attempt'
 import type { Exam, ExamType } from '../exams/exam'
 
 export const MAX_PLANNED = 200
-export const MAX_ATTEMPTS = 50
 
 export const MEAN_KINDS = ['weighted', 'arithmetic'] as const
 export const DROP_UNITS = ['exams', 'credits'] as const
@@ -41,9 +41,6 @@ export type CourseRules = {
   lodeThreshold: number
 }
 
-/** A sitting that did not pass the exam. `grade` is the one that was refused, if any. It enters no statistic. */
-export type Attempt = { date: CalendarDay; grade: number | null }
-
 /** An exam still to take. `grade` is the expected one, if any. */
 export type PlannedExam = {
   id: string
@@ -57,6 +54,8 @@ export type PlannedExam = {
   notes: string | null
   /** Oldest first, and one for a day. */
   attempts: readonly Attempt[]
+  /** True once a module of it has been passed, whose credits are no longer in `credits`. */
+  isRemainder?: boolean
   /** Known if the exam was once entered in the Exam Form. */
   courseYear?: number
   examType?: ExamType

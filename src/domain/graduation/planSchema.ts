@@ -1,15 +1,21 @@
-import { mixed, number, object, type ObjectSchema, string } from 'yup'
-import { EXAM_TYPES, GRADE_RANGE } from '../exams/exam'
-import { courseYearSchema, creditsSchema, lodeSchema, nameSchema, notesSchema } from '../exams/examSchema'
-import { anyDay, choice, flag, pastDay, type Range, validate, wholeNumber } from '../validation'
+import { boolean, mixed, number, object, type ObjectSchema, string } from 'yup'
+import { EXAM_TYPES } from '../exams/exam'
 import {
-  type Attempt,
+  attemptsSchema,
+  courseYearSchema,
+  creditsSchema,
+  lodeSchema,
+  nameSchema,
+  notesSchema,
+  optionalGrade
+} from '../exams/examSchema'
+import { anyDay, choice, flag, type Range, wholeNumber } from '../validation'
+import {
   type CourseRules,
   DECIMAL_PLACES,
   DROP_RANGES,
   DROP_UNITS,
   GOAL_RANGE,
-  MAX_ATTEMPTS,
   MEAN_KINDS,
   type PlannedExam,
   type PlanPoints,
@@ -51,22 +57,6 @@ export const rulesSchema: ObjectSchema<CourseRules> = object({
   lodeThreshold: wholeNumber(RULE_RANGES.lodeThreshold).required('missing')
 })
 
-const optionalGrade = wholeNumber(GRADE_RANGE).nullable().defined('invalid')
-
-export const attemptSchema: ObjectSchema<Attempt> = object({ date: pastDay, grade: optionalGrade }).defined()
-
-// Counted first, since yup's own lists check every item of one that is too long.
-const attemptsSchema = mixed<readonly Attempt[]>()
-  .required('invalid')
-  .test(
-    'attempts',
-    'invalid',
-    (list) =>
-      Array.isArray(list) &&
-      list.length <= MAX_ATTEMPTS &&
-      list.every((item) => validate(attemptSchema, item).value)
-  )
-
 export const plannedExamSchema: ObjectSchema<PlannedExam> = object({
   id: string().typeError('invalid').defined('invalid'),
   name: nameSchema,
@@ -76,7 +66,8 @@ export const plannedExamSchema: ObjectSchema<PlannedExam> = object({
   lode: lodeSchema,
   date: anyDay.nullable().defined('invalid'),
   notes: notesSchema,
-  attempts: attemptsSchema,
+  attempts: attemptsSchema.required('invalid'),
+  isRemainder: boolean().typeError('invalid'),
   courseYear: courseYearSchema,
   examType: choice(EXAM_TYPES)
 })

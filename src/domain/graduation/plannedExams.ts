@@ -1,5 +1,5 @@
 import { withItem } from '../changes'
-import { type ExamDetails, isInAverage } from '../exams/exam'
+import { type Exam, type ExamDetails, isInAverage } from '../exams/exam'
 import type { Plan, PlannedExam } from './plan'
 
 export type Expectation = Pick<PlannedExam, 'graded' | 'grade' | 'lode'>
@@ -28,14 +28,15 @@ export const withPlanned = (plan: Plan, exam: PlannedExam): Plan => ({
 })
 
 /** What is left of an exam once its result is taken away. */
-export const plannedFrom = (id: string, exam: ExamDetails): PlannedExam => ({
+export const plannedFrom = (id: string, exam: ExamDetails & Pick<Exam, 'attempts'>): PlannedExam => ({
   id,
   name: exam.name,
   credits: exam.credits,
   ...OPEN,
   graded: isInAverage(exam),
-  ...NO_SITTINGS,
+  date: null,
   notes: exam.notes,
+  attempts: exam.attempts ?? [],
   courseYear: exam.courseYear,
   examType: exam.examType
 })

@@ -1,8 +1,9 @@
 import { object } from 'yup'
 import { type CalendarDay, compareDays, isCalendarDay } from '../calendarDay'
+import type { Attempt } from '../exams/attempt'
 import { memoize } from '../memoize'
 import { anyDay } from '../validation'
-import type { Attempt, PlannedExam } from './plan'
+import type { PlannedExam } from './plan'
 
 export type DatedExam = PlannedExam & { date: CalendarDay }
 

@@ -33,12 +33,17 @@ export const deadlines = {
     daysLeft_one: 'tomorrow is the last day',
     daysLeft_other: '{{count}} days left',
     noSittings: 'No sitting is planned in these days.',
-    covered: 'Your planned sittings are worth {{credits}}, which would be enough.',
-    uncovered_one: 'Your planned sittings are worth {{credits}}, which would leave {{count}} missing.',
-    uncovered_other: 'Your planned sittings are worth {{credits}}, which would leave {{count}} missing.',
+    which: {
+      ahead: 'Your planned sittings',
+      past: 'The sittings with no outcome yet',
+      both: 'The sittings to come and those with no outcome yet'
+    },
+    covered: '{{which}} are worth {{credits}}, which would be enough.',
+    uncovered_one: '{{which}} are worth {{credits}}, which would leave {{count}} missing.',
+    uncovered_other: '{{which}} are worth {{credits}}, which would leave {{count}} missing.',
     showExams: 'Exams counted: {{count}}',
     mendHint: 'Tap an exam to mend its date.',
-    sittings: 'Planned sittings',
+    sittings: 'Sittings in these days',
     notCounted: { outside: 'Outside these days', recognised: 'Recognised, so not counted' },
     registration:
       'Credits count here from the exam’s date. An office may count them from the day of registration.',

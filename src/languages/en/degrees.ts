@@ -2,6 +2,8 @@ export const degrees = {
   degrees: {
     title: 'Your degrees',
     about: 'Open another, mark one as finished, or delete one.',
+    finishedName: '{{name}} (finished)',
+    only: 'It concerns this degree alone: {{name}}.',
     unnamed: 'Degree {{place}}',
     switch: 'Open degree: {{name}}. Switch',
     open: 'Open',
@@ -14,7 +16,7 @@ export const degrees = {
     started: 'New degree started',
     full: 'You have {{max}} degrees, the most there can be. Delete one to start another.',
     graduated: 'Graduated? Enter your final mark',
-    formTitle: 'Final mark',
+    formTitle: 'Degree',
     finishText: 'Once a degree is finished, Home shows its real mark, and no forecast, sitting or deadline.',
     mark: 'Final mark',
     date: 'Day of graduation',

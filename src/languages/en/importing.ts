@@ -36,6 +36,7 @@ export const importing = {
       invalid: 'Invalid: tap to mend',
       unfilled: 'Waiting for a date or credits',
       unsure: 'Maybe already recorded',
+      refused: 'Grades that you refused',
       maybePlanned: 'Maybe an exam to take',
       new: 'New',
       changed: 'Already recorded, with differences',

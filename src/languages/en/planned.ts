@@ -4,6 +4,7 @@ export const planned = {
     none: 'Add them with their dates, and try a grade.',
     empty: 'No exams to take',
     emptyHint: 'Add the exams that you plan to take. With a date, Home counts the days to the next sitting.',
+    modulePassed: 'A module is passed: {{date}} ({{result}}).',
     recorded: 'Also recorded, on {{date}} ({{result}}). Unless this is another module, it counts twice.',
     add: 'Add an exam to take',
     formTitle: 'Exam to take',

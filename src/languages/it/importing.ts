@@ -38,6 +38,7 @@ export const importing: typeof english = {
       invalid: 'Non valide: tocca per correggere',
       unfilled: 'In attesa della data o dei CFU',
       unsure: 'Forse già registrati',
+      refused: 'Voti che hai rifiutato',
       maybePlanned: 'Forse tra gli esami da dare',
       new: 'Nuovi',
       changed: 'Già registrati, con differenze',
@@ -60,8 +61,8 @@ export const importing: typeof english = {
       planAnswer: { same: 'Lo stesso esame', another: 'Un altro esame' },
       forAll: 'Stessa risposta per tutti'
     },
-    unanswered_one: 'Prima rispondi a {{count}} domanda',
-    unanswered_other: 'Prima rispondi a {{count}} domande',
+    unanswered_one: 'Manca {{count}} risposta',
+    unanswered_other: 'Mancano {{count}} risposte',
     recordChanged: 'Il libretto è appena cambiato, quindi non è stato importato nulla. Ricontrolla le righe.',
     regrouped: 'L’elenco è stato riletto, senza le tue modifiche alle righe.',
     takesPlace: 'Prende il posto di “{{name}}”, che era da dare.',

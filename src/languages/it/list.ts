@@ -28,8 +28,8 @@ export const list: typeof english = {
     restore: { title: 'Backup ripristinato', action: 'Annulla', done: 'Ripristino annullato' },
     degree: { title: 'Carriera aggiunta', action: 'Annulla', done: 'Aggiunta annullata' },
     tooLate: 'Nel frattempo il libretto è cambiato, quindi non è stato annullato nulla.',
-    more_one: 'Poi puoi ripristinarne ancora {{count}}',
-    more_other: 'Poi puoi ripristinarne ancora {{count}}'
+    more_one: 'Puoi annullare ancora {{count}} operazione',
+    more_other: 'Puoi annullare ancora {{count}} operazioni'
   },
   deletion: {
     title: 'Eliminare questo esame?',

@@ -9,7 +9,7 @@ import {
 } from '@/__tests__/support/builders'
 import { memoryStore } from '@/__tests__/support/memoryStore'
 import { EMPTY_PLAN } from '@/domain/graduation/plan'
-import { appending, openRecord, reopen, valuesOn } from './openRecord'
+import { appending, backupWith, openRecord, reopen, valuesOn } from './openRecord'
 
 const BACHELOR = ['Analisi I', 'Fisica I', 'Inglese B2']
 
@@ -103,6 +103,19 @@ describe('a second browser tab', () => {
     expect([record.names(), namesIn(await reopen(device))]).toEqual([BACHELOR, [BACHELOR]])
   })
 
+  test('that restores another degree under the same keys does too', async () => {
+    const { device, record } = await withBachelor()
+    const other = await openRecord(device)
+    const medicine = aDegree({
+      id: 'first',
+      exams: [anExam({ name: 'Anatomia' })],
+      profile: { faculty: 'Medicina' }
+    })
+    await other.restoreBackup(await backupWith(other, medicine))
+    await expect(record.addExam('late', someDetails())).rejects.toMatchObject({ code: 'otherDegreeOpen' })
+    expect(record.names()).toEqual(['Anatomia'])
+  })
+
   test('cannot delete the last degree', async () => {
     const { device, record, master } = await withMaster()
     await (await openRecord(device)).deleteDegree('first')
@@ -170,4 +183,14 @@ test('a degree from a backup goes in by its first exam, and Undo takes it out', 
   expect([record.names(), namesIn(record)]).toEqual([['Storia'], [BACHELOR, ['Storia'], ['Reti']]])
   await record.undoLatest()
   expect([record.names(), namesIn(await reopen(device))]).toEqual([['Reti'], [BACHELOR, ['Reti']]])
+})
+
+test('a restore can still be undone after a look at another degree', async () => {
+  const { record } = await withMaster()
+  const backup = await record.makeBackup()
+  await record.addExam('cloud', someDetails({ name: 'Cloud' }))
+  await record.restoreBackup(backup)
+  await record.openDegree('first')
+  await record.undoLatest()
+  expect(record.names()).toEqual(['Reti', 'Cloud'])
 })

@@ -99,3 +99,24 @@ test.each([
     storageStatus: { damaged: ['plan'] }
   })
 })
+
+test('attempts stay with the pass, and come back when it is moved back', async () => {
+  const attempts = [failedOn('2024-01-22')]
+  const { device, record } = await open({ planned: [aPlannedExam({ name: 'Analisi I', attempts })] })
+  await record.addExam('analisi', someDetails({ grade: 22 }))
+  const later = await reopen(device)
+  await later.moveBack('analisi', true)
+  expect(plannedOf(later)[0].attempts).toEqual([...attempts, { date: '2024-02-12', grade: 22 }])
+})
+
+test.each([
+  ['more credits', { credits: 9 }, [3]],
+  ['all the credits', { credits: 12 }, []],
+  ['fewer credits', { credits: 4 }, [8]],
+  ['a retake', { grade: 30, date: '2024-06-10' }, [6]]
+])('a module’s remainder follows an edit to %s', async (_, changes, remainder) => {
+  const { record } = await open({ planned: [aPlannedExam({ id: 'whole', name: 'Analisi I', credits: 12 })] })
+  await record.addExam('module', someDetails({ credits: 6 }))
+  await record.editExam('module', changes, 'whole')
+  expect(plannedOf(record).map(({ credits }) => credits)).toEqual(remainder)
+})

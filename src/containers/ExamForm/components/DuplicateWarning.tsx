@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next'
 import { Button } from '@/components/basics/Button'
-import { PinnedNote } from '@/containers/shared/examFields/PinnedNote'
+import { PinnedNote } from '@/components/feedback/PinnedNote'
 import type { Exam } from '@/domain/exams/exam'
 import type { ExamDraft } from '@/domain/exams/examDraft'
 import { findNamesake } from '@/domain/exams/examMatching'
@@ -11,7 +11,7 @@ import { useRecord } from '@/store/record'
 type Props = {
   draft: ExamDraft
   examId: string
-  /** Absent for a recorded exam, which is no retake: its namesake is another module, and would point back at it. */
+  /** Absent where the namesake is another module: for a recorded exam, and for the remainder of a planned one. */
   onRetake?: (recorded: Exam) => void
 }
 

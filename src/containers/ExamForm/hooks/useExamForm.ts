@@ -7,12 +7,19 @@ import { withErrorToast } from '@/containers/shared/record/withErrorToast'
 import { dayOf } from '@/domain/calendarDay'
 import { changedFields, examChanges } from '@/domain/changes'
 import type { Exam, ExamDetails } from '@/domain/exams/exam'
-import { blankDraft, draftOf } from '@/domain/exams/examDraft'
+import { blankDraft, draftOf, type ExamDraft, settleDraft } from '@/domain/exams/examDraft'
 import type { Retake } from '@/domain/exams/retake'
-import { passedFields, placeTaken } from '@/domain/graduation/passing'
+import { isEndedBy, passedFields, placeTaken, withSittingDate } from '@/domain/graduation/passing'
 import { EMPTY_PLAN, type PlannedExam } from '@/domain/graduation/plan'
 import { leadingMeanText } from '@/languages/figures'
 import { currentRecord, record, useRecord } from '@/store/record'
+
+const settleNewDraft = (draft: ExamDraft, before: ExamDraft, initial: ExamDraft) =>
+  withSittingDate(settleDraft(draft, before), before, {
+    planned: currentRecord().plan.planned,
+    today: dayOf(new Date()),
+    usualDate: initial.date
+  })
 
 /** `passed` is the planned exam that the student has passed, whatever name they now give it. */
 export function useExamForm(original?: Exam, passed?: PlannedExam, retake?: Retake) {
@@ -25,12 +32,12 @@ export function useExamForm(original?: Exam, passed?: PlannedExam, retake?: Reta
     const blank = blankDraft(today, currentRecord().exams.at(-1)?.courseYear)
     return passed ? { ...blank, ...passedFields(passed, today) } : blank
   })
-  const form = useExamDraft(initial, original)
+  const form = useExamDraft(initial, original, original ? settleDraft : settleNewDraft)
   const { change, focus } = form
 
   const planned = useRecord((state) => state.plan.planned)
   const passedId = stillPassing ? passed?.id : undefined
-  const replaced = placeTaken(planned, { name: form.draft.name, oldName: original?.name, passedId, chosenId })
+  const replaced = placeTaken(planned, { name: form.draft.name, old: original, passedId, chosenId })
 
   useEffect(() => {
     if (passed?.graded) focus.moveTo('grade')
@@ -53,7 +60,8 @@ export function useExamForm(original?: Exam, passed?: PlannedExam, retake?: Reta
   async function write(id: string, entered: ExamDetails) {
     // The notes on a planned exam go with it, also where they were never filled in to be seen.
     const wasFilledIn = !original && [passed?.id, chosenId].includes(replaced?.id)
-    const details = wasFilledIn ? entered : { ...entered, notes: entered.notes ?? replaced?.notes ?? null }
+    const takesNotes = !wasFilledIn && isEndedBy(replaced, entered)
+    const details = takesNotes ? { ...entered, notes: entered.notes ?? replaced.notes } : entered
     const saved = await withErrorToast(
       original
         ? record.editExam(id, examChanges(original, details), replaced?.id)

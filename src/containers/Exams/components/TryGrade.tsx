@@ -5,6 +5,7 @@ import { ExpectedGrade } from '@/containers/shared/forecast/ExpectedGrade'
 import { useForecast } from '@/containers/shared/forecast/useForecast'
 import { withErrorToast } from '@/containers/shared/record/withErrorToast'
 import type { PlannedExam } from '@/domain/graduation/plan'
+import { markText } from '@/languages/degreeText'
 import { forecastSentence, surplusText } from '@/languages/verdictText'
 import { record } from '@/store/record'
 
@@ -22,7 +23,9 @@ export function TryGrade({ exam, onClose }: { exam: PlannedExam; onClose: () => 
         onChoose={(chosen) => withErrorToast(record.editPlanned(id, chosen))}
       />
       <AppText testID="tried-outcome" aria-live="polite" font="control" color="primary">
-        {[forecastSentence(t, forecast, plan), surplusText(t, forecast)].filter(Boolean).join(' ')}
+        {plan.finished
+          ? t('degrees.finishedWith', { mark: markText(t, plan.finished) })
+          : [forecastSentence(t, forecast, plan), surplusText(t, forecast)].filter(Boolean).join(' ')}
       </AppText>
     </InfoDialog>
   )

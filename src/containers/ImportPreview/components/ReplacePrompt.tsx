@@ -4,6 +4,7 @@ import { AppText } from '@/components/basics/AppText'
 import { Confirmation } from '@/components/overlays/Confirmation'
 import { InfoDialog } from '@/components/overlays/InfoDialog'
 import { BackupButtons } from '@/containers/Backup'
+import { OnlyOpenDegree } from '@/containers/shared/record/OnlyOpenDegree'
 import type { Exam } from '@/domain/exams/exam'
 import type { Plan } from '@/domain/graduation/plan'
 import type { Foreseen } from '../hooks/useImport'
@@ -59,6 +60,7 @@ export function ReplacePrompt({ recorded, plan, outcome, invalidCount, actions, 
       onAccept={onAccept}
       onCancel={onCancel}
     >
+      <OnlyOpenDegree />
       <AppText>
         {t('import.replaceText', { recorded: t('common.exams', { count: recorded.length }), incoming })}
       </AppText>

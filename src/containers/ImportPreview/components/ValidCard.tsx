@@ -82,11 +82,11 @@ export function ValidCard({
           {remarks.join('\n')}
         </AppText>
       )}
-      {row.status !== 'new' && !isFolded && (
+      {(row.status !== 'new' || row.wasRefused) && !isFolded && (
         <Decisions
           label={exam.name}
           isUnsure={status === 'unsure'}
-          canUpdate={row.differences.length > 0}
+          canUpdate={row.status !== 'new' && row.differences.length > 0}
           selected={decision}
           onChoose={(value) => actions.decide([row], value)}
         />

@@ -5,7 +5,6 @@ import { showToast } from '@/components/overlays/Toasts'
 import { withErrorToast } from '@/containers/shared/record/withErrorToast'
 import { withItem } from '@/domain/changes'
 import type { Degree } from '@/domain/degrees/degree'
-import type { ExamLists } from '@/domain/graduation/plan'
 import type { ParsedList } from '@/domain/importing/apply/applyAnswers'
 import type { ImportMode, RowChoices } from '@/domain/importing/compare/choices'
 import { compareRows } from '@/domain/importing/compare/compareRows'
@@ -38,12 +37,13 @@ export type Foreseen = ReturnType<typeof foreseen>
 class Unanswered extends Error {}
 
 /** Resolves to what was done, or to undefined if the stored record raises a question that has no answer. */
-async function store(request: ImportRequest, comparedWith: ExamLists['exams']) {
+async function store(request: ImportRequest, { exams, plan }: Degree) {
   let outcome: ImportOutcome | undefined
   try {
     await record.importExams((latest, stamp) => {
       // Another browser tab may have changed the record since the preview was drawn.
-      const rows = latest.exams === comparedWith ? request.rows : compareRows(request.rows, latest.exams)
+      const isAsShown = latest.exams === exams && latest.planned === plan.planned
+      const rows = isAsShown ? request.rows : compareRows(request.rows, latest.exams, latest.planned)
       outcome = importChange({ ...request, rows }, latest, stamp)
       if (outcome.unanswered.length > 0) throw new Unanswered()
       return { exams: outcome.exams, planned: outcome.planned }
@@ -68,13 +68,13 @@ export function useImport({ valid, notPassed }: ParsedList, choices: RowChoices)
   const { t } = useTranslation()
   const { shown, freeze, thaw } = useShownRecord()
   const { exams, plan } = shown.open
-  const rows = compareRows(valid, exams)
+  const rows = compareRows(valid, exams, plan.planned)
 
   const foresee = (mode: ImportMode) => foreseen({ ...choices, mode, rows, notPassed }, shown)
 
   async function run(mode: ImportMode) {
     freeze()
-    const written = await withErrorToast(store({ ...choices, mode, rows, notPassed }, exams))
+    const written = await withErrorToast(store({ ...choices, mode, rows, notPassed }, shown.open))
     const outcome = written?.result
     if (outcome) showToast('success', doneText(t, outcome), leadingMeanText(t, outcome.exams, plan))
     else thaw()

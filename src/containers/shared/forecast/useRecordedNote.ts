@@ -4,12 +4,16 @@ import { dayText } from '@/languages/dates'
 import { resultText } from '@/languages/examText'
 import { useRecord } from '@/store/record'
 
-/** Says that an exam of this planned name is recorded too, if one is. */
-export function useRecordedNote(name: string) {
+/** Says that an exam of this planned name is recorded too, if one is. Beside a remainder that is no mistake. */
+export function useRecordedNote(name: string, isRemainder = false) {
   const { t } = useTranslation()
   const exams = useRecord((state) => state.exams)
   const recorded = findNamesake(exams, { name, date: '' }, '')
   return (
-    recorded && t('planned.recorded', { date: dayText(t, recorded.date), result: resultText(t, recorded) })
+    recorded &&
+    t(isRemainder ? 'planned.modulePassed' : 'planned.recorded', {
+      date: dayText(t, recorded.date),
+      result: resultText(t, recorded)
+    })
   )
 }

@@ -5,7 +5,9 @@ import { useRecord } from '@/store/record'
 /** Undefined for a student with one degree, who is never told of others. */
 export function useOpenDegreeName() {
   const { t } = useTranslation()
-  return useRecord(({ degrees, degreeId }) =>
-    degrees.length > 1 ? degreeName(t, degrees, degreeId) : undefined
-  )
+  return useRecord(({ degrees, degreeId, plan }) => {
+    if (degrees.length === 1) return undefined
+    const name = degreeName(t, degrees, degreeId)
+    return plan.finished ? t('degrees.finishedName', { name }) : name
+  })
 }

@@ -19,7 +19,7 @@ async function importing(text, { exams = [], planned = [] }, choices = {}, answe
   const { valid, notPassed } = await read(text, answers)
   let serial = 0
   return importChange(
-    { ...NO_CHOICES, mode: 'append', ...choices, rows: compareRows(valid, exams), notPassed },
+    { ...NO_CHOICES, mode: 'append', ...choices, rows: compareRows(valid, exams, planned), notPassed },
     { exams, planned },
     { newId: () => `new-${++serial}`, now: NOW }
   )
@@ -159,7 +159,7 @@ describe('the plan', () => {
   test('a module leaves the other credits planned, also when the list replaces the record later', async () => {
     const text = `${TITLES}Fisica;1/3/2024;5;24`
     const first = await importing(text, { planned: [aPlanned('Fisica', 12)] })
-    expect(first.planned).toEqual([aPlanned('Fisica', 7)])
+    expect(first.planned).toEqual([{ ...aPlanned('Fisica', 7), isRemainder: true }])
     expect((await importing(text, first, { mode: 'replace' })).planned).toBe(first.planned)
   })
 
@@ -207,7 +207,10 @@ describe('the plan', () => {
     const text = TITLES + rows.map((name) => `${name};1/3/2024;6;24`).join('\n')
     const planAnswers = new Map([2, 3, 4].map((line) => [line, 'same']))
     const outcome = await importing(text, { planned }, { planAnswers })
-    expect([outcome.unanswered, outcome.planned]).toEqual([[], [{ ...planned[1], credits: 6 }, planned[2]]])
+    expect([outcome.unanswered, outcome.planned]).toEqual([
+      [],
+      [{ ...planned[1], credits: 6, isRemainder: true }, planned[2]]
+    ])
   })
 
   test('a row that was passed by hand under a shorter name is not planned again', async () => {
@@ -330,4 +333,26 @@ test.each([
   ['Esame;Voto;CFU\nReti;A+;6', 'ready']
 ])('the state of list %#', async (text, state) => {
   expect(listState(await open(text), {})).toBe(state)
+})
+
+describe.each(['append', 'replace'])('in mode %s', (mode) => {
+  test('a module that the list gives whole leaves no remainder', async () => {
+    const lists = {
+      exams: [anExam({ name: 'Reti', credits: 6 })],
+      planned: [{ ...aPlanned('Reti'), isRemainder: true }]
+    }
+    const outcome = await importing(`${TITLES}Reti;12/2/2024;12;28`, lists, { mode, ...deciding('update') })
+    expect([outcome.exams, outcome.planned]).toMatchObject([[{ credits: 12 }], []])
+  })
+
+  test.each([
+    ['22/1/2025;6;21', {}, 0],
+    ['22/1/2025;6;21', deciding('add'), 1],
+    ['20/2/2025;6;21', {}, 1],
+    ['22/1/2025;6;27', {}, 1]
+  ])('a refused grade comes in only if the student says so: %s', async (cells, choices, added) => {
+    const planned = [{ ...aPlanned('Chimica'), attempts: [{ date: '2025-01-22', grade: 21 }] }]
+    const outcome = await importing(`${TITLES}Chimica;${cells}`, { planned }, { mode, ...choices })
+    expect([outcome.exams.length, outcome.planned.length]).toEqual([added, 1 - added])
+  })
 })

@@ -28,8 +28,8 @@ export const NO_CHOICES: RowChoices = {
 
 /** What Append does with a row. Undefined until the student has said whether it is the recorded exam. */
 export function decisionOn(row: ComparedRow, { decisions }: RowChoices): Decision | undefined {
-  if (row.status === 'new') return 'add'
   const chosen = decisions.get(row.line)
+  if (row.status === 'new') return row.wasRefused && chosen !== 'add' ? 'skip' : 'add'
   if (chosen || row.status === 'unsure') return chosen
   // What the student typed in the preview is meant to be stored.
   return typedColumns(row).some((column) => row.differences.includes(column)) ? 'update' : 'skip'

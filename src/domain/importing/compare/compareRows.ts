@@ -1,5 +1,6 @@
 import type { Exam, ExamDetails } from '../../exams/exam'
 import { cellText, type Column, COLUMNS, EXAM_FIELDS, fingerprint } from '../../exams/examFields'
+import type { PlannedExam } from '../../graduation/plan'
 import { memoize } from '../../memoize'
 import type { ValidRow } from '../apply/examRow'
 import { examKey, pairUp, SHARED_WORD } from './matching'
@@ -12,7 +13,7 @@ type Match = { recorded: Exam; differences: Column[]; namesake?: Exam }
 
 export type ComparedRow = ValidRow &
   (
-    | { status: 'new'; namesake?: Exam }
+    | { status: 'new'; namesake?: Exam; wasRefused: boolean }
     | ({ status: 'same' | 'changed' } & Match)
     | ({ status: 'unsure'; doubt: Doubt } & Match)
   )
@@ -83,9 +84,35 @@ const differencesOf = (row: ValidRow, exam: Exam) =>
       cellText(exam, column) !== cellText(row.exam, column)
   )
 
+/** A portal may still list a grade that the student has noted as refused. */
+function refusalsIn(planned: readonly PlannedExam[]) {
+  const attempts = new Map(
+    planned.filter((exam) => exam.attempts.length > 0).map((exam) => [examKey(exam), exam.attempts])
+  )
+  return (row: ValidRow) => {
+    const { grade, date } = row.exam
+    if (attempts.size === 0 || grade === null) return false
+    const isUndated = !givenColumns(row).includes('date')
+    return (attempts.get(examKey(row.exam)) ?? []).some(
+      (attempt) => attempt.grade === grade && (isUndated || attempt.date === date)
+    )
+  }
+}
+
 /** The fourth step: rows are matched with recorded exams one for one, so twins within a list are kept. */
-export function compareRows(rows: readonly ValidRow[], recorded: readonly Exam[]): ComparedRow[] {
-  if (recorded.length === 0) return rows.map((row) => ({ ...row, status: 'new' }))
+export function compareRows(
+  rows: readonly ValidRow[],
+  recorded: readonly Exam[],
+  planned: readonly PlannedExam[] = []
+): ComparedRow[] {
+  const wasRefused = refusalsIn(planned)
+  const asNew = (row: ValidRow, namesake?: Exam): ComparedRow => ({
+    ...row,
+    status: 'new',
+    namesake,
+    wasRefused: wasRefused(row)
+  })
+  if (recorded.length === 0) return rows.map((row) => asNew(row))
   const matches = new Map<ValidRow, { exam: Exam; doubt?: Doubt }>()
   const free = new Set(recorded)
   const groups = groupsOf(rows)
@@ -109,7 +136,7 @@ export function compareRows(rows: readonly ValidRow[], recorded: readonly Exam[]
   const unmatched = new Map([...free].map((exam) => [examKey(exam), exam]))
   return rows.map((row) => {
     const { exam, doubt } = matches.get(row) ?? {}
-    if (!exam) return { ...row, status: 'new', namesake: namesakes.get(examKey(row.exam)) }
+    if (!exam) return asNew(row, namesakes.get(examKey(row.exam)))
     const match = {
       ...row,
       recorded: exam,

@@ -1,5 +1,6 @@
 import type { Exam, ExamDetails } from '../../exams/exam'
 import { type Column, EXAM_FIELDS } from '../../exams/examFields'
+import { attemptsKept } from '../../graduation/passing'
 import type { ExamLists } from '../../graduation/plan'
 import type { NotPassedRow } from '../apply/examRow'
 import { decisionOn, type ImportMode, type RowChoices } from './choices'
@@ -29,12 +30,13 @@ export function importChange(request: ImportRequest, before: ExamLists, { newId,
   const additions = new Map<number, Exam>()
   const updates = new Map<string, Exam>()
   const passes: Pass[] = []
+  const resized = new Map<Exam, Pass>()
   const unanswered: number[] = []
 
   for (const row of request.rows) {
     const { line, exam } = row
-    if (request.leftOut.has(line)) continue
     const decision = decisionOn(row, request)
+    if (request.leftOut.has(line) || (row.status === 'new' && decision !== 'add')) continue
     // An exam that was recorded before has had its effect on the plan.
     let entersRecord = decision === 'add'
     if (mode === 'replace' || decision === 'add') {
@@ -45,14 +47,11 @@ export function importChange(request: ImportRequest, before: ExamLists, { newId,
       updates.set(row.recorded.id, updated(row.recorded, exam, row.differences, now))
       entersRecord = row.differences.includes('name')
     }
-    if (entersRecord)
-      passes.push({
-        line,
-        name: exam.name,
-        credits: exam.credits,
-        date: exam.date,
-        mayAsk: decision === 'add'
-      })
+    const pass = { line, name: exam.name, credits: exam.credits, date: exam.date, mayAsk: decision === 'add' }
+    const isTaken = mode === 'replace' || decision === 'update'
+    if (entersRecord) passes.push(pass)
+    else if (isTaken && row.status !== 'new' && row.differences.includes('credits'))
+      resized.set(row.recorded, pass)
   }
   function recordWith(added: Exam[]) {
     if (mode === 'replace') return added
@@ -63,14 +62,15 @@ export function importChange(request: ImportRequest, before: ExamLists, { newId,
   const listed = new Set(request.rows.map((row) => row.status !== 'new' && row.recorded))
   const unaccounted = mode === 'replace' ? [] : before.exams.filter((exam) => !listed.has(exam))
   const plan = planChange(
-    { passes, notPassed, choices: request, exams: recordWith([...additions.values()]), unaccounted },
+    { passes, resized, notPassed, choices: request, exams: recordWith([...additions.values()]), unaccounted },
     before.planned,
     newId
   )
-  // The student's notes on a planned exam go with it.
-  for (const [line, { notes }] of plan.taken) {
+  // The student's notes and attempts on a planned exam go with it.
+  for (const [line, passed] of plan.taken) {
     const exam = additions.get(line)
-    if (exam?.notes === null) additions.set(line, { ...exam, notes })
+    if (exam)
+      additions.set(line, { ...exam, notes: exam.notes ?? passed.notes, ...attemptsKept(passed, exam) })
   }
   const added = [...additions.values()]
   for (const { line } of plan.planQuestions) if (!request.planAnswers.has(line)) unanswered.push(line)

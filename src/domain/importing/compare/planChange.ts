@@ -1,7 +1,7 @@
 // What an import does to the plan: passes leave it, and exams that are not passed yet may join it.
 import type { CalendarDay } from '../../calendarDay'
 import type { Exam } from '../../exams/exam'
-import { withPassed } from '../../graduation/passing'
+import { wholeOf, withPassed } from '../../graduation/passing'
 import { MAX_PLANNED, type PlannedExam } from '../../graduation/plan'
 import { NO_SITTINGS, OPEN } from '../../graduation/plannedExams'
 import type { NotPassedRow } from '../apply/examRow'
@@ -25,6 +25,8 @@ const UNGRADED = /\b(?:tirocinio?|stage|internship|traineeship|idoneita)\b/
 
 type Request = {
   passes: Pass[]
+  /** Recorded exams whose credits change, which a module's remainder must follow. */
+  resized: Map<Exam, Pass>
   notPassed: NotPassedRow[]
   choices: RowChoices
   /** The record after the import. */
@@ -34,7 +36,7 @@ type Request = {
 }
 
 export function planChange(
-  { passes, notPassed, choices, exams, unaccounted }: Request,
+  { passes, resized, notPassed, choices, exams, unaccounted }: Request,
   before: Planned,
   newId: () => string
 ) {
@@ -42,8 +44,13 @@ export function planChange(
   /** The planned exams whose place is taken, as they were, by the line of the pass. */
   const taken = new Map<number, PlannedExam>()
   function takePlace(pass: Pass, exam: PlannedExam) {
-    taken.set(pass.line, planned.find(({ id }) => id === exam.id) ?? exam)
-    planned = withPassed(planned, exam.id, pass)
+    taken.set(pass.line, exam)
+    planned = withPassed(planned, exam, pass)
+  }
+
+  for (const [recorded, pass] of resized) {
+    const whole = wholeOf(planned, recorded)
+    if (whole) takePlace(pass, whole)
   }
 
   const plannedNames = new Set(before.map(examKey))
@@ -80,7 +87,8 @@ export function planChange(
   for (const [row, exam] of alike) {
     planQuestions.push({ line: row.line, name: row.name, planned: exam })
     if (choices.planAnswers.get(row.line) !== 'same') continue
-    if ('mayAsk' in row) takePlace(row, exam)
+    // An earlier row may have been another module of it.
+    if ('mayAsk' in row) takePlace(row, planned.find(({ id }) => id === exam.id) ?? exam)
     else obstacles.set(row.line, 'planned')
   }
 

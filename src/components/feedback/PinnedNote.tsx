@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { Announcement } from '@/components/feedback/Announcement'
 import { colors, space } from '@/theme'
+import { Announcement } from './Announcement'
 
 type Props = { testID: string; text: string; warns?: boolean; action?: ReactNode }
 

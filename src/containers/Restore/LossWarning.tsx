@@ -1,0 +1,23 @@
+import { useTranslation } from 'react-i18next'
+import { PinnedNote } from '@/components/feedback/PinnedNote'
+import { degreesMissingFrom, lossesOf } from '@/domain/backups/restoring'
+import type { Degree } from '@/domain/degrees/degree'
+import { degreeName } from '@/languages/degreeText'
+
+/** The worst of what a restore would lose, beside its button, since the page that lists it all may be long. */
+export function LossWarning({ record, backup }: { record: readonly Degree[]; backup: readonly Degree[] }) {
+  const { t } = useTranslation()
+  const { exams, planned } = lossesOf(record, backup)
+  const degrees = record.length > 1 ? degreesMissingFrom(backup, record) : []
+  const [first] = degrees
+  const texts = [
+    first && t('restore.lostDegrees', { count: degrees.length, name: degreeName(t, record, first.id) }),
+    exams.lost.length > 0 && t('restore.lost', { count: exams.lost.length }),
+    planned.lost.length > 0 && t('restore.lostPlanned', { count: planned.lost.length })
+  ].filter(Boolean)
+  return (
+    texts.length > 0 && (
+      <PinnedNote testID="restore-warning" warns text={`${texts.slice(0, 2).join('. ')}.`} />
+    )
+  )
+}
