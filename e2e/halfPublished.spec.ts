@@ -141,7 +141,7 @@ test.describe('a browser whose worker is that of release 1.1.0', () => {
     host.fail(/index\.html/, oldPage())
     await keepWithOldWorker(page, host)
     await page.goto(host.url)
-    await expect(page.locator('#root')).toBeEmpty()
+    await expect(page.locator('#spinner')).toBeVisible()
 
     writeFileSync(join(host.folder, 'added.txt'), 'A later release')
     await writeServiceWorker(host.folder)

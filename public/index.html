@@ -18,9 +18,8 @@
       #root {
         display: flex;
       }
-      /* Turns while the app's first file downloads. */
-      #root:empty::before {
-        content: '';
+      /* Turns while the app's first file downloads. WebKit would keep a turning `:empty::before` for good. */
+      #spinner {
         width: 28px;
         height: 28px;
         margin: auto;
@@ -38,6 +37,6 @@
   </head>
   <body>
     <noscript>This app needs JavaScript.</noscript>
-    <div id="root"></div>
+    <div id="root"><div id="spinner"></div></div>
   </body>
 </html>
