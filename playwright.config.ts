@@ -3,6 +3,7 @@ import { lightLaunchOptions } from './scripts/lib/chromium'
 
 export default defineConfig({
   testDir: 'e2e',
+  testIgnore: '**/e2e/engines/**',
   fullyParallel: true,
   forbidOnly: true,
   workers: '100%',

@@ -30,9 +30,11 @@ export function layoutFaults() {
       const range = new Range()
       range.setStart(node, index)
       range.setEnd(node, index + word.length)
-      if (isCut(range.getBoundingClientRect(), node.parentElement)) faults.push(`"${word}" is cut off`)
+      // WebKit gives a line's first word an empty piece at the end of the line before.
+      const pieces = [...range.getClientRects()].filter(({ width }) => width > 0)
+      if (pieces.some((piece) => isCut(piece, node.parentElement))) faults.push(`"${word}" is cut off`)
       // A long word may be wider than the screen, and a line of CSV has no spaces to wrap at.
-      if (word.length <= 12 && !/,\S*,/.test(node.data) && range.getClientRects().length > 1)
+      if (word.length <= 12 && !/,\S*,/.test(node.data) && pieces.length > 1)
         faults.push(`"${word}" is split`)
     }
   }

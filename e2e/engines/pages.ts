@@ -1,0 +1,22 @@
+import type { StackRoutes, TabRoutes } from '@/navigators/routes'
+
+type Route = keyof TabRoutes | Exclude<keyof StackRoutes, 'Tabs'>
+
+/** The test ids to tap from Home, and one that the page shows. */
+type Way = { taps: string[]; shows: string }
+
+/** The compiler asks for every route. The import's preview needs a list, so the test of pasting checks it. */
+export const PAGES: Record<Exclude<Route, 'ImportPreview'>, Way> = {
+  Home: { taps: [], shows: 'next-deadline' },
+  Exams: { taps: ['tab-exams'], shows: 'exam-row' },
+  Charts: { taps: ['tab-charts'], shows: 'chart-plot' },
+  Profile: { taps: ['tab-profile'], shows: 'save-profile' },
+  ExamForm: { taps: ['home-add-exam'], shows: 'save-exam' },
+  PasteList: { taps: ['tab-exams', 'exams-menu', 'menu-paste'], shows: 'paste-text' },
+  Graduation: { taps: ['open-graduation'], shows: 'graduation-lead' },
+  CourseRules: { taps: ['open-graduation', 'open-rules'], shows: 'save-rules' },
+  PlannedExam: { taps: ['tab-exams', 'exams-to-take', 'add-exam'], shows: 'save-planned' },
+  Sitting: { taps: ['next-sitting'], shows: 'outcome-passed' },
+  Deadlines: { taps: ['open-deadlines'], shows: 'deadline-exams' },
+  Deadline: { taps: ['open-deadlines', 'add-deadline'], shows: 'save-deadline' }
+}
