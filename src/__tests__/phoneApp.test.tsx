@@ -1,10 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { act, screen } from '@testing-library/react-native'
 import { AccessibilityInfo, Dimensions, StatusBar, StyleSheet } from 'react-native'
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller'
+import { KeyboardAvoidingView, KeyboardProvider } from 'react-native-keyboard-controller'
 import { useDevice } from './support/deviceLanguage'
 import {
-  chooseFromMenu,
   fire,
   onAndroid,
   restart,
@@ -83,6 +82,10 @@ test('the form’s pinned Save is inside the view that makes room for the keyboa
   expect(rooms.filter((room) => room.findAllByProps({ testID: 'save-exam' }).length > 0)).toHaveLength(1)
 })
 
+test('the keyboard is not brought up at launch', () => {
+  expect(screen.UNSAFE_getByType(KeyboardProvider).props.preload).toBe(false)
+})
+
 describe('a screen reader', () => {
   test('finds the label of a group of choices', async () => {
     await fillChimica()
@@ -98,8 +101,10 @@ describe('a screen reader', () => {
     expect(screen.getByTestId('menu-export').props.role).toBe(onAndroid ? 'menuitem' : 'button')
   })
 
-  test('is moved to a dialog’s title, and cannot reach what is behind', async () => {
-    await chooseFromMenu('delete-all')
+  test('is moved to a dialog’s title once that is mounted, and cannot reach what is behind', async () => {
+    await tap('tab-exams', 'exams-menu', 'menu-delete-all')
+    expect(AccessibilityInfo.sendAccessibilityEvent).not.toHaveBeenCalled()
+    await wait(100)
     const [target, event] = AccessibilityInfo.sendAccessibilityEvent.mock.lastCall
     expect([target.props.role, event]).toEqual(['heading', 'focus'])
     expect(screen.queryByTestId('exam-search')).toBeNull()
