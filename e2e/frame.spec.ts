@@ -27,6 +27,25 @@ test('Save stays above a keyboard that covers the page, as Safari’s does', asy
   expect(await footOf('save-exam')).toBe(resting)
 })
 
+test('the tabs and Save stay clear of a home bar and a notch', async ({ student, page }) => {
+  const devtools = await page.context().newCDPSession(page)
+  await devtools.send('Emulation.setSafeAreaInsetsOverride', { insets: { left: 30, right: 20, bottom: 34 } })
+  await student.start()
+  // Chromium reports these insets to any page, and iOS only to one that asks.
+  await expect(page.locator('meta[name=viewport]')).toHaveAttribute('content', /viewport-fit=cover/)
+
+  async function expectClear(testId) {
+    const { x, y, width, height } = await student.id(testId).boundingBox()
+    expect(Math.min(x - 30, 390 - 20 - (x + width), 844 - 34 - (y + height)), testId).toBeGreaterThanOrEqual(
+      0
+    )
+  }
+  await expectClear('tab-home')
+  await expectClear('tab-profile')
+  await student.tap('add-first-exam')
+  await expectClear('save-exam')
+})
+
 test('a covered list is out of the keyboard’s reach, and keeps its place', async ({ student, page }) => {
   await student.start({ exams: manyExams(40), tab: 'exams' })
   const scrollTop = () => student.id('exam-list').evaluate((list) => list.scrollTop)

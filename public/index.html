@@ -3,7 +3,11 @@
   <head>
     <meta charset="utf-8" />
     <!-- resizes-content keeps pinned buttons above a phone browser's keyboard. -->
-    <meta name="viewport" content="width=device-width, initial-scale=1, interactive-widget=resizes-content" />
+    <!-- Without viewport-fit=cover, iOS reports no room for its home bar. -->
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
     <title>%WEB_TITLE%</title>
     <link rel="manifest" href="manifest.webmanifest" />
     <link rel="apple-touch-icon" href="icons/apple-touch-180.png" />

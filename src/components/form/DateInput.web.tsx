@@ -43,6 +43,8 @@ export function DateInput({
 }
 
 const style: CSSProperties = {
+  // With its own look, iOS ignores `boxSizing`, and the field overflows the form.
+  appearance: 'none',
   boxSizing: 'border-box',
   width: '100%',
   minHeight: sizes.control,

@@ -1,13 +1,14 @@
 import type { ReactNode } from 'react'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { Portal } from 'react-native-paper'
-import { SafeAreaProvider } from 'react-native-safe-area-context'
+import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context'
 import { colors, sizes } from '@/theme'
 import { DoubleTapShield } from '../basics/DoubleTapShield'
 import { Toasts } from '../overlays/Toasts'
 import { useHasOverlay } from '../overlays/useOverlay'
 import { Inert } from './Inert'
 import { KeyboardProvider } from './KeyboardRoom'
+import { surfaces } from './surfaces'
 
 /** The app's centred column, with dialogs and then toasts drawn over it. */
 export function AppFrame({ children }: { children: ReactNode }) {
@@ -25,10 +26,14 @@ export function AppFrame({ children }: { children: ReactNode }) {
 }
 
 function Column({ children }: { children: ReactNode }) {
+  // A browser turns with the phone, which puts the notch at one side.
+  const { left, right } = useSafeAreaInsets()
   return (
-    <Inert when={useHasOverlay()} style={styles.column}>
-      {children}
-    </Inert>
+    <View style={[surfaces.fill, { paddingLeft: left, paddingRight: right }]}>
+      <Inert when={useHasOverlay()} style={styles.column}>
+        {children}
+      </Inert>
+    </View>
   )
 }
 
