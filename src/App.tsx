@@ -3,6 +3,7 @@ import { useEffect } from 'react'
 import { ScreenErrorBoundary } from '@/components/feedback/ScreenErrorBoundary'
 import { AppFrame } from '@/components/layout/AppFrame'
 import { showToast } from '@/components/overlays/Toasts'
+import { SentQuestion } from '@/containers/Backup'
 import { useHasPainted } from '@/hooks/useHasPainted'
 import { i18n, languageFor } from '@/languages/i18n'
 import { AppStack } from '@/navigators/AppStack'
@@ -40,6 +41,7 @@ export function App() {
       <ScreenErrorBoundary>
         <AppStack />
       </ScreenErrorBoundary>
+      <SentQuestion />
       <BackgroundWork />
     </AppFrame>
   )

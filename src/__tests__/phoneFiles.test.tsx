@@ -5,6 +5,7 @@ import { files } from './support/memoryFiles'
 import {
   chooseFromMenu,
   onAndroid,
+  pressBack,
   restart,
   startOnThreeExams,
   stored,
@@ -17,11 +18,20 @@ const picker = TurboModuleRegistry.getEnforcing('RNDocumentPicker')
 const shareSheet = TurboModuleRegistry.getEnforcing('RNShare')
 
 const CANCELLED = Object.assign(new Error('Cancelled'), { code: 'OPERATION_CANCELED' })
+// The share sheet's answers, as RNShare.mm and RNShareImpl.java give them.
+const COMPLETED = onAndroid
+  ? { success: true }
+  : { success: true, message: 'com.apple.DocumentManagerUICore.SaveToFiles' }
+const DISMISSED = { success: false, message: onAndroid ? 'CANCELED' : '' }
+const MAIL_DISCARDED = { success: false, message: 'com.apple.UIKit.activity.Mail' }
+const SHEET_FAILED = new Error(onAndroid ? 'Something went wrong' : 'activityError')
+
 const CSV = 'esame,data,cfu,voto,anno,tipo\nChimica,1/7/2024,6,28,1,altro'
 
 startOnThreeExams()
 
 const toast = () => screen.queryByTestId('toast')
+const question = () => screen.queryByText('Did you save or send the backup?')
 
 async function importFile(text) {
   files.disk.set('content://cloud/1', text)
@@ -30,9 +40,9 @@ async function importFile(text) {
   await wait(1000)
 }
 
-/** Has the share sheet succeed, and returns the file that it was given. */
-async function share(item) {
-  shareSheet.open.mockResolvedValue({ success: true, message: 'OK' })
+/** Has the share sheet answer, and returns the file that it was given. */
+async function share(item, answer = COMPLETED) {
+  shareSheet.open.mockResolvedValue(answer)
   await chooseFromMenu(item)
   const [{ url, urls, type }] = shareSheet.open.mock.lastCall
   const uri = url ?? urls[0]
@@ -51,12 +61,15 @@ describe('the document picker', () => {
     expect(await storedNames()).toEqual(['Analisi I', 'Fisica I', 'Inglese B2', 'Chimica'])
   })
 
-  test('leaves the list without a word when it is cancelled', async () => {
-    picker.pick.mockRejectedValue(CANCELLED)
-    await chooseFromMenu('import')
-    expect([picker.pick.mock.calls.length, toast()]).toEqual([1, null])
-    expect(screen.getByTestId('exam-search')).toBeOnTheScreen()
-  })
+  test.each(['import', 'restore'])(
+    'leaves the list without a word when the %s is cancelled',
+    async (item) => {
+      picker.pick.mockRejectedValue(CANCELLED)
+      await chooseFromMenu(item)
+      expect([picker.pick.mock.calls.length, toast()]).toEqual([1, null])
+      expect(screen.getByTestId('exam-search')).toBeOnTheScreen()
+    }
+  )
 
   test('gives a cloud file that cannot be read, which is said', async () => {
     files.failsAt = (operation, uri) => operation === 'read' && uri.startsWith('content://')
@@ -84,6 +97,7 @@ describe('the share sheet', () => {
   test('gets a backup, which restores the record on a new phone', async () => {
     const exams = await stored()
     const { text } = await share('backup')
+    if (onAndroid) await tap('confirm-accept')
     expect(await lastBackup()).toHaveTextContent(/10 Mar 2025/)
 
     files.disk.clear()
@@ -94,23 +108,83 @@ describe('the share sheet', () => {
     expect(await stored()).toEqual(exams)
   })
 
-  test('is cancelled, which is no error and no backup', async () => {
-    shareSheet.open.mockResolvedValue({ success: false, message: 'CANCELED' })
-    await chooseFromMenu('backup')
-    expect([shareSheet.open.mock.calls.length, toast()]).toEqual([1, null])
+  test.each([COMPLETED, DISMISSED])(
+    'answers %j to an export, and nothing is said or asked',
+    async (answer) => {
+      await share('export', answer)
+      expect([toast(), question()]).toEqual([null, null])
+    }
+  )
+
+  test.each(['export', 'backup'])('fails on the %s, which is said and is no backup', async (item) => {
+    shareSheet.open.mockRejectedValue(SHEET_FAILED)
+    await chooseFromMenu(item)
+    expect(toast()).toHaveTextContent(/could not be exported/)
     expect(await lastBackup()).toHaveTextContent('No backup yet')
   })
 
-  test('fails, which is said', async () => {
-    shareSheet.open.mockRejectedValue(new Error('No activity'))
-    await chooseFromMenu('export')
-    expect(toast()).toHaveTextContent(/could not be exported/)
+  test('is still open when the app is stopped, which is no backup', async () => {
+    await share('backup', new Promise(() => undefined))
+    expect([toast(), question()]).toEqual([null, null])
+    await restart()
+    expect(await lastBackup()).toHaveTextContent('No backup yet')
   })
+
+  if (onAndroid) {
+    describe.each([COMPLETED, DISMISSED])('answers %j, which proves nothing', (answer) => {
+      beforeEach(() => share('backup', answer))
+
+      test('so the backup counts once the student says that it was sent', async () => {
+        expect(question()).toBeOnTheScreen()
+        expect([toast(), await stored('backup-log:v1')]).toEqual([null, null])
+        await tap('confirm-accept')
+        expect(toast()).toHaveTextContent('Backup file made')
+        expect(await lastBackup()).toHaveTextContent(/10 Mar 2025/)
+      })
+
+      test.each([
+        ['No', () => tap('confirm-cancel')],
+        ['Back', pressBack]
+      ])('so after %s there is no backup', async (_, decline) => {
+        await decline()
+        expect([toast(), question()]).toEqual([null, null])
+        expect(await lastBackup()).toHaveTextContent('No backup yet')
+      })
+    })
+
+    test('is asked about over Delete all, which is out of reach until the answer', async () => {
+      shareSheet.open.mockResolvedValue(DISMISSED)
+      await chooseFromMenu('delete-all')
+      await tap('backup-first-share')
+      expect(question()).toBeOnTheScreen()
+      expect(screen.queryByTestId('confirm-word')).toBeNull()
+      await tap('confirm-accept')
+      expect(screen.getByTestId('confirm-word')).toBeOnTheScreen()
+      expect(await storedNames()).toHaveLength(3)
+    })
+  } else {
+    test('completes, which is a backup without a question', async () => {
+      await share('backup')
+      expect(toast()).toHaveTextContent('Backup file made')
+      expect(question()).toBeNull()
+    })
+
+    test.each([DISMISSED, MAIL_DISCARDED])('answers %j, which is no error and no backup', async (answer) => {
+      await share('backup', answer)
+      expect([toast(), question()]).toEqual([null, null])
+      expect(await lastBackup()).toHaveTextContent('No backup yet')
+    })
+  }
 })
 
-test('only Android has its own items for saving to the phone', async () => {
+test('only Android has its own items for saving to the phone, and they come first', async () => {
   await tap('tab-exams', 'exams-menu')
-  expect(screen.queryAllByTestId(/-to-phone$/)).toHaveLength(onAndroid ? 2 : 0)
+  expect(screen.getAllByTestId(/^menu-(export|backup)/).map(({ props }) => props.testID)).toEqual(
+    onAndroid
+      ? ['menu-export-to-phone', 'menu-export', 'menu-backup-to-phone', 'menu-backup']
+      : ['menu-export', 'menu-backup']
+  )
+  expect(screen.getByTestId('menu-backup')).toHaveTextContent(onAndroid ? 'Send a backup' : 'Back up')
 })
 
 if (onAndroid) {

@@ -1,12 +1,12 @@
 // The picker and the share sheet throw on import where their native half is absent, as in Expo Go, so they load on use.
 import { File, Paths } from 'expo-file-system'
 import { Platform } from 'react-native'
-import type { Destination, OutgoingFile, PickedFile } from './fileTypes'
+import type { Delivery, Destination, Destinations, OutgoingFile, PickedFile } from './fileTypes'
 
 type Picker = typeof import('@react-native-documents/picker')
 
 /** iOS's share sheet always offers Save to Files. Android's may have no way to keep a file on the phone. */
-export const DESTINATIONS: Destination[] = Platform.OS === 'android' ? ['share', 'phone'] : ['share']
+export const DESTINATIONS: Destinations = Platform.OS === 'android' ? ['phone', 'share'] : ['share']
 
 /** Resolves to null if the student cancels. */
 async function withPicker<Result>(ask: (picker: Picker) => Promise<Result>) {
@@ -28,8 +28,10 @@ export const pickFile = () =>
     return { name: name ?? '', size: size ?? file.size, readBytes: () => file.bytes() }
   })
 
-/** Resolves to false if the student cancels. */
-export async function sendFile({ name, mimeType, text }: OutgoingFile, destination: Destination) {
+export async function sendFile(
+  { name, mimeType, text }: OutgoingFile,
+  destination: Destination
+): Promise<Delivery> {
   const file = new File(Paths.cache, name)
   file.create({ overwrite: true })
   file.write(text)
@@ -39,8 +41,11 @@ export async function sendFile({ name, mimeType, text }: OutgoingFile, destinati
       saveDocuments({ sourceUris: [file.uri], fileName: name, mimeType })
     )
     if (saved?.[0].error) throw new Error(saved[0].error)
-    return saved !== null
+    return saved ? 'sent' : 'notSent'
   }
   const { default: Share } = await import('react-native-share')
-  return (await Share.open({ url: file.uri, type: mimeType, failOnCancel: false })).success
+  const { success } = await Share.open({ url: file.uri, type: mimeType, failOnCancel: false })
+  // Android passes on the other app's result code. Many leave it at "cancelled" after sending, and "OK" promises nothing.
+  if (Platform.OS === 'android') return 'unknown'
+  return success ? 'sent' : 'notSent'
 }

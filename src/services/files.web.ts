@@ -1,6 +1,7 @@
-import type { Destination, OutgoingFile, PickedFile } from './fileTypes'
+import type { Delivery, Destinations, OutgoingFile, PickedFile } from './fileTypes'
+import { safariContext } from './safari'
 
-export const DESTINATIONS: Destination[] = ['share']
+export const DESTINATIONS: Destinations = ['share']
 
 const DOWNLOAD_GRACE_MS = 60_000
 
@@ -24,10 +25,29 @@ export function pickFile(): Promise<PickedFile | null> {
   })
 }
 
-/** A browser does not tell whether the student kept the download. */
-export async function sendFile({ name, mimeType, text }: OutgoingFile) {
-  const href = URL.createObjectURL(new Blob([text], { type: mimeType }))
-  Object.assign(document.createElement('a'), { href, download: name }).click()
+function download(file: File) {
+  const href = URL.createObjectURL(file)
+  Object.assign(document.createElement('a'), { href, download: file.name }).click()
   setTimeout(() => URL.revokeObjectURL(href), DOWNLOAD_GRACE_MS)
-  return true
+}
+
+async function share(file: File): Promise<Delivery> {
+  try {
+    await navigator.share({ files: [file] })
+    return 'sent'
+  } catch (error) {
+    if (error instanceof DOMException && error.name === 'AbortError') return 'notSent'
+    throw error
+  }
+}
+
+/** A browser does not tell whether the student kept a download, so it counts as sent wherever downloads work. */
+export async function sendFile({ name, mimeType, text }: OutgoingFile): Promise<Delivery> {
+  const file = new File([text], name, { type: mimeType })
+  const safari = safariContext()
+  // There a download can fail without a word, or open a preview with no way back.
+  const onHomeScreen = safari?.device === 'phone' && safari.installed
+  if (onHomeScreen && navigator.canShare?.({ files: [file] })) return share(file)
+  download(file)
+  return onHomeScreen ? 'unknown' : 'sent'
 }

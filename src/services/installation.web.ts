@@ -1,3 +1,4 @@
+import { safariContext } from './safari'
 import { onWindowEvent } from './windowEvents'
 
 const OPEN_TAB_LOCK = 'exam-record:open-tab'
@@ -63,11 +64,10 @@ export const reloadApp = () => location.reload()
 /** Asks the browser not to clear the record when it runs short of space. */
 export const keepStorage = () => void navigator.storage?.persist?.()
 
-/** Only Safari's engine has `standalone`. It erases a site's data after seven idle days, unless the site is installed. */
+/** Safari erases a site's data after seven idle days, unless the site is installed. */
 export function installHintFor() {
-  const inSafariTab = 'standalone' in navigator && !navigator.standalone
-  if (!inSafariTab || localStorage.getItem(HINT_DISMISSED_KEY)) return null
-  return navigator.maxTouchPoints > 0 ? 'phone' : 'mac'
+  const safari = safariContext()
+  return safari && !safari.installed && !localStorage.getItem(HINT_DISMISSED_KEY) ? safari.device : null
 }
 
 export const dismissInstallHint = () => localStorage.setItem(HINT_DISMISSED_KEY, 'true')

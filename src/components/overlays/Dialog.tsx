@@ -6,6 +6,7 @@ import { moveReaderTo } from '@/services/screenReader'
 import { colors, radii, space } from '@/theme'
 import { paperTheme } from '@/theme/paperTheme'
 import { AppText } from '../basics/AppText'
+import { Inert } from '../layout/Inert'
 import { KeyboardRoom } from '../layout/KeyboardRoom'
 import { surfaces } from '../layout/surfaces'
 import { useOverlay } from './useOverlay'
@@ -20,12 +21,12 @@ type Props = {
 /** A dialog, open while it is mounted. State that its fields edit belongs inside it: a portal passes props on late. */
 export function Dialog({ onDismiss, atTop, children }: Props) {
   const { t } = useTranslation()
-  useOverlay(onDismiss)
+  const { isCovered } = useOverlay(onDismiss)
   useEffect(() => Keyboard.dismiss(), [])
   return (
     <Portal>
       <KeyboardRoom style={surfaces.fill}>
-        <View style={surfaces.fill}>
+        <Inert when={isCovered} style={surfaces.fill}>
           <Modal
             visible
             theme={paperTheme}
@@ -37,7 +38,7 @@ export function Dialog({ onDismiss, atTop, children }: Props) {
           >
             {children}
           </Modal>
-        </View>
+        </Inert>
       </KeyboardRoom>
     </Portal>
   )

@@ -5,6 +5,7 @@ import { Button } from '@/components/basics/Button'
 import { surfaces } from '@/components/layout/surfaces'
 import { DESTINATIONS } from '@/services/files'
 import { backUp } from './backUp'
+import { backupLabel } from './backupLabel'
 
 type Props = {
   /** Words it as a step before something else. */
@@ -26,7 +27,7 @@ export function BackupButtons({ first, prepare, children }: Props) {
           testID={`backup-${first ? 'first-' : ''}${destination}`}
           look="tinted"
           icon={destination === 'share' ? 'shield-checkmark-outline' : 'save-outline'}
-          label={first && destination === 'share' ? t('backup.first') : t(`backup.action.${destination}`)}
+          label={first && destination === DESTINATIONS[0] ? t('backup.first') : backupLabel(t, destination)}
           onPress={async () => (!prepare || (await prepare())) && backUp(destination)}
           style={surfaces.growing}
         />

@@ -12,6 +12,13 @@ export const app = {
     how: { phone: 'tap Share, then “Add to Home Screen”', mac: 'choose File, then “Add to Dock”' },
     dismiss: 'Got it'
   },
+  sending: {
+    action: 'Send a backup',
+    question: 'Did you save or send the backup?',
+    reason: 'Your phone does not tell the app. It counts as a backup only if you did.',
+    yes: 'Yes',
+    no: 'No'
+  },
   crash: {
     title: 'Something went wrong',
     text: 'This screen could not be shown. Your saved exams are not affected.',

@@ -17,6 +17,13 @@ export const app: typeof english = {
     },
     dismiss: 'Ho capito'
   },
+  sending: {
+    action: 'Invia un backup',
+    question: 'Hai salvato o inviato il backup?',
+    reason: 'Il telefono non dice all’app com’è andata. Il backup risulta fatto solo se lo confermi.',
+    yes: 'Sì',
+    no: 'No'
+  },
   crash: {
     title: 'Qualcosa è andato storto',
     text: 'Impossibile mostrare questa schermata. Gli esami salvati non sono stati toccati.',

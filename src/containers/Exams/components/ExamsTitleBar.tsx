@@ -2,7 +2,7 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { TitleBar } from '@/components/layout/TitleBar'
 import { type MenuAction, OverflowMenu } from '@/components/overlays/OverflowMenu'
-import { backUp } from '@/containers/Backup'
+import { backUp, backupLabel } from '@/containers/Backup'
 import { DeleteAllPlannedPrompt, DeleteAllPrompt } from '@/containers/Deletion'
 import { dated, exportText } from '@/containers/shared/record/fileTransfer'
 import { exportExams } from '@/domain/importing/csvExport/exportExams'
@@ -56,7 +56,7 @@ export function ExamsTitleBar({ segment, onOpenMenu, onImport, onRestore, onPast
     })),
     ...DESTINATIONS.map((destination): MenuAction => ({
       testID: destination === 'share' ? 'menu-backup' : 'menu-backup-to-phone',
-      label: t(`backup.action.${destination}`),
+      label: backupLabel(t, destination),
       icon: destination === 'share' ? 'shield-checkmark-outline' : 'save-outline',
       onPress: () => backUp(destination)
     })),

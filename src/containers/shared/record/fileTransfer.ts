@@ -2,18 +2,18 @@ import { showToast } from '@/components/overlays/Toasts'
 import { dayOf } from '@/domain/calendarDay'
 import { i18n } from '@/languages/i18n'
 import { pickFile, sendFile } from '@/services/files'
-import type { Destination } from '@/services/fileTypes'
+import type { Delivery, Destination } from '@/services/fileTypes'
 import { usePickedFile } from '@/store/pickedFile'
 
 const MIME_TYPES = { csv: 'text/csv', json: 'application/json', txt: 'text/plain' }
 
-/** Offers text as a file. Resolves to whether it left the app. */
+/** Offers text as a file, and says so if that fails. */
 export async function exportText(
   stem: string,
   extension: keyof typeof MIME_TYPES,
   text: string,
   destination: Destination = 'share'
-) {
+): Promise<Delivery> {
   try {
     return await sendFile(
       { name: `${stem}.${extension}`, mimeType: MIME_TYPES[extension], text },
@@ -21,7 +21,7 @@ export async function exportText(
     )
   } catch {
     showToast('error', i18n.t('export.failed'))
-    return false
+    return 'notSent'
   }
 }
 

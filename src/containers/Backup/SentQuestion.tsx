@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next'
+import { create } from 'zustand'
+import { AppText } from '@/components/basics/AppText'
+import { Confirmation } from '@/components/overlays/Confirmation'
+
+const useQuestion = create<{ answer: ((wasSent: boolean) => void) | null }>(() => ({ answer: null }))
+
+/** Resolves to whether the student says that the backup was saved or sent. */
+export const askIfSent = () =>
+  new Promise<boolean>((answer) => useQuestion.setState({ answer })).finally(() =>
+    useQuestion.setState({ answer: null })
+  )
+
+/** Mounted once for the whole app, since a backup can start from a menu, a page or a dialog. */
+export function SentQuestion() {
+  const { t } = useTranslation()
+  const { answer } = useQuestion()
+  if (!answer) return null
+  return (
+    <Confirmation
+      harmless
+      title={t('sending.question')}
+      acceptLabel={t('sending.yes')}
+      cancelLabel={t('sending.no')}
+      onAccept={() => answer(true)}
+      onCancel={() => answer(false)}
+    >
+      <AppText>{t('sending.reason')}</AppText>
+    </Confirmation>
+  )
+}
