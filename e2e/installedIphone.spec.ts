@@ -1,23 +1,19 @@
 import { threeExams } from './support/samples'
+import { INSTALLED_IPHONE, posingAs } from './support/scenes/app'
 import { expect, test } from './support/test'
 
 /** Stands in for an iPhone's share sheet, which takes the files or rejects with the error of this name. */
 async function startOnIphone(student, { error = null, takesFiles = true, ...device } = {}) {
+  await posingAs({ ...INSTALLED_IPHONE, ...device })(student)
   await student.page.addInitScript(
-    ({ error, takesFiles, device }) => {
-      const values = {
-        standalone: true,
-        maxTouchPoints: 5,
-        ...device,
-        canShare: () => takesFiles,
-        async share({ files: [file] }) {
-          window.shared = { name: file.name, type: file.type, text: await file.text() }
-          if (error) throw new DOMException('Not shared', error)
-        }
+    (sheet) => {
+      navigator.canShare = () => sheet.takesFiles
+      navigator.share = async ({ files: [file] }) => {
+        window.shared = { name: file.name, type: file.type, text: await file.text() }
+        if (sheet.error) throw new DOMException('Not shared', sheet.error)
       }
-      for (const [name, value] of Object.entries(values)) Object.defineProperty(navigator, name, { value })
     },
-    { error, takesFiles, device }
+    { error, takesFiles }
   )
   await student.start({ exams: threeExams(), tab: 'profile' })
 }

@@ -2,7 +2,7 @@ import { chromium } from '@playwright/test'
 import { browserLaunchOptions } from '../scripts/lib/chromium'
 import { isKeptOffline, test } from './support/host'
 import { paste } from './support/importing'
-import { asSafari } from './support/scenes/app'
+import { asFirefox, asSafari } from './support/scenes/app'
 import { Student } from './support/student'
 import { expect } from './support/test'
 
@@ -105,17 +105,50 @@ test('Chromium finds the app installable', async ({ host }, testInfo) => {
   }
 })
 
-test('the browser is asked to keep the storage once there is an exam', async ({ student, page }) => {
-  await page.addInitScript(() => {
+const countRequestsToKeep = (page) =>
+  page.addInitScript(() => {
     window.requests = 0
     navigator.storage.persist = async () => ++window.requests > 0
   })
+
+test('the browser is asked to keep the storage once there is an exam', async ({ student, page }) => {
+  await countRequestsToKeep(page)
   await student.start()
   expect(await page.evaluate('requests')).toBe(0)
   await student.addExam(CHIMICA)
   await student.addExam({ ...CHIMICA, name: 'Fisica' })
+  await student.expectStats({ takenCount: 2 })
+  await expect(student.id('keep-hint')).toBeHidden()
   expect(await page.evaluate('requests')).toBe(1)
 })
+
+for (const [answer, requests] of [
+  ['accept', 1],
+  ['decline', 0]
+]) {
+  test(`Firefox, which prompts, waits for the student to ${answer}, and asks only once`, async ({
+    student,
+    page
+  }) => {
+    await asFirefox(student)
+    await countRequestsToKeep(page)
+    await student.start()
+    await expect(student.id('keep-hint')).toBeHidden()
+    await student.addExam(CHIMICA)
+    await student.tap('tab-home')
+    await expect(student.id('keep-hint')).toContainText('when space runs short')
+    expect(await page.evaluate('requests')).toBe(0)
+    await student.tap(`keep-${answer}`)
+    await expect(student.id('keep-hint')).toBeHidden()
+    expect(await page.evaluate('requests')).toBe(requests)
+
+    await student.restart()
+    await student.addExam({ ...CHIMICA, name: 'Fisica' })
+    await student.expectStats({ takenCount: 2 })
+    await expect(student.id('keep-hint')).toBeHidden()
+    expect(await page.evaluate('requests')).toBe(0)
+  })
+}
 
 test('only a Safari tab is told to install the app, until that is dismissed', async ({ student, page }) => {
   await student.start()

@@ -8,8 +8,9 @@ import { useHasPainted } from '@/hooks/useHasPainted'
 import { i18n, languageFor } from '@/languages/i18n'
 import { AppStack } from '@/navigators/AppStack'
 import { loadLazyScreens } from '@/navigators/lazyScreen'
-import { keepAppOffline, keepStorage } from '@/services/installation'
+import { keepAppOffline } from '@/services/installation'
 import { declareLanguage, deviceLanguage, useDeviceLanguage } from '@/services/language'
+import { keepStorageQuietly } from '@/services/persistence'
 import { onWindowEvent } from '@/services/windowEvents'
 import { record, useRecord } from '@/store/record'
 
@@ -60,7 +61,7 @@ function BackgroundWork() {
 
   const hasExams = useRecord((state) => state.degrees.some(({ exams }) => exams.length > 0))
   useEffect(() => {
-    if (painted && hasExams) keepStorage()
+    if (painted && hasExams) keepStorageQuietly()
   }, [painted, hasExams])
 
   const language = useDeviceLanguage()

@@ -105,6 +105,13 @@ test('after one visit, the app starts and saves with the server gone', async ({ 
   expect(await engine.evaluate(async () => (await document.fonts.load('1em ionicons')).length)).toBe(1)
 })
 
+test('only Firefox explains a request to keep the storage', async ({ student, engineName }) => {
+  await student.start()
+  await addChimica(student)
+  await expectMean(student, '28.00')
+  await student.expectTexts('keep-hint').toHaveLength(engineName === 'firefox' ? 1 : 0)
+})
+
 for (const [name, { taps, shows }] of Object.entries(PAGES)) {
   test(`${name} opens, and fits the phone`, async ({ student, engine }) => {
     await student.start(RECORD)

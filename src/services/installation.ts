@@ -6,8 +6,6 @@ export const canReloadApp = async () => false
 
 export const reloadApp = (): void => undefined
 
-export const keepStorage = (): void => undefined
-
 /** Where the student should be told to install the app, if anywhere. */
 export const installHintFor = (): 'phone' | 'mac' | null => null
 

@@ -61,9 +61,6 @@ export const canReloadApp = () =>
 
 export const reloadApp = () => location.reload()
 
-/** Asks the browser not to clear the record when it runs short of space. */
-export const keepStorage = () => void navigator.storage?.persist?.()
-
 /** Safari erases a site's data after seven idle days, unless the site is installed. */
 export function installHintFor() {
   const safari = safariContext()

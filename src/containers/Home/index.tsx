@@ -19,6 +19,7 @@ import { FinishedCard } from './components/FinishedCard'
 import { FirstSteps, type FirstStepsProps } from './components/FirstSteps'
 import { GraduationCard } from './components/GraduationCard'
 import { InstallHint } from './components/InstallHint'
+import { KeepStorageHint } from './components/KeepStorageHint'
 import { NextSitting, type SittingLinks } from './components/NextSitting'
 import { ProfileBand } from './components/ProfileBand'
 import { StatDetails } from './components/StatDetails'
@@ -79,6 +80,7 @@ export function Home(props: Props) {
           <CreditsCard onOpen={props.onOpenDeadlines} />
           {!finished && <GraduationCard onOpen={props.onOpenGraduation} />}
           {canSave && <BackupReminder />}
+          {canSave && exams.length > 0 && <KeepStorageHint />}
           <View style={styles.section}>
             <SectionTitle>{t('home.statistics')}</SectionTitle>
             <StatTiles {...figures} />

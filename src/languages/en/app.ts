@@ -12,6 +12,12 @@ export const app = {
     how: { phone: 'tap Share, then “Add to Home Screen”', mac: 'choose File, then “Add to Dock”' },
     dismiss: 'Got it'
   },
+  keep: {
+    title: 'Protect your exams',
+    text: 'Firefox may erase a site’s data when space runs short. To prevent that, tap “Protect”, and allow it when Firefox asks.',
+    accept: 'Protect',
+    decline: 'No, thanks'
+  },
   sending: {
     action: 'Send a backup',
     question: 'Did you save or send the backup?',

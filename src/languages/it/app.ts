@@ -17,6 +17,12 @@ export const app: typeof english = {
     },
     dismiss: 'Ho capito'
   },
+  keep: {
+    title: 'Proteggi i tuoi esami',
+    text: 'Se resta poco spazio, Firefox può cancellare i dati di un sito. Per evitarlo, tocca «Proteggi» e dai il permesso quando Firefox te lo chiede.',
+    accept: 'Proteggi',
+    decline: 'No, grazie'
+  },
   sending: {
     action: 'Invia un backup',
     question: 'Hai salvato o inviato il backup?',
