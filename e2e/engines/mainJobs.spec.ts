@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test'
 import { aPlan } from '../../src/__tests__/support/plans'
+import { laterDegrees } from '../support/degrees'
 import { layoutFaults } from '../support/layoutFaults'
 import { aDeadline, aPlannedExam, threeExams } from '../support/samples'
 import { PAGES } from './pages'
@@ -7,14 +8,17 @@ import { PHONE } from './support/engine'
 import { test } from './support/test'
 import { eventually } from './support/visitor'
 
-const RECORD = {
-  'exams:v1': threeExams(),
-  'plan:v1': aPlan({
-    goal: 105,
-    planned: [aPlannedExam({ name: 'Reti di calcolatori', date: '2025-12-15' })],
-    deadlines: [aDeadline({ by: '2090-08-10' })]
-  })
-}
+/** Two degrees, a sitting and a deadline, so that Home leads to every page. */
+const RECORD = laterDegrees({
+  second: {
+    exams: threeExams(),
+    plan: aPlan({
+      goal: 105,
+      planned: [aPlannedExam({ name: 'Reti di calcolatori', date: '2025-12-15' })],
+      deadlines: [aDeadline({ by: '2090-08-10' })]
+    })
+  }
+})
 
 const expectRows = (student, names) =>
   student.expectTexts('exam-row').toEqual(names.map((name) => expect.stringContaining(name)))

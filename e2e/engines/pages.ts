@@ -18,5 +18,8 @@ export const PAGES: Record<Exclude<Route, 'ImportPreview'>, Way> = {
   PlannedExam: { taps: ['tab-exams', 'exams-to-take', 'add-exam'], shows: 'save-planned' },
   Sitting: { taps: ['next-sitting'], shows: 'outcome-passed' },
   Deadlines: { taps: ['open-deadlines'], shows: 'deadline-exams' },
-  Deadline: { taps: ['open-deadlines', 'add-deadline'], shows: 'save-deadline' }
+  Deadline: { taps: ['open-deadlines', 'add-deadline'], shows: 'save-deadline' },
+  Degrees: { taps: ['degree-switch'], shows: 'degree-row' },
+  NewDegree: { taps: ['tab-profile', 'degree-new'], shows: 'save-degree' },
+  Degree: { taps: ['degree-switch', 'degree-edit'], shows: 'save-finish' }
 }
