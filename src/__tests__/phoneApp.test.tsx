@@ -9,6 +9,7 @@ import {
   restart,
   row,
   startOnThreeExams,
+  stored,
   storedNames,
   tap,
   type,
@@ -140,6 +141,23 @@ describe('without a restart', () => {
     setScale(3.571)
     expect(widestMinimum()).toBe(353)
   })
+})
+
+test('an Italian decimal keypad, which has a comma and no point, enters halves', async () => {
+  await tap('open-graduation')
+  for (const text of ['4', '4,', '4,5']) {
+    await type('thesisPoints', text)
+    expect(screen.getByTestId('field-thesisPoints').props).toMatchObject({
+      value: text,
+      inputMode: 'decimal'
+    })
+  }
+  expect((await stored('plan:v1')).thesisPoints).toBe(4.5)
+
+  await tap('open-rules')
+  await type('lodeValue', '32,5')
+  await tap('save-rules')
+  expect((await stored('plan:v1')).rules.lodeValue).toBe(32.5)
 })
 
 test('a goal, a rule and a planned exam give the average needed, and the exam is then passed', async () => {

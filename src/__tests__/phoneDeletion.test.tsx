@@ -1,8 +1,8 @@
 import { act, screen } from '@testing-library/react-native'
-import { AccessibilityInfo } from 'react-native'
+import { AccessibilityInfo, AppState } from 'react-native'
 import { GestureDetector, State } from 'react-native-gesture-handler'
 import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils'
-import { fire, row, startOnThreeExams, storedNames, tap, wait } from './support/phone'
+import { fire, onAndroid, row, startOnThreeExams, storedNames, tap, wait } from './support/phone'
 
 startOnThreeExams()
 beforeEach(() => tap('tab-exams'))
@@ -40,6 +40,28 @@ test('a long press asks, and Undo brings the exam back', async () => {
   expect(screen.getByTestId('undo-bar')).toHaveTextContent(/Analisi I/)
   await tap('undo-delete')
   expect(await storedNames()).toEqual(['Analisi I', 'Fisica I', 'Inglese B2'])
+})
+
+/** As AppState.js: the state changes, and then the listeners hear of it. iOS passes through "inactive". */
+async function moveApp(to) {
+  for (const state of onAndroid ? [to] : ['inactive', to]) {
+    AppState.currentState = state
+    const listeners = AppState.addEventListener.mock.calls.filter(([event]) => event === 'change')
+    await act(async () => listeners.forEach(([, listener]) => listener(state)))
+  }
+}
+
+test('Undo’s time stands still in the background, and the rest of it runs afterwards', async () => {
+  await fire(row('Fisica I'), 'longPress')
+  await tap('confirm-accept')
+  await wait(3000)
+  await moveApp('background')
+  await wait(60_000)
+  await moveApp('active')
+  await wait(4900)
+  expect(screen.getByTestId('undo-delete')).toBeOnTheScreen()
+  await wait(200)
+  expect(screen.queryByTestId('undo-delete')).toBeNull()
 })
 
 test.each([
