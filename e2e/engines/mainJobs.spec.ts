@@ -52,17 +52,17 @@ async function expectToFit(engine) {
   await eventually(() => engine.evaluate(layoutFaults)).toEqual([])
 }
 
-test('an exam is added, counted, and still there after a reload', async ({ student, engine }) => {
+test('an exam is added, counted, and still there after a reload', async ({ student }) => {
   await student.start(RECORD)
   await addChimica(student)
   await expectMean(student, '27.71')
-  await engine.reload()
+  await student.reload()
   await expectMean(student, '27.71')
   await student.tap('tab-exams')
   await expectRows(student, ['Chimica', 'Inglese B2', 'Fisica I', 'Analisi I'])
 })
 
-test('a deletion is undone, and another outlasts a reload', async ({ student, engine }) => {
+test('a deletion is undone, and another outlasts a reload', async ({ student }) => {
   await student.start(RECORD)
   await student.tap('tab-exams')
   await student.holdRow('Analisi I')
@@ -74,7 +74,7 @@ test('a deletion is undone, and another outlasts a reload', async ({ student, en
   await student.holdRow('Fisica I')
   await student.tap('confirm-accept')
   await expectRows(student, ['Inglese B2', 'Analisi I'])
-  await engine.reload()
+  await student.reload()
   await expectMean(student, '30.00')
 })
 
@@ -101,10 +101,10 @@ test('after one visit, the app starts and saves with the server gone', async ({ 
   await student.start(RECORD)
   await eventually(() => engine.evaluate(() => navigator.serviceWorker.controller?.state)).toBe('activated')
   host.close()
-  await engine.open('about:blank')
-  await engine.open(host.url)
+  await student.open('about:blank')
+  await student.open(host.url)
   await addChimica(student)
-  await engine.reload()
+  await student.reload()
   await expectMean(student, '27.71')
   expect(await engine.evaluate(async () => (await document.fonts.load('1em ionicons')).length)).toBe(1)
 })

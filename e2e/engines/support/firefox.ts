@@ -7,6 +7,8 @@ export async function startFirefox(): Promise<Engine> {
   const browser = await launch({
     browser: 'firefox',
     executablePath: programOf('firefox-esr'),
+    // The test's own limit applies.
+    timeout: 0,
     defaultViewport: PHONE,
     extraPrefsFirefox: {
       'intl.accept_languages': 'en-GB',

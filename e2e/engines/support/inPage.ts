@@ -22,6 +22,15 @@ export async function reachableCentre(testId: string, text: string) {
   return JSON.stringify(box) === before && control.contains(document.elementFromPoint(x, y)) ? { x, y } : null
 }
 
+/** Waits for the paint, after which the app rewrites its address: a driver could take that for the next navigation. */
+export async function finishPage() {
+  for (let frame = 0; frame < 2; frame++)
+    await new Promise((painted) => requestAnimationFrame(() => setTimeout(painted)))
+  Object.assign(window, { finished: true })
+}
+
+export const isNewPage = () => !('finished' in window) && document.readyState === 'complete'
+
 export const focusedId = () => document.activeElement?.getAttribute('data-testid')
 
 /** Keeps every error where it outlasts a reload. Classic WebDriver reports none. */

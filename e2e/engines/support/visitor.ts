@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test'
 import type { Engine, Point } from './engine'
-import { focusedId, reachableCentre, shownTexts } from './inPage'
+import { finishPage, focusedId, isNewPage, reachableCentre, shownTexts } from './inPage'
 import { NOTES_PAGE } from './site'
 
 /** Asks again until the matcher that follows holds. */
@@ -16,12 +16,16 @@ export class Visitor {
 
   /** Starts the app on these stored values, by key. */
   async start(stored: Record<string, unknown> = {}) {
-    await this.engine.open(this.url + NOTES_PAGE)
+    await this.open(this.url + NOTES_PAGE)
     for (const [key, value] of Object.entries(stored))
       await this.engine.evaluate((name, text) => localStorage.setItem(name, text), key, JSON.stringify(value))
-    await this.engine.open(this.url)
+    await this.open(this.url)
     await this.sees('home')
   }
+
+  open = (url: string) => this.navigate(() => this.engine.open(url))
+
+  reload = () => this.navigate(() => this.engine.reload())
 
   expectTexts = (testId: string) => eventually(() => this.engine.evaluate(shownTexts, testId), testId)
 
@@ -49,7 +53,7 @@ export class Visitor {
 
   /** Puts text on the clipboard from another page. Call it before `start`. */
   async copy(text: string) {
-    await this.engine.open(this.url + NOTES_PAGE)
+    await this.open(this.url + NOTES_PAGE)
     await this.engine.evaluate((notes) => void (document.querySelector('textarea')!.value = notes), text)
     await this.focus('notes')
     await this.engine.pressWithControl('a')
@@ -59,6 +63,12 @@ export class Visitor {
   async pasteInto(testId: string) {
     await this.focus(testId)
     await this.engine.pressWithControl('v')
+  }
+
+  private async navigate(go: () => Promise<unknown>) {
+    await this.engine.evaluate(finishPage)
+    await go()
+    await eventually(() => this.engine.evaluate(isNewPage), 'a new page has loaded').toBe(true)
   }
 
   private async focus(testId: string) {

@@ -6,6 +6,7 @@ import { freePort } from './ports'
 
 // The toolbar keeps a window at least 447 pixels wide. At this scale, fewer points fit in it.
 const SCALE = 1.5
+const TOOLBAR_HEIGHT = 38
 
 // In English and on the tests' own screen, whatever the desktop has, and without its accessibility service.
 const ENVIRONMENT = {
@@ -33,10 +34,10 @@ export async function startWebKit(): Promise<Engine> {
     .withCapabilities({ browserName: 'MiniBrowser' })
     .build()
 
-  const window = driver.manage().window()
-  const toolbar =
-    (await window.getRect()).height - SCALE * (await driver.executeScript<number>(() => innerHeight))
-  await window.setRect({ width: PHONE.width * SCALE, height: Math.round(PHONE.height * SCALE + toolbar) })
+  await driver
+    .manage()
+    .window()
+    .setRect({ width: PHONE.width * SCALE, height: PHONE.height * SCALE + TOOLBAR_HEIGHT })
 
   const pointAt = (point: Point) => driver.actions().move({ ...inPixels(point), duration: 0 })
   return {
