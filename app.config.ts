@@ -18,7 +18,7 @@ const DECLARED_BY_LIBRARIES = [
 const config: ExpoConfig = {
   name: 'Exam Record',
   slug: 'university-exam-record',
-  version: '1.1.0',
+  version: '1.2.0',
   orientation: 'portrait',
   userInterfaceStyle: 'light',
   primaryColor: PURPLE,
