@@ -1,4 +1,4 @@
-import { boolean, number, type Schema, string, type TestConfig, ValidationError } from 'yup'
+import { boolean, mixed, number, type Schema, string, type TestConfig, ValidationError } from 'yup'
 import { type CalendarDay, EARLIEST_DAY, isCalendarDay, LAST_DAY, latestDayFrom } from './calendarDay'
 
 /** Each rule's yup message is one of these, so that a screen can word it. */
@@ -91,3 +91,12 @@ export function validate<Value>(
     return { errors: errorsIn(error) }
   }
 }
+
+/** Counted first, since yup's own lists check every item of one that is too long. */
+export const shortList = <Item>(schema: Schema<Item>, max: number) =>
+  mixed<readonly Item[]>().test(
+    'items',
+    'invalid',
+    (list = []) =>
+      Array.isArray(list) && list.length <= max && list.every((item) => validate(schema, item).value)
+  )

@@ -12,13 +12,11 @@ export const examActions = ({ queued, change }: RecordQueue, newId: () => string
     change(({ exams, plan }) => {
       if (exams.some((exam) => exam.id === id)) return {}
       const now = timestamp()
-      const passed = placeTaken(plan.planned, { name: details.name, passedId })
+      const exam = { id, ...details, createdAt: now, updatedAt: now }
+      const passed = placeTaken({ exams, planned: plan.planned }, { name: exam.name, passedId })
       return {
-        exams: [
-          ...exams,
-          { id, ...details, ...attemptsKept(passed, details), createdAt: now, updatedAt: now }
-        ],
-        plan: planAfterPass(plan, passed, details)
+        exams: [...exams, { ...exam, ...attemptsKept(passed, exam) }],
+        plan: planAfterPass(plan, passed, exam)
       }
     })
   ),
@@ -27,7 +25,10 @@ export const examActions = ({ queued, change }: RecordQueue, newId: () => string
     change(({ exams, plan }) => {
       const stored = find(exams, id, 'examGone')
       const edited = { ...stored, ...changes, updatedAt: timestamp() }
-      const passed = placeTaken(plan.planned, { name: edited.name, old: stored, passedId })
+      const passed = placeTaken(
+        { exams, planned: plan.planned },
+        { name: edited.name, old: stored, passedId }
+      )
       return {
         exams: exams.map((exam) => (exam === stored ? { ...edited, ...attemptsKept(passed, edited) } : exam)),
         plan: planAfterPass(plan, passed, edited)

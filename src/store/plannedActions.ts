@@ -1,6 +1,8 @@
 import type { CalendarDay } from '@/domain/calendarDay'
 import type { Attempt } from '@/domain/exams/attempt'
 import type { ExamDetails } from '@/domain/exams/exam'
+import { nameKey } from '@/domain/exams/examMatching'
+import { remainderOf, withoutModule } from '@/domain/graduation/modules'
 import type { Plan, PlannedExam } from '@/domain/graduation/plan'
 import { plannedFrom, withoutPlanned, withPlanned } from '@/domain/graduation/plannedExams'
 import { withAttempt } from '@/domain/graduation/sittings'
@@ -47,10 +49,18 @@ export function plannedActions({ queued, change }: RecordQueue, newId: () => str
       const id = newId()
       await change((record) => {
         const exam = find(record.exams, examId, 'examGone')
-        const planned = asRefused ? refusing(plannedFrom(id, exam), exam) : plannedFrom(id, exam)
+        const exams = record.exams.filter((other) => other !== exam)
+        // Recorded namesakes are its other modules.
+        const modules = exams
+          .filter((other) => nameKey(other.name) === nameKey(exam.name))
+          .map(({ id, credits }) => ({ id, credits }))
+        const moved = { ...plannedFrom(id, exam), ...(modules.length > 0 && { modules }) }
+        const planned = asRefused ? refusing(moved, exam) : moved
+        const plan = withPlanned(record.plan, planned)
+        const remainder = remainderOf(plan.planned, examId)
         return {
-          exams: record.exams.filter((other) => other !== exam),
-          plan: withPlanned(record.plan, planned),
+          exams,
+          plan: remainder ? withPlanned(plan, withoutModule(remainder, examId)) : plan,
           undo: () => movingBack(exam, planned, record)
         }
       })

@@ -2,6 +2,7 @@ import type { Deadline } from '@/domain/deadlines/deadline'
 import type { DegreeValues } from '@/domain/degrees/degree'
 import type { Exam } from '@/domain/exams/exam'
 import { nameKey } from '@/domain/exams/examMatching'
+import { remainderOf } from '@/domain/graduation/modules'
 import type { PlannedExam } from '@/domain/graduation/plan'
 import { withoutPlanned } from '@/domain/graduation/plannedExams'
 import { differences } from '@/services/storage/differences'
@@ -69,9 +70,15 @@ export function movingBack(exam: Exam, planned: PlannedExam, before: DegreeValue
   const { subject, putInto, isIn } = deletion(exam, exam.name, before.exams)
   const isAsLeft = (other: PlannedExam) =>
     other.id === planned.id && Object.keys(differences(planned, other)).length === 0
+  const remainder = remainderOf(before.plan.planned, exam.id)
+  const relinked = (other: PlannedExam) =>
+    other.id === remainder?.id ? { ...other, modules: remainder.modules } : other
   return {
     subject: { ...subject, kind: 'move' },
-    revert: ({ exams, plan }) => ({ exams: putInto(exams), plan: withoutPlanned(plan, planned.id) }),
+    revert: ({ exams, plan }) => ({
+      exams: putInto(exams),
+      plan: withoutPlanned({ ...plan, planned: plan.planned.map(relinked) }, planned.id)
+    }),
     isOutdated: ({ exams, plan }) => isIn(exams) || !plan.planned.some(isAsLeft)
   }
 }

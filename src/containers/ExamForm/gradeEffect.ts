@@ -56,7 +56,7 @@ type Saving = {
   exams: readonly RecordedExam[]
   /** The exams once this one is saved, and this one among them. */
   changed: readonly RecordedExam[]
-  saved: Pass & { id: string }
+  saved: Pass
   plan: Plan
   passed?: PlannedExam
   requiredCredits: number | null

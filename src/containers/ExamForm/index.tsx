@@ -127,7 +127,7 @@ export function ExamForm({ original, passed, retake, onSaved, onPlanned, onRetak
       <DuplicateWarning
         draft={draft}
         examId={id}
-        onRetake={original || passed?.isRemainder ? undefined : openRetake}
+        onRetake={original || passed?.modules?.length ? undefined : openRetake}
       />
       <ActionBar>
         <DraftSummary

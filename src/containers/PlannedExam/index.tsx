@@ -34,8 +34,7 @@ export function PlannedExamForm({ original, onSaved, onBack }: Props) {
   const guard = useLeaveGuard(form.dirty)
   const { graded, grade, lode, removedDays } = form.draft
   const [deleting, setDeleting] = useState(false)
-  const isRemainder = original?.isRemainder && original.name === form.draft.name
-  const recorded = useRecordedNote(form.draft.name, isRemainder)
+  const recorded = useRecordedNote(form.draft.name, original)
 
   const deleteButton = original && (
     <IconButton
@@ -82,7 +81,7 @@ export function PlannedExamForm({ original, onSaved, onBack }: Props) {
           />
         )}
       </FormBody>
-      {recorded && <PinnedNote testID="duplicate-warning" warns={!isRemainder} text={recorded} />}
+      {recorded && <PinnedNote testID="duplicate-warning" {...recorded} />}
       <ActionBar>
         <Button
           testID="save-planned"

@@ -29,9 +29,11 @@ export const isDegreeEmpty = ({ exams, profile, plan }: DegreeValues) =>
 export const examsOf = (degrees: readonly DegreeValues[]) =>
   degrees.length === 1 ? degrees[0]!.exams : degrees.flatMap(({ exams }) => exams)
 
+const examIdsOf = ({ exams, plan }: DegreeValues) => [...exams, ...plan.planned].map(({ id }) => id)
+
 export function sharesExams(a: DegreeValues, b: DegreeValues) {
-  const ids = new Set(a.exams.map(({ id }) => id))
-  return b.exams.some(({ id }) => ids.has(id))
+  const ids = new Set(examIdsOf(a))
+  return examIdsOf(b).some((id) => ids.has(id))
 }
 
 /** Every record's first degree has the same id, so one from a backup must also be of the same course or exams. */

@@ -1,6 +1,6 @@
-import { boolean, mixed, object, type ObjectSchema, string } from 'yup'
+import { boolean, object, type ObjectSchema, string } from 'yup'
 import { isBlank } from '../text'
-import { choice, flag, inputRule, pastDay, text, validate, wholeNumber } from '../validation'
+import { choice, flag, inputRule, pastDay, shortList, text, wholeNumber } from '../validation'
 import { type Attempt, MAX_ATTEMPTS } from './attempt'
 import {
   COURSE_YEARS,
@@ -33,15 +33,7 @@ export const optionalGrade = wholeNumber(GRADE_RANGE).nullable().defined('invali
 
 const attemptSchema: ObjectSchema<Attempt> = object({ date: pastDay, grade: optionalGrade }).defined()
 
-// Counted first, since yup's own lists check every item of one that is too long.
-export const attemptsSchema = mixed<readonly Attempt[]>().test(
-  'attempts',
-  'invalid',
-  (list = []) =>
-    Array.isArray(list) &&
-    list.length <= MAX_ATTEMPTS &&
-    list.every((item) => validate(attemptSchema, item).value)
-)
+export const attemptsSchema = shortList(attemptSchema, MAX_ATTEMPTS)
 
 /** For the form, the import and loading. A rule between fields must use `when`, which `batchValidator` follows. */
 export const examSchema: ObjectSchema<ExamDetails> = object({

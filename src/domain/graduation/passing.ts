@@ -1,9 +1,10 @@
 import type { CalendarDay } from '../calendarDay'
-import { CREDITS_RANGE, type Exam, type ExamDetails } from '../exams/exam'
+import { CREDITS_RANGE, type Exam } from '../exams/exam'
 import type { ExamDraft } from '../exams/examDraft'
 import { nameKey } from '../exams/examMatching'
 import { memoize } from '../memoize'
-import type { Plan, PlannedExam } from './plan'
+import { remainderOf, stillOwed } from './modules'
+import type { ExamLists, Plan, PlannedExam } from './plan'
 import { dayTaken, isDue, sittingAfter } from './sittings'
 
 /** What a planned exam fills in on being passed. Its expected grade is a guess, so the real one is asked for. */
@@ -22,31 +23,28 @@ export function passedFields(exam: PlannedExam, today: CalendarDay): Partial<Exa
 
 const keyOf = memoize(({ name }: PlannedExam) => nameKey(name))
 
-type Recorded = Pick<ExamDetails, 'name' | 'credits'>
-
-/** For a recorded module, its planned remainder with the module's credits put back, so that it can be passed afresh. */
-export function wholeOf(planned: readonly PlannedExam[], module: Recorded): PlannedExam | undefined {
-  const remainder = planned.find((exam) => exam.isRemainder && keyOf(exam) === nameKey(module.name))
-  return remainder && { ...remainder, credits: remainder.credits + module.credits }
-}
-
 type Saving = {
   name: string
   /** A recorded exam before its edit. Keeping its name takes no other exam from the plan. */
-  old?: Recorded
+  old?: Pick<Exam, 'id' | 'name'>
   /** The planned exam that the student said they passed, under any name but another planned exam's. */
   passedId?: string
   /** Tells namesakes apart. */
   chosenId?: string
 }
 
-/** The planned exam whose place an exam takes when it is saved. */
-export function placeTaken(planned: readonly PlannedExam[], { name, old, passedId, chosenId }: Saving) {
-  const passed = planned.find(({ id }) => id === passedId)
+function plannedFor(planned: readonly PlannedExam[], { name, old, passedId, chosenId }: Saving) {
   const key = nameKey(name)
-  if (old && nameKey(old.name) === key) return passed && !passed.isRemainder ? passed : wholeOf(planned, old)
-  const namesakes = planned.filter((exam) => keyOf(exam) === key)
-  return namesakes.find(({ id }) => id === (passedId ?? chosenId)) ?? namesakes[0] ?? passed
+  const isNewName = !old || nameKey(old.name) !== key
+  const namesakes = isNewName ? planned.filter((exam) => keyOf(exam) === key) : []
+  const passed = planned.find(({ id }) => id === passedId) ?? (old && remainderOf(planned, old.id))
+  return namesakes.find(({ id }) => id === (passed?.id ?? chosenId)) ?? namesakes[0] ?? passed
+}
+
+/** The planned exam whose place an exam takes when it is saved, with all the credits that are owed of it. */
+export function placeTaken({ exams, planned }: ExamLists, saving: Saving) {
+  const exam = plannedFor(planned, saving)
+  return exam && stillOwed(exam, exams, saving.old?.id)
 }
 
 /** Until the student sets the date, it follows the name to that planned exam's sitting, once this has come. */
@@ -56,23 +54,28 @@ export function withSittingDate(
   { planned, today, usualDate }: { planned: readonly PlannedExam[]; today: CalendarDay; usualDate: string }
 ): ExamDraft {
   function dateFor({ name }: ExamDraft) {
-    const exam = placeTaken(planned, { name })
+    const exam = plannedFor(planned, { name })
     return exam && isDue(exam, today) ? dayTaken(exam, today) : usualDate
   }
   const follows = draft.name !== before.name && draft.date === before.date && draft.date === dateFor(before)
   return follows ? { ...draft, date: dateFor(draft) } : draft
 }
 
-export type Pass = Pick<ExamDetails, 'credits' | 'date'>
+export type Pass = Pick<Exam, 'id' | 'credits' | 'date'>
 
 /** Whether a pass leaves nothing of the planned exam. */
-export const isEndedBy = (passed: PlannedExam | undefined, pass: Pass): passed is PlannedExam =>
-  !!passed && pass.credits >= passed.credits
+export const isEndedBy = (
+  passed: PlannedExam | undefined,
+  pass: Pick<Pass, 'credits'>
+): passed is PlannedExam => !!passed && pass.credits >= passed.credits
 
-export const attemptsKept = (passed: PlannedExam | undefined, pass: Pass): Pick<Exam, 'attempts'> =>
-  isEndedBy(passed, pass) && passed.attempts.length > 0 ? { attempts: passed.attempts } : {}
+/** An attempt of the pass's own day was that sitting, and has turned out otherwise. */
+export function attemptsKept(passed: PlannedExam | undefined, pass: Pass): Pick<Exam, 'attempts'> {
+  const attempts = isEndedBy(passed, pass) ? passed.attempts.filter(({ date }) => date !== pass.date) : []
+  return attempts.length > 0 ? { attempts } : {}
+}
 
-/** A pass with fewer credits than the planned exam is a module. The other credits stay planned, and so does a later sitting. */
+/** After a module, the other credits stay planned, and so does a later sitting. */
 export const withPassed = (
   planned: readonly PlannedExam[],
   passed: PlannedExam,
@@ -81,7 +84,8 @@ export const withPassed = (
   planned.flatMap((exam) => {
     if (exam.id !== passed.id) return exam
     const credits = Math.min(passed.credits - pass.credits, CREDITS_RANGE.max)
-    return credits > 0 ? { ...exam, credits, date: sittingAfter(exam, pass.date), isRemainder: true } : []
+    const modules = [...(passed.modules ?? []), { id: pass.id, credits: pass.credits }]
+    return credits > 0 ? { ...exam, credits, date: sittingAfter(exam, pass.date), modules } : []
   })
 
 /** The plan once `passed`, if there is one, has been passed. */

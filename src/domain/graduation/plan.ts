@@ -41,6 +41,9 @@ export type CourseRules = {
   lodeThreshold: number
 }
 
+/** `id` is the recorded exam's. */
+export type Module = { id: string; credits: number }
+
 /** An exam still to take. `grade` is the expected one, if any. */
 export type PlannedExam = {
   id: string
@@ -54,8 +57,8 @@ export type PlannedExam = {
   notes: string | null
   /** Oldest first, and one for a day. */
   attempts: readonly Attempt[]
-  /** True once a module of it has been passed, whose credits are no longer in `credits`. */
-  isRemainder?: boolean
+  /** The passes that have taken a part of it, whose credits are no longer in `credits`. */
+  modules?: readonly Module[]
   /** Known if the exam was once entered in the Exam Form. */
   courseYear?: number
   examType?: ExamType

@@ -1,4 +1,4 @@
-import { boolean, mixed, number, object, type ObjectSchema, string } from 'yup'
+import { mixed, number, object, type ObjectSchema, string } from 'yup'
 import { EXAM_TYPES } from '../exams/exam'
 import {
   attemptsSchema,
@@ -9,7 +9,8 @@ import {
   notesSchema,
   optionalGrade
 } from '../exams/examSchema'
-import { anyDay, choice, flag, type Range, wholeNumber } from '../validation'
+import { MAX_EXAMS } from '../limits'
+import { anyDay, choice, flag, type Range, shortList, wholeNumber } from '../validation'
 import {
   type CourseRules,
   DECIMAL_PLACES,
@@ -57,8 +58,10 @@ export const rulesSchema: ObjectSchema<CourseRules> = object({
   lodeThreshold: wholeNumber(RULE_RANGES.lodeThreshold).required('missing')
 })
 
+const idSchema = string().typeError('invalid').defined('invalid')
+
 export const plannedExamSchema: ObjectSchema<PlannedExam> = object({
-  id: string().typeError('invalid').defined('invalid'),
+  id: idSchema,
   name: nameSchema,
   credits: creditsSchema,
   graded: flag,
@@ -67,7 +70,7 @@ export const plannedExamSchema: ObjectSchema<PlannedExam> = object({
   date: anyDay.nullable().defined('invalid'),
   notes: notesSchema,
   attempts: attemptsSchema.required('invalid'),
-  isRemainder: boolean().typeError('invalid'),
+  modules: shortList(object({ id: idSchema, credits: creditsSchema }).defined(), MAX_EXAMS),
   courseYear: courseYearSchema,
   examType: choice(EXAM_TYPES)
 })

@@ -27,7 +27,7 @@ export const degrees = {
     unfinished: 'The degree is going on again',
     errors: {
       type: 'Choose the type of the new degree.',
-      mark: 'Enter a whole mark from {{min}} to {{max}}.'
+      mark: 'Enter a whole mark from {{min}} to {{max}}. Lode goes only with {{max}}.'
     },
     delete: 'Delete this degree',
     deleteTitle: 'Delete {{name}}?',

@@ -28,7 +28,10 @@ export const degrees: typeof english = {
     finishedWith: 'Conclusa con {{mark}}',
     unfinish: 'Non è ancora conclusa',
     unfinished: 'La carriera è di nuovo in corso',
-    errors: { type: 'Scegli il tipo di laurea.', mark: 'Inserisci un voto intero da {{min}} a {{max}}.' },
+    errors: {
+      type: 'Scegli il tipo di laurea.',
+      mark: 'Inserisci un voto intero da {{min}} a {{max}}. La lode vale solo con {{max}}.'
+    },
     delete: 'Elimina questa carriera',
     deleteTitle: 'Eliminare la carriera “{{name}}”?',
     deleteText: 'Tutto questo verrà eliminato, e non si può annullare. Le altre carriere restano.',

@@ -49,7 +49,10 @@ test('a pass with fewer credits is a module, and an edit of it takes no more', a
   const record = await openRecord(holding())
   await record.addExam('module', someDetails({ name: 'chimica', credits: 4 }))
   await record.editExam('module', { name: 'Chimica', grade: 30 })
-  expect(record.state().plan.planned).toEqual([{ ...planned[0], credits: 2, isRemainder: true }, planned[1]])
+  expect(record.state().plan.planned).toEqual([
+    { ...planned[0], credits: 2, modules: [{ id: 'module', credits: 4 }] },
+    planned[1]
+  ])
 })
 
 test('an exam that is renamed to a planned name takes its place', async () => {

@@ -109,14 +109,39 @@ test('attempts stay with the pass, and come back when it is moved back', async (
   expect(plannedOf(later)[0].attempts).toEqual([...attempts, { date: '2024-02-12', grade: 22 }])
 })
 
-test.each([
-  ['more credits', { credits: 9 }, [3]],
-  ['all the credits', { credits: 12 }, []],
-  ['fewer credits', { credits: 4 }, [8]],
-  ['a retake', { grade: 30, date: '2024-06-10' }, [6]]
-])('a module’s remainder follows an edit to %s', async (_, changes, remainder) => {
-  const { record } = await open({ planned: [aPlannedExam({ id: 'whole', name: 'Analisi I', credits: 12 })] })
-  await record.addExam('module', someDetails({ credits: 6 }))
-  await record.editExam('module', changes, 'whole')
-  expect(plannedOf(record).map(({ credits }) => credits)).toEqual(remainder)
+describe('after a module of 6 credits in 12', () => {
+  const module = someDetails({ credits: 6 })
+  const edit = (changes, passedId) => (record) => record.editExam('module', changes, passedId)
+  const addAnother = (record) => record.addExam('another', module)
+  const moveBack = (record) => record.moveBack('module', false)
+
+  test.each([
+    ['more credits', [3], [edit({ credits: 9 })]],
+    ['all the credits', [], [edit({ credits: 12 })]],
+    ['fewer credits', [8], [edit({ credits: 4 })]],
+    ['a retake', [6], [edit({ grade: 30, date: '2024-06-10' }, 'whole')]],
+    ['a name of its own and more credits', [5], [edit({ name: 'Mod. 1' }), edit({ credits: 7 })]],
+    ['renaming it and back', [6], [edit({ name: 'Mod. 1' }), edit({ name: 'Analisi I' })]],
+    ['the other module', [], [addAnother]],
+    ['entering it afresh', [6], [(record) => record.deleteExam('module'), addAnother]],
+    ['moving it back and passing one', [6], [moveBack, addAnother]],
+    [
+      'a move that is undone, and more credits',
+      [3],
+      [moveBack, (record) => record.undoLatest(), edit({ credits: 9 })]
+    ]
+  ])('%s leaves %j planned', async (_, remainder, steps) => {
+    const { device, record } = await open({
+      planned: [aPlannedExam({ id: 'whole', name: 'Analisi I', credits: 12 })]
+    })
+    await record.addExam('module', module)
+    for (const step of steps) await step(record)
+    expect(plannedOf(await reopen(device)).map(({ credits }) => credits)).toEqual(remainder)
+  })
+
+  test('the second module, moved back, still knows the first', async () => {
+    const { record } = await open({ exams: ['first', 'module'].map((id) => anExam({ ...module, id })) })
+    await moveBack(record)
+    expect(plannedOf(record)[0].modules).toEqual([{ id: 'first', credits: 6 }])
+  })
 })

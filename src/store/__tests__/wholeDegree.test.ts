@@ -77,7 +77,7 @@ async function take(record, step, id) {
   }
   if (kind === 'rename' && exam) {
     await record.editExam(exam.id, { name: details.name })
-    return courseOf(exam) === course ? undefined : { course, credits: exam.credits }
+    return courseOf(exam) === course ? undefined : { course, credits: exam.credits, id: exam.id }
   }
   if (kind === 'edit' && exam)
     await record.editExam(exam.id, { inAverage: undefined, ...details, name: exam.name })
@@ -124,9 +124,11 @@ test('through a whole degree the credits add up, a pass leaves the plan, and the
             )
 
           const [namesake, twin] = pass ? plannedFor(before, pass.course) : []
+          const isDeleted = (module) => !before.exams.some(({ id }) => id === module.id && id !== pass.id)
+          const owedAgain = creditsIn(namesake?.modules?.filter(isDeleted) ?? [])
           if (namesake && !twin)
             expect(creditsIn(plannedFor({ plan }, pass.course))).toBe(
-              Math.max(0, namesake.credits - pass.credits)
+              Math.max(0, namesake.credits + owedAgain - pass.credits)
             )
           // A planned row says so whenever its name is recorded too.
           for (const planned of plan.planned)

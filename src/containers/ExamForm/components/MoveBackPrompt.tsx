@@ -7,7 +7,7 @@ import { Dialog } from '@/components/overlays/Dialog'
 import { RemovalEffect } from '@/containers/shared/exams/RemovalEffect'
 import { withErrorToast } from '@/containers/shared/record/withErrorToast'
 import type { Exam } from '@/domain/exams/exam'
-import { placeTaken } from '@/domain/graduation/passing'
+import { nameKey } from '@/domain/exams/examMatching'
 import { amountText } from '@/languages/graduationText'
 import { currentRecord, record } from '@/store/record'
 
@@ -31,7 +31,9 @@ function MoveBack({ exam, edited, onMoved, onClose }: Props) {
   const { t } = useTranslation()
   const { grade } = exam
   const [asRefused, setAsRefused] = useState(grade !== null)
-  const [namesake] = useState(() => placeTaken(currentRecord().plan.planned, exam))
+  const [namesake] = useState(() =>
+    currentRecord().plan.planned.find((other) => nameKey(other.name) === nameKey(exam.name))
+  )
   const notes = [
     namesake && t('planned.alsoPlanned', { credits: amountText(t, 'credits', namesake.credits) }),
     edited && t('planned.unsavedEdits')

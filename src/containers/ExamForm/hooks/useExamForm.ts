@@ -35,9 +35,13 @@ export function useExamForm(original?: Exam, passed?: PlannedExam, retake?: Reta
   const form = useExamDraft(initial, original, original ? settleDraft : settleNewDraft)
   const { change, focus } = form
 
+  const exams = useRecord((state) => state.exams)
   const planned = useRecord((state) => state.plan.planned)
   const passedId = stillPassing ? passed?.id : undefined
-  const replaced = placeTaken(planned, { name: form.draft.name, old: original, passedId, chosenId })
+  const replaced = placeTaken(
+    { exams, planned },
+    { name: form.draft.name, old: original, passedId, chosenId }
+  )
 
   useEffect(() => {
     if (passed?.graded) focus.moveTo('grade')
@@ -68,8 +72,8 @@ export function useExamForm(original?: Exam, passed?: PlannedExam, retake?: Reta
         : record.addExam(id, details, replaced?.id)
     )
     if (!saved) return false
-    const { exams, plan } = saved.result
-    showToast('success', t('form.saved', { name: details.name }), leadingMeanText(t, exams, plan))
+    const after = saved.result
+    showToast('success', t('form.saved', { name: details.name }), leadingMeanText(t, after.exams, after.plan))
     return true
   }
 

@@ -24,7 +24,7 @@ export function PlannedRow({ due, onTry, onSitting, ...row }: Props) {
   const { exam, swipe } = row
   const press = useRowPress(row)
   const flexBasis = useTextWidth(130)
-  const recorded = useRecordedNote(exam.name, exam.isRemainder)
+  const recorded = useRecordedNote(exam.name, exam)
   const isOpen = exam.graded && exam.grade === null
 
   return (
@@ -36,12 +36,8 @@ export function PlannedRow({ due, onTry, onSitting, ...row }: Props) {
         <Tappable {...press} testID="edit-planned" style={[styles.summary, { flexBasis }]}>
           <PlannedSummary exam={exam} />
           {recorded && (
-            <AppText
-              testID="also-recorded"
-              font="meta"
-              color={exam.isRemainder ? 'textSecondary' : 'warning'}
-            >
-              {recorded}
+            <AppText testID="also-recorded" font="meta" color={recorded.warns ? 'warning' : 'textSecondary'}>
+              {recorded.text}
             </AppText>
           )}
         </Tappable>

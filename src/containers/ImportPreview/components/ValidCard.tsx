@@ -28,7 +28,8 @@ const named = (t: TFunction, exam: ExamDetails) => ({
 
 /** How the row stands to the record. */
 function remarksOn(t: TFunction, row: ComparedRow) {
-  if (row.status === 'new') return row.namesake ? [t('import.namesake', named(t, row.namesake))] : []
+  if (row.status === 'new')
+    return row.namesake && !row.wasRefused ? [t('import.namesake', named(t, row.namesake))] : []
   // A result's text shows its lode.
   const columns = new Set(row.differences.map((column) => (column === 'lode' ? 'result' : column)))
   const differences = [...columns].map((column) =>

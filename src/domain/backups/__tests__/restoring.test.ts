@@ -1,5 +1,5 @@
 import { aDeadline, aDegree, aPlannedExam, threeExams } from '@/__tests__/support/builders'
-import { lossesOf } from '../restoring'
+import { degreesMissingFrom, lossesOf } from '../restoring'
 
 test('a restore loses what the backup lacks, and changes what it holds otherwise, in any degree', () => {
   const [analisi, fisica, inglese] = threeExams()
@@ -22,4 +22,14 @@ test('a restore loses what the backup lacks, and changes what it holds otherwise
     planned: { lost: [planned[0]], changed: [planned[2]] },
     deadlines: { lost: deadlines, changed: [] }
   })
+})
+
+test('a degree under a new id is known by an exam, passed or still to take', () => {
+  const backup = [
+    aDegree({ exams: threeExams() }),
+    aDegree({ plan: { planned: [aPlannedExam()] } }),
+    aDegree({ exams: threeExams() })
+  ]
+  const record = backup.slice(0, 2).map((degree) => ({ ...degree, id: `added-${degree.id}` }))
+  expect(degreesMissingFrom(record, backup)).toEqual([backup[2]])
 })

@@ -159,8 +159,8 @@ describe('the plan', () => {
   test('a module leaves the other credits planned, also when the list replaces the record later', async () => {
     const text = `${TITLES}Fisica;1/3/2024;5;24`
     const first = await importing(text, { planned: [aPlanned('Fisica', 12)] })
-    expect(first.planned).toEqual([{ ...aPlanned('Fisica', 7), isRemainder: true }])
-    expect((await importing(text, first, { mode: 'replace' })).planned).toBe(first.planned)
+    expect(first.planned).toEqual([{ ...aPlanned('Fisica', 7), modules: [{ id: 'new-1', credits: 5 }] }])
+    expect((await importing(text, first, { mode: 'replace' })).planned).toEqual(first.planned)
   })
 
   test.each([
@@ -209,7 +209,7 @@ describe('the plan', () => {
     const outcome = await importing(text, { planned }, { planAnswers })
     expect([outcome.unanswered, outcome.planned]).toEqual([
       [],
-      [{ ...planned[1], credits: 6, isRemainder: true }, planned[2]]
+      [{ ...planned[1], credits: 6, modules: [expect.anything()] }, planned[2]]
     ])
   })
 
@@ -336,13 +336,24 @@ test.each([
 })
 
 describe.each(['append', 'replace'])('in mode %s', (mode) => {
-  test('a module that the list gives whole leaves no remainder', async () => {
+  test.each([
+    ['Reti', 12, []],
+    ['Reti mod. 1', 6, [6]]
+  ])('the remainder of the module %s follows a row of %i credits', async (name, credits, remainder) => {
     const lists = {
-      exams: [anExam({ name: 'Reti', credits: 6 })],
-      planned: [{ ...aPlanned('Reti'), isRemainder: true }]
+      exams: [anExam({ id: 'module', name, credits: 6 })],
+      planned: [{ ...aPlanned('Reti'), modules: [{ id: 'module', credits: 6 }] }]
     }
-    const outcome = await importing(`${TITLES}Reti;12/2/2024;12;28`, lists, { mode, ...deciding('update') })
-    expect([outcome.exams, outcome.planned]).toMatchObject([[{ credits: 12 }], []])
+    const choices = { mode, ...(mode === 'append' && deciding('update')) }
+    const { exams, planned } = await importing(`${TITLES}Reti;12/2/2024;${credits};28`, lists, choices)
+    expect([exams, planned].map((list) => list.map((exam) => exam.credits))).toEqual([[credits], remainder])
+  })
+
+  test('a grade that was refused before the pass stays out, and the attempt stays', async () => {
+    const attempts = [{ date: '2024-01-15', grade: 21 }]
+    const text = `${TITLES}Reti;15/1/2024;9;21\nReti;12/2/2024;9;28`
+    const outcome = await importing(text, { exams: [anExam({ name: 'Reti', attempts })] }, { mode })
+    expect([outcome.exams, outcome.unanswered]).toMatchObject([[{ grade: 28, attempts }], []])
   })
 
   test.each([

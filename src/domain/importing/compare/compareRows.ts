@@ -1,3 +1,4 @@
+import type { Attempt } from '../../exams/attempt'
 import type { Exam, ExamDetails } from '../../exams/exam'
 import { cellText, type Column, COLUMNS, EXAM_FIELDS, fingerprint } from '../../exams/examFields'
 import type { PlannedExam } from '../../graduation/plan'
@@ -85,18 +86,19 @@ const differencesOf = (row: ValidRow, exam: Exam) =>
   )
 
 /** A portal may still list a grade that the student has noted as refused. */
-function refusalsIn(planned: readonly PlannedExam[]) {
-  const attempts = new Map(
-    planned.filter((exam) => exam.attempts.length > 0).map((exam) => [examKey(exam), exam.attempts])
-  )
-  return (row: ValidRow) => {
-    const { grade, date } = row.exam
-    if (attempts.size === 0 || grade === null) return false
-    const isUndated = !givenColumns(row).includes('date')
-    return (attempts.get(examKey(row.exam)) ?? []).some(
-      (attempt) => attempt.grade === grade && (isUndated || attempt.date === date)
+function refusedAmong(rows: readonly ValidRow[], recorded: readonly Exam[], planned: readonly PlannedExam[]) {
+  const keysOf = (exam: Exam | PlannedExam, { grade, date }: Attempt) =>
+    grade === null ? [] : [date, ''].map((day) => [examKey(exam), grade, day].join())
+  const refusals = new Set(
+    [...recorded, ...planned].flatMap(
+      (exam) => exam.attempts?.flatMap((attempt) => keysOf(exam, attempt)) ?? []
     )
-  }
+  )
+  if (refusals.size === 0) return new Set<ValidRow>()
+  // The same grade may have been accepted later.
+  for (const key of recorded.flatMap((exam) => keysOf(exam, exam))) refusals.delete(key)
+  const dayOf = (row: ValidRow) => (givenColumns(row).includes('date') ? row.exam.date : '')
+  return new Set(rows.filter((row) => refusals.has([examKey(row.exam), row.exam.grade, dayOf(row)].join())))
 }
 
 /** The fourth step: rows are matched with recorded exams one for one, so twins within a list are kept. */
@@ -105,17 +107,17 @@ export function compareRows(
   recorded: readonly Exam[],
   planned: readonly PlannedExam[] = []
 ): ComparedRow[] {
-  const wasRefused = refusalsIn(planned)
+  const refused = refusedAmong(rows, recorded, planned)
   const asNew = (row: ValidRow, namesake?: Exam): ComparedRow => ({
     ...row,
     status: 'new',
     namesake,
-    wasRefused: wasRefused(row)
+    wasRefused: refused.has(row)
   })
   if (recorded.length === 0) return rows.map((row) => asNew(row))
   const matches = new Map<ValidRow, { exam: Exam; doubt?: Doubt }>()
   const free = new Set(recorded)
-  const groups = groupsOf(rows)
+  const groups = groupsOf(rows.filter((row) => !refused.has(row)))
 
   for (const { columns, names, doubt, needsOtherMatches } of LIKENESSES) {
     if (free.size === 0 || (needsOtherMatches && matches.size === 0)) continue

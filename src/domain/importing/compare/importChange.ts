@@ -30,29 +30,29 @@ export function importChange(request: ImportRequest, before: ExamLists, { newId,
   const additions = new Map<number, Exam>()
   const updates = new Map<string, Exam>()
   const passes: Pass[] = []
-  const resized = new Map<Exam, Pass>()
   const unanswered: number[] = []
 
   for (const row of request.rows) {
     const { line, exam } = row
     const decision = decisionOn(row, request)
     if (request.leftOut.has(line) || (row.status === 'new' && decision !== 'add')) continue
-    // An exam that was recorded before has had its effect on the plan.
-    let entersRecord = decision === 'add'
-    if (mode === 'replace' || decision === 'add') {
-      additions.set(line, { id: newId(), ...exam, createdAt: now, updatedAt: now })
-      entersRecord ||= decision === undefined
+    const match = row.status === 'new' || decision === 'add' ? undefined : row
+    const notePass = ({ id, name, credits, date }: Exam, isNew: boolean) =>
+      passes.push({ line, id, name, credits, date, formerId: match?.recorded.id, isNew, mayAsk: !match })
+
+    if (mode === 'replace' || !match) {
+      const attempts = match?.recorded.attempts
+      const added = { id: newId(), ...exam, ...(attempts && { attempts }), createdAt: now, updatedAt: now }
+      additions.set(line, added)
+      notePass(added, !match || !decision)
     } else if (!decision) unanswered.push(line)
-    else if (decision === 'update' && row.status !== 'new' && row.differences.length > 0) {
-      updates.set(row.recorded.id, updated(row.recorded, exam, row.differences, now))
-      entersRecord = row.differences.includes('name')
+    else if (decision === 'update' && match.differences.length > 0) {
+      const update = updated(match.recorded, exam, match.differences, now)
+      updates.set(update.id, update)
+      notePass(update, match.differences.includes('name'))
     }
-    const pass = { line, name: exam.name, credits: exam.credits, date: exam.date, mayAsk: decision === 'add' }
-    const isTaken = mode === 'replace' || decision === 'update'
-    if (entersRecord) passes.push(pass)
-    else if (isTaken && row.status !== 'new' && row.differences.includes('credits'))
-      resized.set(row.recorded, pass)
   }
+
   function recordWith(added: Exam[]) {
     if (mode === 'replace') return added
     if (added.length + updates.size === 0) return before.exams
@@ -62,7 +62,7 @@ export function importChange(request: ImportRequest, before: ExamLists, { newId,
   const listed = new Set(request.rows.map((row) => row.status !== 'new' && row.recorded))
   const unaccounted = mode === 'replace' ? [] : before.exams.filter((exam) => !listed.has(exam))
   const plan = planChange(
-    { passes, resized, notPassed, choices: request, exams: recordWith([...additions.values()]), unaccounted },
+    { passes, notPassed, choices: request, exams: recordWith([...additions.values()]), unaccounted },
     before.planned,
     newId
   )

@@ -1,7 +1,8 @@
 // What an import does to the plan: passes leave it, and exams that are not passed yet may join it.
 import type { CalendarDay } from '../../calendarDay'
 import type { Exam } from '../../exams/exam'
-import { wholeOf, withPassed } from '../../graduation/passing'
+import { remainderOf, stillOwed } from '../../graduation/modules'
+import { withPassed } from '../../graduation/passing'
 import { MAX_PLANNED, type PlannedExam } from '../../graduation/plan'
 import { NO_SITTINGS, OPEN } from '../../graduation/plannedExams'
 import type { NotPassedRow } from '../apply/examRow'
@@ -13,8 +14,17 @@ type Planned = readonly PlannedExam[]
 
 export type PlanRow = { line: number; name: string; credits: number | null }
 
-/** A pass that enters the record. `mayAsk` is false where the preview shows no question about it. */
-export type Pass = PlanRow & { credits: number; date: CalendarDay; mayAsk: boolean }
+export type Pass = PlanRow & {
+  id: string
+  credits: number
+  date: CalendarDay
+  /** The recorded exam that it updates or replaces. */
+  formerId?: string
+  /** False if it has had its effect on the plan under this name. */
+  isNew: boolean
+  /** False where the preview shows no question about it. */
+  mayAsk: boolean
+}
 
 /** A row resembles a planned exam. */
 export type PlanQuestion = { line: number; name: string; planned: PlannedExam }
@@ -25,8 +35,6 @@ const UNGRADED = /\b(?:tirocinio?|stage|internship|traineeship|idoneita)\b/
 
 type Request = {
   passes: Pass[]
-  /** Recorded exams whose credits change, which a module's remainder must follow. */
-  resized: Map<Exam, Pass>
   notPassed: NotPassedRow[]
   choices: RowChoices
   /** The record after the import. */
@@ -36,7 +44,7 @@ type Request = {
 }
 
 export function planChange(
-  { passes, resized, notPassed, choices, exams, unaccounted }: Request,
+  { passes: saved, notPassed, choices, exams, unaccounted }: Request,
   before: Planned,
   newId: () => string
 ) {
@@ -44,13 +52,18 @@ export function planChange(
   /** The planned exams whose place is taken, as they were, by the line of the pass. */
   const taken = new Map<number, PlannedExam>()
   function takePlace(pass: Pass, exam: PlannedExam) {
-    taken.set(pass.line, exam)
-    planned = withPassed(planned, exam, pass)
+    // An earlier row may have been another module of it.
+    const owed = stillOwed(planned.find(({ id }) => id === exam.id) ?? exam, exams, pass.id)
+    taken.set(pass.line, owed)
+    planned = withPassed(planned, owed, pass)
   }
 
-  for (const [recorded, pass] of resized) {
-    const whole = wholeOf(planned, recorded)
-    if (whole) takePlace(pass, whole)
+  const remainders = before.filter(({ modules }) => modules)
+  const passes: Pass[] = []
+  for (const pass of saved) {
+    const remainder = pass.formerId && remainderOf(remainders, pass.formerId)
+    if (remainder) takePlace(pass, remainder)
+    else if (pass.isNew) passes.push(pass)
   }
 
   const plannedNames = new Set(before.map(examKey))
@@ -87,8 +100,7 @@ export function planChange(
   for (const [row, exam] of alike) {
     planQuestions.push({ line: row.line, name: row.name, planned: exam })
     if (choices.planAnswers.get(row.line) !== 'same') continue
-    // An earlier row may have been another module of it.
-    if ('mayAsk' in row) takePlace(row, planned.find(({ id }) => id === exam.id) ?? exam)
+    if ('mayAsk' in row) takePlace(row, exam)
     else obstacles.set(row.line, 'planned')
   }
 
