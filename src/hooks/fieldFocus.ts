@@ -13,12 +13,24 @@ export class FieldFocus {
   private readonly inputs = new Map<string, Focusable | null>()
   private viewport = { top: 0, height: 0 }
   private focused: string | null = null
+  /** The field that the student last asked to see. */
+  private wanted: string | null = null
 
   setScroll = (scroll: ScrollView | null) => void (this.scroll = scroll)
   setContent = (content: View | null) => void (this.content = content)
-  setBox = (field: string, box: View | null) => void this.boxes.set(field, box)
-  setOutcome = (field: string, box: View | null) => void this.outcomes.set(field, box)
   setInput = (field: string, input: Focusable | null) => void this.inputs.set(field, input)
+
+  // The lower part of a form is drawn a moment late, by which time the student may have asked for it.
+  setBox(field: string, box: View | null) {
+    const isFirst = !this.boxes.has(field)
+    this.boxes.set(field, box)
+    if (isFirst && this.wanted === field) this.scrollTo(field)
+  }
+
+  setOutcome(field: string, box: View | null) {
+    this.outcomes.set(field, box)
+    if (this.focused === field) this.typedIn(field)
+  }
 
   scrolledTo(top: number) {
     this.viewport.top = top
@@ -46,7 +58,7 @@ export class FieldFocus {
 
   /** Unless the student has been quicker. */
   startAt(field: string) {
-    if (!this.focused) this.inputs.get(field)?.focus()
+    if (!this.focused && !this.wanted) this.inputs.get(field)?.focus()
   }
 
   moveTo(field: string) {
@@ -59,6 +71,7 @@ export class FieldFocus {
 
   /** Puts the keyboard away and brings a field to the top. */
   scrollTo(field: string) {
+    this.wanted = field
     Keyboard.dismiss()
     if (!this.content) return
     this.boxes
