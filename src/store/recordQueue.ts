@@ -111,8 +111,7 @@ export function createRecordQueue(storage: RecordStorage, lock: Lock) {
 
   /** The latest stored values. Those that can be read are shown even if it rejects for another. */
   async function read() {
-    // The first screen does not wait for the other degrees.
-    const { record, failure } = await readRecord(storage, state, state.loaded ? undefined : 'open')
+    const { record, failure } = await readRecord(storage, state)
     confirm({
       ...record,
       degrees: reusing(state.degrees, record.degrees.map(withSoundPlan)),

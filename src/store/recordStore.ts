@@ -33,7 +33,7 @@ export function createRecordStore(storage: RecordStorage, lock: Lock, newId: () 
     ...degreeActions(queue, newId),
     ...backupActions(queue, newId),
 
-    /** Shows the open degree, and only then reads the others and makes the store and its second copy agree. */
+    /** Shows the record, and only then makes the store and its second copy agree. */
     async load() {
       await Promise.all([queued(refresh)(), queued(reconcile)()])
     },

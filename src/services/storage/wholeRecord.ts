@@ -36,7 +36,7 @@ export const idToOpen = (ids: readonly string[], ...wanted: (string | undefined)
   wanted.find((id) => id !== undefined && ids.includes(id)) ?? ids.at(-1)!
 
 /** A value that cannot be read stays as it was `known`, and gives the `failure`. */
-export async function readRecord(storage: RecordStorage, known: WholeRecord, only?: 'open') {
+export async function readRecord(storage: RecordStorage, known: WholeRecord) {
   let failure: unknown
   const get = <Part extends RecordPart>(part: Part, fallback: RecordValues[Part], degreeId?: string) =>
     storage.get(part, degreeId).catch((error: unknown) => {
@@ -44,11 +44,8 @@ export async function readRecord(storage: RecordStorage, known: WholeRecord, onl
       return fallback
     })
 
-  const knownDegree = (id: string) =>
-    known.degrees.find((degree) => degree.id === id) ?? { id, ...EMPTY_DEGREE }
-
   async function readDegree(id: string): Promise<Degree> {
-    const degree = knownDegree(id)
+    const degree = known.degrees.find((other) => other.id === id) ?? EMPTY_DEGREE
     const values = await Promise.all(
       DEGREE_PARTS.map(async (part) => ({ [part]: await get(part, degree[part], id) }))
     )
@@ -58,15 +55,12 @@ export async function readRecord(storage: RecordStorage, known: WholeRecord, onl
   const [degreeList, backupLog, storedIds] = await Promise.all([
     get('degreeList', known.degreeList),
     get('backupLog', known.backupLog),
-    only ? [] : storage.getDegreeIds()
+    storage.getDegreeIds()
   ])
   const listed = listedIds(degreeList)
   // The list is never the only way to a degree: one that it has lost is found by its values.
   const unlisted = storedIds.filter((id) => ![...listed, ...goneIds(degreeList)].includes(id))
-  const isWanted = (id: string) => !only || id === idToOpen(listed, degreeList.openId)
-  const found = await Promise.all(
-    [...listed, ...unlisted].map((id) => (isWanted(id) ? readDegree(id) : knownDegree(id)))
-  )
+  const found = await Promise.all([...listed, ...unlisted].map(readDegree))
   const degrees = found.filter((degree) => listed.includes(degree.id) || !isDegreeEmpty(degree))
   return { record: { degrees: reusing(known.degrees, degrees), degreeList, backupLog }, failure }
 }
