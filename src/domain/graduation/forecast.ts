@@ -5,7 +5,7 @@ import { toHundredths } from './exact'
 import { type Mark, markOf } from './mark'
 import { type CourseRules, isThesisAnswered, type Plan, type PlannedExam } from './plan'
 import { creditsOf } from './plannedExams'
-import { addToPool, type Counted, EMPTY_POOL } from './pool'
+import { addToPool, type Counted, EMPTY_POOL, poolAtEachValue } from './pool'
 import { LOWEST_AVERAGE } from './search'
 import { type Verdict, verdictOf } from './verdict'
 
@@ -64,11 +64,8 @@ export function forecastOf(
     }
   }
 
-  function withAll(value: Hundredths, lode = false) {
-    const assumed = open.map((exam) => ({ id: exam.id, credits: exam.credits, lode, value }))
-    return markOf(addToPool(known, assumed, rules), plan)!
-  }
-
+  const poolAt = poolAtEachValue(known, open, rules)
+  const withAll = (value: Hundredths, lode = false) => markOf(poolAt(value, lode), plan)!
   const withAllLode = withAll(toHundredths(rules.lodeValue), true)
   return {
     current,

@@ -47,6 +47,24 @@ export function addToPool(pool: Pool, exams: readonly Counted[], rules: CourseRu
   return { weight, sum, size, lodeCount, lowest }
 }
 
+/** For exams that all take one value. They are pooled once, so each value tried costs the same whatever their number. */
+export function poolAtEachValue(
+  pool: Pool,
+  exams: readonly Pick<Counted, 'id' | 'credits'>[],
+  rules: CourseRules
+) {
+  const valued = (list: typeof exams, value: Hundredths, lode: boolean) =>
+    list.map(({ id, credits }) => ({ id, credits, value, lode }))
+  const added = addToPool(EMPTY_POOL, valued(exams, 0, false), rules)
+  return (value: Hundredths, lode: boolean): Pool => ({
+    weight: pool.weight + added.weight,
+    sum: pool.sum + value * added.weight,
+    size: pool.size + added.size,
+    lodeCount: pool.lodeCount + (lode ? exams.length : 0),
+    lowest: addToPool(pool, valued(added.lowest, value, lode), rules).lowest
+  })
+}
+
 /** Leaves the worst grades out, unless nothing would be left. */
 export function dropLowest(pool: Pool, rules: CourseRules) {
   let { weight, sum } = pool
