@@ -63,6 +63,23 @@ test('a reload keeps the tab, and Back and Forward still work', async ({ student
   await expectTab(student, 'charts')
 })
 
+test('Back is not lost while a reloaded tab is being drawn', async ({ student, page }) => {
+  await student.start({ exams: threeExams(), tab: 'charts' })
+  await expect(page).toHaveURL(/Charts/)
+  await slowDown(page, 4)
+  await page.addInitScript(() =>
+    new MutationObserver((_, observer) => {
+      if (!document.querySelector('[data-testid=tab-charts]')) return
+      observer.disconnect()
+      history.back()
+    }).observe(document, { childList: true, subtree: true })
+  )
+  await page.reload({ waitUntil: 'commit' })
+  await expectTab(student, 'home')
+  await page.goForward()
+  await expectTab(student, 'charts')
+})
+
 test('Back on a changed form asks, and a second Back closes only the question', async ({ student }) => {
   await student.start({ exams: threeExams(), tab: 'exams' })
   await student.tap('add-exam')

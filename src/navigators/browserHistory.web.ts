@@ -17,8 +17,14 @@ const TOUCHES = ['pointerdown', 'keydown', 'click'] as const
 /** For the presses of Back that close no screen: they close a dialog, or bring up a form's question. */
 const SPARE_ENTRIES = 3
 
+const entryDepth = (): number | undefined => history.state?.depth
+
+/** Of the entry whose screen was drawn first. */
+let startingDepth = 0
+
 /** A reload returns to a tab, or else to Home: a form's draft and a picked file do not outlive the page. */
 export function initialState(): InitialState {
+  startingDepth = entryDepth() ?? 0
   const screen = new URLSearchParams(location.search).get('screen')
   const tab = RESTORED_TABS.find((name) => name === screen) ?? 'Home'
   return { routes: [{ name: 'Tabs', state: { routes: [{ name: tab }] } }] }
@@ -34,8 +40,6 @@ function stepsOf(navigation: Navigation): Step[] {
   ]
 }
 
-const entryDepth = (): number | undefined => history.state?.depth
-
 /**
  * Makes the browser's Back do what Android's does. React Navigation's linking cannot, as it knows no dialog.
  *
@@ -43,7 +47,7 @@ const entryDepth = (): number | undefined => history.state?.depth
  * and the app need not step through the history to match its screens, which would race with Back and with a reload.
  */
 export function followBrowserHistory(navigation: Navigation) {
-  let depth = entryDepth() ?? 0
+  let depth = startingDepth
   // What each entry showed last, for Forward.
   const shownAt: Step[][] = []
   let touchedSinceBack = false
@@ -102,8 +106,10 @@ export function followBrowserHistory(navigation: Navigation) {
     sync()
   }
 
-  history.replaceState({ depth }, '')
-  sync()
+  history.replaceState({ depth: entryDepth() ?? depth }, '')
+  shownAt[depth] = stepsOf(navigation)
+  // Back may have been pressed since the first screen was drawn.
+  queueMicrotask(arrive)
   const stops = [
     navigation.addListener('state', sync),
     backHandlers.subscribe(sync),
