@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Button } from '@/components/basics/Button'
-import { IconButton } from '@/components/basics/IconButton'
+import { DeleteButton } from '@/components/basics/DeleteButton'
 import { DateField } from '@/components/form/DateField'
 import { Field } from '@/components/form/Field'
 import { FormBody } from '@/components/form/FormBody'
@@ -35,12 +35,9 @@ export function DeadlineForm({ original, onBack }: Props) {
   const credits = { ...form.typed('credits'), label: t('deadlines.credits') }
 
   const deleteButton = original && (
-    <IconButton
+    <DeleteButton
       testID="delete-deadline"
       label={t('deadlines.delete')}
-      icon="trash-outline"
-      color="error"
-      preventDoubleTap
       onPress={async () =>
         (await withErrorToast(record.deleteDeadline(original.id, deadlineTitle(t, original)))) && leave()
       }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { AppText } from '@/components/basics/AppText'
 import { Button } from '@/components/basics/Button'
-import { IconButton } from '@/components/basics/IconButton'
+import { DeleteButton } from '@/components/basics/DeleteButton'
 import { DateField } from '@/components/form/DateField'
 import { Field } from '@/components/form/Field'
 import { FormBody } from '@/components/form/FormBody'
@@ -44,14 +44,7 @@ export function DegreeForm({ degree, degrees, onBack }: Props) {
   }
 
   const deleteButton = name && (
-    <IconButton
-      testID="delete-degree"
-      label={t('degrees.delete')}
-      icon="trash-outline"
-      color="error"
-      preventDoubleTap
-      onPress={() => setDeleting(true)}
-    />
+    <DeleteButton testID="delete-degree" label={t('degrees.delete')} onPress={() => setDeleting(true)} />
   )
 
   return (

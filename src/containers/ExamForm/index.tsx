@@ -2,7 +2,7 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { Button } from '@/components/basics/Button'
-import { IconButton } from '@/components/basics/IconButton'
+import { DeleteButton } from '@/components/basics/DeleteButton'
 import { PinnedNote } from '@/components/feedback/PinnedNote'
 import { FieldOutcome } from '@/components/form/FieldOutcome'
 import { FormBody } from '@/components/form/FormBody'
@@ -59,14 +59,7 @@ export function ExamForm({ original, passed, retake, onSaved, onPlanned, onRetak
   const showDetails = () => focus.scrollTo('date')
 
   const deleteButton = original && (
-    <IconButton
-      testID="delete-exam"
-      label={t('deletion.deleteExam')}
-      icon="trash-outline"
-      color="error"
-      preventDoubleTap
-      onPress={() => setAsking('delete')}
-    />
+    <DeleteButton testID="delete-exam" label={t('deletion.deleteExam')} onPress={() => setAsking('delete')} />
   )
 
   // With large text it scrolls with the fields: two pinned rows would leave them no room above the keyboard.

@@ -1,7 +1,7 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Button } from '@/components/basics/Button'
-import { IconButton } from '@/components/basics/IconButton'
+import { DeleteButton } from '@/components/basics/DeleteButton'
 import { PinnedNote } from '@/components/feedback/PinnedNote'
 import { Field } from '@/components/form/Field'
 import { FormBody } from '@/components/form/FormBody'
@@ -37,12 +37,9 @@ export function PlannedExamForm({ original, onSaved, onBack }: Props) {
   const recorded = useRecordedNote(form.draft.name, original)
 
   const deleteButton = original && (
-    <IconButton
+    <DeleteButton
       testID="delete-planned"
       label={t('planned.delete', { name: original.name })}
-      icon="trash-outline"
-      color="error"
-      preventDoubleTap
       onPress={() => setDeleting(true)}
     />
   )

@@ -1,13 +1,15 @@
 import { useTranslation } from 'react-i18next'
 import { PinnedNote } from '@/components/feedback/PinnedNote'
-import { degreesMissingFrom, lossesOf } from '@/domain/backups/restoring'
+import { degreesMissingFrom, type Losses } from '@/domain/backups/restoring'
 import type { Degree } from '@/domain/degrees/degree'
 import { degreeName } from '@/languages/degreeText'
 
+type Props = { record: readonly Degree[]; backup: readonly Degree[]; losses: Losses }
+
 /** The worst of what a restore would lose, beside its button, since the page that lists it all may be long. */
-export function LossWarning({ record, backup }: { record: readonly Degree[]; backup: readonly Degree[] }) {
+export function LossWarning({ record, backup, losses }: Props) {
   const { t } = useTranslation()
-  const { exams, planned } = lossesOf(record, backup)
+  const { exams, planned } = losses
   const degrees = record.length > 1 ? degreesMissingFrom(backup, record) : []
   const [first] = degrees
   const texts = [

@@ -3,8 +3,7 @@ import { StyleSheet, View } from 'react-native'
 import { AppText } from '@/components/basics/AppText'
 import { surfaces } from '@/components/layout/surfaces'
 import { ExamGroup } from '@/containers/shared/exams/ExamGroup'
-import { lossesOf } from '@/domain/backups/restoring'
-import type { Degree } from '@/domain/degrees/degree'
+import type { Losses } from '@/domain/backups/restoring'
 import { dayText } from '@/languages/dates'
 import { deadlineTitle } from '@/languages/deadlineText'
 import { resultText } from '@/languages/examText'
@@ -12,9 +11,8 @@ import { plannedDetails } from '@/languages/plannedText'
 import { colors, space } from '@/theme'
 
 /** Names what a restore would remove or change. */
-export function RestoreLosses({ record, backup }: { record: readonly Degree[]; backup: readonly Degree[] }) {
+export function RestoreLosses({ losses }: { losses: Losses }) {
   const { t } = useTranslation()
-  const losses = lossesOf(record, backup)
   if (Object.values(losses).every(({ lost, changed }) => lost.length + changed.length === 0))
     return <AppText testID="restore-losses">{t('restore.losesNothing')}</AppText>
 

@@ -9,6 +9,7 @@ import { surfaces } from '@/components/layout/surfaces'
 import { BackupButtons } from '@/containers/Backup'
 import { pickFileFor } from '@/containers/shared/record/fileTransfer'
 import { withErrorToast } from '@/containers/shared/record/withErrorToast'
+import { lossesOf } from '@/domain/backups/restoring'
 import { examsOf } from '@/domain/degrees/degree'
 import { timestampText } from '@/languages/dates'
 import { type Backup, type BackupReading, isEmptyRecord } from '@/services/storage/backupFile'
@@ -49,6 +50,7 @@ function Comparison({ backup, onRestored }: { backup: Backup; onRestored: () => 
   const isAllRead = !current.storageStatus.awaitsCopy && current.storageStatus.unreadable.length === 0
 
   const { degrees } = current
+  const losses = lossesOf(degrees, backup.degrees)
 
   async function restore(change: Promise<unknown>, doneText: string) {
     setFrozen(current)
@@ -72,7 +74,7 @@ function Comparison({ backup, onRestored }: { backup: Backup; onRestored: () => 
         {replacesSomething ? (
           <>
             <RecordContents testID="backup-replaces" title={t('restore.replaces')} degrees={degrees} />
-            <RestoreLosses record={degrees} backup={backup.degrees} />
+            <RestoreLosses losses={losses} />
             <AppText color="textSecondary">
               {degrees.length > 1 ? t('restore.warningAll', { count: degrees.length }) : t('restore.warning')}
             </AppText>
@@ -84,7 +86,7 @@ function Comparison({ backup, onRestored }: { backup: Backup; onRestored: () => 
           </AppText>
         )}
       </ScrollView>
-      <LossWarning record={degrees} backup={backup.degrees} />
+      <LossWarning record={degrees} backup={backup.degrees} losses={losses} />
       <ActionBar>
         <Button
           testID="backup-restore"

@@ -53,3 +53,5 @@ export const lossesOf = (record: Degrees, backup: Degrees) => ({
   planned: losses(plannedOf(record), plannedOf(backup), plannedKey),
   deadlines: losses(deadlinesOf(record), deadlinesOf(backup), deadlineKey)
 })
+
+export type Losses = ReturnType<typeof lossesOf>

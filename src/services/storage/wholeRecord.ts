@@ -32,8 +32,8 @@ export function reusing(known: readonly Degree[], degrees: readonly Degree[]) {
 }
 
 /** The first of the wanted degrees that there is, or else the newest. */
-export const idToOpen = (ids: readonly string[], ...wanted: (string | undefined)[]) =>
-  wanted.find((id) => id !== undefined && ids.includes(id)) ?? ids.at(-1)!
+export const idToOpen = (ids: readonly string[], ...wanted: string[]) =>
+  wanted.find((id) => ids.includes(id)) ?? ids.at(-1)!
 
 /** A value that cannot be read stays as it was `known`, and gives the `failure`. */
 export async function readRecord(storage: RecordStorage, known: WholeRecord) {
