@@ -2,7 +2,7 @@ import { withItem } from '@/domain/changes'
 import type { Deadline } from '@/domain/deadlines/deadline'
 import type { Plan } from '@/domain/graduation/plan'
 import { find, type RecordQueue } from './recordQueue'
-import { deadlineDeletion } from './undo'
+import { deadlineDeletion } from './undoDeletion'
 
 const deadlineIn = (plan: Plan, id: string) => find(plan.deadlines, id, 'deadlineGone')
 

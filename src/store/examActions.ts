@@ -2,7 +2,8 @@ import type { ExamDetails } from '@/domain/exams/exam'
 import { attemptsKept, placeTaken, planAfterPass } from '@/domain/graduation/passing'
 import type { ExamLists } from '@/domain/graduation/plan'
 import { find, type RecordQueue, timestamp } from './recordQueue'
-import { bulkChange, examDeletion } from './undo'
+import { bulkChange } from './undo'
+import { examDeletion } from './undoDeletion'
 
 type Import = (lists: ExamLists, source: { newId: () => string; now: string }) => ExamLists
 

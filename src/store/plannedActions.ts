@@ -7,7 +7,7 @@ import type { Plan, PlannedExam } from '@/domain/graduation/plan'
 import { plannedFrom, withoutPlanned, withPlanned } from '@/domain/graduation/plannedExams'
 import { withAttempt } from '@/domain/graduation/sittings'
 import { find, type RecordQueue } from './recordQueue'
-import { movingBack, plannedDeletion } from './undo'
+import { movingBack, plannedDeletion } from './undoDeletion'
 
 const plannedIn = (plan: Plan, id: string) => find(plan.planned, id, 'plannedGone')
 

@@ -8,8 +8,8 @@ import {
   FIRST_DEGREE_ID,
   isSameDegree
 } from '@/domain/degrees/degree'
-import { withoutPassed } from '@/domain/graduation/passing'
 import { passedLimit } from '@/domain/limits'
+import { withoutPassed } from '@/services/storage/migrations'
 import { type Gone, RecordError } from '@/services/storage/recordError'
 import type { Lock, RecordStorage, StorageStatus } from '@/services/storage/recordStorage'
 import {

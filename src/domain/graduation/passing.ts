@@ -91,11 +91,3 @@ export const withPassed = (
 /** The plan once `passed`, if there is one, has been passed. */
 export const planAfterPass = (plan: Plan, passed: PlannedExam | undefined, pass: Pass): Plan =>
   passed ? { ...plan, planned: withPassed(plan.planned, passed, pass) } : plan
-
-/** Release 1.1.0 gave a passed exam the planned one's id, and could leave that in the stored plan. */
-export function withoutPassed(plan: Plan, exams: readonly { id: string }[]): Plan {
-  if (plan.planned.length === 0) return plan
-  const passed = new Set(exams.map(({ id }) => id))
-  const planned = plan.planned.filter(({ id }) => !passed.has(id))
-  return planned.length < plan.planned.length ? { ...plan, planned } : plan
-}

@@ -10,6 +10,7 @@ export const storage = {
     tooManyBytes:
       'The app holds at most {{bytes}} bytes in all. Shorten some notes or remove exams. Nothing was changed.',
     examGone: 'This exam is no longer in your record.',
+    linkChanged: 'The linked exam has changed, so nothing was saved. Check it and save again.',
     plannedGone: 'This exam is no longer among those to take.',
     deadlineGone: 'This deadline has been deleted.',
     degreeGone: 'This degree has been deleted.',

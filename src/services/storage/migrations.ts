@@ -1,6 +1,6 @@
 // Each step brings a value from any release up to date. It runs before the value is checked, and keeps unknown fields.
 import type { Exam } from '@/domain/exams/exam'
-import { EMPTY_PLAN, STANDARD_RULES } from '@/domain/graduation/plan'
+import { EMPTY_PLAN, type Plan, STANDARD_RULES } from '@/domain/graduation/plan'
 import { NO_SITTINGS } from '@/domain/graduation/plannedExams'
 import { EMPTY_PROFILE } from '@/domain/profile/profile'
 import { isObject } from '@/domain/validation'
@@ -45,4 +45,12 @@ export function migratePlan(stored: Stored): Stored {
       .filter((exam) => !hasFillers || !isUntouchedFiller(exam))
       .map((exam) => (isObject(exam) ? { ...NO_SITTINGS, ...exam } : exam))
   return isObject(plan.rules) ? { ...plan, rules: { ...STANDARD_RULES, ...plan.rules } } : plan
+}
+
+/** Release 1.1.0 gave a passed exam the planned one's id, and could leave that in the stored plan. */
+export function withoutPassed(plan: Plan, exams: readonly { id: string }[]): Plan {
+  if (plan.planned.length === 0) return plan
+  const passed = new Set(exams.map(({ id }) => id))
+  const planned = plan.planned.filter(({ id }) => !passed.has(id))
+  return planned.length < plan.planned.length ? { ...plan, planned } : plan
 }

@@ -3,7 +3,14 @@ import type { Limit } from '@/domain/limits'
 export type Gone = 'examGone' | 'plannedGone' | 'deadlineGone' | 'degreeGone'
 
 type RecordErrorCode =
-  Limit | 'writeFailed' | 'unreadable' | Gone | 'rulesClash' | 'otherDegreeOpen' | 'lastDegree'
+  | Limit
+  | 'writeFailed'
+  | 'unreadable'
+  | Gone
+  | 'linkChanged'
+  | 'rulesClash'
+  | 'otherDegreeOpen'
+  | 'lastDegree'
 
 /** A change to the record did not happen. */
 export class RecordError extends Error {
