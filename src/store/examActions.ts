@@ -1,13 +1,9 @@
 import type { ExamDetails } from '@/domain/exams/exam'
 import { attemptsKept, placeTaken, planAfterPass } from '@/domain/graduation/passing'
-import type { ExamLists } from '@/domain/graduation/plan'
 import { find, type RecordQueue, timestamp } from './recordQueue'
-import { bulkChange } from './undo'
 import { examDeletion } from './undoDeletion'
 
-type Import = (lists: ExamLists, source: { newId: () => string; now: string }) => ExamLists
-
-export const examActions = ({ queued, change }: RecordQueue, newId: () => string) => ({
+export const examActions = ({ queued, change }: RecordQueue) => ({
   /** The form chooses the id, so that saving it twice makes one exam. It takes the place of `passedId`, or of a planned namesake. */
   addExam: queued((id: string, details: ExamDetails, passedId?: string) =>
     change(({ exams, plan }) => {
@@ -43,25 +39,6 @@ export const examActions = ({ queued, change }: RecordQueue, newId: () => string
       return {
         exams: record.exams.filter((exam) => exam !== doomed),
         undo: () => examDeletion(doomed, record)
-      }
-    })
-  ),
-
-  deleteAllExams: queued(() => change(() => ({ exams: [], endsEra: true, discardDamaged: true }))),
-
-  /** `run` gets the latest stored lists. */
-  importExams: queued((run: Import, replacesAll: boolean = false) =>
-    change((record) => {
-      const { plan } = record
-      const { exams, planned } = run(
-        { exams: record.exams, planned: plan.planned },
-        { newId, now: timestamp() }
-      )
-      return {
-        exams,
-        plan: planned === plan.planned ? undefined : { ...plan, planned },
-        endsEra: replacesAll,
-        undo: (after) => bulkChange('import', record, after)
       }
     })
   )

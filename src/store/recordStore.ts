@@ -6,6 +6,7 @@ import { backupActions } from './backupActions'
 import { deadlineActions } from './deadlineActions'
 import { degreeActions } from './degreeActions'
 import { examActions } from './examActions'
+import { listActions } from './listActions'
 import { planActions } from './planActions'
 import { plannedActions } from './plannedActions'
 import { createRecordQueue, timestamp } from './recordQueue'
@@ -26,7 +27,8 @@ export function createRecordStore(storage: RecordStorage, lock: Lock, newId: () 
   }
 
   const actions = {
-    ...examActions(queue, newId),
+    ...examActions(queue),
+    ...listActions(queue, newId),
     ...planActions(queue),
     ...plannedActions(queue, newId),
     ...deadlineActions(queue),
