@@ -7,8 +7,8 @@ export type ErrorCode =
 
 export type FieldErrors<Value> = Partial<Record<keyof Value, ErrorCode>>
 
-export type Validated<Value> =
-  { value: Value; errors?: undefined } | { value?: undefined; errors: FieldErrors<Value> }
+export type Validated<Value, Fields = Value> =
+  { value: Value; errors?: undefined } | { value?: undefined; errors: FieldErrors<Fields> }
 
 export type Range = { min: number; max: number }
 

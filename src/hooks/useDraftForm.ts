@@ -1,6 +1,6 @@
 import { type FormikErrors, useFormik } from 'formik'
 import type { TFunction } from 'i18next'
-import { useLayoutEffect, useRef, useState } from 'react'
+import { useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useShallow } from 'zustand/react/shallow'
 import type { ErrorCode, FieldErrors, Validated } from '@/domain/validation'
@@ -8,13 +8,13 @@ import { FieldFocus } from './fieldFocus'
 import { useAfterPress } from './useAfterPress'
 import { clearToast } from './useToast'
 
-/** Applies the rules by which one field changes another. */
-export type Settle<Draft> = (draft: Draft, before: Draft, initial: Draft) => Draft
+/** Applies the rules by which one field changes another. `edited` names the fields that the student has just set. */
+export type Settle<Draft> = (draft: Draft, before: Draft, edited: string[]) => Draft
 
 type Options<Draft, Value> = {
   /** Its keys are in the order of the fields on screen, which decides the first error. */
   initial: Draft
-  validate: (draft: Draft) => Validated<Value>
+  validate: (draft: Draft) => Validated<Value, Draft>
   errorText: (t: TFunction, field: keyof Draft, code: ErrorCode, draft: Draft) => string
   settle?: Settle<Draft>
 }
@@ -49,12 +49,14 @@ export function useDraftForm<Draft extends object, Value>({
 
   // Handlers read the draft from here, so that a key redraws only its own field.
   const latest = useRef(draft)
-  useLayoutEffect(() => void (latest.current = draft))
 
   // A new error waits for the field's blur, so only those that are known need another look.
   const hasErrors = Object.keys(errors).length > 0
-  const change = (changes: Partial<Draft>) =>
-    void setValues((before) => settle({ ...before, ...changes }, before, initialValues), hasErrors)
+  // A change is known at once, so that a Save in the same event includes it.
+  function change(changes: Partial<Draft>) {
+    latest.current = settle({ ...latest.current, ...changes }, latest.current, Object.keys(changes))
+    void setValues(latest.current, hasErrors)
+  }
   const set = useHandlers(draft, (field) => (value: unknown) => change({ [field]: value } as Partial<Draft>))
 
   // An error that appeared during a press would move the control under the finger.
@@ -77,15 +79,16 @@ export function useDraftForm<Draft extends object, Value>({
 
   /** Starts again from `values`, with any `edits` as changes on top of them. */
   function restart(values: Draft, edits?: Partial<Draft>) {
+    latest.current = { ...values, ...edits }
     resetForm({ values })
-    if (edits) void setValues({ ...values, ...edits }, false)
+    if (edits) void setValues(latest.current, false)
   }
 
   /** What a text input needs to edit a field. */
   function typed(field: keyof Draft & string) {
     const code = touched[field] && errors[field]
     return {
-      field,
+      field: field as string,
       value: String(draft[field]),
       error: code ? errorText(t, field, code, draft) : undefined,
       onChangeText: set[field] as (text: string) => void,

@@ -1,30 +1,60 @@
 import type { TFunction } from 'i18next'
 import { type CalendarDay, daysBetween } from '@/domain/calendarDay'
-import type { Attempt } from '@/domain/exams/attempt'
+import { type Attempt, outcomeOf } from '@/domain/exams/attempt'
+import { type ExamDetails, gradeText } from '@/domain/exams/exam'
 import type { PlannedExam } from '@/domain/graduation/plan'
+import { answeredAttempts, awaitedDay } from '@/domain/graduation/sittings'
 import { dayText } from './dates'
+import { resultText } from './examText'
 import { amountText } from './graduationText'
 
 const ENGLISH_ORDINALS = ['th', 'st', 'nd', 'rd']
 
 /** Written here, since Hermes lacks the plural rules with which i18next would choose. */
-function ordinalText(t: TFunction, place: number) {
-  if (t('locale') === 'it') return `${place}°`
-  const isTeen = Math.floor(place / 10) === 1
-  return `${place}${(!isTeen && ENGLISH_ORDINALS[place % 10]) || 'th'}`
+function ordinalText(t: TFunction, position: number) {
+  if (t('locale') === 'it') return `${position}°`
+  const isTeen = Math.floor(position / 10) === 1
+  return `${position}${(!isTeen && ENGLISH_ORDINALS[position % 10]) || 'th'}`
 }
 
-export const plannedDetails = (t: TFunction, { date, credits, attempts }: PlannedExam) =>
-  [
+const markOf = ({ grade, lode }: Attempt) => (grade === null ? '' : gradeText(grade, !!lode))
+
+function partText(t: TFunction, attempt: Attempt) {
+  const passed = attempt.part ? t('sitting.namedPart', { part: attempt.part }) : t('sitting.was.part')
+  return attempt.grade === null ? passed : `${passed} (${markOf(attempt)})`
+}
+
+/** A part that was passed belongs to the attempt that is going on, so only the sittings that ended one are counted. */
+export function plannedDetails(t: TFunction, exam: PlannedExam) {
+  const { date, credits, attempts } = exam
+  const awaited = awaitedDay(exam)
+  const parts = attempts.filter(({ outcome }) => outcome === 'part')
+  const ended = answeredAttempts(exam).length - parts.length
+  return [
+    awaited && t('sitting.awaited', { date: dayText(t, awaited) }),
+    ...parts.map((part) => partText(t, part)),
     date && dayText(t, date),
     amountText(t, 'credits', credits),
-    attempts.length > 0 && t('sitting.attempt', { place: ordinalText(t, attempts.length + 1) })
+    ended > 0 && t('sitting.attempt', { ordinal: ordinalText(t, ended + 1) })
   ]
     .filter(Boolean)
     .join(' · ')
+}
 
-export const attemptText = (t: TFunction, { date, grade }: Attempt) =>
-  `${dayText(t, date)}: ${grade === null ? t('sitting.wasFailed') : t('sitting.wasRefused', { grade })}`
+export function attemptText(t: TFunction, attempt: Attempt) {
+  const outcome = outcomeOf(attempt)
+  const grade = markOf(attempt) || t('sitting.ungradedResult')
+  const text = outcome === 'part' ? partText(t, attempt) : t(`sitting.was.${outcome}`, { grade })
+  return `${dayText(t, attempt.date)}: ${text}`
+}
+
+/** The words with which a sentence names a recorded exam. */
+export const recordedWords = (t: TFunction, exam: ExamDetails) => ({
+  name: exam.name,
+  date: dayText(t, exam.date),
+  credits: amountText(t, 'credits', exam.credits),
+  result: resultText(t, exam)
+})
 
 /** "Fisica II, in 12 days" or, once the day has come, the question of how it went. */
 export function sittingLine(t: TFunction, name: string, date: CalendarDay, today: CalendarDay) {

@@ -2,7 +2,7 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs'
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native'
 import type { StackScreenProps } from '@react-navigation/stack'
 import type { Segment } from '@/containers/Exams'
-import type { Retake } from '@/domain/exams/retake'
+import type { ExamDraft } from '@/domain/exams/examDraft'
 
 export type TabRoutes = {
   Home: undefined
@@ -13,8 +13,8 @@ export type TabRoutes = {
 
 export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined
-  /** `plannedId` starts from a planned exam that the student has passed. `retake` is entered over the exam of `examId`. */
-  ExamForm: { examId?: string; plannedId?: string; retake?: Retake } | undefined
+  /** `plannedId` starts from a planned exam that the student has passed. `carried` was entered in another degree. */
+  ExamForm: { examId?: string; plannedId?: string; carried?: ExamDraft } | undefined
   PasteList: undefined
   ImportPreview: undefined
   Graduation: undefined

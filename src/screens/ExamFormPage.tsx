@@ -3,13 +3,15 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Page } from '@/components/layout/Page'
 import { ExamForm } from '@/containers/ExamForm'
+import type { ExamDraft } from '@/domain/exams/examDraft'
 import type { PageProps } from '@/navigators/routes'
+import { afterPaint } from '@/services/scheduling'
 import { currentRecord } from '@/store/record'
 import { GonePage } from './GonePage'
 
 export function ExamFormPage({ navigation, route }: PageProps<'ExamForm'>) {
   const { t } = useTranslation()
-  const { examId, plannedId, retake } = route.params ?? {}
+  const { examId, plannedId, carried } = route.params ?? {}
   const [original] = useState(() => currentRecord().exams.find(({ id }) => id === examId))
   const [passed] = useState(() => currentRecord().plan.planned.find(({ id }) => id === plannedId))
 
@@ -21,6 +23,9 @@ export function ExamFormPage({ navigation, route }: PageProps<'ExamForm'>) {
     else navigation.popTo('Tabs', { screen: 'Exams', params: { revealId } })
   }
 
+  /** Opening another degree closes every screen, so the form opens again once that degree's Home is there. */
+  const reopen = (draft: ExamDraft) => afterPaint(() => navigation.navigate('ExamForm', { carried: draft }))
+
   if (examId && !original) return <GonePage title={t('form.editTitle')} message={t('recordError.examGone')} />
   if (plannedId && !passed)
     return <GonePage title={t('form.newTitle')} message={t('recordError.plannedGone')} />
@@ -30,12 +35,9 @@ export function ExamFormPage({ navigation, route }: PageProps<'ExamForm'>) {
       <ExamForm
         original={original}
         passed={passed}
-        retake={retake}
-        onSaved={leave}
-        onPlanned={leave}
-        onRetake={(id, entered, passedId) =>
-          navigation.replace('ExamForm', { examId: id, retake: entered, plannedId: passedId })
-        }
+        carried={carried}
+        onDone={leave}
+        onCarry={reopen}
         onBack={navigation.goBack}
       />
     </Page>

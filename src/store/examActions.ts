@@ -1,44 +1,28 @@
-import type { ExamDetails } from '@/domain/exams/exam'
-import { attemptsKept, placeTaken, planAfterPass } from '@/domain/graduation/passing'
+import { type Saved, saveExam, type Saving } from '@/domain/saving/saveExam'
+import { RecordError } from '@/services/storage/recordError'
 import { find, type RecordQueue, timestamp } from './recordQueue'
 import { examDeletion } from './undoDeletion'
 
 export const examActions = ({ queued, change }: RecordQueue) => ({
-  /** The form chooses the id, so that saving it twice makes one exam. It takes the place of `passedId`, or of a planned namesake. */
-  addExam: queued((id: string, details: ExamDetails, passedId?: string) =>
-    change(({ exams, plan }) => {
-      if (exams.some((exam) => exam.id === id)) return {}
-      const now = timestamp()
-      const exam = { id, ...details, createdAt: now, updatedAt: now }
-      const passed = placeTaken({ exams, planned: plan.planned }, { name: exam.name, passedId })
-      return {
-        exams: [...exams, { ...exam, ...attemptsKept(passed, exam) }],
-        plan: planAfterPass(plan, passed, exam)
-      }
+  /** Resolves to the record, with the exam that holds the result. The form chooses the id, so a repeat makes no second exam. */
+  saveExam: queued(async (saving: Saving) => {
+    let saved: Saved['saved'] | undefined
+    const after = await change(({ exams, plan }) => {
+      const result = saveExam({ exams, planned: plan.planned }, saving, timestamp())
+      if (result.problem) throw new RecordError(result.problem)
+      saved = result.saved
+      const { planned } = result
+      return { exams: result.exams, plan: planned === plan.planned ? plan : { ...plan, planned } }
     })
-  ),
-
-  editExam: queued((id: string, changes: Partial<ExamDetails>, passedId?: string) =>
-    change(({ exams, plan }) => {
-      const stored = find(exams, id, 'examGone')
-      const edited = { ...stored, ...changes, updatedAt: timestamp() }
-      const passed = placeTaken(
-        { exams, planned: plan.planned },
-        { name: edited.name, old: stored, passedId }
-      )
-      return {
-        exams: exams.map((exam) => (exam === stored ? { ...edited, ...attemptsKept(passed, edited) } : exam)),
-        plan: planAfterPass(plan, passed, edited)
-      }
-    })
-  ),
+    return { ...after, saved: saved! }
+  }),
 
   deleteExam: queued((id: string) =>
     change((record) => {
-      const doomed = find(record.exams, id, 'examGone')
+      const deleted = find(record.exams, id, 'examGone')
       return {
-        exams: record.exams.filter((exam) => exam !== doomed),
-        undo: () => examDeletion(doomed, record)
+        exams: record.exams.filter((exam) => exam !== deleted),
+        undo: () => examDeletion(deleted, record)
       }
     })
   )

@@ -3,16 +3,15 @@ import type { Deadline } from '@/domain/deadlines/deadline'
 import type { DegreeValues } from '@/domain/degrees/degree'
 import type { Exam } from '@/domain/exams/exam'
 import { nameKey } from '@/domain/exams/examMatching'
-import { remainderOf } from '@/domain/graduation/modules'
 import type { PlannedExam } from '@/domain/graduation/plan'
 import { withoutPlanned } from '@/domain/graduation/plannedExams'
 import type { UndoStep } from './undo'
 
 function deletion<Item extends { id: string }>(item: Item, name: string, from: readonly Item[]) {
-  const place = from.indexOf(item)
+  const index = from.indexOf(item)
   return {
     subject: { kind: 'deletion', id: item.id, name } as const,
-    putInto: (items: readonly Item[]) => [...items.slice(0, place), item, ...items.slice(place)],
+    putInto: (items: readonly Item[]) => [...items.slice(0, index), item, ...items.slice(index)],
     isIn: (items: readonly Item[]) => items.some(({ id }) => id === item.id)
   }
 }
@@ -52,14 +51,11 @@ export function deadlineDeletion(deadline: Deadline, title: string, before: Degr
 export function movingBack(exam: Exam, planned: PlannedExam, before: DegreeValues): UndoStep {
   const { subject, putInto, isIn } = deletion(exam, exam.name, before.exams)
   const isAsLeft = (other: PlannedExam) => other.id === planned.id && isEqual(planned, other)
-  const remainder = remainderOf(before.plan.planned, exam.id)
-  const relinked = (other: PlannedExam) =>
-    other.id === remainder?.id ? { ...other, modules: remainder.modules } : other
   return {
     subject: { ...subject, kind: 'move' },
     revert: ({ exams, plan }) => ({
       exams: putInto(exams),
-      plan: withoutPlanned({ ...plan, planned: plan.planned.map(relinked) }, planned.id)
+      plan: withoutPlanned(plan, planned.id)
     }),
     isOutdated: ({ exams, plan }) => isIn(exams) || !plan.planned.some(isAsLeft)
   }

@@ -19,6 +19,8 @@ type Props = {
   needsWord?: boolean
   /** For an action that destroys nothing, and so is not red. */
   harmless?: boolean
+  /** This button follows the other two. */
+  otherAction?: ReactNode
   onAccept: () => unknown
   onCancel: () => void
 }
@@ -60,6 +62,7 @@ export function Question(props: Props) {
         onPress={onAccept}
         style={surfaces.growing}
       />
+      {props.otherAction}
     </>
   )
 

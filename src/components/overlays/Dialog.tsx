@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { Keyboard, Platform, ScrollView, StyleSheet, View } from 'react-native'
 import { Modal, Portal } from 'react-native-paper'
 import { moveReaderTo } from '@/services/screenReader'
-import { colors, radii, space } from '@/theme'
+import { colors, radii, sizes, space } from '@/theme'
 import { paperTheme } from '@/theme/paperTheme'
 import { AppText } from '../basics/AppText'
 import { Inert } from '../layout/Inert'
@@ -15,11 +15,13 @@ type Props = {
   onDismiss: () => void
   /** Stands at the top and not in the middle, so that its controls stay put when it grows. */
   atTop?: boolean
+  /** Rises from the foot of the screen, across its width. */
+  isSheet?: boolean
   children: ReactNode
 }
 
 /** A dialog, open while it is mounted. State that its fields edit belongs inside it: a portal passes props on late. */
-export function Dialog({ onDismiss, atTop, children }: Props) {
+export function Dialog({ onDismiss, atTop, isSheet, children }: Props) {
   const { t } = useTranslation()
   const { isCovered } = useOverlay(onDismiss)
   useEffect(() => Keyboard.dismiss(), [])
@@ -33,8 +35,8 @@ export function Dialog({ onDismiss, atTop, children }: Props) {
             testID="dialog"
             onDismiss={onDismiss}
             overlayAccessibilityLabel={t('common.close')}
-            style={[styles.area, atTop && styles.top]}
-            contentContainerStyle={styles.dialog}
+            style={[styles.area, atTop && styles.top, isSheet && styles.bottom]}
+            contentContainerStyle={[styles.dialog, isSheet && styles.sheet]}
           >
             {children}
           </Modal>
@@ -44,29 +46,49 @@ export function Dialog({ onDismiss, atTop, children }: Props) {
   )
 }
 
-type BodyProps = { title: string; children: ReactNode; actions: ReactNode }
+type FrameProps = { title: string; children: (heading: ReactNode) => ReactNode }
 
-export function DialogBody({ title, children, actions }: BodyProps) {
+/** Gives a dialog or a sheet its role, and moves the screen reader to its heading. */
+export function DialogFrame({ title, children }: FrameProps) {
   const body = useRef<View>(null)
   const heading = useRef<View>(null)
   // A phone's reader stops only on elements, and the body is a group of them.
   useEffect(() => moveReaderTo((Platform.OS === 'web' ? body : heading).current), [])
   return (
     <View ref={body} role="dialog" aria-modal aria-label={title} tabIndex={-1} style={styles.body}>
-      <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+      {children(
         <View ref={heading} accessible role="heading">
           <AppText font="pageTitle">{title}</AppText>
         </View>
-        {children}
-      </ScrollView>
-      <View style={[surfaces.wrappingRow, styles.actions]}>{actions}</View>
+      )}
     </View>
+  )
+}
+
+type BodyProps = { title: string; children: ReactNode; actions: ReactNode }
+
+export function DialogBody({ title, children, actions }: BodyProps) {
+  return (
+    <DialogFrame title={title}>
+      {(heading) => (
+        <>
+          <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {heading}
+            {children}
+          </ScrollView>
+          <View style={[surfaces.wrappingRow, styles.actions]}>{actions}</View>
+        </>
+      )}
+    </DialogFrame>
   )
 }
 
 const styles = StyleSheet.create({
   area: { alignItems: 'center', padding: space.gutter },
   top: { justifyContent: 'flex-start', paddingTop: 3 * space.gutter },
+  // The sheet keeps its own content clear of the home bar, in place of Paper's margin.
+  bottom: { justifyContent: 'flex-end', padding: 0, paddingTop: 3 * space.gutter, marginBottom: 0 },
+  sheet: { maxWidth: sizes.column, borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
   dialog: {
     width: '100%',
     maxWidth: 400,

@@ -53,7 +53,7 @@ export function CourseRulesForm({ onSaved }: { onSaved: () => void }) {
           style={styles.save}
         />
       </ActionBar>
-      <LeaveConfirmation {...guard} />
+      <LeaveConfirmation {...guard} save={save} />
     </View>
   )
 }

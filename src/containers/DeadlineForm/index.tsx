@@ -89,7 +89,7 @@ export function DeadlineForm({ original, onBack }: Props) {
           style={surfaces.growing}
         />
       </ActionBar>
-      <LeaveConfirmation {...guard} />
+      <LeaveConfirmation {...guard} save={save} />
     </>
   )
 }

@@ -38,9 +38,9 @@ export function DegreeForm({ degree, degrees, onBack }: Props) {
   const name = degrees.length > 1 ? degreeName(t, degrees, degree.id) : undefined
   const mark = { ...form.typed('mark'), label: t('degrees.mark') }
 
-  async function save(finish: Finish | null) {
+  async function save(finish: Finish | null, leave = onBack) {
     const done = t(finish ? 'degrees.finished' : 'degrees.unfinished')
-    if (await withErrorToast(record.finishDegree(degree.id, finish), done)) bypass(onBack)
+    if (await withErrorToast(record.finishDegree(degree.id, finish), done)) bypass(leave)
   }
 
   const deleteButton = name && (
@@ -92,7 +92,7 @@ export function DegreeForm({ degree, degrees, onBack }: Props) {
           onDeleted={() => bypass(onBack)}
         />
       )}
-      <LeaveConfirmation {...guard} />
+      <LeaveConfirmation {...guard} save={(leave) => form.submit((finish) => save(finish, leave))} />
     </>
   )
 }

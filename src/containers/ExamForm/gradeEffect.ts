@@ -2,8 +2,8 @@ import type { TFunction } from 'i18next'
 import type { FigureChange } from '@/containers/shared/exams/StatChange'
 import { statsOf } from '@/domain/exams/statistics'
 import { type Forecast, forecastOf, openQuestion, type RecordedExam } from '@/domain/graduation/forecast'
-import { type Pass, planAfterPass } from '@/domain/graduation/passing'
 import { leadingStats, type Plan, type PlannedExam } from '@/domain/graduation/plan'
+import type { Saved } from '@/domain/saving/saveExam'
 import { statText } from '@/languages/figures'
 import { amountText, figureText, finalRangeText, pointsText } from '@/languages/graduationText'
 import {
@@ -54,21 +54,20 @@ const withoutGuesses = (plan: Plan, among: (exam: PlannedExam) => boolean = () =
 
 type Saving = {
   exams: readonly RecordedExam[]
-  /** The exams once this one is saved, and this one among them. */
-  changed: readonly RecordedExam[]
-  saved: Pass
   plan: Plan
-  passed?: PlannedExam
+  preview: Saved
+  plannedId?: string
   requiredCredits: number | null
 }
 
 /** Should I refuse this grade? What saving would do to the graduation figures. */
-export function gradeEffect(t: TFunction, { exams, changed, saved, plan, passed, requiredCredits }: Saving) {
-  const planAfter = planAfterPass(plan, passed, saved)
+export function gradeEffect(t: TFunction, { exams, plan, preview, plannedId, requiredCredits }: Saving) {
+  const { exams: changed, saved } = preview
+  const planAfter = { ...plan, planned: preview.planned }
   // The grade that the student had guessed is about to be known.
   const before = forecastOf(
     exams,
-    withoutGuesses(plan, (exam) => exam === passed),
+    withoutGuesses(plan, (exam) => exam.id === plannedId),
     requiredCredits
   )
   const after = forecastOf(changed, planAfter, requiredCredits)

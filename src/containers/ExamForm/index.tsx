@@ -13,50 +13,67 @@ import { LeaveConfirmation } from '@/components/overlays/LeaveConfirmation'
 import { DeleteExamPrompt } from '@/containers/Deletion'
 import { DraftSummary } from '@/containers/shared/examFields/DraftSummary'
 import { ExamFields } from '@/containers/shared/examFields/ExamFields'
-import type { Exam, ExamDetails } from '@/domain/exams/exam'
-import { canBeRefused, isDraftSwitchedOff } from '@/domain/exams/examDraft'
-import { type Retake, retakeOf } from '@/domain/exams/retake'
-import type { PlannedExam } from '@/domain/graduation/plan'
+import type { CalendarDay } from '@/domain/calendarDay'
+import { isAfterFinish } from '@/domain/degrees/finish'
+import { canBeRefused, type ExamDraft, isDraftSwitchedOff } from '@/domain/exams/examDraft'
+import { creditsShort, fieldsOf, type LinkTarget } from '@/domain/saving/examEntry'
 import { useLeaveGuard } from '@/hooks/useLeaveGuard'
 import { dayText } from '@/languages/dates'
-import { resultText } from '@/languages/examText'
 import { space, useLargeText } from '@/theme'
+import { DegreeSheet } from './components/DegreeSheet'
 import { DraftEffect } from './components/DraftEffect'
 import { DuplicateWarning } from './components/DuplicateWarning'
+import { History } from './components/History'
+import { LinkLine } from './components/LinkLine'
+import { LinkSheet } from './components/LinkSheet'
+import { ModuleChoice } from './components/ModuleChoice'
 import { MoveBackPrompt } from './components/MoveBackPrompt'
-import { PlannedSuggestions } from './components/PlannedSuggestions'
 import { RefusePrompt } from './components/RefusePrompt'
-import { useExamForm } from './hooks/useExamForm'
+import type { Entered } from './hooks/useEntryForm'
+import { type ExamFormStart, useExamForm } from './hooks/useExamForm'
 
-type Props = {
-  /** The exam to edit, as it was when the form opened. Absent for a new one. */
-  original?: Exam
-  /** The planned exam that a new one starts from. */
-  passed?: PlannedExam
-  /** Unsaved edits that `original` starts with. */
-  retake?: Retake
-  onSaved: (id: string) => void
-  /** The exam is among those to take, after refusing its grade or moving it back. */
-  onPlanned: (plannedId: string) => void
-  /** Opens a recorded exam in place of the new one. */
-  onRetake: (id: string, retake: Retake, plannedId?: string) => void
+type Props = ExamFormStart & {
+  /** It is given the id of the exam in either list, after saving it, refusing its grade or moving it back. */
+  onDone: (id: string) => void
+  /** The student has opened another degree, in which to go on with this draft. */
+  onCarry: (draft: ExamDraft) => void
   onBack: () => void
 }
 
-export function ExamForm({ original, passed, retake, onSaved, onPlanned, onRetake, onBack }: Props) {
+export function ExamForm({ original, passed, carried, onDone, onCarry, onBack }: Props) {
   const { t } = useTranslation()
-  const { form, id, finish, saveAndRestart, suggestions } = useExamForm(original, passed, retake)
+  const { form, id, degree, preview, questions, finish, saveAndRestart, refuse } = useExamForm({
+    original,
+    passed,
+    carried
+  })
   const { bypass, ...guard } = useLeaveGuard(form.dirty)
   const hasLargeText = useLargeText()
-  const [asking, setAsking] = useState<'delete' | 'moveBack'>()
-  const [refused, setRefused] = useState<ExamDetails>()
+  const { finished } = degree.plan
+  const [asking, setAsking] = useState<'delete' | 'moveBack' | 'link'>()
+  const [refused, setRefused] = useState<Entered>()
   const { draft, focus } = form
-  const saveAndLeave = () => finish((savedId) => bypass(() => onSaved(savedId)))
-  const openRetake = (recorded: Exam) =>
-    bypass(() => onRetake(recorded.id, retakeOf(draft, form.initial, recorded), suggestions.replaced?.id))
-  const leavePlanned = (plannedId: string) => bypass(() => onPlanned(plannedId))
+  const { target } = draft.linking
+  const { question } = questions
+  const leave = (examId: string) => bypass(() => onDone(examId))
+  const saveAndLeave = () => finish(leave)
   const endAsking = () => setAsking(undefined)
   const showDetails = () => focus.scrollTo('date')
+  const lateWarning =
+    finished &&
+    isAfterFinish(finished, draft.date) &&
+    t('form.degree.late', { date: dayText(t, finished.date) })
+
+  function changeLink(chosen: LinkTarget) {
+    form.chooseLink(chosen)
+    endAsking()
+  }
+
+  async function refuseAndLeave(entered: Entered, next: CalendarDay | null) {
+    const refusedId = await refuse(entered, next)
+    setRefused(undefined)
+    if (refusedId) leave(refusedId)
+  }
 
   const deleteButton = original && (
     <DeleteButton testID="delete-exam" label={t('deletion.deleteExam')} onPress={() => setAsking('delete')} />
@@ -85,16 +102,29 @@ export function ExamForm({ original, passed, retake, onSaved, onPlanned, onRetak
           form={form}
           autoFocus={!original && !passed}
           onSubmit={saveAndLeave}
-          afterName={<PlannedSuggestions {...suggestions} name={draft.name} credits={draft.credits} />}
+          afterName={<LinkLine form={form} onChange={() => setAsking('link')} />}
+          afterCredits={
+            <ModuleChoice
+              count={creditsShort(draft, original)}
+              ends={draft.endsPlanned}
+              onChange={form.set.endsPlanned}
+            />
+          }
+          afterNotes={<History form={form} />}
           afterResult={
             <FieldOutcome field="grade">
-              <DraftEffect draft={draft} examId={id} original={original} passed={suggestions.replaced} />
+              <DraftEffect
+                degree={degree}
+                preview={preview}
+                entersMeans={draft.resultKind === 'grade' && draft.inAverage}
+                plannedId={target.planned?.id}
+              />
               {!original && canBeRefused(draft) && (
                 <Button
                   testID="refuse-grade"
                   look="bare"
                   label={t('sitting.refuse')}
-                  onPress={() => form.submit(async (details) => setRefused(details))}
+                  onPress={() => form.submit(async (entered) => setRefused(entered))}
                   style={styles.refuse}
                 />
               )}
@@ -111,17 +141,8 @@ export function ExamForm({ original, passed, retake, onSaved, onPlanned, onRetak
           />
         )}
       </FormBody>
-      {original && retake?.resultKind && form.dirty && (
-        <PinnedNote
-          testID="retake-note"
-          text={t('form.replaces', { date: dayText(t, original.date), result: resultText(t, original) })}
-        />
-      )}
-      <DuplicateWarning
-        draft={draft}
-        examId={id}
-        onRetake={original || passed?.modules?.length ? undefined : openRetake}
-      />
+      {lateWarning && <PinnedNote testID="after-graduation" warns text={lateWarning} />}
+      <DuplicateWarning name={draft.name} date={draft.date} examId={target.replaced?.id ?? id} />
       <ActionBar>
         <DraftSummary
           date={draft.date}
@@ -138,17 +159,34 @@ export function ExamForm({ original, passed, retake, onSaved, onPlanned, onRetak
         <DeleteExamPrompt exam={original} onClose={endAsking} onDeleted={() => bypass(onBack)} />
       )}
       {asking === 'moveBack' && original && (
-        <MoveBackPrompt exam={original} edited={form.dirty} onMoved={leavePlanned} onClose={endAsking} />
+        <MoveBackPrompt exam={original} edited={form.dirty} onMoved={leave} onClose={endAsking} />
+      )}
+      {asking === 'link' && <LinkSheet form={form} onChoose={changeLink} onClose={endAsking} />}
+      {question && question !== 'degree' && (
+        <LinkSheet
+          form={form}
+          question={question}
+          onChoose={questions.answerLink}
+          onClose={questions.cancel}
+        />
+      )}
+      {question === 'degree' && lateWarning && (
+        <DegreeSheet
+          warning={lateWarning}
+          onOpened={() => onCarry(fieldsOf(draft))}
+          onKeep={questions.keepDegree}
+          onClose={questions.cancel}
+        />
       )}
       {refused && (
         <RefusePrompt
-          details={refused}
-          planned={suggestions.replaced}
-          onRefused={leavePlanned}
+          lists={form.context}
+          entered={refused}
+          onRefuse={(next) => refuseAndLeave(refused, next)}
           onClose={() => setRefused(undefined)}
         />
       )}
-      <LeaveConfirmation {...guard} />
+      <LeaveConfirmation {...guard} save={finish} />
     </>
   )
 }

@@ -6,6 +6,9 @@ import { surfaces } from '@/components/layout/surfaces'
 import { DeleteExamPrompt, DeletePlannedPrompt } from '@/containers/Deletion'
 import { StorageNotices } from '@/containers/StorageNotices'
 import type { Exam } from '@/domain/exams/exam'
+import { newestFirst } from '@/domain/exams/examOrder'
+import { searchByName } from '@/domain/exams/examSearch'
+import { soonestFirst } from '@/domain/graduation/sittings'
 import { useCanSave, useRecord } from '@/store/record'
 import { space } from '@/theme'
 import { AddButton } from './components/AddButton'
@@ -54,7 +57,12 @@ export function Exams(props: Props) {
   const segment = revealed ?? props.segment ?? 'passed'
   const isPassed = segment === 'passed'
   const other = isPassed ? 'toTake' : 'passed'
-  const { matches, query, setQuery } = useSearch(exams, planned)
+  const searches = { passed: useSearch(exams), toTake: useSearch(planned) }
+  const { query, setQuery } = searches[segment]
+  const matches = {
+    passed: searchByName(newestFirst(exams), searches.passed.query),
+    toTake: searchByName(soonestFirst(planned), searches.toTake.query)
+  }
   const { swipe, openId } = useRowSwipe(matches[segment], useRowDeleteWidth() + space.small)
   const [doomedId, setDoomedId] = useState<string>()
   // A question closes in the draw that removes its row, and not in one after it.
@@ -72,13 +80,20 @@ export function Exams(props: Props) {
     swipe.close()
   }
 
-  const elsewhere = query.trim() === '' ? 0 : matches[other].length
+  function showOtherMatches() {
+    searches[other].setQuery(query)
+    setQuery('')
+    onShow(other)
+  }
+
+  const elsewhere =
+    query.trim() === '' ? 0 : searchByName<{ name: string }>(isPassed ? planned : exams, query).length
   const note = elsewhere > 0 && (
     <Button
       testID="other-matches"
       look="tinted"
       label={t(`list.elsewhere.${other}`, { count: elsewhere })}
-      onPress={() => onShow(other)}
+      onPress={showOtherMatches}
     />
   )
   const list = {

@@ -1,5 +1,6 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import { AppText } from '@/components/basics/AppText'
 import { Button } from '@/components/basics/Button'
 import { DeleteButton } from '@/components/basics/DeleteButton'
 import { PinnedNote } from '@/components/feedback/PinnedNote'
@@ -10,15 +11,16 @@ import { OptionalDateField } from '@/components/form/OptionalDateField'
 import { ActionBar } from '@/components/layout/ActionBar'
 import { surfaces } from '@/components/layout/surfaces'
 import { TitleBar } from '@/components/layout/TitleBar'
+import { Confirmation } from '@/components/overlays/Confirmation'
 import { LeaveConfirmation } from '@/components/overlays/LeaveConfirmation'
 import { DeletePlannedPrompt } from '@/containers/Deletion'
+import { Attempts } from '@/containers/shared/examFields/Attempts'
 import { CreditsField } from '@/containers/shared/examFields/CreditsField'
 import { NotesField } from '@/containers/shared/examFields/NotesField'
 import { ExpectedGrade } from '@/containers/shared/forecast/ExpectedGrade'
-import { useRecordedNote } from '@/containers/shared/forecast/useRecordedNote'
+import { withoutAttempts } from '@/domain/exams/attempt'
 import type { PlannedExam } from '@/domain/graduation/plan'
 import { useLeaveGuard } from '@/hooks/useLeaveGuard'
-import { Attempts } from './Attempts'
 import { usePlannedForm } from './usePlannedForm'
 
 type Props = {
@@ -30,11 +32,10 @@ type Props = {
 
 export function PlannedExamForm({ original, onSaved, onBack }: Props) {
   const { t } = useTranslation()
-  const { form, finish, saveAndRestart } = usePlannedForm(original)
+  const { form, warning, question, finish, saveAndRestart } = usePlannedForm(original)
   const guard = useLeaveGuard(form.dirty)
-  const { graded, grade, lode, removedDays } = form.draft
+  const { graded, grade, lode, removedAttempts } = form.draft
   const [deleting, setDeleting] = useState(false)
-  const recorded = useRecordedNote(form.draft.name, original)
 
   const deleteButton = original && (
     <DeleteButton
@@ -62,8 +63,8 @@ export function PlannedExamForm({ original, onSaved, onBack }: Props) {
         />
         <OptionalDateField {...form.typed('date')} label={t('planned.date')} />
         <Attempts
-          attempts={original?.attempts.filter(({ date }) => !removedDays.includes(date)) ?? []}
-          onRemove={(day) => form.change({ removedDays: [...removedDays, day] })}
+          attempts={withoutAttempts(original?.attempts ?? [], removedAttempts)}
+          onRemove={(attempt) => form.set.removedAttempts([...removedAttempts, attempt])}
         />
         <NotesField {...form.typed('notes')} />
         <Field field="expected" label={t('planned.expected')} hint={t('planned.expectedHint')}>
@@ -78,7 +79,7 @@ export function PlannedExamForm({ original, onSaved, onBack }: Props) {
           />
         )}
       </FormBody>
-      {recorded && <PinnedNote testID="duplicate-warning" {...recorded} />}
+      {warning && <PinnedNote testID="duplicate-warning" warns text={warning} />}
       <ActionBar>
         <Button
           testID="save-planned"
@@ -94,7 +95,18 @@ export function PlannedExamForm({ original, onSaved, onBack }: Props) {
           onDeleted={() => guard.bypass(onBack)}
         />
       )}
-      <LeaveConfirmation {...guard} />
+      {question && (
+        <Confirmation
+          harmless
+          title={t('planned.twice.title')}
+          acceptLabel={t('planned.twice.action')}
+          {...question}
+        >
+          <AppText>{warning}</AppText>
+          <AppText>{t('planned.twice.text')}</AppText>
+        </Confirmation>
+      )}
+      <LeaveConfirmation {...guard} save={finish} />
     </>
   )
 }

@@ -5,20 +5,22 @@ import type { InferType } from 'yup'
 import { examErrorText } from '@/containers/shared/examFields/examErrorText'
 import { useSaveAndAdd } from '@/containers/shared/examFields/useSaveAndAdd'
 import { withErrorToast } from '@/containers/shared/record/withErrorToast'
-import type { CalendarDay } from '@/domain/calendarDay'
 import { changedFields } from '@/domain/changes'
-import type { PlannedExam } from '@/domain/graduation/plan'
+import type { Attempt } from '@/domain/exams/attempt'
+import { nameKey, namesakesOf } from '@/domain/exams/examMatching'
+import { PLANNED_COURSE_FIELDS, type PlannedExam } from '@/domain/graduation/plan'
 import { OPEN } from '@/domain/graduation/plannedExams'
 import { plannedExamSchema } from '@/domain/graduation/planSchema'
 import { numberText, readWholeNumber, trimmedOrNull } from '@/domain/text'
 import { type ErrorCode, inputContext, validate } from '@/domain/validation'
 import { useDraftForm } from '@/hooks/useDraftForm'
-import { record } from '@/store/record'
+import { amountText } from '@/languages/graduationText'
+import { recordedWords } from '@/languages/plannedText'
+import { record, useRecord } from '@/store/record'
 
-const schema = plannedExamSchema.omit(['id', 'attempts', 'courseYear', 'examType'])
+const schema = plannedExamSchema.pick([...PLANNED_COURSE_FIELDS, 'date', 'graded', 'grade', 'lode'])
 
-/** `removedDays` are those of the attempts that Save will remove. */
-const BLANK = { name: '', credits: '', date: '', ...OPEN, notes: '', removedDays: [] as CalendarDay[] }
+const BLANK = { name: '', credits: '', date: '', ...OPEN, notes: '', removedAttempts: [] as Attempt[] }
 
 type Draft = typeof BLANK
 
@@ -48,6 +50,16 @@ function errorText(t: TFunction, field: keyof Draft, code: ErrorCode) {
   return isAsInExamForm ? examErrorText(t, field, code) : t('form.errors.anyDate')
 }
 
+/** Says which exam has this name already. The name that `original` was saved with has been asked about before. */
+function useNamesakeWarning(name: string, original?: PlannedExam) {
+  const { t } = useTranslation()
+  const planned = useRecord((state) => namesakesOf(state.plan.planned, name)[0])
+  const recorded = useRecord((state) => namesakesOf(state.exams, name).at(-1))
+  if (original && nameKey(original.name) === nameKey(name)) return undefined
+  if (planned) return t('planned.twice.planned', { credits: amountText(t, 'credits', planned.credits) })
+  return recorded && t('planned.twice.recorded', recordedWords(t, recorded))
+}
+
 export function usePlannedForm(original?: PlannedExam) {
   const { t } = useTranslation()
   const [initial] = useState(() => (original ? draftOf(original) : BLANK))
@@ -62,11 +74,28 @@ export function usePlannedForm(original?: PlannedExam) {
       ? record.editPlanned(
           id,
           changedFields<typeof exam>(original, exam, ['graded', 'grade', 'lode']),
-          form.draft.removedDays
+          form.draft.removedAttempts
         )
       : record.addPlanned({ id, ...exam, attempts: [] })
-    return !!(await withErrorToast(change, t('planned.saved', { name: exam.name })))
+    return (await withErrorToast(change, t('planned.saved', { name: exam.name }))) ? id : undefined
   }
 
-  return { form, ...useSaveAndAdd(form, { originalId: original?.id, write, startNext: () => BLANK }) }
+  const warning = useNamesakeWarning(form.draft.name, original)
+  const [heldSave, setHeldSave] = useState<() => Promise<void>>()
+  const submit: typeof form.submit = (save) =>
+    form.submit(async (exam) => (warning ? setHeldSave(() => () => save(exam)) : save(exam)))
+
+  const question = heldSave && {
+    onCancel: () => setHeldSave(undefined),
+    onAccept() {
+      setHeldSave(undefined)
+      return heldSave()
+    }
+  }
+
+  const saving = useSaveAndAdd(
+    { ...form, submit },
+    { originalId: original?.id, write, startNext: () => BLANK }
+  )
+  return { form, warning, question, ...saving }
 }

@@ -93,6 +93,7 @@ export function ProfileForm({ onRestore, ...links }: ProfileLinkProps & { onRest
       </ActionBar>
       <LeaveConfirmation
         {...guard}
+        save={async () => (await save()) && guard.leave()}
         leave={() => {
           discard()
           guard.leave()

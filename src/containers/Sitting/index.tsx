@@ -3,36 +3,35 @@ import { StyleSheet, View } from 'react-native'
 import { AppText } from '@/components/basics/AppText'
 import { Button } from '@/components/basics/Button'
 import { DateField } from '@/components/form/DateField'
-import { Field } from '@/components/form/Field'
 import { FormBody } from '@/components/form/FormBody'
+import { InputField } from '@/components/form/InputField'
 import { OptionalDateField } from '@/components/form/OptionalDateField'
 import { RadioGroup } from '@/components/form/RadioGroup'
-import { RangeInput } from '@/components/form/RangeInput'
 import { ActionBar } from '@/components/layout/ActionBar'
 import { surfaces } from '@/components/layout/surfaces'
 import { LeaveConfirmation } from '@/components/overlays/LeaveConfirmation'
+import { GradeField } from '@/containers/shared/examFields/GradeField'
+import { useLatestDay } from '@/containers/shared/examFields/useExamDraft'
 import { PlannedSummary } from '@/containers/shared/exams/ExamSummary'
-import { latestDayFrom, noonOf } from '@/domain/calendarDay'
-import { GRADE_RANGE } from '@/domain/exams/exam'
 import type { PlannedExam } from '@/domain/graduation/plan'
+import { asksGrade, OUTCOMES } from '@/domain/graduation/sittingDraft'
 import { useLeaveGuard } from '@/hooks/useLeaveGuard'
-import { useToday } from '@/hooks/useToday'
 import { useSittingForm } from './useSittingForm'
-
-const OUTCOMES = ['passed', 'failed', 'refused', 'skipped'] as const
 
 type Props = { exam: PlannedExam; onPassed: () => void; onSaved: () => void }
 
 /** How did it go? A pass leads on to the Exam Form. Anything else keeps the exam planned, and offers a new date. */
 export function Sitting({ exam, onPassed, onSaved }: Props) {
   const { t } = useTranslation()
-  const latestDay = latestDayFrom(noonOf(useToday()))
+  const latestDay = useLatestDay()
   const { form, save } = useSittingForm(exam)
   const { bypass, ...guard } = useLeaveGuard(form.dirty)
   const { outcome } = form.draft
-  const isAttempt = outcome === 'failed' || outcome === 'refused'
-  const grade = { ...form.typed('grade'), label: t('sitting.refusedGrade') }
-  const outcomes = OUTCOMES.filter((value) => value !== 'skipped' || exam.date !== null)
+  const isAttempt = outcome !== null && outcome !== 'skipped'
+  const outcomes = (['passed', ...OUTCOMES] as const).filter(
+    (value) => value !== 'skipped' || exam.date !== null
+  )
+  const saveAndLeave = () => save(() => bypass(onSaved))
 
   return (
     <>
@@ -52,16 +51,31 @@ export function Sitting({ exam, onPassed, onSaved }: Props) {
           onChoose={(chosen) => (chosen === 'passed' ? bypass(onPassed) : form.set.outcome(chosen))}
           choiceStyle={styles.outcome}
         />
-        {outcome === 'refused' && (
-          <Field field="grade" label={grade.label} error={grade.error}>
-            <RangeInput {...grade} range={GRADE_RANGE} autoFocus />
-          </Field>
+        {outcome === 'part' && (
+          <InputField
+            {...form.typed('part')}
+            label={t('sitting.part')}
+            placeholder={t('sitting.partPlaceholder')}
+            autoCapitalize="sentences"
+            next="grade"
+          />
+        )}
+        {asksGrade(outcome) && (
+          <GradeField
+            key={outcome}
+            {...form.typed('grade')}
+            label={t(outcome === 'part' ? 'sitting.partGrade' : 'sitting.refusedGrade')}
+            autoFocus={outcome === 'refused'}
+            lode={form.draft.lode}
+            onChangeLode={form.set.lode}
+            onSubmit={saveAndLeave}
+          />
         )}
         {isAttempt && <DateField {...form.typed('date')} label={t('sitting.date')} latestDay={latestDay} />}
         {outcome && <OptionalDateField {...form.typed('next')} label={t('sitting.next')} />}
         {isAttempt && (
           <AppText font="meta" color="textSecondary">
-            {t('sitting.stays')}
+            {t(outcome === 'part' ? 'sitting.partStays' : 'sitting.stays')}
           </AppText>
         )}
       </FormBody>
@@ -70,12 +84,12 @@ export function Sitting({ exam, onPassed, onSaved }: Props) {
           <Button
             testID="save-sitting"
             label={t('common.save')}
-            onPress={() => save(() => bypass(onSaved))}
+            onPress={saveAndLeave}
             style={surfaces.growing}
           />
         </ActionBar>
       )}
-      <LeaveConfirmation {...guard} />
+      <LeaveConfirmation {...guard} save={save} />
     </>
   )
 }

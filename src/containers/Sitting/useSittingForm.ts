@@ -5,14 +5,24 @@ import { examErrorText } from '@/containers/shared/examFields/examErrorText'
 import { nextSittingError } from '@/containers/shared/examFields/nextSittingError'
 import { withErrorToast } from '@/containers/shared/record/withErrorToast'
 import { dayOf } from '@/domain/calendarDay'
+import { PART_NAME_MAX_LENGTH } from '@/domain/exams/attempt'
 import type { PlannedExam } from '@/domain/graduation/plan'
-import { readSitting, type SittingDraft, sittingDraftOf } from '@/domain/graduation/sittingDraft'
+import {
+  readSitting,
+  settleSitting,
+  type SittingDraft,
+  sittingDraftOf
+} from '@/domain/graduation/sittingDraft'
 import { type ErrorCode, inputContext } from '@/domain/validation'
 import { useDraftForm } from '@/hooks/useDraftForm'
 import { record } from '@/store/record'
 
-const errorText = (t: TFunction, field: keyof SittingDraft, code: ErrorCode, { date }: SittingDraft) =>
-  field === 'date' || field === 'grade' ? examErrorText(t, field, code) : nextSittingError(t, code, date)
+function errorText(t: TFunction, field: keyof SittingDraft, code: ErrorCode, { date }: SittingDraft) {
+  if (field === 'part') return t('form.errors.tooLong', { max: PART_NAME_MAX_LENGTH })
+  return field === 'date' || field === 'grade'
+    ? examErrorText(t, field, code)
+    : nextSittingError(t, code, date)
+}
 
 export function useSittingForm(exam: PlannedExam) {
   const { t } = useTranslation()
@@ -20,12 +30,13 @@ export function useSittingForm(exam: PlannedExam) {
   const form = useDraftForm({
     initial,
     validate: (draft) => readSitting(draft, inputContext(new Date())),
-    errorText
+    errorText,
+    settle: (draft, before) => settleSitting(draft, before, initial)
   })
 
   const save = (onSaved: () => void) =>
-    form.submit(async ({ date, grade, next }) => {
-      const attempt = date && { date, grade: grade ?? null }
+    form.submit(async ({ date, grade = null, next, ...rest }) => {
+      const attempt = date && { date, grade, ...rest }
       const saved = await withErrorToast(
         attempt ? record.noteAttempt(exam.id, attempt, next) : record.editPlanned(exam.id, { date: next }),
         t(attempt ? 'sitting.noted' : 'planned.saved', { name: exam.name })

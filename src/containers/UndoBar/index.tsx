@@ -1,4 +1,5 @@
-import { useState } from 'react'
+import type { TFunction } from 'i18next'
+import { useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { AppText } from '@/components/basics/AppText'
@@ -19,23 +20,31 @@ export function UndoBar(props: Props) {
   return steps.length > 0 && <Offer steps={steps} {...props} />
 }
 
+type Part = 'title' | 'action' | 'done'
+
+const undoText = (t: TFunction, { subject }: UndoStep, part: Part) =>
+  t(`undo.${subject.kind}.${part}`, { name: 'name' in subject ? subject.name : undefined })
+
 function Offer({ steps, onExamRestored }: Props & { steps: readonly UndoStep[] }) {
   const { t } = useTranslation()
   // Once it has been tapped, the offer waits until taking it succeeds.
   const [wanted, setWanted] = useState<UndoStep>()
   const flexBasis = useTextWidth(130)
   const step = steps.at(-1)!
-  const { subject } = step
-  const name = 'name' in subject ? subject.name : undefined
-  const text = (part: 'title' | 'action' | 'done') => t(`undo.${subject.kind}.${part}`, { name })
+  const text = (part: Part) => undoText(t, step, part)
+  // A second tap may come before the first is stored, and is meant for the step before it.
+  const running = useRef(new Set<UndoStep>())
 
   async function undo() {
-    setWanted(step)
-    const undone = await withErrorToast(record.undo(step))
-    if (!undone) return
+    const next = steps.filter((other) => !running.current.has(other)).at(-1)
+    if (!next) return
+    running.current.add(next)
+    setWanted(next)
+    const undone = await withErrorToast(record.undo(next))
+    if (!undone) return void running.current.delete(next)
     if (!undone.result) return showToast('info', t('undo.tooLate'))
-    showToast('success', text('done'))
-    if ('id' in subject) onExamRestored?.(subject.id)
+    showToast('success', undoText(t, next, 'done'))
+    if ('id' in next.subject) onExamRestored?.(next.subject.id)
   }
 
   return (
@@ -54,8 +63,8 @@ function Offer({ steps, onExamRestored }: Props & { steps: readonly UndoStep[] }
       <Tappable
         testID="undo-delete"
         accessibilityHint={text('title')}
-        preventDoubleTap
-        onPress={undo}
+        preventDoubleTap={steps.length === 1}
+        onPress={() => void undo()}
         style={styles.undo}
       >
         <AppText font="section" color="tintStrong">

@@ -1,5 +1,5 @@
 import { object, type ObjectSchema } from 'yup'
-import type { CalendarDay } from '../calendarDay'
+import { type CalendarDay, isCalendarDay } from '../calendarDay'
 import { flag, pastDay, wholeNumber } from '../validation'
 
 export const MARK_RANGE = { min: 66, max: 110 }
@@ -12,3 +12,7 @@ export const finishSchema: ObjectSchema<Finish> = object({
   mark: wholeNumber(MARK_RANGE).required('missing'),
   lode: flag.when('mark', { is: MARK_RANGE.max, otherwise: (lode) => lode.oneOf([false], 'contradictory') })
 })
+
+/** An exam of such a day probably belongs to another degree. */
+export const isAfterFinish = (finished: Finish | null, day: CalendarDay) =>
+  finished !== null && isCalendarDay(day) && day > finished.date

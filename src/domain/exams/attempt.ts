@@ -1,6 +1,39 @@
-import type { CalendarDay } from '../calendarDay'
+import isEqual from 'fast-deep-equal'
+import { type CalendarDay, compareDays } from '../calendarDay'
 
 export const MAX_ATTEMPTS = 50
+export const PART_NAME_MAX_LENGTH = 60
 
-/** A sitting that did not pass the exam. `grade` is the one that was refused, if any. It enters no statistic. */
-export type Attempt = { date: CalendarDay; grade: number | null }
+/** The outcomes that an attempt's grade alone does not tell. A retake leaves the old result as `replaced`. */
+export const STORED_OUTCOMES = ['waiting', 'part', 'replaced'] as const
+
+/** A sitting that did not give the exam its result. It enters no statistic. */
+export type Attempt = {
+  date: CalendarDay
+  grade: number | null
+  /** The field is stored only when it is true. */
+  lode?: boolean
+  outcome?: (typeof STORED_OUTCOMES)[number]
+  /** The name of the part that was passed, if the student gave one. */
+  part?: string
+}
+
+export const outcomeOf = ({ outcome, grade }: Attempt) => outcome ?? (grade === null ? 'failed' : 'refused')
+
+export const isWaiting = (attempt: Attempt) => attempt.outcome === 'waiting'
+
+/** Takes only what an attempt stores from an exam or a form, so that equal attempts compare as equal. */
+export const attemptOf = ({ date, grade, lode, outcome, part }: Attempt): Attempt => ({
+  date,
+  grade,
+  ...(lode && { lode }),
+  ...(outcome && { outcome }),
+  ...(part && { part })
+})
+
+export const withoutAttempts = (attempts: readonly Attempt[], removed: readonly Attempt[]) =>
+  attempts.filter((attempt) => !removed.some((other) => isEqual(attempt, other)))
+
+/** The result is ordered oldest first. An attempt that is in both lists, as when two tabs note it, counts once. */
+export const joinAttempts = (earlier: readonly Attempt[], later: readonly Attempt[]) =>
+  [...earlier, ...withoutAttempts(later, earlier)].sort((a, b) => compareDays(a.date, b.date))

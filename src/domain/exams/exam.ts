@@ -13,14 +13,11 @@ export const NOTES_MAX_LENGTH = 500
 export type ResultKind = (typeof RESULT_KINDS)[number]
 export type ExamType = (typeof EXAM_TYPES)[number]
 
-/** What a student enters about an exam. */
-export type ExamDetails = {
+/** What a recorded exam and an exam to take share. Every field here survives a move between the two lists. */
+export type Course = {
   name: string
-  date: CalendarDay
   credits: number
   resultKind: ResultKind
-  grade: number | null
-  lode: boolean
   courseYear: number
   examType: ExamType
   notes: string | null
@@ -28,11 +25,14 @@ export type ExamDetails = {
   inAverage?: boolean
 }
 
+/** What a student enters about an exam. */
+export type ExamDetails = Course & { date: CalendarDay; grade: number | null; lode: boolean }
+
 export type Exam = ExamDetails & {
   id: string
   createdAt: string
   updatedAt: string
-  /** Those noted while it was an exam to take, for when it is moved back. Absent if there were none. */
+  /** The sittings before the one that passed it. The field is absent if there were none. */
   attempts?: readonly Attempt[]
 }
 

@@ -1,7 +1,7 @@
-import type { CalendarDay } from '../calendarDay'
+import { type CalendarDay, EARLIEST_DAY } from '../calendarDay'
 import { numberText, readWholeNumber, trimmedOrNull } from '../text'
 import { validate } from '../validation'
-import { type ExamDetails, type ExamScore, GRADE_RANGE, isSwitchedOff, SCORE_FIELDS } from './exam'
+import { type ExamDetails, type ExamScore, GRADE_RANGE, SCORE_FIELDS } from './exam'
 import { examSchema } from './examSchema'
 import { spellsLodeOf } from './lode'
 
@@ -32,7 +32,7 @@ export const draftOf = (exam: ExamDetails): ExamDraft => ({
   resultKind: exam.resultKind,
   grade: numberText(exam.grade),
   lode: exam.lode,
-  inAverage: !isSwitchedOff(exam),
+  inAverage: exam.inAverage !== false,
   date: exam.date,
   courseYear: exam.courseYear,
   examType: exam.examType,
@@ -42,7 +42,7 @@ export const draftOf = (exam: ExamDetails): ExamDraft => ({
 const spellsLode = (grade: string) => spellsLodeOf(GRADE_RANGE.max, grade)
 
 /** A typed grade, which may be `30L`. */
-const readGrade = (grade: string) => (spellsLode(grade) ? GRADE_RANGE.max : readWholeNumber(grade))
+export const readGrade = (grade: string) => (spellsLode(grade) ? GRADE_RANGE.max : readWholeNumber(grade))
 
 /** The switch keeps its place while another kind of result is chosen, but only a grade can be switched off. */
 export const isDraftSwitchedOff = (draft: ExamDraft) => draft.resultKind === 'grade' && !draft.inAverage
@@ -66,7 +66,10 @@ export function canBeRefused({ grade, lode }: ExamDraft) {
 }
 
 /** Keeps a typed `30L` and the lode switch in step, and clears lode on leaving 30. */
-function settleLode(draft: ExamDraft, before: ExamDraft): ExamDraft {
+export function settleLode<Draft extends Pick<ExamDraft, 'grade' | 'lode'>>(
+  draft: Draft,
+  before: Draft
+): Draft {
   if (!allowsLode(draft)) return { ...draft, lode: false }
   if (draft.grade === before.grade)
     return spellsLode(draft.grade) && !draft.lode ? { ...draft, grade: String(GRADE_RANGE.max) } : draft
@@ -88,11 +91,16 @@ export function stepGrade(grade: string, direction: 1 | -1): string {
 
 const scoreSchema = examSchema.pick(SCORE_FIELDS)
 
-/** What the draft has of the statistics' fields, which may not be valid yet. */
-export function scoreFieldsOf(draft: ExamDraft) {
+/** Null until there are the credits and result that the statistics need. */
+export function scoreOf(draft: ExamDraft): ExamScore | null {
   const exam = readDraft(draft)
-  return Object.fromEntries(SCORE_FIELDS.map((field) => [field, exam[field]]))
+  const fields = Object.fromEntries(SCORE_FIELDS.map((field) => [field, exam[field]]))
+  return validate(scoreSchema, fields).value ?? null
 }
 
-/** Null until there are the credits and result that the statistics need. */
-export const scoreOf = (fields: object): ExamScore | null => validate(scoreSchema, fields).value ?? null
+/** An exam of which only some fields are known yet. The others are those of a blank form. */
+export const partialDetails = (known: Partial<ExamDetails>): ExamDetails => ({
+  ...readDraft(blankDraft(EARLIEST_DAY)),
+  credits: 0,
+  ...known
+})

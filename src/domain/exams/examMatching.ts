@@ -2,64 +2,77 @@ import { memoize } from '../memoize'
 import { fold } from '../text'
 import type { Exam } from './exam'
 
-const NUMERALS = ['i', 'ii', 'iii', 'iv', 'v', 'vi']
+type Named = { name: string }
 
-/** Also drops an apostrophe typed for an accent (`probabilita'`), and parts `analisi1`, though not `b2`. */
-const foldName = (name: string) =>
+export const NUMERALS = ['i', 'ii', 'iii', 'iv', 'v', 'vi']
+
+/** A degree's last exam, under its many names. */
+export const THESIS =
+  /\b(?:tesi|thesis|dissertation|(?:prova|esame|elaborato) finale|final (?:exam|examination))\b/
+
+/**
+ * Beyond `fold`, it spells out a PDF's ligatures, drops an apostrophe typed for an accent (`probabilita'`),
+ * and parts `analisi1`, though not `b2`.
+ */
+export const foldName = (name: string) =>
   fold(name)
+    .normalize('NFKC')
     .replace(/([aeiou])'(?![a-z])/g, '$1')
     .replace(/([a-z]{3})(\d)/g, '$1 $2')
 
-const withDigits = (folded: string) =>
+export const withDigits = (folded: string) =>
   folded.replace(/\b(?:i{1,3}|iv|vi?)\b/g, (numeral) => String(NUMERALS.indexOf(numeral) + 1))
 
-/** Equal for names that a student would call the same: `Probabilità II` and `probabilita' 2`. */
-export const nameKey = (name: string) => withDigits(foldName(name))
+/** The dots of `C.I.` join its letters, any other mark parts words, and `C#` stays apart from `C`. */
+const withoutPunctuation = (folded: string) =>
+  folded
+    .replace(/\b([a-z])\.(?=[a-z]\b)/g, '$1')
+    .replace(/(?:(?!#)[\p{P} ])+/gu, ' ')
+    .trim()
 
-const spellingsOf = memoize(({ name }: { name: string }) => {
+/** Equal for names that a student would call the same: `Probabilità II` and `probabilita' - 2`. */
+export function nameKey(name: string) {
   const folded = foldName(name)
-  return { folded, key: withDigits(folded) }
-})
-
-/**
- * A typed `i` is the numeral, or the first letter of a word that is still being typed.
- * It is no part of `II`, nor of a word that the student has typed already, as in `informatica i`.
- */
-function hasNumeral(key: string, numeral: string, typed: readonly string[]) {
-  const digit = String(NUMERALS.indexOf(numeral) + 1)
-  const isTypedAlready = (word: string) => typed.some((other) => other !== numeral && word.startsWith(other))
-  return key
-    .split(/[^a-z\d]+/)
-    .some((word) => word === digit || (word.startsWith(numeral) && !isTypedAlready(word)))
+  return withDigits(withoutPunctuation(folded)) || folded
 }
 
-/** Keeps what has every typed word in its name, in any order. */
-export function searchByName<Named extends { name: string }>(
-  items: readonly Named[],
-  query: string
-): readonly Named[] {
-  const typed = foldName(query)
-  if (typed === '') return items
-  const typedWords = [...new Set(typed.split(' '))]
-  const words = typedWords.map((word) => ({ word, digits: withDigits(word) }))
-  return items.filter((item) => {
-    const { folded, key } = spellingsOf(item)
-    return words.every(({ word, digits }) =>
-      NUMERALS.includes(word)
-        ? hasNumeral(key, word, typedWords)
-        : folded.includes(word) || key.includes(digits)
-    )
-  })
+export const keyOf = memoize(({ name }: Named) => nameKey(name))
+
+export function namesakesOf<Item extends Named>(items: readonly Item[], name: string) {
+  const key = nameKey(name)
+  return key === '' ? [] : items.filter((item) => keyOf(item) === key)
 }
 
-/** A recorded exam other than `ownId` with this name: one on the same date if there is one. */
-export function findNamesake(
+/** Whether an exam other than `ownId` has this name and this date. */
+export const hasDuplicate = (
   exams: readonly Exam[],
   { name, date }: Pick<Exam, 'name' | 'date'>,
   ownId: string
-) {
-  const key = nameKey(name)
-  if (key === '') return undefined
-  const namesakes = exams.filter((exam) => exam.id !== ownId && spellingsOf(exam).key === key)
-  return namesakes.find((exam) => exam.date === date) ?? namesakes.at(-1)
+) => namesakesOf(exams, name).some((exam) => exam.id !== ownId && exam.date === date)
+
+export const isNumber = (word: string) => /^\d+$/.test(word)
+
+const partsOf = memoize((named: Named) => {
+  const all = keyOf(named).replace(THESIS, 'tesi').split(' ')
+  return { words: all.filter((word) => word !== '' && !isNumber(word)), numerals: all.filter(isNumber) }
+})
+
+const countStarting = (words: string[], others: string[]) =>
+  words.filter((word) => others.some((other) => other.startsWith(word))).length
+
+/**
+ * The share, from 0 to 1, of the shorter name's words that start a word of the longer.
+ * It is 0 where their numerals conflict, as those of `Analisi 1` and `Analisi II` do.
+ */
+export function nameLikeness(a: Named, b: Named) {
+  const [first, second] = [partsOf(a), partsOf(b)]
+  const conflict = first.numerals.some((numeral, index) => (second.numerals[index] ?? numeral) !== numeral)
+  if (conflict || first.words.length === 0 || second.words.length === 0) return 0
+  return Math.max(
+    countStarting(first.words, second.words) / first.words.length,
+    countStarting(second.words, first.words) / second.words.length
+  )
 }
+
+/** `Analisi 1` is similar to `Analisi matematica I`, and so is any name to itself. */
+export const areSimilar = (a: Named, b: Named) => keyOf(a) === keyOf(b) || nameLikeness(a, b) === 1

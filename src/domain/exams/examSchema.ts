@@ -1,8 +1,9 @@
 import { boolean, object, type ObjectSchema, string } from 'yup'
 import { isBlank } from '../text'
 import { choice, flag, inputRule, pastDay, shortList, text, wholeNumber } from '../validation'
-import { type Attempt, MAX_ATTEMPTS } from './attempt'
+import { type Attempt, MAX_ATTEMPTS, PART_NAME_MAX_LENGTH, STORED_OUTCOMES } from './attempt'
 import {
+  type Course,
   COURSE_YEARS,
   CREDITS_RANGE,
   type Exam,
@@ -20,8 +21,6 @@ export const nameSchema = text(NAME_MAX_LENGTH)
 
 export const creditsSchema = wholeNumber(CREDITS_RANGE).required('missing')
 
-export const notesSchema = text(NOTES_MAX_LENGTH).nullable().defined('invalid')
-
 export const courseYearSchema = wholeNumber({ min: 1, max: COURSE_YEARS.length })
 
 export const lodeSchema = flag.when('grade', {
@@ -31,26 +30,37 @@ export const lodeSchema = flag.when('grade', {
 
 export const optionalGrade = wholeNumber(GRADE_RANGE).nullable().defined('invalid')
 
-const attemptSchema: ObjectSchema<Attempt> = object({ date: pastDay, grade: optionalGrade }).defined()
+const optionalFlag = boolean().typeError('invalid').nonNullable('invalid')
+
+export const attemptSchema: ObjectSchema<Attempt> = object({
+  date: pastDay,
+  grade: optionalGrade,
+  lode: optionalFlag,
+  outcome: choice(STORED_OUTCOMES),
+  part: text(PART_NAME_MAX_LENGTH)
+}).defined()
 
 export const attemptsSchema = shortList(attemptSchema, MAX_ATTEMPTS)
 
-/** For the form, the import and loading. A rule between fields must use `when`, which `batchValidator` follows. */
-export const examSchema: ObjectSchema<ExamDetails> = object({
+export const courseSchema: ObjectSchema<Course> = object({
   name: nameSchema,
-  date: pastDay,
   credits: creditsSchema,
   resultKind: choice(RESULT_KINDS).required('missing'),
+  courseYear: courseYearSchema.required('missing'),
+  examType: choice(EXAM_TYPES).required('missing'),
+  notes: text(NOTES_MAX_LENGTH).nullable().defined('invalid'),
+  inAverage: optionalFlag
+})
+
+/** For the form, the import and loading. A rule between fields must use `when`, which `batchValidator` follows. */
+export const examSchema: ObjectSchema<ExamDetails> = courseSchema.shape({
+  date: pastDay,
   grade: optionalGrade.when('resultKind', {
     is: 'grade',
     then: (grade) => grade.required('missing'),
     otherwise: (grade) => grade.oneOf([null], 'invalid')
   }),
-  lode: lodeSchema,
-  courseYear: courseYearSchema.required('missing'),
-  examType: choice(EXAM_TYPES).required('missing'),
-  notes: notesSchema,
-  inAverage: boolean().typeError('invalid').nonNullable('invalid')
+  lode: lodeSchema
 })
 
 export const storedExamSchema: ObjectSchema<Exam> = examSchema.shape({

@@ -2,7 +2,7 @@ import type { CalendarDay } from '../calendarDay'
 import type { Deadline } from '../deadlines/deadline'
 import { type Finish, MARK_RANGE } from '../degrees/finish'
 import type { Attempt } from '../exams/attempt'
-import type { Exam, ExamType } from '../exams/exam'
+import type { Course, Exam } from '../exams/exam'
 
 export const MAX_PLANNED = 200
 
@@ -41,30 +41,24 @@ export type CourseRules = {
   lodeThreshold: number
 }
 
-/** `id` is the recorded exam's. */
-export type Module = { id: string; credits: number }
+/** The course fields that planning an exam asks for. The others are known once it has been in the Exam Form. */
+export const PLANNED_COURSE_FIELDS = ['name', 'credits', 'notes'] as const
 
 /** An exam still to take. `grade` is the expected one, if any. */
-export type PlannedExam = {
-  id: string
-  name: string
-  credits: number
-  graded: boolean
-  grade: number | null
-  lode: boolean
-  /** Its next sitting. */
-  date: CalendarDay | null
-  notes: string | null
-  /** Oldest first, and one for a day. */
-  attempts: readonly Attempt[]
-  /** The passes that have taken a part of it, whose credits are no longer in `credits`. */
-  modules?: readonly Module[]
-  /** Known if the exam was once entered in the Exam Form. */
-  courseYear?: number
-  examType?: ExamType
-}
+export type PlannedExam = Partial<Course> &
+  Pick<Course, (typeof PLANNED_COURSE_FIELDS)[number]> & {
+    id: string
+    /** Whether its result will enter the means. */
+    graded: boolean
+    grade: number | null
+    lode: boolean
+    /** Its next sitting. */
+    date: CalendarDay | null
+    /** They are ordered oldest first. */
+    attempts: readonly Attempt[]
+  }
 
-/** The recorded exams and the planned ones, which an import changes together. */
+/** The recorded exams and the planned ones, which saving an exam changes together. */
 export type ExamLists = { exams: readonly Exam[]; planned: readonly PlannedExam[] }
 
 export type Goal = number | 'lode'

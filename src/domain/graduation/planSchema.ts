@@ -1,16 +1,6 @@
 import { mixed, number, object, type ObjectSchema, string } from 'yup'
-import { EXAM_TYPES } from '../exams/exam'
-import {
-  attemptsSchema,
-  courseYearSchema,
-  creditsSchema,
-  lodeSchema,
-  nameSchema,
-  notesSchema,
-  optionalGrade
-} from '../exams/examSchema'
-import { MAX_EXAMS } from '../limits'
-import { anyDay, choice, flag, type Range, shortList, wholeNumber } from '../validation'
+import { attemptsSchema, courseSchema, lodeSchema, optionalGrade } from '../exams/examSchema'
+import { anyDay, choice, flag, type Range, wholeNumber } from '../validation'
 import {
   type CourseRules,
   DECIMAL_PLACES,
@@ -18,6 +8,7 @@ import {
   DROP_UNITS,
   GOAL_RANGE,
   MEAN_KINDS,
+  PLANNED_COURSE_FIELDS,
   type PlannedExam,
   type PlanPoints,
   POINTS_RANGE,
@@ -58,22 +49,17 @@ export const rulesSchema: ObjectSchema<CourseRules> = object({
   lodeThreshold: wholeNumber(RULE_RANGES.lodeThreshold).required('missing')
 })
 
-const idSchema = string().typeError('invalid').defined('invalid')
-
-export const plannedExamSchema: ObjectSchema<PlannedExam> = object({
-  id: idSchema,
-  name: nameSchema,
-  credits: creditsSchema,
-  graded: flag,
-  grade: optionalGrade,
-  lode: lodeSchema,
-  date: anyDay.nullable().defined('invalid'),
-  notes: notesSchema,
-  attempts: attemptsSchema.required('invalid'),
-  modules: shortList(object({ id: idSchema, credits: creditsSchema }).defined(), MAX_EXAMS),
-  courseYear: courseYearSchema,
-  examType: choice(EXAM_TYPES)
-})
+export const plannedExamSchema: ObjectSchema<PlannedExam> = courseSchema
+  .partial()
+  .concat(courseSchema.pick(PLANNED_COURSE_FIELDS))
+  .shape({
+    id: string().typeError('invalid').defined('invalid'),
+    graded: flag,
+    grade: optionalGrade,
+    lode: lodeSchema,
+    date: anyDay.nullable().defined('invalid'),
+    attempts: attemptsSchema.required('invalid')
+  })
 
 const goalMark = wholeNumber(GOAL_RANGE)
 

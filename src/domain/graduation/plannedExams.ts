@@ -1,5 +1,6 @@
 import { withItem } from '../changes'
-import { type Exam, type ExamDetails, isInAverage } from '../exams/exam'
+import { courseOf } from '../exams/course'
+import { type Course, type Exam, type ExamDetails, isInAverage } from '../exams/exam'
 import type { Plan, PlannedExam } from './plan'
 
 export type Expectation = Pick<PlannedExam, 'graded' | 'grade' | 'lode'>
@@ -30,13 +31,20 @@ export const withPlanned = (plan: Plan, exam: PlannedExam): Plan => ({
 /** What is left of an exam once its result is taken away. */
 export const plannedFrom = (id: string, exam: ExamDetails & Pick<Exam, 'attempts'>): PlannedExam => ({
   id,
-  name: exam.name,
-  credits: exam.credits,
+  ...courseOf(exam),
   ...OPEN,
   graded: isInAverage(exam),
   date: null,
-  notes: exam.notes,
-  attempts: exam.attempts ?? [],
-  courseYear: exam.courseYear,
-  examType: exam.examType
+  attempts: exam.attempts ?? []
 })
+
+/**
+ * What is known of the course of an exam to take. The kind of result that it once had holds only while it agrees with
+ * `graded`, which the student may have changed since.
+ */
+export function plannedCourse(exam: PlannedExam): Partial<Course> {
+  const course = courseOf(exam)
+  const { resultKind, inAverage, ...rest } = course
+  const agrees = resultKind && exam.graded === (resultKind === 'grade' && inAverage !== false)
+  return agrees ? course : { ...rest, resultKind: exam.graded ? 'grade' : 'idoneita' }
+}

@@ -1,34 +1,62 @@
 import type { CalendarDay } from '../calendarDay'
-import { GRADE_RANGE } from '../exams/exam'
-import { readWholeNumber } from '../text'
-import { type InputContext, pastDay, validate, type Validated, wholeNumber } from '../validation'
+import { type Attempt, attemptOf } from '../exams/attempt'
+import { readGrade, settleLode } from '../exams/examDraft'
+import { attemptSchema, optionalGrade } from '../exams/examSchema'
+import { type InputContext, validate, type Validated } from '../validation'
 import type { PlannedExam } from './plan'
-import { dayTaken, nextSittingSchema, sittingAfter } from './sittings'
+import { nextSittingSchema, sittingAfter, unansweredDay } from './sittings'
 
 /** How a sitting can end without passing the exam. */
-export type Outcome = 'failed' | 'refused' | 'skipped'
+export const OUTCOMES = ['waiting', 'part', 'refused', 'failed', 'skipped'] as const
+export type Outcome = (typeof OUTCOMES)[number]
 
-export type SittingDraft = { outcome: Outcome | null; grade: string; date: string; next: string }
+export type SittingDraft = {
+  outcome: Outcome | null
+  part: string
+  grade: string
+  lode: boolean
+  date: string
+  next: string
+}
 
-/** One that the student did not take has no date, and is no attempt. */
-type Sitting = { date?: CalendarDay; grade?: number; next: CalendarDay | null }
+/** A sitting that the student did not take has no date, and is no attempt. */
+type Sitting = Partial<Attempt> & { next: CalendarDay | null }
 
 export const sittingDraftOf = (exam: PlannedExam, today: CalendarDay): SittingDraft => ({
   outcome: null,
+  part: '',
   grade: '',
-  date: dayTaken(exam, today),
-  next: sittingAfter(exam, today) ?? ''
+  lode: false,
+  date: unansweredDay(exam, today) ?? today,
+  next: sittingAfter(exam, unansweredDay(exam, today) ?? today) ?? ''
 })
 
-const failedSchema = nextSittingSchema.shape({ date: pastDay })
-const refusedSchema = failedSchema.shape({ grade: wholeNumber(GRADE_RANGE).required('missing') })
+/** A sitting that is still ahead is proposed as the next one, unless it is the one that the student will not take. */
+export function settleSitting(
+  draft: SittingDraft,
+  before: SittingDraft,
+  initial: SittingDraft
+): SittingDraft {
+  const proposedFor = ({ outcome }: SittingDraft) => (outcome === 'skipped' ? '' : initial.next)
+  const next = draft.next === proposedFor(before) ? proposedFor(draft) : draft.next
+  return settleLode({ ...draft, next }, before)
+}
+
+export const asksGrade = (outcome: Outcome | null) => outcome === 'refused' || outcome === 'part'
+
+const takenSchema = nextSittingSchema.concat(attemptSchema)
+const refusedSchema = takenSchema.shape({ grade: optionalGrade.required('missing') })
 
 /** Reads only the fields that the outcome asks for. */
 export function readSitting(draft: SittingDraft, input: InputContext): Validated<Sitting> {
   const { outcome, date } = draft
   const next = draft.next || null
-  if (outcome === 'failed') return validate(failedSchema, { date, next }, input)
-  if (outcome === 'refused')
-    return validate(refusedSchema, { date, grade: readWholeNumber(draft.grade), next }, input)
-  return validate(nextSittingSchema, { next }, input)
+  if (outcome === null || outcome === 'skipped') return validate(nextSittingSchema, { next }, input)
+  const attempt = attemptOf({
+    date,
+    ...(asksGrade(outcome) ? { grade: readGrade(draft.grade), lode: draft.lode } : { grade: null }),
+    ...(outcome === 'waiting' && { outcome }),
+    ...(outcome === 'part' && { outcome, part: draft.part.trim() })
+  })
+  return validate(outcome === 'refused' ? refusedSchema : takenSchema, { ...attempt, next }, input)
 }

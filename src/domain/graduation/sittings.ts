@@ -1,6 +1,6 @@
 import { object } from 'yup'
 import { type CalendarDay, compareDays, isCalendarDay } from '../calendarDay'
-import type { Attempt } from '../exams/attempt'
+import { type Attempt, isWaiting, joinAttempts } from '../exams/attempt'
 import { memoize } from '../memoize'
 import { anyDay } from '../validation'
 import type { PlannedExam } from './plan'
@@ -12,29 +12,35 @@ export const isDated = (exam: PlannedExam): exam is DatedExam => exam.date !== n
 /** Whether the day of its sitting has come. */
 export const isDue = (exam: PlannedExam, today: CalendarDay) => isDated(exam) && exam.date <= today
 
-/** Dated exams first, and then the others in the order of adding. */
+/** The day of the sitting whose result the student is waiting for, if there is one. */
+export const awaitedDay = ({ attempts }: PlannedExam) => attempts.find(isWaiting)?.date
+
+const byDate = (planned: readonly PlannedExam[]) =>
+  planned.filter(isDated).sort((a, b) => compareDays(a.date, b.date))
+
+/** Those that wait for a result come first, then the dated ones, and then the others in the order of adding. */
 export const soonestFirst = memoize((planned: readonly PlannedExam[]): readonly PlannedExam[] => [
-  ...planned.filter(isDated).sort((a, b) => compareDays(a.date, b.date)),
-  ...planned.filter((exam) => !isDated(exam))
+  ...new Set([...planned.filter(awaitedDay), ...byDate(planned), ...planned])
 ])
 
 /** One whose day has come stays the next until the student says how it went. */
-export const nextSitting = (planned: readonly PlannedExam[]) => soonestFirst(planned).find(isDated)
+export const nextSitting = (planned: readonly PlannedExam[]) => byDate(planned)[0]
 
-/** The day on which the student took the exam, if they speak of it today. */
-export const dayTaken = ({ date }: PlannedExam, today: CalendarDay) =>
-  date !== null && date < today ? date : today
+/** The day of the sitting that the student has taken and not yet given the result of, if it is known. */
+export const unansweredDay = (exam: PlannedExam, today: CalendarDay) =>
+  awaitedDay(exam) ?? (isDue(exam, today) ? exam.date : null)
 
 /** The sitting that is still ahead once the exam has been taken on `day`. */
 export const sittingAfter = ({ date }: PlannedExam, day: CalendarDay) =>
   date !== null && date > day ? date : null
 
-/** It replaces an attempt of the same day, so that noting one twice makes one. */
+/** The attempts that stay once the student gives a result, which ends the wait for one. */
+export const answeredAttempts = ({ attempts }: PlannedExam) =>
+  attempts.filter((attempt) => !isWaiting(attempt))
+
 export const withAttempt = (exam: PlannedExam, attempt: Attempt): PlannedExam => ({
   ...exam,
-  attempts: [...exam.attempts.filter(({ date }) => date !== attempt.date), attempt].sort((a, b) =>
-    compareDays(a.date, b.date)
-  )
+  attempts: joinAttempts(answeredAttempts(exam), [attempt])
 })
 
 /** The sitting that follows the one on `date`, if the form has that field. */

@@ -16,9 +16,6 @@ export const form = {
     notes: 'Notes (optional)',
     saveAndAdd: 'Save and add another',
     duplicate: 'You already have this exam on this date. You can still save it.',
-    namesake: 'Already recorded on {{date}} ({{result}}). If you retook it, edit that one.',
-    openRecorded: 'Open',
-    replaces: 'Saving replaces the result of {{date}} ({{result}}).',
     inAverage: 'Counts in the average',
     inAverageHint: 'Switch off for an extra exam or a graded thesis.',
     recognisedHint: 'If its grade counts in your average (Erasmus, a transfer), record it as a Grade.',
@@ -30,6 +27,12 @@ export const form = {
     effectUngraded: 'The credits count, and the averages don’t move.',
     saved: 'Saved: {{name}}',
     alreadySaved: 'Already saved. Enter the next exam.',
+    degree: {
+      late: 'This date is after your graduation, on {{date}}.',
+      title: 'Which degree is this exam for?',
+      continues: 'You go on there, with what you entered.',
+      keep: 'Keep it in this degree'
+    },
     leaveTitle: 'Discard your changes?',
     leaveText: 'What you entered has not been saved.',
     leave: 'Discard',
@@ -45,5 +48,43 @@ export const form = {
       anyDate: 'Choose a whole date, from 1950 to 2099.',
       date: 'Choose a date from 1950 up to tomorrow.'
     }
+  },
+  link: {
+    none: 'No other exam changes.',
+    passes: {
+      sameName: 'Saving removes it from your exams to take.',
+      otherName: 'Saving removes “{{name}}” from your exams to take.'
+    },
+    module: {
+      sameName: 'A module of your exam to take.',
+      otherName: 'A module of “{{name}}”, from your exams to take.',
+      label_one: '{{count}} credit less than planned',
+      label_other: '{{count}} credits fewer than planned',
+      keep_one: 'Keep {{count}} to take',
+      keep_other: 'Keep {{count}} to take',
+      end: 'End the exam'
+    },
+    replaces: {
+      sameName: 'Replaces the {{result}} of {{date}}.',
+      otherName: 'Replaces “{{name}}”, the {{result}} of {{date}}.'
+    },
+    removesPlanned: 'It leaves your exams to take too.',
+    question: 'Is this “{{name}}”, from your exams to take?',
+    maybe: 'Is it…?',
+    yes: 'Yes',
+    change: 'Change',
+    broken: '“{{name}}” was passed, changed or deleted in another tab. Choose again to save.',
+    recorded: 'Already recorded on {{date}} ({{result}}).',
+    replace: 'Replace it',
+    title: 'Which exam is this?',
+    questionTitle: 'Is this one of your exams to take?',
+    why: {
+      similar: 'One of them has a name like “{{name}}”.',
+      surplus: 'With “{{name}}” as well, they would take you past your degree’s {{required}} credits.'
+    },
+    noneOfThese: 'None of these',
+    creditsStay_one: '{{count}} credit stays to take',
+    creditsStay_other: '{{count}} credits stay to take',
+    notes: 'It keeps these notes too: {{notes}}'
   }
 }

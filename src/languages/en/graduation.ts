@@ -69,9 +69,6 @@ export const graduation = {
       partlyDropped: 'Your course’s rules would leave out {{part}} of its {{credits}}.',
       countsAgain: 'A grade that is left out now would count again.',
       goal: 'Goal {{goal}}',
-      module_one: 'A module: the other {{count}} credit is still to take.',
-      module_other: 'A module: the other {{count}} credits are still to take.',
-      fromPlan: 'Saving moves it out of your exams to take: {{name}}',
       usesUngraded:
         'They come out of the {{count}} that you expect without a grade. If they replace a graded exam, enter that number again in Graduation.'
     }

@@ -10,7 +10,8 @@ export const storage = {
     tooManyBytes:
       'The app holds at most {{bytes}} bytes in all. Shorten some notes or remove exams. Nothing was changed.',
     examGone: 'This exam is no longer in your record.',
-    linkChanged: 'The linked exam has changed, so nothing was saved. Check it and save again.',
+    linkChanged: 'Not saved: the linked exam was passed, changed or deleted in another tab.',
+    notesTooLong: 'Together with those of the linked exam, the notes are too long. Shorten either.',
     plannedGone: 'This exam is no longer among those to take.',
     deadlineGone: 'This deadline has been deleted.',
     degreeGone: 'This degree has been deleted.',

@@ -18,9 +18,6 @@ export const form: typeof english = {
     notes: 'Note (facoltative)',
     saveAndAdd: 'Salva e aggiungi un altro',
     duplicate: 'Hai già questo esame in questa data. Puoi salvarlo comunque.',
-    namesake: 'Già registrato ({{result}}, {{date}}). Se l’hai ridato, modifica quello.',
-    openRecorded: 'Apri',
-    replaces: 'Sostituirà l’esito registrato ({{result}}, {{date}}).',
     inAverage: 'Fa media',
     inAverageHint: 'Disattiva per un esame in sovrannumero o una tesi con voto.',
     recognisedHint: 'Se il suo voto fa media (Erasmus, trasferimento), registralo come Voto.',
@@ -32,6 +29,12 @@ export const form: typeof english = {
     effectUngraded: 'I CFU contano, le medie non cambiano.',
     saved: 'Salvato: {{name}}',
     alreadySaved: 'Già salvato. Inserisci il prossimo.',
+    degree: {
+      late: 'Questa data è successiva alla laurea ({{date}}).',
+      title: 'Di quale corso è questo esame?',
+      continues: 'Prosegui lì, con i dati già inseriti.',
+      keep: 'Lascialo in questo corso'
+    },
     leaveTitle: 'Uscire senza salvare?',
     leaveText: 'Quello che hai inserito non è stato salvato.',
     leave: 'Esci',
@@ -47,5 +50,44 @@ export const form: typeof english = {
       anyDate: 'Scegli una data completa, tra il 1950 e il 2099.',
       date: 'Scegli una data dal 1950 fino a domani.'
     }
+  },
+  link: {
+    none: 'Nessun altro esame cambia.',
+    passes: {
+      sameName: 'Verrà tolto dagli esami da dare.',
+      otherName: '“{{name}}” verrà tolto dagli esami da dare.'
+    },
+    module: {
+      sameName: 'È un modulo dell’esame da dare.',
+      otherName: 'È un modulo di “{{name}}”, tra gli esami da dare.',
+      label_one: '{{count}} CFU in meno del previsto',
+      label_other: '{{count}} CFU in meno del previsto',
+      keep_one: 'Ne resta {{count}} da dare',
+      keep_other: 'Ne restano {{count}} da dare',
+      end: 'Esame concluso'
+    },
+    replaces: {
+      sameName: 'Sostituirà l’esito registrato ({{result}}, {{date}}).',
+      otherName: 'Sostituirà “{{name}}” ({{result}}, {{date}}).'
+    },
+    removesPlanned: 'Verrà anche tolto dagli esami da dare.',
+    question: 'È “{{name}}”, tra gli esami da dare?',
+    maybe: 'È forse…?',
+    yes: 'Sì',
+    change: 'Cambia',
+    broken:
+      '“{{name}}” è stato superato, modificato o eliminato in un’altra scheda. Per salvare, scegli di nuovo.',
+    recorded: 'Già registrato ({{result}}, {{date}}).',
+    replace: 'Sostituisci',
+    title: 'Quale esame è?',
+    questionTitle: 'È uno degli esami da dare?',
+    why: {
+      similar: 'Uno di questi ha un nome simile a “{{name}}”.',
+      surplus: 'Aggiungendo anche “{{name}}”, supereresti i CFU del corso ({{required}}).'
+    },
+    noneOfThese: 'Nessuno di questi',
+    creditsStay_one: 'resta da dare {{count}} CFU',
+    creditsStay_other: 'restano da dare {{count}} CFU',
+    notes: 'Restano anche queste note: {{notes}}'
   }
 }

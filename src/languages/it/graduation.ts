@@ -71,9 +71,6 @@ export const graduation: typeof english = {
       partlyDropped: 'Le regole del tuo corso ne scarterebbero {{part}} su {{credits}}.',
       countsAgain: 'Un voto ora scartato tornerebbe a contare.',
       goal: 'Obiettivo {{goal}}',
-      module_one: 'È un modulo: resta da dare {{count}} CFU.',
-      module_other: 'È un modulo: restano da dare {{count}} CFU.',
-      fromPlan: 'Verrà tolto dagli esami da dare: {{name}}',
       usesUngraded:
         'Vengono scalati dai CFU che prevedi senza voto ({{count}}). Se sostituiscono un esame con voto, reinserisci quel numero in Laurea.'
     }

@@ -12,7 +12,9 @@ export const storage: typeof english = {
     tooManyBytes:
       'L’app contiene al massimo {{bytes}} byte in tutto. Accorcia le note o elimina degli esami. Non è cambiato nulla.',
     examGone: 'Questo esame non è più nel libretto.',
-    linkChanged: 'L’esame collegato è cambiato: non è stato salvato nulla. Controlla e salva di nuovo.',
+    linkChanged:
+      'Non salvato: l’esame collegato è stato superato, modificato o eliminato in un’altra scheda.',
+    notesTooLong: 'Con quelle dell’esame collegato, le note sono troppo lunghe. Accorciale.',
     plannedGone: 'Questo esame non è più tra quelli da dare.',
     deadlineGone: 'Questa scadenza è stata eliminata.',
     degreeGone: 'Questa carriera è stata eliminata.',

@@ -37,13 +37,16 @@ const isUntouchedFiller = (exam: unknown) =>
   exam.grade === null &&
   Number(exam.credits) <= 6
 
+/** Release 1.2.0 listed the `modules` that were passed of an exam to take. Its `credits` were already what is left. */
+const migratePlanned = ({ modules, ...stored }: Stored): Stored => ({ ...NO_SITTINGS, ...stored })
+
 export function migratePlan(stored: Stored): Stored {
   const plan: Stored = { ...EMPTY_PLAN, ...stored }
   const hasFillers = !('ungradedCredits' in stored)
   if (Array.isArray(plan.planned))
     plan.planned = plan.planned
       .filter((exam) => !hasFillers || !isUntouchedFiller(exam))
-      .map((exam) => (isObject(exam) ? { ...NO_SITTINGS, ...exam } : exam))
+      .map((exam) => (isObject(exam) ? migratePlanned(exam) : exam))
   return isObject(plan.rules) ? { ...plan, rules: { ...STANDARD_RULES, ...plan.rules } } : plan
 }
 

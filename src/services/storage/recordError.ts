@@ -8,6 +8,7 @@ type RecordErrorCode =
   | 'unreadable'
   | Gone
   | 'linkChanged'
+  | 'notesTooLong'
   | 'rulesClash'
   | 'otherDegreeOpen'
   | 'lastDegree'

@@ -13,6 +13,8 @@ export async function openRecord(device) {
   await actions.load()
   return {
     ...actions,
+    addExam: (id, details, link) => actions.saveExam({ id, details, link }),
+    editExam: (id, changes, link) => actions.saveExam({ id, changes, link }),
     state: store.getState,
     names: () => store.getState().exams.map((exam) => exam.name),
     undoLatest: () => actions.undo(store.getState().undoSteps.at(-1))

@@ -85,12 +85,9 @@ const chosen = (items, { pick }) => items[pick % items.length]?.id
 
 async function add({ tab, model, values, confirm }, operation, plannedId) {
   const { id, ...details } = nextExam(model, operation)
-  const after = await tab.addExam(id, details, plannedId)
+  await tab.addExam(id, details, { planned: tab.state().plan.planned.find((exam) => exam.id === plannedId) })
   const { exams, planned } = values()
-  // Which of several namesakes goes depends on their stored order, which the model does not keep.
-  const isGone = ({ id, name }) => name === details.name && !after.plan.planned.some((exam) => exam.id === id)
-  const passed = planned.find(isGone) ?? planned.find((exam) => exam.id === plannedId)
-  confirm({ exams: [...exams, { id, ...details }], planned: planned.filter((exam) => exam !== passed) })
+  confirm({ exams: [...exams, { id, ...details }], planned: planned.filter((exam) => exam.id !== plannedId) })
 }
 
 async function remove({ tab, values, confirm, offer }, list, id) {

@@ -6,8 +6,8 @@ import { Question } from '@/components/overlays/Confirmation'
 import { Dialog } from '@/components/overlays/Dialog'
 import { RemovalEffect } from '@/containers/shared/exams/RemovalEffect'
 import { withErrorToast } from '@/containers/shared/record/withErrorToast'
-import type { Exam } from '@/domain/exams/exam'
-import { nameKey } from '@/domain/exams/examMatching'
+import { type Exam, gradeText } from '@/domain/exams/exam'
+import { namesakesOf } from '@/domain/exams/examMatching'
 import { amountText } from '@/languages/graduationText'
 import { currentRecord, record } from '@/store/record'
 
@@ -30,10 +30,8 @@ export function MoveBackPrompt(props: Props) {
 function MoveBack({ exam, edited, onMoved, onClose }: Props) {
   const { t } = useTranslation()
   const { grade } = exam
-  const [asRefused, setAsRefused] = useState(grade !== null)
-  const [namesake] = useState(() =>
-    currentRecord().plan.planned.find((other) => nameKey(other.name) === nameKey(exam.name))
-  )
+  const [asRefused, setAsRefused] = useState(false)
+  const [namesake] = useState(() => namesakesOf(currentRecord().plan.planned, exam.name)[0])
   const notes = [
     namesake && t('planned.alsoPlanned', { credits: amountText(t, 'credits', namesake.credits) }),
     edited && t('planned.unsavedEdits')
@@ -57,7 +55,7 @@ function MoveBack({ exam, edited, onMoved, onClose }: Props) {
       {grade !== null && (
         <Toggle
           testID="field-asRefused"
-          label={t('planned.asRefused', { grade })}
+          label={t('planned.asRefused', { grade: gradeText(grade, exam.lode) })}
           on={asRefused}
           onChange={setAsRefused}
         />

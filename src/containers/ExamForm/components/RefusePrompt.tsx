@@ -1,23 +1,23 @@
-import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { AppText } from '@/components/basics/AppText'
 import { OptionalDateField } from '@/components/form/OptionalDateField'
 import { Question } from '@/components/overlays/Confirmation'
 import { Dialog } from '@/components/overlays/Dialog'
 import { nextSittingError } from '@/containers/shared/examFields/nextSittingError'
-import { withErrorToast } from '@/containers/shared/record/withErrorToast'
-import type { ExamDetails } from '@/domain/exams/exam'
-import type { PlannedExam } from '@/domain/graduation/plan'
+import type { CalendarDay } from '@/domain/calendarDay'
+import { namesakesOf } from '@/domain/exams/examMatching'
+import type { ExamLists } from '@/domain/graduation/plan'
 import { nextSittingSchema, sittingAfter } from '@/domain/graduation/sittings'
+import { saveExam } from '@/domain/saving/saveExam'
 import { validate } from '@/domain/validation'
 import { useDraftForm } from '@/hooks/useDraftForm'
-import { newId, record } from '@/store/record'
+import { recordedWords } from '@/languages/plannedText'
+import type { Entered } from '../hooks/useEntryForm'
 
 type Props = {
-  details: ExamDetails
-  /** The planned exam whose place the entered one would have taken. */
-  planned?: PlannedExam
-  onRefused: (plannedId: string) => void
+  lists: ExamLists
+  entered: Entered
+  onRefuse: (next: CalendarDay | null) => Promise<void>
   onClose: () => void
 }
 
@@ -29,37 +29,31 @@ export function RefusePrompt(props: Props) {
   )
 }
 
-function Refusal({ details, planned: latest, onRefused, onClose }: Props) {
+function Refusal({ lists, entered: { details, choices }, onRefuse, onClose }: Props) {
   const { t } = useTranslation()
   const { date, grade } = details
-  // As it was when the question was asked, which its own answer changes.
-  const [planned] = useState(latest)
-  const [id] = useState(() => planned?.id ?? newId())
-  const { name } = planned ?? details
+  const { planned, replaced } = choices.link
+  const result = saveExam(lists, { id: '', details, ...choices, refusal: { next: null } }, '')
+  const { name } = result.problem ? details : result.saved
+  const isPlanned = !!planned || !replaced
+  const recorded = replaced ?? namesakesOf(lists.exams, name).at(-1)
   const form = useDraftForm({
     initial: { next: (planned && sittingAfter(planned, date)) ?? '' },
     validate: ({ next }) => validate(nextSittingSchema, { date, next: next || null }),
     errorText: (t, _field, code) => nextSittingError(t, code, date)
   })
 
-  const refuse = () =>
-    form.submit(async ({ next }) => {
-      const change = record.refuseGrade(id, details, next, planned?.id)
-      const refused = await withErrorToast(change, t('sitting.noted', { name }))
-      onClose()
-      if (refused) onRefused(id)
-    })
-
   return (
     <Question
       harmless
       title={t('sitting.refuseTitle', { grade })}
       acceptLabel={t('sitting.refuseAction')}
-      onAccept={refuse}
+      onAccept={() => form.submit(({ next }) => onRefuse(next))}
       onCancel={onClose}
     >
-      <AppText>{t('sitting.refuseText', { name })}</AppText>
-      <OptionalDateField {...form.typed('next')} label={t('sitting.next')} />
+      <AppText>{t(isPlanned ? 'sitting.refuseText' : 'sitting.refuseRetake', { name })}</AppText>
+      {recorded && <AppText>{t('sitting.recordedStays', recordedWords(t, recorded))}</AppText>}
+      {isPlanned && <OptionalDateField {...form.typed('next')} label={t('sitting.next')} />}
     </Question>
   )
 }

@@ -6,8 +6,10 @@ import { Tappable } from '@/components/basics/Tappable'
 import { surfaces } from '@/components/layout/surfaces'
 import { pillStyles, PlannedSummary } from '@/containers/shared/exams/ExamSummary'
 import { expectationText } from '@/containers/shared/forecast/ExpectedGrade'
-import { useRecordedNote } from '@/containers/shared/forecast/useRecordedNote'
+import { namesakesOf } from '@/domain/exams/examMatching'
 import type { PlannedExam } from '@/domain/graduation/plan'
+import { recordedWords } from '@/languages/plannedText'
+import { useRecord } from '@/store/record'
 import { colors, space, useTextWidth } from '@/theme'
 import { useRowPress } from '../hooks/useRowPress'
 import { type RowProps, rowStyles, SwipeRow } from './SwipeRow'
@@ -24,7 +26,8 @@ export function PlannedRow({ due, onTry, onSitting, ...row }: Props) {
   const { exam, swipe } = row
   const press = useRowPress(row)
   const flexBasis = useTextWidth(130)
-  const recorded = useRecordedNote(exam.name, exam)
+  const exams = useRecord((state) => state.exams)
+  const recorded = namesakesOf(exams, exam.name).at(-1)
   const isOpen = exam.graded && exam.grade === null
 
   return (
@@ -36,8 +39,8 @@ export function PlannedRow({ due, onTry, onSitting, ...row }: Props) {
         <Tappable {...press} testID="edit-planned" style={[styles.summary, { flexBasis }]}>
           <PlannedSummary exam={exam} />
           {recorded && (
-            <AppText testID="also-recorded" font="meta" color={recorded.warns ? 'warning' : 'textSecondary'}>
-              {recorded.text}
+            <AppText testID="also-recorded" font="meta" color="textSecondary">
+              {t('planned.recorded', recordedWords(t, recorded))}
             </AppText>
           )}
         </Tappable>

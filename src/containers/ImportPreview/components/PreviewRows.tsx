@@ -50,7 +50,8 @@ export function PreviewRows({ ref, list, groups, all, choices, outcome, actions,
         row={row}
         decision={decisionOn(row, choices)}
         hasChosen={choices.decisions.has(line)}
-        taken={outcome.taken.get(line)}
+        link={outcome.links.get(line)}
+        problem={outcome.problems.get(line)}
         {...asked}
         {...common}
       />

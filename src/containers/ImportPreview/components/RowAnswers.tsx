@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { AppText } from '@/components/basics/AppText'
 import { RadioGroup } from '@/components/form/RadioGroup'
 import { type Decision, DECISIONS, PLAN_ANSWERS, type PlanAnswer } from '@/domain/importing/compare/choices'
-import type { PlanQuestion } from '@/domain/importing/compare/planChange'
+import type { PlanQuestion } from '@/domain/importing/compare/linkPasses'
 
 const IDS = {
   decision: { skip: 'decide-skip', update: 'decide-update', add: 'decide-add' },

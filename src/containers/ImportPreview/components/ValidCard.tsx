@@ -2,10 +2,12 @@ import type { TFunction } from 'i18next'
 import { useTranslation } from 'react-i18next'
 import { AppText } from '@/components/basics/AppText'
 import { ExamSummary } from '@/containers/shared/exams/ExamSummary'
+import { MAX_ATTEMPTS } from '@/domain/exams/attempt'
 import type { ExamDetails } from '@/domain/exams/exam'
-import type { PlannedExam } from '@/domain/graduation/plan'
 import type { Decision } from '@/domain/importing/compare/choices'
 import type { ComparedRow } from '@/domain/importing/compare/compareRows'
+import type { Link } from '@/domain/saving/link'
+import type { SavingProblem } from '@/domain/saving/saveExam'
 import { spokenExam } from '@/languages/examText'
 import { columnText, valueText } from '@/languages/importText'
 import type { CardProps, PlanProps } from './cardProps'
@@ -16,8 +18,8 @@ type Props = CardProps<ComparedRow> &
   PlanProps & {
     decision?: Decision
     hasChosen: boolean
-    /** The planned exam whose place it takes. */
-    taken?: PlannedExam
+    link?: Link
+    problem?: SavingProblem
   }
 
 const named = (t: TFunction, exam: ExamDetails) => ({
@@ -46,17 +48,16 @@ function remarksOn(t: TFunction, row: ComparedRow) {
     : differences
 }
 
-function takenText(t: TFunction, { name, credits }: PlannedExam, pass: ExamDetails) {
-  const count = credits - pass.credits
-  return count > 0 ? t('import.module', { name, count }) : t('import.takesPlace', { name })
-}
+const linkText = (t: TFunction, { planned, creditsLeft: count }: Link) =>
+  count ? t('import.module', { name: planned?.name, count }) : t('import.takesPlace', { name: planned?.name })
 
 export function ValidCard({
   row,
   isLeftOut,
   decision,
   hasChosen,
-  taken,
+  link,
+  problem,
   resembles,
   planAnswer,
   actions,
@@ -99,9 +100,14 @@ export function ValidCard({
           onChoose={(answer) => actions.answerForPlan([row], answer)}
         />
       )}
-      {taken && (
+      {link && (
         <AppText testID="import-taken" font="meta" color="textSecondary">
-          {takenText(t, taken, exam)}
+          {linkText(t, link)}
+        </AppText>
+      )}
+      {problem && (
+        <AppText testID="import-problem" font="meta" color="error">
+          {t(`recordError.${problem}`, { attempts: MAX_ATTEMPTS })}
         </AppText>
       )}
     </RowCard>

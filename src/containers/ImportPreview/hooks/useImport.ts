@@ -70,11 +70,14 @@ export function useImport({ valid, notPassed }: ParsedList, choices: RowChoices)
   const { exams, plan } = shown.open
   const rows = compareRows(valid, exams, plan.planned)
 
-  const foresee = (mode: ImportMode) => foreseen({ ...choices, mode, rows, notPassed }, shown)
+  const foresee = (mode: ImportMode) =>
+    foreseen({ ...choices, mode, rows, notPassed, degree: shown.open }, shown)
 
   async function run(mode: ImportMode) {
     freeze()
-    const written = await withErrorToast(store({ ...choices, mode, rows, notPassed }, shown.open))
+    const written = await withErrorToast(
+      store({ ...choices, mode, rows, notPassed, degree: shown.open }, shown.open)
+    )
     const outcome = written?.result
     if (outcome) showToast('success', doneText(t, outcome), leadingMeanText(t, outcome.exams, plan))
     else thaw()

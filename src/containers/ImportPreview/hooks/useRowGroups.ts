@@ -2,7 +2,7 @@ import { useState } from 'react'
 import type { ParsedList } from '@/domain/importing/apply/applyAnswers'
 import type { ListState } from '@/domain/importing/apply/listState'
 import type { ComparedRow } from '@/domain/importing/compare/compareRows'
-import type { PlanQuestion } from '@/domain/importing/compare/planChange'
+import type { PlanQuestion } from '@/domain/importing/compare/linkPasses'
 import { rowGroups } from '../rowGroups'
 
 /** A row that was asked about keeps its place when it is left out, so that it does not move from under the finger. */

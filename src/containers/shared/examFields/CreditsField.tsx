@@ -19,7 +19,8 @@ export function CreditsField({ onChoose, ...input }: Props) {
   return (
     <Field field={input.field} label={label} error={input.error}>
       <View style={[surfaces.wrappingRow, styles.row]}>
-        <RangeInput {...input} label={label} range={CREDITS_RANGE} />
+        {/* The name may just have filled in the credits, and typing should replace them. */}
+        <RangeInput {...input} label={label} range={CREDITS_RANGE} selectTextOnFocus={input.value !== ''} />
         <RadioGroup
           label={label}
           choices={COMMON_CREDITS.map((count) => ({

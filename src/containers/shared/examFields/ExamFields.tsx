@@ -15,11 +15,14 @@ type Props = {
   /** Enter on the grade, in a browser. */
   onSubmit: () => unknown
   afterName?: ReactNode
+  afterCredits?: ReactNode
   afterResult?: ReactNode
+  afterNotes?: ReactNode
 }
 
 /** An exam's fields, for a `FormBody`. */
-export function ExamFields({ form, autoFocus, onSubmit, afterName, afterResult }: Props) {
+export function ExamFields(props: Props) {
+  const { form, autoFocus, onSubmit, afterName, afterCredits, afterResult, afterNotes } = props
   const { t } = useTranslation()
   const { draft, change, focus } = form
   const name = useField(form, 'name')
@@ -45,6 +48,7 @@ export function ExamFields({ form, autoFocus, onSubmit, afterName, afterResult }
       />
       {afterName}
       <CreditsField {...credits} next={graded ? 'grade' : 'date'} onChoose={chooseCredits} />
+      {afterCredits}
       <RadioField
         field="resultKind"
         idPrefix="kind"
@@ -66,6 +70,7 @@ export function ExamFields({ form, autoFocus, onSubmit, afterName, afterResult }
       )}
       {drawsDetails && afterResult}
       {drawsDetails && <DetailFields form={form} />}
+      {drawsDetails && afterNotes}
     </>
   )
 }

@@ -3,25 +3,35 @@ import type { ExamDetails } from '@/domain/exams/exam'
 import { type ExamDraft, readDraft, settleDraft } from '@/domain/exams/examDraft'
 import { examSchema } from '@/domain/exams/examSchema'
 import { inputContext, validate } from '@/domain/validation'
-import { type Settle, useDraftForm } from '@/hooks/useDraftForm'
+import { type DraftForm, useDraftForm } from '@/hooks/useDraftForm'
 import { useToday } from '@/hooks/useToday'
 import { examErrorText } from './examErrorText'
 
-/** The state behind `ExamFields`. `saved` is the stored exam, if one is being edited. */
-export function useExamDraft(
-  initial: ExamDraft,
-  saved?: ExamDetails,
-  settle: Settle<ExamDraft> = settleDraft
-) {
-  const form = useDraftForm({
-    initial,
-    validate: (draft) => validate(examSchema, readDraft(draft), inputContext(new Date(), saved)),
-    errorText: examErrorText,
-    settle
-  })
+/** `saved` is the stored exam, if one is being edited. */
+export const validateDraft = (draft: ExamDraft, saved?: ExamDetails) =>
+  validate(examSchema, readDraft(draft), inputContext(new Date(), saved))
+
+/** The picker must be able to show a stored date after the clock moves back past it. */
+export function useLatestDay(saved?: ExamDetails) {
   const tomorrow = latestDayFrom(noonOf(useToday()))
-  // The picker must be able to show a stored date after the clock moves back past it.
-  return { ...form, latestDay: saved && saved.date > tomorrow ? saved.date : tomorrow }
+  return saved && saved.date > tomorrow ? saved.date : tomorrow
 }
 
-export type ExamDraftForm = ReturnType<typeof useExamDraft>
+/** The state behind `ExamFields`, for an exam that has no link. */
+export function useExamDraft(initial: ExamDraft) {
+  const form = useDraftForm({
+    initial,
+    validate: validateDraft,
+    errorText: examErrorText,
+    settle: settleDraft
+  })
+  return { ...form, latestDay: useLatestDay() }
+}
+
+/** What `ExamFields` needs of a form, which may hold more than the exam's own fields. */
+export type ExamDraftForm = Pick<
+  DraftForm<ExamDraft, unknown>,
+  'draft' | 'focus' | 'set' | 'change' | 'typed'
+> & {
+  latestDay: string
+}

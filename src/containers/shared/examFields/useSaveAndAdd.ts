@@ -1,4 +1,4 @@
-import { useState } from 'react'
+import { useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { showToast } from '@/components/overlays/Toasts'
 import type { DraftForm } from '@/hooks/useDraftForm'
@@ -7,8 +7,8 @@ import { newId } from '@/store/record'
 type Options<Draft, Value> = {
   /** The exam that is being edited, if any. */
   originalId?: string
-  /** Resolves to whether it was saved. */
-  write: (id: string, value: Value) => Promise<boolean>
+  /** Resolves to the id under which it was saved, or to undefined if it was not. */
+  write: (id: string, value: Value) => Promise<string | undefined>
   /** The draft with which the next exam starts. */
   startNext: (saved: Value) => Draft
 }
@@ -24,14 +24,21 @@ export function useSaveAndAdd<Draft extends object, Value>(
   // An untouched form after a save is no mistake, and its errors would look as if that save had failed.
   const justSavedId = dirty ? undefined : previousId
 
-  const save = (afterwards: (value: Value) => void) =>
+  // Enter can come twice before the first write has ended.
+  const isWriting = useRef(false)
+
+  const save = (afterwards: (savedId: string, value: Value) => void) =>
     submit(async (value) => {
-      if (await write(id, value)) afterwards(value)
+      if (isWriting.current) return
+      isWriting.current = true
+      const savedId = await write(id, value)
+      isWriting.current = false
+      if (savedId !== undefined) afterwards(savedId, value)
     })
 
-  function next(saved: Value) {
+  function next(savedId: string, saved: Value) {
     focus.moveTo('name')
-    setPreviousId(id)
+    setPreviousId(savedId)
     setId(newId())
     restart(startNext(saved))
   }
@@ -43,7 +50,7 @@ export function useSaveAndAdd<Draft extends object, Value>(
 
   return {
     id,
-    finish: (onSaved: (id: string) => void) => (justSavedId ? onSaved(justSavedId) : save(() => onSaved(id))),
+    finish: (onSaved: (id: string) => void) => (justSavedId ? onSaved(justSavedId) : save(onSaved)),
     saveAndRestart: () => (justSavedId ? reassure() : save(next))
   }
 }

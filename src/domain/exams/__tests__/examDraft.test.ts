@@ -2,7 +2,7 @@ import * as fc from 'fast-check'
 import { anyDetails, SEEDED } from '@/__tests__/support/arbitraries'
 import { someDetails } from '@/__tests__/support/builders'
 import { examChanges } from '../../changes'
-import { draftOf, readDraft, scoreFieldsOf, scoreOf, settleDraft, stepGrade } from '../examDraft'
+import { draftOf, readDraft, scoreOf, settleDraft, stepGrade } from '../examDraft'
 import { EXAM_FIELDS } from '../examFields'
 import { examSchema } from '../examSchema'
 import { inputContext, validate } from '../../validation'
@@ -78,14 +78,14 @@ test('stepping stays within 18 to 30', () => {
 })
 
 test('a draft has a score once credits and result are valid', () => {
-  expect(scoreOf(scoreFieldsOf(draft({ name: '' })))).toEqual({
+  expect(scoreOf(draft({ name: '' }))).toEqual({
     credits: 9,
     resultKind: 'grade',
     grade: 28,
     lode: false
   })
-  expect(scoreOf(scoreFieldsOf(draft({ grade: '2' })))).toBeNull()
-  expect(scoreOf(scoreFieldsOf(draft({ credits: '31' })))).toBeNull()
+  expect(scoreOf(draft({ grade: '2' }))).toBeNull()
+  expect(scoreOf(draft({ credits: '31' }))).toBeNull()
 })
 
 test('an edit holds only what changed, with the result as a whole', () => {

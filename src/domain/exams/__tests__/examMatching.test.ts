@@ -1,6 +1,7 @@
 import { anExam } from '@/__tests__/support/builders'
-import { findNamesake, nameKey, searchByName } from '../examMatching'
+import { areSimilar, hasDuplicate, nameKey } from '../examMatching'
 import { newestFirst } from '../examOrder'
+import { searchByName } from '../examSearch'
 
 const names = (exams) => exams.map((exam) => exam.name)
 const exams = ['Probabilità', 'C++ (base)', 'Storia dell’arte'].map((name) => anExam({ name }))
@@ -54,7 +55,11 @@ describe('among numbered exams', () => {
     'Fondamenti di informatica II',
     'Biologia II',
     'Inglese B2',
-    'Fisica2'
+    'Fisica2',
+    'Chimica I',
+    'Chimica II per ingegneria',
+    'Chimica per ingegneria III',
+    'Geograﬁa'
   ].map((name) => anExam({ name }))
 
   test.each([
@@ -63,6 +68,11 @@ describe('among numbered exams', () => {
     ['analisi1', ['Analisi I', 'Analisi 1 (mod. A)']],
     ['informatica i', ['Fondamenti di informatica I']],
     ['fisica ii', ['Fisica2']],
+    ['chimica i', ['Chimica I']],
+    ['geografia', ['Geograﬁa']],
+    ['ﬁsica', ['Fisica2']],
+    ['fondamenti di i', ['Fondamenti di informatica I', 'Fondamenti di informatica II']],
+    ['chimica ii per i', ['Chimica II per ingegneria']],
     ['b2', ['Inglese B2']]
   ])('searching for %j', (query, found) => {
     expect(names(searchByName(numbered, query))).toEqual(found)
@@ -81,13 +91,38 @@ describe('among numbered exams', () => {
   })
 })
 
-test('a namesake is another exam with the same name, on the same date if there is one', () => {
-  const [first, retake] = ['2024-01-10', '2024-06-10'].map((date) => anExam({ name: 'Probabilità II', date }))
-  const typed = { name: " probabilita' 2", date: first.date }
-  expect(findNamesake([first, retake], typed, 'new')).toBe(first)
-  expect(findNamesake([first, retake], typed, first.id)).toBe(retake)
-  expect(findNamesake([first], typed, first.id)).toBeUndefined()
-  expect(findNamesake([first], { ...typed, name: 'Probabilità I' }, 'new')).toBeUndefined()
+test.each([
+  [" probabilita' 2", 'Probabilità II', true],
+  ['Analisi I.', 'Analisi - 1', true],
+  ['Fisica (mod. A)', 'Fisica mod A', true],
+  ['Anatomia C.I.', 'Anatomia CI', true],
+  ['Filosoﬁa', 'Filosofia', true],
+  ['Probabilità I', 'Probabilità II', false],
+  ['C++', 'C', false],
+  ['C#', 'C', false],
+  ['?', '!', false]
+])('whether %j on the same date is a duplicate of %j: %j', (name, recorded, expected) => {
+  const exam = anExam({ name: recorded })
+  expect(hasDuplicate([exam], { name, date: exam.date }, 'new')).toBe(expected)
+  expect(hasDuplicate([exam], { name, date: exam.date }, exam.id)).toBe(false)
+  expect(hasDuplicate([exam], { name, date: '2025-01-01' }, 'new')).toBe(false)
+})
+
+test.each([
+  ['Analisi 1', 'Analisi matematica I', true],
+  ['Analisi 1', 'Analisi 2', false],
+  ['Analisi 1', 'Analisi 10', false],
+  ['Analisi', 'Analisi II', true],
+  ['Analisi 2', 'Analisi 1 - modulo 2', false],
+  ['Prob. e stat.', 'Probabilità e statistica', true],
+  ['Reti', 'RETI - MODULO 1', true],
+  ['Tesi', 'Prova finale', true],
+  ['Diritto privato', 'Diritto pubblico', false],
+  ['Economia', 'Microeconomia', false],
+  ['I', 'Fisica I', false]
+])('whether %j and %j are similar: %j', (first, second, expected) => {
+  const [a, b] = [{ name: first }, { name: second }]
+  expect([areSimilar(a, b), areSimilar(b, a)]).toEqual([expected, expected])
 })
 
 test('exams on one date are ordered by creation, then by stored place', () => {

@@ -1,4 +1,4 @@
-import { anExam, aPlannedExam, IDONEITA, manyExams } from '@/__tests__/support/builders'
+import { aDegree, anExam, aPlannedExam, IDONEITA, manyExams } from '@/__tests__/support/builders'
 import { readDraft, settleDraft } from '../../exams/examDraft'
 import { MAX_PLANNED } from '../../graduation/plan'
 import { listState } from '../apply/listState'
@@ -159,7 +159,7 @@ describe('the plan', () => {
   test('a module leaves the other credits planned, also when the list replaces the record later', async () => {
     const text = `${TITLES}Fisica;1/3/2024;5;24`
     const first = await importing(text, { planned: [aPlanned('Fisica', 12)] })
-    expect(first.planned).toEqual([{ ...aPlanned('Fisica', 7), modules: [{ id: 'new-1', credits: 5 }] }])
+    expect(first.planned).toEqual([aPlanned('Fisica', 7)])
     expect((await importing(text, first, { mode: 'replace' })).planned).toEqual(first.planned)
   })
 
@@ -178,6 +178,51 @@ describe('the plan', () => {
     expect(outcome.planQuestions).toMatchObject([{ line: 2, planned: planned[0] }])
     expect([outcome.planned.length, outcome.unanswered]).toEqual([plannedCount, unanswered])
   })
+
+  test('a pass keeps both notes, the attempts, and the course fields that the list does not give', async () => {
+    const attempts = [{ date: '2024-01-10', grade: 24, outcome: 'part' }]
+    const known = { courseYear: 3, examType: 'elective', inAverage: false, attempts }
+    const planned = [{ ...aPlanned('Reti'), ...known, resultKind: 'grade', graded: false, notes: 'Aula 3' }]
+    const importOf = async (text) => (await importing(text, { planned })).exams
+    expect(await importOf('Esame;CFU;Voto;Note\nReti;6;24;Orale')).toMatchObject([
+      { ...known, grade: 24, notes: 'Aula 3\nOrale' }
+    ])
+    expect(await importOf('Esame;CFU;Voto;Anno;in_average\nReti;6;24;2;1')).toEqual([
+      expect.not.objectContaining({ inAverage: false })
+    ])
+    expect(await importOf('Esame;CFU;Voto;Anno\nReti;6;24;2')).toMatchObject([
+      { courseYear: 2, examType: 'elective' }
+    ])
+  })
+
+  test('notes that are too long together hold the import back, and lose neither', async () => {
+    const planned = [{ ...aPlanned('Reti'), notes: 'a'.repeat(300) }]
+    const outcome = await importing(`Esame;CFU;Voto;Note\nReti;6;24;${'b'.repeat(300)}`, { planned })
+    expect([outcome.unanswered, [...outcome.problems], outcome.planned]).toEqual([
+      [2],
+      [[2, 'notesTooLong']],
+      planned
+    ])
+  })
+
+  test.each([
+    [6, undefined, [2], 1],
+    [6, 'same', [], 0],
+    [6, 'another', [], 1],
+    [12, undefined, [], 1]
+  ])(
+    'a pass beside a placeholder, in a degree of %i credits, answered %j',
+    async (requiredCredits, answer, unanswered, left) => {
+      const degree = aDegree({ profile: { requiredCredits } })
+      const planAnswers = new Map(answer ? [[2, answer]] : [])
+      const outcome = await importing(
+        `${TITLES}Crittografia;1/3/2024;6;24`,
+        { planned: [aPlanned('Esame a scelta')] },
+        { degree, planAnswers }
+      )
+      expect([outcome.unanswered, outcome.planned.length]).toEqual([unanswered, left])
+    }
+  )
 
   test('a planned exam that the list names is not asked about, and a renamed one is not planned twice', async () => {
     const planned = [aPlanned('Fisica II'), aPlanned('Basi')]
@@ -207,10 +252,7 @@ describe('the plan', () => {
     const text = TITLES + rows.map((name) => `${name};1/3/2024;6;24`).join('\n')
     const planAnswers = new Map([2, 3, 4].map((line) => [line, 'same']))
     const outcome = await importing(text, { planned }, { planAnswers })
-    expect([outcome.unanswered, outcome.planned]).toEqual([
-      [],
-      [{ ...planned[1], credits: 6, modules: [expect.anything()] }, planned[2]]
-    ])
+    expect([outcome.unanswered, outcome.planned]).toEqual([[], [{ ...planned[1], credits: 6 }, planned[2]]])
   })
 
   test('a row that was passed by hand under a shorter name is not planned again', async () => {
@@ -337,13 +379,12 @@ test.each([
 
 describe.each(['append', 'replace'])('in mode %s', (mode) => {
   test.each([
-    ['Reti', 12, []],
-    ['Reti mod. 1', 6, [6]]
-  ])('the remainder of the module %s follows a row of %i credits', async (name, credits, remainder) => {
-    const lists = {
-      exams: [anExam({ id: 'module', name, credits: 6 })],
-      planned: [{ ...aPlanned('Reti'), modules: [{ id: 'module', credits: 6 }] }]
-    }
+    [12, []],
+    [9, [3]],
+    [6, [6]],
+    [4, [6]]
+  ])('a module of 6 credits that the list gives %i leaves %j to take', async (credits, remainder) => {
+    const lists = { exams: [anExam({ name: 'Reti', credits: 6 })], planned: [aPlanned('Reti')] }
     const choices = { mode, ...(mode === 'append' && deciding('update')) }
     const { exams, planned } = await importing(`${TITLES}Reti;12/2/2024;${credits};28`, lists, choices)
     expect([exams, planned].map((list) => list.map((exam) => exam.credits))).toEqual([[credits], remainder])

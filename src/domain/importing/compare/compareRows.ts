@@ -23,7 +23,7 @@ export const typedColumns = ({ mend = {} }: ValidRow): Column[] =>
   (Object.keys(mend) as (keyof ExamDetails)[]).map((field) => EXAM_FIELDS[field].column)
 
 /** What a row itself says or the student typed, and so no empty cell and nothing filled in. A result says its lode. */
-const givenColumns = memoize((row: ValidRow) => {
+export const givenColumns = memoize((row: ValidRow) => {
   const typed = typedColumns(row)
   return COLUMNS.filter((column) => column === 'lode' || row.texts[column] !== '' || typed.includes(column))
 })
@@ -87,8 +87,8 @@ const differencesOf = (row: ValidRow, exam: Exam) =>
 
 /** A portal may still list a grade that the student has noted as refused. */
 function refusedAmong(rows: readonly ValidRow[], recorded: readonly Exam[], planned: readonly PlannedExam[]) {
-  const keysOf = (exam: Exam | PlannedExam, { grade, date }: Attempt) =>
-    grade === null ? [] : [date, ''].map((day) => [examKey(exam), grade, day].join())
+  const keysOf = (exam: Exam | PlannedExam, { grade, date, outcome }: Attempt) =>
+    grade === null || outcome === 'part' ? [] : [date, ''].map((day) => [examKey(exam), grade, day].join())
   const refusals = new Set(
     [...recorded, ...planned].flatMap(
       (exam) => exam.attempts?.flatMap((attempt) => keysOf(exam, attempt)) ?? []

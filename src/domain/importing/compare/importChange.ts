@@ -1,13 +1,23 @@
+import type { DegreeValues } from '../../degrees/degree'
 import type { Exam, ExamDetails } from '../../exams/exam'
-import { type Column, EXAM_FIELDS } from '../../exams/examFields'
-import { attemptsKept } from '../../graduation/passing'
+import { type Column, COLUMNS, EXAM_FIELDS } from '../../exams/examFields'
 import type { ExamLists } from '../../graduation/plan'
+import { memoize } from '../../memoize'
+import { creditsGained, exceedsDegree } from '../../saving/linkRules'
 import type { NotPassedRow } from '../apply/examRow'
 import { decisionOn, type ImportMode, type RowChoices } from './choices'
-import type { ComparedRow } from './compareRows'
-import { type Pass, planChange } from './planChange'
+import { type ComparedRow, givenColumns } from './compareRows'
+import { linkPasses, type Pass } from './linkPasses'
+import { examKey } from './matching'
+import { planChange } from './planChange'
 
-export type ImportRequest = RowChoices & { mode: ImportMode; rows: ComparedRow[]; notPassed: NotPassedRow[] }
+export type ImportRequest = RowChoices & {
+  mode: ImportMode
+  rows: ComparedRow[]
+  notPassed: NotPassedRow[]
+  /** The degree's credits tell when a pass may stand for a placeholder among the exams to take. */
+  degree?: DegreeValues
+}
 
 export type Stamp = { newId: () => string; now: string }
 
@@ -26,55 +36,81 @@ function updated(exam: Exam, row: ExamDetails, differences: Column[], now: strin
 
 /** The record and the plan after an import, and what it did. It must not be stored while `unanswered` has a line. */
 export function importChange(request: ImportRequest, before: ExamLists, { newId, now }: Stamp) {
-  const { mode, notPassed } = request
+  const { mode, rows, notPassed, degree } = request
   const additions = new Map<number, Exam>()
-  const updates = new Map<string, Exam>()
+  const updates = new Map<number, Exam>()
   const passes: Pass[] = []
   const unanswered: number[] = []
+  const hasPlanned = before.planned.length > 0
 
-  for (const row of request.rows) {
-    const { line, exam } = row
+  for (const row of rows) {
+    const { line } = row
     const decision = decisionOn(row, request)
     if (request.leftOut.has(line) || (row.status === 'new' && decision !== 'add')) continue
     const match = row.status === 'new' || decision === 'add' ? undefined : row
-    const notePass = ({ id, name, credits, date }: Exam, isNew: boolean) =>
-      passes.push({ line, id, name, credits, date, formerId: match?.recorded.id, isNew, mayAsk: !match })
 
     if (mode === 'replace' || !match) {
       const attempts = match?.recorded.attempts
-      const added = { id: newId(), ...exam, ...(attempts && { attempts }), createdAt: now, updatedAt: now }
-      additions.set(line, added)
-      notePass(added, !match || !decision)
+      additions.set(line, {
+        id: newId(),
+        ...row.exam,
+        ...(attempts && { attempts }),
+        createdAt: now,
+        updatedAt: now
+      })
     } else if (!decision) unanswered.push(line)
-    else if (decision === 'update' && match.differences.length > 0) {
-      const update = updated(match.recorded, exam, match.differences, now)
-      updates.set(update.id, update)
-      notePass(update, match.differences.includes('name'))
-    }
+    else if (decision === 'update' && match.differences.length > 0)
+      updates.set(line, updated(match.recorded, row.exam, match.differences, now))
+
+    const exam = additions.get(line) ?? updates.get(line)
+    const former = decision && match?.recorded
+    if (hasPlanned && exam && creditsGained(exam, former) > 0)
+      passes.push({ line, exam, former, givenColumns: updates.has(line) ? COLUMNS : givenColumns(row) })
   }
 
-  function recordWith(added: Exam[]) {
+  function recordWith(added: Exam[], changed: Exam[]) {
     if (mode === 'replace') return added
-    if (added.length + updates.size === 0) return before.exams
-    return [...before.exams.map((exam) => updates.get(exam.id) ?? exam), ...added]
+    if (added.length + changed.length === 0) return before.exams
+    const byId = new Map(changed.map((exam) => [exam.id, exam]))
+    return [...before.exams.map((exam) => byId.get(exam.id) ?? exam), ...added]
   }
 
-  const listed = new Set(request.rows.map((row) => row.status !== 'new' && row.recorded))
+  const unlinked = recordWith([...additions.values()], [...updates.values()])
+  const exceeds = (lists: ExamLists) => !!degree && exceedsDegree(lists, degree)
+  const overfillsDegree = memoize(
+    (planned: ExamLists['planned']) => !exceeds(before) && exceeds({ exams: unlinked, planned })
+  )
+  const listedNames = new Set(
+    hasPlanned ? [...passes.map(({ exam }) => exam), ...notPassed].map(examKey) : []
+  )
+  const { links, linkedExams, problems, ...linked } = linkPasses(
+    { passes, listedNames, answers: request.planAnswers, overfillsDegree, now },
+    before.planned
+  )
+  const withLinks = (exams: Map<number, Exam>) =>
+    [...exams].map(([line, exam]) => linkedExams.get(line) ?? exam)
+  const [added, changed] = [withLinks(additions), withLinks(updates)]
+
+  const listed = new Set(rows.map((row) => row.status !== 'new' && row.recorded))
   const unaccounted = mode === 'replace' ? [] : before.exams.filter((exam) => !listed.has(exam))
-  const plan = planChange(
-    { passes, notPassed, choices: request, exams: recordWith([...additions.values()]), unaccounted },
-    before.planned,
+  const { questions, ...plan } = planChange(
+    { notPassed, choices: request, listedNames, exams: unlinked, unaccounted },
+    linked.planned,
     newId
   )
-  // The student's notes and attempts on a planned exam go with it.
-  for (const [line, passed] of plan.taken) {
-    const exam = additions.get(line)
-    if (exam)
-      additions.set(line, { ...exam, notes: exam.notes ?? passed.notes, ...attemptsKept(passed, exam) })
+  const planQuestions = [...linked.questions, ...questions].sort((a, b) => a.line - b.line)
+  for (const { line } of planQuestions) if (!request.planAnswers.has(line)) unanswered.push(line)
+  unanswered.push(...problems.keys())
+  return {
+    exams: recordWith(added, changed),
+    added,
+    updated: changed,
+    ...plan,
+    links,
+    problems,
+    planQuestions,
+    unanswered
   }
-  const added = [...additions.values()]
-  for (const { line } of plan.planQuestions) if (!request.planAnswers.has(line)) unanswered.push(line)
-  return { exams: recordWith(added), added, updated: [...updates.values()], ...plan, unanswered }
 }
 
 export type ImportOutcome = ReturnType<typeof importChange>

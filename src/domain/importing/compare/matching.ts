@@ -1,5 +1,5 @@
 import type { ExamDetails } from '../../exams/exam'
-import { nameKey } from '../../exams/examMatching'
+import { nameKey, THESIS } from '../../exams/examMatching'
 import { memoize } from '../../memoize'
 import { withoutCode } from '../cells/courseCode'
 
@@ -12,11 +12,7 @@ const EMPTY_WORDS = /^(?:d[ae]l+[aeo]?|dei|degli|al+[aeo]?|agli|nel+[aeo]?|per|c
 /** Enough of a word to know `Micro` for `Microeconomia`. */
 const STEM_LENGTH = 5
 
-/** A degree's last exam, under its many names. */
-export const THESIS =
-  /\b(?:tesi|thesis|dissertation|(?:prova|esame|elaborato) finale|final (?:exam|examination))\b/
-
-export const stemsOf = memoize((named: Named) =>
+const stemsOf = memoize((named: Named) =>
   (
     examKey(named)
       .replace(THESIS, 'tesi')
@@ -26,7 +22,7 @@ export const stemsOf = memoize((named: Named) =>
     .map((word) => word.slice(0, STEM_LENGTH))
 )
 
-export const numeralsOf = (named: Named) => examKey(named).replace(/\D/g, '')
+const numeralsOf = (named: Named) => examKey(named).replace(/\D/g, '')
 
 /** Ways to share a word of the name. With the numeral first, `Analisi 2` goes to `Analisi matematica II` and not to `I`. */
 export const SHARED_WORD = [(named: Named) => stemsOf(named).map((stem) => stem + numeralsOf(named)), stemsOf]

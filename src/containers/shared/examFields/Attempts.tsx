@@ -4,11 +4,10 @@ import { AppText } from '@/components/basics/AppText'
 import { IconButton } from '@/components/basics/IconButton'
 import { SectionTitle } from '@/components/basics/SectionTitle'
 import { surfaces } from '@/components/layout/surfaces'
-import type { CalendarDay } from '@/domain/calendarDay'
 import type { Attempt } from '@/domain/exams/attempt'
 import { attemptText } from '@/languages/plannedText'
 
-type Props = { attempts: readonly Attempt[]; onRemove: (day: CalendarDay) => void }
+type Props = { attempts: readonly Attempt[]; onRemove: (attempt: Attempt) => void }
 
 export function Attempts({ attempts, onRemove }: Props) {
   const { t } = useTranslation()
@@ -17,7 +16,7 @@ export function Attempts({ attempts, onRemove }: Props) {
     <View>
       <SectionTitle>{t('sitting.attempts')}</SectionTitle>
       {attempts.map((attempt) => (
-        <View key={attempt.date} testID="attempt" style={styles.row}>
+        <View key={JSON.stringify(attempt)} testID="attempt" style={styles.row}>
           <AppText style={surfaces.fill}>{attemptText(t, attempt)}</AppText>
           <IconButton
             testID="remove-attempt"
@@ -26,7 +25,7 @@ export function Attempts({ attempts, onRemove }: Props) {
             color="textSecondary"
             size={20}
             preventDoubleTap
-            onPress={() => onRemove(attempt.date)}
+            onPress={() => onRemove(attempt)}
           />
         </View>
       ))}

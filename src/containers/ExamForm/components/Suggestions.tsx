@@ -1,0 +1,55 @@
+import { useTranslation } from 'react-i18next'
+import { ScrollView, StyleSheet } from 'react-native'
+import { AppText } from '@/components/basics/AppText'
+import { Tappable } from '@/components/basics/Tappable'
+import type { PlannedExam } from '@/domain/graduation/plan'
+import { amountText } from '@/languages/graduationText'
+import { colors, radii, space } from '@/theme'
+
+const MAX_SUGGESTIONS = 4
+
+type Props = { exams: readonly PlannedExam[]; onChoose: (exam: PlannedExam) => void }
+
+/** The exams to take that match what has been typed of the name. */
+export function Suggestions({ exams, onChoose }: Props) {
+  const { t } = useTranslation()
+  return (
+    <ScrollView
+      testID="suggestions"
+      role="group"
+      aria-label={t('planned.title')}
+      horizontal
+      keyboardShouldPersistTaps="always"
+      showsHorizontalScrollIndicator={false}
+      contentContainerStyle={styles.chips}
+    >
+      {exams.slice(0, MAX_SUGGESTIONS).map((exam) => (
+        <Tappable
+          key={exam.id}
+          testID="suggestion"
+          preventDoubleTap
+          onPress={() => onChoose(exam)}
+          style={styles.chip}
+        >
+          <AppText font="label" color="primary" numberOfLines={1}>
+            {exam.name}
+          </AppText>
+          <AppText font="meta" color="textSecondary">
+            {amountText(t, 'credits', exam.credits)}
+          </AppText>
+        </Tappable>
+      ))}
+    </ScrollView>
+  )
+}
+
+const styles = StyleSheet.create({
+  chips: { gap: space.small },
+  chip: {
+    maxWidth: 220,
+    justifyContent: 'center',
+    paddingHorizontal: space.medium,
+    borderRadius: radii.input,
+    backgroundColor: colors.tint
+  }
+})

@@ -1,0 +1,88 @@
+import { useState } from 'react'
+import { examErrorText } from '@/containers/shared/examFields/examErrorText'
+import { useLatestDay, validateDraft } from '@/containers/shared/examFields/useExamDraft'
+import { dayOf } from '@/domain/calendarDay'
+import type { DegreeValues } from '@/domain/degrees/degree'
+import type { Exam, ExamDetails } from '@/domain/exams/exam'
+import { blankDraft, draftOf, type ExamDraft } from '@/domain/exams/examDraft'
+import type { PlannedExam } from '@/domain/graduation/plan'
+import {
+  type EntryContext,
+  entryOf,
+  type ExamEntry,
+  fieldsOf,
+  isEdited,
+  linkOf,
+  type LinkTarget,
+  settleEntry,
+  withChosenLink,
+  withSuggestion
+} from '@/domain/saving/examEntry'
+import type { Link } from '@/domain/saving/link'
+import type { Validated } from '@/domain/validation'
+import { useDraftForm } from '@/hooks/useDraftForm'
+import { useToday } from '@/hooks/useToday'
+import { currentRecord } from '@/store/record'
+
+/** What a valid form would save. */
+export type Entered = {
+  entry: ExamEntry
+  details: ExamDetails
+  choices: Pick<ExamEntry, 'removedAttempts'> & { link: Link }
+}
+
+/** Handlers read the record when they run, so that they need not change with it. */
+export function currentContext(original?: Exam): EntryContext {
+  const { exams, plan } = currentRecord()
+  return { exams, planned: plan.planned, today: dayOf(new Date()), original }
+}
+
+function startingEntry(original?: Exam, passed?: PlannedExam) {
+  if (original) return entryOf(draftOf(original))
+  const context = currentContext()
+  const blank = entryOf(blankDraft(context.today, context.exams.at(-1)?.courseYear))
+  return passed ? withChosenLink(blank, { planned: passed }, context) : blank
+}
+
+function validateEntry(entry: ExamEntry, original?: Exam): Validated<Entered, ExamEntry> {
+  const { value: details, errors } = validateDraft(fieldsOf(entry), original)
+  if (errors) return { errors }
+  return {
+    value: {
+      entry,
+      details,
+      choices: { link: linkOf(entry, original), removedAttempts: entry.removedAttempts }
+    }
+  }
+}
+
+/** The form's fields and its link. It edits `original`, or starts from the exam to take that the student has `passed`. */
+export function useEntryForm({ exams, plan }: DegreeValues, original?: Exam, passed?: PlannedExam) {
+  const [initial] = useState(() => startingEntry(original, passed))
+  const form = useDraftForm({
+    initial,
+    validate: (entry) => validateEntry(entry, original),
+    errorText: (t, field, code) => examErrorText(t, field as keyof ExamDraft, code),
+    // A change of link brings a whole entry, in which the student has typed nothing new.
+    settle: (entry, before, edited) =>
+      edited.includes('linking') ? entry : settleEntry(entry, before, edited, currentContext(original))
+  })
+  const context: EntryContext = { exams, planned: plan.planned, today: useToday(), original }
+
+  function suggest(exam: PlannedExam) {
+    const entry = withSuggestion(form.draft, exam, context)
+    form.change(entry)
+    form.focus.moveTo(entry.resultKind === 'grade' ? 'grade' : 'resultKind')
+  }
+
+  return {
+    ...form,
+    dirty: isEdited(form.draft, form.initial),
+    latestDay: useLatestDay(original),
+    context,
+    suggest,
+    chooseLink: (target: LinkTarget) => form.change(withChosenLink(form.draft, target, context))
+  }
+}
+
+export type EntryForm = ReturnType<typeof useEntryForm>
