@@ -143,7 +143,8 @@ test('a restore says beside its button what would be lost, and a missing degree 
     /1 degree would be lost: Master.*4 exams would be lost/
   )
   await expect(student.id('restore-warning')).toBeInViewport({ ratio: 1 })
-  await student.tap('backup-add')
+  await expect(student.id('backup-add')).toHaveCount(2)
+  await student.id('backup-add').last().click()
   await student.tap('degree-switch')
   await expect(student.id('degree-row')).toHaveText([/27\.60/, /21\.00/, /28\.00/])
 })
@@ -157,6 +158,26 @@ test('a backup of version 1 can be added as another degree, and Undo takes it ou
   await student.id('undo-delete').filter({ visible: true }).click()
   await expect(student.id('degree-switch')).toBeHidden()
   await student.expectStats(MASTER)
+})
+
+test('a new master’s student without exams brings in the bachelor’s, or sees what a restore would lose', async ({
+  student
+}) => {
+  await student.start({ profile: master.profile, plan: aPlan({ goal: 108 }), tab: 'exams' })
+  await student.importFile(readFileSync('src/store/__tests__/fixtures/backup-v1.json'))
+  await expect(student.id('restore-losses')).toHaveText(/2 details.*Goal108Degree typeMaster/)
+  await expect(student.id('backup-first-share')).toBeVisible()
+  await student.tap('backup-add')
+  await student.tap('degree-switch')
+  await expect(student.id('degree-row')).toHaveText([/Ingegneria/, /Master/])
+})
+
+test('a reload stays on this tab’s degree after another tab has switched', async ({ student, context }) => {
+  await student.start(both)
+  await switchTo(await secondTab(student, context), 'Informatica')
+  await student.restart()
+  await student.expectStats(MASTER)
+  await (await secondTab(student, context)).expectStats(BACHELOR)
 })
 
 test.describe('a form that began in one degree', () => {

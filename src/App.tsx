@@ -8,9 +8,11 @@ import { useHasPainted } from '@/hooks/useHasPainted'
 import { i18n, languageFor } from '@/languages/i18n'
 import { AppStack } from '@/navigators/AppStack'
 import { loadLazyScreens } from '@/navigators/lazyScreen'
+import { removeSentFiles } from '@/services/files'
 import { keepAppOffline } from '@/services/installation'
 import { declareLanguage, deviceLanguage, useDeviceLanguage } from '@/services/language'
 import { keepStorageQuietly } from '@/services/persistence'
+import { rememberDegree, rememberedDegree } from '@/services/tabDegree'
 import { onWindowEvent } from '@/services/windowEvents'
 import { record, useRecord } from '@/store/record'
 
@@ -22,7 +24,7 @@ function applyLanguage(deviceLanguage: string | null) {
 
 /** Runs once, before the first draw. */
 export function prepareApp() {
-  const loading = record.load()
+  const loading = record.load(rememberedDegree())
   void preventAutoHideAsync()
   applyLanguage(deviceLanguage())
   // Another browser tab has written to the record.
@@ -58,6 +60,13 @@ function BackgroundWork() {
     // Where a browser refuses the service worker, the app still works online.
     if (painted) keepAppOffline(loadLazyScreens()).catch(() => undefined)
   }, [painted])
+
+  useEffect(() => {
+    if (painted) removeSentFiles()
+  }, [painted])
+
+  const degreeId = useRecord((state) => state.degreeId)
+  useEffect(() => rememberDegree(degreeId), [degreeId])
 
   const hasExams = useRecord((state) => state.degrees.some(({ exams }) => exams.length > 0))
   useEffect(() => {

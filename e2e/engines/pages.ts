@@ -5,8 +5,8 @@ type Route = keyof TabRoutes | Exclude<keyof StackRoutes, 'Tabs'>
 /** The test ids to tap from Home, and one that the page shows. */
 type Way = { taps: string[]; shows: string }
 
-/** The compiler asks for every route. The import's preview needs a list, so the test of pasting checks it. */
-export const PAGES: Record<Exclude<Route, 'ImportPreview'>, Way> = {
+/** The compiler asks for every route. The two previews need something to show, so the tests of their jobs check them. */
+export const PAGES: Record<Exclude<Route, 'ImportPreview' | 'EarlierVersion'>, Way> = {
   Home: { taps: [], shows: 'next-deadline' },
   Exams: { taps: ['tab-exams'], shows: 'exam-row' },
   Charts: { taps: ['tab-charts'], shows: 'chart-plot' },
@@ -21,5 +21,6 @@ export const PAGES: Record<Exclude<Route, 'ImportPreview'>, Way> = {
   Deadline: { taps: ['open-deadlines', 'add-deadline'], shows: 'save-deadline' },
   Degrees: { taps: ['degree-switch'], shows: 'degree-row' },
   NewDegree: { taps: ['tab-profile', 'degree-new'], shows: 'save-degree' },
-  Degree: { taps: ['degree-switch', 'degree-edit'], shows: 'save-finish' }
+  Degree: { taps: ['degree-switch', 'degree-edit'], shows: 'save-finish' },
+  Backups: { taps: ['tab-profile', 'open-backups'], shows: 'last-backup' }
 }

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { screen } from '@testing-library/react-native'
 import { TurboModuleRegistry } from 'react-native'
-import { files } from './support/memoryFiles'
+import { files, Paths } from './support/memoryFiles'
 import {
   chooseFromMenu,
   onAndroid,
@@ -50,7 +50,8 @@ async function share(item, answer = COMPLETED) {
 }
 
 async function lastBackup() {
-  await tap('tab-profile')
+  await tap('tab-profile', 'open-backups')
+  await wait(1000)
   return screen.getByTestId('last-backup')
 }
 
@@ -175,6 +176,43 @@ describe('the share sheet', () => {
       expect(await lastBackup()).toHaveTextContent('No backup yet')
     })
   }
+})
+
+test('the files that were sent are gone from the cache after the next start, and the snapshot is not', async () => {
+  const sent = [(await share('export')).uri, (await share('backup')).uri]
+  if (onAndroid) await tap('confirm-accept')
+  await restart()
+  expect(sent.filter((uri) => files.disk.has(uri))).toEqual([])
+  await AsyncStorage.clear()
+  await restart()
+  expect(await storedNames()).toHaveLength(3)
+})
+
+test('Replace all can be taken back after the system has emptied the cache', async () => {
+  const exams = await stored()
+  await importFile(CSV)
+  await tap('import-replace', 'confirm-accept')
+  expect(await storedNames()).toEqual(['Chimica'])
+  for (const file of Paths.cache.list()) file.delete()
+  await restart()
+  for (const testId of ['tab-profile', 'open-backups', 'earlier-version', 'backup-restore']) {
+    await tap(testId)
+    await wait(1000)
+  }
+  expect(await stored()).toEqual(exams)
+})
+
+test('the files of release 1.2.0 refill a lost store, and are then removed', async () => {
+  const text = await AsyncStorage.getItem('exams:v1')
+  const uri = `${onAndroid ? Paths.document : Paths.cache}/second-copy-exams-v1`
+  files.disk = new Map([
+    [uri, text],
+    [`${uri}-revision`, '{"revision":3,"era":0}']
+  ])
+  await AsyncStorage.clear()
+  await restart()
+  expect(await AsyncStorage.getItem('exams:v1')).toBe(text)
+  expect([...files.disk.keys()].filter((file) => file.startsWith(uri))).toEqual([])
 })
 
 test('only Android has its own items for saving to the phone, and they come first', async () => {

@@ -15,6 +15,12 @@ import { ScreenFrame } from './ScreenFrame'
 import { Tabs } from './Tabs'
 
 const Stack = createStackNavigator<StackRoutes>()
+type AppNavigator = typeof Stack
+
+declare module '@react-navigation/native' {
+  // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- This is how `useNavigation` learns the routes.
+  interface RootNavigator extends AppNavigator {}
+}
 
 const ExamFormPage = lazyScreen('ExamFormPage')
 const ImportPreviewPage = lazyScreen('ImportPreviewPage')
@@ -28,6 +34,8 @@ const DeadlinePage = lazyScreen('DeadlinePage')
 const DegreesPage = lazyScreen('DegreesPage')
 const NewDegreePage = lazyScreen('NewDegreePage')
 const DegreePage = lazyScreen('DegreePage')
+const BackupsPage = lazyScreen('BackupsPage')
+const EarlierVersionPage = lazyScreen('EarlierVersionPage')
 
 const PAGE_OPTIONS: StackNavigationOptions = {
   headerShown: false,
@@ -40,7 +48,7 @@ const PAGE_OPTIONS: StackNavigationOptions = {
 export function AppStack() {
   const { t } = useTranslation()
   const navigation = useNavigationContainerRef<StackRoutes>()
-  const opening = useRecord((state) => state.opening)
+  const switchCount = useRecord((state) => state.switchCount)
   const degreeName = useOpenDegreeName()
   useEffect(() => followBrowserHistory(navigation), [navigation])
   return (
@@ -60,7 +68,7 @@ export function AppStack() {
           )}
         >
           {/* No screen outlives its degree, so none can write to another. A new key leaves only Home. */}
-          <Stack.Group navigationKey={String(opening)}>
+          <Stack.Group navigationKey={String(switchCount)}>
             <Stack.Screen name="Tabs" component={Tabs} />
             <Stack.Screen name="ExamForm" component={ExamFormPage} />
             <Stack.Screen name="ImportPreview" component={ImportPreviewPage} />
@@ -74,6 +82,8 @@ export function AppStack() {
             <Stack.Screen name="Degrees" component={DegreesPage} />
             <Stack.Screen name="NewDegree" component={NewDegreePage} />
             <Stack.Screen name="Degree" component={DegreePage} />
+            <Stack.Screen name="Backups" component={BackupsPage} />
+            <Stack.Screen name="EarlierVersion" component={EarlierVersionPage} />
           </Stack.Group>
         </Stack.Navigator>
       </SubtitleContext>

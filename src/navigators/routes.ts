@@ -24,6 +24,8 @@ export type StackRoutes = {
   Degrees: undefined
   NewDegree: undefined
   Degree: { degreeId: string }
+  Backups: undefined
+  EarlierVersion: { versionKey: string }
   Deadlines: undefined
   Deadline: { deadlineId: string } | undefined
 }

@@ -8,6 +8,8 @@ type Picker = typeof import('@react-native-documents/picker')
 /** iOS's share sheet always offers Save to Files. Android's may have no way to keep a file on the phone. */
 export const DESTINATIONS: Destinations = Platform.OS === 'android' ? ['phone', 'share'] : ['share']
 
+const SENT_FILE = /-\d{4}-\d\d-\d\d(-\d{6})?\.(csv|json|txt)$/
+
 /** Resolves to null if the student cancels. */
 async function withPicker<Result>(ask: (picker: Picker) => Promise<Result>) {
   const picker = await import('@react-native-documents/picker')
@@ -48,4 +50,13 @@ export async function sendFile(
   // Android passes on the other app's result code. Many leave it at "cancelled" after sending, and "OK" promises nothing.
   if (Platform.OS === 'android') return 'unknown'
   return success ? 'sent' : 'notSent'
+}
+
+/** Each file that was sent is a copy of the record. It outlasts the share, since the other app may read it later. */
+export function removeSentFiles() {
+  try {
+    for (const file of Paths.cache.list()) if (SENT_FILE.test(file.name)) file.delete()
+  } catch {
+    // The next start tries again.
+  }
 }

@@ -51,3 +51,6 @@ export async function sendFile({ name, mimeType, text }: OutgoingFile): Promise<
   download(file)
   return onHomeScreen ? 'unknown' : 'sent'
 }
+
+/** A download leaves no copy with the app. */
+export function removeSentFiles() {}

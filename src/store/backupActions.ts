@@ -1,4 +1,4 @@
-import { logOfBackup } from '@/domain/backups/backupLog'
+import { type BackupLog, logOfBackup } from '@/domain/backups/backupLog'
 import { type DegreeValues, withEarlierDegree } from '@/domain/degrees/degree'
 import type { Backup } from '@/services/storage/backupFile'
 import { type RecordQueue, timestamp } from './recordQueue'
@@ -19,13 +19,14 @@ export const backupActions = ({ queued, read, change, current }: RecordQueue, ne
     change(({ backupLog }) => ({ backupLog: { ...backupLog, quietSince: timestamp() } }))
   ),
 
-  restoreBackup: queued((backup: Backup) =>
+  /** An earlier version is no backup file, so it brings the `backupLog` that it had. */
+  restoreBackup: queued((backup: Backup, backupLog?: BackupLog) =>
     change((record) => ({
       degrees: backup.degrees,
       openId: backup.openId,
-      rewritesAll: true,
-      backupLog: logOfBackup(backup, timestamp()),
+      backupLog: backupLog ?? logOfBackup(backup, timestamp()),
       endsEra: true,
+      replaces: 'restore',
       undo: (after) => bulkChange('restore', record, after)
     }))
   ),

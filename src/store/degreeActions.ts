@@ -5,7 +5,7 @@ import type { DegreeType } from '@/domain/profile/profile'
 import { RecordError } from '@/services/storage/recordError'
 import { find, type RecordQueue, timestamp } from './recordQueue'
 
-export const degreeActions = ({ queued, change }: RecordQueue, newId: () => string) => ({
+export const degreeActions = ({ queued, change, confirm, current }: RecordQueue, newId: () => string) => ({
   startDegree: queued((type: DegreeType) =>
     change(({ degrees, profile }) => {
       const degree = startingDegree(newId(), type, profile, timestamp())
@@ -13,9 +13,11 @@ export const degreeActions = ({ queued, change }: RecordQueue, newId: () => stri
     })
   ),
 
-  openDegree: queued((id: string) =>
-    change(({ degrees }) => ({ openId: find(degrees, id, 'degreeGone').id }))
-  ),
+  /** Storing the choice only serves the next start, so the degree opens even if that fails. */
+  openDegree: queued(async (id: string) => {
+    await change(({ degrees }) => ({ openId: find(degrees, id, 'degreeGone').id })).catch(() => undefined)
+    return confirm({ degreeId: find(current().degrees, id, 'degreeGone').id })
+  }),
 
   /** Null marks it as still going on. */
   finishDegree: queued((id: string, finished: Finish | null) =>
@@ -27,10 +29,10 @@ export const degreeActions = ({ queued, change }: RecordQueue, newId: () => stri
 
   deleteDegree: queued((id: string) =>
     change(({ degrees }) => {
-      const doomed = find(degrees, id, 'degreeGone')
+      const deleted = find(degrees, id, 'degreeGone')
       // Another browser tab may have deleted the others.
       if (degrees.length === 1) throw new RecordError('lastDegree')
-      return { degrees: degrees.filter((degree) => degree !== doomed) }
+      return { degrees: degrees.filter((degree) => degree !== deleted) }
     })
   )
 })

@@ -1,11 +1,14 @@
 import type { ExamLists } from '@/domain/graduation/plan'
+import { keyOf } from '@/services/storage/keys'
 import { type RecordQueue, timestamp } from './recordQueue'
 import { bulkChange } from './undo'
 
 type Import = (lists: ExamLists, source: { newId: () => string; now: string }) => ExamLists
 
 export const listActions = ({ queued, change }: RecordQueue, newId: () => string) => ({
-  deleteAllExams: queued(() => change(() => ({ exams: [], endsEra: true, discardDamaged: true }))),
+  deleteAllExams: queued(() =>
+    change(({ degreeId }) => ({ exams: [], endsEra: true, discardedKeys: [keyOf('exams', degreeId)] }))
+  ),
 
   /** `run` gets the latest stored lists. */
   importExams: queued((run: Import, replacesAll: boolean = false) =>
@@ -19,6 +22,7 @@ export const listActions = ({ queued, change }: RecordQueue, newId: () => string
         exams,
         plan: planned === plan.planned ? undefined : { ...plan, planned },
         endsEra: replacesAll,
+        replaces: replacesAll ? 'replaceAll' : undefined,
         undo: (after) => bulkChange('import', record, after)
       }
     })

@@ -1,4 +1,6 @@
+import isEqual from 'fast-deep-equal'
 import { createStore } from 'zustand'
+import { shallow } from 'zustand/shallow'
 import { withItem } from '@/domain/changes'
 import {
   type Degree,
@@ -8,38 +10,34 @@ import {
   FIRST_DEGREE_ID,
   isSameDegree
 } from '@/domain/degrees/degree'
+import { withDegrees } from '@/domain/degrees/degreeList'
 import { passedLimit } from '@/domain/limits'
-import { withoutPassed } from '@/services/storage/migrations'
+import type { WholeRecord } from '@/services/storage/entries'
 import { type Gone, RecordError } from '@/services/storage/recordError'
-import type { Lock, RecordStorage, StorageStatus } from '@/services/storage/recordStorage'
-import {
-  EMPTY_RECORD,
-  idToOpen,
-  readRecord,
-  type RecordChange,
-  reusing,
-  saveRecord,
-  type WholeRecord
-} from '@/services/storage/wholeRecord'
-import { outlastsSwitch, standingSteps, type UndoStep } from './undo'
+import type { Lock, RecordStorage } from '@/services/storage/recordStorage'
+import type { SaveOptions } from '@/services/storage/saveRecord'
+import type { StorageStatus } from '@/services/storage/storageStatus'
+import { outlastsSwitch, type RecordChange, standingSteps, type UndoStep } from './undo'
 
 /** `exams`, `profile` and `plan` are those of the open degree, which each browser tab has for itself. */
 export type RecordState = WholeRecord &
   DegreeValues & {
     degreeId: string
-    /** Grows whenever another degree takes the open one's place, which a restore can do under the same id. */
-    opening: number
+    /** It grows whenever another degree replaces the open one, which a restore can do under the same id. */
+    switchCount: number
     loaded: boolean
     storageStatus: StorageStatus
-    /** What Undo can take back, oldest first. */
+    /** Undo can take these back. The oldest comes first. */
     undoSteps: readonly UndoStep[]
   }
 
-/** It gives values of the open degree, or else all the `degrees`. `openId` opens one here too. */
-export type Change = Partial<DegreeValues & RecordChange> & {
-  /** The step to offer, given the record after the change. */
-  undo?: (after: RecordState) => UndoStep
-}
+export type Change = RecordChange &
+  Pick<SaveOptions, 'replaces' | 'discardedKeys'> & {
+    /** It ends the earlier offers to undo, in every tab: those of all the `degrees` given, or else of the open one. */
+    endsEra?: boolean
+    /** Makes the step to offer from the record after the change. */
+    undo?: (after: RecordState) => UndoStep
+  }
 
 export const timestamp = () => new Date().toISOString()
 
@@ -50,58 +48,67 @@ function degreesAfter(before: RecordState, made: Change) {
   return made.degrees ?? withItem(before.degrees, Object.assign({ ...openIn(before) }, ...changed))
 }
 
-const withSoundPlan = (degree: Degree) => ({ ...degree, plan: withoutPassed(degree.plan, degree.exams) })
+/** Keeps the objects of `known` for all that is unchanged, so that it is not rendered again and Undo can tell. */
+function reusing(known: readonly Degree[], degrees: readonly Degree[]) {
+  const reused = degrees.map((degree) => known.find((other) => shallow(other, degree)) ?? degree)
+  return shallow<readonly Degree[]>(reused, known) ? known : reused
+}
 
-/** The state on screen, and the queue through which it changes. */
+/** Holds the state on screen, and the queue through which it changes. */
 export function createRecordQueue(storage: RecordStorage, lock: Lock) {
   const store = createStore<RecordState>(() => ({
-    ...EMPTY_RECORD,
+    ...storage.record(),
     ...EMPTY_DEGREE,
     degreeId: FIRST_DEGREE_ID,
-    opening: 0,
+    switchCount: 0,
     loaded: false,
-    storageStatus: { unreadable: [], rescued: [], damaged: [], awaitsCopy: false },
+    storageStatus: {
+      unreadable: [],
+      rescued: [],
+      damaged: [],
+      awaitsCopy: false,
+      versions: [],
+      canKeepVersion: true
+    },
     undoSteps: []
   }))
 
   let queue: Promise<unknown> = Promise.resolve()
-  /** What the storage has confirmed. It is shown in one update when the running action ends. */
+  /** The storage has confirmed this state. It is shown in one update when the running action ends. */
   let state = store.getState()
-  let era = 0
-  /** The opening that was on screen when the running action was asked for. */
-  let askedIn = state.opening
+  /** This state was on screen when the running action was asked for. */
+  let askedIn = state
+  let undoEndedAt = 0
 
-  function confirm(changes: Partial<RecordState>) {
-    const next = { ...state, ...changes }
-    const degreeId = idToOpen(
-      next.degrees.map(({ id }) => id),
-      next.degreeId,
-      next.degreeList.openId
-    )
-    const open = openIn({ ...next, degreeId })
-    const { exams, profile, plan } = open
+  /** Takes the storage's latest record into the state, with any `changes` that are not stored. */
+  function confirm(changes?: Partial<Omit<RecordState, keyof WholeRecord>>) {
+    const record = storage.record()
+    const next = { ...state, ...record, degrees: reusing(state.degrees, record.degrees), ...changes }
+    const withId = (wanted: string) => next.degrees.find(({ id }) => id === wanted)
+    const open = withId(next.degreeId) ?? withId(next.degreeList.openId) ?? next.degrees.at(-1)!
+    const { id: degreeId, exams, profile, plan } = open
     const stays = isSameDegree(openIn(state), open)
-    const latestEra = storage.era(degreeId)
+    const endedAt = storage.undoEndedAt(degreeId)
     const steps = stays ? next.undoSteps : next.undoSteps.filter(outlastsSwitch)
-    state = { ...next, degreeId, exams, profile, plan, opening: state.opening + (stays ? 0 : 1) }
-    state.undoSteps = standingSteps(stays && latestEra > era ? [] : steps, state)
-    era = stays ? Math.max(era, latestEra) : latestEra
+    state = { ...next, degreeId, exams, profile, plan, switchCount: state.switchCount + (stays ? 0 : 1) }
+    state.undoSteps = standingSteps(stays && endedAt > undoEndedAt ? [] : steps, state)
+    undoEndedAt = stays ? Math.max(undoEndedAt, endedAt) : endedAt
     return state
   }
 
   async function show() {
-    const storageStatus = await storage.getStatus(state.degreeId)
-    if (JSON.stringify(storageStatus) !== JSON.stringify(state.storageStatus)) confirm({ storageStatus })
-    store.setState(state)
+    const storageStatus = await storage.getStatus(confirm().degreeId)
+    if (!isEqual(storageStatus, state.storageStatus)) confirm({ storageStatus })
+    if (!shallow(state, store.getState())) store.setState(state)
   }
 
   /** Runs actions one at a time, in order, so that none builds on a value that another is replacing. */
   const queued =
     <Args extends unknown[], Result>(action: (...args: Args) => Promise<Result>) =>
     (...args: Args): Promise<Result> => {
-      const { opening } = store.getState()
+      const onScreen = store.getState()
       function run() {
-        askedIn = opening
+        askedIn = onScreen
         return action(...args)
       }
       const result = queue.then(() => lock(run).finally(show))
@@ -109,34 +116,40 @@ export function createRecordQueue(storage: RecordStorage, lock: Lock) {
       return result
     }
 
-  /** The latest stored values. Those that can be read are shown even if it rejects for another. */
+  /** Resolves to the latest stored record. What can be read is shown even if it rejects for the rest. */
   async function read() {
-    const { record, failure } = await readRecord(storage, state)
-    confirm({
-      ...record,
-      degrees: reusing(state.degrees, record.degrees.map(withSoundPlan)),
-      degreeId: state.loaded ? state.degreeId : record.degreeList.openId,
-      loaded: true
-    })
-    if (failure) throw failure
-    return record
+    await storage.catchUp()
+    const latest = confirm()
+    if (!storage.isComplete()) throw new RecordError('unreadable')
+    return latest
   }
 
   /** Every change goes this way: it builds on the latest values, keeps within the limits, and is saved whole or not at all. */
   async function change(make: (record: RecordState) => Change): Promise<RecordState> {
-    const stored = await read()
-    if (state.opening !== askedIn) throw new RecordError('otherDegreeOpen')
-    if (state.degrees !== stored.degrees) await saveRecord(storage, stored, { degrees: state.degrees })
-    const before = state
+    const before = await read()
+    if (before.switchCount !== askedIn.switchCount) throw new RecordError('otherDegreeOpen')
     const made = make(before)
     const degrees = degreesAfter(before, made)
     const limit = passedLimit(before.degrees, degrees)
     if (limit) throw new RecordError(limit)
 
-    const saved = await saveRecord(storage, before, { ...made, degrees })
-    const after = confirm({ ...saved, degreeId: made.openId ?? before.degreeId })
-    const isChanged = after.degrees !== before.degrees || made.rewritesAll
-    return made.undo && isChanged ? confirm({ undoSteps: [...after.undoSteps, made.undo(after)] }) : after
+    const { backupLog = before.backupLog, openId, replaces, discardedKeys } = made
+    const ids = degrees.map(({ id }) => id)
+    const changedIds = made.degrees ? ids : [before.degreeId]
+    const isSaved = await storage.save(
+      { degrees, backupLog, degreeList: withDegrees(before.degreeList, ids, openId) },
+      {
+        replaces,
+        discardedKeys,
+        endsUndoIn: made.endsEra ? changedIds : undefined,
+        mayLoseVersion: !askedIn.storageStatus.canKeepVersion
+      }
+    )
+    if (!isSaved) return change(make)
+
+    const after = confirm({ degreeId: openId ?? before.degreeId })
+    if (!made.undo || after.degrees === before.degrees) return after
+    return confirm({ undoSteps: [...after.undoSteps, made.undo(after)] })
   }
 
   return { store, queued, confirm, read, change, current: () => state }

@@ -1,7 +1,6 @@
 import type { ProfileDetails } from '@/domain/profile/profile'
 import type { RecordPart } from '@/services/storage/formats'
 import type { Lock, RecordStorage } from '@/services/storage/recordStorage'
-import { saveRecord } from '@/services/storage/wholeRecord'
 import { backupActions } from './backupActions'
 import { deadlineActions } from './deadlineActions'
 import { degreeActions } from './degreeActions'
@@ -15,16 +14,7 @@ import type { UndoStep } from './undo'
 /** Every action either takes effect, in storage first and then on screen, or rejects with a `RecordError`. */
 export function createRecordStore(storage: RecordStorage, lock: Lock, newId: () => string) {
   const queue = createRecordQueue(storage, lock)
-  const { store, queued, confirm, read, change, current } = queue
-
-  // A value that cannot be read shows as a notice, by way of `storageStatus`.
-  const refresh = () => read().catch(() => undefined)
-
-  async function reconcile() {
-    await refresh()
-    await storage.reconcile()
-    await saveRecord(storage, current(), { degrees: current().degrees }).then(confirm, () => undefined)
-  }
+  const { store, queued, confirm, change, current } = queue
 
   const actions = {
     ...examActions(queue),
@@ -35,16 +25,20 @@ export function createRecordStore(storage: RecordStorage, lock: Lock, newId: () 
     ...degreeActions(queue, newId),
     ...backupActions(queue, newId),
 
-    /** Shows the record, and only then makes the store and its second copy agree. */
-    async load() {
-      await Promise.all([queued(refresh)(), queued(reconcile)()])
+    /** Shows the record, on the degree of `openId` if that is given, and only then checks its snapshot. */
+    async load(openId?: string | null) {
+      const open = queued(async () => {
+        await storage.load()
+        confirm({ loaded: true, degreeId: openId ?? storage.record().degreeList.openId })
+      })
+      await Promise.all([open(), queued(storage.repair)()])
     },
 
     /** Shows what another browser tab has written. Resolves to whether that tab has removed the open degree. */
     refresh: queued(async () => {
-      const { opening } = current()
-      await refresh()
-      return current().opening !== opening
+      const { switchCount } = current()
+      await storage.load()
+      return confirm().switchCount !== switchCount
     }),
 
     saveProfile: queued((changes: Partial<ProfileDetails>) =>
@@ -64,12 +58,12 @@ export function createRecordStore(storage: RecordStorage, lock: Lock, newId: () 
     }),
 
     readDamagedTexts: queued((part: RecordPart) => storage.getDamagedTexts(part, current().degreeId)),
+    discardDamaged: queued((part: RecordPart) => storage.discardDamaged(part, current().degreeId)),
+    resetUnreadable: queued(storage.dropUnreadable),
 
-    discardDamaged: queued((part: RecordPart) =>
-      storage.discardDamaged(part, current().degreeId).then(refresh)
-    ),
-
-    resetUnreadable: queued(() => storage.dropUnreadable().then(reconcile))
+    readVersion: queued(storage.versions.read),
+    deleteVersion: queued(storage.versions.remove),
+    dismissVersionNotice: queued(storage.versions.dismiss)
   }
 
   return { store, actions }

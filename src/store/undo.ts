@@ -1,17 +1,20 @@
 import type { DegreeValues } from '@/domain/degrees/degree'
-import type { RecordChange, WholeRecord } from '@/services/storage/wholeRecord'
+import type { WholeRecord } from '@/services/storage/entries'
 
 type BulkKind = 'import' | 'restore' | 'degree'
 
 /** The whole record, with the values of the open degree at hand. */
 type OpenRecord = WholeRecord & DegreeValues & { degreeId: string }
 
+/** It gives values of the open degree, or else all the `degrees`. `openId` opens one, here and at the next start. */
+export type RecordChange = Partial<DegreeValues & Omit<WholeRecord, 'degreeList'> & { openId: string }>
+
 export type UndoSubject = { kind: 'deletion' | 'move'; id: string; name: string } | { kind: BulkKind }
 
 export type UndoStep = {
   subject: UndoSubject
   /** The changes that take the step back. */
-  revert(record: OpenRecord): Partial<DegreeValues & RecordChange>
+  revert(record: OpenRecord): RecordChange
   /** Whether taking it back would now destroy later work, or bring back what is there. */
   isOutdated(record: OpenRecord): boolean
   /** Whether the record has moved on in a way that ends this offer and all the others. */

@@ -1,7 +1,12 @@
 /** A stand-in for expo-file-system. `disk` maps each URI to its text, and `failsAt(operation, uri)` plants errors. */
 export const files = { disk: new Map(), failsAt: (_operation, _uri) => false }
 
-export const Paths = { cache: 'file:///cache', document: 'file:///documents' }
+const folder = (uri) => ({
+  toString: () => uri,
+  list: () => [...files.disk.keys()].filter((file) => file.startsWith(uri)).map((file) => new File(file))
+})
+
+export const Paths = { cache: folder('file:///cache'), document: folder('file:///documents') }
 
 export class File {
   // As for a provider that does not report sizes.
@@ -9,6 +14,10 @@ export class File {
 
   constructor(...parts) {
     this.uri = parts.join('/')
+  }
+
+  get name() {
+    return this.uri.split('/').pop()
   }
 
   get exists() {

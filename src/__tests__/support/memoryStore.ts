@@ -49,11 +49,12 @@ export function memoryStore(initial = {}) {
   return store
 }
 
-/** An in-memory second copy. A call fails if `failsAt(operation)` says so. */
+/** An in-memory place for the snapshot. A call fails if `failsAt(operation)` says so. */
 function memoryCopy() {
   const copy = {
     disk: new Map(),
     failsAt: (_operation) => false,
+    keys: () => call('read', () => [...copy.disk.keys()]),
     read: (key) => call('read', () => copy.disk.get(key) ?? null),
     write: (entries) => call('write', () => entries.forEach(([key, text]) => copy.disk.set(key, text))),
     remove: (keys) => call('remove', () => keys.forEach((key) => copy.disk.delete(key)))

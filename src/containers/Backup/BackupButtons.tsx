@@ -10,14 +10,12 @@ import { backupLabel } from './backupLabel'
 type Props = {
   /** Words it as a step before something else. */
   first?: boolean
-  /** Runs before the backup, which is not made unless this resolves to true. */
-  prepare?: () => Promise<boolean>
   /** Other buttons for the same row. */
   children?: ReactNode
 }
 
 /** One button for each way that this device can keep a backup. */
-export function BackupButtons({ first, prepare, children }: Props) {
+export function BackupButtons({ first, children }: Props) {
   const { t } = useTranslation()
   return (
     <View style={surfaces.wrappingRow}>
@@ -28,7 +26,7 @@ export function BackupButtons({ first, prepare, children }: Props) {
           look="tinted"
           icon={destination === 'share' ? 'shield-checkmark-outline' : 'save-outline'}
           label={first && destination === DESTINATIONS[0] ? t('backup.first') : backupLabel(t, destination)}
-          onPress={async () => (!prepare || (await prepare())) && backUp(destination)}
+          onPress={() => backUp(destination)}
           style={surfaces.growing}
         />
       ))}

@@ -1,6 +1,5 @@
 export { backUp } from './backUp'
 export { BackupButtons } from './BackupButtons'
-export { BackupCard } from './BackupCard'
 export { backupLabel } from './backupLabel'
 export { BackupReminder } from './BackupReminder'
 export { SentQuestion } from './SentQuestion'

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { ScrollView, StyleSheet } from 'react-native'
 import { RadioGroup } from '@/components/form/RadioGroup'
 import { surfaces } from '@/components/layout/surfaces'
+import { StorageNotices } from '@/containers/StorageNotices'
 import { chartSeriesOf } from '@/domain/exams/chartSeries'
 import { useRecord } from '@/store/record'
 import { space, useTextWidth } from '@/theme'
@@ -44,6 +45,7 @@ export function Charts({ onOpenExam }: { onOpenExam: (id: string) => void }) {
         onChoose={setName}
         choiceStyle={[styles.segment, { minWidth: useTextWidth(88) }]}
       />
+      {model && <StorageNotices />}
       {model?.kind === 'line' && <LineChart key={name} {...{ name, model, onOpenExam }} />}
       {model?.kind === 'bars' && (
         <BarChart key={name} {...{ name, model, onOpenExam }} onListShown={revealList} />

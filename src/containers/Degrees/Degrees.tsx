@@ -1,9 +1,7 @@
 import { useTranslation } from 'react-i18next'
-import { ScrollView, StyleSheet, View } from 'react-native'
-import { AppText } from '@/components/basics/AppText'
+import { ScrollView, StyleSheet } from 'react-native'
+import { ActionCard } from '@/components/basics/ActionCard'
 import { Button } from '@/components/basics/Button'
-import { IconButton } from '@/components/basics/IconButton'
-import { Tappable } from '@/components/basics/Tappable'
 import { surfaces } from '@/components/layout/surfaces'
 import { withErrorToast } from '@/containers/shared/record/withErrorToast'
 import { degreeFigures, degreeName, markText } from '@/languages/degreeText'
@@ -31,33 +29,21 @@ export function Degrees({ onStay, onEdit, onStart }: Props) {
           plan.finished && t('degrees.finishedWith', { mark: markText(t, plan.finished) })
         ].filter(Boolean)
         return (
-          <View key={id} style={[surfaces.card, styles.card, id === openId && styles.open]}>
-            <Tappable
-              testID="degree-row"
-              preventDoubleTap
-              onPress={() => (id === openId ? onStay() : withErrorToast(record.openDegree(id)))}
-              style={styles.summary}
-            >
-              <AppText font="rowTitle">{name}</AppText>
-              <AppText font="meta" color="textSecondary">
-                {degreeFigures(t, degree)}
-              </AppText>
-              {status.length > 0 && (
-                <AppText font="meta" color="primary">
-                  {status.join(' · ')}
-                </AppText>
-              )}
-            </Tappable>
-            <IconButton
-              testID="degree-edit"
-              label={t('degrees.edit', { name })}
-              icon="create-outline"
-              color="primary"
-              size={20}
-              preventDoubleTap
-              onPress={() => onEdit(id)}
-            />
-          </View>
+          <ActionCard
+            key={id}
+            testID="degree-row"
+            title={name}
+            details={degreeFigures(t, degree)}
+            status={status.join(' · ')}
+            tinted={id === openId}
+            onPress={() => (id === openId ? onStay() : withErrorToast(record.openDegree(id)))}
+            action={{
+              testID: 'degree-edit',
+              label: t('degrees.edit', { name }),
+              icon: 'create-outline',
+              onPress: () => onEdit(id)
+            }}
+          />
         )
       })}
       <Button testID="degree-add" look="tinted" icon="add" label={t('degrees.start')} onPress={onStart} />
@@ -67,8 +53,5 @@ export function Degrees({ onStay, onEdit, onStart }: Props) {
 
 const styles = StyleSheet.create({
   page: { backgroundColor: colors.page },
-  list: { gap: space.tiles },
-  card: { flexDirection: 'row', alignItems: 'center', padding: 0, paddingRight: space.tight },
-  open: { borderColor: colors.primary, backgroundColor: colors.tint },
-  summary: { flex: 1, gap: space.tight, padding: space.card, paddingRight: 0 }
+  list: { gap: space.tiles }
 })

@@ -3,6 +3,7 @@ import { AppText } from '@/components/basics/AppText'
 import { Confirmation } from '@/components/overlays/Confirmation'
 import { BackupButtons } from '@/containers/Backup'
 import { DegreeContents } from '@/containers/shared/record/DegreeContents'
+import { VersionsStayNote } from '@/containers/shared/record/EarlierVersionNote'
 import { withErrorToast } from '@/containers/shared/record/withErrorToast'
 import type { Degree } from '@/domain/degrees/degree'
 import { currentRecord, record, useRecord } from '@/store/record'
@@ -36,6 +37,7 @@ export function DeleteDegreePrompt({ degree, name, onClose, onDeleted }: Props) 
     >
       <DegreeContents degree={latest ?? degree} />
       <AppText>{t('degrees.deleteText')}</AppText>
+      <VersionsStayNote />
       <BackupButtons first />
     </Confirmation>
   )

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { AppText } from '@/components/basics/AppText'
 import { Confirmation } from '@/components/overlays/Confirmation'
 import { BackupButtons } from '@/containers/Backup'
+import { VersionsStayNote } from '@/containers/shared/record/EarlierVersionNote'
 import { OnlyOpenDegree } from '@/containers/shared/record/OnlyOpenDegree'
 import { withErrorToast } from '@/containers/shared/record/withErrorToast'
 import { record, useRecord } from '@/store/record'
@@ -39,6 +40,7 @@ export function DeleteAllPrompt({ onClose }: { onClose: () => void }) {
       <OnlyOpenDegree />
       <AppText>{hasExams ? t('deletion.allText', { count }) : t('deletion.onlyDamaged')}</AppText>
       {hasExams && hasDamage && <AppText>{t('deletion.allDamaged')}</AppText>}
+      <VersionsStayNote />
       {hasExams && <BackupButtons first />}
     </Confirmation>
   )

@@ -6,12 +6,18 @@ import { leaveTab } from '@/hooks/useLeaveGuard'
 import { useRecord } from '@/store/record'
 
 export type ProfileLinkProps = {
+  onOpenBackups: () => void
   onOpenDeadlines: () => void
   onOpenDegrees: () => void
   onStartDegree: () => void
 }
 
-export function ProfileLinks({ onOpenDeadlines, onOpenDegrees, onStartDegree }: ProfileLinkProps) {
+export function ProfileLinks({
+  onOpenBackups,
+  onOpenDeadlines,
+  onOpenDegrees,
+  onStartDegree
+}: ProfileLinkProps) {
   const { t } = useTranslation()
   const hasSeveral = useRecord((state) => state.degrees.length > 1)
   const row = (testID: string, icon: IconName, title: string, about: string, open: () => void) => (
@@ -23,6 +29,7 @@ export function ProfileLinks({ onOpenDeadlines, onOpenDegrees, onStartDegree }: 
   )
   return (
     <>
+      {row('open-backups', 'shield-checkmark-outline', t('backup.title'), t('backup.link'), onOpenBackups)}
       {row('profile-deadlines', 'flag-outline', t('deadlines.title'), t('deadlines.about'), onOpenDeadlines)}
       {hasSeveral &&
         row('profile-degrees', 'albums-outline', t('degrees.title'), t('degrees.about'), onOpenDegrees)}

@@ -9,16 +9,15 @@ import { RadioField } from '@/components/form/RadioField'
 import { ActionBar } from '@/components/layout/ActionBar'
 import { surfaces } from '@/components/layout/surfaces'
 import { LeaveConfirmation } from '@/components/overlays/LeaveConfirmation'
-import { BackupCard } from '@/containers/Backup'
 import { StorageNotices } from '@/containers/StorageNotices'
 import { DEGREE_TYPES, GENDERS } from '@/domain/profile/profile'
 import type { TypedProfileField } from '@/domain/profile/profileDraft'
-import { leaveTab, useLeaveGuard } from '@/hooks/useLeaveGuard'
+import { useLeaveGuard } from '@/hooks/useLeaveGuard'
 import { space } from '@/theme'
 import { useProfileForm } from './hooks/useProfileForm'
 import { type ProfileLinkProps, ProfileLinks } from './ProfileLinks'
 
-export function ProfileForm({ onRestore, ...links }: ProfileLinkProps & { onRestore: () => unknown }) {
+export function ProfileForm(links: ProfileLinkProps) {
   const { t } = useTranslation()
   const { form, unsaved, save, discard } = useProfileForm()
   const guard = useLeaveGuard(unsaved.length > 0)
@@ -72,10 +71,6 @@ export function ProfileForm({ onRestore, ...links }: ProfileLinkProps & { onRest
           <InputField {...typed('requiredCredits')} inputMode="numeric" onSubmitEditing={save} />
         </View>
         <ProfileLinks {...links} />
-        <BackupCard
-          beforeBackup={async () => unsaved.length === 0 || save()}
-          onRestore={() => leaveTab(onRestore)}
-        />
       </FormBody>
       <ActionBar>
         {unsaved.length > 0 && (

@@ -9,13 +9,14 @@ type Props = { record: readonly Degree[]; backup: readonly Degree[]; losses: Los
 /** The worst of what a restore would lose, beside its button, since the page that lists it all may be long. */
 export function LossWarning({ record, backup, losses }: Props) {
   const { t } = useTranslation()
-  const { exams, planned } = losses
+  const { exams, planned, details } = losses
   const degrees = record.length > 1 ? degreesMissingFrom(backup, record) : []
   const [first] = degrees
   const texts = [
     first && t('restore.lostDegrees', { count: degrees.length, name: degreeName(t, record, first.id) }),
     exams.lost.length > 0 && t('restore.lost', { count: exams.lost.length }),
-    planned.lost.length > 0 && t('restore.lostPlanned', { count: planned.lost.length })
+    planned.lost.length > 0 && t('restore.lostPlanned', { count: planned.lost.length }),
+    details.length > 0 && t('restore.details', { count: details.length })
   ].filter(Boolean)
   return (
     texts.length > 0 && (

@@ -5,7 +5,7 @@ import { Button } from '@/components/basics/Button'
 import { NoticePanel } from '@/components/feedback/NoticePanel'
 import { Confirmation } from '@/components/overlays/Confirmation'
 import { withErrorToast } from '@/containers/shared/record/withErrorToast'
-import type { StorageStatus } from '@/services/storage/recordStorage'
+import type { StorageStatus } from '@/services/storage/storageStatus'
 import { record } from '@/store/record'
 
 export function UnreadableNotice({ unreadable, rescued }: Pick<StorageStatus, 'unreadable' | 'rescued'>) {
@@ -15,8 +15,10 @@ export function UnreadableNotice({ unreadable, rescued }: Pick<StorageStatus, 'u
   const text = [rescued.length > 0 && t('storage.rescued'), t('storage.unreadableText')]
     .filter(Boolean)
     .join(' ')
-  // What the second copy gave is not lost.
-  const doomed = new Set(unreadable.map((part) => (rescued.some((kept) => kept === part) ? 'other' : part)))
+  // What the snapshot gave is not lost.
+  const lostParts = new Set(
+    unreadable.map((part) => (rescued.some((kept) => kept === part) ? 'other' : part))
+  )
 
   async function reset() {
     await withErrorToast(record.resetUnreadable(), t('storage.resetDone'))
@@ -36,7 +38,7 @@ export function UnreadableNotice({ unreadable, rescued }: Pick<StorageStatus, 'u
         >
           <AppText>{t('storage.resetText')}</AppText>
           <AppText font="section">
-            {[...doomed].map((part) => t(`storage.resetPart.${part}`)).join(', ')}
+            {[...lostParts].map((part) => t(`storage.resetPart.${part}`)).join(', ')}
           </AppText>
           {rescued.length > 0 && <AppText>{t('storage.resetKeeps')}</AppText>}
         </Confirmation>

@@ -3,13 +3,15 @@ import { useTranslation } from 'react-i18next'
 import { NoticePanel } from '@/components/feedback/NoticePanel'
 import { useRecord } from '@/store/record'
 import { DamageNotice } from './DamageNotice'
+import { DivergedNotice } from './DivergedNotice'
 import { UnreadableNotice } from './UnreadableNotice'
 
 /** Says what went wrong with stored data, if anything did. */
 export function StorageNotices() {
   const { t } = useTranslation()
-  const { unreadable, rescued, damaged, awaitsCopy } = useRecord((state) => state.storageStatus)
-  // Several tabs have them, and only the one in sight needs them drawn.
+  const { unreadable, rescued, damaged, awaitsCopy, versions } = useRecord((state) => state.storageStatus)
+  const [latest] = versions
+  // Several tabs have them, and only the one in sight needs to render them.
   if (!useIsFocused()) return null
   return (
     <>
@@ -22,6 +24,7 @@ export function StorageNotices() {
           text={t('storage.copyText')}
         />
       )}
+      {latest?.reason === 'diverged' && !latest.isDismissed && <DivergedNotice version={latest} />}
       {damaged.map((part) => (
         <DamageNotice key={part} part={part} />
       ))}

@@ -1,8 +1,17 @@
+import isEqual from 'fast-deep-equal'
 import type { Deadline } from '../deadlines/deadline'
-import { type Degree, examsOf, isSameDegree, sharesExams } from '../degrees/degree'
+import {
+  type Degree,
+  EMPTY_DEGREE,
+  type DegreeValues,
+  examsOf,
+  FIRST_DEGREE_ID,
+  isSameCourse,
+  sharesExams
+} from '../degrees/degree'
 import type { Exam } from '../exams/exam'
 import { fingerprint } from '../exams/examFields'
-import type { PlannedExam } from '../graduation/plan'
+import { ownRules, type PlannedExam } from '../graduation/plan'
 
 type Degrees = readonly Degree[]
 
@@ -13,23 +22,25 @@ function losses<Item extends { id: string }>(
   keyOf: (item: Item) => string
 ) {
   const inRecord = new Set(record.map(({ id }) => id))
-  const byId = new Map(backup.map((item) => [item.id, item]))
+  // A degree that was added from a backup keeps its exams' ids, so one id can stand for several items.
+  const keysById = new Map<string, string[]>()
+  for (const item of backup) keysById.set(item.id, [...(keysById.get(item.id) ?? []), keyOf(item)])
   const spare = new Map<string, number>()
   for (const key of backup.filter(({ id }) => !inRecord.has(id)).map(keyOf))
     spare.set(key, (spare.get(key) ?? 0) + 1)
 
   const [lost, changed]: [Item[], Item[]] = [[], []]
   for (const item of record) {
-    const [own, key] = [byId.get(item.id), keyOf(item)]
+    const [own, key] = [keysById.get(item.id), keyOf(item)]
     const twins = spare.get(key) ?? 0
-    if (own && keyOf(own) !== key) changed.push(item)
+    if (own && !own.includes(key)) changed.push(item)
     else if (!own && twins > 0) spare.set(key, twins - 1)
     else if (!own) lost.push(item)
   }
   return { lost, changed }
 }
 
-const examKey = (exam: Exam) => fingerprint(exam)
+const examKey = (exam: Exam) => fingerprint(exam) + JSON.stringify(exam.attempts ?? [])
 
 // An expected grade is a guess, and no loss.
 const plannedKey = ({ name, credits, date, notes, attempts }: PlannedExam) =>
@@ -41,17 +52,37 @@ const deadlineKey = ({ name, credits, from, by, countsRecognised }: Deadline) =>
 const plannedOf = (degrees: Degrees) => degrees.flatMap(({ plan }) => plan.planned)
 const deadlinesOf = (degrees: Degrees) => degrees.flatMap(({ plan }) => plan.deadlines)
 
-/** One that was added from a backup has a new id, and is known by its exams. */
+/** Every record's first degree has the same id, and one that was added from a backup has a new one. */
+const isCounterpart = (a: Degree, b: Degree) =>
+  (a.id === b.id && (a.id !== FIRST_DEGREE_ID || isSameCourse(a, b))) || sharesExams(a, b)
+
 export const degreesMissingFrom = (others: Degrees, degrees: Degrees) =>
-  degrees.filter(
-    (degree) => !others.some((other) => isSameDegree(degree, other) || sharesExams(degree, other))
-  )
+  degrees.filter((degree) => !others.some((other) => isCounterpart(degree, other)))
+
+/** Gathers all that a student has said about a degree, apart from its lists. */
+function detailsOf({ profile: { updatedAt, ...profile }, plan }: DegreeValues) {
+  const { planned, deadlines, rules, ...answers } = plan
+  return { rules: ownRules(rules).length > 0 ? rules : null, ...answers, ...profile }
+}
+
+export type LostDetail = { degree: Degree; field: keyof ReturnType<typeof detailsOf> }
+
+/** A detail is not lost if it was never set, or if the backup has it for that degree. */
+function lostDetails(degree: Degree, backup: Degrees): LostDetail[] {
+  const counterparts = backup.filter((other) => isCounterpart(degree, other))
+  const others = [EMPTY_DEGREE, ...(counterparts.length > 0 ? counterparts : backup)].map(detailsOf)
+  const own = detailsOf(degree)
+  return (Object.keys(detailsOf(EMPTY_DEGREE)) as LostDetail['field'][])
+    .filter((field) => !others.some((other) => isEqual(other[field], own[field])))
+    .map((field) => ({ degree, field }))
+}
 
 /** What restoring a backup would take from the record, or change in it, over all the degrees. */
 export const lossesOf = (record: Degrees, backup: Degrees) => ({
   exams: losses(examsOf(record), examsOf(backup), examKey),
   planned: losses(plannedOf(record), plannedOf(backup), plannedKey),
-  deadlines: losses(deadlinesOf(record), deadlinesOf(backup), deadlineKey)
+  deadlines: losses(deadlinesOf(record), deadlinesOf(backup), deadlineKey),
+  details: record.flatMap((degree) => lostDetails(degree, backup))
 })
 
 export type Losses = ReturnType<typeof lossesOf>

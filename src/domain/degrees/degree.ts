@@ -36,13 +36,12 @@ export function sharesExams(a: DegreeValues, b: DegreeValues) {
   return examIdsOf(b).some((id) => ids.has(id))
 }
 
-/** Every record's first degree has the same id, so one from a backup must also be of the same course or exams. */
-export function isSameDegree(a: Degree, b: Degree) {
-  if (a.id !== b.id) return false
-  const isSameCourse =
-    a.profile.degreeType === b.profile.degreeType && a.profile.faculty === b.profile.faculty
-  return isSameCourse || a.exams.length === 0 || b.exams.length === 0 || sharesExams(a, b)
-}
+export const isSameCourse = (a: DegreeValues, b: DegreeValues) =>
+  a.profile.degreeType === b.profile.degreeType && a.profile.faculty === b.profile.faculty
+
+/** Tells whether an open screen still belongs to its degree. A restore can put another under the first one's id. */
+export const isSameDegree = (a: Degree, b: Degree) =>
+  a.id === b.id && (isSameCourse(a, b) || a.exams.length === 0 || b.exams.length === 0 || sharesExams(a, b))
 
 export const proposedType = ({ degreeType }: Profile): DegreeType | null =>
   degreeType === 'bachelor' ? 'master' : null
@@ -58,11 +57,11 @@ export function startingDegree(id: string, degreeType: DegreeType, before: Profi
   }
 }
 
-const firstDayOf = ({ exams }: Degree) => oldestFirst(exams)[0]?.date
+const firstDayOf = ({ exams }: Degree) => oldestFirst(exams)[0]?.date ?? '9999-12-31'
 
-/** Oldest first: a degree from a backup goes before the first whose exams began later. */
+/** The oldest comes first, so a degree from a backup goes before the first that began later, or has no exam yet. */
 export function withEarlierDegree(degrees: readonly Degree[], degree: Degree) {
   const start = firstDayOf(degree)
-  const later = degrees.findIndex((other) => start !== undefined && (firstDayOf(other) ?? start) > start)
+  const later = degrees.findIndex((other) => firstDayOf(other) > start)
   return later === -1 ? [...degrees, degree] : [...degrees.slice(0, later), degree, ...degrees.slice(later)]
 }

@@ -2,7 +2,7 @@ import { object, type ObjectSchema, string } from 'yup'
 import { choice } from '../validation'
 import { FIRST_DEGREE_ID } from './degree'
 
-/** A degree is `gone` from its deletion until its values are cleared. The shorter word lets a full store take it. */
+/** Only release 1.2.0 marked a degree as `gone`, and the migration of its storage removes those. */
 export type DegreeEntry = { id: string; state: 'listed' | 'gone' }
 
 /** Which degrees there are, oldest first, and which one the app opens on. */
@@ -26,21 +26,12 @@ export const degreeEntrySchema: ObjectSchema<DegreeEntry> = object({
 
 export const openDegreeSchema = object({ openId: degreeIdSchema })
 
-const idsIn = ({ entries }: DegreeList, wanted: DegreeEntry['state']) =>
-  entries.flatMap(({ id, state }) => (state === wanted ? id : []))
-
 /** There is always a degree. */
-export function listedIds(list: DegreeList) {
-  const ids = idsIn(list, 'listed')
-  return ids.length > 0 ? ids : [FIRST_DEGREE_ID]
+export const listedIds = ({ entries }: DegreeList) =>
+  entries.length > 0 ? entries.map(({ id }) => id) : [FIRST_DEGREE_ID]
+
+/** Returns the same list if it says this already. */
+export function withDegrees(list: DegreeList, ids: readonly string[], openId = list.openId): DegreeList {
+  if (openId === list.openId && ids.join() === listedIds(list).join()) return list
+  return { ...list, openId, entries: ids.map((id) => ({ id, state: 'listed' })) }
 }
-
-export const goneIds = (list: DegreeList) => idsIn(list, 'gone').filter((id) => !listedIds(list).includes(id))
-
-export const withEntries = (list: DegreeList, listed: string[], gone: string[]): DegreeList => ({
-  ...list,
-  entries: [
-    ...listed.map((id) => ({ id, state: 'listed' as const })),
-    ...gone.filter((id) => !listed.includes(id)).map((id) => ({ id, state: 'gone' as const }))
-  ]
-})

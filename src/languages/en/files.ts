@@ -1,6 +1,8 @@
 export const files = {
   backup: {
-    title: 'Backup',
+    title: 'Backups',
+    link: 'Back up, restore, or go back to an earlier version.',
+    file: 'Backup file',
     about:
       'Your data stays on this device. A backup file holds your exams, profile and plan, and is the way to a new phone.',
     action: { share: 'Back up', phone: 'Back up to phone' },
@@ -15,39 +17,46 @@ export const files = {
   },
   restore: {
     open: 'Restore a backup',
-    holds: 'Backup of {{date}}',
+    holds: { file: 'Backup of {{date}}', version: 'Version kept on {{date}}' },
     replaces: 'It replaces',
     noProfile: 'No profile',
     noPlan: 'No graduation plan',
     plan_zero: 'Graduation plan',
     plan_one: 'Graduation plan, with {{count}} exam to take',
     plan_other: 'Graduation plan, with {{count}} exams to take',
-    warning: 'Your exams, profile and plan will all be replaced. You can undo it straight afterwards.',
     lostDegrees_one: '{{count}} degree would be lost: {{name}}',
     lostDegrees_other: '{{count}} degrees would be lost',
-    addMissing: 'You can also add just a degree that you lack. Nothing is then replaced.',
-    addNamed: 'Add {{name}}',
-    addKnown: 'You have some of these exams already. Added as another degree, they would be in both.',
     losesNothing: 'No exam would be lost.',
     lost_one: '{{count}} exam would be lost',
     lost_other: '{{count}} exams would be lost',
-    changed_one: '{{count}} exam would change to the backup’s version',
-    changed_other: '{{count}} exams would change to the backup’s version',
+    changed_one: '{{count}} exam would change',
+    changed_other: '{{count}} exams would change',
     lostPlanned_one: '{{count}} exam to take would be lost',
     lostPlanned_other: '{{count}} exams to take would be lost',
-    warningAll: 'All {{count}} of your degrees will be replaced. You can undo it straight afterwards.',
-    addText: 'If this backup is of an earlier degree, add it beside what you have. Nothing is then replaced.',
     add: 'Add as another degree',
-    changedPlanned_one: '{{count}} exam to take would change to the backup’s version',
-    changedPlanned_other: '{{count}} exams to take would change to the backup’s version',
+    addText: 'It goes beside what you have, and replaces nothing.',
+    addKnown: 'You have some of these exams already, so they would be in both degrees.',
+    addFull: 'You have {{max}} degrees, the most there can be.',
+    changedPlanned_one: '{{count}} exam to take would change',
+    changedPlanned_other: '{{count}} exams to take would change',
     deadlines_one: '{{count}} deadline would be lost or changed',
     deadlines_other: '{{count}} deadlines would be lost or changed',
+    details_one: '{{count}} detail would be lost or changed',
+    details_other: '{{count}} details would be lost or changed',
+    detail: {
+      rules: 'Course rules',
+      goal: 'Goal',
+      thesisPoints: 'Thesis points',
+      bonusPoints: 'Bonus points',
+      ungradedCredits: 'Credits without a grade'
+    },
+    ownRules_one: '{{count}} rule',
+    ownRules_other: '{{count}} rules',
     replacesNothing: 'The app is empty, so nothing is replaced.',
-    replacesUnread:
-      'Some stored data cannot be read now. Any exams in it are kept, and come back once it can be.',
+    replacesUnread: 'Some stored data cannot be read now. Restoring does not erase any exams in it.',
     action: 'Restore',
     replace: 'Replace and restore',
-    done: 'Backup restored',
+    done: { file: 'Backup restored', version: 'Earlier version restored' },
     refused: 'Nothing was restored',
     pickAgain: 'Choose another file',
     error: {
@@ -58,6 +67,36 @@ export const files = {
       newer: 'This backup comes from a newer version of the app. Update the app, then restore it.',
       damaged: 'Some data in this backup is damaged. Choose another backup.'
     }
+  },
+  versions: {
+    title: 'Earlier versions',
+    pageTitle: 'Earlier version',
+    about:
+      'A restore and Replace all keep the record that they replace. The latest {{max}} stay on this device.',
+    none: 'There are none yet.',
+    unavailable: 'None can be kept or shown right now.',
+    reason: {
+      restore: 'Replaced by a restore',
+      replaceAll: 'Replaced by an import',
+      diverged: 'Kept after a storage fault'
+    },
+    kept: 'What you have now is kept as an earlier version, under Backups on Profile.',
+    keptOverOldest:
+      'What you have now is kept as an earlier version, under Backups on Profile. The oldest version there is deleted.',
+    notKept: 'What you have now cannot be kept as an earlier version. Make a backup file first.',
+    stay_one: 'The earlier version under Backups stays. You can delete it there.',
+    stay_other: 'The {{count}} earlier versions under Backups stay. You can delete them there.',
+    delete: 'Delete the version: {{title}}',
+    deleteTitle: 'Delete this earlier version?',
+    deleteText: 'It cannot be recovered afterwards. What the app shows now stays.',
+    deleted: 'Earlier version deleted',
+    unreadable: 'This version could not be opened',
+    unreadableText: 'It may have been deleted. If it is still listed, close and reopen the app.',
+    divergedTitle: 'There are two versions of your record',
+    divergedText:
+      'After a storage fault, the other one ({{exams}}) is kept under Backups. It may hold something that is missing here.',
+    compare: 'Compare',
+    dismiss: 'Dismiss'
   },
   export: {
     action: { share: 'Export CSV', phone: 'Save CSV to phone' },

@@ -2,6 +2,8 @@ export const storage = {
   recordError: {
     writeFailed: 'Could not save, so nothing was changed. Check that there is free storage and try again.',
     unreadable: 'Could not save, because stored data could not be read. Close and reopen the app.',
+    versionNotKept:
+      'No earlier version could be kept, so nothing was changed. Back up first, then try again.',
     tooManyDegrees: 'There can be at most {{degrees}} degrees. Nothing was changed.',
     tooManyExams: 'The app holds at most {{exams}} exams in all. Nothing was changed.',
     tooManyPlanned: 'There can be at most {{planned}} exams to take. Nothing was changed.',
@@ -34,7 +36,7 @@ export const storage = {
     rescued: 'What you see comes from the app’s second copy.',
     copyTitle: 'The app’s second copy could not be read',
     copyText:
-      'If exams are missing, close and reopen the app. They come back beside any that you add meanwhile.',
+      'If exams are missing, close and reopen the app. What you enter before then is kept too, but in a separate version.',
     resetKeeps: 'What the app shows now stays.',
     reset: 'Delete unreadable data',
     resetTitle: 'Delete the unreadable data?',

@@ -3,6 +3,8 @@ import type { files as english } from '../en/files'
 export const files: typeof english = {
   backup: {
     title: 'Backup',
+    link: 'Fai un backup, ripristinalo o torna a una versione precedente.',
+    file: 'File di backup',
     about:
       'I dati restano su questo dispositivo. Un file di backup li contiene tutti, e ti serve quando cambi telefono.',
     action: { share: 'Fai un backup', phone: 'Backup sul telefono' },
@@ -17,40 +19,47 @@ export const files: typeof english = {
   },
   restore: {
     open: 'Ripristina backup',
-    holds: 'Backup: {{date}}',
+    holds: { file: 'Backup: {{date}}', version: 'Versione conservata: {{date}}' },
     replaces: 'Dati attuali, che verrebbero sostituiti',
     noProfile: 'Nessun profilo',
     noPlan: 'Nessun piano di laurea',
     plan_zero: 'Piano di laurea',
     plan_one: 'Piano di laurea, con {{count}} esame da dare',
     plan_other: 'Piano di laurea, con {{count}} esami da dare',
-    warning: 'Esami, profilo e piano verranno tutti sostituiti. Subito dopo potrai annullare.',
     lostDegrees_one: 'Perderesti {{count}} carriera: {{name}}',
     lostDegrees_other: 'Perderesti {{count}} carriere',
-    addMissing: 'Puoi anche aggiungere solo una carriera che ti manca, senza sostituire nulla.',
-    addNamed: 'Aggiungi {{name}}',
-    addKnown: 'Hai già alcuni di questi esami. Aggiungendola come altra carriera, li avresti in entrambe.',
     losesNothing: 'Non perderesti nessun esame.',
     lost_one: 'Perderesti {{count}} esame',
     lost_other: 'Perderesti {{count}} esami',
-    changed_one: '{{count}} esame tornerebbe com’è nel backup',
-    changed_other: '{{count}} esami tornerebbero come sono nel backup',
+    changed_one: '{{count}} esame cambierebbe',
+    changed_other: '{{count}} esami cambierebbero',
     lostPlanned_one: 'Perderesti {{count}} esame da dare',
     lostPlanned_other: 'Perderesti {{count}} esami da dare',
-    warningAll: 'Verranno sostituite tutte le tue carriere ({{count}}). Subito dopo potrai annullare.',
-    addText:
-      'Se è il backup di una carriera precedente, puoi aggiungerla a quello che hai, senza sostituire nulla.',
     add: 'Aggiungi come altra carriera',
-    changedPlanned_one: '{{count}} esame da dare tornerebbe com’è nel backup',
-    changedPlanned_other: '{{count}} esami da dare tornerebbero come sono nel backup',
+    addText: 'Si aggiunge a quello che hai, senza sostituire nulla.',
+    addKnown: 'Hai già alcuni di questi esami: li avresti in entrambe le carriere.',
+    addFull: 'Hai già {{max}} carriere, il massimo.',
+    changedPlanned_one: '{{count}} esame da dare cambierebbe',
+    changedPlanned_other: '{{count}} esami da dare cambierebbero',
     deadlines_one: '{{count}} scadenza andrebbe persa o cambierebbe',
     deadlines_other: '{{count}} scadenze andrebbero perse o cambierebbero',
+    details_one: '{{count}} dato andrebbe perso o cambierebbe',
+    details_other: '{{count}} dati andrebbero persi o cambierebbero',
+    detail: {
+      rules: 'Regole del corso',
+      goal: 'Obiettivo',
+      thesisPoints: 'Punti tesi',
+      bonusPoints: 'Punti bonus',
+      ungradedCredits: 'CFU senza voto'
+    },
+    ownRules_one: '{{count}} regola',
+    ownRules_other: '{{count}} regole',
     replacesNothing: 'L’app è vuota, quindi non viene sostituito nulla.',
     replacesUnread:
-      'Alcuni dati salvati ora non si leggono. Gli esami che contengono restano, e torneranno appena possibile.',
+      'Alcuni dati salvati ora non si leggono. Il ripristino non cancella gli esami che contengono.',
     action: 'Ripristina',
     replace: 'Sostituisci e ripristina',
-    done: 'Backup ripristinato',
+    done: { file: 'Backup ripristinato', version: 'Versione precedente ripristinata' },
     refused: 'Non è stato ripristinato nulla',
     pickAgain: 'Scegli un altro file',
     error: {
@@ -62,6 +71,37 @@ export const files: typeof english = {
       newer: 'Questo backup viene da una versione più recente dell’app. Aggiorna l’app, poi ripristinalo.',
       damaged: 'Alcuni dati di questo backup sono danneggiati. Scegli un altro backup.'
     }
+  },
+  versions: {
+    title: 'Versioni precedenti',
+    pageTitle: 'Versione precedente',
+    about:
+      'Quando ripristini un backup o usi “Sostituisci tutto”, i dati di prima restano qui. L’app conserva le ultime {{max}} versioni.',
+    none: 'Non ce ne sono ancora.',
+    unavailable: 'In questo momento non si possono né conservare né mostrare.',
+    reason: {
+      restore: 'Sostituita da un ripristino',
+      replaceAll: 'Sostituita da un’importazione',
+      diverged: 'Conservata dopo un errore di memoria'
+    },
+    kept: 'I dati attuali restano come versione precedente: la trovi in Profilo, alla voce Backup.',
+    keptOverOldest:
+      'I dati attuali restano come versione precedente: la trovi in Profilo, alla voce Backup. La versione più vecchia viene eliminata.',
+    notKept:
+      'Non è possibile conservare i dati attuali come versione precedente. Prima crea un file di backup.',
+    stay_one: 'La versione precedente resta nella pagina Backup, dove puoi eliminarla.',
+    stay_other: 'Le {{count}} versioni precedenti restano nella pagina Backup, dove puoi eliminarle.',
+    delete: 'Elimina la versione: {{title}}',
+    deleteTitle: 'Eliminare questa versione precedente?',
+    deleteText: 'Non si potrà più recuperare. Ciò che l’app mostra ora resta.',
+    deleted: 'Versione precedente eliminata',
+    unreadable: 'Impossibile aprire questa versione',
+    unreadableText: 'Forse è stata eliminata. Se è ancora in elenco, chiudi e riapri l’app.',
+    divergedTitle: 'Ci sono due versioni del tuo libretto',
+    divergedText:
+      'Dopo un errore di memoria, l’altra ({{exams}}) è conservata nella pagina Backup. Potrebbe contenere qualcosa che qui manca.',
+    compare: 'Confronta',
+    dismiss: 'Chiudi'
   },
   export: {
     action: { share: 'Esporta CSV', phone: 'Salva CSV sul telefono' },

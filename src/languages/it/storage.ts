@@ -4,6 +4,8 @@ export const storage: typeof english = {
   recordError: {
     writeFailed: 'Salvataggio non riuscito: non è cambiato nulla. Controlla lo spazio libero e riprova.',
     unreadable: 'Salvataggio non riuscito, perché i dati salvati non si leggono. Chiudi e riapri l’app.',
+    versionNotKept:
+      'Impossibile conservare la versione precedente: non è cambiato nulla. Fai un backup, poi riprova.',
     tooManyDegrees: 'Puoi avere al massimo {{degrees}} carriere. Non è cambiato nulla.',
     tooManyExams: 'L’app contiene al massimo {{exams}} esami in tutto. Non è cambiato nulla.',
     tooManyPlanned: 'Puoi avere al massimo {{planned}} esami da dare. Non è cambiato nulla.',
@@ -38,7 +40,7 @@ export const storage: typeof english = {
     rescued: 'Quello che vedi viene dalla copia di riserva dell’app.',
     copyTitle: 'Impossibile leggere la copia di riserva dell’app',
     copyText:
-      'Se mancano degli esami, chiudi e riapri l’app: torneranno, insieme a quelli che aggiungi nel frattempo.',
+      'Se mancano degli esami, chiudi e riapri l’app. Anche ciò che inserisci nel frattempo resta, ma in una versione separata.',
     resetKeeps: 'Ciò che l’app mostra ora resta.',
     reset: 'Elimina i dati illeggibili',
     resetTitle: 'Eliminare i dati illeggibili?',

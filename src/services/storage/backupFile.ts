@@ -5,6 +5,7 @@ import { MAX_PLANNED } from '@/domain/graduation/plan'
 import { MAX_BACKUP_BYTES, MAX_EXAMS } from '@/domain/limits'
 import { isObject, validate } from '@/domain/validation'
 import { FORMATS } from './formats'
+import { withoutPassed } from './migrations'
 
 const FORMAT = 'university-exam-record-backup'
 const VERSION = 2
@@ -37,13 +38,14 @@ const isTooLarge = (degrees: Stored[]) =>
   )
 
 /** Undefined if any part is damaged. */
-function loadDegree(stored: Stored): Degree | undefined {
+function loadDegree(stored: Stored, version: number): Degree | undefined {
   const id = validate(degreeIdSchema, stored.id).value
   const exams = FORMATS.exams.load(stored.exams)
   const profile = FORMATS.profile.load(stored.profile)
   const plan = FORMATS.plan.load(stored.plan)
   if (!id || exams.damaged || profile.damaged || plan.damaged) return undefined
-  return { id, exams: exams.value, profile: profile.value, plan: plan.value }
+  const degree = { id, exams: exams.value, profile: profile.value, plan: plan.value }
+  return version === 1 ? { ...degree, plan: withoutPassed(degree.plan, degree.exams) } : degree
 }
 
 /** Each part goes through the migrations and checks of stored data, in which the clock has no part. */
@@ -63,8 +65,8 @@ export function readBackup(bytes: Uint8Array): BackupReading {
   if (!Array.isArray(stored) || !stored.every(isObject)) return { error: 'damaged' }
   if (isTooLarge(stored)) return { error: 'tooLarge' }
 
-  const { createdAt, openId } = json
-  const degrees = stored.flatMap((degree) => loadDegree(degree) ?? [])
+  const { createdAt, openId, version } = json
+  const degrees = stored.flatMap((degree) => loadDegree(degree, version) ?? [])
   const open = degrees.find(({ id }) => id === openId) ?? degrees.at(-1)
   const isWhole = new Set(degrees.map(({ id }) => id)).size === stored.length
   if (!open || !isWhole || typeof createdAt !== 'string' || Number.isNaN(Date.parse(createdAt)))

@@ -3,10 +3,20 @@ import { Platform } from 'react-native'
 import type { CopyStore } from './keyValueStore'
 
 // iOS puts an app's documents in cloud backups, and not its caches. Android's backups are off altogether.
-const fileFor = (key: string) =>
-  new File(Platform.OS === 'ios' ? Paths.cache : Paths.document, `second-copy-${key.replace(/:/g, '-')}`)
+const isInCache = Platform.OS === 'ios'
+const folder = () => (isInCache ? Paths.cache : Paths.document)
+
+const PREFIX = 'second-copy-'
+const fileFor = (key: string) => new File(folder(), PREFIX + key.replace(/:/g, '-'))
 
 export const copyStore: CopyStore = {
+  isPurgeable: isInCache,
+
+  async keys() {
+    const files = folder().list()
+    return files.flatMap(({ name }) => (name.startsWith(PREFIX) ? name.slice(PREFIX.length) : []))
+  },
+
   async read(key) {
     const file = fileFor(key)
     return file.exists ? file.text() : null

@@ -1,4 +1,4 @@
-import { createStore, delMany, get, setMany } from 'idb-keyval'
+import { createStore, delMany, get, keys, setMany } from 'idb-keyval'
 import type { CopyStore } from './keyValueStore'
 
 const TIMEOUT_MS = 3000
@@ -24,7 +24,8 @@ const ask = <Result>(request: () => Promise<Result>) =>
   })
 
 export const copyStore: CopyStore = {
+  keys: () => ask(() => keys<string>(database)),
   read: async (key) => (await ask(() => get<string>(key, database))) ?? null,
   write: (entries) => ask(() => setMany(entries, database)),
-  remove: (keys) => ask(() => delMany(keys, database))
+  remove: (removed) => ask(() => delMany(removed, database))
 }

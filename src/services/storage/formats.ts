@@ -17,7 +17,7 @@ import { migrateExam, migratePlan, migrateProfile } from './migrations'
 export type RecordValues = DegreeValues & { backupLog: BackupLog; degreeList: DegreeList }
 export type RecordPart = keyof RecordValues
 
-/** The sound part of a stored value, and whether anything had to be left out. */
+/** The valid part of a stored value, and whether anything had to be left out. */
 export type Salvage<Value> = { value: Value; damaged: boolean }
 
 /** `load` migrates and then checks. Fields that this version does not know survive it. */
@@ -26,7 +26,7 @@ export type StoredFormat<Value> = { key: string; empty: Value; load(json: unknow
 const migrated = (json: unknown, migrate: (stored: Record<string, unknown>) => unknown) =>
   isObject(json) ? migrate(json) : null
 
-function soundItems<Item extends { id: string }>(json: unknown, schema: ObjectSchema<Item>): Salvage<Item[]> {
+function validItems<Item extends { id: string }>(json: unknown, schema: ObjectSchema<Item>): Salvage<Item[]> {
   if (!Array.isArray(json)) return { value: [], damaged: true }
   const validateItem = batchValidator(schema)
   const items = new Map<string, Item>()
@@ -39,22 +39,22 @@ function soundItems<Item extends { id: string }>(json: unknown, schema: ObjectSc
 }
 
 /** Puts each bad field back to its starting value. */
-function soundFields<Checked, Value extends Checked>(
+function validFields<Checked, Value extends Checked>(
   json: unknown,
   schema: Schema<Checked>,
   start: Value
 ): Salvage<Value> {
   if (!isObject(json)) return { value: start, damaged: true }
   const broken = Object.keys(validate(schema, json).errors ?? {}) as (keyof Value)[]
-  const mended = Object.fromEntries(broken.map((field) => [field, start[field]]))
-  return { value: { ...start, ...json, ...mended }, damaged: broken.length > 0 }
+  const repaired = Object.fromEntries(broken.map((field) => [field, start[field]]))
+  return { value: { ...start, ...json, ...repaired }, damaged: broken.length > 0 }
 }
 
 function loadPlan(json: unknown): Salvage<Plan> {
-  const plan = soundFields(migrated(json, migratePlan), planPointsSchema, EMPTY_PLAN)
-  const rules = soundFields(plan.value.rules, rulesSchema, STANDARD_RULES)
-  const planned = soundItems(plan.value.planned, plannedExamSchema)
-  const deadlines = soundItems(plan.value.deadlines, deadlineSchema)
+  const plan = validFields(migrated(json, migratePlan), planPointsSchema, EMPTY_PLAN)
+  const rules = validFields(plan.value.rules, rulesSchema, STANDARD_RULES)
+  const planned = validItems(plan.value.planned, plannedExamSchema)
+  const deadlines = validItems(plan.value.deadlines, deadlineSchema)
   const finished = validate(finishSchema.nullable(), plan.value.finished)
   return {
     value: {
@@ -69,8 +69,8 @@ function loadPlan(json: unknown): Salvage<Plan> {
 }
 
 function loadDegreeList(json: unknown): Salvage<DegreeList> {
-  const list = soundFields(json, openDegreeSchema, FIRST_LIST)
-  const entries = soundItems(list.value.entries, degreeEntrySchema)
+  const list = validFields(json, openDegreeSchema, FIRST_LIST)
+  const entries = validItems(list.value.entries, degreeEntrySchema)
   return { value: { ...list.value, entries: entries.value }, damaged: list.damaged || entries.damaged }
 }
 
@@ -79,18 +79,18 @@ export const FORMATS: { [Part in RecordPart]: StoredFormat<RecordValues[Part]> }
     key: 'exams:v1',
     empty: EMPTY_DEGREE.exams,
     load: (json) =>
-      soundItems(Array.isArray(json) && json.map((exam) => migrated(exam, migrateExam)), storedExamSchema)
+      validItems(Array.isArray(json) && json.map((exam) => migrated(exam, migrateExam)), storedExamSchema)
   },
   profile: {
     key: 'profile:v1',
     empty: EMPTY_PROFILE,
-    load: (json) => soundFields(migrated(json, migrateProfile), profileSchema, EMPTY_PROFILE)
+    load: (json) => validFields(migrated(json, migrateProfile), profileSchema, EMPTY_PROFILE)
   },
   plan: { key: 'plan:v1', empty: EMPTY_PLAN, load: loadPlan },
   backupLog: {
     key: 'backup-log:v1',
     empty: EMPTY_BACKUP_LOG,
-    load: (json) => soundFields(json, backupLogSchema, EMPTY_BACKUP_LOG)
+    load: (json) => validFields(json, backupLogSchema, EMPTY_BACKUP_LOG)
   },
   degreeList: { key: 'degrees:v1', empty: FIRST_LIST, load: loadDegreeList }
 }

@@ -9,9 +9,12 @@ export type KeyValueStore = {
   getAllKeys(): Promise<readonly string[]>
 }
 
-/** Where the second copy is kept, apart from the store. */
-export type CopyStore = {
+export type TextStore = {
+  keys(): Promise<readonly string[]>
   read(key: string): Promise<StoredText>
   write(entries: [key: string, text: string][]): Promise<void>
   remove(keys: string[]): Promise<void>
 }
+
+/** The snapshot is kept here, apart from the store. The system may empty one that `isPurgeable`. */
+export type CopyStore = TextStore & { isPurgeable?: boolean }

@@ -6,6 +6,7 @@ type RecordErrorCode =
   | Limit
   | 'writeFailed'
   | 'unreadable'
+  | 'versionNotKept'
   | Gone
   | 'linkChanged'
   | 'notesTooLong'

@@ -1,30 +1,21 @@
-import type { JournaledStore } from './journaledStore'
+// A damaged text is copied to a numbered key of its own before its value is replaced.
+import type { TextStore } from './keyValueStore'
 
-/** The copies of one value's damaged texts, each under a numbered key of its own. */
-export function setAsideCopies(store: JournaledStore, valueKey: string) {
-  const prefix = `${valueKey}:set-aside:`
+const prefixOf = (valueKey: string) => `${valueKey}:set-aside:`
 
-  const isCopy = (key: string) => key.startsWith(prefix)
+export const setAsideKeys = (keys: readonly string[], valueKey: string) =>
+  keys.filter((key) => key.startsWith(prefixOf(valueKey))).sort()
 
-  async function entries() {
-    const found = (await store.keys()).filter(isCopy).sort()
-    return Promise.all(found.map(async (key) => ({ key, text: await store.read(key) })))
-  }
-
-  return {
-    isAmong: (keys: readonly string[]) => keys.some(isCopy),
-
-    texts: async () => (await entries()).flatMap(({ text }) => text ?? []),
-
-    async add(text: string) {
-      const existing = await entries()
-      if (existing.some((copy) => copy.text === text)) return
-      const numbers = existing.map(({ key }) => Number(key.slice(prefix.length)) || 0)
-      await store.write(`${prefix}${Math.max(0, ...numbers) + 1}`, text)
-    },
-
-    async removeAll() {
-      for (const key of (await store.keys()).filter(isCopy)) await store.write(key, null)
-    }
-  }
+export async function setAsideTexts(store: TextStore, valueKey: string) {
+  const texts = await Promise.all(setAsideKeys(await store.keys(), valueKey).map(store.read))
+  return texts.filter((text) => text !== null)
 }
+
+export async function setAside(store: TextStore, valueKey: string, text: string) {
+  if ((await setAsideTexts(store, valueKey)).includes(text)) return
+  const numbers = setAsideKeys(await store.keys(), valueKey).map((key) => Number(key.split(':').pop()) || 0)
+  await store.write([[`${prefixOf(valueKey)}${Math.max(0, ...numbers) + 1}`, text]])
+}
+
+export const removeSetAside = async (store: TextStore, valueKey: string) =>
+  store.remove(setAsideKeys(await store.keys(), valueKey))

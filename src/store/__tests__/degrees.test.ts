@@ -9,7 +9,7 @@ import {
 } from '@/__tests__/support/builders'
 import { memoryStore } from '@/__tests__/support/memoryStore'
 import { EMPTY_PLAN } from '@/domain/graduation/plan'
-import { appending, backupWith, openRecord, reopen, valuesOn } from './openRecord'
+import { appending, backupWith, killedAtEachWrite, openRecord, reopen, valuesOn } from './openRecord'
 
 const BACHELOR = ['Analisi I', 'Fisica I', 'Inglese B2']
 
@@ -65,7 +65,7 @@ test('a switch writes the list of degrees alone, and the next start opens on it'
   const written = []
   device.faultFor = (operation, key) => void (operation === 'write' && written.push(key))
   await record.openDegree('first')
-  expect(written).toEqual(['degrees:v1', 'degrees:v1:revision'])
+  expect(written).toEqual(['degrees:v1', 'record:revision'])
   expect([record.names(), (await reopen(device)).names()]).toEqual([BACHELOR, BACHELOR])
 })
 
@@ -137,24 +137,36 @@ describe('a deleted degree leaves none of its text', () => {
 
   test('from the next start, if clearing it was cut off', async () => {
     const { device, record } = await withMaster()
-    device.faultFor = (operation, key) => operation === 'write' && key === 'exams:v1' && 'refuse'
-    await record.deleteDegree('first')
-    expect([namesIn(record), textsOn(device)]).toEqual([[['Reti']], expect.stringContaining('Analisi')])
-    device.faultFor = () => null
-    expect(namesIn(await reopen(device))).toEqual([['Reti']])
-    expect(textsOn(device)).not.toMatch(/Analisi|Informatica/)
+    const [, ...afterSnapshot] = await killedAtEachWrite(device, () => record.deleteDegree('first'))
+    expect(textsOn(afterSnapshot[0])).toContain('Analisi')
+    for (const killed of afterSnapshot) {
+      expect(namesIn(await openRecord(killed))).toEqual([['Reti']])
+      expect(textsOn(killed)).not.toMatch(/Analisi|Informatica/)
+    }
   })
+})
+
+test.each([
+  ['is full', (device) => (device.quota = device.size())],
+  ['cannot be read', (device) => (device.faultFor = (_, key) => key === 'backup-log:v1' && 'drop')]
+])('another degree opens while the store %s', async (_, harm) => {
+  const { device, record, master } = await withMaster()
+  await record.openDegree('first')
+  harm(device)
+  const later = await reopen(device)
+  await later.openDegree(master)
+  expect(later.names()).toEqual(['Reti'])
 })
 
 test.each([
   ['the store is lost', (device) => device.disk.clear()],
   [
-    'their list is lost from both',
-    (device) => [device, device.copy].map(({ disk }) => disk.delete('degrees:v1'))
+    'their list and the snapshot are lost',
+    ({ disk, copy }) => [disk.delete('degrees:v1'), copy.disk.clear()]
   ],
   [
-    'their list is damaged in both',
-    (device) => [device, device.copy].map(({ disk }) => disk.set('degrees:v1', '{'))
+    'their list is damaged and the snapshot lost',
+    ({ disk, copy }) => [disk.set('degrees:v1', '{'), copy.disk.clear()]
   ]
 ])('every degree comes back when %s', async (_, harm) => {
   const { device } = await withMaster()
@@ -183,6 +195,12 @@ test('a degree from a backup goes in by its first exam, and Undo takes it out', 
   expect([record.names(), namesIn(record)]).toEqual([['Storia'], [BACHELOR, ['Storia'], ['Reti']]])
   await record.undoLatest()
   expect([record.names(), namesIn(await reopen(device))]).toEqual([['Reti'], [BACHELOR, ['Reti']]])
+})
+
+test('a bachelor’s from a backup goes before a master’s that has no exam yet', async () => {
+  const record = await openRecord(memoryStore({ 'profile:v1': '{"degreeType":"master"}' }))
+  await record.addDegree(aDegree({ exams: threeExams() }))
+  expect(namesIn(record)).toEqual([BACHELOR, []])
 })
 
 test('a restore can still be undone after a look at another degree', async () => {

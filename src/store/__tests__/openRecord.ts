@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto'
 import { anExam } from '@/__tests__/support/builders'
+import { memoryStore } from '@/__tests__/support/memoryStore'
+import { examsOf } from '@/domain/degrees/degree'
 import { createRecordStorage } from '@/services/storage/recordStorage'
 import { createRecordStore } from '../recordStore'
 
@@ -32,11 +34,33 @@ export const appending =
 
 export const replacing = (details) => (lists) => ({ ...lists, exams: details.map(anExam) })
 
-/** The stored values, without their revisions. */
+/** The stored values, without the header. */
 export const valuesOn = (device) => [...device.disk].filter(([key]) => !key.endsWith(':revision'))
 
 /** A backup of a record with one degree, which has other values in it. */
 export async function backupWith(record, values) {
   const backup = await record.makeBackup()
   return { ...backup, degrees: [{ ...backup.degrees[0], ...values }] }
+}
+
+/** The record on screen, and then each earlier version. */
+export function reachableRecords(record) {
+  const { versions } = record.state().storageStatus
+  return Promise.all([record.state(), ...versions.map(({ key }) => record.readVersion(key))])
+}
+
+export const reachableNames = async (record) =>
+  (await reachableRecords(record)).map(({ degrees }) => examsOf(degrees).map(({ name }) => name))
+
+/** Runs `task`, and gives the device as a kill would leave it before each write to the store or the copy. */
+export async function killedAtEachWrite(device, task) {
+  const devices = []
+  device.faultFor = device.copy.failsAt = (operation) => {
+    if (operation === 'read') return
+    const killed = memoryStore(Object.fromEntries(device.disk))
+    Object.assign(killed.copy, { disk: new Map(device.copy.disk), isPurgeable: device.copy.isPurgeable })
+    devices.push(killed)
+  }
+  await task()
+  return devices
 }

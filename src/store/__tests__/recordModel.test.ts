@@ -2,8 +2,9 @@ import { isDeepStrictEqual } from 'node:util'
 import * as fc from 'fast-check'
 import { anyDetails, SEEDED } from '@/__tests__/support/arbitraries'
 import { memoryStore } from '@/__tests__/support/memoryStore'
+import { isEmptyRecord } from '@/services/storage/backupFile'
 import { RecordError } from '@/services/storage/recordError'
-import { openRecord } from './openRecord'
+import { openRecord, reachableRecords } from './openRecord'
 import { degreeOnScreen, emptyModel, OPERATIONS, valuesIn } from './recordModel'
 
 const RUNS = 20
@@ -79,9 +80,9 @@ async function calmly(world, task) {
   world.calm = false
 }
 
-/** A loss is survivable once the copy has caught up and deleted degrees are cleared, which one start without faults must see to. */
+/** A loss is survivable once the copy has caught up, which one start without faults must see to. */
 async function lose(world, loss) {
-  if (world.copyFailed || world.device.copy.disk.get('degrees:v1')?.includes('"gone"')) {
+  if (world.copyFailed) {
     await calmly(world, () => restart(world))
     world.earlierDisks = []
   }
@@ -101,15 +102,27 @@ const LOSSES = {
 
 const losing = (loss) => (world) => lose(world, loss).then(() => restart(world))
 
+/** The record goes on from what the store has left. If that was not all, both records must be within reach. */
 const losingUnseen = (loss) => async (world, addition) => {
+  const { model } = world
+  const confirmed = model.degrees
+  const wasEmpty = isEmptyRecord(await stateOnDisk(world.device, { withCopy: true }))
   await lose(world, loss)
   await calmly(world, async () => {
     world.copyIsDown = true
     await restart(world)
-    await OPERATIONS.add(degreeOnScreen(world.tabs[0], world.model), { ...addition, name: 'Never planned' })
+    model.degrees = valuesIn(world.tabs[0].state())
+    const hasDiverged = !isEqual(model.degrees, confirmed)
+    await OPERATIONS.add(degreeOnScreen(world.tabs[0], model), { ...addition, name: 'Never planned' })
     world.copyIsDown = false
+
+    await restart(world)
+    const reachable = (await reachableRecords(world.tabs[0])).map(valuesIn)
+    expect(reachable).toContainEqual(model.degrees)
+    if (hasDiverged && !wasEmpty) expect(reachable).toContainEqual(confirmed)
+    expect([model.degrees, confirmed]).toContainEqual(reachable[0])
+    model.degrees = reachable[0]
   })
-  await restart(world)
 }
 
 const EVENTS = {
@@ -158,11 +171,13 @@ async function perform(world, operations, count) {
 }
 
 /** What a start would find if nothing failed. */
-async function onDisk(device, { withCopy }) {
+async function stateOnDisk(device, { withCopy }) {
   const clone = memoryStore(Object.fromEntries(device.disk))
   if (withCopy) clone.copy.disk = new Map(device.copy.disk)
-  return valuesIn((await openRecord(clone)).state())
+  return (await openRecord(clone)).state()
 }
+
+const onDisk = (device, options) => stateOnDisk(device, options).then(valuesIn)
 
 const isEqual = (a, b) => isDeepStrictEqual(JSON.parse(JSON.stringify(a)), JSON.parse(JSON.stringify(b)))
 

@@ -77,7 +77,7 @@ test('an import is one write of the exams', async () => {
   device.faultFor = (operation, key) => void (operation === 'write' && written.push(key))
   await record.importExams(appending(named('Chimica'), named('Logica')))
   expect(record.names()).toEqual(['Analisi I', 'Fisica I', 'Inglese B2', 'Chimica', 'Logica'])
-  expect(written).toEqual(['exams:v1', 'exams:v1:revision'])
+  expect(written).toEqual(['exams:v1', 'record:revision'])
 })
 
 describe('limits', () => {

@@ -121,7 +121,7 @@ describe('a write that fails after reaching the cache', () => {
   ])('is not saved along with %s, even if putting the list back failed', async (_, change, names) => {
     const device = memoryStore({ 'exams:v1': SOUND_TEXT })
     const record = await openRecord(device)
-    failWrites(device, 'cache', 'refuse')
+    failWrites(device, 'cache', 'refuse', 'refuse', 'refuse')
     await expect(record.addExam('failed', someDetails({ name: 'Failed' }))).rejects.toThrow()
     await change(record)
     expect((await reopen(device)).names()).toEqual(names)
@@ -130,7 +130,7 @@ describe('a write that fails after reaching the cache', () => {
   test('does not undo what another tab then writes', async () => {
     const device = memoryStore({ 'exams:v1': SOUND_TEXT })
     const [one, two] = [await openRecord(device), await openRecord(device)]
-    failWrites(device, 'cache', 'refuse')
+    failWrites(device, 'cache', 'refuse', 'refuse', 'refuse')
     await expect(one.addExam('failed', someDetails({ name: 'Failed' }))).rejects.toThrow()
     device.restart()
     await two.addExam('other', someDetails({ name: 'Other tab' }))

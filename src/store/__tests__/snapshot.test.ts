@@ -1,6 +1,6 @@
 import { aPlannedExam, someDetails, threeExams } from '@/__tests__/support/builders'
 import { memoryStore } from '@/__tests__/support/memoryStore'
-import { backupWith, openRecord, reopen } from './openRecord'
+import { backupWith, openRecord, reachableNames, reachableRecords, reopen } from './openRecord'
 
 async function withSaved(...names) {
   const device = memoryStore()
@@ -83,28 +83,69 @@ describe('while the copy cannot be read', () => {
   }
   const adds = (name) => (record) => record.addExam(name, someDetails({ name }))
 
-  test('a lost store is told of, and its exams come back beside the new ones', async () => {
+  test('a lost store is told of, and both its exams and the new ones are within reach', async () => {
     const { device, record } = await withSaved('A', 'B')
     await record.saveProfile({ firstName: 'Giulia' })
     device.disk = new Map()
     expect(await visit(device)).toBe(true)
     expect(await visit(device, adds('C'), (tab) => tab.saveProfile({ surname: 'Bianchi' }))).toBe(true)
     expect(await visit(device, adds('D'), adds('E'), (tab) => tab.deleteExam('D'))).toBe(true)
-    expect((await reopen(device)).state()).toMatchObject({
-      profile: { firstName: 'Giulia', surname: 'Bianchi' },
-      storageStatus: { awaitsCopy: false }
-    })
-    expect(storedNames(device)).toEqual(['A', 'B', 'C', 'E'])
+    const later = await reopen(device)
+    expect(await reachableRecords(later)).toMatchObject([
+      {
+        profile: { surname: 'Bianchi' },
+        storageStatus: { awaitsCopy: false, versions: [{ reason: 'diverged' }] }
+      },
+      { degrees: [{ profile: { firstName: 'Giulia' } }] }
+    ])
+    expect(await reachableNames(later)).toEqual([
+      ['C', 'E'],
+      ['A', 'B']
+    ])
   })
 
-  test('the store’s lost writes and the new ones all stand, deletions too', async () => {
+  test('the store’s lost writes and the new ones are both within reach, the longer history on screen', async () => {
     const { device, record } = await withSaved('A', 'B', 'C')
     const flushed = new Map(device.disk)
     await adds('D')(record)
     await record.deleteExam('A')
     device.disk = flushed
-    expect(await visit(device, adds('E'), (tab) => tab.deleteExam('B'))).toBe(false)
-    expect((await reopen(device)).names()).toEqual(['C', 'D', 'E'])
+    expect(await visit(device, adds('E'))).toBe(false)
+    expect(await reachableNames(await reopen(device))).toEqual([
+      ['B', 'C', 'D'],
+      ['A', 'B', 'C', 'E']
+    ])
+  })
+
+  test('a store that was damaged does not outdate the snapshot of the same revision', async () => {
+    const { device } = await withSaved('A', 'B')
+    device.disk.set('exams:v1', '[{"id":"A","na')
+    expect(await visit(device, adds('C'))).toBe(true)
+    expect(await reachableNames(await reopen(device))).toEqual([['C'], ['A', 'B']])
+  })
+
+  test('a store that lost nothing goes on over several visits, and leaves no earlier version', async () => {
+    const { device } = await withSaved('A', 'B')
+    await visit(device, adds('C'))
+    await visit(device, (tab) => tab.deleteExam('A'))
+    expect(await reachableNames(await reopen(device))).toEqual([['B', 'C']])
+    expect([...device.copy.disk.values()].join()).not.toContain('"A"')
+  })
+
+  test('neither side is overwritten until the other can be kept, and it is kept once', async () => {
+    const { device } = await withSaved('A', 'B', 'C')
+    device.disk = new Map()
+    await visit(device, adds('D'))
+    device.copy.failsAt = (operation) => operation === 'write'
+    await adds('E')(await reopen(device))
+    device.copy.failsAt = () => false
+    device.faultFor = (operation) => operation === 'write' && 'refuse'
+    await reopen(device)
+    device.faultFor = () => null
+    expect(await reachableNames(await reopen(device))).toEqual([
+      ['A', 'B', 'C'],
+      ['D', 'E']
+    ])
   })
 
   test.each([
@@ -136,7 +177,8 @@ describe('while the copy cannot be read', () => {
       (tab) => tab.deleteExam('A'),
       (tab) => tab.undoLatest()
     )
-    expect((await reopen(device)).state().exams).toMatchObject([{ grade: 30 }])
+    const [, version] = await reachableRecords(await reopen(device))
+    expect(version.degrees[0].exams).toMatchObject([{ grade: 30 }])
   })
 
   test('what was added then, and deleted later, stays deleted if the store loses that deletion', async () => {
@@ -163,7 +205,7 @@ test('a store that cannot be read shows the copy, which a backup and the last re
   ])
 })
 
-test('one corrupt entry in the store is mended from the copy, and its text set aside', async () => {
+test('one corrupt entry in the store is repaired from the copy, and its text set aside', async () => {
   const { device } = await withSaved('A', 'B', 'C')
   const text = device.disk.get('exams:v1').replace('"name":"B"', '"name":7')
   device.disk.set('exams:v1', text)
@@ -173,17 +215,70 @@ test('one corrupt entry in the store is mended from the copy, and its text set a
 
 test('a damaged copy of a lost store is set aside before it is replaced', async () => {
   const { device } = await withSaved('A')
+  const text = device.disk.get('exams:v1')
   device.disk = new Map()
-  device.copy.disk.set('exams:v1', '[{"id":"A","na')
+  for (const [key, whole] of device.copy.disk)
+    device.copy.disk.set(key, whole.replace(text, '[{"id":"A","na'))
   await (await reopen(device)).addExam('B', someDetails({ name: 'B' }))
   expect(await (await reopen(device)).readDamagedTexts('exams')).toEqual(['[{"id":"A","na'])
 })
 
-test('the revisions of release 1.1.0 still tell which is newer', async () => {
-  const [older, newer] = [threeExams().slice(0, 1), threeExams()].map((exams) => JSON.stringify(exams))
-  const device = memoryStore({ 'exams:v1': older, 'exams:v1:revision': '1790000000000' })
-  device.copy.disk = new Map(Object.entries({ 'exams:v1': newer, 'exams:v1:revision': '1790000000500' }))
-  expect((await openRecord(device)).names()).toHaveLength(3)
+test('a snapshot that is cut short gives way to the one before it, and is written again', async () => {
+  const { device } = await withSaved('A', 'B')
+  for (const [key, text] of device.copy.disk)
+    if (text.includes('"B"')) device.copy.disk.set(key, text.slice(0, -1))
+  const withoutStore = memoryStore()
+  withoutStore.copy.disk = new Map(device.copy.disk)
+  expect((await openRecord(withoutStore)).names()).toEqual(['A'])
+  await reopen(device)
+  device.disk = new Map()
+  expect(await reachableNames(await reopen(device))).toEqual([['A', 'B']])
+})
+
+test('a key that the store has dropped is put back', async () => {
+  const { device } = await withSaved('A')
+  device.disk.delete('exams:v1')
+  await reopen(device)
+  expect(storedNames(device)).toEqual(['A'])
+})
+
+test('an older snapshot stays within reach if the store is damaged', async () => {
+  const { device, record } = await withSaved('A', 'B')
+  device.copy.failsAt = (operation) => operation === 'write'
+  await record.addExam('C', someDetails({ name: 'C' }))
+  device.copy.failsAt = () => false
+  device.disk.set('exams:v1', '[{"id":"A","na')
+  await (await reopen(device)).addExam('D', someDetails({ name: 'D' }))
+  expect(await reachableNames(await reopen(device))).toEqual([['D'], ['A', 'B']])
+})
+
+test('a failed change does not come back from a snapshot that could not be put back or removed', async () => {
+  const { device, record } = await withSaved('A')
+  device.faultFor = (operation, key) => {
+    if (operation !== 'write' || key !== 'exams:v1') return null
+    device.copy.failsAt = () => true
+    return 'refuse'
+  }
+  await expect(record.addExam('B', someDetails({ name: 'B' }))).rejects.toMatchObject({ code: 'writeFailed' })
+  device.faultFor = device.copy.failsAt = () => null
+  expect(await reachableNames(await reopen(device))).toEqual([['A']])
+})
+
+test.each([1, 6])('passing a planned exam makes at most 12 calls with %i degrees', async (count) => {
+  const { device, record } = await withSaved('A')
+  for (let degrees = 1; degrees < count; degrees++) {
+    await record.startDegree('master')
+    await record.addExam(`${degrees}`, someDetails())
+  }
+  const planned = aPlannedExam({ name: 'Logica', credits: 9 })
+  await record.addPlanned(planned)
+  const spies = [
+    ...['getItem', 'setItem', 'removeItem', 'getAllKeys'].map((name) => jest.spyOn(device, name)),
+    ...['read', 'write', 'remove', 'keys'].map((name) => jest.spyOn(device.copy, name))
+  ]
+  const { plan } = await record.addExam('passed', someDetails({ name: 'Logica', credits: 9 }), planned.id)
+  expect(plan.planned).toEqual([])
+  expect(spies.flatMap(({ mock }) => mock.calls).length).toBeLessThanOrEqual(12)
 })
 
 test('a copy that fails in every way stops nothing, and catches up later', async () => {
