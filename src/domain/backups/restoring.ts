@@ -9,6 +9,7 @@ import {
   isSameCourse,
   sharesExams
 } from '../degrees/degree'
+import { courseOf } from '../exams/course'
 import type { Exam } from '../exams/exam'
 import { fingerprint } from '../exams/examFields'
 import { ownRules, type PlannedExam } from '../graduation/plan'
@@ -43,8 +44,8 @@ function losses<Item extends { id: string }>(
 const examKey = (exam: Exam) => fingerprint(exam) + JSON.stringify(exam.attempts ?? [])
 
 // An expected grade is a guess, and no loss.
-const plannedKey = ({ name, credits, date, notes, attempts }: PlannedExam) =>
-  JSON.stringify([name, credits, date, notes, attempts])
+const plannedKey = (exam: PlannedExam) =>
+  JSON.stringify([courseOf(exam), exam.graded, exam.date, exam.attempts])
 
 const deadlineKey = ({ name, credits, from, by, countsRecognised }: Deadline) =>
   JSON.stringify([name, credits, from, by, countsRecognised])

@@ -276,7 +276,7 @@ test.each([1, 6])('passing a planned exam makes at most 12 calls with %i degrees
     ...['getItem', 'setItem', 'removeItem', 'getAllKeys'].map((name) => jest.spyOn(device, name)),
     ...['read', 'write', 'remove', 'keys'].map((name) => jest.spyOn(device.copy, name))
   ]
-  const { plan } = await record.addExam('passed', someDetails({ name: 'Logica', credits: 9 }), planned.id)
+  const { plan } = await record.addExam('passed', someDetails({ name: 'Logica', credits: 9 }), { planned })
   expect(plan.planned).toEqual([])
   expect(spies.flatMap(({ mock }) => mock.calls).length).toBeLessThanOrEqual(12)
 })
