@@ -12,19 +12,28 @@ export const deadlineDays = (t: TFunction, { from, by }: Deadline) =>
     ? t('deadlines.until', { by: dayText(t, by) })
     : t('deadlines.between', { from: dayText(t, from), by: dayText(t, by) })
 
+function missingText(t: TFunction, { missing, missingAtLeast, undated, daysLeft }: Progress) {
+  if (missing === 0) return t('deadlines.met')
+  if (missingAtLeast === 0) return t('deadlines.undecided', { count: undated.length })
+  const state = daysLeft < 0 ? 'missed' : 'missing'
+  return t(`deadlines.${state}${undated.length > 0 ? 'AtLeast' : ''}`, { count: missingAtLeast })
+}
+
 /** The credits missing and the days left. */
-export function standingText(t: TFunction, { missing, daysLeft }: Progress) {
-  if (daysLeft < 0) return missing === 0 ? t('deadlines.met') : t('deadlines.missed', { count: missing })
+export function standingText(t: TFunction, progress: Progress) {
+  const { daysLeft } = progress
+  if (daysLeft < 0) return missingText(t, progress)
   const days = daysLeft === 0 ? t('deadlines.lastDay') : t('deadlines.daysLeft', { count: daysLeft })
-  return `${missing === 0 ? t('deadlines.met') : t('deadlines.missing', { count: missing })} · ${days}`
+  return `${missingText(t, progress)} · ${days}`
 }
 
 /** Whether the planned sittings would cover the gap. Undefined where there is none, or nothing can close it any more. */
 export function coverText(
   t: TFunction,
-  { missing, daysLeft, sittings, pastSittings, sittingCredits }: Progress
+  { missing, undated, daysLeft, sittings, pastSittings, sittingCredits }: Progress
 ) {
-  if (missing === 0 || (daysLeft < 0 && sittings.length === 0)) return undefined
+  if (missing === 0 || (daysLeft < 0 && sittings.length + undated.length === 0)) return undefined
+  if (undated.length > 0 && sittingCredits < missing) return t('deadlines.giveDates')
   if (sittings.length === 0) return t('deadlines.noSittings')
   const credits = amountText(t, 'credits', sittingCredits)
   const when = pastSittings === 0 ? 'ahead' : pastSittings === sittings.length ? 'past' : 'both'

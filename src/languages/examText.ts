@@ -6,9 +6,12 @@ export function resultText(t: TFunction, { resultKind, grade, lode }: Omit<ExamS
   return resultKind === 'grade' ? gradeText(grade!, lode) : t(`result.${resultKind}`)
 }
 
+export const dateText = (t: TFunction, { date, dateUnknown }: Pick<ExamDetails, 'date' | 'dateUnknown'>) =>
+  dateUnknown ? t('form.noDate') : dayText(t, date)
+
 export const detailsText = (t: TFunction, exam: ExamDetails) =>
   [
-    dayText(t, exam.date),
+    dateText(t, exam),
     t('common.credits', { count: exam.credits }),
     ...(isSwitchedOff(exam) ? [t('common.notInAverage')] : [])
   ].join(' · ')

@@ -8,8 +8,7 @@ import type { PrintedFigure } from '@/domain/importing/apply/printedFigures'
 import type { Meaning } from '@/domain/importing/cells/titles'
 import type { ImportErrorCause } from '@/domain/importing/importError'
 import { MAX_EXAMS, MAX_FILE_MEGABYTES } from '@/domain/limits'
-import { dayText } from './dates'
-import { resultText } from './examText'
+import { dateText, resultText } from './examText'
 import { decimalText, isCount, largeNumberText } from './figures'
 
 const SEPARATOR_NAMES = { ',': 'comma', ';': 'semicolon', '\t': 'tab', '|': 'bar' } as const
@@ -74,13 +73,14 @@ export const allowedTexts = (t: TFunction, { errors }: InvalidRow, missing: read
 export function valueText(t: TFunction, exam: ExamDetails, column: Column) {
   switch (column) {
     case 'date':
-      return dayText(t, exam.date)
+      return dateText(t, exam)
     case 'result':
       return resultText(t, exam)
     case 'type':
       return t(`examType.${exam.examType}`)
     case 'lode':
     case 'in_average':
+    case 'date_unknown':
       return t(cellText(exam, column) === '1' ? 'import.yes' : 'import.no')
     default:
       return excerpt(cellText(exam, column), 80) || '—'

@@ -5,7 +5,7 @@ import { type ExamDetails, gradeText } from '@/domain/exams/exam'
 import type { PlannedExam } from '@/domain/graduation/plan'
 import { answeredAttempts, awaitedDay } from '@/domain/graduation/sittings'
 import { dayText } from './dates'
-import { resultText } from './examText'
+import { dateText, resultText } from './examText'
 import { amountText } from './graduationText'
 
 const ENGLISH_ORDINALS = ['th', 'st', 'nd', 'rd']
@@ -51,7 +51,7 @@ export function attemptText(t: TFunction, attempt: Attempt) {
 /** The words with which a sentence names a recorded exam. */
 export const recordedWords = (t: TFunction, exam: ExamDetails) => ({
   name: exam.name,
-  date: dayText(t, exam.date),
+  date: dateText(t, exam),
   credits: amountText(t, 'credits', exam.credits),
   result: resultText(t, exam)
 })

@@ -50,10 +50,12 @@ export const anyDetails = fc
     examType: fc.constantFrom('mandatory', 'elective', 'other'),
     notes: text.map((notes) => notes || null),
     result,
-    switchedOff: fc.nat(5).map((draw) => draw === 5)
+    switchedOff: fc.nat(5).map((draw) => draw === 5),
+    undated: fc.nat(5).map((draw) => draw === 5)
   })
-  .map(({ result, switchedOff, ...rest }) => ({
+  .map(({ result, switchedOff, undated, ...rest }) => ({
     ...rest,
     ...result,
-    ...(switchedOff && result.grade && { inAverage: false })
+    ...(switchedOff && result.grade && { inAverage: false }),
+    ...(undated && { dateUnknown: true })
   }))

@@ -89,8 +89,11 @@ export function chartModel(
 ): BarModel | LineModel | null {
   switch (name) {
     case 'career':
-    case 'base':
-      return career.length > 0 ? { kind: 'line', ...LINES[name], points: career } : null
+    case 'base': {
+      // An exam without a date has no place on a time axis, so then all of them stand in their order.
+      const overTime = LINES[name].overTime && !career.some(({ exam }) => exam.dateUnknown)
+      return career.length > 0 ? { kind: 'line', ...LINES[name], overTime, points: career } : null
+    }
     case 'averages':
       return career.length > 0 ? meanBars(t, years) : null
     case 'grades':

@@ -12,7 +12,7 @@ import { amountText } from '@/languages/graduationText'
 import { useRecord } from '@/store/record'
 import { space } from '@/theme'
 
-const REASONS = ['recognised', 'outside'] as const
+const REASONS = ['undated', 'recognised', 'outside'] as const
 
 type Props = { progress: Progress; onOpenExam: (id: string) => void }
 

@@ -13,13 +13,18 @@ const totalThatMeets = (deadline: Deadline, exams: readonly Exam[]) =>
   deadline.credits +
   creditsOf(exams.filter((exam) => exam.date <= deadline.by && whyNotCounted(deadline, exam)))
 
-/** In date order. */
+const needsDates = (deadline: Deadline, exams: readonly Exam[]) =>
+  exams.some((exam) => whyNotCounted(deadline, exam) === 'undated')
+
+/** In date order. A deadline has no point while its total depends on an unknown date. */
 export function creditSeriesOf(exams: readonly Exam[], deadlines: readonly Deadline[]): CreditPoint[] {
   const totals = new Map<CalendarDay, number>()
   let sum = 0
   for (const { date, credits } of oldestFirst(exams)) totals.set(date, (sum += credits))
   return [
     ...[...totals].map(([date, total]) => ({ date, total })),
-    ...deadlines.map((deadline) => ({ date: deadline.by, total: totalThatMeets(deadline, exams), deadline }))
+    ...deadlines
+      .filter((deadline) => !needsDates(deadline, exams))
+      .map((deadline) => ({ date: deadline.by, total: totalThatMeets(deadline, exams), deadline }))
   ].sort((a, b) => compareDays(a.date, b.date))
 }

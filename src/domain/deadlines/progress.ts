@@ -7,15 +7,22 @@ import type { Deadline } from './deadline'
 
 const isWithin = ({ from, by }: Deadline, day: CalendarDay) => day <= by && (from === null || day >= from)
 
+/** Whether some of the days up to `latest` are within the deadline and others are not. */
+const dependsOnDay = ({ from, by }: Deadline, latest: CalendarDay) =>
+  from === null ? latest > by : latest >= from
+
 /** Why an exam's credits do not count towards a deadline, or null if they do. */
-export function whyNotCounted(deadline: Deadline, { date, resultKind }: Exam) {
-  if (!isWithin(deadline, date)) return 'outside'
-  return resultKind === 'riconosciuto' && !deadline.countsRecognised ? 'recognised' : null
+export function whyNotCounted(deadline: Deadline, { date, dateUnknown, resultKind }: Exam) {
+  const needsDate = dateUnknown && dependsOnDay(deadline, date)
+  if (!needsDate && !isWithin(deadline, date)) return 'outside'
+  if (resultKind === 'riconosciuto' && !deadline.countsRecognised) return 'recognised'
+  return needsDate ? 'undated' : null
 }
 
 export function progressOf(deadline: Deadline, { exams, planned }: ExamLists, today: CalendarDay) {
   const counted = exams.filter((exam) => !whyNotCounted(deadline, exam))
   const earned = creditsOf(counted)
+  const undated = exams.filter((exam) => whyNotCounted(deadline, exam) === 'undated')
   const sittings = soonestFirst(planned)
     .filter(isDated)
     .filter(({ date }) => isWithin(deadline, date))
@@ -24,6 +31,10 @@ export function progressOf(deadline: Deadline, { exams, planned }: ExamLists, to
     counted,
     earned,
     missing: Math.max(0, deadline.credits - earned),
+    /** The exams that may count or not, depending on a date that nobody gave. */
+    undated,
+    /** What is missing even if all of those count. */
+    missingAtLeast: Math.max(0, deadline.credits - earned - creditsOf(undated)),
     /** 0 on the last day, and negative after it. */
     daysLeft: daysBetween(today, deadline.by),
     sittings,

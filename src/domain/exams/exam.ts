@@ -26,7 +26,13 @@ export type Course = {
 }
 
 /** What a student enters about an exam. */
-export type ExamDetails = Course & { date: CalendarDay; grade: number | null; lode: boolean }
+export type ExamDetails = Course & {
+  date: CalendarDay
+  /** True if nobody gave a date. `date` is then the day of the import, and the exam was passed on some day up to it. */
+  dateUnknown?: boolean
+  grade: number | null
+  lode: boolean
+}
 
 export type Exam = ExamDetails & {
   id: string
@@ -34,6 +40,8 @@ export type Exam = ExamDetails & {
   updatedAt: string
   /** The sittings before the one that passed it. The field is absent if there were none. */
   attempts?: readonly Attempt[]
+  /** The name under which a list last gave it, so that the list still finds it after a rename. */
+  importedAs?: string
 }
 
 /** The parts of a result, which are only valid together. */

@@ -6,10 +6,12 @@ import { examSchema } from './examSchema'
 import { spellsLodeOf } from './lode'
 
 /** An exam as the form holds it, with typed fields as their text. */
-export type ExamDraft = Required<Omit<ExamDetails, 'credits' | 'grade' | 'notes'>> & {
+export type ExamDraft = Required<Omit<ExamDetails, 'credits' | 'grade' | 'notes' | 'dateUnknown'>> & {
   credits: string
   grade: string
   notes: string
+  /** The stored day of an exam whose date is unknown. It is saved again for as long as `date` stays empty. */
+  fallbackDate: CalendarDay | null
 }
 
 /** Credits and grade start empty, because a wrong default would silently skew the mean. */
@@ -21,6 +23,7 @@ export const blankDraft = (date: CalendarDay, courseYear = 1): ExamDraft => ({
   lode: false,
   inAverage: true,
   date,
+  fallbackDate: null,
   courseYear,
   examType: 'mandatory',
   notes: ''
@@ -33,7 +36,8 @@ export const draftOf = (exam: ExamDetails): ExamDraft => ({
   grade: numberText(exam.grade),
   lode: exam.lode,
   inAverage: exam.inAverage !== false,
-  date: exam.date,
+  date: exam.dateUnknown ? '' : exam.date,
+  fallbackDate: exam.dateUnknown ? exam.date : null,
   courseYear: exam.courseYear,
   examType: exam.examType,
   notes: exam.notes ?? ''
@@ -45,10 +49,13 @@ const spellsLode = (grade: string) => spellsLodeOf(GRADE_RANGE.max, grade)
 export const readGrade = (grade: string) => (spellsLode(grade) ? GRADE_RANGE.max : readWholeNumber(grade))
 
 /** The switch keeps its place while another kind of result is chosen, but only a grade can be switched off. */
-export const isDraftSwitchedOff = (draft: ExamDraft) => draft.resultKind === 'grade' && !draft.inAverage
+export const isDraftSwitchedOff = (draft: Pick<ExamDraft, 'resultKind' | 'inAverage'>) =>
+  draft.resultKind === 'grade' && !draft.inAverage
 
-export const readDraft = (draft: ExamDraft) => ({
+export const readDraft = ({ fallbackDate, ...draft }: ExamDraft) => ({
   ...draft,
+  date: draft.date || (fallbackDate ?? ''),
+  dateUnknown: !draft.date && fallbackDate ? true : undefined,
   name: draft.name.trim(),
   credits: readWholeNumber(draft.credits),
   grade: readGrade(draft.grade),

@@ -20,7 +20,8 @@ export const EXAM_FIELDS = {
   courseYear: { column: 'course_year', cell: (exam) => String(exam.courseYear) },
   examType: { column: 'type', cell: (exam) => exam.examType },
   notes: { column: 'notes', cell: (exam) => exam.notes ?? '' },
-  inAverage: { column: 'in_average', cell: (exam) => flag(!isSwitchedOff(exam)) }
+  inAverage: { column: 'in_average', cell: (exam) => flag(!isSwitchedOff(exam)) },
+  dateUnknown: { column: 'date_unknown', cell: (exam) => flag(!!exam.dateUnknown) }
 } as const satisfies Record<keyof ExamDetails, FieldSpec>
 
 export type Column = (typeof EXAM_FIELDS)[keyof ExamDetails]['column']

@@ -55,6 +55,7 @@ export const courseSchema: ObjectSchema<Course> = object({
 /** For the form, the import and loading. A rule between fields must use `when`, which `batchValidator` follows. */
 export const examSchema: ObjectSchema<ExamDetails> = courseSchema.shape({
   date: pastDay,
+  dateUnknown: optionalFlag,
   grade: optionalGrade.when('resultKind', {
     is: 'grade',
     then: (grade) => grade.required('missing'),
@@ -67,5 +68,6 @@ export const storedExamSchema: ObjectSchema<Exam> = examSchema.shape({
   id: string().defined(),
   createdAt: string().defined(),
   updatedAt: string().defined(),
-  attempts: attemptsSchema
+  attempts: attemptsSchema,
+  importedAs: text(NAME_MAX_LENGTH)
 })

@@ -29,6 +29,13 @@ export const deadlines = {
     missing_other: '{{count}} credits missing',
     missed_one: 'Over, with {{count}} credit missing',
     missed_other: 'Over, with {{count}} credits missing',
+    missingAtLeast_one: 'At least {{count}} credit missing',
+    missingAtLeast_other: 'At least {{count}} credits missing',
+    missedAtLeast_one: 'Over, with at least {{count}} credit missing',
+    missedAtLeast_other: 'Over, with at least {{count}} credits missing',
+    undecided_one: 'Depends on {{count}} exam with no date',
+    undecided_other: 'Depends on {{count}} exams with no date',
+    giveDates: 'Open the list below and give the missing dates to see how you stand.',
     lastDay: 'today is the last day',
     daysLeft_one: 'tomorrow is the last day',
     daysLeft_other: '{{count}} days left',
@@ -44,12 +51,17 @@ export const deadlines = {
     showExams: 'Exams counted: {{count}}',
     mendHint: 'Tap an exam to mend its date.',
     sittings: 'Sittings in these days',
-    notCounted: { outside: 'Outside these days', recognised: 'Recognised, so not counted' },
+    notCounted: {
+      undated: 'These need a date',
+      outside: 'Outside these days',
+      recognised: 'Recognised, so not counted'
+    },
     registration:
       'Credits count here from the exam’s date. An office may count them from the day of registration.',
     chart: {
       title: 'Credits over time',
       about: 'A deadline is met when the line reaches its dot.',
+      undated: 'Exams with no date are drawn on the day of their import.',
       total: 'Total credits',
       deadline: 'Deadline',
       point: '{{date}}: {{credits}} in all',

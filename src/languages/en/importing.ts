@@ -181,6 +181,8 @@ export const importing = {
       notes: 'notes',
       in_average: 'in the mean',
       in_average_title: 'in_average',
+      date_unknown: 'date unknown',
+      date_unknown_title: 'date_unknown',
       status: 'status'
     },
     allowed: {
@@ -192,7 +194,8 @@ export const importing = {
       course_year: 'A course year is 1 to 6.',
       type: 'A type is mandatory, elective or other.',
       notes: 'Notes have up to 500 characters.',
-      in_average: 'Write 1 if it counts in the mean, or 0.'
+      in_average: 'Write 1 if it counts in the mean, or 0.',
+      date_unknown: 'Write 1 if the date is unknown, or 0.'
     },
     error: {
       missing: '{{column}} missing',

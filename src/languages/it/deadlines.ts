@@ -31,6 +31,13 @@ export const deadlines: typeof english = {
     missing_other: 'Mancano {{count}} CFU',
     missed_one: 'Scaduta: mancava {{count}} CFU',
     missed_other: 'Scaduta: mancavano {{count}} CFU',
+    missingAtLeast_one: 'Manca almeno {{count}} CFU',
+    missingAtLeast_other: 'Mancano almeno {{count}} CFU',
+    missedAtLeast_one: 'Scaduta: mancava almeno {{count}} CFU',
+    missedAtLeast_other: 'Scaduta: mancavano almeno {{count}} CFU',
+    undecided_one: 'Dipende da {{count}} esame senza data',
+    undecided_other: 'Dipende da {{count}} esami senza data',
+    giveDates: 'Apri l’elenco qui sotto e inserisci le date mancanti per sapere a che punto sei.',
     lastDay: 'scade oggi',
     daysLeft_one: 'scade domani',
     daysLeft_other: 'scade tra {{count}} giorni',
@@ -46,12 +53,17 @@ export const deadlines: typeof english = {
     showExams: 'Esami conteggiati: {{count}}',
     mendHint: 'Tocca un esame per correggerne la data.',
     sittings: 'Appelli nel periodo',
-    notCounted: { outside: 'Fuori dal periodo', recognised: 'Riconosciuti, quindi esclusi' },
+    notCounted: {
+      undated: 'Serve la data',
+      outside: 'Fuori dal periodo',
+      recognised: 'Riconosciuti, quindi esclusi'
+    },
     registration:
       'Qui i CFU contano dalla data dell’esame. Gli uffici potrebbero guardare quella di verbalizzazione.',
     chart: {
       title: 'CFU nel tempo',
       about: 'Ogni punto è una scadenza: sei in regola se la linea lo raggiunge.',
+      undated: 'Gli esami senza data compaiono nel giorno in cui li hai importati.',
       total: 'CFU totali',
       deadline: 'Scadenza',
       point: '{{date}}: {{credits}} in tutto',

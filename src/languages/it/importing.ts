@@ -180,6 +180,8 @@ export const importing: typeof english = {
       notes: 'note',
       in_average: 'fa media',
       in_average_title: 'in_average',
+      date_unknown: 'data non nota',
+      date_unknown_title: 'date_unknown',
       status: 'stato'
     },
     allowed: {
@@ -191,7 +193,8 @@ export const importing: typeof english = {
       course_year: 'L’anno di corso va da 1 a 6.',
       type: 'Il tipo è obbligatorio, a scelta o altro.',
       notes: 'Le note arrivano a 500 caratteri.',
-      in_average: 'Scrivi 1 se fa media, altrimenti 0.'
+      in_average: 'Scrivi 1 se fa media, altrimenti 0.',
+      date_unknown: 'Scrivi 1 se la data non è nota, altrimenti 0.'
     },
     error: {
       missing: 'campo {{column}} mancante',

@@ -68,6 +68,11 @@ export function CreditsChart(props: Props) {
       <AppText testID="credits-point" font="control" centred>
         {pointText(t, points[selected]!)}
       </AppText>
+      {props.exams.some((exam) => exam.dateUnknown) && (
+        <AppText font="meta" color="textSecondary" centred>
+          {t('deadlines.chart.undated')}
+        </AppText>
+      )}
     </ChartCard>
   )
 }

@@ -3,8 +3,7 @@ import { StyleSheet, View } from 'react-native'
 import { AppText } from '@/components/basics/AppText'
 import { Tappable } from '@/components/basics/Tappable'
 import { surfaces } from '@/components/layout/surfaces'
-import { dayText } from '@/languages/dates'
-import { resultText } from '@/languages/examText'
+import { dateText, resultText } from '@/languages/examText'
 import { decimalText } from '@/languages/figures'
 import { colors, radii, space, styleTextScale, useLargeText, useTextScale, useTextWidth } from '@/theme'
 import type { LineModel } from '../chartModels'
@@ -42,9 +41,7 @@ export function PointDetails({ model, index, onOpenExam }: Props) {
     >
       <View style={[surfaces.wrappingRow, styles.row]}>
         <AppText font="meta" color="textSecondary" style={[styles.exam, { flexBasis: useTextWidth(140) }]}>
-          {[dayText(t, exam.date), `${t('form.grade')} ${resultText(t, exam)}`].join(
-            hasLargeText ? '\n' : ' · '
-          )}
+          {[dateText(t, exam), `${t('form.grade')} ${resultText(t, exam)}`].join(hasLargeText ? '\n' : ' · ')}
         </AppText>
         {!hasLargeText && label}
       </View>

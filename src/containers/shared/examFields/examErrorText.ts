@@ -12,6 +12,7 @@ export function examErrorText(t: TFunction, field: keyof ExamDraft, code: ErrorC
     case 'grade':
       return t('form.errors.grade', GRADE_RANGE)
     case 'date':
+    case 'fallbackDate':
       return t(code === 'future' ? 'form.errors.dateInFuture' : 'form.errors.date')
     case 'notes':
       return t('form.errors.tooLong', { max: NOTES_MAX_LENGTH })

@@ -1,9 +1,11 @@
 import * as fc from 'fast-check'
 import { SEEDED } from '@/__tests__/support/arbitraries'
 import { aDeadline, anExam, aPlannedExam, IDONEITA, RICONOSCIUTO } from '@/__tests__/support/builders'
+import { standingText } from '@/languages/deadlineText'
+import { i18n } from '@/languages/i18n'
 import { creditSeriesOf } from '../creditSeries'
 import { usualDays } from '../deadline'
-import { nearestUnmet, progressOf } from '../progress'
+import { nearestUnmet, progressOf, whyNotCounted } from '../progress'
 
 const NOTHING = { exams: [], planned: [] }
 const deadline = aDeadline({ credits: 20, from: '2024-08-11', by: '2025-08-10' })
@@ -28,6 +30,35 @@ test('every result counts, and recognised credits only if the deadline says so',
   expect([progress(false), progress(true)]).toMatchObject([
     { earned: 14, missing: 6 },
     { earned: 21, missing: 0 }
+  ])
+})
+
+test.each([
+  [null, '2025-08-10', null],
+  [null, '2025-08-11', 'undated'],
+  ['2024-08-11', '2024-08-10', 'outside'],
+  ['2024-08-11', '2024-08-11', 'undated'],
+  ['2024-08-11', '2025-08-11', 'undated']
+])(
+  'with a first day of %s, an exam imported on %s without a date is left out as %s',
+  (from, date, reason) => {
+    expect(whyNotCounted({ ...deadline, from }, anExam({ date, dateUnknown: true }))).toBe(reason)
+  }
+)
+
+test('exams without a date leave a deadline open, unless the others decide it', () => {
+  const standing = (dated, undated) => {
+    const exams = [
+      anExam({ date: '2025-01-01', credits: dated }),
+      anExam({ date: '2025-02-01', credits: undated, dateUnknown: true })
+    ]
+    expect(creditSeriesOf(exams, [deadline]).filter((point) => point.deadline)).toEqual([])
+    return standingText(i18n.getFixedT('en'), progressOf(deadline, { exams, planned: [] }, '2025-09-01'))
+  }
+  expect([standing(20, 6), standing(14, 6), standing(12, 6)]).toEqual([
+    'Met',
+    'Depends on 1 exam with no date',
+    'Over, with at least 2 credits missing'
   ])
 })
 

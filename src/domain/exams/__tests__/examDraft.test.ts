@@ -132,3 +132,10 @@ test('the form gives back any exam as it was', () => {
 test.each(Object.keys(EXAM_FIELDS))('generated exams vary in %s', (field) => {
   expect(new Set(fc.sample(anyDetails, SEEDED).map((exam) => exam[field])).size).toBeGreaterThan(1)
 })
+
+test('an unknown date stays unknown until the student gives one, also the stored day itself', () => {
+  const draft = draftOf(someDetails({ date: '2025-03-01', dateUnknown: true }))
+  expect(draft.date).toBe('')
+  expect(readDraft(draft)).toMatchObject({ date: '2025-03-01', dateUnknown: true })
+  expect(readDraft({ ...draft, date: '2025-03-01' })).toMatchObject({ dateUnknown: undefined })
+})

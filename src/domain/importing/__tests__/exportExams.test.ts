@@ -45,6 +45,12 @@ test('the ninth column is written only when an exam is out of the means', async 
   expect((await roundTrip(exams)).exams).toStrictEqual(exams.map(detailsOf))
 })
 
+test('an unknown date comes back as unknown, by a column that is written only then', async () => {
+  const exams = [anExam(), anExam({ name: 'Fisica', dateUnknown: true })]
+  expect(exportExams(exams)).toContain(',notes,date_unknown\r\n')
+  expect(await roundTrip(exams)).toMatchObject({ exams: exams.map(detailsOf), questions: [] })
+})
+
 test('invisible characters at the ends of a text come back', async () => {
   const exam = anExam({ name: '\u200bTesi', notes: 'Orale\u2060' })
   expect((await roundTrip([exam])).exams).toEqual([detailsOf(exam)])

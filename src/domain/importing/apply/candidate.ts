@@ -39,6 +39,8 @@ export function candidateOf(texts: RowTexts, { answers, nameOf }: CellRules): Ca
     if (!flag) candidate.inAverage = texts.in_average
     else if (flag === 'no' && result.grade !== null) candidate.inAverage = false
   }
+  if (texts.date_unknown && flagNamed(texts.date_unknown) !== 'no')
+    candidate.dateUnknown = flagNamed(texts.date_unknown) ? true : texts.date_unknown
   return candidate
 }
 

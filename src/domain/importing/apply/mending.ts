@@ -33,6 +33,7 @@ export function draftOfRow(row: EditableRow): ExamDraft {
     lode: saysLode && isThirty,
     inAverage: values.inAverage !== false,
     date: isCalendarDay(values.date) ? values.date : '',
+    fallbackDate: null,
     courseYear: values.courseYear as number,
     examType: values.examType as ExamType,
     notes: textOf(values.notes)

@@ -8,7 +8,7 @@ export type RowTexts = Record<Column, string>
 
 export type ListRow = TableRow & { texts: RowTexts }
 
-const NOTHING = { lode: '', course_year: '', type: '', notes: '', in_average: '' }
+const NOTHING = { lode: '', course_year: '', type: '', notes: '', in_average: '', date_unknown: '' }
 
 export function textsOf({ cells, loose }: Pick<TableRow, 'cells' | 'loose'>, { placeOf }: Layout): RowTexts {
   if (loose) return { ...loose, ...NOTHING }
@@ -23,6 +23,7 @@ export function textsOf({ cells, loose }: Pick<TableRow, 'cells' | 'loose'>, { p
     course_year: cellAt(cells, placeOf.course_year),
     type: cellAt(cells, placeOf.type),
     notes: cellAt(cells, placeOf.notes),
-    in_average: cellAt(cells, placeOf.in_average)
+    in_average: cellAt(cells, placeOf.in_average),
+    date_unknown: cellAt(cells, placeOf.date_unknown)
   }
 }

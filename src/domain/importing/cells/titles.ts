@@ -30,7 +30,8 @@ const TITLES: Record<Column, Partial<Record<keyof typeof STRENGTH, string[]>>> =
   course_year: { strong: ['anno', 'anno di corso', 'year'] },
   type: { strong: ['tipo', 'tipologia'] },
   notes: { strong: ['note'] },
-  in_average: {}
+  in_average: {},
+  date_unknown: {}
 }
 
 const CLAIMS = new Map(

@@ -1,8 +1,8 @@
-import { type Exam, isSwitchedOff } from '../../exams/exam'
-import { cellText, COLUMNS } from '../../exams/examFields'
+import type { Exam } from '../../exams/exam'
+import { cellText } from '../../exams/examFields'
 import { oldestFirst } from '../../exams/examOrder'
 import { ZERO_WIDTH } from '../read/splitRows'
-import { BYTE_ORDER_MARK, lineOf, USUAL_COLUMNS } from './fileFormat'
+import { BYTE_ORDER_MARK, columnsFor, lineOf } from './fileFormat'
 import { guardText } from './formulaGuard'
 
 /** An import drops invisible characters around a cell that has no quotes. */
@@ -14,7 +14,7 @@ function quoted(text: string) {
 }
 
 export function exportExams(exams: readonly Exam[]) {
-  const columns = exams.some(isSwitchedOff) ? COLUMNS : USUAL_COLUMNS
+  const columns = columnsFor(exams)
   const rows = oldestFirst(exams).map((exam) => columns.map((column) => quoted(cellText(exam, column))))
   return BYTE_ORDER_MARK + [columns, ...rows].map(lineOf).join('')
 }
