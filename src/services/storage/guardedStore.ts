@@ -27,19 +27,34 @@ export function guardStore(device: KeyValueStore) {
 
   async function rollBack() {
     for (const { key, text, oldText } of [...unconfirmed]) {
+      // Each key gets three tries, because giving up leaves half a change in the store.
       const putBack = () => put(key, oldText)
-      // It gets three tries, since half a change is left otherwise. Any other text is another browser tab's.
-      if ((await get(key)) === text) await putBack().catch(putBack).catch(putBack)
+      try {
+        await putBack().catch(putBack).catch(putBack)
+      } catch (error) {
+        if ((await get(key)) === text) throw error
+      }
       unconfirmed.shift()
     }
   }
 
-  /** Writes all of the texts, in order, or none. A key that `oldTexts` lacks is read first. */
-  async function write(writes: Write[], oldTexts = new Map<string, StoredText>()) {
+  /** Finishes an earlier rollback, but for the keys that another browser tab has written since. */
+  async function resumeRollBack() {
+    const texts = await Promise.all(unconfirmed.map(({ key }) => get(key)))
+    unconfirmed = unconfirmed.filter(({ text }, index) => text === texts[index])
     await rollBack()
+  }
+
+  /** Writes all of the texts, in order, or none. A key that `knownTexts` lacks is read first. */
+  async function write(writes: Write[], knownTexts = new Map<string, StoredText>()) {
+    await resumeRollBack()
+    // All reads come before the first write, because nothing can be put back after a read has failed.
+    const oldTexts = await Promise.all(
+      writes.map(([key]) => (knownTexts.has(key) ? knownTexts.get(key) : get(key)))
+    )
     try {
-      for (const [key, text] of writes) {
-        const oldText = oldTexts.has(key) ? oldTexts.get(key)! : await get(key)
+      for (const [index, [key, text]] of writes.entries()) {
+        const oldText = oldTexts[index] ?? null
         if (oldText === text) continue
         unconfirmed.unshift({ key, text, oldText })
         await put(key, text)
@@ -69,7 +84,7 @@ export function guardStore(device: KeyValueStore) {
         await device.removeItem(key).catch(failWrite)
         unreadableKeys.delete(key)
       }
-      await rollBack()
+      await resumeRollBack()
     }
   }
 }

@@ -40,6 +40,10 @@ const scenarioWith = (events) =>
     dice: fc.infiniteStream(fc.noBias(fc.nat(999)))
   })
 
+const revisionIn = (header) => JSON.parse(header ?? '{}').revision ?? 0
+const isHeaderBehind = ({ disk, copy }) =>
+  revisionIn(disk.get('record:revision')) < revisionIn(copy.disk.get('snapshot-header'))
+
 /** A phone keeps failed writes in its cache and fails reads. A browser has two tabs. Both have a copy that fails. */
 function unreliableWorld(isPhone, roll) {
   const device = memoryStore()
@@ -60,8 +64,10 @@ function unreliableWorld(isPhone, roll) {
     return luck < 60 && (world.writeFailed = true) && (isPhone && luck < 30 ? 'cache' : 'refuse')
   }
   // At random, it fails only while the store is whole: nothing could be shown if both were out of reach.
+  // A store that has missed a header would diverge from an unreadable copy, which `losingUnseen` tries.
+  const chanceOf = (access) => (access === 'write' ? 30 : isHeaderBehind(device) ? 0 : 8)
   device.copy.failsAt = (access) =>
-    (world.copyIsDown || (!world.calm && world.storeIsWhole && roll() < (access === 'write' ? 30 : 8))) &&
+    (world.copyIsDown || (!world.calm && world.storeIsWhole && roll() < chanceOf(access))) &&
     (world.copyFailed = true)
   return world
 }

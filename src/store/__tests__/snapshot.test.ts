@@ -117,6 +117,35 @@ describe('while the copy cannot be read', () => {
     ])
   })
 
+  test('a store that has missed only its headers diverges, and both records are within reach', async () => {
+    const { device, record } = await withSaved('A')
+    device.faultFor = (operation, key) => operation === 'write' && key === 'record:revision' && 'refuse'
+    await adds('B')(record)
+    await adds('C')(record)
+    device.faultFor = () => null
+    await visit(device, adds('D'))
+    expect((await reachableNames(await reopen(device))).map(String)).toEqual(['A,B,C', 'A,B,C,D'])
+  })
+
+  test('a change is whole if the store stops reading after its first write', async () => {
+    const { device } = await withSaved('A')
+    device.copy.failsAt = () => true
+    const record = await reopen(device)
+    const { writes } = device
+    device.faultFor = (operation) => operation === 'read' && device.writes > writes && 'refuse'
+    await adds('B')(record)
+    expect([record.names(), storedNames(device)].map(String)).toEqual(['A,B', 'A,B'])
+  })
+
+  test('a change is taken back if its last key is refused for good', async () => {
+    const { device } = await withSaved('A')
+    device.copy.failsAt = () => true
+    const record = await reopen(device)
+    device.faultFor = (operation, key) => operation === 'write' && key === 'record:revision' && 'refuse'
+    await expect(adds('B')(record)).rejects.toMatchObject({ code: 'writeFailed' })
+    expect(storedNames(device)).toEqual(['A'])
+  })
+
   test('a store that was damaged does not outdate the snapshot of the same revision', async () => {
     const { device } = await withSaved('A', 'B')
     device.disk.set('exams:v1', '[{"id":"A","na')
