@@ -16,6 +16,7 @@ async function startOnIphone(student, { error = null, takesFiles = true, ...devi
     { error, takesFiles }
   )
   await student.start({ exams: threeExams(), tab: 'profile' })
+  await student.tap('open-backups')
 }
 
 test('a backup goes to the share sheet, and counts once that has taken it', async ({ student, page }) => {

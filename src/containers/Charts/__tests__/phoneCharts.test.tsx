@@ -1,3 +1,4 @@
+import { NavigationContainer } from '@react-navigation/native'
 import { fireEvent, render, screen } from '@testing-library/react-native'
 import '@/languages/i18n'
 import { threeExams } from '@/__tests__/support/builders'
@@ -15,7 +16,7 @@ const finger = (name, x) =>
 beforeEach(() => {
   onOpenExam.mockClear()
   recordStore.setState({ exams })
-  render(<Charts onOpenExam={onOpenExam} />)
+  render(<Charts onOpenExam={onOpenExam} />, { wrapper: NavigationContainer })
 })
 
 test('a screen reader steps along a line, and opens the exam there', () => {
