@@ -135,6 +135,7 @@ test('after two wrong restores, a wrong Replace all and a restart, the original 
   await student.tap('tab-exams')
   await student.importFile('name,date,credits,result,course_year,type\nStoria,2024-02-12,9,18,1,other')
   await student.tap('import-replace')
+  await expect(student.id('version-note')).toContainText('is kept as an earlier version')
   await student.tap('confirm-accept')
   await expect(student.rows()).toHaveCount(1)
 

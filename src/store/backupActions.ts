@@ -1,6 +1,7 @@
-import { type BackupLog, logOfBackup } from '@/domain/backups/backupLog'
+import { logOfBackup } from '@/domain/backups/backupLog'
 import { type DegreeValues, withEarlierDegree } from '@/domain/degrees/degree'
 import type { Backup } from '@/services/storage/backupFile'
+import type { Restorable } from '@/services/storage/earlierVersions'
 import { type RecordQueue, timestamp } from './recordQueue'
 import { bulkChange } from './undo'
 
@@ -19,14 +20,14 @@ export const backupActions = ({ queued, read, change, current }: RecordQueue, ne
     change(({ backupLog }) => ({ backupLog: { ...backupLog, quietSince: timestamp() } }))
   ),
 
-  /** An earlier version is no backup file, so it brings the `backupLog` that it had. */
-  restoreBackup: queued((backup: Backup, backupLog?: BackupLog) =>
+  restoreBackup: queued((backup: Restorable) =>
     change((record) => ({
       degrees: backup.degrees,
       openId: backup.openId,
-      backupLog: backupLog ?? logOfBackup(backup, timestamp()),
+      backupLog: backup.backupLog ?? logOfBackup(backup, timestamp()),
       endsEra: true,
       replaces: 'restore',
+      restoredKey: backup.versionKey,
       undo: (after) => bulkChange('restore', record, after)
     }))
   ),

@@ -2,6 +2,7 @@ import { withItem } from '@/domain/changes'
 import { startingDegree } from '@/domain/degrees/degree'
 import type { Finish } from '@/domain/degrees/finish'
 import type { DegreeType } from '@/domain/profile/profile'
+import { keysOfDegree } from '@/services/storage/keys'
 import { RecordError } from '@/services/storage/recordError'
 import { find, type RecordQueue, timestamp } from './recordQueue'
 
@@ -32,7 +33,7 @@ export const degreeActions = ({ queued, change, confirm, current }: RecordQueue,
       const deleted = find(degrees, id, 'degreeGone')
       // Another browser tab may have deleted the others.
       if (degrees.length === 1) throw new RecordError('lastDegree')
-      return { degrees: degrees.filter((degree) => degree !== deleted) }
+      return { degrees: degrees.filter((degree) => degree !== deleted), discardedKeys: keysOfDegree(id) }
     })
   )
 })

@@ -32,7 +32,7 @@ export type RecordState = WholeRecord &
   }
 
 export type Change = RecordChange &
-  Pick<SaveOptions, 'replaces' | 'discardedKeys'> & {
+  Pick<SaveOptions, 'replaces' | 'restoredKey' | 'discardedKeys'> & {
     /** It ends the earlier offers to undo, in every tab: those of all the `degrees` given, or else of the open one. */
     endsEra?: boolean
     /** Makes the step to offer from the record after the change. */
@@ -133,13 +133,14 @@ export function createRecordQueue(storage: RecordStorage, lock: Lock) {
     const limit = passedLimit(before.degrees, degrees)
     if (limit) throw new RecordError(limit)
 
-    const { backupLog = before.backupLog, openId, replaces, discardedKeys } = made
+    const { backupLog = before.backupLog, openId, replaces, restoredKey, discardedKeys } = made
     const ids = degrees.map(({ id }) => id)
     const changedIds = made.degrees ? ids : [before.degreeId]
     const isSaved = await storage.save(
       { degrees, backupLog, degreeList: withDegrees(before.degreeList, ids, openId) },
       {
         replaces,
+        restoredKey,
         discardedKeys,
         endsUndoIn: made.endsEra ? changedIds : undefined,
         mayLoseVersion: !askedIn.storageStatus.canKeepVersion

@@ -8,26 +8,27 @@ import { surfaces } from '@/components/layout/surfaces'
 import { BackupButtons } from '@/containers/Backup'
 import { EarlierVersionNote } from '@/containers/shared/record/EarlierVersionNote'
 import { withErrorToast } from '@/containers/shared/record/withErrorToast'
-import type { BackupLog } from '@/domain/backups/backupLog'
 import { lossesOf } from '@/domain/backups/restoring'
 import { timestampText } from '@/languages/dates'
-import { type Backup, isEmptyRecord } from '@/services/storage/backupFile'
+import { isEmptyRecord } from '@/services/storage/backupFile'
+import type { Restorable } from '@/services/storage/earlierVersions'
 import { record, useRecord } from '@/store/record'
 import { AddDegree } from './AddDegree'
 import { LossWarning } from './LossWarning'
 import { RecordContents } from './RecordContents'
 import { RestoreLosses } from './RestoreLosses'
 
-type Props = { source: 'file' | 'version'; backup: Backup; backupLog?: BackupLog; onRestored: () => void }
+type Props = { backup: Restorable; onRestored: () => void }
 
 /** Sets a backup file or an earlier version beside the record that it would replace. */
-export function Comparison({ source, backup, backupLog, onRestored }: Props) {
+export function Comparison({ backup, onRestored }: Props) {
   const { t } = useTranslation()
   const live = useRecord((state) => state)
   // From the tap on, the page keeps describing the record that is being replaced.
   const [frozen, setFrozen] = useState<typeof live>()
   const current = frozen ?? live
   const { degrees, storageStatus } = current
+  const source = backup.versionKey ? 'version' : 'file'
   const replacesSomething = !isEmptyRecord(current)
   const isAllRead = !storageStatus.awaitsCopy && storageStatus.unreadable.length === 0
   const losses = lossesOf(degrees, backup.degrees)
@@ -87,7 +88,7 @@ export function Comparison({ source, backup, backupLog, onRestored }: Props) {
           testID="backup-restore"
           look={replacesSomething ? 'danger' : 'filled'}
           label={t(replacesSomething ? 'restore.replace' : 'restore.action')}
-          onPress={() => restore(record.restoreBackup(backup, backupLog), t(`restore.done.${source}`))}
+          onPress={() => restore(record.restoreBackup(backup), t(`restore.done.${source}`))}
           style={surfaces.growing}
         />
       </ActionBar>

@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next'
 import { ScrollView } from 'react-native'
 import { Message } from '@/components/feedback/Message'
 import { surfaces } from '@/components/layout/surfaces'
-import type { VersionContents } from '@/services/storage/earlierVersions'
+import type { Restorable } from '@/services/storage/earlierVersions'
 import { record } from '@/store/record'
 import { Comparison } from './Comparison'
 
 export function VersionPreview({ versionKey, onRestored }: { versionKey: string; onRestored: () => void }) {
   const { t } = useTranslation()
-  const [version, setVersion] = useState<VersionContents | null>()
+  const [version, setVersion] = useState<Restorable | null>()
   useEffect(() => void record.readVersion(versionKey).then(setVersion, () => setVersion(null)), [versionKey])
 
   if (version === undefined) return null
@@ -25,7 +25,5 @@ export function VersionPreview({ versionKey, onRestored }: { versionKey: string;
       </ScrollView>
     )
   }
-  return (
-    <Comparison source="version" backup={version} backupLog={version.backupLog} onRestored={onRestored} />
-  )
+  return <Comparison backup={version} onRestored={onRestored} />
 }

@@ -11,7 +11,7 @@ export { VersionPreview } from './VersionPreview'
 
 export function RestorePreview({ reading, onRestored }: { reading: BackupReading; onRestored: () => void }) {
   const { t } = useTranslation()
-  if (!reading.error) return <Comparison source="file" backup={reading.backup} onRestored={onRestored} />
+  if (!reading.error) return <Comparison backup={reading.backup} onRestored={onRestored} />
   return (
     <ScrollView contentContainerStyle={surfaces.content}>
       <Message

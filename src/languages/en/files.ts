@@ -82,7 +82,7 @@ export const files = {
     },
     kept: 'What you have now is kept as an earlier version, under Backups on Profile.',
     keptOverOldest:
-      'What you have now is kept as an earlier version, under Backups on Profile. The oldest version there is deleted.',
+      'What you have now is kept as an earlier version, under Backups on Profile. To make room, the oldest of the others is deleted.',
     notKept: 'What you have now cannot be kept as an earlier version. Make a backup file first.',
     stay_one: 'The earlier version under Backups stays. You can delete it there.',
     stay_other: 'The {{count}} earlier versions under Backups stay. You can delete them there.',

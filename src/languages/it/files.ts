@@ -86,7 +86,7 @@ export const files: typeof english = {
     },
     kept: 'I dati attuali restano come versione precedente: la trovi in Profilo, alla voce Backup.',
     keptOverOldest:
-      'I dati attuali restano come versione precedente: la trovi in Profilo, alla voce Backup. La versione più vecchia viene eliminata.',
+      'I dati attuali restano come versione precedente: la trovi in Profilo, alla voce Backup. Per farle posto viene eliminata la più vecchia delle altre.',
     notKept:
       'Non è possibile conservare i dati attuali come versione precedente. Prima crea un file di backup.',
     stay_one: 'La versione precedente resta nella pagina Backup, dove puoi eliminarla.',

@@ -19,10 +19,11 @@ export type EarlierVersion = {
   isDismissed: boolean
 }
 
-export type VersionContents = Backup & { backupLog: BackupLog }
+/** An earlier version is restored as a backup is. It is no file, so it brings the `backupLog` that it had. */
+export type Restorable = Backup & { versionKey?: string; backupLog?: BackupLog }
 
 /** A version's key holds all that the list shows, so no index can disagree with the versions. */
-const KEY = /^earlier_(\d+)_(\d+)_(restore|replaceAll|diverged)_(\d+)_[^_]+_\d+$/
+const KEY = /^earlier_(\d+)_(\d+)_(restore|replaceAll|diverged)_(\d+)$/
 const DISMISSED = '_dismissed'
 
 function versionsAmong(keys: readonly string[]): EarlierVersion[] {
@@ -52,38 +53,45 @@ export function earlierVersions(store: TextStore) {
 
   const remove = (key: string) => store.remove([key, key + DISMISSED]).finally(refresh)
 
+  /** Resolves to null if the version is gone or cut short. */
+  async function read(versionKey: string): Promise<Restorable | null> {
+    const snapshot = parseSnapshot(await store.read(versionKey).finally(refresh))
+    const version = versions.find(({ key }) => key === versionKey)
+    if (!snapshot || !version) return null
+    const { degrees, degreeList, backupLog } = recordOf(snapshot.entries)
+    return { createdAt: version.replacedAt, openId: degreeList.openId, degrees, backupLog, versionKey }
+  }
+
   return {
     refresh,
     remove,
+    read,
     /** The latest version comes first. */
     status: () => ({ versions, canKeepVersion: isReadable && isWritable }),
     dismiss: (key: string) => store.write([[key + DISMISSED, 'true']]).finally(refresh),
 
-    /** Resolves to the new version's key, or to null if the record is empty or is kept already. */
+    /** Resolves to the new version's key, or to null if the record is empty or the latest version holds it. */
     async keep(snapshot: Snapshot, reason: VersionReason) {
       const { degrees } = recordOf(snapshot.entries)
       if (degrees.every(isDegreeEmpty)) return null
       isWritable = false
-      const kept = versionsAmong(await store.keys())
-      const name = [reason, examsOf(degrees).length, snapshot.header.id, snapshot.header.revision].join('_')
-      const key = ['earlier', (kept[0]?.serial ?? 0) + 1, Date.now(), name].join('_')
-      // Two diverged records are found again at each reading, until one of them can be overwritten.
-      const isKept = reason === 'diverged' && kept.some((version) => version.key.endsWith(name))
+      const [latest] = versionsAmong(await store.keys())
+      // Otherwise each restore that is undone would push an older version out with a copy of the same record.
+      const kept = latest && (await read(latest.key).catch(() => null))
+      const isKept = JSON.stringify(kept?.degrees) === JSON.stringify(degrees)
+      const key = ['earlier', (latest?.serial ?? 0) + 1, Date.now(), reason, examsOf(degrees).length].join(
+        '_'
+      )
       if (!isKept) await store.write([[key, snapshotText(snapshot)]]).finally(refresh)
       isWritable = true
       return isKept ? null : key
     },
 
-    async removeOldest() {
-      for (const { key } of versions.slice(MAX_VERSIONS)) await remove(key).catch(() => undefined)
-    },
-
-    /** Resolves to null if the version is gone or cut short. */
-    async read(key: string): Promise<VersionContents | null> {
-      const snapshot = parseSnapshot(await store.read(key).finally(refresh))
-      if (!snapshot) return null
-      const { degrees, degreeList, backupLog } = recordOf(snapshot.entries)
-      return { createdAt: versionsAmong([key])[0]!.replacedAt, openId: degreeList.openId, degrees, backupLog }
+    /** The version that has just been restored is spared, because an Undo would otherwise leave it nowhere. */
+    async removeOldest(restoredKey?: string) {
+      const others = versions.filter(({ key }) => key !== restoredKey)
+      for (const { key } of others.slice(MAX_VERSIONS - (versions.length - others.length)))
+        await remove(key).catch(() => undefined)
     }
   }
 }

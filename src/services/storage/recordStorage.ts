@@ -4,7 +4,7 @@ import { changedKeys, entriesOf, entryOf, recordOf, valueIn, type WholeRecord } 
 import type { RecordPart } from './formats'
 import { guardStore } from './guardedStore'
 import { HEADER_KEY, NO_HEADER } from './header'
-import { keyOf, keysOfDegree } from './keys'
+import { keyOf } from './keys'
 import type { CopyStore, KeyValueStore, StoredText } from './keyValueStore'
 import { type LoadedRecord, loadRecord } from './loadRecord'
 import { RecordError } from './recordError'
@@ -76,10 +76,9 @@ export function createRecordStorage(device: KeyValueStore, copy: CopyStore) {
 
   async function save(next: WholeRecord, options: SaveOptions = {}) {
     if (store.unreadableKeys().length > 0) throw new RecordError('unreadable')
-    const deleted = record().degrees.filter(({ id }) => !next.degrees.some((degree) => degree.id === id))
-    const discardedKeys = [...(options.discardedKeys ?? []), ...deleted.flatMap(({ id }) => keysOfDegree(id))]
     const entries = entriesOf(next, loaded.entries)
-    for (const [key, { value }] of entries) if (discardedKeys.includes(key)) entries.set(key, entryOf(value))
+    for (const [key, { value }] of entries)
+      if (options.discardedKeys?.includes(key)) entries.set(key, entryOf(value))
 
     const keys = changedKeys(loaded.stored, entries)
     for (const key of keys) {
@@ -90,7 +89,7 @@ export function createRecordStorage(device: KeyValueStore, copy: CopyStore) {
     }
     const isSame = keys.length === 0 && changedKeys(loaded.entries, entries).length === 0
     if (isSame && !options.endsUndoIn) loaded = { ...loaded, entries }
-    else noteWritten(await saveRecord(stores, loaded, entries, { ...options, discardedKeys }))
+    else noteWritten(await saveRecord(stores, loaded, entries, options))
     return true
   }
 

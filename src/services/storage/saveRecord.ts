@@ -16,6 +16,8 @@ export type SaveOptions = {
   discardedKeys?: readonly string[]
   /** The change starts a new record, and the old one is kept as an earlier version for this reason. */
   replaces?: VersionReason
+  /** This is the key of the earlier version that the change restores. */
+  restoredKey?: string
   /** The student has been told that no earlier version can be kept. */
   mayLoseVersion?: boolean
 }
@@ -91,7 +93,7 @@ export async function saveRecord(
   stores: Stores,
   before: LoadedRecord,
   entries: Entries,
-  { endsUndoIn, discardedKeys = [], replaces, mayLoseVersion }: SaveOptions
+  { endsUndoIn, discardedKeys = [], replaces, restoredKey, mayLoseVersion }: SaveOptions
 ): Promise<LoadedRecord> {
   const { store, snapshots, versions } = stores
   const versionKey =
@@ -125,7 +127,7 @@ export async function saveRecord(
 
   // A snapshot that has missed a deletion could bring the exam back.
   if (snapshot === 'behind' && deletes && untouched.length === 0) await snapshots.remove()
-  if (replaces) await versions.removeOldest()
+  if (versionKey) await versions.removeOldest(restoredKey)
   // A text that cannot be removed keeps its notice, from which it can be discarded.
   for (const key of discardedKeys) await removeSetAside(store, key).catch(ignore)
   return { ...after, stored }

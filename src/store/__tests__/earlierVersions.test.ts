@@ -42,7 +42,7 @@ describe.each([
     const later = await reopen(device)
     expect(versionsOf(later)).toMatchObject([{ reason }, { reason, examCount: 2 }])
     const version = await later.readVersion(versionsOf(later)[1].key)
-    await later.restoreBackup(version, version.backupLog)
+    await later.restoreBackup(version)
     expect((await reopen(device)).state()).toEqual(expect.objectContaining({ degrees, degreeId, backupLog }))
   })
 
@@ -90,6 +90,32 @@ test('the five latest are kept, whatever the clock says, and an empty record is 
   }
   now.mockRestore()
   expect((await reachableNames(record)).join()).toBe('7,6,5,4,3,2')
+})
+
+test('restoring the oldest of five versions and undoing that loses neither record', async () => {
+  const { record } = await withOriginal()
+  for (const name of '12345') await restore(record, name)
+  await record.restoreBackup(await record.readVersion(versionsOf(record).at(-1).key))
+  await record.undoLatest()
+  expect((await reachableNames(record)).join()).toBe('5,5,4,3,2,Original')
+})
+
+test('restores that are undone push no older version out', async () => {
+  const { record } = await withOriginal()
+  await restore(record, 'Wrong')
+  for (const name of '123456') {
+    await restore(record, name)
+    await record.undoLatest()
+  }
+  expect((await reachableNames(record)).join()).toBe('Wrong,Wrong,Original')
+})
+
+test('the damaged text of a degree that a restore replaces comes back with its version', async () => {
+  const text = JSON.stringify([anExam(), 7])
+  const record = await openRecord(memoryStore({ 'exams:v1': text }))
+  await record.restoreBackup(backupOf(aDegree({ id: 'other', exams: [anExam()] })))
+  await record.restoreBackup(await record.readVersion(versionsOf(record)[0].key))
+  expect(await record.readDamagedTexts('exams')).toEqual([text])
 })
 
 test('Delete all makes no version and leaves those there are, and a deleted version leaves no text', async () => {

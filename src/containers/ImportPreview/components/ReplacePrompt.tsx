@@ -4,6 +4,7 @@ import { AppText } from '@/components/basics/AppText'
 import { Confirmation } from '@/components/overlays/Confirmation'
 import { InfoDialog } from '@/components/overlays/InfoDialog'
 import { BackupButtons } from '@/containers/Backup'
+import { EarlierVersionNote } from '@/containers/shared/record/EarlierVersionNote'
 import { OnlyOpenDegree } from '@/containers/shared/record/OnlyOpenDegree'
 import type { Exam } from '@/domain/exams/exam'
 import type { Plan } from '@/domain/graduation/plan'
@@ -68,6 +69,7 @@ export function ReplacePrompt({ recorded, plan, outcome, invalidCount, actions, 
         <AppText color="error">{t('import.replaceInvalid', { count: invalidCount })}</AppText>
       )}
       <ImportEffect testID="replace-effect" before={recorded} after={outcome.exams} plan={plan} />
+      <EarlierVersionNote />
       <BackupButtons first />
     </Confirmation>
   )
