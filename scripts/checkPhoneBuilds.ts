@@ -7,6 +7,8 @@ import { after, test } from 'node:test'
 import { runExpo } from './lib/expoCli'
 import { copyProject } from './lib/scratchProject'
 
+const TEAM_ID = 'ABCDE12345'
+
 const scratch = mkdtempSync(join(tmpdir(), 'exam-record-phones-'))
 after(() => rmSync(scratch, { recursive: true }))
 
@@ -15,13 +17,21 @@ const filesUnder = (folder: string) => readdirSync(folder, { recursive: true, en
 function prebuild(variant: 'release' | 'development') {
   const project = join(scratch, variant)
   copyProject(project, ['app.config.ts', 'assets'])
-  runExpo(['prebuild', '--no-install'], { cwd: project, stdio: 'pipe', env: { APP_VARIANT: variant } })
+  runExpo(['prebuild', '--no-install'], {
+    cwd: project,
+    stdio: 'pipe',
+    env: { APP_VARIANT: variant, APPLE_TEAM_ID: TEAM_ID }
+  })
   const read = (path: string) => readFileSync(join(project, path), 'utf8')
   return {
     manifest: read('android/app/src/main/AndroidManifest.xml'),
     styles: read('android/app/src/main/res/values/styles.xml'),
     colors: read('android/app/src/main/res/values/colors.xml'),
     strings: read('android/app/src/main/res/values/strings.xml'),
+    gradle: read('android/app/build.gradle'),
+    gradleProperties: read('android/gradle.properties'),
+    podProperties: read('ios/Podfile.properties.json'),
+    xcodeProject: read('ios/ExamRecord.xcodeproj/project.pbxproj'),
     plist: read('ios/ExamRecord/Info.plist')
   }
 }
@@ -72,6 +82,37 @@ test('a release asks for no permission and stays out of cloud backup', () => {
   assert.match(plist, /<key>RCTAsyncStorageExcludeFromBackup<\/key>\s*<true\/>/)
 })
 
+test('a release has the package’s version, and build numbers that follow from it', () => {
+  const { gradle, plist } = release()
+  const { version } = JSON.parse(readFileSync('package.json', 'utf8')) as { version: string }
+  // A third digit in the minor or patch number would give two versions the same build number.
+  assert.match(version, /^\d+\.\d\d?\.\d\d?$/)
+  const build = String(Number(version.replace(/\.(\d+)/g, (_, part: string) => part.padStart(2, '0'))))
+  const inPlist = (key: string) => new RegExp(`<key>${key}</key>\\s*<string>(.*)<`).exec(plist)?.[1]
+  assert.deepEqual([inPlist('CFBundleShortVersionString'), inPlist('CFBundleVersion')], [version, build])
+  assert.deepEqual(/versionCode (\d+)\s+versionName "(.*)"/.exec(gradle)?.slice(1), [build, version])
+})
+
+test('a release is signed with the builder’s own key and team', () => {
+  const { gradle, xcodeProject } = release()
+  assert.match(gradle, /signingConfigs \{\s*release \{[^}]*storeFile file\(EXAM_RECORD_STORE_FILE\)/)
+  const signedWith = [...gradle.matchAll(/(\w+) \{\s*signingConfig signingConfigs\.(\w+)/g)]
+  assert.deepEqual(
+    signedWith.map(([, buildType, key]) => `${buildType}: ${key}`),
+    ['debug: debug', 'release: release']
+  )
+  assert.equal(gradle.match(/signingConfigs\.debug/g)?.length, 1)
+  assert.match(xcodeProject, new RegExp(`DEVELOPMENT_TEAM = "?${TEAM_ID}`))
+})
+
+test('a release has no development settings, and declares that it needs no export licence', () => {
+  const { manifest, plist, gradleProperties, podProperties } = release()
+  assert.doesNotMatch(manifest + plist, /exp\+|NSAllowsLocalNetworking|RCTMetroPort|usesCleartextTraffic/)
+  assert.match(gradleProperties, /EX_DEV_CLIENT_NETWORK_INSPECTOR=false/)
+  assert.match(podProperties, /"EX_DEV_CLIENT_NETWORK_INSPECTOR": "false"/)
+  assert.match(plist, /<key>ITSAppUsesNonExemptEncryption<\/key>\s*<false\/>/)
+})
+
 test('the iOS app adopts the scene life cycle, without which iOS 27 stops it at launch', () => {
   assert.match(
     release().plist,
@@ -91,4 +132,6 @@ test('a development build can reach Metro', () => {
   const { manifest, plist } = prebuild('development')
   assert.deepEqual(permissionsIn(manifest, { removed: false }), ['android.permission.INTERNET'])
   assert.match(plist, /NSLocalNetworkUsageDescription/)
+  assert.match(plist, /NSAllowsLocalNetworking/)
+  for (const project of [manifest, plist]) assert.match(project, /exp\+university-exam-record/)
 })
