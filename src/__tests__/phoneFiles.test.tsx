@@ -170,6 +170,12 @@ describe('the share sheet', () => {
       expect(question()).toBeNull()
     })
 
+    test('does not offer Copy, which would complete without keeping a file', async () => {
+      await share('backup')
+      const [{ excludedActivityTypes }] = shareSheet.open.mock.lastCall
+      expect(excludedActivityTypes).toEqual(['com.apple.UIKit.activity.CopyToPasteboard'])
+    })
+
     test.each([DISMISSED, MAIL_DISCARDED])('answers %j, which is no error and no backup', async (answer) => {
       await share('backup', answer)
       expect([toast(), question()]).toEqual([null, null])

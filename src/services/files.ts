@@ -8,6 +8,9 @@ type Picker = typeof import('@react-native-documents/picker')
 /** iOS's share sheet always offers Save to Files. Android's may have no way to keep a file on the phone. */
 export const DESTINATIONS: Destinations = Platform.OS === 'android' ? ['phone', 'share'] : ['share']
 
+/** iOS reports Copy as a completed share, though it keeps no file. */
+const EXCLUDED_ACTIVITIES = ['com.apple.UIKit.activity.CopyToPasteboard']
+
 const SENT_FILE = /-\d{4}-\d\d-\d\d(-\d{6})?\.(csv|json|txt)$/
 
 /** Resolves to null if the student cancels. */
@@ -46,7 +49,12 @@ export async function sendFile(
     return saved ? 'sent' : 'notSent'
   }
   const { default: Share } = await import('react-native-share')
-  const { success } = await Share.open({ url: file.uri, type: mimeType, failOnCancel: false })
+  const { success } = await Share.open({
+    url: file.uri,
+    type: mimeType,
+    failOnCancel: false,
+    excludedActivityTypes: EXCLUDED_ACTIVITIES
+  })
   // Android passes on the other app's result code. Many leave it at "cancelled" after sending, and "OK" promises nothing.
   if (Platform.OS === 'android') return 'unknown'
   return success ? 'sent' : 'notSent'
