@@ -4,6 +4,7 @@ import { TurboModuleRegistry } from 'react-native'
 import { files, Paths } from './support/memoryFiles'
 import {
   chooseFromMenu,
+  fire,
   onAndroid,
   pressBack,
   restart,
@@ -249,6 +250,13 @@ if (onAndroid) {
     ])('writes the %s where the student chose', async (item, name) => {
       await chooseFromMenu(`${item}-to-phone`)
       expect(files.disk.get(`content://downloads/${name}`)).toContain('Fisica I')
+    })
+
+    test('writes damaged text too', async () => {
+      await AsyncStorage.setItem('exams:v1', '[{"name":"Anal')
+      await restart()
+      await fire(screen.getByRole('button', { name: 'Save raw text to phone' }), 'press')
+      expect(files.disk.get('content://downloads/exams-raw-2025-03-10.txt')).toBe('[{"name":"Anal')
     })
 
     test('is cancelled, which is no error and no backup', async () => {

@@ -7,6 +7,8 @@ import { Confirmation } from '@/components/overlays/Confirmation'
 import { showToast } from '@/components/overlays/Toasts'
 import { dated, exportText } from '@/containers/shared/record/fileTransfer'
 import { withErrorToast } from '@/containers/shared/record/withErrorToast'
+import { DESTINATIONS } from '@/services/files'
+import type { Destination } from '@/services/fileTypes'
 import type { RecordPart } from '@/services/storage/formats'
 import { record } from '@/store/record'
 
@@ -14,9 +16,9 @@ export function DamageNotice({ part }: { part: RecordPart }) {
   const { t } = useTranslation()
   const [asking, setAsking] = useState(false)
 
-  const exportRaw = () =>
+  const exportRaw = (destination: Destination) =>
     record.readDamagedTexts(part).then(
-      (texts) => exportText(dated(`${part}-raw`), 'txt', texts.join('\n')),
+      (texts) => exportText(dated(`${part}-raw`), 'txt', texts.join('\n'), destination),
       () => showToast('error', t('export.failed'))
     )
 
@@ -32,7 +34,14 @@ export function DamageNotice({ part }: { part: RecordPart }) {
       title={t(`storage.damaged.${part}`)}
       text={t('storage.damagedText')}
     >
-      <Button look="bare" label={t('storage.exportRaw')} onPress={exportRaw} />
+      {DESTINATIONS.map((destination) => (
+        <Button
+          key={destination}
+          look="bare"
+          label={t(`storage.exportRaw.${destination}`)}
+          onPress={() => exportRaw(destination)}
+        />
+      ))}
       <Button look="bare" label={t('storage.discard')} onPress={() => setAsking(true)} />
       {asking && (
         <Confirmation

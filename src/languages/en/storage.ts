@@ -59,7 +59,7 @@ export const storage = {
       profile: 'Some saved profile data is damaged'
     },
     damagedText: 'What could be read is shown. The original text is kept until you discard it.',
-    exportRaw: 'Export raw text',
+    exportRaw: { share: 'Export raw text', phone: 'Save raw text to phone' },
     discard: 'Discard',
     discardTitle: 'Discard the damaged data?',
     discardText: 'It cannot be recovered afterwards. What the app shows now stays.',

@@ -63,7 +63,7 @@ export const storage: typeof english = {
       profile: 'Alcuni dati del profilo sono danneggiati'
     },
     damagedText: 'Vedi ciò che è stato possibile leggere. Il testo originale resta finché non lo elimini.',
-    exportRaw: 'Esporta il testo originale',
+    exportRaw: { share: 'Esporta il testo originale', phone: 'Salva il testo sul telefono' },
     discard: 'Elimina',
     discardTitle: 'Eliminare i dati danneggiati?',
     discardText: 'Non si potranno più recuperare. Ciò che l’app mostra ora resta.',
