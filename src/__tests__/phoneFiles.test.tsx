@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
-import { screen } from '@testing-library/react-native'
+import { fireEvent, screen } from '@testing-library/react-native'
 import { TurboModuleRegistry } from 'react-native'
+import { removeSentFiles } from '@/services/files'
 import { files, Paths } from './support/memoryFiles'
 import {
   chooseFromMenu,
@@ -185,14 +186,32 @@ describe('the share sheet', () => {
   }
 })
 
-test('the files that were sent are gone from the cache after the next start, and the snapshot is not', async () => {
-  const sent = [(await share('export')).uri, (await share('backup')).uri]
-  if (onAndroid) await tap('confirm-accept')
-  await restart()
-  expect(sent.filter((uri) => files.disk.has(uri))).toEqual([])
-  await AsyncStorage.clear()
-  await restart()
-  expect(await storedNames()).toHaveLength(3)
+describe('the files that were sent', () => {
+  async function deleteAll() {
+    await chooseFromMenu('delete-all')
+    fireEvent.changeText(screen.getByTestId('confirm-word'), 'DELETE')
+    await tap('confirm-accept')
+  }
+
+  test.each([
+    ['a start', restart],
+    ['Delete all', deleteAll]
+  ])('leave the cache with %s, but for one that the other app may still be reading', async (_, clear) => {
+    const exported = await share('export')
+    jest.setSystemTime(Date.now() + 11 * 60 * 1000)
+    const backup = await share('backup')
+    if (onAndroid) await tap('confirm-accept')
+    await clear()
+    expect([exported, backup].map(({ uri }) => files.disk.has(uri))).toEqual([false, true])
+  })
+
+  test('are removed without the snapshot', async () => {
+    jest.setSystemTime(Date.now() + 11 * 60 * 1000)
+    await AsyncStorage.clear()
+    removeSentFiles()
+    await restart()
+    expect(await storedNames()).toHaveLength(3)
+  })
 })
 
 test('Replace all can be taken back after the system has emptied the cache', async () => {

@@ -11,6 +11,9 @@ export const DESTINATIONS: Destinations = Platform.OS === 'android' ? ['phone', 
 /** iOS reports Copy as a completed share, though it keeps no file. */
 const EXCLUDED_ACTIVITIES = ['com.apple.UIKit.activity.CopyToPasteboard']
 
+/** The receiving app may read a file after the sheet has closed, so one that is younger than this is never removed. */
+const SENDING_MS = 10 * 60 * 1000
+
 const SENT_FILE = /-\d{4}-\d\d-\d\d(-\d{6})?\.(csv|json|txt)$/
 
 /** Resolves to null if the student cancels. */
@@ -60,10 +63,13 @@ export async function sendFile(
   return success ? 'sent' : 'notSent'
 }
 
-/** Each file that was sent is a copy of the record. It outlasts the share, since the other app may read it later. */
+/** Removes the copies of the record that sending has left in the cache. */
 export function removeSentFiles() {
   try {
-    for (const file of Paths.cache.list()) if (SENT_FILE.test(file.name)) file.delete()
+    for (const { name } of Paths.cache.list().filter(({ name }) => SENT_FILE.test(name))) {
+      const file = new File(Paths.cache, name)
+      if (Math.abs(Date.now() - (file.lastModified ?? 0)) > SENDING_MS) file.delete()
+    }
   } catch {
     // The next start tries again.
   }

@@ -1,6 +1,8 @@
 /** A stand-in for expo-file-system. `disk` maps each URI to its text, and `failsAt(operation, uri)` plants errors. */
 export const files = { disk: new Map(), failsAt: (_operation, _uri) => false }
 
+const writtenAt = new Map()
+
 const folder = (uri) => ({
   toString: () => uri,
   list: () => [...files.disk.keys()].filter((file) => file.startsWith(uri)).map((file) => new File(file))
@@ -20,6 +22,10 @@ export class File {
     return this.uri.split('/').pop()
   }
 
+  get lastModified() {
+    return writtenAt.get(this.uri) ?? null
+  }
+
   get exists() {
     return files.disk.has(this.uri)
   }
@@ -36,6 +42,7 @@ export class File {
   write(text) {
     this.check('write', true)
     files.disk.set(this.uri, text)
+    writtenAt.set(this.uri, Date.now())
   }
 
   async text() {

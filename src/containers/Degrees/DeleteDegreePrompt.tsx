@@ -6,6 +6,7 @@ import { DegreeContents } from '@/containers/shared/record/DegreeContents'
 import { VersionsStayNote } from '@/containers/shared/record/EarlierVersionNote'
 import { withErrorToast } from '@/containers/shared/record/withErrorToast'
 import type { Degree } from '@/domain/degrees/degree'
+import { removeSentFiles } from '@/services/files'
 import { currentRecord, record, useRecord } from '@/store/record'
 
 type Props = {
@@ -23,6 +24,7 @@ export function DeleteDegreePrompt({ degree, name, onClose, onDeleted }: Props) 
   async function deleteDegree() {
     const wasOpen = currentRecord().degreeId === degree.id
     const deleted = await withErrorToast(record.deleteDegree(degree.id), t('degrees.deleted'))
+    removeSentFiles()
     onClose()
     if (deleted && !wasOpen) onDeleted()
   }

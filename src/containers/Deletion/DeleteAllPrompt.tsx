@@ -6,6 +6,7 @@ import { BackupButtons } from '@/containers/Backup'
 import { VersionsStayNote } from '@/containers/shared/record/EarlierVersionNote'
 import { OnlyOpenDegree } from '@/containers/shared/record/OnlyOpenDegree'
 import { withErrorToast } from '@/containers/shared/record/withErrorToast'
+import { removeSentFiles } from '@/services/files'
 import { record, useRecord } from '@/store/record'
 
 export function DeleteAllPrompt({ onClose }: { onClose: () => void }) {
@@ -26,6 +27,7 @@ export function DeleteAllPrompt({ onClose }: { onClose: () => void }) {
       record.deleteAllExams(),
       t(hasExams ? 'deletion.allDone' : 'deletion.onlyDamagedDone')
     )
+    removeSentFiles()
     onClose()
   }
 
