@@ -31,6 +31,8 @@ export function isCalendarDay(value: unknown): value is CalendarDay {
   return day <= SHORTEST_MONTH || new Date(value).getUTCDate() === day
 }
 
+export const dayAfter = (day: CalendarDay) => dayOf(new Date(noonOf(day).getTime() + DAY_MS))
+
 /** The latest day that may be entered: the device's tomorrow. */
 export const latestDayFrom = (now: Date) =>
   dayOf(new Date(now.getFullYear(), now.getMonth(), now.getDate() + 1, 12))

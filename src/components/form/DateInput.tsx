@@ -1,4 +1,5 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker'
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Keyboard, Platform, StyleSheet } from 'react-native'
 import { dayOf, EARLIEST_DAY, noonOf } from '@/domain/calendarDay'
@@ -8,31 +9,40 @@ import { AppText } from '../basics/AppText'
 import { Icon } from '../basics/Icon'
 import { Tappable } from '../basics/Tappable'
 import type { DateInputProps } from './dateInputProps'
+import { DateSheet } from './DateSheet'
 import { inputStyles } from './Input'
 
-/** The system's date picker: a dialog on Android, the compact control on iOS. */
-export function DateInput({ field, label, value: day, latestDay, onChangeText: onChange }: DateInputProps) {
+/** Uses the system's date picker: a dialog on Android, and on iOS the compact control or, while empty, a calendar. */
+export function DateInput(props: DateInputProps) {
+  const { field, label, value: day, earliestDay = EARLIEST_DAY, latestDay, onChangeText: onChange } = props
   const { t } = useTranslation()
+  const [isChoosing, setIsChoosing] = useState(false)
   const testID = `field-${field}`
+  const today = dayOf(new Date())
+  const shownDay = day || (today < earliestDay ? earliestDay : today)
   const picker = {
     mode: 'date' as const,
-    value: day ? noonOf(day) : new Date(),
-    minimumDate: new Date(noonOf(EARLIEST_DAY).setHours(0)),
+    value: noonOf(shownDay),
+    // A picker moves a day that is out of its range without reporting it, and would show one that the form does not hold.
+    minimumDate: new Date(noonOf(shownDay < earliestDay ? shownDay : earliestDay).setHours(0)),
     maximumDate: new Date(noonOf(latestDay).setHours(23, 59, 59)),
     onValueChange: (_event: unknown, date: Date) => onChange(dayOf(date))
   }
+  const iosPicker = {
+    ...picker,
+    locale: t('locale'),
+    themeVariant: 'light' as const,
+    accentColor: colors.primary
+  }
 
-  // iOS's control cannot be empty, so it appears once there is a day.
+  // iOS's compact control cannot be empty, so it appears once there is a day.
   if (Platform.OS === 'ios' && day) {
     return (
       <DateTimePicker
-        {...picker}
+        {...iosPicker}
         testID={testID}
         accessibilityLabel={label}
         display="compact"
-        locale={t('locale')}
-        themeVariant="light"
-        accentColor={colors.primary}
         style={styles.compact}
       />
     )
@@ -40,22 +50,37 @@ export function DateInput({ field, label, value: day, latestDay, onChangeText: o
 
   function open() {
     Keyboard.dismiss()
-    if (Platform.OS === 'ios') onChange(dayOf(picker.value))
+    if (Platform.OS === 'ios') setIsChoosing(true)
     else DateTimePickerAndroid.open(picker)
+  }
+
+  function confirm(date: Date) {
+    setIsChoosing(false)
+    onChange(dayOf(date))
   }
 
   const text = day ? dayText(t, day) : t('form.noDate')
 
   return (
-    <Tappable
-      testID={testID}
-      aria-label={`${label}, ${text}`}
-      onPress={open}
-      style={[inputStyles.box, styles.row]}
-    >
-      <AppText font="input">{text}</AppText>
-      <Icon name="calendar-outline" color="textSecondary" size={20} />
-    </Tappable>
+    <>
+      <Tappable
+        testID={testID}
+        aria-label={`${label}, ${text}`}
+        onPress={open}
+        style={[inputStyles.box, styles.row]}
+      >
+        <AppText font="input">{text}</AppText>
+        <Icon name="calendar-outline" color="textSecondary" size={20} />
+      </Tappable>
+      {isChoosing && (
+        <DateSheet
+          title={label}
+          picker={iosPicker}
+          onConfirm={confirm}
+          onClose={() => setIsChoosing(false)}
+        />
+      )}
+    </>
   )
 }
 

@@ -11,6 +11,7 @@ export function DateInput({
   label,
   error,
   value: day,
+  earliestDay = EARLIEST_DAY,
   latestDay,
   onChangeText: onChange,
   onBlur
@@ -30,7 +31,7 @@ export function DateInput({
       aria-label={label}
       aria-invalid={!!error}
       aria-describedby={error && errorIdOf(field)}
-      min={EARLIEST_DAY}
+      min={earliestDay}
       max={latestDay}
       value={day === UNREADABLE_DAY ? '' : day}
       onChange={report}

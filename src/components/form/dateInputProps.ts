@@ -2,8 +2,9 @@ import type { CalendarDay } from '@/domain/calendarDay'
 import type { FieldProps } from './Field'
 
 export type DateInputProps = FieldProps & {
-  /** Empty while there is none. */
+  /** It is empty while there is no day. */
   value: CalendarDay
+  earliestDay?: CalendarDay
   latestDay: CalendarDay
   onChangeText: (day: CalendarDay) => void
   onBlur: () => void

@@ -72,7 +72,13 @@ export function Sitting({ exam, onPassed, onSaved }: Props) {
           />
         )}
         {isAttempt && <DateField {...form.typed('date')} label={t('sitting.date')} latestDay={latestDay} />}
-        {outcome && <OptionalDateField {...form.typed('next')} label={t('sitting.next')} />}
+        {outcome && (
+          <OptionalDateField
+            {...form.typed('next')}
+            label={t('sitting.next')}
+            after={isAttempt ? form.draft.date : null}
+          />
+        )}
         {isAttempt && (
           <AppText font="meta" color="textSecondary">
             {t(outcome === 'part' ? 'sitting.partStays' : 'sitting.stays')}

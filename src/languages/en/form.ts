@@ -21,6 +21,7 @@ export const form = {
     recognisedHint: 'If its grade counts in your average (Erasmus, a transfer), record it as a Grade.',
     year: 'Year {{year}}',
     noDate: 'No date',
+    useDate: 'Use this date',
     clearDate: 'Remove the date',
     summaryHint: 'Shows the date, course year and type',
     effectPending: 'Enter credits and a result to see what changes.',

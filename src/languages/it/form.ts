@@ -23,6 +23,7 @@ export const form: typeof english = {
     recognisedHint: 'Se il suo voto fa media (Erasmus, trasferimento), registralo come Voto.',
     year: '{{year}}° anno',
     noDate: 'Nessuna data',
+    useDate: 'Usa questa data',
     clearDate: 'Togli la data',
     summaryHint: 'Mostra data, anno di corso e tipo',
     effectPending: 'Inserisci CFU ed esito per vedere cosa cambia.',

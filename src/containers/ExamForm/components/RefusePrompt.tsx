@@ -53,7 +53,7 @@ function Refusal({ lists, entered: { details, choices }, onRefuse, onClose }: Pr
     >
       <AppText>{t(isPlanned ? 'sitting.refuseText' : 'sitting.refuseRetake', { name })}</AppText>
       {recorded && <AppText>{t('sitting.recordedStays', recordedWords(t, recorded))}</AppText>}
-      {isPlanned && <OptionalDateField {...form.typed('next')} label={t('sitting.next')} />}
+      {isPlanned && <OptionalDateField {...form.typed('next')} label={t('sitting.next')} after={date} />}
     </Question>
   )
 }
