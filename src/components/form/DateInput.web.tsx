@@ -1,4 +1,4 @@
-import { type CSSProperties, type SyntheticEvent, use } from 'react'
+import { type CSSProperties, type SyntheticEvent, use, useLayoutEffect, useRef } from 'react'
 import { EARLIEST_DAY, UNREADABLE_DAY } from '@/domain/calendarDay'
 import { FieldFocusContext } from '@/hooks/fieldFocus'
 import { colors, fonts, radii, sizes, space, systemFontFamily } from '@/theme'
@@ -17,6 +17,13 @@ export function DateInput({
   onBlur
 }: DateInputProps) {
   const focus = use(FieldFocusContext)
+  const inputRef = useRef<HTMLInputElement>(null)
+
+  // React would copy a `value` prop to the default value, to which Reset in iOS's picker returns instead of clearing.
+  useLayoutEffect(() => {
+    const input = inputRef.current
+    if (input && day !== UNREADABLE_DAY && input.value !== day) input.value = day
+  }, [day])
 
   function report({ currentTarget: { value, validity } }: SyntheticEvent<HTMLInputElement>) {
     const typed = validity.badInput ? UNREADABLE_DAY : value
@@ -25,7 +32,10 @@ export function DateInput({
 
   return (
     <input
-      ref={(input) => focus?.setInput(field, input)}
+      ref={(input) => {
+        inputRef.current = input
+        focus?.setInput(field, input)
+      }}
       type="date"
       data-testid={`field-${field}`}
       aria-label={label}
@@ -33,7 +43,6 @@ export function DateInput({
       aria-describedby={error && errorIdOf(field)}
       min={earliestDay}
       max={latestDay}
-      value={day === UNREADABLE_DAY ? '' : day}
       onChange={report}
       // A half-typed date has no value, and so is no change.
       onKeyUp={report}
