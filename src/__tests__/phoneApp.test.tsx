@@ -33,7 +33,7 @@ test('an exam is added, and its errors and its saving are announced', async () =
   await type('grade', '28')
   await tap('save-exam')
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
-    expect.stringContaining('Chimica')
+    expect.stringMatching(/Chimica[^]*27\.71/)
   )
   expect(screen.getByTestId('toast')).toHaveTextContent(/27\.71/)
   expect(await storedNames()).toEqual(['Analisi I', 'Fisica I', 'Inglese B2', 'Chimica'])

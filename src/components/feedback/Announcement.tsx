@@ -2,11 +2,17 @@ import { useEffect } from 'react'
 import { AccessibilityInfo } from 'react-native'
 import { AppText, type AppTextProps } from '../basics/AppText'
 
-/** Text that screen readers speak when it appears: by its role on the web, by the call on phones. */
-export function Announcement({ children, ...words }: AppTextProps & { children: string }) {
+type Props = AppTextProps & {
+  children: string
+  /** A phone speaks this after the text, because a second announcement would cut the first one short. */
+  followedBy?: string
+}
+
+/** Screen readers speak this text when it appears: by its role on the web, and by the call on phones. */
+export function Announcement({ children, followedBy, ...words }: Props) {
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(children)
-  }, [children])
+    AccessibilityInfo.announceForAccessibility(followedBy ? `${children}\n${followedBy}` : children)
+  }, [children, followedBy])
   return (
     <AppText role="alert" {...words}>
       {children}

@@ -49,6 +49,7 @@ function ToastBody({ type, text1 = '', text2, props }: ToastConfigParams<{ seria
         style={[styles.toast, { backgroundColor: colors[panel], borderColor: colors[ink] }]}
       >
         <Announcement
+          followedBy={text2}
           font="label"
           color={ink}
           centred
