@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native'
 import { AccessibilityInfo, AppState } from 'react-native'
 import { GestureDetector, State } from 'react-native-gesture-handler'
 import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils'
+import { useKeyboardState } from 'react-native-keyboard-controller'
 import { fire, onAndroid, row, startOnThreeExams, storedNames, tap, wait } from './support/phone'
 
 startOnThreeExams()
@@ -62,6 +63,19 @@ test('Undo’s time stands still in the background, and the rest of it runs afte
   expect(screen.getByTestId('undo-delete')).toBeOnTheScreen()
   await wait(200)
   expect(screen.queryByTestId('undo-delete')).toBeNull()
+})
+
+test.each([
+  ['stands still while the keyboard is open', true],
+  ['runs once the keyboard has closed, though the search keeps the focus', false]
+])('Undo’s time %s', async (_, isVisible) => {
+  useKeyboardState.mockImplementation((select) => select({ isVisible }))
+  await fire(row('Fisica I'), 'longPress')
+  await tap('confirm-accept')
+  await fire(screen.getByTestId('exam-search'), 'focus')
+  await wait(9000)
+  expect(screen.queryByTestId('undo-delete') !== null).toBe(isVisible)
+  useKeyboardState.mockImplementation((select) => select({ isVisible: false }))
 })
 
 test.each([

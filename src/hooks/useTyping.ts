@@ -1,15 +1,7 @@
-import { useEffect } from 'react'
-import { create } from 'zustand'
+import { useKeyboardState } from 'react-native-keyboard-controller'
 
-const useFocusedInputs = create(() => 0)
+/** The focus would not tell, because Android's Back closes the keyboard and leaves the field focused. */
+export const useIsTyping = () => useKeyboardState((keyboard) => keyboard.isVisible)
 
-/** Whether a text input has the focus, and so a phone's keyboard covers the foot of the screen. */
-export const useIsTyping = () => useFocusedInputs((count) => count > 0)
-
-export function useReportTyping(focused: boolean) {
-  useEffect(() => {
-    if (!focused) return
-    useFocusedInputs.setState((count) => count + 1)
-    return () => useFocusedInputs.setState((count) => count - 1)
-  }, [focused])
-}
+/** Only a browser needs to be told. */
+export const useReportTyping = (_focused: boolean): void => undefined
