@@ -102,9 +102,11 @@ describe('a screen reader', () => {
     expect(screen.getByTestId('menu-export').props.role).toBe(onAndroid ? 'menuitem' : 'button')
   })
 
-  test('is moved to a dialog’s title once that is mounted, and cannot reach what is behind', async () => {
+  test('is moved to a dialog’s title once that is laid out, and cannot reach what is behind', async () => {
     await tap('tab-exams', 'exams-menu', 'menu-delete-all')
+    await wait(1000)
     expect(AccessibilityInfo.sendAccessibilityEvent).not.toHaveBeenCalled()
+    await fire(screen.getByRole('heading', { name: /^Delete all/ }), 'layout')
     await wait(100)
     const [target, event] = AccessibilityInfo.sendAccessibilityEvent.mock.lastCall
     expect([target.props.role, event]).toEqual(['heading', 'focus'])

@@ -6,7 +6,7 @@ export const isScreenReaderOn = async () => Platform.OS !== 'web' && Accessibili
 /** iOS has no trait for these roles, so VoiceOver would not say that the control can be tapped. */
 export const controlRole = (role: 'tab' | 'menuitem') => (Platform.OS === 'ios' ? 'button' : role)
 
-/** A phone sends the event at once, but mounts a new view only after the work in hand. */
+/** A phone reports a layout before the UI thread has mounted the view, and drops an event for a view that it lacks. */
 const MOUNTING_MS = 100
 
 /** On a phone, a view's own `focus()` does nothing. Returns what cancels a move that is still to come. */

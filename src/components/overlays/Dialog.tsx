@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useRef } from 'react'
+import { type ReactNode, useEffect, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Keyboard, Platform, ScrollView, StyleSheet, View } from 'react-native'
 import { Modal, Portal } from 'react-native-paper'
@@ -52,12 +52,17 @@ type FrameProps = { title: string; children: (heading: ReactNode) => ReactNode }
 export function DialogFrame({ title, children }: FrameProps) {
   const body = useRef<View>(null)
   const heading = useRef<View>(null)
+  // A slow phone may take a while to lay the heading out, and its reader cannot move there before that.
+  const [isReady, setIsReady] = useState(Platform.OS === 'web')
   // A phone's reader stops only on elements, and the body is a group of them.
-  useEffect(() => moveReaderTo((Platform.OS === 'web' ? body : heading).current), [])
+  useEffect(
+    () => (isReady ? moveReaderTo((Platform.OS === 'web' ? body : heading).current) : undefined),
+    [isReady]
+  )
   return (
     <View ref={body} role="dialog" aria-modal aria-label={title} tabIndex={-1} style={styles.body}>
       {children(
-        <View ref={heading} accessible role="heading">
+        <View ref={heading} accessible role="heading" onLayout={isReady ? undefined : () => setIsReady(true)}>
           <AppText font="pageTitle">{title}</AppText>
         </View>
       )}
