@@ -136,13 +136,15 @@ export function createRecordQueue(storage: RecordStorage, lock: Lock) {
     const { backupLog = before.backupLog, openId, replaces, restoredKey, discardedKeys } = made
     const ids = degrees.map(({ id }) => id)
     const changedIds = made.degrees ? ids : [before.degreeId]
+    // The header forgets a degree that is gone, so one that comes back must end its old offers again.
+    const addedIds = ids.filter((id) => !before.degrees.some((degree) => degree.id === id))
     const isSaved = await storage.save(
       { degrees, backupLog, degreeList: withDegrees(before.degreeList, ids, openId) },
       {
         replaces,
         restoredKey,
         discardedKeys,
-        endsUndoIn: made.endsEra ? changedIds : undefined,
+        endsUndoIn: made.endsEra ? changedIds : addedIds,
         mayLoseVersion: !askedIn.storageStatus.canKeepVersion
       }
     )

@@ -88,7 +88,7 @@ export function createRecordStorage(device: KeyValueStore, copy: CopyStore) {
       return false
     }
     const isSame = keys.length === 0 && changedKeys(loaded.entries, entries).length === 0
-    if (isSame && !options.endsUndoIn) loaded = { ...loaded, entries }
+    if (isSame && !options.endsUndoIn?.length) loaded = { ...loaded, entries }
     else noteWritten(await saveRecord(stores, loaded, entries, options))
     return true
   }

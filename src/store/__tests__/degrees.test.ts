@@ -203,6 +203,15 @@ test('a bachelor’s from a backup goes before a master’s that has no exam yet
   expect(namesIn(record)).toEqual([BACHELOR, []])
 })
 
+test('a restore ends another tab’s offer in a degree that it removes and its Undo brings back', async () => {
+  const { device, record } = await withMaster()
+  const other = await openRecord(device)
+  await other.deleteExam(other.state().exams[0].id)
+  await record.restoreBackup({ ...(await record.makeBackup()), degrees: [aDegree({ id: 'first' })] })
+  await record.undoLatest()
+  expect(await other.undoLatest()).toBe(false)
+})
+
 test('a restore can still be undone after a look at another degree', async () => {
   const { record } = await withMaster()
   const backup = await record.makeBackup()
