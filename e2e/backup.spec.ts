@@ -52,11 +52,11 @@ test('through Import, the preview says what is replaced, and a failed restore ch
   await expect(student.id('backup-replaces')).toHaveText(
     /3 exams · 18 credits.*27\.60.*Marco.*No graduation plan/
   )
-  const mend = await student.breakWrites()
+  const restoreWrites = await student.breakWrites()
   await student.tap('backup-restore')
   await student.expectToast('Could not save')
   expect(await storedValues(student)).toEqual([before, { firstName: 'Marco' }, null])
-  await mend()
+  await restoreWrites()
   await student.tap('backup-restore')
   await student.expectStats({ takenCount: 5 })
 })

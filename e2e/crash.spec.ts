@@ -73,7 +73,7 @@ test('a career typed through the form survives the browser being killed, and so 
 
 const CHIMICA = { name: 'Chimica', credits: 6, grade: 28 }
 
-test('a lost store is put back from the second copy', async ({ student, page }) => {
+test('a lost store is put back from the snapshot', async ({ student, page }) => {
   await student.start({ exams: threeExams(), profile: { firstName: 'Giulia' } })
   await student.addExam(CHIMICA)
   const exams = await student.stored()

@@ -22,7 +22,7 @@ function applyLanguage(deviceLanguage: string | null) {
   declareLanguage(language)
 }
 
-/** Runs once, before the first draw. */
+/** Runs once, before the first render. */
 export function prepareApp() {
   const loading = record.load(rememberedDegree())
   void preventAutoHideAsync()
@@ -36,7 +36,7 @@ export function prepareApp() {
 }
 
 export function App() {
-  // No screen draws before the record is read, so none flashes its empty state.
+  // No screen renders before the record is read, so none flashes its empty state.
   const loaded = useRecord((state) => state.loaded)
   // Naming the screens runs their modules, which then happens while the storage is still answering.
   const screens = (
@@ -51,7 +51,7 @@ export function App() {
   return loaded && screens
 }
 
-/** What the first screen does not wait for. It draws nothing, so its state redraws nothing. */
+/** Does the work that the first screen does not wait for. It is a component of its own, so that its state renders no screen again. */
 function BackgroundWork() {
   useEffect(() => void hide(), [])
 

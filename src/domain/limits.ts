@@ -9,11 +9,11 @@ export const MAX_EXAMS = 5000
 /** Android accepts a stored value above about 2 MB and can then never read it back. */
 export const MAX_STORED_BYTES = 1_900_000
 
-/** Above the size of any export, so that every export can be imported again. */
+/** This is more than any export takes, so that every export can be imported again. */
 export const MAX_FILE_MEGABYTES = 2
 export const MAX_FILE_BYTES = MAX_FILE_MEGABYTES * 1024 * 1024
 
-/** Room for the exams, the profiles and the plans, each at its limit. */
+/** This leaves room for the exams, the profiles and the plans, each at its limit. */
 export const MAX_BACKUP_BYTES = 6 * 1024 * 1024
 
 const MOST_BYTES_PER_CHARACTER = 3
@@ -56,8 +56,8 @@ function growsTooLarge(before: object[], after: object[]) {
   return bytes > MAX_STORED_BYTES && bytes > sum(before.map(storedBytes))
 }
 
-/** The limit that a change would pass, if any. What is over a limit already may still shrink. */
-export function passedLimit(before: Degrees, after: Degrees): Limit | null {
+/** Returns the limit that a change would exceed, if any. What is over a limit already may still shrink. */
+export function exceededLimit(before: Degrees, after: Degrees): Limit | null {
   const counted = COUNTS.find(([, max, count]) => count(after) > Math.max(max, count(before)))
   if (counted) return counted[0]
   const isTooLarge = DEGREE_PARTS.some((part) =>

@@ -1,10 +1,10 @@
 import { BackHandler, Platform } from 'react-native'
 import { createStore } from 'zustand'
 
-/** What takes Back before the navigators do, the latest last. On the web, the browser's history asks it. */
+/** On the web, these handlers get the browser's Back before the navigators do. The latest is last. */
 export const backHandlers = createStore<(() => void)[]>(() => [])
 
-/** Takes Android's or the browser's Back, and returns the function that gives it up. */
+/** Handles Android's or the browser's Back, and returns the function that unsubscribes. */
 export function onBack(handler: () => void) {
   if (Platform.OS === 'web') {
     backHandlers.setState((handlers) => [...handlers, handler], true)

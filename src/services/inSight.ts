@@ -1,13 +1,13 @@
 import { createContext, use, useRef, useSyncExternalStore } from 'react'
 import type { StoreApi } from 'zustand'
 
-/** Knows whether a screen can be seen, and tells its components when it can be again. */
+/** Tracks whether a screen is visible, and notifies its components when it becomes visible again. */
 export class Sight {
   readonly listeners = new Set<() => void>()
 
   private shown = false
 
-  /** `isNext` knows of a navigation before the render that makes it, which saves a second render, but not of every one. */
+  /** `isNext` reports most navigations before they are rendered, which saves the screen a second render. */
   constructor(private readonly isNext: () => boolean) {}
 
   isInSight = () => this.shown || this.isNext()
@@ -20,7 +20,7 @@ export class Sight {
 
 export const SightContext = createContext(new Sight(() => true))
 
-/** A store's hook, for which a screen that is out of sight does not redraw: it catches up when it is shown. */
+/** Subscribes to a store without rendering a hidden screen again. The screen catches up when it is shown. */
 export function useWhileInSight<State, Selected>(store: StoreApi<State>, select: (state: State) => Selected) {
   const sight = use(SightContext)
   const seen = useRef(store.getState())

@@ -6,7 +6,7 @@ export const canReloadApp = async () => false
 
 export const reloadApp = (): void => undefined
 
-/** Where the student should be told to install the app, if anywhere. */
+/** Returns the kind of device on which the student should be told to install the app, if any. */
 export const installHintFor = (): 'phone' | 'mac' | null => null
 
 export const dismissInstallHint = (): void => undefined

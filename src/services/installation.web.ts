@@ -20,7 +20,7 @@ async function isOnlyTab() {
 async function install() {
   const { active, installing } = await navigator.serviceWorker.register('sw.js')
   if (active || !installing) return true
-  await new Promise((settled) => installing.addEventListener('statechange', settled))
+  await new Promise((resolve) => installing.addEventListener('statechange', resolve))
   return installing.state !== 'redundant'
 }
 
@@ -37,7 +37,8 @@ async function installUntilDone() {
 
 /**
  * Installs the service worker, once `codeLoaded` has freed the network. A browser starts a waiting version only after
- * every tab has closed, so this starts it on a reload too, unless another tab is open or the student has begun.
+ * every tab has closed, so this starts it on a reload too, unless another tab is open or the student has
+ * already touched the app.
  */
 export async function keepAppOffline(codeLoaded: Promise<unknown>) {
   if (__DEV__ || !('serviceWorker' in navigator)) return
@@ -52,7 +53,7 @@ export async function keepAppOffline(codeLoaded: Promise<unknown>) {
   waiting.postMessage({ type: 'SKIP_WAITING' })
 }
 
-/** Without the host or the worker, a reload would put the browser's error page in the app's place. */
+/** Without the host or the worker, a reload would replace the app with the browser's error page. */
 export const canReloadApp = () =>
   fetch(location.pathname, { cache: 'reload' }).then(
     ({ ok }) => ok,

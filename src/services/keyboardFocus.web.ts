@@ -6,7 +6,7 @@ export function holdKeyboardFocus(onEscape: () => void) {
   const stopListening = onWindowEvent('keydown', (event) => event.key === 'Escape' && onEscape())
   return () => {
     stopListening()
-    // The page is inert until the next draw.
+    // The page is inert until the next frame.
     requestAnimationFrame(() => {
       if (opener instanceof HTMLElement && document.activeElement === document.body)
         opener.focus({ preventScroll: true })
@@ -14,5 +14,5 @@ export function holdKeyboardFocus(onEscape: () => void) {
   }
 }
 
-/** A focus makes the browser lay the page out before its time. But Safari opens the keyboard only for one that follows the tap. */
+/** Focusing forces an early layout, so it waits for the paint. Safari cannot wait, or it would not open the keyboard. */
 export const FOCUS_AFTER_PAINT = !('standalone' in navigator)

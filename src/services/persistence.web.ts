@@ -1,6 +1,6 @@
 const ANSWERED_KEY = 'keep-storage-answered'
 
-/** Other browsers decide by themselves. Nothing but its name tells them apart: Chromium also reports "prompt". */
+/** Only Firefox asks the student. It is detected by name, because Chromium also reports the state "prompt". */
 const browserPrompts = () => navigator.userAgent.includes('Firefox/')
 
 /** Asks the browser not to clear the record when it runs short of space. */
@@ -11,7 +11,7 @@ export function keepStorageQuietly() {
   if (!browserPrompts()) keepStorage()
 }
 
-/** Whether the request needs the student, who has answered neither the app nor the browser. */
+/** Resolves to true if the browser would prompt, and the student has answered neither it nor the app. */
 export async function mustAskToKeepStorage() {
   if (!browserPrompts() || !navigator.storage || localStorage.getItem(ANSWERED_KEY)) return false
   const { state } = await navigator.permissions.query({ name: 'persistent-storage' })

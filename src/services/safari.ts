@@ -1,4 +1,4 @@
-/** For the web build: where Safari's engine runs the app, or null in another. Only that engine has `standalone`. */
+/** Describes where Safari's engine runs the web app, or returns null in another. Only that engine has `standalone`. */
 export function safariContext() {
   if (!('standalone' in navigator)) return null
   return {

@@ -1,6 +1,6 @@
 const PAUSE_MS = 100
 
-/** Runs a task after a pause, once nothing else is waiting, which Safari cannot tell. Returns what cancels it. */
+/** Runs a task after a pause and, where the browser can tell, once it is idle. Returns a function that cancels it. */
 export function whenIdle(task: () => void) {
   let wanted = true
   const run = () => wanted && task()
@@ -8,7 +8,7 @@ export function whenIdle(task: () => void) {
   return () => void (wanted = false)
 }
 
-/** Runs a task once what has been drawn is on screen. Returns what cancels it. */
+/** Runs a task once the latest render is on screen. Returns a function that cancels it. */
 export function afterPaint(task: () => void) {
   let timer: ReturnType<typeof setTimeout>
   const frame = requestAnimationFrame(() => (timer = setTimeout(task)))

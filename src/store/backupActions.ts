@@ -25,7 +25,7 @@ export const backupActions = ({ queued, read, change, current }: RecordQueue, ne
       degrees: backup.degrees,
       openId: backup.openId,
       backupLog: backup.backupLog ?? logOfBackup(backup, timestamp()),
-      endsEra: true,
+      endsUndo: true,
       replaces: 'restore',
       restoredKey: backup.versionKey,
       undo: (after) => bulkChange('restore', record, after)

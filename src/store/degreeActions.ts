@@ -20,7 +20,7 @@ export const degreeActions = ({ queued, change, confirm, current }: RecordQueue,
     return confirm({ degreeId: find(current().degrees, id, 'degreeGone').id })
   }),
 
-  /** Null marks it as still going on. */
+  /** Passing null marks the degree as still in progress. */
   finishDegree: queued((id: string, finished: Finish | null) =>
     change(({ degrees }) => {
       const degree = find(degrees, id, 'degreeGone')

@@ -7,7 +7,7 @@ type Import = (lists: ExamLists, source: { newId: () => string; now: string }) =
 
 export const listActions = ({ queued, change }: RecordQueue, newId: () => string) => ({
   deleteAllExams: queued(() =>
-    change(({ degreeId }) => ({ exams: [], endsEra: true, discardedKeys: [keyOf('exams', degreeId)] }))
+    change(({ degreeId }) => ({ exams: [], endsUndo: true, discardedKeys: [keyOf('exams', degreeId)] }))
   ),
 
   /** `run` gets the latest stored lists. */
@@ -21,7 +21,7 @@ export const listActions = ({ queued, change }: RecordQueue, newId: () => string
       return {
         exams,
         plan: planned === plan.planned ? undefined : { ...plan, planned },
-        endsEra: replacesAll,
+        endsUndo: replacesAll,
         replaces: replacesAll ? 'replaceAll' : undefined,
         undo: (after) => bulkChange('import', record, after)
       }

@@ -4,7 +4,7 @@ import type { PickedFile } from '@/services/fileTypes'
 /** `isBackup` marks a file chosen to be restored, whatever it turns out to hold. */
 export type ImportSource = PickedFile & { isPasted?: boolean; isBackup?: boolean }
 
-/** The file that the import preview shows. It cannot be a route parameter, since those must be serialisable. */
+/** Holds the file that the import preview shows. It cannot be a route parameter, since those must be serialisable. */
 export const usePickedFile = create<{ file: ImportSource | null }>(() => ({ file: null }))
 
 /** Pasted text is previewed as a file is, and has the same limits. */

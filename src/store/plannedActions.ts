@@ -43,7 +43,9 @@ export function plannedActions({ queued, change }: RecordQueue, newId: () => str
       return id
     }),
 
-    deleteAllPlanned: queued(() => change(({ plan }) => ({ plan: { ...plan, planned: [] }, endsEra: true }))),
+    deleteAllPlanned: queued(() =>
+      change(({ plan }) => ({ plan: { ...plan, planned: [] }, endsUndo: true }))
+    ),
 
     deletePlanned: queued((id: string) =>
       change((record) => {

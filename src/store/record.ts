@@ -8,11 +8,11 @@ export const newId = () => randomUUID()
 
 export const { store: recordStore, actions: record } = createRecordStore(deviceStorage, deviceLock, newId)
 
-/** For an event, or for what a screen starts from. */
+/** Reads the record once, for an event handler or a screen's initial state. */
 export const currentRecord = recordStore.getState
 
 export const useRecord = <Selected>(select: (state: RecordState) => Selected) =>
   useWhileInSight(recordStore, select)
 
-/** False while stored data cannot be read, when every change would be refused. */
+/** It is false while stored data cannot be read, when every change would be refused. */
 export const useCanSave = () => useRecord((state) => state.storageStatus.unreadable.length === 0)

@@ -11,13 +11,13 @@ import {
   isSameDegree
 } from '@/domain/degrees/degree'
 import { withDegrees } from '@/domain/degrees/degreeList'
-import { passedLimit } from '@/domain/limits'
+import { exceededLimit } from '@/domain/limits'
 import type { WholeRecord } from '@/services/storage/entries'
 import { type Gone, RecordError } from '@/services/storage/recordError'
 import type { Lock, RecordStorage } from '@/services/storage/recordStorage'
 import type { SaveOptions } from '@/services/storage/saveRecord'
 import type { StorageStatus } from '@/services/storage/storageStatus'
-import { outlastsSwitch, type RecordChange, standingSteps, type UndoStep } from './undo'
+import { survivesSwitch, type RecordChange, validSteps, type UndoStep } from './undo'
 
 /** `exams`, `profile` and `plan` are those of the open degree, which each browser tab has for itself. */
 export type RecordState = WholeRecord &
@@ -34,7 +34,7 @@ export type RecordState = WholeRecord &
 export type Change = RecordChange &
   Pick<SaveOptions, 'replaces' | 'restoredKey' | 'discardedKeys'> & {
     /** It ends the earlier offers to undo, in every tab: those of all the `degrees` given, or else of the open one. */
-    endsEra?: boolean
+    endsUndo?: boolean
     /** Makes the step to offer from the record after the change. */
     undo?: (after: RecordState) => UndoStep
   }
@@ -43,13 +43,13 @@ export const timestamp = () => new Date().toISOString()
 
 export const openIn = ({ degrees, degreeId }: RecordState) => degrees.find(({ id }) => id === degreeId)!
 
-function degreesAfter(before: RecordState, made: Change) {
-  const changed = DEGREE_PARTS.filter((part) => made[part]).map((part) => ({ [part]: made[part] }))
-  return made.degrees ?? withItem(before.degrees, Object.assign({ ...openIn(before) }, ...changed))
+function degreesAfter(before: RecordState, requested: Change) {
+  const changed = DEGREE_PARTS.filter((part) => requested[part]).map((part) => ({ [part]: requested[part] }))
+  return requested.degrees ?? withItem(before.degrees, Object.assign({ ...openIn(before) }, ...changed))
 }
 
 /** Keeps the objects of `known` for all that is unchanged, so that it is not rendered again and Undo can tell. */
-function reusing(known: readonly Degree[], degrees: readonly Degree[]) {
+function reuseUnchanged(known: readonly Degree[], degrees: readonly Degree[]) {
   const reused = degrees.map((degree) => known.find((other) => shallow(other, degree)) ?? degree)
   return shallow<readonly Degree[]>(reused, known) ? known : reused
 }
@@ -77,22 +77,29 @@ export function createRecordQueue(storage: RecordStorage, lock: Lock) {
   /** The storage has confirmed this state. It is shown in one update when the running action ends. */
   let state = store.getState()
   /** This state was on screen when the running action was asked for. */
-  let askedIn = state
+  let stateAtRequest = state
   let undoEndedAt = 0
 
   /** Takes the storage's latest record into the state, with any `changes` that are not stored. */
   function confirm(changes?: Partial<Omit<RecordState, keyof WholeRecord>>) {
     const record = storage.record()
-    const next = { ...state, ...record, degrees: reusing(state.degrees, record.degrees), ...changes }
+    const next = { ...state, ...record, degrees: reuseUnchanged(state.degrees, record.degrees), ...changes }
     const withId = (wanted: string) => next.degrees.find(({ id }) => id === wanted)
     const open = withId(next.degreeId) ?? withId(next.degreeList.openId) ?? next.degrees.at(-1)!
     const { id: degreeId, exams, profile, plan } = open
-    const stays = isSameDegree(openIn(state), open)
+    const isStillOpen = isSameDegree(openIn(state), open)
     const endedAt = storage.undoEndedAt(degreeId)
-    const steps = stays ? next.undoSteps : next.undoSteps.filter(outlastsSwitch)
-    state = { ...next, degreeId, exams, profile, plan, switchCount: state.switchCount + (stays ? 0 : 1) }
-    state.undoSteps = standingSteps(stays && endedAt > undoEndedAt ? [] : steps, state)
-    undoEndedAt = stays ? Math.max(undoEndedAt, endedAt) : endedAt
+    const steps = isStillOpen ? next.undoSteps : next.undoSteps.filter(survivesSwitch)
+    state = {
+      ...next,
+      degreeId,
+      exams,
+      profile,
+      plan,
+      switchCount: state.switchCount + (isStillOpen ? 0 : 1)
+    }
+    state.undoSteps = validSteps(isStillOpen && endedAt > undoEndedAt ? [] : steps, state)
+    undoEndedAt = isStillOpen ? Math.max(undoEndedAt, endedAt) : endedAt
     return state
   }
 
@@ -108,7 +115,7 @@ export function createRecordQueue(storage: RecordStorage, lock: Lock) {
     (...args: Args): Promise<Result> => {
       const onScreen = store.getState()
       function run() {
-        askedIn = onScreen
+        stateAtRequest = onScreen
         return action(...args)
       }
       const result = queue.then(() => lock(run).finally(show))
@@ -127,15 +134,15 @@ export function createRecordQueue(storage: RecordStorage, lock: Lock) {
   /** Every change goes this way: it builds on the latest values, keeps within the limits, and is saved whole or not at all. */
   async function change(make: (record: RecordState) => Change): Promise<RecordState> {
     const before = await read()
-    if (before.switchCount !== askedIn.switchCount) throw new RecordError('otherDegreeOpen')
-    const made = make(before)
-    const degrees = degreesAfter(before, made)
-    const limit = passedLimit(before.degrees, degrees)
+    if (before.switchCount !== stateAtRequest.switchCount) throw new RecordError('otherDegreeOpen')
+    const requested = make(before)
+    const degrees = degreesAfter(before, requested)
+    const limit = exceededLimit(before.degrees, degrees)
     if (limit) throw new RecordError(limit)
 
-    const { backupLog = before.backupLog, openId, replaces, restoredKey, discardedKeys } = made
+    const { backupLog = before.backupLog, openId, replaces, restoredKey, discardedKeys } = requested
     const ids = degrees.map(({ id }) => id)
-    const changedIds = made.degrees ? ids : [before.degreeId]
+    const changedIds = requested.degrees ? ids : [before.degreeId]
     // The header forgets a degree that is gone, so one that comes back must end its old offers again.
     const addedIds = ids.filter((id) => !before.degrees.some((degree) => degree.id === id))
     const isSaved = await storage.save(
@@ -144,15 +151,15 @@ export function createRecordQueue(storage: RecordStorage, lock: Lock) {
         replaces,
         restoredKey,
         discardedKeys,
-        endsUndoIn: made.endsEra ? changedIds : addedIds,
-        mayLoseVersion: !askedIn.storageStatus.canKeepVersion
+        endsUndoIn: requested.endsUndo ? changedIds : addedIds,
+        mayLoseVersion: !stateAtRequest.storageStatus.canKeepVersion
       }
     )
     if (!isSaved) return change(make)
 
     const after = confirm({ degreeId: openId ?? before.degreeId })
-    if (!made.undo || after.degrees === before.degrees) return after
-    return confirm({ undoSteps: [...after.undoSteps, made.undo(after)] })
+    if (!requested.undo || after.degrees === before.degrees) return after
+    return confirm({ undoSteps: [...after.undoSteps, requested.undo(after)] })
   }
 
   return { store, queued, confirm, read, change, current: () => state }

@@ -45,7 +45,7 @@ export function createRecordStore(storage: RecordStorage, lock: Lock, newId: () 
       change(({ profile }) => ({ profile: { ...profile, ...changes, updatedAt: timestamp() } }))
     ),
 
-    /** Resolves to false if the step is no longer on offer. Once taken back it is outdated, and so leaves the offer. */
+    /** Resolves to false if the step is no longer on offer. An undone step is outdated, and so leaves the list. */
     undo: queued(async (step: UndoStep) => {
       let offered = false
       await change((record) => ((offered = record.undoSteps.includes(step)) ? step.revert(record) : {}))

@@ -3,7 +3,7 @@ import type { WholeRecord } from '@/services/storage/entries'
 
 type BulkKind = 'import' | 'restore' | 'degree'
 
-/** The whole record, with the values of the open degree at hand. */
+/** This is the whole record, together with the values of the open degree. */
 type OpenRecord = WholeRecord & DegreeValues & { degreeId: string }
 
 /** It gives values of the open degree, or else all the `degrees`. `openId` opens one, here and at the next start. */
@@ -13,15 +13,15 @@ export type UndoSubject = { kind: 'deletion' | 'move'; id: string; name: string 
 
 export type UndoStep = {
   subject: UndoSubject
-  /** The changes that take the step back. */
+  /** Returns the changes that take the step back. */
   revert(record: OpenRecord): RecordChange
-  /** Whether taking it back would now destroy later work, or bring back what is there. */
+  /** Tells whether taking it back would now destroy later work, or bring back what is there. */
   isOutdated(record: OpenRecord): boolean
-  /** Whether the record has moved on in a way that ends this offer and all the others. */
+  /** Tells whether the record has moved on in a way that ends this offer and all the others. */
   endsOffers?(record: OpenRecord): boolean
 }
 
-/** An import, a restore or a degree from a backup, which can be taken back until the next change. Making a backup is none. */
+/** An import, a restore or an added degree can be undone until the degrees next change. */
 export function bulkChange(kind: BulkKind, before: OpenRecord, after: OpenRecord): UndoStep {
   return {
     subject: { kind },
@@ -34,13 +34,13 @@ export function bulkChange(kind: BulkKind, before: OpenRecord, after: OpenRecord
   }
 }
 
-/** These concern all the degrees, and the student may open another to see what they did. */
-export const outlastsSwitch = ({ subject }: UndoStep) =>
+/** These steps concern all the degrees, so the student may open another one to check before undoing. */
+export const survivesSwitch = ({ subject }: UndoStep) =>
   subject.kind === 'restore' || subject.kind === 'degree'
 
-/** The same list if every step still stands. */
-export function standingSteps(steps: readonly UndoStep[], record: OpenRecord): readonly UndoStep[] {
+/** Returns the same list if every step can still be undone. */
+export function validSteps(steps: readonly UndoStep[], record: OpenRecord): readonly UndoStep[] {
   if (steps.some((step) => step.endsOffers?.(record))) return []
-  const standing = steps.filter((step) => !step.isOutdated(record))
-  return standing.length === steps.length ? steps : standing
+  const valid = steps.filter((step) => !step.isOutdated(record))
+  return valid.length === steps.length ? steps : valid
 }

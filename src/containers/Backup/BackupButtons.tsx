@@ -8,13 +8,13 @@ import { backUp } from './backUp'
 import { backupLabel } from './backupLabel'
 
 type Props = {
-  /** Words it as a step before something else. */
+  /** The label then reads "Back up first". */
   first?: boolean
-  /** Other buttons for the same row. */
+  /** These buttons join the same row. */
   children?: ReactNode
 }
 
-/** One button for each way that this device can keep a backup. */
+/** Shows a button for each way that this device can keep a backup. */
 export function BackupButtons({ first, children }: Props) {
   const { t } = useTranslation()
   return (

@@ -10,7 +10,7 @@ import { record, useRecord } from '@/store/record'
 import { colors, radii, space } from '@/theme'
 import { backUp } from './backUp'
 
-/** A quiet line, once enough has changed since the last backup. */
+/** Suggests a backup once enough has changed since the last one. */
 export function BackupReminder() {
   const { t } = useTranslation()
   const due = useRecord(({ degrees, backupLog }) => isBackupDue(examsOf(degrees), backupLog, new Date()))

@@ -11,7 +11,7 @@ export const askIfSent = () =>
     useQuestion.setState({ answer: null })
   )
 
-/** Mounted once for the whole app, since a backup can start from a menu, a page or a dialog. */
+/** It is mounted once for the whole app, since a backup can start from a menu, a page or a dialog. */
 export function SentQuestion() {
   const { t } = useTranslation()
   const { answer } = useQuestion()

@@ -6,7 +6,7 @@ import { degreeName } from '@/languages/degreeText'
 
 type Props = { record: readonly Degree[]; backup: readonly Degree[]; losses: Losses }
 
-/** The worst of what a restore would lose, beside its button, since the page that lists it all may be long. */
+/** Repeats the worst losses beside the restore button, because the page that lists them all may be long. */
 export function LossWarning({ record, backup, losses }: Props) {
   const { t } = useTranslation()
   const { exams, planned, details } = losses

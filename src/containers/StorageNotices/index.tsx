@@ -11,7 +11,7 @@ export function StorageNotices() {
   const { t } = useTranslation()
   const { unreadable, rescued, damaged, awaitsCopy, versions } = useRecord((state) => state.storageStatus)
   const [latest] = versions
-  // Several tabs have them, and only the one in sight needs to render them.
+  // Every tab includes the notices, and only the focused one needs to render them.
   if (!useIsFocused()) return null
   return (
     <>

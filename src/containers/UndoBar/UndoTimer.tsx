@@ -17,7 +17,7 @@ function onAppStateChange(listener: () => void) {
 
 const isInBackground = () => AppState.currentState === 'background'
 
-/** Withdraws the offer once it has been in sight for its time. It draws nothing, so what it watches redraws nothing. */
+/** Withdraws the offer once it has been visible for long enough. It is a component of its own, so that the bar does not render again with it. */
 export function UndoTimer({ steps }: { steps: readonly UndoStep[] }) {
   const [duration, setDuration] = useState(OFFER_MS)
   const elapsed = useRef(0)
@@ -25,7 +25,7 @@ export function UndoTimer({ steps }: { steps: readonly UndoStep[] }) {
   const covered = useHasOverlay()
   const typing = useIsTyping()
   const inBackground = useSyncExternalStore(onAppStateChange, isInBackground)
-  const inSight = focused && !covered && !typing && !inBackground
+  const isVisible = focused && !covered && !typing && !inBackground
 
   useEffect(() => {
     void isScreenReaderOn().then((on) => on && setDuration(SCREEN_READER_OFFER_MS))
@@ -36,14 +36,14 @@ export function UndoTimer({ steps }: { steps: readonly UndoStep[] }) {
   }, [steps])
 
   useEffect(() => {
-    if (!inSight) return
+    if (!isVisible) return
     const start = Date.now()
     const timer = setTimeout(() => record.withdrawUndo(steps), duration - elapsed.current)
     return () => {
       clearTimeout(timer)
       elapsed.current += Date.now() - start
     }
-  }, [steps, duration, inSight])
+  }, [steps, duration, isVisible])
 
   return null
 }

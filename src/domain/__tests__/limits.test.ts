@@ -1,5 +1,5 @@
 import { aDegree, aPlannedExam, manyExams } from '@/__tests__/support/builders'
-import { passedLimit } from '../limits'
+import { exceededLimit } from '../limits'
 
 const many = (count) => ({ exams: manyExams(count) })
 const wordy = (count) => ({ exams: manyExams(count).map((exam) => ({ ...exam, notes: 'a'.repeat(500) })) })
@@ -17,5 +17,5 @@ test.each([
   ['tooManyBytes', [wordy(3000)], [wordy(3001)]],
   [null, [{ ...wordy(5002), ...planning(202) }], [{ ...wordy(5001), ...planning(201) }]]
 ])('the limit passed is %s', (limit, before, after) => {
-  expect(passedLimit(before.map(aDegree), after.map(aDegree))).toBe(limit)
+  expect(exceededLimit(before.map(aDegree), after.map(aDegree))).toBe(limit)
 })

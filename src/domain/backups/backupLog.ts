@@ -20,7 +20,7 @@ export const backupLogSchema: ObjectSchema<BackupLog> = object({
 const CHANGES_THAT_REMIND = 5
 const WAIT_MS = 90 * 24 * 60 * 60 * 1000
 
-/** No time in it is ahead of the clock, whichever device made the backup. */
+/** No time in the log is ahead of the clock, whichever device made the backup. */
 export function logOfBackup(
   { createdAt, degrees }: { createdAt: string; degrees: readonly DegreeValues[] },
   now: string
@@ -33,7 +33,7 @@ export function logOfBackup(
   return { lastBackupAt: untilNow(createdAt), quietSince: untilNow(newest) }
 }
 
-/** A time ahead of the clock says nothing about what came first, so it is passed over. */
+/** A time ahead of the clock says nothing about what came first, so it is ignored. */
 export function isBackupDue(exams: readonly Exam[], log: BackupLog, date: Date) {
   const now = date.toISOString()
   const since = log.quietSince !== null && log.quietSince <= now ? log.quietSince : null

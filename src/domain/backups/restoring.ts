@@ -78,7 +78,7 @@ function lostDetails(degree: Degree, backup: Degrees): LostDetail[] {
     .map((field) => ({ degree, field }))
 }
 
-/** What restoring a backup would take from the record, or change in it, over all the degrees. */
+/** Finds what restoring a backup would remove from the record or change in it, over all the degrees. */
 export const lossesOf = (record: Degrees, backup: Degrees) => ({
   exams: losses(examsOf(record), examsOf(backup), examKey),
   planned: losses(plannedOf(record), plannedOf(backup), plannedKey),

@@ -22,13 +22,13 @@ export const isEmptyRecord = ({ degrees }: Pick<Backup, 'degrees'>) => degrees.e
 
 export const backupText = (backup: Backup) => JSON.stringify({ format: FORMAT, version: VERSION, ...backup })
 
-/** Whether a file opens as a JSON object does, which no list of exams would. */
+/** Tells whether a file starts like a JSON object, which no list of exams does. */
 export const looksLikeBackup = (bytes: Uint8Array) =>
   /^\s*\{\s*(?:"|\}|$)/.test(new TextDecoder().decode(bytes.subarray(0, 100)))
 
 const lengthOf = (list: unknown) => (Array.isArray(list) ? list.length : 0)
 
-/** Counted first, since checking millions of entries takes seconds. */
+/** The entries are counted first, because validating millions of them takes seconds. */
 const isTooLarge = (degrees: Stored[]) =>
   degrees.length > MAX_DEGREES ||
   degrees.reduce((sum, { exams }) => sum + lengthOf(exams), 0) > MAX_EXAMS ||
@@ -37,7 +37,7 @@ const isTooLarge = (degrees: Stored[]) =>
       isObject(plan) && (lengthOf(plan.planned) > MAX_PLANNED || lengthOf(plan.deadlines) > MAX_DEADLINES)
   )
 
-/** Undefined if any part is damaged. */
+/** Returns undefined if any part is damaged. */
 function loadDegree(stored: Stored, version: number): Degree | undefined {
   const id = validate(degreeIdSchema, stored.id).value
   const exams = FORMATS.exams.load(stored.exams)
@@ -48,7 +48,7 @@ function loadDegree(stored: Stored, version: number): Degree | undefined {
   return version === 1 ? { ...degree, plan: withoutPassed(degree.plan, degree.exams) } : degree
 }
 
-/** Each part goes through the migrations and checks of stored data, in which the clock has no part. */
+/** Each part goes through the migrations and checks of stored data, which do not depend on the clock. */
 export function readBackup(bytes: Uint8Array): BackupReading {
   if (bytes.length > MAX_BACKUP_BYTES) return { error: 'tooLarge' }
   let json: unknown

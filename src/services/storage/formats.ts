@@ -17,7 +17,7 @@ import { migrateExam, migratePlan, migrateProfile } from './migrations'
 export type RecordValues = DegreeValues & { backupLog: BackupLog; degreeList: DegreeList }
 export type RecordPart = keyof RecordValues
 
-/** The valid part of a stored value, and whether anything had to be left out. */
+/** This holds the valid part of a stored value, and says whether anything had to be left out. */
 export type Salvage<Value> = { value: Value; damaged: boolean }
 
 /** `load` migrates and then checks. Fields that this version does not know survive it. */

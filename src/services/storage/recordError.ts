@@ -14,7 +14,7 @@ type RecordErrorCode =
   | 'otherDegreeOpen'
   | 'lastDegree'
 
-/** A change to the record did not happen. */
+/** This is thrown when a change to the record did not happen. */
 export class RecordError extends Error {
   constructor(readonly code: RecordErrorCode) {
     super(code)

@@ -76,14 +76,16 @@ export async function repairRecord({ store, copy, snapshots }: Stores, loaded: L
   )
 }
 
-/** Outranks the snapshot of a change that failed, so that the change cannot take effect later. */
-async function takeBack({ store, snapshots }: Stores, before: LoadedRecord, failed: LoadedRecord) {
+/** Supersedes the snapshot of a change that failed, so that the change cannot take effect later. */
+async function revertSnapshot({ store, snapshots }: Stores, before: LoadedRecord, failed: LoadedRecord) {
   const { entries } = before
+  // The new revision puts it ahead of a store whose rollback did not finish.
   const header = nextHeader(before.header, entries)
   if (before.snapshot === 'unreadable' || (await snapshots.write({ header, entries }, true))) return
   // A snapshot that holds more than the store does must go on counting.
   if (changedKeys(before.stored, entries).length > 0) return
   if (failed.snapshot === 'current') await snapshots.remove()
+  // In case the failed snapshot is still there, the store gets a higher revision than it.
   const ahead = { ...nextHeader(header, entries), forkedFrom: before.header.forkedFrom }
   await store.write([[HEADER_KEY, JSON.stringify(ahead)]]).catch(ignore)
 }
@@ -120,7 +122,7 @@ export async function saveRecord(
   try {
     await writeStore(store, { ...after, entries: stored }, discardedKeys)
   } catch (error) {
-    await takeBack(stores, before, after)
+    await revertSnapshot(stores, before, after)
     if (versionKey) await versions.remove(versionKey).catch(ignore)
     throw error
   }

@@ -3,7 +3,7 @@ import { type Entries, parseEntries } from './entries'
 import { type Header, NO_HEADER, parseHeader } from './header'
 import type { CopyStore, StoredText } from './keyValueStore'
 
-/** The whole record at one revision. */
+/** A snapshot is the whole record at one revision. */
 export type Snapshot = { header: Header; entries: Entries }
 
 /** Valid JSON never holds this character, so the values need no escaping. */

@@ -106,9 +106,9 @@ describe.each([
   async function opened() {
     const device = inUse()
     const record = await openRecord(device)
-    for (let place = 0; place < laterDegrees; place++) {
+    for (let index = 0; index < laterDegrees; index++) {
       await record.startDegree('master')
-      await record.addExam(`later ${place}`, someDetails())
+      await record.addExam(`later ${index}`, someDetails())
     }
     device.writes = 0
     return { device, record, before: wholeOf(record.state()) }

@@ -2,8 +2,8 @@ import { anExam, manyExams, someDetails } from '@/__tests__/support/builders'
 import { memoryStore } from '@/__tests__/support/memoryStore'
 import { backupWith, openRecord, reopen, valuesOn } from './openRecord'
 
-const sound = anExam({ name: 'Sound' })
-const SOUND_TEXT = JSON.stringify([sound])
+const valid = anExam({ name: 'Valid' })
+const VALID_TEXT = JSON.stringify([valid])
 const CORRUPT = '[{"name":"Anal'
 
 const failWrites = (device, ...faults) =>
@@ -16,11 +16,11 @@ describe('damaged text', () => {
     ['not a list', '{"exams":[]}', []],
     [
       'broken entries',
-      JSON.stringify([null, sound, anExam({ grade: 35 }), anExam({ credits: '9' })]),
-      ['Sound']
+      JSON.stringify([null, valid, anExam({ grade: 35 }), anExam({ credits: '9' })]),
+      ['Valid']
     ],
-    ['a repeated id', JSON.stringify([sound, { ...sound, name: 'Twin' }]), ['Sound']]
-  ])('%s: the sound exams load, and the text outlives a write and a restart', async (_, text, names) => {
+    ['a repeated id', JSON.stringify([valid, { ...valid, name: 'Twin' }]), ['Valid']]
+  ])('%s: the valid exams load, and the text outlives a write and a restart', async (_, text, names) => {
     const device = memoryStore({ 'exams:v1': text })
     const first = await openRecord(device)
     expect([first.names(), first.state().storageStatus.damaged, device.writes]).toEqual([names, ['exams'], 0])
@@ -53,10 +53,10 @@ describe('damaged text', () => {
   })
 
   test.each([
-    ['Discard', (record) => record.discardDamaged('exams'), SOUND_TEXT],
+    ['Discard', (record) => record.discardDamaged('exams'), VALID_TEXT],
     ['Delete all', (record) => record.deleteAllExams(), '[]']
   ])('%s ends the notice and leaves no copy', async (_, change, left) => {
-    const device = memoryStore({ 'exams:v1': JSON.stringify([sound, 7]), 'exams:v1:set-aside:1': CORRUPT })
+    const device = memoryStore({ 'exams:v1': JSON.stringify([valid, 7]), 'exams:v1:set-aside:1': CORRUPT })
     const record = await openRecord(device)
     await change(record)
     expect(record.state().storageStatus.damaged).toEqual([])
@@ -81,7 +81,7 @@ describe('damaged text', () => {
 
 describe('a failed read', () => {
   async function openWithUnreadable(unreadableKey) {
-    const device = memoryStore({ 'exams:v1': SOUND_TEXT, 'profile:v1': '{"firstName":"Giulia"}' })
+    const device = memoryStore({ 'exams:v1': VALID_TEXT, 'profile:v1': '{"firstName":"Giulia"}' })
     device.faultFor = (_, key) => key === unreadableKey && 'drop'
     const record = await openRecord(device)
     device.faultFor = () => null
@@ -99,7 +99,7 @@ describe('a failed read', () => {
       await expect(change).rejects.toMatchObject({ code: 'unreadable' })
     }
     expect(device.writes).toBe(0)
-    expect((await reopen(device)).state()).toMatchObject({ exams: [sound], profile: { firstName: 'Giulia' } })
+    expect((await reopen(device)).state()).toMatchObject({ exams: [valid], profile: { firstName: 'Giulia' } })
   })
 
   test('the last resort resets only the value that cannot be read', async () => {
@@ -116,10 +116,10 @@ describe('a failed read', () => {
 
 describe('a write that fails after reaching the cache', () => {
   test.each([
-    ['the next exam', (record) => record.addExam('next', someDetails()), ['Sound', 'Analisi I']],
-    ['a profile', (record) => record.saveProfile({ surname: 'Bianchi' }), ['Sound']]
+    ['the next exam', (record) => record.addExam('next', someDetails()), ['Valid', 'Analisi I']],
+    ['a profile', (record) => record.saveProfile({ surname: 'Bianchi' }), ['Valid']]
   ])('is not saved along with %s, even if putting the list back failed', async (_, change, names) => {
-    const device = memoryStore({ 'exams:v1': SOUND_TEXT })
+    const device = memoryStore({ 'exams:v1': VALID_TEXT })
     const record = await openRecord(device)
     failWrites(device, 'cache', 'refuse', 'refuse', 'refuse')
     await expect(record.addExam('failed', someDetails({ name: 'Failed' }))).rejects.toThrow()
@@ -128,14 +128,14 @@ describe('a write that fails after reaching the cache', () => {
   })
 
   test('does not undo what another tab then writes', async () => {
-    const device = memoryStore({ 'exams:v1': SOUND_TEXT })
+    const device = memoryStore({ 'exams:v1': VALID_TEXT })
     const [one, two] = [await openRecord(device), await openRecord(device)]
     failWrites(device, 'cache', 'refuse', 'refuse', 'refuse')
     await expect(one.addExam('failed', someDetails({ name: 'Failed' }))).rejects.toThrow()
     device.restart()
     await two.addExam('other', someDetails({ name: 'Other tab' }))
     await one.saveProfile({ surname: 'Bianchi' })
-    expect((await reopen(device)).names()).toEqual(['Sound', 'Other tab'])
+    expect((await reopen(device)).names()).toEqual(['Valid', 'Other tab'])
   })
 })
 
@@ -143,7 +143,7 @@ describe('full storage', () => {
   const fill = (device, free = 0) => (device.quota = device.size() + free)
 
   test('a restore that fits is whole, and the app goes on from it', async () => {
-    const device = memoryStore({ 'exams:v1': SOUND_TEXT })
+    const device = memoryStore({ 'exams:v1': VALID_TEXT })
     const record = await openRecord(device)
     const backup = await backupWith(record, { exams: manyExams(32) })
     fill(device, JSON.stringify(backup).length * (11 / 8))
@@ -155,18 +155,18 @@ describe('full storage', () => {
   })
 
   test('a restore that does not fit changes nothing, and leaves no room taken', async () => {
-    const device = memoryStore({ 'exams:v1': SOUND_TEXT })
+    const device = memoryStore({ 'exams:v1': VALID_TEXT })
     const record = await openRecord(device)
     const before = new Map(device.disk)
     fill(device, 4000)
     const restoring = record.restoreBackup(await backupWith(record, { exams: manyExams(32) }))
     await expect(restoring).rejects.toMatchObject({ code: 'writeFailed' })
-    expect([record.names(), device.disk]).toEqual([['Sound'], before])
+    expect([record.names(), device.disk]).toEqual([['Valid'], before])
   })
 
   test('a restore that release 1.1.0 had no room to finish can be deleted from, and then finishes', async () => {
     const staged = { 'journal:v1': 'committed', 'journal:v1:staged:exams:v1': JSON.stringify(manyExams(32)) }
-    const device = memoryStore({ 'exams:v1': SOUND_TEXT, ...staged })
+    const device = memoryStore({ 'exams:v1': VALID_TEXT, ...staged })
     fill(device, 3000)
     const record = await openRecord(device)
     await record.deleteExam(record.state().exams[0].id)
@@ -177,9 +177,9 @@ describe('full storage', () => {
   })
 
   test.each([
-    ['deleting', (record) => record.deleteExam(sound.id), SOUND_TEXT, []],
-    ['Delete all', (record) => record.deleteAllExams(), JSON.stringify([sound, 7]), []],
-    ['discarding', (record) => record.discardDamaged('exams'), JSON.stringify([sound, 7]), ['Sound']]
+    ['deleting', (record) => record.deleteExam(valid.id), VALID_TEXT, []],
+    ['Delete all', (record) => record.deleteAllExams(), JSON.stringify([valid, 7]), []],
+    ['discarding', (record) => record.discardDamaged('exams'), JSON.stringify([valid, 7]), ['Valid']]
   ])('%s works without a character to spare', async (_, change, text, names) => {
     const device = memoryStore({ 'exams:v1': text })
     fill(device)
@@ -189,12 +189,12 @@ describe('full storage', () => {
   })
 
   test('damaged text can be discarded without room for the copy that replaces it', async () => {
-    const device = memoryStore({ 'exams:v1': SOUND_TEXT })
+    const device = memoryStore({ 'exams:v1': VALID_TEXT })
     await openRecord(device)
     await device.setItem('exams:v1', CORRUPT)
     fill(device)
     await (await reopen(device)).discardDamaged('exams')
     const record = await reopen(device)
-    expect([record.names(), record.state().storageStatus.damaged]).toEqual([['Sound'], []])
+    expect([record.names(), record.state().storageStatus.damaged]).toEqual([['Valid'], []])
   })
 })

@@ -10,7 +10,7 @@ async function withThreeExams() {
   return { exams, device, record: await openRecord(device) }
 }
 
-test('restores id, fields and place, and keeps later changes', async () => {
+test('restores id, fields and position, and keeps later changes', async () => {
   const { exams, record } = await withThreeExams()
   await record.deleteExam(exams[1].id)
   await record.addExam('new', named('Chimica'))

@@ -9,7 +9,7 @@ import type { ParsedList } from '@/domain/importing/apply/applyAnswers'
 import type { ImportMode, RowChoices } from '@/domain/importing/compare/choices'
 import { compareRows } from '@/domain/importing/compare/compareRows'
 import { importChange, type ImportOutcome, type ImportRequest } from '@/domain/importing/compare/importChange'
-import { passedLimit } from '@/domain/limits'
+import { exceededLimit } from '@/domain/limits'
 import { leadingMeanText } from '@/languages/figures'
 import { newId, record, useRecord } from '@/store/record'
 import { openIn } from '@/store/recordQueue'
@@ -29,7 +29,7 @@ function foreseen(request: ImportRequest, { degrees, open }: Shown) {
   // As long as the real ones, so that the record's size is foreseen exactly.
   const [id, now] = [newId(), new Date().toISOString()]
   const outcome = importChange(request, before, { newId: () => id, now })
-  return { ...outcome, limit: passedLimit(degrees, withItem(degrees, { ...open, exams: outcome.exams })) }
+  return { ...outcome, limit: exceededLimit(degrees, withItem(degrees, { ...open, exams: outcome.exams })) }
 }
 
 export type Foreseen = ReturnType<typeof foreseen>
