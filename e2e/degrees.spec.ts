@@ -87,7 +87,8 @@ test('a finished degree shows its real mark, and nothing that is still to come',
 
 test('export, import, Undo and Delete all concern the open degree alone', async ({ student }) => {
   await student.start({ ...both, tab: 'exams' })
-  const { bytes } = await student.download(() => student.chooseFromMenu('export'))
+  const { name, bytes } = await student.download(() => student.chooseFromMenu('export'))
+  expect(name).toMatch(/^exams-2-masters-\d{4}-\d\d-\d\d\.csv$/)
   expect(String(bytes).match(/Reti|Analisi/g)).toEqual(['Reti'])
   await student.importFile('name,date,credits,result,course_year,type\nAnalisi I,2024-02-12,9,30L,1,other')
   await expect(student.id('import-append')).toBeVisible()

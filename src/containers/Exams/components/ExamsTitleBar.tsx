@@ -4,7 +4,7 @@ import { TitleBar } from '@/components/layout/TitleBar'
 import { type MenuAction, OverflowMenu } from '@/components/overlays/OverflowMenu'
 import { backUp, backupLabel } from '@/containers/Backup'
 import { DeleteAllPlannedPrompt, DeleteAllPrompt } from '@/containers/Deletion'
-import { dated, exportText } from '@/containers/shared/record/fileTransfer'
+import { examsFileStem, exportText } from '@/containers/shared/record/fileTransfer'
 import { exportExams } from '@/domain/importing/csvExport/exportExams'
 import { DESTINATIONS } from '@/services/files'
 import { currentRecord, useRecord } from '@/store/record'
@@ -52,7 +52,7 @@ export function ExamsTitleBar({ segment, onOpenMenu, onImport, onRestore, onPast
       label: t(`export.action.${destination}`),
       icon: destination === 'share' ? 'share-outline' : 'save-outline',
       unavailable: isEmpty ? whyNot(t('export.nothing')) : undefined,
-      onPress: () => exportText(dated('exams'), 'csv', exportExams(currentRecord().exams), destination)
+      onPress: () => exportText(examsFileStem(), 'csv', exportExams(currentRecord().exams), destination)
     })),
     ...DESTINATIONS.map((destination): MenuAction => ({
       testID: destination === 'share' ? 'menu-backup' : 'menu-backup-to-phone',
