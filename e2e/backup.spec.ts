@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs'
 import { aPlan } from '../src/__tests__/support/plans'
 import { laterDegrees } from './support/degrees'
 import { anExam, aPlannedExam, manyExams, threeExams } from './support/samples'
+import { breakCopyOnce } from './support/secondCopy'
 import { Student } from './support/student'
 import { expect, test } from './support/test'
 
@@ -144,7 +145,7 @@ test('after two wrong restores, a wrong Replace all and a restart, the original 
   await expect(student.id('earlier-version')).toHaveText([/7 exams.*import/, /restore/, /5 exams.*restore/])
   await student.id('earlier-version').last().click()
   await student.tap('backup-restore')
-  await student.expectToast('Earlier version restored')
+  await expect(student.id('undo-bar')).toContainText('Earlier version restored')
   await student.restart()
   expect(await storedValues(student)).toEqual([exams, profile, plan])
   expect(await figures(student)).toEqual(before)
@@ -159,6 +160,20 @@ test('after two wrong restores, a wrong Replace all and a restart, the original 
   await student.tap('tab-exams')
   await student.chooseFromMenu('delete-all')
   await expect(student.id('versions-stay')).toContainText('3 earlier versions')
+})
+
+test('if no version can be kept, the preview says so beside its button and offers a file', async ({
+  student,
+  page
+}) => {
+  await breakCopyOnce(page)
+  await student.start({ exams: manyExams(30), tab: 'exams' })
+  await student.importFile(FROZEN)
+  await expect(student.id('version-note')).toContainText('cannot be kept')
+  await expect(student.id('version-note')).toBeInViewport({ ratio: 1 })
+  await expect(student.id('backup-first-share')).toBeInViewport()
+  await student.tap('backup-restore')
+  await student.expectStats({ takenCount: 5 })
 })
 
 test('a record at its limits is backed up, and restored over itself', async ({ student }) => {

@@ -28,7 +28,7 @@ export const backupActions = ({ queued, read, change, current }: RecordQueue, ne
       endsUndo: true,
       replaces: 'restore',
       restoredKey: backup.versionKey,
-      undo: (after) => bulkChange('restore', record, after)
+      undo: (after) => bulkChange(backup.versionKey ? 'version' : 'restore', record, after)
     }))
   ),
 

@@ -1,7 +1,7 @@
 import type { DegreeValues } from '@/domain/degrees/degree'
 import type { WholeRecord } from '@/services/storage/entries'
 
-type BulkKind = 'import' | 'restore' | 'degree'
+type BulkKind = 'import' | 'restore' | 'version' | 'degree'
 
 /** This is the whole record, together with the values of the open degree. */
 type OpenRecord = WholeRecord & DegreeValues & { degreeId: string }
@@ -36,7 +36,7 @@ export function bulkChange(kind: BulkKind, before: OpenRecord, after: OpenRecord
 
 /** These steps concern all the degrees, so the student may open another one to check before undoing. */
 export const survivesSwitch = ({ subject }: UndoStep) =>
-  subject.kind === 'restore' || subject.kind === 'degree'
+  ['restore', 'version', 'degree'].includes(subject.kind)
 
 /** Returns the same list if every step can still be undone. */
 export function validSteps(steps: readonly UndoStep[], record: OpenRecord): readonly UndoStep[] {

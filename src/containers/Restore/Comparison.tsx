@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { ScrollView } from 'react-native'
 import { AppText } from '@/components/basics/AppText'
 import { Button } from '@/components/basics/Button'
+import { PinnedNote } from '@/components/feedback/PinnedNote'
 import { ActionBar } from '@/components/layout/ActionBar'
 import { surfaces } from '@/components/layout/surfaces'
 import { BackupButtons } from '@/containers/Backup'
@@ -39,22 +40,9 @@ export function Comparison({ backup, onRestored }: Props) {
     else setFrozen(undefined)
   }
 
-  const wayBack = replacesSomething && (
-    <>
-      <EarlierVersionNote />
-      <BackupButtons first />
-    </>
-  )
-
   return (
     <>
-      {/* The key scrolls back to the top, where the warning appears if a version could not be kept. */}
-      <ScrollView
-        key={String(storageStatus.canKeepVersion)}
-        tabIndex={0}
-        contentContainerStyle={surfaces.content}
-      >
-        {!storageStatus.canKeepVersion && wayBack}
+      <ScrollView tabIndex={0} contentContainerStyle={surfaces.content}>
         <RecordContents
           testID="backup-contents"
           title={t(`restore.holds.${source}`, { date: timestampText(t, backup.createdAt) })}
@@ -73,6 +61,8 @@ export function Comparison({ backup, onRestored }: Props) {
         {replacesSomething ? (
           <>
             <RecordContents testID="backup-replaces" title={t('restore.replaces')} degrees={degrees} />
+            {storageStatus.canKeepVersion && <EarlierVersionNote />}
+            <BackupButtons first />
             <RestoreLosses record={degrees} losses={losses} />
           </>
         ) : (
@@ -80,9 +70,11 @@ export function Comparison({ backup, onRestored }: Props) {
             {t(isAllRead ? 'restore.replacesNothing' : 'restore.replacesUnread')}
           </AppText>
         )}
-        {storageStatus.canKeepVersion && wayBack}
       </ScrollView>
       <LossWarning record={degrees} backup={backup.degrees} losses={losses} />
+      {replacesSomething && !storageStatus.canKeepVersion && (
+        <PinnedNote testID="version-note" warns text={t('versions.notKept')} />
+      )}
       <ActionBar>
         <Button
           testID="backup-restore"

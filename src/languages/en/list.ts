@@ -24,6 +24,7 @@ export const list = {
     move: { title: 'To take again: {{name}}', action: 'Undo', done: 'Recorded again: {{name}}' },
     import: { title: 'List imported', action: 'Undo', done: 'Import undone' },
     restore: { title: 'Backup restored', action: 'Undo', done: 'Restore undone' },
+    version: { title: 'Earlier version restored', action: 'Undo', done: 'Restore undone' },
     degree: { title: 'Degree added', action: 'Undo', done: 'The degree is removed again' },
     tooLate: 'The record has changed since, so nothing was undone.',
     more_one: '{{count}} more to undo after this',

@@ -82,7 +82,7 @@ export const files: typeof english = {
     reason: {
       restore: 'Sostituita da un ripristino',
       replaceAll: 'Sostituita da un’importazione',
-      diverged: 'Conservata dopo un errore di memoria'
+      diverged: 'Conservata dopo un problema di salvataggio'
     },
     kept: 'I dati attuali restano come versione precedente: la trovi in Profilo, alla voce Backup.',
     keptOverOldest:
@@ -99,7 +99,7 @@ export const files: typeof english = {
     unreadableText: 'Forse è stata eliminata. Se è ancora in elenco, chiudi e riapri l’app.',
     divergedTitle: 'Ci sono due versioni del tuo libretto',
     divergedText:
-      'Dopo un errore di memoria, l’altra ({{exams}}) è conservata nella pagina Backup. Potrebbe contenere qualcosa che qui manca.',
+      'Dopo un problema di salvataggio, l’altra ({{exams}}) è conservata nella pagina Backup. Potrebbe contenere qualcosa che qui manca.',
     compare: 'Confronta',
     dismiss: 'Chiudi'
   },

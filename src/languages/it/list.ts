@@ -26,6 +26,7 @@ export const list: typeof english = {
     move: { title: 'Di nuovo da dare: {{name}}', action: 'Annulla', done: 'Di nuovo nel libretto: {{name}}' },
     import: { title: 'Elenco importato', action: 'Annulla', done: 'Importazione annullata' },
     restore: { title: 'Backup ripristinato', action: 'Annulla', done: 'Ripristino annullato' },
+    version: { title: 'Versione precedente ripristinata', action: 'Annulla', done: 'Ripristino annullato' },
     degree: { title: 'Carriera aggiunta', action: 'Annulla', done: 'Aggiunta annullata' },
     tooLate: 'Nel frattempo il libretto è cambiato, quindi non è stato annullato nulla.',
     more_one: 'Puoi annullare ancora {{count}} operazione',
