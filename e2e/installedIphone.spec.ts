@@ -63,3 +63,16 @@ for (const [place, device] of [
     await expect(student.id('last-backup')).toContainText('Last backup')
   })
 }
+
+test('Reset in the date picker, which returns to the default value, empties the field', async ({
+  student
+}) => {
+  await student.start({ exams: threeExams(), tab: 'exams' })
+  await student.tap('exams-to-take')
+  await student.tap('add-exam')
+  await student.fill({ date: '2090-02-01' })
+  await expect(student.id('clear-date')).toBeVisible()
+  await student.id('field-date').fill(await student.id('field-date').evaluate((input) => input.defaultValue))
+  await expect(student.id('field-date')).toHaveValue('')
+  await expect(student.id('clear-date')).toBeHidden()
+})
