@@ -24,7 +24,7 @@ export const appScenes = {
   'hint to protect the storage': after(asFirefox, scene(filled, shows('keep-hint'))),
   'question about a sent backup': after(
     posingAs({ ...INSTALLED_IPHONE, canShare: null }),
-    scene({ ...filled, tab: 'profile' }, 'backup-share', shows('confirm-accept'))
+    scene({ ...filled, tab: 'profile' }, 'open-backups', 'backup-share', shows('confirm-accept'))
   ),
   'screen that did not download': after(
     lazyFile((route) => route.fulfill({ contentType: 'text/javascript', body: '' })),

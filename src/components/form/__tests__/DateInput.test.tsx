@@ -2,6 +2,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native'
 import '@/languages/i18n'
 import { Platform, TurboModuleRegistry } from 'react-native'
 import { AppFrame } from '../../layout/AppFrame'
+import { Dialog } from '../../overlays/Dialog'
 import { OptionalDateField } from '../OptionalDateField'
 
 const androidDialog = TurboModuleRegistry.getEnforcing('RNCDatePicker')
@@ -15,11 +16,15 @@ beforeEach(() => {
   androidDialog.open.mockResolvedValue({ action: 'dismissedAction' })
 })
 
-/** Taps an empty date, and returns what the native picker was given. */
+/** Taps an empty date inside a dialog, as a refusal has it, and returns what the native picker was given. */
 async function openPicker(after?) {
-  render(<OptionalDateField field="next" label="Next" value="" after={after} onChangeText={onChange} />, {
-    wrapper: AppFrame
-  })
+  render(
+    <AppFrame>
+      <Dialog onDismiss={jest.fn()}>
+        <OptionalDateField field="next" label="Next" value="" after={after} onChangeText={onChange} />
+      </Dialog>
+    </AppFrame>
+  )
   await press(screen.getByRole('button', { name: 'Next, No date' }))
   if (onAndroid) return androidDialog.open.mock.lastCall[0]
   const { date: value, minimumDate } = screen.getByTestId('date-calendar').props
