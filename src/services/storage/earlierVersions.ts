@@ -76,12 +76,11 @@ export function earlierVersions(store: TextStore) {
       if (degrees.every(isDegreeEmpty)) return null
       isWritable = false
       const [latest] = versionsAmong(await store.keys())
-      // Otherwise each restore that is undone would push an older version out with a copy of the same record.
+      // A second copy of the same record would push an older version out each time that a restore is undone.
       const kept = latest && (await read(latest.key).catch(() => null))
       const isKept = JSON.stringify(kept?.degrees) === JSON.stringify(degrees)
-      const key = ['earlier', (latest?.serial ?? 0) + 1, Date.now(), reason, examsOf(degrees).length].join(
-        '_'
-      )
+      const serial = (latest?.serial ?? 0) + 1
+      const key = `earlier_${serial}_${Date.now()}_${reason}_${examsOf(degrees).length}`
       if (!isKept) await store.write([[key, snapshotText(snapshot)]]).finally(refresh)
       isWritable = true
       return isKept ? null : key
@@ -90,8 +89,8 @@ export function earlierVersions(store: TextStore) {
     /** The version that has just been restored is spared, because an Undo would otherwise leave it nowhere. */
     async removeOldest(restoredKey?: string) {
       const others = versions.filter(({ key }) => key !== restoredKey)
-      for (const { key } of others.slice(MAX_VERSIONS - (versions.length - others.length)))
-        await remove(key).catch(() => undefined)
+      const room = others.length < versions.length ? MAX_VERSIONS - 1 : MAX_VERSIONS
+      for (const { key } of others.slice(room)) await remove(key).catch(() => undefined)
     }
   }
 }
