@@ -62,7 +62,9 @@ export async function repairRecord({ store, copy, snapshots }: Stores, loaded: L
   let record = loaded
   const { entries } = record
   const isBehind = record.snapshot === 'behind' || record.snapshot === 'missedDeletion'
-  if (isBehind && entries.size > 0 && !hasDamage(entries)) {
+  // A damaged store from an earlier release is left as it is, with its old copy, until the first change.
+  const staysAsItIs = record.header.revision === 0 && hasDamage(entries)
+  if (isBehind && entries.size > 0 && !staysAsItIs) {
     const header = nextHeader(record.header, entries)
     if (await snapshots.write({ header, entries }, true)) record = { ...record, header, snapshot: 'current' }
     else if (record.snapshot === 'missedDeletion') await snapshots.remove()

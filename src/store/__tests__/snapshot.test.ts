@@ -281,6 +281,17 @@ test('an older snapshot stays within reach if the store is damaged', async () =>
   expect(await reachableNames(await reopen(device))).toEqual([['D'], ['A', 'B']])
 })
 
+test('a snapshot that has missed a change catches up at the next start, even if the store is damaged', async () => {
+  const { device, record } = await withSaved('A')
+  device.copy.failsAt = (operation) => operation === 'write'
+  await record.addExam('B', someDetails({ name: 'B' }))
+  device.copy.failsAt = () => false
+  device.disk.set('profile:v1', '{')
+  expect(await (await reopen(device)).readDamagedTexts('profile')).toEqual(['{'])
+  device.disk = new Map()
+  expect((await reopen(device)).names()).toEqual(['A', 'B'])
+})
+
 test('a failed change does not come back from a snapshot that could not be put back or removed', async () => {
   const { device, record } = await withSaved('A')
   device.faultFor = (operation, key) => {
