@@ -1,5 +1,8 @@
 import { expect } from '@playwright/test'
 
+const FOLDED = ['courseYear', 'examType', 'inAverage', 'notes']
+const PICKERS = ['gender', 'degreeType', 'newDegree']
+
 const asText = (value) => (typeof value === 'string' ? value : JSON.stringify(value))
 
 /** What a student can do in one browser tab. */
@@ -47,12 +50,20 @@ export class Student {
   /** Fills fields by name: types into inputs, and taps choices and switches. */
   async fill(values) {
     for (const [field, value] of Object.entries(values)) {
+      if (FOLDED.includes(field) && value !== null) await this.unfold()
+      if (PICKERS.includes(field)) await this.tap(`field-${field}`)
       if (field === 'resultKind') await this.tap(`kind-${value}`)
-      else if (['courseYear', 'examType', 'gender', 'degreeType'].includes(field))
-        await this.tap(`${field}-${value}`)
+      else if (['courseYear', 'examType', ...PICKERS].includes(field)) await this.tap(`${field}-${value}`)
       else if (value === true) await this.tap(`field-${field}`)
       else if (value !== null && value !== false) await this.id(`field-${field}`).fill(String(value))
     }
+  }
+
+  /** Opens the folded part of the Exam Form, if the form has one that is closed. */
+  async unfold() {
+    await this.id('field-name').waitFor()
+    const row = this.id('form-more').and(this.page.getByRole('button', { expanded: false }))
+    if (await row.isVisible()) await row.click()
   }
 
   async addExam(values) {

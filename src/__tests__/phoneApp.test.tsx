@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage'
 import { act, screen } from '@testing-library/react-native'
 import { AccessibilityInfo, Dimensions, StatusBar, StyleSheet } from 'react-native'
 import { KeyboardAvoidingView, KeyboardProvider } from 'react-native-keyboard-controller'
+import { record } from '@/store/record'
 import { useDevice } from './support/deviceLanguage'
 import {
   fire,
@@ -90,6 +91,7 @@ test('the keyboard is not brought up at launch', () => {
 describe('a screen reader', () => {
   test('finds the label of a group of choices', async () => {
     await fillChimica()
+    await tap('form-more')
     expect(screen.getByText('Course year')).toBeOnTheScreen()
   })
 
@@ -137,10 +139,14 @@ describe('without a restart', () => {
     const setScale = (fontScale) =>
       act(() => Dimensions.set({ window: { ...window, width: 393, fontScale } }))
     const widestMinimum = () =>
-      Math.max(...screen.getAllByRole('button').map(({ props }) => StyleSheet.flatten(props.style).minWidth))
+      Math.max(
+        ...screen
+          .getAllByRole('button')
+          .map(({ props }) => Number(StyleSheet.flatten(props.style).flexBasis) || 0)
+      )
     setScale(1)
-    expect(widestMinimum()).toBe(110)
-    setScale(3.571)
+    expect(widestMinimum()).toBe(76)
+    setScale(5)
     expect(widestMinimum()).toBe(353)
   })
 })
@@ -162,17 +168,27 @@ test('an Italian decimal keypad, which has a comma and no point, enters halves',
   expect((await stored('plan:v1')).rules.lodeValue).toBe(32.5)
 })
 
-test('a goal, a rule and a planned exam give the average needed, and the exam is then passed', async () => {
-  await tap('open-graduation', 'goal-105', 'open-rules')
+test('a goal, a rule and a planned exam give the grade needed, and the exam is then passed', async () => {
+  await act(() => record.saveProfile({ requiredCredits: 30 }))
+  await tap('open-graduation', 'goal-105')
+  await type('thesisPoints', '0')
+  await tap('open-rules')
   await type('lodeValue', '32,5')
   await tap('save-rules', 'open-planned', 'add-exam')
   await type('name', 'Reti')
   await tap('credits-12', 'save-planned')
   await wait(1000)
-  await tap('try-grade')
-  expect(screen.getByTestId('tried-outcome')).toHaveTextContent(/average of 27.75/)
+  await tap('open-what-if')
+  await wait(1000)
+  expect(screen.getByTestId('effect-sentence')).toHaveTextContent('You need 28 in Reti to graduate with 105.')
+  await tap('grade-up')
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    expect.stringMatching(/from 27.60 to 23.33. With these grades, your goal of 105 is out of reach/)
+  )
 
-  await tap('close-working', 'how-did-it-go', 'outcome-passed')
+  await tap('go-back')
+  await wait(1000)
+  await tap('how-did-it-go', 'outcome-passed')
   await wait(1000)
   await type('grade', '28')
   await tap('save-exam')

@@ -95,7 +95,7 @@ describe('with a sitting and a deadline', () => {
       'next-sitting'
     ],
     ['deadline', ['open-deadlines', 'edit-deadline'], () => type('credits', '25'), 'edit-deadline'],
-    ['final mark', ['tab-profile', 'degree-new', 'degree-finish'], () => type('mark', '99'), 'degree-finish']
+    ['final mark', ['tab-profile', 'profile-degrees', 'degree-edit'], () => type('mark', '99'), 'degree-edit']
   ])('Back on a changed %s asks, and then leads to where it was opened', async (_, taps, change, opener) => {
     await tap(...taps)
     await wait(1000)
@@ -116,7 +116,7 @@ describe('with a sitting and a deadline', () => {
 })
 
 test('Back closes the list of degrees, and never returns to a page of another degree', async () => {
-  await tap('tab-profile', 'degree-new', 'newDegree-master', 'save-degree')
+  await tap('tab-profile', 'degree-new', 'field-newDegree', 'newDegree-master', 'save-degree')
   await wait(1000)
   await tap('degree-switch')
   expect(screen.getAllByTestId('degree-row')).toHaveLength(2)

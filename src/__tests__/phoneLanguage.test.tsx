@@ -27,9 +27,9 @@ const allWords = () => [screen.toJSON()].flat().flatMap(wordsIn)
 
 test.each([
   [['tab-exams', 'tab-charts', 'chart-5', 'tab-profile', 'tab-home', 'stat-weightedMean']],
-  [['tab-charts', 'chart-6', 'tab-exams', 'add-exam', 'credits-6', 'grade-up', 'save-exam']],
+  [['tab-charts', 'chart-6', 'tab-exams', 'add-exam', 'form-more', 'grade-up', 'save-exam']],
   [['open-graduation', 'graduation-start']],
-  [['tab-exams', 'exams-to-take', 'try-grade']],
+  [['tab-exams', 'exams-to-take', 'open-what-if']],
   [['tab-profile', 'profile-deadlines', 'deadline-exams']],
   [['open-graduation', 'open-rules', 'more-rules']]
 ])('a live change of language gives every text as a start in that language does: %j', async (taps) => {
@@ -37,7 +37,7 @@ test.each([
     goal: 105,
     thesisPoints: 4.5,
     rules: { pointsPerLode: 0.5 },
-    planned: [aPlannedExam({ date: '2090-01-10', attempts: [{ date: '2025-01-10', grade: 19 }] })],
+    planned: [aPlannedExam({ grade: 25, date: '2090-01-10', attempts: [{ date: '2025-01-10', grade: 19 }] })],
     deadlines: [aDeadline({ by: '2090-08-10' })]
   })
   await act(() => record.updatePlan(() => plan))

@@ -1,4 +1,4 @@
-import { type Exam, type ExamDetails, type ExamScore, RESULT_FIELDS } from './exams/exam'
+import { type ExamDetails, RESULT_FIELDS } from './exams/exam'
 
 /**
  * Saving only what was edited leaves alone what another browser tab changed meanwhile.
@@ -17,16 +17,6 @@ export function changedFields<Value extends object>(
 
 export const examChanges = (before: ExamDetails, after: ExamDetails) =>
   changedFields(before, after, RESULT_FIELDS)
-
-/** The record as it would be with the exam of this id added or changed or, for null, deleted. */
-export function recordWith(
-  exams: readonly Exam[],
-  id: string,
-  score: ExamScore | null
-): (ExamScore & { id: string })[] {
-  const others = exams.filter((exam) => exam.id !== id)
-  return score ? [...others, { ...score, id }] : others
-}
 
 /** In the place of the item with its id, or else last. So saving one form twice makes one item. */
 export const withItem = <Item extends { id: string }>(items: readonly Item[], item: Item) =>

@@ -13,24 +13,12 @@ export class FieldFocus {
   private readonly inputs = new Map<string, Focusable | null>()
   private viewport = { top: 0, height: 0 }
   private focused: string | null = null
-  /** The field that the student last asked to see. */
-  private wanted: string | null = null
 
   setScroll = (scroll: ScrollView | null) => void (this.scroll = scroll)
   setContent = (content: View | null) => void (this.content = content)
   setInput = (field: string, input: Focusable | null) => void this.inputs.set(field, input)
-
-  // The lower part of a form is drawn a moment late, by which time the student may have asked for it.
-  setBox(field: string, box: View | null) {
-    const isFirst = !this.boxes.has(field)
-    this.boxes.set(field, box)
-    if (isFirst && this.wanted === field) this.scrollTo(field)
-  }
-
-  setOutcome(field: string, box: View | null) {
-    this.outcomes.set(field, box)
-    if (this.focused === field) this.typedIn(field)
-  }
+  setBox = (field: string, box: View | null) => void this.boxes.set(field, box)
+  setOutcome = (field: string, box: View | null) => void this.outcomes.set(field, box)
 
   scrolledTo(top: number) {
     this.viewport.top = top
@@ -58,7 +46,7 @@ export class FieldFocus {
 
   /** Unless the student has been quicker. */
   startAt(field: string) {
-    if (!this.focused && !this.wanted) this.inputs.get(field)?.focus()
+    if (!this.focused) this.inputs.get(field)?.focus()
   }
 
   moveTo(field: string) {
@@ -69,22 +57,12 @@ export class FieldFocus {
     requestAnimationFrame(() => this.reveal(field))
   }
 
-  /** Puts the keyboard away and brings a field to the top. */
-  scrollTo(field: string) {
-    this.wanted = field
-    Keyboard.dismiss()
-    if (!this.content) return
-    this.boxes
-      .get(field)
-      ?.measureLayout(this.content, (_x, y) => this.scroll?.scrollTo({ y: y - space.medium }))
-  }
-
-  /** Shows a field and, as far as the room allows, its outcome. */
-  private reveal(field: string) {
+  /** Scrolls to show a field and, as far as the room allows, its outcome or all up to `lastField`. */
+  reveal(field: string, lastField?: string) {
     const { content } = this
     const box = this.boxes.get(field)
     if (!content || !box || this.viewport.height === 0) return
-    const last = this.outcomes.get(field) ?? box
+    const last = (lastField ? this.boxes.get(lastField) : this.outcomes.get(field)) ?? box
     box.measureLayout(content, (_x, start) =>
       last.measureLayout(content, (_lastX, y, _width, height) => {
         const { top, height: visible } = this.viewport

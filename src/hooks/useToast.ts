@@ -1,15 +1,9 @@
-import { createStore } from 'zustand'
-import { useWhileInSight } from '@/services/inSight'
+import { create } from 'zustand'
 
-type ShownToast = { serial: number | null; height: number }
-
-/** Which toast is on screen, and the room that it needs. */
-export const shownToast = createStore<ShownToast>(() => ({ serial: null, height: 0 }))
-
-export const useToast = <Selected>(select: (toast: ShownToast) => Selected) =>
-  useWhileInSight(shownToast, select)
+/** `serial` tells which toast is on screen, and `floor` is the height of the bars that it must stay clear of. */
+export const useToast = create<{ serial: number | null; floor: number }>(() => ({ serial: null, floor: 0 }))
 
 /** Each action starts with this, so that no toast outlives what it reports. */
 export function clearToast() {
-  if (shownToast.getState().serial !== null) shownToast.setState({ serial: null, height: 0 })
+  if (useToast.getState().serial !== null) useToast.setState({ serial: null })
 }

@@ -12,7 +12,7 @@ export const deadlineDays = (t: TFunction, { from, by }: Deadline) =>
     ? t('deadlines.until', { by: dayText(t, by) })
     : t('deadlines.between', { from: dayText(t, from), by: dayText(t, by) })
 
-function missingText(t: TFunction, { missing, missingAtLeast, undated, daysLeft }: Progress) {
+export function missingText(t: TFunction, { missing, missingAtLeast, undated, daysLeft }: Progress) {
   if (missing === 0) return t('deadlines.met')
   if (missingAtLeast === 0) return t('deadlines.undecided', { count: undated.length })
   const state = daysLeft < 0 ? 'missed' : 'missing'

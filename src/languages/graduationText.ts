@@ -1,10 +1,10 @@
 import type { TFunction } from 'i18next'
-import { gradeText } from '@/domain/exams/exam'
+import type { Exam } from '@/domain/exams/exam'
+import { ungradedExams } from '@/domain/graduation/degreeCredits'
 import { type Exact, nearestHundredths } from '@/domain/graduation/exact'
-import type { Forecast } from '@/domain/graduation/forecast'
-import type { Mark } from '@/domain/graduation/mark'
-import { GOAL_RANGE, type PlanPoints } from '@/domain/graduation/plan'
-import { decimalText, NO_VALUE, typedText } from './figures'
+import { GOAL_RANGE, type Plan, type PlanPoints } from '@/domain/graduation/plan'
+import { creditsOf } from '@/domain/graduation/plannedExams'
+import { decimalText, typedText } from './figures'
 
 export const figureText = (t: TFunction, value: Exact | undefined) =>
   decimalText(t, value ? nearestHundredths(value) : null)
@@ -13,15 +13,23 @@ export const figureText = (t: TFunction, value: Exact | undefined) =>
 export const pointsText = (t: TFunction, value: PlanPoints['goal']) =>
   value === 'lode' ? `${GOAL_RANGE.max}L` : typedText(t, value)
 
-export const finalText = (mark: Mark | null) => (mark ? String(mark.final) : NO_VALUE)
-
-const withLode = ({ final, lodePossible }: Mark) => gradeText(final, lodePossible)
-
-/** The final mark or, while exams are open, the marks with 18 and with 30L in all of them. */
-export function finalRangeText({ final, open }: Forecast) {
-  const marks = open ? [open.withAll18, open.withAllLode] : final ? [final] : []
-  return [...new Set(marks.map(withLode))].join('–') || NO_VALUE
-}
-
 export const amountText = (t: TFunction, unit: 'exams' | 'credits', count: number) =>
   t(`common.${unit}`, { count })
+
+const MAX_NAMES = 6
+
+/** Names the exams that have used the degree's credits without a grade, and says how many of those are left. */
+export function ungradedText(t: TFunction, exams: readonly Exam[], { planned, ungradedTotal }: Plan) {
+  const using = ungradedExams(exams, planned)
+  const names = using.slice(0, MAX_NAMES).map(({ name, credits }) => `${name} (${credits})`)
+  if (using.length > MAX_NAMES) names.push('…')
+  const left = ungradedTotal === null ? null : ungradedTotal - creditsOf(using)
+  return [
+    left === null && t('graduation.ungraded.hint'),
+    using.length > 0 && t('graduation.ungraded.used', { names: names.join(', ') }),
+    left !== null &&
+      t(left < 0 ? 'graduation.ungraded.over' : 'graduation.ungraded.left', { count: Math.abs(left) })
+  ]
+    .filter(Boolean)
+    .join(' ')
+}

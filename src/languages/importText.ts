@@ -81,6 +81,7 @@ export function valueText(t: TFunction, exam: ExamDetails, column: Column) {
     case 'lode':
     case 'in_average':
     case 'date_unknown':
+    case 'replaces_ungraded':
       return t(cellText(exam, column) === '1' ? 'import.yes' : 'import.no')
     default:
       return excerpt(cellText(exam, column), 80) || '—'

@@ -3,7 +3,7 @@ import { type CalendarDay, daysBetween } from '@/domain/calendarDay'
 import { type Attempt, outcomeOf } from '@/domain/exams/attempt'
 import { type ExamDetails, gradeText } from '@/domain/exams/exam'
 import type { PlannedExam } from '@/domain/graduation/plan'
-import { answeredAttempts, awaitedDay } from '@/domain/graduation/sittings'
+import { answeredAttempts, awaitedDay, type nearSittings } from '@/domain/graduation/sittings'
 import { dayText } from './dates'
 import { dateText, resultText } from './examText'
 import { amountText } from './graduationText'
@@ -35,6 +35,7 @@ export function plannedDetails(t: TFunction, exam: PlannedExam) {
     ...parts.map((part) => partText(t, part)),
     date && dayText(t, date),
     amountText(t, 'credits', credits),
+    !exam.graded && t('common.notInAverage'),
     ended > 0 && t('sitting.attempt', { ordinal: ordinalText(t, ended + 1) })
   ]
     .filter(Boolean)
@@ -56,9 +57,25 @@ export const recordedWords = (t: TFunction, exam: ExamDetails) => ({
   result: resultText(t, exam)
 })
 
-/** "Fisica II, in 12 days" or, once the day has come, the question of how it went. */
-export function sittingLine(t: TFunction, name: string, date: CalendarDay, today: CalendarDay) {
+/** Says "In 12 days" or, once the day has come, asks how it went. */
+export function sittingText(t: TFunction, date: CalendarDay, today: CalendarDay) {
   const count = daysBetween(today, date)
-  if (count > 0) return t('sitting.ahead', { name, count })
-  return t(count === 0 ? 'sitting.today' : 'sitting.past', { name, date: dayText(t, date) })
+  if (count > 0) return t('sitting.ahead', { count })
+  return t(count === 0 ? 'sitting.today' : 'sitting.past', { date: dayText(t, date) })
+}
+
+/** Tells of the near sittings beside the first, so that it hides none of them. It is empty if there are none. */
+export function otherSittingsText(
+  t: TFunction,
+  { due, next }: ReturnType<typeof nearSittings>,
+  today: CalendarDay
+) {
+  const [first] = next
+  return [
+    due.length > 1 && t('sitting.moreDue', { count: due.length - 1 }),
+    due.length > 0 && first && t('sitting.then', { name: first.name, count: daysBetween(today, first.date) }),
+    next.length > 1 && t('sitting.moreThatDay', { count: next.length - 1 })
+  ]
+    .filter(Boolean)
+    .join(' · ')
 }

@@ -26,6 +26,7 @@ const ExamFormPage = lazyScreen('ExamFormPage')
 const ImportPreviewPage = lazyScreen('ImportPreviewPage')
 const CourseRulesPage = lazyScreen('CourseRulesPage')
 const GraduationPage = lazyScreen('GraduationPage')
+const WhatIfPage = lazyScreen('WhatIfPage')
 const PasteListPage = lazyScreen('PasteListPage')
 const PlannedExamPage = lazyScreen('PlannedExamPage')
 const SittingPage = lazyScreen('SittingPage')
@@ -74,6 +75,7 @@ export function AppStack() {
             <Stack.Screen name="ImportPreview" component={ImportPreviewPage} />
             <Stack.Screen name="CourseRules" component={CourseRulesPage} />
             <Stack.Screen name="Graduation" component={GraduationPage} />
+            <Stack.Screen name="WhatIf" component={WhatIfPage} />
             <Stack.Screen name="PasteList" component={PasteListPage} />
             <Stack.Screen name="PlannedExam" component={PlannedExamPage} />
             <Stack.Screen name="Sitting" component={SittingPage} />

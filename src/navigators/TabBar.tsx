@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native'
 import { AppText } from '@/components/basics/AppText'
 import { Icon } from '@/components/basics/Icon'
 import { Tappable } from '@/components/basics/Tappable'
+import { ToastFloor } from '@/components/layout/ToastFloor'
 import { UndoBar } from '@/containers/UndoBar'
 import { leaveTab } from '@/hooks/useLeaveGuard'
 import { controlRole } from '@/services/screenReader'
@@ -22,7 +23,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   return (
     <View role="navigation">
       <UndoBar onExamRestored={reveal} />
-      <View role="tablist" style={[styles.strip, { paddingBottom: insets.bottom }]}>
+      <ToastFloor role="tablist" style={styles.strip}>
         {state.routes.map(({ key, name, params }, index) => (
           <Tab
             key={key}
@@ -32,7 +33,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             navigation={navigation}
           />
         ))}
-      </View>
+      </ToastFloor>
+      <View style={[styles.inset, { height: insets.bottom }]} />
     </View>
   )
 }
@@ -72,6 +74,7 @@ const styles = StyleSheet.create({
     borderColor: colors.hairline,
     backgroundColor: colors.card
   },
+  inset: { backgroundColor: colors.card },
   tab: {
     flexGrow: 1,
     flexBasis: 0,

@@ -3,6 +3,7 @@ import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigat
 import type { StackScreenProps } from '@react-navigation/stack'
 import type { Segment } from '@/containers/Exams'
 import type { ExamDraft } from '@/domain/exams/examDraft'
+import type { Outcome } from '@/domain/graduation/sittingDraft'
 
 export type TabRoutes = {
   Home: undefined
@@ -18,9 +19,10 @@ export type StackRoutes = {
   PasteList: undefined
   ImportPreview: undefined
   Graduation: undefined
+  WhatIf: undefined
   CourseRules: undefined
   PlannedExam: { plannedId: string } | undefined
-  Sitting: { plannedId: string }
+  Sitting: { plannedId: string; outcome: Outcome }
   Degrees: undefined
   NewDegree: undefined
   Degree: { degreeId: string }

@@ -1,6 +1,7 @@
 import { Page } from '@/components/layout/Page'
 import { Exams } from '@/containers/Exams'
 import type { TabProps } from '@/navigators/routes'
+import { answerLink } from './answerLink'
 import { fileLinks } from './fileLinks'
 
 export function ExamsTab({ navigation, route }: TabProps<'Exams'>) {
@@ -13,7 +14,8 @@ export function ExamsTab({ navigation, route }: TabProps<'Exams'>) {
         onAdd={(segment) => navigation.navigate(segment === 'passed' ? 'ExamForm' : 'PlannedExam')}
         onEdit={(examId) => navigation.navigate('ExamForm', { examId })}
         onEditPlanned={(plannedId) => navigation.navigate('PlannedExam', { plannedId })}
-        onSitting={(plannedId) => navigation.navigate('Sitting', { plannedId })}
+        onOpenWhatIf={() => navigation.navigate('WhatIf')}
+        {...answerLink(navigation)}
         onPaste={() => navigation.navigate('PasteList')}
         {...fileLinks(navigation)}
       />

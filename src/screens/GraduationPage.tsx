@@ -8,6 +8,7 @@ export function GraduationPage({ navigation }: PageProps<'Graduation'>) {
   return (
     <Page pushed title={t('graduation.title')}>
       <Graduation
+        onOpenWhatIf={() => navigation.navigate('WhatIf')}
         onOpenRules={() => navigation.navigate('CourseRules')}
         onOpenPlanned={() => navigation.popTo('Tabs', { screen: 'Exams', params: { segment: 'toTake' } })}
       />

@@ -1,6 +1,7 @@
 import { Page } from '@/components/layout/Page'
 import { Home } from '@/containers/Home'
 import type { TabProps } from '@/navigators/routes'
+import { answerLink } from './answerLink'
 import { fileLinks } from './fileLinks'
 
 export function HomeTab({ navigation }: TabProps<'Home'>) {
@@ -13,7 +14,8 @@ export function HomeTab({ navigation }: TabProps<'Home'>) {
         onOpenGraduation={() => navigation.navigate('Graduation')}
         onOpenDeadlines={() => navigation.navigate('Deadlines')}
         onOpenPlanned={() => navigation.navigate('Exams', { segment: 'toTake' })}
-        onSitting={(plannedId) => navigation.navigate('Sitting', { plannedId })}
+        {...answerLink(navigation)}
+        onStartDegree={() => navigation.navigate('NewDegree')}
         onOpenDegrees={() => navigation.navigate('Degrees')}
         onOpenDegree={(degreeId) => navigation.navigate('Degree', { degreeId })}
         onOpenProfile={() => navigation.navigate('Profile')}

@@ -11,16 +11,18 @@ export function PlannedExamPage({ navigation, route }: PageProps<'PlannedExam'>)
   const plannedId = route.params?.plannedId
   const [original] = useState(() => currentRecord().plan.planned.find(({ id }) => id === plannedId))
 
+  /** Shows the exam in its list, unless the student came from What if, which lists it too. */
+  function leave(revealId: string) {
+    if (navigation.getState().routes.length > 2) navigation.goBack()
+    else navigation.popTo('Tabs', { screen: 'Exams', params: { revealId } })
+  }
+
   if (plannedId !== undefined && !original)
     return <GonePage title={t('planned.formTitle')} message={t('recordError.plannedGone')} />
 
   return (
     <Page pushed>
-      <PlannedExamForm
-        original={original}
-        onSaved={(revealId) => navigation.popTo('Tabs', { screen: 'Exams', params: { revealId } })}
-        onBack={navigation.goBack}
-      />
+      <PlannedExamForm original={original} onSaved={leave} onBack={navigation.goBack} />
     </Page>
   )
 }

@@ -8,17 +8,13 @@ import { GonePage } from './GonePage'
 
 export function SittingPage({ navigation, route }: PageProps<'Sitting'>) {
   const { t } = useTranslation()
-  const { plannedId } = route.params
+  const { plannedId, outcome } = route.params
   const [exam] = useState(() => currentRecord().plan.planned.find(({ id }) => id === plannedId))
   if (!exam) return <GonePage title={t('sitting.question')} message={t('recordError.plannedGone')} />
 
   return (
-    <Page pushed title={t('sitting.question')}>
-      <Sitting
-        exam={exam}
-        onPassed={() => navigation.replace('ExamForm', { plannedId })}
-        onSaved={navigation.goBack}
-      />
+    <Page pushed title={t(`sitting.outcome.${outcome}`)}>
+      <Sitting exam={exam} outcome={outcome} onSaved={navigation.goBack} />
     </Page>
   )
 }

@@ -14,17 +14,18 @@ export function deadlineActions({ queued, change }: RecordQueue) {
   return {
     addDeadline: (deadline: Deadline) => put(() => deadline),
 
+    /** A deadline that gets another last day can pass unmet again. */
     editDeadline: (id: string, changes: Partial<Deadline>) =>
-      put((plan) => ({ ...deadlineIn(plan, id), ...changes })),
+      put((plan) => ({ ...deadlineIn(plan, id), ...(changes.by && { dismissed: undefined }), ...changes })),
 
     /** `title` is what the offer to undo calls it. */
     deleteDeadline: queued((id: string, title: string) =>
       change((record) => {
         const { plan } = record
-        const doomed = deadlineIn(plan, id)
+        const deleted = deadlineIn(plan, id)
         return {
-          plan: { ...plan, deadlines: plan.deadlines.filter((deadline) => deadline !== doomed) },
-          undo: () => deadlineDeletion(doomed, title, record)
+          plan: { ...plan, deadlines: plan.deadlines.filter((deadline) => deadline !== deleted) },
+          undo: () => deadlineDeletion(deleted, title, record)
         }
       })
     )

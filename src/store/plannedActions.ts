@@ -1,7 +1,7 @@
 import type { CalendarDay } from '@/domain/calendarDay'
 import { type Attempt, attemptOf, withoutAttempts } from '@/domain/exams/attempt'
 import type { Plan, PlannedExam } from '@/domain/graduation/plan'
-import { plannedFrom, withoutPlanned, withPlanned } from '@/domain/graduation/plannedExams'
+import { NOT_TRIED, plannedFrom, withoutPlanned, withPlanned } from '@/domain/graduation/plannedExams'
 import { withAttempt } from '@/domain/graduation/sittings'
 import { find, type RecordQueue } from './recordQueue'
 import { movingBack, plannedDeletion } from './undoDeletion'
@@ -45,6 +45,12 @@ export function plannedActions({ queued, change }: RecordQueue, newId: () => str
 
     deleteAllPlanned: queued(() =>
       change(({ plan }) => ({ plan: { ...plan, planned: [] }, endsUndo: true }))
+    ),
+
+    clearTriedGrades: queued(() =>
+      change(({ plan }) => ({
+        plan: { ...plan, planned: plan.planned.map((exam) => ({ ...exam, ...NOT_TRIED })) }
+      }))
     ),
 
     deletePlanned: queued((id: string) =>

@@ -12,6 +12,7 @@ const font = (size: number, fontWeight: TextStyle['fontWeight'], maxScale = Infi
 
 export const fonts = {
   hero: font(36, '800', HERO_MAX_SCALE),
+  grade: font(30, '800', HERO_MAX_SCALE),
   figure: font(20, '800'),
   tabTitle: font(20, '600'),
   pageTitle: font(16, '600'),
@@ -21,6 +22,7 @@ export const fonts = {
   section: font(14, '700'),
   control: font(14, '600'),
   body: font(14, '400'),
+  segment: font(13, '600'),
   label: font(13, '500'),
   meta: font(12, '500')
 }

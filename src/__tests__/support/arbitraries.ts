@@ -36,6 +36,7 @@ const result = fc.oneof(
     arbitrary: fc.integer({ min: 18, max: 30 }).map((grade) => ({ resultKind: 'grade', grade, lode: false }))
   },
   fc.constant({ resultKind: 'grade', grade: 30, lode: true }),
+  fc.constant({ resultKind: 'riconosciuto', grade: null, lode: false, replacesUngraded: true }),
   fc.constantFrom('idoneita', 'riconosciuto').map((resultKind) => ({ resultKind, grade: null, lode: false }))
 )
 

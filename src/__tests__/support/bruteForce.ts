@@ -34,16 +34,19 @@ function markOf(exams, { rules, thesisPoints, bonusPoints }) {
   let start = add(add(times(mean, multiplier), written(rules.offset)), lodePoints)
   if (rules.rounding === 'nearest') start = fraction(halfUp(start))
   if (rules.rounding === 'up') start = fraction(ceiling(start))
-  const total = halfUp(add(add(start, written(thesisPoints)), written(bonusPoints)))
+  const total = halfUp(add(add(start, written(thesisPoints ?? 0)), written(bonusPoints)))
   return { mean: inHundredths(mean), start: inHundredths(start), total }
 }
 
 const creditsIn = (exams) => exams.reduce((sum, { credits }) => sum + credits, 0)
 
 /** Deals the rest out one credit at a time. */
-function restOf(counted, all, { ungradedCredits }, required) {
-  const ungraded = Math.max(creditsIn(all) - creditsIn(counted), ungradedCredits ?? 0)
-  const rest = required === null ? 0 : Math.max(0, required - creditsIn(counted) - ungraded)
+function restOf(counted, all, { ungradedTotal }, required) {
+  const recognised = creditsIn(
+    all.filter((exam) => exam.resultKind === 'riconosciuto' && !exam.replacesUngraded && !exam.graded)
+  )
+  const ungraded = Math.max(creditsIn(all) - creditsIn(counted) - recognised, ungradedTotal ?? 0)
+  const rest = required === null ? 0 : Math.max(0, required - creditsIn(counted) - recognised - ungraded)
   const count = counted.length > 0 ? fraction(rest * counted.length, creditsIn(counted)) : fraction(rest, 9)
   const exams = Array.from({ length: rest && Math.max(1, halfUp(count)) }, () => ({
     credits: 0,
@@ -53,6 +56,7 @@ function restOf(counted, all, { ungradedCredits }, required) {
   return exams
 }
 
+/** It gives the figures of What if, where a planned exam enters at its tried grade. */
 export function bruteForce(exams, plan, required = null) {
   const { rules, goal } = plan
   const lodeValue = inHundredths(written(rules.lodeValue))
@@ -88,6 +92,17 @@ export function bruteForce(exams, plan, required = null) {
       restCredits: creditsIn(rest),
       restExams: rest.length
     },
-    reaches
+    reaches,
+    open: graded.filter(({ grade }) => grade === null),
+    /** The total with these grades in the graded exams to take and then the rest. 31 stands for 30L. */
+    totalOf: (grades) =>
+      markOf(
+        [
+          ...recorded,
+          ...graded.map((exam, index) => valued({ ...exam, grade: grades[index], lode: grades[index] > 30 }))
+        ],
+        plan
+      ).total,
+    target
   }
 }

@@ -1,7 +1,8 @@
 import * as fc from 'fast-check'
 import { nearestHundredths } from '@/domain/graduation/exact'
-import { forecastOf } from '@/domain/graduation/forecast'
+import { currentMark, forecastOf } from '@/domain/graduation/forecast'
 import { EMPTY_PLAN, STANDARD_RULES } from '@/domain/graduation/plan'
+import { withTriedGrades } from '@/domain/graduation/whatIf'
 
 const between = (min, max) => fc.integer({ min, max })
 const decimal = (min, max, scale = 100) => between(min * scale, max * scale).map((value) => value / scale)
@@ -10,6 +11,9 @@ const usuallyOr = (usual, other) => fc.oneof(fc.constant(usual), fc.constant(usu
 const credits = fc.oneof(fc.constantFrom(3, 6, 9, 12), between(1, 30))
 const grade = between(18, 31).map((value) => ({ grade: Math.min(value, 30), lode: value === 31 }))
 const noGrade = fc.constant({ grade: null, lode: false })
+const recognised = fc
+  .boolean()
+  .map((replacesUngraded) => ({ resultKind: 'riconosciuto', grade: null, lode: false, replacesUngraded }))
 const listOf = (item, prefix, maxLength) =>
   fc
     .array(item, { maxLength, size: 'max' })
@@ -18,13 +22,13 @@ const listOf = (item, prefix, maxLength) =>
 export const anyExams = listOf(
   fc.tuple(
     fc.record({ credits, inAverage: fc.nat(9).map((draw) => draw < 9) }),
-    fc.oneof({ weight: 8, arbitrary: grade }, noGrade)
+    fc.oneof({ weight: 8, arbitrary: grade }, noGrade, recognised)
   ),
   'exam',
   20
 )
 
-const anyRules = fc
+export const anyRules = fc
   .tuple(
     fc.oneof(
       fc.record({
@@ -55,7 +59,7 @@ export const anyPlan = fc.record({
   thesisPoints: decimal(0, 15),
   bonusPoints: usuallyOr(0, decimal(0, 15)),
   goal: fc.oneof({ weight: 8, arbitrary: between(85, 110) }, fc.constantFrom('lode', 66, null)),
-  ungradedCredits: usuallyOr(null, between(0, 60)),
+  ungradedTotal: usuallyOr(null, between(0, 60)),
   planned: listOf(
     fc.tuple(
       fc.record({ credits, graded: fc.nat(5).map((draw) => draw < 5) }),
@@ -74,9 +78,15 @@ export const aPlan = ({ rules, ...rest } = {}) => ({
 
 export const anyRequiredCredits = fc.oneof(fc.constantFrom(null, 120, 180, 300), between(1, 400))
 
+/** What if's forecast, with the mean and the starting mark of the recorded exams alone. */
+export function whatIfForecast(exams, plan, required) {
+  const tried = withTriedGrades(exams, plan)
+  return { ...forecastOf(tried.exams, tried.plan, required), current: currentMark(exams, plan) }
+}
+
 /** The app's figures, in the shape of the brute force's. */
 export function figuresOf(exams, plan, required = null) {
-  const { current, final, open, verdict, credits } = forecastOf(exams, plan, required)
+  const { current, final, open, verdict, credits } = whatIfForecast(exams, plan, required)
   return {
     mean: current ? nearestHundredths(current.mean) : undefined,
     start: current ? nearestHundredths(current.start) : undefined,
@@ -89,3 +99,11 @@ export function figuresOf(exams, plan, required = null) {
     restExams: credits.restExams.length
   }
 }
+
+/** Parses what release 1.2.0 wrote before the thesis was answered, with those answers as a plan now holds them. */
+export const parseReleased = (text) =>
+  JSON.parse(text, (_key, value) => {
+    if (value?.ungradedCredits !== null) return value
+    const { ungradedCredits, ...plan } = value
+    return { ...plan, thesisPoints: plan.thesisPoints || null, ungradedTotal: null }
+  })

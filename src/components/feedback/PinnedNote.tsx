@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet } from 'react-native'
 import { colors, space } from '@/theme'
+import { ToastFloor } from '../layout/ToastFloor'
 import { Announcement } from './Announcement'
 
 type Props = { testID: string; text: string; warns?: boolean; action?: ReactNode }
@@ -8,12 +9,12 @@ type Props = { testID: string; text: string; warns?: boolean; action?: ReactNode
 /** What the student should know before saving, above Save. */
 export function PinnedNote({ testID, text, warns, action }: Props) {
   return (
-    <View testID={testID} style={[styles.note, warns && styles.warning]}>
+    <ToastFloor testID={testID} style={[styles.note, warns && styles.warning]}>
       <Announcement font="meta" color={warns ? 'warning' : 'text'} style={styles.text}>
         {text}
       </Announcement>
       {action}
-    </View>
+    </ToastFloor>
   )
 }
 

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native'
 import { colors } from '@/theme'
 
-type Props = { value: number; max: number; label: string; spokenValue?: string }
+type Props = { value: number; max: number; label: string; spokenValue?: string; inHero?: boolean }
 
 /** A thin progress bar that stops at full. */
-export function ProgressBar({ value, max, label, spokenValue }: Props) {
+export function ProgressBar({ value, max, label, spokenValue, inHero }: Props) {
   const shown = Math.min(value, max)
   return (
     <View
@@ -15,14 +15,16 @@ export function ProgressBar({ value, max, label, spokenValue }: Props) {
       aria-valuemax={max}
       aria-valuenow={shown}
       aria-valuetext={spokenValue}
-      style={styles.track}
+      style={[styles.track, inHero && styles.heroTrack]}
     >
-      <View style={[styles.done, { width: `${(100 * shown) / max}%` }]} />
+      <View style={[styles.done, inHero && styles.heroDone, { width: `${(100 * shown) / max}%` }]} />
     </View>
   )
 }
 
 const styles = StyleSheet.create({
   track: { height: 8, borderRadius: 4, overflow: 'hidden', backgroundColor: colors.tintStrong },
-  done: { height: '100%', borderRadius: 4, backgroundColor: colors.primary }
+  done: { height: '100%', borderRadius: 4, backgroundColor: colors.primary },
+  heroTrack: { backgroundColor: colors.onPrimaryVeil },
+  heroDone: { backgroundColor: colors.onPrimary }
 })

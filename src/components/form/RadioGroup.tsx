@@ -1,5 +1,5 @@
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native'
-import { colors, radii, sizes, space } from '@/theme'
+import { colors, radii, space } from '@/theme'
 import { AppText } from '../basics/AppText'
 import { Tappable } from '../basics/Tappable'
 
@@ -11,26 +11,24 @@ type Props<Value> = {
   choices: Choice<Value>[]
   selected: Value | null
   onChoose: (value: Value) => void
-  /** Fills the selected choice with purple, for choices that switch a view. */
-  solid?: boolean
   /** For a choice that moves the form under the finger. */
   preventDoubleTap?: boolean
   style?: StyleProp<ViewStyle>
   choiceStyle?: StyleProp<ViewStyle>
 }
 
-/** One choice among a few, all in view. */
+/** The app's segmented control: one choice among a few, all in view. */
 export function RadioGroup<Value>({
   testID,
   label,
   choices,
   selected,
   onChoose,
-  solid,
   preventDoubleTap,
   style,
   choiceStyle
 }: Props<Value>) {
+  const hasChoice = choices.some(({ value }) => value === selected)
   return (
     <View testID={testID} role="radiogroup" aria-label={label} style={[styles.group, style]}>
       {choices.map((choice) => {
@@ -44,11 +42,11 @@ export function RadioGroup<Value>({
             aria-label={choice.spoken}
             preventDoubleTap={preventDoubleTap}
             onPress={() => onChoose(choice.value)}
-            style={[styles.choice, choiceStyle, checked && (solid ? styles.solid : styles.checked)]}
+            style={[styles.choice, choiceStyle, !hasChoice && styles.offered, checked && styles.checked]}
           >
             <AppText
-              font={solid ? 'label' : 'control'}
-              color={checked ? (solid ? 'onPrimary' : 'primary') : 'textSecondary'}
+              font="segment"
+              color={checked ? 'onPrimary' : hasChoice ? 'textSecondary' : 'primary'}
               centred
             >
               {choice.label}
@@ -60,20 +58,26 @@ export function RadioGroup<Value>({
   )
 }
 
+const TRACK = 2
+
 const styles = StyleSheet.create({
-  group: { flexDirection: 'row', flexWrap: 'wrap', gap: space.choices },
+  group: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: TRACK,
+    padding: TRACK,
+    borderRadius: radii.input + TRACK,
+    backgroundColor: colors.inputFill
+  },
   choice: {
     flexGrow: 1,
-    minHeight: sizes.control,
     maxWidth: '100%',
     justifyContent: 'center',
     paddingHorizontal: 6,
     paddingVertical: space.tight,
-    borderRadius: radii.input,
-    borderWidth: 1.5,
-    borderColor: colors.tintStrong,
-    backgroundColor: colors.card
+    borderRadius: radii.input
   },
-  checked: { borderColor: colors.primary, backgroundColor: colors.tint },
-  solid: { borderColor: colors.primary, backgroundColor: colors.primary }
+  // Until one is chosen, bare words on the track would not look like buttons.
+  offered: { backgroundColor: colors.card },
+  checked: { backgroundColor: colors.primary }
 })

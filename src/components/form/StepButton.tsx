@@ -36,5 +36,10 @@ export function StepButton({ onStep, ...button }: Props) {
 }
 
 const styles = StyleSheet.create({
-  button: { width: sizes.control, borderRadius: radii.input, backgroundColor: colors.tint }
+  button: {
+    width: sizes.control,
+    height: sizes.control,
+    borderRadius: radii.input,
+    backgroundColor: colors.tint
+  }
 })

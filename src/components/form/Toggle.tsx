@@ -3,17 +3,25 @@ import { colors, space } from '@/theme'
 import { AppText } from '../basics/AppText'
 import { Tappable } from '../basics/Tappable'
 
-type Props = { testID: string; label: string; hint?: string; on: boolean; onChange: (on: boolean) => void }
+type Props = {
+  testID: string
+  label: string
+  hint?: string
+  on: boolean
+  /** Puts a short label above the switch, where there is no room beside it. */
+  stacked?: boolean
+  onChange: (on: boolean) => void
+}
 
 /** A switch whose label is part of its target. */
-export function Toggle({ testID, label, hint, on, onChange }: Props) {
+export function Toggle({ testID, label, hint, on, stacked, onChange }: Props) {
   return (
     <Tappable
       testID={testID}
       role="switch"
       aria-checked={on}
       onPress={() => onChange(!on)}
-      style={styles.row}
+      style={stacked ? styles.stack : styles.row}
     >
       <View style={styles.label}>
         <AppText font="control">{label}</AppText>
@@ -32,6 +40,7 @@ export function Toggle({ testID, label, hint, on, onChange }: Props) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: space.small },
+  stack: { alignItems: 'center', gap: 2 },
   label: { flexShrink: 1 },
   track: { width: 46, padding: 3, borderRadius: 14, backgroundColor: colors.outline },
   trackOn: { alignItems: 'flex-end', backgroundColor: colors.primary },

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet } from 'react-native'
 import { colors, space } from '@/theme'
 import { surfaces } from './surfaces'
+import { ToastFloor } from './ToastFloor'
 
 /** Buttons pinned under a page's scrolling content. */
 export function ActionBar({ children }: { children: ReactNode }) {
-  return <View style={[surfaces.wrappingRow, styles.foot]}>{children}</View>
+  return <ToastFloor style={[surfaces.wrappingRow, styles.foot]}>{children}</ToastFloor>
 }
 
 const styles = StyleSheet.create({

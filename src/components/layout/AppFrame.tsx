@@ -18,8 +18,8 @@ export function AppFrame({ children }: { children: ReactNode }) {
         <Portal.Host>
           <Column>{children}</Column>
         </Portal.Host>
+        <Toasts />
       </KeyboardProvider>
-      <Toasts />
       <DoubleTapShield />
     </SafeAreaProvider>
   )

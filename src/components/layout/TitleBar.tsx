@@ -1,7 +1,6 @@
 import { createContext, type ReactNode, use } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { useToast } from '@/hooks/useToast'
 import { colors, sizes, space } from '@/theme'
 import { AppText } from '../basics/AppText'
 import { IconButton } from '../basics/IconButton'
@@ -9,7 +8,7 @@ import { IconButton } from '../basics/IconButton'
 type Props = {
   title: string
   onBack?: () => void
-  /** An icon button. */
+  /** This button stands at the right. */
   action?: ReactNode
   /** White on purple. */
   branded?: boolean
@@ -22,11 +21,8 @@ export const SubtitleContext = createContext<string | undefined>(undefined)
 export function TitleBar({ title, onBack, action, branded }: Props) {
   const { t } = useTranslation()
   const subtitle = use(SubtitleContext)
-  // The bar holds the toast, which would otherwise cover the controls below.
-  const minHeight = useToast(({ height }) => Math.max(onBack ? 50 : 60, height + 2 * space.tight))
-  const underToast = useToast(({ serial }) => serial !== null)
   return (
-    <View style={[styles.bar, !onBack && styles.tabBar, branded && styles.branded, { minHeight }]}>
+    <View style={[styles.bar, !onBack && styles.tabBar, branded && styles.branded]}>
       {onBack && (
         <IconButton
           testID="go-back"
@@ -36,7 +32,7 @@ export function TitleBar({ title, onBack, action, branded }: Props) {
           onPress={onBack}
         />
       )}
-      <View style={[styles.title, underToast && styles.hidden]}>
+      <View style={styles.title}>
         <AppText
           role="heading"
           font={onBack ? 'pageTitle' : 'tabTitle'}
@@ -59,6 +55,7 @@ export function TitleBar({ title, onBack, action, branded }: Props) {
 
 const styles = StyleSheet.create({
   bar: {
+    minHeight: 50,
     flexDirection: 'row',
     alignItems: 'center',
     paddingHorizontal: space.small,
@@ -66,9 +63,8 @@ const styles = StyleSheet.create({
     borderColor: colors.hairline,
     backgroundColor: colors.card
   },
-  tabBar: { paddingLeft: space.gutter },
+  tabBar: { minHeight: 60, paddingLeft: space.gutter },
   branded: { borderColor: colors.primary, backgroundColor: colors.primary },
   title: { flex: 1, paddingVertical: space.tight },
-  hidden: { opacity: 0 },
   action: { minWidth: sizes.touch }
 })

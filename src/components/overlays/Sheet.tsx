@@ -2,9 +2,10 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
-import { colors, radii, space, useLargeText } from '@/theme'
+import { colors, radii, space } from '@/theme'
 import { AppText } from '../basics/AppText'
 import { Icon, type IconName } from '../basics/Icon'
+import { IconBadge } from '../basics/IconBadge'
 import { IconButton } from '../basics/IconButton'
 import { Tappable } from '../basics/Tappable'
 import { surfaces } from '../layout/surfaces'
@@ -58,7 +59,7 @@ export function SheetText({ children }: { children: string }) {
 
 type OptionProps = {
   testID: string
-  icon: IconName
+  icon?: IconName
   label: string
   detail?: string
   selected?: boolean
@@ -66,7 +67,6 @@ type OptionProps = {
 }
 
 export function SheetOption({ icon, label, detail, selected, ...tappable }: OptionProps) {
-  const largeText = useLargeText()
   return (
     <Tappable
       {...tappable}
@@ -74,11 +74,7 @@ export function SheetOption({ icon, label, detail, selected, ...tappable }: Opti
       preventDoubleTap
       style={[styles.option, selected && styles.selected]}
     >
-      {!largeText && (
-        <View style={styles.badge}>
-          <Icon name={icon} color="primary" size={20} />
-        </View>
-      )}
+      {icon && <IconBadge icon={icon} />}
       <View style={surfaces.fill}>
         <AppText font="rowTitle">{label}</AppText>
         {!!detail && (
@@ -110,6 +106,5 @@ const styles = StyleSheet.create({
     padding: space.small,
     borderRadius: radii.button
   },
-  selected: { backgroundColor: colors.tint },
-  badge: { padding: space.small, borderRadius: radii.button, backgroundColor: colors.tint }
+  selected: { backgroundColor: colors.tint }
 })

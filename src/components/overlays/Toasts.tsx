@@ -2,18 +2,24 @@ import { StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import Toast, { type ToastConfigParams } from 'react-native-toast-message'
 import { useHasPainted } from '@/hooks/useHasPainted'
-import { clearToast, shownToast, useToast } from '@/hooks/useToast'
-import { colors, radii, sizes, space } from '@/theme'
+import { clearToast, useToast } from '@/hooks/useToast'
+import { colors, floatingShadow, radii, sizes, space } from '@/theme'
 import { AppText } from '../basics/AppText'
 import { Announcement } from '../feedback/Announcement'
+import { Sparkles } from '../feedback/Sparkles'
+import { KeyboardRoom } from '../layout/KeyboardRoom'
+import { surfaces } from '../layout/surfaces'
 
 const KINDS = {
   success: { ink: 'success', panel: 'successPanel' },
+  lode: { ink: 'primary', panel: 'tint' },
   info: { ink: 'primary', panel: 'tint' },
   error: { ink: 'error', panel: 'errorPanel' }
 } as const
 
 type Kind = keyof typeof KINDS
+
+const isGoodNews = (kind: string) => kind === 'success' || kind === 'lode'
 
 const SUCCESS_MS = 3500
 
@@ -21,74 +27,95 @@ const AT_ONCE = { type: 'timing', duration: 0 } as const
 
 let toastsShown = 0
 
-/** A success passes by itself. Anything else waits for the student's next action. */
+/** Good news passes by itself. Anything else waits for the student's next action. */
 export function showToast(kind: Kind, message: string, detail?: string) {
   const serial = ++toastsShown
-  shownToast.setState({ serial })
+  useToast.setState({ serial })
   Toast.show({
     type: kind,
     text1: message,
     text2: detail,
-    autoHide: kind === 'success',
+    autoHide: isGoodNews(kind),
     visibilityTime: SUCCESS_MS,
     onHide: clearToast,
     props: { serial }
   })
 }
 
-function ToastBody({ type, text1 = '', text2, props }: ToastConfigParams<{ serial: number }>) {
-  if (useToast((toast) => toast.serial) !== props.serial) return null
+type BodyProps = ToastConfigParams<{ serial: number }>
+
+function ToastBody({ type, text1 = '', text2 }: BodyProps) {
+  const marginBottom = useSafeAreaInsets().bottom + useToast(({ floor }) => floor) + space.small
   const { ink, panel } = KINDS[type as Kind]
   return (
     <View style={styles.row}>
       <View
-        // The key has a repeated message announced again.
-        key={props.serial}
         testID="toast"
-        onLayout={({ nativeEvent }) => shownToast.setState({ height: nativeEvent.layout.height })}
-        style={[styles.toast, { backgroundColor: colors[panel], borderColor: colors[ink] }]}
+        style={[styles.toast, { marginBottom, backgroundColor: colors[panel], borderColor: colors[ink] }]}
       >
-        <Announcement
-          followedBy={text2}
-          font="label"
-          color={ink}
-          centred
-          numberOfLines={type === 'success' ? (text2 ? 1 : 2) : undefined}
-        >
-          {text1}
-        </Announcement>
-        {text2 && (
-          <AppText role="status" font="meta" color={ink} centred>
-            {text2}
-          </AppText>
-        )}
+        {type === 'lode' && <Sparkles />}
+        <View style={surfaces.fill}>
+          <Announcement
+            followedBy={text2}
+            font="label"
+            color={ink}
+            numberOfLines={isGoodNews(type) ? 2 : undefined}
+          >
+            {text1}
+          </Announcement>
+          {text2 && (
+            <AppText role="status" font="meta" color={ink}>
+              {text2}
+            </AppText>
+          )}
+        </View>
       </View>
     </View>
   )
 }
 
-const renderToast = (params: ToastConfigParams<{ serial: number }>) => <ToastBody {...params} />
-const config = { success: renderToast, info: renderToast, error: renderToast }
+function CurrentToast(toast: BodyProps) {
+  const { serial } = toast.props
+  // The key has a repeated message announced again.
+  return useToast((shown) => shown.serial === serial) && <ToastBody key={serial} {...toast} />
+}
 
-/** Toasts lie over the title, between the title bar's buttons. The bar grows to hold a tall one. */
+const renderToast = (toast: BodyProps) => <CurrentToast {...toast} />
+const config = Object.fromEntries(Object.keys(KINDS).map((kind) => [kind, renderToast]))
+
+/** Toasts stand at the foot of the screen, above its bars and the keyboard, and let taps through. */
 export function Toasts() {
-  const { top } = useSafeAreaInsets()
   return (
     useHasPainted() && (
-      <Toast config={config} swipeable={false} animationConfig={AT_ONCE} topOffset={top + space.tight} />
+      <KeyboardRoom style={styles.layer}>
+        <View style={surfaces.fill}>
+          <Toast
+            config={config}
+            position="bottom"
+            bottomOffset={0}
+            avoidKeyboard={false}
+            swipeable={false}
+            animationConfig={AT_ONCE}
+          />
+        </View>
+      </KeyboardRoom>
     )
   )
 }
 
 const styles = StyleSheet.create({
+  layer: { ...StyleSheet.absoluteFill, overflow: 'hidden', pointerEvents: 'none' },
   row: { pointerEvents: 'none', width: '100%', maxWidth: sizes.column },
   toast: {
-    minHeight: 42,
-    justifyContent: 'center',
-    marginHorizontal: sizes.touch + space.tiles,
-    paddingHorizontal: space.small,
-    paddingVertical: 2,
+    minHeight: sizes.touch,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.medium,
+    marginHorizontal: space.gutter,
+    paddingHorizontal: space.medium,
+    paddingVertical: space.choices,
     borderWidth: 1,
-    borderRadius: radii.button
+    borderRadius: radii.button,
+    boxShadow: floatingShadow
   }
 })

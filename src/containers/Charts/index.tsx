@@ -13,8 +13,6 @@ import { LIST_PEEK } from './components/BarExams'
 import { LineChart } from './components/LineChart'
 import { NoChart } from './components/NoChart'
 
-export { CreditsChart } from './components/CreditsChart'
-
 export function Charts({ onOpenExam }: { onOpenExam: (id: string) => void }) {
   const { t } = useTranslation()
   const [name, setName] = useState<ChartName>('career')
@@ -34,7 +32,6 @@ export function Charts({ onOpenExam }: { onOpenExam: (id: string) => void }) {
       contentContainerStyle={surfaces.content}
     >
       <RadioGroup
-        solid
         label={t('charts.selector')}
         choices={CHARTS.map((value, index) => ({
           value,

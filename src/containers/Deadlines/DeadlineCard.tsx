@@ -8,21 +8,27 @@ import { Tappable } from '@/components/basics/Tappable'
 import { ProgressBar } from '@/components/feedback/ProgressBar'
 import { surfaces } from '@/components/layout/surfaces'
 import type { Progress } from '@/domain/deadlines/progress'
-import { coverText, deadlineDays, deadlineTitle, standingText } from '@/languages/deadlineText'
+import { coverText, deadlineDays, deadlineTitle, missingText, standingText } from '@/languages/deadlineText'
 import { amountText } from '@/languages/graduationText'
 import { space } from '@/theme'
 import { DeadlineExams } from './DeadlineExams'
 
 export type DeadlineLinks = { onEdit: (id: string) => void; onOpenExam: (id: string) => void }
 
-/** How a deadline stands. A tap lists its exams below. */
-export function DeadlineCard({ progress, onEdit, onOpenExam }: DeadlineLinks & { progress: Progress }) {
+type Props = DeadlineLinks & {
+  progress: Progress
+  /** A finished degree has no days or sittings left to count. */
+  isFinished: boolean
+}
+
+/** Shows how a deadline stands. A tap lists its exams below. */
+export function DeadlineCard({ progress, isFinished, onEdit, onOpenExam }: Props) {
   const { t } = useTranslation()
   const [listing, setListing] = useState(false)
   const { deadline, earned, missing, counted } = progress
   const title = deadlineTitle(t, deadline)
   const credits = amountText(t, 'credits', deadline.credits)
-  const cover = coverText(t, progress)
+  const cover = !isFinished && coverText(t, progress)
 
   return (
     <>
@@ -63,7 +69,7 @@ export function DeadlineCard({ progress, onEdit, onOpenExam }: DeadlineLinks & {
             <ProgressBar value={earned} max={deadline.credits} label={title} />
           </View>
           <AppText testID="deadline-standing" font="control" color={missing === 0 ? 'success' : 'text'}>
-            {standingText(t, progress)}
+            {isFinished ? missingText(t, progress) : standingText(t, progress)}
           </AppText>
           {cover && (
             <AppText testID="deadline-cover" font="meta" color="textSecondary">

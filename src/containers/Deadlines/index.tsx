@@ -5,7 +5,6 @@ import { Button } from '@/components/basics/Button'
 import { Message } from '@/components/feedback/Message'
 import { ActionBar } from '@/components/layout/ActionBar'
 import { surfaces } from '@/components/layout/surfaces'
-import { CreditsChart } from '@/containers/Charts'
 import { MAX_DEADLINES } from '@/domain/deadlines/deadline'
 import { inOrderOfUrgency, progressOf } from '@/domain/deadlines/progress'
 import { useToday } from '@/hooks/useToday'
@@ -17,7 +16,7 @@ export function Deadlines({ onAdd, ...links }: DeadlineLinks & { onAdd: () => vo
   const { t } = useTranslation()
   const today = useToday()
   const exams = useRecord((state) => state.exams)
-  const { deadlines, planned } = useRecord((state) => state.plan)
+  const { deadlines, planned, finished } = useRecord((state) => state.plan)
 
   return (
     <>
@@ -26,6 +25,7 @@ export function Deadlines({ onAdd, ...links }: DeadlineLinks & { onAdd: () => vo
           <DeadlineCard
             key={deadline.id}
             progress={progressOf(deadline, { exams, planned }, today)}
+            isFinished={finished !== null}
             {...links}
           />
         ))}
@@ -41,7 +41,6 @@ export function Deadlines({ onAdd, ...links }: DeadlineLinks & { onAdd: () => vo
             {t('deadlines.registration')}
           </AppText>
         )}
-        {exams.length > 0 && <CreditsChart exams={exams} deadlines={deadlines} today={today} />}
       </ScrollView>
       <ActionBar>
         {deadlines.length < MAX_DEADLINES ? (

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { ScrollView } from 'react-native'
 import { AppText } from '@/components/basics/AppText'
 import { Button } from '@/components/basics/Button'
-import { RadioField } from '@/components/form/RadioField'
+import { PickerField } from '@/components/form/PickerField'
 import { ActionBar } from '@/components/layout/ActionBar'
 import { surfaces } from '@/components/layout/surfaces'
 import { withErrorToast } from '@/containers/shared/record/withErrorToast'
@@ -12,12 +12,11 @@ import { DEGREE_TYPES } from '@/domain/profile/profile'
 import { currentRecord, record, useRecord } from '@/store/record'
 
 /** Starting a degree opens it, which leads to its Home. */
-export function NewDegreeForm({ onFinish }: { onFinish: (degreeId: string) => void }) {
+export function NewDegreeForm() {
   const { t } = useTranslation()
   const [type, setType] = useState(() => proposedType(currentRecord().profile))
   const [tried, setTried] = useState(false)
   const count = useRecord((state) => state.degrees.length)
-  const isFinished = useRecord((state) => state.plan.finished !== null)
   const start = () => (type ? withErrorToast(record.startDegree(type), t('degrees.started')) : setTried(true))
 
   if (count >= MAX_DEGREES)
@@ -30,7 +29,7 @@ export function NewDegreeForm({ onFinish }: { onFinish: (degreeId: string) => vo
   return (
     <>
       <ScrollView contentContainerStyle={surfaces.content}>
-        <RadioField
+        <PickerField
           field="newDegree"
           label={t('profile.field.degreeType')}
           error={tried && !type ? t('degrees.errors.type') : undefined}
@@ -40,15 +39,6 @@ export function NewDegreeForm({ onFinish }: { onFinish: (degreeId: string) => vo
           onChoose={setType}
         />
         <AppText color="textSecondary">{t('degrees.startText')}</AppText>
-        {/* A student with one degree has no list of degrees to do this from. */}
-        {count === 1 && !isFinished && (
-          <Button
-            testID="degree-finish"
-            look="bare"
-            label={t('degrees.graduated')}
-            onPress={() => onFinish(currentRecord().degreeId)}
-          />
-        )}
       </ScrollView>
       <ActionBar>
         <Button

@@ -6,20 +6,20 @@ import { DeleteButton } from '@/components/basics/DeleteButton'
 import { PinnedNote } from '@/components/feedback/PinnedNote'
 import { FieldOutcome } from '@/components/form/FieldOutcome'
 import { FormBody } from '@/components/form/FormBody'
+import { Toggle } from '@/components/form/Toggle'
 import { ActionBar } from '@/components/layout/ActionBar'
 import { surfaces } from '@/components/layout/surfaces'
 import { TitleBar } from '@/components/layout/TitleBar'
 import { LeaveConfirmation } from '@/components/overlays/LeaveConfirmation'
 import { DeleteExamPrompt } from '@/containers/Deletion'
-import { DraftSummary } from '@/containers/shared/examFields/DraftSummary'
 import { ExamFields } from '@/containers/shared/examFields/ExamFields'
 import type { CalendarDay } from '@/domain/calendarDay'
 import { isAfterFinish } from '@/domain/degrees/finish'
-import { canBeRefused, type ExamDraft, isDraftSwitchedOff } from '@/domain/exams/examDraft'
-import { creditsShort, fieldsOf, type LinkTarget } from '@/domain/saving/examEntry'
+import { canBeRefused, type ExamDraft } from '@/domain/exams/examDraft'
+import { creditsShort, fieldsOf, historyOf, type LinkTarget, suggestionsOf } from '@/domain/saving/examEntry'
 import { useLeaveGuard } from '@/hooks/useLeaveGuard'
 import { dayText } from '@/languages/dates'
-import { space, useLargeText } from '@/theme'
+import { useLargeText } from '@/theme'
 import { DegreeSheet } from './components/DegreeSheet'
 import { DraftEffect } from './components/DraftEffect'
 import { DuplicateWarning } from './components/DuplicateWarning'
@@ -58,7 +58,8 @@ export function ExamForm({ original, passed, carried, onDone, onCarry, onBack }:
   const leave = (examId: string) => bypass(() => onDone(examId))
   const saveAndLeave = () => finish(leave)
   const endAsking = () => setAsking(undefined)
-  const showDetails = () => focus.scrollTo('date')
+  const history = historyOf(draft, original)
+  const askToRefuse = () => form.submit(async (entered) => setRefused(entered))
   const lateWarning =
     finished &&
     isAfterFinish(finished, draft.date) &&
@@ -103,6 +104,7 @@ export function ExamForm({ original, passed, carried, onDone, onCarry, onBack }:
           autoFocus={!original && !passed}
           onSubmit={saveAndLeave}
           afterName={<LinkLine form={form} onChange={() => setAsking('link')} />}
+          hasSuggestions={suggestionsOf(draft, form.context).length > 0}
           afterCredits={
             <ModuleChoice
               count={creditsShort(draft, original)}
@@ -110,25 +112,33 @@ export function ExamForm({ original, passed, carried, onDone, onCarry, onBack }:
               onChange={form.set.endsPlanned}
             />
           }
-          afterNotes={<History form={form} />}
           afterResult={
-            <FieldOutcome field="grade">
-              <DraftEffect
-                degree={degree}
-                preview={preview}
-                entersMeans={draft.resultKind === 'grade' && draft.inAverage}
-                plannedId={target.planned?.id}
-              />
-              {!original && canBeRefused(draft) && (
-                <Button
-                  testID="refuse-grade"
-                  look="bare"
-                  label={t('sitting.refuse')}
-                  onPress={() => form.submit(async (entered) => setRefused(entered))}
-                  style={styles.refuse}
+            <>
+              {draft.resultKind === 'riconosciuto' && degree.plan.ungradedTotal !== null && (
+                <Toggle
+                  testID="field-replacesUngraded"
+                  label={t('form.replacesUngraded')}
+                  hint={t('form.replacesUngradedHint')}
+                  on={draft.replacesUngraded}
+                  onChange={form.set.replacesUngraded}
                 />
               )}
-            </FieldOutcome>
+              <FieldOutcome field="grade">
+                <DraftEffect
+                  degree={degree}
+                  preview={preview}
+                  onRefuse={!original && canBeRefused(draft) ? askToRefuse : undefined}
+                />
+              </FieldOutcome>
+            </>
+          }
+          history={
+            history && (
+              <History
+                {...history}
+                onRemove={(attempt) => form.set.removedAttempts([...draft.removedAttempts, attempt])}
+              />
+            )
           }
         />
         {hasLargeText && addAnotherButton}
@@ -144,13 +154,6 @@ export function ExamForm({ original, passed, carried, onDone, onCarry, onBack }:
       {lateWarning && <PinnedNote testID="after-graduation" warns text={lateWarning} />}
       <DuplicateWarning name={draft.name} date={draft.date} examId={target.replaced?.id ?? id} />
       <ActionBar>
-        <DraftSummary
-          date={draft.date}
-          courseYear={draft.courseYear}
-          examType={draft.examType}
-          inAverage={!isDraftSwitchedOff(draft)}
-          onPress={showDetails}
-        />
         {!hasLargeText && addAnotherButton}
         <Button testID="save-exam" label={t('common.save')} onPress={saveAndLeave} style={styles.save} />
       </ActionBar>
@@ -180,7 +183,7 @@ export function ExamForm({ original, passed, carried, onDone, onCarry, onBack }:
       )}
       {refused && (
         <RefusePrompt
-          lists={form.context}
+          degree={degree}
           entered={refused}
           onRefuse={(next) => refuseAndLeave(refused, next)}
           onClose={() => setRefused(undefined)}
@@ -192,7 +195,5 @@ export function ExamForm({ original, passed, carried, onDone, onCarry, onBack }:
 }
 
 const styles = StyleSheet.create({
-  save: { flexGrow: 6 },
-  // Its target reaches into the form's spacing.
-  refuse: { alignSelf: 'flex-end', marginBottom: -space.medium }
+  save: { flexGrow: 6 }
 })

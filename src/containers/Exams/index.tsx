@@ -4,30 +4,28 @@ import { ScrollView, View } from 'react-native'
 import { Button } from '@/components/basics/Button'
 import { surfaces } from '@/components/layout/surfaces'
 import { DeleteExamPrompt, DeletePlannedPrompt } from '@/containers/Deletion'
+import type { AnswerProps } from '@/containers/shared/exams/OutcomeSheet'
 import { StorageNotices } from '@/containers/StorageNotices'
-import type { Exam } from '@/domain/exams/exam'
-import { newestFirst } from '@/domain/exams/examOrder'
+import { byCourseYear, newestFirst } from '@/domain/exams/examOrder'
 import { searchByName } from '@/domain/exams/examSearch'
 import { soonestFirst } from '@/domain/graduation/sittings'
 import { useCanSave, useRecord } from '@/store/record'
 import { space } from '@/theme'
 import { AddButton } from './components/AddButton'
-import { ExamRow } from './components/ExamRow'
-import { ExamRows } from './components/ExamRows'
 import { ExamsTitleBar } from './components/ExamsTitleBar'
 import { NoExams } from './components/NoExams'
 import { NoPlanned } from './components/NoPlanned'
+import { PassedRows } from './components/PassedRows'
 import { PlannedRows } from './components/PlannedRows'
 import { useRowDeleteWidth } from './components/RowDeleteButton'
 import { SearchPill } from './components/SearchPill'
 import { type Segment, Segments } from './components/Segments'
-import type { RowProps } from './components/SwipeRow'
 import { useRowSwipe } from './hooks/useRowSwipe'
 import { useSearch } from './hooks/useSearch'
 
 export type { Segment }
 
-type Props = {
+type Props = AnswerProps & {
   segment?: Segment
   /** An exam to bring into view, in whichever segment it is. */
   revealId?: string
@@ -36,22 +34,21 @@ type Props = {
   onAdd: (segment: Segment) => void
   onEdit: (id: string) => void
   onEditPlanned: (id: string) => void
-  onSitting: (id: string) => void
+  onOpenWhatIf: () => void
   onPaste: () => void
   onImport: () => Promise<unknown>
   onRestore: () => Promise<unknown>
 }
 
-const renderExam = (row: RowProps<Exam>) => <ExamRow {...row} />
-
 const withId = <Item extends { id: string }>(items: readonly Item[], id?: string) =>
   id === undefined ? undefined : items.find((item) => item.id === id)
 
 export function Exams(props: Props) {
-  const { revealId, onShow, onAdd, onEdit, onEditPlanned, onSitting, onPaste, onImport, onRestore } = props
+  const { revealId, onShow, onAdd, onEdit, onEditPlanned, onPaste, onImport, onRestore } = props
   const { t } = useTranslation()
   const exams = useRecord((state) => state.exams)
   const planned = useRecord((state) => state.plan.planned)
+  const isGrouped = useRecord((state) => !!state.plan.groupsByYear)
   const canSave = useCanSave()
   const revealed = withId(planned, revealId) ? 'toTake' : withId(exams, revealId) && 'passed'
   const segment = revealed ?? props.segment ?? 'passed'
@@ -60,13 +57,13 @@ export function Exams(props: Props) {
   const searches = { passed: useSearch(exams), toTake: useSearch(planned) }
   const { query, setQuery } = searches[segment]
   const matches = {
-    passed: searchByName(newestFirst(exams), searches.passed.query),
+    passed: searchByName(isGrouped ? byCourseYear(exams) : newestFirst(exams), searches.passed.query),
     toTake: searchByName(soonestFirst(planned), searches.toTake.query)
   }
   const { swipe, openId } = useRowSwipe(matches[segment], useRowDeleteWidth() + space.small)
-  const [doomedId, setDoomedId] = useState<string>()
-  // A question closes in the draw that removes its row, and not in one after it.
-  const [doomedExam, doomedPlanned] = [withId(exams, doomedId), withId(planned, doomedId)]
+  const [idToDelete, setIdToDelete] = useState<string>()
+  // Derive the dialog from the list, so that it closes in the same render that removes the row.
+  const [examToDelete, plannedToDelete] = [withId(exams, idToDelete), withId(planned, idToDelete)]
   const files = { onImport, onRestore, onPaste }
   const add = () => onAdd(segment)
 
@@ -76,7 +73,7 @@ export function Exams(props: Props) {
   }
 
   function endPrompt() {
-    setDoomedId(undefined)
+    setIdToDelete(undefined)
     swipe.close()
   }
 
@@ -103,12 +100,12 @@ export function Exams(props: Props) {
     swipe,
     note,
     onRevealed: () => onShow(segment),
-    onDelete: setDoomedId
+    onDelete: setIdToDelete
   }
 
   return (
     <View style={surfaces.fill} onStartShouldSetResponder={closeRowOnTap}>
-      <ExamsTitleBar segment={segment} onOpenMenu={swipe.close} {...files} />
+      <ExamsTitleBar segment={segment} isGrouped={isGrouped} onOpenMenu={swipe.close} {...files} />
       <Segments selected={segment} onChoose={onShow} />
       {(isPassed ? exams : planned).length === 0 ? (
         <ScrollView contentContainerStyle={surfaces.content}>
@@ -119,16 +116,22 @@ export function Exams(props: Props) {
         <>
           <SearchPill query={query} onChange={setQuery} onFocus={swipe.close} />
           {isPassed ? (
-            <ExamRows {...list} rows={matches.passed} renderRow={renderExam} onEdit={onEdit} />
+            <PassedRows {...list} rows={matches.passed} isGrouped={isGrouped} onEdit={onEdit} />
           ) : (
-            <PlannedRows {...list} rows={matches.toTake} onEdit={onEditPlanned} onSitting={onSitting} />
+            <PlannedRows
+              {...list}
+              rows={matches.toTake}
+              onEdit={onEditPlanned}
+              onAnswer={props.onAnswer}
+              onOpenWhatIf={props.onOpenWhatIf}
+            />
           )}
           {/* It would cover the Delete of the lowest row. */}
           {canSave && !openId && <AddButton label={t(isPassed ? 'list.add' : 'planned.add')} onPress={add} />}
         </>
       )}
-      {doomedExam && <DeleteExamPrompt exam={doomedExam} onClose={endPrompt} />}
-      {doomedPlanned && <DeletePlannedPrompt exam={doomedPlanned} onClose={endPrompt} />}
+      {examToDelete && <DeleteExamPrompt exam={examToDelete} onClose={endPrompt} />}
+      {plannedToDelete && <DeletePlannedPrompt exam={plannedToDelete} onClose={endPrompt} />}
     </View>
   )
 }

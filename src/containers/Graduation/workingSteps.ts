@@ -13,7 +13,7 @@ export type Step = { label: string; lines: string[] }
 
 type NameOf = (id: string | null) => string
 
-type Context = { plan: Plan; rest: number; nameOf: NameOf }
+type Context = { plan: Plan; nameOf: NameOf }
 
 const step = (label: string, ...lines: string[]): Step => ({ label, lines })
 const shortText = (t: TFunction, value: Hundredths) => typedText(t, value / 100)
@@ -76,7 +76,7 @@ function startSteps(t: TFunction, mark: Mark, { multiplier, offset, pointsPerLod
 }
 
 function finalSteps(t: TFunction, mark: Mark, { thesisPoints, bonusPoints }: Plan) {
-  const terms = [exactText(t, mark.start), typedText(t, thesisPoints), typedText(t, bonusPoints)]
+  const terms = [exactText(t, mark.start), typedText(t, thesisPoints ?? 0), typedText(t, bonusPoints)]
   return [
     step(t('graduation.working.total'), `${terms.join(' + ')} = ${exactText(t, mark.unroundedTotal)}`),
     step(t('graduation.working.final'), String(mark.final))
@@ -84,26 +84,20 @@ function finalSteps(t: TFunction, mark: Mark, { thesisPoints, bonusPoints }: Pla
 }
 
 /** Each step from the grades to a figure, with the sentences that go before and after them. */
-export function workingOf(
-  t: TFunction,
-  { name, openGrade }: Figure,
-  mark: Mark,
-  { plan, rest, nameOf }: Context
-) {
+export function workingOf(t: TFunction, { name, openGrade }: Figure, mark: Mark, { plan, nameOf }: Context) {
   const steps = meanSteps(t, mark, plan.rules, nameOf)
   if (name !== 'mean') steps.push(...startSteps(t, mark, plan.rules))
   if (name === 'mean' || name === 'start')
     return { intro: t('graduation.working.recorded'), steps, note: t('graduation.working.shown') }
 
   const intro = [
-    t('graduation.working.planned'),
-    openGrade && t('graduation.working.open', { grade: openGrade }),
-    rest > 0 && t('graduation.working.rest', { credits: amountText(t, 'credits', rest) })
+    t('graduation.working.recorded'),
+    openGrade && t('graduation.working.open', { grade: openGrade })
   ]
   const notes = [
     mark.final === DEGREE_SCALE &&
       t('graduation.working.threshold', { threshold: plan.rules.lodeThreshold, total: mark.total }),
-    name === 'needed' && t('graduation.working.needed')
+    name === 'needed' && plan.rules.dropCount > 0 && t('graduation.working.needed')
   ]
   return {
     intro: intro.filter(Boolean).join(' '),

@@ -3,25 +3,26 @@ import { useTranslation } from 'react-i18next'
 import { ScrollView, StyleSheet, View } from 'react-native'
 import { AppText } from '@/components/basics/AppText'
 import { IconButton } from '@/components/basics/IconButton'
+import { LinkRows } from '@/components/basics/LinkRow'
 import { SectionTitle } from '@/components/basics/SectionTitle'
 import { surfaces } from '@/components/layout/surfaces'
 import { TitleBar } from '@/components/layout/TitleBar'
 import { BackupReminder } from '@/containers/Backup'
 import { StorageNotices } from '@/containers/StorageNotices'
-import { type Stats, statsOf } from '@/domain/exams/statistics'
-import { leadingStats } from '@/domain/graduation/plan'
-import { nextSitting } from '@/domain/graduation/sittings'
+import { unmetDeadlines } from '@/domain/deadlines/progress'
+import type { Stats } from '@/domain/exams/statistics'
 import { fullName } from '@/domain/profile/profile'
+import { useToday } from '@/hooks/useToday'
 import { currentRecord, useCanSave, useRecord } from '@/store/record'
 import { colors, radii, space } from '@/theme'
-import { CreditsCard } from './components/CreditsCard'
-import { FinishedCard } from './components/FinishedCard'
+import { DeadlineRows } from './components/DeadlineRows'
+import { GraduatedRow, NextDegreeRow } from './components/DegreeRows'
 import { FirstSteps, type FirstStepsProps } from './components/FirstSteps'
-import { GraduationCard } from './components/GraduationCard'
+import { GraduationRow } from './components/GraduationRow'
 import { InstallHint } from './components/InstallHint'
 import { KeepStorageHint } from './components/KeepStorageHint'
-import { NextSitting, type SittingLinks } from './components/NextSitting'
 import { ProfileBand } from './components/ProfileBand'
+import { type SittingLinks, SittingRow } from './components/SittingRow'
 import { StatDetails } from './components/StatDetails'
 import { StatHero } from './components/StatHero'
 import { StatTiles } from './components/StatTiles'
@@ -33,19 +34,19 @@ type Props = FirstStepsProps &
     onOpenDeadlines: () => void
     onOpenDegrees: () => void
     onOpenDegree: (id: string) => void
+    onStartDegree: () => void
   }
 
 export function Home(props: Props) {
-  const { onAddExam, onPaste, onRestore, onOpenPlanned, onSitting } = props
+  const { onAddExam, onPaste, onRestore, onOpenPlanned, onAnswer, onOpenGraduation, onOpenDeadlines } = props
   const { t } = useTranslation()
   const exams = useRecord((state) => state.exams)
   const profile = useRecord((state) => state.profile)
-  const lead = useRecord((state) => leadingStats(state.plan))
-  const sitting = useRecord((state) => nextSitting(state.plan.planned))
-  const finished = useRecord((state) => state.plan.finished)
+  const { deadlines, planned, finished } = useRecord((state) => state.plan)
   const canSave = useCanSave()
   const [explained, setExplained] = useState<keyof Stats | null>(null)
-  const figures = { stats: statsOf(exams), lead, onExplain: setExplained }
+  const unmet = unmetDeadlines(finished ? [] : deadlines, { exams, planned }, useToday())
+  const openDegree = () => props.onOpenDegree(currentRecord().degreeId)
 
   const addButton = exams.length > 0 && canSave && (
     <IconButton
@@ -70,24 +71,38 @@ export function Home(props: Props) {
         />
         <View style={[surfaces.content, styles.sheet]}>
           <StorageNotices />
-          <InstallHint />
-          <StatHero {...figures} />
+          <StatHero
+            onExplain={setExplained}
+            onOpenGraduation={onOpenGraduation}
+            onOpenDeadlines={unmet.running ? undefined : onOpenDeadlines}
+            onOpenDegree={openDegree}
+          />
           {exams.length === 0 && canSave && <FirstSteps {...{ onAddExam, onPaste, onRestore }} />}
-          {finished && (
-            <FinishedCard finish={finished} onOpen={() => props.onOpenDegree(currentRecord().degreeId)} />
+          {finished ? (
+            <NextDegreeRow onOpen={props.onStartDegree} />
+          ) : (
+            <LinkRows>
+              <GraduatedRow onOpen={openDegree} />
+              <SittingRow {...{ onOpenPlanned, onAnswer }} />
+              <DeadlineRows {...unmet} onOpen={onOpenDeadlines} />
+              <GraduationRow onOpen={onOpenGraduation} />
+            </LinkRows>
           )}
-          {!finished && sitting && <NextSitting exam={sitting} {...{ onOpenPlanned, onSitting }} />}
-          <CreditsCard onOpen={props.onOpenDeadlines} />
-          {!finished && <GraduationCard onOpen={props.onOpenGraduation} />}
-          {canSave && <BackupReminder />}
-          {canSave && exams.length > 0 && <KeepStorageHint />}
           <View style={styles.section}>
             <SectionTitle>{t('home.statistics')}</SectionTitle>
-            <StatTiles {...figures} />
+            <StatTiles onExplain={setExplained} />
             <AppText font="meta" color="textSecondary" centred>
               {t('home.tapHint')}
             </AppText>
           </View>
+          {/* Only the most pressing reminder shows. Where the storage is blocked, looking one up would throw. */}
+          {canSave && (
+            <InstallHint
+              otherwise={
+                exams.length > 0 ? <KeepStorageHint otherwise={<BackupReminder />} /> : <BackupReminder />
+              }
+            />
+          )}
         </View>
       </ScrollView>
       {explained && <StatDetails field={explained} exams={exams} onClose={() => setExplained(null)} />}
@@ -98,9 +113,11 @@ export function Home(props: Props) {
 const styles = StyleSheet.create({
   sheet: {
     marginTop: -radii.sheet,
+    paddingVertical: space.card,
+    gap: space.medium,
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.page
   },
-  section: { gap: space.medium, marginTop: space.tight }
+  section: { gap: space.small }
 })

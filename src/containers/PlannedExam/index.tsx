@@ -4,10 +4,10 @@ import { AppText } from '@/components/basics/AppText'
 import { Button } from '@/components/basics/Button'
 import { DeleteButton } from '@/components/basics/DeleteButton'
 import { PinnedNote } from '@/components/feedback/PinnedNote'
-import { Field } from '@/components/form/Field'
 import { FormBody } from '@/components/form/FormBody'
 import { InputField } from '@/components/form/InputField'
 import { OptionalDateField } from '@/components/form/OptionalDateField'
+import { Toggle } from '@/components/form/Toggle'
 import { ActionBar } from '@/components/layout/ActionBar'
 import { surfaces } from '@/components/layout/surfaces'
 import { TitleBar } from '@/components/layout/TitleBar'
@@ -17,7 +17,6 @@ import { DeletePlannedPrompt } from '@/containers/Deletion'
 import { Attempts } from '@/containers/shared/examFields/Attempts'
 import { CreditsField } from '@/containers/shared/examFields/CreditsField'
 import { NotesField } from '@/containers/shared/examFields/NotesField'
-import { ExpectedGrade } from '@/containers/shared/forecast/ExpectedGrade'
 import { withoutAttempts } from '@/domain/exams/attempt'
 import type { PlannedExam } from '@/domain/graduation/plan'
 import { useLeaveGuard } from '@/hooks/useLeaveGuard'
@@ -34,7 +33,7 @@ export function PlannedExamForm({ original, onSaved, onBack }: Props) {
   const { t } = useTranslation()
   const { form, warning, question, finish, saveAndRestart } = usePlannedForm(original)
   const guard = useLeaveGuard(form.dirty)
-  const { graded, grade, lode, removedAttempts } = form.draft
+  const { graded, removedAttempts } = form.draft
   const [deleting, setDeleting] = useState(false)
 
   const deleteButton = original && (
@@ -62,14 +61,18 @@ export function PlannedExamForm({ original, onSaved, onBack }: Props) {
           onChoose={(credits) => form.change({ credits: String(credits) })}
         />
         <OptionalDateField {...form.typed('date')} label={t('planned.date')} />
+        <Toggle
+          testID="field-graded"
+          label={t('planned.graded')}
+          hint={t('planned.gradedHint')}
+          on={graded}
+          onChange={form.set.graded}
+        />
         <Attempts
           attempts={withoutAttempts(original?.attempts ?? [], removedAttempts)}
           onRemove={(attempt) => form.set.removedAttempts([...removedAttempts, attempt])}
         />
         <NotesField {...form.typed('notes')} />
-        <Field field="expected" label={t('planned.expected')} hint={t('planned.expectedHint')}>
-          <ExpectedGrade graded={graded} grade={grade} lode={lode} onChoose={form.change} />
-        </Field>
         {!original && (
           <Button
             look="tinted"

@@ -9,7 +9,7 @@ import { changedFields } from '@/domain/changes'
 import type { Attempt } from '@/domain/exams/attempt'
 import { nameKey, namesakesOf } from '@/domain/exams/examMatching'
 import { PLANNED_COURSE_FIELDS, type PlannedExam } from '@/domain/graduation/plan'
-import { OPEN } from '@/domain/graduation/plannedExams'
+import { NOT_TRIED } from '@/domain/graduation/plannedExams'
 import { plannedExamSchema } from '@/domain/graduation/planSchema'
 import { numberText, readWholeNumber, trimmedOrNull } from '@/domain/text'
 import { type ErrorCode, inputContext, validate } from '@/domain/validation'
@@ -18,30 +18,26 @@ import { amountText } from '@/languages/graduationText'
 import { recordedWords } from '@/languages/plannedText'
 import { record, useRecord } from '@/store/record'
 
-const schema = plannedExamSchema.pick([...PLANNED_COURSE_FIELDS, 'date', 'graded', 'grade', 'lode'])
+const schema = plannedExamSchema.pick([...PLANNED_COURSE_FIELDS, 'date', 'graded'])
 
-const BLANK = { name: '', credits: '', date: '', ...OPEN, notes: '', removedAttempts: [] as Attempt[] }
+const BLANK = { name: '', credits: '', date: '', graded: true, notes: '', removedAttempts: [] as Attempt[] }
 
 type Draft = typeof BLANK
 
-const draftOf = ({ name, credits, date, graded, grade, lode, notes }: PlannedExam): Draft => ({
+const draftOf = ({ name, credits, date, graded, notes }: PlannedExam): Draft => ({
   ...BLANK,
   name,
   credits: numberText(credits),
   date: date ?? '',
   graded,
-  grade,
-  lode,
   notes: notes ?? ''
 })
 
-const readDraft = ({ name, credits, date, graded, grade, lode, notes }: Draft) => ({
+const readDraft = ({ name, credits, date, graded, notes }: Draft) => ({
   name: name.trim(),
   credits: readWholeNumber(credits),
   date: date || null,
   graded,
-  grade,
-  lode,
   notes: trimmedOrNull(notes)
 })
 
@@ -71,12 +67,8 @@ export function usePlannedForm(original?: PlannedExam) {
 
   async function write(id: string, exam: InferType<typeof schema>) {
     const change = original
-      ? record.editPlanned(
-          id,
-          changedFields<typeof exam>(original, exam, ['graded', 'grade', 'lode']),
-          form.draft.removedAttempts
-        )
-      : record.addPlanned({ id, ...exam, attempts: [] })
+      ? record.editPlanned(id, changedFields<typeof exam>(original, exam), form.draft.removedAttempts)
+      : record.addPlanned({ id, ...exam, ...NOT_TRIED, attempts: [] })
     return (await withErrorToast(change, t('planned.saved', { name: exam.name }))) ? id : undefined
   }
 

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next'
-import { AppText } from '@/components/basics/AppText'
-import type { IconName } from '@/components/basics/Icon'
-import { LinkCard } from '@/components/basics/LinkCard'
+import { LinkRow, LinkRows, RowDetail } from '@/components/basics/LinkRow'
 import { leaveTab } from '@/hooks/useLeaveGuard'
+import { timestampText } from '@/languages/dates'
 import { useRecord } from '@/store/record'
 
 export type ProfileLinkProps = {
@@ -19,21 +18,37 @@ export function ProfileLinks({
   onStartDegree
 }: ProfileLinkProps) {
   const { t } = useTranslation()
-  const hasSeveral = useRecord((state) => state.degrees.length > 1)
-  const row = (testID: string, icon: IconName, title: string, about: string, open: () => void) => (
-    <LinkCard testID={testID} icon={icon} title={title} onPress={() => leaveTab(open)}>
-      <AppText font="meta" color="textSecondary">
-        {about}
-      </AppText>
-    </LinkCard>
-  )
+  const lastBackupAt = useRecord((state) => state.backupLog.lastBackupAt)
   return (
-    <>
-      {row('open-backups', 'shield-checkmark-outline', t('backup.title'), t('backup.link'), onOpenBackups)}
-      {row('profile-deadlines', 'flag-outline', t('deadlines.title'), t('deadlines.about'), onOpenDeadlines)}
-      {hasSeveral &&
-        row('profile-degrees', 'albums-outline', t('degrees.title'), t('degrees.about'), onOpenDegrees)}
-      {row('degree-new', 'school-outline', t('degrees.start'), t('degrees.startAbout'), onStartDegree)}
-    </>
+    <LinkRows>
+      <LinkRow
+        testID="open-backups"
+        icon="shield-checkmark-outline"
+        title={t('backup.title')}
+        onPress={() => leaveTab(onOpenBackups)}
+      >
+        <RowDetail>
+          {lastBackupAt ? t('backup.last', { date: timestampText(t, lastBackupAt) }) : t('backup.never')}
+        </RowDetail>
+      </LinkRow>
+      <LinkRow
+        testID="profile-deadlines"
+        icon="flag-outline"
+        title={t('deadlines.title')}
+        onPress={() => leaveTab(onOpenDeadlines)}
+      />
+      <LinkRow
+        testID="profile-degrees"
+        icon="school-outline"
+        title={t('degrees.link')}
+        onPress={() => leaveTab(onOpenDegrees)}
+      />
+      <LinkRow
+        testID="degree-new"
+        icon="add"
+        title={t('degrees.start')}
+        onPress={() => leaveTab(onStartDegree)}
+      />
+    </LinkRows>
   )
 }

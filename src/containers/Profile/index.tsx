@@ -5,7 +5,7 @@ import { Button } from '@/components/basics/Button'
 import { SectionTitle } from '@/components/basics/SectionTitle'
 import { FormBody } from '@/components/form/FormBody'
 import { InputField } from '@/components/form/InputField'
-import { RadioField } from '@/components/form/RadioField'
+import { PickerField } from '@/components/form/PickerField'
 import { ActionBar } from '@/components/layout/ActionBar'
 import { surfaces } from '@/components/layout/surfaces'
 import { LeaveConfirmation } from '@/components/overlays/LeaveConfirmation'
@@ -21,13 +21,14 @@ export function ProfileForm(links: ProfileLinkProps) {
   const { t } = useTranslation()
   const { form, unsaved, save, discard } = useProfileForm()
   const guard = useLeaveGuard(unsaved.length > 0)
-  const { draft, change } = form
+  const { draft } = form
   const typed = (field: TypedProfileField) => ({ ...form.typed(field), label: t(`profile.field.${field}`) })
 
   return (
     <>
       <FormBody focus={form.focus}>
         <StorageNotices />
+        <ProfileLinks {...links} />
         <AppText font="meta" color="textSecondary">
           {t('profile.intro')}
         </AppText>
@@ -45,13 +46,14 @@ export function ProfileForm(links: ProfileLinkProps) {
             autoCapitalize="words"
             next="studentId"
           />
-          <RadioField
+          <PickerField
             field="gender"
             label={t('profile.field.gender')}
             values={GENDERS}
             labelOf={(gender) => t(`profile.gender.${gender}`)}
             selected={draft.gender}
-            onChoose={(gender) => change({ gender: gender === draft.gender ? null : gender })}
+            onChoose={form.set.gender}
+            onClear={() => form.set.gender(null)}
           />
         </View>
         <View style={[surfaces.card, styles.group]}>
@@ -60,17 +62,17 @@ export function ProfileForm(links: ProfileLinkProps) {
           <InputField {...typed('university')} next="faculty" />
           <InputField {...typed('faculty')} next="enrolmentYear" />
           <InputField {...typed('enrolmentYear')} inputMode="numeric" next="requiredCredits" />
-          <RadioField
+          <PickerField
             field="degreeType"
             label={t('profile.field.degreeType')}
             values={DEGREE_TYPES}
             labelOf={(type) => t(`profile.degreeType.${type}`)}
             selected={draft.degreeType}
-            onChoose={(type) => change({ degreeType: type === draft.degreeType ? null : type })}
+            onChoose={form.set.degreeType}
+            onClear={() => form.set.degreeType(null)}
           />
           <InputField {...typed('requiredCredits')} inputMode="numeric" onSubmitEditing={save} />
         </View>
-        <ProfileLinks {...links} />
       </FormBody>
       <ActionBar>
         {unsaved.length > 0 && (

@@ -15,7 +15,7 @@ export function detailText(t: TFunction, { degree, field }: LostDetail): [label:
     case 'goal':
     case 'thesisPoints':
     case 'bonusPoints':
-    case 'ungradedCredits':
+    case 'ungradedTotal':
       return [t(`restore.detail.${field}`), pointsText(t, plan[field])]
     case 'gender':
       return [t('profile.field.gender'), t(`profile.gender.${profile.gender!}`)]

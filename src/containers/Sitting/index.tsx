@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { View } from 'react-native'
 import { AppText } from '@/components/basics/AppText'
 import { Button } from '@/components/basics/Button'
 import { DateField } from '@/components/form/DateField'
 import { FormBody } from '@/components/form/FormBody'
 import { InputField } from '@/components/form/InputField'
 import { OptionalDateField } from '@/components/form/OptionalDateField'
-import { RadioGroup } from '@/components/form/RadioGroup'
 import { ActionBar } from '@/components/layout/ActionBar'
 import { surfaces } from '@/components/layout/surfaces'
 import { LeaveConfirmation } from '@/components/overlays/LeaveConfirmation'
@@ -14,23 +13,21 @@ import { GradeField } from '@/containers/shared/examFields/GradeField'
 import { useLatestDay } from '@/containers/shared/examFields/useExamDraft'
 import { PlannedSummary } from '@/containers/shared/exams/ExamSummary'
 import type { PlannedExam } from '@/domain/graduation/plan'
-import { asksGrade, OUTCOMES } from '@/domain/graduation/sittingDraft'
+import { asksGrade, type Outcome } from '@/domain/graduation/sittingDraft'
 import { useLeaveGuard } from '@/hooks/useLeaveGuard'
+import { RefusedGrade } from './RefusedGrade'
 import { useSittingForm } from './useSittingForm'
 
-type Props = { exam: PlannedExam; onPassed: () => void; onSaved: () => void }
+type Props = { exam: PlannedExam; outcome: Outcome; onSaved: () => void }
 
-/** How did it go? A pass leads on to the Exam Form. Anything else keeps the exam planned, and offers a new date. */
-export function Sitting({ exam, onPassed, onSaved }: Props) {
+/** Notes a sitting that did not pass the exam, which stays to take with any new date. */
+export function Sitting({ exam, outcome, onSaved }: Props) {
   const { t } = useTranslation()
   const latestDay = useLatestDay()
-  const { form, save } = useSittingForm(exam)
-  const { bypass, ...guard } = useLeaveGuard(form.dirty)
-  const { outcome } = form.draft
-  const isAttempt = outcome !== null && outcome !== 'skipped'
-  const outcomes = (['passed', ...OUTCOMES] as const).filter(
-    (value) => value !== 'skipped' || exam.date !== null
-  )
+  const { form, save } = useSittingForm(exam, outcome)
+  // The answer itself is unsaved, even before any field is edited.
+  const { bypass, ...guard } = useLeaveGuard(true)
+  const isAttempt = outcome !== 'skipped'
   const saveAndLeave = () => save(() => bypass(onSaved))
 
   return (
@@ -39,18 +36,6 @@ export function Sitting({ exam, onPassed, onSaved }: Props) {
         <View style={surfaces.card}>
           <PlannedSummary exam={exam} />
         </View>
-        <RadioGroup
-          label={t('sitting.question')}
-          choices={outcomes.map((value) => ({
-            value,
-            label: t(`sitting.outcome.${value}`),
-            testID: `outcome-${value}`
-          }))}
-          selected={outcome}
-          preventDoubleTap
-          onChoose={(chosen) => (chosen === 'passed' ? bypass(onPassed) : form.set.outcome(chosen))}
-          choiceStyle={styles.outcome}
-        />
         {outcome === 'part' && (
           <InputField
             {...form.typed('part')}
@@ -62,7 +47,6 @@ export function Sitting({ exam, onPassed, onSaved }: Props) {
         )}
         {asksGrade(outcome) && (
           <GradeField
-            key={outcome}
             {...form.typed('grade')}
             label={t(outcome === 'part' ? 'sitting.partGrade' : 'sitting.refusedGrade')}
             autoFocus={outcome === 'refused'}
@@ -71,35 +55,28 @@ export function Sitting({ exam, onPassed, onSaved }: Props) {
             onSubmit={saveAndLeave}
           />
         )}
+        {outcome === 'refused' && <RefusedGrade exam={exam} draft={form.draft} />}
         {isAttempt && <DateField {...form.typed('date')} label={t('sitting.date')} latestDay={latestDay} />}
-        {outcome && (
-          <OptionalDateField
-            {...form.typed('next')}
-            label={t('sitting.next')}
-            after={isAttempt ? form.draft.date : null}
-          />
-        )}
+        <OptionalDateField
+          {...form.typed('next')}
+          label={t('sitting.next')}
+          after={isAttempt ? form.draft.date : null}
+        />
         {isAttempt && (
           <AppText font="meta" color="textSecondary">
             {t(outcome === 'part' ? 'sitting.partStays' : 'sitting.stays')}
           </AppText>
         )}
       </FormBody>
-      {outcome && (
-        <ActionBar>
-          <Button
-            testID="save-sitting"
-            label={t('common.save')}
-            onPress={saveAndLeave}
-            style={surfaces.growing}
-          />
-        </ActionBar>
-      )}
+      <ActionBar>
+        <Button
+          testID="save-sitting"
+          label={t('common.save')}
+          onPress={saveAndLeave}
+          style={surfaces.growing}
+        />
+      </ActionBar>
       <LeaveConfirmation {...guard} save={save} />
     </>
   )
 }
-
-const styles = StyleSheet.create({
-  outcome: { minWidth: '45%' }
-})

@@ -6,10 +6,11 @@ import { nextSittingError } from '@/containers/shared/examFields/nextSittingErro
 import { withErrorToast } from '@/containers/shared/record/withErrorToast'
 import { dayOf } from '@/domain/calendarDay'
 import { PART_NAME_MAX_LENGTH } from '@/domain/exams/attempt'
+import { settleLode } from '@/domain/exams/examDraft'
 import type { PlannedExam } from '@/domain/graduation/plan'
 import {
+  type Outcome,
   readSitting,
-  settleSitting,
   type SittingDraft,
   sittingDraftOf
 } from '@/domain/graduation/sittingDraft'
@@ -24,14 +25,14 @@ function errorText(t: TFunction, field: keyof SittingDraft, code: ErrorCode, { d
     : nextSittingError(t, code, date)
 }
 
-export function useSittingForm(exam: PlannedExam) {
+export function useSittingForm(exam: PlannedExam, outcome: Outcome) {
   const { t } = useTranslation()
-  const [initial] = useState(() => sittingDraftOf(exam, dayOf(new Date())))
+  const [initial] = useState(() => sittingDraftOf(exam, outcome, dayOf(new Date())))
   const form = useDraftForm({
     initial,
     validate: (draft) => readSitting(draft, inputContext(new Date())),
     errorText,
-    settle: (draft, before) => settleSitting(draft, before, initial)
+    settle: settleLode
   })
 
   const save = (onSaved: () => void) =>

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native'
 import { AppText } from '@/components/basics/AppText'
 import { Tappable } from '@/components/basics/Tappable'
 import { Announcement } from '@/components/feedback/Announcement'
+import { ToastFloor } from '@/components/layout/ToastFloor'
 import { showToast } from '@/components/overlays/Toasts'
 import { withErrorToast } from '@/containers/shared/record/withErrorToast'
 import { record, useRecord } from '@/store/record'
@@ -48,7 +49,7 @@ function Offer({ steps, onExamRestored }: Props & { steps: readonly UndoStep[] }
   }
 
   return (
-    <View testID="undo-bar" style={styles.bar}>
+    <ToastFloor testID="undo-bar" style={styles.bar}>
       {wanted !== step && <UndoTimer steps={steps} />}
       <View style={[styles.text, { flexBasis }]}>
         <Announcement color="onPrimary" numberOfLines={2}>
@@ -71,7 +72,7 @@ function Offer({ steps, onExamRestored }: Props & { steps: readonly UndoStep[] }
           {text('action')}
         </AppText>
       </Tappable>
-    </View>
+    </ToastFloor>
   )
 }
 

@@ -62,7 +62,7 @@ export const degreesMissingFrom = (others: Degrees, degrees: Degrees) =>
 
 /** Gathers all that a student has said about a degree, apart from its lists. */
 function detailsOf({ profile: { updatedAt, ...profile }, plan }: DegreeValues) {
-  const { planned, deadlines, rules, ...answers } = plan
+  const { planned, deadlines, groupsByYear, rules, ...answers } = plan
   return { rules: ownRules(rules).length > 0 ? rules : null, ...answers, ...profile }
 }
 

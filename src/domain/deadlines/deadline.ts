@@ -12,6 +12,8 @@ export type Deadline = {
   from: CalendarDay | null
   by: CalendarDay
   countsRecognised: boolean
+  /** It is true once the student has dismissed Home's word that the deadline passed unmet. */
+  dismissed?: boolean
 }
 
 export const STARTING_POINTS = ['scholarship', 'noTaxArea'] as const

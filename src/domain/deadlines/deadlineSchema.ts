@@ -14,5 +14,6 @@ export const deadlineSchema: ObjectSchema<Deadline> = object({
       from.test('order', 'contradictory', (day) => !day || !isCalendarDay(by) || day <= by)
     ),
   by: anyDay.required('missing'),
-  countsRecognised: flag
+  countsRecognised: flag,
+  dismissed: flag.optional()
 })

@@ -52,7 +52,20 @@ export function inOrderOfUrgency(deadlines: readonly Deadline[], today: Calendar
   return [...sorted.filter(({ by }) => by >= today), ...sorted.filter(({ by }) => by < today).reverse()]
 }
 
-export const nearestUnmet = (deadlines: readonly Deadline[], lists: ExamLists, today: CalendarDay) =>
-  inOrderOfUrgency(deadlines, today)
+/** `covered` means that the planned sittings would meet it, and `undecided` that unknown dates might. */
+export function standingOf({ missing, missingAtLeast, sittingCredits }: Progress) {
+  if (missing === 0) return 'met'
+  if (sittingCredits >= missing) return 'covered'
+  return sittingCredits >= missingAtLeast ? 'undecided' : 'uncovered'
+}
+
+/** The nearest running deadline that is not met, and the latest that passed unmet and has not been dismissed. */
+export function unmetDeadlines(deadlines: readonly Deadline[], lists: ExamLists, today: CalendarDay) {
+  const unmet = inOrderOfUrgency(deadlines, today)
     .map((deadline) => progressOf(deadline, lists, today))
-    .find(({ missing, daysLeft }) => missing > 0 && daysLeft >= 0)
+    .filter(({ missing }) => missing > 0)
+  return {
+    running: unmet.find(({ daysLeft }) => daysLeft >= 0),
+    over: unmet.find(({ daysLeft, deadline }) => daysLeft < 0 && !deadline.dismissed)
+  }
+}

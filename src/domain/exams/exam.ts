@@ -23,6 +23,8 @@ export type Course = {
   notes: string | null
   /** False on a graded exam that the student keeps out of the means. Absent otherwise. */
   inAverage?: boolean
+  /** It is true on a recognised exam that stands for an internship or an idoneità, and absent otherwise. */
+  replacesUngraded?: boolean
 }
 
 /** What a student enters about an exam. */
@@ -45,7 +47,7 @@ export type Exam = ExamDetails & {
 }
 
 /** The parts of a result, which are only valid together. */
-export const RESULT_FIELDS = ['resultKind', 'grade', 'lode', 'inAverage'] as const
+export const RESULT_FIELDS = ['resultKind', 'grade', 'lode', 'inAverage', 'replacesUngraded'] as const
 
 /** The part of an exam that the statistics depend on. */
 export const SCORE_FIELDS = ['credits', ...RESULT_FIELDS] as const
@@ -65,3 +67,7 @@ export const isInAverage = <Score extends Pick<ExamScore, 'grade' | 'inAverage'>
 ): exam is Score & { grade: number } => exclusionOf(exam) === null
 
 export const isSwitchedOff = (exam: ExamScore) => exclusionOf(exam) === 'switchedOff'
+
+/** A recognised exam takes the place of a graded one, unless the student says otherwise. */
+export const replacesGraded = (exam: Partial<Pick<Course, 'resultKind' | 'replacesUngraded'>>) =>
+  exam.resultKind === 'riconosciuto' && !exam.replacesUngraded

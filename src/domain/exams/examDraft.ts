@@ -1,7 +1,7 @@
 import { type CalendarDay, EARLIEST_DAY } from '../calendarDay'
 import { numberText, readWholeNumber, trimmedOrNull } from '../text'
 import { validate } from '../validation'
-import { type ExamDetails, type ExamScore, GRADE_RANGE, SCORE_FIELDS } from './exam'
+import { type ExamDetails, GRADE_RANGE, SCORE_FIELDS } from './exam'
 import { examSchema } from './examSchema'
 import { spellsLodeOf } from './lode'
 
@@ -18,12 +18,13 @@ export type ExamDraft = Required<Omit<ExamDetails, 'credits' | 'grade' | 'notes'
 export const blankDraft = (date: CalendarDay, courseYear = 1): ExamDraft => ({
   name: '',
   credits: '',
+  date,
+  fallbackDate: null,
   resultKind: 'grade',
   grade: '',
   lode: false,
   inAverage: true,
-  date,
-  fallbackDate: null,
+  replacesUngraded: false,
   courseYear,
   examType: 'mandatory',
   notes: ''
@@ -32,12 +33,13 @@ export const blankDraft = (date: CalendarDay, courseYear = 1): ExamDraft => ({
 export const draftOf = (exam: ExamDetails): ExamDraft => ({
   name: exam.name,
   credits: numberText(exam.credits),
+  date: exam.dateUnknown ? '' : exam.date,
+  fallbackDate: exam.dateUnknown ? exam.date : null,
   resultKind: exam.resultKind,
   grade: numberText(exam.grade),
   lode: exam.lode,
   inAverage: exam.inAverage !== false,
-  date: exam.dateUnknown ? '' : exam.date,
-  fallbackDate: exam.dateUnknown ? exam.date : null,
+  replacesUngraded: !!exam.replacesUngraded,
   courseYear: exam.courseYear,
   examType: exam.examType,
   notes: exam.notes ?? ''
@@ -60,8 +62,9 @@ export const readDraft = ({ fallbackDate, ...draft }: ExamDraft) => ({
   credits: readWholeNumber(draft.credits),
   grade: readGrade(draft.grade),
   notes: trimmedOrNull(draft.notes),
-  // Stored only when it is off.
-  inAverage: isDraftSwitchedOff(draft) ? false : undefined
+  // Each switch is stored only where it applies and differs from its default.
+  inAverage: isDraftSwitchedOff(draft) ? false : undefined,
+  replacesUngraded: (draft.resultKind === 'riconosciuto' && draft.replacesUngraded) || undefined
 })
 
 export const allowsLode = (draft: Pick<ExamDraft, 'grade'>) => readGrade(draft.grade) === GRADE_RANGE.max
@@ -96,13 +99,14 @@ export function stepGrade(grade: string, direction: 1 | -1): string {
   return stepped === current ? grade : String(stepped)
 }
 
-const scoreSchema = examSchema.pick(SCORE_FIELDS)
+const EFFECT_FIELDS = [...SCORE_FIELDS, 'date', 'dateUnknown'] as const
+const effectSchema = examSchema.pick(EFFECT_FIELDS)
 
-/** Null until there are the credits and result that the statistics need. */
-export function scoreOf(draft: ExamDraft): ExamScore | null {
+/** The fields that move a figure or a deadline. It is null until they are all valid. */
+export function scoreOf(draft: ExamDraft) {
   const exam = readDraft(draft)
-  const fields = Object.fromEntries(SCORE_FIELDS.map((field) => [field, exam[field]]))
-  return validate(scoreSchema, fields).value ?? null
+  const fields = Object.fromEntries(EFFECT_FIELDS.map((field) => [field, exam[field]]))
+  return validate(effectSchema, fields).value ?? null
 }
 
 /** An exam of which only some fields are known yet. The others are those of a blank form. */

@@ -21,7 +21,8 @@ export const EXAM_FIELDS = {
   examType: { column: 'type', cell: (exam) => exam.examType },
   notes: { column: 'notes', cell: (exam) => exam.notes ?? '' },
   inAverage: { column: 'in_average', cell: (exam) => flag(!isSwitchedOff(exam)) },
-  dateUnknown: { column: 'date_unknown', cell: (exam) => flag(!!exam.dateUnknown) }
+  dateUnknown: { column: 'date_unknown', cell: (exam) => flag(!!exam.dateUnknown) },
+  replacesUngraded: { column: 'replaces_ungraded', cell: (exam) => flag(!!exam.replacesUngraded) }
 } as const satisfies Record<keyof ExamDetails, FieldSpec>
 
 export type Column = (typeof EXAM_FIELDS)[keyof ExamDetails]['column']

@@ -15,3 +15,10 @@ export const oldestFirst = memoize((exams: readonly Exam[]): readonly Exam[] =>
 export const newestFirst = memoize((exams: readonly Exam[]): readonly Exam[] =>
   oldestFirst(exams).slice().reverse()
 )
+
+/** The latest course year comes first, and within it the newest exam. */
+export const byCourseYear = memoize((exams: readonly Exam[]): readonly Exam[] =>
+  newestFirst(exams)
+    .slice()
+    .sort((a, b) => b.courseYear - a.courseYear)
+)

@@ -49,7 +49,8 @@ export const courseSchema: ObjectSchema<Course> = object({
   courseYear: courseYearSchema.required('missing'),
   examType: choice(EXAM_TYPES).required('missing'),
   notes: text(NOTES_MAX_LENGTH).nullable().defined('invalid'),
-  inAverage: optionalFlag
+  inAverage: optionalFlag,
+  replacesUngraded: optionalFlag
 })
 
 /** For the form, the import and loading. A rule between fields must use `when`, which `batchValidator` follows. */

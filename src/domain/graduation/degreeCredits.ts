@@ -1,6 +1,6 @@
-import type { ExamScore } from '../exams/exam'
+import { type ExamScore, isInAverage, replacesGraded } from '../exams/exam'
 import { sumsOf } from '../exams/statistics'
-import type { Plan } from './plan'
+import type { Plan, PlannedExam } from './plan'
 import { creditsOf } from './plannedExams'
 
 const USUAL_EXAM_CREDITS = 9
@@ -21,9 +21,14 @@ export type DegreeCredits = {
   surplus: number
 }
 
-/** Credits that are recorded, and in no mean. */
-export const passedUngraded = (exams: readonly ExamScore[]) =>
-  sumsOf(exams).totalCredits - sumsOf(exams).averagedCredits
+/** The exams of both lists that use up the degree's credits without a grade. */
+export const ungradedExams = <Recorded extends ExamScore>(
+  exams: readonly Recorded[],
+  planned: readonly PlannedExam[]
+) => [
+  ...exams.filter((exam) => !isInAverage(exam) && !replacesGraded(exam)),
+  ...planned.filter((exam) => !exam.graded && !replacesGraded(exam))
+]
 
 /** Into exams of the student's usual size, as evenly as whole numbers allow. */
 function split(rest: number, credits: number, exams: number) {
@@ -47,7 +52,7 @@ export function degreeCreditsOf(
   const graded = averagedCredits + creditsOf(gradedPlanned)
 
   const left = Math.max(0, (required ?? 0) - passed)
-  const unlisted = (plan.ungradedCredits ?? 0) - (passed + planned - graded)
+  const unlisted = (plan.ungradedTotal ?? 0) - creditsOf(ungradedExams(exams, plan.planned))
   const ungraded = Math.min(left, Math.max(0, unlisted))
   const rest = Math.max(0, left - planned - ungraded)
   const total = passed + planned + rest + ungraded

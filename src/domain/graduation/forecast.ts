@@ -1,9 +1,10 @@
 import { type ExamScore, isInAverage } from '../exams/exam'
 import type { Hundredths } from '../exams/statistics'
+import { memoize } from '../memoize'
 import { type DegreeCredits, degreeCreditsOf } from './degreeCredits'
 import { toHundredths } from './exact'
 import { type Mark, markOf } from './mark'
-import { type CourseRules, isThesisAnswered, type Plan, type PlannedExam } from './plan'
+import type { CourseRules, Plan } from './plan'
 import { creditsOf } from './plannedExams'
 import { addToPool, type Counted, EMPTY_POOL, poolAtEachValue } from './pool'
 import { LOWEST_AVERAGE } from './search'
@@ -11,32 +12,46 @@ import { type Verdict, verdictOf } from './verdict'
 
 export type RecordedExam = ExamScore & { id: string }
 
+/** The graded exams to take, and the rest. */
+export type OpenExams = {
+  count: number
+  credits: number
+  /** It is set if one exam to take is all that is open. */
+  onlyName?: string
+  withAll18: Mark
+  withAllLode: Mark
+}
+
 export type Forecast = {
-  /** From the recorded exams alone. Null while none of them counts. */
+  /** It comes from the recorded exams alone, and is null while none of them counts. */
   current: Mark | null
-  /** With the planned exams. Null while anything is open, or no exam counts. */
+  /** It is null while anything is open, or no exam counts. */
   final: Mark | null
-  /** The rest, and the graded planned exams without an expected grade. Null if there are none. */
-  open: { count: number; credits: number; withAll18: Mark; withAllLode: Mark } | null
-  /** Null without a goal, or while no exam counts or is open. */
+  open: OpenExams | null
+  /** It is null without a goal, or while no exam counts or is open. */
   verdict: Verdict | null
   credits: DegreeCredits
 }
 
-type Gradable = Pick<PlannedExam, 'id' | 'credits' | 'grade' | 'lode'>
+/** The record is pooled once, so the search for an average costs the same whatever its size. */
+const poolOf = memoize((exams: readonly RecordedExam[]) =>
+  memoize((rules: CourseRules) => {
+    const lodeValue = toHundredths(rules.lodeValue)
+    const counted: Counted[] = []
+    for (const exam of exams) {
+      if (!isInAverage(exam)) continue
+      const { id, credits, grade, lode } = exam
+      counted.push({ id, credits, lode, value: lode ? lodeValue : grade * 100 })
+    }
+    return addToPool(EMPTY_POOL, counted, rules)
+  })
+)
 
-function countedOf(exams: readonly Gradable[], rules: CourseRules) {
-  const lodeValue = toHundredths(rules.lodeValue)
-  const counted: Counted[] = []
-  for (const exam of exams) {
-    if (!isInAverage(exam)) continue
-    const { id, credits, grade, lode } = exam
-    counted.push({ id, credits, lode, value: lode ? lodeValue : grade * 100 })
-  }
-  return counted
-}
+/** The mean and the starting mark of the recorded exams. */
+export const currentMark = (exams: readonly RecordedExam[], plan: Plan) =>
+  markOf(poolOf(exams)(plan.rules), plan)
 
-/** Every graduation figure. The record is read once, so the search costs the same whatever its size. */
+/** Every graduation figure, from facts alone: a grade that was tried on What if has no part in it. */
 export function forecastOf(
   exams: readonly RecordedExam[],
   plan: Plan,
@@ -44,41 +59,40 @@ export function forecastOf(
 ): Forecast {
   const { rules, goal } = plan
   const credits = degreeCreditsOf(exams, plan, requiredCredits)
-  const graded = plan.planned.filter((exam) => exam.graded)
-  const recorded = addToPool(EMPTY_POOL, countedOf(exams, rules), rules)
-  const known = addToPool(recorded, countedOf(graded, rules), rules)
-  const current = markOf(recorded, plan)
-
-  const open = [
-    ...graded.filter((exam) => exam.grade === null),
-    ...credits.restExams.map((size) => ({ id: null, credits: size }))
-  ]
+  const current = currentMark(exams, plan)
+  const listed = plan.planned.filter((exam) => exam.graded)
+  const open = [...listed, ...credits.restExams.map((size) => ({ id: null, credits: size }))]
   if (open.length === 0) {
-    const final = markOf(known, plan)
-    return {
-      current,
-      final,
-      open: null,
-      verdict: goal === null || !final ? null : verdictOf(goal, rules, final),
-      credits
-    }
+    const verdict = goal === null || !current ? null : verdictOf(goal, rules, current)
+    return { current, final: current, open: null, verdict, credits }
   }
 
-  const poolAt = poolAtEachValue(known, open, rules)
+  const poolAt = poolAtEachValue(poolOf(exams)(rules), open, rules)
   const withAll = (value: Hundredths, lode = false) => markOf(poolAt(value, lode), plan)!
   const withAllLode = withAll(toHundredths(rules.lodeValue), true)
+  const onlyName = open.length === 1 ? listed[0]?.name : undefined
+  const isOneExam = onlyName !== undefined
   return {
     current,
     final: null,
-    open: { count: open.length, credits: creditsOf(open), withAll18: withAll(LOWEST_AVERAGE), withAllLode },
-    verdict: goal === null ? null : verdictOf(goal, rules, { withAll, withAllLode }),
+    open: {
+      count: open.length,
+      credits: creditsOf(open),
+      onlyName,
+      withAll18: withAll(LOWEST_AVERAGE),
+      withAllLode
+    },
+    verdict: goal === null ? null : verdictOf(goal, rules, { withAll, withAllLode, isOneExam }),
     credits
   }
 }
 
-/** The first of the three questions that stands between the student and an answer. */
-export function openQuestion({ credits, open }: Forecast, plan: Plan) {
-  if (credits.required === null && plan.planned.length === 0) return 'credits'
-  if (plan.goal === null && open) return 'goal'
-  return isThesisAnswered(plan) ? null : 'thesis'
+/** The first of the plan's questions that is unanswered. A thesis that counted for nothing would put most goals out of reach. */
+export function openPlanQuestion({ goal, thesisPoints }: Plan) {
+  if (goal === null) return 'goal'
+  return thesisPoints === null ? 'thesis' : null
 }
+
+/** No screen shows a verdict or a final mark until this is null. */
+export const openQuestion = (plan: Plan, requiredCredits: number | null) =>
+  requiredCredits === null ? 'credits' : openPlanQuestion(plan)

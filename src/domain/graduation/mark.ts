@@ -47,7 +47,7 @@ export function markOf(pool: Pool, { rules, thesisPoints, bonusPoints }: Plan): 
   )
   const unroundedStart = plus(converted, lodePoints)
   const start = round(unroundedStart, rules)
-  const unroundedTotal = plus(start, toHundredths(thesisPoints) + toHundredths(bonusPoints))
+  const unroundedTotal = plus(start, toHundredths(thesisPoints ?? 0) + toHundredths(bonusPoints))
   const total = nearestWhole(unroundedTotal)
   return {
     dropped,

@@ -44,7 +44,7 @@ export type CourseRules = {
 /** The course fields that planning an exam asks for. The others are known once it has been in the Exam Form. */
 export const PLANNED_COURSE_FIELDS = ['name', 'credits', 'notes'] as const
 
-/** An exam still to take. `grade` is the expected one, if any. */
+/** An exam still to take. `grade` is the one tried on What if, and counts nowhere else. */
 export type PlannedExam = Partial<Course> &
   Pick<Course, (typeof PLANNED_COURSE_FIELDS)[number]> & {
     id: string
@@ -64,11 +64,12 @@ export type ExamLists = { exams: readonly Exam[]; planned: readonly PlannedExam[
 export type Goal = number | 'lode'
 
 export type PlanPoints = {
-  thesisPoints: number
+  /** It is null until the student has answered, and 0 is an answer. */
+  thesisPoints: number | null
   bonusPoints: number
   goal: Goal | null
-  /** The whole degree's credits without a grade, the passed ones too. Null until the student has said. */
-  ungradedCredits: number | null
+  /** These are the whole degree's credits for the thesis, internships and idoneità. It is null until answered. */
+  ungradedTotal: number | null
 }
 
 export type Plan = PlanPoints & {
@@ -76,6 +77,8 @@ export type Plan = PlanPoints & {
   planned: readonly PlannedExam[]
   deadlines: readonly Deadline[]
   finished: Finish | null
+  /** Whether the list of passed exams is grouped by course year. It is absent until the student has chosen. */
+  groupsByYear?: boolean
 }
 
 export const STANDARD_RULES: CourseRules = {
@@ -93,10 +96,10 @@ export const STANDARD_RULES: CourseRules = {
 
 export const EMPTY_PLAN: Plan = {
   rules: STANDARD_RULES,
-  thesisPoints: 0,
+  thesisPoints: null,
   bonusPoints: 0,
   goal: null,
-  ungradedCredits: null,
+  ungradedTotal: null,
   planned: [],
   deadlines: [],
   finished: null
@@ -116,22 +119,24 @@ export const ownRules = (rules: CourseRules) =>
     (rule) => rule !== 'dropUnit' && rules[rule] !== STANDARD_RULES[rule]
   )
 
-export const hasRulesOrGoal = (plan: Plan) => plan.goal !== null || ownRules(plan.rules).length > 0
-
-/** Until then the thesis counts for nothing, which would make most goals look out of reach. */
-export const isThesisAnswered = (plan: Plan) => plan.thesisPoints > 0 || plan.ungradedCredits !== null
+/** Whether the starting mark can differ from the base of the leading mean. */
+export const hasOwnRules = (plan: Plan) =>
+  ownRules(plan.rules).some((rule) => rule !== 'mean' && rule !== 'lodeThreshold')
 
 /** Whether there is nothing for a forecast to go on. */
 export const isUntouched = (plan: Plan) =>
-  !hasRulesOrGoal(plan) && !isThesisAnswered(plan) && plan.bonusPoints === 0 && plan.planned.length === 0
+  ownRules(plan.rules).length === 0 &&
+  [plan.goal, plan.thesisPoints, plan.ungradedTotal].every((answer) => answer === null) &&
+  plan.bonusPoints === 0 &&
+  plan.planned.length === 0
 
 export const isPlanEmpty = (plan: Plan) =>
   isUntouched(plan) && plan.deadlines.length === 0 && plan.finished === null
 
-/** Where a weighted mean drops whole exams, unequal grades can do worse than equal ones of the same average. */
-export const needsEqualGrades = ({ mean, dropUnit, dropCount }: CourseRules) =>
+/** Where a weighted mean drops whole exams, a higher grade can give a lower mark, as another exam is then dropped. */
+export const dropsWholeExams = ({ mean, dropUnit, dropCount }: CourseRules) =>
   mean === 'weighted' && dropUnit === 'exams' && dropCount > 0
 
 /** Whether the figures depend on how many exams the credits are split into. */
 export const countsExams = (rules: CourseRules) =>
-  rules.mean === 'arithmetic' || needsEqualGrades(rules) || rules.pointsPerLode > 0
+  rules.mean === 'arithmetic' || dropsWholeExams(rules) || rules.pointsPerLode > 0

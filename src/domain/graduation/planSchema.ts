@@ -64,9 +64,9 @@ export const plannedExamSchema: ObjectSchema<PlannedExam> = courseSchema
 const goalMark = wholeNumber(GOAL_RANGE)
 
 export const planPointsSchema: ObjectSchema<PlanPoints> = object({
-  thesisPoints: decimal(POINTS_RANGE).required('missing'),
+  thesisPoints: decimal(POINTS_RANGE).nullable().defined('invalid'),
   bonusPoints: decimal(POINTS_RANGE).required('missing'),
-  ungradedCredits: wholeNumber(UNGRADED_RANGE).nullable().defined('invalid'),
+  ungradedTotal: wholeNumber(UNGRADED_RANGE).nullable().defined('invalid'),
   goal: mixed<number | 'lode'>()
     .nullable()
     .defined('invalid')

@@ -3,9 +3,11 @@ import { courseOf } from '../exams/course'
 import { type Course, type Exam, type ExamDetails, isInAverage } from '../exams/exam'
 import type { Plan, PlannedExam } from './plan'
 
-export type Expectation = Pick<PlannedExam, 'graded' | 'grade' | 'lode'>
+export type TriedGrade = Pick<PlannedExam, 'grade' | 'lode'>
 
-export const OPEN: Expectation = { graded: true, grade: null, lode: false }
+export const NOT_TRIED: TriedGrade = { grade: null, lode: false }
+
+export const OPEN = { graded: true, ...NOT_TRIED }
 
 /** An exam that has just been planned. */
 export const NO_SITTINGS: Pick<PlannedExam, 'date' | 'notes' | 'attempts'> = {
@@ -40,11 +42,12 @@ export const plannedFrom = (id: string, exam: ExamDetails & Pick<Exam, 'attempts
 
 /**
  * What is known of the course of an exam to take. The kind of result that it once had holds only while it agrees with
- * `graded`, which the student may have changed since.
+ * `graded`, which the student may have changed since. If one without a grade is recognised, it replaces no graded exam.
  */
 export function plannedCourse(exam: PlannedExam): Partial<Course> {
   const course = courseOf(exam)
-  const { resultKind, inAverage, ...rest } = course
+  const { resultKind, inAverage, replacesUngraded, ...rest } = course
   const agrees = resultKind && exam.graded === (resultKind === 'grade' && inAverage !== false)
-  return agrees ? course : { ...rest, resultKind: exam.graded ? 'grade' : 'idoneita' }
+  const known: Partial<Course> = agrees ? course : { ...rest, resultKind: exam.graded ? 'grade' : 'idoneita' }
+  return exam.graded || known.resultKind === 'riconosciuto' ? known : { ...known, replacesUngraded: true }
 }

@@ -5,13 +5,11 @@ import { readDecimal } from './decimals'
 import { GOAL_RANGE, type PlanPoints } from './plan'
 import { planPointsSchema } from './planSchema'
 
-const readAmount = (text: string) => readDecimal(text) ?? 0
-
 const READERS: Record<keyof PlanPoints, (text: string) => unknown> = {
   goal: (text) => (spellsLodeOf(GOAL_RANGE.max, text) ? 'lode' : readWholeNumber(text)),
-  thesisPoints: readAmount,
-  bonusPoints: readAmount,
-  ungradedCredits: readWholeNumber
+  thesisPoints: readDecimal,
+  bonusPoints: (text) => readDecimal(text) ?? 0,
+  ungradedTotal: readWholeNumber
 }
 
 /** Undefined for text that is not valid. An empty field means no points, or no answer. */

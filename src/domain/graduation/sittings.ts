@@ -23,8 +23,15 @@ export const soonestFirst = memoize((planned: readonly PlannedExam[]): readonly 
   ...new Set([...planned.filter(awaitedDay), ...byDate(planned), ...planned])
 ])
 
-/** One whose day has come stays the next until the student says how it went. */
-export const nextSitting = (planned: readonly PlannedExam[]) => byDate(planned)[0]
+/** The sittings that have yet to be answered, the oldest first, and then those of the next day that has any. */
+export function nearSittings(planned: readonly PlannedExam[], today: CalendarDay) {
+  const dated = byDate(planned)
+  const nextDay = dated.find(({ date }) => date > today)?.date
+  return {
+    due: dated.filter(({ date }) => date <= today),
+    next: dated.filter(({ date }) => date === nextDay)
+  }
+}
 
 /** The day of the sitting that the student has taken and not yet given the result of, if it is known. */
 export const unansweredDay = (exam: PlannedExam, today: CalendarDay) =>

@@ -1,14 +1,15 @@
 // The Exam Form's state, which is a draft with its link.
 import isEqual from 'fast-deep-equal'
 import type { CalendarDay } from '../calendarDay'
-import type { Attempt } from '../exams/attempt'
+import { type Attempt, joinAttempts, withoutAttempts } from '../exams/attempt'
 import type { Exam } from '../exams/exam'
 import { draftOf, type ExamDraft, partialDetails, settleDraft } from '../exams/examDraft'
 import { nameKey, namesakesOf } from '../exams/examMatching'
+import { searchByName } from '../exams/examSearch'
 import type { ExamLists, PlannedExam } from '../graduation/plan'
 import { unansweredDay } from '../graduation/sittings'
 import { readWholeNumber } from '../text'
-import { type Link, linkedCourse, NO_LINK } from './link'
+import { type Link, linkedAttempts, linkedCourse, linkedNotes, NO_LINK } from './link'
 import { closestFirst, creditsGained, creditsUncovered, plannedNamed, similarPlanned } from './linkRules'
 
 export type LinkTarget = Pick<Link, 'planned' | 'replaced'>
@@ -160,3 +161,20 @@ export const linkOptions = (entry: ExamEntry, context: EntryContext) =>
 /** The exams to take that the form asks about, because the entry's name is similar to theirs. */
 export const doubtsOf = (entry: ExamEntry, context: EntryContext) =>
   isLinkOpen(entry, context) ? similarPlanned(passable(entry, context), sizeOf(entry)) : []
+
+/** Until the student has moved on to the credits, a suggestion saves typing both those and the name. */
+export function suggestionsOf({ name, credits, linking }: ExamEntry, { planned, original }: EntryContext) {
+  const isOpen = !linking.target.planned && !linking.isChosen && !original && credits === ''
+  return isOpen ? searchByName(planned, name) : []
+}
+
+/** What the exam keeps beside its fields: the notes of the linked exam, and the earlier attempts. It is null if there are none. */
+export function historyOf(entry: ExamEntry, original?: Exam) {
+  const link = linkOf(entry, original)
+  const notes = linkedNotes(link)
+  const attempts = withoutAttempts(
+    joinAttempts(original?.attempts ?? [], linkedAttempts(link)),
+    entry.removedAttempts
+  )
+  return notes === null && attempts.length === 0 ? null : { notes, attempts }
+}

@@ -19,7 +19,10 @@ type NewExam = {
 /** An edit gives only what changed, and so leaves alone what another browser tab has changed meanwhile. */
 type Edit = { changes: Partial<ExamDetails> }
 
-export type Saving = { id: string; link?: Link; removedAttempts?: readonly Attempt[] } & (NewExam | Edit)
+type Choices = { id: string; link?: Link; removedAttempts?: readonly Attempt[] }
+
+export type NewSaving = Choices & NewExam
+export type Saving = NewSaving | (Choices & Edit)
 
 /** What a form saves, which is an edit if it opened on the `original`. */
 export const savingOf = (id: string, details: ExamDetails, original?: ExamDetails): Saving =>

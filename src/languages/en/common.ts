@@ -5,6 +5,8 @@ export const common = {
     back: 'Back',
     cancel: 'Cancel',
     close: 'Close',
+    choose: 'Choose',
+    leaveEmpty: 'Leave empty',
     delete: 'Delete',
     save: 'Save',
     showMore: 'Show more',

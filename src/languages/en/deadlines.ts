@@ -1,7 +1,7 @@
 export const deadlines = {
   deadlines: {
     title: 'Credits by a deadline',
-    about: 'For a scholarship, a fee waiver or a year block.',
+    dismiss: 'Dismiss {{name}}',
     empty: 'No deadlines yet',
     emptyHint:
       'Scholarships, fee waivers and year blocks ask for so many credits by a day. Add one to see how you stand.',
@@ -57,15 +57,6 @@ export const deadlines = {
       recognised: 'Recognised, so not counted'
     },
     registration:
-      'Credits count here from the exam’s date. An office may count them from the day of registration.',
-    chart: {
-      title: 'Credits over time',
-      about: 'A deadline is met when the line reaches its dot.',
-      undated: 'Exams with no date are drawn on the day of their import.',
-      total: 'Total credits',
-      deadline: 'Deadline',
-      point: '{{date}}: {{credits}} in all',
-      target: '{{date}}, {{name}}: it takes {{credits}} in all'
-    }
+      'Credits count here from the exam’s date. An office may count them from the day of registration.'
   }
 }

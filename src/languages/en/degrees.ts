@@ -1,7 +1,7 @@
 export const degrees = {
   degrees: {
     title: 'Your degrees',
-    about: 'Open another, mark one as finished, or delete one.',
+    link: 'Degrees and final mark',
     finishedName: '{{name}} (finished)',
     only: 'It concerns this degree alone: {{name}}.',
     unnamed: 'Degree {{place}}',
@@ -15,7 +15,10 @@ export const degrees = {
     startAction: 'Start',
     started: 'New degree started',
     full: 'You have {{max}} degrees, the most there can be. Delete one to start another.',
-    graduated: 'Graduated? Enter your final mark',
+    graduated: 'I have graduated',
+    graduatedAbout: 'You have all your credits. Enter your final mark.',
+    graduatedWith: 'You graduated with',
+    startNext: 'Start your next degree',
     formTitle: 'Degree',
     finishText: 'Once a degree is finished, Home shows its real mark, and no forecast, sitting or deadline.',
     mark: 'Final mark',

@@ -1,7 +1,6 @@
 export const files = {
   backup: {
     title: 'Backups',
-    link: 'Back up, restore, or go back to an earlier version.',
     file: 'Backup file',
     about:
       'Your data stays on this device. A backup file holds your exams, profile and plan, and is the way to a new phone.',
@@ -48,7 +47,7 @@ export const files = {
       goal: 'Goal',
       thesisPoints: 'Thesis points',
       bonusPoints: 'Bonus points',
-      ungradedCredits: 'Credits without a grade'
+      ungradedTotal: 'Credits without a grade'
     },
     ownRules_one: '{{count}} rule',
     ownRules_other: '{{count}} rules',

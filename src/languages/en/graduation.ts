@@ -8,13 +8,15 @@ export const graduation = {
     withAll18: 'With 18 in all',
     withAllLode: 'With 30L in all',
     courseMean: 'Mean by your course’s rules',
+    needed: 'Average needed',
+    grade: 'Grade in each open exam',
     short: 'Points short',
     lodePossible: 'lode possible',
     commission: 'On lode, the commission always decides.',
     ask: {
-      credits: 'How many credits does your degree need?',
-      goal: 'What mark do you aim for? Choose it below to see the average it takes.',
-      thesis: 'How many points do you expect for the thesis, and how many credits left carry no grade?'
+      credits: 'Give your degree’s credits to see the average you need.',
+      goal: 'Choose your goal to see the average you need.',
+      thesis: 'Give your thesis points to see the average you need.'
     },
     credits: {
       passed: 'passed',
@@ -24,27 +26,39 @@ export const graduation = {
     },
     degreeCredits: 'How many credits does your degree need?',
     degreeCreditsHint: 'You can enter another number in your profile.',
-    ungradedCredits: 'Credits left without a grade',
-    ungradedHint: 'The thesis, an internship and idoneità that you have yet to pass.',
+    ungradedTotal: 'Credits without a grade in your whole degree',
+    ungraded: {
+      hint: 'Count the thesis, internships and idoneità, also those that you have passed.',
+      used: 'Used so far: {{names}}.',
+      left_one: '{{count}} credit is left.',
+      left_other: '{{count}} credits are left.',
+      over_one: 'That is {{count}} credit more than your answer.',
+      over_other: 'That is {{count}} credits more than your answer.'
+    },
+    answers: {
+      thesisPoints: 'Thesis points: {{value}}',
+      bonusPoints: 'Bonus points: {{value}}',
+      ungradedTotal: 'Credits without a grade: {{value}}'
+    },
     goalTitle: 'Your goal',
     goal: 'The mark you aim for',
     lodeGoal: '110 e lode',
     thesisPoints: 'Thesis points',
     bonusPoints: 'Bonus points',
-    pointsHint: 'Bonus points are for finishing on time, Erasmus and the like.',
+    pointsHint:
+      'Enter 0 if your thesis gives none. Bonus points are for finishing on time, Erasmus and the like.',
     errors: {
       goal: 'Not saved. Enter a whole mark from {{min}} to {{max}}, or 110L.',
       points: 'Not saved. Enter {{min}} to {{max}}, with two decimals at most.',
-      ungraded: 'Not saved. Enter a whole number from 0 to {{max}}, the credits that you have left.',
+      ungraded: 'Not saved. Enter a whole number from {{min}} to {{max}}.',
       unsaved: 'Not saved. The figures use the earlier value.',
       retry: 'Try saving again'
     },
     working: {
       recorded: 'Your recorded exams that are in the average.',
-      planned: 'Your recorded exams that are in the average, and the planned ones at their expected grade.',
-      open: 'Each open exam is taken at {{grade}}.',
-      needed: 'This assumes the same grade in each. Uneven grades may give a slightly different mark.',
-      rest: 'The other {{credits}} of your degree are open too.',
+      open: 'Each graded exam that is left is taken at {{grade}}.',
+      needed:
+        'This assumes the same grade in each. Unequal grades can give another mark: try them in What if.',
       restExam: 'An exam not listed',
       lodi: 'Lodi',
       lodeValue_one: '{{count}} lode, worth {{value}}',
@@ -63,14 +77,6 @@ export const graduation = {
       threshold:
         'Lode is possible from a total of {{threshold}}, and yours is {{total}}. The commission decides.',
       shown: 'Nothing is rounded unless a step says so. Figures are shown with two decimals.'
-    },
-    preview: {
-      dropped: 'Your course’s rules would leave this grade out.',
-      partlyDropped: 'Your course’s rules would leave out {{part}} of its {{credits}}.',
-      countsAgain: 'A grade that is left out now would count again.',
-      goal: 'Goal {{goal}}',
-      usesUngraded:
-        'They come out of the {{count}} that you expect without a grade. If they replace a graded exam, enter that number again in Graduation.'
     }
   },
   rules: {

@@ -5,7 +5,7 @@ export const home = {
     addFirstExam: 'Add your first exam',
     statistics: 'Statistics',
     tapHint: 'Tap a figure to see how it is worked out.',
-    outOf: 'out of {{scale}}',
+    credits: '{{earned}} / {{required}} credits',
     progress: 'Credits towards your degree',
     progressSpoken: '{{earned}} of {{required}}'
   },

@@ -183,6 +183,8 @@ export const importing = {
       in_average_title: 'in_average',
       date_unknown: 'date unknown',
       date_unknown_title: 'date_unknown',
+      replaces_ungraded: 'replaces an ungraded exam',
+      replaces_ungraded_title: 'replaces_ungraded',
       status: 'status'
     },
     allowed: {
@@ -195,7 +197,8 @@ export const importing = {
       type: 'A type is mandatory, elective or other.',
       notes: 'Notes have up to 500 characters.',
       in_average: 'Write 1 if it counts in the mean, or 0.',
-      date_unknown: 'Write 1 if the date is unknown, or 0.'
+      date_unknown: 'Write 1 if the date is unknown, or 0.',
+      replaces_ungraded: 'Write 1 if it replaces an internship or an idoneità, or 0.'
     },
     error: {
       missing: '{{column}} missing',

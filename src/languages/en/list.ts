@@ -14,6 +14,9 @@ export const list = {
       toTake_other: '{{count}} matches among the exams to take'
     },
     menu: 'More actions',
+    byYear: 'Group by course year',
+    byDate: 'Order by date',
+    yearMean: 'mean {{mean}}',
     paste: 'Paste a list',
     import: 'Import CSV',
     deleteAll: 'Delete all',

@@ -1,7 +1,7 @@
 export const planned = {
   planned: {
     title: 'Exams still to take',
-    none: 'Add them with their dates, and try a grade.',
+    none: 'Add them with the dates of their sittings.',
     empty: 'No exams to take',
     emptyHint: 'Add the exams that you plan to take. With a date, Home counts the days to the next sitting.',
     recorded: 'Also recorded: {{credits}} on {{date}} ({{result}}).',
@@ -15,12 +15,8 @@ export const planned = {
     add: 'Add an exam to take',
     formTitle: 'Exam to take',
     date: 'Next sitting (optional)',
-    expected: 'Expected grade',
-    expectedHint: 'Leave it open to see the average you need. A thesis or an idoneità has no grade.',
-    tryGrade: 'Try a grade',
-    try: 'Try',
-    open: 'Open',
-    ungraded: 'No grade',
+    graded: 'Gets a grade',
+    gradedHint: 'Switch off for a thesis, an internship or an idoneità.',
     delete: 'Delete {{name}}',
     deleteTitle: 'Delete this exam to take?',
     saved: 'Planned: {{name}}',
@@ -36,10 +32,18 @@ export const planned = {
     unsavedEdits: 'What you changed in this form is not saved.'
   },
   sitting: {
-    ahead_one: '{{name}}, tomorrow',
-    ahead_other: '{{name}}, in {{count}} days',
-    today: '{{name}}, today. How did it go?',
-    past: '{{name}}, {{date}}. How did it go?',
+    ahead_one: 'Tomorrow',
+    ahead_other: 'In {{count}} days',
+    today: 'Today. How did it go?',
+    past: '{{date}}. How did it go?',
+    moreDue_one: '{{count}} more to answer',
+    moreDue_other: '{{count}} more to answer',
+    then_one: 'Next: {{name}}, tomorrow',
+    then_other: 'Next: {{name}}, in {{count}} days',
+    moreThatDay_one: '{{count}} more that day',
+    moreThatDay_other: '{{count}} more that day',
+    result: 'Result',
+    namedQuestion: 'How did {{name}} go?',
     question: 'How did it go?',
     outcome: {
       passed: 'Passed',
@@ -72,11 +76,11 @@ export const planned = {
     partGrade: 'Its mark (optional)',
     partStays:
       'A part counts in no figure. If your portal lists it with its own grade and credits, choose Passed and enter those credits.',
-    refuseRetake: 'It is noted as an attempt of {{name}}. No statistic changes.',
+    refuseRetake: 'It is noted as an attempt of {{name}}.',
     recordedStays: 'The {{result}} of {{date}} stays in your record.',
     refuse: 'Refuse this grade',
     refuseTitle: 'Refuse the {{grade}}?',
-    refuseText: '{{name}} will be among your exams to take, with this attempt. No statistic changes.',
+    refuseText: '{{name}} will be among your exams to take, with this attempt.',
     refuseAction: 'Refuse',
     errors: { later: 'Choose a day after the sitting of {{date}}.' }
   }

@@ -1,6 +1,6 @@
 export const profile = {
   profile: {
-    intro: 'Every field is optional. Tap a choice again to clear it.',
+    intro: 'Every field is optional.',
     you: 'About you',
     studies: 'Your studies',
     field: {

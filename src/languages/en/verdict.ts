@@ -1,60 +1,89 @@
 export const verdict = {
   verdict: {
-    aim: 'To graduate with {{goal}}',
-    aimLode: 'For a chance of 110 e lode',
-    markLode: '110 (lode possible)',
+    aim: 'to graduate with {{goal}}',
+    aimLode: 'for a chance of 110 e lode',
     points_one: '{{count}} point',
     points_other: '{{count}} points',
-    morePoints_one: '{{count}} more thesis or bonus point',
-    morePoints_other: '{{count}} more thesis or bonus points',
-    inExams: '{{amount}} ({{exams}})',
-    aboutExams: '{{amount}} (about {{exams}})',
-    label: {
-      average: 'Average needed for {{goal}}',
-      safe: 'Average needed for {{goal}}',
-      each: 'Grade in every exam for {{goal}}',
-      each18: 'Grade in every exam for {{goal}}',
-      lodi: 'Points short of {{goal}} without lodi',
-      short: 'Points short of {{goal}}, with 30 in all',
-      met: 'Final mark: {{goal}} is met',
-      missed: 'Final mark: {{points}} short of {{goal}}'
+    where: {
+      exam: 'in {{name}}',
+      credits_one: 'in the {{count}} credit left',
+      credits_other: 'in the {{count}} credits left',
+      each_one: 'in the {{count}} credit left',
+      each_other: 'in each exam of the {{count}} credits left'
     },
-    brief: {
-      average: 'average {{average}}',
-      safe: 'any pass',
-      each: '{{average}} in every exam',
-      each18: '18 in every exam',
-      lodi: 'lodi, or {{points}} more',
-      short: '{{points}} short',
-      met: 'met, with {{mark}}',
-      missed: 'missed by {{points}}'
+    inExams: '{{where}} ({{exams}})',
+    aboutExams: '{{where}} (about {{exams}})',
+    clause: {
+      average: 'you need an average of {{figure}} {{where}} {{aim}}',
+      enough: 'an average of {{figure}} {{where}} is enough {{aim}}',
+      grade: 'you need {{figure}} {{where}} {{aim}}',
+      safe: 'any pass will do: {{figure}} {{where}} is enough {{aim}}',
+      gives: 'a grade of {{figure}} {{where}} gives a final mark of {{mark}}{{lode}}',
+      givesShort_one:
+        'you are {{figure}} point short of {{goal}}: 30 {{where}} gives a final mark of {{mark}}',
+      givesShort_other:
+        'you are {{figure}} points short of {{goal}}: 30 {{where}} gives a final mark of {{mark}}',
+      lodi_one: 'it takes lodi or, with 30 in all, {{figure}} more thesis or bonus point {{aim}}',
+      lodi_other: 'it takes lodi or, with 30 in all, {{figure}} more thesis or bonus points {{aim}}',
+      short_one: 'it takes {{figure}} more thesis or bonus point {{aim}}, even with 30 {{where}}',
+      short_other: 'it takes {{figure}} more thesis or bonus points {{aim}}, even with 30 {{where}}',
+      met: 'you would graduate with {{figure}}{{lode}} and meet your goal',
+      missed: 'you would graduate with {{figure}} and miss {{goal}} by {{points}}'
     },
-    sentence: {
-      average: '{{aim}} you need an average of {{average}} in {{open}}.',
-      safe: '{{aim}} any pass will do in the {{open}} left.',
-      each: '{{aim}} you need at least {{average}} in every exam of the {{open}} left. Unequal grades can give less.',
-      each18: '{{aim}} 18 in every exam of the {{open}} left is enough. Unequal grades can give less.',
-      lodi: '{{aim}} it takes lodi or, with 30 in all, {{morePoints}}.',
-      short: '{{aim}} it takes {{morePoints}}, even with 30 in all.',
-      met: 'You would graduate with {{mark}}: your goal is met.',
-      missed: 'You would graduate with {{mark}}, and miss {{goal}} by {{points}}.'
-    },
-    range: 'You would graduate with {{low}} with 18 in all open exams, or {{high}} with 30L.',
-    final: 'You would graduate with {{mark}}.',
+    unequal: '; try unequal grades in What if',
     empty: 'Your graduation mark needs an exam in the average, passed or still to take.',
     assumes: {
-      listed: 'This covers only the exams listed.',
-      expected: 'Your expected grades are in this figure.',
-      noThesis: 'No thesis points are counted.',
-      allGraded: 'All the other credits are taken to carry a grade.'
+      listed: ', counting only the exams listed',
+      allGraded: ', if all those credits have a grade'
     },
-    surplus_one: 'Counts {{count}} credit more than your degree’s {{required}}.',
-    surplus_other: 'Counts {{count}} credits more than your degree’s {{required}}.',
-    turn: {
-      ends: 'This result ends your goal of {{goal}}.',
-      lodi: 'After this result, {{goal}} takes lodi.',
-      allowsLode: 'This result makes 110 e lode possible. The commission decides.',
-      secures: 'This result secures your goal of {{goal}}.'
-    }
+    surplus_one: 'This counts {{count}} credit more than your degree’s {{required}}.',
+    surplus_other: 'This counts {{count}} credits more than your degree’s {{required}}.'
+  },
+  effect: {
+    opening: {
+      saving: 'With this result',
+      refusal: 'If you refuse',
+      removal: 'Without this result',
+      whatIf: 'With these grades',
+      second: 'However'
+    },
+    refusalLabel: '{{mean}}, accepting and refusing',
+    goal: {
+      mark: {
+        ends: 'your goal of {{goal}} is out of reach',
+        secures: 'your goal of {{goal}} is secure',
+        keeps: 'your goal stays within reach',
+        risks: 'your goal is not secure yet'
+      },
+      lode: {
+        ends: '110 e lode is out of reach',
+        secures: '110 e lode is up to the commission',
+        keeps: '110 e lode stays within reach',
+        risks: 'the total for 110 e lode is not secure yet'
+      }
+    },
+    reason: {
+      ends: 'even 30 {{where}} leaves you {{points}} short',
+      secures: 'even 18 {{where}} is enough',
+      final: 'you would graduate with {{mark}}{{lode}}'
+    },
+    deadline: {
+      met: 'you have the credits for “{{name}}”',
+      covered: '“{{name}}” is not met yet, and rests on your planned sittings',
+      undecided: '“{{name}}” depends on exams with no date',
+      uncovered: '“{{name}}” is not met, and no planned sittings cover the gap'
+    },
+    base: { is: 'your degree base is {{value}}', stays: 'your degree base stays {{value}}' },
+    start: { is: 'your starting mark is {{value}}', stays: 'your starting mark stays {{value}}' },
+    noGrades: 'no grade counts in the average'
+  },
+  whatIf: {
+    title: 'What if',
+    about: 'Try grades, and see your mean.',
+    clear: 'Clear',
+    note: 'These grades count on this page only.',
+    grade: 'Grade to try: {{name}}',
+    empty: 'No graded exams to take',
+    emptyHint: 'Add an exam to take, and try a grade for it here.'
   }
 }

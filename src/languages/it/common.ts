@@ -7,6 +7,8 @@ export const common: typeof english = {
     back: 'Indietro',
     cancel: 'Annulla',
     close: 'Chiudi',
+    choose: 'Scegli',
+    leaveEmpty: 'Lascia vuoto',
     delete: 'Elimina',
     save: 'Salva',
     showMore: 'Mostra altri',

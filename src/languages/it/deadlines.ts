@@ -3,7 +3,7 @@ import type { deadlines as english } from '../en/deadlines'
 export const deadlines: typeof english = {
   deadlines: {
     title: 'CFU entro una scadenza',
-    about: 'Per borsa di studio, no tax area o sbarramento.',
+    dismiss: 'Nascondi {{name}}',
     empty: 'Ancora nessuna scadenza',
     emptyHint:
       'Borse di studio, esoneri e sbarramenti chiedono un certo numero di CFU entro una data. Aggiungi una scadenza per vedere a che punto sei.',
@@ -59,15 +59,6 @@ export const deadlines: typeof english = {
       recognised: 'Riconosciuti, quindi esclusi'
     },
     registration:
-      'Qui i CFU contano dalla data dell’esame. Gli uffici potrebbero guardare quella di verbalizzazione.',
-    chart: {
-      title: 'CFU nel tempo',
-      about: 'Ogni punto è una scadenza: sei in regola se la linea lo raggiunge.',
-      undated: 'Gli esami senza data compaiono nel giorno in cui li hai importati.',
-      total: 'CFU totali',
-      deadline: 'Scadenza',
-      point: '{{date}}: {{credits}} in tutto',
-      target: '{{date}}, {{name}}: devi arrivare a {{credits}} in tutto'
-    }
+      'Qui i CFU contano dalla data dell’esame. Gli uffici potrebbero guardare quella di verbalizzazione.'
   }
 }

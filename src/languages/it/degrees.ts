@@ -3,7 +3,7 @@ import type { degrees as english } from '../en/degrees'
 export const degrees: typeof english = {
   degrees: {
     title: 'Le tue carriere',
-    about: 'Cambia carriera, concludila o eliminala.',
+    link: 'Carriere e voto di laurea',
     finishedName: '{{name}} (conclusa)',
     only: 'Riguarda solo questa carriera: {{name}}.',
     unnamed: 'Carriera {{place}}',
@@ -17,7 +17,10 @@ export const degrees: typeof english = {
     startAction: 'Inizia',
     started: 'Nuova carriera iniziata',
     full: 'Hai {{max}} carriere, il massimo. Eliminane una per iniziarne un’altra.',
-    graduated: 'Hai finito? Inserisci il voto di laurea',
+    graduated: 'Ho conseguito la laurea',
+    graduatedAbout: 'Hai tutti i CFU. Inserisci il voto di laurea.',
+    graduatedWith: 'Laurea conseguita con',
+    startNext: 'Inizia la prossima carriera',
     formTitle: 'Carriera',
     finishText:
       'Per una carriera conclusa la Home mostra il voto di laurea, senza previsioni, appelli o scadenze.',

@@ -3,7 +3,6 @@ import type { files as english } from '../en/files'
 export const files: typeof english = {
   backup: {
     title: 'Backup',
-    link: 'Fai un backup, ripristinalo o torna a una versione precedente.',
     file: 'File di backup',
     about:
       'I dati restano su questo dispositivo. Un file di backup li contiene tutti, e ti serve quando cambi telefono.',
@@ -50,7 +49,7 @@ export const files: typeof english = {
       goal: 'Obiettivo',
       thesisPoints: 'Punti tesi',
       bonusPoints: 'Punti bonus',
-      ungradedCredits: 'CFU senza voto'
+      ungradedTotal: 'CFU senza voto'
     },
     ownRules_one: '{{count}} regola',
     ownRules_other: '{{count}} regole',

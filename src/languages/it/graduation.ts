@@ -10,13 +10,15 @@ export const graduation: typeof english = {
     withAll18: 'Con tutti 18',
     withAllLode: 'Con tutti 30L',
     courseMean: 'Media secondo il tuo corso',
+    needed: 'Media necessaria',
+    grade: 'Voto in ogni esame che resta',
     short: 'Punti mancanti',
     lodePossible: 'lode possibile',
     commission: 'Sulla lode decide sempre la commissione.',
     ask: {
-      credits: 'Quanti CFU richiede la tua laurea?',
-      goal: 'A che voto punti? Sceglilo qui sotto per sapere che media ti serve.',
-      thesis: 'Quanti punti ti aspetti dalla tesi, e quanti dei CFU che restano sono senza voto?'
+      credits: 'Indica i CFU della tua laurea per sapere che media ti serve.',
+      goal: 'Scegli un obiettivo per sapere che media ti serve.',
+      thesis: 'Indica i punti della tesi per sapere che media ti serve.'
     },
     credits: {
       passed: 'acquisiti',
@@ -26,27 +28,38 @@ export const graduation: typeof english = {
     },
     degreeCredits: 'Quanti CFU richiede la tua laurea?',
     degreeCreditsHint: 'Puoi inserire un altro numero nel profilo.',
-    ungradedCredits: 'CFU senza voto che ti restano',
-    ungradedHint: 'Tesi, tirocinio e idoneità che devi ancora fare.',
+    ungradedTotal: 'CFU senza voto in tutta la laurea',
+    ungraded: {
+      hint: 'Conta tesi, tirocini e idoneità, anche quelli già superati.',
+      used: 'Già usati: {{names}}.',
+      left_one: 'Resta {{count}} CFU.',
+      left_other: 'Restano {{count}} CFU.',
+      over_one: 'È {{count}} CFU più di quanto hai indicato.',
+      over_other: 'Sono {{count}} CFU più di quanto hai indicato.'
+    },
+    answers: {
+      thesisPoints: 'Punti tesi: {{value}}',
+      bonusPoints: 'Punti bonus: {{value}}',
+      ungradedTotal: 'CFU senza voto: {{value}}'
+    },
     goalTitle: 'Il tuo obiettivo',
     goal: 'Il voto a cui punti',
     lodeGoal: '110 e lode',
     thesisPoints: 'Punti tesi',
     bonusPoints: 'Punti bonus',
-    pointsHint: 'I punti bonus premiano la laurea in corso, l’Erasmus e simili.',
+    pointsHint: 'Scrivi 0 se la tesi non dà punti. I bonus premiano la laurea in corso, l’Erasmus e simili.',
     errors: {
       goal: 'Non salvato. Inserisci un voto intero da {{min}} a {{max}}, o 110L.',
       points: 'Non salvato. Inserisci da {{min}} a {{max}}, con al massimo due decimali.',
-      ungraded: 'Non salvato. Inserisci un numero intero da 0 a {{max}}, i CFU che ti restano.',
+      ungraded: 'Non salvato. Inserisci un numero intero da {{min}} a {{max}}.',
       unsaved: 'Non salvato. I calcoli usano il valore precedente.',
       retry: 'Riprova a salvare'
     },
     working: {
       recorded: 'Gli esami registrati che fanno media.',
-      planned: 'Gli esami registrati che fanno media, più quelli da dare con il voto previsto.',
-      open: 'Ogni esame senza previsione vale {{grade}}.',
-      needed: 'Ipotizzando lo stesso voto in ogni esame. Con voti diversi il risultato può variare un po’.',
-      rest: 'Lo stesso per il resto della laurea: {{credits}}.',
+      open: 'Ogni esame con voto che resta vale {{grade}}.',
+      needed:
+        'Ipotizzando lo stesso voto in ogni esame. Con voti diversi tra loro il risultato può cambiare: provali in Simulazione.',
       restExam: 'Un esame non in elenco',
       lodi: 'Lodi',
       lodeValue_one: '{{count}} lode, che vale {{value}}',
@@ -65,14 +78,6 @@ export const graduation: typeof english = {
       threshold:
         'La lode è possibile da un totale di {{threshold}}, e il tuo è {{total}}. Decide la commissione.',
       shown: 'Si arrotonda solo dove è indicato. I valori sono mostrati con due decimali.'
-    },
-    preview: {
-      dropped: 'Le regole del tuo corso scarterebbero questo voto.',
-      partlyDropped: 'Le regole del tuo corso ne scarterebbero {{part}} su {{credits}}.',
-      countsAgain: 'Un voto ora scartato tornerebbe a contare.',
-      goal: 'Obiettivo {{goal}}',
-      usesUngraded:
-        'Vengono scalati dai CFU che prevedi senza voto ({{count}}). Se sostituiscono un esame con voto, reinserisci quel numero in Laurea.'
     }
   },
   rules: {

@@ -7,7 +7,7 @@ export const home: typeof english = {
     addFirstExam: 'Aggiungi il primo esame',
     statistics: 'Statistiche',
     tapHint: 'Tocca un valore per vedere come è calcolato.',
-    outOf: 'su {{scale}}',
+    credits: '{{earned}} / {{required}} CFU acquisiti',
     progress: 'CFU acquisiti',
     progressSpoken: '{{earned}} su {{required}}'
   },

@@ -182,6 +182,8 @@ export const importing: typeof english = {
       in_average_title: 'in_average',
       date_unknown: 'data non nota',
       date_unknown_title: 'date_unknown',
+      replaces_ungraded: 'sostituisce un esame senza voto',
+      replaces_ungraded_title: 'replaces_ungraded',
       status: 'stato'
     },
     allowed: {
@@ -194,7 +196,8 @@ export const importing: typeof english = {
       type: 'Il tipo è obbligatorio, a scelta o altro.',
       notes: 'Le note arrivano a 500 caratteri.',
       in_average: 'Scrivi 1 se fa media, altrimenti 0.',
-      date_unknown: 'Scrivi 1 se la data non è nota, altrimenti 0.'
+      date_unknown: 'Scrivi 1 se la data non è nota, altrimenti 0.',
+      replaces_ungraded: 'Scrivi 1 se sostituisce un tirocinio o un’idoneità, altrimenti 0.'
     },
     error: {
       missing: 'campo {{column}} mancante',

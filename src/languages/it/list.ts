@@ -16,6 +16,9 @@ export const list: typeof english = {
       toTake_other: '{{count}} risultati tra gli esami da dare'
     },
     menu: 'Altre azioni',
+    byYear: 'Raggruppa per anno',
+    byDate: 'Ordina per data',
+    yearMean: 'media {{mean}}',
     paste: 'Incolla un elenco',
     import: 'Importa CSV',
     deleteAll: 'Elimina tutto',

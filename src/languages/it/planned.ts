@@ -3,7 +3,7 @@ import type { planned as english } from '../en/planned'
 export const planned: typeof english = {
   planned: {
     title: 'Esami da dare',
-    none: 'Aggiungili con le date degli appelli e simula un voto.',
+    none: 'Aggiungili con le date degli appelli.',
     empty: 'Nessun esame da dare',
     emptyHint: 'Aggiungi gli esami che vuoi dare. Se indichi la data, la Home conta i giorni all’appello.',
     recorded: 'È anche nel libretto: {{credits}}, {{date}} ({{result}}).',
@@ -17,12 +17,8 @@ export const planned: typeof english = {
     add: 'Aggiungi un esame da dare',
     formTitle: 'Esame da dare',
     date: 'Prossimo appello (facoltativo)',
-    expected: 'Voto previsto',
-    expectedHint: 'Lascialo da definire per vedere la media che ti serve. Tesi e idoneità sono senza voto.',
-    tryGrade: 'Simula un voto',
-    try: 'Simula',
-    open: 'Da definire',
-    ungraded: 'Senza voto',
+    graded: 'Ha un voto',
+    gradedHint: 'Disattiva per tesi, tirocinio o idoneità.',
     delete: 'Elimina {{name}}',
     deleteTitle: 'Eliminare questo esame da dare?',
     saved: 'Da dare: {{name}}',
@@ -38,10 +34,18 @@ export const planned: typeof english = {
     unsavedEdits: 'Le modifiche fatte qui non verranno salvate.'
   },
   sitting: {
-    ahead_one: '{{name}}, domani',
-    ahead_other: '{{name}}, tra {{count}} giorni',
-    today: '{{name}}, oggi. Com’è andata?',
-    past: '{{name}}, {{date}}. Com’è andata?',
+    ahead_one: 'Domani',
+    ahead_other: 'Tra {{count}} giorni',
+    today: 'Oggi. Com’è andata?',
+    past: '{{date}}. Com’è andata?',
+    moreDue_one: 'Ancora {{count}} senza esito',
+    moreDue_other: 'Altri {{count}} senza esito',
+    then_one: 'Poi: {{name}}, domani',
+    then_other: 'Poi: {{name}}, tra {{count}} giorni',
+    moreThatDay_one: 'Ancora {{count}} quel giorno',
+    moreThatDay_other: 'Altri {{count}} quel giorno',
+    result: 'Esito',
+    namedQuestion: '{{name}}: com’è andata?',
     question: 'Com’è andata?',
     outcome: {
       passed: 'Superato',
@@ -74,11 +78,11 @@ export const planned: typeof english = {
     partGrade: 'Voto della parte (facoltativo)',
     partStays:
       'Una parte non conta nelle statistiche. Se il portale la registra con voto e CFU propri, scegli Superato e inserisci quei CFU.',
-    refuseRetake: 'Verrà segnato come tentativo di {{name}}. Le statistiche non cambiano.',
+    refuseRetake: 'Verrà segnato come tentativo di {{name}}.',
     recordedStays: 'L’esito registrato ({{result}}, {{date}}) resta nel libretto.',
     refuse: 'Rifiuta il voto',
     refuseTitle: 'Rifiutare questo {{grade}}?',
-    refuseText: 'Troverai {{name}} tra gli esami da dare, con questo tentativo. Le statistiche non cambiano.',
+    refuseText: 'Troverai {{name}} tra gli esami da dare, con questo tentativo.',
     refuseAction: 'Rifiuta',
     errors: { later: 'Scegli un giorno successivo all’appello ({{date}}).' }
   }

@@ -2,7 +2,7 @@ import type { profile as english } from '../en/profile'
 
 export const profile: typeof english = {
   profile: {
-    intro: 'Tutti i campi sono facoltativi. Tocca di nuovo una scelta per toglierla.',
+    intro: 'Tutti i campi sono facoltativi.',
     you: 'I tuoi dati',
     studies: 'I tuoi studi',
     field: {

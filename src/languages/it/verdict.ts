@@ -2,62 +2,88 @@ import type { verdict as english } from '../en/verdict'
 
 export const verdict: typeof english = {
   verdict: {
-    aim: 'Per laurearti con {{goal}}',
-    aimLode: 'Per puntare al 110 e lode',
-    markLode: '110 (lode possibile)',
+    aim: 'per laurearti con {{goal}}',
+    aimLode: 'per puntare al 110 e lode',
     points_one: '{{count}} punto',
     points_other: '{{count}} punti',
-    morePoints_one: '{{count}} punto in più di tesi o bonus',
-    morePoints_other: '{{count}} punti in più di tesi o bonus',
-    inExams: '{{amount}} ({{exams}})',
-    aboutExams: '{{amount}} (circa {{exams}})',
-    label: {
-      average: 'Media necessaria per {{goal}}',
-      safe: 'Media necessaria per {{goal}}',
-      each: 'Voto necessario in ogni esame per {{goal}}',
-      each18: 'Voto necessario in ogni esame per {{goal}}',
-      lodi: 'Punti mancanti per {{goal}}, senza lodi',
-      short: 'Punti mancanti per {{goal}}, con tutti 30',
-      met: 'Voto finale: {{goal}} raggiunto',
-      missed: 'Voto finale: {{goal}} mancato per {{points}}'
+    where: {
+      exam: 'in {{name}}',
+      credits_one: 'nell’esame da {{count}} CFU che resta',
+      credits_other: 'nei restanti {{count}} CFU',
+      each_one: 'nell’esame da {{count}} CFU che resta',
+      each_other: 'in ogni esame dei restanti {{count}} CFU'
     },
-    brief: {
-      average: 'media {{average}}',
-      safe: 'basta il 18',
-      each: '{{average}} in ogni esame',
-      each18: '18 in ogni esame',
-      lodi: 'lodi, o {{points}} in più',
-      short: 'sotto di {{points}}',
-      met: 'raggiunto, con {{mark}}',
-      missed: 'mancato per {{points}}'
+    inExams: '{{where}} ({{exams}})',
+    aboutExams: '{{where}} (circa {{exams}})',
+    clause: {
+      average: 'ti serve la media del {{figure}} {{where}} {{aim}}',
+      enough: 'ti basta la media del {{figure}} {{where}} {{aim}}',
+      grade: 'ti serve {{figure}} {{where}} {{aim}}',
+      safe: 'va bene qualsiasi voto: basta {{figure}} {{where}} {{aim}}',
+      gives: 'prendendo {{figure}} {{where}} ti laurei con {{mark}}{{lode}}',
+      givesShort_one: 'ti manca {{figure}} punto per {{goal}}: con 30 {{where}} ti laurei con {{mark}}',
+      givesShort_other: 'ti mancano {{figure}} punti per {{goal}}: con 30 {{where}} ti laurei con {{mark}}',
+      lodi_one: 'servono delle lodi oppure, con tutti 30, {{figure}} punto in più di tesi o bonus {{aim}}',
+      lodi_other: 'servono delle lodi oppure, con tutti 30, {{figure}} punti in più di tesi o bonus {{aim}}',
+      short_one: 'ti serve {{figure}} punto in più di tesi o bonus {{aim}}, anche con 30 {{where}}',
+      short_other: 'ti servono {{figure}} punti in più di tesi o bonus {{aim}}, anche con 30 {{where}}',
+      met: 'ti laureeresti con {{figure}}{{lode}} e raggiungeresti l’obiettivo',
+      missed: 'ti laureeresti con {{figure}} e mancheresti l’obiettivo ({{goal}}) di {{points}}'
     },
-    sentence: {
-      average: '{{aim}} ti serve la media del {{average}} negli esami con voto che restano: {{open}}.',
-      safe: '{{aim}} ti basta superare gli esami che restano: {{open}}.',
-      each: '{{aim}} ti serve almeno {{average}} in ogni esame che resta: {{open}}. Con voti diversi tra loro puoi ottenere meno.',
-      each18:
-        '{{aim}} basta 18 in ogni esame che resta: {{open}}. Con voti diversi tra loro puoi ottenere meno.',
-      lodi: '{{aim}} servono delle lodi oppure, con tutti 30, {{morePoints}}.',
-      short: '{{aim}} devi ottenere {{morePoints}}, anche con tutti 30.',
-      met: 'Ti laureeresti con {{mark}}: obiettivo raggiunto.',
-      missed: 'Ti laureeresti con {{mark}}, a {{points}} dal {{goal}}.'
-    },
-    range: 'Ti laureeresti con {{low}} prendendo tutti 18, o con {{high}} prendendo tutti 30L.',
-    final: 'Ti laureeresti con {{mark}}.',
+    unequal: '; prova voti diversi tra loro in Simulazione',
     empty: 'Per il voto di laurea serve un esame che faccia media, superato o da dare.',
     assumes: {
-      listed: 'Vale solo per gli esami in elenco.',
-      expected: 'Il calcolo include i voti che prevedi.',
-      noThesis: 'Il calcolo non include punti di tesi.',
-      allGraded: 'Si ipotizza che tutti gli altri CFU abbiano un voto.'
+      listed: ', contando solo gli esami in elenco',
+      allGraded: ', se quei CFU hanno tutti un voto'
     },
-    surplus_one: 'Il calcolo include {{count}} CFU oltre i {{required}} della tua laurea.',
-    surplus_other: 'Il calcolo include {{count}} CFU oltre i {{required}} della tua laurea.',
-    turn: {
-      ends: 'Con questo esito non arrivi più a {{goal}}.',
-      lodi: 'Con questo esito, per {{goal}} servono delle lodi.',
-      allowsLode: 'Con questo esito il 110 e lode è possibile. Decide la commissione.',
-      secures: 'Con questo esito ti assicuri {{goal}}.'
-    }
+    surplus_one: 'Il calcolo include {{count}} CFU in più di quelli della tua laurea ({{required}}).',
+    surplus_other: 'Il calcolo include {{count}} CFU in più di quelli della tua laurea ({{required}}).'
+  },
+  effect: {
+    opening: {
+      saving: 'Con questo esito',
+      refusal: 'Se rifiuti',
+      removal: 'Senza questo esito',
+      whatIf: 'Con questi voti',
+      second: 'Tuttavia'
+    },
+    refusalLabel: '{{mean}}, se accetti e se rifiuti',
+    goal: {
+      mark: {
+        ends: 'non arrivi più a {{goal}}',
+        secures: 'ti assicuri {{goal}}',
+        keeps: 'l’obiettivo resta possibile',
+        risks: 'l’obiettivo non è ancora sicuro'
+      },
+      lode: {
+        ends: 'non arrivi più al 110 e lode',
+        secures: 'il 110 e lode dipende solo dalla commissione',
+        keeps: 'il 110 e lode resta possibile',
+        risks: 'il punteggio per la lode non è ancora sicuro'
+      }
+    },
+    reason: {
+      ends: 'anche con 30 {{where}} resti sotto di {{points}}',
+      secures: 'basta anche 18 {{where}}',
+      final: 'ti laureeresti con {{mark}}{{lode}}'
+    },
+    deadline: {
+      met: 'hai i CFU per “{{name}}”',
+      covered: 'non hai ancora i CFU per “{{name}}”: dipende dagli appelli in programma',
+      undecided: '“{{name}}” dipende da esami senza data',
+      uncovered: 'non hai i CFU per “{{name}}”, nemmeno con gli appelli in programma'
+    },
+    base: { is: 'la base di laurea è {{value}}', stays: 'la base di laurea resta {{value}}' },
+    start: { is: 'il voto di partenza è {{value}}', stays: 'il voto di partenza resta {{value}}' },
+    noGrades: 'non hai voti che fanno media'
+  },
+  whatIf: {
+    title: 'Simulazione',
+    about: 'Prova dei voti e guarda la media.',
+    clear: 'Azzera',
+    note: 'Questi voti valgono solo in questa pagina.',
+    grade: 'Voto da provare: {{name}}',
+    empty: 'Nessun esame con voto da dare',
+    emptyHint: 'Aggiungi un esame da dare, e qui potrai provarne il voto.'
   }
 }

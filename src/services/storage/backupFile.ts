@@ -5,10 +5,10 @@ import { MAX_PLANNED } from '@/domain/graduation/plan'
 import { MAX_BACKUP_BYTES, MAX_EXAMS } from '@/domain/limits'
 import { isObject, validate } from '@/domain/validation'
 import { FORMATS } from './formats'
-import { withoutPassed } from './migrations'
+import { withoutPassed, withoutRecognised } from './migrations'
 
 const FORMAT = 'university-exam-record-backup'
-const VERSION = 2
+const VERSION = 3
 
 export type Backup = { createdAt: string; openId: string; degrees: readonly Degree[] }
 
@@ -44,7 +44,12 @@ function loadDegree(stored: Stored, version: number): Degree | undefined {
   const profile = FORMATS.profile.load(stored.profile)
   const plan = FORMATS.plan.load(stored.plan)
   if (!id || exams.damaged || profile.damaged || plan.damaged) return undefined
-  const degree = { id, exams: exams.value, profile: profile.value, plan: plan.value }
+  const degree = {
+    id,
+    exams: exams.value,
+    profile: profile.value,
+    plan: withoutRecognised(plan.value, exams.value)
+  }
   return version === 1 ? { ...degree, plan: withoutPassed(degree.plan, degree.exams) } : degree
 }
 

@@ -7,6 +7,7 @@ import { storedText } from '@/domain/storedSize'
 import { FORMATS, type RecordPart, type RecordValues, type Salvage } from './formats'
 import { degreeIdOf, keyOf, partOf } from './keys'
 import type { StoredText } from './keyValueStore'
+import { withoutRecognised } from './migrations'
 
 export type WholeRecord = { degrees: readonly Degree[]; degreeList: DegreeList; backupLog: BackupLog }
 
@@ -51,7 +52,7 @@ export const recordOf = memoize((entries: Entries): WholeRecord => {
       id,
       exams: valueIn(entries, 'exams', id),
       profile: valueIn(entries, 'profile', id),
-      plan: valueIn(entries, 'plan', id)
+      plan: withoutRecognised(valueIn(entries, 'plan', id), valueIn(entries, 'exams', id))
     }))
     .filter((degree) => listed.includes(degree.id) || !isDegreeEmpty(degree))
   return { degrees, degreeList, backupLog: valueIn(entries, 'backupLog') }

@@ -1,7 +1,7 @@
 // Each step brings a value from any release up to date. It runs before the value is checked, and keeps unknown fields.
-import type { Exam } from '@/domain/exams/exam'
+import { type Exam, type ExamScore, replacesGraded } from '@/domain/exams/exam'
 import { EMPTY_PLAN, type Plan, STANDARD_RULES } from '@/domain/graduation/plan'
-import { NO_SITTINGS } from '@/domain/graduation/plannedExams'
+import { creditsOf, NO_SITTINGS } from '@/domain/graduation/plannedExams'
 import { EMPTY_PROFILE } from '@/domain/profile/profile'
 import { isObject } from '@/domain/validation'
 
@@ -40,9 +40,16 @@ const isUntouchedFiller = (exam: unknown) =>
 /** Release 1.2.0 listed the `modules` that were passed of an exam to take. Its `credits` were already what is left. */
 const migratePlanned = ({ modules, ...stored }: Stored): Stored => ({ ...NO_SITTINGS, ...stored })
 
+/** Until release 1.3.0, a thesis of 0 points was an answer only once the ungraded credits were answered too. */
+function migrateAnswers({ ungradedCredits = null, ...stored }: Stored): Stored {
+  if (ungradedCredits !== null) return { ...stored, ungradedCredits, ungradedTotal: ungradedCredits }
+  return stored.thesisPoints === 0 ? { ...stored, thesisPoints: null } : stored
+}
+
 export function migratePlan(stored: Stored): Stored {
-  const plan: Stored = { ...EMPTY_PLAN, ...stored }
-  const hasFillers = !('ungradedCredits' in stored)
+  const isCurrent = 'ungradedTotal' in stored
+  const plan: Stored = { ...EMPTY_PLAN, ...(isCurrent ? stored : migrateAnswers(stored)) }
+  const hasFillers = !isCurrent && !('ungradedCredits' in stored)
   if (Array.isArray(plan.planned))
     plan.planned = plan.planned
       .filter((exam) => !hasFillers || !isUntouchedFiller(exam))
@@ -56,4 +63,12 @@ export function withoutPassed(plan: Plan, exams: readonly { id: string }[]): Pla
   const passed = new Set(exams.map(({ id }) => id))
   const planned = plan.planned.filter(({ id }) => !passed.has(id))
   return planned.length < plan.planned.length ? { ...plan, planned } : plan
+}
+
+/** Release 1.2.0 counted recognised exams in its `ungradedCredits`. That field marks a plan until this step has the exams. */
+export function withoutRecognised(plan: Plan & Stored, exams: readonly ExamScore[]): Plan {
+  if (!('ungradedCredits' in plan)) return plan
+  const { ungradedCredits, ...migrated } = plan
+  const recognised = creditsOf(exams.filter(replacesGraded))
+  return { ...migrated, ungradedTotal: plan.ungradedTotal && Math.max(0, plan.ungradedTotal - recognised) }
 }

@@ -3,13 +3,14 @@ import * as fc from 'fast-check'
 import { anyDetails, SEEDED } from '@/__tests__/support/arbitraries'
 import { anExam, someDetails, threeExams } from '@/__tests__/support/builders'
 import { memoryStore } from '@/__tests__/support/memoryStore'
+import { parseReleased } from '@/__tests__/support/plans'
 import { backupText, looksLikeBackup, readBackup } from '@/services/storage/backupFile'
 import { killedAtEachWrite, openRecord, reopen, valuesOn } from './openRecord'
 
 // The app itself wrote these files. Never edit them: a new format gets a fixture of its own.
 const FROZEN = readFileSync('src/store/__tests__/fixtures/backup-v1.json', 'utf8')
 const TWO_DEGREES = readFileSync('src/store/__tests__/fixtures/backup-v2.json', 'utf8')
-const [bachelor, master] = JSON.parse(TWO_DEGREES).degrees
+const [bachelor, master] = parseReleased(TWO_DEGREES).degrees
 
 const bytesOf = (text) => new TextEncoder().encode(text)
 const read = (text) => readBackup(bytesOf(text))
@@ -69,7 +70,7 @@ test.each([
   ['cutShort', ''],
   ['tooLarge', altered({ exams: Array(2e6).fill({}) })],
   ['tooLarge', altered({ plan: { planned: Array(2e6).fill({}) } })],
-  ['newer', altered({ version: 3 })],
+  ['newer', altered({ version: 4 })],
   ['tooLarge', holding(Array(7).fill(master))],
   ['damaged', holding([])],
   ['damaged', holding([master, master])],

@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs'
 import { anExam, aPlannedExam, someDetails, threeExams } from '@/__tests__/support/builders'
 import { memoryStore } from '@/__tests__/support/memoryStore'
+import { parseReleased } from '@/__tests__/support/plans'
 import { readBackup } from '@/services/storage/backupFile'
 import { killedAtEachWrite, openRecord, reachableNames, reopen } from './openRecord'
 
@@ -21,7 +22,7 @@ const oldKeysOn = ({ disk, copy }) => [
 describe.each(['unfinishedJournal', 'copyAhead', 'storeGone', 'copyUnread', 'degreeHalfDeleted'])(
   '%s',
   (name) => {
-    const whole = { degrees: JSON.parse(LEFT[name].shown), storageStatus: { damaged: [], versions: [] } }
+    const whole = { degrees: parseReleased(LEFT[name].shown), storageStatus: { damaged: [], versions: [] } }
 
     test('opens as it did, from the store or the snapshot alone, and the old bookkeeping goes', async () => {
       const device = deviceWith(LEFT[name])

@@ -1,7 +1,8 @@
-import { anExam, aPlannedExam, IDONEITA, someDetails } from '@/__tests__/support/builders'
+import { anExam, aPlannedExam, IDONEITA, RICONOSCIUTO, someDetails } from '@/__tests__/support/builders'
 import { memoryStore } from '@/__tests__/support/memoryStore'
 import { EMPTY_PLAN } from '@/domain/graduation/plan'
-import { openRecord, reopen } from './openRecord'
+import { readBackup } from '@/services/storage/backupFile'
+import { appending, openRecord, reopen } from './openRecord'
 
 const planned = [aPlannedExam({ name: 'Chimica' }), aPlannedExam({ name: 'Logica' })]
 const holding = (plan) => memoryStore({ 'plan:v1': JSON.stringify({ ...EMPTY_PLAN, planned, ...plan }) })
@@ -48,11 +49,53 @@ test('passing one row in two tabs makes one exam, and the second tab is told why
   })
 })
 
-test('the ungraded credits that are left are stored with those passed', async () => {
-  const record = await openRecord(holding())
-  await record.addExam('english', someDetails({ ...IDONEITA, credits: 3 }))
-  await record.saveUngradedLeft(12)
-  expect(record.state().plan.ungradedCredits).toBe(15)
+describe('the answers of release 1.2.0', () => {
+  const exams = [anExam({ ...RICONOSCIUTO, credits: 12 }), anExam({ ...IDONEITA, credits: 3 })]
+  const storing = (plan) =>
+    memoryStore({ 'exams:v1': JSON.stringify(exams), 'plan:v1': JSON.stringify(plan) })
+
+  test.each([
+    [
+      { thesisPoints: 0, ungradedCredits: 27 },
+      { thesisPoints: 0, ungradedTotal: 15 }
+    ],
+    [
+      { thesisPoints: 4, ungradedCredits: 5 },
+      { thesisPoints: 4, ungradedTotal: 0 }
+    ],
+    [
+      { thesisPoints: 0, ungradedCredits: null },
+      { thesisPoints: null, ungradedTotal: null }
+    ],
+    [{ thesisPoints: 0 }, { thesisPoints: null, ungradedTotal: null }]
+  ])('%j become %j, from the store and from a backup', async (stored, answers) => {
+    const { plan, storageStatus } = (await openRecord(storing(stored))).state()
+    expect([plan, storageStatus.damaged]).toEqual([{ ...EMPTY_PLAN, ...answers }, []])
+
+    const degrees = [{ id: 'first', exams, profile: {}, plan: stored }]
+    const file = {
+      format: 'university-exam-record-backup',
+      version: 2,
+      createdAt: '2027-01-01T10:00:00.000Z',
+      openId: 'first',
+      degrees
+    }
+    expect(readBackup(new TextEncoder().encode(JSON.stringify(file))).backup.degrees[0].plan).toEqual(plan)
+  })
+
+  test('lose the recognised credits once, whatever is recognised or imported later', async () => {
+    const device = storing({ ungradedCredits: 27 })
+    const record = await openRecord(device)
+    await record.addExam('erasmus', someDetails({ ...RICONOSCIUTO, credits: 6 }))
+    await record.importExams(appending(someDetails(IDONEITA)))
+    expect((await reopen(device)).state().plan.ungradedTotal).toBe(15)
+  })
+
+  test('do not turn a later answer of 0 thesis points back into a question', async () => {
+    const device = storing({ thesisPoints: 0, ungradedCredits: null })
+    await (await openRecord(device)).updatePlan((plan) => ({ ...plan, thesisPoints: 0 }))
+    expect((await reopen(device)).state().plan.thesisPoints).toBe(0)
+  })
 })
 
 test('rules that clash with another tab’s are refused', async () => {
@@ -77,9 +120,8 @@ test('a damaged plan keeps what is sound, and its text is set aside', async () =
     ...EMPTY_PLAN,
     rules: { ...EMPTY_PLAN.rules, lodeValue: 33 },
     goal: 105,
-    thesisPoints: 0,
+    thesisPoints: null,
     bonusPoints: 1,
-    ungradedCredits: null,
     planned: [planned[0]],
     later: 1
   })

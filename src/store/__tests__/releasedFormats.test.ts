@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs'
 import { memoryStore } from '@/__tests__/support/memoryStore'
+import { parseReleased } from '@/__tests__/support/plans'
 import { printableStats, statsOf } from '@/domain/exams/statistics'
 import { aPlannedExam } from '@/__tests__/support/builders'
 import { readBackup } from '@/services/storage/backupFile'
@@ -35,14 +36,14 @@ test('a plan of version 1 opens whole', async () => {
   const plan = JSON.parse(fixture('plan-v1'))
   const planned = plan.planned.map((exam) => ({ ...exam, date: null, notes: null, attempts: [] }))
   expect([state.plan, state.storageStatus.damaged]).toEqual([
-    { ...plan, planned, ungradedCredits: null, deadlines: [], finished: null },
+    { ...plan, planned, ungradedTotal: null, deadlines: [], finished: null },
     []
   ])
 })
 
 test('two degrees open whole, with a final mark, a sitting, attempts and a deadline', async () => {
   const state = (await openRecord(memoryStore(JSON.parse(fixture('store-two-degrees'))))).state()
-  const { degrees, openId } = JSON.parse(fixture('backup-v2'))
+  const { degrees, openId } = parseReleased(fixture('backup-v2'))
   expect(state).toMatchObject({ degrees, degreeId: openId, storageStatus: { damaged: [], unreadable: [] } })
   expect(state.degrees[0].plan.finished).toEqual({ date: '2025-07-18', mark: 110, lode: true })
   expect(state.plan).toMatchObject({

@@ -1,12 +1,13 @@
 import { readFileSync } from 'node:fs'
 import { memoryStore } from '@/__tests__/support/memoryStore'
+import { parseReleased } from '@/__tests__/support/plans'
 import { readBackup } from '@/services/storage/backupFile'
 import { openRecord } from './openRecord'
 
 // Release 1.2.0 wrote these fixtures. One module is recorded, and the other was deleted after it was passed.
 const fixture = (name) => readFileSync(`src/store/__tests__/fixtures/${name}.json`, 'utf8')
 
-const [written] = JSON.parse(fixture('backup-v2-modules')).degrees
+const [written] = parseReleased(fixture('backup-v2-modules')).degrees
 
 async function fromStore() {
   const state = (await openRecord(memoryStore(JSON.parse(fixture('store-modules'))))).state()

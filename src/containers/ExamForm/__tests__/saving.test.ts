@@ -4,7 +4,7 @@ import { showToast } from '@/components/overlays/Toasts'
 import { dayOf } from '@/domain/calendarDay'
 import { COURSE_FIELDS, courseOf } from '@/domain/exams/course'
 import { forecastOf } from '@/domain/graduation/forecast'
-import { nextSitting } from '@/domain/graduation/sittings'
+import { nearSittings } from '@/domain/graduation/sittings'
 import { retakeOf } from '@/domain/saving/examEntry'
 import { currentRecord, record } from '@/store/record'
 import { exams, meanOf, openForm, planned, startWith } from './formState'
@@ -302,7 +302,8 @@ describe('the course fields', () => {
 
   test.each([
     [{ resultKind: 'grade', inAverage: false }, { grade: 30 }],
-    [RICONOSCIUTO, {}]
+    [RICONOSCIUTO, {}],
+    [{ ...RICONOSCIUTO, replacesUngraded: true }, {}]
   ])('survive moving back and passing again: %j', async (kind, result) => {
     const exam = anExam({ ...course, ...kind })
     await startWith({ exams: [exam] })
@@ -311,13 +312,26 @@ describe('the course fields', () => {
     expect([courseOf(exams()[0]), exams()[0].attempts]).toEqual([courseOf(exam), undefined])
   })
 
+  test.each([
+    [false, true],
+    [true, undefined]
+  ])(
+    'say that recognising an exam to take with graded: %s replaces an ungraded one: %s',
+    async (graded, replacesUngraded) => {
+      await startWith({ planned: [aPlannedExam({ name: 'Tirocinio', graded })] })
+      await save({ name: 'Tirocinio', resultKind: 'riconosciuto' })
+      expect(exams()[0].replacesUngraded).toBe(replacesUngraded)
+    }
+  )
+
   test('all survive a refusal and the later pass', async () => {
     const entered = { ...course, resultKind: 'grade', inAverage: false }
     await startWith()
     const form = await enter({ ...entered, grade: 21, date: '2025-01-10' })
     await form.refuse()
     await save({ grade: 28 }, { passed: planned()[0] })
-    expect(Object.keys(entered).sort()).toEqual([...COURSE_FIELDS].sort())
+    // Only a grade can be refused, and that switch belongs to a recognised exam.
+    expect([...Object.keys(entered), 'replacesUngraded'].sort()).toEqual([...COURSE_FIELDS].sort())
     expect(exams()).toMatchObject([{ ...entered, attempts: [{ date: '2025-01-10', grade: 21 }] }])
   })
 
@@ -372,7 +386,7 @@ test.each([
 ])('%s ends the wait for a result, and keeps its day', async (_, answer, exam, expected, attempts) => {
   await startWith({ planned: [toTake('Reti', 6, { date: '2025-01-10' })] })
   await record.noteAttempt(planned()[0].id, { date: '2025-01-10', grade: null, outcome: 'waiting' }, null)
-  expect(nextSitting(planned())).toBeUndefined()
+  expect(nearSittings(planned(), '2027-01-01')).toEqual({ due: [], next: [] })
   await answer(await enter({ name: 'Reti', grade: 21 }))
   expect(exam()).toMatchObject(expected)
   expect(exam().attempts).toEqual(attempts)

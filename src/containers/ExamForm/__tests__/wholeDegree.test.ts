@@ -7,12 +7,18 @@ import { showToast } from '@/components/overlays/Toasts'
 import { joinDay } from '@/domain/calendarDay'
 import { statsOf } from '@/domain/exams/statistics'
 import { degreeCreditsOf } from '@/domain/graduation/degreeCredits'
+import { forecastOf, openQuestion } from '@/domain/graduation/forecast'
+import { NOT_TRIED } from '@/domain/graduation/plannedExams'
 import { read } from '@/domain/importing/__tests__/readings'
 import { NO_CHOICES } from '@/domain/importing/compare/choices'
 import { compareRows } from '@/domain/importing/compare/compareRows'
 import { importChange } from '@/domain/importing/compare/importChange'
 import { exportExams } from '@/domain/importing/csvExport/exportExams'
 import { canLink, linkOptions, replaceable, retakeOf } from '@/domain/saving/examEntry'
+import { gradeEffectOf, sideOf } from '@/domain/saving/gradeEffect'
+import { i18n } from '@/languages/i18n'
+import { sentenceText } from '@/languages/sentence'
+import { verdictSentence } from '@/languages/verdictText'
 import { FORMATS } from '@/services/storage/formats'
 import { currentRecord, record } from '@/store/record'
 import { exams, openForm, planned, startWith } from './formState'
@@ -45,10 +51,10 @@ const anyStep = fc.record({
   mark: fc.integer({ min: 18, max: 33 })
 })
 
-/** 31 stands for 30L, 32 for an idoneità and 33 for a grade that is switched off. */
-const resultOf = ({ mark }) =>
+/** 31 stands for 30L, 32 for a pass without a grade and 33 for a grade that is switched off. */
+const resultOf = ({ mark, pick }) =>
   mark === 32
-    ? { resultKind: 'idoneita' }
+    ? { resultKind: pick % 3 === 0 ? 'idoneita' : 'riconosciuto', replacesUngraded: pick % 3 === 1 }
     : { resultKind: 'grade', grade: { 31: '30L', 33: 25 }[mark] ?? mark, inAverage: mark !== 33 }
 
 const creditsIn = (list) => list.reduce((sum, { credits }) => sum + credits, 0)
@@ -59,6 +65,24 @@ const figuresIn = (lists) => [
   figuresOf(lists.exams, { ...currentRecord().plan, planned: lists.planned }, REQUIRED),
   lists.planned.map(({ id, credits }) => [id, credits])
 ]
+
+const worded = (forecast, plan) => forecast && sentenceText(verdictSentence(i18n.t, forecast, plan))
+
+/** Home and Graduation word the same stored forecast, and hold it back by the same question. */
+const verdictOnHome = (plan = currentRecord().plan) =>
+  openQuestion(plan, REQUIRED) ? undefined : worded(forecastOf(exams(), plan, REQUIRED), plan)
+
+function verdictInForm(before, preview) {
+  const { plan } = currentRecord()
+  const sides = { before: sideOf(before, plan), after: sideOf(preview, plan) }
+  const effect = gradeEffectOf({
+    occasion: 'saving',
+    ...sides,
+    requiredCredits: REQUIRED,
+    today: '2027-01-10'
+  })
+  return worded(effect.forecast, effect.plan)
+}
 
 const optionsIn = (form) =>
   canLink(form.draft(), form.state().form.context.original)
@@ -109,9 +133,10 @@ async function submit(form, step, ending) {
     await form.answer(named)
   }
 
-  expect(showToast.mock.lastCall[0]).toBe('success')
+  expect(showToast.mock.lastCall[0]).toMatch(/success|lode/)
   if (ending === 'refuse') expect(statsOf(exams())).toEqual(statsOf(before.exams))
   else expect(figuresIn({ exams: exams(), planned: planned() })).toEqual(figuresIn(preview))
+  if (ending !== 'refuse') expect(verdictInForm(before, preview)).toBe(verdictOnHome())
   const unnamed = (list) =>
     list.filter((exam) => ![id, named.planned?.id, named.replaced?.id].includes(exam.id))
   expect([unnamed(exams()), unnamed(planned())]).toEqual([unnamed(before.exams), unnamed(before.planned)])
@@ -158,7 +183,7 @@ async function takeOutsideForm(step) {
     )
   if (kind === 'guess' && toTake) await record.editPlanned(toTake.id, { grade: mark > 30 ? null : mark })
   if (kind === 'unplan' && toTake) await record.deletePlanned(toTake.id)
-  if (kind === 'ungraded') await record.saveUngradedLeft(credits)
+  if (kind === 'ungraded') await record.updatePlan((plan) => ({ ...plan, ungradedTotal: 2 * credits }))
   if (kind === 'moveBack' && exam) await record.moveBack(exam.id, pick % 2 === 0 && exam.grade !== null)
   if (kind === 'attempt' && toTake) {
     const outcome = [{}, { outcome: 'waiting' }, { outcome: 'part', grade: 27 }][step.spelling]
@@ -182,6 +207,11 @@ function checkRecord() {
   expect([loaded('exams'), loaded('plan')]).toEqual(
     [exams(), plan].map((value) => ({ value, damaged: false }))
   )
+  const untried = { ...plan, planned: planned().map((exam) => ({ ...exam, ...NOT_TRIED })) }
+  expect(verdictOnHome()).toBe(verdictOnHome(untried))
+  const lists = { exams: exams(), planned: planned() }
+  expect(verdictInForm(lists, lists)).toBe(verdictOnHome())
+
   const figures = figuresOf(exams(), plan, REQUIRED)
   expect(figures).toEqual(bruteForce(exams(), plan, REQUIRED).figures)
   return figures.verdict

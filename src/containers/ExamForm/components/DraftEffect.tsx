@@ -1,48 +1,58 @@
 import { useTranslation } from 'react-i18next'
-import { StatChange } from '@/containers/shared/exams/StatChange'
+import { StyleSheet, View } from 'react-native'
+import { AppText } from '@/components/basics/AppText'
+import { Button } from '@/components/basics/Button'
+import { surfaces } from '@/components/layout/surfaces'
+import { EffectCard } from '@/containers/shared/forecast/EffectCard'
 import type { DegreeValues } from '@/domain/degrees/degree'
-import { statsOf } from '@/domain/exams/statistics'
-import { hasRulesOrGoal, leadingStats } from '@/domain/graduation/plan'
+import { sideOf } from '@/domain/saving/gradeEffect'
 import type { Saved } from '@/domain/saving/saveExam'
-import { gradeEffect } from '../gradeEffect'
+import { sizes, space } from '@/theme'
 
 type Props = {
   degree: DegreeValues
   preview?: Saved
-  /** Whether the form's kind of result is one that enters the means. */
-  entersMeans: boolean
-  /** The exam to take that is linked, if any. */
-  plannedId?: string
+  /** It is given if the grade can be refused. */
+  onRefuse?: () => unknown
 }
 
-/** What saving the draft would do to the statistics and, with rules or a goal, to the graduation figures. */
-export function DraftEffect({ degree, preview, entersMeans, plannedId }: Props) {
+/** Shows what saving the draft would do. */
+export function DraftEffect({ degree, preview, onRefuse }: Props) {
   const { t } = useTranslation()
-  const { exams, plan } = degree
-  const { requiredCredits } = degree.profile
-  const panel = { testID: 'exam-effect', before: statsOf(exams), after: statsOf(preview?.exams ?? exams) }
-
-  const graduation =
-    preview && hasRulesOrGoal(plan) && !plan.finished
-      ? gradeEffect(t, { exams, plan, preview, plannedId, requiredCredits })
-      : undefined
-
-  // Taking a recorded grade out of the means does move them.
-  if (!entersMeans && panel.after.inAverageCount === panel.before.inAverageCount) {
-    // Its credits may have been expected to carry a grade.
-    const moved = graduation?.more.filter(({ before, after }) => before !== after)
+  if (!preview)
     return (
-      <StatChange
-        {...panel}
-        headline={graduation?.headline}
-        fields={preview ? ['totalCredits'] : []}
-        more={moved}
-        remark={[t('form.effectUngraded'), graduation?.ungradedRemark].filter(Boolean).join(' ')}
-      />
+      <View testID="grade-effect" style={surfaces.panel}>
+        <AppText font="meta" color="textSecondary">
+          {t('form.effectPending')}
+        </AppText>
+      </View>
     )
-  }
-  if (!preview) return <StatChange {...panel} fields={[]} remark={t('form.effectPending')} />
-
-  const { mean, base } = leadingStats(plan)
-  return <StatChange {...panel} {...graduation} fields={[mean, base]} />
+  return (
+    <EffectCard
+      occasion="saving"
+      before={degree}
+      after={sideOf(preview, degree.plan)}
+      requiredCredits={degree.profile.requiredCredits}
+    >
+      {onRefuse && (
+        <Button
+          testID="refuse-grade"
+          look="bare"
+          label={t('sitting.refuse')}
+          onPress={onRefuse}
+          style={styles.refuse}
+        />
+      )}
+    </EffectCard>
+  )
 }
+
+const styles = StyleSheet.create({
+  // Its target reaches into the card's padding.
+  refuse: {
+    alignSelf: 'flex-start',
+    minHeight: sizes.touch,
+    paddingHorizontal: 0,
+    marginVertical: -space.small
+  }
+})

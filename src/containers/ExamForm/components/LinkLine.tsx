@@ -6,8 +6,7 @@ import { Button } from '@/components/basics/Button'
 import { Icon } from '@/components/basics/Icon'
 import { surfaces } from '@/components/layout/surfaces'
 import { namesakesOf } from '@/domain/exams/examMatching'
-import { searchByName } from '@/domain/exams/examSearch'
-import { canLink, doubtsOf, linkOf, replaceable, retakeOf } from '@/domain/saving/examEntry'
+import { canLink, doubtsOf, linkOf, replaceable, retakeOf, suggestionsOf } from '@/domain/saving/examEntry'
 import { currentLink, type Link } from '@/domain/saving/link'
 import { recordedWords } from '@/languages/plannedText'
 import { sizes, space } from '@/theme'
@@ -29,16 +28,14 @@ type Props = { form: EntryForm; onChange: () => void }
 export function LinkLine({ form, onChange }: Props) {
   const { t } = useTranslation()
   const { draft, context } = form
-  const { target, isChosen } = draft.linking
+  const { target } = draft.linking
   const linked = target.replaced ?? target.planned
   const recorded = replaceable(draft, context).at(-1)
   if (!canLink(draft, context.original) || !(linked || recorded || context.planned.length > 0)) return null
 
   const [doubt] = doubtsOf(draft, context)
   const isBroken = !currentLink(context, target)
-  // Until the student has moved on to the credits, a suggestion saves typing both.
-  const suggests = !linked && !isChosen && !context.original && draft.credits === ''
-  const suggestions = suggests ? searchByName(context.planned, draft.name) : []
+  const suggestions = suggestionsOf(draft, context)
   const warning = isBroken
     ? t('link.broken', { name: linked?.name })
     : doubt && t('link.question', { name: doubt.name })

@@ -51,7 +51,7 @@ function MoveBack({ exam, edited, onMoved, onClose }: Props) {
       onAccept={move}
       onCancel={onClose}
     >
-      <RemovalEffect exam={exam} />
+      <RemovalEffect exam={exam} movesBack />
       {grade !== null && (
         <Toggle
           testID="field-asRefused"

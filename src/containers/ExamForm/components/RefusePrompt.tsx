@@ -4,9 +4,10 @@ import { OptionalDateField } from '@/components/form/OptionalDateField'
 import { Question } from '@/components/overlays/Confirmation'
 import { Dialog } from '@/components/overlays/Dialog'
 import { nextSittingError } from '@/containers/shared/examFields/nextSittingError'
+import { RefusalEffect } from '@/containers/shared/forecast/RefusalEffect'
 import type { CalendarDay } from '@/domain/calendarDay'
+import type { DegreeValues } from '@/domain/degrees/degree'
 import { namesakesOf } from '@/domain/exams/examMatching'
-import type { ExamLists } from '@/domain/graduation/plan'
 import { nextSittingSchema, sittingAfter } from '@/domain/graduation/sittings'
 import { saveExam } from '@/domain/saving/saveExam'
 import { validate } from '@/domain/validation'
@@ -15,7 +16,7 @@ import { recordedWords } from '@/languages/plannedText'
 import type { Entered } from '../hooks/useEntryForm'
 
 type Props = {
-  lists: ExamLists
+  degree: DegreeValues
   entered: Entered
   onRefuse: (next: CalendarDay | null) => Promise<void>
   onClose: () => void
@@ -29,11 +30,13 @@ export function RefusePrompt(props: Props) {
   )
 }
 
-function Refusal({ lists, entered: { details, choices }, onRefuse, onClose }: Props) {
+function Refusal({ degree, entered: { details, choices }, onRefuse, onClose }: Props) {
   const { t } = useTranslation()
   const { date, grade } = details
   const { planned, replaced } = choices.link
-  const result = saveExam(lists, { id: '', details, ...choices, refusal: { next: null } }, '')
+  const lists = { exams: degree.exams, planned: degree.plan.planned }
+  const saving = { id: '', details, ...choices }
+  const result = saveExam(lists, { ...saving, refusal: { next: null } }, '')
   const { name } = result.problem ? details : result.saved
   const isPlanned = !!planned || !replaced
   const recorded = replaced ?? namesakesOf(lists.exams, name).at(-1)
@@ -51,6 +54,7 @@ function Refusal({ lists, entered: { details, choices }, onRefuse, onClose }: Pr
       onAccept={() => form.submit(({ next }) => onRefuse(next))}
       onCancel={onClose}
     >
+      <RefusalEffect degree={degree} saving={saving} next={form.draft.next} />
       <AppText>{t(isPlanned ? 'sitting.refuseText' : 'sitting.refuseRetake', { name })}</AppText>
       {recorded && <AppText>{t('sitting.recordedStays', recordedWords(t, recorded))}</AppText>}
       {isPlanned && <OptionalDateField {...form.typed('next')} label={t('sitting.next')} after={date} />}

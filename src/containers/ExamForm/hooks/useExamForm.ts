@@ -42,12 +42,11 @@ export function useExamForm({ original, passed, carried }: ExamFormStart) {
 
   async function write(id: string, { details, choices }: Entered) {
     const after = await store({ ...savingOf(id, details, original), ...choices })
-    if (after)
-      showToast(
-        'success',
-        t('form.saved', { name: details.name }),
-        leadingMeanText(t, after.exams, after.plan)
-      )
+    if (after) {
+      const isNewLode = details.lode && !original?.lode
+      const text = t(isNewLode ? 'form.savedLode' : 'form.saved', { name: details.name })
+      showToast(isNewLode ? 'lode' : 'success', text, leadingMeanText(t, after.exams, after.plan))
+    }
     return after?.saved.id
   }
 

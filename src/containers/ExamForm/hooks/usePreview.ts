@@ -5,18 +5,31 @@ import { saveExam, savingOf } from '@/domain/saving/saveExam'
 import type { EntryForm } from './useEntryForm'
 
 /**
- * The record that Save would store, as far as the figures go. It is undefined until there are credits and a result.
+ * The record that Save would store, as far as the figures go. It is undefined until there are credits, a date and a result.
  * It reads only the fields that move a figure, so that a key in the name or the notes does not work them out again.
  */
 export function usePreview({ draft, context }: EntryForm, id: string) {
-  const { credits, resultKind, grade, lode, inAverage } = draft
+  const { credits, date, fallbackDate, resultKind, grade, lode, inAverage, replacesUngraded } = draft
   const { planned, replaced, creditsLeft } = linkOf(draft, context.original)
+  const score = useMemo(
+    () =>
+      scoreOf({
+        ...blankDraft(date),
+        credits,
+        fallbackDate,
+        resultKind,
+        grade,
+        lode,
+        inAverage,
+        replacesUngraded
+      }),
+    [credits, date, fallbackDate, resultKind, grade, lode, inAverage, replacesUngraded]
+  )
   return useMemo(() => {
-    const { original, today } = context
-    const score = scoreOf({ ...blankDraft(today), credits, resultKind, grade, lode, inAverage })
     if (!score) return undefined
+    const { original } = context
     const saving = savingOf(id, partialDetails({ ...original, ...score }), original)
     const result = saveExam(context, { ...saving, link: { planned, replaced, creditsLeft } }, '')
     return result.problem ? undefined : result
-  }, [context, id, credits, resultKind, grade, lode, inAverage, planned, replaced, creditsLeft])
+  }, [context, id, score, planned, replaced, creditsLeft])
 }

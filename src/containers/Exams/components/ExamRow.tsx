@@ -6,12 +6,13 @@ import type { Exam } from '@/domain/exams/exam'
 import { spokenExam } from '@/languages/examText'
 import { useRowPress } from '../hooks/useRowPress'
 import { type RowProps, rowStyles, SwipeRow } from './SwipeRow'
+import { YearHeading } from './YearHeading'
 
-export function ExamRow(row: RowProps<Exam>) {
+export function ExamRow({ startsYear, ...row }: RowProps<Exam> & { startsYear?: boolean }) {
   const { t } = useTranslation()
   const press = useRowPress(row)
   return (
-    <SwipeRow {...row}>
+    <SwipeRow {...row} heading={startsYear && <YearHeading year={row.exam.courseYear} />}>
       <Tappable
         {...press}
         testID="exam-row"

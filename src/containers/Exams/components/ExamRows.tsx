@@ -23,7 +23,7 @@ export type ListProps = {
 
 type Props<Row> = ListProps & {
   rows: readonly Row[]
-  renderRow: (row: RowProps<Row>) => ReactElement
+  renderRow: (row: RowProps<Row>, index: number) => ReactElement
   onEdit: (id: string) => void
 }
 
@@ -52,16 +52,19 @@ export function ExamRows<Row extends { id: string }>(props: Props<Row>) {
             {...listProps}
             testID="exam-list"
             data={rows}
-            renderItem={({ item }) =>
-              renderRow({
-                exam: item,
-                open: item.id === openId,
-                highlighted: item.id === revealId,
-                swipe,
-                onEdit,
-                onDelete,
-                onMeasure: measureRow
-              })
+            renderItem={({ item, index }) =>
+              renderRow(
+                {
+                  exam: item,
+                  open: item.id === openId,
+                  highlighted: item.id === revealId,
+                  swipe,
+                  onEdit,
+                  onDelete,
+                  onMeasure: measureRow
+                },
+                index
+              )
             }
             ListHeaderComponent={
               <View onLayout={measureHeader} style={styles.header}>

@@ -5,20 +5,22 @@ import { type MenuAction, OverflowMenu } from '@/components/overlays/OverflowMen
 import { backUp, backupLabel } from '@/containers/Backup'
 import { DeleteAllPlannedPrompt, DeleteAllPrompt } from '@/containers/Deletion'
 import { examsFileStem, exportText } from '@/containers/shared/record/fileTransfer'
+import { withErrorToast } from '@/containers/shared/record/withErrorToast'
 import { exportExams } from '@/domain/importing/csvExport/exportExams'
 import { DESTINATIONS } from '@/services/files'
-import { currentRecord, useRecord } from '@/store/record'
+import { currentRecord, record, useRecord } from '@/store/record'
 import type { Segment } from './Segments'
 
 type Props = {
   segment: Segment
+  isGrouped: boolean
   onOpenMenu: () => void
   onImport: () => unknown
   onRestore: () => unknown
   onPaste: () => void
 }
 
-export function ExamsTitleBar({ segment, onOpenMenu, onImport, onRestore, onPaste }: Props) {
+export function ExamsTitleBar({ segment, isGrouped, onOpenMenu, onImport, onRestore, onPaste }: Props) {
   const { t } = useTranslation()
   const isEmpty = useRecord((state) => state.exams.length === 0)
   const hasPlanned = useRecord((state) => state.plan.planned.length > 0)
@@ -44,7 +46,15 @@ export function ExamsTitleBar({ segment, onOpenMenu, onImport, onRestore, onPast
   }
   const Prompt = segment === 'passed' ? DeleteAllPrompt : DeleteAllPlannedPrompt
 
+  const grouping: MenuAction = {
+    testID: 'menu-group',
+    label: t(isGrouped ? 'list.byDate' : 'list.byYear'),
+    icon: isGrouped ? 'calendar-outline' : 'layers-outline',
+    onPress: () => withErrorToast(record.updatePlan((plan) => ({ ...plan, groupsByYear: !isGrouped })))
+  }
+
   const actions: MenuAction[] = [
+    ...(segment === 'passed' && !isEmpty ? [grouping] : []),
     { testID: 'menu-paste', label: t('list.paste'), icon: 'clipboard-outline', onPress: onPaste },
     { testID: 'menu-import', label: t('list.import'), icon: 'download-outline', onPress: onImport },
     ...DESTINATIONS.map((destination): MenuAction => ({

@@ -1,34 +1,31 @@
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { AppText } from '@/components/basics/AppText'
-import { IconButton } from '@/components/basics/IconButton'
+import { Button } from '@/components/basics/Button'
 import { Tappable } from '@/components/basics/Tappable'
 import { surfaces } from '@/components/layout/surfaces'
-import { pillStyles, PlannedSummary } from '@/containers/shared/exams/ExamSummary'
-import { expectationText } from '@/containers/shared/forecast/ExpectedGrade'
+import { PlannedSummary } from '@/containers/shared/exams/ExamSummary'
 import { namesakesOf } from '@/domain/exams/examMatching'
 import type { PlannedExam } from '@/domain/graduation/plan'
 import { recordedWords } from '@/languages/plannedText'
 import { useRecord } from '@/store/record'
-import { colors, space, useTextWidth } from '@/theme'
+import { sizes, space, useTextWidth } from '@/theme'
 import { useRowPress } from '../hooks/useRowPress'
 import { type RowProps, rowStyles, SwipeRow } from './SwipeRow'
 
 type Props = RowProps<PlannedExam> & {
   /** Whether the day of its sitting has come. */
   due: boolean
-  onTry: (id: string) => void
   onSitting: (id: string) => void
 }
 
-export function PlannedRow({ due, onTry, onSitting, ...row }: Props) {
+export function PlannedRow({ due, onSitting, ...row }: Props) {
   const { t } = useTranslation()
   const { exam, swipe } = row
   const press = useRowPress(row)
   const flexBasis = useTextWidth(130)
   const exams = useRecord((state) => state.exams)
   const recorded = namesakesOf(exams, exam.name).at(-1)
-  const isOpen = exam.graded && exam.grade === null
 
   return (
     <SwipeRow {...row}>
@@ -44,25 +41,13 @@ export function PlannedRow({ due, onTry, onSitting, ...row }: Props) {
             </AppText>
           )}
         </Tappable>
-        <Tappable
-          testID="try-grade"
-          aria-label={`${t('planned.tryGrade')}: ${exam.name}, ${expectationText(t, exam)}`}
-          preventDoubleTap
-          onPress={() => swipe.tap(() => onTry(exam.id))}
-          style={styles.centred}
-        >
-          <AppText font="meta" color="primary" centred style={[pillStyles.pill, styles.guess]}>
-            {isOpen ? t('planned.try') : expectationText(t, exam) + (exam.graded ? '?' : '')}
-          </AppText>
-        </Tappable>
-        <IconButton
+        <Button
           testID="how-did-it-go"
-          label={`${exam.name}: ${t('sitting.question')}`}
-          icon={due ? 'checkmark-circle' : 'checkmark-circle-outline'}
-          color="primary"
-          size={26}
-          preventDoubleTap
+          look={due ? 'filled' : 'tinted'}
+          label={t('sitting.result')}
+          aria-label={`${t('sitting.result')}: ${exam.name}`}
           onPress={() => swipe.tap(() => onSitting(exam.id))}
+          style={styles.button}
         />
       </View>
     </SwipeRow>
@@ -76,16 +61,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'flex-end',
     padding: 0,
-    paddingRight: space.tight
+    paddingRight: space.medium
   },
   summary: { flexGrow: 1, flexShrink: 1, gap: space.tight, padding: space.card, paddingRight: space.small },
-  centred: { justifyContent: 'center' },
-  // Dashed, since an expected grade is a guess.
-  guess: {
-    paddingHorizontal: space.small,
-    borderWidth: 1,
-    borderStyle: 'dashed',
-    borderColor: colors.primarySoft,
-    backgroundColor: colors.clear
-  }
+  button: { minHeight: sizes.touch, marginVertical: space.small, paddingHorizontal: space.card }
 })

@@ -1,30 +1,37 @@
 import { useState } from 'react'
+import { LinkRows } from '@/components/basics/LinkRow'
+import { type AnswerProps, OutcomeSheet } from '@/containers/shared/exams/OutcomeSheet'
+import { WhatIfRow } from '@/containers/shared/forecast/WhatIfRow'
 import type { PlannedExam } from '@/domain/graduation/plan'
 import { isDue } from '@/domain/graduation/sittings'
 import { useToday } from '@/hooks/useToday'
 import { ExamRows, type ListProps } from './ExamRows'
 import { PlannedRow } from './PlannedRow'
-import { TryGrade } from './TryGrade'
 
-type Props = ListProps & {
-  rows: readonly PlannedExam[]
-  onEdit: (id: string) => void
-  onSitting: (id: string) => void
-}
+type Props = ListProps &
+  AnswerProps & {
+    rows: readonly PlannedExam[]
+    onEdit: (id: string) => void
+    onOpenWhatIf: () => void
+  }
 
-export function PlannedRows({ onSitting, ...list }: Props) {
+export function PlannedRows({ onAnswer, onOpenWhatIf, note, ...list }: Props) {
   const today = useToday()
-  const [triedId, setTriedId] = useState<string>()
-  const tried = list.rows.find(({ id }) => id === triedId)
+  const [askedId, setAskedId] = useState<string>()
+  const asked = list.rows.find(({ id }) => id === askedId)
+  const whatIf = list.query === '' && (
+    <LinkRows>
+      <WhatIfRow onOpen={onOpenWhatIf} />
+    </LinkRows>
+  )
   return (
     <>
       <ExamRows
         {...list}
-        renderRow={(row) => (
-          <PlannedRow {...row} due={isDue(row.exam, today)} onTry={setTriedId} onSitting={onSitting} />
-        )}
+        note={whatIf || note}
+        renderRow={(row) => <PlannedRow {...row} due={isDue(row.exam, today)} onSitting={setAskedId} />}
       />
-      {tried && <TryGrade exam={tried} onClose={() => setTriedId(undefined)} />}
+      {asked && <OutcomeSheet exam={asked} onAnswer={onAnswer} onClose={() => setAskedId(undefined)} />}
     </>
   )
 }

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { RadioGroup } from '@/components/form/RadioGroup'
-import { sizes, space, useTextWidth } from '@/theme'
+import { space, useTextWidth } from '@/theme'
 
 export type Segment = 'passed' | 'toTake'
 
@@ -16,7 +16,6 @@ export function Segments({
   const flexBasis = useTextWidth(64)
   return (
     <RadioGroup
-      solid
       label={t('tabs.Exams')}
       choices={[
         { value: 'passed', label: t('list.segment.passed'), testID: 'exams-passed' },
@@ -25,7 +24,7 @@ export function Segments({
       selected={selected}
       onChoose={onChoose}
       style={styles.segments}
-      choiceStyle={{ flexBasis, minHeight: sizes.touch }}
+      choiceStyle={{ flexBasis }}
     />
   )
 }

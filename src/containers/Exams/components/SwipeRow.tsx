@@ -16,23 +16,25 @@ export type RowProps<Item> = {
   onMeasure: (exam: Item, height: number) => void
 }
 
+/** The `heading` is measured with the row, so the list needs no rows of another kind. */
+type Props<Item> = RowProps<Item> & { heading?: ReactNode; children: ReactNode }
+
 /** Slides its card aside, over a Delete button. */
-export function SwipeRow<Item extends { id: string }>(props: RowProps<Item> & { children: ReactNode }) {
-  const { exam, open, swipe, onDelete, onMeasure, children } = props
+export function SwipeRow<Item extends { id: string }>(props: Props<Item>) {
+  const { exam, open, swipe, onDelete, onMeasure, heading, children } = props
   const { id } = exam
   const { movedId, shift } = swipe
   const slide = useAnimatedStyle(() => ({
     transform: [{ translateX: movedId.get() === id ? shift.get() : 0 }]
   }))
   return (
-    <View
-      onLayout={({ nativeEvent }) => onMeasure(exam, nativeEvent.layout.height)}
-      onStartShouldSetResponderCapture={() => swipe.noteTouch(id)}
-      style={styles.row}
-    >
-      {/* Absent while closed, so that neither a screen reader nor the keyboard finds it. */}
-      {open && <RowDeleteButton onPress={() => onDelete(id)} />}
-      <Animated.View style={[styles.slider, slide]}>{children}</Animated.View>
+    <View onLayout={({ nativeEvent }) => onMeasure(exam, nativeEvent.layout.height)}>
+      {heading}
+      <View onStartShouldSetResponderCapture={() => swipe.noteTouch(id)} style={styles.row}>
+        {/* Absent while closed, so that neither a screen reader nor the keyboard finds it. */}
+        {open && <RowDeleteButton onPress={() => onDelete(id)} />}
+        <Animated.View style={[styles.slider, slide]}>{children}</Animated.View>
+      </View>
     </View>
   )
 }

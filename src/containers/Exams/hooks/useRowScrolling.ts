@@ -1,6 +1,6 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native'
 import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react'
-import type { FlatList, FlatListProps } from 'react-native'
+import { type FlatList, type FlatListProps, Platform } from 'react-native'
 import { useRowHeights } from '@/components/lists/useRowHeights'
 import { sizes, space, useTextScale } from '@/theme'
 
@@ -70,8 +70,8 @@ export function useRowScrolling<Row extends { id: string }>({
     keyExtractor: idOf,
     getItemLayout,
     initialNumToRender: ROWS_IN_SIGHT,
-    // In screens. Rows beyond the one in sight are drawn only once the student scrolls.
-    windowSize: scrolledOn === rows ? 5 : 1.1,
+    // A browser renders rows beyond the screen only once the student scrolls. A phone's first fling would outrun that.
+    windowSize: Platform.OS === 'web' && scrolledOn !== rows ? 1.1 : 5,
     scrollEventThrottle: 16,
     onLayout: ({ nativeEvent }) => setListHeight(nativeEvent.layout.height),
     onScroll: ({ nativeEvent }) => {

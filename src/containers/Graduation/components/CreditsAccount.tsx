@@ -2,20 +2,21 @@ import { Fragment } from 'react'
 import { useTranslation } from 'react-i18next'
 import { AppText } from '@/components/basics/AppText'
 import type { DegreeCredits } from '@/domain/graduation/degreeCredits'
+import type { ColorName } from '@/theme'
 
 const PARTS = ['passed', 'planned', 'rest', 'ungraded'] as const
 
 /** Accounts for the degree in one line: 120 passed + 18 planned + 30 others + 12 without a grade = 180. */
-export function CreditsAccount({ credits }: { credits: DegreeCredits }) {
+export function CreditsAccount({ credits, color }: { credits: DegreeCredits; color: ColorName }) {
   const { t } = useTranslation()
   const parts = PARTS.filter((part) => part === 'passed' || credits[part] > 0)
   return (
-    <AppText testID="credits-account" font="meta" color="onPrimary">
-      {parts.length === 1 && `${t('form.credits')}: `}
+    <AppText testID="credits-account" font="meta" color={color}>
+      {`${t('form.credits')}: `}
       {parts.map((part, index) => (
         <Fragment key={part}>
           {index > 0 && ' + '}
-          <AppText testID={part === 'rest' ? 'graduation-rest' : undefined} font="meta" color="onPrimary">
+          <AppText testID={part === 'rest' ? 'graduation-rest' : undefined} font="meta" color={color}>
             {credits[part]}
           </AppText>
           {` ${t(`graduation.credits.${part}`)}`}

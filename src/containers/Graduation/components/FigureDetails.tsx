@@ -6,6 +6,7 @@ import { useForecast } from '@/containers/shared/forecast/useForecast'
 import { colors, radii, space } from '@/theme'
 import type { Figure } from '../figures'
 import { workingOf } from '../workingSteps'
+import { CreditsAccount } from './CreditsAccount'
 
 /** Shows how a graduation figure was worked out. */
 export function FigureDetails({ figure, onClose }: { figure: Figure; onClose: () => void }) {
@@ -13,12 +14,15 @@ export function FigureDetails({ figure, onClose }: { figure: Figure; onClose: ()
   const { exams, plan, forecast } = useForecast()
   const nameOf = (id: string | null) =>
     [...plan.planned, ...exams].find((exam) => exam.id === id)?.name ?? t('graduation.working.restExam')
-  const working =
-    figure.mark && workingOf(t, figure, figure.mark, { plan, rest: forecast.credits.rest, nameOf })
+  const working = figure.mark && workingOf(t, figure, figure.mark, { plan, nameOf })
+  const coversDegree = figure.name !== 'mean' && figure.name !== 'start'
 
   return (
     <InfoDialog title={working ? `${figure.label}: ${figure.text}` : figure.label} onClose={onClose}>
       <AppText color="textSecondary">{working?.intro ?? t('working.noGrades')}</AppText>
+      {coversDegree && forecast.credits.surplus === 0 && (
+        <CreditsAccount credits={forecast.credits} color="textSecondary" />
+      )}
       {working && (
         <View testID="working" style={styles.steps}>
           {working.steps.map(({ label, lines }) => (

@@ -1,50 +1,62 @@
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
 import { AppText } from '@/components/basics/AppText'
+import { Tappable } from '@/components/basics/Tappable'
 import { Hero } from '@/components/layout/Hero'
-import { useForecast } from '@/containers/shared/forecast/useForecast'
-import { openQuestion } from '@/domain/graduation/forecast'
-import { forecastSentence, surplusText } from '@/languages/verdictText'
-import { colors, space, useTextScale } from '@/theme'
-import type { Figure } from '../figures'
+import type { DegreeCredits } from '@/domain/graduation/degreeCredits'
+import { useAnnouncement } from '@/hooks/useAnnouncement'
+import { type Sentence, sentenceText } from '@/languages/sentence'
+import { surplusText } from '@/languages/verdictText'
+import { HERO_MAX_SCALE, useTextScale } from '@/theme'
+import type { FigureName } from '../figures'
 import { CreditsAccount } from './CreditsAccount'
-import { type ExplainProps, FigureButton } from './FigureButton'
+import type { ExplainProps } from './FigureButton'
 
-/** The answer or, until there is one, the starting mark and the next question. */
-export function ForecastHero({ figure, onExplain }: ExplainProps & { figure: Figure }) {
+type Props = ExplainProps & {
+  name: FigureName
+  sentence: Sentence
+  /** They are given once there is an answer that they bear on. */
+  credits?: DegreeCredits
+}
+
+/** Gives the answer once, as a sentence around its figure. */
+export function ForecastHero({ name, sentence, credits, onExplain }: Props) {
   const { t } = useTranslation()
-  const { plan, forecast } = useForecast()
-  const question = openQuestion(forecast, plan)
-  const surplus = surplusText(t, forecast)
-  // Room for three lines, so that a shorter sentence does not move the controls below.
-  const minHeight = 57 * useTextScale()
+  const surplus = credits && surplusText(t, credits)
+  // This leaves room for two lines, so that a shorter sentence does not move the controls below.
+  const minHeight = 36 * useTextScale()
+  useAnnouncement(sentenceText(sentence))
   return (
     <Hero>
-      <View style={styles.column}>
-        <FigureButton leads figure={figure} onExplain={onExplain} />
-        {surplus && (
-          <AppText testID="graduation-surplus" font="section" color="onPrimary">
+      <Tappable
+        testID="graduation-lead"
+        aria-live="polite"
+        accessibilityHint={t('home.tapHint')}
+        preventDoubleTap
+        onPress={() => onExplain(name)}
+      >
+        <AppText font="control" color="onPrimary">
+          {sentence.lead}
+        </AppText>
+        <AppText
+          testID={`graduation-${name}`}
+          font="hero"
+          maxFontSizeMultiplier={HERO_MAX_SCALE}
+          color="onPrimary"
+        >
+          {sentence.figure}
+        </AppText>
+        <AppText font="control" color="onPrimary" style={{ minHeight }}>
+          {sentence.tail.trimStart()}
+        </AppText>
+      </Tappable>
+      {surplus && (
+        <>
+          <AppText testID="graduation-surplus" font="section" color="gold">
             {surplus}
           </AppText>
-        )}
-        <AppText
-          testID="graduation-lead"
-          aria-live="polite"
-          font="control"
-          color="onPrimary"
-          style={{ minHeight }}
-        >
-          {question ? t(`graduation.ask.${question}`) : forecastSentence(t, forecast, plan)}
-        </AppText>
-        <View style={styles.account}>
-          <CreditsAccount credits={forecast.credits} />
-        </View>
-      </View>
+          <CreditsAccount credits={credits} color="onPrimary" />
+        </>
+      )}
     </Hero>
   )
 }
-
-const styles = StyleSheet.create({
-  column: { width: '100%', gap: space.tight },
-  account: { paddingTop: space.small, borderTopWidth: 1, borderColor: colors.primarySoft }
-})

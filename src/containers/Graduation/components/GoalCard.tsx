@@ -10,9 +10,9 @@ import { RadioGroup } from '@/components/form/RadioGroup'
 import { RangeInput } from '@/components/form/RangeInput'
 import { surfaces } from '@/components/layout/surfaces'
 import { LeaveConfirmation } from '@/components/overlays/LeaveConfirmation'
-import { GOAL_RANGE, isThesisAnswered } from '@/domain/graduation/plan'
+import { GOAL_RANGE } from '@/domain/graduation/plan'
 import { useLeaveGuard } from '@/hooks/useLeaveGuard'
-import { pointsText } from '@/languages/graduationText'
+import { pointsText, ungradedText } from '@/languages/graduationText'
 import { useRecord } from '@/store/record'
 import { space, useTextWidth } from '@/theme'
 import { usePointsField } from '../hooks/usePointsField'
@@ -23,10 +23,11 @@ const COMMON_GOALS = [100, 105, 110, 'lode'] as const
 export function GoalCard() {
   const { t } = useTranslation()
   const plan = useRecord((state) => state.plan)
+  const exams = useRecord((state) => state.exams)
   const flexBasis = useTextWidth(100)
   const goal = usePointsField('goal')
   const points = [usePointsField('thesisPoints'), usePointsField('bonusPoints')]
-  const ungraded = usePointsField('ungradedCredits')
+  const ungraded = usePointsField('ungradedTotal')
   const fields = [goal, ...points, ungraded]
   const guard = useLeaveGuard(fields.some(({ unsaved }) => unsaved))
 
@@ -54,21 +55,16 @@ export function GoalCard() {
       <View style={surfaces.wrappingRow}>
         {points.map(({ input }) => (
           <View key={input.field} style={[styles.points, { flexBasis }]}>
-            <InputField {...input} inputMode="decimal" placeholder="0" />
+            <InputField {...input} inputMode="decimal" />
           </View>
         ))}
       </View>
-      <Field
-        {...ungraded.input}
-        hint={plan.ungradedCredits === null ? t('graduation.ungradedHint') : undefined}
-      >
+      <AppText font="meta" color="textSecondary">
+        {t('graduation.pointsHint')}
+      </AppText>
+      <Field {...ungraded.input} hint={ungradedText(t, exams, plan)}>
         <FormInput {...ungraded.input} inputMode="numeric" />
       </Field>
-      {!isThesisAnswered(plan) && (
-        <AppText font="meta" color="textSecondary">
-          {t('graduation.pointsHint')}
-        </AppText>
-      )}
       {fields.some(({ retry }) => retry) && (
         <Button
           testID="retry-points"

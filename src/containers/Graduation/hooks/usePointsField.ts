@@ -1,10 +1,20 @@
 import { useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { withErrorToast } from '@/containers/shared/record/withErrorToast'
-import type { PlanPoints } from '@/domain/graduation/plan'
+import { GOAL_RANGE, type PlanPoints, POINTS_RANGE, UNGRADED_RANGE } from '@/domain/graduation/plan'
+import { readPoints } from '@/domain/graduation/points'
 import { clearToast } from '@/hooks/useToast'
-import { useRecord } from '@/store/record'
-import { pointsField, type PointsValue as Value } from './pointsFields'
+import { pointsText } from '@/languages/graduationText'
+import { record, useRecord } from '@/store/record'
+
+type Value = PlanPoints[keyof PlanPoints]
+
+const ERRORS = {
+  goal: ['goal', GOAL_RANGE],
+  thesisPoints: ['points', POINTS_RANGE],
+  bonusPoints: ['points', POINTS_RANGE],
+  ungradedTotal: ['ungraded', UNGRADED_RANGE]
+} as const
 
 /** Long enough that "10" is no error on its way to "105". */
 const ERROR_DELAY_MS = 700
@@ -15,8 +25,10 @@ type Edit = { text: string; earlier: Value }
 /** A field that saves each valid text as it is typed. Text that is not what is stored says so. */
 export function usePointsField(field: keyof PlanPoints) {
   const { t } = useTranslation()
-  const record = useRecord((state) => state)
-  const { stored, text: storedText, invalid, read, write } = pointsField(t, field, record)
+  const stored = useRecord((state) => state.plan[field])
+  const storedText = field === 'bonusPoints' && stored === 0 ? '' : pointsText(t, stored)
+  const invalid = t(`graduation.errors.${ERRORS[field][0]}`, ERRORS[field][1])
+  const read = (text: string) => readPoints(field, text)
   const [lastEdit, setEdit] = useState<Edit | null>(null)
   const [pausedOn, setPausedOn] = useState<Edit | null>(null)
   const [writes, setWrites] = useState(0)
@@ -37,7 +49,7 @@ export function usePointsField(field: keyof PlanPoints) {
   async function save(value: Value) {
     if (value === stored && writes === 0) return true
     setWrites((count) => count + 1)
-    const saved = await withErrorToast(write(value))
+    const saved = await withErrorToast(record.updatePlan((plan) => ({ ...plan, [field]: value })))
     setFailed(saved === null)
     setWrites((count) => count - 1)
     return saved !== null

@@ -1,17 +1,15 @@
-import { useState } from 'react'
+import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Button } from '@/components/basics/Button'
 import { NoticePanel } from '@/components/feedback/NoticePanel'
 import { dismissInstallHint, installHintFor } from '@/services/installation'
-import { useCanSave } from '@/store/record'
 
 /** In Safari, until it is dismissed: how to install the app, so that the record is not erased. */
-export function InstallHint() {
+export function InstallHint({ otherwise }: { otherwise: ReactNode }) {
   const { t } = useTranslation()
   const [dismissed, setDismissed] = useState(false)
-  // Where the storage is blocked, looking up the dismissal would throw, and Home has a graver notice.
-  const device = useCanSave() && !dismissed && installHintFor()
-  if (!device) return null
+  const device = !dismissed && installHintFor()
+  if (!device) return otherwise
 
   function dismiss() {
     setDismissed(true)

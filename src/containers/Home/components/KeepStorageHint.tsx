@@ -1,15 +1,15 @@
-import { useEffect, useState } from 'react'
+import { type ReactNode, useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Button } from '@/components/basics/Button'
 import { NoticePanel } from '@/components/feedback/NoticePanel'
 import { answerKeepStorage, mustAskToKeepStorage } from '@/services/persistence'
 
 /** In Firefox, until it is answered: why the browser is about to ask for a permission. */
-export function KeepStorageHint() {
+export function KeepStorageHint({ otherwise }: { otherwise: ReactNode }) {
   const { t } = useTranslation()
   const [asking, setAsking] = useState(false)
   useEffect(() => void mustAskToKeepStorage().then(setAsking, () => undefined), [])
-  if (!asking) return null
+  if (!asking) return otherwise
 
   function answer(wanted: boolean) {
     setAsking(false)

@@ -1,52 +1,47 @@
-import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native'
 import { AppText } from '@/components/basics/AppText'
 import { Tappable } from '@/components/basics/Tappable'
-import type { Stats } from '@/domain/exams/statistics'
-import type { leadingStats } from '@/domain/graduation/plan'
-import { spokenStat, statText } from '@/languages/figures'
-import { HERO_MAX_SCALE, space } from '@/theme'
+import { spokenFigure } from '@/languages/figures'
+import { HERO_MAX_SCALE } from '@/theme'
 
-type StatsProps = { stats: Stats; onExplain: (field: keyof Stats) => void }
-
-/** `lead` names the mean and base that the course uses. */
-export type LeadProps = StatsProps & { lead: ReturnType<typeof leadingStats> }
-
-type Props = StatsProps & {
-  field: keyof Stats
+type Props = {
+  testID: string
+  label: string
+  text: string
   inHero?: boolean
-  style: StyleProp<ViewStyle>
-  children?: ReactNode
+  style?: StyleProp<ViewStyle>
+  onPress: () => void
 }
 
-export function StatButton({ stats, field, onExplain, inHero, style, children }: Props) {
+/** A figure that leads to its working. */
+export function StatButton({ testID, label, text, inHero, style, onPress }: Props) {
   const { t } = useTranslation()
-  const label = t(`stats.${field}`)
   return (
     <Tappable
-      aria-label={`${label}: ${spokenStat(t, stats, field)}`}
+      aria-label={`${label}: ${spokenFigure(t, text)}`}
       accessibilityHint={t('home.tapHint')}
       preventDoubleTap
-      onPress={() => onExplain(field)}
-      style={[styles.stat, style]}
+      onPress={onPress}
+      style={[styles.stat, !inHero && styles.tile, style]}
     >
-      <AppText font="meta" color={inHero ? 'onPrimary' : 'textSecondary'}>
+      <AppText font="meta" color={inHero ? 'onPrimary' : 'textSecondary'} centred={!inHero}>
         {label}
       </AppText>
       <AppText
-        testID={`stat-${field}`}
+        testID={testID}
         font={inHero ? 'hero' : 'figure'}
         maxFontSizeMultiplier={inHero ? HERO_MAX_SCALE : undefined}
         color={inHero ? 'onPrimary' : 'text'}
+        centred={!inHero}
       >
-        {statText(t, stats, field)}
+        {text}
       </AppText>
-      {children}
     </Tappable>
   )
 }
 
 const styles = StyleSheet.create({
-  stat: { flexGrow: 1, maxWidth: '100%', gap: space.tight }
+  stat: { flexGrow: 1, maxWidth: '100%', justifyContent: 'space-between' },
+  tile: { flexDirection: 'column-reverse', justifyContent: 'flex-end', gap: 2 }
 })

@@ -1,30 +1,50 @@
 import { useTranslation } from 'react-i18next'
-import { StyleSheet } from 'react-native'
-import { AppText } from '@/components/basics/AppText'
+import { View } from 'react-native'
 import { Hero } from '@/components/layout/Hero'
-import { GRADE_RANGE } from '@/domain/exams/exam'
-import { DEGREE_SCALE } from '@/domain/exams/statistics'
-import { StatButton, type LeadProps } from './StatButton'
+import { surfaces } from '@/components/layout/surfaces'
+import { statsOf } from '@/domain/exams/statistics'
+import { currentMark } from '@/domain/graduation/forecast'
+import { hasOwnRules } from '@/domain/graduation/plan'
+import { figureText } from '@/languages/graduationText'
+import { useRecord } from '@/store/record'
+import { type ExplainProps, heroFields, statProps } from '../statFields'
+import { CreditsBar } from './CreditsBar'
+import { FinalMark } from './FinalMark'
+import { StatButton } from './StatButton'
 
-export function StatHero({ lead, ...props }: LeadProps) {
+type Props = ExplainProps & {
+  onOpenGraduation: () => void
+  onOpenDeadlines?: () => void
+  onOpenDegree: () => void
+}
+
+/** Shows the two figures that count for this course, and the credits. */
+export function StatHero({ onExplain, onOpenGraduation, onOpenDeadlines, onOpenDegree }: Props) {
   const { t } = useTranslation()
-  const figures = [
-    { field: lead.mean, scale: GRADE_RANGE.max },
-    { field: lead.base, scale: DEGREE_SCALE }
-  ]
+  const exams = useRecord((state) => state.exams)
+  const plan = useRecord((state) => state.plan)
+  const required = useRecord((state) => state.profile.requiredCredits)
+  const stats = statsOf(exams)
   return (
     <Hero>
-      {figures.map(({ field, scale }) => (
-        <StatButton key={field} {...props} field={field} inHero style={styles.figure}>
-          <AppText font="meta" color="onPrimary">
-            {t('home.outOf', { scale })}
-          </AppText>
-        </StatButton>
-      ))}
+      {plan.finished && <FinalMark finish={plan.finished} onOpen={onOpenDegree} />}
+      <View style={surfaces.wrappingRow}>
+        {heroFields(plan).map((field) => (
+          <StatButton key={field} {...statProps(t, stats, field, onExplain)} inHero />
+        ))}
+        {hasOwnRules(plan) && (
+          <StatButton
+            testID="card-start"
+            label={t('graduation.start')}
+            text={figureText(t, currentMark(exams, plan)?.start)}
+            inHero
+            onPress={onOpenGraduation}
+          />
+        )}
+      </View>
+      {required !== null && (
+        <CreditsBar earned={stats.totalCredits} required={required} onOpen={onOpenDeadlines} />
+      )}
     </Hero>
   )
 }
-
-const styles = StyleSheet.create({
-  figure: { gap: 2 }
-})

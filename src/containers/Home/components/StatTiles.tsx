@@ -1,36 +1,39 @@
+import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { surfaces } from '@/components/layout/surfaces'
-import { radii, useTextWidth } from '@/theme'
-import { StatButton, type LeadProps } from './StatButton'
+import { statsOf } from '@/domain/exams/statistics'
+import { useRecord } from '@/store/record'
+import { colors, space, useTextWidth } from '@/theme'
+import { type ExplainProps, heroFields, statProps } from '../statFields'
+import { StatButton } from './StatButton'
 
-const FIELDS = [
-  'takenCount',
-  'inAverageCount',
-  'arithmeticMean',
-  'arithmeticBase',
-  'weightedMean',
-  'weightedBase',
-  'totalCredits',
-  'lodeCount'
-] as const
+const COUNTS = ['takenCount', 'inAverageCount', 'totalCredits', 'lodeCount'] as const
+const MEANS = ['arithmeticMean', 'weightedMean', 'arithmeticBase', 'weightedBase'] as const
 
-/** The six statistics that the hero does not show. */
-export function StatTiles({ lead, ...props }: LeadProps) {
-  const minWidth = useTextWidth(110)
+/** One panel of the statistics that the hero does not show. */
+export function StatTiles({ onExplain }: ExplainProps) {
+  const { t } = useTranslation()
+  const stats = statsOf(useRecord((state) => state.exams))
+  const inHero = heroFields(useRecord((state) => state.plan))
+  const [narrow, wide] = [useTextWidth(58), useTextWidth(76)]
   return (
-    <View style={surfaces.wrappingRow}>
-      {FIELDS.filter((field) => field !== lead.mean && field !== lead.base).map((field) => (
-        <StatButton key={field} {...props} field={field} style={[surfaces.card, styles.tile, { minWidth }]} />
-      ))}
+    <View style={[surfaces.card, styles.panel]}>
+      <View style={[surfaces.wrappingRow, styles.row]}>
+        {COUNTS.map((field) => (
+          <StatButton key={field} {...statProps(t, stats, field, onExplain)} style={{ flexBasis: narrow }} />
+        ))}
+      </View>
+      <View style={[surfaces.wrappingRow, styles.row, styles.ruled]}>
+        {MEANS.filter((field) => !inHero.includes(field)).map((field) => (
+          <StatButton key={field} {...statProps(t, stats, field, onExplain)} style={{ flexBasis: wide }} />
+        ))}
+      </View>
     </View>
   )
 }
 
 const styles = StyleSheet.create({
-  tile: {
-    flexBasis: '40%',
-    justifyContent: 'space-between',
-    padding: 14,
-    borderRadius: radii.button
-  }
+  panel: { padding: 0 },
+  row: { columnGap: space.tight, paddingHorizontal: space.small, paddingVertical: space.tiles },
+  ruled: { borderTopWidth: 1, borderColor: colors.hairline }
 })

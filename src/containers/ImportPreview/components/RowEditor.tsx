@@ -12,7 +12,6 @@ import { surfaces } from '@/components/layout/surfaces'
 import { TitleBar } from '@/components/layout/TitleBar'
 import { LeaveConfirmation } from '@/components/overlays/LeaveConfirmation'
 import { CreditsField } from '@/containers/shared/examFields/CreditsField'
-import { DraftSummary } from '@/containers/shared/examFields/DraftSummary'
 import { ExamFields } from '@/containers/shared/examFields/ExamFields'
 import type { Mend } from '@/domain/importing/answers'
 import type { ParsedList } from '@/domain/importing/apply/applyAnswers'
@@ -30,7 +29,6 @@ export function RowEditor({ row, list, onMend, onClose }: Props) {
   const isInvalid = 'errors' in row
   const { form, wasPassed, isPassed, setPassed, submit } = useRowDraft(row)
   const [isAsking, setAsking] = useState(false)
-  const { date, courseYear, examType, inAverage } = form.draft
 
   const goBack = () => (form.dirty ? setAsking(true) : onClose())
   // The system's Back closes the editor, and leaves the preview open.
@@ -90,12 +88,6 @@ export function RowEditor({ row, list, onMend, onClose }: Props) {
         )}
       </FormBody>
       <ActionBar>
-        {isPassed && (
-          <DraftSummary
-            {...{ date, courseYear, examType, inAverage }}
-            onPress={() => form.focus.scrollTo('date')}
-          />
-        )}
         <Button testID="save-exam" label={t('import.mendDone')} onPress={finish} style={surfaces.growing} />
       </ActionBar>
       <LeaveConfirmation asking={isAsking} leave={onClose} stay={() => setAsking(false)} />

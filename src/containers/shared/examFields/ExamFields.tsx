@@ -1,4 +1,4 @@
-import { type ReactNode, useDeferredValue } from 'react'
+import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { InputField } from '@/components/form/InputField'
 import { RadioField } from '@/components/form/RadioField'
@@ -15,22 +15,23 @@ type Props = {
   /** Enter on the grade, in a browser. */
   onSubmit: () => unknown
   afterName?: ReactNode
+  /** It is set while `afterName` suggests exams, which fill in the credits too. */
+  hasSuggestions?: boolean
   afterCredits?: ReactNode
   afterResult?: ReactNode
-  afterNotes?: ReactNode
+  history?: ReactNode
 }
 
 /** An exam's fields, for a `FormBody`. */
 export function ExamFields(props: Props) {
-  const { form, autoFocus, onSubmit, afterName, afterCredits, afterResult, afterNotes } = props
+  const { form, autoFocus, onSubmit, afterName, hasSuggestions, afterCredits, afterResult, history } = props
   const { t } = useTranslation()
   const { draft, change, focus } = form
   const name = useField(form, 'name')
   const credits = useField(form, 'credits')
+  const date = useField(form, 'date')
   const grade = useField(form, 'grade')
   const graded = draft.resultKind === 'grade'
-  // The fields that the student starts with do not wait for the rest, which follow in the next draw.
-  const drawsDetails = useDeferredValue(true, false)
   const chooseCredits = (count: number) => {
     change({ credits: String(count) })
     if (graded && grade.value === '') focus.moveTo('grade')
@@ -47,7 +48,12 @@ export function ExamFields(props: Props) {
         next="credits"
       />
       {afterName}
-      <CreditsField {...credits} next={graded ? 'grade' : 'date'} onChoose={chooseCredits} />
+      <CreditsField
+        {...credits}
+        date={{ ...date, label: t('form.date'), latestDay: form.latestDay }}
+        next={graded ? 'grade' : 'date'}
+        onChoose={hasSuggestions ? undefined : chooseCredits}
+      />
       {afterCredits}
       <RadioField
         field="resultKind"
@@ -63,14 +69,14 @@ export function ExamFields(props: Props) {
         <GradeField
           {...grade}
           label={t('form.grade')}
+          hidesLabel
           lode={draft.lode}
           onChangeLode={form.set.lode}
           onSubmit={onSubmit}
         />
       )}
-      {drawsDetails && afterResult}
-      {drawsDetails && <DetailFields form={form} />}
-      {drawsDetails && afterNotes}
+      {afterResult}
+      <DetailFields form={form} history={history} />
     </>
   )
 }

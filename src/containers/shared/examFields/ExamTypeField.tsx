@@ -2,7 +2,11 @@ import { useTranslation } from 'react-i18next'
 import { RadioField } from '@/components/form/RadioField'
 import { EXAM_TYPES, type ExamType } from '@/domain/exams/exam'
 
-export function ExamTypeField(choice: { selected: ExamType; onChoose: (type: ExamType) => void }) {
+export function ExamTypeField(choice: {
+  error?: string
+  selected: ExamType
+  onChoose: (type: ExamType) => void
+}) {
   const { t } = useTranslation()
   const labelOf = (type: ExamType) => t(`examType.${type}`)
   return (

@@ -19,6 +19,7 @@ export function examErrorText(t: TFunction, field: keyof ExamDraft, code: ErrorC
     case 'resultKind':
     case 'lode':
     case 'inAverage':
+    case 'replacesUngraded':
     case 'courseYear':
     case 'examType':
       return t('form.errors.choice')

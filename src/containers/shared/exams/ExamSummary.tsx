@@ -29,7 +29,7 @@ export function ExamLine({ exam, details }: LineProps) {
         font={exam.grade === null ? 'meta' : 'section'}
         color={counts ? 'primary' : 'textSecondary'}
         centred
-        style={[pillStyles.pill, counts && pillStyles.grade]}
+        style={[styles.pill, counts && styles.grade]}
       >
         {resultText(t, exam)}
       </AppText>
@@ -58,10 +58,7 @@ const NameAndDetails = ({ name, details }: { name: string; details: string }) =>
 
 const styles = StyleSheet.create({
   summary: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.small },
-  text: { flexGrow: 1, flexShrink: 1, gap: space.tight }
-})
-
-export const pillStyles = StyleSheet.create({
+  text: { flexGrow: 1, flexShrink: 1, gap: space.tight },
   pill: {
     minWidth: 48,
     paddingHorizontal: space.medium,

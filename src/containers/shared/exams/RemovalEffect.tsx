@@ -1,28 +1,31 @@
 import { useState } from 'react'
 import { View } from 'react-native'
 import { surfaces } from '@/components/layout/surfaces'
-import { recordWith } from '@/domain/changes'
 import type { Exam } from '@/domain/exams/exam'
-import { statsOf } from '@/domain/exams/statistics'
-import { leadingStats } from '@/domain/graduation/plan'
+import { plannedFrom, withPlanned } from '@/domain/graduation/plannedExams'
 import { currentRecord } from '@/store/record'
+import { EffectCard } from '../forecast/EffectCard'
 import { ExamSummary } from './ExamSummary'
-import { StatChange } from './StatChange'
 
-/** An exam that is about to leave the record, and what that does to the figures. */
-export function RemovalEffect({ exam }: { exam: Exam }) {
-  // It describes the record as it was asked about, and is not drawn again for the answer.
-  const [{ exams, plan }] = useState(currentRecord)
+/** Shows an exam that is about to be deleted, or moved back to the exams to take, and what that does. */
+export function RemovalEffect({ exam, movesBack }: { exam: Exam; movesBack?: boolean }) {
+  // It goes on describing the record that was asked about while the answer is stored.
+  const [{ exams, plan, profile }] = useState(currentRecord)
+  const stored = exams.find(({ id }) => id === exam.id) ?? exam
+  const after = {
+    exams: exams.filter((other) => other !== stored),
+    plan: movesBack ? withPlanned(plan, plannedFrom(stored.id, stored)) : plan
+  }
   return (
     <>
       <View style={surfaces.card}>
-        <ExamSummary exam={exams.find(({ id }) => id === exam.id) ?? exam} />
+        <ExamSummary exam={stored} />
       </View>
-      <StatChange
-        testID="delete-effect"
-        fields={[leadingStats(plan).mean, 'totalCredits']}
-        before={statsOf(exams)}
-        after={statsOf(recordWith(exams, exam.id, null))}
+      <EffectCard
+        occasion="removal"
+        before={{ exams, plan }}
+        after={after}
+        requiredCredits={profile.requiredCredits}
       />
     </>
   )

@@ -4,42 +4,33 @@ import { AppText } from '@/components/basics/AppText'
 import { surfaces } from '@/components/layout/surfaces'
 import type { Stats } from '@/domain/exams/statistics'
 import { spokenFigure, statText } from '@/languages/figures'
-import { colors, radii, space, useTextWidth } from '@/theme'
+import { space } from '@/theme'
 
-export type FigureChange = { label: string; before: string; after: string }
+type FigureChange = { label: string; before: string; after: string }
 
-type PanelProps = { testID: string; headline?: string; changes: FigureChange[]; remark?: string }
+type PanelProps = { testID: string; changes: FigureChange[]; remark?: string }
 
 type Props = Omit<PanelProps, 'changes'> & {
   fields: (keyof Stats)[]
   before: Stats
   after: Stats
-  /** Other figures, shown after the statistics. */
-  more?: FigureChange[]
 }
 
 /** Statistics before and after a change that has not been made yet. */
-export function StatChange({ fields, before, after, more = [], ...panel }: Props) {
+export function StatChange({ fields, before, after, ...panel }: Props) {
   const { t } = useTranslation()
   const changes = fields.map((field) => ({
     label: t(`stats.${field}`),
     before: statText(t, before, field),
     after: statText(t, after, field)
   }))
-  return <ChangePanel {...panel} changes={[...changes, ...more]} />
+  return <ChangePanel {...panel} changes={changes} />
 }
 
-export function ChangePanel({ testID, headline, changes, remark }: PanelProps) {
+export function ChangePanel({ testID, changes, remark }: PanelProps) {
   const { t } = useTranslation()
-  const inColumns = changes.length > 2
-  const column = { flexBasis: useTextWidth(100), minWidth: '45%' } as const
   return (
-    <View testID={testID} style={[surfaces.wrappingRow, styles.panel]}>
-      {headline && (
-        <AppText testID="effect-headline" font="section" color="primary" style={styles.line}>
-          {headline}
-        </AppText>
-      )}
+    <View testID={testID} style={[surfaces.wrappingRow, surfaces.panel, styles.panel]}>
       {changes.map(({ label, before, after }) => (
         <View
           key={label}
@@ -50,7 +41,7 @@ export function ChangePanel({ testID, headline, changes, remark }: PanelProps) {
             before: spokenFigure(t, before),
             after: spokenFigure(t, after)
           })}
-          style={[styles.part, inColumns && column]}
+          style={styles.part}
         >
           <AppText font="meta" color="textSecondary">
             {label}
@@ -73,16 +64,6 @@ export function ChangePanel({ testID, headline, changes, remark }: PanelProps) {
 }
 
 const styles = StyleSheet.create({
-  panel: {
-    minHeight: 52,
-    alignItems: 'flex-start',
-    alignContent: 'center',
-    rowGap: space.tight,
-    paddingHorizontal: space.medium,
-    paddingVertical: space.small,
-    borderRadius: radii.button,
-    backgroundColor: colors.tint
-  },
-  line: { width: '100%' },
+  panel: { minHeight: 52, alignItems: 'flex-start', alignContent: 'center', rowGap: space.tight },
   part: { flexGrow: 1, maxWidth: '100%' }
 })

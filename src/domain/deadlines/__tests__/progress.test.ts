@@ -1,11 +1,8 @@
-import * as fc from 'fast-check'
-import { SEEDED } from '@/__tests__/support/arbitraries'
 import { aDeadline, anExam, aPlannedExam, IDONEITA, RICONOSCIUTO } from '@/__tests__/support/builders'
 import { standingText } from '@/languages/deadlineText'
 import { i18n } from '@/languages/i18n'
-import { creditSeriesOf } from '../creditSeries'
 import { usualDays } from '../deadline'
-import { nearestUnmet, progressOf, whyNotCounted } from '../progress'
+import { progressOf, unmetDeadlines, whyNotCounted } from '../progress'
 
 const NOTHING = { exams: [], planned: [] }
 const deadline = aDeadline({ credits: 20, from: '2024-08-11', by: '2025-08-10' })
@@ -52,7 +49,6 @@ test('exams without a date leave a deadline open, unless the others decide it', 
       anExam({ date: '2025-01-01', credits: dated }),
       anExam({ date: '2025-02-01', credits: undated, dateUnknown: true })
     ]
-    expect(creditSeriesOf(exams, [deadline]).filter((point) => point.deadline)).toEqual([])
     return standingText(i18n.getFixedT('en'), progressOf(deadline, { exams, planned: [] }, '2025-09-01'))
   }
   expect([standing(20, 6), standing(14, 6), standing(12, 6)]).toEqual([
@@ -73,32 +69,18 @@ test.each([
   expect(progressOf(aDeadline({ by }), NOTHING, today).daysLeft).toBe(days)
 })
 
-test('a deadline that is over is not the nearest', () => {
+test('a deadline that passes unmet stays beside the nearest running one, until it is dismissed', () => {
   const later = aDeadline({ by: '2026-08-10' })
-  const nearest = (today) => nearestUnmet([later, deadline], NOTHING, today)?.deadline
-  expect(['2025-08-10', '2025-08-11', '2026-08-11'].map(nearest)).toEqual([deadline, later, undefined])
+  function shown(deadlines, today) {
+    const { running, over } = unmetDeadlines(deadlines, NOTHING, today)
+    return [running?.deadline, over?.deadline]
+  }
+  expect(shown([later, deadline], '2025-08-10')).toEqual([deadline, undefined])
+  expect(shown([later, deadline], '2025-08-11')).toEqual([later, deadline])
+  expect(shown([{ ...later, dismissed: true }, deadline], '2026-08-11')).toEqual([undefined, deadline])
 })
 
 test('the starting points end on the next 10 August, which may be today', () => {
   expect(usualDays('scholarship', '2025-08-10')).toEqual({ from: null, by: '2025-08-10' })
   expect(usualDays('noTaxArea', '2025-08-11')).toEqual({ from: '2025-08-11', by: '2026-08-10' })
-})
-
-test('on its last day, the line stands as far below a deadline’s dot as credits are missing', () => {
-  const anyExam = fc.record({
-    date: fc.constantFrom(...EDGES),
-    credits: fc.integer({ min: 1, max: 30 }),
-    resultKind: fc.constantFrom('idoneita', 'riconosciuto')
-  })
-  fc.assert(
-    fc.property(fc.array(anyExam), (drawn) => {
-      const exams = drawn.map(anExam)
-      const points = creditSeriesOf(exams, [deadline])
-      const dot = points.findIndex((point) => point.deadline)
-      expect(Math.max(0, points[dot].total - (points[dot - 1]?.total ?? 0))).toBe(
-        progressOf(deadline, { exams, planned: [] }, '2025-01-01').missing
-      )
-    }),
-    SEEDED
-  )
 })

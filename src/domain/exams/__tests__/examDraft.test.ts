@@ -80,6 +80,7 @@ test('stepping stays within 18 to 30', () => {
 test('a draft has a score once credits and result are valid', () => {
   expect(scoreOf(draft({ name: '' }))).toEqual({
     credits: 9,
+    date: '2024-02-12',
     resultKind: 'grade',
     grade: 28,
     lode: false

@@ -2,7 +2,6 @@ import { Decimal } from 'decimal.js'
 import * as fc from 'fast-check'
 import { anyDetails, SEEDED } from '@/__tests__/support/arbitraries'
 import { IDONEITA, someDetails, threeExams } from '@/__tests__/support/builders'
-import { recordWith } from '../../changes'
 import { printableStats, statsOf } from '../statistics'
 import cases from './fixtures/statistics.json'
 
@@ -53,22 +52,11 @@ test('an exam switched out of the means still counts as taken, in credits and in
 
 test('a previewed change leaves the record’s own figures alone', () => {
   const exams = threeExams()
-  expect(shown(recordWith(exams, 'new', someDetails({ credits: 6 })))).toMatchObject({
+  expect(shown([...exams, someDetails({ credits: 6 })])).toMatchObject({
     weightedMean: '27.71',
     weightedBase: '101.62'
   })
   expect(shown(exams).weightedMean).toBe('27.60')
-})
-
-test('a previewed change equals the statistics after making it', () => {
-  fc.assert(
-    fc.property(fc.array(anyDetails), anyDetails, anyDetails, (rest, before, after) => {
-      expect(statsOf(recordWith([...rest, { ...before, id: 'edited' }], 'edited', after))).toEqual(
-        statsOf([...rest, after])
-      )
-    }),
-    SEEDED
-  )
 })
 
 test('every statistic agrees with decimal.js', () => {

@@ -1,20 +1,32 @@
 import * as fc from 'fast-check'
 import { SEEDED } from '@/__tests__/support/arbitraries'
 import { bruteForce } from '@/__tests__/support/bruteForce'
-import { anExam, aPlannedExam, IDONEITA } from '@/__tests__/support/builders'
-import { anyExams, anyPlan, anyRequiredCredits, aPlan, figuresOf } from '@/__tests__/support/plans'
+import { anExam, aPlannedExam, IDONEITA, RICONOSCIUTO } from '@/__tests__/support/builders'
+import {
+  anyExams,
+  anyPlan,
+  anyRequiredCredits,
+  aPlan,
+  figuresOf,
+  whatIfForecast
+} from '@/__tests__/support/plans'
+import { migratePlan, withoutRecognised } from '@/services/storage/migrations'
 import { EMPTY_PLAN } from '../plan'
 import { hundredthsText, statsOf } from '../../exams/statistics'
 import { nearestHundredths } from '../exact'
 import { forecastOf } from '../forecast'
+import { NOT_TRIED, plannedFrom } from '../plannedExams'
 import forecasts from './fixtures/forecast.json'
 import cases from './fixtures/graduation.json'
 
 const graded = (...pairs) =>
   pairs.map(([grade, credits]) => anExam({ grade: Math.min(grade, 30), lode: grade > 30, credits }))
 
+/** The known careers are plans as releases 1.1.0 and 1.2.0 stored them. */
+const migrated = (exams, plan) => withoutRecognised(migratePlan(plan), exams)
+
 function printed(exams, plan, required) {
-  const { current, final, open, verdict, credits } = forecastOf(exams, aPlan(plan), required)
+  const { current, final, open, verdict, credits } = whatIfForecast(exams, migrated(exams, plan), required)
   const markText = (mark) => `${mark.final}${mark.lodePossible ? 'L' : ''}`
   return {
     mean: current && hundredthsText(nearestHundredths(current.mean)),
@@ -51,9 +63,44 @@ test.each([
   [12, { rest: 30, ungraded: 12, total: 180, surplus: 0 }],
   [null, { rest: 42, ungraded: 0, total: 180, surplus: 0 }],
   [50, { rest: 0, ungraded: 50, total: 188, surplus: 8 }]
-])('with %j ungraded credits, 120 passed and 18 planned give %j', (ungradedCredits, credits) => {
-  const plan = aPlan({ ungradedCredits, planned: [aPlannedExam({ credits: 18 })] })
+])('with %j ungraded credits, 120 passed and 18 planned give %j', (ungradedTotal, credits) => {
+  const plan = aPlan({ ungradedTotal, planned: [aPlannedExam({ credits: 18 })] })
   expect(forecastOf(graded(...Array(4).fill([27, 30])), plan, 180).credits).toMatchObject(credits)
+})
+
+describe('12 recognised credits', () => {
+  const exams = [...graded(...Array(4).fill([27, 30])), anExam({ ...RICONOSCIUTO, credits: 12 })]
+  const plan = aPlan({ ungradedTotal: 12, thesisPoints: 5, goal: 103 })
+  const answer = (list) => figuresOf(list, plan, 180)
+
+  test('take the place of graded exams, and leave the thesis its own', () => {
+    expect(answer(exams)).toMatchObject({ restCredits: 36, needed: 2523 })
+  })
+
+  test('use the credits without a grade if the student says so', () => {
+    const [erasmus] = exams.slice(-1)
+    expect(answer([...exams.slice(0, -1), { ...erasmus, replacesUngraded: true }])).toMatchObject({
+      restCredits: 48,
+      needed: 2557
+    })
+  })
+
+  test('leave the rest as it was when they are moved back to the exams to take', () => {
+    const planned = [plannedFrom('moved', exams.at(-1))]
+    expect(figuresOf(exams.slice(0, -1), { ...plan, planned }, 180).restCredits).toBe(36)
+  })
+})
+
+test('a tried grade moves no figure of the forecast', () => {
+  fc.assert(
+    fc.property(anyExams, anyPlan, anyRequiredCredits, (exams, plan, required) => {
+      const untried = plan.planned.map((exam) => ({ ...exam, ...NOT_TRIED }))
+      expect(forecastOf(exams, plan, required)).toEqual(
+        forecastOf(exams, { ...plan, planned: untried }, required)
+      )
+    }),
+    { ...SEEDED, numRuns: 40 }
+  )
 })
 
 test('with the standard rules, the mean and starting mark are the weighted mean and base', () => {

@@ -11,6 +11,8 @@ const rulesFrom = (typed) => validateRules({ ...rulesDraftOf(STANDARD_RULES, num
 test.each([
   ['thesisPoints', '4,5', 4.5],
   ['thesisPoints', ' 0.07 ', 0.07],
+  ['thesisPoints', '0', 0],
+  ['thesisPoints', '', null],
   ['bonusPoints', ',5', 0.5],
   ['bonusPoints', '', 0],
   ['goal', '66', 66],
@@ -68,9 +70,10 @@ test('a plan is untouched until something in it could change a figure', () => {
   const touches = [
     { goal: 100 },
     { bonusPoints: 1 },
-    { ungradedCredits: 0 },
+    { ungradedTotal: 0 },
+    { thesisPoints: 0 },
     { rules: { lodeValue: 31 } },
     { planned: [aPlannedExam()] }
   ]
-  expect(touches.map((touch) => isUntouched(aPlan(touch)))).toEqual(Array(5).fill(false))
+  expect(touches.map((touch) => isUntouched(aPlan(touch)))).toEqual(Array(6).fill(false))
 })

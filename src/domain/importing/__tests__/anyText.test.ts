@@ -103,8 +103,11 @@ test('what the preview shows is what is stored, with whatever the student typed 
     // A course year that the student left alone follows the date.
     const { courseYear, ...kept } = edited
     const expected = typing.date && courseYear === row.exam.courseYear ? kept : edited
-    expect({ inAverage: undefined, dateUnknown: undefined, ...exams[list.valid.indexOf(row)] }).toMatchObject(
-      expected
-    )
+    expect({
+      inAverage: undefined,
+      dateUnknown: undefined,
+      replacesUngraded: undefined,
+      ...exams[list.valid.indexOf(row)]
+    }).toMatchObject(expected)
   })
 })

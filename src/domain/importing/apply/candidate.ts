@@ -41,6 +41,8 @@ export function candidateOf(texts: RowTexts, { answers, nameOf }: CellRules): Ca
   }
   if (texts.date_unknown && flagNamed(texts.date_unknown) !== 'no')
     candidate.dateUnknown = flagNamed(texts.date_unknown) ? true : texts.date_unknown
+  if (texts.replaces_ungraded && flagNamed(texts.replaces_ungraded) !== 'no')
+    candidate.replacesUngraded = flagNamed(texts.replaces_ungraded) ? true : texts.replaces_ungraded
   return candidate
 }
 

@@ -34,6 +34,7 @@ export function draftOfRow(row: EditableRow): ExamDraft {
     inAverage: values.inAverage !== false,
     date: isCalendarDay(values.date) ? values.date : '',
     fallbackDate: null,
+    replacesUngraded: false,
     courseYear: values.courseYear as number,
     examType: values.examType as ExamType,
     notes: textOf(values.notes)

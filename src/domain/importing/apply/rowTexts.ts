@@ -8,7 +8,15 @@ export type RowTexts = Record<Column, string>
 
 export type ListRow = TableRow & { texts: RowTexts }
 
-const NOTHING = { lode: '', course_year: '', type: '', notes: '', in_average: '', date_unknown: '' }
+const NOTHING = {
+  lode: '',
+  course_year: '',
+  type: '',
+  notes: '',
+  in_average: '',
+  date_unknown: '',
+  replaces_ungraded: ''
+}
 
 export function textsOf({ cells, loose }: Pick<TableRow, 'cells' | 'loose'>, { placeOf }: Layout): RowTexts {
   if (loose) return { ...loose, ...NOTHING }
@@ -24,6 +32,7 @@ export function textsOf({ cells, loose }: Pick<TableRow, 'cells' | 'loose'>, { p
     type: cellAt(cells, placeOf.type),
     notes: cellAt(cells, placeOf.notes),
     in_average: cellAt(cells, placeOf.in_average),
-    date_unknown: cellAt(cells, placeOf.date_unknown)
+    date_unknown: cellAt(cells, placeOf.date_unknown),
+    replaces_ungraded: cellAt(cells, placeOf.replaces_ungraded)
   }
 }

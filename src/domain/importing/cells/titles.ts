@@ -31,7 +31,8 @@ const TITLES: Record<Column, Partial<Record<keyof typeof STRENGTH, string[]>>> =
   type: { strong: ['tipo', 'tipologia'] },
   notes: { strong: ['note'] },
   in_average: {},
-  date_unknown: {}
+  date_unknown: {},
+  replaces_ungraded: {}
 }
 
 const CLAIMS = new Map(

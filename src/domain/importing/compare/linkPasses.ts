@@ -40,7 +40,8 @@ function fieldsFromLink(link: Link, { exam, givenColumns }: Pass) {
     (field) =>
       field in course &&
       !givenColumns.includes(EXAM_FIELDS[field].column) &&
-      (field !== 'inAverage' || exam.grade !== null)
+      (field !== 'inAverage' || exam.grade !== null) &&
+      (field !== 'replacesUngraded' || exam.resultKind === 'riconosciuto')
   )
   return Object.fromEntries(missing.map((field) => [field, course[field]]))
 }

@@ -6,7 +6,8 @@ export const BYTE_ORDER_MARK = '\uFEFF'
 
 const OPTIONAL_COLUMNS: Partial<Record<Column, (exam: ExamDetails) => unknown>> = {
   in_average: isSwitchedOff,
-  date_unknown: (exam) => exam.dateUnknown
+  date_unknown: (exam) => exam.dateUnknown,
+  replaces_ungraded: (exam) => exam.replacesUngraded
 }
 
 /** The usual eight columns, and an optional one only if some exam needs it. */

@@ -1,7 +1,6 @@
 import type { TFunction } from 'i18next'
 import { useTranslation } from 'react-i18next'
-import { AppText } from '@/components/basics/AppText'
-import { LinkCard } from '@/components/basics/LinkCard'
+import { LinkRow, RowDetail } from '@/components/basics/LinkRow'
 import { type CourseRules, ownRules } from '@/domain/graduation/plan'
 import { typedText } from '@/languages/figures'
 import { amountText } from '@/languages/graduationText'
@@ -21,15 +20,13 @@ function ruleText(t: TFunction, rule: keyof CourseRules, rules: CourseRules) {
   }
 }
 
-export function RulesCard({ onOpen }: { onOpen: () => void }) {
+export function RulesRow({ onOpen }: { onOpen: () => void }) {
   const { t } = useTranslation()
   const rules = useRecord((state) => state.plan.rules)
   const summary = ownRules(rules).map((rule) => ruleText(t, rule, rules))
   return (
-    <LinkCard testID="open-rules" icon="options-outline" title={t('rules.title')} onPress={onOpen}>
-      <AppText font="meta" color="textSecondary">
-        {summary.join(' · ') || t('rules.standard')}
-      </AppText>
-    </LinkCard>
+    <LinkRow testID="open-rules" icon="options-outline" title={t('rules.title')} onPress={onOpen}>
+      <RowDetail>{summary.join(' · ') || t('rules.standard')}</RowDetail>
+    </LinkRow>
   )
 }

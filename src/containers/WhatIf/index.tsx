@@ -1,0 +1,82 @@
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { FlatList, StyleSheet, View } from 'react-native'
+import { AppText } from '@/components/basics/AppText'
+import { Button } from '@/components/basics/Button'
+import { Message } from '@/components/feedback/Message'
+import { surfaces } from '@/components/layout/surfaces'
+import { TitleBar } from '@/components/layout/TitleBar'
+import { withErrorToast } from '@/containers/shared/record/withErrorToast'
+import type { PlannedExam } from '@/domain/graduation/plan'
+import { soonestFirst } from '@/domain/graduation/sittings'
+import { isTried } from '@/domain/graduation/whatIf'
+import { record, useRecord } from '@/store/record'
+import { colors, space, useLargeText } from '@/theme'
+import { TriedEffect } from './TriedEffect'
+import { TriedRow } from './TriedRow'
+
+const ROWS_IN_SIGHT = 8
+
+const renderRow = ({ item }: { item: PlannedExam }) => <TriedRow exam={item} />
+
+export function WhatIf({ onAdd, onBack }: { onAdd: () => void; onBack: () => void }) {
+  const { t } = useTranslation()
+  const planned = useRecord((state) => state.plan.planned)
+  const rows = soonestFirst(planned).filter(({ graded }) => graded)
+  // A new list forgets the text in its fields that is no grade yet.
+  const [clearings, setClearings] = useState(0)
+  // With large text the card would leave the rows no room, so it scrolls with them.
+  const hasLargeText = useLargeText()
+
+  async function clear() {
+    if (await withErrorToast(record.clearTriedGrades())) setClearings(clearings + 1)
+  }
+
+  const clearButton = rows.some(isTried) && (
+    <Button testID="what-if-clear" look="bare" label={t('whatIf.clear')} onPress={clear} />
+  )
+
+  return (
+    <View style={styles.page}>
+      <TitleBar title={t('whatIf.title')} onBack={onBack} action={clearButton} />
+      {rows.length > 0 && !hasLargeText && (
+        <View style={styles.pinned}>
+          <TriedEffect />
+        </View>
+      )}
+      <FlatList
+        key={clearings}
+        data={rows}
+        renderItem={renderRow}
+        initialNumToRender={ROWS_IN_SIGHT}
+        windowSize={3}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[surfaces.content, styles.list]}
+        ListHeaderComponent={rows.length > 0 && hasLargeText ? <TriedEffect /> : null}
+        ListFooterComponent={
+          rows.length > 0 ? (
+            <AppText font="meta" color="textSecondary" centred>
+              {t('whatIf.note')}
+            </AppText>
+          ) : null
+        }
+        ListEmptyComponent={
+          <Message
+            testID="no-tries"
+            picture="flask-outline"
+            title={t('whatIf.empty')}
+            text={t('whatIf.emptyHint')}
+          >
+            <Button testID="what-if-add" icon="add" label={t('planned.add')} onPress={onAdd} />
+          </Message>
+        }
+      />
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1, backgroundColor: colors.page },
+  pinned: { paddingHorizontal: space.gutter, paddingTop: space.medium },
+  list: { paddingTop: space.medium, gap: space.tiles }
+})

@@ -1,0 +1,58 @@
+import { use } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Keyboard, Platform, StyleSheet, View } from 'react-native'
+import { FormInput, type FormInputProps } from '@/components/form/FormInput'
+import { StepButton } from '@/components/form/StepButton'
+import { GRADE_RANGE } from '@/domain/exams/exam'
+import { stepGrade } from '@/domain/exams/examDraft'
+import { FieldFocusContext } from '@/hooks/fieldFocus'
+import { fonts, HERO_MAX_SCALE, space, useTextScale } from '@/theme'
+
+export type GradeStepperProps = FormInputProps & {
+  value: string
+  onChangeText: (grade: string) => void
+  onSubmit?: () => void
+}
+
+/** The app's one control for a grade, which can be typed or stepped. */
+export function GradeStepper({ isLarge, onSubmit, ...input }: GradeStepperProps & { isLarge?: boolean }) {
+  const { t } = useTranslation()
+  const focus = use(FieldFocusContext)
+  const width = (isLarge ? 76 : 52) * Math.min(useTextScale(), HERO_MAX_SCALE)
+  const isEmpty = input.value === ''
+
+  function step(direction: 1 | -1) {
+    input.onChangeText(stepGrade(input.value, direction))
+    focus?.typedIn(input.field)
+  }
+
+  return (
+    <View style={styles.stepper}>
+      <StepButton testID="grade-down" icon="remove" label={t('form.lowerGrade')} onStep={() => step(-1)} />
+      <FormInput
+        {...input}
+        inputMode="numeric"
+        placeholder={isLarge ? `${GRADE_RANGE.min}–${GRADE_RANGE.max}` : '–'}
+        maxFontSizeMultiplier={HERO_MAX_SCALE}
+        selectTextOnFocus={!isEmpty}
+        // A browser's Enter submits a form. A phone's Done only puts the keypad away, to reach the fields below.
+        onSubmitEditing={(Platform.OS === 'web' && onSubmit) || Keyboard.dismiss}
+        style={[
+          styles.input,
+          { width },
+          isLarge && styles.tall,
+          !isEmpty && (isLarge ? styles.large : styles.small)
+        ]}
+      />
+      <StepButton testID="grade-up" icon="add" label={t('form.raiseGrade')} onStep={() => step(1)} />
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  stepper: { flexDirection: 'row', alignItems: 'center', gap: space.choices },
+  input: { paddingHorizontal: 0, paddingVertical: 0, textAlign: 'center' },
+  tall: { minHeight: 54 },
+  large: fonts.grade,
+  small: fonts.figure
+})

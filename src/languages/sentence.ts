@@ -1,0 +1,18 @@
+/** A sentence in three parts, so that a screen can set off the figure that it gives. The figure may be empty. */
+export type Sentence = { lead: string; figure: string; tail: string }
+
+/** A translation is given this in place of its figure, and no text of the student's comes before it. */
+export const FIGURE_MARK = '\u0001'
+
+export function sentenceOf(text: string, figure = ''): Sentence {
+  const index = figure === '' ? text.length : text.indexOf(FIGURE_MARK)
+  return { lead: text.slice(0, index), figure, tail: text.slice(index + 1) }
+}
+
+/** Clauses are written in lower case and without a full stop, so that they can stand alone or follow an `opening`. */
+export function fullSentence({ lead, figure, tail }: Sentence, opening?: string): Sentence {
+  const start = opening ? `${opening}, ${lead}` : lead.charAt(0).toUpperCase() + lead.slice(1)
+  return { lead: start, figure, tail: `${tail}.` }
+}
+
+export const sentenceText = ({ lead, figure, tail }: Sentence) => lead + figure + tail
