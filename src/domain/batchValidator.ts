@@ -8,7 +8,7 @@ import {
   type Validated
 } from './validation'
 
-/** A field's error or null, by its value, under one map for each field that it depends on. */
+/** It maps a field's value to its error, or to null. */
 type Verdicts = Map<unknown, unknown>
 
 /** `validate` for thousands of exams. Most of their values repeat, so yup is asked about each one only once. */

@@ -2,10 +2,10 @@
 export type CalendarDay = string
 
 export const EARLIEST_DAY = '1950-01-01'
-/** For the days that may lie ahead: a sitting, a deadline. */
+/** This is the limit for days that may lie ahead, such as a sitting or a deadline. */
 export const LAST_DAY = '2099-12-31'
 
-/** What a date field holds while its text is no day, such as 31/02. An empty one would pass for "no date". */
+/** This is what a date field holds while its text is no day, such as 31/02. An empty one would pass for "no date". */
 export const UNREADABLE_DAY = '?'
 
 const DAY_MS = 24 * 60 * 60 * 1000
@@ -20,7 +20,7 @@ export const joinDay = (year: number | string, month: number | string, day: numb
 
 export const dayOf = (date: Date) => joinDay(date.getFullYear(), date.getMonth() + 1, date.getDate())
 
-/** Local noon, which no change of clocks moves into another day. */
+/** Returns local noon, which no change of clocks moves into another day. */
 export const noonOf = (day: CalendarDay) =>
   new Date(Number(day.slice(0, 4)), Number(day.slice(5, 7)) - 1, Number(day.slice(8)), 12)
 
@@ -33,11 +33,11 @@ export function isCalendarDay(value: unknown): value is CalendarDay {
 
 export const dayAfter = (day: CalendarDay) => dayOf(new Date(noonOf(day).getTime() + DAY_MS))
 
-/** The latest day that may be entered: the device's tomorrow. */
+/** Returns the latest day that may be entered: the device's tomorrow. */
 export const latestDayFrom = (now: Date) =>
   dayOf(new Date(now.getFullYear(), now.getMonth(), now.getDate() + 1, 12))
 
-/** Counted in UTC, where every day has 24 hours. Negative if `to` comes first. */
+/** It counts in UTC, where every day has 24 hours, and is negative if `to` comes first. */
 export const daysBetween = (from: CalendarDay, to: CalendarDay) =>
   (Date.parse(to) - Date.parse(from)) / DAY_MS
 

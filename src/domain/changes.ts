@@ -18,7 +18,7 @@ export function changedFields<Value extends object>(
 export const examChanges = (before: ExamDetails, after: ExamDetails) =>
   changedFields(before, after, RESULT_FIELDS)
 
-/** In the place of the item with its id, or else last. So saving one form twice makes one item. */
+/** Replaces the item with the same id, or else adds it last, so saving one form twice makes one item. */
 export const withItem = <Item extends { id: string }>(items: readonly Item[], item: Item) =>
   items.some(({ id }) => id === item.id)
     ? items.map((other) => (other.id === item.id ? item : other))

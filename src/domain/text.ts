@@ -1,4 +1,4 @@
-/** For comparing text without regard to case, accents, spacing or the style of apostrophes. */
+/** Lets text be compared without regard to case, accents, spacing or the style of apostrophes. */
 export const fold = (text: string) =>
   text
     // Marks go before normalising too, which would sort a long run of them in quadratic time.
@@ -10,13 +10,12 @@ export const fold = (text: string) =>
     .trim()
     .toLowerCase()
 
-/** Whether nothing of the text can be seen. */
 export const isBlank = (text: string) =>
   !/[^\s\p{Cc}\p{Cf}\p{Default_Ignorable_Code_Point}\u2800]/u.test(text)
 
 export const trimmedOrNull = (text: string) => text.trim() || null
 
-/** Null for empty text and NaN for anything but digits, since `Number` also reads `1e1` and `0x12`. */
+/** Returns null for empty text and NaN for anything but digits, since `Number` also reads `1e1` and `0x12`. */
 export function readWholeNumber(text: string): number | null {
   const trimmed = text.trim()
   if (trimmed === '') return null

@@ -24,7 +24,7 @@ export const inputContext = (now: Date, saved?: InputContext['saved']): InputCon
 export const isObject = (value: unknown): value is Record<string, unknown> =>
   typeof value === 'object' && value !== null && !Array.isArray(value)
 
-/** A rule for new input only: what is stored already passes, on loading and in a form that leaves it alone. */
+/** The rule holds for new input only: what is stored already passes, on loading and in a form that leaves it alone. */
 export const inputRule = <Value>(
   code: ErrorCode,
   holds: (value: Value, input: InputContext) => boolean
@@ -61,7 +61,6 @@ const day = string()
   .test('day', 'invalid', (date) => !date || isCalendarDay(date))
   .test('earliest', 'outOfRange', (date) => !date || date >= EARLIEST_DAY)
 
-/** The day of something that has happened. */
 export const pastDay = day
   .required('missing')
   .test(inputRule<string>('future', (date, { latestDay }) => date <= latestDay))
@@ -69,10 +68,10 @@ export const pastDay = day
 /** A day that may lie ahead. */
 export const anyDay = day.min(1, 'missing').test('last', 'outOfRange', (date) => !date || date <= LAST_DAY)
 
-/** Strict, since yup's casts read `1e1` as 10. */
+/** Validation is strict, since yup's casts read `1e1` as 10. */
 export const STRICT = { strict: true, abortEarly: false, disableStackTrace: true }
 
-/** Each bad field's first error, from what yup threw. */
+/** Returns each bad field's first error, from what yup threw. */
 export function errorsIn<Value>(thrown: unknown) {
   if (!ValidationError.isError(thrown)) throw thrown
   const errors: FieldErrors<Value> = {}
@@ -92,7 +91,7 @@ export function validate<Value>(
   }
 }
 
-/** Counted first, since yup's own lists check every item of one that is too long. */
+/** The items are counted first, since yup's own lists check every item of one that is too long. */
 export const shortList = <Item>(schema: Schema<Item>, max: number) =>
   mixed<readonly Item[]>().test(
     'items',

@@ -9,19 +9,19 @@ import { useAfterPress } from './useAfterPress'
 import { clearToast } from './useToast'
 
 /** Applies the rules by which one field changes another. `edited` names the fields that the student has just set. */
-export type Settle<Draft> = (draft: Draft, before: Draft, edited: string[]) => Draft
+export type Normalize<Draft> = (draft: Draft, before: Draft, edited: string[]) => Draft
 
 type Options<Draft, Value> = {
   /** Its keys are in the order of the fields on screen, which decides the first error. */
   initial: Draft
   validate: (draft: Draft) => Validated<Value, Draft>
   errorText: (t: TFunction, field: keyof Draft, code: ErrorCode, draft: Draft) => string
-  settle?: Settle<Draft>
+  normalize?: Normalize<Draft>
 }
 
-const unsettled = <Draft>(draft: Draft) => draft
+const unchanged = <Draft>(draft: Draft) => draft
 
-/** One function for each field. A hook of its own, so that they outlast a change of the draft. */
+/** Makes one function for each field. It is a hook of its own, so that they outlast a change of the draft. */
 function useHandlers<Draft extends object, Handler>(
   draft: Draft,
   handlerOf: (field: keyof Draft & string) => Handler
@@ -35,7 +35,7 @@ export function useDraftForm<Draft extends object, Value>({
   initial,
   validate,
   errorText,
-  settle = unsettled
+  normalize = unchanged
 }: Options<Draft, Value>) {
   const { t } = useTranslation()
   const [focus] = useState(() => new FieldFocus())
@@ -47,14 +47,14 @@ export function useDraftForm<Draft extends object, Value>({
   const { values: draft, initialValues, touched, setValues, setFieldTouched, submitForm, resetForm } = formik
   const errors = formik.errors as FieldErrors<Draft>
 
-  // Handlers read the draft from here, so that a key redraws only its own field.
+  // Handlers read the draft from here, so that a key renders only its own field again.
   const latest = useRef(draft)
 
   // A new error waits for the field's blur, so only those that are known need another look.
   const hasErrors = Object.keys(errors).length > 0
   // A change is known at once, so that a Save in the same event includes it.
   function change(changes: Partial<Draft>) {
-    latest.current = settle({ ...latest.current, ...changes }, latest.current, Object.keys(changes))
+    latest.current = normalize({ ...latest.current, ...changes }, latest.current, Object.keys(changes))
     void setValues(latest.current, hasErrors)
   }
   const set = useHandlers(draft, (field) => (value: unknown) => change({ [field]: value } as Partial<Draft>))
@@ -71,7 +71,7 @@ export function useDraftForm<Draft extends object, Value>({
     clearToast()
     const { value, errors: invalid = {} } = validate(latest.current)
     if (value) return save(value)
-    // Shows every error.
+    // Submitting makes Formik show every error.
     await submitForm()
     const firstInvalid = Object.keys(latest.current).find((field) => field in invalid)
     if (firstInvalid) focus.moveTo(firstInvalid)
@@ -84,7 +84,7 @@ export function useDraftForm<Draft extends object, Value>({
     if (edits) void setValues(latest.current, false)
   }
 
-  /** What a text input needs to edit a field. */
+  /** Returns what a text input needs to edit a field. */
   function typed(field: keyof Draft & string) {
     const code = touched[field] && errors[field]
     return {

@@ -7,7 +7,7 @@ import { type CalendarDay, dayOf } from '@/domain/calendarDay'
 export const dateText = (t: TFunction, date: Date, pattern: string) =>
   moment(date).locale(t('locale')).format(pattern)
 
-/** Read and written in UTC, where every day exists. */
+/** The day is read and written in UTC, where every day exists. */
 export const dayText = (t: TFunction, day: CalendarDay) =>
   moment.utc(Date.parse(day)).locale(t('locale')).format('D MMM YYYY')
 

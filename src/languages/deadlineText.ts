@@ -19,7 +19,6 @@ export function missingText(t: TFunction, { missing, missingAtLeast, undated, da
   return t(`deadlines.${state}${undated.length > 0 ? 'AtLeast' : ''}`, { count: missingAtLeast })
 }
 
-/** The credits missing and the days left. */
 export function standingText(t: TFunction, progress: Progress) {
   const { daysLeft } = progress
   if (daysLeft < 0) return missingText(t, progress)
@@ -27,7 +26,7 @@ export function standingText(t: TFunction, progress: Progress) {
   return `${missingText(t, progress)} · ${days}`
 }
 
-/** Whether the planned sittings would cover the gap. Undefined where there is none, or nothing can close it any more. */
+/** Says whether the planned sittings would cover the gap. It is undefined where there is none, or nothing can close it any more. */
 export function coverText(
   t: TFunction,
   { missing, undated, daysLeft, sittings, pastSittings, sittingCredits }: Progress

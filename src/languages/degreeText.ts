@@ -6,17 +6,17 @@ import type { Profile } from '@/domain/profile/profile'
 import { leadingMeanText } from './figures'
 import { amountText } from './graduationText'
 
-/** The degree's type and course. Empty if the profile has neither. */
+/** Returns the degree's type and course. It is empty if the profile has neither. */
 export const studiesText = (t: TFunction, { degreeType, faculty, university }: Profile) =>
   [degreeType && t(`profile.degreeType.${degreeType}`), faculty ?? university].filter(Boolean).join(' · ')
 
-/** No two degrees have the same name: where their profiles do not tell them apart, their places do. */
+/** No two degrees have the same name: where their profiles do not tell them apart, their numbers do. */
 export function degreeName(t: TFunction, degrees: readonly Degree[], id: string) {
   const names = degrees.map(({ profile }) => studiesText(t, profile))
   const index = degrees.findIndex((degree) => degree.id === id)
-  const [name, place] = [names[index], index + 1]
-  if (!name) return t('degrees.unnamed', { place })
-  return names.filter((other) => other === name).length > 1 ? `${name} (${place})` : name
+  const [name, number] = [names[index], index + 1]
+  if (!name) return t('degrees.unnamed', { number })
+  return names.filter((other) => other === name).length > 1 ? `${name} (${number})` : name
 }
 
 export const degreeFigures = (t: TFunction, { exams, plan }: Degree) =>

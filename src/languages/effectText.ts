@@ -46,6 +46,6 @@ export const effectSentences = (t: TFunction, effect: GradeEffect, occasion?: Oc
   effect.consequences.map((consequence, index) =>
     fullSentence(
       consequenceClause(t, consequence, effect),
-      occasion && t(index === 0 ? `effect.opening.${occasion}` : 'effect.opening.second')
+      occasion && t(index === 0 ? `effect.prefix.${occasion}` : 'effect.prefix.second')
     )
   )

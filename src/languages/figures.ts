@@ -30,7 +30,7 @@ export const spokenStat = (t: TFunction, stats: Stats, field: keyof Stats) =>
 
 export const largeNumberText = (t: TFunction, value: number) => value.toLocaleString(t('locale'))
 
-/** The mean that the course uses, as a toast says it. Undefined while no exam is in the means. */
+/** Returns the mean that the course uses, as a toast says it. It is undefined while no exam is in the means. */
 export function leadingMeanText(t: TFunction, exams: readonly ExamScore[], plan: Plan) {
   const { mean } = leadingStats(plan)
   const value = statsOf(exams)[mean]

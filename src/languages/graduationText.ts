@@ -9,7 +9,7 @@ import { decimalText, typedText } from './figures'
 export const figureText = (t: TFunction, value: Exact | undefined) =>
   decimalText(t, value ? nearestHundredths(value) : null)
 
-/** A goal or a number of points, as its field shows it. */
+/** Returns a goal or a number of points, as its field shows it. */
 export const pointsText = (t: TFunction, value: PlanPoints['goal']) =>
   value === 'lode' ? `${GOAL_RANGE.max}L` : typedText(t, value)
 

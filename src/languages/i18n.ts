@@ -9,7 +9,7 @@ declare module 'i18next' {
   }
 }
 
-/** For what an event says. What is drawn takes `t` from `useTranslation`, or it would keep its old language. */
+/** Only events use this. A component takes `t` from `useTranslation`, or it would keep its old language. */
 export const i18n = createInstance().use(initReactI18next)
 
 void i18n.init({

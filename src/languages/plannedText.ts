@@ -10,7 +10,7 @@ import { amountText } from './graduationText'
 
 const ENGLISH_ORDINALS = ['th', 'st', 'nd', 'rd']
 
-/** Written here, since Hermes lacks the plural rules with which i18next would choose. */
+/** It is written here, since Hermes lacks the plural rules with which i18next would choose. */
 function ordinalText(t: TFunction, position: number) {
   if (t('locale') === 'it') return `${position}°`
   const isTeen = Math.floor(position / 10) === 1
@@ -49,7 +49,7 @@ export function attemptText(t: TFunction, attempt: Attempt) {
   return `${dayText(t, attempt.date)}: ${text}`
 }
 
-/** The words with which a sentence names a recorded exam. */
+/** Returns the words with which a sentence names a recorded exam. */
 export const recordedWords = (t: TFunction, exam: ExamDetails) => ({
   name: exam.name,
   date: dateText(t, exam),

@@ -1,4 +1,4 @@
-/** A sentence in three parts, so that a screen can set off the figure that it gives. The figure may be empty. */
+/** This is a sentence in three parts, so that a screen can set off the figure that it gives. The figure may be empty. */
 export type Sentence = { lead: string; figure: string; tail: string }
 
 /** A translation is given this in place of its figure, and no text of the student's comes before it. */
@@ -9,9 +9,9 @@ export function sentenceOf(text: string, figure = ''): Sentence {
   return { lead: text.slice(0, index), figure, tail: text.slice(index + 1) }
 }
 
-/** Clauses are written in lower case and without a full stop, so that they can stand alone or follow an `opening`. */
-export function fullSentence({ lead, figure, tail }: Sentence, opening?: string): Sentence {
-  const start = opening ? `${opening}, ${lead}` : lead.charAt(0).toUpperCase() + lead.slice(1)
+/** Clauses are written in lower case and without a full stop, so that they can stand alone or follow a `prefix`. */
+export function fullSentence({ lead, figure, tail }: Sentence, prefix?: string): Sentence {
+  const start = prefix ? `${prefix}, ${lead}` : lead.charAt(0).toUpperCase() + lead.slice(1)
   return { lead: start, figure, tail: `${tail}.` }
 }
 

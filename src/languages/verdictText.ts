@@ -20,7 +20,7 @@ function whereText(t: TFunction, { open, credits }: Forecast, rules: CourseRules
     : where
 }
 
-/** The words that any clause about a verdict can use. */
+/** Returns the words that any clause about a verdict can use. */
 export function verdictWords(t: TFunction, verdict: Verdict, forecast: Forecast, { rules }: Plan) {
   const { goal, pointsShort, wholeGrade } = verdict
   const { final, lodePossible } = wholeGrade?.mark ?? verdict.mark
@@ -34,7 +34,7 @@ export function verdictWords(t: TFunction, verdict: Verdict, forecast: Forecast,
   }
 }
 
-/** Which words are true of a verdict under these rules, and the figure that they give. */
+/** Chooses the words that are true of a verdict under these rules, and the figure that they give. */
 function wordingOf(
   t: TFunction,
   { kind, average, wholeGrade, pointsShort, mark }: Verdict,
@@ -56,7 +56,7 @@ function wordingOf(
   return [dropsWholeExams(rules) ? 'givesShort' : kind, String(pointsShort)] as const
 }
 
-/** What a clause about the forecast takes for granted, to stand at its end. */
+/** Returns what a clause about the forecast takes for granted, to stand at its end. */
 export function assumptionText(t: TFunction, { credits }: Forecast, plan: Plan) {
   if (credits.required === null) return t('verdict.assumes.listed')
   return plan.ungradedTotal === null && credits.rest > 0 ? t('verdict.assumes.allGraded') : ''

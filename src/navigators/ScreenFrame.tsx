@@ -5,7 +5,7 @@ import { ScreenErrorBoundary } from '@/components/feedback/ScreenErrorBoundary'
 import { surfaces } from '@/components/layout/surfaces'
 import { Sight, SightContext } from '@/services/inSight'
 
-/** Around every screen. One that is out of sight costs nothing: it is neither redrawn, laid out nor reachable. */
+/** Wraps every screen, so that one out of sight costs nothing: it is not rendered again, laid out or reachable. */
 export function ScreenFrame({ children, onBack }: { children: ReactNode; onBack?: () => void }) {
   const navigation = useNavigation()
   const focused = useIsFocused()

@@ -41,7 +41,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 
 type TabProps = {
   name: keyof TabRoutes
-  /** The one parameter that outlasts a change of tab. So the list opens on Passed, or on the exam to reveal. */
+  /** This is the one parameter that outlasts a change of tab. So the list opens on Passed, or on the exam to reveal. */
   revealId?: string
   active: boolean
   navigation: BottomTabBarProps['navigation']

@@ -14,12 +14,12 @@ const RESTORED_TABS: (keyof TabRoutes)[] = ['Exams', 'Charts', 'Profile']
 
 const TOUCHES = ['pointerdown', 'keydown', 'click'] as const
 
-/** For the presses of Back that close no screen: they close a dialog, or bring up a form's question. */
+/** These are for the presses of Back that close no screen: they close a dialog, or bring up a form's question. */
 const SPARE_ENTRIES = 3
 
 const entryDepth = (): number | undefined => history.state?.depth
 
-/** Of the entry whose screen was drawn first. */
+/** This is the browser history's depth when the app first rendered. */
 let startingDepth = 0
 
 /** A reload returns to a tab, or else to Home: a form's draft and a picked file do not outlive the page. */
@@ -30,7 +30,7 @@ export function initialState(): InitialState {
   return { routes: [{ name: 'Tabs', state: { routes: [{ name: tab }] } }] }
 }
 
-/** The way from Home to the screen in sight: another tab, if any, and then each pushed page. */
+/** Returns the way from Home to the screen in sight: another tab, if any, and then each pushed page. */
 function stepsOf(navigation: Navigation): Step[] {
   const [tabs, ...pages] = navigation.getRootState()?.routes ?? []
   const tab = tabs?.state?.routes[tabs.state.index ?? 0]?.name ?? 'Home'
@@ -108,7 +108,7 @@ export function followBrowserHistory(navigation: Navigation) {
 
   history.replaceState({ depth: entryDepth() ?? depth }, '')
   shownAt[depth] = stepsOf(navigation)
-  // Back may have been pressed since the first screen was drawn.
+  // Back may have been pressed since the first screen was rendered.
   queueMicrotask(arrive)
   const stops = [
     navigation.addListener('state', sync),

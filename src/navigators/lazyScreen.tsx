@@ -5,7 +5,7 @@ import { canReloadApp, reloadApp } from '@/services/installation'
 
 type Screens = typeof import('@/screens/lazyScreens')
 
-// Not React.lazy, which suspends on its first draw even when the code has arrived, and never retries a failed load.
+// React.lazy would suspend on its first render even when the code has arrived, and never retry a failed load.
 const useScreens = create<{ screens?: Screens; failed: boolean }>(() => ({ failed: false }))
 
 export const useHasLazyScreens = () => useScreens(({ screens }) => screens !== undefined)
@@ -29,7 +29,7 @@ async function retry() {
   if (canReload && useScreens.getState().failed) reloadApp()
 }
 
-/** A screen whose code Home does not wait for: on the web it is a second file, half of the app's size. */
+/** Home does not wait for this screen's code, which on the web is in a second file, half of the app's size. */
 export function lazyScreen(name: keyof Screens) {
   return function LazyScreen(props: object) {
     const { screens, failed } = useScreens()

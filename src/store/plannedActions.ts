@@ -8,7 +8,6 @@ import { movingBack, plannedDeletion } from './undoDeletion'
 
 const plannedIn = (plan: Plan, id: string) => find(plan.planned, id, 'plannedGone')
 
-/** What a student does with the exams to take. */
 export function plannedActions({ queued, change }: RecordQueue, newId: () => string) {
   const put = queued((make: (plan: Plan) => PlannedExam) =>
     change(({ plan }) => ({ plan: withPlanned(plan, make(plan)) }))

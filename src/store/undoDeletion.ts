@@ -33,7 +33,7 @@ export function plannedDeletion(exam: PlannedExam, before: DegreeValues): UndoSt
     subject,
     revert: ({ plan }) => ({ plan: { ...plan, planned: putInto(plan.planned) } }),
     isOutdated: ({ plan }) => isIn(plan.planned),
-    // Recorded since, it would count twice.
+    // If it has been recorded since, it would count twice.
     endsOffers: ({ exams }) => exams.some(({ id, name }) => names.get(id) !== name && nameKey(name) === key)
   }
 }
@@ -47,7 +47,7 @@ export function deadlineDeletion(deadline: Deadline, title: string, before: Degr
   }
 }
 
-/** A recorded exam that became `planned`. It can be taken back while that is as the move left it. */
+/** A recorded exam became `planned`. That can be taken back for as long as the exam to take is as the move left it. */
 export function movingBack(exam: Exam, planned: PlannedExam, before: DegreeValues): UndoStep {
   const { subject, putInto, isIn } = deletion(exam, exam.name, before.exams)
   const isAsLeft = (other: PlannedExam) => other.id === planned.id && isEqual(planned, other)

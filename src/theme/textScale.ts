@@ -1,7 +1,7 @@
 import { useWindowDimensions } from 'react-native'
 
-/** How much larger the reader has set their text. It can change while the app is open. */
+/** Returns how much larger the reader has set their text. It can change while the app is open. */
 export const useTextScale = () => useWindowDimensions().fontScale
 
-/** The part of that which styles must apply. Native text grows by itself. */
+/** This is the part of that which styles must apply. Native text grows by itself. */
 export const styleTextScale = 1

@@ -29,7 +29,7 @@ export const fonts = {
 
 export type FontName = keyof typeof fonts
 
-/** For SVG text and HTML inputs, which do not inherit the system font on the web. */
+/** SVG text and HTML inputs do not inherit the system font on the web. */
 export const systemFontFamily = Platform.select({
   web: '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif'
 })

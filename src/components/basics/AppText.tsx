@@ -3,7 +3,6 @@ import { type ColorName, colors, type FontName, fonts } from '@/theme'
 
 export type AppTextProps = TextProps & { font?: FontName; color?: ColorName; centred?: boolean }
 
-/** Text in one of the theme's fonts and colours. */
 export function AppText({ font = 'body', color = 'text', centred, style, ...text }: AppTextProps) {
   return <Text {...text} style={[styles.text, styles[font], inks[color], centred && styles.centred, style]} />
 }

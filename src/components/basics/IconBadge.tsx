@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native'
 import { colors, radii, space, useLargeText } from '@/theme'
 import { Icon, type IconName } from './Icon'
 
-/** The picture at the start of a row. It gives its room to large text. */
+/** This is the picture at the start of a row. It gives its room to large text. */
 export function IconBadge({ icon }: { icon: IconName }) {
   if (useLargeText()) return null
   return (

@@ -7,7 +7,6 @@ import { Icon, type IconName } from './Icon'
 import { IconBadge } from './IconBadge'
 import { Tappable } from './Tappable'
 
-/** One card of `LinkRow`s, with a hairline between them. */
 export function LinkRows({ children }: { children: ReactNode }) {
   return (
     <View style={[surfaces.card, styles.card]}>

@@ -3,7 +3,6 @@ import { AppText, type AppTextProps } from './AppText'
 
 type Props = AppTextProps & { sentence: Sentence; figureID?: string }
 
-/** A sentence with its figure in bold. */
 export function SentenceText({ sentence: { lead, figure, tail }, figureID, font, color, ...text }: Props) {
   return (
     <AppText {...text} font={font} color={color}>

@@ -18,13 +18,13 @@ export type TappableProps = Omit<PressableProps, 'style' | 'onPress'> & {
   style?: StyleProp<ViewStyle>
   /** If it returns a promise, further presses are ignored until that settles. */
   onPress?: () => unknown
-  /** Set where a tap replaces what is under the finger, so that a double tap does not hit the replacement. */
+  /** Set it where a tap replaces what is under the finger, so that a double tap does not hit the replacement. */
   preventDoubleTap?: boolean
-  /** Keyboard shortcuts on the web, by key name. */
+  /** These are keyboard shortcuts on the web, by key name. */
   keys?: Record<string, () => unknown>
 }
 
-/** Anything that can be tapped: large enough for a thumb, and dimmed while pressed. */
+/** Everything that can be tapped uses this, so it is large enough for a thumb and dims while pressed. */
 export function Tappable({
   style,
   onPress,
@@ -38,7 +38,7 @@ export function Tappable({
   function press(event: GestureResponderEvent) {
     if (pending.current) return
     clearToast()
-    // A key or a screen reader presses without a place.
+    // A key or a screen reader presses without coordinates.
     if (preventDoubleTap && event.nativeEvent.pageX)
       shieldSpot(event.nativeEvent.pageX, event.nativeEvent.pageY)
     const result = onPress?.()

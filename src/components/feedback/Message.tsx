@@ -6,11 +6,9 @@ import { Icon, type IconName } from '../basics/Icon'
 
 type Props = {
   testID: string
-  /** An icon's name, or a drawing. */
   picture: IconName | { drawing: ReactNode }
   title: string
   text?: string
-  /** Buttons that say what to do next. */
   children?: ReactNode
 }
 

@@ -6,7 +6,7 @@ import { Announcement } from './Announcement'
 
 type Props = { testID: string; text: string; warns?: boolean; action?: ReactNode }
 
-/** What the student should know before saving, above Save. */
+/** Shows what the student should know before saving, above Save. */
 export function PinnedNote({ testID, text, warns, action }: Props) {
   return (
     <ToastFloor testID={testID} style={[styles.note, warns && styles.warning]}>

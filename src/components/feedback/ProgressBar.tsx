@@ -3,7 +3,6 @@ import { colors } from '@/theme'
 
 type Props = { value: number; max: number; label: string; spokenValue?: string; inHero?: boolean }
 
-/** A thin progress bar that stops at full. */
 export function ProgressBar({ value, max, label, spokenValue, inHero }: Props) {
   const shown = Math.min(value, max)
   return (

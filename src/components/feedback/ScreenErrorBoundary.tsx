@@ -6,7 +6,7 @@ import { Button } from '../basics/Button'
 import { surfaces } from '../layout/surfaces'
 import { Message } from './Message'
 
-/** Turns an error while drawing into a message with a way on. */
+/** Turns an error while rendering into a message with a way on. */
 export function ScreenErrorBoundary({ children, onBack }: { children: ReactNode; onBack?: () => void }) {
   const { t } = useTranslation()
   return (

@@ -5,7 +5,7 @@ import { colors, fonts, radii, sizes, space, systemFontFamily } from '@/theme'
 import type { DateInputProps } from './dateInputProps'
 import { errorIdOf } from './Field'
 
-/** The browser's date picker, whose value is already a calendar day. */
+/** Shows the browser's date picker, whose value is already a calendar day. */
 export function DateInput({
   field,
   label,

@@ -26,7 +26,6 @@ type Props = Omit<FieldProps, 'label'> & {
   children: ReactNode
 }
 
-/** A control with its label above and its error or hint below. */
 export function Field({ field, label, error, hint, style, children }: Props) {
   const focus = use(FieldFocusContext)
   return (

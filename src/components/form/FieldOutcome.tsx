@@ -2,7 +2,7 @@ import { type ReactNode, use } from 'react'
 import { View } from 'react-native'
 import { FieldFocusContext } from '@/hooks/fieldFocus'
 
-/** What follows from a field, below it. The form keeps it in sight while that field is typed in. */
+/** Shows what follows from a field, below it. The form keeps it in sight while that field is typed in. */
 export function FieldOutcome({ field, children }: { field: string; children: ReactNode }) {
   const focus = use(FieldFocusContext)
   return (

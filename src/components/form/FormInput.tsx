@@ -9,11 +9,10 @@ import { Input, type InputProps } from './Input'
 
 export type FormInputProps = FieldProps &
   InputProps & {
-    /** The field that the return key moves to. */
+    /** This is the field that the return key moves to. */
     next?: string
   }
 
-/** A text input that belongs to a form. */
 export function FormInput({
   field,
   label,

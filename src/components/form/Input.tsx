@@ -6,7 +6,6 @@ import { colors, fonts, radii, sizes, space } from '@/theme'
 
 export type InputProps = TextInputProps & { ref?: Ref<TextInput>; invalid?: boolean }
 
-/** The app's filled text input. */
 export function Input({ invalid, style, onFocus, onBlur, onChangeText, ...input }: InputProps) {
   const [focused, setFocused] = useState(false)
   useReportTyping(focused)

@@ -19,7 +19,7 @@ type Props<Value> = FieldProps & {
   onClear?: () => void
 }
 
-/** A field whose choices are too long for segments, and open in a sheet. */
+/** Shows a field whose choices are too long for segments, and open in a sheet. */
 export function PickerField<Value extends string>(props: Props<Value>) {
   const { field, label, error, values, labelOf, selected, onChoose, onClear } = props
   const { t } = useTranslation()

@@ -11,13 +11,13 @@ type Props<Value> = {
   choices: Choice<Value>[]
   selected: Value | null
   onChoose: (value: Value) => void
-  /** For a choice that moves the form under the finger. */
+  /** Set it for a choice that moves the form under the finger. */
   preventDoubleTap?: boolean
   style?: StyleProp<ViewStyle>
   choiceStyle?: StyleProp<ViewStyle>
 }
 
-/** The app's segmented control: one choice among a few, all in view. */
+/** Shows the app's segmented control: one choice among a few, all in view. */
 export function RadioGroup<Value>({
   testID,
   label,

@@ -3,7 +3,6 @@ import type { Range } from '@/domain/validation'
 import { space, useTextScale } from '@/theme'
 import { FormInput, type FormInputProps } from './FormInput'
 
-/** A short input for a whole number, which shows its range while it is empty. */
 export function RangeInput({ range, ...entry }: FormInputProps & { range: Range }) {
   const width = 16 + 60 * useTextScale()
   return (

@@ -13,7 +13,6 @@ type Props = {
   onChange: (on: boolean) => void
 }
 
-/** A switch whose label is part of its target. */
 export function Toggle({ testID, label, hint, on, stacked, onChange }: Props) {
   return (
     <Tappable

@@ -4,7 +4,6 @@ import { colors, space } from '@/theme'
 import { surfaces } from './surfaces'
 import { ToastFloor } from './ToastFloor'
 
-/** Buttons pinned under a page's scrolling content. */
 export function ActionBar({ children }: { children: ReactNode }) {
   return <ToastFloor style={[surfaces.wrappingRow, styles.foot]}>{children}</ToastFloor>
 }

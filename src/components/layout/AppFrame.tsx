@@ -10,7 +10,6 @@ import { Inert } from './Inert'
 import { KeyboardProvider } from './KeyboardRoom'
 import { surfaces } from './surfaces'
 
-/** The app's centred column, with dialogs and then toasts drawn over it. */
 export function AppFrame({ children }: { children: ReactNode }) {
   return (
     <SafeAreaProvider style={styles.window}>

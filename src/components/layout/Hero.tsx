@@ -3,7 +3,6 @@ import type { ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
 import { colors, radii, space } from '@/theme'
 
-/** The purple panel of a page's leading figures. */
 export function Hero({ testID, children }: { testID?: string; children: ReactNode }) {
   return (
     <LinearGradient

@@ -9,11 +9,11 @@ import { TitleBar } from './TitleBar'
 
 type Props = {
   children: ReactNode
-  /** Absent where the feature draws its own title bar. */
+  /** It is absent where the feature renders its own title bar. */
   title?: string
-  /** Purple under the status bar, in place of white. */
+  /** It makes the status bar purple instead of white. */
   branded?: boolean
-  /** A page over the tabs: white, and clear of the home bar by itself. */
+  /** A page over the tabs is white, and keeps clear of the home bar by itself. */
   pushed?: boolean
 }
 

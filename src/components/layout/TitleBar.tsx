@@ -10,11 +10,10 @@ type Props = {
   onBack?: () => void
   /** This button stands at the right. */
   action?: ReactNode
-  /** White on purple. */
   branded?: boolean
 }
 
-/** A line under the title of every bar inside it. */
+/** This is a line under the title of every bar inside it. */
 export const SubtitleContext = createContext<string | undefined>(undefined)
 
 /** A tab's title stands left. With `onBack` the title is centred after a chevron. */

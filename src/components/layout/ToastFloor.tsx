@@ -5,7 +5,7 @@ import { useToast } from '@/hooks/useToast'
 
 const raiseToasts = (by: number) => useToast.setState(({ floor }) => ({ floor: floor + by }))
 
-/** A bar at the foot of a screen. Toasts stand above it while that screen is shown. */
+/** This is a bar at the foot of a screen. Toasts stand above it while that screen is shown. */
 export function ToastFloor(view: ViewProps) {
   const isFocused = useIsFocused()
   const [height, setHeight] = useState(0)

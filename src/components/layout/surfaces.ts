@@ -10,16 +10,15 @@ export const surfaces = StyleSheet.create({
     borderColor: colors.hairline,
     backgroundColor: colors.card
   },
-  /** A tinted box for figures that follow from what is around it. */
+  /** This is a tinted box for figures that follow from what is around it. */
   panel: {
     paddingHorizontal: space.medium,
     paddingVertical: space.tiles,
     borderRadius: radii.button,
     backgroundColor: colors.tint
   },
-  /** The padding and spacing of a page's scrolling content. */
   content: { flexGrow: 1, padding: space.gutter, gap: space.card },
-  /** Side by side while they fit, and stacked once the text is large. */
+  /** Its children stand side by side while they fit, and stack once the text is large. */
   wrappingRow: { flexDirection: 'row', flexWrap: 'wrap', gap: space.tiles },
   growing: { flexGrow: 1 }
 })

@@ -1,6 +1,6 @@
 /**
- * Tells a list where each row lies, so that it can jump to any of thousands without drawing those in between.
- * Text wraps, so rows that were drawn count at their measured height and the rest at the shortest seen.
+ * Tells a list where each row lies, so that it can jump to any of thousands without rendering those in between.
+ * Text wraps, so rows that were rendered count at their measured height and the rest at the shortest seen.
  */
 export class RowHeights<Row> {
   private readonly measured = new Map<string, number>()

@@ -7,7 +7,7 @@ import { Input } from '../form/Input'
 import { surfaces } from '../layout/surfaces'
 import { Dialog, DialogBody } from './Dialog'
 
-/** Accepted in every language, beside the language's own word. */
+/** It is accepted in every language, beside the language's own word. */
 const CONFIRMING_WORD = 'DELETE'
 
 type Props = {
@@ -15,9 +15,9 @@ type Props = {
   children: ReactNode
   acceptLabel: string
   cancelLabel?: string
-  /** For what cannot be undone: the button works only once the word is typed. */
+  /** Set it for what cannot be undone: the button then works only once the word is typed. */
   needsWord?: boolean
-  /** For an action that destroys nothing, and so is not red. */
+  /** Set it for an action that destroys nothing, so that its button is not red. */
   harmless?: boolean
   /** This button follows the other two. */
   otherAction?: ReactNode
@@ -25,7 +25,6 @@ type Props = {
   onCancel: () => void
 }
 
-/** Asks before an action. */
 export function Confirmation(props: Props) {
   return (
     <Dialog onDismiss={props.onCancel}>
@@ -34,7 +33,7 @@ export function Confirmation(props: Props) {
   )
 }
 
-/** The same question, for a `Dialog` whose fields keep their state inside it. */
+/** Asks the same question inside a `Dialog` whose fields keep their state there. */
 export function Question(props: Props) {
   const { title, children, acceptLabel, cancelLabel, needsWord, harmless, onAccept, onCancel } = props
   const { t } = useTranslation()

@@ -13,14 +13,14 @@ import { useOverlay } from './useOverlay'
 
 type Props = {
   onDismiss: () => void
-  /** Stands at the top and not in the middle, so that its controls stay put when it grows. */
+  /** It stands at the top instead of the middle, so that its controls stay put when it grows. */
   atTop?: boolean
   /** Rises from the foot of the screen, across its width. */
   isSheet?: boolean
   children: ReactNode
 }
 
-/** A dialog, open while it is mounted. State that its fields edit belongs inside it: a portal passes props on late. */
+/** It is open while it is mounted. State that its fields edit belongs inside it, because a portal passes props on late. */
 export function Dialog({ onDismiss, atTop, isSheet, children }: Props) {
   const { t } = useTranslation()
   const { isCovered } = useOverlay(onDismiss)

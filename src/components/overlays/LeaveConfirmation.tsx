@@ -12,7 +12,6 @@ type Props = {
   save?: (leave: () => void) => unknown
 }
 
-/** The question of a leave guard. */
 export function LeaveConfirmation({ asking, leave, stay, save }: Props) {
   const { t } = useTranslation()
   if (!asking) return null

@@ -19,7 +19,7 @@ export type MenuAction = {
   label: string
   icon: IconName
   destroys?: boolean
-  /** Why the action cannot be used now. It then looks disabled, and a tap gives this reason. */
+  /** This is why the action cannot be used now. It then looks disabled, and a tap gives this reason. */
   unavailable?: string
   onPress: () => unknown
 }
@@ -39,7 +39,7 @@ export function OverflowMenu({ testID, label, actions, onOpen }: Props) {
   return (
     <>
       <IconButton ref={button} testID={testID} label={label} icon="ellipsis-vertical" onPress={open} />
-      {/* Mounted only while open: on the web, Paper's menu closes itself when opened soon after mounting. */}
+      {/* It is mounted only while open, because on the web, Paper's menu closes itself when opened soon after mounting. */}
       {corner && <OpenMenu corner={corner} label={label} actions={actions} onClose={() => setCorner(null)} />}
     </>
   )

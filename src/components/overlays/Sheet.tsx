@@ -19,7 +19,6 @@ type Props = {
   onClose: () => void
 }
 
-/** A choice from a short list of `SheetOption`s. */
 export function Sheet({ title, children, footer, onClose }: Props) {
   const { t } = useTranslation()
   const paddingBottom = useSafeAreaInsets().bottom + space.small

@@ -4,7 +4,7 @@ import { clearToast } from '@/hooks/useToast'
 import { onBack } from '@/services/backButton'
 import { holdKeyboardFocus } from '@/services/keyboardFocus'
 
-/** The ids of those that are open, the topmost last. */
+/** These are the ids of those that are open, the topmost last. */
 const useOverlays = create<{ open: string[] }>(() => ({ open: [] }))
 
 function addOverlay(id: string) {

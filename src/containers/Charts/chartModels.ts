@@ -18,7 +18,7 @@ export type BarModel = {
   kind: 'bars'
   categoryTitle: string
   valueTitle: string
-  /** What the value axis must span. Bars grow from its start. */
+  /** This is what the value axis must span. Bars grow from its start. */
   range: Range
   /** Names the bars of a group, where it has more than one. */
   legend?: string[]
@@ -30,9 +30,9 @@ export type LineModel = {
   figure: 'weightedMean' | 'weightedBase'
   /** Points stand at their dates, or else at even steps. */
   overTime: boolean
-  /** Whether the grades are drawn too, which takes a figure on their scale. */
+  /** Tells whether the grades are drawn too, which takes a figure on their scale. */
   withGrades: boolean
-  /** The top of the scale, which the axis does not pass. */
+  /** This is the top of the scale, which the axis does not pass. */
   fullMarks: number
   points: CareerPoint[]
 }
@@ -81,7 +81,7 @@ const LINES = {
   base: { figure: 'weightedBase', overTime: true, withGrades: false, fullMarks: DEGREE_SCALE }
 } as const
 
-/** What a chart draws, or null if the record has nothing for it. */
+/** Returns what a chart draws, or null if the record has nothing for it. */
 export function chartModel(
   t: TFunction,
   name: ChartName,

@@ -13,7 +13,7 @@ export function lineSummary(t: TFunction, { points, figure }: LineModel) {
   })
 }
 
-/** The step between the two figures as shown, so that it agrees with them. The first exam has none. */
+/** Returns the step between the two figures as shown, so that it agrees with them. The first exam has none. */
 export function changeText(t: TFunction, { points, figure }: LineModel, index: number) {
   const before = points[index - 1]
   if (!before) return null

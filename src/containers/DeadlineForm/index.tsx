@@ -22,7 +22,7 @@ import { record } from '@/store/record'
 import { useDeadlineForm } from './useDeadlineForm'
 
 type Props = {
-  /** The deadline to edit, as it was when the form opened. Absent for a new one. */
+  /** This is the deadline as it was when the form opened. It is absent for a new one. */
   original?: Deadline
   onBack: () => void
 }

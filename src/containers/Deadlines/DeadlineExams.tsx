@@ -24,7 +24,7 @@ export function DeadlineExams({ progress: { deadline, counted, sittings }, onOpe
     <View style={styles.list}>
       {exams.length > 0 && (
         <AppText font="meta" color="textSecondary">
-          {t('deadlines.mendHint')}
+          {t('deadlines.correctHint')}
         </AppText>
       )}
       <ExamLinks testID="counted-exam" exams={newestFirst(counted)} onOpen={onOpenExam} />

@@ -16,11 +16,11 @@ export function DeleteAllPrompt({ onClose }: { onClose: () => void }) {
   const hasExams = count > 0
 
   // Another browser tab may have left nothing to ask about.
-  const isSettled = !hasExams && !hasDamage
+  const isDone = !hasExams && !hasDamage
   useEffect(() => {
-    if (isSettled) onClose()
-  }, [isSettled, onClose])
-  if (isSettled) return null
+    if (isDone) onClose()
+  }, [isDone, onClose])
+  if (isDone) return null
 
   async function deleteAll() {
     await withErrorToast(

@@ -7,7 +7,6 @@ import { record } from '@/store/record'
 
 type Props = { exam: Exam; onClose: () => void; onDeleted?: () => void }
 
-/** The one confirmation behind every way to delete an exam. */
 export function DeleteExamPrompt({ exam, onClose, onDeleted }: Props) {
   const { t } = useTranslation()
 

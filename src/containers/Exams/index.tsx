@@ -27,7 +27,7 @@ export type { Segment }
 
 type Props = AnswerProps & {
   segment?: Segment
-  /** An exam to bring into view, in whichever segment it is. */
+  /** This is an exam to bring into view, in whichever segment it is. */
   revealId?: string
   /** Follows a tap on a segment, and the end of revealing. */
   onShow: (segment: Segment) => void

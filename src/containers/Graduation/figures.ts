@@ -33,7 +33,7 @@ export const recordedFigures = (
   { name: 'start', label: t('graduation.start'), text: figureText(t, current?.start), mark: current }
 ]
 
-/** The final marks with 18 and with 30L in all the open exams. */
+/** Returns the final marks with 18 and with 30L in all the open exams. */
 export function rangeFigures(t: TFunction, { open }: Forecast): Figure[] {
   if (!open) return []
   const grades = {

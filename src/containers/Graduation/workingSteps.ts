@@ -18,7 +18,7 @@ type Context = { plan: Plan; nameOf: NameOf }
 const step = (label: string, ...lines: string[]): Step => ({ label, lines })
 const shortText = (t: TFunction, value: Hundredths) => typedText(t, value / 100)
 
-/** Four decimals, so that 104.497 is not seen as 104.50 and then rounded down. */
+/** It gives four decimals, so that 104.497 is not seen as 104.50 and then rounded down. */
 function exactText(t: TFunction, { tenThousandths, cut }: Exact) {
   if (!cut) return typedText(t, tenThousandths / 10_000)
   // Its last digit stands in for the dots, and keeps the zeros before it.
@@ -83,7 +83,7 @@ function finalSteps(t: TFunction, mark: Mark, { thesisPoints, bonusPoints }: Pla
   ]
 }
 
-/** Each step from the grades to a figure, with the sentences that go before and after them. */
+/** Returns each step from the grades to a figure, with the sentences that go before and after them. */
 export function workingOf(t: TFunction, { name, openGrade }: Figure, mark: Mark, { plan, nameOf }: Context) {
   const steps = meanSteps(t, mark, plan.rules, nameOf)
   if (name !== 'mean') steps.push(...startSteps(t, mark, plan.rules))

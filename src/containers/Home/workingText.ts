@@ -8,7 +8,7 @@ import { statText } from '@/languages/figures'
 const excluded = (exams: readonly Exam[], reason: ReturnType<typeof exclusionOf>) =>
   exams.filter((exam) => exclusionOf(exam) === reason)
 
-/** A statistic's sum in the student's own numbers. A base starts from the sums too, so that a calculator agrees. */
+/** Returns a statistic's sum in the student's own numbers. A base starts from the sums too, so that a calculator agrees. */
 export function workingText(t: TFunction, field: keyof Stats, exams: readonly Exam[]): string {
   const stats = statsOf(exams)
   if (stats[field] === null) return t('working.noGrades')
@@ -44,7 +44,7 @@ export function workingText(t: TFunction, field: keyof Stats, exams: readonly Ex
   }
 }
 
-/** The exams that make up a statistic, each with its part, and then those that stay out of it. */
+/** Returns the exams that make up a statistic, each with its part, and then those that stay out of it. */
 export function workingGroups(t: TFunction, field: keyof Stats, record: readonly Exam[]) {
   const exams = newestFirst(record)
   const resultOf = (exam: Exam) => resultText(t, exam)

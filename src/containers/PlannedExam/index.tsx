@@ -23,7 +23,7 @@ import { useLeaveGuard } from '@/hooks/useLeaveGuard'
 import { usePlannedForm } from './usePlannedForm'
 
 type Props = {
-  /** The planned exam to edit, as it was when the form opened. Absent for a new one. */
+  /** This is the exam to edit, as it was when the form opened. It is absent for a new one. */
   original?: PlannedExam
   onSaved: (id: string) => void
   onBack: () => void

@@ -6,7 +6,7 @@ import { nextSittingError } from '@/containers/shared/examFields/nextSittingErro
 import { withErrorToast } from '@/containers/shared/record/withErrorToast'
 import { dayOf } from '@/domain/calendarDay'
 import { PART_NAME_MAX_LENGTH } from '@/domain/exams/attempt'
-import { settleLode } from '@/domain/exams/examDraft'
+import { normalizeLode } from '@/domain/exams/examDraft'
 import type { PlannedExam } from '@/domain/graduation/plan'
 import {
   type Outcome,
@@ -32,7 +32,7 @@ export function useSittingForm(exam: PlannedExam, outcome: Outcome) {
     initial,
     validate: (draft) => readSitting(draft, inputContext(new Date())),
     errorText,
-    settle: settleLode
+    normalize: normalizeLode
   })
 
   const save = (onSaved: () => void) =>

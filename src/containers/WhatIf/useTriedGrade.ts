@@ -1,6 +1,6 @@
 import { useState } from 'react'
 import { withErrorToast } from '@/containers/shared/record/withErrorToast'
-import { readGrade, settleLode } from '@/domain/exams/examDraft'
+import { readGrade, normalizeLode } from '@/domain/exams/examDraft'
 import { optionalGrade } from '@/domain/exams/examSchema'
 import type { PlannedExam } from '@/domain/graduation/plan'
 import { NOT_TRIED } from '@/domain/graduation/plannedExams'
@@ -19,7 +19,7 @@ export function useTriedGrade({ id, grade, lode }: PlannedExam) {
   const draft = edit ?? { grade: numberText(grade), lode }
 
   async function change(changes: Partial<Draft>) {
-    const next = settleLode({ ...draft, ...changes }, draft)
+    const next = normalizeLode({ ...draft, ...changes }, draft)
     setEdit(next)
     setLeft(false)
     const tried = isValid(next) ? { grade: readGrade(next.grade), lode: next.lode } : NOT_TRIED

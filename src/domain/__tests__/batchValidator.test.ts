@@ -26,9 +26,9 @@ const ODD_VALUES = [
   {}
 ]
 
-const spoilt = (sound, fields) =>
+const spoilt = (valid, fields) =>
   fc
-    .tuple(sound, fc.dictionary(fc.constantFrom(...fields), fc.constantFrom(...ODD_VALUES), { maxKeys: 3 }))
+    .tuple(valid, fc.dictionary(fc.constantFrom(...fields), fc.constantFrom(...ODD_VALUES), { maxKeys: 3 }))
     .map(([value, changes]) => ({ ...value, ...changes }))
 
 test.each([

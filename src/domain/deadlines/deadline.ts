@@ -4,7 +4,6 @@ export const MAX_DEADLINES = 20
 export const DEADLINE_CREDITS_RANGE = { min: 1, max: 400 }
 export const DEADLINE_NAME_MAX_LENGTH = 60
 
-/** So many credits between two days, both included. */
 export type Deadline = {
   id: string
   name: string | null

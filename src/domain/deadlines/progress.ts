@@ -7,11 +7,11 @@ import type { Deadline } from './deadline'
 
 const isWithin = ({ from, by }: Deadline, day: CalendarDay) => day <= by && (from === null || day >= from)
 
-/** Whether some of the days up to `latest` are within the deadline and others are not. */
+/** Tells whether some of the days up to `latest` are within the deadline and others are not. */
 const dependsOnDay = ({ from, by }: Deadline, latest: CalendarDay) =>
   from === null ? latest > by : latest >= from
 
-/** Why an exam's credits do not count towards a deadline, or null if they do. */
+/** Returns why an exam's credits do not count towards a deadline, or null if they do. */
 export function whyNotCounted(deadline: Deadline, { date, dateUnknown, resultKind }: Exam) {
   const needsDate = dateUnknown && dependsOnDay(deadline, date)
   if (!needsDate && !isWithin(deadline, date)) return 'outside'
@@ -31,14 +31,14 @@ export function progressOf(deadline: Deadline, { exams, planned }: ExamLists, to
     counted,
     earned,
     missing: Math.max(0, deadline.credits - earned),
-    /** The exams that may count or not, depending on a date that nobody gave. */
+    /** These are the exams that may count or not, depending on a date that nobody gave. */
     undated,
-    /** What is missing even if all of those count. */
+    /** This is what is missing even if all of those count. */
     missingAtLeast: Math.max(0, deadline.credits - earned - creditsOf(undated)),
-    /** 0 on the last day, and negative after it. */
+    /** It is 0 on the last day, and negative after it. */
     daysLeft: daysBetween(today, deadline.by),
     sittings,
-    /** How many of them are over, with no outcome given. */
+    /** This is how many of them are over, with no outcome given. */
     pastSittings: sittings.filter(({ date }) => date < today).length,
     sittingCredits: creditsOf(sittings)
   }
@@ -46,7 +46,7 @@ export function progressOf(deadline: Deadline, { exams, planned }: ExamLists, to
 
 export type Progress = ReturnType<typeof progressOf>
 
-/** Those still running come first, the nearest first. Then those that are over, the latest first. */
+/** The running ones come first, the nearest first. Those that are over follow, the latest first. */
 export function inOrderOfUrgency(deadlines: readonly Deadline[], today: CalendarDay) {
   const sorted = [...deadlines].sort((a, b) => compareDays(a.by, b.by))
   return [...sorted.filter(({ by }) => by >= today), ...sorted.filter(({ by }) => by < today).reverse()]
@@ -59,7 +59,7 @@ export function standingOf({ missing, missingAtLeast, sittingCredits }: Progress
   return sittingCredits >= missingAtLeast ? 'undecided' : 'uncovered'
 }
 
-/** The nearest running deadline that is not met, and the latest that passed unmet and has not been dismissed. */
+/** Returns the nearest running deadline that is not met, and the latest that passed unmet and has not been dismissed. */
 export function unmetDeadlines(deadlines: readonly Deadline[], lists: ExamLists, today: CalendarDay) {
   const unmet = inOrderOfUrgency(deadlines, today)
     .map((deadline) => progressOf(deadline, lists, today))

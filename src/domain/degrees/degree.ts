@@ -11,7 +11,6 @@ import {
 
 export const MAX_DEGREES = 6
 
-/** The degree that every record starts with. */
 export const FIRST_DEGREE_ID = 'first'
 
 export type DegreeValues = { exams: readonly Exam[]; profile: Profile; plan: Plan }

@@ -4,7 +4,6 @@ import { flag, pastDay, wholeNumber } from '../validation'
 
 export const MARK_RANGE = { min: 66, max: 110 }
 
-/** When a degree was finished, and its real final mark. */
 export type Finish = { date: CalendarDay; mark: number; lode: boolean }
 
 export const finishSchema: ObjectSchema<Finish> = object({

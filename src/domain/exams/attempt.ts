@@ -4,7 +4,7 @@ import { type CalendarDay, compareDays } from '../calendarDay'
 export const MAX_ATTEMPTS = 50
 export const PART_NAME_MAX_LENGTH = 60
 
-/** The outcomes that an attempt's grade alone does not tell. A retake leaves the old result as `replaced`. */
+/** These are the outcomes that an attempt's grade alone does not tell. A retake leaves the old result as `replaced`. */
 export const STORED_OUTCOMES = ['waiting', 'part', 'replaced'] as const
 
 /** A sitting that did not give the exam its result. It enters no statistic. */
@@ -14,7 +14,6 @@ export type Attempt = {
   /** The field is stored only when it is true. */
   lode?: boolean
   outcome?: (typeof STORED_OUTCOMES)[number]
-  /** The name of the part that was passed, if the student gave one. */
   part?: string
 }
 

@@ -10,7 +10,7 @@ import {
   weightedMeanOf
 } from './statistics'
 
-/** The running figures after one exam in the average. */
+/** This is the running figures after one exam in the average. */
 export type CareerPoint = {
   exam: Exam & { grade: number }
   weightedMean: Hundredths
@@ -20,9 +20,9 @@ export type CareerPoint = {
 /** Every list of exams is oldest first. */
 export type ChartSeries = {
   career: CareerPoint[]
-  /** 18 to 30, then 30L. */
+  /** They go from 18 to 30, and then 30L. */
   grades: { label: string; exams: Exam[] }[]
-  /** Every course year up to the last one in use, and at least the first three. */
+  /** They cover every course year up to the last one in use, and at least the first three. */
   years: { courseYear: number; exams: Exam[]; stats: Stats }[]
   types: Record<ExamType, Exam[]>
 }

@@ -13,7 +13,7 @@ export const NOTES_MAX_LENGTH = 500
 export type ResultKind = (typeof RESULT_KINDS)[number]
 export type ExamType = (typeof EXAM_TYPES)[number]
 
-/** What a recorded exam and an exam to take share. Every field here survives a move between the two lists. */
+/** This is what a recorded exam and an exam to take share. Every field here survives a move between the two lists. */
 export type Course = {
   name: string
   credits: number
@@ -21,16 +21,15 @@ export type Course = {
   courseYear: number
   examType: ExamType
   notes: string | null
-  /** False on a graded exam that the student keeps out of the means. Absent otherwise. */
+  /** It is false on a graded exam that the student keeps out of the means, and absent otherwise. */
   inAverage?: boolean
   /** It is true on a recognised exam that stands for an internship or an idoneità, and absent otherwise. */
   replacesUngraded?: boolean
 }
 
-/** What a student enters about an exam. */
 export type ExamDetails = Course & {
   date: CalendarDay
-  /** True if nobody gave a date. `date` is then the day of the import, and the exam was passed on some day up to it. */
+  /** It is true if nobody gave a date. `date` is then the day of the import, and the exam was passed on some day up to it. */
   dateUnknown?: boolean
   grade: number | null
   lode: boolean
@@ -40,23 +39,21 @@ export type Exam = ExamDetails & {
   id: string
   createdAt: string
   updatedAt: string
-  /** The sittings before the one that passed it. The field is absent if there were none. */
+  /** These are the sittings before the one that passed it. The field is absent if there were none. */
   attempts?: readonly Attempt[]
-  /** The name under which a list last gave it, so that the list still finds it after a rename. */
+  /** This is the name under which a list last gave it, so that the list still finds it after a rename. */
   importedAs?: string
 }
 
-/** The parts of a result, which are only valid together. */
 export const RESULT_FIELDS = ['resultKind', 'grade', 'lode', 'inAverage', 'replacesUngraded'] as const
 
-/** The part of an exam that the statistics depend on. */
 export const SCORE_FIELDS = ['credits', ...RESULT_FIELDS] as const
 
 export type ExamScore = Pick<ExamDetails, (typeof SCORE_FIELDS)[number]>
 
 export const gradeText = (grade: number, lode: boolean) => `${grade}${lode ? 'L' : ''}`
 
-/** Why an exam stays out of the means, or null if it enters them. Every figure and explanation follows this. */
+/** Returns why an exam stays out of the means, or null if it enters them. Every figure and explanation follows this. */
 export function exclusionOf({ grade, inAverage }: Pick<ExamScore, 'grade' | 'inAverage'>) {
   if (grade === null) return 'ungraded'
   return inAverage === false ? 'switchedOff' : null

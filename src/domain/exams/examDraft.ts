@@ -5,12 +5,11 @@ import { type ExamDetails, GRADE_RANGE, SCORE_FIELDS } from './exam'
 import { examSchema } from './examSchema'
 import { spellsLodeOf } from './lode'
 
-/** An exam as the form holds it, with typed fields as their text. */
 export type ExamDraft = Required<Omit<ExamDetails, 'credits' | 'grade' | 'notes' | 'dateUnknown'>> & {
   credits: string
   grade: string
   notes: string
-  /** The stored day of an exam whose date is unknown. It is saved again for as long as `date` stays empty. */
+  /** This is the stored day of an exam whose date is unknown. It is saved again for as long as `date` stays empty. */
   fallbackDate: CalendarDay | null
 }
 
@@ -47,7 +46,7 @@ export const draftOf = (exam: ExamDetails): ExamDraft => ({
 
 const spellsLode = (grade: string) => spellsLodeOf(GRADE_RANGE.max, grade)
 
-/** A typed grade, which may be `30L`. */
+/** A typed grade may be `30L`. */
 export const readGrade = (grade: string) => (spellsLode(grade) ? GRADE_RANGE.max : readWholeNumber(grade))
 
 /** The switch keeps its place while another kind of result is chosen, but only a grade can be switched off. */
@@ -69,14 +68,13 @@ export const readDraft = ({ fallbackDate, ...draft }: ExamDraft) => ({
 
 export const allowsLode = (draft: Pick<ExamDraft, 'grade'>) => readGrade(draft.grade) === GRADE_RANGE.max
 
-/** Whether it has a grade that could be bettered. */
 export function canBeRefused({ grade, lode }: ExamDraft) {
   const value = readGrade(grade)
   return value !== null && value >= GRADE_RANGE.min && value <= GRADE_RANGE.max && !lode
 }
 
 /** Keeps a typed `30L` and the lode switch in step, and clears lode on leaving 30. */
-export function settleLode<Draft extends Pick<ExamDraft, 'grade' | 'lode'>>(
+export function normalizeLode<Draft extends Pick<ExamDraft, 'grade' | 'lode'>>(
   draft: Draft,
   before: Draft
 ): Draft {
@@ -87,8 +85,8 @@ export function settleLode<Draft extends Pick<ExamDraft, 'grade' | 'lode'>>(
 }
 
 /** Leaving Grade clears the grade and lode. */
-export const settleDraft = (draft: ExamDraft, before = draft): ExamDraft =>
-  settleLode(draft.resultKind === 'grade' ? draft : { ...draft, grade: '' }, before)
+export const normalizeDraft = (draft: ExamDraft, before = draft): ExamDraft =>
+  normalizeLode(draft.resultKind === 'grade' ? draft : { ...draft, grade: '' }, before)
 
 /** From an empty field, up starts at the lowest grade and down at the highest. */
 export function stepGrade(grade: string, direction: 1 | -1): string {
@@ -102,14 +100,14 @@ export function stepGrade(grade: string, direction: 1 | -1): string {
 const EFFECT_FIELDS = [...SCORE_FIELDS, 'date', 'dateUnknown'] as const
 const effectSchema = examSchema.pick(EFFECT_FIELDS)
 
-/** The fields that move a figure or a deadline. It is null until they are all valid. */
+/** Returns the fields that move a figure or a deadline. It is null until they are all valid. */
 export function scoreOf(draft: ExamDraft) {
   const exam = readDraft(draft)
   const fields = Object.fromEntries(EFFECT_FIELDS.map((field) => [field, exam[field]]))
   return validate(effectSchema, fields).value ?? null
 }
 
-/** An exam of which only some fields are known yet. The others are those of a blank form. */
+/** Returns an exam of which only some fields are known yet. The others are those of a blank form. */
 export const partialDetails = (known: Partial<ExamDetails>): ExamDetails => ({
   ...readDraft(blankDraft(EARLIEST_DAY)),
   credits: 0,

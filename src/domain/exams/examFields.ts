@@ -9,7 +9,7 @@ const RESULT = {
   cell: (exam) => String(exam.grade ?? exam.resultKind)
 } as const satisfies FieldSpec
 
-/** Each field's CSV column, in order, and its text there. Exams are compared by that text too. */
+/** Gives each field's CSV column, in order, and its text there. Exams are compared by that text too. */
 export const EXAM_FIELDS = {
   name: { column: 'name', cell: (exam) => exam.name },
   date: { column: 'date', cell: (exam) => exam.date },
@@ -33,6 +33,6 @@ export const COLUMNS = [...CELLS.keys()]
 
 export const cellText = (exam: ExamDetails, column: Column) => CELLS.get(column)!(exam)
 
-/** Equal for exams that agree in these columns. */
+/** It is equal for exams that agree in these columns. */
 export const fingerprint = (exam: ExamDetails, columns: readonly Column[] = COLUMNS) =>
   JSON.stringify(columns.map((column) => cellText(exam, column)))

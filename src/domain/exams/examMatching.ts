@@ -6,7 +6,7 @@ type Named = { name: string }
 
 export const NUMERALS = ['i', 'ii', 'iii', 'iv', 'v', 'vi']
 
-/** A degree's last exam, under its many names. */
+/** This is a degree's last exam, under its many names. */
 export const THESIS =
   /\b(?:tesi|thesis|dissertation|(?:prova|esame|elaborato) finale|final (?:exam|examination))\b/
 
@@ -30,7 +30,7 @@ const withoutPunctuation = (folded: string) =>
     .replace(/(?:(?!#)[\p{P} ])+/gu, ' ')
     .trim()
 
-/** Equal for names that a student would call the same: `Probabilità II` and `probabilita' - 2`. */
+/** It is equal for names that a student would call the same, such as `Probabilità II` and `probabilita' - 2`. */
 export function nameKey(name: string) {
   const folded = foldName(name)
   return withDigits(withoutPunctuation(folded)) || folded
@@ -43,7 +43,6 @@ export function namesakesOf<Item extends Named>(items: readonly Item[], name: st
   return key === '' ? [] : items.filter((item) => keyOf(item) === key)
 }
 
-/** Whether an exam other than `ownId` has this name and this date. */
 export const hasDuplicate = (
   exams: readonly Exam[],
   { name, date }: Pick<Exam, 'name' | 'date'>,
@@ -61,7 +60,7 @@ const countStarting = (words: string[], others: string[]) =>
   words.filter((word) => others.some((other) => other.startsWith(word))).length
 
 /**
- * The share, from 0 to 1, of the shorter name's words that start a word of the longer.
+ * Returns the share, from 0 to 1, of the shorter name's words that start a word of the longer.
  * It is 0 where their numerals conflict, as those of `Analisi 1` and `Analisi II` do.
  */
 export function nameLikeness(a: Named, b: Named) {

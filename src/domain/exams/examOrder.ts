@@ -7,7 +7,7 @@ function byDateThenCreation(a: Exam, b: Exam) {
   return 0
 }
 
-/** By date, then `createdAt`, then place in the stored list, which a stable sort keeps. */
+/** Exams of one date are ordered by `createdAt`, and then as they are stored, which a stable sort keeps. */
 export const oldestFirst = memoize((exams: readonly Exam[]): readonly Exam[] =>
   exams.slice().sort(byDateThenCreation)
 )

@@ -53,7 +53,7 @@ export const courseSchema: ObjectSchema<Course> = object({
   replacesUngraded: optionalFlag
 })
 
-/** For the form, the import and loading. A rule between fields must use `when`, which `batchValidator` follows. */
+/** The form, the import and loading all use this. A rule between fields must use `dependingOn`, which `batchValidator` follows. */
 export const examSchema: ObjectSchema<ExamDetails> = courseSchema.shape({
   date: pastDay,
   dateUnknown: optionalFlag,

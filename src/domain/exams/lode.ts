@@ -1,4 +1,4 @@
-/** What a student writes after a top mark to say that it has lode. */
+/** This is what a student writes after a top mark to say that it has lode. */
 export const LODE_SUFFIXES = ['l', 'lode', 'e l', 'e lode', 'con l', 'con lode']
 
 export const spellsLodeOf = (topMark: number, text: string) =>

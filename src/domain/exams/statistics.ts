@@ -1,12 +1,11 @@
 import { memoize } from '../memoize'
 import { type ExamScore, GRADE_RANGE, isInAverage } from './exam'
 
-/** A figure with two decimals, as a whole number: 27.60 is 2760. */
+/** This is a figure with two decimals, as a whole number: 27.60 is 2760. */
 export type Hundredths = number
 
 export const DEGREE_SCALE = 110
 
-/** The whole-number sums from which every statistic follows exactly. */
 export type Sums = {
   takenCount: number
   inAverageCount: number
@@ -73,7 +72,7 @@ export const statsOf = (exams: readonly ExamScore[]) => statsFrom(sumsOf(exams))
 export const hundredthsText = (value: Hundredths, decimalMark = '.') =>
   `${Math.floor(value / 100)}${decimalMark}${String(value % 100).padStart(2, '0')}`
 
-/** The statistics for a report in no language: counts as numbers, the rest with two decimals or null. */
+/** Returns the statistics for a report in no language: counts as numbers, the rest with two decimals or null. */
 export function printableStats(stats: Stats) {
   const text = (value: Hundredths | null) => (value === null ? null : hundredthsText(value))
   return {

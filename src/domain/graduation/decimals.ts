@@ -1,4 +1,4 @@
-/** Null for empty text and NaN for anything but a plain number, whose decimals follow a comma or a point. */
+/** Returns null for empty text and NaN for anything but a plain number, whose decimals follow a comma or a point. */
 export function readDecimal(text: string): number | null {
   const typed = text.trim().replace(',', '.').replace('−', '-')
   if (typed === '') return null

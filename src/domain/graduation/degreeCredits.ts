@@ -10,18 +10,18 @@ export type DegreeCredits = {
   required: number | null
   passed: number
   planned: number
-  /** Graded credits that are neither recorded nor planned. */
+  /** These are graded credits that are neither recorded nor planned. */
   rest: number
-  /** The credits of each exam that the rest stands for. */
+  /** These are the credits of each exam that the rest stands for. */
   restExams: number[]
-  /** Credits without a grade that are neither recorded nor planned. */
+  /** These are credits without a grade that are neither recorded nor planned. */
   ungraded: number
   total: number
-  /** How far the plan takes the total past the required credits. */
+  /** This is how far the plan takes the total past the required credits. */
   surplus: number
 }
 
-/** The exams of both lists that use up the degree's credits without a grade. */
+/** Returns the exams of both lists that use up the degree's credits without a grade. */
 export const ungradedExams = <Recorded extends ExamScore>(
   exams: readonly Recorded[],
   planned: readonly PlannedExam[]
@@ -30,7 +30,7 @@ export const ungradedExams = <Recorded extends ExamScore>(
   ...planned.filter((exam) => !exam.graded && !replacesGraded(exam))
 ]
 
-/** Into exams of the student's usual size, as evenly as whole numbers allow. */
+/** Splits the rest into exams of the student's usual size, as evenly as whole numbers allow. */
 function split(rest: number, credits: number, exams: number) {
   if (rest === 0) return []
   const [size, per] = exams === 0 ? [USUAL_EXAM_CREDITS, 1] : [credits, exams]

@@ -1,9 +1,9 @@
 import type { Hundredths } from '../exams/statistics'
 
-/** A fraction cut after four decimals, and whether anything was cut. That decides every rounding exactly. */
+/** This is a fraction cut after four decimals, and whether anything was cut. That decides every rounding exactly. */
 export type Exact = { tenThousandths: number; cut: boolean }
 
-/** For values that have two decimals at most, where it only removes the binary error. */
+/** The value has two decimals at most, so rounding only removes the binary error. */
 export const toHundredths = (value: number): Hundredths => Math.round(value * 100)
 
 export const exactOf = (value: Hundredths): Exact => ({ tenThousandths: value * 100, cut: false })

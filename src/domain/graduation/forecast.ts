@@ -12,7 +12,6 @@ import { type Verdict, verdictOf } from './verdict'
 
 export type RecordedExam = ExamScore & { id: string }
 
-/** The graded exams to take, and the rest. */
 export type OpenExams = {
   count: number
   credits: number
@@ -47,11 +46,11 @@ const poolOf = memoize((exams: readonly RecordedExam[]) =>
   })
 )
 
-/** The mean and the starting mark of the recorded exams. */
+/** Returns the mean and the starting mark of the recorded exams. */
 export const currentMark = (exams: readonly RecordedExam[], plan: Plan) =>
   markOf(poolOf(exams)(plan.rules), plan)
 
-/** Every graduation figure, from facts alone: a grade that was tried on What if has no part in it. */
+/** Returns every graduation figure, from facts alone: a grade that was tried on What if has no part in it. */
 export function forecastOf(
   exams: readonly RecordedExam[],
   plan: Plan,
@@ -87,7 +86,7 @@ export function forecastOf(
   }
 }
 
-/** The first of the plan's questions that is unanswered. A thesis that counted for nothing would put most goals out of reach. */
+/** Returns the first of the plan's questions that is unanswered. A thesis that counted for nothing would put most goals out of reach. */
 export function openPlanQuestion({ goal, thesisPoints }: Plan) {
   if (goal === null) return 'goal'
   return thesisPoints === null ? 'thesis' : null

@@ -4,14 +4,12 @@ import { type Exact, exactOf, nearestWhole, nextWhole, plus, quotient, toHundred
 import type { CourseRules, Plan } from './plan'
 import { type Dropped, dropLowest, type Pool } from './pool'
 
-/** Every step from a set of exams to a final mark. */
 export type Mark = {
   dropped: Dropped[]
-  /** Of what is left after the drop. */
+  /** The sum and the weight are those of what is left after the drop. */
   sum: Hundredths
   weight: number
   mean: Exact
-  /** The mean times the multiplier, plus the offset. */
   converted: Exact
   lodeCount: number
   lodePoints: Hundredths
@@ -36,7 +34,7 @@ function round(start: Exact, { rounding }: CourseRules) {
   return exactOf(100 * (rounding === 'up' ? nextWhole(start) : nearestWhole(start)))
 }
 
-/** Null for a pool without exams. */
+/** Returns null for a pool without exams. */
 export function markOf(pool: Pool, { rules, thesisPoints, bonusPoints }: Plan): Mark | null {
   if (pool.weight === 0) return null
   const { sum, weight, dropped } = dropLowest(pool, rules)

@@ -26,7 +26,6 @@ export const RULE_RANGES = {
 
 export type MeanKind = (typeof MEAN_KINDS)[number]
 
-/** How a course turns its exams into a starting mark. */
 export type CourseRules = {
   mean: MeanKind
   lodeValue: number
@@ -41,24 +40,23 @@ export type CourseRules = {
   lodeThreshold: number
 }
 
-/** The course fields that planning an exam asks for. The others are known once it has been in the Exam Form. */
+/** These are the course fields that planning an exam asks for. The others are known once it has been in the Exam Form. */
 export const PLANNED_COURSE_FIELDS = ['name', 'credits', 'notes'] as const
 
-/** An exam still to take. `grade` is the one tried on What if, and counts nowhere else. */
+/** This is an exam still to take. `grade` is the one tried on What if, and counts nowhere else. */
 export type PlannedExam = Partial<Course> &
   Pick<Course, (typeof PLANNED_COURSE_FIELDS)[number]> & {
     id: string
-    /** Whether its result will enter the means. */
+    /** Tells whether its result will enter the means. */
     graded: boolean
     grade: number | null
     lode: boolean
-    /** Its next sitting. */
     date: CalendarDay | null
     /** They are ordered oldest first. */
     attempts: readonly Attempt[]
   }
 
-/** The recorded exams and the planned ones, which saving an exam changes together. */
+/** These are the recorded exams and the planned ones, which saving an exam changes together. */
 export type ExamLists = { exams: readonly Exam[]; planned: readonly PlannedExam[] }
 
 export type Goal = number | 'lode'
@@ -77,7 +75,7 @@ export type Plan = PlanPoints & {
   planned: readonly PlannedExam[]
   deadlines: readonly Deadline[]
   finished: Finish | null
-  /** Whether the list of passed exams is grouped by course year. It is absent until the student has chosen. */
+  /** Tells whether the list of passed exams is grouped by course year. It is absent until the student has chosen. */
   groupsByYear?: boolean
 }
 
@@ -105,7 +103,7 @@ export const EMPTY_PLAN: Plan = {
   finished: null
 }
 
-/** The statistics that lead on Home, in previews and in toasts, for each mean that a course may use. */
+/** These are the statistics that lead on Home, in previews and in toasts, for each mean that a course may use. */
 const LEADING_STATS = {
   weighted: { mean: 'weightedMean', base: 'weightedBase' },
   arithmetic: { mean: 'arithmeticMean', base: 'arithmeticBase' }
@@ -113,17 +111,15 @@ const LEADING_STATS = {
 
 export const leadingStats = (plan: Plan) => LEADING_STATS[plan.rules.mean]
 
-/** The rules in which a course departs from the standard ones. A unit says nothing while no grade is dropped. */
+/** Returns the rules in which a course departs from the standard ones. A unit says nothing while no grade is dropped. */
 export const ownRules = (rules: CourseRules) =>
   (Object.keys(STANDARD_RULES) as (keyof CourseRules)[]).filter(
     (rule) => rule !== 'dropUnit' && rules[rule] !== STANDARD_RULES[rule]
   )
 
-/** Whether the starting mark can differ from the base of the leading mean. */
 export const hasOwnRules = (plan: Plan) =>
   ownRules(plan.rules).some((rule) => rule !== 'mean' && rule !== 'lodeThreshold')
 
-/** Whether there is nothing for a forecast to go on. */
 export const isUntouched = (plan: Plan) =>
   ownRules(plan.rules).length === 0 &&
   [plan.goal, plan.thesisPoints, plan.ungradedTotal].every((answer) => answer === null) &&
@@ -137,6 +133,5 @@ export const isPlanEmpty = (plan: Plan) =>
 export const dropsWholeExams = ({ mean, dropUnit, dropCount }: CourseRules) =>
   mean === 'weighted' && dropUnit === 'exams' && dropCount > 0
 
-/** Whether the figures depend on how many exams the credits are split into. */
 export const countsExams = (rules: CourseRules) =>
   rules.mean === 'arithmetic' || dropsWholeExams(rules) || rules.pointsPerLode > 0

@@ -9,7 +9,6 @@ export const NOT_TRIED: TriedGrade = { grade: null, lode: false }
 
 export const OPEN = { graded: true, ...NOT_TRIED }
 
-/** An exam that has just been planned. */
 export const NO_SITTINGS: Pick<PlannedExam, 'date' | 'notes' | 'attempts'> = {
   date: null,
   notes: null,
@@ -24,13 +23,13 @@ export const withoutPlanned = (plan: Plan, id: string): Plan => ({
   planned: plan.planned.filter((exam) => exam.id !== id)
 })
 
-/** In the place of the exam with its id, or else last. */
+/** Replaces the exam with the same id, or else adds it last. */
 export const withPlanned = (plan: Plan, exam: PlannedExam): Plan => ({
   ...plan,
   planned: withItem(plan.planned, exam)
 })
 
-/** What is left of an exam once its result is taken away. */
+/** Returns what is left of an exam once its result is taken away. */
 export const plannedFrom = (id: string, exam: ExamDetails & Pick<Exam, 'attempts'>): PlannedExam => ({
   id,
   ...courseOf(exam),
@@ -41,7 +40,7 @@ export const plannedFrom = (id: string, exam: ExamDetails & Pick<Exam, 'attempts
 })
 
 /**
- * What is known of the course of an exam to take. The kind of result that it once had holds only while it agrees with
+ * Returns what is known of the course of an exam to take. The kind of result that it once had holds only while it agrees with
  * `graded`, which the student may have changed since. If one without a grade is recognised, it replaces no graded exam.
  */
 export function plannedCourse(exam: PlannedExam): Partial<Course> {

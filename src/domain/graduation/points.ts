@@ -12,6 +12,6 @@ const READERS: Record<keyof PlanPoints, (text: string) => unknown> = {
   ungradedTotal: readWholeNumber
 }
 
-/** Undefined for text that is not valid. An empty field means no points, or no answer. */
+/** Returns undefined for text that is not valid. An empty field means no bonus, or no answer. */
 export const readPoints = (field: keyof PlanPoints, text: string) =>
   validate(planPointsSchema.pick([field]), { [field]: READERS[field](text) }).value?.[field]

@@ -1,23 +1,23 @@
 import type { Hundredths } from '../exams/statistics'
 import type { CourseRules } from './plan'
 
-/** A recorded or planned exam, as the course's rules see it. One of the rest has no id. */
+/** This is a recorded or planned exam, as the course's rules see it. One of the rest has no id. */
 export type Counted = { id: string | null; credits: number; value: Hundredths; lode: boolean }
 
-/** What the rules need of any number of exams: their sums, and the few that could be dropped. */
+/** This is what the rules need of any number of exams: their sums, and the few that could be dropped. */
 export type Pool = {
   /** Credits for a weighted mean, exams for an arithmetic one. */
   weight: number
-  /** Each value times its weight. */
+  /** It adds up each value times its weight. */
   sum: Hundredths
-  /** In the unit in which grades are dropped. */
+  /** It is counted in the unit in which grades are dropped. */
   size: number
   lodeCount: number
-  /** In the order in which they would be dropped. */
+  /** They are in the order in which they would be dropped. */
   lowest: readonly Counted[]
 }
 
-/** An exam that is left out of the mean, with as many of its credits as are left out. */
+/** This is an exam that is left out of the mean, with as many of its credits as are left out. */
 export type Dropped = { exam: Counted; credits: number }
 
 export const EMPTY_POOL: Pool = { weight: 0, sum: 0, size: 0, lodeCount: 0, lowest: [] }
@@ -38,16 +38,16 @@ export function addToPool(pool: Pool, exams: readonly Counted[], rules: CourseRu
     if (exam.lode) lodeCount += 1
 
     // An exam has at least one credit, so in either unit no more than `dropCount` exams are touched.
-    let place = lowest.length
-    while (place > 0 && dropsBefore(exam, lowest[place - 1]!)) place -= 1
-    if (place >= rules.dropCount) continue
-    lowest.splice(place, 0, exam)
+    let index = lowest.length
+    while (index > 0 && dropsBefore(exam, lowest[index - 1]!)) index -= 1
+    if (index >= rules.dropCount) continue
+    lowest.splice(index, 0, exam)
     if (lowest.length > rules.dropCount) lowest.pop()
   }
   return { weight, sum, size, lodeCount, lowest }
 }
 
-/** For exams that all take one value. They are pooled once, so each value tried costs the same whatever their number. */
+/** The exams all take one value. They are pooled once, so each value tried costs the same whatever their number. */
 export function poolAtEachValue(
   pool: Pool,
   exams: readonly Pick<Counted, 'id' | 'credits'>[],

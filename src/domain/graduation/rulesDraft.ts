@@ -8,7 +8,6 @@ type Chosen = 'mean' | 'dropUnit' | 'rounding'
 
 export type TypedRule = Exclude<keyof CourseRules, Chosen>
 
-/** The rules as their form holds them, with typed fields as their text. */
 export type RulesDraft = Pick<CourseRules, Chosen> & Record<TypedRule, string>
 
 /** Its keys are in the order of the form. */

@@ -16,7 +16,7 @@ function bisect(failing: Hundredths, reaching: Hundredths, reaches: Test) {
 }
 
 /**
- * The least average from which every higher one reaches the goal, or null if 30 does not.
+ * Returns the least average from which every higher one reaches the goal, or null if 30 does not.
  * A mark can fall as the average rises, but only at a whole grade, where other exams become the dropped ones.
  */
 export function leastAverage(reaches: Test): Hundredths | null {

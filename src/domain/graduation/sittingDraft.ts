@@ -6,7 +6,6 @@ import { type InputContext, validate, type Validated } from '../validation'
 import type { PlannedExam } from './plan'
 import { nextSittingSchema, sittingAfter, unansweredDay } from './sittings'
 
-/** How a sitting can end without passing the exam. */
 export type Outcome = 'waiting' | 'part' | 'refused' | 'failed' | 'skipped'
 
 export type SittingDraft = {

@@ -9,10 +9,9 @@ export type DatedExam = PlannedExam & { date: CalendarDay }
 
 export const isDated = (exam: PlannedExam): exam is DatedExam => exam.date !== null
 
-/** Whether the day of its sitting has come. */
 export const isDue = (exam: PlannedExam, today: CalendarDay) => isDated(exam) && exam.date <= today
 
-/** The day of the sitting whose result the student is waiting for, if there is one. */
+/** Returns the day of the sitting whose result the student is waiting for, if there is one. */
 export const awaitedDay = ({ attempts }: PlannedExam) => attempts.find(isWaiting)?.date
 
 const byDate = (planned: readonly PlannedExam[]) =>
@@ -23,7 +22,7 @@ export const soonestFirst = memoize((planned: readonly PlannedExam[]): readonly 
   ...new Set([...planned.filter(awaitedDay), ...byDate(planned), ...planned])
 ])
 
-/** The sittings that have yet to be answered, the oldest first, and then those of the next day that has any. */
+/** Returns the sittings that have yet to be answered, the oldest first, and then those of the next day that has any. */
 export function nearSittings(planned: readonly PlannedExam[], today: CalendarDay) {
   const dated = byDate(planned)
   const nextDay = dated.find(({ date }) => date > today)?.date
@@ -33,15 +32,15 @@ export function nearSittings(planned: readonly PlannedExam[], today: CalendarDay
   }
 }
 
-/** The day of the sitting that the student has taken and not yet given the result of, if it is known. */
+/** Returns the day of the sitting that the student has taken and not yet given the result of, if it is known. */
 export const unansweredDay = (exam: PlannedExam, today: CalendarDay) =>
   awaitedDay(exam) ?? (isDue(exam, today) ? exam.date : null)
 
-/** The sitting that is still ahead once the exam has been taken on `day`. */
+/** Returns the sitting that is still ahead once the exam has been taken on `day`. */
 export const sittingAfter = ({ date }: PlannedExam, day: CalendarDay) =>
   date !== null && date > day ? date : null
 
-/** The attempts that stay once the student gives a result, which ends the wait for one. */
+/** Returns the attempts that stay once the student gives a result, which ends the wait for one. */
 export const answeredAttempts = ({ attempts }: PlannedExam) =>
   attempts.filter((attempt) => !isWaiting(attempt))
 
@@ -50,7 +49,7 @@ export const withAttempt = (exam: PlannedExam, attempt: Attempt): PlannedExam =>
   attempts: joinAttempts(answeredAttempts(exam), [attempt])
 })
 
-/** The sitting that follows the one on `date`, if the form has that field. */
+/** The next sitting must follow the one on `date`, if the form has that field. */
 export const nextSittingSchema = object({
   next: anyDay
     .nullable()

@@ -4,16 +4,16 @@ import type { Mark } from './mark'
 import { type CourseRules, dropsWholeExams, type Goal } from './plan'
 import { HIGHEST_AVERAGE, leastAverage, LOWEST_AVERAGE } from './search'
 
-/** How a goal stands. `mark` is what the average needed gives, or else 30 in all, or the final mark. */
+/** This is how a goal stands. `mark` is what the average needed gives, or else 30 in all, or the final mark. */
 export type Verdict = { goal: Goal; mark: Mark; wholeGrade?: WholeGrade } & (
   | { kind: 'average' | 'safe'; average: Hundredths; pointsShort: 0 }
   | { kind: 'lodi' | 'short' | 'met' | 'missed'; average: null; pointsShort: number }
 )
 
-/** The least of 18 to 30L that, in each open exam, reaches the goal as every higher one does. */
+/** This is the least of 18 to 30L that, in each open exam, reaches the goal as every higher one does. */
 export type WholeGrade = { grade: number; lode: boolean; mark: Mark; isForOneExam: boolean }
 
-/** The marks that are possible while exams are open. `isOneExam` is set if one exam to take is all that is open. */
+/** These are the marks that are possible while exams are open. `isOneExam` is set if one exam to take is all that is open. */
 export type Prospects = { withAll(value: Hundredths): Mark; withAllLode: Mark; isOneExam: boolean }
 
 function leastWholeGrade({ withAll, withAllLode, isOneExam }: Prospects, reaches: (mark: Mark) => boolean) {
@@ -62,7 +62,7 @@ export function goalStandingOf({ kind, wholeGrade }: Verdict): GoalStanding {
 const difficultyOf = ({ kind, average, pointsShort }: Verdict) =>
   kind === 'met' ? 0 : (average ?? HIGHEST_AVERAGE + pointsShort)
 
-/** Whether the goal is nearer by the first verdict than by the second. */
+/** Tells whether the goal is nearer by the first verdict than by the second. */
 export const isEasier = (verdict: Verdict, other: Verdict) =>
   goalStandingOf(verdict) !== 'lost' &&
   (goalStandingOf(other) === 'lost' || difficultyOf(verdict) < difficultyOf(other))

@@ -10,7 +10,7 @@ export type DegreeType = (typeof DEGREE_TYPES)[number]
 
 const USUAL_CREDITS: Partial<Record<DegreeType, number>> = { bachelor: 180, master: 120 }
 
-/** Null for a type whose credits differ from course to course. */
+/** Returns null for a type whose credits differ from course to course. */
 export const usualCredits = (type: DegreeType | null) => (type && USUAL_CREDITS[type]) ?? null
 
 export type ProfileDetails = {

@@ -3,10 +3,9 @@ import { type ProfileDetails, usualCredits } from './profile'
 
 export type TypedProfileField = Exclude<keyof ProfileDetails, 'gender' | 'degreeType'>
 
-/** A profile as the form holds it, with typed fields as their text. */
 export type ProfileDraft = Pick<ProfileDetails, 'gender' | 'degreeType'> &
   Record<TypedProfileField, string> & {
-    /** The credits that a degree type filled in, and that the next type may replace. Never stored. */
+    /** These are the credits that a degree type filled in, and that the next type may replace. They are never stored. */
     filledInCredits: string
   }
 
@@ -39,7 +38,7 @@ export const readProfileDraft = (draft: ProfileDraft): ProfileDetails => ({
 })
 
 /** The required credits follow the degree type, unless the student has typed them. */
-export function settleProfileDraft(draft: ProfileDraft, before: ProfileDraft): ProfileDraft {
+export function normalizeProfileDraft(draft: ProfileDraft, before: ProfileDraft): ProfileDraft {
   if (draft.requiredCredits !== before.requiredCredits) return { ...draft, filledInCredits: '' }
   const isNewType = draft.degreeType !== null && draft.degreeType !== before.degreeType
   const isTyped = draft.requiredCredits !== '' && draft.requiredCredits !== draft.filledInCredits

@@ -3,7 +3,7 @@ import isEqual from 'fast-deep-equal'
 import type { CalendarDay } from '../calendarDay'
 import { type Attempt, joinAttempts, withoutAttempts } from '../exams/attempt'
 import type { Exam } from '../exams/exam'
-import { draftOf, type ExamDraft, partialDetails, settleDraft } from '../exams/examDraft'
+import { draftOf, type ExamDraft, partialDetails, normalizeDraft } from '../exams/examDraft'
 import { nameKey, namesakesOf } from '../exams/examMatching'
 import { searchByName } from '../exams/examSearch'
 import type { ExamLists, PlannedExam } from '../graduation/plan'
@@ -25,7 +25,7 @@ type Linking = {
 }
 
 export type ExamEntry = ExamDraft & {
-  /** Whether a pass with fewer credits ends the exam to take, instead of leaving the others. */
+  /** Tells whether a pass with fewer credits ends the exam to take, instead of leaving the others. */
   endsPlanned: boolean
   removedAttempts: readonly Attempt[]
   linking: Linking
@@ -43,7 +43,6 @@ export const entryOf = (draft: ExamDraft): ExamEntry => ({
   linking: { target: NO_LINK, isChosen: false, unlinked: draft, typed: [] }
 })
 
-/** Whether leaving the form would lose anything. */
 export const isEdited = (entry: ExamEntry, initial: ExamEntry) =>
   entry.removedAttempts.length > 0 || !isEqual(fieldsOf(entry), fieldsOf(initial))
 
@@ -68,12 +67,12 @@ function filledBy(target: LinkTarget, { today, original }: EntryContext): Partia
 function relink(entry: ExamEntry, changes: Partial<Linking>, context: EntryContext): ExamEntry {
   const linking = { ...entry.linking, ...changes }
   const { unlinked, target, typed } = linking
-  const draft = settleDraft({ ...unlinked, ...filledBy(target, context), ...pick(entry, typed) })
+  const draft = normalizeDraft({ ...unlinked, ...filledBy(target, context), ...pick(entry, typed) })
   return { ...entry, ...draft, endsPlanned: false, linking }
 }
 
 /** Applies what the student has typed or tapped in the `edited` fields. */
-export function settleEntry(
+export function normalizeEntry(
   entry: ExamEntry,
   before: ExamEntry,
   edited: string[],
@@ -83,16 +82,16 @@ export function settleEntry(
   const typed = [
     ...new Set([...entry.linking.typed, ...edited, ...(edited.includes('grade') ? ['resultKind'] : [])])
   ]
-  const settled = { ...entry, ...settleDraft(entry, before), linking: { ...entry.linking, typed } }
+  const normalized = { ...entry, ...normalizeDraft(entry, before), linking: { ...entry.linking, typed } }
   const { target, isChosen } = entry.linking
   const { planned, original } = context
-  if (!canLink(entry, original)) return relink(settled, { target: NO_LINK, isChosen: false }, context)
+  if (!canLink(entry, original)) return relink(normalized, { target: NO_LINK, isChosen: false }, context)
 
   const keepsTarget = isChosen || (target.planned && nameKey(target.planned.name) === nameKey(entry.name))
   const mayLink = entry.name !== before.name || !canLink(before, original)
-  if (keepsTarget || !mayLink) return settled
+  if (keepsTarget || !mayLink) return normalized
   const named = plannedNamed(planned, entry.name)
-  return relink(settled, { target: named ? { planned: named } : NO_LINK }, context)
+  return relink(normalized, { target: named ? { planned: named } : NO_LINK }, context)
 }
 
 /** A suggestion types the name and the credits for the student, so the link still follows the name. */
@@ -120,7 +119,7 @@ export function withChosenLink(entry: ExamEntry, target: LinkTarget, context: En
   )
 }
 
-/** The recorded exams that a new one of their name may be a retake of. */
+/** Returns the recorded exams that a new one of their name may be a retake of. */
 export const replaceable = ({ name }: ExamDraft, { exams, original }: EntryContext) =>
   original ? [] : namesakesOf(exams, name)
 
@@ -130,7 +129,7 @@ export function retakeOf(replaced: Exam, { linking }: ExamEntry, { planned }: Ex
   return { replaced, planned: namesakes.find(({ id }) => id === linking.target.planned?.id) ?? namesakes[0] }
 }
 
-/** The credits of the linked exam to take that the entry does not cover, which the student keeps or gives up. */
+/** Returns the credits of the linked exam to take that the entry does not cover, which the student keeps or gives up. */
 export function creditsShort(entry: ExamEntry, original?: Exam) {
   const { planned, replaced } = entry.linking.target
   const size = sizeOf(entry)
@@ -142,7 +141,7 @@ export const linkOf = (entry: ExamEntry, original?: Exam): Link => ({
   creditsLeft: entry.endsPlanned ? 0 : creditsShort(entry, original)
 })
 
-/** Whether neither the student nor the name has settled the link. A recorded name means no link, since names may repeat. */
+/** Tells whether neither the student nor the name has decided the link. A recorded name means no link, since names may repeat. */
 export function isLinkOpen(entry: ExamEntry, { exams, planned, original }: EntryContext) {
   const { target, isChosen } = entry.linking
   if (planned.length === 0 || isChosen || target.planned || !canLink(entry, original)) return false
@@ -154,11 +153,11 @@ export function isLinkOpen(entry: ExamEntry, { exams, planned, original }: Entry
 const passable = (entry: ExamEntry, { planned, original }: EntryContext) =>
   original ? planned.filter((exam) => creditsGained(sizeOf(entry), original, exam) > 0) : planned
 
-/** The exams to take that the entry can be linked to, the closest first. */
+/** Returns the exams to take that the entry can be linked to, the closest first. */
 export const linkOptions = (entry: ExamEntry, context: EntryContext) =>
   closestFirst(passable(entry, context), sizeOf(entry))
 
-/** The exams to take that the form asks about, because the entry's name is similar to theirs. */
+/** Returns the exams to take that the form asks about, because the entry's name is similar to theirs. */
 export const doubtsOf = (entry: ExamEntry, context: EntryContext) =>
   isLinkOpen(entry, context) ? similarPlanned(passable(entry, context), sizeOf(entry)) : []
 
@@ -168,7 +167,7 @@ export function suggestionsOf({ name, credits, linking }: ExamEntry, { planned, 
   return isOpen ? searchByName(planned, name) : []
 }
 
-/** What the exam keeps beside its fields: the notes of the linked exam, and the earlier attempts. It is null if there are none. */
+/** Returns what the exam keeps beside its fields: the notes of the linked exam, and the earlier attempts. It is null if there are none. */
 export function historyOf(entry: ExamEntry, original?: Exam) {
   const link = linkOf(entry, original)
   const notes = linkedNotes(link)

@@ -6,13 +6,11 @@ import type { ExamLists, PlannedExam } from '../graduation/plan'
 import { plannedCourse } from '../graduation/plannedExams'
 import { answeredAttempts } from '../graduation/sittings'
 
-/** The other exams that saving one changes, as they were when the screen named them. */
+/** This is the other exams that saving one changes, as they were when the screen named them. */
 export type Link = {
-  /** The exam to take that it passes. */
   planned?: PlannedExam
-  /** The credits of `planned` that stay to take after a module. Without any, that exam goes. */
+  /** These are the credits of `planned` that stay to take after a module. Without any, that exam goes. */
   creditsLeft?: number
-  /** The recorded exam whose result it replaces. */
   replaced?: Exam
 }
 
@@ -23,7 +21,7 @@ const storedAs = <Item extends { id: string }>(items: readonly Item[], { id }: I
 
 const resultOf = (exam: Exam) => [courseOf(exam), attemptOf(exam)]
 
-/** The link with its exams as they are stored now, or undefined if another browser tab has changed what it showed of them. */
+/** Returns the link with its exams as they are stored now, or undefined if another browser tab has changed what it showed of them. */
 export function currentLink(lists: ExamLists, link: Link): Link | undefined {
   const planned = link.planned && storedAs(lists.planned, link.planned)
   const replaced = link.replaced && storedAs(lists.exams, link.replaced)
@@ -33,15 +31,15 @@ export function currentLink(lists: ExamLists, link: Link): Link | undefined {
   return holds ? { ...link, planned, replaced } : undefined
 }
 
-/** The course fields that an exam takes from its link, where the student or the imported list gives no others. */
+/** Returns the course fields that an exam takes from its link, where the student or the imported list gives no others. */
 export const linkedCourse = ({ planned, replaced }: Link): Partial<Course> =>
   replaced ? courseOf(replaced) : planned ? plannedCourse(planned) : {}
 
-/** The notes that an exam keeps from its link, ahead of its own. */
+/** Returns the notes that an exam keeps from its link, ahead of its own. */
 export const linkedNotes = ({ planned, replaced }: Link) =>
   joinNotes(replaced?.notes ?? null, planned?.notes ?? null)
 
-/** The attempts that an exam takes over. Those of an exam to take stay with it while it has credits left. */
+/** Returns the attempts that an exam takes over. Those of an exam to take stay with it while it has credits left. */
 export function linkedAttempts({ planned, creditsLeft, replaced }: Link): readonly Attempt[] {
   const ofPlanned = planned && !creditsLeft ? answeredAttempts(planned) : []
   if (!replaced) return ofPlanned

@@ -11,17 +11,17 @@ type Size = Pick<Course, 'name' | 'credits'>
 /** The credits may not be known yet. */
 type Candidate = { name: string; credits: number | null }
 
-/** The credits that saving adds to a course. Those that the `original` had under that course's name count already. */
+/** Returns the credits that saving adds to a course. Those that the `original` had under that course's name count already. */
 export function creditsGained(exam: Size, original?: Size, course: Pick<Course, 'name'> = exam) {
   const wasCounted = original && namesakesOf([exam, course], original.name).length > 0
   return wasCounted ? Math.max(0, exam.credits - original.credits) : exam.credits
 }
 
-/** The credits of an exam to take that a pass does not cover. */
+/** Returns the credits of an exam to take that a pass does not cover. */
 export const creditsUncovered = (planned: PlannedExam, exam: Size, original?: Size) =>
   Math.max(0, planned.credits - creditsGained(exam, original, planned))
 
-/** The exam to take that a name links to without a question, which is the only one of that name. */
+/** Returns the exam to take that a name links to without a question, which is the only one of that name. */
 export function plannedNamed(planned: Planned, name: string) {
   const [namesake, twin] = namesakesOf(planned, name)
   return twin ? undefined : namesake
@@ -38,14 +38,14 @@ export const closestFirst = (planned: Planned, exam: Candidate) =>
     .sort((a, b) => b.likeness - a.likeness || a.distance - b.distance)
     .map(({ other }) => other)
 
-/** The exams to take that this one may be, the closest first. */
+/** Returns the exams to take that this one may be, the closest first. */
 export const similarPlanned = (planned: Planned, exam: Candidate) =>
   closestFirst(
     planned.filter((other) => areSimilar(exam, other)),
     exam
   )
 
-/** Whether the exams to take bring the forecast's sum of credits past the degree's, as a forgotten placeholder does. */
+/** Tells whether the exams to take bring the forecast's sum of credits past the degree's, as a forgotten placeholder does. */
 export const exceedsDegree = (
   { exams, planned }: ExamLists,
   { plan, profile }: Omit<DegreeValues, 'exams'>

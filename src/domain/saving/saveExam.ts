@@ -24,7 +24,7 @@ type Choices = { id: string; link?: Link; removedAttempts?: readonly Attempt[] }
 export type NewSaving = Choices & NewExam
 export type Saving = NewSaving | (Choices & Edit)
 
-/** What a form saves, which is an edit if it opened on the `original`. */
+/** Returns what a form saves, which is an edit if it opened on the `original`. */
 export const savingOf = (id: string, details: ExamDetails, original?: ExamDetails): Saving =>
   original ? { id, changes: examChanges(original, details) } : { id, details }
 
@@ -56,7 +56,7 @@ function pass(lists: ExamLists, exam: Exam, link: Link, removed: readonly Attemp
   }
 }
 
-/** The exam to take with the course fields that the form showed. A module or a shorter name does not describe it all. */
+/** Returns the exam to take with the course fields that the form showed. A module or a shorter name does not describe it all. */
 function plannedAfterRefusal(details: ExamDetails, planned: PlannedExam, isModule: boolean): PlannedExam {
   const entered = plannedFrom(planned.id, { ...details, attempts: planned.attempts })
   return {
@@ -107,7 +107,7 @@ function examOf(saving: Saving, { exams }: ExamLists, { replaced }: Link, now: s
 }
 
 /**
- * The record once an exam is saved with its link. The form's preview shows this result, and Save, Refuse and the import
+ * Returns the record once an exam is saved with its link. The form's preview shows this result, and Save, Refuse and the import
  * store it. It changes no exam but the one that is saved and those of the link.
  */
 export function saveExam(lists: ExamLists, saving: Saving, now: string): Saved | { problem: SavingProblem } {

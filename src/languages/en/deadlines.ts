@@ -49,7 +49,7 @@ export const deadlines = {
     uncovered_one: '{{which}} are worth {{credits}}, which would leave {{count}} missing.',
     uncovered_other: '{{which}} are worth {{credits}}, which would leave {{count}} missing.',
     showExams: 'Exams counted: {{count}}',
-    mendHint: 'Tap an exam to mend its date.',
+    correctHint: 'Tap an exam to correct its date.',
     sittings: 'Sittings in these days',
     notCounted: {
       undated: 'These need a date',

@@ -4,7 +4,7 @@ export const degrees = {
     link: 'Degrees and final mark',
     finishedName: '{{name}} (finished)',
     only: 'It concerns this degree alone: {{name}}.',
-    unnamed: 'Degree {{place}}',
+    unnamed: 'Degree {{number}}',
     switch: 'Open degree: {{name}}. Switch',
     open: 'Open',
     edit: 'Finish or delete {{name}}',

@@ -40,7 +40,7 @@ export const verdict = {
     surplus_other: 'This counts {{count}} credits more than your degree’s {{required}}.'
   },
   effect: {
-    opening: {
+    prefix: {
       saving: 'With this result',
       refusal: 'If you refuse',
       removal: 'Without this result',

@@ -51,7 +51,7 @@ export const deadlines: typeof english = {
     uncovered_one: '{{which}} valgono {{credits}}: ne mancherebbe ancora {{count}}.',
     uncovered_other: '{{which}} valgono {{credits}}: ne mancherebbero ancora {{count}}.',
     showExams: 'Esami conteggiati: {{count}}',
-    mendHint: 'Tocca un esame per correggerne la data.',
+    correctHint: 'Tocca un esame per correggerne la data.',
     sittings: 'Appelli nel periodo',
     notCounted: {
       undated: 'Serve la data',

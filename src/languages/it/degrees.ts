@@ -6,7 +6,7 @@ export const degrees: typeof english = {
     link: 'Carriere e voto di laurea',
     finishedName: '{{name}} (conclusa)',
     only: 'Riguarda solo questa carriera: {{name}}.',
-    unnamed: 'Carriera {{place}}',
+    unnamed: 'Carriera {{number}}',
     switch: 'Carriera in uso: {{name}}. Cambia',
     open: 'In uso',
     edit: 'Concludi o elimina: {{name}}',

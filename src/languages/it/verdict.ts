@@ -40,7 +40,7 @@ export const verdict: typeof english = {
     surplus_other: 'Il calcolo include {{count}} CFU in più di quelli della tua laurea ({{required}}).'
   },
   effect: {
-    opening: {
+    prefix: {
       saving: 'Con questo esito',
       refusal: 'Se rifiuti',
       removal: 'Senza questo esito',

@@ -7,7 +7,7 @@ import { space } from '@/theme'
 import type { BarGroup, BarModel } from '../chartModels'
 import { groupTitle } from '../chartText'
 
-/** The height of the title and about two exams. */
+/** This is the height of the title and about two exams. */
 export const LIST_PEEK = 170
 
 type Props = {

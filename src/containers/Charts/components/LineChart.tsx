@@ -13,7 +13,7 @@ import { PointDetails } from './PointDetails'
 
 type Props = { name: ChartName; model: LineModel; onOpenExam: (id: string) => void }
 
-/** A hook of its own, so that a touch does not work the plot out again. */
+/** This is a hook of its own, so that a touch does not work the plot out again. */
 const useLinePlot = (model: LineModel) => linePlot(useTranslation().t, model, usePlotFrame())
 
 export function LineChart({ name, model, onOpenExam }: Props) {

@@ -2,7 +2,7 @@ import { G, Path, Rect, Text } from 'react-native-svg'
 import { colors, systemFontFamily } from '@/theme'
 import { type BarPlot, LABEL_SIZE, type LinePlot, type Plot, type Point, type Rule } from '../geometry/plot'
 
-// The parts of a drawing that a touch leaves as they are. Marks of one kind share a path, since elements are costly.
+// A touch leaves these parts of a drawing as they are. Marks of one kind share a path, since elements are costly.
 
 /** Moves a baseline so that digits are centred on their label's `y`. */
 const CENTRING = LABEL_SIZE * 0.35

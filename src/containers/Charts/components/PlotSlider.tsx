@@ -17,21 +17,20 @@ const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }]
 type Props = {
   plot: Plot
   label: string
-  /** The title under the drawing. */
+  /** This is the title under the drawing. */
   axisTitle: string
   selected: number
   onSelect: (index: number) => void
-  /** What a screen reader says at a stop. */
+  /** This is what a screen reader says at a stop. */
   textAt: (index: number) => string
   /** Selects as a finger lands and moves. Otherwise only a tap does, so that scrolling changes nothing. */
   followsTouch?: boolean
-  /** The stop that a tap aims at, if any. A drag goes by its place along the plot, so that it skips none. */
+  /** Returns the stop that a tap aims at, if any. A drag goes by its position along the plot, so that it skips none. */
   aimedAt?: (at: Point) => number | undefined
-  /** SVG elements. */
   children: ReactNode
 }
 
-/** A drawing whose points or bars are chosen by touch, by keys, by two buttons, or as a screen reader's slider. */
+/** Shows a drawing whose points or bars are chosen by touch, by keys, by two buttons, or as a screen reader's slider. */
 export function PlotSlider(props: Props) {
   const {
     plot,

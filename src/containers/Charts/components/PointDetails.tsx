@@ -11,11 +11,11 @@ import { changeText, pointText } from '../chartText'
 
 type Props = { model: LineModel; index: number; onOpenExam: (id: string) => void }
 
-/** A line of the name, at normal text size. */
+/** This is a line of the name, at normal text size. */
 const NAME_LINE = 19
 
 /**
- * The exam at a point of a line, and the figure after it.
+ * Shows the exam at a point of a line, and the figure after it.
  * No part takes its size from its text, or the plot below would move under the finger from one exam to the next.
  */
 export function PointDetails({ model, index, onOpenExam }: Props) {

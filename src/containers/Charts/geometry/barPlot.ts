@@ -23,7 +23,7 @@ const GROUP_SHARE = 0.9
 const SHORTEST_BAR = 2
 const ROW_HEIGHT = 1.9 * LABEL_SIZE
 const FEWEST_ROWS = 6
-/** How much wider bold text can be. */
+/** This is how much wider bold text can be. */
 const BOLD = 1.1
 
 /** The last bar of a group has the strong colour. */
@@ -53,7 +53,7 @@ function slots({ groups, legend }: BarModel, start: number, end: number) {
   }
 }
 
-/** Null if the labels would not fit side by side. */
+/** Returns null if the labels would not fit side by side. */
 function columns(model: BarModel, frame: Frame): BarPlot | null {
   const { width, base } = frame
   const { y, left, labels, grid, baseline } = uprightAxis(model.range, frame)

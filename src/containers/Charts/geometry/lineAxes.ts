@@ -17,7 +17,7 @@ import { linearScale, multiplesAround, rangeOf, roundStep, roundTicks } from './
 
 type Axis = { x: (value: number) => number; marks: number[]; labels: Label[]; height: number }
 
-/** Room for a year under the first or last tick. */
+/** This is room for a year under the first or last tick. */
 const INSET = widthOf('2024') / 2
 const LINE_HEIGHT = 1.3 * LABEL_SIZE
 const TICK_LENGTH = 4
@@ -71,7 +71,7 @@ function* dateTicks({ min, max }: Range, most: number) {
   }
 }
 
-/** The finest days, months or years that fit. Days and months have the year under the first tick of each year. */
+/** Returns the finest days, months or years that fit. Days and months have the year under the first tick of each year. */
 export function dateAxis(t: TFunction, range: Range, left: number, frame: Frame): Axis {
   let axis!: Axis
   for (const { dates, pattern } of dateTicks(range, frame.width / LABEL_SIZE)) {
@@ -90,7 +90,7 @@ export function dateAxis(t: TFunction, range: Range, left: number, frame: Frame)
   return { ...axis, labels: withoutCrowding(axis.labels) }
 }
 
-/** The frame of a line's plot, with both axes drawn. */
+/** Returns the frame of a line's plot, with both axes drawn. */
 export const withAxes = (
   frame: Frame,
   { labels, grid, baseline }: ReturnType<typeof uprightAxis>,

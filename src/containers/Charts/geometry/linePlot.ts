@@ -7,7 +7,7 @@ import { rangeOf } from './scales'
 
 const MOST_DOTS = 45
 const DOT_SPACING = 4
-/** Half the size of a touch target, in points on the screen. */
+/** This is half the size of a touch target, in points on the screen. */
 const DOT_REACH = 22
 
 /** Drops points within a pixel of the one before, so that thousands cost no more to draw than the plot is wide. */
@@ -42,9 +42,11 @@ export function linePlot(
   const upright = uprightAxis(range, frame)
   const { y, left } = upright
 
-  const places = points.map(({ exam }, index) => (overTime ? noonOf(exam.date).getTime() : index + 1))
-  const axis = overTime ? dateAxis(t, rangeOf(places), left, frame) : sequenceAxis(points.length, left, frame)
-  const stops = values.map((value, index) => ({ x: axis.x(places[index]!), y: y(value) }))
+  const positions = points.map(({ exam }, index) => (overTime ? noonOf(exam.date).getTime() : index + 1))
+  const axis = overTime
+    ? dateAxis(t, rangeOf(positions), left, frame)
+    : sequenceAxis(points.length, left, frame)
+  const stops = values.map((value, index) => ({ x: axis.x(positions[index]!), y: y(value) }))
   const gradeStops = grades.map((grade, index) => ({ x: stops[index]!.x, y: y(grade) }))
 
   return {
@@ -58,7 +60,7 @@ export function linePlot(
   }
 }
 
-/** The exam whose point on the line, or whose grade, is nearest to a touch, if any is within a finger's reach. */
+/** Returns the exam whose point on the line, or whose grade, is nearest to a touch, if any is within a finger's reach. */
 export function touchedDot({ stops, grades, zoom }: LinePlot, touch: Point) {
   let touched: number | undefined
   let least = DOT_REACH

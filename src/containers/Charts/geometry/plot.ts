@@ -9,18 +9,18 @@ export type Box = Point & { width: number; height: number }
 export type Rule = { x1: number; y1: number; x2: number; y2: number }
 export type Label = Point & { text: string; anchor: 'start' | 'middle' | 'end'; strong?: boolean }
 
-/** The room for a plot: its width and the place of its baseline. For large text, the drawing is magnified by `zoom`. */
+/** This is the room for a plot: its width and the place of its baseline. For large text, the drawing is magnified by `zoom`. */
 export type Frame = { width: number; base: number; zoom: number }
 
 export type Plot = Frame & {
   height: number
   labels: Label[]
   grid: Rule[]
-  /** The baseline, then its tick marks. */
+  /** The baseline comes first, and then its tick marks. */
   axis: Rule[]
   /** Where each point or group of bars stands, in the model's order. */
   stops: Point[]
-  /** The direction in which the stops follow each other. */
+  /** This is the direction in which the stops follow each other. */
   along: 'x' | 'y'
 }
 
@@ -29,7 +29,7 @@ export type BarPlot = Plot & { bars: (Box & { color: ColorName })[]; bands: Box[
 
 export const LABEL_SIZE = 11
 export const LABEL_GAP = 6
-/** The strip under the baseline, whose labels must clear the lowest label of the upright axis. */
+/** This is the strip under the baseline, whose labels must clear the lowest label of the upright axis. */
 export const AXIS_ROOM = 2 * LABEL_SIZE
 
 const BASE = 196
@@ -48,7 +48,7 @@ export const widthOf = (text: string) => text.length * LABEL_SIZE * 0.64
 
 export const widest = (texts: string[]) => Math.max(...texts.map(widthOf))
 
-/** The scale, labels and grid lines of an upright value axis, and where the plot starts beside them. */
+/** Returns the scale, labels and grid lines of an upright value axis, and where the plot starts beside them. */
 export function uprightAxis(range: Range, { width, base }: Frame) {
   const ticks = roundTicks(range)
   const y = linearScale(rangeOf(ticks), base, LABEL_SIZE + LABEL_GAP)
@@ -88,7 +88,7 @@ export function withoutCrowding(labels: Label[]): Label[] {
   }
 }
 
-/** The stop nearest to a touch along the plot. The other direction only decides between exams of one day. */
+/** Returns the stop nearest to a touch along the plot. The other direction only decides between exams of one day. */
 export function nearestStop({ stops, along, zoom }: Plot, touch: Point) {
   const across = along === 'x' ? 'y' : 'x'
   const distance = (index: number, direction: 'x' | 'y') =>

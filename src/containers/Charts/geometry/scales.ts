@@ -8,16 +8,16 @@ export const linearScale =
   (value: number) =>
     start + (end - start) * (min === max ? 0.5 : (value - min) / (max - min))
 
-/** 1, 2, 5, 10, 20, 50… */
+/** Returns one of 1, 2, 5, 10, 20, 50 and so on. */
 export const roundStep = (rank: number) => [1, 2, 5][rank % 3]! * 10 ** Math.floor(rank / 3)
 
-/** The fewest multiples of `step` that enclose the range. */
+/** Returns the fewest multiples of `step` that enclose the range. */
 export function multiplesAround({ min, max }: Range, step: number) {
   const first = Math.floor(min / step)
   return Array.from({ length: Math.ceil(max / step) - first + 1 }, (_, index) => (first + index) * step)
 }
 
-/** A few whole, round ticks that enclose the range. */
+/** Returns a few whole, round ticks that enclose the range. */
 export function roundTicks({ min, max }: Range) {
   for (let rank = 0; ; rank++) {
     const step = roundStep(rank)

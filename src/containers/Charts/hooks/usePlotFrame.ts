@@ -4,7 +4,7 @@ import { frameOf } from '../geometry/plot'
 
 const CARD_BORDER = 1
 
-/** The room inside the card, worked out so that the first draw need not wait for a measurement. */
+/** Returns the room inside the card, worked out so that the first draw need not wait for a measurement. */
 export function usePlotFrame() {
   const page = Math.min(useWindowDimensions().width, sizes.column)
   const textScale = useTextScale()

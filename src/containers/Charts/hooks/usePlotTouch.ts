@@ -6,7 +6,7 @@ import type { Point } from '../geometry/plot'
 const DRAG_START = 10
 
 /**
- * Handlers for a plot and for a frame around it. The plot takes a touch and gives it up to the page's scrolling.
+ * Returns handlers for a plot and for a frame around it. The plot takes a touch and gives it up to the page's scrolling.
  * The frame takes it over once it moves sideways, and then keeps it.
  */
 export function usePlotTouch(onTouch: (at: Point, drags: boolean) => void, follows: boolean) {

@@ -5,7 +5,6 @@ import { type RulesDraft, validateRules } from '@/domain/graduation/rulesDraft'
 import { figureText } from '@/languages/graduationText'
 import { useRecord } from '@/store/record'
 
-/** The starting mark by the stored rules and by those in the form. */
 export function RulesEffect({ draft }: { draft: RulesDraft }) {
   const { t } = useTranslation()
   const exams = useRecord((state) => state.exams)

@@ -4,7 +4,7 @@ import { RadioField } from '@/components/form/RadioField'
 const CHOICES = ['keep', 'end'] as const
 
 type Props = {
-  /** The credits of the linked exam to take that this pass does not cover. */
+  /** These are the credits of the linked exam to take that this pass does not cover. */
   count: number
   ends: boolean
   onChange: (ends: boolean) => void

@@ -13,7 +13,7 @@ import { currentRecord, record } from '@/store/record'
 
 type Props = {
   exam: Exam
-  /** Whether the form has edits, which the move leaves behind. */
+  /** Tells whether the form has edits, which the move leaves behind. */
   edited: boolean
   onMoved: (plannedId: string) => void
   onClose: () => void

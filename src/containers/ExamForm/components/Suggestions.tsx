@@ -10,7 +10,6 @@ const MAX_SUGGESTIONS = 4
 
 type Props = { exams: readonly PlannedExam[]; onChoose: (exam: PlannedExam) => void }
 
-/** The exams to take that match what has been typed of the name. */
 export function Suggestions({ exams, onChoose }: Props) {
   const { t } = useTranslation()
   return (

@@ -14,7 +14,7 @@ import {
   isEdited,
   linkOf,
   type LinkTarget,
-  settleEntry,
+  normalizeEntry,
   withChosenLink,
   withSuggestion
 } from '@/domain/saving/examEntry'
@@ -24,7 +24,6 @@ import { useDraftForm } from '@/hooks/useDraftForm'
 import { useToday } from '@/hooks/useToday'
 import { currentRecord } from '@/store/record'
 
-/** What a valid form would save. */
 export type Entered = {
   entry: ExamEntry
   details: ExamDetails
@@ -56,7 +55,7 @@ function validateEntry(entry: ExamEntry, original?: Exam): Validated<Entered, Ex
   }
 }
 
-/** The form's fields and its link. It edits `original`, or starts from the exam to take that the student has `passed`. */
+/** Holds the form's fields and its link. It edits `original`, or starts from the exam to take that the student has `passed`. */
 export function useEntryForm({ exams, plan }: DegreeValues, original?: Exam, passed?: PlannedExam) {
   const [initial] = useState(() => startingEntry(original, passed))
   const form = useDraftForm({
@@ -64,8 +63,8 @@ export function useEntryForm({ exams, plan }: DegreeValues, original?: Exam, pas
     validate: (entry) => validateEntry(entry, original),
     errorText: (t, field, code) => examErrorText(t, field as keyof ExamDraft, code),
     // A change of link brings a whole entry, in which the student has typed nothing new.
-    settle: (entry, before, edited) =>
-      edited.includes('linking') ? entry : settleEntry(entry, before, edited, currentContext(original))
+    normalize: (entry, before, edited) =>
+      edited.includes('linking') ? entry : normalizeEntry(entry, before, edited, currentContext(original))
   })
   const context: EntryContext = { exams, planned: plan.planned, today: useToday(), original }
 

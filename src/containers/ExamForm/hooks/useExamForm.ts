@@ -16,11 +16,11 @@ import { useSaveQuestions } from './useSaveQuestions'
 import { useShownDegree } from './useShownDegree'
 
 export type ExamFormStart = {
-  /** The exam to edit, as it was when the form opened. Absent for a new one. */
+  /** This is the exam to edit, as it was when the form opened. It is absent for a new one. */
   original?: Exam
-  /** The exam to take that the student has passed, whatever name they now give it. */
+  /** This is the exam to take that the student has passed, whatever name they now give it. */
   passed?: PlannedExam
-  /** What the student had entered in another degree's form. */
+  /** This is what the student had entered in another degree's form. */
   carried?: ExamDraft
 }
 

@@ -5,7 +5,7 @@ import { saveExam, savingOf } from '@/domain/saving/saveExam'
 import type { EntryForm } from './useEntryForm'
 
 /**
- * The record that Save would store, as far as the figures go. It is undefined until there are credits, a date and a result.
+ * Returns the record that Save would store, as far as the figures go. It is undefined until there are credits, a date and a result.
  * It reads only the fields that move a figure, so that a key in the name or the notes does not work them out again.
  */
 export function usePreview({ draft, context }: EntryForm, id: string) {

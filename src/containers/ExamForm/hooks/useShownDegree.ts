@@ -6,7 +6,7 @@ import { currentRecord, record, useRecord } from '@/store/record'
 import { openIn } from '@/store/recordQueue'
 
 /**
- * The degree that the form describes. It stops following the record at a save, because a form that is sliding away
+ * Returns the degree that the form describes. It stops following the record at a save, because a form that is sliding away
  * would take its own change for another tab's. `follow` starts again, for the next exam.
  */
 export function useShownDegree() {

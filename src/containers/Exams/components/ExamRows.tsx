@@ -15,7 +15,7 @@ export type ListProps = {
   openId: string | null
   revealId?: string
   swipe: RowSwipe
-  /** Stands above the rows. */
+  /** It stands above the rows. */
   note: ReactNode
   onRevealed: () => void
   onDelete: (id: string) => void
@@ -27,7 +27,6 @@ type Props<Row> = ListProps & {
   onEdit: (id: string) => void
 }
 
-/** The list of either segment. */
 export function ExamRows<Row extends { id: string }>(props: Props<Row>) {
   const { rows, renderRow, query, openId, revealId, swipe, note, onRevealed, onEdit, onDelete } = props
   const { t } = useTranslation()

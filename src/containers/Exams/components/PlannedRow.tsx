@@ -14,7 +14,6 @@ import { useRowPress } from '../hooks/useRowPress'
 import { type RowProps, rowStyles, SwipeRow } from './SwipeRow'
 
 type Props = RowProps<PlannedExam> & {
-  /** Whether the day of its sitting has come. */
   due: boolean
   onSitting: (id: string) => void
 }

@@ -7,7 +7,6 @@ import { colors, radii, space, useTextScale } from '@/theme'
 
 export const useRowDeleteWidth = () => 32 + 48 * useTextScale()
 
-/** What a swipe uncovers. */
 export function RowDeleteButton({ onPress }: { onPress: () => void }) {
   const { t } = useTranslation()
   const width = useRowDeleteWidth()

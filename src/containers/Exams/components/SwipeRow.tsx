@@ -5,7 +5,6 @@ import { colors, radii, space } from '@/theme'
 import type { RowSwipe } from '../hooks/useRowSwipe'
 import { RowDeleteButton } from './RowDeleteButton'
 
-/** What the list gives each of its rows. */
 export type RowProps<Item> = {
   exam: Item
   open: boolean
@@ -31,7 +30,7 @@ export function SwipeRow<Item extends { id: string }>(props: Props<Item>) {
     <View onLayout={({ nativeEvent }) => onMeasure(exam, nativeEvent.layout.height)}>
       {heading}
       <View onStartShouldSetResponderCapture={() => swipe.noteTouch(id)} style={styles.row}>
-        {/* Absent while closed, so that neither a screen reader nor the keyboard finds it. */}
+        {/* It is absent while closed, so that neither a screen reader nor the keyboard finds it. */}
         {open && <RowDeleteButton onPress={() => onDelete(id)} />}
         <Animated.View style={[styles.slider, slide]}>{children}</Animated.View>
       </View>
@@ -41,7 +40,7 @@ export function SwipeRow<Item extends { id: string }>(props: Props<Item>) {
 
 const styles = StyleSheet.create({
   row: { paddingBottom: space.tiles },
-  // Opaque, since a pressed row is see-through.
+  // It is opaque, since a pressed row is see-through.
   slider: { borderRadius: radii.row, backgroundColor: colors.page }
 })
 

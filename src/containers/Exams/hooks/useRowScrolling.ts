@@ -7,7 +7,6 @@ import { sizes, space, useTextScale } from '@/theme'
 const ROWS_IN_SIGHT = 8
 const REVEAL_MS = 1200
 
-/** The strip at the foot of the list over which the "+" floats. */
 export const ADD_BUTTON_ROOM = sizes.floatingButton + space.gutter + space.small
 
 const idOf = ({ id }: { id: string }) => id

@@ -5,10 +5,10 @@ import { makeMutable, withTiming } from 'react-native-reanimated'
 import { scheduleOnRN } from 'react-native-worklets'
 import { onWindowEvent } from '@/services/windowEvents'
 
-/** Sideways movement that starts a swipe, unless vertical movement reaches it first. */
+/** This is sideways movement that starts a swipe, unless vertical movement reaches it first. */
 const SLOP = 12
-const SETTLE = { duration: 160 }
-/** How far ahead a flick counts, in seconds. */
+const SLIDE = { duration: 160 }
+/** This is how far ahead a flick counts, in seconds. */
 const FLICK = 0.05
 
 /** Chromium turns a sideways flick that it sees into an unseen fling, and swallows the next tap to stop it. */
@@ -31,7 +31,7 @@ function createSwipe(reach: number, onOpen: (id: string | null) => void) {
     if (!anyOpen) return
     anyOpen = false
     onOpen(null)
-    shift.set(withTiming(0, SETTLE))
+    shift.set(withTiming(0, SLIDE))
   }
 
   function start(id: string) {
@@ -46,7 +46,7 @@ function createSwipe(reach: number, onOpen: (id: string | null) => void) {
       endSwipe?.()
       endSwipe = null
     })
-    if (staysOpen) shift.set(withTiming(-reach, SETTLE))
+    if (staysOpen) shift.set(withTiming(-reach, SLIDE))
     else close()
   }
 

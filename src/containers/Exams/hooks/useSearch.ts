@@ -9,7 +9,7 @@ function endsSearch(query: string, before: readonly Named[], after: readonly Nam
   return (before.length > 0 && after.length === 0) || searchByName(arrived, query).length < arrived.length
 }
 
-/** The search of one list. It ends when it would hide an exam that has just been added, renamed or brought back. */
+/** A search ends when it would hide an exam that has just been added, renamed or brought back. */
 export function useSearch(items: readonly Named[]) {
   const [query, setQuery] = useState('')
   const [seen, setSeen] = useState(items)

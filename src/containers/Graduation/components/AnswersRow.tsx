@@ -5,7 +5,7 @@ import { useRecord } from '@/store/record'
 
 const ANSWERS = ['thesisPoints', 'bonusPoints', 'ungradedTotal'] as const
 
-/** The questions, folded into one row that shows their answers. */
+/** Shows the questions, folded into one row that shows their answers. */
 export function AnswersRow({ onUnfold }: { onUnfold: () => void }) {
   const { t } = useTranslation()
   const plan = useRecord((state) => state.plan)

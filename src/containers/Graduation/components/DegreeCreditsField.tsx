@@ -6,7 +6,7 @@ import { record, useRecord } from '@/store/record'
 
 const COMMON_CREDITS = [120, 180, 300, 360]
 
-/** Asked only if the profile lacks them. It then stays for the visit, so that a slip can be mended. */
+/** It is asked only if the profile lacks the credits. It then stays for the visit, so that a slip can be corrected. */
 export function DegreeCreditsField() {
   const { t } = useTranslation()
   const required = useRecord((state) => state.profile.requiredCredits)

@@ -8,7 +8,6 @@ import type { Figure, FigureName } from '../figures'
 
 export type ExplainProps = { onExplain: (name: FigureName) => void }
 
-/** A graduation figure, which shows its working when tapped. */
 export function FigureButton({ figure, onExplain }: ExplainProps & { figure: Figure }) {
   const { t } = useTranslation()
   const { name, label, text, mark, openGrade } = figure

@@ -16,7 +16,7 @@ const ERRORS = {
   ungradedTotal: ['ungraded', UNGRADED_RANGE]
 } as const
 
-/** Long enough that "10" is no error on its way to "105". */
+/** This is long enough that "10" is no error on its way to "105". */
 const ERROR_DELAY_MS = 700
 
 /** `earlier` is what was stored before the student began to type this text. */
@@ -76,7 +76,7 @@ export function usePointsField(field: keyof PlanPoints) {
     stored,
     unsaved,
     commit,
-    /** Set after a write has failed. */
+    /** It is set after a write has failed. */
     retry: showsError && typed !== undefined ? finish : undefined,
     input: {
       field,

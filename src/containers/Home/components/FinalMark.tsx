@@ -8,7 +8,6 @@ import { dayText } from '@/languages/dates'
 import { markText } from '@/languages/degreeText'
 import { colors, HERO_MAX_SCALE, space } from '@/theme'
 
-/** The real mark of a finished degree, which leads the hero. */
 export function FinalMark({ finish, onOpen }: { finish: Finish; onOpen: () => void }) {
   const { t } = useTranslation()
   return (

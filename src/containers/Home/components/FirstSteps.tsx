@@ -9,7 +9,6 @@ export type FirstStepsProps = {
   onRestore: () => Promise<unknown>
 }
 
-/** The ways to fill an empty record. */
 export function FirstSteps({ onAddExam, onPaste, onRestore }: FirstStepsProps) {
   const { t } = useTranslation()
   return (

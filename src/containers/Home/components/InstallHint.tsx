@@ -4,7 +4,7 @@ import { Button } from '@/components/basics/Button'
 import { NoticePanel } from '@/components/feedback/NoticePanel'
 import { dismissInstallHint, installHintFor } from '@/services/installation'
 
-/** In Safari, until it is dismissed: how to install the app, so that the record is not erased. */
+/** Tells a Safari user how to install the app, so that the record is not erased. */
 export function InstallHint({ otherwise }: { otherwise: ReactNode }) {
   const { t } = useTranslation()
   const [dismissed, setDismissed] = useState(false)

@@ -4,7 +4,7 @@ import { Button } from '@/components/basics/Button'
 import { NoticePanel } from '@/components/feedback/NoticePanel'
 import { answerKeepStorage, mustAskToKeepStorage } from '@/services/persistence'
 
-/** In Firefox, until it is answered: why the browser is about to ask for a permission. */
+/** Tells a Firefox user why the browser is about to ask for a permission. */
 export function KeepStorageHint({ otherwise }: { otherwise: ReactNode }) {
   const { t } = useTranslation()
   const [asking, setAsking] = useState(false)

@@ -11,7 +11,6 @@ import { colors, radii, space } from '@/theme'
 
 type Props = { profile: Profile; onOpenProfile: () => void; onOpenDegrees: () => void }
 
-/** The purple strip under the student's name. */
 export function ProfileBand({ profile, onOpenProfile, onOpenDegrees }: Props) {
   const { t } = useTranslation()
   // A profile that could not be read looks empty too.

@@ -10,7 +10,6 @@ import { StatButton } from './StatButton'
 const COUNTS = ['takenCount', 'inAverageCount', 'totalCredits', 'lodeCount'] as const
 const MEANS = ['arithmeticMean', 'weightedMean', 'arithmeticBase', 'weightedBase'] as const
 
-/** One panel of the statistics that the hero does not show. */
 export function StatTiles({ onExplain }: ExplainProps) {
   const { t } = useTranslation()
   const stats = statsOf(useRecord((state) => state.exams))

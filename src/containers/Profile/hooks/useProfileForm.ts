@@ -14,7 +14,7 @@ import {
   type ProfileDraft,
   profileDraftOf,
   readProfileDraft,
-  settleProfileDraft
+  normalizeProfileDraft
 } from '@/domain/profile/profileDraft'
 import { profileSchema } from '@/domain/profile/profileSchema'
 import { type ErrorCode, inputContext, validate } from '@/domain/validation'
@@ -38,7 +38,7 @@ export function useProfileForm() {
     initial: profileDraftOf(profile),
     validate: (draft) => validate(profileSchema, readProfileDraft(draft), inputContext(new Date(), profile)),
     errorText,
-    settle: settleProfileDraft
+    normalize: normalizeProfileDraft
   })
 
   // What is typed may differ from what it means, as by a trailing space.

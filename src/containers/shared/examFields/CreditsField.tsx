@@ -19,7 +19,7 @@ type Props = Omit<FormInputProps, 'label'> & {
   onChoose?: (credits: number) => void
 }
 
-/** The credits, with the usual values under them while they are empty. Errors take the width of the row. */
+/** Shows the credits, with the usual values under them while they are empty. Errors take the width of the row. */
 export function CreditsField({ date, onChoose, ...input }: Props) {
   const { t } = useTranslation()
   const label = t('form.credits')

@@ -12,7 +12,7 @@ import type { ExamDraftForm } from './useExamDraft'
 type Props = {
   form: ExamDraftForm
   autoFocus?: boolean
-  /** Enter on the grade, in a browser. */
+  /** A browser calls it for Enter on the grade. */
   onSubmit: () => unknown
   afterName?: ReactNode
   /** It is set while `afterName` suggests exams, which fill in the credits too. */
@@ -22,7 +22,6 @@ type Props = {
   history?: ReactNode
 }
 
-/** An exam's fields, for a `FormBody`. */
 export function ExamFields(props: Props) {
   const { form, autoFocus, onSubmit, afterName, hasSuggestions, afterCredits, afterResult, history } = props
   const { t } = useTranslation()

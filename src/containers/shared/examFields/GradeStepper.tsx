@@ -14,7 +14,6 @@ export type GradeStepperProps = FormInputProps & {
   onSubmit?: () => void
 }
 
-/** The app's one control for a grade, which can be typed or stepped. */
 export function GradeStepper({ isLarge, onSubmit, ...input }: GradeStepperProps & { isLarge?: boolean }) {
   const { t } = useTranslation()
   const focus = use(FieldFocusContext)

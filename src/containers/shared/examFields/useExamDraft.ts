@@ -1,6 +1,6 @@
 import { latestDayFrom, noonOf } from '@/domain/calendarDay'
 import type { ExamDetails } from '@/domain/exams/exam'
-import { type ExamDraft, readDraft, settleDraft } from '@/domain/exams/examDraft'
+import { type ExamDraft, readDraft, normalizeDraft } from '@/domain/exams/examDraft'
 import { examSchema } from '@/domain/exams/examSchema'
 import { inputContext, validate } from '@/domain/validation'
 import { type DraftForm, useDraftForm } from '@/hooks/useDraftForm'
@@ -17,18 +17,17 @@ export function useLatestDay(saved?: ExamDetails) {
   return saved && saved.date > tomorrow ? saved.date : tomorrow
 }
 
-/** The state behind `ExamFields`, for an exam that has no link. */
 export function useExamDraft(initial: ExamDraft) {
   const form = useDraftForm({
     initial,
     validate: validateDraft,
     errorText: examErrorText,
-    settle: settleDraft
+    normalize: normalizeDraft
   })
   return { ...form, latestDay: useLatestDay() }
 }
 
-/** What `ExamFields` needs of a form, which may hold more than the exam's own fields. */
+/** This is what `ExamFields` needs of a form, which may hold more than the exam's own fields. */
 export type ExamDraftForm = Pick<
   DraftForm<ExamDraft, unknown>,
   'draft' | 'focus' | 'set' | 'change' | 'typed'

@@ -5,15 +5,13 @@ import type { DraftForm } from '@/hooks/useDraftForm'
 import { newId } from '@/store/record'
 
 type Options<Draft, Value> = {
-  /** The exam that is being edited, if any. */
   originalId?: string
   /** Resolves to the id under which it was saved, or to undefined if it was not. */
   write: (id: string, value: Value) => Promise<string | undefined>
-  /** The draft with which the next exam starts. */
   startNext: (saved: Value) => Draft
 }
 
-/** Saving, for a form that can add one exam after another. */
+/** Saves a form that can add one exam after another. */
 export function useSaveAndAdd<Draft extends object, Value>(
   { dirty, focus, submit, restart }: DraftForm<Draft, Value>,
   { originalId, write, startNext }: Options<Draft, Value>

@@ -6,7 +6,6 @@ import { ShowMore } from './ShowMore'
 
 type Props<Exam> = { title: string; exams: readonly Exam[]; partOf: (exam: Exam) => string }
 
-/** Exams, each beside its part in a figure. */
 export function ExamGroup<Exam extends { id: string; name: string }>({ title, exams, partOf }: Props<Exam>) {
   if (exams.length === 0) return null
   return (

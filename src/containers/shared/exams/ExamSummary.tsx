@@ -7,7 +7,6 @@ import { detailsText, resultText } from '@/languages/examText'
 import { plannedDetails } from '@/languages/plannedText'
 import { colors, radii, space, useTextWidth } from '@/theme'
 
-/** An exam's name, date, credits and result. */
 export function ExamSummary({ exam }: { exam: ExamDetails }) {
   const { t } = useTranslation()
   return <ExamLine exam={exam} details={detailsText(t, exam)} />
@@ -15,7 +14,6 @@ export function ExamSummary({ exam }: { exam: ExamDetails }) {
 
 type LineProps = { exam: Omit<ExamDetails, 'credits'>; details: string }
 
-/** An exam's name and result, with a line of details. */
 export function ExamLine({ exam, details }: LineProps) {
   const { t } = useTranslation()
   const flexBasis = useTextWidth(110)
@@ -37,7 +35,6 @@ export function ExamLine({ exam, details }: LineProps) {
   )
 }
 
-/** A planned exam's name, next sitting, credits and attempt. */
 export function PlannedSummary({ exam }: { exam: PlannedExam }) {
   const { t } = useTranslation()
   return (

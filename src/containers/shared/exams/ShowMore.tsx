@@ -2,12 +2,12 @@ import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Button } from '@/components/basics/Button'
 
-/** More than a real record holds, and few enough to draw at once. */
+/** This is more than a real record holds, and few enough to render at once. */
 const FIRST_PAGE = 50
 
 type Props<Exam> = { exams: readonly Exam[]; children: (exam: Exam) => ReactNode }
 
-/** The first of any number of exams, and a button that doubles them. */
+/** Shows the first of any number of exams, and a button that doubles them. */
 export function ShowMore<Exam>({ exams, children }: Props<Exam>) {
   const { t } = useTranslation()
   const [count, setCount] = useState(FIRST_PAGE)

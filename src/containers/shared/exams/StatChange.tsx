@@ -16,7 +16,6 @@ type Props = Omit<PanelProps, 'changes'> & {
   after: Stats
 }
 
-/** Statistics before and after a change that has not been made yet. */
 export function StatChange({ fields, before, after, ...panel }: Props) {
   const { t } = useTranslation()
   const changes = fields.map((field) => ({

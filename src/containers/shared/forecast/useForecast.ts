@@ -5,7 +5,7 @@ import { memoize } from '@/domain/memoize'
 import type { Profile } from '@/domain/profile/profile'
 import { useRecord } from '@/store/record'
 
-/** Worked out once for each stored record, however many places show it. */
+/** It is worked out once for each stored record, however many screens show it. */
 const storedForecast = memoize((exams: readonly Exam[]) =>
   memoize((plan: Plan) => memoize((profile: Profile) => forecastOf(exams, plan, profile.requiredCredits)))
 )

@@ -10,7 +10,7 @@ import { leadingMeanText } from '@/languages/figures'
 import { amountText } from '@/languages/graduationText'
 import { space } from '@/theme'
 
-/** Enough of a degree to tell it from another, before it is replaced or deleted. */
+/** Shows enough of a degree to tell it from another, before it is replaced or deleted. */
 export function DegreeContents({ name, degree }: { name?: string; degree: DegreeValues }) {
   const { t } = useTranslation()
   const { exams, profile, plan } = degree

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next'
 import { degreeName } from '@/languages/degreeText'
 import { useRecord } from '@/store/record'
 
-/** Undefined for a student with one degree, who is never told of others. */
+/** Returns undefined for a student with one degree, who is never told of others. */
 export function useOpenDegreeName() {
   const { t } = useTranslation()
   return useRecord(({ degrees, degreeId, plan }) => {

@@ -2,7 +2,7 @@ import * as fc from 'fast-check'
 import { anyDetails, SEEDED } from '@/__tests__/support/arbitraries'
 import { someDetails } from '@/__tests__/support/builders'
 import { examChanges } from '../../changes'
-import { draftOf, readDraft, scoreOf, settleDraft, stepGrade } from '../examDraft'
+import { draftOf, readDraft, scoreOf, normalizeDraft, stepGrade } from '../examDraft'
 import { EXAM_FIELDS } from '../examFields'
 import { examSchema } from '../examSchema'
 import { inputContext, validate } from '../../validation'
@@ -51,18 +51,18 @@ test('an ungraded exam may not have a grade', () => {
 })
 
 test('leaving 30 clears lode, and leaving Grade clears both', () => {
-  expect(settleDraft(draft({ grade: '30', lode: true })).lode).toBe(true)
-  expect(settleDraft(draft({ grade: '29', lode: true })).lode).toBe(false)
-  expect(settleDraft(draft({ grade: '30', lode: true, resultKind: 'riconosciuto' }))).toMatchObject({
+  expect(normalizeDraft(draft({ grade: '30', lode: true })).lode).toBe(true)
+  expect(normalizeDraft(draft({ grade: '29', lode: true })).lode).toBe(false)
+  expect(normalizeDraft(draft({ grade: '30', lode: true, resultKind: 'riconosciuto' }))).toMatchObject({
     grade: '',
     lode: false
   })
 })
 
 test('the average switch outlasts another kind of result, which is stored without it', () => {
-  const ungraded = settleDraft(draft({ inAverage: false, resultKind: 'idoneita' }))
+  const ungraded = normalizeDraft(draft({ inAverage: false, resultKind: 'idoneita' }))
   expect(JSON.stringify(check(ungraded).value)).not.toContain('inAverage')
-  const graded = settleDraft({ ...ungraded, resultKind: 'grade', grade: '28' }, ungraded)
+  const graded = normalizeDraft({ ...ungraded, resultKind: 'grade', grade: '28' }, ungraded)
   expect(check(graded).value.inAverage).toBe(false)
 })
 
@@ -106,13 +106,15 @@ test('a rule for new input lets stored values be', () => {
 })
 
 test.each(['30L', '30l', '30 e lode'])('a typed %s is 30 with lode', (grade) => {
-  expect(check(settleDraft(draft({ grade }), draft())).value).toEqual(someDetails({ grade: 30, lode: true }))
+  expect(check(normalizeDraft(draft({ grade }), draft())).value).toEqual(
+    someDetails({ grade: 30, lode: true })
+  )
 })
 
 test('the L and the lode switch stay in step', () => {
   const typed = draft({ grade: '30L', lode: true })
-  expect(settleDraft({ ...typed, grade: '30' }, typed).lode).toBe(false)
-  expect(settleDraft({ ...typed, lode: false }, typed)).toMatchObject({ grade: '30', lode: false })
+  expect(normalizeDraft({ ...typed, grade: '30' }, typed).lode).toBe(false)
+  expect(normalizeDraft({ ...typed, lode: false }, typed)).toMatchObject({ grade: '30', lode: false })
 })
 
 test('switching an exam back into the means removes the mark', () => {
@@ -124,7 +126,7 @@ test('switching an exam back into the means removes the mark', () => {
 test('the form gives back any exam as it was', () => {
   fc.assert(
     fc.property(anyDetails, (exam) => {
-      expect(readDraft(settleDraft(draftOf(exam)))).toEqual(exam)
+      expect(readDraft(normalizeDraft(draftOf(exam)))).toEqual(exam)
     }),
     SEEDED
   )

@@ -1,5 +1,5 @@
 import { EMPTY_PROFILE } from '../profile'
-import { profileDraftOf, readProfileDraft, settleProfileDraft } from '../profileDraft'
+import { profileDraftOf, readProfileDraft, normalizeProfileDraft } from '../profileDraft'
 import { profileSchema } from '../profileSchema'
 import { inputContext, validate } from '../../validation'
 
@@ -44,7 +44,7 @@ test.each([
   ['master', '121', '121']
 ])('choosing %s with required credits of %j gives %j', (degreeType, requiredCredits, filled) => {
   const before = draft({ requiredCredits })
-  expect(settleProfileDraft({ ...before, degreeType }, before).requiredCredits).toBe(filled)
+  expect(normalizeProfileDraft({ ...before, degreeType }, before).requiredCredits).toBe(filled)
 })
 
 const [BACHELOR, MASTER] = [{ degreeType: 'bachelor' }, { degreeType: 'master' }]
@@ -59,8 +59,8 @@ test.each([
   ['stored, and not the usual ones', { ...BACHELOR, requiredCredits: 183 }, [MASTER], '183'],
   ['stored without a type', { requiredCredits: 180 }, [MASTER], '180']
 ])('another degree type, after credits that were %s', (_, stored, changes, credits) => {
-  const settled = changes.reduce(
-    (before, change) => settleProfileDraft({ ...before, ...change }, before),
+  const normalized = changes.reduce(
+    (before, change) => normalizeProfileDraft({ ...before, ...change }, before),
     profileDraftOf({ ...EMPTY_PROFILE, ...stored })
   )
   expect(settled.requiredCredits).toBe(credits)
