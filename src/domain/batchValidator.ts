@@ -9,15 +9,15 @@ import {
 } from './validation'
 
 /** It maps a field's value to its error, or to null. */
-type Verdicts = Map<unknown, unknown>
+type Verdicts = Map<unknown, ErrorCode | null>
 
 /** `validate` for thousands of exams. Most of their values repeat, so yup is asked about each one only once. */
 export function batchValidator<Value extends AnyObject>(schema: ObjectSchema<Value>, context?: InputContext) {
   const options = { ...STRICT, context }
   const fields = Object.entries(schema.fields).map(([field, rules]) => ({
     field,
-    dependencies: (rules as Schema).deps,
-    known: new Map() as Verdicts
+    dependsOn: (rules as Schema).meta()?.dependsOn as string | undefined,
+    known: new Map<unknown, Verdicts>()
   }))
 
   function errorOf(field: string, candidate: AnyObject) {
@@ -25,21 +25,19 @@ export function batchValidator<Value extends AnyObject>(schema: ObjectSchema<Val
       schema.validateSyncAt(field, candidate, options)
       return null
     } catch (error) {
-      return errorsIn<AnyObject>(error)[field]
+      return errorsIn<AnyObject>(error)[field] ?? null
     }
   }
 
   return (candidate: AnyObject): Validated<Value> => {
     let errors: FieldErrors<Value> | undefined
-    for (const { field, dependencies, known } of fields) {
-      let verdicts = known
-      for (const dependency of dependencies) {
-        if (!verdicts.has(candidate[dependency])) verdicts.set(candidate[dependency], new Map())
-        verdicts = verdicts.get(candidate[dependency]) as Verdicts
-      }
+    for (const { field, dependsOn, known } of fields) {
+      const other = dependsOn && candidate[dependsOn]
+      let verdicts = known.get(other)
+      if (!verdicts) known.set(other, (verdicts = new Map()))
       let code = verdicts.get(candidate[field])
       if (code === undefined) verdicts.set(candidate[field], (code = errorOf(field, candidate)))
-      if (code) errors = { ...errors, [field]: code as ErrorCode } as FieldErrors<Value>
+      if (code) errors = { ...errors, [field]: code } as FieldErrors<Value>
     }
     return errors ? { errors } : { value: candidate as Value }
   }

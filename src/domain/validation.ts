@@ -39,6 +39,13 @@ export const inputRule = <Value>(
   }
 })
 
+/** Makes a field's rules follow the value of another field, and notes which one for `batchValidator`. */
+export const dependingOn = <Rules extends Schema>(
+  field: string,
+  rules: Rules,
+  refine: (rules: Rules, value: unknown) => Schema
+) => rules.when(field, ([value], base) => refine(base, value)).meta({ dependsOn: field })
+
 /** An emoji is one character to a student, and two to yup's `max`. */
 export const fitsLength = (value: string, max: number) =>
   value.length <= max || (value.length <= 2 * max && [...value].length <= max)

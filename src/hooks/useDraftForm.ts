@@ -1,8 +1,7 @@
 import { type FormikErrors, useFormik } from 'formik'
 import type { TFunction } from 'i18next'
-import { useRef, useState } from 'react'
+import { useMemo, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useShallow } from 'zustand/react/shallow'
 import type { ErrorCode, FieldErrors, Validated } from '@/domain/validation'
 import { FieldFocus } from './fieldFocus'
 import { useAfterPress } from './useAfterPress'
@@ -10,6 +9,14 @@ import { clearToast } from './useToast'
 
 /** Applies the rules by which one field changes another. `edited` names the fields that the student has just set. */
 export type Normalize<Draft> = (draft: Draft, before: Draft, edited: string[]) => Draft
+
+type TypedField = {
+  field: string
+  value: string
+  error?: string
+  onChangeText: (text: string) => void
+  onBlur: () => void
+}
 
 type Options<Draft, Value> = {
   /** Its keys are in the order of the fields on screen, which decides the first error. */
@@ -85,10 +92,10 @@ export function useDraftForm<Draft extends object, Value>({
   }
 
   /** Returns what a text input needs to edit a field. */
-  function typed(field: keyof Draft & string) {
+  function typed(field: keyof Draft & string): TypedField {
     const code = touched[field] && errors[field]
     return {
-      field: field as string,
+      field,
       value: String(draft[field]),
       error: code ? errorText(t, field, code, draft) : undefined,
       onChangeText: set[field] as (text: string) => void,
@@ -111,6 +118,11 @@ export function useDraftForm<Draft extends object, Value>({
 
 export type DraftForm<Draft extends object, Value> = ReturnType<typeof useDraftForm<Draft, Value>>
 
-/** `form.typed`, as the same object until that field changes. */
-export const useField = <Field, Props>(form: { typed: (field: Field) => Props }, field: Field) =>
-  useShallow(form.typed)(field)
+/** Returns `form.typed` as the same object until that field changes, so other fields' keys skip it. */
+export function useField<Field>(form: { typed: (field: Field) => TypedField }, name: Field): TypedField {
+  const { field, value, error, onChangeText, onBlur } = form.typed(name)
+  return useMemo(
+    () => ({ field, value, error, onChangeText, onBlur }),
+    [field, value, error, onChangeText, onBlur]
+  )
+}

@@ -1,6 +1,6 @@
 import { object, type ObjectSchema } from 'yup'
 import { type CalendarDay, isCalendarDay } from '../calendarDay'
-import { flag, pastDay, wholeNumber } from '../validation'
+import { dependingOn, flag, pastDay, wholeNumber } from '../validation'
 
 export const MARK_RANGE = { min: 66, max: 110 }
 
@@ -9,7 +9,9 @@ export type Finish = { date: CalendarDay; mark: number; lode: boolean }
 export const finishSchema: ObjectSchema<Finish> = object({
   date: pastDay,
   mark: wholeNumber(MARK_RANGE).required('missing'),
-  lode: flag.when('mark', { is: MARK_RANGE.max, otherwise: (lode) => lode.oneOf([false], 'contradictory') })
+  lode: dependingOn('mark', flag, (lode, mark) =>
+    mark === MARK_RANGE.max ? lode : lode.oneOf([false], 'contradictory')
+  )
 })
 
 /** An exam of such a day probably belongs to another degree. */

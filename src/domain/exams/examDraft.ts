@@ -102,6 +102,8 @@ const effectSchema = examSchema.pick(EFFECT_FIELDS)
 
 /** Returns the fields that move a figure or a deadline. It is null until they are all valid. */
 export function scoreOf(draft: ExamDraft) {
+  // The form opens empty, and yup is slow to build the errors that nobody would read.
+  if (draft.credits === '') return null
   const exam = readDraft(draft)
   const fields = Object.fromEntries(EFFECT_FIELDS.map((field) => [field, exam[field]]))
   return validate(effectSchema, fields).value ?? null

@@ -1,6 +1,6 @@
 import { boolean, object, type ObjectSchema, string } from 'yup'
 import { isBlank } from '../text'
-import { choice, flag, inputRule, pastDay, shortList, text, wholeNumber } from '../validation'
+import { choice, dependingOn, flag, inputRule, pastDay, shortList, text, wholeNumber } from '../validation'
 import { type Attempt, MAX_ATTEMPTS, PART_NAME_MAX_LENGTH, STORED_OUTCOMES } from './attempt'
 import {
   type Course,
@@ -23,10 +23,9 @@ export const creditsSchema = wholeNumber(CREDITS_RANGE).required('missing')
 
 export const courseYearSchema = wholeNumber({ min: 1, max: COURSE_YEARS.length })
 
-export const lodeSchema = flag.when('grade', {
-  is: GRADE_RANGE.max,
-  otherwise: (lode) => lode.oneOf([false], 'needsThirty')
-})
+export const lodeSchema = dependingOn('grade', flag, (lode, grade) =>
+  grade === GRADE_RANGE.max ? lode : lode.oneOf([false], 'needsThirty')
+)
 
 export const optionalGrade = wholeNumber(GRADE_RANGE).nullable().defined('invalid')
 
@@ -57,11 +56,9 @@ export const courseSchema: ObjectSchema<Course> = object({
 export const examSchema: ObjectSchema<ExamDetails> = courseSchema.shape({
   date: pastDay,
   dateUnknown: optionalFlag,
-  grade: optionalGrade.when('resultKind', {
-    is: 'grade',
-    then: (grade) => grade.required('missing'),
-    otherwise: (grade) => grade.oneOf([null], 'invalid')
-  }),
+  grade: dependingOn('resultKind', optionalGrade, (grade, kind) =>
+    kind === 'grade' ? grade.required('missing') : grade.oneOf([null], 'invalid')
+  ),
   lode: lodeSchema
 })
 
