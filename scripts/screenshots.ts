@@ -24,7 +24,7 @@ async function main() {
   const server = await serveFolder('dist')
   const browser = await chromium.launch(browserLaunchOptions())
   const page = await browser.newPage({
-    viewport: { width: 390, height: 720 },
+    viewport: { width: 390, height: 780 },
     deviceScaleFactor: 2,
     locale: 'en-GB'
   })
@@ -40,6 +40,7 @@ async function main() {
   await page.goto(server.url)
   await id('tab-profile').click()
   await id('field-faculty').fill('Ingegneria')
+  await id('field-degreeType').click()
   await id('degreeType-bachelor').click()
   await id('save-profile').click()
   await id('toast').waitFor()
@@ -67,7 +68,6 @@ async function main() {
   await id('field-credits').fill('105')
   await id('save-deadline').click()
   await id('toast').waitFor()
-  await shoot('deadlines')
   await id('go-back').click()
 
   await id('tab-home').click()
@@ -75,12 +75,18 @@ async function main() {
   await id('open-graduation').click()
   await id('field-goal').fill('105')
   await id('field-thesisPoints').fill('4')
-  await id('field-ungradedCredits').fill('12')
-  await id('field-ungradedCredits').blur()
+  await id('field-ungradedTotal').fill('15')
+  await id('field-ungradedTotal').blur()
   await id('graduation-needed').waitFor()
-  await page.mouse.move(195, 400)
-  await page.mouse.wheel(0, -2000)
+  await id('go-back').click()
+  await id('open-graduation').click()
   await shoot('graduation')
+  await id('open-what-if').click()
+  await id('field-grade').first().fill('28')
+  await id('field-grade').last().fill('25')
+  await id('field-grade').last().blur()
+  await shoot('what-if')
+  await id('go-back').last().click()
   await id('go-back').click()
   await shoot('home')
   await id('tab-charts').click()
@@ -88,9 +94,8 @@ async function main() {
 
   await id('tab-exams').click()
   await id('add-exam').click()
-  await id('field-name').fill('Reti di calcolatori')
-  await id('credits-9').click()
-  await id('field-grade').fill('30')
+  await id('suggestion').last().click()
+  await id('field-grade').fill('24')
   await shoot('form')
 
   await browser.close()

@@ -25,9 +25,6 @@ export const statText = (t: TFunction, stats: Stats, field: keyof Stats) =>
 /** Screen readers skip a dash or read it as punctuation. */
 export const spokenFigure = (t: TFunction, text: string) => (text === NO_VALUE ? t('common.noValue') : text)
 
-export const spokenStat = (t: TFunction, stats: Stats, field: keyof Stats) =>
-  spokenFigure(t, statText(t, stats, field))
-
 export const largeNumberText = (t: TFunction, value: number) => value.toLocaleString(t('locale'))
 
 /** Returns the mean that the course uses, as a toast says it. It is undefined while no exam is in the means. */

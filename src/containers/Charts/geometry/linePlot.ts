@@ -11,7 +11,7 @@ const DOT_SPACING = 4
 const DOT_REACH = 22
 
 /** Drops points within a pixel of the one before, so that thousands cost no more to draw than the plot is wide. */
-export function visibleLine(points: Point[]) {
+function visibleLine(points: Point[]) {
   let kept: Point | undefined
   return points.filter((point, index) => {
     const hidden = kept && index < points.length - 1 && point.x - kept.x < 1 && Math.abs(point.y - kept.y) < 1
