@@ -75,6 +75,41 @@ test('a certificate’s marked grades are asked about, and its printed figures c
   expect(await student.stored()).toMatchObject([{ grade: 28 }, { grade: 24, inAverage: false }])
 })
 
+test('a note’s unclear rows hold Append back until each is confirmed, corrected or left out', async ({
+  student
+}) => {
+  const rowToCheck = (name) => student.id('import-check-row').filter({ hasText: name })
+  const note = [
+    'Analisi 28 9 cfu',
+    'Linguistica 6 cfu 25 (prof severo)',
+    "Anatomia (12 cfu) 27 gen '25",
+    'Idraulica - 9 CFU - scritto 22',
+    'Inglese 3 cfu ok',
+    'Aula studio 6 cfu 21'
+  ]
+  await student.start({ tab: 'exams' })
+  await paste(student, note.join('\n'))
+  await student.tap('import-fill-in')
+  await expect(student.id('import-unanswered')).toContainText('5 questions')
+  await student.tap('import-confirm-all')
+  await expect(student.id('import-check-row')).toHaveCount(3)
+  await rowToCheck('Idraulica').getByTestId('check-notPassed').click()
+  await rowToCheck('Aula').getByTestId('import-leave-out').click()
+  await expect(student.id('import-append')).toBeDisabled()
+  await rowToCheck('Inglese').getByTestId('check-passed').click()
+  await student.fill({ resultKind: 'idoneita' })
+  await student.tap('save-exam')
+  await student.tap('import-append')
+  await student.expectToast('4 exams imported')
+  await expect(student.rows().filter({ hasText: 'No date' })).toHaveCount(4)
+  expect(await student.stored()).toMatchObject([
+    { name: 'Analisi', grade: 28, dateUnknown: true },
+    { name: 'Linguistica', grade: 25, notes: 'prof severo' },
+    { name: 'Anatomia', grade: 27 },
+    { name: 'Inglese', resultKind: 'idoneita' }
+  ])
+})
+
 test('cards that are read in another order lose what was chosen by line, and say so', async ({ student }) => {
   await student.start({ tab: 'exams' })
   await paste(student, '28\nAnalisi 1\n9 CFU\n30L\nFisica\n6 CFU')
@@ -158,7 +193,7 @@ test('the proposed values and a column’s meaning can be changed, and the credi
   ])
 })
 
-test('rows are mended and left out on the spot, and Back loses no mend unasked', async ({
+test('rows are corrected and left out on the spot, and Back loses no edit unasked', async ({
   student,
   page
 }) => {
@@ -184,7 +219,7 @@ test('rows are mended and left out on the spot, and Back loses no mend unasked',
   expect(await student.stored()).toMatchObject([{ name: 'Reti', grade: 25 }, { name: 'Logica' }])
 })
 
-test('a mended row keeps its lode, and follows its own date and the values filled in later', async ({
+test('a corrected row keeps its lode, and follows its own date and the values filled in later', async ({
   student
 }) => {
   await student.start({ tab: 'exams' })

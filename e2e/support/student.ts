@@ -61,7 +61,7 @@ export class Student {
 
   /** Opens the folded part of the Exam Form, if the form has one that is closed. */
   async unfold() {
-    await this.id('field-name').waitFor()
+    await this.id('field-name').or(this.id('import-missing')).last().waitFor()
     const row = this.id('form-more').and(this.page.getByRole('button', { expanded: false }))
     if (await row.isVisible()) await row.click()
   }

@@ -20,7 +20,9 @@ type Options = { now: Date; fillsIn?: boolean; credits?: number }
 /** Why rows still wait, if they do, and the flags that would end the wait. */
 function waitingText(list: ParsedList, accepted: FillIn) {
   const { missing, unfilled } = list
-  const lacking = missing.filter((column) => column === 'name' || column === 'result' || !accepted[column])
+  const lacking = missing.filter(
+    (column) => column === 'name' || column === 'result' || accepted[column] === undefined
+  )
   if (unfilled.length === 0 && !lacking.includes('name') && !lacking.includes('result')) return undefined
   return [
     lacking.length > 0 && missingColumnsText(i18n.t, lacking, true),
@@ -42,6 +44,11 @@ export async function listReport(text: string, { now, fillsIn, credits }: Option
 
   const question = list.questions.find((asked) => asked.kind !== 'missingColumn' && isOpen(asked, {}))
   const cause = question ? questionText(i18n.t, question, list) : waitingText(list, fillIn)
+  const toCheck = list.toCheck.map(({ line }) => line)
+  if (toCheck.length > 0) {
+    const rows = `Rows to check in the preview, by line: ${toCheck.join(', ')}.`
+    return { refused: [cause, rows].filter(Boolean).join(' '), toCheck }
+  }
   if (cause) return { refused: cause }
 
   const exams = list.valid.map(({ exam }) => exam)
@@ -55,7 +62,7 @@ export async function listReport(text: string, { now, fillsIn, credits }: Option
     ignoredColumns: ignoredColumns(i18n.t, list)
   }
   if (exams.length > 0) {
-    const warnings = printedFigures(list.skipped, exams)
+    const warnings = printedFigures(list)
       .filter(({ agrees }) => !agrees)
       .map((figure) => printedFigureText(i18n.t, figure))
     const statistics = printableStats(statsOf(exams))

@@ -1,6 +1,9 @@
 import type { TFunction } from 'i18next'
 import type { ExamDetails } from '@/domain/exams/exam'
+import type { ExamDraft } from '@/domain/exams/examDraft'
 import { cellText, type Column } from '@/domain/exams/examFields'
+import type { ExamLists } from '@/domain/graduation/plan'
+import { creditsOf } from '@/domain/graduation/plannedExams'
 import type { Question } from '@/domain/importing/answers'
 import type { ParsedList, ListColumn } from '@/domain/importing/apply/applyAnswers'
 import type { InvalidRow } from '@/domain/importing/apply/examRow'
@@ -8,6 +11,7 @@ import type { PrintedFigure } from '@/domain/importing/apply/printedFigures'
 import type { Meaning } from '@/domain/importing/cells/titles'
 import type { ImportErrorCause } from '@/domain/importing/importError'
 import { MAX_EXAMS, MAX_FILE_MEGABYTES } from '@/domain/limits'
+import { dayText } from './dates'
 import { dateText, resultText } from './examText'
 import { decimalText, isCount, largeNumberText } from './figures'
 
@@ -44,8 +48,8 @@ export function undatedText(t: TFunction, { missing, waiting }: ParsedList) {
   return undated[0] ? t('import.fillIn.undated', { count: undated.length, line: undated[0].line }) : ''
 }
 
-export const titleText = (t: TFunction, { title, place }: ListColumn) =>
-  excerpt(title, 40) || t('import.untitled', { number: place + 1 })
+export const titleText = (t: TFunction, { title, index }: ListColumn) =>
+  excerpt(title, 40) || t('import.untitled', { number: index + 1 })
 
 export const ignoredColumns = (t: TFunction, { columns }: ParsedList) =>
   columns.filter(({ meaning }) => !meaning).map((column) => titleText(t, column))
@@ -88,6 +92,41 @@ export function valueText(t: TFunction, exam: ExamDetails, column: Column) {
   }
 }
 
+/** A row's best reading, without the fields that it lacks. */
+export function readingText(
+  t: TFunction,
+  { name, resultKind, grade, lode, credits, date, notes }: ExamDraft
+) {
+  const result = resultKind === 'grade' ? grade + (lode ? 'L' : '') : t(`result.${resultKind}`)
+  return [
+    excerpt(name, 120),
+    result,
+    credits && t('common.credits', { count: Number(credits) }),
+    date && dayText(t, date),
+    notes && `“${excerpt(notes, 60)}”`
+  ]
+    .filter(Boolean)
+    .join(' · ')
+}
+
+const MOST_NAMED = 5
+
+export const erasedText = (t: TFunction, part: 'notes' | 'attempts', exams: readonly ExamDetails[]) =>
+  t(`import.erases.${part}`, {
+    count: exams.length,
+    names:
+      exams
+        .slice(0, MOST_NAMED)
+        .map(({ name }) => name)
+        .join(', ') + (exams.length > MOST_NAMED ? '…' : '')
+  })
+
+export const planCreditsText = (t: TFunction, { exams, planned }: ExamLists, required: number | null) =>
+  t(required === null ? 'import.planCredits' : 'import.planCreditsOf', {
+    total: creditsOf(exams) + creditsOf(planned),
+    required
+  })
+
 export function questionText(t: TFunction, question: Question, { columns }: ParsedList): string {
   switch (question.kind) {
     case 'quotes':
@@ -98,7 +137,18 @@ export function questionText(t: TFunction, question: Question, { columns }: Pars
       return t('import.question.highGrades', { count: question.count })
     case 'starred':
     case 'repeats':
+    case 'parts':
       return t(`import.question.${question.kind}`, { count: question.count, line: question.line })
+    case 'resultWord':
+      return t('import.question.resultWord', {
+        word: question.word,
+        count: question.count,
+        line: question.line
+      })
+    case 'flagColumn':
+      return t('import.question.flagColumn', {
+        title: excerpt(columns.find(({ index }) => index === question.indexes[0])?.title ?? '', 40)
+      })
     case 'cardOrder':
       return t('import.question.cardOrder', {
         line: question.line,
@@ -109,7 +159,7 @@ export function questionText(t: TFunction, question: Question, { columns }: Pars
       return t('import.question.missingColumn', { column: columnText(t, question.column) })
     case 'rivalColumns': {
       const titles = columns
-        .filter(({ place }) => question.places.includes(place))
+        .filter(({ index }) => question.indexes.includes(index))
         .map((column) => `“${titleText(t, column)}”`)
       return t('import.question.rivalColumns', {
         column: columnText(t, question.column),

@@ -27,6 +27,13 @@ const CERTIFICATE = [
   'Media ponderata 27,50'
 ].join('\n')
 
+const NOTE = [
+  'Analisi 28 9 cfu',
+  'Linguistica 6 cfu 25 (prof severo)',
+  "Anatomia (12 cfu) 27 gen '25",
+  'Idraulica - 9 CFU - scritto 22'
+].join('\n')
+
 const planning = { ...list, plan: { planned: [aPlannedExam({ name: 'Economia' })] } }
 
 export const importingScenes = {
@@ -39,6 +46,18 @@ export const importingScenes = {
     pastes(CERTIFICATE),
     'answer-inAverage',
     shows('import-printed-warning')
+  ),
+  'import with rows to check': scene(
+    list,
+    pastes(NOTE),
+    'import-fill-in',
+    'import-unanswered',
+    shows('import-confirm-all')
+  ),
+  'import with an unknown result and column': scene(
+    list,
+    pastes('Esame;CFU;Voto;Extra\nReti;6;28;no\nCoro;3;30;sì\nInglese;3;RC;no'),
+    shows('answer-riconosciuto')
   ),
   'import with no hope': scene(
     list,

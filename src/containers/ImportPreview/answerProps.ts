@@ -6,7 +6,7 @@ import type { Meaning } from '@/domain/importing/cells/titles'
 export type AnswerProps = { list: ParsedList; answers: Answers; onAnswer: (answer: Answers) => void }
 
 /** Gives a column its meaning, which no other column then keeps. */
-export function columnAnswer(answers: Answers, place: number, meaning: Meaning | null): Answers {
+export function columnAnswer(answers: Answers, index: number, meaning: Meaning | null): Answers {
   const others = Object.entries(answers.columns ?? {}).filter(([, chosen]) => chosen !== meaning || !chosen)
-  return { columns: { ...Object.fromEntries(others), [place]: meaning } }
+  return { columns: { ...Object.fromEntries(others), [index]: meaning } }
 }

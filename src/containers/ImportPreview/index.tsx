@@ -40,22 +40,11 @@ export function ImportPreview(props: Props) {
 }
 
 function ListReader({ text, ...props }: Props & { text: string }) {
-  const { answers, onAnswer, choices, actions } = useListAnswers()
-  const { list, error, progress, isStale } = useListReading(text, answers)
+  const answering = useListAnswers()
+  const { list, error, progress, isStale } = useListReading(text, answering.answers)
   if (!list) return <NoList {...props} error={error} progress={progress} />
-  return (
-    <ListPreview
-      fileName={props.file.isPasted ? undefined : props.file.name}
-      list={list}
-      isStale={isStale}
-      answers={answers}
-      onAnswer={onAnswer}
-      choices={choices}
-      actions={actions}
-      onImported={props.onImported}
-      onBack={props.onBack}
-    />
-  )
+  const fileName = props.file.isPasted ? undefined : props.file.name
+  return <ListPreview {...props} {...answering} fileName={fileName} list={list} isStale={isStale} />
 }
 
 /** The page while the list is being read, or after it was refused. */

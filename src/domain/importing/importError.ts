@@ -3,7 +3,7 @@ export type ImportErrorCause =
       reason:
         'tooLarge' | 'tooManyRows' | 'notUtf8' | 'empty' | 'noTable' | 'noRows' | 'byColumns' | 'garbled'
     }
-  | { reason: 'openQuote' | 'unclear'; line: number }
+  | { reason: 'openQuote'; line: number }
 
 /** A whole list cannot be imported. */
 export class ImportError extends Error {

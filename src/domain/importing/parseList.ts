@@ -1,3 +1,4 @@
+import { dayOf } from '../calendarDay'
 import type { Answers } from './answers'
 import { applyAnswers, type ParsedList } from './apply/applyAnswers'
 import type { ListContext } from './apply/fillIn'
@@ -13,7 +14,7 @@ export async function parseList(
   context: ListContext,
   onProgress?: (progress: Progress) => Promise<void>
 ): Promise<ParsedList> {
-  const table = tableFromText(text, answers)
+  const table = tableFromText(text, answers, dayOf(context.now))
   const batches = applyAnswers(table, guessColumns(table, answers.columns), answers, context)
   let batch = batches.next()
   for (; !batch.done; batch = batches.next()) await onProgress?.(batch.value)

@@ -21,6 +21,8 @@ export const importing = {
     reading: 'Reading the list…',
     valid_one: 'valid row',
     valid_other: 'valid rows',
+    toCheck_one: 'row to check',
+    toCheck_other: 'rows to check',
     waiting_one: 'waiting row',
     waiting_other: 'waiting rows',
     invalid_one: 'invalid row',
@@ -33,7 +35,8 @@ export const importing = {
     hopeless: 'Check under Columns how it was read, or go back and correct the text.',
     noValidRows: 'The list has no valid rows, so there is nothing to import.',
     group: {
-      invalid: 'Invalid: tap to mend',
+      toCheck: 'To check',
+      invalid: 'Invalid: tap to correct',
       unfilled: 'Waiting for a date or credits',
       unsure: 'Maybe already recorded',
       refused: 'Grades that you refused',
@@ -60,6 +63,20 @@ export const importing = {
       planAnswer: { same: 'Same exam', another: 'Another exam' },
       forAll: 'Same answer for all'
     },
+    check: {
+      leftovers: 'The other words will be kept as a note. Is this right?',
+      pass: 'This line does not show for sure whether you passed. Did you?',
+      context: 'The list also says “{{text}}”. Did you pass?',
+      numbers: 'Not every number has a clear role. Tap the row to correct it. A line can hold only one exam.',
+      gradeOrDay: 'The number before the month could be a grade or a day.',
+      rowNumber: 'The first number could be a grade or the row’s number.',
+      name: 'Either line of words could be the name. Tap the row to correct it.',
+      namesake: 'The list has this name again: “{{text}}”. If that is a retake, leave this row out.',
+      passed: 'Passed',
+      notPassed: 'Not passed yet',
+      confirmAll_one: 'Confirm the {{count}} complete reading',
+      confirmAll_other: 'Confirm the {{count}} complete readings'
+    },
     unanswered_one: 'Answer {{count}} question to append',
     unanswered_other: 'Answer {{count}} questions to append',
     recordChanged: 'Your record has just changed, so nothing was imported. Check the rows again.',
@@ -81,6 +98,9 @@ export const importing = {
     addToPlan_one: 'Add {{count}} exam to those to take',
     addToPlan_other: 'Add {{count}} exams to those to take',
     addToPlanHint: 'They count in your graduation forecast, not in your averages.',
+    planCredits: 'With these, your passed and planned exams come to {{total}} credits.',
+    planCreditsOf:
+      'With these, your passed and planned exams come to {{total}} credits. Your degree has {{required}}.',
     obstacle: {
       recorded: 'Already in your record',
       likeRecorded: 'Seems to be in your record under a shorter name',
@@ -88,8 +108,8 @@ export const importing = {
       noCredits: 'Cannot be planned without its credits',
       planFull: 'No room for more exams to take'
     },
-    mendTitle: 'Line {{line}}',
-    mendDone: 'Done',
+    editTitle: 'Line {{line}}',
+    editDone: 'Done',
     columns: 'Columns',
     readAs: 'Read as: {{columns}}',
     ignored: 'Ignored columns: {{titles}}',
@@ -109,6 +129,8 @@ export const importing = {
       filled: 'Filled in for every exam',
       filledGaps: 'Filled in where the list has none',
       missingDate: 'Missing date',
+      unknownDate: 'not known',
+      dateHint: 'Leave it empty if you do not know it.',
       value: '{{label}}: {{value}}',
       fromDates: 'From the dates',
       accept: 'Use these values'
@@ -126,6 +148,13 @@ export const importing = {
         'The exam on line {{line}} is already in the list, with the same values. Does it count again?',
       repeats_other:
         '{{count}} exams are already in the list with the same values, the first on line {{line}}. Do they count again?',
+      parts_one: 'The exam on line {{line}} is followed by its parts, which have results too. What counts?',
+      parts_other:
+        '{{count}} exams are followed by their parts, which have results too, the first on line {{line}}. What counts?',
+      resultWord_one: 'What does the result “{{word}}” on line {{line}} mean?',
+      resultWord_other:
+        '{{count}} rows have the result “{{word}}”, the first on line {{line}}. What does it mean?',
+      flagColumn: 'The column “{{title}}” says yes of some exams. What does a yes mean?',
       cardOrder: '“{{value}}” on line {{line}} stands above “{{name}}”. Does it belong to that exam?',
       rivalColumns: 'More than one column could be the {{column}}: {{titles}}. Which is it?',
       missingColumn: 'The {{column}} column is missing. If the list has it, choose it here or under Columns.'
@@ -141,8 +170,22 @@ export const importing = {
       outOfAverage: 'Leave out of the mean',
       once: 'No, it was copied twice',
       eachTime: 'Yes, it is another exam',
+      whole: 'The whole exam',
+      parts: 'Its parts',
+      both: 'All are separate exams',
+      idoneita: 'Passed, with no grade',
+      riconosciuto: 'Recognised',
+      notPassed: 'Not passed yet',
+      other: 'Something else',
       valuesFirst: 'Yes, it comes before the name',
       nameFirst: 'No, it ends another exam'
+    },
+    flagMeaning: {
+      in_average: 'Counts in the mean',
+      out_of_average: 'Stays out of the mean',
+      status: 'Passed',
+      lode: 'Has lode',
+      ignored: 'None of these'
     },
     limit: {
       tooManyExams:
@@ -156,6 +199,12 @@ export const importing = {
     replaceText: 'Your record of {{recorded}} will be replaced by {{incoming}} from the list.',
     replaceInvalid_one: '{{count}} invalid row is left out.',
     replaceInvalid_other: '{{count}} invalid rows are left out.',
+    erases: {
+      notes_one: 'This erases your notes on {{names}}.',
+      notes_other: 'This erases your notes on {{count}} exams: {{names}}.',
+      attempts_one: 'This erases the earlier attempts at {{names}}.',
+      attempts_other: 'This erases the earlier attempts at {{count}} exams: {{names}}.'
+    },
     done: {
       nothing: 'No new exams to import',
       added_one: '{{count}} exam imported',
@@ -185,6 +234,7 @@ export const importing = {
       date_unknown_title: 'date_unknown',
       replaces_ungraded: 'replaces an ungraded exam',
       replaces_ungraded_title: 'replaces_ungraded',
+      out_of_average: 'out of the mean',
       status: 'status'
     },
     allowed: {
@@ -226,8 +276,6 @@ export const importing = {
         'The text came column by column, so its grades cannot be matched with their exams. Copy it from another app or from the portal, or type one exam on each line.',
       garbled:
         'The text is unreadable, as some PDFs are when copied. Take a screenshot, and copy its text with your phone’s text recognition.',
-      unclear:
-        'From line {{line}} on, it is not clear which values belong to which exam. Put each exam on a line of its own, such as: Analisi I; 28; 9',
       noRows: 'The list has a header line but no exams.',
       openQuote: 'A quote opened on line {{line}} is never closed. Close or remove it.'
     }

@@ -23,6 +23,8 @@ export const importing: typeof english = {
     reading: 'Lettura dell’elenco…',
     valid_one: 'riga valida',
     valid_other: 'righe valide',
+    toCheck_one: 'riga da controllare',
+    toCheck_other: 'righe da controllare',
     waiting_one: 'riga in attesa',
     waiting_other: 'righe in attesa',
     invalid_one: 'riga non valida',
@@ -35,6 +37,7 @@ export const importing: typeof english = {
     hopeless: 'Controlla in Colonne come è stato letto, oppure torna indietro e correggi il testo.',
     noValidRows: 'L’elenco non ha righe valide, quindi non c’è nulla da importare.',
     group: {
+      toCheck: 'Da controllare',
       invalid: 'Non valide: tocca per correggere',
       unfilled: 'In attesa della data o dei CFU',
       unsure: 'Forse già registrati',
@@ -61,6 +64,21 @@ export const importing: typeof english = {
       planAnswer: { same: 'Lo stesso esame', another: 'Un altro esame' },
       forAll: 'Stessa risposta per tutti'
     },
+    check: {
+      leftovers: 'Le altre parole restano come nota. È corretto?',
+      pass: 'Da questa riga non è chiaro se l’hai superato. L’hai superato?',
+      context: 'L’elenco dice anche “{{text}}”. L’hai superato?',
+      numbers:
+        'Non tutti i numeri sono chiari. Tocca la riga per correggerla. Ogni riga può avere un solo esame.',
+      gradeOrDay: 'Il numero prima del mese può essere il voto o il giorno.',
+      rowNumber: 'Il primo numero può essere il voto o il numero della riga.',
+      name: 'Non è chiaro quale delle righe sia il nome. Tocca per correggerlo.',
+      namesake: 'Questo nome compare di nuovo: “{{text}}”. Se hai ripetuto l’esame, escludi questa riga.',
+      passed: 'Superato',
+      notPassed: 'Non superato',
+      confirmAll_one: 'Conferma {{count}} riga completa',
+      confirmAll_other: 'Conferma le {{count}} righe complete'
+    },
     unanswered_one: 'Manca {{count}} risposta',
     unanswered_other: 'Mancano {{count}} risposte',
     recordChanged: 'Il libretto è appena cambiato, quindi non è stato importato nulla. Ricontrolla le righe.',
@@ -81,6 +99,9 @@ export const importing: typeof english = {
     addToPlan_one: 'Aggiungi {{count}} esame a quelli da dare',
     addToPlan_other: 'Aggiungi {{count}} esami a quelli da dare',
     addToPlanHint: 'Contano nella previsione di laurea, non nelle medie.',
+    planCredits: 'Con questi, tra esami superati e da dare arrivi a {{total}} CFU.',
+    planCreditsOf:
+      'Con questi, tra esami superati e da dare arrivi a {{total}} CFU. Il tuo corso ne prevede {{required}}.',
     obstacle: {
       recorded: 'Già nel libretto',
       likeRecorded: 'Sembra già nel libretto, con un nome più corto',
@@ -88,8 +109,8 @@ export const importing: typeof english = {
       noCredits: 'Per aggiungerlo agli esami da dare servono i CFU',
       planFull: 'Hai già il massimo di esami da dare'
     },
-    mendTitle: 'Riga {{line}}',
-    mendDone: 'Fatto',
+    editTitle: 'Riga {{line}}',
+    editDone: 'Fatto',
     columns: 'Colonne',
     readAs: 'Lette come: {{columns}}',
     ignored: 'Colonne ignorate: {{titles}}',
@@ -109,6 +130,8 @@ export const importing: typeof english = {
       filled: 'Valori applicati a tutti gli esami',
       filledGaps: 'Valori applicati dove mancano',
       missingDate: 'Data da usare',
+      unknownDate: 'non nota',
+      dateHint: 'Se non la ricordi, lasciala vuota.',
       value: '{{label}}: {{value}}',
       fromDates: 'Dalle date',
       accept: 'Usa questi valori'
@@ -125,6 +148,14 @@ export const importing: typeof english = {
         'L’esame alla riga {{line}} è già nell’elenco, con gli stessi valori. Va contato di nuovo?',
       repeats_other:
         '{{count}} esami sono già nell’elenco con gli stessi valori, il primo alla riga {{line}}. Vanno contati di nuovo?',
+      parts_one:
+        'L’esame alla riga {{line}} è seguito dai suoi moduli, anche loro con un esito. Che cosa va contato?',
+      parts_other:
+        '{{count}} esami sono seguiti dai loro moduli, anche loro con un esito. Il primo è alla riga {{line}}. Che cosa va contato?',
+      resultWord_one: 'Che cosa significa l’esito “{{word}}” alla riga {{line}}?',
+      resultWord_other:
+        '{{count}} righe hanno l’esito “{{word}}”, a partire dalla riga {{line}}. Che cosa significa?',
+      flagColumn: 'La colonna “{{title}}” dice sì per alcuni esami. Che cosa significa il sì?',
       cardOrder: '“{{value}}”, alla riga {{line}}, viene prima di “{{name}}”. Si riferisce a questo esame?',
       rivalColumns: 'Più colonne possono essere il campo {{column}}: {{titles}}. Qual è quella giusta?',
       missingColumn: 'Manca la colonna {{column}}. Se l’elenco ce l’ha, sceglila qui o in Colonne.'
@@ -140,8 +171,22 @@ export const importing: typeof english = {
       outOfAverage: 'Non fa media',
       once: 'No, è stato copiato due volte',
       eachTime: 'Sì, è un altro esame',
+      whole: 'L’esame intero',
+      parts: 'I moduli',
+      both: 'Sono esami distinti',
+      idoneita: 'Superato, senza voto',
+      riconosciuto: 'Riconosciuto',
+      notPassed: 'Non ancora superato',
+      other: 'Altro',
       valuesFirst: 'Sì, precede il nome',
       nameFirst: 'No, è di un altro esame'
+    },
+    flagMeaning: {
+      in_average: 'Fa media',
+      out_of_average: 'Non fa media',
+      status: 'Superato',
+      lode: 'Con lode',
+      ignored: 'Niente di questo'
     },
     limit: {
       tooManyExams:
@@ -155,6 +200,12 @@ export const importing: typeof english = {
     replaceText: 'Il tuo libretto di {{recorded}} verrà sostituito con {{incoming}} dall’elenco.',
     replaceInvalid_one: '{{count}} riga non valida resta esclusa.',
     replaceInvalid_other: '{{count}} righe non valide restano escluse.',
+    erases: {
+      notes_one: 'Perderai le note di {{names}}.',
+      notes_other: 'Perderai le note di {{count}} esami: {{names}}.',
+      attempts_one: 'Perderai i tentativi precedenti di {{names}}.',
+      attempts_other: 'Perderai i tentativi precedenti di {{count}} esami: {{names}}.'
+    },
     done: {
       nothing: 'Nessun nuovo esame da importare',
       added_one: '{{count}} esame importato',
@@ -184,6 +235,7 @@ export const importing: typeof english = {
       date_unknown_title: 'date_unknown',
       replaces_ungraded: 'sostituisce un esame senza voto',
       replaces_ungraded_title: 'replaces_ungraded',
+      out_of_average: 'non fa media',
       status: 'stato'
     },
     allowed: {
@@ -225,8 +277,6 @@ export const importing: typeof english = {
         'Il testo è stato copiato una colonna alla volta, quindi non si possono abbinare i voti agli esami. Copialo da un’altra app o dal portale, oppure scrivi un esame per riga.',
       garbled:
         'Il testo è illeggibile: succede copiando da alcuni PDF. Fai uno screenshot e copia le scritte con il riconoscimento del testo del telefono.',
-      unclear:
-        'Dalla riga {{line}} non si capisce a quale esame appartengano i valori. Scrivi un esame per riga, ad esempio: Analisi I; 28; 9',
       noRows: 'L’elenco ha l’intestazione ma nessun esame.',
       openQuote: 'Le virgolette aperte alla riga {{line}} non vengono mai chiuse. Chiudile o toglile.'
     }

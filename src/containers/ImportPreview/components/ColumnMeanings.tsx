@@ -5,9 +5,8 @@ import { Button } from '@/components/basics/Button'
 import { RadioGroup } from '@/components/form/RadioGroup'
 import { surfaces } from '@/components/layout/surfaces'
 import { Dialog, DialogBody } from '@/components/overlays/Dialog'
-import { COLUMNS } from '@/domain/exams/examFields'
 import type { ListColumn } from '@/domain/importing/apply/applyAnswers'
-import type { Meaning } from '@/domain/importing/cells/titles'
+import { type Meaning, MEANINGS } from '@/domain/importing/cells/titles'
 import { columnsText, columnText, excerpt, ignoredColumns, titleText } from '@/languages/importText'
 import { type AnswerProps, columnAnswer } from '../answerProps'
 import { Disclosure } from './Disclosure'
@@ -45,8 +44,8 @@ export function ColumnMeanings({ list, answers, onAnswer }: AnswerProps) {
         <Panel testID="import-column-list" tone="page">
           {list.columns.map((column) => (
             <Disclosure
-              key={column.place}
-              testID={`import-column-${column.place}`}
+              key={column.index}
+              testID={`import-column-${column.index}`}
               title={`${titleText(t, column)} → ${meaningText(column.meaning)}`}
               lines={[excerpt(column.sample, 60)]}
               onPress={() => setAsked(column)}
@@ -70,7 +69,7 @@ export function ColumnMeanings({ list, answers, onAnswer }: AnswerProps) {
           >
             <RadioGroup<Meaning | 'ignored'>
               label={question}
-              choices={([...COLUMNS, 'status', 'ignored'] as const).map((value) => ({
+              choices={([...MEANINGS, 'ignored'] as const).map((value) => ({
                 value,
                 label: meaningText(value === 'ignored' ? null : value),
                 testID: `meaning-${value}`
@@ -78,7 +77,7 @@ export function ColumnMeanings({ list, answers, onAnswer }: AnswerProps) {
               selected={asked.meaning ?? 'ignored'}
               onChoose={(value) => {
                 close()
-                onAnswer(columnAnswer(answers, asked.place, value === 'ignored' ? null : value))
+                onAnswer(columnAnswer(answers, asked.index, value === 'ignored' ? null : value))
               }}
               choiceStyle={styles.choice}
             />

@@ -3,12 +3,11 @@ import { useTranslation } from 'react-i18next'
 import { Keyboard, View } from 'react-native'
 import { AppText } from '@/components/basics/AppText'
 import { Button } from '@/components/basics/Button'
-import { DateField } from '@/components/form/DateField'
+import { OptionalDateField } from '@/components/form/OptionalDateField'
 import { RadioField } from '@/components/form/RadioField'
 import { surfaces } from '@/components/layout/surfaces'
 import { CreditsField } from '@/containers/shared/examFields/CreditsField'
 import { ExamTypeField } from '@/containers/shared/examFields/ExamTypeField'
-import { latestDayFrom } from '@/domain/calendarDay'
 import { COURSE_YEARS } from '@/domain/exams/exam'
 import { dayText } from '@/languages/dates'
 import { missingColumnsText, undatedText } from '@/languages/importText'
@@ -34,7 +33,7 @@ export function FillInCard({ list, onAnswer, onDrafting }: Props) {
   }, [isChanging, onDrafting])
   const { draft } = form
   const isAccepted = unfilled.length === 0
-  const isForAll = !('date' in fillIn) || missing.includes('date')
+  const isForAll = missing.filter((column) => column in fillIn).length === Object.keys(fillIn).length
   const lacking = unfilled.filter((column) => missing.includes(column))
   const gaps = [
     lacking.length > 0 && missingColumnsText(t, lacking, list.hasOwnTitles),
@@ -47,7 +46,7 @@ export function FillInCard({ list, onAnswer, onDrafting }: Props) {
   const values = (
     [
       ['credits', t('form.credits'), isAccepted && draft.credits],
-      ['date', dateLabel, draft.date && dayText(t, draft.date)],
+      ['date', dateLabel, draft.date ? dayText(t, draft.date) : t('import.fillIn.unknownDate')],
       ['course_year', t('form.courseYear'), yearText(draft.courseYear)],
       ['type', t('form.examType'), t(`examType.${draft.examType}`)]
     ] as const
@@ -92,7 +91,7 @@ export function FillInCard({ list, onAnswer, onDrafting }: Props) {
       )}
       {!isChanging && values.length > 0 && <AppText>{values.join('\n')}</AppText>}
       {isChanging && 'date' in fillIn && (
-        <DateField {...form.typed('date')} label={dateLabel} latestDay={latestDayFrom(new Date())} />
+        <OptionalDateField {...form.typed('date')} label={dateLabel} hint={t('import.fillIn.dateHint')} />
       )}
       {isChanging && 'course_year' in fillIn && (
         <RadioField

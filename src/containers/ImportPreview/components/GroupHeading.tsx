@@ -1,12 +1,14 @@
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { AppText } from '@/components/basics/AppText'
+import { Button } from '@/components/basics/Button'
 import { SectionTitle } from '@/components/basics/SectionTitle'
+import { proposalsOf } from '@/domain/importing/apply/rowEdits'
 import type { RowChoices } from '@/domain/importing/compare/choices'
 import { largeNumberText } from '@/languages/figures'
 import { space } from '@/theme'
 import type { RowActions } from '../hooks/useListAnswers'
-import type { RowGroup } from '../rowGroups'
+import type { RowGroup } from '../hooks/useRowGroups'
 import { Panel } from './Panel'
 import { Decisions, PlanAnswers } from './RowAnswers'
 
@@ -21,6 +23,8 @@ export function GroupHeading({ group, choices, actions }: Props) {
   const { t } = useTranslation()
   const { name, members } = group
   const forAll = t('import.unsure.forAll')
+  const proposals =
+    group.name === 'toCheck' ? proposalsOf(group.members).filter(([line]) => !choices.leftOut.has(line)) : []
   return (
     <View testID={`import-group-${name}`} style={styles.heading}>
       <SectionTitle>
@@ -29,6 +33,13 @@ export function GroupHeading({ group, choices, actions }: Props) {
           total: largeNumberText(t, members.length)
         })}
       </SectionTitle>
+      {proposals.length > 0 && members.length > 1 && (
+        <Button
+          testID="import-confirm-all"
+          label={t('import.check.confirmAll', { count: proposals.length })}
+          onPress={() => actions.check(proposals)}
+        />
+      )}
       {name === 'same' && (
         <AppText font="meta" color="textSecondary">
           {t('import.sameHint')}

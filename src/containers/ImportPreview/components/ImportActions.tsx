@@ -7,25 +7,23 @@ import { Tappable } from '@/components/basics/Tappable'
 import { ActionBar } from '@/components/layout/ActionBar'
 import { surfaces } from '@/components/layout/surfaces'
 import { space } from '@/theme'
-import type { Foreseen } from '../hooks/useImport'
 
 type Props = {
-  isReady: boolean
-  /** Whether any valid row is not left out. */
-  hasExams: boolean
-  appended: Foreseen
+  canAppend: boolean
+  canReplace: boolean
+  unansweredCount: number
   onShowUnanswered: () => void
   onAppend: () => unknown
   /** Absent where there is nothing to replace. */
   onReplace?: () => void
 }
 
-export function ImportActions({ isReady, hasExams, appended, onShowUnanswered, onAppend, onReplace }: Props) {
+export function ImportActions({ canAppend, canReplace, unansweredCount: count, ...handlers }: Props) {
+  const { onShowUnanswered, onAppend, onReplace } = handlers
   const { t } = useTranslation()
-  const count = appended.unanswered.length
   return (
     <ActionBar>
-      {isReady && count > 0 && (
+      {count > 0 && (
         <Tappable testID="import-unanswered" onPress={onShowUnanswered} style={styles.unanswered}>
           <AppText font="label" color="warning" style={surfaces.fill}>
             {t('import.unanswered', { count })}
@@ -38,7 +36,7 @@ export function ImportActions({ isReady, hasExams, appended, onShowUnanswered, o
           testID="import-replace"
           look="tinted"
           label={t('import.replace')}
-          disabled={!isReady || !hasExams}
+          disabled={!canReplace}
           onPress={onReplace}
           style={surfaces.growing}
         />
@@ -46,9 +44,7 @@ export function ImportActions({ isReady, hasExams, appended, onShowUnanswered, o
       <Button
         testID="import-append"
         label={t('import.append')}
-        disabled={
-          !isReady || count > 0 || !!appended.limit || (!hasExams && appended.newlyPlanned.length === 0)
-        }
+        disabled={!canAppend}
         onPress={onAppend}
         style={surfaces.growing}
       />

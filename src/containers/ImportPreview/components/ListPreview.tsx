@@ -6,17 +6,17 @@ import { Inert } from '@/components/layout/Inert'
 import { surfaces } from '@/components/layout/surfaces'
 import { TitleBar } from '@/components/layout/TitleBar'
 import { LeaveConfirmation } from '@/components/overlays/LeaveConfirmation'
-import type { Mend } from '@/domain/importing/answers'
+import type { RowEdit } from '@/domain/importing/answers'
 import { listState } from '@/domain/importing/apply/listState'
-import { withMend } from '@/domain/importing/apply/mending'
+import { withEdit } from '@/domain/importing/apply/rowEdits'
 import type { ImportMode, RowChoices } from '@/domain/importing/compare/choices'
 import { useLeaveGuard } from '@/hooks/useLeaveGuard'
+import { planCreditsText } from '@/languages/importText'
 import { colors } from '@/theme'
 import type { AnswerProps } from '../answerProps'
 import { useImport } from '../hooks/useImport'
 import type { RowActions } from '../hooks/useListAnswers'
-import { useRowGroups } from '../hooks/useRowGroups'
-import type { PreviewRow } from '../rowGroups'
+import { type PreviewRow, useRowGroups } from '../hooks/useRowGroups'
 import { ImportActions } from './ImportActions'
 import { ImportEffect, LimitNotice } from './ImportEffect'
 import { ListSummary } from './ListSummary'
@@ -35,27 +35,23 @@ type Props = AnswerProps & {
   onBack: () => void
 }
 
-export function ListPreview({
-  fileName,
-  list,
-  isStale,
-  answers,
-  onAnswer,
-  choices,
-  actions,
-  onImported,
-  onBack
-}: Props) {
+export function ListPreview({ fileName, isStale, choices, actions, onImported, onBack, ...asking }: Props) {
+  const { list, answers, onAnswer } = asking
   const { t } = useTranslation()
   const [editing, setEditing] = useState<PreviewRow>()
   const [askingToReplace, setAskingToReplace] = useState(false)
   const [isDrafting, setDrafting] = useState(false)
   const scroller = useRef<FlatList<PreviewRow>>(null)
   const state = listState(list, answers)
-  const { recorded, plan, rows, foresee, run } = useImport(list, choices)
+  const { recorded, plan, requiredCredits, rows, foresee, run } = useImport(list, choices)
   const appended = foresee('append')
+  const unchecked = list.toCheck.map(({ line }) => line).filter((line) => !choices.leftOut.has(line))
+  const unanswered = [...unchecked, ...appended.unanswered]
   const { groups, all } = useRowGroups(list, state, rows, appended.planQuestions)
-  const guard = useLeaveGuard(!!answers.mends && !editing)
+  const isReady = state === 'ready' && !isStale && !isDrafting
+  const hasExams = rows.some(({ line }) => !choices.leftOut.has(line))
+  const addsPlanned = appended.newlyPlanned.length > 0
+  const guard = useLeaveGuard(!!(answers.edits ?? answers.checks) && !editing)
 
   async function runImport(mode: ImportMode) {
     const outcome = await run(mode)
@@ -64,14 +60,16 @@ export function ListPreview({
   }
 
   function showUnanswered() {
-    const lines = new Set(appended.unanswered)
+    const lines = new Set(unanswered)
     const index = all.findIndex(({ line }) => lines.has(line))
     if (index >= 0) scroller.current?.scrollToIndex({ index })
   }
 
-  function mend(row: PreviewRow, edited: Mend) {
+  function saveRow(row: PreviewRow, edited: RowEdit, isPassed: boolean) {
     actions.stopSkipping(row.line)
-    onAnswer(withMend(answers, row, edited))
+    onAnswer(withEdit(answers, row, edited))
+    if ('check' in row || answers.checks?.has(row.line))
+      actions.check([[row.line, isPassed ? 'passed' : 'notPassed']])
   }
 
   return (
@@ -89,24 +87,17 @@ export function ListPreview({
           actions={actions}
           onEdit={setEditing}
         >
-          <ListSummary
-            fileName={fileName}
-            state={state}
-            list={list}
-            answers={answers}
-            onAnswer={onAnswer}
-            onDrafting={setDrafting}
-          >
+          <ListSummary fileName={fileName} state={state} onDrafting={setDrafting} {...asking}>
             {state === 'ready' && rows.length > 0 && (
               <>
                 <ImportEffect
                   testID="import-effect"
-                  title={t(appended.unanswered.length > 0 ? 'import.effectSoFar' : 'import.effect')}
+                  title={t(unanswered.length > 0 ? 'import.effectSoFar' : 'import.effect')}
                   before={recorded}
                   after={appended.exams}
                   plan={plan}
                 />
-                <PrintedFigures list={list} />
+                <PrintedFigures list={list} leftOut={choices.leftOut} />
               </>
             )}
             <LimitNotice outcome={appended} />
@@ -114,7 +105,11 @@ export function ListPreview({
               <Toggle
                 testID="import-plan"
                 label={t('import.addToPlan', { count: appended.plannableCount })}
-                hint={t('import.addToPlanHint')}
+                hint={
+                  choices.addsToPlan
+                    ? planCreditsText(t, appended, requiredCredits)
+                    : t('import.addToPlanHint')
+                }
                 on={choices.addsToPlan}
                 onChange={actions.setAddsToPlan}
               />
@@ -122,11 +117,12 @@ export function ListPreview({
           </ListSummary>
         </PreviewRows>
         <ImportActions
-          isReady={state === 'ready' && !isStale && !isDrafting}
-          hasExams={rows.some(({ line }) => !choices.leftOut.has(line))}
-          appended={appended}
+          canAppend={isReady && unanswered.length === 0 && !appended.limit && (hasExams || addsPlanned)}
+          canReplace={isReady && unchecked.length === 0 && hasExams}
+          unansweredCount={isReady ? unanswered.length : 0}
           onShowUnanswered={showUnanswered}
           onAppend={() => runImport('append')}
+
           onReplace={recorded.length > 0 ? () => setAskingToReplace(true) : undefined}
         />
       </Inert>
@@ -136,7 +132,7 @@ export function ListPreview({
           <RowEditor
             row={editing}
             list={list}
-            onMend={(edited) => mend(editing, edited)}
+            onSave={(edited, isPassed) => saveRow(editing, edited, isPassed)}
             onClose={() => setEditing(undefined)}
           />
         </View>

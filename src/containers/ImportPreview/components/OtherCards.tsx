@@ -6,11 +6,10 @@ import { ExamLine } from '@/containers/shared/exams/ExamSummary'
 import type { ParsedList } from '@/domain/importing/apply/applyAnswers'
 import type { InvalidRow, NotPassedRow, WaitingRow } from '@/domain/importing/apply/examRow'
 import type { PlanObstacle } from '@/domain/importing/compare/planChange'
-import { dayText } from '@/languages/dates'
+import { dateText } from '@/languages/examText'
 import { allowedTexts, invalidLineText, rawText } from '@/languages/importText'
 import { colors, radii, space } from '@/theme'
-import type { CardProps, PlanProps } from './cardProps'
-import { PlannedQuestion } from './RowAnswers'
+import type { CardProps } from './cardProps'
 import { RowCard } from './RowCard'
 
 type InvalidProps = { row: InvalidRow; list: ParsedList; onEdit: (row: InvalidRow) => void }
@@ -43,16 +42,13 @@ export function InvalidCard({ row, list, onEdit }: InvalidProps) {
 
 export function WaitingCard({ row, isLeftOut, actions, onEdit }: CardProps<WaitingRow>) {
   const { t } = useTranslation()
-  const { candidate: exam, waitsFor } = row
-  const details = [
-    waitsFor.includes('date') ? t('form.noDate') : dayText(t, exam.date),
-    exam.credits === null ? t('import.noCredits') : t('common.credits', { count: exam.credits })
-  ]
+  const exam = row.candidate
+  const credits = exam.credits === null ? t('import.noCredits') : t('common.credits', { count: exam.credits })
   return (
     <RowCard
       testID="import-waiting-row"
       name={exam.name}
-      summary={<ExamLine exam={exam} details={details.join(' · ')} />}
+      summary={<ExamLine exam={exam} details={`${dateText(t, exam)} · ${credits}`} />}
       onPress={() => onEdit(row)}
       isLeftOut={isLeftOut}
       onToggle={() => actions.toggleLeftOut(row.line)}
@@ -60,17 +56,16 @@ export function WaitingCard({ row, isLeftOut, actions, onEdit }: CardProps<Waiti
   )
 }
 
-type NotPassedProps = CardProps<NotPassedRow> & PlanProps & { canLeaveOut: boolean; obstacle?: PlanObstacle }
+type NotPassedProps = CardProps<NotPassedRow> & { canLeaveOut: boolean; obstacle?: PlanObstacle }
 
 export function NotPassedCard({
   row,
   isLeftOut,
   canLeaveOut,
   obstacle,
-  resembles,
-  planAnswer,
   actions,
-  onEdit
+  onEdit,
+  children
 }: NotPassedProps) {
   const { t } = useTranslation()
   const details = [
@@ -93,13 +88,7 @@ export function NotPassedCard({
       isLeftOut={isLeftOut}
       onToggle={isLeftOut || (canLeaveOut && !obstacle) ? () => actions.toggleLeftOut(row.line) : undefined}
     >
-      {resembles && (
-        <PlannedQuestion
-          planned={resembles}
-          selected={planAnswer}
-          onChoose={(answer) => actions.answerForPlan([row], answer)}
-        />
-      )}
+      {children}
     </RowCard>
   )
 }

@@ -2,13 +2,15 @@ import type { ReactNode, Ref } from 'react'
 import { FlatList, StyleSheet, View } from 'react-native'
 import { useRowHeights } from '@/components/lists/useRowHeights'
 import type { ParsedList } from '@/domain/importing/apply/applyAnswers'
-import { decisionOn, type RowChoices } from '@/domain/importing/compare/choices'
+import { decisionOn, type PlanAnswer, type RowChoices } from '@/domain/importing/compare/choices'
 import type { ImportOutcome } from '@/domain/importing/compare/importChange'
 import { space, useTextScale } from '@/theme'
 import type { RowActions } from '../hooks/useListAnswers'
-import type { PreviewRow, RowGroup } from '../rowGroups'
+import type { PreviewRow, RowGroup } from '../hooks/useRowGroups'
+import { CheckCard } from './CheckCard'
 import { GroupHeading } from './GroupHeading'
 import { InvalidCard, NotPassedCard, WaitingCard } from './OtherCards'
+import { PlannedQuestion } from './RowAnswers'
 import { ValidCard } from './ValidCard'
 
 type Props = {
@@ -38,13 +40,15 @@ export function PreviewRows({ ref, list, groups, all, choices, outcome, actions,
   // Each card gets only its own part of the choices, so that a choice redraws no other.
   function cardOf(row: PreviewRow) {
     const { line } = row
-    if ('errors' in row) return <InvalidCard row={row} list={list} onEdit={onEdit} />
     const common = { isLeftOut: choices.leftOut.has(line), actions, onEdit }
+    if ('check' in row) return <CheckCard row={row} {...common} />
+    if ('errors' in row) return <InvalidCard row={row} list={list} onEdit={onEdit} />
     if ('waitsFor' in row) return <WaitingCard row={row} {...common} />
-    const asked = {
-      resembles: outcome.planQuestions.find((question) => question.line === line)?.planned,
-      planAnswer: choices.planAnswers.get(line)
-    }
+    const planned = outcome.planQuestions.find((question) => question.line === line)?.planned
+    const onChoose = (answer: PlanAnswer) => actions.answerForPlan([row], answer)
+    const question = planned && (
+      <PlannedQuestion planned={planned} selected={choices.planAnswers.get(line)} onChoose={onChoose} />
+    )
     return 'exam' in row ? (
       <ValidCard
         row={row}
@@ -52,17 +56,19 @@ export function PreviewRows({ ref, list, groups, all, choices, outcome, actions,
         hasChosen={choices.decisions.has(line)}
         link={outcome.links.get(line)}
         problem={outcome.problems.get(line)}
-        {...asked}
         {...common}
-      />
+      >
+        {question}
+      </ValidCard>
     ) : (
       <NotPassedCard
         row={row}
         obstacle={outcome.obstacles.get(line)}
         canLeaveOut={choices.addsToPlan}
-        {...asked}
         {...common}
-      />
+      >
+        {question}
+      </NotPassedCard>
     )
   }
 

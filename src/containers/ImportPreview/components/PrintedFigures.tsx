@@ -6,12 +6,9 @@ import { printedFigureText } from '@/languages/importText'
 import { Panel } from './Panel'
 
 /** The totals and means that the text prints, beside those of its exams. */
-export function PrintedFigures({ list }: { list: ParsedList }) {
+export function PrintedFigures({ list, leftOut }: { list: ParsedList; leftOut: ReadonlySet<number> }) {
   const { t } = useTranslation()
-  const figures = printedFigures(
-    list.skipped,
-    list.valid.map(({ exam }) => exam)
-  )
+  const figures = printedFigures(list, leftOut)
   if (figures.length === 0) return null
   const allAgree = figures.every(({ agrees }) => agrees)
   return (

@@ -1,49 +1,81 @@
+import type { TFunction } from 'i18next'
 import { useTranslation } from 'react-i18next'
 import { AppText } from '@/components/basics/AppText'
 import { RadioGroup } from '@/components/form/RadioGroup'
-import { isOpen, OPTIONS, type Question } from '@/domain/importing/answers'
+import {
+  type Answers,
+  answerTo,
+  isOpen,
+  OPTIONS,
+  type Question,
+  RESULT_MEANINGS
+} from '@/domain/importing/answers'
 import { excerpt, questionText, titleText } from '@/languages/importText'
 import { type AnswerProps, columnAnswer } from '../answerProps'
 import { Panel } from './Panel'
 
-export function QuestionCard({ question, list, answers, onAnswer }: AnswerProps & { question: Question }) {
+type Props = AnswerProps & { question: Question }
+type Option = { value: string; label: string; answer: Answers }
+
+const FLAG_MEANINGS = ['in_average', 'out_of_average', 'status', 'lode', 'ignored'] as const
+
+function optionsOf(t: TFunction, { question, list, answers }: Props): Option[] {
+  switch (question.kind) {
+    case 'rivalColumns':
+    case 'missingColumn':
+      return list.columns
+        .filter(({ index }) => question.indexes.includes(index))
+        .map((column) => ({
+          value: `${question.column}-${column.index}`,
+          label: [titleText(t, column), excerpt(column.sample, 24)].filter(Boolean).join(': '),
+          answer: columnAnswer(answers, column.index, question.column)
+        }))
+    case 'flagColumn':
+      return FLAG_MEANINGS.map((value) => ({
+        value,
+        label: t(`import.flagMeaning.${value}`),
+        answer: columnAnswer(answers, question.indexes[0], value === 'ignored' ? null : value)
+      }))
+    case 'resultWord':
+      return RESULT_MEANINGS.map((value) => ({
+        value,
+        label: t(`import.answer.${value}`),
+        answer: { resultWords: new Map(answers.resultWords).set(question.word, value) }
+      }))
+    default:
+      return OPTIONS[question.kind].map((value) => ({
+        value,
+        label: t(`import.answer.${value}`),
+        answer: { [question.kind]: value }
+      }))
+  }
+}
+
+export function QuestionCard(props: Props) {
   const { t } = useTranslation()
+  const { question, list, answers, onAnswer } = props
   const text = questionText(t, question, list)
-  const isAnswered = !('places' in question) && !!answers[question.kind]
+  const options = optionsOf(t, props)
+  const chosen = options.find(({ value }) => value === answerTo(question, answers))
 
   return (
     <Panel
       testID={isOpen(question, answers) ? 'import-question' : 'import-offer'}
-      tone={isAnswered ? 'page' : 'warningPanel'}
+      tone={chosen ? 'page' : 'warningPanel'}
     >
-      <AppText font="control" color={isAnswered ? 'text' : 'warning'}>
+      <AppText font="control" color={chosen ? 'text' : 'warning'}>
         {text}
       </AppText>
-      {'places' in question ? (
-        <RadioGroup
-          label={text}
-          choices={list.columns
-            .filter(({ place }) => question.places.includes(place))
-            .map((column) => ({
-              value: column.place,
-              label: [titleText(t, column), excerpt(column.sample, 24)].filter(Boolean).join(': '),
-              testID: `answer-${question.column}-${column.place}`
-            }))}
-          selected={null}
-          onChoose={(place) => onAnswer(columnAnswer(answers, place, question.column))}
-        />
-      ) : (
-        <RadioGroup
-          label={text}
-          choices={OPTIONS[question.kind].map((value) => ({
-            value,
-            label: t(`import.answer.${value}`),
-            testID: `answer-${value}`
-          }))}
-          selected={answers[question.kind] ?? null}
-          onChoose={(value) => onAnswer({ [question.kind]: value })}
-        />
-      )}
+      <RadioGroup
+        label={text}
+        choices={options.map((option) => ({
+          value: option,
+          label: option.label,
+          testID: `answer-${option.value}`
+        }))}
+        selected={chosen ?? null}
+        onChoose={({ answer }) => onAnswer(answer)}
+      />
     </Panel>
   )
 }

@@ -8,6 +8,7 @@ import { EarlierVersionNote } from '@/containers/shared/record/EarlierVersionNot
 import { OnlyOpenDegree } from '@/containers/shared/record/OnlyOpenDegree'
 import type { Exam } from '@/domain/exams/exam'
 import type { Plan } from '@/domain/graduation/plan'
+import { erasedText } from '@/languages/importText'
 import type { Foreseen } from '../hooks/useImport'
 import type { RowActions } from '../hooks/useListAnswers'
 import { ImportEffect, LimitNotice } from './ImportEffect'
@@ -68,6 +69,13 @@ export function ReplacePrompt({ recorded, plan, outcome, invalidCount, actions, 
       {invalidCount > 0 && (
         <AppText color="error">{t('import.replaceInvalid', { count: invalidCount })}</AppText>
       )}
+      {(['notes', 'attempts'] as const)
+        .filter((part) => outcome.erased[part].length > 0)
+        .map((part) => (
+          <AppText key={part} testID={`replace-erases-${part}`} color="error">
+            {erasedText(t, part, outcome.erased[part])}
+          </AppText>
+        ))}
       <ImportEffect testID="replace-effect" before={recorded} after={outcome.exams} plan={plan} />
       <EarlierVersionNote />
       <BackupButtons first />

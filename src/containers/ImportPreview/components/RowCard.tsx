@@ -23,17 +23,8 @@ type Props = {
 }
 
 /** A row of the preview, with the button that leaves it out. */
-export function RowCard({
-  testID,
-  name,
-  summary,
-  spoken,
-  staysOnPage,
-  onPress,
-  isLeftOut,
-  onToggle,
-  children
-}: Props) {
+export function RowCard({ testID, name, summary, spoken, staysOnPage, onPress, ...footer }: Props) {
+  const { isLeftOut, onToggle, children } = footer
   const { t } = useTranslation()
   return (
     <View testID={testID} style={[surfaces.card, styles.card, isLeftOut && styles.leftOut]}>

@@ -7,6 +7,7 @@ import { colors, radii, space } from '@/theme'
 
 const LOOKS = {
   valid: { ink: 'success', panel: colors.successPanel },
+  toCheck: { ink: 'warning', panel: colors.warningPanel },
   waiting: { ink: 'textSecondary', panel: colors.inputFill },
   invalid: { ink: 'error', panel: colors.errorPanel }
 } as const

@@ -13,21 +13,26 @@ import { TitleBar } from '@/components/layout/TitleBar'
 import { LeaveConfirmation } from '@/components/overlays/LeaveConfirmation'
 import { CreditsField } from '@/containers/shared/examFields/CreditsField'
 import { ExamFields } from '@/containers/shared/examFields/ExamFields'
-import type { Mend } from '@/domain/importing/answers'
+import type { RowEdit } from '@/domain/importing/answers'
 import type { ParsedList } from '@/domain/importing/apply/applyAnswers'
-import type { EditableRow } from '@/domain/importing/apply/mending'
+import type { EditableRow } from '@/domain/importing/apply/rowEdits'
 import { useBackSwipeLock } from '@/hooks/useBackSwipeLock'
 import { rawText, reasonText } from '@/languages/importText'
 import { useRowDraft } from '../hooks/useRowDraft'
 import { Panel } from './Panel'
 
-type Props = { row: EditableRow; list: ParsedList; onMend: (edited: Mend) => void; onClose: () => void }
+type Props = {
+  row: EditableRow
+  list: ParsedList
+  onSave: (edited: RowEdit, isPassed: boolean) => void
+  onClose: () => void
+}
 
 /** One row in the exam form's fields. Nothing is written until the list is imported. */
-export function RowEditor({ row, list, onMend, onClose }: Props) {
+export function RowEditor({ row, list, onSave, onClose }: Props) {
   const { t } = useTranslation()
   const isInvalid = 'errors' in row
-  const { form, wasPassed, isPassed, setPassed, submit } = useRowDraft(row)
+  const { form, mayBeNotPassed, isPassed, setPassed, submit } = useRowDraft(row)
   const [isAsking, setAsking] = useState(false)
 
   const goBack = () => (form.dirty ? setAsking(true) : onClose())
@@ -43,15 +48,15 @@ export function RowEditor({ row, list, onMend, onClose }: Props) {
   const finish = () =>
     submit((edited) => {
       Keyboard.dismiss()
-      if (edited) onMend(edited)
+      if (edited || 'check' in row) onSave(edited ?? {}, isPassed)
       onClose()
     })
 
   return (
     <>
-      <TitleBar title={t('import.mendTitle', { line: row.line })} onBack={goBack} />
+      <TitleBar title={t('import.editTitle', { line: row.line })} onBack={goBack} />
       <FormBody focus={form.focus}>
-        <Panel testID="import-mend-source" tone={isInvalid ? 'errorPanel' : 'page'}>
+        <Panel testID="import-edit-source" tone={isInvalid ? 'errorPanel' : 'page'}>
           <AppText font="meta" color="textSecondary">
             {rawText(row.raw)}
           </AppText>
@@ -61,7 +66,7 @@ export function RowEditor({ row, list, onMend, onClose }: Props) {
             </AppText>
           )}
         </Panel>
-        {!wasPassed && (
+        {mayBeNotPassed && (
           <Toggle
             testID="import-passed"
             label={t('import.passed')}
@@ -88,7 +93,7 @@ export function RowEditor({ row, list, onMend, onClose }: Props) {
         )}
       </FormBody>
       <ActionBar>
-        <Button testID="save-exam" label={t('import.mendDone')} onPress={finish} style={surfaces.growing} />
+        <Button testID="save-exam" label={t('import.editDone')} onPress={finish} style={surfaces.growing} />
       </ActionBar>
       <LeaveConfirmation asking={isAsking} leave={onClose} stay={() => setAsking(false)} />
     </>

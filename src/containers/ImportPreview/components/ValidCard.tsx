@@ -3,35 +3,28 @@ import { useTranslation } from 'react-i18next'
 import { AppText } from '@/components/basics/AppText'
 import { ExamSummary } from '@/containers/shared/exams/ExamSummary'
 import { MAX_ATTEMPTS } from '@/domain/exams/attempt'
-import type { ExamDetails } from '@/domain/exams/exam'
 import type { Decision } from '@/domain/importing/compare/choices'
 import type { ComparedRow } from '@/domain/importing/compare/compareRows'
 import type { Link } from '@/domain/saving/link'
 import type { SavingProblem } from '@/domain/saving/saveExam'
 import { spokenExam } from '@/languages/examText'
 import { columnText, valueText } from '@/languages/importText'
-import type { CardProps, PlanProps } from './cardProps'
-import { Decisions, PlannedQuestion } from './RowAnswers'
+import { recordedWords } from '@/languages/plannedText'
+import type { CardProps } from './cardProps'
+import { Decisions } from './RowAnswers'
 import { RowCard } from './RowCard'
 
-type Props = CardProps<ComparedRow> &
-  PlanProps & {
-    decision?: Decision
-    hasChosen: boolean
-    link?: Link
-    problem?: SavingProblem
-  }
-
-const named = (t: TFunction, exam: ExamDetails) => ({
-  name: exam.name,
-  date: valueText(t, exam, 'date'),
-  result: valueText(t, exam, 'result')
-})
+type Props = CardProps<ComparedRow> & {
+  decision?: Decision
+  hasChosen: boolean
+  link?: Link
+  problem?: SavingProblem
+}
 
 /** How the row stands to the record. */
 function remarksOn(t: TFunction, row: ComparedRow) {
   if (row.status === 'new')
-    return row.namesake && !row.wasRefused ? [t('import.namesake', named(t, row.namesake))] : []
+    return row.namesake && !row.wasRefused ? [t('import.namesake', recordedWords(t, row.namesake))] : []
   // A result's text shows its lode.
   const columns = new Set(row.differences.map((column) => (column === 'lode' ? 'result' : column)))
   const differences = [...columns].map((column) =>
@@ -42,27 +35,17 @@ function remarksOn(t: TFunction, row: ComparedRow) {
     })
   )
   if (row.namesake && differences.length > 0)
-    differences.push(t('import.otherModule', named(t, row.namesake)))
+    differences.push(t('import.otherModule', recordedWords(t, row.namesake)))
   return row.status === 'unsure'
-    ? [t(`import.unsure.${row.doubt}`, named(t, row.recorded)), ...differences]
+    ? [t(`import.unsure.${row.doubt}`, recordedWords(t, row.recorded)), ...differences]
     : differences
 }
 
 const linkText = (t: TFunction, { planned, creditsLeft: count }: Link) =>
   count ? t('import.module', { name: planned?.name, count }) : t('import.takesPlace', { name: planned?.name })
 
-export function ValidCard({
-  row,
-  isLeftOut,
-  decision,
-  hasChosen,
-  link,
-  problem,
-  resembles,
-  planAnswer,
-  actions,
-  onEdit
-}: Props) {
+export function ValidCard({ row, decision, hasChosen, link, problem, children, ...card }: Props) {
+  const { isLeftOut, actions, onEdit } = card
   const { t } = useTranslation()
   const { line, exam, status } = row
   const remarks = remarksOn(t, row)
@@ -93,13 +76,7 @@ export function ValidCard({
           onChoose={(value) => actions.decide([row], value)}
         />
       )}
-      {resembles && (
-        <PlannedQuestion
-          planned={resembles}
-          selected={planAnswer}
-          onChoose={(answer) => actions.answerForPlan([row], answer)}
-        />
-      )}
+      {children}
       {link && (
         <AppText testID="import-taken" font="meta" color="textSecondary">
           {linkText(t, link)}

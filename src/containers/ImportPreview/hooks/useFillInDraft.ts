@@ -16,18 +16,21 @@ type FillInDraft = {
 /** The values for a list's missing columns, starting from what was accepted before or else from the proposal. */
 export function useFillInDraft(fillIn: FillIn) {
   const [initial] = useState((): FillInDraft => {
-    const { credits = null, date = '', course_year = 1, type = 'mandatory' } = fillIn
-    return { credits: numberText(credits), date, courseYear: course_year, examType: type }
+    const { credits = null, date, course_year = 1, type = 'mandatory' } = fillIn
+    return { credits: numberText(credits), date: date ?? '', courseYear: course_year, examType: type }
   })
 
   function check(draft: FillInDraft): Validated<FillIn> {
     const all = {
       credits: readWholeNumber(draft.credits),
-      date: draft.date,
+      date: draft.date || null,
       course_year: draft.courseYear,
       type: draft.examType
     }
-    const schema = examSchema.pick((['credits', 'date'] as const).filter((field) => field in fillIn))
+    const given = (['credits', 'date'] as const).filter(
+      (field) => field in fillIn && (field === 'credits' || all.date)
+    )
+    const schema = examSchema.pick(given)
     const { errors } = validate(schema, all, inputContext(new Date()))
     return errors
       ? { errors }

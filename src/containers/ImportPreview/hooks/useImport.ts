@@ -41,7 +41,7 @@ async function store(request: ImportRequest, { exams, plan }: Degree) {
   let outcome: ImportOutcome | undefined
   try {
     await record.importExams((latest, stamp) => {
-      // Another browser tab may have changed the record since the preview was drawn.
+      // Another browser tab may have changed the record since the preview was shown.
       const isAsShown = latest.exams === exams && latest.planned === plan.planned
       const rows = isAsShown ? request.rows : compareRows(request.rows, latest.exams, latest.planned)
       outcome = importChange({ ...request, rows }, latest, stamp)
@@ -67,7 +67,7 @@ function useShownRecord() {
 export function useImport({ valid, notPassed }: ParsedList, choices: RowChoices) {
   const { t } = useTranslation()
   const { shown, freeze, thaw } = useShownRecord()
-  const { exams, plan } = shown.open
+  const { exams, plan, profile } = shown.open
   const rows = compareRows(valid, exams, plan.planned)
 
   const foresee = (mode: ImportMode) =>
@@ -85,5 +85,5 @@ export function useImport({ valid, notPassed }: ParsedList, choices: RowChoices)
     return outcome
   }
 
-  return { recorded: exams, plan, rows, foresee, run }
+  return { recorded: exams, plan, requiredCredits: profile.requiredCredits, rows, foresee, run }
 }

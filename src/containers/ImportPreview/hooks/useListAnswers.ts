@@ -1,7 +1,8 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { showToast } from '@/components/overlays/Toasts'
-import type { Answers } from '@/domain/importing/answers'
+import type { Answers, CheckAnswer } from '@/domain/importing/answers'
+import { withChecks } from '@/domain/importing/apply/rowEdits'
 import { type Decision, NO_CHOICES, type PlanAnswer, withAnswer } from '@/domain/importing/compare/choices'
 
 type Rows = readonly { line: number }[]
@@ -18,12 +19,14 @@ export function useListAnswers() {
   function onAnswer(answer: Answers) {
     const next = { ...answers, ...answer }
     if (REGROUPING.every((kind) => next[kind] === answers[kind])) return setAnswers(next)
-    if (answers.mends || choices !== NO_CHOICES) showToast('info', t('import.regrouped'))
-    setAnswers({ ...next, mends: undefined })
+    if (answers.edits || answers.checks || choices !== NO_CHOICES) showToast('info', t('import.regrouped'))
+    setAnswers({ ...next, edits: undefined, checks: undefined })
     setChoices(NO_CHOICES)
   }
 
   const actions = {
+    check: (checks: (readonly [line: number, CheckAnswer])[]) =>
+      setAnswers((before) => withChecks(before, checks)),
     toggleLeftOut: (line: number) =>
       setChoices((before) => {
         const leftOut = new Set(before.leftOut)

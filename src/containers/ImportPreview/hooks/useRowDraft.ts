@@ -2,8 +2,8 @@ import { useState } from 'react'
 import { useExamDraft } from '@/containers/shared/examFields/useExamDraft'
 import { readDraft } from '@/domain/exams/examDraft'
 import { examSchema } from '@/domain/exams/examSchema'
-import type { Mend } from '@/domain/importing/answers'
-import { draftOfRow, type EditableRow } from '@/domain/importing/apply/mending'
+import type { RowEdit } from '@/domain/importing/answers'
+import { draftOfRow, type EditableRow } from '@/domain/importing/apply/rowEdits'
 import { inputContext, validate } from '@/domain/validation'
 
 /** All that an exam has before it is passed. */
@@ -13,12 +13,16 @@ const PLAN_FIELDS = ['name', 'credits'] as const
 export function useRowDraft(row: EditableRow) {
   const [initial] = useState(() => draftOfRow(row))
   const form = useExamDraft(initial)
-  const wasPassed = !('name' in row)
-  const [isPassed, setPassed] = useState(wasPassed)
+  // A row to check may turn out either way.
+  const mayBeNotPassed = 'name' in row || 'check' in row
+  const [isPassed, setPassed] = useState('check' in row || !mayBeNotPassed)
 
-  /** Shows the errors, or calls `save`: with what to mend, unless the row is fine as it was. */
-  async function submit(save: (edited?: Mend) => void) {
-    if (isPassed) return form.submit(async (exam) => save(form.dirty || 'errors' in row ? exam : undefined))
+  /** Shows the errors, or calls `save`: with the edits, unless the row is fine as it was. */
+  async function submit(save: (edited?: RowEdit) => void) {
+    if (isPassed)
+      return form.submit(async (exam) =>
+        save(form.dirty || 'errors' in row || 'check' in row ? exam : undefined)
+      )
     const changed = PLAN_FIELDS.filter((field) => form.draft[field] !== initial[field])
     const values = readDraft(form.draft)
     const edited = Object.fromEntries(changed.map((field) => [field, values[field]]))
@@ -27,5 +31,5 @@ export function useRowDraft(row: EditableRow) {
     save(changed.length > 0 ? edited : undefined)
   }
 
-  return { form, wasPassed, isPassed, setPassed, submit }
+  return { form, mayBeNotPassed, isPassed, setPassed, submit }
 }

@@ -93,7 +93,7 @@ const LAYOUTS = {
   twoLines: (cells, nameAt) =>
     nameAt === -1
       ? cells.join('\t')
-      : `${cells[nameAt]}\n${cells.filter((_, place) => place !== nameAt).join('\t')}`
+      : `${cells[nameAt]}\n${cells.filter((_, index) => index !== nameAt).join('\t')}`
 }
 
 const anyStyle = fc.record({
@@ -106,8 +106,8 @@ const anyStyle = fc.record({
 })
 
 function write(career, { order, layout, hasHeader, above, lineEnd, picks }) {
-  let drawn = 0
-  const pick = (options) => options[picks[drawn++] % options.length]
+  let count = 0
+  const pick = (options) => options[picks[count++] % options.length]
   const titles = order.map((field) => pick(COLUMNS[field].titles))
   const header = hasHeader
     ? [
@@ -165,7 +165,14 @@ test('any text gives rows, a question or a refusal', async () => {
       async (text) => {
         const outcome = await read(text).catch((error) => error)
         if (outcome instanceof Error) return expect(outcome).toBeInstanceOf(ImportError)
-        const lines = [outcome.valid, outcome.waiting, outcome.invalid, outcome.notPassed, outcome.skipped]
+        const lines = [
+          outcome.valid,
+          outcome.waiting,
+          outcome.invalid,
+          outcome.notPassed,
+          outcome.toCheck,
+          outcome.skipped
+        ]
           .flat()
           .map(({ line }) => line)
         expect(lines.length + outcome.questions.length).toBeGreaterThan(0)

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check'
 import { SEEDED } from '@/__tests__/support/arbitraries'
 import { isOpen } from '../answers'
-import { draftOfRow, withMend } from '../apply/mending'
+import { draftOfRow, withEdit } from '../apply/rowEdits'
 import { readDraft } from '../../exams/examDraft'
 import { NO_CHOICES } from '../compare/choices'
 import { compareRows } from '../compare/compareRows'
@@ -20,9 +20,9 @@ async function readPrint({ text, style }, context?) {
   const list = await read(text, answers, context).catch((error) => {
     if (!(error instanceof ImportError)) throw error
   })
-  const isSettled =
+  const isDecided =
     list && list.unfilled.length === 0 && !list.questions.some((question) => isOpen(question, answers))
-  return isSettled ? { ...list, answers: { ...answers, fillIn: list.fillIn } } : undefined
+  return isDecided ? { ...list, answers: { ...answers, fillIn: list.fillIn } } : undefined
 }
 
 function append({ valid, notPassed }, exams) {
@@ -43,8 +43,11 @@ test('a career in any layout is read as it is, or asked about, or refused, and m
     const { exams } = printed
     const said = (exam) => `${brief(exam)} ${exams[0].date ? exam.date : ''}`
     expect(exams.map(said)).toEqual(expect.arrayContaining(list.exams.map(said)))
-    expect([list.exams.length + list.invalid.length, list.notPassed]).toEqual([exams.length, []])
-    if (list.invalid.length === 0) readWhole++
+    expect([list.exams.length + list.invalid.length + list.toCheck.length, list.notPassed]).toEqual([
+      exams.length,
+      []
+    ])
+    if (list.exams.length === exams.length) readWhole++
   })
   expect(readWhole / runs).toBeGreaterThan(0.9)
 })
@@ -56,7 +59,9 @@ test('every line that holds a result is in a row, also with other lines lost', a
       if (!resultLines.includes((pick % lines.length) + 1)) lines[pick % lines.length] = ''
     const list = await open(lines.join('\n')).catch((error) => expect(error).toBeInstanceOf(ImportError))
     if (!list) return
-    const shown = [list.valid, list.waiting, list.invalid].flat().flatMap(({ raw }) => raw.split('\n'))
+    const shown = [list.valid, list.waiting, list.invalid, list.toCheck]
+      .flat()
+      .flatMap(({ raw }) => raw.split('\n'))
     expect(shown).toEqual(expect.arrayContaining(resultLines.map((line) => lines[line - 1])))
   })
 })
@@ -65,6 +70,7 @@ test('importing a list again, days later, adds nothing unasked after any rename 
   const anyEdit = fc.constantFrom(
     {},
     { name: 'Il mio preferito' },
+    { name: 'Il peggiore', credits: 7 },
     { credits: 7 },
     { resultKind: 'grade', grade: 21, lode: false },
     { date: '2018-05-05', notes: 'Orale' },
@@ -73,10 +79,10 @@ test('importing a list again, days later, adds nothing unasked after any rename 
   await check(150, anyPrint, fc.array(anyEdit, { maxLength: 12 }), async (printed, edits) => {
     const first = await readPrint(printed)
     if (!first) return
-    // One exam keeps its name: a list without dates shares nothing else with a record renamed from top to bottom.
-    const exams = append(first, []).exams.map((exam, index) => ({ ...exam, ...edits[index - 1] }))
+
+    const exams = append(first, []).exams.map((exam, index) => ({ ...exam, ...edits[index] }))
     const again = await readPrint(printed, { now: new Date(2026, 0, 17) })
-    expect(append(again, exams).exams).toBe(exams)
+    expect(append(again, exams).added).toEqual([])
   })
 })
 
@@ -97,9 +103,9 @@ test('what the preview shows is what is stored, with whatever the student typed 
     if (!list?.valid.length) return
     const row = list.valid[pick % list.valid.length]
     const edited = readDraft({ ...draftOfRow(row), ...typing })
-    const mended = await read(printed.text, withMend(list.answers, row, edited))
-    const { exams } = append(mended, [])
-    expect(exams).toMatchObject(mended.exams)
+    const corrected = await read(printed.text, withEdit(list.answers, row, edited))
+    const { exams } = append(corrected, [])
+    expect(exams).toMatchObject(corrected.exams)
     // A course year that the student left alone follows the date.
     const { courseYear, ...kept } = edited
     const expected = typing.date && courseYear === row.exam.courseYear ? kept : edited

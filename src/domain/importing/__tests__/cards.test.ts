@@ -67,8 +67,7 @@ test.each([
     ['INGLESE B - 1 idoneita/6', 'not passed: INFORMATICA T-1/12']
   ],
   ['an empty line after each line', 'Analisi 1||9 CFU||28||Fisica||6 CFU||30L', BOTH],
-  ['dates above the names', '12/02/2024|Analisi 1|9 CFU|28|03/07/2024|Fisica|6 CFU|30L', DATED],
-  ['grades above the names, in blocks', '28|Analisi 1|9 CFU||30L|Fisica|6 CFU', BOTH],
+
   [
     'wrapped names',
     'Fondamenti di|informatica|9 CFU|28|DIRITTO INTERNAZIONALE|PRIVATO|6 CFU|24|Fisica|6 CFU|18',
@@ -82,15 +81,11 @@ test.each([
   [
     'a grade that was misread',
     'Analisi 1|9 CFU|28|Fisica|6 CFU|80|Reti|6 CFU|24',
-    ['Analisi 1 28/9', 'Reti 24/6', 'line 4: result']
+    ['Analisi 1 28/9', 'Reti 24/6', 'check 4: ?']
   ],
-  [
-    'a name that was lost',
-    'Analisi 1|9 CFU|28|6 CFU|24|Reti|6 CFU|24',
-    ['Reti 24/6', 'line 1: credits, result']
-  ],
+  ['a name that was lost', 'Analisi 1|9 CFU|28|6 CFU|24|Reti|6 CFU|24', ['Reti 24/6', 'check 1: ?']],
   ['all the grades at the end', 'Analisi 1|9 CFU|Fisica|6 CFU|28|30L', ['refused: byColumns']],
-  ['a row of names, then a row of grades', 'Analisi Fisica Reti|28 24 30|9 6 6', ['refused: unclear']]
+  ['a row of names, then a row of grades', 'Analisi Fisica Reti|28 24 30|9 6 6', ['waits: credits']]
 ])('%s', async (_, text, summary) => {
   expect(await summaryOf(lines(text))).toEqual(summary)
 })
@@ -100,6 +95,13 @@ describe('a grade above the first name', () => {
     const text = lines(`${title}28|Analisi 1|9 CFU|30L|Fisica|6 CFU`)
     expect(await summaryOf(text)).toEqual(['asks: cardOrder'])
     expect(await summaryOf(text, { cardOrder: 'valuesFirst' })).toEqual(BOTH)
+  })
+
+  test.each([
+    ['28|Analisi 1|9 CFU||30L|Fisica|6 CFU', BOTH],
+    ['12/02/2024|Analisi 1|9 CFU|28|03/07/2024|Fisica|6 CFU|30L', DATED]
+  ])('moves the values of every card in %j', async (text, summary) => {
+    expect(await summaryOf(lines(text), { cardOrder: 'valuesFirst' })).toEqual(summary)
   })
 
   test('may come with all the other values', async () => {

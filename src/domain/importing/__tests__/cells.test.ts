@@ -1,6 +1,6 @@
 import { read } from './readings'
 
-const SOUND = {
+const VALID = {
   name: 'Analisi I',
   date: '25/02/2024',
   credits: 9,
@@ -13,7 +13,7 @@ const SOUND = {
 
 /** Reads a sound row followed by one with the given cells. */
 function readSecondRow(cells, answers?) {
-  const lines = [Object.keys(SOUND), Object.values(SOUND), Object.values({ ...SOUND, ...cells })]
+  const lines = [Object.keys(VALID), Object.values(VALID), Object.values({ ...VALID, ...cells })]
   return read(lines.map((line) => line.join(';')).join('\n'), answers)
 }
 

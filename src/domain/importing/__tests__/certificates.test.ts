@@ -118,13 +118,7 @@ La media ponderata è 27,6/30.`,
 2      Fisiologia 1            Conti Sara      9     72    Rifiutato    19
 2      Inglese                 Smith John      3     24    Idoneo
 3      Patologia               Russo Elia      10`,
-    [
-      'Anatomia umana 26/12',
-      'Istologia 30/3',
-      'Inglese idoneita/3',
-      'not passed: Fisiologia 1/9',
-      'not passed: Patologia/10'
-    ]
+    ['Anatomia umana 26/12', 'Inglese idoneita/3', 'not passed: Patologia/10', 'check 3: ?', 'check 4: ?']
   ],
   [
     'everything glued',
@@ -184,7 +178,7 @@ INF0277 - SISTEMI OPERATIVI
   [
     'two numbers that could be the credits',
     `BOTANICA 12/02/2024 28/30 6 8\nZOOLOGIA 03/07/2024 24/30 9 12`,
-    ['asks: rivalColumns']
+    ['check 1: ?', 'check 2: ?']
   ],
   [
     'credits for each sector, which are not taken for the exam’s',
@@ -192,7 +186,7 @@ INF0277 - SISTEMI OPERATIVI
 ZOOLOGIA 03/07/2024 24 BIO/05 9
 IGIENE 04/07/2024 27 MED/01 4
 MED/42 4`,
-    ['BOTANICA 28/6 2024-02-12', 'ZOOLOGIA 24/9 2024-07-03', 'line 3: credits']
+    ['BOTANICA 28/6 2024-02-12', 'ZOOLOGIA 24/9 2024-07-03', 'check 3: ?']
   ],
   [
     'a mark on some rows',

@@ -2,7 +2,7 @@ import { aDegree, anExam, aPlannedExam, IDONEITA, manyExams } from '@/__tests__/
 import { readDraft, settleDraft } from '../../exams/examDraft'
 import { MAX_PLANNED } from '../../graduation/plan'
 import { listState } from '../apply/listState'
-import { draftOfRow, withMend } from '../apply/mending'
+import { draftOfRow, withEdit } from '../apply/rowEdits'
 import { NO_CHOICES, withAnswer } from '../compare/choices'
 import { compareRows } from '../compare/compareRows'
 import { importChange } from '../compare/importChange'
@@ -99,10 +99,10 @@ describe('importing', () => {
         deciding('update')
       )
     expect((await update('30L')).exams).toEqual([
-      { ...exam, credits: 6, grade: 30, lode: true, updatedAt: NOW }
+      { ...exam, credits: 6, grade: 30, lode: true, importedAs: 'ANALISI 1', updatedAt: NOW }
     ])
     expect((await update('ido')).exams).toEqual([
-      { ...exam, credits: 6, ...IDONEITA, inAverage: undefined, updatedAt: NOW }
+      { ...exam, credits: 6, ...IDONEITA, inAverage: undefined, importedAs: 'ANALISI 1', updatedAt: NOW }
     ])
   })
 
@@ -148,7 +148,69 @@ describe('importing', () => {
   })
 })
 
+describe('a list without dates', () => {
+  const NOTE = 'Analisi matematica 28 9 cfu\nChimica 28 9 cfu'
+
+  test('gives unknown dates, unless the student types one', async () => {
+    const { exams } = await importing(NOTE, {})
+    expect(exams).toMatchObject(Array(2).fill({ date: '2026-01-15', dateUnknown: true }))
+    const [row] = (await read(NOTE)).valid
+    const typed = withEdit({}, row, readDraft({ ...draftOfRow(row), date: '2026-01-15' }))
+    expect((await read(NOTE, typed)).exams.map((exam) => exam.dateUnknown)).toEqual([undefined, true])
+    expect((await read(NOTE, { fillIn: { date: '2025-02-01' } })).exams[0]).toMatchObject({
+      date: '2025-02-01'
+    })
+  })
+
+  test('gets its dates from a later list, and takes none away', async () => {
+    const dated = await importing(`${TITLES}Chimica;12/2/2024;9;28`, await importing(NOTE, {}))
+    expect(dated.exams.map((exam) => [exam.date, exam.dateUnknown])).toEqual([
+      ['2026-01-15', true],
+      ['2024-02-12', undefined]
+    ])
+    expect((await importing(NOTE, dated)).exams).toBe(dated.exams)
+  })
+
+  test('adds only what is new after a rename, and asks only about an exam that was also corrected', async () => {
+    const [first, second] = (await importing(NOTE, {})).exams
+    const exams = [
+      { ...first, name: 'AM1' },
+      { ...second, name: 'La peggiore', grade: 24 }
+    ]
+    const again = await importing(`Reti 28 9 cfu\n${NOTE}`, { exams })
+    expect([again.added.map(brief), again.unanswered]).toEqual([['Reti 28/9'], [3]])
+  })
+
+  test('does not ask again about a row that the student said is the same exam', async () => {
+    const [text, exams] = ['Esame;CFU;Voto\nAnalisi matematica;9;28', [anExam({ name: 'Analisi' })]]
+    expect((await importing(text, { exams })).unanswered).toEqual([2])
+    const answered = await importing(text, { exams }, deciding('skip'))
+    expect(await importing(text, answered)).toMatchObject({ exams: [{ name: 'Analisi' }], unanswered: [] })
+  })
+})
+
+test('Replace all names the exams whose notes or attempts it would erase', async () => {
+  const attempts = [{ date: '2024-01-15', grade: 21 }]
+  const exams = ['Reti', 'Logica', 'Ottica'].map((name) => anExam({ name, notes: 'Orale', attempts }))
+  const text = 'Esame;CFU;Voto;Note\nReti;9;28;Orale\nLogica;9;28;'
+  const { erased } = await importing(text, { exams }, { mode: 'replace' })
+  expect(erased).toEqual({ notes: exams.slice(1), attempts: exams.slice(2) })
+})
+
 describe('the plan', () => {
+  test('an exam to take keeps its year, its type, its note and a date that is still to come', async () => {
+    const rows = ['Reti;20/6/2026;6;;3;a scelta;Progetto', 'Logica;20/6/2025;6;ritirato;2;;']
+    const { planned } = await importing(
+      ['Esame;Data;CFU;Voto;Anno;Tipo;Note', ...rows].join('\n'),
+      {},
+      { addsToPlan: true }
+    )
+    expect(planned).toMatchObject([
+      { date: '2026-06-20', courseYear: 3, examType: 'elective', notes: 'Progetto' },
+      { date: null, courseYear: 2, notes: null }
+    ])
+  })
+
   test('a pass takes the place of its planned namesake, under an id of its own', async () => {
     const planned = [aPlanned('Reti'), aPlanned('Fisica I')]
     const outcome = await importing(`${TITLES}FISICA 1;1/3/2024;6;24\nFISICA 1;1/4/2024;6;25`, { planned })
@@ -287,6 +349,8 @@ describe('the plan', () => {
       'Tirocinio II',
       'Idoneità inglese',
       'Internship',
+      'TPV area medica',
+      'ADE 2',
       'Protesi dentaria'
     ]
     const { planned } = await importing(
@@ -294,14 +358,14 @@ describe('the plan', () => {
       {},
       { addsToPlan: true }
     )
-    expect(planned.map(({ graded }) => graded)).toEqual([false, false, false, false, false, true])
+    expect(planned.map(({ graded }) => graded)).toEqual([...Array(7).fill(false), true])
   })
 })
 
-describe('mending', () => {
+describe('editing', () => {
   /** The answers after the student opens a row, types this and taps Done. */
   const typing = (row, typed, answers = {}) =>
-    withMend(answers, row, readDraft(settleDraft({ ...draftOfRow(row), ...typed }, draftOfRow(row))))
+    withEdit(answers, row, readDraft(settleDraft({ ...draftOfRow(row), ...typed }, draftOfRow(row))))
 
   test('a row opens with what could be read, its lode too', async () => {
     const rows = [
@@ -319,7 +383,7 @@ describe('mending', () => {
     ])
   })
 
-  test('a row that needs only a look is mended by Done, and keeps its place', async () => {
+  test('a row that needs only a look is corrected by Done, and keeps its place', async () => {
     const text =
       'Esame;Data;CFU;Voto;Lode\nProbabilità; statistica;1/3/2024;6;24;\nFisica;1/3/2024;6;30L;no\nReti;1/3/2024;6;24;'
     const [first, second] = (await read(text)).invalid
@@ -327,7 +391,7 @@ describe('mending', () => {
     expect(exams.map(brief)).toEqual(['Probabilità; statistica 24/6', 'Fisica 30L/6', 'Reti 24/6'])
   })
 
-  test('the course year follows a mended date, unless the student chose one', async () => {
+  test('the course year follows an edited date, unless the student chose one', async () => {
     const text = `${TITLES}Reti;1/3/2023;6;24\nFisica;31/2/2025;6;24`
     const [row] = (await read(text)).invalid
     const yearAfter = async (typed) =>
@@ -335,7 +399,7 @@ describe('mending', () => {
     expect([await yearAfter({}), await yearAfter({ courseYear: 5 })]).toEqual([3, 5])
   })
 
-  test('values filled in later reach a mended row, but not what was typed in it', async () => {
+  test('values filled in later reach an edited row, but not what was typed in it', async () => {
     const text = 'Esame;Voto\nFisica;35\nReti;24'
     const answers = typing((await open(text)).invalid[0], { grade: '25', credits: '9' })
     expect((await open(text, answers)).waiting).toMatchObject([
@@ -352,14 +416,14 @@ describe('mending', () => {
     const [text, exam] = [`${TITLES}ANALISI 1;12/2/2024;9;28`, anExam()]
     const answers = typing((await read(text)).valid[0], { name: 'Analisi 1', notes: 'Orale' })
     expect((await importing(text, { exams: [exam] }, {}, answers)).exams).toEqual([
-      { ...exam, name: 'Analisi 1', notes: 'Orale', updatedAt: NOW }
+      { ...exam, name: 'Analisi 1', notes: 'Orale', importedAs: 'ANALISI 1', updatedAt: NOW }
     ])
   })
 
   test('a not-passed row becomes an exam with a result, and can be planned with credits', async () => {
     const text = `${TITLES}Fisica;1/3/2024;6;rifiutato\nTesi;;;`
     const [failed, thesis] = (await read(text)).notPassed
-    const list = await read(text, typing(failed, { grade: '30L' }, withMend({}, thesis, { credits: 12 })))
+    const list = await read(text, typing(failed, { grade: '30L' }, withEdit({}, thesis, { credits: 12 })))
     expect([list.exams.map(brief), list.notPassed]).toMatchObject([
       ['Fisica 30L/6'],
       [{ name: 'Tesi', credits: 12 }]

@@ -84,9 +84,9 @@ describe('columns', () => {
   })
 
   test.each([
-    ['Esame;Materia;Voto;CFU\nA;B;28;6', { kind: 'rivalColumns', column: 'name', places: [0, 1] }],
-    ['Tesi;24;30\nStage;18;28', { kind: 'rivalColumns', column: 'result', places: [1, 2] }],
-    ['Esame;CFU;Giudizio\nA;6;bene', { kind: 'missingColumn', column: 'result', places: [2] }]
+    ['Esame;Materia;Voto;CFU\nA;B;28;6', { kind: 'rivalColumns', column: 'name', indexes: [0, 1] }],
+    ['Tesi;24;30\nStage;18;28', { kind: 'rivalColumns', column: 'result', indexes: [1, 2] }],
+    ['Esame;CFU;Giudizio\nA;6;bene', { kind: 'missingColumn', column: 'result', indexes: [2] }]
   ])('%j asks', async (text, question) => {
     expect((await read(text)).questions).toEqual([{ ...question, required: true }])
   })
@@ -130,7 +130,7 @@ describe('columns', () => {
       valid: [],
       waiting: [{ line: 2, waitsFor: ['date', 'credits'] }],
       invalid: [{ line: 3, errors: [{ column: 'result' }] }],
-      fillIn: { date: '2026-01-15', credits: undefined, course_year: 1 },
+      fillIn: { date: null, credits: undefined, course_year: 1 },
       unfilled: ['date', 'credits']
     })
   })
@@ -236,8 +236,8 @@ describe('rows', () => {
   })
 
   test('a decimal comma does not pass as whole credits', async () => {
-    expect((await read('Fisica,28,7,5\nChimica,24,6\nReti,22,9')).invalid).toMatchObject([
-      { line: 1, errors: [{ code: 'extraCells' }] }
+    expect((await read('Fisica,28,7,5\nChimica,24,6\nReti,22,9')).toCheck).toMatchObject([
+      { line: 1, check: { reason: 'numbers' } }
     ])
   })
 

@@ -1,4 +1,5 @@
 import { isOpen } from '../answers'
+import { proposalsOf } from '../apply/rowEdits'
 import { parseList } from '../parseList'
 
 export const NOW = new Date(2026, 0, 15)
@@ -24,6 +25,13 @@ export const brief = ({ name, grade, resultKind, lode, credits }) =>
 
 export const linesOf = (rows) => rows.map(({ line }) => line)
 
+/** A row to check as its line, and what one tap would confirm or else `?`. */
+export function checkText(row) {
+  const [[, proposal] = []] = proposalsOf([row])
+  if (proposal !== 'passed') return `check ${row.line}: ${proposal ?? '?'}`
+  return `check ${row.line}: ${brief(row.exam ?? row.candidate)}`
+}
+
 /** What a student who accepts the proposed values meets, in a few words for each row. A proposed date is left out. */
 export async function summaryOf(text, answers = {}) {
   const list = await read(text, answers).catch((error) => error.details ?? Promise.reject(error))
@@ -34,6 +42,7 @@ export async function summaryOf(text, answers = {}) {
   return [
     ...list.valid.map(({ exam, texts }) => (texts.date ? `${brief(exam)} ${exam.date}` : brief(exam))),
     ...list.notPassed.map(({ name, credits }) => `not passed: ${name}/${credits}`),
+    ...list.toCheck.map(checkText),
     ...list.invalid.map(
       ({ line, errors }) => `line ${line}: ${errors.map(({ column }) => column).join(', ')}`
     )

@@ -1,18 +1,19 @@
 import { COURSE_YEARS, EXAM_TYPES, type ExamDetails, GRADE_RANGE } from '../../exams/exam'
+import { EXAM_FIELDS } from '../../exams/examFields'
 import { readWholeNumber, trimmedOrNull } from '../../text'
-import type { Answers, Mend } from '../answers'
+import type { Answers, RowEdit } from '../answers'
 import { readCredits } from '../cells/credits'
 import { readDate } from '../cells/dates'
 import { type CellResult, isHighGrade, readResult } from '../cells/results'
 import { courseYearNamed, flagNamed, lodeFlagNamed, readType } from '../cells/spellings'
 import { unguardText } from '../csvExport/formulaGuard'
-import type { StandIns } from './fillIn'
+import type { Defaults } from './fillIn'
 import type { RowTexts } from './rowTexts'
 
 /** A row's values before they are validated. Text that means nothing stays as it is, so that the schema rejects it. */
 export type Candidate = { [Field in keyof ExamDetails]: unknown }
 
-export type CellRules = { answers: Answers; standIns: StandIns; nameOf: (cell: string) => string }
+export type CellRules = { answers: Answers; defaults: Defaults; nameOf: (cell: string) => string }
 
 /** A failure gets this far only in an export's format, which has no word for one, or on a row without a name. */
 const gradeOf = (cell: string, result: CellResult) =>
@@ -39,23 +40,23 @@ export function candidateOf(texts: RowTexts, { answers, nameOf }: CellRules): Ca
     if (!flag) candidate.inAverage = texts.in_average
     else if (flag === 'no' && result.grade !== null) candidate.inAverage = false
   }
-  if (texts.date_unknown && flagNamed(texts.date_unknown) !== 'no')
-    candidate.dateUnknown = flagNamed(texts.date_unknown) ? true : texts.date_unknown
-  if (texts.replaces_ungraded && flagNamed(texts.replaces_ungraded) !== 'no')
-    candidate.replacesUngraded = flagNamed(texts.replaces_ungraded) ? true : texts.replaces_ungraded
+  for (const field of ['dateUnknown', 'replacesUngraded'] as const) {
+    const text = texts[EXAM_FIELDS[field].column]
+    if (text && flagNamed(text) !== 'no') candidate[field] = flagNamed(text) ? true : text
+  }
   return candidate
 }
 
 /** Puts what the student typed in place of what the row says. */
-export function mended(candidate: Candidate, mend: Mend): Candidate {
-  const { inAverage, ...rest } = { ...candidate, ...mend }
+export function withEdited(candidate: Candidate, edit: RowEdit): Candidate {
+  const { inAverage, ...rest } = { ...candidate, ...edit }
   return inAverage === false && rest.resultKind === 'grade' ? { ...rest, inAverage } : rest
 }
 
 /** The editor always has a course year and a type chosen. Where the row's own are of no use, it shows those filled in. */
-export const editable = (candidate: Candidate, standIns: StandIns): Candidate => ({
+export const editable = (candidate: Candidate, defaults: Defaults): Candidate => ({
   ...candidate,
   courseYear:
-    COURSE_YEARS.find((year) => year === candidate.courseYear) ?? standIns.courseYearOn(candidate.date),
-  examType: EXAM_TYPES.find((type) => type === candidate.examType) ?? standIns.type
+    COURSE_YEARS.find((year) => year === candidate.courseYear) ?? defaults.courseYearOn(candidate.date),
+  examType: EXAM_TYPES.find((type) => type === candidate.examType) ?? defaults.type
 })

@@ -1,53 +1,35 @@
 import { nameKey } from '../../exams/examMatching'
 import { nameSchema } from '../../exams/examSchema'
-import type { Answers } from '../answers'
+import { type Answers, questionOn } from '../answers'
 import { filledCells, isData, isFigure, isNumber, isResult, mostly } from '../cells/cellKinds'
 import { withoutCode } from '../cells/courseCode'
 import { isHeading, isLabel, isTotal } from '../cells/headings'
-import { isGrade, readResult } from '../cells/results'
-import { courseYearNamed, resultNamed } from '../cells/spellings'
+import { readResult } from '../cells/results'
+import { courseYearNamed } from '../cells/spellings'
 import type { Layout } from '../guess/guessColumns'
-import type { TextLine } from '../read/splitRows'
+
 import type { Table } from '../read/tableFromText'
-import { modulesOf } from './modules'
-import { repeatsOf } from './repeats'
-import { type ListRow, textsOf } from './rowTexts'
+import { doubtNamesakes, examsWithParts, repeatsOf } from './doubleCounts'
+import { applyResultWords, withTableDoubt } from './doubts'
+import { hasResult, type ListRow, textsOf } from './rowTexts'
+import { applyYearHeadings } from './yearHeadings'
 
-type RowClasses = {
-  /** Rows that claim a pass. Each becomes an exam, or waits, or is invalid. */
-  passed: ListRow[]
-  notPassed: ListRow[]
-  /** Passes that a text without a table shows again. They are among `passed` or `skipped`, as the student says. */
-  repeats: ListRow[]
-  skipped: TextLine[]
-  nameOf: (cell: string) => string
-}
-
-const unchanged = (name: string) => name
+const withoutBullet = (name: string) => name.replace(/^(?:[-–—•·*+]|\d{1,3}[.)]) +(?=\S)/, '')
 
 /** A subtotal may be called only by its year, as in `1° anno;15;26`. */
 const isYearTotal = (name: string, date: string) => !date && /anno/i.test(name) && !!courseYearNamed(name)
 
-/** A note that is only `rifiutato` may speak of this grade or of an earlier one, so it joins the grade and fails the row. */
-function withFailureNote(row: ListRow): ListRow {
-  const { result, notes } = row.texts
-  const isAtOdds = notes !== '' && resultNamed(notes) === 'notPassed' && isGrade(readResult(result))
-  return isAtOdds ? { ...row, texts: { ...row.texts, result: `${result} ${notes}` } } : row
-}
-
-/** Tells exams from headings, totals and exams that are not passed yet. */
-export function classifyRows(table: Table, layout: Layout, answers: Answers): RowClasses {
-  const { mends } = answers
-  const all = table.rows.map((row): ListRow => {
-    const { line, raw, cells, loose, isStarred } = row
-    return { line, raw, cells, loose, isStarred, texts: textsOf(row, layout) }
-  })
-  if (table.isExport) return { passed: all, notPassed: [], repeats: [], skipped: [], nameOf: unchanged }
-  const { placeOf } = layout
+/** Tells exams from headings, totals and exams that are not passed yet. A row keeps its `doubt` until it is checked. */
+export function classifyRows(table: Table, layout: Layout, answers: Answers) {
+  const { edits, checks } = answers
+  const all = table.rows.map((row): ListRow => ({ ...row, texts: textsOf(row, layout) }))
+  if (table.isExport)
+    return { passed: all, notPassed: [], skipped: table.skipped, questions: [], nameOf: String }
+  const { indexOf } = layout
   const firstExamLine = table.rows.find(({ cells }) => cells.some(isData))?.line ?? 0
 
-  function isNoExam({ line, cells, loose, texts: { name, date, result } }: ListRow) {
-    if (table.isLoose || loose || mends?.has(line)) return false
+  function isNoExam({ line, cells, textCells, texts: { name, date, result } }: ListRow) {
+    if (table.isLoose || textCells || edits?.has(line)) return false
     // A remark in another column does not make an exam of a total.
     if (isTotal(isLabel(name) ? [name, date] : cells) || isYearTotal(name, date)) return true
     const filled = filledCells(cells)
@@ -56,47 +38,53 @@ export function classifyRows(table: Table, layout: Layout, answers: Answers): Ro
     if (!name) return !isResult(result)
     // A name alone is an exam still to take, unless two signs say that it stands outside the table.
     const isOutside =
-      [cells.length === 1, placeOf.credits !== undefined, isAboveExams].filter(Boolean).length > 1
+      [cells.length === 1, indexOf.credits !== undefined, isAboveExams].filter(Boolean).length > 1
     return isHeading(name) || (isOutside && (isAboveExams || withoutCode(name) === name))
   }
 
-  const skipped: TextLine[] = []
-  const modules = modulesOf(all)
-  const rows = all
-    .filter((row) => !((modules.has(row) || isNoExam(row)) && skipped.push(row)))
-    .map(withFailureNote)
-  const names = filledCells(rows.map(({ texts }) => texts.name))
-  const nameOf = mostly(names, (name) => withoutCode(name) !== name) ? withoutCode : unchanged
-
   /** As in `Fisica;27`, where a cell was left out and the grade slipped under the credits. */
-  const hasStrayResult = ({ cells, loose, texts: { credits } }: ListRow) =>
-    !loose &&
+  const hasStrayResult = ({ cells, textCells, texts: { credits } }: ListRow) =>
+    !textCells &&
     isResult(credits) &&
     readResult(credits).kind !== 'notPassed' &&
-    (cells.length <= placeOf.result! || !isNumber(credits))
+    (cells.length <= indexOf.result! || !isNumber(credits))
 
   const isNotPassed = (row: ListRow) =>
-    placeOf.result !== undefined &&
-    readResult(row.texts.result).kind === 'notPassed' &&
-    !mends?.get(row.line)?.resultKind &&
-    nameSchema.isValidSync(nameOf(row.texts.name)) &&
+    indexOf.result !== undefined &&
+    (checks?.get(row.line) === 'notPassed' || (!hasResult(row) && !edits?.get(row.line)?.resultKind)) &&
+    nameSchema.isValidSync(row.texts.name) &&
     !hasStrayResult(row) &&
     !row.cells.slice(layout.width).some(isFigure)
-  const attempts = new Set(rows.filter(isNotPassed))
-  const passes = rows.filter((row) => !attempts.has(row))
-  const repeats = repeatsOf(table.isLoose ? passes : [])
-  const passed = passes.filter(
-    (row) => !(answers.repeats === 'once' && repeats.has(row) && skipped.push(row))
-  )
 
+  const dropped = new Set(all.filter(isNoExam))
+  const headings = [...table.skipped, ...dropped].sort((a, b) => a.line - b.line)
+  const rows = all
+    .filter((row) => !dropped.has(row))
+    .map((row) => (table.isLoose ? row : withTableDoubt(row, layout, table.titles.length > 0, answers)))
+  applyYearHeadings(rows, headings)
+  const questions = applyResultWords(rows, answers)
+  const parts = examsWithParts(rows, answers.parts)
+  for (const row of parts.uncounted) dropped.add(row)
+
+  const names = filledCells(rows.map(({ texts }) => withoutBullet(texts.name)))
+  const hasCodes = mostly(names, (name) => withoutCode(name) !== name)
+  const nameOf = hasCodes ? (cell: string) => withoutCode(withoutBullet(cell)) : withoutBullet
+  const attempts = new Set(rows.filter((row) => !dropped.has(row) && isNotPassed(row)))
+  const passes = rows.filter((row) => !dropped.has(row) && !attempts.has(row))
   const keyOf = ({ texts }: ListRow) => nameKey(nameOf(texts.name))
-  const seen = new Set(attempts.size > 0 ? passed.map(keyOf) : [])
-  const notPassed: ListRow[] = []
+  const repeats = repeatsOf(passes, keyOf)
+  questions.push(...questionOn('parts', parts.gradedTwice), ...questionOn('repeats', [...repeats]))
+  if (answers.repeats === 'once') for (const row of repeats) dropped.add(row)
+  if (table.isLoose) doubtNamesakes(passes.filter((row) => !repeats.has(row)))
+  for (const row of checks ? rows : []) if (checks?.has(row.line)) row.doubt = undefined
+
+  const passed = passes.filter((row) => !dropped.has(row))
+  const seen = new Set(attempts.size > 0 ? passed.filter(({ doubt }) => !doubt).map(keyOf) : [])
   for (const row of attempts) {
     // A failed attempt at an exam that the list names again says nothing new.
-    if (seen.has(keyOf(row))) skipped.push(row)
-    else notPassed.push(row)
-    seen.add(keyOf(row))
+    if (seen.has(keyOf(row)) && !row.doubt) dropped.add(row)
+    else if (!row.doubt) seen.add(keyOf(row))
   }
-  return { passed, notPassed, repeats: [...repeats], skipped, nameOf }
+  const notPassed = [...attempts].filter((row) => !dropped.has(row))
+  return { passed, notPassed, skipped: [...table.skipped, ...dropped], questions, nameOf }
 }

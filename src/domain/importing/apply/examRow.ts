@@ -2,29 +2,41 @@ import type { ExamDetails } from '../../exams/exam'
 import { type Column, COLUMNS, EXAM_FIELDS } from '../../exams/examFields'
 import { creditsSchema } from '../../exams/examSchema'
 import type { ErrorCode, Validated } from '../../validation'
-import type { Mend } from '../answers'
-import { isName, isNumber } from '../cells/cellKinds'
+import type { Doubt, RowEdit } from '../answers'
+import { isName } from '../cells/cellKinds'
 import { lodeFlagNamed } from '../cells/spellings'
 import type { Layout } from '../guess/guessColumns'
 import type { TextLine } from '../read/splitRows'
 import type { Table } from '../read/tableFromText'
-import { type Candidate, candidateOf, type CellRules, editable, mended } from './candidate'
+import { type Candidate, candidateOf, type CellRules, editable, withEdited } from './candidate'
 import type { FillColumn } from './fillIn'
 import { type ListRow, type RowTexts, textsOf } from './rowTexts'
 
 export type RowError = { column: Column; code: ErrorCode } | { column: null; code: 'extraCells' }
 
-type Source = TextLine & { texts: RowTexts; mend?: Mend }
+type Source = TextLine & { texts: RowTexts; edit?: RowEdit }
 
-export type ValidRow = Source & { exam: ExamDetails }
+/** `listedName` is the name before any edit. An export has none, since it must come back at its own size. */
+export type ValidRow = Source & { exam: ExamDetails; listedName?: string }
 export type InvalidRow = Source & { candidate: Candidate; errors: RowError[] }
-/** Sound, but for values that the student has yet to accept or give. Its candidate has the proposed date. */
+/** Valid, but for values that the student has yet to accept or give. Its candidate has the proposed date. */
 export type WaitingRow = Source & {
   candidate: Omit<ExamDetails, 'credits'> & { credits: number | null }
   waitsFor: FillColumn[]
 }
 /** `credits` is null where the list gives none that a plan could use. */
 export type NotPassedRow = Source & { candidate: Candidate; name: string; credits: number | null }
+/** Our best reading of a row that the student has yet to check. */
+export type CheckRow = (PassedRow | NotPassedRow) & { check: Doubt }
+
+export type RowsByKind = {
+  valid: ValidRow[]
+  waiting: WaitingRow[]
+  invalid: InvalidRow[]
+  notPassed: NotPassedRow[]
+  /** These join one of the other kinds once the student has checked them. */
+  toCheck: CheckRow[]
+}
 
 type PassedRow = ValidRow | WaitingRow | InvalidRow
 
@@ -37,29 +49,30 @@ export type RowRules = CellRules & {
 const EXTRA_CELLS: RowError[] = [{ column: null, code: 'extraCells' }]
 const FIELDS = { date: 'date', credits: 'credits', course_year: 'courseYear', type: 'examType' } as const
 
-/** A row's values with the student's mend, and then with what is filled in. */
-function valuesOf(texts: RowTexts, mend: Mend | undefined, rules: RowRules) {
-  const { standIns } = rules
+/** A row's values with the student's edit, and then with what is filled in. */
+function valuesOf(texts: RowTexts, edit: RowEdit | undefined, rules: RowRules) {
+  const { defaults } = rules
   const own = candidateOf(texts, rules)
-  const candidate = mend ? mended(own, mend) : own
-  const { lacking } = standIns
-  if (lacking.size > 0) {
-    if (lacking.has('date')) candidate.date ||= standIns.date
-    if (lacking.has('credits')) candidate.credits ??= standIns.credits
-    if (lacking.has('course_year')) candidate.courseYear ??= standIns.courseYearOn(candidate.date)
-    if (lacking.has('type')) candidate.examType ??= standIns.type
-  }
-  return mend ? editable(candidate, standIns) : candidate
+  const candidate = edit ? withEdited(own, edit) : own
+  const { lacking } = defaults
+
+  if (lacking.has('date') && !candidate.date) Object.assign(candidate, defaults.date)
+  if (lacking.has('credits')) candidate.credits ??= defaults.credits
+  if (lacking.has('course_year')) candidate.courseYear ??= defaults.courseYearOn(candidate.date)
+  if (lacking.has('type')) candidate.examType ??= defaults.type
+  return edit ? editable(candidate, defaults) : candidate
 }
 
-function check({ line, raw }: TextLine, texts: RowTexts, rules: RowRules, mend?: Mend): PassedRow {
-  const candidate = valuesOf(texts, mend, rules)
+function check({ line, raw }: TextLine, texts: RowTexts, rules: RowRules, edit?: RowEdit): PassedRow {
+  const candidate = valuesOf(texts, edit, rules)
   const { value, errors } = rules.validateExam(candidate)
-  const contradictsLode = !mend && candidate.lode === true && lodeFlagNamed(texts.lode) === 'no'
-  const { unaccepted } = rules.standIns
-  const waitsFor =
-    unaccepted.length > 0 ? unaccepted.filter((column) => !texts[column] && !mend?.[FIELDS[column]]) : []
-  if (value && !contradictsLode && waitsFor.length === 0) return { line, raw, texts, mend, exam: value }
+  const contradictsLode = !edit && candidate.lode === true && lodeFlagNamed(texts.lode) === 'no'
+  const { unaccepted } = rules.defaults
+  const waitsFor = unaccepted.filter((column) => !texts[column] && !edit?.[FIELDS[column]])
+  if (value && !contradictsLode && waitsFor.length === 0) {
+    const listedName = rules.table.isExport ? undefined : rules.nameOf(texts.name)
+    return { line, raw, texts, edit, exam: value, listedName }
+  }
 
   const codes = new Map(
     Object.entries(errors ?? {}).map(([field, code]) => [
@@ -74,7 +87,7 @@ function check({ line, raw }: TextLine, texts: RowTexts, rules: RowRules, mend?:
     if (rules.table.hasOwnTitles) codes.set(column, 'missing')
     else codes.delete(column)
   }
-  const source = { line, raw, texts, mend, candidate: editable(candidate, rules.standIns) }
+  const source = { line, raw, texts, edit, candidate: editable(candidate, rules.defaults) }
   if (codes.size === 0) return { ...source, waitsFor } as WaitingRow
   return {
     ...source,
@@ -82,42 +95,37 @@ function check({ line, raw }: TextLine, texts: RowTexts, rules: RowRules, mend?:
   }
 }
 
-/** The row as it would be if its name held a separator without quotes, provided that it is then sound. */
+/** The row as it would be if its name held a separator without quotes, provided that it is then valid. */
 function withWholeName(row: ListRow, rules: RowRules) {
-  const place = rules.layout.placeOf.name ?? Infinity
+  const index = rules.layout.indexOf.name ?? Infinity
   const { cells } = row
-  if (rules.table.isLoose || !cells[place]) return undefined
-  if (!isName(cells[place + 1] ?? '') && cells.length <= rules.layout.width) return undefined
-  const name = `${cells[place]}${rules.table.separator} ${cells[place + 1]}`
-  const joined = [...cells.slice(0, place), name, ...cells.slice(place + 2)]
+  if (rules.table.isLoose || row.textCells || !cells[index]) return undefined
+  if (!isName(cells[index + 1] ?? '') && cells.length <= rules.layout.width) return undefined
+  const name = `${cells[index]}${rules.table.separator} ${cells[index + 1]}`
+  const joined = [...cells.slice(0, index), name, ...cells.slice(index + 2)]
   const checked = check(row, textsOf({ cells: joined }, rules.layout), rules)
   return 'errors' in checked ? undefined : checked
 }
 
-/** Without a header, text at the end of a row may be a remark, but a number is the rest of a split cell. */
-function hasExtraCells({ cells }: ListRow, { table, layout }: RowRules) {
-  return (
-    cells.length > layout.width &&
-    cells.slice(layout.width).some(table.titles.length > 0 ? Boolean : isNumber)
-  )
-}
+const hasExtraCells = ({ cells, textCells }: ListRow, { layout }: RowRules) =>
+  !textCells && cells.length > layout.width && cells.slice(layout.width).some(Boolean)
 
 export function readExamRow(row: ListRow, rules: RowRules): PassedRow {
-  const mend = rules.answers.mends?.get(row.line)
+  const edit = rules.answers.edits?.get(row.line)
   const checked = check(row, row.texts, rules)
   // A split cell moves all that follow it, so their errors would point at the wrong thing.
   const whole = 'errors' in checked ? withWholeName(row, rules) : undefined
-  if (mend) return check(row, (whole ?? row).texts, rules, mend)
+  if (edit) return check(row, (whole ?? row).texts, rules, edit)
   if (!whole && !hasExtraCells(row, rules)) return checked
   const { line, raw, texts } = whole ?? checked
-  const candidate = editable(valuesOf(texts, undefined, rules), rules.standIns)
+  const candidate = editable(valuesOf(texts, undefined, rules), rules.defaults)
   return { line, raw, texts, candidate, errors: EXTRA_CELLS }
 }
 
 export function readNotPassedRow({ line, raw, texts }: ListRow, rules: RowRules): NotPassedRow {
-  const mend = rules.answers.mends?.get(line)
-  const candidate = editable(valuesOf({ ...texts, result: '', lode: '' }, mend, rules), rules.standIns)
+  const edit = rules.answers.edits?.get(line)
+  const candidate = editable(valuesOf({ ...texts, result: '', lode: '' }, edit, rules), rules.defaults)
   const { name, credits } = candidate
   const isUsable = creditsSchema.isValidSync(credits, { strict: true })
-  return { line, raw, texts, mend, candidate, name: String(name), credits: isUsable ? credits : null }
+  return { line, raw, texts, edit, candidate, name: String(name), credits: isUsable ? credits : null }
 }

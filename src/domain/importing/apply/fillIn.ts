@@ -1,23 +1,15 @@
 import { type CalendarDay, dayOf, EARLIEST_DAY, isCalendarDay } from '../../calendarDay'
-import { COURSE_YEARS, type ExamType } from '../../exams/exam'
-import type { FillIn } from '../answers'
+import { COURSE_YEARS } from '../../exams/exam'
+import type { Column } from '../../exams/examFields'
+import type { Answers, FillIn } from '../answers'
+import { readDate } from '../cells/dates'
+import type { Table } from '../read/tableFromText'
+import type { ListRow } from './rowTexts'
 
 export const FILL_COLUMNS = ['date', 'credits', 'course_year', 'type'] as const
 export type FillColumn = (typeof FILL_COLUMNS)[number]
 
 export type ListContext = { now: Date; enrolmentYear: number | null }
-
-/** What a row gets where the list says nothing: the student's values, or else the proposed ones. */
-export type StandIns = {
-  /** The columns whose empty cells get a value. Any other empty required cell fails its row. */
-  lacking: ReadonlySet<FillColumn>
-  /** Those of them that wait for the student's tap. */
-  unaccepted: readonly FillColumn[]
-  date: CalendarDay
-  credits: number | null
-  courseYearOn: (date: unknown) => number
-  type: ExamType
-}
 
 const FIRST_MONTH_OF_YEAR = 11
 
@@ -40,35 +32,44 @@ function courseYearsFrom(datesOf: () => unknown[], enrolmentYear: number | null)
   }
 }
 
-type Gaps = {
-  lacking: FillColumn[]
-  hasDates: boolean
-  /** The spec makes every missing column an error in a file with its own titles. */
-  waitsForAll: boolean
-  datesOf: () => unknown[]
-}
-
-export function fillingIn(gaps: Gaps, accepted: FillIn = {}, { now, enrolmentYear }: ListContext) {
-  const { lacking } = gaps
+/** What a row gets where the list says nothing: the student's values, or else the proposed ones. */
+export function defaultsFor(
+  rows: ListRow[],
+  table: Table,
+  missing: Column[],
+  answers: Answers,
+  context: ListContext
+) {
+  const accepted = answers.fillIn ?? {}
+  const dateOf = ({ line, texts }: ListRow) => answers.edits?.get(line)?.date ?? texts.date
+  /** Any other empty required cell fails its row. One value for the credits serves only a list that has none. */
+  const lacking = FILL_COLUMNS.filter((column) => {
+    if (table.hasOwnTitles || column === 'credits') return missing.includes(column)
+    if (column === 'date') return missing.includes(column) || !rows.every(dateOf)
+    return rows.some(
+      (row) => !row.texts[column] && (missing.includes(column) || table.isLoose || row.textCells)
+    )
+  })
   // Nothing is proposed for the credits, since they move the mean.
+  const year = accepted.course_year ?? (missing.includes('date') ? 1 : 'fromDates')
   const all = {
-    date: accepted.date ?? dayOf(now),
+    date: accepted.date ?? null,
     credits: accepted.credits,
-    course_year: accepted.course_year ?? (gaps.hasDates ? ('fromDates' as const) : 1),
+    course_year: year,
     type: accepted.type ?? 'mandatory'
   }
-  const { course_year: year } = all
-  const standIns: StandIns = {
+  const datesOf = () => rows.map((row) => readDate(dateOf(row), answers.dateOrder))
+  // The spec makes every missing column an error in a file with its own titles.
+  const waits = (column: FillColumn) => table.hasOwnTitles || column === 'date' || column === 'credits'
+  return {
+    fillIn: Object.fromEntries(lacking.map((column) => [column, all[column]])) as FillIn,
     lacking: new Set(lacking),
-    unaccepted: lacking.filter(
-      (column) =>
-        accepted[column] === undefined && (gaps.waitsForAll || column === 'date' || column === 'credits')
-    ),
-    date: all.date,
+    unaccepted: lacking.filter((column) => accepted[column] === undefined && waits(column)),
+    date: all.date ? { date: all.date } : { date: dayOf(context.now), dateUnknown: true },
     credits: all.credits ?? null,
-    courseYearOn: year === 'fromDates' ? courseYearsFrom(gaps.datesOf, enrolmentYear) : () => year,
+    courseYearOn: year === 'fromDates' ? courseYearsFrom(datesOf, context.enrolmentYear) : () => year,
     type: all.type
   }
-  const fillIn: FillIn = Object.fromEntries(lacking.map((column) => [column, all[column]]))
-  return { standIns, fillIn }
 }
+
+export type Defaults = ReturnType<typeof defaultsFor>

@@ -1,8 +1,8 @@
 // A total or a mean that the text prints is the student's own check on how it was read.
-import type { ExamScore } from '../../exams/exam'
 import { type Stats, statsOf, sumsOf } from '../../exams/statistics'
 import { fold } from '../../text'
 import type { TextLine } from '../read/splitRows'
+import type { ParsedList } from './applyAnswers'
 
 export type PrintedFigure = {
   figure: Extract<keyof Stats, 'totalCredits' | 'weightedMean' | 'arithmeticMean'>
@@ -42,8 +42,17 @@ function isPrintedAs(printed: string, numerator: number, denominator: number) {
   return excess > -denominator && 2 * excess <= denominator
 }
 
-/** The figures that a list's skipped lines print, beside those of its exams. */
-export function printedFigures(skipped: readonly TextLine[], exams: readonly ExamScore[]): PrintedFigure[] {
+/** A figure with fewer decimals may fit ours without being the same. */
+const isSameAs = ({ figure, printed, ours }: PrintedFigure) =>
+  figure === 'totalCredits' ||
+  /[.,]\d\d/.test(printed) ||
+  Math.round(100 * Number(printed.replace(',', '.'))) === ours
+
+/** The figures that a list's skipped lines print, beside those of its exams. None agrees while a row is open or invalid. */
+export function printedFigures(list: ParsedList, leftOut: ReadonlySet<number> = new Set()): PrintedFigure[] {
+  const isKept = ({ line }: TextLine) => !leftOut.has(line)
+  if ([...list.toCheck, ...list.waiting].some(isKept)) return []
+  const exams = list.valid.filter(isKept).map(({ exam }) => exam)
   const [sums, stats] = [sumsOf(exams), statsOf(exams)]
   const fractions = {
     totalCredits: [sums.totalCredits, 1],
@@ -63,7 +72,7 @@ export function printedFigures(skipped: readonly TextLine[], exams: readonly Exa
       found.set(figure, { figure, line, printed, ours, agrees: !!agreeing })
   }
 
-  for (const { line, text } of exams.length > 0 ? phrasesOf(skipped) : []) {
+  for (const { line, text } of exams.length > 0 ? phrasesOf(list.skipped) : []) {
     if (PARTIAL.test(text)) continue
     for (const [, , , printed = ''] of text.matchAll(TOTAL)) check(['totalCredits'], line, printed)
     for (const [, label = '', words, printed = ''] of text.matchAll(MEAN)) {
@@ -74,5 +83,7 @@ export function printedFigures(skipped: readonly TextLine[], exams: readonly Exa
       else check(['weightedMean', 'arithmeticMean'], line, printed)
     }
   }
-  return [...found.values()]
+  return [...found.values()].filter(
+    (figure) => !figure.agrees || (list.invalid.length === 0 && isSameAs(figure))
+  )
 }

@@ -1,5 +1,6 @@
-import type { Column } from '../../exams/examFields'
+import { type Column, COLUMNS } from '../../exams/examFields'
 import { readResult, resultWithStatus } from '../cells/results'
+import { flagNamed } from '../cells/spellings'
 import type { Layout } from '../guess/guessColumns'
 import { cellAt, type TableRow } from '../read/splitRows'
 
@@ -8,31 +9,20 @@ export type RowTexts = Record<Column, string>
 
 export type ListRow = TableRow & { texts: RowTexts }
 
-const NOTHING = {
-  lode: '',
-  course_year: '',
-  type: '',
-  notes: '',
-  in_average: '',
-  date_unknown: '',
-  replaces_ungraded: ''
-}
+export const hasResult = ({ texts }: ListRow) => readResult(texts.result).kind !== 'notPassed'
 
-export function textsOf({ cells, loose }: Pick<TableRow, 'cells' | 'loose'>, { placeOf }: Layout): RowTexts {
-  if (loose) return { ...loose, ...NOTHING }
-  const result = cellAt(cells, placeOf.result)
-  return {
-    name: cellAt(cells, placeOf.name),
-    // A portal may write the date after the result.
-    date: cellAt(cells, placeOf.date) || readResult(result).date,
-    credits: cellAt(cells, placeOf.credits),
-    result: placeOf.status === undefined ? result : resultWithStatus(result, cellAt(cells, placeOf.status)),
-    lode: cellAt(cells, placeOf.lode),
-    course_year: cellAt(cells, placeOf.course_year),
-    type: cellAt(cells, placeOf.type),
-    notes: cellAt(cells, placeOf.notes),
-    in_average: cellAt(cells, placeOf.in_average),
-    date_unknown: cellAt(cells, placeOf.date_unknown),
-    replaces_ungraded: cellAt(cells, placeOf.replaces_ungraded)
-  }
+const OPPOSITES = { yes: '0', no: '1' }
+
+export function textsOf({ cells, textCells }: Pick<TableRow, 'cells' | 'textCells'>, { indexOf }: Layout) {
+  const texts = {} as RowTexts
+  for (const column of COLUMNS) texts[column] = textCells ? '' : cellAt(cells, indexOf[column])
+  if (textCells) return { ...texts, ...textCells }
+  // A portal may write the date after the result.
+  texts.date ||= readResult(texts.result).date
+  if (indexOf.status !== undefined)
+    texts.result = resultWithStatus(texts.result, cellAt(cells, indexOf.status))
+  const isOut = cellAt(cells, indexOf.out_of_average)
+  const outFlag = isOut && flagNamed(isOut)
+  texts.in_average ||= outFlag ? OPPOSITES[outFlag] : isOut
+  return texts
 }

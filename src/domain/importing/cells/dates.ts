@@ -1,7 +1,5 @@
 import { isCalendarDay, joinDay } from '../../calendarDay'
 import { fold } from '../../text'
-import type { Answers, Question } from '../answers'
-import type { TextLine } from '../read/splitRows'
 import { monthNamed } from './spellings'
 
 const TIME = String.raw`(?:(?:T|,?\s+(?:(?:alle )?ore |at )?)\d{1,2}[:.]\d{2}(?:[:.]\d{2}(?:[.,]\d+)?)?\s*(?:[AP]M)?\s*(?:Z|UTC|[+-]\d{2}(?::?\d{2})?)?)?`
@@ -14,7 +12,7 @@ const whole = (pattern: string) => new RegExp(`^${pattern}${TIME}$`, 'i')
 const YEAR_FIRST = whole(String.raw`(\d{4})([/.-])(\d{1,2})\2(\d{1,2})`)
 const YEAR_LAST = whole(String.raw`(\d{1,2})([/.-])(\d{1,2})\2(\d{4}|\d{2})`)
 const WITH_MONTH_NAME = [
-  whole(String.raw`${WEEKDAY}${DAY}[ /-]${MONTH},?[ /-](?<year>\d{4}|\d{2})`),
+  whole(String.raw`${WEEKDAY}${DAY}[ /-]${MONTH},?[ /-]'?(?<year>\d{4}|\d{2})`),
   whole(String.raw`${WEEKDAY}${MONTH} ${DAY},? (?<year>\d{4})`)
 ]
 const LONGEST_DATE = 50
@@ -42,7 +40,7 @@ function readMonthName(text: string) {
 }
 
 /** Respells a date as `YYYY-MM-DD`, which may be a day that does not exist. Undefined for any other text. */
-export function readDate(text: string, order: Answers['dateOrder'] = 'dayFirst') {
+export function readDate(text: string, order: 'dayFirst' | 'monthFirst' = 'dayFirst') {
   if (/^\d{4}-\d\d-\d\d$/.test(text)) return text
   if (text.length > LONGEST_DATE || !/\d/.test(text)) return undefined
   const [, year, , month, day] = YEAR_FIRST.exec(text) ?? []
@@ -51,10 +49,7 @@ export function readDate(text: string, order: Answers['dateOrder'] = 'dayFirst')
 }
 
 /** In a month-first list, a date such as 02/12/2024 would pass as the wrong day. */
-export function dateOrderQuestion<Row extends TextLine>(
-  rows: Row[],
-  dateOf: (row: Row) => string
-): Question | undefined {
+export function dateOrderQuestion<Row extends { line: number }>(rows: Row[], dateOf: (row: Row) => string) {
   let monthFirstOnly: Row | undefined
   let someFitBoth = false
   for (const row of rows) {
@@ -67,5 +62,10 @@ export function dateOrderQuestion<Row extends TextLine>(
     else if (canBeMonthFirst) monthFirstOnly ??= row
   }
   if (!monthFirstOnly) return undefined
-  return { kind: 'dateOrder', required: someFitBoth, line: monthFirstOnly.line, date: dateOf(monthFirstOnly) }
+  return {
+    kind: 'dateOrder',
+    required: someFitBoth,
+    line: monthFirstOnly.line,
+    date: dateOf(monthFirstOnly)
+  } as const
 }

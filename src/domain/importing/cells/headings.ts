@@ -31,6 +31,9 @@ const isSumLabel = (cell: string) =>
       .trim()
   )
 
+/** The words by which a name calls itself a part of an exam. */
+export const PART_OF_EXAM = /\b(?:mod|modul[oe]|componente|parte|unita didattica|u\.d)\b/
+
 export const isLabel = (cell: string) => /\p{L}{2}/u.test(cell) && !hasCreditUnit(cell)
 
 /** A row such as `Totale CFU;;24` or `Media ponderata: 27,86`. What has a date is an exam. */

@@ -1,7 +1,8 @@
 import { GRADE_RANGE, type ResultKind } from '../../exams/exam'
 import { fold, readWholeNumber } from '../../text'
 import { readDate } from './dates'
-import { flagNamed, gradeNamed, isUnsureWord, lodeSuffixNamed, resultNamed } from './spellings'
+import { HARMLESS_SYMBOL, TICK } from './remarks'
+import { confirmsGrade, flagNamed, gradeNamed, lodeSuffixNamed, resultNamed } from './spellings'
 
 export type CellResult = {
   kind: ResultKind | 'notPassed'
@@ -17,9 +18,9 @@ const HIGHEST_LODE_VALUE = 33
 
 const GRADE = /^(\d[\d.,]*)(?: ?(?:\/|su) ?30)?([^/]*)(?:\/ ?30)?$/
 const BEFORE_DATE = /^(.*?) ?(?:^| )(?:[-–—] |\()(.+?)\)?$/
-const EMOJI = /\p{Extended_Pictographic}|[\u2713\u2717\u2718\u{1F3FB}-\u{1F3FF}]/gu
-const TICK = /[\u2705\u2611\u2713\u2714]/
-const DASHES = /^[ /–—−_-]*$/
+const HARMLESS = new RegExp(HARMLESS_SYMBOL, 'gi')
+/** Without a grade beside it, a symbol other than a tick says as little as a dash. */
+const DASHES = /^[ /–—−_✗✘\p{Extended_Pictographic}-]*$/u
 
 const NONSENSE: CellResult = { kind: 'grade', grade: NaN, saysLode: false, date: '' }
 
@@ -35,7 +36,7 @@ function readBareResult(text: string, date: string): CellResult {
 }
 
 function readSpelledResult(cell: string): CellResult {
-  const text = fold(cell.replace(EMOJI, ''))
+  const text = fold(cell.replace(HARMLESS, ''))
     .replace(/^verbalizzat[oa] ?: ?(?=.)/, '')
     .replace(/^[a-z]+'?/, (word) => gradeNamed(word) ?? word)
     .replace(/(?:\/|su) ?trent(?:a|esimi)\b/, '/30')
@@ -59,22 +60,17 @@ export function readResult(cell: string): CellResult {
   return result
 }
 
-const saysNothing = (cell: string) => DASHES.test(cell)
+const saysNothing = (cell: string) => /^[ /–—−_-]*$/.test(cell)
 
-/** A status in free words, such as `Rifiutato dallo studente`, or a `no` under `Superato`. */
-function withWordedStatus(result: string, status: string) {
-  const words = fold(status.slice(0, LONGEST_RESULT)).split(/[^a-z]+/)
-  if (flagNamed(status) === 'no' || words.some((word) => resultNamed(word) === 'notPassed')) return '-'
-  // Together they fail the row, so the student decides.
-  return !saysNothing(result) && words.some(isUnsureWord) ? `${result} ${status}` : result
-}
+/** Whether a status is none of the words that we know. */
+export const isUnknownStatus = (status: string) =>
+  Number.isNaN(readResult(status).grade) && !flagNamed(status) && !confirmsGrade(status) && !TICK.test(status)
 
 /** A status beside the grade stands in for a missing one, and a failure there outweighs any grade. */
 export function resultWithStatus(result: string, status: string) {
   if (saysNothing(status)) return result
-  const stated = readResult(status)
-  if (Number.isNaN(stated.grade) || flagNamed(status)) return withWordedStatus(result, status)
-  return stated.kind === 'notPassed' || saysNothing(result) ? status : result
+  if (flagNamed(status) === 'no' || readResult(status).kind === 'notPassed') return '-'
+  return saysNothing(result) ? status : result
 }
 
 /** Some sheets write 30 with lode as 31, 32 or 33. */

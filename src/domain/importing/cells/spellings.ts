@@ -21,11 +21,11 @@ export function wordsFor<Meaning extends string>(groups: Record<Meaning, string[
 const genders = (...words: string[]) => words.flatMap((word) => [word, word.replace(/o$/, 'a')])
 
 /** Each is an exam's status, or the heading of a part of the list. */
-const STILL_TO_TAKE = ['da sostenere', 'da superare', 'da fare', 'da rifare', 'da dare', 'in corso', 'to do']
+const STILL_TO_TAKE = ['da sostenere', 'da superare', 'da fare', 'da dare', 'in corso', 'to do']
 
 export const resultNamed = wordsFor({
   idoneita: [
-    ...["idoneita'", 'id', 'ido', 'appr', 'approved', 'sup', 'pass', 'passed', 'ott', 'sufficiente'],
+    ...["idoneita'", 'id', 'ido', 'app', 'appr', 'approved', 'sup', 'pass', 'passed', 'ott', 'sufficiente'],
     ...genders('idoneo', 'approvato', 'superato', 'ottimo', 'distinto', 'buono', 'discreto')
   ],
   riconosciuto: ['ric', 'recognised', 'recognized', ...genders('riconosciuto', 'convalidato')],
@@ -35,30 +35,19 @@ export const resultNamed = wordsFor({
     ...genders('respinto', 'bocciato', 'ritirato', 'rifiutato', 'voto rifiutato', 'annullato'),
     ...genders('non superato', 'non ancora superato', 'non idoneo', 'non approvato', 'non accettato'),
     ...genders('frequentato', 'pianificato', 'prenotato', 'previsto', 'non sostenuto'),
-    ...['prenota', 'da accettare', 'in attesa di accettazione', 'tbd'],
+    ...['da rifare', 'prenota', 'da accettare', 'in attesa di accettazione', 'tbd'],
     ...STILL_TO_TAKE
   ]
 })
 
 export const isStillToTake = wordsFor({ 'da fare': STILL_TO_TAKE })
 
-/** Beside one of these, a grade may be only hoped for, or a part's, or not final. */
-export const isUnsureWord = wordsFor({
-  forse: [
-    'spero',
-    'vorrei',
-    'devo',
-    'almeno',
-    'manca',
-    'attesa',
-    'parziale',
-    'pending',
-    'maybe',
-    ...genders('provvisorio', 'simulato')
-  ]
+/** A status that says nothing against the grade beside it. */
+export const confirmsGrade = wordsFor({
+  ok: genders('verbalizzato', 'registrato', 'caricato', 'accettato', 'sostenuto', 'passato', 'fatto', 'done')
 })
 
-const GRADE_WORDS = [
+export const GRADE_WORDS = [
   ...['diciotto', 'diciannove', 'venti', 'ventuno', 'ventidue', 'ventitre', 'ventiquattro'],
   ...['venticinque', 'ventisei', 'ventisette', 'ventotto', 'ventinove', 'trenta']
 ]
@@ -93,17 +82,26 @@ export const readType = (cell: string) =>
   typeNamed(cell) ??
   (cell.length > 2 * LONGEST_WORD ? undefined : MINISTRY_KINDS.find(([, kind]) => kind.test(fold(cell)))?.[0])
 
-const ORDINALS = ['i primo', 'ii secondo', 'iii terzo', 'iv quarto', 'v quinto', 'vi sesto']
+const ORDINALS = [
+  'i primo first',
+  'ii secondo second',
+  'iii terzo third',
+  'iv quarto',
+  'v quinto',
+  'vi sesto'
+]
+const ORDINAL = `(?:[1-6] ?(?:[°º^o]|st|nd|rd|th)|(?:${ORDINALS.join(' ').replace(/ /g, '|')})°?)`
 
-export const courseYearNamed = wordsFor(
-  Object.fromEntries(
-    ORDINALS.map((pair, index) => {
-      const words = pair.split(' ')
-      const forms = [...words, ...['', '°', 'º'].map((mark) => `${index + 1}${mark}`), `${words[0]}°`]
-      return [index + 1, forms.flatMap((form) => [form, `${form} anno`])]
-    })
-  )
+const ordinalNamed = wordsFor<string>(
+  Object.fromEntries(ORDINALS.map((words, index) => [index + 1, words.split(' ')]))
 )
+
+/** `2`, `2°`, `II` or `secondo anno`. */
+export const courseYearNamed = (cell: string) =>
+  ordinalNamed(cell) ?? ordinalNamed(cell.replace(/anno|year|di corso|[°º^:]|(\d)(?:o|st|nd|rd|th)/gi, '$1'))
+
+/** Within other text a year needs its word: `2° anno`, `Primo anno di corso`, `Anno: 2`. */
+export const COURSE_YEAR = String.raw`(?:\b${ORDINAL} ?|^[1-6] )(?:anno|year)\b(?: di corso)?|\b(?:anno(?: di corso)?|year):?\s(?:[1-6]|i{1,3}|iv|vi?)\b(?![/.,]\d)`
 
 export const MONTH_NAMES = {
   1: ['gennaio', 'gen', 'january', 'jan'],

@@ -4,8 +4,9 @@ import { wordsFor } from './spellings'
 
 export const REQUIRED_COLUMNS = ['name', 'date', 'credits', 'result', 'course_year', 'type'] as const
 
-/** A status is read together with the result, and is no field of its own. */
-export type Meaning = Column | 'status'
+/** A status is read together with the result, and `out_of_average` is `in_average` with the opposite sense. */
+export const MEANINGS = [...COLUMNS, 'out_of_average', 'status'] as const
+export type Meaning = (typeof MEANINGS)[number]
 
 export type RequiredColumn = (typeof REQUIRED_COLUMNS)[number]
 
@@ -30,7 +31,7 @@ const TITLES: Record<Column, Partial<Record<keyof typeof STRENGTH, string[]>>> =
   course_year: { strong: ['anno', 'anno di corso', 'year'] },
   type: { strong: ['tipo', 'tipologia'] },
   notes: { strong: ['note'] },
-  in_average: {},
+  in_average: { strong: ['fa media', 'fa media?', 'in media'] },
   date_unknown: {},
   replaces_ungraded: {}
 }
@@ -79,6 +80,10 @@ export const isStatusTitle = wordsFor({
   ]
 })
 
+export const isOutOfAverageTitle = wordsFor({
+  'fuori media': ['non fa media', 'sovrannumero', 'soprannumero', 'in sovrannumero', 'in soprannumero']
+})
+
 /** The fields that a line's titles claim with at least this strength. */
 export const claimedColumns = (titles: string[], strength = STRENGTH.status) =>
   new Set(
@@ -108,5 +113,5 @@ export function fullRowTest(titles: string[]) {
   const columns = titles.map((title) => claimOf(title)?.column)
   const width = 1 + Math.max(...REQUIRED_COLUMNS.map((column) => columns.indexOf(column)))
   return (cells: string[]) =>
-    cells.length >= width && cells.some((cell, place) => columns[place] === 'result' && isResult(cell))
+    cells.length >= width && cells.some((cell, index) => columns[index] === 'result' && isResult(cell))
 }

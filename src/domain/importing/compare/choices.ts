@@ -31,6 +31,8 @@ export function decisionOn(row: ComparedRow, { decisions }: RowChoices): Decisio
   const chosen = decisions.get(row.line)
   if (row.status === 'new') return row.wasRefused && chosen !== 'add' ? 'skip' : 'add'
   if (chosen || row.status === 'unsure') return chosen
+  // A date for an exam that has none replaces nothing.
+  if (row.recorded.dateUnknown && row.differences.join() === 'date') return 'update'
   // What the student typed in the preview is meant to be stored.
   return typedColumns(row).some((column) => row.differences.includes(column)) ? 'update' : 'skip'
 }

@@ -7,7 +7,7 @@ import type { ValidRow } from '../apply/examRow'
 import { examKey, pairUp, SHARED_WORD } from './matching'
 
 /** `sameName` may be a retake, a correction or a module, and `otherName` an exam that the student renamed. */
-type Doubt = 'sameName' | 'otherName'
+type Resemblance = 'sameName' | 'otherName'
 
 /** `namesake` is another exam of that name, such as a second module, for which no row stands. */
 type Match = { recorded: Exam; differences: Column[]; namesake?: Exam }
@@ -16,28 +16,36 @@ export type ComparedRow = ValidRow &
   (
     | { status: 'new'; namesake?: Exam; wasRefused: boolean }
     | ({ status: 'same' | 'changed' } & Match)
-    | ({ status: 'unsure'; doubt: Doubt } & Match)
+    | ({ status: 'unsure'; doubt: Resemblance } & Match)
   )
 
-export const typedColumns = ({ mend = {} }: ValidRow): Column[] =>
-  (Object.keys(mend) as (keyof ExamDetails)[]).map((field) => EXAM_FIELDS[field].column)
+export const typedColumns = ({ edit = {} }: ValidRow): Column[] =>
+  (Object.keys(edit) as (keyof ExamDetails)[]).map((field) => EXAM_FIELDS[field].column)
 
 /** What a row itself says or the student typed, and so no empty cell and nothing filled in. A result says its lode. */
 export const givenColumns = memoize((row: ValidRow) => {
   const typed = typedColumns(row)
-  return COLUMNS.filter((column) => column === 'lode' || row.texts[column] !== '' || typed.includes(column))
+  const isGiven = (column: Column) => column === 'lode' || row.texts[column] !== '' || typed.includes(column)
+  const unknown = row.exam.dateUnknown ? ['date', 'date_unknown'] : ['date_unknown']
+  return COLUMNS.filter((column) => isGiven(column) && !unknown.includes(column))
 })
+
+type Remembered = ExamDetails & Pick<Exam, 'importedAs'>
 
 type Likeness = {
   /** What a row that gives these columns must share with an exam. Null if it gives too little to be compared so. */
   columns: (given: Column[]) => Column[] | null
-  names: (exam: ExamDetails) => string[]
-  doubt?: Doubt
+  names: (exam: Remembered) => string[]
+  doubt?: Resemblance
   /** Too weak a sign, unless other rows show that the list was imported before. */
   needsOtherMatches?: boolean
 }
 
-const sameName = (exam: ExamDetails) => [examKey(exam)]
+const sameName = memoize((exam: Remembered) =>
+  exam.importedAs && exam.importedAs !== exam.name
+    ? [examKey({ name: exam.importedAs }), examKey(exam)]
+    : [examKey(exam)]
+)
 const anyName = () => ['']
 const score = (given: Column[]) => given.filter((column) => column === 'credits' || column === 'result')
 const dated = (columns: (given: Column[]) => Column[]) => (given: Column[]) =>
@@ -56,14 +64,16 @@ const LIKENESSES: Likeness[] = [
     ...[...SHARED_WORD, anyName].map((names) => ({ names, columns: dated(score) })),
     ...SHARED_WORD.map((names) => ({ names, columns: score })),
     ...SHARED_WORD.map((names) => ({ names, columns: dated(() => []) })),
-    // Without a date, nothing else is left of an exam that got a whole new name.
+    // Without a date, nothing else is left of an exam that was typed in under quite another name.
     {
-      names: anyName,
+      names: (exam: Remembered) => ('id' in exam && exam.importedAs ? [] : ['']),
       columns: (given: Column[]) => (given.includes('date') ? null : score(given)),
       needsOtherMatches: true
     }
   ].map((likeness) => ({ ...likeness, doubt: 'otherName' as const }))
 ]
+
+const listed = memoize((row: ValidRow): Remembered => ({ ...row.exam, importedAs: row.listedName }))
 
 /** Rows by the columns that they give. Those that give more come first, as their matches are closer. */
 function groupsOf(rows: readonly ValidRow[]) {
@@ -81,8 +91,8 @@ function groupsOf(rows: readonly ValidRow[]) {
 const differencesOf = (row: ValidRow, exam: Exam) =>
   givenColumns(row).filter(
     (column) =>
-      (column !== 'name' || row.mend?.name !== undefined) &&
-      cellText(exam, column) !== cellText(row.exam, column)
+      (column !== 'name' || row.edit?.name !== undefined) &&
+      (cellText(exam, column) !== cellText(row.exam, column) || (column === 'date' && exam.dateUnknown))
   )
 
 /** A portal may still list a grade that the student has noted as refused. */
@@ -115,7 +125,7 @@ export function compareRows(
     wasRefused: refused.has(row)
   })
   if (recorded.length === 0) return rows.map((row) => asNew(row))
-  const matches = new Map<ValidRow, { exam: Exam; doubt?: Doubt }>()
+  const matches = new Map<ValidRow, { exam: Exam; doubt?: Resemblance }>()
   const free = new Set(recorded)
   const groups = groupsOf(rows.filter((row) => !refused.has(row)))
 
@@ -124,12 +134,12 @@ export function compareRows(
     for (const { given, members } of groups) {
       const shared = columns(given)
       if (!shared) continue
-      const keysOf = (exam: ExamDetails) => {
+      const keysOf = (exam: Remembered) => {
         const values = fingerprint(exam, shared)
         return names(exam).map((name) => values + name)
       }
       const unmatched = members.filter((row) => !matches.has(row))
-      for (const [row, exam] of pairUp(unmatched, free, (row) => keysOf(row.exam), keysOf))
+      for (const [row, exam] of pairUp(unmatched, free, (row) => keysOf(listed(row)), keysOf))
         matches.set(row, { exam, doubt })
     }
   }

@@ -1,9 +1,11 @@
+import { dayOf } from '../../calendarDay'
 import type { DegreeValues } from '../../degrees/degree'
-import type { Exam, ExamDetails } from '../../exams/exam'
+import { type Exam, type ExamDetails, NAME_MAX_LENGTH } from '../../exams/exam'
 import { type Column, COLUMNS, EXAM_FIELDS } from '../../exams/examFields'
 import type { ExamLists } from '../../graduation/plan'
 import { memoize } from '../../memoize'
 import { creditsGained, exceedsDegree } from '../../saving/linkRules'
+import { fitsLength } from '../../validation'
 import type { NotPassedRow } from '../apply/examRow'
 import { decisionOn, type ImportMode, type RowChoices } from './choices'
 import { type ComparedRow, givenColumns } from './compareRows'
@@ -24,7 +26,7 @@ export type Stamp = { newId: () => string; now: string }
 /** Changes only the differences that the preview shows, so that a note or a date typed in the app stays. */
 function updated(exam: Exam, row: ExamDetails, differences: Column[], now: string): Exam {
   const fields = (Object.keys(EXAM_FIELDS) as (keyof ExamDetails)[]).filter((field) =>
-    differences.includes(EXAM_FIELDS[field].column)
+    differences.includes(EXAM_FIELDS[field === 'dateUnknown' ? 'date' : field].column)
   )
   const { inAverage, ...rest }: Exam = {
     ...exam,
@@ -34,11 +36,25 @@ function updated(exam: Exam, row: ExamDetails, differences: Column[], now: strin
   return inAverage === false && rest.grade !== null ? { ...rest, inAverage } : rest
 }
 
+/** The list's name for an exam, if it is one that can be stored. */
+const importedAsOf = ({ listedName }: ComparedRow) =>
+  listedName && fitsLength(listedName, NAME_MAX_LENGTH) ? { importedAs: listedName } : undefined
+
+/** The recorded exams whose notes or attempts the exams that replace them do not have. */
+function erasedBy(recorded: readonly Exam[], successors: ReadonlyMap<Exam, Exam>) {
+  return {
+    notes: recorded.filter((exam) => exam.notes && !successors.get(exam)?.notes?.includes(exam.notes)),
+    attempts: recorded.filter((exam) => exam.attempts?.length && !successors.has(exam))
+  }
+}
+
 /** The record and the plan after an import, and what it did. It must not be stored while `unanswered` has a line. */
 export function importChange(request: ImportRequest, before: ExamLists, { newId, now }: Stamp) {
   const { mode, rows, notPassed, degree } = request
   const additions = new Map<number, Exam>()
   const updates = new Map<number, Exam>()
+  const renamed: Exam[] = []
+  const successors = new Map<Exam, Exam>()
   const passes: Pass[] = []
   const unanswered: number[] = []
   const hasPlanned = before.planned.length > 0
@@ -48,19 +64,24 @@ export function importChange(request: ImportRequest, before: ExamLists, { newId,
     const decision = decisionOn(row, request)
     if (request.leftOut.has(line) || (row.status === 'new' && decision !== 'add')) continue
     const match = row.status === 'new' || decision === 'add' ? undefined : row
+    const remembered = importedAsOf(row)
 
     if (mode === 'replace' || !match) {
       const attempts = match?.recorded.attempts
       additions.set(line, {
         id: newId(),
         ...row.exam,
+        ...remembered,
         ...(attempts && { attempts }),
         createdAt: now,
         updatedAt: now
       })
+      if (match) successors.set(match.recorded, additions.get(line)!)
     } else if (!decision) unanswered.push(line)
     else if (decision === 'update' && match.differences.length > 0)
-      updates.set(line, updated(match.recorded, row.exam, match.differences, now))
+      updates.set(line, updated({ ...match.recorded, ...remembered }, row.exam, match.differences, now))
+    else if (remembered && remembered.importedAs !== match.recorded.importedAs)
+      renamed.push({ ...match.recorded, ...remembered })
 
     const exam = additions.get(line) ?? updates.get(line)
     const former = decision && match?.recorded
@@ -70,8 +91,8 @@ export function importChange(request: ImportRequest, before: ExamLists, { newId,
 
   function recordWith(added: Exam[], changed: Exam[]) {
     if (mode === 'replace') return added
-    if (added.length + changed.length === 0) return before.exams
-    const byId = new Map(changed.map((exam) => [exam.id, exam]))
+    if (added.length + changed.length + renamed.length === 0) return before.exams
+    const byId = new Map([...renamed, ...changed].map((exam) => [exam.id, exam]))
     return [...before.exams.map((exam) => byId.get(exam.id) ?? exam), ...added]
   }
 
@@ -94,7 +115,7 @@ export function importChange(request: ImportRequest, before: ExamLists, { newId,
   const listed = new Set(rows.map((row) => row.status !== 'new' && row.recorded))
   const unaccounted = mode === 'replace' ? [] : before.exams.filter((exam) => !listed.has(exam))
   const { questions, ...plan } = planChange(
-    { notPassed, choices: request, listedNames, exams: unlinked, unaccounted },
+    { notPassed, choices: request, listedNames, exams: unlinked, unaccounted, today: dayOf(new Date(now)) },
     linked.planned,
     newId
   )
@@ -106,6 +127,7 @@ export function importChange(request: ImportRequest, before: ExamLists, { newId,
     added,
     updated: changed,
     ...plan,
+    erased: erasedBy(mode === 'replace' ? before.exams : [], successors),
     links,
     problems,
     planQuestions,

@@ -1,10 +1,13 @@
 // The rows of a list that are not passed yet may join the exams to take.
-import type { Exam } from '../../exams/exam'
+import type { CalendarDay } from '../../calendarDay'
+import { type Exam, type ExamDetails, NOTES_MAX_LENGTH } from '../../exams/exam'
 import { areSimilar, THESIS } from '../../exams/examMatching'
 import { MAX_PLANNED, type PlannedExam } from '../../graduation/plan'
 import { NO_SITTINGS, OPEN } from '../../graduation/plannedExams'
 import { similarPlanned } from '../../saving/linkRules'
+import { anyDay } from '../../validation'
 import type { NotPassedRow } from '../apply/examRow'
+import { flagNamed } from '../cells/spellings'
 import type { RowChoices } from './choices'
 import type { PlanQuestion } from './linkPasses'
 import { examKey } from './matching'
@@ -13,16 +16,38 @@ type Planned = readonly PlannedExam[]
 
 export type PlanObstacle = 'recorded' | 'likeRecorded' | 'planned' | 'noCredits' | 'planFull'
 
-const UNGRADED = /\b(?:tirocinio?|stage|internship|traineeship|idoneita)\b/
+const UNGRADED =
+  /\b(?:tirocinio?|stage|internship|traineeship|idoneita|tpv|ade|attivita (?:didattic\w+ )?elettiv[ae])\b/
 
 type Request = {
   notPassed: NotPassedRow[]
   choices: RowChoices
+  today: CalendarDay
   listedNames: ReadonlySet<string>
   /** The record after the import. */
   exams: readonly Exam[]
   /** Those of its exams that no row of the list stands for. */
   unaccounted: readonly Exam[]
+}
+
+/** Keeps the course fields that the row gives, and its date if that is still to come. */
+function plannedOf(row: NotPassedRow, id: string, today: CalendarDay): PlannedExam {
+  const { texts, candidate } = row
+  const { courseYear, examType, notes, date } = candidate as ExamDetails
+  const isUngraded =
+    flagNamed(texts.in_average) === 'no' || [THESIS, UNGRADED].some((words) => words.test(examKey(row)))
+  return {
+    id,
+    name: row.name,
+    credits: row.credits!,
+    ...OPEN,
+    ...NO_SITTINGS,
+    ...(texts.course_year && { courseYear }),
+    ...(texts.type && { examType }),
+    notes: notes && [...notes].slice(0, NOTES_MAX_LENGTH).join(''),
+    date: texts.date && anyDay.isValidSync(date) && date >= today ? date : null,
+    graded: !isUngraded
+  }
 }
 
 /** Tells whether one of `exams` has a row's credits and numerals and a similar name, as when it was recorded by hand. */
@@ -35,7 +60,7 @@ function recordedAlike(exams: readonly Exam[]) {
 }
 
 export function planChange(
-  { notPassed, choices, listedNames, exams, unaccounted }: Request,
+  { notPassed, choices, listedNames, exams, unaccounted, today }: Request,
   planned: Planned,
   newId: () => string
 ) {
@@ -65,14 +90,7 @@ export function planChange(
     else plannable.push(row)
   }
 
-  const newlyPlanned = (choices.addsToPlan ? plannable : []).map((row): PlannedExam => ({
-    id: newId(),
-    name: row.name,
-    credits: row.credits!,
-    ...OPEN,
-    ...NO_SITTINGS,
-    graded: ![THESIS, UNGRADED].some((words) => words.test(examKey(row)))
-  }))
+  const newlyPlanned = choices.addsToPlan ? plannable.map((row) => plannedOf(row, newId(), today)) : []
 
   return {
     planned: newlyPlanned.length > 0 ? [...planned, ...newlyPlanned] : planned,

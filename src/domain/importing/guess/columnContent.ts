@@ -9,7 +9,7 @@ import { isGrade, readResult } from '../cells/results'
 import { courseYearNamed, flagNamed, lodeFlagNamed, readType, resultNamed } from '../cells/spellings'
 
 /** `cells` has one entry for each row, and `filled` those that are not empty. */
-export type ColumnContent = { place: number; title: string; cells: string[]; filled: string[] }
+export type ColumnContent = { index: number; title: string; cells: string[]; filled: string[] }
 
 /** Semesters, years and attempts are small numbers too, and seldom reach this. */
 const USUAL_CREDITS = 4
@@ -82,6 +82,14 @@ export const findCourseYear = (columns: ColumnContent[]) =>
 
 export const findType = (columns: ColumnContent[]) =>
   columns.filter((column) => isDense(column) && mostly(column.filled, readType))
+
+/** Yes beside some grades and not beside others, which could say whether they count. */
+export function holdsFlags(cells: string[], results: string[]) {
+  const isFlag = (cell: string) => !cell || flagNamed(cell)
+  if (!cells.every(isFlag)) return false
+  const graded = cells.filter((_, row) => isGrade(readResult(results[row]!)))
+  return new Set(graded.map((cell) => cell && flagNamed(cell))).size > 1
+}
 
 /** Yes and no, where every yes stands beside a 30. Under a title such as "Done", that would be chance. */
 export const findLode = (columns: ColumnContent[], results: string[]) =>

@@ -2,10 +2,12 @@ import { type Column, COLUMNS } from '../../exams/examFields'
 import type { Answers, Question } from '../answers'
 import { filledCells, isData, isFigure, preferring } from '../cells/cellKinds'
 import { isTotal } from '../cells/headings'
+import { callsForCheck } from '../cells/remarks'
 import {
   claimOf,
   hasAllRequired,
   isOtherTitle,
+  isOutOfAverageTitle,
   isStatusTitle,
   isUsualTitle,
   type Meaning,
@@ -24,13 +26,14 @@ import {
   findResult,
   findType,
   holdsCalendarYears,
+  holdsFlags,
   holdsGrades,
   holdsOtherTypes,
   holdsStatuses
 } from './columnContent'
 
 export type Layout = {
-  placeOf: Partial<Record<Meaning, number>>
+  indexOf: Partial<Record<Meaning, number>>
   /** The number of columns in the header or, without a header, that most rows have. */
   width: number
   questions: Question[]
@@ -46,102 +49,118 @@ function widthOf({ titles, rows, separator }: Table, isComplete: boolean) {
 
 function contentsOf({ rows, titles }: Table, width: number): ColumnContent[] {
   const examRows = rows.filter(
-    ({ cells }) => filledCells(cells).length > 1 && cells.some(isData) && !isTotal(cells)
+    ({ cells, textCells }) =>
+      !textCells && filledCells(cells).length > 1 && cells.some(isData) && !isTotal(cells)
   )
-  return Array.from({ length: Math.min(width, MOST_COLUMNS) }, (_, place) => {
-    const cells = examRows.map((row) => row.cells[place] ?? '')
-    return { place, title: titles[place] ?? '', cells, filled: filledCells(cells) }
+  return Array.from({ length: Math.min(width, MOST_COLUMNS) }, (_, index) => {
+    const cells = examRows.map((row) => row.cells[index] ?? '')
+    return { index, title: titles[index] ?? '', cells, filled: filledCells(cells) }
   })
 }
 
 /** The second step: each field gets its column, by the student's choice, then by title, then by content. */
 export function guessColumns(table: Table, chosen: Answers['columns'] = {}): Layout {
   const { titles, rows, isExport } = table
-  const placeOf: Layout['placeOf'] = {}
+  const indexOf: Layout['indexOf'] = {}
   const questions: Question[] = []
-  const cellsAt = (place: number) => rows.map(({ cells }) => cells[place] ?? '')
-  const isFound = (meaning: Meaning) => placeOf[meaning] !== undefined
-  const isFree = (place: number) => !Object.values(placeOf).includes(place)
+  const cellsAt = (index: number) => rows.map(({ cells }) => cells[index] ?? '')
+  const isFound = (meaning: Meaning) => indexOf[meaning] !== undefined
+  const isFree = (index: number) => !Object.values(indexOf).includes(index)
 
   /** Rivals that are empty, or that say the same, are not worth a question. Until it is answered, the first shows. */
-  function settle(column: Column, rivals: number[]) {
+  function assign(column: Column, rivals: number[]) {
     if (isFound(column)) return
-    const texts = rivals.length > 1 ? rivals.map((place) => cellsAt(place).join('\n').trimEnd()) : []
-    const places = rivals.filter((_, index) => texts[index] && texts.indexOf(texts[index]) === index)
-    placeOf[column] = places[0] ?? rivals[0]
-    if (places.length > 1) questions.push({ kind: 'rivalColumns', required: true, column, places })
+    const texts = rivals.length > 1 ? rivals.map((index) => cellsAt(index).join('\n').trimEnd()) : []
+    const indexes = rivals.filter((_, index) => texts[index] && texts.indexOf(texts[index]) === index)
+    indexOf[column] = indexes[0] ?? rivals[0]
+    if (indexes.length > 1) questions.push({ kind: 'rivalColumns', required: true, column, indexes })
   }
 
-  for (const [place, column] of Object.entries(chosen)) if (column) placeOf[column] = Number(place)
+  for (const [index, column] of Object.entries(chosen)) if (column) indexOf[column] = Number(index)
 
-  const claims = titles.flatMap((title, place) => {
-    const claim = place in chosen ? undefined : claimOf(title)
-    return claim ? [{ ...claim, place }] : []
+  const claims = titles.flatMap((title, index) => {
+    const claim = index in chosen ? undefined : claimOf(title)
+    return claim ? [{ ...claim, index }] : []
   })
   const isComplete = hasAllRequired(new Set(claims.map(({ column }) => column)))
 
   /** Whether a column holds something else than its title promises. */
-  function belies(column: Column, place: number) {
-    if (column === 'course_year') return holdsCalendarYears(cellsAt(place))
-    return column === 'type' && !isExport && holdsOtherTypes(cellsAt(place))
+  function belies(column: Column, index: number) {
+    if (column === 'course_year') return holdsCalendarYears(cellsAt(index))
+    return column === 'type' && !isExport && holdsOtherTypes(cellsAt(index))
   }
 
   /** A status without grades is no rival of the grades beside it. */
-  const mayBeGrades = (place: number) => !isStatusTitle(titles[place]!) || holdsGrades(cellsAt(place))
+  const mayBeGrades = (index: number) => !isStatusTitle(titles[index]!) || holdsGrades(cellsAt(index))
 
-  function settleByTitle(column: Column, strength: number) {
+  function assignByTitle(column: Column, strength: number) {
     const rivals = claims
       .filter((claim) => claim.column === column && claim.strength === strength)
       .slice(0, MOST_COLUMNS)
-      .map(({ place }) => place)
+      .map(({ index }) => index)
     const fitting = column === 'result' && rivals.length > 1 ? preferring(rivals, mayBeGrades) : rivals
-    const usual = preferring(fitting, (place) => isComplete && isUsualTitle(titles[place]!))
-    settle(
+    const usual = preferring(fitting, (index) => isComplete && isUsualTitle(titles[index]!))
+    assign(
       column,
-      usual.filter((place) => !belies(column, place))
+      usual.filter((index) => !belies(column, index))
     )
   }
   for (const strength of [STRENGTH.own, STRENGTH.strong, STRENGTH.weak])
-    for (const column of COLUMNS) settleByTitle(column, strength)
+    for (const column of COLUMNS) assignByTitle(column, strength)
 
   const width = widthOf(table, isComplete)
   /** Of the free columns under a status's title, the one with words for a pass or a failure. */
-  function settleStatus() {
-    const titled = titles.flatMap((title, place) => (isStatusTitle(title) && !(place in chosen) ? place : []))
+  function assignStatus() {
+    const titled = titles.flatMap((title, index) => (isStatusTitle(title) && !(index in chosen) ? index : []))
     const free = titled.slice(0, MOST_COLUMNS).filter(isFree)
-    placeOf.status ??= preferring(free, (place) => holdsStatuses(cellsAt(place)))[0]
+    indexOf.status ??= preferring(free, (index) => holdsStatuses(cellsAt(index)))[0]
+  }
+  const unclaimed = titles
+    .slice(0, MOST_COLUMNS)
+    .flatMap((title, index) => (index in chosen || claimOf(title) ? [] : index))
+  indexOf.out_of_average ??= unclaimed.find((index) => isOutOfAverageTitle(titles[index]!))
+
+  function layout(): Layout {
+    for (const index of isExport ? [] : unclaimed.filter(isFree))
+      if (!isOtherTitle(titles[index]!) && holdsFlags(cellsAt(index), cellsAt(indexOf.result ?? -1)))
+        questions.push({ kind: 'flagColumn', required: true, indexes: [index] })
+    return { indexOf, width, questions }
   }
   if (REQUIRED_COLUMNS.every(isFound)) {
-    if (!isExport) settleStatus()
-    return { placeOf, width, questions }
+    if (!isExport) assignStatus()
+    return layout()
   }
 
   const contents = contentsOf(table, width)
   const unknown = contents.filter(
-    ({ place, title, filled }) =>
-      filled.length > 0 && !(place in chosen) && !claimOf(title) && !isOtherTitle(title)
+    ({ index, title, filled }) =>
+      filled.length > 0 &&
+      !(index in chosen) &&
+      !claimOf(title) &&
+      !isOtherTitle(title) &&
+      !callsForCheck(title)
   )
-  const free = (columns: ColumnContent[]) => columns.filter(({ place }) => isFree(place))
-  const placesOf = (columns: ColumnContent[]) => columns.map(({ place }) => place)
-  const settleByContent = (column: Column, find: (columns: ColumnContent[]) => ColumnContent[]) => {
-    if (!isFound(column)) settle(column, placesOf(find(free(unknown))))
+  const free = (columns: ColumnContent[]) => columns.filter(({ index }) => isFree(index))
+  const indexesOf = (columns: ColumnContent[]) => columns.map(({ index }) => index)
+  const assignByContent = (column: Column, find: (columns: ColumnContent[]) => ColumnContent[]) => {
+    if (!isFound(column)) assign(column, indexesOf(find(free(unknown))))
   }
 
-  settleByContent('result', findResult)
-  settleByTitle('result', STRENGTH.status)
-  if (isFound('result')) settleStatus()
+  assignByContent('result', findResult)
+  assignByTitle('result', STRENGTH.status)
+  if (isFound('result')) assignStatus()
   // Under a title that we do not know, such words may speak of a written test or an earlier attempt.
-  placeOf.status ??= free(unknown).find(({ title, cells }) => !title && holdsStatuses(cells))?.place
-  settleByContent('name', findName)
-  settleByContent('date', findDate)
-  settleByContent('lode', (rest) => findLode(rest, contents[placeOf.result ?? -1]?.cells ?? []).slice(0, 1))
-  settleByContent('credits', findCredits)
-  settleByContent('course_year', (rest) => findCourseYear(rest).slice(0, 1))
-  settleByContent('type', (rest) => findType(rest).slice(0, 1))
+  indexOf.status ??= free(unknown).find(({ title, cells }) => !title && holdsStatuses(cells))?.index
+  assignByContent('name', findName)
+  assignByContent('date', findDate)
+  assignByContent('lode', (rest) => findLode(rest, contents[indexOf.result ?? -1]?.cells ?? []).slice(0, 1))
+  assignByContent('credits', findCredits)
+  assignByContent('course_year', (rest) => findCourseYear(rest).slice(0, 1))
+  assignByContent('type', (rest) => findType(rest).slice(0, 1))
 
   // No one value can stand in for these two.
-  const places = placesOf(free(contents).filter(({ title, filled }) => title || filled.length > 0))
+  const indexes = indexesOf(free(contents).filter(({ title, filled }) => title || filled.length > 0))
   for (const column of ['name', 'result'] as const)
-    if (!isFound(column)) questions.push({ kind: 'missingColumn', required: true, column, places })
-  return { placeOf, width, questions }
+    if (!isFound(column)) questions.push({ kind: 'missingColumn', required: true, column, indexes })
+  return layout()
 }

@@ -12,7 +12,7 @@ const isWide = ({ cells }: TableRow) => filledCells(cells).length > 1
 
 /** The number of cells up to the last that is not empty. */
 export const filledWidth = (cells: string[]) =>
-  cells.reduce((width, cell, place) => (cell ? place + 1 : width), 0)
+  cells.reduce((width, cell, index) => (cell ? index + 1 : width), 0)
 
 const joinTitles = (first: string[], second: string[]) => [
   ...first.slice(0, -1),
@@ -50,6 +50,22 @@ export function takeUnknownTitles({ rows }: Grid): Grid & { above: TableRow[] } 
   return { titles: line.cells, rows: rows.slice(first), above: rows.slice(0, first) }
 }
 
+/** Columns that were lined up by eye have more tabs after a short cell. A row that lacks a cell is then read as text. */
+export function withoutPaddingTabs(grid: Grid): Grid {
+  const titles = filledCells(grid.titles)
+  const wide = grid.rows.filter(isWide)
+  const full = wide.filter(
+    ({ cells }) => filledCells(cells).length === titles.length && /^[\p{L}\d]/u.test(cells[0]!)
+  )
+  const widths = new Set([grid.titles, ...full.map(({ cells }) => cells)].map(filledWidth))
+  if (widths.size < 2 || full.length * 2 < wide.length) return grid
+  const rows = grid.rows.map((row) => {
+    const cells = filledCells(row.cells)
+    return { ...row, cells: cells.length < titles.length ? [cells.join(' ')] : cells }
+  })
+  return { titles, rows }
+}
+
 /** A first column of symbols, such as buttons, may have no title. */
 export function titleSymbolColumn(grid: Grid): Grid {
   const { titles, rows } = grid
@@ -74,13 +90,13 @@ export function joinBrokenRows({ titles, rows }: Grid): Grid {
     // The line break may stand on either side of the separator that follows the name.
     const cells = row.cells.at(-1) ? row.cells : row.cells.slice(0, -1)
     const name = cells.at(-1) ?? ''
-    const place = titled === -1 ? cells.length - 1 : titled
+    const index = titled === -1 ? cells.length - 1 : titled
     const isAlone = cells.length === 1
-    const stopsAtName = cells.length === place + 1 && cells.length !== width
+    const stopsAtName = cells.length === index + 1 && cells.length !== width
     if (!(isAlone || stopsAtName) || next.length < 2 || !isName(name) || cells.some(isResult))
       return undefined
-    const [before, after] = isAlone ? [next.slice(0, place), next.slice(place)] : [cells.slice(0, -1), next]
-    const hasOwnName = titled === -1 ? next.some(isName) : isName(after[0] ?? '') || isName(next[place] ?? '')
+    const [before, after] = isAlone ? [next.slice(0, index), next.slice(index)] : [cells.slice(0, -1), next]
+    const hasOwnName = titled === -1 ? next.some(isName) : isName(after[0] ?? '') || isName(next[index] ?? '')
     const hasSpareCell = after[0] === '' && before.length + after.length >= titles.length
     const isWhole = hasSpareCell
       ? isHeading(name) || cells !== row.cells
@@ -102,15 +118,15 @@ export function joinBrokenRows({ titles, rows }: Grid): Grid {
 /** No list of exams has more, and a broken file may have a million. */
 export const MOST_COLUMNS = 60
 
-/** Drops repeated headers. The cells under one with other titles move to the first header's places. */
+/** Drops repeated headers. The cells under one with other titles move to the first header's columns. */
 export function mergeTables(grid: Grid): Grid & { headers: TableRow[] } {
   const titles = [...grid.titles]
   const [rows, headers]: [TableRow[], TableRow[]] = [[], []]
   const keyOf = (title: string) => claimOf(title)?.column ?? title
   const firstHeader = filledCells(titles).join()
-  let places: number[] | undefined
+  let indexes: number[] | undefined
 
-  function placeOf(title: string, own: number) {
+  function targetOf(title: string, own: number) {
     if (title === titles[own]) return own
     const [same, alike] = [titles.indexOf(title), titles.map(keyOf).indexOf(keyOf(title))]
     return same !== -1 ? same : alike !== -1 ? alike : titles.push(title) - 1
@@ -122,10 +138,10 @@ export function mergeTables(grid: Grid): Grid & { headers: TableRow[] } {
       headers.push(row)
       const isSame = filledCells(row.cells).join() === firstHeader
       const canMove = titles.length > 0 && titles.length + row.cells.length <= MOST_COLUMNS
-      places = isSame || !canMove ? undefined : row.cells.map(placeOf)
-    } else if (places) {
-      const cells = [...titles.map(() => ''), ...row.cells.slice(places.length)]
-      places.forEach((place, own) => (cells[place] ||= row.cells[own] ?? ''))
+      indexes = isSame || !canMove ? undefined : row.cells.map(targetOf)
+    } else if (indexes) {
+      const cells = [...titles.map(() => ''), ...row.cells.slice(indexes.length)]
+      indexes.forEach((index, own) => (cells[index] ||= row.cells[own] ?? ''))
       rows.push({ ...row, cells })
     } else rows.push(row)
   }

@@ -9,7 +9,7 @@ export type TableStart = { offset: number; line: number; separator: Separator; h
 
 /** As in `Nome;Mario;Anno;2`. */
 const hasLabelledValue = (cells: string[]) =>
-  cells.some((cell, place) => place > 0 && isFigure(cell) && claimOf(cells[place - 1]!))
+  cells.some((cell, index) => index > 0 && isFigure(cell) && claimOf(cells[index - 1]!))
 
 /** The fields that a line names, if it is a header. */
 export function headerColumns(cells: string[]) {

@@ -2,7 +2,7 @@
 import { filledCells, isData, isName, isResult } from '../cells/cellKinds'
 import { CREDIT_UNIT } from '../cells/credits'
 import { claimOf } from '../cells/titles'
-import { countResultLines } from './looseText/strayLines'
+
 import { type Separator, SEPARATORS, splitLine } from './splitRows'
 
 /** How many lines count as near the top. */
@@ -25,30 +25,49 @@ export function likeliestSeparator(topLines: string[]) {
   return SEPARATORS[counts.lastIndexOf(Math.max(...counts))]!
 }
 
-const HOLDS_VALUE = new RegExp(
-  String.raw`\d ?(?:${CREDIT_UNIT})\b|\b(?:${CREDIT_UNIT}|voto):? ?\d|\d/\d\d/\d|\d/30|^00? `,
+/** A bullet, a unit or a label says more than a value's position does, and so does a value within a name. */
+const SELF_EXPLAINING = new RegExp(
+  String.raw`^\s*(?:[^\w\s"'|,;\u00c0-\u017f\ufeff]{1,3} |\d+[.)] |\d\d? [-–] )|\d ?(?:${CREDIT_UNIT})\b|\b(?:${CREDIT_UNIT}|voto):? ?\d|\(\d+\)`,
   'i'
 )
+const MAY_HOLD_GRADE = /(?:^|[^\d/.,-]|\D,)(?:1[89]|2\d|30)(?![.,]?\d|\/\d\d\/| ?cfu)/i
+const HOLDS_VALUE = /\d\/\d\d\/\d|\d\/30|^00? /
 
-/** Without a header, a separator may be a sentence's punctuation, or stand between a card's label and its value. */
-function isPlainRow(cells: string[], separator: Separator) {
-  const names = cells.filter(isName)
-  const hasLabel = cells.some(
-    (cell, place) => claimOf(cell)?.column === 'result' && isResult(cells[place + 1] ?? '')
+/** As in `Peso in crediti⇥12`, on a card or in a table that was folded for a phone. */
+const isLabelledValue = (cells: string[]) =>
+  cells.some(
+    (cell, index) =>
+      /^(?:result|credits)$/.test(claimOf(cell)?.column ?? '') && isData(cells[index + 1] ?? '')
   )
-  return !hasLabel && (names.length > 0 || separator !== ',') && !names.some((name) => HOLDS_VALUE.test(name))
+
+type Split = { line: string; cells: string[] }
+
+/** Without titles, a separator may be a note's punctuation. Only plain rows, all of one shape, make a table. */
+function areRegular(rows: Split[], separator: Separator) {
+  const isPlain = ({ line, cells }: Split) =>
+    !SELF_EXPLAINING.test(line) &&
+    (separator !== ',' || cells.some(isName)) &&
+    !cells.some((cell) => isName(cell) && HOLDS_VALUE.test(cell))
+  const unquoted = rows.filter(({ line }) => !line.includes('"')).map(({ cells }) => cells)
+  const [first = ['']] = unquoted
+  const isColumn = (index: number) =>
+    unquoted.every((cells) => cells.length === first.length && isResult(cells[index]!))
+  return rows.length > 0 && rows.every(isPlain) && first.some((_, index) => isColumn(index))
 }
 
 /** Whether most lines with a result have it in a cell of its own. `width` is the header's, if there is one. */
 export function isTable(lines: string[], separator: Separator, width?: number) {
-  const others = lines.filter((line) => {
-    const cells = splitsOf(line).find((split) => split.separator === separator)?.cells ?? []
-    const hasResult = filledCells(cells).length > 1 && cells.some(isResult)
-    return width ? !hasResult && cells.length < width : !hasResult || !isPlainRow(cells, separator)
-  })
-  const rowCount = lines.length - others.length
-  if (rowCount > others.length) return true
-  return (rowCount > 0 || !!width) && rowCount >= countResultLines(others)
+  const all = lines.map((line) => ({
+    line,
+    cells: splitsOf(line).find((split) => split.separator === separator)?.cells ?? []
+  }))
+  const labelled = all.filter(({ cells }) => isLabelledValue(cells))
+  const isRow = ({ cells }: Split) =>
+    cells.length >= (width ?? Infinity) || (filledCells(cells).length > 1 && cells.some(isResult))
+  const rows = all.filter((split) => isRow(split) && !labelled.includes(split))
+  const isFolded = labelled.length > 1 && labelled.length * 5 >= rows.length
+  if (isFolded || (!width && !areRegular(rows, separator))) return false
+  return rows.length >= all.filter((split) => !rows.includes(split) && MAY_HOLD_GRADE.test(split.line)).length
 }
 
 export const topLinesOf = (text: string) =>

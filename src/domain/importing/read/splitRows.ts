@@ -1,3 +1,4 @@
+import type { Doubt } from '../answers'
 import { ImportError } from '../importError'
 
 export const SEPARATORS = [',', ';', '\t', '|'] as const
@@ -6,10 +7,16 @@ export type Separator = (typeof SEPARATORS)[number]
 export type TextLine = { line: number; raw: string }
 
 /** What can be told apart by shape alone. */
-export type LooseCells = Record<'name' | 'date' | 'credits' | 'result', string>
+export const TEXT_COLUMNS = ['name', 'date', 'credits', 'result', 'course_year', 'notes'] as const
+export type TextCells = Record<(typeof TEXT_COLUMNS)[number], string>
 
-/** `loose` is on a line that lacks its table's separator, and `isStarred` on one with a mark such as `*`. */
-export type TableRow = TextLine & { cells: string[]; loose?: LooseCells; isStarred?: boolean }
+/** `textCells` are on a line that lacks its table's separator, and `isStarred` on one with a mark such as `*`. */
+export type TableRow = TextLine & {
+  cells: string[]
+  textCells?: TextCells
+  doubt?: Doubt
+  isStarred?: boolean
+}
 
 /** A quoted cell that passes the end of its line. `lines` are the whole lines that it touches, or null if it never closes. */
 export type QuotedSpan = { line: number; lines: string[] | null; quoted: string | null }
@@ -28,7 +35,7 @@ export const LINE_END = /\r\n?|\n/g
 const REST_OF_LINE = /[^\r\n]*/y
 
 /** Empty for a column that the list lacks, and beyond the end of a short row. */
-export const cellAt = (cells: string[], place?: number) => (place === undefined ? '' : (cells[place] ?? ''))
+export const cellAt = (cells: string[], index?: number) => (index === undefined ? '' : (cells[index] ?? ''))
 
 export const countLineEnds = (text: string) => text.match(LINE_END)?.length ?? 0
 

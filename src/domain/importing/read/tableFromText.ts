@@ -1,3 +1,4 @@
+import type { CalendarDay } from '../../calendarDay'
 import { MAX_EXAMS, MAX_FILE_BYTES } from '../../limits'
 import type { Answers, Question } from '../answers'
 import { claimedColumns, claimOf, hasAllRequired, hasOwnTitles, STRENGTH } from '../cells/titles'
@@ -9,7 +10,8 @@ import {
   joinWrappedTitles,
   mergeTables,
   takeUnknownTitles,
-  titleSymbolColumn
+  titleSymbolColumn,
+  withoutPaddingTabs
 } from './copiedTables'
 import { findTableStart } from './header'
 import { looseTable } from './looseText/looseTable'
@@ -21,11 +23,11 @@ import { watchQuotes } from './swallowedRows'
 export type Table = Grid & {
   separator: Separator
   /** A file with the export's own titles is read to the letter, so that an export comes back unchanged. */
-  isExport: boolean
+  isExport?: boolean
   /** Whether its titles are the export's, though some may be missing. */
-  hasOwnTitles: boolean
+  hasOwnTitles?: boolean
   /** Whether it was made from text without a table, so that its titles are ours. */
-  isLoose: boolean
+  isLoose?: boolean
   skipped: TextLine[]
   question?: Question
 }
@@ -56,7 +58,7 @@ function linesOf(text: string): TextLine[] {
 }
 
 /** Makes one plain table of what a student copied or typed. */
-function tidy(table: Table): Table {
+function tidy(table: Table, today: CalendarDay): Table {
   const { separator } = table
   const titles = table.titles.map(withoutMarkup)
   // A note may well hold a link, unless the whole list is Markdown.
@@ -65,12 +67,12 @@ function tidy(table: Table): Table {
     .filter(({ cells }) => !isRuleRow(cells))
     .map((row) =>
       mayHoldMarkup(row.raw)
-        ? { ...row, cells: row.cells.map((cell, place) => (place === notes ? cell : withoutMarkup(cell))) }
+        ? { ...row, cells: row.cells.map((cell, index) => (index === notes ? cell : withoutMarkup(cell))) }
         : row
     )
 
-  const { above = [], ...found } =
-    titles.length > 0 ? { titles, rows, above: [] } : takeUnknownTitles({ titles, rows })
+  const grid = separator === '\t' ? withoutPaddingTabs({ titles, rows }) : { titles, rows }
+  const { above, ...found } = titles.length > 0 ? { ...grid, above: [] } : takeUnknownTitles(grid)
   const lineAbove = splitLine(table.skipped.at(-1)?.raw ?? '', separator)
   const unwrapped = separator === '\t' && titles.length > 0 ? joinWrappedTitles(found, lineAbove) : found
   const { headers, ...merged } = mergeTables(unwrapped)
@@ -78,23 +80,16 @@ function tidy(table: Table): Table {
   return {
     ...table,
     titles: joined.titles,
-    rows: withStrayLines(joined.rows),
+    rows: withStrayLines(joined.rows, joined.titles.length > 0, today),
     skipped: [...table.skipped, ...above, ...headers]
   }
 }
 
 /** The first step: text becomes titles and rows of cells. */
-export function tableFromText(text: string, answers: Answers = {}): Table {
+export function tableFromText(text: string, answers: Answers, today: CalendarDay): Table {
   if (text.trim() === '') throw new ImportError({ reason: 'empty' })
   const start = findTableStart(text)
-  if (!start)
-    return {
-      ...looseTable(linesOf(text), answers),
-      separator: '\t',
-      isExport: false,
-      hasOwnTitles: false,
-      isLoose: true
-    }
+  if (!start) return { ...looseTable(linesOf(text), answers, today), separator: '\t', isLoose: true }
 
   const { offset, line, separator, hasHeader } = start
   const body = text.slice(offset)
@@ -106,15 +101,16 @@ export function tableFromText(text: string, answers: Answers = {}): Table {
     if (rows.push(row) > MOST_LINES) throw new ImportError({ reason: 'tooManyRows' })
   }
 
+  const isPastedTwice = rows.some(({ raw }, index) => index > 0 && raw === rows[0]!.raw)
   const table = {
     titles,
     rows: hasHeader ? rows.slice(1) : rows,
     separator,
-    isExport: separator !== '|' && hasAllRequired(claimedColumns(titles, STRENGTH.own)),
+    isExport: separator !== '|' && !isPastedTwice && hasAllRequired(claimedColumns(titles, STRENGTH.own)),
     hasOwnTitles: separator !== '|' && hasOwnTitles(titles),
-    isLoose: false,
+
     skipped: linesOf(text.slice(0, offset)),
     question: watch.question
   }
-  return table.isExport ? table : tidy(table)
+  return table.isExport ? table : tidy(table, today)
 }

@@ -1,13 +1,20 @@
-import type { LooseLine } from './lines'
-import { mayBeResult } from './values'
+import { type LooseLine, mayBeResult } from './values'
 
-/** One exam's lines. A line that has some of the name and some values is in both. `below` are spare lines of words. */
-export type Entry = { names: LooseLine[]; details: LooseLine[]; below?: LooseLine[]; followsProse?: boolean }
+/** One exam's lines. A line that has some of the name and some values is in both `names` and `details`. */
+export type Entry = {
+  names: LooseLine[]
+  details: LooseLine[]
+  /** The lines of only words right above and below it, which may go on with its name. */
+  above: LooseLine[]
+  below: LooseLine[]
 
-/** An entry whose name may have more lines among those of only words, above and below it. */
-export type Draft = Entry & { above: LooseLine[]; below: LooseLine[] }
+  hasUnsureName?: boolean
+}
 
 export const valuesOf = ({ details }: Entry) => details.flatMap(({ values }) => values)
+
+export const linesOf = ({ names, details }: Entry) =>
+  [...new Set([...names, ...details])].sort((a, b) => a.line - b.line)
 
 export const hasResult = ({ details }: Entry) => details.some(({ values }) => values.some(mayBeResult))
 

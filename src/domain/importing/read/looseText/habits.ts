@@ -1,117 +1,80 @@
-// A bare number goes by what most exams of the list do with the number at its place.
+// A bare number goes by what most exams of the list do with the number in its position.
 import { mostly, preferring } from '../../cells/cellKinds'
-import {
-  fitsCredits,
-  hasDecimals,
-  hasKind,
-  HIGHEST_NUMERAL,
-  HIGHEST_YEAR,
-  isFailure,
-  isGradeNumber,
-  ofKind,
-  sizeOf,
-  type Value,
-  wholeOf
-} from './values'
+import type { Exam } from './examValues'
+import { fitsCredits, hasKind, isFailure, isGradeNumber, ofKind, type Value } from './values'
 import { STATUS } from './words'
 
-/** An exam's values in order. `numeral` is the one that could be the end of its name, as in `Analisi 1 28`. */
-export type ExamValues = { values: Value[]; numeral?: Value }
-
-/** A bare number's place, counted outwards from the result: 1, 2 and so on after it, and −1, −2 before it. */
-type Slot = number
-
-/** Beyond the date the count starts again from here, so that a missing number shifts no others across it. */
-const PAST_DATE = 100
-
+/** A slot is a bare number's position, counted outwards from the result: 1, 2 after it, and −1, −2 before it. */
 export type Habits = {
-  /** Where the credits are. A second slot could be them just as well. */
-  creditSlots: Slot[]
-  /** Where the list has other numbers, such as a year or hours. */
-  otherSlots: Slot[]
-  /** Whether grades have a word such as `superato` beside them. */
-  hasStatuses: boolean
+  creditsSlot?: number
+  /** Whether no exam has its bare credits anywhere else. */
+  isRegular: boolean
+  /** Where a printed list has other numbers, such as a year or hours. */
+  otherSlots: number[]
 }
 
-export const mayStandByGrade = (verdict: Value) => isFailure(verdict) || STATUS.test(verdict.text)
+/** So many names in a row hardly all end in a numeral. */
+const FEWEST_FOR_COLUMN = 8
 
-export function slotsAround(result: Value, { values, numeral }: ExamValues) {
-  const slots = new Map<Slot, Value>()
-  for (const step of [-1, 1]) {
-    let count = 0
-    for (let place = values.indexOf(result) + step; values[place]; place += step) {
-      const value = values[place]!
-      if (value.kind === 'date') count = Math.max(count, PAST_DATE)
-      else if (value.kind === 'number' && value !== numeral) slots.set(step * ++count, value)
-    }
-  }
-  return slots
+export function slotsAround(result: Value, { values, numeral }: Exam) {
+  const numbers = values.filter((value) => value === result || (value.kind === 'number' && value !== numeral))
+  const centre = numbers.indexOf(result)
+  return new Map(numbers.flatMap((number, index) => (number === result ? [] : [[index - centre, number]])))
 }
 
-/** The value that is the result, or nothing where there is none or no telling. Marked values come first. */
-export function resultOf(exam: ExamValues, { creditSlots: [slot], hasStatuses }: Habits) {
-  const { values } = exam
-  const [[marked], verdicts, bare] = [
-    ofKind(values, 'grade'),
-    ofKind(values, 'verdict'),
-    values.filter(isGradeNumber)
-  ]
-  if (marked) return marked
-  const verdict = verdicts.find((value) => !mayStandByGrade(value)) ?? verdicts[0]
-  if (verdict && (bare.length === 0 || !mayStandByGrade(verdict))) return verdict
-  const creditsBeside = (result: Value) =>
-    slot === undefined ? undefined : slotsAround(result, exam).get(slot)
-  // As in `Tirocinio 20 superato`, where the grades have no such word and the credits stand just so.
-  const credits = verdict && !hasStatuses && creditsBeside(verdict)
-  if (credits && bare.every((number) => number === credits || !creditsBeside(number))) return verdict
-  const fitting = bare.length > 1 ? bare.filter(creditsBeside) : bare
-  return fitting.length === 1 ? fitting[0] : undefined
+/** Marked values come first. Of `Tesi 21 30` or `Stage 20 superato`, it is the one with credits in their usual slot. */
+export function resultOf(exam: Exam, creditsSlot?: number) {
+  const verdicts = ofKind(exam.values, 'verdict')
+  const marked =
+    ofKind(exam.values, 'grade')[0] ?? verdicts.find((word) => !isFailure(word) && !STATUS.test(word.text))
+  const others = [...exam.values.filter(isGradeNumber), ...verdicts]
+  const hasCredits = (result: Value) =>
+    !hasKind(exam.values, 'credits') && slotsAround(result, exam).has(creditsSlot!)
+  return marked ?? preferring(others, hasCredits)[0]
 }
 
 function holdsCredits(numbers: Value[]) {
-  const countsRows =
-    numbers.length > 3 && numbers.every((number, index) => sizeOf(number) === sizeOf(numbers[0]!) + index)
   const isUnlikeYears =
-    mostly(numbers, (number) => sizeOf(number) > HIGHEST_NUMERAL || hasDecimals(number)) ||
-    numbers.filter((number) => sizeOf(number) > HIGHEST_YEAR).length * 3 >= numbers.length ||
-    numbers.every((number) => sizeOf(number) > 2)
-  return mostly(numbers, fitsCredits) && isUnlikeYears && !countsRows
+    mostly(numbers, (number) => number.size > 4 || number.text.length > 2) ||
+    numbers.filter((number) => number.size > 6).length * 3 >= numbers.length ||
+    numbers.every((number) => number.size > 2)
+  return mostly(numbers, fitsCredits) && isUnlikeYears
 }
 
-export function habitsOf(exams: ExamValues[]): Habits {
-  const graded = exams.filter(({ values }) => hasKind(values, 'grade') || values.some(isGradeNumber))
-  const hasStatuses = mostly(graded, ({ values }) => hasKind(values, 'verdict'))
+/** `hasYearTitle` says that a title announces a column of years, which would otherwise pass for the names' numerals. */
+export function habitsOf(exams: Exam[], hasYearTitle: boolean): Habits {
   const voters = exams.flatMap((exam) => {
-    const result = resultOf(exam, { creditSlots: [], otherSlots: [], hasStatuses })
-    // A status beside a bare grade could be a pass beside its credits, so such an exam has no vote.
-    if (!result || (!hasStatuses && result.kind === 'number' && hasKind(exam.values, 'verdict'))) return []
-    return [{ slots: slotsAround(result, exam), hasMarkedCredits: hasKind(exam.values, 'credits') }]
+    const result = resultOf(exam)
+    if (!result || isFailure(result)) return []
+    const voter = { slots: slotsAround(result, exam), isMarked: hasKind(exam.values, 'credits') }
+    // Neither `Tesi 21 30` nor `Stage 20 superato` shows where its credits are.
+    const isAmbiguous =
+      exam.values.filter(isGradeNumber).length > 1 ||
+      (voter.slots.size === 0 && hasKind(exam.values, 'verdict'))
+    return result.kind === 'number' && isAmbiguous && !voter.isMarked ? [] : voter
   })
-
-  const numbersAt = new Map<Slot, Value[]>()
-  for (const { slots } of voters)
-    for (const [slot, number] of slots) if (!numbersAt.get(slot)?.push(number)) numbersAt.set(slot, [number])
+  const numbersAt = new Map<number, Value[]>()
+  for (const [slot, number] of voters.flatMap(({ slots }) => [...slots]))
+    if (!numbersAt.get(slot)?.push(number)) numbersAt.set(slot, [number])
   const columns = [...numbersAt]
     .filter(([, numbers]) => numbers.length * 2 > voters.length)
-    .map(([slot, numbers]) => ({ slot, numbers, holdsGrades: mostly(numbers, isGradeNumber) }))
-    .sort((a, b) => Math.abs(a.slot) - Math.abs(b.slot))
+    .sort(([a], [b]) => Math.abs(a) - Math.abs(b))
 
-  const areMarked = !mostly(voters, ({ hasMarkedCredits }) => !hasMarkedCredits)
-  const fitting = areMarked ? [] : columns.filter(({ numbers }) => holdsCredits(numbers))
-  const ungraded = preferring(fitting, ({ holdsGrades }) => !holdsGrades)
-  const [first, ...others] = preferring(ungraded, ({ numbers }) => mostly(numbers, hasDecimals)).map(
-    ({ slot }) => slot
-  )
-  const isRival = (slot: Slot) =>
-    voters.some(({ slots }) => {
-      const [own, other] = [slots.get(first!), slots.get(slot)]
-      return own && other && !Object.is(wholeOf(own), wholeOf(other))
-    })
+  const areBare = mostly(voters, ({ isMarked }) => !isMarked)
+  const fitting = columns.filter(([, numbers]) => areBare && holdsCredits(numbers))
+  const [creditsSlot] =
+    preferring(fitting, ([, numbers]) => mostly(numbers, ({ text }) => /[.,]/.test(text)))[0] ?? []
+  const isOther = (numbers: Value[]) =>
+    numbers.length > 1 &&
+    exams.some(({ isPrinted }) => isPrinted) &&
+    !mostly(numbers, isGradeNumber) &&
+    !(areBare && holdsCredits(numbers)) &&
+    (!numbers[0]!.mayEndName ||
+      (numbers.length === voters.length && (hasYearTitle || numbers.length >= FEWEST_FOR_COLUMN)))
   return {
-    creditSlots: first === undefined ? [] : [first, ...others.filter(isRival).slice(0, 1)],
-    otherSlots: columns
-      .filter(({ slot, holdsGrades }) => slot !== first && !holdsGrades)
-      .map(({ slot }) => slot),
-    hasStatuses
+    creditsSlot,
+    isRegular:
+      creditsSlot !== undefined && voters.every(({ slots }) => slots.size === 0 || slots.has(creditsSlot)),
+    otherSlots: columns.filter(([, numbers]) => isOther(numbers)).map(([slot]) => slot)
   }
 }

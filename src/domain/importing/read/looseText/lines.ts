@@ -1,30 +1,13 @@
-// Parts each line into a name and values.
+// Parts each line into a name, values, and the words that are neither.
+import { BULLET } from '../markdown'
 import type { TextLine } from '../splitRows'
-import { type CutLine, markLabelled } from './labels'
-import { type Role, roleOf } from './lineRoles'
-import { mayBeInName, nameSpan } from './nameSpan'
-import { reviseByNeighbours } from './neighbours'
-import { plainText } from './plainText'
-import { type Remarks, remarksOf, withoutSideMarks } from './remarks'
-import { isBulleted, type Token, tokenizer } from './tokens'
-import { hasKind, HIGHEST_NUMERAL, isValue, ofKind, type Value, wholeOf } from './values'
-
-export type LooseLine = TextLine &
-  Remarks & {
-    role: Role
-    name: string
-    values: Value[]
-    isBulleted: boolean
-    /** Whether a bullet, a code or a value comes before the name. */
-    hasLead: boolean
-    hasCode: boolean
-    /** A star at the very start may be a bullet. */
-    star?: 'leading' | 'inside'
-    isAfterGap: boolean
-  }
-
-/** Longer than any paragraph of a certificate. Such a line is a list that lost its line breaks, or no list at all. */
-export const LONGEST_LINE = 5000
+import { markLabelled } from './labels'
+import { reviseByContext } from './lineContext'
+import { roleOf } from './lineRoles'
+import { isConnective, mayBeInName, nameSpan } from './nameSpan'
+import { type CutLine, tokenizer } from './tokens'
+import { isGradeNumber, isNumeral, isValue, isWord, type LooseLine, type Token, type Value } from './values'
+import { EXAM_KIND, FIELD_LABEL, FILLER, TITLE_WORD } from './words'
 
 /** A name's last word leaves out the bracket or quote that closes it. */
 function withClosing(text: string, start: number, end: number) {
@@ -34,76 +17,85 @@ function withClosing(text: string, start: number, end: number) {
   return name + ((isOpen && /^\.?[)"”»]/.exec(text.slice(end, end + 2))?.[0]) || '')
 }
 
-function nameAndValues({ text, tokens }: CutLine, line: number) {
-  const afterCodes = new Set(tokens.filter((_, index) => tokens[index - 1]?.kind === 'code'))
-  const valueOf = (token: Token): Value => ({
-    kind: token.kind,
-    text: token.text,
-    line,
-    isAfterCode: afterCodes.has(token)
+/** The values among the tokens outside the name, and the words that have no role. */
+function restOf(tokens: Token[], line: number, hasName: boolean): Value[] {
+  const isCapitalised = ({ source }: Token) => /^\p{Lu}/u.test(source)
+  // A card's line of values may also have the titles of its fields, and the kind of exam.
+  const isOfCard = (word: Token) =>
+    TITLE_WORD.test(word.text) || isConnective(word) || (isCapitalised(word) && EXAM_KIND.test(word.text))
+  let isLabelled = false
+  const isSpare = tokens.map((token) => {
+    isLabelled = token.kind === 'label' || (isLabelled && isWord(token) && isCapitalised(token))
+    const hasRole =
+      isLabelled || FIELD_LABEL.test(token.text) || FILLER.test(token.text) || (!hasName && isOfCard(token))
+    return isWord(token) && !hasRole
   })
-  const span = nameSpan(tokens)
-  if (!span) return { name: '', values: tokens.filter(isValue).map(valueOf), hasLead: false }
+  // A word that leads up to a spare one is part of the remark, as in `con Rossi`.
+  return tokens.flatMap((token, index) => {
+    const isRemark = isSpare[index] || (isSpare[index + 1] && (isWord(token) || token.kind === 'label'))
+    return isValue(token) || isRemark ? { ...token, kind: isRemark ? 'word' : token.kind, line } : []
+  })
+}
 
-  const before = tokens.slice(0, span.first).filter(isValue)
-  const after = tokens.slice(span.last + 1).filter(isValue)
-  let end = tokens[span.last]!.end
-  const continuesName = (token: Token) =>
-    (token.kind === 'number' || mayBeInName(token)) &&
-    token.start - end < 4 &&
-    /^\.? {0,2}$/.test(text.slice(end, token.start))
-  // With no other value on its line, a numeral is the name's, even after a dash.
+function nameAndRest(cut: CutLine, line: number) {
+  const { text, tokens } = cut
+  const span = nameSpan(cut)
+  if (!span) {
+    const rest = restOf(tokens, line, false)
+    // A name's numeral may wrap onto the line of its values.
+    if (rest.length > 2 && isNumeral(rest[0]!)) rest[0]!.mayEndName = true
+    return { name: '', rest, hasLead: false }
+  }
+
+  const before = restOf(tokens.slice(0, span.first), line, true)
+  const after = restOf(tokens.slice(span.last + 1), line, true)
+  let { end } = tokens[span.last]!
+  // With nothing else on its line, a numeral is the name's, even after a dash.
   const [only] = before.length === 0 && after.length === 1 ? after : []
-  if (
-    only?.kind === 'number' &&
-    wholeOf(only) <= HIGHEST_NUMERAL &&
-    /^[.\s-]{0,3}$/.test(text.slice(end, only.start))
-  )
-    end = after.pop()!.end
+  if (only && isNumeral(only) && /^[.\s-]{0,3}$/.test(text.slice(end, only.start))) end = after.pop()!.end
   const name = withClosing(text, tokens[span.first]!.start, end).replace(/\s+/g, ' ')
 
-  const values: Value[] = before.map((token) => ({ ...valueOf(token), isBeforeName: true }))
-  for (const token of after) {
-    const spelling = continuesName(token) ? text.slice(token.start, (end = token.end)) : undefined
-    values.push({ ...valueOf(token), spelling })
+  for (const value of before) value.isBeforeName = true
+  for (const value of after) {
+    const mayGoOn = value.kind === 'number' || mayBeInName(value)
+    if (!mayGoOn || !/^\.? {0,2}$/.test(text.slice(end, value.start))) break
+    value.mayEndName = true
+    end = value.end
+    if (isGradeNumber(value)) break
   }
-  return { name, values, hasLead: span.first > 0, nameEnd: span.last }
+  return { name, rest: [...before, ...after], hasLead: span.first > 0 }
 }
 
 function readLine({ line, raw }: TextLine, cut: CutLine, isAfterGap: boolean): LooseLine {
   const { text, tokens } = cut
-  const { name, values, hasLead, nameEnd } = nameAndValues(cut, line)
-  const starCount = ofKind(tokens, 'star').length
-  const hasBullet = isBulleted(text)
+  const { name, rest, hasLead } = nameAndRest(cut, line)
+  const values = rest.filter(isValue)
+  const starCount = tokens.filter(({ kind }) => kind === 'star').length
   return {
     line,
     raw,
     role: roleOf(cut, name, values),
     name,
     values,
-    isBulleted: hasBullet,
-    hasLead: hasLead || hasBullet,
-    hasCode: hasKind(tokens, 'code'),
+    rest,
+    hasLead: hasLead || BULLET.test(text),
+    hasCode: tokens.some(({ kind }) => kind === 'code'),
     star: starCount === 0 ? undefined : starCount === 1 && text.startsWith('* ') ? 'leading' : 'inside',
-    isAfterGap,
-    ...remarksOf(cut, nameEnd)
+    isAfterGap
   }
 }
 
 /** `sources` are the lines that hold any text. */
 export function readLines(sources: readonly TextLine[]): LooseLine[] {
   const cut = tokenizer()
-  const cutLines = sources.map(({ raw }) => {
-    const text = plainText(raw)
-    return { text, tokens: cut(text) }
-  })
+  const cutLines = sources.map(({ raw }) => cut(raw))
   markLabelled(cutLines)
   const follows = (index: number) => sources[index - 1]?.line === sources[index]!.line - 1
   // Where nearly every line stands alone, an empty line parts nothing.
   const isSpacedOut = sources.filter((_, index) => follows(index)).length * 5 < sources.length
   const lines = sources.map((source, index) =>
-    readLine(source, withoutSideMarks(cutLines[index]!), !isSpacedOut && !follows(index))
+    readLine(source, cutLines[index]!, !isSpacedOut && !follows(index))
   )
-  reviseByNeighbours(lines)
+  reviseByContext(lines)
   return lines
 }

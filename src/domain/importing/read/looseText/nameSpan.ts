@@ -1,8 +1,7 @@
-import type { Token } from './tokens'
-import { hasKind, isGradeNumber, isValue } from './values'
-import { ALSO_IN_NAMES, ASIDE_WORDS, CONNECTIVE, ENDS_NAMES, FIELD_LABEL, TITLE_WORD } from './words'
-
-export const isWord = (token?: Token) => token?.kind === 'word'
+import { PART_OF_EXAM } from '../../cells/headings'
+import type { CutLine } from './tokens'
+import { hasKind, isGradeNumber, isValue, isWord, type Token } from './values'
+import { ALSO_IN_NAMES, CONNECTIVE, EXAM_KIND, FIELD_LABEL, TITLE_WORD } from './words'
 
 export const isConnective = (token: Token) => isWord(token) && CONNECTIVE.test(token.text)
 
@@ -12,17 +11,24 @@ export const mayBeInName = ({ kind, text }: Token) => kind === 'verdict' && ALSO
 function endsName(token: Token, isTied: boolean, isDated: boolean) {
   if (token.kind === 'number') return isTied && /^\d{3,4}$/.test(token.text)
   // With a date the exam was sat, and a wrapped name may break off at any word.
-  return mayBeInName(token) && (ENDS_NAMES.test(token.text) || (isTied && !isDated))
+  return mayBeInName(token) && (/^(?:ottim|buon|distint|discret)a$/.test(token.text) || (isTied && !isDated))
 }
 
+/** After a pause, a name goes on only as `Fisica - Meccanica` or `Fisica (mod. A)` do. */
+const startsRemark = (pause: string, word: Token) =>
+  /[:=]/.test(pause) ||
+  (/[,([>]|\s[/–—-]|[/–—-]\s/.test(pause) && /^\p{Ll}/u.test(word.source) && !PART_OF_EXAM.test(word.text))
+
 /** The last word before a value. Words may follow one number, as in `Fisica 1 avanzata`, but no grade. */
-function lastWordFrom(tokens: Token[], first: number, isDated: boolean) {
+function lastWordFrom({ text, tokens }: CutLine, first: number) {
+  const [isDated, hasValues] = [hasKind(tokens, 'date'), tokens.some(isValue)]
   let last = first
   for (let index = first + 1; index < tokens.length; index++) {
     const [before, token] = [tokens[index - 1]!, tokens[index]!]
-    const isTied = isConnective(before) || before.text === 'anni'
-    const isLoneNumber =
-      token.kind === 'number' && before.kind !== 'number' && (isTied || !isGradeNumber(token))
+    const pause = text.slice(before.end, token.start)
+    if (hasValues && startsRemark(pause, token)) break
+    const isTied = (isConnective(before) || before.text === 'anni') && before.text.length > 1
+    const isLoneNumber = token.kind === 'number' && isWord(before) && !pause.trim() && !isGradeNumber(token)
     if (isWord(token) || (last === index - 1 && endsName(token, isTied, isDated))) last = index
     else if (!isLoneNumber && !mayBeInName(token)) break
   }
@@ -36,20 +42,17 @@ function isLabel(span: Token[]) {
   return words.some((word) => FIELD_LABEL.test(word)) && words.every((word) => TITLE_WORD.test(word))
 }
 
-/** The places of the first and the last token of a line's name, if it has one. */
-export function nameSpan(tokens: Token[]) {
-  const isDated = hasKind(tokens, 'date')
-  let followsValue = false
+/** The indexes of the first and the last token of a line's name, if it has one. */
+export function nameSpan(line: CutLine) {
+  const { text, tokens } = line
   for (let first = 0; first < tokens.length && tokens[first]!.kind !== 'label'; first++) {
     const token = tokens[first]!
-    if (!isWord(token) && !(mayBeInName(token) && isWord(tokens[first + 1]))) {
-      followsValue ||= isValue(token)
-      continue
-    }
-    const last = lastWordFrom(tokens, first, isDated)
+    const next = tokens[first + 1]
+    const startsName = mayBeInName(token) && isWord(next) && /^\.? $/.test(text.slice(token.end, next!.start))
+    if (!isWord(token) && !startsName) continue
+    const last = lastWordFrom(line, first)
     const span = tokens.slice(first, last + 1)
-    const isRemark = followsValue && ASIDE_WORDS.test(span.map(({ text }) => text).join(' '))
-    if (!isRemark && !isLabel(span)) return { first, last }
+    if (!isLabel(span) && !EXAM_KIND.test(span.map((word) => word.text).join(' '))) return { first, last }
     first = last
   }
   return undefined

@@ -1,29 +1,26 @@
-// Lines among a table's that lack its separator.
+// Lines among a table's that do not follow its columns.
+import type { CalendarDay } from '../../../calendarDay'
+import { isResult } from '../../cells/cellKinds'
 import type { TableRow } from '../splitRows'
-import { LONGEST_LINE, readLines } from './lines'
+import { readLines } from './lines'
 import { looseRows } from './looseRows'
-import { mayBeResult } from './values'
 
 /** Reads each such row by its shape, by itself, as it need not follow the order of the table or of the others. */
-export function withStrayLines(rows: TableRow[]): TableRow[] {
+export function withStrayLines(rows: TableRow[], hasTitles: boolean, today: CalendarDay): TableRow[] {
   const strays = rows.filter(
-    ({ cells, raw }) => raw.length <= LONGEST_LINE && cells.every((cell, place) => place === 0 || !cell)
+    ({ cells }) => cells.every((cell, index) => index === 0 || !cell) || (!hasTitles && !cells.some(isResult))
   )
   const found = readLines(strays)
     .filter(({ role, values }) => role === 'exam' && values.length > 0)
-    .flatMap((line) => looseRows([{ names: line.name ? [line] : [], details: [line] }]))
+    .flatMap((line) =>
+      looseRows([{ names: line.name ? [line] : [], details: [line], above: [], below: [] }], today)
+    )
   if (found.length === 0) return rows
   const byLine = new Map(found.map((row) => [row.line, row]))
   return rows.map((row) => {
-    const stray = byLine.get(row.line)
-    // With empty cells after it the line may be only a name, such as `Laboratorio 20`, unless it is a whole exam.
-    const isStray = stray && (row.cells.length === 1 || (stray.cells.result && stray.cells.credits))
-    return isStray ? { ...row, loose: stray.cells, isStarred: stray.isStarred } : row
+    const { textCells, doubt, isStarred } = byLine.get(row.line) ?? {}
+    // With other cells after it the line may be only a name, such as `Laboratorio 20`, unless it is a whole exam.
+    const isStray = textCells && (row.cells.length === 1 || (textCells.result && textCells.credits))
+    return isStray ? { ...row, textCells, doubt, isStarred } : row
   })
 }
-
-/** How many of these lines hold something that can be a result. */
-export const countResultLines = (lines: string[]) =>
-  readLines(lines.map((raw, line) => ({ line, raw }))).filter(
-    ({ role, values }) => role === 'exam' && values.some(mayBeResult)
-  ).length

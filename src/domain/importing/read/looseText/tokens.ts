@@ -2,104 +2,107 @@
 import { fold } from '../../../text'
 import { CREDIT_UNIT } from '../../cells/credits'
 import { gradeNamed, resultNamed } from '../../cells/spellings'
+import { BULLET, withoutMarkup } from '../markdown'
 import { PLAIN, SHAPES, type TokenKind } from './shapes'
-import { CONNECTIVE } from './words'
+import type { Token } from './values'
+import { ALSO_IN_NAMES } from './words'
 
-/** `text` is the value for a cell, and for a word its folded form. */
-export type Token = { kind: TokenKind; text: string; start: number; end: number }
+export type CutLine = { text: string; tokens: Token[] }
 
 const patternOf = (shapes: [TokenKind, string][], flags: string) =>
   new RegExp(shapes.map(([, source]) => `(${source})`).join('|'), flags)
 
 const [ANY_SHAPE, ANY_PLAIN] = [patternOf(SHAPES, 'gi'), patternOf(PLAIN, 'gu')]
 
-const BULLET = /^\s*(?:[-–—•·▪●○◦>+] ?|\d{1,3}(?:\)|\.(?= *[^\d\s])))(?: *\[[ xX]?\])?/
 const UNIT = new RegExp(`^(?:${CREDIT_UNIT})$`)
 /** Such as `MAT0012` or `16ACFOA`, and not `B2` or `ANALISI28`. */
-const COURSE_CODE = /^(?=.{5,20}$)(?:\d{2,}[A-Z]|[A-Z]{1,6}\d{3})[A-Z\d]*$/
+const COURSE_CODE = /^(?=.{5,20}$)(?!\d+CFU)(?:\d{2,}[A-Z]|[A-Z]{1,6}\d{3})[A-Z\d]*$/
 const STARTS_PHRASE = /^(?:non|not|da|in|to|voto)$/
 
-/** Such as `23/24`. */
-const isAcademicYear = (text: string) => Number(text.slice(3)) === parseInt(text, 10) + 1
+/** Longer than any paragraph of a certificate. The question mark that stands for the rest sends its row to be checked. */
+const OVERLONG = /^(.{1000}).+/s
 
-export const isBulleted = (text: string) => BULLET.test(text)
+/** A line without markup, invisible characters and the slips of text recognition that have only one reading. */
+const plainText = (raw: string) =>
+  withoutMarkup(raw.replace(/\s{4,}/g, '\t').replace(OVERLONG, '$1 ?'))
+    .replace(/\b[\dO][\dO/]{1,9}(?=L?\b)/g, (run) => (/\d/.test(run) ? run.replace(/O/g, '0') : run))
+    .replace(/\p{L},\d.*/u, (cells) => cells.replace(/,/g, ', '))
+    // In `Tesi / 24 / 30` the slash is a separator, and beside credits with decimals `28,00` is a grade.
+    .replace(/(\D|\d(?= ))( \/ |\/)(\d\d?)\2(\d\d?)(?![\d/])/, '$1 | $3 | $4')
+    .replace(/(\d[.,]\d\d )(1[89]|2\d|30)[.,]00\b/, '$1$2/30')
+    .replace(/[\p{Cf}\ufe0f]/gu, '')
+    .replace(/[^\S\t ]/g, ' ')
+    .replace(/\bc\.f\.u\b\.?/gi, 'CFU')
+    .replace(/(\d ?)C(?:EU|F(?:IJ|LI|V))\b/g, '$1CFU')
+    .trim()
 
 function matchesOf(text: string, pattern: RegExp, shapes: [TokenKind, string][], offset: number) {
-  const tokens: Token[] = []
-  pattern.lastIndex = 0
-  for (let match = pattern.exec(text); match; match = pattern.exec(text)) {
-    const start = offset + match.index
-    const [kind] = shapes[match.indexOf(match[0], 1) - 1]!
-    tokens.push({ kind, text: match[0], start, end: start + match[0].length })
+  return Array.from(text.matchAll(pattern), (match): Token => {
+    const [source, start] = [match[0], offset + match.index]
+    const [kind] = shapes[match.indexOf(source, 1) - 1]!
+    const size = kind === 'number' ? Number(source.replace(',', '.')) : NaN
+    return { kind, text: source, source, size, start, end: start + source.length }
+  })
+}
+
+function readWord(word: string): Pick<Token, 'kind' | 'text'> {
+  const text = fold(word)
+  const grade = gradeNamed(text)
+  if (COURSE_CODE.test(word)) return { kind: 'code', text }
+  if (UNIT.test(text)) return { kind: 'unit', text }
+  if (grade && !ALSO_IN_NAMES.test(text)) return { kind: 'grade', text: grade }
+  return { kind: grade || resultNamed(text) ? 'verdict' : 'word', text }
+}
+
+function readShape({ kind, text }: Token): Partial<Token> {
+  if (kind === 'date') return { text: text.replace(/^(?:il|in data|on) /i, '') }
+  if (kind !== 'grade') return {}
+  const [number = ''] = /^(?:\d[a-z]$|[\d.,]+|[a-zé]+)/i.exec(text) ?? []
+  return {
+    text: (gradeNamed(number) ?? number) + (/l|hon|dist|\+/i.test(text.slice(number.length)) ? 'L' : '')
   }
-  return tokens
+}
+
+/** Joins results of several words, and takes `crediti` in `Gestione dei crediti` for a word. */
+function withPhrases(tokens: Token[], text: string) {
+  const joined: Token[] = []
+  for (let index = 0; index < tokens.length; index++) {
+    const token = tokens[index]!
+    const upTo = (last: Token) => text.slice(token.start, last.end)
+    const following = STARTS_PHRASE.test(token.text) ? tokens.slice(index + 1, index + 4) : []
+    const last = following.find((other) => resultNamed(upTo(other)) && !/[–—-]/.test(upTo(other)))
+    const isInName =
+      token.kind === 'unit' && /^(?:del|dei) cr/.test(`${tokens[index - 1]?.text} ${token.text}`)
+    if (last) {
+      joined.push({ ...token, kind: 'verdict', text: fold(upTo(last)), source: upTo(last), end: last.end })
+      index += following.indexOf(last) + 1
+    } else joined.push(isInName ? { ...token, kind: 'word' } : token)
+  }
+  return joined
 }
 
 /** Gives a function that cuts lines. It remembers each word, as a list repeats them. */
 export function tokenizer() {
   const known = new Map<string, Pick<Token, 'kind' | 'text'>>()
 
-  function readWord(word: string): Pick<Token, 'kind' | 'text'> {
-    const text = fold(word)
-    if (COURSE_CODE.test(word)) return { kind: 'code', text }
-    if (UNIT.test(text)) return { kind: 'unit', text }
-    return { kind: resultNamed(text) || gradeNamed(text) ? 'verdict' : 'word', text }
-  }
-
   function refined(token: Token): Token {
-    if (token.kind === 'word') {
-      if (!known.has(token.text)) known.set(token.text, readWord(token.text))
-      return { ...token, ...known.get(token.text) }
-    }
-    if (token.kind === 'fraction' && isAcademicYear(token.text)) return { ...token, kind: 'aside' }
-    if (token.kind !== 'grade') return token
-    const number = /^[\d.,+]+/.exec(token.text)![0]
-    return { ...token, text: /l|hon|dist/i.test(token.text) ? `${number}L` : number }
+    if (token.kind !== 'word') return Object.assign(token, readShape(token))
+    if (!known.has(token.text)) known.set(token.text, readWord(token.text))
+    return Object.assign(token, known.get(token.text))
   }
 
-  return (text: string) => {
+  return (raw: string): CutLine => {
+    const text = plainText(raw)
     const tokens: Token[] = []
     let position = BULLET.exec(text)?.[0].length ?? 0
-    const takePlain = (end: number) => {
-      for (const token of matchesOf(text.slice(position, end), ANY_PLAIN, PLAIN, position))
-        tokens.push(refined(token))
-    }
+    const takePlain = (end: number) =>
+      tokens.push(...matchesOf(text.slice(position, end), ANY_PLAIN, PLAIN, position))
     for (const shape of matchesOf(text.slice(position), ANY_SHAPE, SHAPES, position)) {
       takePlain(shape.start)
-      tokens.push(refined(shape))
+      tokens.push(shape)
       position = shape.end
     }
     takePlain(text.length)
-    return withPhrases(tokens)
+    return { text, tokens: withPhrases(tokens.map(refined), text) }
   }
-}
-
-/** Joins results of several words, and takes `crediti` in `Gestione dei crediti` for a word. */
-function withPhrases(tokens: Token[]) {
-  const joined: Token[] = []
-  for (let index = 0; index < tokens.length; index++) {
-    const token = tokens[index]!
-    const phraseOf = (length: number) => tokens.slice(index, index + length).map(({ text }) => text)
-    const length =
-      STARTS_PHRASE.test(token.text) &&
-      [4, 3, 2].find((size) => tokens[index + size - 1] && resultNamed(phraseOf(size).join(' ')))
-    if (length) {
-      joined.push({
-        ...token,
-        kind: 'verdict',
-        text: phraseOf(length).join(' '),
-        end: tokens[index + length - 1]!.end
-      })
-      index += length - 1
-    } else {
-      const before = tokens[index - 1]?.text ?? ''
-      const isInName =
-        token.kind === 'unit' &&
-        /^crediti?o?$/.test(token.text) &&
-        /^d/.test(before) &&
-        CONNECTIVE.test(before)
-      joined.push(isInName ? { ...token, kind: 'word' } : token)
-    }
-  }
-  return joined
 }

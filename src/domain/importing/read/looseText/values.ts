@@ -1,51 +1,69 @@
 import { CREDITS_RANGE } from '../../../exams/exam'
-import { readWholeNumber } from '../../../text'
+
 import { isGrade, readResult } from '../../cells/results'
-import type { Token } from './tokens'
+import type { TextLine } from '../splitRows'
+import type { TokenKind } from './shapes'
 
-type Piece = Pick<Token, 'kind' | 'text'>
-
-export type Value = Piece & {
-  line: number
-  /** As it is written, on a value that follows the name so closely that it may be the name's end. */
-  spelling?: string
-  isBeforeName?: boolean
-  /** Whether it comes right after a sector or an id. */
-  isAfterCode?: boolean
+/** `source` is as the student wrote it. `text` is the value for a cell, and for a word its folded form. `size` is NaN unless it is a plain number. */
+export type Token = {
+  kind: TokenKind
+  text: string
+  source: string
+  size: number
+  start: number
+  end: number
 }
 
-const VALUE_KINDS = new Set(['number', 'grade', 'credits', 'verdict', 'lode', 'date', 'fraction'])
+/** A token outside the name. */
+export type Value = Token & {
+  line: number
+  /** Whether it follows the name so closely that it may be the name's end. */
+  mayEndName?: boolean
+  isBeforeName?: boolean
+}
 
-/** Names end in numerals up to this, and so credits this low may be a name's. */
-export const HIGHEST_NUMERAL = 4
+export type LooseLine = TextLine & {
+  /** An `aside`, such as a label or a page number, leaves the exam around it open. `prose` and a `total` end it. */
+  role: 'exam' | 'aside' | 'prose' | 'total'
+  name: string
+  values: Value[]
+  /** The values together with the words that have no role, in their order. */
+  rest: Value[]
+  /** Whether a bullet, a code or a value comes before the name. */
+  hasLead: boolean
+  hasCode: boolean
+  /** A star at the very start may be a bullet. */
+  star?: 'leading' | 'inside'
+  isAfterGap: boolean
+  /** A heading above it, or a remark below it, that puts its result in doubt. */
+  doubtedBy?: string
+}
 
-/** Years and semesters go up to this. */
-export const HIGHEST_YEAR = 6
+const VALUE_KINDS = new Set<TokenKind>([
+  ...(['number', 'grade', 'credits', 'verdict', 'lode'] as const),
+  ...(['date', 'year', 'unclear', 'symbol'] as const)
+])
 
-export const isValue = ({ kind }: Piece) => VALUE_KINDS.has(kind)
+/** Names end in numerals up to 4, and so credits this low may be a name's. */
+export const isNumeral = ({ kind, text }: Token) => kind === 'number' && /^[1-4](?:\.\d)?$/.test(text)
 
-export const ofKind = <Item extends Piece>(pieces: Item[], kind: Piece['kind']) =>
-  pieces.filter((piece) => piece.kind === kind)
+export const isValue = ({ kind }: Token) => VALUE_KINDS.has(kind)
 
-export const hasKind = (pieces: Piece[], kind: Piece['kind']) => pieces.some((piece) => piece.kind === kind)
+export const isWord = (token?: Token) => token?.kind === 'word'
 
-export const sizeOf = ({ text }: Piece) => parseInt(text, 10)
+export const ofKind = <Item extends Token>(tokens: Item[], kind: TokenKind) =>
+  tokens.filter((token) => token.kind === kind)
 
-/** NaN for a number such as `7,5`. */
-export const wholeOf = ({ text }: Piece) => readWholeNumber(text) ?? NaN
+export const hasKind = (tokens: Token[], kind: TokenKind) => tokens.some((token) => token.kind === kind)
 
-export const hasDecimals = ({ text }: Piece) => /[.,]/.test(text)
+export const fitsCredits = ({ size }: Token) =>
+  Number.isInteger(size) && size >= CREDITS_RANGE.min && size <= CREDITS_RANGE.max
 
-export const fitsCredits = (number: Piece) =>
-  wholeOf(number) >= CREDITS_RANGE.min && wholeOf(number) <= CREDITS_RANGE.max
-
-export const isGradeNumber = ({ kind, text }: Piece) =>
+export const isGradeNumber = ({ kind, text }: Token) =>
   kind === 'number' && text.length === 2 && isGrade(readResult(text))
 
-export const isFailure = ({ text }: Pick<Piece, 'text'>) => readResult(text).kind === 'notPassed'
+export const isFailure = ({ kind, text }: Token) =>
+  kind === 'verdict' && readResult(text).kind === 'notPassed'
 
-export const mayBeResult = (piece: Piece) =>
-  piece.kind === 'grade' || piece.kind === 'verdict' || isGradeNumber(piece)
-
-/** The field that a value fills, as far as its shape shows. */
-export const fieldOf = (piece: Piece) => (mayBeResult(piece) ? 'result' : piece.kind)
+export const mayBeResult = (token: Token) =>
+  token.kind === 'grade' || token.kind === 'verdict' || isGradeNumber(token)

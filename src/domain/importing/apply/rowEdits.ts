@@ -2,9 +2,9 @@ import { isCalendarDay } from '../../calendarDay'
 import { type ExamDetails, type ExamType, GRADE_RANGE, RESULT_KINDS } from '../../exams/exam'
 import type { ExamDraft } from '../../exams/examDraft'
 import { EXAM_FIELDS } from '../../exams/examFields'
-import type { Answers, Mend } from '../answers'
+import type { Answers, CheckAnswer, RowEdit } from '../answers'
 import type { Candidate } from './candidate'
-import type { InvalidRow, NotPassedRow, ValidRow, WaitingRow } from './examRow'
+import type { CheckRow, InvalidRow, NotPassedRow, ValidRow, WaitingRow } from './examRow'
 
 export type EditableRow = ValidRow | WaitingRow | InvalidRow | NotPassedRow
 
@@ -12,6 +12,12 @@ export type EditableRow = ValidRow | WaitingRow | InvalidRow | NotPassedRow
 const LONGEST_TEXT = 2000
 
 const FIELDS = Object.keys(EXAM_FIELDS) as (keyof ExamDetails)[]
+
+/** These are only valid together, so they are kept together. */
+const FIELD_GROUPS: (keyof ExamDetails)[][] = [
+  ['resultKind', 'grade', 'lode'],
+  ['date', 'dateUnknown']
+]
 
 const textOf = (value: unknown) =>
   value === null || Number.isNaN(value) ? '' : String(value).slice(0, LONGEST_TEXT)
@@ -24,17 +30,18 @@ export function draftOfRow(row: EditableRow): ExamDraft {
   const resultKind = RESULT_KINDS.find((kind) => kind === values.resultKind) ?? 'grade'
   const saysLode = resultKind === 'grade' && values.lode !== false
   const isThirty = values.grade === GRADE_RANGE.max
+  const date = isCalendarDay(values.date) ? values.date : ''
   return {
     name: textOf(values.name),
     credits: textOf(values.credits),
     resultKind,
-    // The form has no lode switch beside another grade, so the lode stays in sight as `28L` until the student settles it.
+    // The form has no lode switch beside another grade, so the lode stays in sight as `28L` until the student corrects it.
     grade: textOf(values.grade) + (saysLode && !isThirty ? 'L' : ''),
     lode: saysLode && isThirty,
     inAverage: values.inAverage !== false,
-    date: isCalendarDay(values.date) ? values.date : '',
-    fallbackDate: null,
-    replacesUngraded: false,
+    date: values.dateUnknown ? '' : date,
+    fallbackDate: values.dateUnknown && date ? date : null,
+    replacesUngraded: values.replacesUngraded === true,
     courseYear: values.courseYear as number,
     examType: values.examType as ExamType,
     notes: textOf(values.notes)
@@ -42,12 +49,25 @@ export function draftOfRow(row: EditableRow): ExamDraft {
 }
 
 /** The answers once the student has edited a row into these values. A not-passed row becomes a pass by getting a result. */
-export function withMend(answers: Answers, row: EditableRow, edited: Partial<ExamDetails>): Answers {
+export function withEdit(answers: Answers, row: EditableRow, edited: Partial<ExamDetails>): Answers {
   const before = valuesOf(row)
   const changed = FIELDS.filter((field) => field in edited && edited[field] !== before[field])
-  // The parts of a result are only valid together, so they are kept together.
-  const result = ['resultKind', 'grade', 'lode'] as const
-  const typed = result.some((field) => changed.includes(field)) ? [...changed, ...result] : changed
-  const mend: Mend = { ...row.mend, ...Object.fromEntries(typed.map((field) => [field, edited[field]])) }
-  return { ...answers, mends: new Map(answers.mends).set(row.line, mend) }
+  const typed = [
+    ...changed,
+    ...FIELD_GROUPS.filter((group) => group.some((field) => changed.includes(field))).flat()
+  ]
+  const edit: RowEdit = { ...row.edit, ...Object.fromEntries(typed.map((field) => [field, edited[field]])) }
+  return { ...answers, edits: new Map(answers.edits).set(row.line, edit) }
 }
+
+/** The answers once the student has said of each of these rows whether it is a pass. */
+export const withChecks = (answers: Answers, checks: (readonly [line: number, CheckAnswer])[]): Answers => ({
+  ...answers,
+  checks: new Map([...(answers.checks ?? []), ...checks])
+})
+
+/** What one tap confirms: the rows whose reading is complete. */
+export const proposalsOf = (rows: CheckRow[]) =>
+  rows.flatMap((row) =>
+    row.check.proposal && !('errors' in row) ? [[row.line, row.check.proposal] as const] : []
+  )

@@ -1,0 +1,58 @@
+// The ways in which a list may hold one exam twice.
+import { nameKey } from '../../exams/examMatching'
+import { fold } from '../../text'
+import type { Answers } from '../answers'
+import { isResult } from '../cells/cellKinds'
+import { readCredits } from '../cells/credits'
+import { PART_OF_EXAM } from '../cells/headings'
+import { hasResult, type ListRow } from './rowTexts'
+
+const INTEGRATED = /\bc\. ?i\b|\(ci\)|\bcorso integrato\b/
+
+/** More than any integrated course has, which keeps the search short. */
+const MOST_CREDITS = 60
+
+const creditsOf = ({ texts }: ListRow) => readCredits(texts.credits) || NaN
+
+/** Finds the exams whose credits the rows below them add up to, where a name marks those as its parts. */
+export function examsWithParts(rows: ListRow[], answer: Answers['parts']) {
+  const names = rows.map(({ texts }) => fold(texts.name))
+  const [gradedTwice, uncounted]: [ListRow[], ListRow[]] = [[], []]
+  for (let index = 0; index < rows.length; index++) {
+    const [whole, name] = [rows[index]!, names[index]!]
+    const isPart = (other: string) => INTEGRATED.test(`${name} ${other}`) || PART_OF_EXAM.test(other)
+    let [end, sum] = [index + 1, 0]
+    while (rows[end] && sum < Math.min(creditsOf(whole), MOST_CREDITS) && isPart(names[end]!))
+      sum += creditsOf(rows[end++]!)
+    const parts = rows.slice(index + 1, end)
+    if (sum !== creditsOf(whole) || parts.length < 2 || PART_OF_EXAM.test(name)) continue
+    // Where only the exam or only its parts have a result, that side counts.
+    const counted = !parts.some(hasResult) ? 'whole' : hasResult(whole) ? answer : 'parts'
+    if (hasResult(whole) && parts.some(hasResult)) gradedTwice.push(whole)
+    uncounted.push(...(counted === 'whole' ? parts : counted === 'parts' ? [whole] : []))
+    index = end - 1
+  }
+  return { gradedTwice, uncounted }
+}
+
+/** The rows that say just what an earlier one says, as when screenshots overlap or a table is pasted twice. */
+export function repeatsOf(rows: ListRow[], keyOf: (row: ListRow) => string) {
+  const seen = new Set<string>()
+  const isRepeat = (row: ListRow) => {
+    const key = [keyOf(row), row.texts.date, row.texts.credits, row.texts.result].join('\n')
+    return isResult(row.texts.result) && (seen.has(key) || !seen.add(key))
+  }
+  return new Set(rows.filter(isRepeat))
+}
+
+/** In a note, one name with two results is a retake or two modules. */
+export function doubtNamesakes(passes: ListRow[]) {
+  const earlier = new Map<string, ListRow>()
+  for (const row of passes) {
+    const key = nameKey(row.texts.name)
+    const namesake = key && earlier.get(key)
+    if (namesake && (!namesake.doubt || namesake.doubt.proposal))
+      namesake.doubt = { reason: 'namesake', context: row.raw }
+    earlier.set(key, row)
+  }
+}

@@ -1,0 +1,55 @@
+// What a table's row holds besides its fields, and which the student must therefore check.
+
+import type { Answers, Doubt, Question } from '../answers'
+import { isResult } from '../cells/cellKinds'
+import { isCode } from '../cells/courseCode'
+import { callsForCheck, putsPassInDoubt, qualifiesGrade } from '../cells/remarks'
+import { isUnknownStatus, readResult } from '../cells/results'
+import type { Layout } from '../guess/guessColumns'
+import { cellAt } from '../read/splitRows'
+import { hasResult, type ListRow } from './rowTexts'
+
+/** With more words than this, the column is not the result, and its rows fail. */
+const MOST_RESULT_WORDS = 8
+
+const WORD = /^\p{L}[\p{L} .']{0,39}$/u
+
+/** Without a header no title says what a spare cell is, so words in one are a remark. */
+export function withTableDoubt(row: ListRow, { indexOf }: Layout, hasTitles: boolean, answers: Answers) {
+  const { cells, texts } = row
+  if (row.textCells || !hasResult(row) || !isResult(texts.result)) return row
+  const isSpare = (cell: string, index: number) =>
+    !hasTitles &&
+    !Object.values(indexOf).includes(index) &&
+    answers.columns?.[index] !== null &&
+    !isCode(cell)
+  const spare = cells
+    .filter(isSpare)
+    .filter((cell) => isResult(cell) || putsPassInDoubt(cell) || /\p{L}/u.test(cell))
+  const status = cellAt(cells, indexOf.status)
+  const remark = [...spare, ...(isUnknownStatus(status) ? [status] : [])].join(' ')
+  const isInDoubt =
+    callsForCheck(texts.name) ||
+    qualifiesGrade(texts.notes) ||
+    spare.some(isResult) ||
+    putsPassInDoubt(remark)
+  if (!isInDoubt && !remark) return row
+  const doubt: Doubt = isInDoubt ? { reason: 'pass' } : { reason: 'leftovers', proposal: 'passed' }
+  return { ...row, doubt, texts: { ...texts, notes: texts.notes || remark } }
+}
+
+/** Asks once for each word that stands as a result and that we do not know, and applies the answers. */
+export function applyResultWords(rows: ListRow[], answers: Answers): Question[] {
+  const byWord = new Map<string, ListRow[]>()
+  for (const row of rows) {
+    const { result } = row.texts
+    if (!Number.isNaN(readResult(result).grade) || !WORD.test(result)) continue
+    if (!byWord.get(result.toUpperCase())?.push(row)) byWord.set(result.toUpperCase(), [row])
+  }
+  return (byWord.size > MOST_RESULT_WORDS ? [] : [...byWord]).map(([word, members]) => {
+    const meaning = answers.resultWords?.get(word) ?? 'other'
+    if (meaning !== 'other')
+      for (const { texts } of members) texts.result = meaning === 'notPassed' ? '-' : meaning
+    return { kind: 'resultWord', required: true, word, count: members.length, line: members[0]!.line }
+  })
+}

@@ -1,0 +1,28 @@
+// A remark is never understood. These signs only make the preview ask, or leave more of the answer to the student.
+import { fold } from '../../text'
+
+export const TICK = /[✅☑✓✔]|\[x\]/i
+
+/** The symbols that say nothing against a pass. */
+export const HARMLESS_SYMBOL = /[✅☑✓✔]|🎉|🥳|🎓|💪|👍|\ud83c[\udffb-\udfff]|\[x\]/i
+
+const anyOf = (words: string) =>
+  new RegExp(String.raw`\b(?:${words.split(/\s+/).join('|').replace(/_/g, ' ')})\b`)
+
+const NOT_FINAL =
+  anyOf(String.raw`provvisori[oa]? simula(?:to|zione(?:$|:|_media|_voti)) forse sper(?:o|at[oi]) vorrei devo
+  manca(?:no|nti)? attes[oai] obiettiv[oi] previst[oi] rifiut\w+ bocciat\w respint\w ritirat\w rifa[rc]\w+ pending expected
+  so[pv]rannumero fuori_media da_(?:fare|dare|sostenere|superare|accettare) non_(?:superat\w|passat\w|conta|fa_media)`)
+const NOT_A_NAME = anyOf(
+  'scritt[oi] esoner[oi] parziale midterm almeno circa prossim[oi] aula appello ok fatto passato to_do in_corso'
+)
+
+/** Whether a note, which has its role already, may still change what the grade beside it means. */
+export const qualifiesGrade = (note: string) => note !== '' && NOT_FINAL.test(fold(note))
+
+/** The same for what we took for a name or a heading. */
+export const callsForCheck = (text: string) => [NOT_FINAL, NOT_A_NAME].some((words) => words.test(fold(text)))
+
+/** Whether a remark could mean that a grade is no pass, or does not count. */
+export const putsPassInDoubt = (remark: string) =>
+  callsForCheck(remark) || /\b(?:no[nt]?|media|extra)\b|[?~≈≥<>☐✗✘❌⏳⌛❓]|🚫|\[ ?\]/i.test(remark)
