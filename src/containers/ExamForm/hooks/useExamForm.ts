@@ -1,6 +1,7 @@
-import { useEffect, useEffectEvent, useLayoutEffect } from 'react'
+import { useEffect, useEffectEvent, useLayoutEffect, useRef } from 'react'
 import { useTranslation } from 'react-i18next'
 import { showToast } from '@/components/overlays/Toasts'
+import { useHasOverlay } from '@/components/overlays/useOverlay'
 import { useSaveAndAdd } from '@/containers/shared/examFields/useSaveAndAdd'
 import type { CalendarDay } from '@/domain/calendarDay'
 import type { Exam } from '@/domain/exams/exam'
@@ -32,9 +33,14 @@ export function useExamForm({ original, passed, carried }: ExamFormStart) {
   const form = { ...fields, submit }
   const { change, focus } = form
 
+  // No field can take the focus until the sheet that opened the form has gone.
+  const hasOverlay = useHasOverlay()
+  const awaitsFocus = useRef(!!passed && plannedCourse(passed).resultKind === 'grade')
   useEffect(() => {
-    if (passed && plannedCourse(passed).resultKind === 'grade') focus.moveTo('grade')
-  }, [passed, focus])
+    if (hasOverlay || !awaitsFocus.current) return
+    awaitsFocus.current = false
+    focus.moveTo('grade')
+  }, [hasOverlay, focus])
 
   // It is entered as edits, so that the link follows its name and leaving asks about it.
   const enterCarried = useEffectEvent(() => carried && change(carried))
