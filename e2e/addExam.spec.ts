@@ -82,7 +82,7 @@ test.describe('with the keyboard open', () => {
         await openForm(student)
         await student.fill({ name: 'Analisi I', credits: 9, grade: 30 })
         // Typing the grade scrolls on to its effect.
-        await expect(student.id('exam-effect')).toBeInViewport({ ratio: 1 })
+        await expect(student.id('grade-effect')).toBeInViewport({ ratio: 1 })
         await student.id('field-name').evaluate((name) => name.scrollIntoView())
         for (const id of ['field-name', 'field-credits', 'field-grade', 'field-lode', 'save-exam']) {
           await expect(student.id(id)).toBeInViewport({ ratio: 1 })
@@ -116,6 +116,7 @@ test.describe('with the keyboard open', () => {
 
   test('the focused field stays in view', async ({ student, page }) => {
     await openForm(student)
+    await student.unfold()
     await student.tap('field-notes')
     await page.setViewportSize({ width: 390, height: 420 })
     await expect(student.id('field-notes')).toBeInViewport({ ratio: 1 })
@@ -126,11 +127,13 @@ test.describe('with the keyboard open', () => {
 test('the effect shows before saving', async ({ student }) => {
   await openForm(student)
   await student.fill(CHIMICA)
-  await expect(student.id('exam-effect')).toHaveText(/27\.60 → 27\.71.*101\.20 → 101\.62/)
+  await expect(student.id('grade-effect')).toContainText(
+    'Weighted mean27.60 → 27.71With this result, your degree base is 101.62.'
+  )
   for (const resultKind of ['idoneita', 'riconosciuto']) {
     await student.fill({ resultKind })
-    await expect(student.id('exam-effect')).toHaveText(
-      /18 → 24The credits count, and the averages don’t move/
+    await expect(student.id('grade-effect')).toHaveText(
+      'Weighted mean27.60 → 27.60With this result, your degree base stays 101.20.'
     )
   }
 })
@@ -209,7 +212,7 @@ test.describe('errors', () => {
     await expect(student.id('error-credits')).toContainText('modules')
     await student.fill({ credits: '7.5' })
     await expect(student.id('error-credits')).toContainText('whole number')
-    await student.tap('credits-12')
+    await student.fill({ credits: 12 })
     await expect(student.id('error-credits')).toBeHidden()
   })
 
@@ -305,6 +308,23 @@ test.describe('nothing is lost or doubled', () => {
       await expect(student.rows()).toHaveCount(3)
     })
   }
+
+  test('Save in the question before leaving stores a valid form, and shows the error of another', async ({
+    student
+  }) => {
+    await openForm(student)
+    await student.fill({ name: 'Chimica', credits: 6 })
+    await student.tap('go-back')
+    await student.tap('confirm-save')
+    await expect(student.id('error-grade')).toBeVisible()
+    expect(await student.stored()).toHaveLength(3)
+
+    await student.fill({ grade: 28 })
+    await student.tap('go-back')
+    await student.tap('confirm-save')
+    await expect(student.id('field-name')).toBeHidden()
+    await expect(student.row('Chimica')).toHaveText(/6 credits28$/)
+  })
 
   test('closing the page asks too', async ({ student, page }) => {
     await openForm(student)

@@ -31,7 +31,6 @@ test('a deadline starts from the no-tax area, counts its days alone, and is dele
   await expect(student.id('deadline')).toContainText('No-tax areaFrom 11 Aug 2024 to 10 Aug 2025')
   await expect(student.id('deadline-earned')).toHaveText('3')
   await expect(student.id('deadline-cover')).toContainText('worth 6 credits, which would leave 11 missing')
-  await expect(student.id('credits-point')).toContainText('it takes 47 credits in all')
   await student.tap('edit-deadline')
   await student.tap('field-countsRecognised')
   await student.tap('save-deadline')
@@ -72,15 +71,52 @@ test('Home follows the nearest deadline that is not met, through its last day', 
     ]
   })
   await student.start({ exams: threeExams(), plan, profile: { requiredCredits: 180 } })
-  await expect(student.id('next-deadline')).toHaveText(
-    'Scholarship · 7 credits missing · tomorrow is the last day'
+  await expect(student.id('open-deadlines')).toContainText(
+    'Scholarship7 credits missing · tomorrow is the last day'
   )
   await page.clock.fastForward('02:01:00')
   await expect(student.id('next-deadline')).toContainText('today is the last day')
   await page.clock.fastForward('24:00:00')
-  await expect(student.id('next-deadline')).toHaveText('Year block · 22 credits missing · 111 days left')
+  await expect(student.id('open-deadlines')).toContainText('Year block22 credits missing · 111 days left')
   await student.tap('open-deadlines')
   await expect(student.id('deadline-standing')).toHaveText([/^22/, 'Over, with 7 credits missing', 'Met'])
+})
+
+test('a deadline that passes unmet stays on Home until it is dismissed', async ({ student, page }) => {
+  await student.start({
+    exams: threeExams(),
+    plan: aPlan({ deadlines: [aDeadline({ name: 'Scholarship', credits: 25 })] })
+  })
+  await expect(student.id('missed-deadline')).toBeHidden()
+  await page.clock.fastForward('26:01:00')
+  await expect(student.id('missed-deadline')).toContainText('ScholarshipOver, with 7 credits missing')
+  await student.restart()
+  await student.tap('dismiss-deadline')
+  await expect(student.id('missed-deadline')).toBeHidden()
+  await student.restart()
+  await expect(student.id('missed-deadline')).toBeHidden()
+  await student.tap('tab-profile')
+  await student.tap('profile-deadlines')
+  await expect(student.id('deadline-standing')).toHaveText('Over, with 7 credits missing')
+})
+
+test('“I have graduated” shows the mark on Home, and stops the countdowns', async ({ student }) => {
+  const plan = aPlan({
+    deadlines: [aDeadline({ by: '2025-11-30' })],
+    planned: [aPlannedExam({ date: '2025-09-10' })]
+  })
+  await student.start({ exams: threeExams(), plan, profile: { requiredCredits: 18 } })
+  await expect(student.id('next-deadline')).toContainText('days left')
+  await student.tap('home-graduated')
+  await student.fill({ mark: 110, lode: true })
+  await student.tap('save-finish')
+  await expect(student.id('final-mark')).toHaveText('110 e lode')
+  await expect(student.id('home-next-degree')).toBeVisible()
+  for (const id of ['next-deadline', 'next-sitting', 'open-graduation', 'home-graduated'])
+    await expect(student.id(id)).toBeHidden()
+  await student.tap('tab-profile')
+  await student.tap('profile-deadlines')
+  await expect(student.id('deadline-standing')).toHaveText('12 credits missing')
 })
 
 test('twenty deadlines are the most', async ({ student }) => {

@@ -109,7 +109,9 @@ test('the confirmation names the exam and its effect, and the scrim changes noth
   await openList(student)
   await student.longPress(student.row('Analisi I'))
   await expect(student.dialog()).toContainText('Analisi I12 Feb 2024 · 9 credits30L')
-  await expect(student.id('delete-effect')).toHaveText(/27\.60 → 24\.00.*18 → 9/)
+  await expect(student.id('grade-effect')).toHaveText(
+    'Weighted mean27.60 → 24.00Without this result, your degree base is 88.00.'
+  )
   await page.mouse.click(10, 10)
   await expect(student.dialog()).toBeHidden()
   expect(await student.stored()).toHaveLength(3)

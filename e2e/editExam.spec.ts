@@ -12,7 +12,7 @@ test('check 5: an edit updates the statistics, and keeps id and createdAt', asyn
   await expect(student.id('field-grade')).toHaveValue('24')
   await expect(student.id('duplicate-warning')).toBeHidden()
   await student.fill({ grade: 27 })
-  await expect(student.id('exam-effect')).toContainText('27.60 → 28.80')
+  await expect(student.id('grade-effect')).toContainText('27.60 → 28.80')
   await student.tap('save-exam')
   await student.expectStats({ weightedMean: '28.80', takenCount: 3 })
   expect((await student.stored())[1]).toEqual({ ...exams[1], grade: 27, updatedAt: expect.any(String) })
@@ -21,7 +21,7 @@ test('check 5: an edit updates the statistics, and keeps id and createdAt', asyn
 test('taking a grade away shows that the mean moves', async ({ student }) => {
   await editFisica(student)
   await student.fill({ resultKind: 'idoneita' })
-  await expect(student.id('exam-effect')).toContainText('27.60 → 30.00')
+  await expect(student.id('grade-effect')).toContainText('27.60 → 30.00')
 })
 
 test('a stray tap on Idoneità leaves an exam switched out of the average', async ({ student }) => {
@@ -33,7 +33,7 @@ test('a stray tap on Idoneità leaves an exam switched out of the average', asyn
 
   await student.row('Fisica I').click()
   await student.fill({ resultKind: 'idoneita' })
-  await expect(student.id('draft-summary')).not.toContainText('Not in average')
+  await expect(student.id('form-more')).toHaveText(/Year 1 · Mandatory\W*$/)
   await student.tap('save-exam')
   await expect(student.rows()).toHaveText([/Idoneo$/])
   expect((await student.stored())[0]).not.toHaveProperty('inAverage')
@@ -48,7 +48,7 @@ test('one of two modules does not point at the other, and warns only of the same
   await expect(student.id('duplicate-warning')).toBeHidden()
   await student.fill({ date: '2024-02-12' })
   await expect(student.id('duplicate-warning')).toContainText('already have this exam on this date')
-  await expect(student.id('open-duplicate')).toBeHidden()
+  await expect(student.id('link-replace')).toBeHidden()
 })
 
 test('an exam can be edited after the clock moves back past its date', async ({ student }) => {

@@ -1,4 +1,4 @@
-import { workedExample } from './support/graduation'
+import { thirdYear, workedExample } from './support/graduation'
 import { anExam, threeExams } from './support/samples'
 import { expect, test } from './support/test'
 
@@ -11,53 +11,23 @@ async function openForm(student, exams = threeExams()) {
   await student.tap('home-add-exam')
 }
 
-test('the duplicate warning stays in sight with Save, and is softer for another date', async ({
+test('a recorded name is mentioned, and the warning of the same date stays in sight with Save', async ({
   student
 }) => {
   await openForm(student)
   await student.fill({ name: 'analisi 1' })
-  await expect(student.id('duplicate-warning')).toContainText('Already recorded on 12 Feb 2024 (30L)')
+  await expect(student.id('exam-link')).toContainText('Already recorded on 12 Feb 2024 (30L)')
+  await expect(student.id('duplicate-warning')).toBeHidden()
   await student.fill({ date: '2024-02-12', notes: 'Orale' })
   await expect(student.id('duplicate-warning')).toContainText('already have this exam on this date')
   await expect(student.id('duplicate-warning')).toBeInViewport({ ratio: 1 })
   await expect(student.id('save-exam')).toBeInViewport({ ratio: 1 })
 })
 
-test('the warning opens the recorded exam with the new grade and date, still unsaved', async ({
-  student
-}) => {
-  const exams = threeExams()
-  await openForm(student, exams)
-  await student.fill({ name: 'fisica 1', grade: 30, lode: true, date: '2025-07-01' })
-  await student.tap('open-duplicate')
-  await expect(student.id('retake-note')).toHaveText('Saving replaces the result of 14 Jun 2024 (24).')
-  await expect(student.id('exam-effect')).toContainText('27.60 → 30.00')
-  await student.tap('go-back')
-  await student.tap('confirm-cancel')
-  expect(await student.stored()).toEqual(exams)
-
-  await student.tap('save-exam')
-  await student.expectToast('Saved: Fisica I')
-  await expect(student.rows()).toHaveCount(3)
-  const retaken = { grade: 30, lode: true, date: '2025-07-01', updatedAt: expect.any(String) }
-  expect((await student.stored())[1]).toEqual({ ...exams[1], ...retaken })
-})
-
-test('with only a name typed, the warning opens the recorded exam as it is', async ({ student }) => {
-  await openForm(student)
-  await student.fill({ name: 'fisica I' })
-  await student.tap('open-duplicate')
-  await expect(student.id('field-grade')).toHaveValue('24')
-  await expect(student.id('field-date')).toHaveValue('2024-06-14')
-  await expect(student.id('retake-note')).toBeHidden()
-  await student.tap('go-back')
-  await expect(student.id('home-add-exam')).toBeVisible()
-})
-
 for (const [state, name, note, stored, height] of [
-  ['a warning and a plan', 'Fisica', 'duplicate-warning', workedExample(), 640],
-  ['a suggestion', 'Reti', 'suggestion', workedExample(), 560],
-  ['a warning and the keyboard', 'Fisica I', 'duplicate-warning', { exams: threeExams() }, 360]
+  ['a recorded name and a plan', 'Fisica', 'link-replace', workedExample(), 640],
+  ['a similar name', 'Reti', 'suggestion', workedExample(), 560],
+  ['a recorded name and the keyboard', 'Fisica I', 'link-replace', { exams: threeExams() }, 360]
 ]) {
   test(`with ${state}, the whole effect is in sight as the grade is typed`, async ({ student, page }) => {
     await page.setViewportSize({ width: 360, height })
@@ -65,45 +35,109 @@ for (const [state, name, note, stored, height] of [
     await student.tap('home-add-exam')
     await student.fill({ name })
     await expect(student.id(note)).toBeVisible()
-    await student.tap('credits-12')
-    await page.keyboard.type('18')
-    await expect(student.id('exam-effect')).toContainText('→')
-    for (const id of ['field-grade', 'exam-effect', 'save-exam'])
+    await student.id('field-credits').focus()
+    await page.keyboard.type('12\n18')
+    await expect(student.id('grade-effect')).toContainText('→')
+    for (const id of ['field-grade', 'grade-effect', 'save-exam'])
       await expect(student.id(id)).toBeInViewport({ ratio: 1 })
   })
 }
 
-test('a name that is not in the plan gets no remark', async ({ student }) => {
-  await student.start(workedExample())
+test('name, credits, date, grade, its effect and Save fit 360×740 together', async ({ student, page }) => {
+  await page.setViewportSize({ width: 360, height: 740 })
+  await student.start(thirdYear())
   await student.tap('home-add-exam')
-  await expect(student.id('suggestions')).toBeVisible()
-  await student.fill({ name: 'Storia' })
-  await expect(student.id('suggestions')).toBeHidden()
+  await student.fill({ name: 'Reti di calcolatori', grade: 27 })
+  await expect(student.id('grade-effect')).toContainText('→')
+  for (const id of [
+    'field-name',
+    'exam-link',
+    'field-credits',
+    'field-date',
+    'field-grade',
+    'grade-effect',
+    'save-exam'
+  ])
+    await expect(student.id(id), id).toBeInViewport({ ratio: 1 })
 })
 
-test('each exam starts as Mandatory, and a line by Save shows what will be stored', async ({
+test('the effect stays in sight while the grade is stepped from 18 to 30', async ({ student }) => {
+  await student.start(thirdYear())
+  await student.tap('home-add-exam')
+  await student.fill({ name: 'Reti di calcolatori' })
+  for (let grade = 18; grade <= 30; grade++) {
+    await student.tap('grade-up')
+    await expect(student.id('field-grade')).toHaveValue(String(grade))
+    for (const id of ['grade-up', 'grade-effect'])
+      await expect(student.id(id), id).toBeInViewport({ ratio: 1 })
+  }
+})
+
+test('the folded form has at most 18 controls, and offers credits only while they are empty', async ({
   student,
   page
 }) => {
-  await page.clock.setFixedTime('2027-01-06T10:00:00Z')
+  const controls = page
+    .locator('main:visible')
+    .locator('input:not([aria-hidden=true]), textarea, [role=button], [role=radio], [role=switch]')
+  async function expectFew(state) {
+    await expect(student.id(state).first()).toBeVisible()
+    expect(await controls.count(), state).toBeGreaterThan(10)
+    expect(await controls.count(), state).toBeLessThanOrEqual(18)
+  }
+  await student.start(thirdYear())
+  await student.tap('home-add-exam')
+  await expectFew('suggestion')
+  await student.fill({ name: 'Storia' })
+  await expectFew('credits-6')
+  await student.fill({ name: 'Reti di calcolatori', grade: 30 })
+  await expectFew('field-lode')
+  await expect(student.id('credits-6')).toBeHidden()
+  await student.fill({ credits: 6 })
+  await expectFew('module-keep')
+})
+
+test('the fold opens by itself for existing notes, and for an error inside it', async ({ student }) => {
+  await student.start({ exams: [anExam({ notes: 'Orale' })], tab: 'exams' })
+  await student.rows().click()
+  await expect(student.id('field-notes')).toHaveValue('Orale')
+  await student.tap('go-back')
+
+  await student.tap('add-exam')
+  await expect(student.id('form-more')).toHaveAttribute('aria-expanded', 'false')
+  await student.fill({ ...CHIMICA, notes: 'a'.repeat(500) })
+  await student.tap('form-more')
+  await expect(student.id('field-notes')).toBeHidden()
+  await student.fill({ notes: 'a'.repeat(501) })
+  await student.tap('form-more')
+  await student.tap('save-exam')
+  await expect(student.id('error-notes')).toBeInViewport({ ratio: 1 })
+})
+
+test('the fold shows what will be stored, and stays open for the next exam, which starts as Mandatory', async ({
+  student
+}) => {
   await openForm(student)
-  await expect(student.id('draft-summary')).toContainText('6 Jan 2027 · Year 2 · Mandatory')
-  await expect(student.id('examType-other')).not.toBeInViewport()
-  await student.tap('draft-summary')
-  for (const id of ['field-date', 'courseYear-2', 'examType-other'])
+  await expect(student.id('form-more')).toContainText('Year 2 · Mandatory')
+  await expect(student.id('examType-other')).toBeHidden()
+  await student.tap('form-more')
+  for (const id of ['courseYear-2', 'examType-other'])
     await expect(student.id(id)).toBeInViewport({ ratio: 1 })
 
-  await student.fill({ ...CHIMICA, date: '2026-07-01', courseYear: 3, examType: 'other', inAverage: true })
-  await expect(student.id('draft-summary')).toContainText('1 Jul 2026 · Year 3 · Other · Not in average')
+  await student.fill({ ...CHIMICA, date: '2025-07-01', courseYear: 3, examType: 'other', inAverage: true })
+  await expect(student.id('form-more')).toContainText('Year 3 · Other · Not in average')
   await student.tap('save-and-add')
-  await expect(student.id('draft-summary')).toHaveText(/^1 Jul 2026 · Year 3 · Mandatory\W*$/)
+  await expect(student.id('form-more')).toHaveText(/Year 3 · Mandatory\W*$/)
+  await expect(student.id('examType-mandatory')).toBeChecked()
+  await expect(student.id('field-date')).toHaveValue('2025-07-01')
 })
 
 test('an exam switched out of the average keeps its grade, and can be switched back', async ({ student }) => {
   await openForm(student, [anExam({ grade: 24, credits: 6 })])
+  await student.unfold()
   await expect(student.id('field-inAverage')).toBeChecked()
   await student.fill({ name: 'Tesi', credits: 6, grade: 30, inAverage: true })
-  await expect(student.id('exam-effect')).toContainText('the averages don’t move')
+  await expect(student.id('grade-effect')).toContainText('24.00 → 24.00')
   await student.tap('save-exam')
   await expect(student.row('Tesi')).toHaveText(/Not in average30$/)
   await student.expectStats({ weightedMean: '24.00', totalCredits: 12, takenCount: 2, inAverageCount: 1 })
@@ -114,7 +148,7 @@ test('an exam switched out of the average keeps its grade, and can be switched b
 
   await student.tap('tab-exams')
   await student.row('Tesi').click()
-  await student.tap('field-inAverage')
+  await student.fill({ inAverage: true })
   await student.tap('save-exam')
   await student.expectStats({ weightedMean: '27.00' })
   expect((await student.stored())[1]).not.toHaveProperty('inAverage')
@@ -122,6 +156,7 @@ test('an exam switched out of the average keeps its grade, and can be switched b
 
 test('Riconosciuto says how to record a recognised grade', async ({ student }) => {
   await openForm(student)
+  await student.unfold()
   await student.fill({ resultKind: 'riconosciuto' })
   await expect(student.id('hint-resultKind')).toContainText('record it as a Grade')
   await expect(student.id('field-inAverage')).toBeHidden()

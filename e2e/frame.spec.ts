@@ -17,6 +17,7 @@ test('Save stays above a keyboard that covers the page, as Safari’s does', asy
   await student.start()
   await student.tap('add-first-exam')
   const resting = await footOf('save-exam')
+  await student.unfold()
   await student.id('field-notes').focus()
   await setViewport(500, 1)
   expect(await footOf('save-exam')).toBe(resting - (844 - 500))

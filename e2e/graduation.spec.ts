@@ -1,7 +1,16 @@
 import { aPlan } from '../src/__tests__/support/plans'
 import forecasts from '../src/domain/graduation/__tests__/fixtures/forecast.json'
 import cases from '../src/domain/graduation/__tests__/fixtures/graduation.json'
-import { expectFigures, openGraduation, PISA, setRules, workedExample } from './support/graduation'
+import { creditsOf } from '../src/domain/graduation/plannedExams'
+import {
+  expectCredits,
+  expectFigures,
+  openAnswers,
+  openGraduation,
+  PISA,
+  setRules,
+  workedExample
+} from './support/graduation'
 import { anExam, aPlannedExam, threeExams } from './support/samples'
 import { expect, test } from './support/test'
 
@@ -9,12 +18,13 @@ for (const { exams, plan, expected, published } of cases.filter((known) => known
   test(`the career with the published mean ${published.mean}, entered through the screens`, async ({
     student
   }) => {
-    await openGraduation(student, { exams: exams.map(anExam) })
+    const requiredCredits = exams.reduce((sum, { credits }) => sum + credits, 0)
+    await openGraduation(student, { exams: exams.map(anExam), profile: { requiredCredits } })
     await setRules(student, plan.rules)
-    await student.fill({ thesisPoints: plan.thesisPoints })
-    const final = expected.withAll18.replace('L', ' lode possible')
-    await expectFigures(student, { mean: expected.mean, start: expected.start, final })
-    expect(await student.stored('plan:v1')).toEqual(aPlan(plan))
+    await student.fill({ goal: 90, thesisPoints: plan.thesisPoints })
+    const lead = new RegExp(`${expected.withAll18.replace('L', '.*lode possible.')}\\s*and meet your goal`)
+    await expectFigures(student, { mean: expected.mean, start: expected.start, lead })
+    expect(await student.stored('plan:v1')).toEqual(aPlan({ ...plan, goal: 90 }))
   })
 }
 
@@ -27,8 +37,7 @@ for (const { shows, exams, requiredCredits, plan, expected } of forecasts.slice(
       plan: aPlan(listed)
     })
     await student.tap(`goal-${goal}`)
-    const passed = exams.reduce((sum, { grade, credits }) => sum + (grade ? 0 : credits), 0)
-    await student.fill({ thesisPoints, ungradedCredits: (ungradedCredits ?? passed) - passed })
+    await student.fill({ thesisPoints, ungradedTotal: ungradedCredits ?? 0 })
 
     const { mean, start, needed, restCredits, verdict, pointsShort } = expected
     const [withAll18, withAllLode] = [expected.withAll18, expected.withAllLode].map((mark) =>
@@ -37,19 +46,22 @@ for (const { shows, exams, requiredCredits, plan, expected } of forecasts.slice(
     await expectFigures(student, {
       mean,
       start,
-      ...(restCredits > 0 ? { withAll18, withAllLode, rest: String(restCredits) } : { final: withAll18 }),
+      ...(restCredits > 0 ? { withAll18, withAllLode } : { final: '110' }),
       ...(needed && { needed }),
-      ...(pointsShort > 0 && { short: String(pointsShort) }),
+      ...(restCredits > 0 && pointsShort > 0 && { short: String(pointsShort) }),
       lead: {
-        average: new RegExp(`an average of ${needed} in`),
-        short: new RegExp(
-          `^To graduate with ${goal} it takes ${pointsShort} more thesis or bonus points?, even with 30 in all.`
+        average: new RegExp(
+          `^You need an average of ${needed}in the ${restCredits + creditsOf(plan.planned)} credits left`
         ),
-        lodi: /it takes lodi or, with 30 in all, 3 more/,
-        met: /your goal is met/,
+        short: new RegExp(
+          `^It takes ${pointsShort}more thesis or bonus points? to graduate with ${goal}, even with 30 in`
+        ),
+        lodi: /^It takes lodi or, with 30 in all, 3more/,
+        met: /lode possible.*meet your goal/,
         missed: /miss 110L by 1 point/
       }[verdict]
     })
+    if (restCredits > 0) await expectCredits(student, `${restCredits} others`)
     await student.tap('go-back')
     await expect(student.id('card-needed')).toHaveText(needed ?? String(restCredits > 0 ? pointsShort : 110))
   })
@@ -62,40 +74,52 @@ test('three questions give an answer, which is the largest thing on the page', a
       return figures.sort((a, b) => sizeOf(b) - sizeOf(a))[0].dataset.testid
     })
   await openGraduation(student, { exams: threeExams() })
-  await expectFigures(student, { lead: /How many credits/ })
+  await expectFigures(student, { lead: /Give your degree’s credits/ })
   await student.tap('degreeCredits-180')
-  await expectFigures(student, { lead: /What mark do you aim for/ })
+  await expectFigures(student, { lead: /Choose your goal/ })
   await student.tap('goal-110')
-  await expectFigures(student, { lead: /How many points do you expect for the thesis/ })
+  await expectFigures(student, { lead: /Give your thesis points/ })
   expect(await largest()).toBe('graduation-start')
   await expect(student.id('hint-goal')).toBeHidden()
 
-  await student.fill({ thesisPoints: 6, ungradedCredits: 163 })
-  await expect(student.id('error-ungradedCredits')).toContainText('0 to 162')
-  await student.fill({ ungradedCredits: 12 })
-  await expectFigures(student, { lead: 'To graduate with 110 you need an average of 28.29 in 150 credits.' })
+  await student.fill({ thesisPoints: 6, ungradedTotal: 401 })
+  await expect(student.id('error-ungradedTotal')).toContainText('0 to 400')
+  await student.fill({ ungradedTotal: 15 })
+  await expectFigures(student, {
+    lead: 'You need an average of 28.29in the 150 credits left to graduate with 110.'
+  })
   expect(await largest()).toBe('graduation-needed')
-  await expect(student.id('credits-account')).toHaveText('18 passed + 150 others + 12 without a grade = 180')
-  await expect(student.id('hint-ungradedCredits')).toBeHidden()
-  expect(await student.stored('plan:v1')).toEqual(aPlan({ goal: 110, thesisPoints: 6, ungradedCredits: 15 }))
+  await expectCredits(student, '18 passed + 150 others + 12 without a grade = 180')
+  await expect(student.id('hint-ungradedTotal')).toContainText(
+    'Used so far: Inglese B2. 12 credits are left.'
+  )
+  expect(await student.stored('plan:v1')).toEqual(aPlan({ goal: 110, thesisPoints: 6, ungradedTotal: 15 }))
 
   await student.tap('go-back')
   await expect(student.id('card-start')).toBeHidden()
   await student.tap('home-add-exam')
   await student.fill({ credits: 9, resultKind: 'riconosciuto' })
-  await expect(student.id('exam-effect')).toContainText('come out of the 12 that you expect without a grade')
+  await expect(student.id('effect-sentence')).toContainText('in the 141 credits left')
+  await student.fill({ replacesUngraded: true })
+  await expect(student.id('effect-sentence')).toContainText('28.29 in the 150 credits left')
   await student.tap('go-back')
   await student.tap('confirm-accept')
   await student.addExam({ name: 'Tirocinio', credits: 9, resultKind: 'idoneita' })
   await student.tap('tab-home')
   await student.tap('open-graduation')
-  await expectFigures(student, { needed: '28.29', rest: '150' })
-  await expect(student.id('field-ungradedCredits')).toHaveValue('3')
+  await expectFigures(student, { needed: '28.29' })
+  await expect(student.id('field-goal')).toBeHidden()
+  await expect(student.id('graduation-answers')).toContainText(
+    'Your goal: 110Thesis points: 6 · Credits without a grade: 15'
+  )
+  await student.tap('graduation-answers')
+  await expect(student.id('field-ungradedTotal')).toHaveValue('15')
+  await expect(student.id('hint-ungradedTotal')).toContainText('3 credits are left')
 })
 
 test('the form says when a grade ends the goal or secures it, on the last exam too', async ({ student }) => {
   const [early, last] = [forecasts[0], forecasts[9]]
-  const effect = student.id('exam-effect')
+  const effect = student.id('effect-sentence')
   await student.start({
     exams: early.exams.map(anExam),
     profile: { requiredCredits: 180 },
@@ -104,61 +128,51 @@ test('the form says when a grade ends the goal or secures it, on the last exam t
   })
   await student.tap('add-exam')
   await student.fill({ credits: 12, grade: 22 })
-  await expect(effect).toContainText(/^This result ends your goal of 105.*average 26.82 → 1 point short/)
-  await expect(effect).not.toContainText('Starting mark')
+  await expect(effect).toContainText(
+    /goal of 105 is out of reach: even 30 in the 18 credits left leaves you 1 point short/
+  )
   await student.fill({ grade: 30, credits: 30 })
-  await expect(effect).toContainText(/^This result secures your goal of 105.*met, with 106$/)
+  await expect(effect).toContainText('your goal of 105 is secure: you would graduate with 106')
   await student.fill({ grade: 28, credits: 12 })
-  await expect(effect).toContainText(/^Weighted mean.*Average needed for 10526.82 → 26.04/)
+  await expect(effect).toContainText('you need an average of 26.04 in the 18 credits left')
   await student.tap('go-back')
   await student.tap('confirm-accept')
 
   await student.start({ exams: last.exams.slice(0, -1).map(anExam), plan: last.plan, tab: 'exams' })
   await student.tap('add-exam')
   await student.fill({ credits: last.exams.at(-1).credits, grade: 22 })
-  await expect(effect).toContainText(/ends your goal of 110L.*→ missed by 1 point/)
+  await expect(effect).toContainText('110 e lode is out of reach: you would graduate with 110.')
   await student.fill({ grade: 30 })
-  await expect(effect).toContainText(/makes 110 e lode possible.*→ met, with 110 \(lode possible\)/)
+  await expect(effect).toContainText('up to the commission: you would graduate with 110 (lode possible)')
 })
 
 test('until the questions are answered, Home asks them and the form gives no verdict', async ({
   student
 }) => {
   for (const [question, stored] of [
-    ['How many credits', { plan: aPlan({ goal: 105, thesisPoints: 5 }) }],
-    ['How many points', { plan: aPlan({ goal: 110 }), profile: { requiredCredits: 180 } }]
+    ['Give your degree’s credits', { plan: aPlan({ goal: 105, thesisPoints: 5 }) }],
+    ['Give your thesis points', { plan: aPlan({ goal: 110 }), profile: { requiredCredits: 180 } }]
   ]) {
     await student.start({ exams: threeExams(), ...stored })
     await expect(student.id('open-graduation')).toContainText(question)
     await expect(student.id('card-needed')).toBeHidden()
     await student.tap('home-add-exam')
     await student.fill({ credits: 6, grade: 18 })
-    await expect(student.id('exam-effect')).toHaveText(/^Weighted mean.*91.14$/)
+    await expect(student.id('effect-sentence')).toHaveText('With this result, your degree base is 91.14.')
     await student.tap('go-back')
     await student.tap('confirm-accept')
   }
 })
 
-test('a guess for another exam neither secures nor ends the goal', async ({ student }) => {
-  const { exams, plan } = forecasts[0]
-  for (const [guess, grade, outcome] of [
-    [30, 24, 'met, with 105'],
-    [25, 27, 'missed by 1 point']
-  ]) {
-    const planned = [aPlannedExam({ name: 'Basi di dati', credits: 18, grade: guess })]
-    await student.start({
-      exams: exams.map(anExam),
-      profile: { requiredCredits: 180 },
-      plan: { ...plan, planned }
-    })
-    await student.tap('home-add-exam')
-    await student.fill({ credits: 12, grade })
-    await expect(student.id('exam-effect')).toContainText(
-      new RegExp(`^Weighted mean.*${outcome}.*expected grades`)
-    )
-    await student.tap('go-back')
-    await student.tap('confirm-accept')
-  }
+test('with one exam left, Home and Graduation name it and give a whole grade', async ({ student }) => {
+  await student.start({
+    exams: threeExams(),
+    profile: { requiredCredits: 24 },
+    plan: aPlan({ goal: 100, thesisPoints: 2, planned: [aPlannedExam({ name: 'Reti' })] })
+  })
+  await expect(student.id('card-verdict')).toHaveText('You need 25 in Reti to graduate with 100.')
+  await student.tap('open-graduation')
+  await expectFigures(student, { lead: 'You need 25in Reti to graduate with 100.' })
 })
 
 test('where whole exams are dropped, no average and no pass is promised', async ({ student }) => {
@@ -168,12 +182,13 @@ test('where whole exams are dropped, no average and no pass is promised', async 
     plan: aPlan({
       rules: { dropCount: 1 },
       goal: 100,
-      ungradedCredits: 0,
+      thesisPoints: 0,
+      ungradedTotal: 0,
       planned: [aPlannedExam({ credits: 12 }), aPlannedExam({ credits: 3 })]
     })
   })
-  await expectFigures(student, { lead: /in every exam.*Unequal grades can give less/ })
-  await expect(student.id('graduation-lead')).not.toContainText(/any pass|average/)
+  await expectFigures(student, { lead: /in each exam.*gives a final mark of.*try unequal grades in What if/ })
+  await expect(student.id('graduation-lead')).not.toContainText(/any pass|average|at least|you need/i)
   await expect(student.page.getByText('Mean by your course’s rules')).toBeVisible()
 })
 
@@ -181,7 +196,8 @@ test('an untouched plan invites, shows Home’s own figures and stores nothing',
   await student.start({ exams: threeExams() })
   await expect(student.id('open-graduation')).toContainText('Plan your graduation')
   await student.tap('open-graduation')
-  await expectFigures(student, { mean: '27.60', start: '101.20', final: '101' })
+  await expectFigures(student, { mean: '27.60', start: '101.20' })
+  await expect(student.id('graduation-final')).toBeHidden()
   expect(await student.stored('plan:v1')).toBeNull()
 })
 
@@ -189,10 +205,13 @@ test('the page and the card answer with the average needed, and a tap shows the 
   student
 }) => {
   await student.start(workedExample())
-  await expect(student.id('open-graduation')).toContainText(/Starting mark101.13Average needed for 10526.97/)
+  await expect(student.id('card-start')).toHaveText('101.13')
+  await expect(student.id('card-verdict')).toHaveText(
+    'An average of 26.97 in the 15 credits left (2 exams) is enough to graduate with 105.'
+  )
   await student.tap('open-graduation')
   await expectFigures(student, {
-    lead: 'To graduate with 105 you need an average of 26.97 in 15 credits (2 exams). This covers only the exams listed.',
+    lead: 'An average of 26.97in the 15 credits left (2 exams) is enough to graduate with 105.',
     withAll18: '94',
     withAllLode: '110 lode possible'
   })
@@ -208,19 +227,18 @@ test('the page and the card answer with the average needed, and a tap shows the 
 })
 
 test('the goal and the points are saved as they are typed', async ({ student }) => {
-  await openGraduation(student, workedExample())
+  await openAnswers(student, workedExample())
   await student.tap('goal-lode')
-  await expectFigures(student, { short: '3', lead: /it takes lodi/ })
+  await expectFigures(student, { short: '3', lead: /^It takes lodi/ })
   await student.fill({ goal: 90, bonusPoints: '1,5' })
-  await expectFigures(student, { needed: '18.00', lead: /any pass will do/, withAll18: '95' })
-  await student.restart()
-  await student.tap('open-graduation')
+  await expectFigures(student, { needed: '18.00', lead: /^Any pass will do/, withAll18: '95' })
+  await openAnswers(student)
   await expect(student.id('field-goal')).toHaveValue('90')
   await expect(student.id('field-bonusPoints')).toHaveValue('1.5')
 })
 
 test('points out of range leave the earlier value, and ask before they are lost', async ({ student }) => {
-  await openGraduation(student, workedExample())
+  await openAnswers(student, workedExample())
   await student.id('field-thesisPoints').clear()
   await student.id('field-thesisPoints').pressSequentially('16', { delay: 80 })
   await expect(student.id('error-thesisPoints')).toContainText('Not saved. Enter 0 to 15')
@@ -232,7 +250,7 @@ test('points out of range leave the earlier value, and ask before they are lost'
 })
 
 test('a failed write is shown at its field, and can be tried again', async ({ student }) => {
-  await openGraduation(student, workedExample())
+  await openAnswers(student, workedExample())
   const mend = await student.breakWrites()
   await student.fill({ thesisPoints: 6 })
   await student.expectToast('Could not save')

@@ -1,3 +1,4 @@
+import { thirdYear } from './support/graduation'
 import { anExam, manyExams, threeExams } from './support/samples'
 import { expect, test } from './support/test'
 
@@ -56,7 +57,7 @@ test('with its only grade switched off, no figure asks for a graded exam', async
   await student.start({
     exams: [anExam({ inAverage: false })],
     profile: { requiredCredits: 180 },
-    plan: { ungradedCredits: 180 }
+    plan: { goal: 100, thesisPoints: 0, ungradedTotal: 180 }
   })
   await student.tap('stat-weightedMean')
   await expect(student.id('working')).toHaveText('This figure needs a grade that counts in the average.')
@@ -92,6 +93,20 @@ test('a course with the arithmetic mean leads with it, and all eight figures sta
     '1'
   ])
 })
+
+for (const locale of ['en-GB', 'it-IT']) {
+  test.describe(locale, () => {
+    test.use({ locale })
+    test('with everything in use, Home fits 390×844 without scrolling', async ({ student, page }) => {
+      await student.start(thirdYear())
+      const stats = page.getByTestId(/^stat-/)
+      await expect(stats).toHaveCount(8)
+      const others = ['card-start', 'credits-progress', 'next-sitting', 'next-deadline', 'card-verdict']
+      for (const figure of [...(await stats.all()), ...others.map(student.id)])
+        await expect(figure).toBeInViewport({ ratio: 1 })
+    })
+  })
+}
 
 test('the empty state never flashes while the record loads', async ({ student, page }) => {
   await page.addInitScript(() => {

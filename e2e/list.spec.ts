@@ -1,3 +1,4 @@
+import { thirdYear } from './support/graduation'
 import { anExam, CSV_HEADER, manyExams, threeExams } from './support/samples'
 import { Student } from './support/student'
 import { expect, test } from './support/test'
@@ -61,6 +62,42 @@ test('a long list draws few rows, and the "+" leaves the last one clear', async 
   }).toPass()
   expect(await student.rows().count()).toBeLessThan(80)
 })
+
+test('the list is grouped by course year, also after a restart, until it is ordered by date again', async ({
+  student
+}) => {
+  await student.start({ exams: threeExams(), tab: 'exams' })
+  await student.chooseFromMenu('group')
+  const headings = ['Year 23 credits', 'Year 115 credits · mean 27.60']
+  await expect(student.id('year-heading')).toHaveText(headings)
+  await student.start({ tab: 'exams' })
+  await expect(student.id('year-heading')).toHaveText(headings)
+  await student.chooseFromMenu('group')
+  await expect(student.id('year-heading')).toHaveCount(0)
+  await expect(student.rows()).toHaveText([/Inglese/, /Fisica/, /Analisi/])
+})
+
+for (const [list, segment, lastId, groupsByYear] of [
+  ['the list by date', 'exams-passed', 'exam-row', false],
+  ['the grouped list', 'exams-passed', 'exam-row', true],
+  ['the exams to take', 'exams-to-take', 'open-what-if', false]
+]) {
+  test(`at the end of ${list}, the "+" covers no row`, async ({ student, page }) => {
+    await page.setViewportSize({ width: 360, height: 640 })
+    const { exams, plan } = thirdYear()
+    await student.start({ exams, plan: { ...plan, groupsByYear }, tab: 'exams' })
+    await student.tap(segment)
+    await expect(async () => {
+      await student.id('exam-list').evaluate((rows) => (rows.scrollTop = rows.scrollHeight))
+      await expect(student.id(lastId).last()).toBeInViewport({ ratio: 1, timeout: 500 })
+      const [last, add] = [
+        await student.id(lastId).last().boundingBox(),
+        await student.id('add-exam').boundingBox()
+      ]
+      expect(last.y + last.height).toBeLessThanOrEqual(add.y)
+    }).toPass()
+  })
+}
 
 test('a new search starts at its first match', async ({ student }) => {
   await student.start({ exams: manyExams(400), tab: 'exams' })

@@ -34,6 +34,8 @@ test('check 11: the profile persists, and Home shows progress against it', async
 
 test('filled fields can be emptied again', async ({ student }) => {
   await student.start({ profile: GIULIA, tab: 'profile' })
+  for (const id of ['field-gender', 'clear-gender', 'field-degreeType', 'clear-degreeType'])
+    await student.tap(id)
   await save(student, {
     firstName: '',
     surname: '',
@@ -41,11 +43,10 @@ test('filled fields can be emptied again', async ({ student }) => {
     university: '',
     studentId: '',
     enrolmentYear: '',
-    gender: 'female',
-    requiredCredits: '',
-    degreeType: 'bachelor'
+    requiredCredits: ''
   })
   await student.expectToast('Profile saved')
+  expect(await student.stored('profile:v1')).toMatchObject({ gender: null, degreeType: null })
   await student.tap('tab-home')
   await expect(student.id('set-up-profile')).toBeVisible()
   await expect(student.id('credits-progress')).toBeHidden()
@@ -102,13 +103,26 @@ test('unsaved edits are marked, and leaving asks', async ({ student }) => {
   await expect(student.id('home')).toContainText('Anna Bianchi')
 })
 
+test('the links are in sight at the top, and leaving by one offers to save the edits', async ({
+  student
+}) => {
+  await student.start({ profile: GIULIA, tab: 'profile' })
+  for (const id of ['open-backups', 'profile-deadlines', 'profile-degrees'])
+    await expect(student.id(id)).toBeInViewport({ ratio: 1 })
+  await student.fill({ firstName: 'Anna' })
+  await student.tap('profile-deadlines')
+  await student.tap('confirm-save')
+  await expect(student.id('no-deadlines')).toBeVisible()
+  expect(await student.stored('profile:v1')).toMatchObject({ ...GIULIA, firstName: 'Anna' })
+})
+
 test('a degree type fills in empty credits, and a profile without a name counts as set up', async ({
   student
 }) => {
   await student.start({ tab: 'profile' })
   await student.fill({ degreeType: 'master' })
   await expect(student.id('field-requiredCredits')).toHaveValue('120')
-  await save(student, { degreeType: 'master' })
+  for (const id of ['field-degreeType', 'clear-degreeType', 'save-profile']) await student.tap(id)
   await student.expectToast('Profile saved')
   await student.tap('tab-home')
   await expect(student.id('credits-progress')).toContainText('0 / 120')

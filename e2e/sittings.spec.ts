@@ -1,6 +1,6 @@
 import { aPlan } from '../src/__tests__/support/plans'
 import { inRow, openPlanned, showPlanned, tellOutcome } from './support/graduation'
-import { aPlannedExam, threeExams } from './support/samples'
+import { aDeadline, aPlannedExam, threeExams } from './support/samples'
 import { expect, test } from './support/test'
 
 test.use({ viewport: { width: 360, height: 640 } })
@@ -32,7 +32,7 @@ test('dated exams come first, soonest first, and Home shows the next one only if
   await student.tap('tab-exams')
   await expect(student.id('exams-passed')).toBeChecked()
   await student.expectStats(UNTOUCHED)
-  await expect(student.id('next-sitting')).toContainText('Fisica II, in 12 days')
+  await expect(student.id('next-sitting')).toContainText('Fisica IIIn 12 days')
   await student.tap('next-sitting')
   await expect(student.id('exams-to-take')).toBeChecked()
   await student.tap('tab-home')
@@ -59,9 +59,9 @@ test('left open overnight, Home asks how it went, and Passed opens the form on t
   page
 }) => {
   await student.start(planning({ name: 'Fisica II', date: '2026-01-11', notes: 'Con lo scritto' }))
-  await expect(student.id('next-sitting')).toContainText('Fisica II, tomorrow')
+  await expect(student.id('next-sitting')).toContainText('Fisica IITomorrow')
   await page.clock.fastForward('14:01:00')
-  await expect(student.id('next-sitting')).toContainText('Fisica II, today. How did it go?')
+  await expect(student.id('next-sitting')).toContainText('Fisica IIToday. How did it go?')
   await page.clock.fastForward('48:00:00')
   await expect(student.id('next-sitting')).toContainText('11 Jan 2026. How did it go?')
 
@@ -106,7 +106,7 @@ test('a sitting that was not taken is no attempt', async ({ student }) => {
   await student.tap('outcome-skipped')
   await student.fill({ next: '2026-01-30' })
   await student.tap('save-sitting')
-  await expect(student.id('next-sitting')).toContainText('Reti, in 20 days')
+  await expect(student.id('next-sitting')).toContainText('RetiIn 20 days')
   expect(await planned(student)).toMatchObject([{ attempts: [] }])
 })
 
@@ -133,12 +133,77 @@ test('a grade is refused in the form, for a planned exam and for a new one', asy
   await student.expectStats(UNTOUCHED)
 })
 
+test('a refusal is compared with accepting the grade, and names the deadline that it costs', async ({
+  student
+}) => {
+  const { exams, plan } = planning({ name: 'Reti', date: '2026-01-10' })
+  const deadlines = [aDeadline({ name: 'Borsa', credits: 24, by: '2026-02-28' })]
+  await student.start({ exams, plan: { ...plan, deadlines } })
+  await student.tap('next-sitting')
+  await student.tap('outcome-passed')
+  await student.fill({ grade: 18 })
+  await expect(student.id('effect-sentence')).toHaveText(
+    'With this result, you have the credits for “Borsa”.'
+  )
+  await student.tap('refuse-grade')
+  const card = student.dialog().getByTestId('grade-effect')
+  await expect(card).toContainText('accepting and refusing24.86 → 27.60')
+  await expect(card).toContainText(
+    'If you refuse, “Borsa” is not met, and no planned sittings cover the gap.'
+  )
+  await student.fill({ next: '2026-02-10' })
+  await expect(card).toContainText('“Borsa” is not met yet, and rests on your planned sittings')
+  await student.tap('confirm-accept')
+  await expect(student.id('next-sitting')).toContainText('RetiIn 31 days')
+  await student.expectStats(UNTOUCHED)
+})
+
+test('a part and a wait for the result are noted, and the pass keeps the day that was awaited', async ({
+  student
+}) => {
+  await openPlanned(student, planning({ name: 'Reti', date: '2026-01-05' }))
+  await tellOutcome(student, 'Reti', 'part')
+  await student.fill({ part: 'Scritto', grade: 27, next: '2026-01-08' })
+  await student.tap('save-sitting')
+  await expect(student.id('planned-row')).toContainText('Scritto passed (27)')
+  await tellOutcome(student, 'Reti', 'waiting')
+  await student.tap('save-sitting')
+  await expect(student.id('planned-row')).toContainText('Waiting for the result of 8 Jan 2026')
+  await student.expectStats(UNTOUCHED)
+  await expect(student.id('next-sitting')).toBeHidden()
+
+  await showPlanned(student)
+  await tellOutcome(student, 'Reti', 'passed')
+  await expect(student.id('attempt')).toContainText(['5 Jan 2026: Scritto passed (27)'])
+  await student.fill({ grade: 28 })
+  await student.tap('save-exam')
+  await expect(student.id('no-planned')).toBeVisible()
+  expect((await student.stored())[3]).toMatchObject({
+    date: '2026-01-08',
+    grade: 28,
+    attempts: [{ part: 'Scritto' }]
+  })
+})
+
+test('an unanswered sitting does not hide the next ones on Home', async ({ student }) => {
+  await student.start(
+    planning(
+      { name: 'Reti', date: '2026-01-05' },
+      { name: 'Logica', date: '2026-01-22' },
+      { name: 'Ottica', date: '2026-01-22' }
+    )
+  )
+  await expect(student.id('next-sitting')).toContainText('Reti5 Jan 2026. How did it go?')
+  await expect(student.id('other-sittings')).toHaveText('Next: Logica, in 12 days · 1 more that day')
+})
+
 test('a recorded exam goes back to the exams to take, and Undo brings it back whole', async ({ student }) => {
   const exams = threeExams()
   await student.start({ exams, tab: 'exams' })
   await student.row('Fisica I').click()
   await student.tap('move-back')
-  await expect(student.id('delete-effect')).toContainText('27.60 → 30.00')
+  await expect(student.dialog().getByTestId('grade-effect')).toContainText('27.60 → 30.00')
+  await student.fill({ asRefused: true })
   await student.tap('confirm-accept')
   await expect(inRow(student, 'Fisica I', 'edit-planned')).toContainText('6 credits · 2nd attempt')
   expect(await student.stored()).toHaveLength(2)

@@ -5,19 +5,23 @@ test.use({ viewport: { width: 360, height: 640 } })
 
 const CHIMICA = { name: 'Chimica', credits: 6, grade: 28 }
 
-/** The controls in sight that the toast lies over. */
+/** The titles and pinned controls that the toast lies over. What is in a list or a form can be scrolled clear of it. */
 const coveredControls = (student) =>
   student.id('toast').evaluate((toast) => {
     const { left, right, top, bottom } = toast.getBoundingClientRect()
     const covered = new Set()
     for (let x = left; x < right; x += 4) {
       for (let y = top; y < bottom; y += 4)
-        covered.add(document.elementFromPoint(x, y)?.closest('button, input, [role=button]'))
+        covered.add(document.elementFromPoint(x, y)?.closest('button, input, [role=button], h1'))
     }
-    return [...covered].filter(Boolean).map((control) => control.outerHTML)
+    const scrolls = (element) =>
+      !!element && (getComputedStyle(element).overflowY === 'auto' || scrolls(element.parentElement))
+    return [...covered].filter((control) => control && !scrolls(control)).map((control) => control.outerHTML)
   })
 
-test('a toast names its exam, and covers no control on the form, the list or Home', async ({ student }) => {
+test('a toast names its exam, and covers no pinned control or title on the form, the list or Home', async ({
+  student
+}) => {
   async function expectClear(text) {
     await student.expectToast(text)
     await expect(student.id('toast')).toBeInViewport({ ratio: 1 })
@@ -60,3 +64,33 @@ test('a toast goes with the next action', async ({ student, page }) => {
   await page.keyboard.type('B')
   await expectGone()
 })
+
+for (const [reducedMotion, moves] of [
+  ['no-preference', true],
+  ['reduce', false]
+]) {
+  test(`with motion set to ${reducedMotion}, the sign for a 30L ${moves ? 'springs' : 'stands still'}`, async ({
+    student,
+    page
+  }) => {
+    await page.emulateMedia({ reducedMotion })
+    await student.start({ exams: threeExams() })
+    await student.addExam(CHIMICA)
+    await student.expectToast('Saved: Chimica')
+    await expect(student.id('lode-celebration')).toBeHidden()
+
+    await page.evaluate(() => {
+      window.transforms = new Set()
+      new MutationObserver(() => {
+        const sign = document.querySelector('[data-testid=lode-celebration]')
+        if (sign) window.transforms.add(sign.style.transform)
+      }).observe(document, { attributes: true, childList: true, subtree: true })
+    })
+    await student.addExam({ name: 'Logica', credits: 6, grade: 30, lode: true })
+    await student.expectToast('30 e lode, well done!')
+    await expect(student.id('lode-celebration')).toBeHidden()
+    const poses = await page.evaluate(() => window.transforms.size)
+    if (moves) expect(poses).toBeGreaterThan(1)
+    else expect(poses).toBe(1)
+  })
+}

@@ -47,6 +47,14 @@ test('a later delete joins the offer with 8 seconds of its own, and each comes b
   await expect.poll(() => student.stored()).toEqual(exams)
 })
 
+test('two quick taps undo two deletions', async ({ student }) => {
+  await student.deleteRow(student.row('Analisi I'))
+  await expect(student.id('undo-bar')).toContainText('1 more to undo')
+  await student.id('undo-delete').dblclick()
+  await expect(student.rows()).toHaveText([/Inglese/, /Fisica/, /Analisi/])
+  expect(await student.stored()).toEqual(exams)
+})
+
 test('its time stands still while a form or a dialog hides it', async ({ student, page }) => {
   await student.tap('add-exam')
   await expect(student.id('field-name')).toBeVisible()

@@ -11,6 +11,7 @@ export const degreesScenes = {
   'new degree': scene({ tab: 'profile' }, 'degree-new', 'save-degree', shows('error-newDegree')),
   'no room for a degree': scene(six, 'degree-new', shows('degrees-full')),
   'Home of a finished degree': scene(two, shows('final-mark')),
+  'Home of the only degree, finished': scene(finished, shows('home-next-degree')),
   'form that names its degree': scene({ ...two, tab: 'exams' }, 'add-exam', shows('save-exam')),
   degrees: scene(two, 'degree-switch', shows('degree-row')),
   'final mark': scene(two, 'degree-switch', tapsFirst('degree-edit'), 'save-finish', shows('error-mark')),

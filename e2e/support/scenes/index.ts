@@ -7,6 +7,7 @@ import { graduationScenes } from './graduation'
 import { homeScenes } from './home'
 import { importingScenes } from './importing'
 import { listScenes } from './list'
+import { savingScenes } from './saving'
 import { storageScenes } from './storage'
 import { termScenes } from './term'
 
@@ -21,6 +22,7 @@ export const SCENES = {
   ...homeScenes,
   ...importingScenes,
   ...listScenes,
+  ...savingScenes,
   ...storageScenes,
   ...termScenes
 }

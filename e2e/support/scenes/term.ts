@@ -33,17 +33,27 @@ const toTake = (...steps) => scene({ ...term, tab: 'exams' }, 'exams-to-take', .
 const sitting = (outcome, ...steps) => scene(term, 'next-sitting', `outcome-${outcome}`, ...steps)
 
 export const termScenes = {
-  'Home with a sitting and a deadline': scene(term, shows('next-deadline')),
+  'Home with a sitting and two deadlines': scene(term, shows('next-deadline'), shows('missed-deadline')),
   'exams to take': toTake((student) => student.id('exam-search').fill('r'), shows('other-matches')),
   'no exams to take': scene({ tab: 'exams' }, 'exams-to-take', shows('no-planned')),
-  'trying a grade': toTake(tapsFirst('try-grade'), shows('tried-outcome')),
+  'all exams to take': toTake(shows('how-did-it-go')),
+  'planning a name again': toTake(
+    'add-exam',
+    fills({ name: 'Reti', credits: 6 }),
+    'save-planned',
+    shows('confirm-accept')
+  ),
   'planned exam form': toTake(
     tapsFirst('edit-planned'),
     fills({ name: '' }),
     'save-planned',
     shows('error-name')
   ),
-  'how did it go': sitting('refused', 'save-sitting', shows('error-grade')),
+  'how did it go': scene(term, 'next-sitting', shows('outcome-skipped')),
+  'refused grade’s error': sitting('refused', 'save-sitting', shows('error-grade')),
+  'refused grade’s effect': sitting('refused', fills({ grade: 19 }), shows('grade-effect')),
+  'passed a part': sitting('part', shows('field-part')),
+  'waiting for the result': sitting('waiting', shows('field-next')),
   'form of a passed exam': sitting('passed', fills({ grade: 18 }), shows('refuse-grade')),
   'refusing a grade': sitting('passed', fills({ grade: 18 }), 'refuse-grade', shows('field-next')),
   'moving back': scene(
