@@ -68,14 +68,20 @@ export function useDraftForm<Draft extends object, Value>({
 
   // An error that appeared during a press would move the control under the finger.
   const afterPress = useAfterPress()
+  // A press on Save blurs a field too, but Save has then checked them all.
+  const submitted = useRef<Draft>(undefined)
   // An empty field waits for Save, as the student may be coming back to it.
   const blur = useHandlers(
     draft,
-    (field) => () => afterPress(() => latest.current[field] !== '' && setFieldTouched(field))
+    (field) => () =>
+      afterPress(
+        () => latest.current !== submitted.current && latest.current[field] !== '' && setFieldTouched(field)
+      )
   )
 
   async function submit(save: (value: Value) => Promise<void>) {
     clearToast()
+    submitted.current = latest.current
     const { value, errors: invalid = {} } = validate(latest.current)
     if (value) return save(value)
     // Submitting makes Formik show every error.
