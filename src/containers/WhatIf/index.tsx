@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { FlatList, StyleSheet, View } from 'react-native'
 import { AppText } from '@/components/basics/AppText'
 import { Button } from '@/components/basics/Button'
+import { IconButton } from '@/components/basics/IconButton'
 import { Message } from '@/components/feedback/Message'
 import { surfaces } from '@/components/layout/surfaces'
 import { TitleBar } from '@/components/layout/TitleBar'
@@ -32,13 +33,17 @@ export function WhatIf({ onAdd, onBack }: { onAdd: () => void; onBack: () => voi
     if (await withErrorToast(record.clearTriedGrades())) setClearings(clearings + 1)
   }
 
-  const clearButton = rows.some(isTried) && (
-    <Button testID="what-if-clear" look="bare" label={t('whatIf.clear')} onPress={clear} />
+  const clearProps = { testID: 'what-if-clear', label: t('whatIf.clear'), onPress: clear }
+  // A large word would leave the title no room.
+  const clearButton = hasLargeText ? (
+    <IconButton {...clearProps} icon="refresh-outline" />
+  ) : (
+    <Button {...clearProps} look="bare" />
   )
 
   return (
     <View style={styles.page}>
-      <TitleBar title={t('whatIf.title')} onBack={onBack} action={clearButton} />
+      <TitleBar title={t('whatIf.title')} onBack={onBack} action={rows.some(isTried) && clearButton} />
       {rows.length > 0 && !hasLargeText && (
         <View style={styles.pinned}>
           <TriedEffect />

@@ -4,12 +4,11 @@ import { StyleSheet, View } from 'react-native'
 import { AppText } from '@/components/basics/AppText'
 import { Button } from '@/components/basics/Button'
 import { Icon } from '@/components/basics/Icon'
-import { surfaces } from '@/components/layout/surfaces'
 import { namesakesOf } from '@/domain/exams/examMatching'
 import { canLink, doubtsOf, linkOf, replaceable, retakeOf, suggestionsOf } from '@/domain/saving/examEntry'
 import { currentLink, type Link } from '@/domain/saving/link'
 import { recordedWords } from '@/languages/plannedText'
-import { sizes, space } from '@/theme'
+import { sizes, space, useTextWidth } from '@/theme'
 import type { EntryForm } from '../hooks/useEntryForm'
 import { Suggestions } from './Suggestions'
 
@@ -28,6 +27,8 @@ type Props = { form: EntryForm; onChange: () => void }
 export function LinkLine({ form, onChange }: Props) {
   const { t } = useTranslation()
   const { draft, context } = form
+  // With large text the buttons wrap under the words.
+  const wordsStyle = [styles.words, { flexBasis: useTextWidth(120) }]
   const { target } = draft.linking
   const linked = target.replaced ?? target.planned
   const recorded = replaceable(draft, context).at(-1)
@@ -50,7 +51,9 @@ export function LinkLine({ form, onChange }: Props) {
                 {t('link.maybe')}
               </AppText>
             )}
-            <Suggestions exams={suggestions} onChoose={form.suggest} />
+            <View style={wordsStyle}>
+              <Suggestions exams={suggestions} onChoose={form.suggest} />
+            </View>
           </>
         ) : (
           <>
@@ -59,7 +62,7 @@ export function LinkLine({ form, onChange }: Props) {
               color={warning ? 'warning' : linked ? 'primary' : 'textSecondary'}
               size={18}
             />
-            <AppText font="meta" color={warning ? 'warning' : 'textSecondary'} style={surfaces.fill}>
+            <AppText font="meta" color={warning ? 'warning' : 'textSecondary'} style={wordsStyle}>
               {warning ?? linkText(t, linkOf(draft, context.original), draft.name)}
             </AppText>
             {doubt && (
@@ -86,7 +89,7 @@ export function LinkLine({ form, onChange }: Props) {
       {recorded && !target.replaced && (
         <View style={styles.line}>
           <Icon name="repeat" color="textSecondary" size={18} />
-          <AppText font="meta" color="textSecondary" style={surfaces.fill}>
+          <AppText font="meta" color="textSecondary" style={wordsStyle}>
             {t('link.recorded', recordedWords(t, recorded))}
           </AppText>
           <Button
@@ -105,6 +108,13 @@ export function LinkLine({ form, onChange }: Props) {
 const styles = StyleSheet.create({
   // The buttons' targets reach into the form's spacing.
   lines: { marginVertical: -space.tight },
-  line: { flexDirection: 'row', alignItems: 'center', gap: space.choices },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: space.choices
+  },
+  words: { flexGrow: 1, flexShrink: 1 },
   button: { minHeight: sizes.touch, paddingHorizontal: space.tight }
 })

@@ -4,7 +4,7 @@ import { AppText } from '@/components/basics/AppText'
 import { Tappable } from '@/components/basics/Tappable'
 import type { PlannedExam } from '@/domain/graduation/plan'
 import { amountText } from '@/languages/graduationText'
-import { colors, radii, space } from '@/theme'
+import { colors, radii, space, useTextWidth } from '@/theme'
 
 const MAX_SUGGESTIONS = 4
 
@@ -12,6 +12,7 @@ type Props = { exams: readonly PlannedExam[]; onChoose: (exam: PlannedExam) => v
 
 export function Suggestions({ exams, onChoose }: Props) {
   const { t } = useTranslation()
+  const maxWidth = useTextWidth(220)
   return (
     <ScrollView
       testID="suggestions"
@@ -28,7 +29,7 @@ export function Suggestions({ exams, onChoose }: Props) {
           testID="suggestion"
           preventDoubleTap
           onPress={() => onChoose(exam)}
-          style={styles.chip}
+          style={[styles.chip, { maxWidth }]}
         >
           <AppText font="label" color="primary" numberOfLines={1}>
             {exam.name}
@@ -45,7 +46,6 @@ export function Suggestions({ exams, onChoose }: Props) {
 const styles = StyleSheet.create({
   chips: { gap: space.small },
   chip: {
-    maxWidth: 220,
     justifyContent: 'center',
     paddingHorizontal: space.medium,
     borderRadius: radii.input,
