@@ -7,6 +7,7 @@ import { IconButton } from '@/components/basics/IconButton'
 import { Message } from '@/components/feedback/Message'
 import { surfaces } from '@/components/layout/surfaces'
 import { TitleBar } from '@/components/layout/TitleBar'
+import { useRowHeights } from '@/components/lists/useRowHeights'
 import { withErrorToast } from '@/containers/shared/record/withErrorToast'
 import type { PlannedExam } from '@/domain/graduation/plan'
 import { soonestFirst } from '@/domain/graduation/sittings'
@@ -17,8 +18,9 @@ import { TriedEffect } from './TriedEffect'
 import { TriedRow } from './TriedRow'
 
 const ROWS_IN_SIGHT = 8
+const ROW_HEIGHT = 80
 
-const renderRow = ({ item }: { item: PlannedExam }) => <TriedRow exam={item} />
+const idOf = ({ id }: PlannedExam) => id
 
 export function WhatIf({ onAdd, onBack }: { onAdd: () => void; onBack: () => void }) {
   const { t } = useTranslation()
@@ -28,6 +30,7 @@ export function WhatIf({ onAdd, onBack }: { onAdd: () => void; onBack: () => voi
   const [clearings, setClearings] = useState(0)
   // With large text the card would leave the rows no room, so it scrolls with them.
   const hasLargeText = useLargeText()
+  const { getItemLayout, measureRow, measureHeader } = useRowHeights(idOf, ROW_HEIGHT)
 
   async function clear() {
     if (await withErrorToast(record.clearTriedGrades())) setClearings(clearings + 1)
@@ -52,12 +55,26 @@ export function WhatIf({ onAdd, onBack }: { onAdd: () => void; onBack: () => voi
       <FlatList
         key={clearings}
         data={rows}
-        renderItem={renderRow}
+        getItemLayout={getItemLayout}
+        renderItem={({ item }) => (
+          <View
+            onLayout={({ nativeEvent }) => measureRow(item, nativeEvent.layout.height)}
+            style={styles.item}
+          >
+            <TriedRow exam={item} />
+          </View>
+        )}
         initialNumToRender={ROWS_IN_SIGHT}
         windowSize={3}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[surfaces.content, styles.list]}
-        ListHeaderComponent={rows.length > 0 && hasLargeText ? <TriedEffect /> : null}
+        ListHeaderComponent={
+          rows.length > 0 && hasLargeText ? (
+            <View onLayout={measureHeader} style={styles.item}>
+              <TriedEffect />
+            </View>
+          ) : null
+        }
         ListFooterComponent={
           rows.length > 0 ? (
             <AppText font="meta" color="textSecondary" centred>
@@ -83,5 +100,7 @@ export function WhatIf({ onAdd, onBack }: { onAdd: () => void; onBack: () => voi
 const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: colors.page },
   pinned: { paddingHorizontal: space.gutter, paddingTop: space.medium },
-  list: { paddingTop: space.medium, gap: space.tiles }
+  // FlatList does not count a gap in its rows' heights, and would stop short of the last ones.
+  list: { paddingTop: space.medium, gap: 0 },
+  item: { paddingBottom: space.tiles }
 })
