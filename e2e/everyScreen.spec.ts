@@ -5,7 +5,13 @@ import { expect, test } from './support/test'
 
 test.use({ expectedError: /Planted/ })
 
+// Axe judges the contrast of nothing that lies under another element, even the transparent layer that holds the toasts.
+const WITHOUT_TOAST_LAYER = `
+  div:has(> div > [data-testid=toastAnimatedContainer]) { visibility: hidden }
+  [data-testid=toast] { visibility: visible }`
+
 async function seriousViolations(page) {
+  await page.addStyleTag({ content: WITHOUT_TOAST_LAYER })
   // The app has no frames, for which alone axe would open a second page.
   const axe = new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'] })
   return (await axe.analyze()).violations
@@ -40,7 +46,7 @@ test.describe('at 320 points, in Italian', () => {
 
   test('the checks find planted faults', async ({ student, page }) => {
     await SCENES.profile(student)
-    await student.id('field-requiredCredits').evaluate((field) =>
+    await student.id('field-firstName').evaluate((field) =>
       field.parentElement.insertAdjacentHTML(
         'afterend',
         `<div style="color: #ccc">Pallido</div>

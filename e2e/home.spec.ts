@@ -87,10 +87,10 @@ test('a course with the arithmetic mean leads with it, and all eight figures sta
     '99.00',
     '3',
     '2',
-    '27.60',
-    '101.20',
     '18',
-    '1'
+    '1',
+    '27.60',
+    '101.20'
   ])
 })
 

@@ -80,7 +80,7 @@ test('the list is grouped by course year, also after a restart, until it is orde
 for (const [list, segment, lastId, groupsByYear] of [
   ['the list by date', 'exams-passed', 'exam-row', false],
   ['the grouped list', 'exams-passed', 'exam-row', true],
-  ['the exams to take', 'exams-to-take', 'open-what-if', false]
+  ['the exams to take', 'exams-to-take', 'planned-row', false]
 ]) {
   test(`at the end of ${list}, the "+" covers no row`, async ({ student, page }) => {
     await page.setViewportSize({ width: 360, height: 640 })

@@ -85,17 +85,28 @@ test('with no exams to take it offers to add one, and then lists it', async ({ s
   await expect(student.id('what-if-row')).toBeVisible()
 })
 
-test('the mean stays in sight down a long list', async ({ student, page }) => {
+/** Opens a list of 30 exams, and scrolls to the last one's stepper. */
+async function reachLastRow(student) {
   const planned = Array.from({ length: 30 }, (_, index) => aPlannedExam({ name: `Corso ${index + 1}` }))
   await openGraduation(student, { exams: threeExams(), plan: aPlan({ planned }) })
   await student.tap('open-what-if')
   await student.id('what-if-row').first().hover()
   const last = inTriedRow(student, 'Corso 30', 'grade-up')
   await expect(async () => {
-    await page.mouse.wheel(0, 3000)
+    await student.page.mouse.wheel(0, 3000)
     await expect(last).toBeInViewport({ timeout: 300 })
-  }).toPass()
-  await last.click()
+  }).toPass({ timeout: 20_000 })
+  return last
+}
+
+test('a long list scrolls to its last exam, and the mean stays in sight', async ({ student }) => {
+  await (await reachLastRow(student)).click()
   await expect(student.id('what-if-mean')).toHaveText('24.86')
   await expect(student.id('grade-effect')).toBeInViewport({ ratio: 1 })
+})
+
+test('with double text, a long list scrolls to its last exam too', async ({ student }) => {
+  await student.doubleTextSize()
+  await (await reachLastRow(student)).click()
+  await expect(student.id('what-if-mean')).toHaveText('24.86')
 })

@@ -38,7 +38,11 @@ export const savingScenes = {
   'link to a recorded and planned name': form({ name: 'Diritto privato', grade: 24 }, shows('link-replace')),
   'link sheet': form({ name: 'Diritto privato' }, 'link-change', shows('link-option')),
   'link asked by Save': form({ name: 'Reti', credits: 6, grade: 24 }, 'save-exam', shows('link-none')),
-  'module choice': form({ name: LONG_NAME, credits: 12, grade: 24 }, shows('module-keep'), shows('attempt')),
+  'module choice': form(
+    { name: LONG_NAME, credits: 12, grade: 24 },
+    shows('module-keep'),
+    shows('linked-notes')
+  ),
   'recognised credits': form({ credits: 6, resultKind: 'riconosciuto' }, shows('field-replacesUngraded')),
   'form after the graduation': late(shows('after-graduation')),
   'choice of a degree': late('save-exam', shows('degree-option')),
