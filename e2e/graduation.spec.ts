@@ -91,7 +91,7 @@ test('three questions give an answer, which is the largest thing on the page', a
   expect(await largest()).toBe('graduation-needed')
   await expectCredits(student, '18 passed + 150 others + 12 without a grade = 180')
   await expect(student.id('hint-ungradedTotal')).toContainText(
-    'Used so far: Inglese B2 (3). 12 credits are left.'
+    'Counted so far: Inglese B2 (3). 12 credits are left.'
   )
   expect(await student.stored('plan:v1')).toEqual(aPlan({ goal: 110, thesisPoints: 6, ungradedTotal: 15 }))
 

@@ -12,9 +12,13 @@ export const deadlineDays = (t: TFunction, { from, by }: Deadline) =>
     ? t('deadlines.until', { by: dayText(t, by) })
     : t('deadlines.between', { from: dayText(t, from), by: dayText(t, by) })
 
-export function missingText(t: TFunction, { missing, missingAtLeast, undated, daysLeft }: Progress) {
+export function missingText(
+  t: TFunction,
+  { missing, missingAtLeast, undated, daysLeft, sittingCredits }: Progress
+) {
   if (missing === 0) return t('deadlines.met')
   if (missingAtLeast === 0) return t('deadlines.undecided', { count: undated.length })
+  if (daysLeft < 0 && sittingCredits >= missingAtLeast) return t('deadlines.pending')
   const state = daysLeft < 0 ? 'missed' : 'missing'
   return t(`deadlines.${state}${undated.length > 0 ? 'AtLeast' : ''}`, { count: missingAtLeast })
 }

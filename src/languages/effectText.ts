@@ -4,18 +4,23 @@ import type { Consequence, GradeEffect, Occasion } from '@/domain/saving/gradeEf
 import { deadlineTitle } from './deadlineText'
 import { decimalText } from './figures'
 import { fullSentence, type Sentence, sentenceOf } from './sentence'
-import { assumptionText, verdictClause, verdictWords } from './verdictText'
+import { assumptionText, verdictClause, verdictWords, withPointer } from './verdictText'
 
 function consequenceClause(
   t: TFunction,
   consequence: Consequence,
-  { forecast, plan }: GradeEffect
+  { forecast, plan, occasion }: GradeEffect
 ): Sentence {
   switch (consequence.kind) {
     case 'deadline': {
       const { progress } = consequence
       const name = deadlineTitle(t, progress.deadline)
-      return sentenceOf(t(`effect.deadline.${standingOf(progress)}`, { name }))
+      const standing = standingOf(progress)
+      return sentenceOf(
+        t(`effect.deadline.${standing === 'uncovered' && progress.daysLeft < 0 ? 'missed' : standing}`, {
+          name
+        })
+      )
     }
     case 'base':
     case 'start': {
@@ -29,14 +34,13 @@ function consequenceClause(
 
   const verdict = forecast!.verdict!
   const { kind } = consequence
-  if (kind === 'verdict') return verdictClause(t, verdict, forecast!, plan)
+  const plain = verdictClause(t, verdict, forecast!, plan)
+  const clause = occasion === 'whatIf' ? plain : withPointer(t, plain, forecast!)
+  if (kind === 'verdict') return clause
   const goal = verdict.goal === 'lode' ? 'lode' : 'mark'
   const words = verdictWords(t, verdict, forecast!, plan)
   const change = t(`effect.goal.${goal}.${kind}`, words)
-  if (kind === 'keeps' || kind === 'risks') {
-    const { lead, ...rest } = verdictClause(t, verdict, forecast!, plan)
-    return { lead: `${change}: ${lead}`, ...rest }
-  }
+  if (kind === 'keeps' || kind === 'risks') return { ...clause, lead: `${change}: ${clause.lead}` }
   const reason = t(`effect.reason.${forecast!.open ? kind : 'final'}`, words)
   return sentenceOf(`${change}: ${reason}${assumptionText(t, forecast!, plan)}`)
 }

@@ -33,7 +33,9 @@ export function plannedDetails(t: TFunction, exam: PlannedExam) {
   return [
     awaited && t('sitting.awaited', { date: dayText(t, awaited) }),
     ...parts.map((part) => partText(t, part)),
-    date && dayText(t, date),
+    // After another sitting's words, a bare date would read as that one's.
+    date &&
+      (awaited || parts.length > 0 ? t('sitting.nextOn', { date: dayText(t, date) }) : dayText(t, date)),
     amountText(t, 'credits', credits),
     !exam.graded && t('common.notInAverage'),
     ended > 0 && t('sitting.attempt', { ordinal: ordinalText(t, ended + 1) })

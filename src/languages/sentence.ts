@@ -9,9 +9,11 @@ export function sentenceOf(text: string, figure = ''): Sentence {
   return { lead: text.slice(0, index), figure, tail: text.slice(index + 1) }
 }
 
+export const capitalize = (text: string) => text.charAt(0).toUpperCase() + text.slice(1)
+
 /** Clauses are written in lower case and without a full stop, so that they can stand alone or follow a `prefix`. */
 export function fullSentence({ lead, figure, tail }: Sentence, prefix?: string): Sentence {
-  const start = prefix ? `${prefix}, ${lead}` : lead.charAt(0).toUpperCase() + lead.slice(1)
+  const start = prefix ? `${prefix}, ${lead}` : capitalize(lead)
   return { lead: start, figure, tail: `${tail}.` }
 }
 

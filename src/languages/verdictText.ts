@@ -7,17 +7,17 @@ import { countsExams, type CourseRules, dropsWholeExams, type Plan } from '@/dom
 import type { Verdict } from '@/domain/graduation/verdict'
 import { decimalText } from './figures'
 import { amountText, pointsText } from './graduationText'
-import { FIGURE_MARK, fullSentence, sentenceOf } from './sentence'
+import { FIGURE_MARK, fullSentence, type Sentence, sentenceOf } from './sentence'
 
 /** Names the open exams: "in Reti", or "in the 63 credits left". */
 function whereText(t: TFunction, { open, credits }: Forecast, rules: CourseRules) {
   if (!open) return ''
   if (open.onlyName !== undefined) return t('verdict.where.exam', { name: open.onlyName })
-  const where = t(`verdict.where.${dropsWholeExams(rules) ? 'each' : 'credits'}`, { count: open.credits })
-  const exams = amountText(t, 'exams', open.count)
-  return countsExams(rules)
-    ? t(credits.rest > 0 ? 'verdict.aboutExams' : 'verdict.inExams', { where, exams })
-    : where
+  const exams = t(credits.rest > 0 ? 'verdict.aboutExams' : 'common.exams', { count: open.count })
+  if (dropsWholeExams(rules))
+    return t('verdict.where.each', { exams, credits: amountText(t, 'credits', open.credits) })
+  const where = t('verdict.where.credits', { count: open.credits })
+  return countsExams(rules) ? `${where} (${exams})` : where
 }
 
 /** Returns the words that any clause about a verdict can use. */
@@ -69,15 +69,22 @@ export function verdictClause(t: TFunction, verdict: Verdict, forecast: Forecast
     figure: FIGURE_MARK,
     count: verdict.pointsShort
   }
-  const hint = verdict.wholeGrade?.isForOneExam === false ? t('verdict.unequal') : ''
-  return sentenceOf(t(`verdict.clause.${wording}`, words) + assumptionText(t, forecast, plan) + hint, figure)
+  return sentenceOf(t(`verdict.clause.${wording}`, words) + assumptionText(t, forecast, plan), figure)
 }
+
+/** A grade in each exam says nothing of unequal ones, so outside What if such a clause points there. */
+export const withPointer = (t: TFunction, clause: Sentence, { verdict }: Forecast): Sentence =>
+  verdict?.wholeGrade?.isForOneExam === false
+    ? { ...clause, tail: clause.tail + t('verdict.unequal') }
+    : clause
 
 export const verdictSentence = (t: TFunction, forecast: Forecast, plan: Plan) =>
   forecast.verdict
-    ? fullSentence(verdictClause(t, forecast.verdict, forecast, plan))
+    ? fullSentence(withPointer(t, verdictClause(t, forecast.verdict, forecast, plan), forecast))
     : sentenceOf(t('verdict.empty'))
 
-/** It stands with the verdict, which is wrong for as long as the plan holds too much. */
-export const surplusText = (t: TFunction, { surplus, required }: DegreeCredits) =>
-  surplus > 0 ? t('verdict.surplus', { count: surplus, required }) : undefined
+/** It stands with the verdict, which may be wrong for as long as the credits do not add up. */
+export function creditsWarning(t: TFunction, { surplus, required, ungradedExcess }: DegreeCredits) {
+  if (surplus > 0) return t('verdict.surplus', { count: surplus, required })
+  return ungradedExcess > 0 ? t('verdict.ungradedExcess', { count: ungradedExcess }) : undefined
+}

@@ -102,7 +102,6 @@ export function bruteForce(exams, plan, required = null) {
           ...graded.map((exam, index) => valued({ ...exam, grade: grades[index], lode: grades[index] > 30 }))
         ],
         plan
-      ).total,
-    target
+      ).total
   }
 }

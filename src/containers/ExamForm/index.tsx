@@ -17,6 +17,7 @@ import type { CalendarDay } from '@/domain/calendarDay'
 import { isAfterFinish } from '@/domain/degrees/finish'
 import { canBeRefused, type ExamDraft } from '@/domain/exams/examDraft'
 import { creditsShort, fieldsOf, historyOf, type LinkTarget, suggestionsOf } from '@/domain/saving/examEntry'
+import { currentLink } from '@/domain/saving/link'
 import { useLeaveGuard } from '@/hooks/useLeaveGuard'
 import { dayText } from '@/languages/dates'
 import { useLargeText } from '@/theme'
@@ -42,7 +43,7 @@ type Props = ExamFormStart & {
 
 export function ExamForm({ original, passed, carried, onDone, onCarry, onBack }: Props) {
   const { t } = useTranslation()
-  const { form, id, degree, preview, questions, finish, saveAndRestart, refuse } = useExamForm({
+  const { form, id, degree, preview, isUndecided, questions, finish, saveAndRestart, refuse } = useExamForm({
     original,
     passed,
     carried
@@ -57,7 +58,9 @@ export function ExamForm({ original, passed, carried, onDone, onCarry, onBack }:
   const { question } = questions
   const leave = (examId: string) => bypass(() => onDone(examId))
   const saveAndLeave = () => finish(leave)
+  const askLink = () => setAsking('link')
   const endAsking = () => setAsking(undefined)
+  const isLinkBroken = !currentLink(form.context, target)
   const history = historyOf(draft, original)
   const askToRefuse = () => form.submit(async (entered) => setRefused(entered))
   const lateWarning =
@@ -103,7 +106,7 @@ export function ExamForm({ original, passed, carried, onDone, onCarry, onBack }:
           form={form}
           autoFocus={!original && !passed}
           onSubmit={saveAndLeave}
-          afterName={<LinkLine form={form} onChange={() => setAsking('link')} />}
+          afterName={<LinkLine form={form} onChange={askLink} />}
           hasSuggestions={suggestionsOf(draft, form.context).length > 0}
           afterCredits={
             <ModuleChoice
@@ -123,13 +126,16 @@ export function ExamForm({ original, passed, carried, onDone, onCarry, onBack }:
                   onChange={form.set.replacesUngraded}
                 />
               )}
-              <FieldOutcome field="grade">
-                <DraftEffect
-                  degree={degree}
-                  preview={preview}
-                  onRefuse={!original && canBeRefused(draft) ? askToRefuse : undefined}
-                />
-              </FieldOutcome>
+              {!isLinkBroken && (
+                <FieldOutcome field="grade">
+                  <DraftEffect
+                    degree={degree}
+                    preview={preview}
+                    onChooseLink={isUndecided ? askLink : undefined}
+                    onRefuse={!original && canBeRefused(draft) ? askToRefuse : undefined}
+                  />
+                </FieldOutcome>
+              )}
             </>
           }
           history={
@@ -152,7 +158,9 @@ export function ExamForm({ original, passed, carried, onDone, onCarry, onBack }:
         )}
       </FormBody>
       {lateWarning && <PinnedNote testID="after-graduation" warns text={lateWarning} />}
-      <DuplicateWarning name={draft.name} date={draft.date} examId={target.replaced?.id ?? id} />
+      {!isLinkBroken && (
+        <DuplicateWarning name={draft.name} date={draft.date} examId={target.replaced?.id ?? id} />
+      )}
       <ActionBar>
         {!hasLargeText && addAnotherButton}
         <Button testID="save-exam" label={t('common.save')} onPress={saveAndLeave} style={styles.save} />

@@ -16,7 +16,7 @@ export function RefusedGrade({
   draft: SittingDraft
 }) {
   const [degree] = useState(currentRecord)
-  const course = partialDetails({ ...plannedCourse(exam), resultKind: 'grade', inAverage: exam.graded })
+  const course = partialDetails({ ...plannedCourse(exam), resultKind: 'grade' })
   const score = scoreOf({ ...draftOf(course), grade, lode, date })
   return (
     score && (

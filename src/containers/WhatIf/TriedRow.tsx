@@ -7,14 +7,17 @@ import { surfaces } from '@/components/layout/surfaces'
 import { GradeStepper } from '@/containers/shared/examFields/GradeStepper'
 import { GRADE_RANGE } from '@/domain/exams/exam'
 import { allowsLode } from '@/domain/exams/examDraft'
+import { statsOf } from '@/domain/exams/statistics'
 import type { PlannedExam } from '@/domain/graduation/plan'
 import { amountText } from '@/languages/graduationText'
+import { useRecord } from '@/store/record'
 import { space, useTextWidth } from '@/theme'
 import { useTriedGrade } from './useTriedGrade'
 
 export function TriedRow({ exam }: { exam: PlannedExam }) {
   const { t } = useTranslation()
   const { draft, change, isInvalid, onBlur } = useTriedGrade(exam)
+  const mean = useRecord((state) => statsOf(state.exams).weightedMean)
   const flexBasis = useTextWidth(100)
   const input = {
     field: `tried-${exam.id}`,
@@ -32,6 +35,7 @@ export function TriedRow({ exam }: { exam: PlannedExam }) {
         <GradeStepper
           {...input}
           testID="field-grade"
+          start={mean === null ? undefined : Math.round(mean / 100)}
           label={t('whatIf.grade', { name: exam.name })}
           value={draft.grade}
           onChangeText={(grade) => change({ grade })}

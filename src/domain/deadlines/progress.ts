@@ -2,7 +2,7 @@ import { type CalendarDay, compareDays, daysBetween } from '../calendarDay'
 import type { Exam } from '../exams/exam'
 import type { ExamLists } from '../graduation/plan'
 import { creditsOf } from '../graduation/plannedExams'
-import { isDated, soonestFirst } from '../graduation/sittings'
+import { awaitedDay, soonestFirst } from '../graduation/sittings'
 import type { Deadline } from './deadline'
 
 const isWithin = ({ from, by }: Deadline, day: CalendarDay) => day <= by && (from === null || day >= from)
@@ -23,9 +23,11 @@ export function progressOf(deadline: Deadline, { exams, planned }: ExamLists, to
   const counted = exams.filter((exam) => !whyNotCounted(deadline, exam))
   const earned = creditsOf(counted)
   const undated = exams.filter((exam) => whyNotCounted(deadline, exam) === 'undated')
-  const sittings = soonestFirst(planned)
-    .filter(isDated)
-    .filter(({ date }) => isWithin(deadline, date))
+  // A result that is awaited will count on the day of its sitting, whatever later date the exam has.
+  const sittings = soonestFirst(planned).flatMap((exam) => {
+    const date = [awaitedDay(exam), exam.date].find((day) => day && isWithin(deadline, day))
+    return date ? [{ ...exam, date }] : []
+  })
   return {
     deadline,
     counted,

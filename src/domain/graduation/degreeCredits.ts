@@ -19,6 +19,8 @@ export type DegreeCredits = {
   total: number
   /** This is how far the plan takes the total past the required credits. */
   surplus: number
+  /** These credits are in no mean and beyond the student's answer, so they shorten the rest. */
+  ungradedExcess: number
 }
 
 /** Returns the exams of both lists that use up the degree's credits without a grade. */
@@ -64,6 +66,7 @@ export function degreeCreditsOf(
     restExams: split(rest, graded, inAverageCount + gradedPlanned.length),
     ungraded,
     total,
-    surplus: required === null || planned === 0 ? 0 : total - required
+    surplus: required === null || planned === 0 ? 0 : total - required,
+    ungradedExcess: plan.ungradedTotal === null || left === 0 ? 0 : Math.max(0, -unlisted)
   }
 }

@@ -41,12 +41,18 @@ export const plannedFrom = (id: string, exam: ExamDetails & Pick<Exam, 'attempts
 
 /**
  * Returns what is known of the course of an exam to take. The kind of result that it once had holds only while it agrees with
- * `graded`, which the student may have changed since. If one without a grade is recognised, it replaces no graded exam.
+ * `graded`, which the student may have changed since. One without a grade stays out of the means if it gets
+ * a grade after all, and replaces no graded exam if it is recognised.
  */
 export function plannedCourse(exam: PlannedExam): Partial<Course> {
   const course = courseOf(exam)
   const { resultKind, inAverage, replacesUngraded, ...rest } = course
   const agrees = resultKind && exam.graded === (resultKind === 'grade' && inAverage !== false)
   const known: Partial<Course> = agrees ? course : { ...rest, resultKind: exam.graded ? 'grade' : 'idoneita' }
-  return exam.graded || known.resultKind === 'riconosciuto' ? known : { ...known, replacesUngraded: true }
+  if (exam.graded) return known
+  return {
+    ...known,
+    inAverage: false,
+    ...(known.resultKind !== 'riconosciuto' && { replacesUngraded: true })
+  }
 }

@@ -1,6 +1,7 @@
 // The Exam Form's state, which is a draft with its link.
 import isEqual from 'fast-deep-equal'
 import type { CalendarDay } from '../calendarDay'
+import type { DegreeValues } from '../degrees/degree'
 import { type Attempt, joinAttempts, withoutAttempts } from '../exams/attempt'
 import type { Exam } from '../exams/exam'
 import { draftOf, type ExamDraft, partialDetails, normalizeDraft } from '../exams/examDraft'
@@ -10,7 +11,14 @@ import type { ExamLists, PlannedExam } from '../graduation/plan'
 import { unansweredDay } from '../graduation/sittings'
 import { readWholeNumber } from '../text'
 import { type Link, linkedAttempts, linkedCourse, linkedNotes, NO_LINK } from './link'
-import { closestFirst, creditsGained, creditsUncovered, plannedNamed, similarPlanned } from './linkRules'
+import {
+  closestFirst,
+  creditsGained,
+  creditsUncovered,
+  exceedsDegree,
+  plannedNamed,
+  similarPlanned
+} from './linkRules'
 
 export type LinkTarget = Pick<Link, 'planned' | 'replaced'>
 
@@ -119,6 +127,14 @@ export function withChosenLink(entry: ExamEntry, target: LinkTarget, context: En
   )
 }
 
+/** An answer to Save's question saves at once, so the linked sitting's day must not replace the date that the form showed. */
+export const withAnsweredLink = (entry: ExamEntry, target: LinkTarget, context: EntryContext) =>
+  withChosenLink(
+    { ...entry, linking: { ...entry.linking, typed: [...entry.linking.typed, 'date'] } },
+    target,
+    context
+  )
+
 /** Returns the recorded exams that a new one of their name may be a retake of. */
 export const replaceable = ({ name }: ExamDraft, { exams, original }: EntryContext) =>
   original ? [] : namesakesOf(exams, name)
@@ -142,7 +158,7 @@ export const linkOf = (entry: ExamEntry, original?: Exam): Link => ({
 })
 
 /** Tells whether neither the student nor the name has decided the link. A recorded name means no link, since names may repeat. */
-export function isLinkOpen(entry: ExamEntry, { exams, planned, original }: EntryContext) {
+function isLinkOpen(entry: ExamEntry, { exams, planned, original }: EntryContext) {
   const { target, isChosen } = entry.linking
   if (planned.length === 0 || isChosen || target.planned || !canLink(entry, original)) return false
   const isRecorded = namesakesOf(exams, entry.name).some(({ id }) => id !== original?.id)
@@ -160,6 +176,20 @@ export const linkOptions = (entry: ExamEntry, context: EntryContext) =>
 /** Returns the exams to take that the form asks about, because the entry's name is similar to theirs. */
 export const doubtsOf = (entry: ExamEntry, context: EntryContext) =>
   isLinkOpen(entry, context) ? similarPlanned(passable(entry, context), sizeOf(entry)) : []
+
+export type LinkQuestion = 'similar' | 'surplus'
+
+/** Returns why Save would ask about the link, if it would. `saved` holds the lists as saving without one leaves them. */
+export function linkQuestionOf(
+  entry: ExamEntry,
+  context: EntryContext,
+  degree: DegreeValues,
+  saved?: ExamLists
+): LinkQuestion | undefined {
+  if (!isLinkOpen(entry, context)) return undefined
+  if (doubtsOf(entry, context).length > 0) return 'similar'
+  return saved && exceedsDegree(saved, degree) && !exceedsDegree(context, degree) ? 'surplus' : undefined
+}
 
 /** Until the student has moved on to the credits, a suggestion saves typing both those and the name. */
 export function suggestionsOf({ name, credits, linking }: ExamEntry, { planned, original }: EntryContext) {

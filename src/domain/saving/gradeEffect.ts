@@ -89,6 +89,7 @@ export function gradeEffectOf(change: GradeChange) {
     /** This is the forecast after the change, wherever the student has answered enough for one. */
     forecast: is,
     plan: after.plan,
+    occasion,
     // A tried exam is still to take, so it goes on counting towards a surplus.
     credits: (occasion === 'whatIf' ? was : is)?.credits
   }

@@ -1,11 +1,13 @@
 import { aDeadline, anExam, aPlannedExam, IDONEITA } from '@/__tests__/support/builders'
 import { aPlan } from '@/__tests__/support/plans'
+import { degreeCreditsOf } from '@/domain/graduation/degreeCredits'
 import { withTriedGrades } from '@/domain/graduation/whatIf'
 import { gradeEffectOf } from '@/domain/saving/gradeEffect'
 import { effectSentences } from '../effectText'
 import { ungradedText } from '../graduationText'
 import { i18n } from '../i18n'
 import { sentenceText } from '../sentence'
+import { creditsWarning } from '../verdictText'
 
 const today = '2027-01-10'
 const exams = [anExam({ grade: 28, credits: 30 }), anExam({ grade: 27, credits: 30 })]
@@ -93,11 +95,31 @@ test('deleting an exam says that the planned sittings no longer cover a deadline
 })
 
 test.each([
-  [12, 'Used so far: Inglese (3), Tesi (6). 3 credits are left.'],
-  [6, 'Used so far: Inglese (3), Tesi (6). That is 3 credits more than your answer.']
+  [12, 'Counted so far: Inglese (3), Tesi (6). 3 credits are left.'],
+  [6, 'Counted so far: Inglese (3), Tesi (6). That is 3 credits more than your answer.']
 ])('an answer of %i credits without a grade is shown with what has used it', (ungradedTotal, text) => {
   const plan = aPlan({ ungradedTotal, planned: [reti, aPlannedExam({ name: 'Tesi', graded: false })] })
   expect(ungradedText(i18n.t, [...exams, anExam({ name: 'Inglese', credits: 3, ...IDONEITA })], plan)).toBe(
     text
   )
+})
+
+test('only What if itself does not point to What if', () => {
+  const [before] = sides(28, { ...ANSWERED, goal: 107, rules: { dropCount: 1 } })
+  const clause = 'a grade of 28 in each exam left (2 exams, 24 credits) gives a final mark of 108'
+  expect([worded('saving', before, before), worded('whatIf', before, before)]).toEqual([
+    `With this result, ${clause}; try unequal grades in What if.`,
+    `With these grades, ${clause}.`
+  ])
+})
+
+test('credits outside the average that pass the student’s answer are told with the verdict', () => {
+  const extra = anExam({ credits: 12, inAverage: false })
+  const warning = (ungradedTotal) =>
+    creditsWarning(i18n.t, degreeCreditsOf([...exams, extra], aPlan({ ungradedTotal }), 180))
+  expect([warning(12), warning(null), warning(6)]).toEqual([
+    undefined,
+    undefined,
+    expect.stringMatching(/^6 credits outside the average/)
+  ])
 })

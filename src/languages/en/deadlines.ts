@@ -25,6 +25,7 @@ export const deadlines = {
     until: 'By {{by}}',
     between: 'From {{from}} to {{by}}',
     met: 'Met',
+    pending: 'Over, and depends on results that you have yet to enter',
     missing_one: '{{count}} credit missing',
     missing_other: '{{count}} credits missing',
     missed_one: 'Over, with {{count}} credit missing',

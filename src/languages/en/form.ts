@@ -74,6 +74,7 @@ export const form = {
     removesPlanned: 'It leaves your exams to take too.',
     question: 'Is this “{{name}}”, from your exams to take?',
     maybe: 'Is it…?',
+    forVerdict: 'For your goal: which exam is this?',
     yes: 'Yes',
     change: 'Change',
     broken: '“{{name}}” was passed, changed or deleted in another tab. Choose again to save.',

@@ -29,7 +29,7 @@ export const graduation = {
     ungradedTotal: 'Credits without a grade in your whole degree',
     ungraded: {
       hint: 'Count the thesis, internships and idoneità, also those that you have passed.',
-      used: 'Used so far: {{names}}.',
+      used: 'Counted so far: {{names}}.',
       left_one: '{{count}} credit is left.',
       left_other: '{{count}} credits are left.',
       over_one: 'That is {{count}} credit more than your answer.',

@@ -71,6 +71,7 @@ export const planned = {
     ungradedResult: 'a pass',
     namedPart: '{{part}} passed',
     awaited: 'Waiting for the result of {{date}}',
+    nextOn: 'Next sitting: {{date}}',
     part: 'Which part (optional)',
     partPlaceholder: 'e.g. Written test',
     partGrade: 'Its mark (optional)',

@@ -8,11 +8,10 @@ export const verdict = {
       exam: 'in {{name}}',
       credits_one: 'in the {{count}} credit left',
       credits_other: 'in the {{count}} credits left',
-      each_one: 'in the {{count}} credit left',
-      each_other: 'in each exam of the {{count}} credits left'
+      each: 'in each exam left ({{exams}}, {{credits}})'
     },
-    inExams: '{{where}} ({{exams}})',
-    aboutExams: '{{where}} (about {{exams}})',
+    aboutExams_one: 'about {{count}} exam',
+    aboutExams_other: 'about {{count}} exams',
     clause: {
       average: 'you need an average of {{figure}} {{where}} {{aim}}',
       enough: 'an average of {{figure}} {{where}} is enough {{aim}}',
@@ -36,6 +35,10 @@ export const verdict = {
       listed: ', counting only the exams listed',
       allGraded: ', if all those credits have a grade'
     },
+    ungradedExcess_one:
+      '{{count}} credit outside the average is beyond the number that you gave, and counts in place of a graded one.',
+    ungradedExcess_other:
+      '{{count}} credits outside the average are beyond the number that you gave, and count in place of graded ones.',
     surplus_one: 'This counts {{count}} credit more than your degree’s {{required}}.',
     surplus_other: 'This counts {{count}} credits more than your degree’s {{required}}.'
   },
@@ -70,6 +73,7 @@ export const verdict = {
     deadline: {
       met: 'you have the credits for “{{name}}”',
       covered: '“{{name}}” is not met yet, and rests on your planned sittings',
+      missed: 'you miss the deadline for “{{name}}”',
       undecided: '“{{name}}” depends on exams with no date',
       uncovered: '“{{name}}” is not met, and no planned sittings cover the gap'
     },

@@ -27,6 +27,7 @@ export const deadlines: typeof english = {
     until: 'Ultimo giorno: {{by}}',
     between: '{{from}} – {{by}}',
     met: 'CFU raggiunti',
+    pending: 'Scaduta: dipende da esiti non ancora inseriti',
     missing_one: 'Manca {{count}} CFU',
     missing_other: 'Mancano {{count}} CFU',
     missed_one: 'Scaduta: mancava {{count}} CFU',

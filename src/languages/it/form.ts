@@ -76,6 +76,7 @@ export const form: typeof english = {
     removesPlanned: 'Verrà anche tolto dagli esami da dare.',
     question: 'È “{{name}}”, tra gli esami da dare?',
     maybe: 'È forse…?',
+    forVerdict: 'Per l’obiettivo: quale esame è?',
     yes: 'Sì',
     change: 'Cambia',
     broken:

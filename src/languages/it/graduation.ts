@@ -31,7 +31,7 @@ export const graduation: typeof english = {
     ungradedTotal: 'CFU senza voto in tutta la laurea',
     ungraded: {
       hint: 'Conta tesi, tirocini e idoneità, anche quelli già superati.',
-      used: 'Già usati: {{names}}.',
+      used: 'Già conteggiati: {{names}}.',
       left_one: 'Resta {{count}} CFU.',
       left_other: 'Restano {{count}} CFU.',
       over_one: 'È {{count}} CFU più di quanto hai indicato.',

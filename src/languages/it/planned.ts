@@ -73,6 +73,7 @@ export const planned: typeof english = {
     ungradedResult: 'superato',
     namedPart: 'Parte superata: {{part}}',
     awaited: 'In attesa dell’esito ({{date}})',
+    nextOn: 'Prossimo appello: {{date}}',
     part: 'Quale parte (facoltativo)',
     partPlaceholder: 'es. Scritto',
     partGrade: 'Voto della parte (facoltativo)',

@@ -10,11 +10,10 @@ export const verdict: typeof english = {
       exam: 'in {{name}}',
       credits_one: 'nell’esame da {{count}} CFU che resta',
       credits_other: 'nei restanti {{count}} CFU',
-      each_one: 'nell’esame da {{count}} CFU che resta',
-      each_other: 'in ogni esame dei restanti {{count}} CFU'
+      each: 'in ogni esame che resta ({{exams}}, {{credits}})'
     },
-    inExams: '{{where}} ({{exams}})',
-    aboutExams: '{{where}} (circa {{exams}})',
+    aboutExams_one: 'circa {{count}} esame',
+    aboutExams_other: 'circa {{count}} esami',
     clause: {
       average: 'ti serve la media del {{figure}} {{where}} {{aim}}',
       enough: 'ti basta la media del {{figure}} {{where}} {{aim}}',
@@ -36,6 +35,10 @@ export const verdict: typeof english = {
       listed: ', contando solo gli esami in elenco',
       allGraded: ', se quei CFU hanno tutti un voto'
     },
+    ungradedExcess_one:
+      '{{count}} CFU che non fa media supera quelli indicati, e conta al posto di uno con voto.',
+    ungradedExcess_other:
+      '{{count}} CFU che non fanno media superano quelli indicati, e contano al posto di CFU con voto.',
     surplus_one: 'Il calcolo include {{count}} CFU in più di quelli della tua laurea ({{required}}).',
     surplus_other: 'Il calcolo include {{count}} CFU in più di quelli della tua laurea ({{required}}).'
   },
@@ -51,7 +54,7 @@ export const verdict: typeof english = {
     goal: {
       mark: {
         ends: 'non arrivi più a {{goal}}',
-        secures: 'ti assicuri {{goal}}',
+        secures: 'l’obiettivo ({{goal}}) è sicuro',
         keeps: 'l’obiettivo resta possibile',
         risks: 'l’obiettivo non è ancora sicuro'
       },
@@ -70,6 +73,7 @@ export const verdict: typeof english = {
     deadline: {
       met: 'hai i CFU per “{{name}}”',
       covered: 'non hai ancora i CFU per “{{name}}”: dipende dagli appelli in programma',
+      missed: 'non avevi i CFU per “{{name}}” entro la scadenza',
       undecided: '“{{name}}” dipende da esami senza data',
       uncovered: 'non hai i CFU per “{{name}}”, nemmeno con gli appelli in programma'
     },

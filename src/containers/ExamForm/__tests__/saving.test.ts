@@ -150,6 +150,25 @@ describe('the link', () => {
   })
 })
 
+test('an answer to Save’s question keeps the date that the form showed, and the verdict waits for it', async () => {
+  await startWith({ planned: [aPlannedExam({ name: 'Basi di dati', credits: 9, date: '2025-07-10' })] })
+  const form = await enter({ name: 'Basi', credits: 9, grade: 27 })
+  const { date } = form.draft()
+  expect(form.state().isUndecided).toBe(true)
+  await form.save()
+  await form.answer({ planned: planned()[0] })
+  expect([exams()[0].date, date === '2025-07-10', planned()]).toEqual([date, false, []])
+})
+
+test('an exam that was planned without a grade stays out of the mean if it gets one', async () => {
+  await startWith({
+    exams: [anExam({ grade: 24 })],
+    planned: [aPlannedExam({ name: 'Tesi', graded: false })]
+  })
+  await save({ resultKind: 'grade', grade: 30 }, { passed: planned()[0] })
+  expect([meanOf(), exams()[1].inAverage]).toEqual(['24.00', false])
+})
+
 describe('a pass of 5 credits in 12', () => {
   beforeEach(() => startWith({ planned: [toTake('Fisica', 12, { date: '2090-02-01' })] }))
   const passModule = (more) => save({ credits: 5, grade: 27, ...more }, { passed: planned()[0] })

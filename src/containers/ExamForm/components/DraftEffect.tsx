@@ -5,6 +5,7 @@ import { Button } from '@/components/basics/Button'
 import { surfaces } from '@/components/layout/surfaces'
 import { EffectCard } from '@/containers/shared/forecast/EffectCard'
 import type { DegreeValues } from '@/domain/degrees/degree'
+import { openQuestion } from '@/domain/graduation/forecast'
 import { sideOf } from '@/domain/saving/gradeEffect'
 import type { Saved } from '@/domain/saving/saveExam'
 import { sizes, space } from '@/theme'
@@ -12,13 +13,16 @@ import { sizes, space } from '@/theme'
 type Props = {
   degree: DegreeValues
   preview?: Saved
+  /** It is given while the link is in question. The verdict depends on the answer, so the card holds it back. */
+  onChooseLink?: () => void
   /** It is given if the grade can be refused. */
   onRefuse?: () => unknown
 }
 
 /** Shows what saving the draft would do. */
-export function DraftEffect({ degree, preview, onRefuse }: Props) {
+export function DraftEffect({ degree, preview, onChooseLink, onRefuse }: Props) {
   const { t } = useTranslation()
+  const { requiredCredits } = degree.profile
   if (!preview)
     return (
       <View testID="grade-effect" style={surfaces.panel}>
@@ -32,15 +36,24 @@ export function DraftEffect({ degree, preview, onRefuse }: Props) {
       occasion="saving"
       before={degree}
       after={sideOf(preview, degree.plan)}
-      requiredCredits={degree.profile.requiredCredits}
+      requiredCredits={onChooseLink ? null : requiredCredits}
     >
+      {onChooseLink && !openQuestion(degree.plan, requiredCredits) && (
+        <Button
+          testID="effect-link"
+          look="bare"
+          label={t('link.forVerdict')}
+          onPress={onChooseLink}
+          style={styles.action}
+        />
+      )}
       {onRefuse && (
         <Button
           testID="refuse-grade"
           look="bare"
           label={t('sitting.refuse')}
           onPress={onRefuse}
-          style={styles.refuse}
+          style={styles.action}
         />
       )}
     </EffectCard>
@@ -49,7 +62,7 @@ export function DraftEffect({ degree, preview, onRefuse }: Props) {
 
 const styles = StyleSheet.create({
   // Its target reaches into the card's padding.
-  refuse: {
+  action: {
     alignSelf: 'flex-start',
     minHeight: sizes.touch,
     paddingHorizontal: 0,

@@ -47,7 +47,7 @@ export function LinkLine({ form, onChange }: Props) {
         {suggestions.length > 0 ? (
           <>
             {doubt && (
-              <AppText font="meta" color="warning">
+              <AppText font="meta" color="warning" style={styles.maybe}>
                 {t('link.maybe')}
               </AppText>
             )}
@@ -116,5 +116,6 @@ const styles = StyleSheet.create({
     columnGap: space.choices
   },
   words: { flexGrow: 1, flexShrink: 1 },
+  maybe: { flexShrink: 0 },
   button: { minHeight: sizes.touch, paddingHorizontal: space.tight }
 })

@@ -5,6 +5,7 @@ import { ShowMore } from '@/containers/shared/exams/ShowMore'
 import {
   creditsShort,
   linkOptions,
+  type LinkQuestion,
   type LinkTarget,
   replaceable,
   retakeOf,
@@ -14,7 +15,6 @@ import { NO_LINK } from '@/domain/saving/link'
 import { plannedDetails, recordedWords } from '@/languages/plannedText'
 import { useRecord } from '@/store/record'
 import type { EntryForm } from '../hooks/useEntryForm'
-import type { LinkQuestion } from '../hooks/useSaveQuestions'
 
 type Props = {
   form: EntryForm
@@ -40,7 +40,6 @@ function detailOf(t: TFunction, target: LinkTarget, { draft, context }: EntryFor
     plannedDetails(t, planned),
     linked.courseYear !== draft.courseYear && t('form.year', { year: linked.courseYear }),
     linked.examType !== draft.examType && t(`examType.${linked.examType}`),
-    draft.inAverage && !linked.inAverage && t('common.notInAverage'),
     count > 0 && t('link.creditsStay', { count })
   ]
     .filter(Boolean)

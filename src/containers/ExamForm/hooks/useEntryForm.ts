@@ -15,6 +15,7 @@ import {
   linkOf,
   type LinkTarget,
   normalizeEntry,
+  withAnsweredLink,
   withChosenLink,
   withSuggestion
 } from '@/domain/saving/examEntry'
@@ -80,7 +81,8 @@ export function useEntryForm({ exams, plan }: DegreeValues, original?: Exam, pas
     latestDay: useLatestDay(original),
     context,
     suggest,
-    chooseLink: (target: LinkTarget) => form.change(withChosenLink(form.draft, target, context))
+    chooseLink: (target: LinkTarget) => form.change(withChosenLink(form.draft, target, context)),
+    answerLink: (target: LinkTarget) => form.change(withAnsweredLink(form.draft, target, context))
   }
 }
 

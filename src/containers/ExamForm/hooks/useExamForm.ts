@@ -8,7 +8,7 @@ import type { Exam } from '@/domain/exams/exam'
 import { blankDraft, type ExamDraft } from '@/domain/exams/examDraft'
 import type { PlannedExam } from '@/domain/graduation/plan'
 import { plannedCourse } from '@/domain/graduation/plannedExams'
-import { entryOf } from '@/domain/saving/examEntry'
+import { entryOf, linkQuestionOf } from '@/domain/saving/examEntry'
 import { savingOf } from '@/domain/saving/saveExam'
 import { leadingMeanText } from '@/languages/figures'
 import { type Entered, useEntryForm } from './useEntryForm'
@@ -70,5 +70,7 @@ export function useExamForm({ original, passed, carried }: ExamFormStart) {
     return after?.saved.id
   }
 
-  return { form, id, degree, questions, preview: usePreview(form, id), finish, saveAndRestart, refuse }
+  const preview = usePreview(form, id)
+  const isUndecided = linkQuestionOf(form.draft, form.context, degree, preview) !== undefined
+  return { form, id, degree, questions, preview, isUndecided, finish, saveAndRestart, refuse }
 }

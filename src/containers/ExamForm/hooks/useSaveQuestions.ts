@@ -1,26 +1,16 @@
 import { useState } from 'react'
 import { isAfterFinish } from '@/domain/degrees/finish'
-import { doubtsOf, isLinkOpen, type LinkTarget } from '@/domain/saving/examEntry'
-import { exceedsDegree } from '@/domain/saving/linkRules'
+import { type LinkQuestion, linkQuestionOf, type LinkTarget } from '@/domain/saving/examEntry'
 import { saveExam, savingOf } from '@/domain/saving/saveExam'
 import { currentRecord } from '@/store/record'
 import { currentContext, type Entered, type EntryForm } from './useEntryForm'
 
-export type LinkQuestion = 'similar' | 'surplus'
-
 type Save = (entered: Entered) => Promise<void>
 
-function linkQuestion(
-  { entry, details }: Entered,
-  { original }: EntryForm['context']
-): LinkQuestion | undefined {
+function linkQuestionAtSave({ entry, details }: Entered, { original }: EntryForm['context']) {
   const context = currentContext(original)
-  if (!isLinkOpen(entry, context)) return undefined
-  if (doubtsOf(entry, context).length > 0) return 'similar'
   const after = saveExam(context, savingOf(original?.id ?? '', details, original), '')
-  const overfills =
-    !after.problem && exceedsDegree(after, currentRecord()) && !exceedsDegree(context, currentRecord())
-  return overfills ? 'surplus' : undefined
+  return linkQuestionOf(entry, context, currentRecord(), after.problem ? undefined : after)
 }
 
 /** Holds back Save, and Refuse too, while the form has a question. The answer then lets it go on. */
@@ -31,7 +21,7 @@ export function useSaveQuestions(form: EntryForm) {
   const submit = (save: Save, knowsDegree: boolean) =>
     form.submit(async (entered) => {
       const asksDegree = !knowsDegree && isAfterFinish(currentRecord().plan.finished, entered.details.date)
-      const question = asksDegree ? 'degree' : linkQuestion(entered, context)
+      const question = asksDegree ? 'degree' : linkQuestionAtSave(entered, context)
       if (question) setHeld({ question, save })
       else await save(entered)
     })
@@ -47,7 +37,7 @@ export function useSaveQuestions(form: EntryForm) {
     cancel: () => setHeld(undefined),
     keepDegree: resume,
     answerLink(target: LinkTarget) {
-      form.chooseLink(target)
+      form.answerLink(target)
       return resume()
     }
   }

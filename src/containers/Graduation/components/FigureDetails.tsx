@@ -20,9 +20,7 @@ export function FigureDetails({ figure, onClose }: { figure: Figure; onClose: ()
   return (
     <InfoDialog title={working ? `${figure.label}: ${figure.text}` : figure.label} onClose={onClose}>
       <AppText color="textSecondary">{working?.intro ?? t('working.noGrades')}</AppText>
-      {coversDegree && forecast.credits.surplus === 0 && (
-        <CreditsAccount credits={forecast.credits} color="textSecondary" />
-      )}
+      {coversDegree && <CreditsAccount credits={forecast.credits} color="textSecondary" />}
       {working && (
         <View testID="working" style={styles.steps}>
           {working.steps.map(({ label, lines }) => (

@@ -5,7 +5,7 @@ import { Hero } from '@/components/layout/Hero'
 import type { DegreeCredits } from '@/domain/graduation/degreeCredits'
 import { useAnnouncement } from '@/hooks/useAnnouncement'
 import { type Sentence, sentenceText } from '@/languages/sentence'
-import { surplusText } from '@/languages/verdictText'
+import { creditsWarning } from '@/languages/verdictText'
 import { HERO_MAX_SCALE, useTextScale } from '@/theme'
 import type { FigureName } from '../figures'
 import { CreditsAccount } from './CreditsAccount'
@@ -21,7 +21,7 @@ type Props = ExplainProps & {
 /** Gives the answer once, as a sentence around its figure. */
 export function ForecastHero({ name, sentence, credits, onExplain }: Props) {
   const { t } = useTranslation()
-  const surplus = credits && surplusText(t, credits)
+  const warning = credits && creditsWarning(t, credits)
   // This leaves room for two lines, so that a shorter sentence does not move the controls below.
   const minHeight = 36 * useTextScale()
   useAnnouncement(sentenceText(sentence))
@@ -49,10 +49,10 @@ export function ForecastHero({ name, sentence, credits, onExplain }: Props) {
           {sentence.tail.trimStart()}
         </AppText>
       </Tappable>
-      {surplus && (
+      {warning && (
         <>
           <AppText testID="graduation-surplus" font="section" color="gold">
-            {surplus}
+            {warning}
           </AppText>
           <CreditsAccount credits={credits} color="onPrimary" />
         </>

@@ -4,6 +4,7 @@ import { LinkRow, RowDetail } from '@/components/basics/LinkRow'
 import { type CourseRules, ownRules } from '@/domain/graduation/plan'
 import { typedText } from '@/languages/figures'
 import { amountText } from '@/languages/graduationText'
+import { capitalize } from '@/languages/sentence'
 import { useRecord } from '@/store/record'
 
 function ruleText(t: TFunction, rule: keyof CourseRules, rules: CourseRules) {
@@ -26,7 +27,7 @@ export function RulesRow({ onOpen }: { onOpen: () => void }) {
   const summary = ownRules(rules).map((rule) => ruleText(t, rule, rules))
   return (
     <LinkRow testID="open-rules" icon="options-outline" title={t('rules.title')} onPress={onOpen}>
-      <RowDetail>{summary.join(' · ') || t('rules.standard')}</RowDetail>
+      <RowDetail>{capitalize(summary.join(' · ')) || t('rules.standard')}</RowDetail>
     </LinkRow>
   )
 }

@@ -4,7 +4,7 @@ import { SentenceText } from '@/components/basics/SentenceText'
 import { useForecast } from '@/containers/shared/forecast/useForecast'
 import { openQuestion } from '@/domain/graduation/forecast'
 import { isUntouched } from '@/domain/graduation/plan'
-import { surplusText, verdictSentence } from '@/languages/verdictText'
+import { creditsWarning, verdictSentence } from '@/languages/verdictText'
 import { useRecord } from '@/store/record'
 
 /** It is part of the cold start, so it works out no forecast until the student has answered for one. */
@@ -31,7 +31,7 @@ export function GraduationRow({ onOpen }: { onOpen: () => void }) {
 function Verdict() {
   const { t } = useTranslation()
   const { plan, forecast } = useForecast()
-  const surplus = surplusText(t, forecast.credits)
+  const warning = creditsWarning(t, forecast.credits)
   return (
     <>
       <SentenceText
@@ -41,7 +41,7 @@ function Verdict() {
         color="textSecondary"
         sentence={verdictSentence(t, forecast, plan)}
       />
-      {surplus && <RowDetail color="warning">{surplus}</RowDetail>}
+      {warning && <RowDetail color="warning">{warning}</RowDetail>}
     </>
   )
 }

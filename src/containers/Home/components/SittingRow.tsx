@@ -2,7 +2,7 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { LinkRow, RowDetail } from '@/components/basics/LinkRow'
 import { type AnswerProps, OutcomeSheet } from '@/containers/shared/exams/OutcomeSheet'
-import { nearSittings } from '@/domain/graduation/sittings'
+import { nearSittings, unansweredDay } from '@/domain/graduation/sittings'
 import { useToday } from '@/hooks/useToday'
 import { otherSittingsText, sittingText } from '@/languages/plannedText'
 import { useRecord } from '@/store/record'
@@ -31,7 +31,9 @@ export function SittingRow({ onOpenPlanned, onAnswer }: SittingLinks) {
         title={exam.name}
         onPress={due ? () => setAskedId(due.id) : onOpenPlanned}
       >
-        <RowDetail color={due ? 'primary' : 'textSecondary'}>{sittingText(t, exam.date, today)}</RowDetail>
+        <RowDetail color={due ? 'primary' : 'textSecondary'}>
+          {sittingText(t, (due && unansweredDay(due, today)) ?? exam.date, today)}
+        </RowDetail>
         {others !== '' && <RowDetail testID="other-sittings">{others}</RowDetail>}
       </LinkRow>
       {exam.id === askedId && (

@@ -14,14 +14,20 @@ export type GradeStepperProps = FormInputProps & {
   onSubmit?: () => void
 }
 
-export function GradeStepper({ isLarge, onSubmit, ...input }: GradeStepperProps & { isLarge?: boolean }) {
+type Props = GradeStepperProps & {
+  isLarge?: boolean
+  /** If it is given, the first step from an empty field lands here. */
+  start?: number
+}
+
+export function GradeStepper({ isLarge, start, onSubmit, ...input }: Props) {
   const { t } = useTranslation()
   const focus = use(FieldFocusContext)
   const width = (isLarge ? 76 : 52) * Math.min(useTextScale(), HERO_MAX_SCALE)
   const isEmpty = input.value === ''
 
   function step(direction: 1 | -1) {
-    input.onChangeText(stepGrade(input.value, direction))
+    input.onChangeText(isEmpty && start ? String(start) : stepGrade(input.value, direction))
     focus?.typedIn(input.field)
   }
 

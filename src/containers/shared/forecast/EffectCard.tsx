@@ -10,7 +10,7 @@ import { useToday } from '@/hooks/useToday'
 import { effectSentences } from '@/languages/effectText'
 import { decimalText, spokenFigure } from '@/languages/figures'
 import { sentenceText } from '@/languages/sentence'
-import { surplusText } from '@/languages/verdictText'
+import { creditsWarning } from '@/languages/verdictText'
 import { space } from '@/theme'
 
 type Props = Omit<GradeChange, 'today'> & { style?: StyleProp<ViewStyle>; children?: ReactNode }
@@ -22,7 +22,7 @@ export function EffectCard({ occasion, before, after, requiredCredits, style, ch
   const isWhatIf = occasion === 'whatIf'
   const isChange = !isWhatIf || before.exams.length !== after.exams.length
   const sentences = effectSentences(t, effect, isChange ? occasion : undefined)
-  const surplus = effect.credits && surplusText(t, effect.credits)
+  const warning = effect.credits && creditsWarning(t, effect.credits)
   const mean = t(`stats.${effect.mean.field}`)
   const label = occasion === 'refusal' ? t('effect.refusalLabel', { mean }) : mean
   const [was, is] = [decimalText(t, effect.mean.before), decimalText(t, effect.mean.after)]
@@ -51,9 +51,9 @@ export function EffectCard({ occasion, before, after, requiredCredits, style, ch
           figureID={isWhatIf ? 'what-if-needed' : undefined}
         />
       ))}
-      {surplus && (
+      {warning && (
         <AppText font="meta" color="warning">
-          {surplus}
+          {warning}
         </AppText>
       )}
       {children}

@@ -84,3 +84,13 @@ test('the starting points end on the next 10 August, which may be today', () => 
   expect(usualDays('scholarship', '2025-08-10')).toEqual({ from: null, by: '2025-08-10' })
   expect(usualDays('noTaxArea', '2025-08-11')).toEqual({ from: '2025-08-11', by: '2026-08-10' })
 })
+
+test('a sitting whose result is awaited still covers its deadline, also once that is over', () => {
+  const attempts = [{ date: '2025-06-20', grade: null, outcome: 'waiting' }]
+  const planned = [aPlannedExam({ credits: 20, date: '2025-09-10', attempts })]
+  const progress = progressOf(deadline, { exams: [], planned }, '2025-09-01')
+  expect([progress.sittingCredits, standingText(i18n.getFixedT('en'), progress)]).toEqual([
+    20,
+    'Over, and depends on results that you have yet to enter'
+  ])
+})

@@ -1,5 +1,5 @@
 import { aDegree, anExam, aPlannedExam, IDONEITA, manyExams } from '@/__tests__/support/builders'
-import { readDraft, settleDraft } from '../../exams/examDraft'
+import { readDraft, normalizeDraft } from '../../exams/examDraft'
 import { MAX_PLANNED } from '../../graduation/plan'
 import { listState } from '../apply/listState'
 import { draftOfRow, withEdit } from '../apply/rowEdits'
@@ -365,7 +365,7 @@ describe('the plan', () => {
 describe('editing', () => {
   /** The answers after the student opens a row, types this and taps Done. */
   const typing = (row, typed, answers = {}) =>
-    withEdit(answers, row, readDraft(settleDraft({ ...draftOfRow(row), ...typed }, draftOfRow(row))))
+    withEdit(answers, row, readDraft(normalizeDraft({ ...draftOfRow(row), ...typed }, draftOfRow(row))))
 
   test('a row opens with what could be read, its lode too', async () => {
     const rows = [
