@@ -11,6 +11,11 @@ export default defineConfig({
   expect: { timeout: 10_000 },
   reporter: 'list',
   globalSetup: './e2e/support/serveExport.ts',
+  // `npm test` runs the journeys, and `.ci/run` adds the sweeps, which are all the other tests.
+  projects: [
+    { name: 'journeys', grep: /@journey/ },
+    { name: 'sweeps', grepInvert: /@journey/ }
+  ],
   use: {
     launchOptions: lightLaunchOptions(),
     // Each test would store the whole app again. The tests of working offline allow it.

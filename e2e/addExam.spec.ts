@@ -9,7 +9,7 @@ async function openForm(student, exams = threeExams()) {
 }
 
 test.describe('speed', () => {
-  test('three taps record a typical exam', async ({ student, page }) => {
+  test('three taps record a typical exam @journey', async ({ student, page }) => {
     await page.clock.setFixedTime('2025-07-01T10:00:00Z')
     await openForm(student)
     await expect(student.id('field-name')).toBeFocused()
@@ -25,7 +25,7 @@ test.describe('speed', () => {
     )
   })
 
-  test('the return key leads from the name to a saved exam', async ({ student, page }) => {
+  test('the return key leads from the name to a saved exam @journey', async ({ student, page }) => {
     await openForm(student, [])
     await expect(student.id('field-name')).toBeFocused()
     await page.keyboard.type('Chimica\n6\n28\n')
@@ -52,7 +52,7 @@ test.describe('speed', () => {
     await expect(student.id('field-grade')).toHaveValue('29')
   })
 
-  test('Save and add another takes a whole career, keeping date and year', async ({ student }) => {
+  test('Save and add another takes a whole career, keeping date and year @journey', async ({ student }) => {
     test.slow()
     await openForm(student, [])
     for (const exam of career()) {
@@ -124,7 +124,7 @@ test.describe('with the keyboard open', () => {
   })
 })
 
-test('the effect shows before saving', async ({ student }) => {
+test('the effect shows before saving @journey', async ({ student }) => {
   await openForm(student)
   await student.fill(CHIMICA)
   await expect(student.id('grade-effect')).toContainText(
@@ -170,7 +170,7 @@ test.describe('the saved row is in view', () => {
     expect(row.y + row.height).toBeLessThanOrEqual(add.y)
   })
 
-  test('when the form was opened from Home', async ({ student }) => {
+  test('when the form was opened from Home @journey', async ({ student }) => {
     await student.start()
     await student.tap('add-first-exam')
     await student.fill(CHIMICA)
@@ -180,7 +180,7 @@ test.describe('the saved row is in view', () => {
 })
 
 test.describe('errors', () => {
-  test('check 3: a graded exam needs a grade', async ({ student }) => {
+  test('check 3: a graded exam needs a grade @journey', async ({ student }) => {
     await openForm(student, [])
     await student.fill({ name: 'Chimica', credits: 6, resultKind: 'grade' })
     await student.tap('save-exam')
@@ -191,7 +191,7 @@ test.describe('errors', () => {
     expect(await student.stored()).toEqual([])
   })
 
-  test('check 4: lode needs a 30, and is cleared on leaving it', async ({ student }) => {
+  test('check 4: lode needs a 30, and is cleared on leaving it @journey', async ({ student }) => {
     await openForm(student)
     await student.fill({ grade: 28 })
     await expect(student.id('field-lode')).toBeHidden()
@@ -216,7 +216,7 @@ test.describe('errors', () => {
     await expect(student.id('error-credits')).toBeHidden()
   })
 
-  test('Save moves to the first error, even below the fold', async ({ student, page }) => {
+  test('Save moves to the first error, even below the fold @journey', async ({ student, page }) => {
     await page.setViewportSize({ width: 390, height: 500 })
     await openForm(student)
     await student.fill({ date: '2099-01-01', notes: 'a'.repeat(501), ...CHIMICA })
@@ -226,7 +226,7 @@ test.describe('errors', () => {
     await expect(student.id('error-notes')).toContainText('500')
   })
 
-  test('the duplicate warning appears while typing and never blocks', async ({ student }) => {
+  test('the duplicate warning appears while typing and never blocks @journey', async ({ student }) => {
     await openForm(student, [anExam({ name: 'Probabilità' })])
     await student.fill({ date: '2024-02-12', credits: 6, grade: 25, name: 'probabilita' })
     await expect(student.id('duplicate-warning')).toBeVisible()
@@ -236,7 +236,7 @@ test.describe('errors', () => {
 })
 
 test.describe('nothing is lost or doubled', () => {
-  test('double taps open one form and save one exam', async ({ student }) => {
+  test('double taps open one form and save one exam @journey', async ({ student }) => {
     await student.start({ exams: threeExams(), tab: 'exams' })
     await student.id('add-exam').dblclick()
     await expect(student.id('field-name')).toHaveCount(1)
@@ -275,7 +275,7 @@ test.describe('nothing is lost or doubled', () => {
     })
   }
 
-  test('a failed write keeps the form, and the retry makes one exam', async ({ student }) => {
+  test('a failed write keeps the form, and the retry makes one exam @journey', async ({ student }) => {
     await openForm(student)
     await student.fill(CHIMICA)
     const mend = await student.breakWrites()
@@ -291,7 +291,7 @@ test.describe('nothing is lost or doubled', () => {
     'the back button': (student) => student.tap('go-back'),
     'the browser’s Back': (student) => student.page.evaluate(() => history.back())
   })) {
-    test(`${way} asks before leaving a changed form`, async ({ student, page }) => {
+    test(`${way} asks before leaving a changed form @journey`, async ({ student, page }) => {
       await openForm(student)
       await expect(page).toHaveURL(/ExamForm/)
       await leave(student)
@@ -309,7 +309,7 @@ test.describe('nothing is lost or doubled', () => {
     })
   }
 
-  test('Save in the question before leaving stores a valid form, and shows the error of another', async ({
+  test('Save in the question before leaving stores a valid form, and shows the error of another @journey', async ({
     student
   }) => {
     await openForm(student)
@@ -341,7 +341,10 @@ for (const [timezoneId, now] of [
 ]) {
   test.describe(timezoneId, () => {
     test.use({ timezoneId })
-    test('today is the local day, and the day picked is the day stored', async ({ student, page }) => {
+    test('today is the local day, and the day picked is the day stored @journey', async ({
+      student,
+      page
+    }) => {
       await page.clock.setFixedTime(now)
       await openForm(student, [])
       await expect(student.id('field-date')).toHaveValue('2025-03-10')

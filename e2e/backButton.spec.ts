@@ -40,7 +40,7 @@ test('a dialog that was closed with a key takes no press of Back', async ({ stud
   await expectBackLeavesApp(student)
 })
 
-test('Back after saving the first exam from Home goes to Home', async ({ student }) => {
+test('Back after saving the first exam from Home goes to Home @journey', async ({ student }) => {
   await student.start({ exams: [] })
   await student.tap('add-first-exam')
   await student.fill({ name: 'Chimica', credits: 6, grade: 28 })
@@ -51,7 +51,7 @@ test('Back after saving the first exam from Home goes to Home', async ({ student
   await expectBackLeavesApp(student)
 })
 
-test('a reload keeps the tab, and Back and Forward still work', async ({ student, page }) => {
+test('a reload keeps the tab, and Back and Forward still work @journey', async ({ student, page }) => {
   await student.start({ exams: threeExams(), tab: 'exams' })
   await student.tap('tab-charts')
   await expect(page).toHaveURL(/Charts/)
@@ -80,7 +80,9 @@ test('Back is not lost while a reloaded tab is being drawn', async ({ student, p
   await expectTab(student, 'charts')
 })
 
-test('Back on a changed form asks, and a second Back closes only the question', async ({ student }) => {
+test('Back on a changed form asks, and a second Back closes only the question @journey', async ({
+  student
+}) => {
   await student.start({ exams: threeExams(), tab: 'exams' })
   await student.tap('add-exam')
   await student.fill({ name: 'Chimica' })

@@ -26,7 +26,7 @@ async function figures(student) {
   return [...home, ...(await student.page.getByTestId(/^graduation-/).allTextContents())]
 }
 
-test('a backup moves exams, profile and plan to an empty app', async ({ student, browser }) => {
+test('a backup moves exams, profile and plan to an empty app @journey', async ({ student, browser }) => {
   await student.start({ exams, profile, plan, tab: 'exams' })
   const { name, bytes } = await backUp(student)
   expect(name).toMatch(/^exam-record-\d{4}-\d\d-\d\d-\d{6}\.json$/)
@@ -83,7 +83,9 @@ test('after a tap on Restore, whatever is refused gets a cause that speaks of ba
   expect(await student.stored()).toBeNull()
 })
 
-test('Restore is beside Back up, names what would be lost, and can be undone', async ({ student }) => {
+test('Restore is beside Back up, names what would be lost, and can be undone @journey', async ({
+  student
+}) => {
   const own = [{ ...exams[0], credits: 1 }, ...exams.slice(1), anExam({ name: 'Nuovo', grade: 29 })]
   await student.start({ exams: own, profile, plan, tab: 'exams' })
   await student.importFile(FROZEN, () => student.chooseFromMenu('restore'))
@@ -222,7 +224,7 @@ test('a backup from the reminder ends it, and Backups shows its date', async ({ 
   await expect(student.id('last-backup')).toHaveText('Last backup: 6 Jan 2027')
 })
 
-test('Delete all offers a backup first, and leaves the plan', async ({ student }) => {
+test('Delete all offers a backup first, and leaves the plan @journey', async ({ student }) => {
   await student.start({ exams, profile, plan, tab: 'exams' })
   await student.chooseFromMenu('delete-all')
   await expect(student.dialog()).toContainText('graduation plan stay')

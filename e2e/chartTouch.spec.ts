@@ -152,7 +152,9 @@ for (const [width, locale, doubleText] of [
   })
 }
 
-test('a point opens its exam, and the line shows the saved change at that exam', async ({ student }) => {
+test('a point opens its exam, and the line shows the saved change at that exam @journey', async ({
+  student
+}) => {
   const plot = await openChart(student, 1)
   await plot.press('ArrowLeft')
   await student.tap('chart-point')

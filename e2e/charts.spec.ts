@@ -3,7 +3,9 @@ import { expect, test } from './support/test'
 
 const CHARTS = [1, 2, 3, 4, 5, 6]
 
-test('check 10: ungraded exams draw the two counts, and the rest give the hint', async ({ student }) => {
+test('check 10: ungraded exams draw the two counts, and the rest give the hint @journey', async ({
+  student
+}) => {
   await student.start({ exams: [anExam(IDONEITA)], tab: 'charts' })
   for (const number of CHARTS) {
     await student.tap(`chart-${number}`)
@@ -30,7 +32,7 @@ test('while the exams cannot be read, the charts say so and ask for none', async
   await expect(student.id('chart-hint')).toBeHidden()
 })
 
-test('each chart tells a screen reader its values', async ({ student }) => {
+test('each chart tells a screen reader its values @journey', async ({ student }) => {
   await student.start({ exams: threeExams(), tab: 'charts' })
   const summaries = [
     /^Career trend\. Starts at 30\.00 and ends at 27\.60/,

@@ -4,7 +4,7 @@ import { expect, test } from './support/test'
 
 const openList = (student, exams = threeExams()) => student.start({ exams, tab: 'exams' })
 
-test('check 8: an export comes back unchanged through Replace all', async ({ student, page }) => {
+test('check 8: an export comes back unchanged through Replace all @journey', async ({ student, page }) => {
   const [, ...others] = threeExams()
   const exams = [anExam({ name: '=Probabilità, "A"; 🎓', notes: "'-due\nrighe" }), ...others]
   await page.clock.setFixedTime('2025-07-01T00:15:00+02:00')
@@ -23,7 +23,7 @@ test('check 8: an export comes back unchanged through Replace all', async ({ stu
   expect(stored[0].id).not.toBe(exams[0].id)
 })
 
-test('check 9: a bad row is reported and skipped, and the mended file doubles nothing', async ({
+test('check 9: a bad row is reported and skipped, and the mended file doubles nothing @journey', async ({
   student
 }) => {
   await openList(student, [])
@@ -116,7 +116,7 @@ test('an exam that is out of the means stays so through an export', async ({ stu
   await student.expectStats({ weightedMean: '24.00', takenCount: 2, inAverageCount: 1 })
 })
 
-test('a failed Replace all leaves the old record whole', async ({ student }) => {
+test('a failed Replace all leaves the old record whole @journey', async ({ student }) => {
   const exams = threeExams()
   await openList(student, exams)
   await student.importFile(fileOf(row('A')))

@@ -8,7 +8,7 @@ test.beforeEach(({ page }) => page.clock.install({ time: new Date('2025-08-09T22
 
 const deadlines = async (student) => (await student.stored('plan:v1')).deadlines
 
-test('a deadline starts from the no-tax area, counts its days alone, and is deleted with Undo', async ({
+test('a deadline starts from the no-tax area, counts its days alone, and is deleted with Undo @journey', async ({
   student
 }) => {
   const exams = [
@@ -82,7 +82,10 @@ test('Home follows the nearest deadline that is not met, through its last day', 
   await expect(student.id('deadline-standing')).toHaveText([/^22/, 'Over, with 7 credits missing', 'Met'])
 })
 
-test('a deadline that passes unmet stays on Home until it is dismissed', async ({ student, page }) => {
+test('a deadline that passes unmet stays on Home until it is dismissed @journey', async ({
+  student,
+  page
+}) => {
   await student.start({
     exams: threeExams(),
     plan: aPlan({ deadlines: [aDeadline({ name: 'Scholarship', credits: 25 })] })
@@ -100,7 +103,7 @@ test('a deadline that passes unmet stays on Home until it is dismissed', async (
   await expect(student.id('deadline-standing')).toHaveText('Over, with 7 credits missing')
 })
 
-test('“I have graduated” shows the mark on Home, and stops the countdowns', async ({ student }) => {
+test('“I have graduated” shows the mark on Home, and stops the countdowns @journey', async ({ student }) => {
   const plan = aPlan({
     deadlines: [aDeadline({ by: '2025-11-30' })],
     planned: [aPlannedExam({ date: '2025-09-10' })]

@@ -34,7 +34,7 @@ async function secondTab(student, context) {
   return other
 }
 
-test('a master’s starts afresh, every screen names it, and the bachelor’s is two taps away', async ({
+test('a master’s starts afresh, every screen names it, and the bachelor’s is two taps away @journey', async ({
   student
 }) => {
   await student.start({ ...bachelor, tab: 'profile' })
@@ -110,7 +110,9 @@ test('export, import, Undo and Delete all concern the open degree alone', async 
   expect(await student.stored()).toEqual(bachelor.exams)
 })
 
-test('deleting a degree names what goes and offers a backup, which brings both back', async ({ student }) => {
+test('deleting a degree names what goes and offers a backup, which brings both back @journey', async ({
+  student
+}) => {
   await student.start(both)
   await student.tap('degree-switch')
   await student.id('degree-edit').first().click()

@@ -8,7 +8,7 @@ for (const by of ['mouse', 'touch']) {
     test.use({ hasTouch: by === 'touch' })
     const tap = (target, options?) => (by === 'touch' ? target.tap(options) : target.click(options))
 
-    test('check 6: a swipe deletes one exam', async ({ student }) => {
+    test('check 6: a swipe deletes one exam @journey', async ({ student }) => {
       await openList(student)
       await student.swipe(student.row('Inglese B2'), by)
       await tap(student.id('row-delete'))
@@ -86,7 +86,10 @@ for (const by of ['mouse', 'touch']) {
   })
 }
 
-test('the keyboard alone deletes, and gets its place back after Escape', async ({ student, page }) => {
+test('the keyboard alone deletes, and gets its place back after Escape @journey', async ({
+  student,
+  page
+}) => {
   await openList(student)
   await student.id('exam-search').focus()
   await expect(async () => {
@@ -102,7 +105,7 @@ test('the keyboard alone deletes, and gets its place back after Escape', async (
   await expect(student.rows()).toHaveText([/Inglese/, /Analisi/])
 })
 
-test('the confirmation names the exam and its effect, and the scrim changes nothing', async ({
+test('the confirmation names the exam and its effect, and the scrim changes nothing @journey', async ({
   student,
   page
 }) => {
@@ -117,7 +120,7 @@ test('the confirmation names the exam and its effect, and the scrim changes noth
   expect(await student.stored()).toHaveLength(3)
 })
 
-test('exactly one twin goes, during a search that stays as typed', async ({ student }) => {
+test('exactly one twin goes, during a search that stays as typed @journey', async ({ student }) => {
   const twins = [anExam(), anExam(), anExam()]
   await openList(student, [...twins, anExam({ name: 'Fisica I' })])
   await student.id('exam-search').fill('anal')
@@ -155,7 +158,7 @@ for (const way of ['row', 'form']) {
   })
 }
 
-test('the last graded exam takes the means with it, and the last exam leaves the empty state', async ({
+test('the last graded exam takes the means with it, and the last exam leaves the empty state @journey', async ({
   student
 }) => {
   await openList(student, threeExams().slice(1))
@@ -166,7 +169,7 @@ test('the last graded exam takes the means with it, and the last exam leaves the
   await expect(student.id('no-exams')).toBeVisible()
 })
 
-test('a failed write leaves the row and the statistics', async ({ student }) => {
+test('a failed write leaves the row and the statistics @journey', async ({ student }) => {
   await openList(student)
   await student.breakWrites()
   await student.deleteRow(student.row('Fisica I'))

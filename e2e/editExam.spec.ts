@@ -6,7 +6,7 @@ async function editFisica(student, exams = threeExams()) {
   await student.row('Fisica I').click()
 }
 
-test('check 5: an edit updates the statistics, and keeps id and createdAt', async ({ student }) => {
+test('check 5: an edit updates the statistics, and keeps id and createdAt @journey', async ({ student }) => {
   const exams = threeExams()
   await editFisica(student, exams)
   await expect(student.id('field-grade')).toHaveValue('24')
@@ -58,7 +58,7 @@ test('an exam can be edited after the clock moves back past its date', async ({ 
   await student.expectToast('19.00')
 })
 
-test('deleting from a changed form asks once', async ({ student }) => {
+test('deleting from a changed form asks once @journey', async ({ student }) => {
   await editFisica(student)
   await student.fill({ name: 'Fisica generale' })
   await student.tap('delete-exam')

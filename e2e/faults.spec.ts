@@ -25,7 +25,7 @@ const fillStorage = (page, free = 0) =>
     localStorage.setItem('filler', filler.slice(spare))
   }, free)
 
-test('corrupt JSON is kept through a save and a restart, and can be exported and discarded', async ({
+test('corrupt JSON is kept through a save and a restart, and can be exported and discarded @journey', async ({
   student,
   page
 }) => {
@@ -62,7 +62,9 @@ test('one broken entry leaves the good ones, and Delete all clears the notice', 
   expect([await student.stored(), await student.storedKeys()]).toEqual([[], ['exams:v1', 'record:revision']])
 })
 
-test('after a failed read nothing is written, and a restart finds the exams', async ({ student }) => {
+test('after a failed read nothing is written, and a restart finds the exams @journey', async ({
+  student
+}) => {
   await student.breakNextRead()
   await student.start({ exams: threeExams() })
   await expect(student.id('unreadable')).toContainText('Close and reopen the app')
@@ -90,7 +92,7 @@ test('the last resort resets what cannot be read', async ({ student, page }) => 
   expect(await student.stored()).toMatchObject([CHIMICA])
 })
 
-test('full storage gives a plain message and keeps the record', async ({ student, page }) => {
+test('full storage gives a plain message and keeps the record @journey', async ({ student, page }) => {
   const exams = threeExams()
   await student.start({ exams })
   await fillStorage(page)
@@ -165,7 +167,7 @@ test('a full record names its limit', async ({ student }) => {
   await student.expectToast('at most 5,000 exams')
 })
 
-test('two tabs used in turn see and keep each other’s changes', async ({ student, context }) => {
+test('two tabs used in turn see and keep each other’s changes @journey', async ({ student, context }) => {
   await student.start({ exams: threeExams(), tab: 'exams' })
   const other = new Student(await context.newPage(), student.url)
   await other.start({ tab: 'exams' })

@@ -43,7 +43,10 @@ for (const [state, name, note, stored, height] of [
   })
 }
 
-test('name, credits, date, grade, its effect and Save fit 360×740 together', async ({ student, page }) => {
+test('name, credits, date, grade, its effect and Save fit 360×740 together @journey', async ({
+  student,
+  page
+}) => {
   await page.setViewportSize({ width: 360, height: 740 })
   await student.start(thirdYear())
   await student.tap('home-add-exam')
@@ -61,7 +64,7 @@ test('name, credits, date, grade, its effect and Save fit 360×740 together', as
     await expect(student.id(id), id).toBeInViewport({ ratio: 1 })
 })
 
-test('the effect stays in sight while the grade is stepped from 18 to 30', async ({ student }) => {
+test('the effect stays in sight while the grade is stepped from 18 to 30 @journey', async ({ student }) => {
   await student.start(thirdYear())
   await student.tap('home-add-exam')
   await student.fill({ name: 'Reti di calcolatori' })
@@ -73,7 +76,7 @@ test('the effect stays in sight while the grade is stepped from 18 to 30', async
   }
 })
 
-test('the folded form has at most 18 controls, and offers credits only while they are empty', async ({
+test('the folded form has at most 18 controls, and offers credits only while they are empty @journey', async ({
   student,
   page
 }) => {
@@ -97,7 +100,9 @@ test('the folded form has at most 18 controls, and offers credits only while the
   await expectFew('module-keep')
 })
 
-test('the fold opens by itself for existing notes, and for an error inside it', async ({ student }) => {
+test('the fold opens by itself for existing notes, and for an error inside it @journey', async ({
+  student
+}) => {
   await student.start({ exams: [anExam({ notes: 'Orale' })], tab: 'exams' })
   await student.rows().click()
   await expect(student.id('field-notes')).toHaveValue('Orale')
@@ -114,7 +119,7 @@ test('the fold opens by itself for existing notes, and for an error inside it', 
   await expect(student.id('error-notes')).toBeInViewport({ ratio: 1 })
 })
 
-test('the fold shows what will be stored, and stays open for the next exam, which starts as Mandatory', async ({
+test('the fold shows what will be stored, and stays open for the next exam, which starts as Mandatory @journey', async ({
   student
 }) => {
   await openForm(student)
@@ -132,7 +137,9 @@ test('the fold shows what will be stored, and stays open for the next exam, whic
   await expect(student.id('field-date')).toHaveValue('2025-07-01')
 })
 
-test('an exam switched out of the average keeps its grade, and can be switched back', async ({ student }) => {
+test('an exam switched out of the average keeps its grade, and can be switched back @journey', async ({
+  student
+}) => {
   await openForm(student, [anExam({ grade: 24, credits: 6 })])
   await student.unfold()
   await expect(student.id('field-inAverage')).toBeChecked()

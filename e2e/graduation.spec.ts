@@ -67,7 +67,10 @@ for (const { shows, exams, requiredCredits, plan, expected } of forecasts.slice(
   })
 }
 
-test('three questions give an answer, which is the largest thing on the page', async ({ student, page }) => {
+test('three questions give an answer, which is the largest thing on the page @journey', async ({
+  student,
+  page
+}) => {
   const largest = () =>
     page.getByTestId(/^graduation-/).evaluateAll((figures) => {
       const sizeOf = (figure) => parseFloat(getComputedStyle(figure).fontSize)
@@ -117,7 +120,9 @@ test('three questions give an answer, which is the largest thing on the page', a
   await expect(student.id('hint-ungradedTotal')).toContainText('3 credits are left')
 })
 
-test('the form says when a grade ends the goal or secures it, on the last exam too', async ({ student }) => {
+test('the form says when a grade ends the goal or secures it, on the last exam too @journey', async ({
+  student
+}) => {
   const [early, last] = [forecasts[0], forecasts[9]]
   const effect = student.id('effect-sentence')
   await student.start({
@@ -164,7 +169,9 @@ test('until the questions are answered, Home asks them and the form gives no ver
   }
 })
 
-test('with one exam left, Home and Graduation name it and give a whole grade', async ({ student }) => {
+test('with one exam left, Home and Graduation name it and give a whole grade @journey', async ({
+  student
+}) => {
   await student.start({
     exams: threeExams(),
     profile: { requiredCredits: 24 },
@@ -201,7 +208,7 @@ test('an untouched plan invites, shows Home’s own figures and stores nothing',
   expect(await student.stored('plan:v1')).toBeNull()
 })
 
-test('the page and the card answer with the average needed, and a tap shows the working', async ({
+test('the page and the card answer with the average needed, and a tap shows the working @journey', async ({
   student
 }) => {
   await student.start(workedExample())
@@ -262,7 +269,7 @@ test('a failed write is shown at its field, and can be tried again', async ({ st
   await expect(student.id('error-thesisPoints')).toBeHidden()
 })
 
-test('the starting mark follows the rules as they change, and Home’s statistics do not', async ({
+test('the starting mark follows the rules as they change, and Home’s statistics do not @journey', async ({
   student
 }) => {
   await openGraduation(student, { exams: threeExams() })

@@ -2,7 +2,7 @@ import { thirdYear } from './support/graduation'
 import { anExam, manyExams, threeExams } from './support/samples'
 import { expect, test } from './support/test'
 
-test('check 1: an empty app shows placeholders and the Add button', async ({ student }) => {
+test('check 1: an empty app shows placeholders and the Add button @journey', async ({ student }) => {
   await student.start()
   await student.expectStats({ takenCount: 0, inAverageCount: 0, totalCredits: 0, lodeCount: 0 })
   await student.expectStats({
@@ -16,7 +16,7 @@ test('check 1: an empty app shows placeholders and the Add button', async ({ stu
   await expect(student.id('field-name')).toBeFocused()
 })
 
-test('check 2: three exams give the right statistics', async ({ student }) => {
+test('check 2: three exams give the right statistics @journey', async ({ student }) => {
   await student.start()
   await student.addExam({ name: 'Analisi I', credits: 9, grade: 30, lode: true })
   await student.addExam({ name: 'Fisica I', credits: 6, grade: 24 })
@@ -27,7 +27,9 @@ test('check 2: three exams give the right statistics', async ({ student }) => {
   await student.expectStats({ arithmeticBase: '99.00', weightedBase: '101.20' })
 })
 
-test('a statistic shows its working, each exam’s part, and the exams left out', async ({ student }) => {
+test('a statistic shows its working, each exam’s part, and the exams left out @journey', async ({
+  student
+}) => {
   await student.start({ exams: threeExams() })
   const weighted = ['Fisica I24 × 6 = 144', 'Analisi I30 × 9 = 270', 'Inglese B2Idoneo']
   const arithmetic = ['Fisica I24', 'Analisi I30', 'Inglese B2Idoneo']
@@ -97,7 +99,10 @@ test('a course with the arithmetic mean leads with it, and all eight figures sta
 for (const locale of ['en-GB', 'it-IT']) {
   test.describe(locale, () => {
     test.use({ locale })
-    test('with everything in use, Home fits 390×844 without scrolling', async ({ student, page }) => {
+    test('with everything in use, Home fits 390×844 without scrolling @journey', async ({
+      student,
+      page
+    }) => {
       await student.start(thirdYear())
       const stats = page.getByTestId(/^stat-/)
       await expect(stats).toHaveCount(8)
@@ -127,7 +132,7 @@ test('a reload stays on the tab', async ({ student, page }) => {
 
 test.describe('on an Italian device', () => {
   test.use({ locale: 'it-IT' })
-  test('words and decimals are Italian', async ({ student, page }) => {
+  test('words and decimals are Italian @journey', async ({ student, page }) => {
     await student.start({ exams: threeExams() })
     await expect(page.getByRole('button', { name: 'Media ponderata: 27,60' })).toBeVisible()
     await expect(page.getByRole('button', { name: 'Base di laurea ponderata: 101,20' })).toBeVisible()

@@ -5,7 +5,9 @@ import { expect, test } from './support/test'
 const answer = (student, name, testId) => previewRow(student, name).getByTestId(testId).click()
 const planned = async (student) => (await student.stored('plan:v1')).planned
 
-test('exams that were renamed are asked about, in the record and in the plan', async ({ student }) => {
+test('exams that were renamed are asked about, in the record and in the plan @journey', async ({
+  student
+}) => {
   const exams = [
     anExam({ name: 'Analisi 1' }),
     anExam({ name: 'Micro', date: '2024-06-14', credits: 6, grade: 24 })

@@ -37,7 +37,10 @@ for (let part = 0; part < PARTS; part++) {
   })
 }
 
-test('a portal’s table opens on its exams and its mean, with Append ready', async ({ student, page }) => {
+test('a portal’s table opens on its exams and its mean, with Append ready @journey', async ({
+  student,
+  page
+}) => {
   await page.setViewportSize({ width: 360, height: 640 })
   await student.start({ tab: 'exams' })
   await paste(student, sampleFile('lists/esse3-one-line.txt'))
@@ -75,7 +78,7 @@ test('a certificate’s marked grades are asked about, and its printed figures c
   expect(await student.stored()).toMatchObject([{ grade: 28 }, { grade: 24, inAverage: false }])
 })
 
-test('a note’s unclear rows hold Append back until each is confirmed, corrected or left out', async ({
+test('a note’s unclear rows hold Append back until each is confirmed, corrected or left out @journey', async ({
   student
 }) => {
   const rowToCheck = (name) => student.id('import-check-row').filter({ hasText: name })
@@ -131,7 +134,7 @@ test('cards that are read in another order lose what was chosen by line, and say
   ])
 })
 
-test('a clean file asks nothing, and its import can be undone', async ({ student }) => {
+test('a clean file asks nothing, and its import can be undone @journey', async ({ student }) => {
   const exams = [anExam({ name: 'Reti' })]
   await student.start({ exams, tab: 'exams' })
   await student.importFile(sampleFile('clean.csv'))
@@ -264,7 +267,7 @@ test('a row that is not passed can be corrected for the plan, or given its resul
   expect((await student.stored('plan:v1')).planned).toMatchObject([{ name: 'Reti', credits: 6 }])
 })
 
-test('a pass leaves the plan, what is not passed joins it, and the course’s mean leads', async ({
+test('a pass leaves the plan, what is not passed joins it, and the course’s mean leads @journey', async ({
   student
 }) => {
   const plan = {

@@ -3,7 +3,7 @@ import { anExam, CSV_HEADER, manyExams, threeExams } from './support/samples'
 import { Student } from './support/student'
 import { expect, test } from './support/test'
 
-test('search ignores case and accents, and says when nothing matches', async ({ student }) => {
+test('search ignores case and accents, and says when nothing matches @journey', async ({ student }) => {
   await student.start({ exams: [...threeExams(), anExam({ name: 'Probabilità (C++)' })], tab: 'exams' })
   await student.id('exam-search').fill('PROBABILITA (c++')
   await expect(student.rows()).toHaveText([/Probabilità/])
@@ -63,7 +63,7 @@ test('a long list draws few rows, and the "+" leaves the last one clear', async 
   expect(await student.rows().count()).toBeLessThan(80)
 })
 
-test('the list is grouped by course year, also after a restart, until it is ordered by date again', async ({
+test('the list is grouped by course year, also after a restart, until it is ordered by date again @journey', async ({
   student
 }) => {
   await student.start({ exams: threeExams(), tab: 'exams' })
@@ -107,7 +107,7 @@ test('a new search starts at its first match', async ({ student }) => {
   await expect(student.row('Esame 399')).toBeInViewport({ ratio: 1 })
 })
 
-test('check 7: Delete all needs the typed word, and keeps the profile', async ({ student }) => {
+test('check 7: Delete all needs the typed word, and keeps the profile @journey', async ({ student }) => {
   await student.start({ exams: threeExams(), profile: { firstName: 'Giulia' }, tab: 'exams' })
   await student.chooseFromMenu('delete-all')
   await expect(student.dialog()).toContainText('All 3 exams')

@@ -16,7 +16,7 @@ async function downloadRelease(page) {
 
 const isReleaseWaiting = (page) => page.evaluate(async () => !!(await navigator.serviceWorker.ready).waiting)
 
-test('after one visit, every screen works with the server gone', async ({ student, page, host }) => {
+test('after one visit, every screen works with the server gone @journey', async ({ student, page, host }) => {
   await student.start()
   await isKeptOffline(page)
   host.stop()

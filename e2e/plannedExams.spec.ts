@@ -52,7 +52,7 @@ for (const [kind, name, warning] of [
   })
 }
 
-test('a planned exam is added, edited, deleted and brought back', async ({ student }) => {
+test('a planned exam is added, edited, deleted and brought back @journey', async ({ student }) => {
   await openPlanned(student, {
     exams: threeExams(),
     profile: { requiredCredits: 33 },
@@ -83,7 +83,7 @@ test('a planned exam is added, edited, deleted and brought back', async ({ stude
   await student.expectStats({ takenCount: 3, totalCredits: 18 })
 })
 
-test('Passed moves the exam to the record, under any name', async ({ student }) => {
+test('Passed moves the exam to the record, under any name @journey', async ({ student }) => {
   await openPlanned(student, workedExample())
   await tellOutcome(student, 'Reti', 'passed')
   await expect(student.id('field-credits')).toHaveValue('9')
@@ -97,7 +97,7 @@ test('Passed moves the exam to the record, under any name', async ({ student }) 
   await expect.poll(() => plannedIds(student)).toEqual(['basi'])
 })
 
-test('typing a name suggests the planned exams, and moves nothing', async ({ student }) => {
+test('typing a name suggests the planned exams, and moves nothing @journey', async ({ student }) => {
   await student.start({ ...workedExample(), tab: 'exams' })
   await student.tap('add-exam')
   await expect(student.id('suggestion')).toHaveCount(2)

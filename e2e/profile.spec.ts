@@ -19,7 +19,7 @@ async function save(student, values) {
   await student.tap('save-profile')
 }
 
-test('check 11: the profile persists, and Home shows progress against it', async ({ student }) => {
+test('check 11: the profile persists, and Home shows progress against it @journey', async ({ student }) => {
   await student.start({ exams: threeExams() })
   await student.tap('set-up-profile')
   await save(student, GIULIA)
@@ -103,7 +103,7 @@ test('unsaved edits are marked, and leaving asks', async ({ student }) => {
   await expect(student.id('home')).toContainText('Anna Bianchi')
 })
 
-test('the links are in sight at the top, and leaving by one offers to save the edits', async ({
+test('the links are in sight at the top, and leaving by one offers to save the edits @journey', async ({
   student
 }) => {
   await student.start({ profile: GIULIA, tab: 'profile' })

@@ -14,7 +14,7 @@ async function openForm(student, stored) {
   await student.tap('home-add-exam')
 }
 
-test('a whole career is planned and passed, and an undone deletion outlasts a restart', async ({
+test('a whole career is planned and passed, and an undone deletion outlasts a restart @journey', async ({
   student
 }) => {
   test.slow()
@@ -65,7 +65,7 @@ test('a whole career is planned and passed, and an undone deletion outlasts a re
   await expect(student.id('no-planned')).toBeVisible()
 })
 
-test('a similar name is a question on the line, which Yes answers and Change takes back', async ({
+test('a similar name is a question on the line, which Yes answers and Change takes back @journey', async ({
   student
 }) => {
   await openForm(student, workedExample())
@@ -82,7 +82,7 @@ test('a similar name is a question on the line, which Yes answers and Change tak
   expect(await planned(student)).toEqual(['Reti di calcolatori 9', 'Basi di dati 6'])
 })
 
-test('Save asks about a placeholder once the credits pass the degree’s, and the final mark follows', async ({
+test('Save asks about a placeholder once the credits pass the degree’s, and the final mark follows @journey', async ({
   student
 }) => {
   await openForm(student, {
@@ -103,7 +103,9 @@ test('Save asks about a placeholder once the credits pass the degree’s, and th
   expect(await planned(student)).toEqual([])
 })
 
-test('a module leaves its other credits to take, until a later one ends the exam', async ({ student }) => {
+test('a module leaves its other credits to take, until a later one ends the exam @journey', async ({
+  student
+}) => {
   await openPlanned(student, workedExample())
   await tellOutcome(student, 'Reti', 'passed')
   await student.fill({ credits: 6, grade: 28, date: '2025-01-10' })
@@ -122,7 +124,9 @@ test('a module leaves its other credits to take, until a later one ends the exam
   await expect.poll(() => planned(student)).toEqual(['Basi di dati 6'])
 })
 
-test('a retake replaces the recorded grade, which its form then shows as an attempt', async ({ student }) => {
+test('a retake replaces the recorded grade, which its form then shows as an attempt @journey', async ({
+  student
+}) => {
   const exams = [anExam({ name: 'Fisica I', grade: 24, credits: 6 }), anExam({ grade: 28, credits: 6 })]
   await openForm(student, { exams })
   await student.fill({ name: 'fisica 1', date: '2025-07-01' })
@@ -151,7 +155,7 @@ test('renaming a recorded exam to a planned name says that it leaves the plan', 
   expect(await student.stored()).toHaveLength(4)
 })
 
-test('a planned exam that is passed in two tabs is recorded once, and the second tab says why', async ({
+test('a planned exam that is passed in two tabs is recorded once, and the second tab says why @journey', async ({
   student,
   context
 }) => {
@@ -174,7 +178,7 @@ test('a planned exam that is passed in two tabs is recorded once, and the second
   expect(await planned(other)).toEqual(['Basi di dati 6'])
 })
 
-test('an exam dated after the graduation goes on in a new degree, with what was entered', async ({
+test('an exam dated after the graduation goes on in a new degree, with what was entered @journey', async ({
   student
 }) => {
   const exams = threeExams()

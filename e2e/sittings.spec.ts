@@ -54,7 +54,7 @@ test('a half-typed date is an error, and not “no date”', async ({ student, p
   expect(await planned(student)).toMatchObject([{ name: 'Reti', date: null }])
 })
 
-test('left open overnight, Home asks how it went, and Passed opens the form on that day', async ({
+test('left open overnight, Home asks how it went, and Passed opens the form on that day @journey', async ({
   student,
   page
 }) => {
@@ -74,7 +74,9 @@ test('left open overnight, Home asks how it went, and Passed opens the form on t
   expect((await student.stored())[3]).toMatchObject({ date: '2026-01-11', notes: 'Con lo scritto' })
 })
 
-test('attempts keep the exam planned, enter no statistic, and can be removed', async ({ student }) => {
+test('attempts keep the exam planned, enter no statistic, and can be removed @journey', async ({
+  student
+}) => {
   await openPlanned(student, planning({ name: 'Reti', date: '2026-01-05' }))
   await tellOutcome(student, 'Reti', 'failed')
   await student.fill({ next: '2026-01-05' })
@@ -133,7 +135,7 @@ test('a grade is refused in the form, for a planned exam and for a new one', asy
   await student.expectStats(UNTOUCHED)
 })
 
-test('a refusal is compared with accepting the grade, and names the deadline that it costs', async ({
+test('a refusal is compared with accepting the grade, and names the deadline that it costs @journey', async ({
   student
 }) => {
   const { exams, plan } = planning({ name: 'Reti', date: '2026-01-10' })
@@ -158,7 +160,7 @@ test('a refusal is compared with accepting the grade, and names the deadline tha
   await student.expectStats(UNTOUCHED)
 })
 
-test('a part and a wait for the result are noted, and the pass keeps the day that was awaited', async ({
+test('a part and a wait for the result are noted, and the pass keeps the day that was awaited @journey', async ({
   student
 }) => {
   await openPlanned(student, planning({ name: 'Reti', date: '2026-01-05' }))
@@ -197,7 +199,9 @@ test('an unanswered sitting does not hide the next ones on Home', async ({ stude
   await expect(student.id('other-sittings')).toHaveText('Next: Logica, in 12 days · 1 more that day')
 })
 
-test('a recorded exam goes back to the exams to take, and Undo brings it back whole', async ({ student }) => {
+test('a recorded exam goes back to the exams to take, and Undo brings it back whole @journey', async ({
+  student
+}) => {
   const exams = threeExams()
   await student.start({ exams, tab: 'exams' })
   await student.row('Fisica I').click()

@@ -33,7 +33,7 @@ for (const [way, start, openForm] of [
     (student) => student.tap('home-add-exam').then(() => student.tap('suggestion'))
   ]
 ]) {
-  test(`three taps record a planned exam from ${way}`, async ({ student, page }) => {
+  test(`three taps record a planned exam from ${way} @journey`, async ({ student, page }) => {
     await start(student, withSitting())
     const taps = await countTaps(page)
     await openForm(student)

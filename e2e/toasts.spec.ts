@@ -19,7 +19,7 @@ const coveredControls = (student) =>
     return [...covered].filter((control) => control && !scrolls(control)).map((control) => control.outerHTML)
   })
 
-test('a toast names its exam, and covers no pinned control or title on the form, the list or Home', async ({
+test('a toast names its exam, and covers no pinned control or title on the form, the list or Home @journey', async ({
   student
 }) => {
   async function expectClear(text) {

@@ -12,7 +12,7 @@ test.beforeEach(async ({ student, page }) => {
   await expect(student.id('undo-delete')).toBeVisible()
 })
 
-test('Undo works from another tab, beside a toast, and keeps what was added meanwhile', async ({
+test('Undo works from another tab, beside a toast, and keeps what was added meanwhile @journey', async ({
   student
 }) => {
   expect(await student.stored()).toEqual([exams[0], exams[2]])
@@ -25,7 +25,7 @@ test('Undo works from another tab, beside a toast, and keeps what was added mean
   expect((await student.stored()).slice(0, 3)).toEqual(exams)
 })
 
-test('the offer ends after 8 seconds', async ({ student, page }) => {
+test('the offer ends after 8 seconds @journey', async ({ student, page }) => {
   await page.clock.fastForward(5000)
   await expect(student.id('undo-delete')).toBeVisible()
   await page.clock.fastForward(3000)
@@ -47,7 +47,7 @@ test('a later delete joins the offer with 8 seconds of its own, and each comes b
   await expect.poll(() => student.stored()).toEqual(exams)
 })
 
-test('two quick taps undo two deletions', async ({ student }) => {
+test('two quick taps undo two deletions @journey', async ({ student }) => {
   await student.deleteRow(student.row('Analisi I'))
   await expect(student.id('undo-bar')).toContainText('1 more to undo')
   await student.id('undo-delete').dblclick()

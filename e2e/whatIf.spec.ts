@@ -19,7 +19,7 @@ async function openWhatIf(student, stored) {
   await student.tap('open-what-if')
 }
 
-test('grades are stepped and typed, outlast a restart, and are cleared', async ({ student }) => {
+test('grades are stepped and typed, outlast a restart, and are cleared @journey', async ({ student }) => {
   await openWhatIf(student, workedExample())
   await expect(student.id('what-if-mean')).toHaveText('24.58')
   await expect(student.id('what-if-needed')).toHaveText('26.97')
@@ -43,7 +43,7 @@ test('grades are stepped and typed, outlast a restart, and are cleared', async (
   expect(await triedGrades(student)).toEqual([null, null])
 })
 
-test('a tried grade moves nothing on Home, on Graduation or in the form', async ({ student }) => {
+test('a tried grade moves nothing on Home, on Graduation or in the form @journey', async ({ student }) => {
   await openWhatIf(student, workedExample())
   await inTriedRow(student, 'Basi', 'field-grade').fill('30')
   await inTriedRow(student, 'Basi', 'field-lode').click()
@@ -59,7 +59,7 @@ test('a tried grade moves nothing on Home, on Graduation or in the form', async 
   await expect(student.id('grade-effect')).toContainText(/24.58 → 25.27.*you need 26 in Basi di dati/)
 })
 
-test('without a goal it gives the mean and the base, and text that is no grade tries nothing', async ({
+test('without a goal it gives the mean and the base, and text that is no grade tries nothing @journey', async ({
   student
 }) => {
   const planned = [aPlannedExam({ id: 'reti', name: 'Reti' }), aPlannedExam({ name: 'Tesi', graded: false })]
@@ -75,7 +75,7 @@ test('without a goal it gives the mean and the base, and text that is no grade t
   await expect(student.id('what-if-mean')).toHaveText('27.60')
 })
 
-test('with no exams to take it offers to add one, and then lists it', async ({ student }) => {
+test('with no exams to take it offers to add one, and then lists it @journey', async ({ student }) => {
   await openGraduation(student, { exams: threeExams() })
   await student.tap('open-what-if')
   await student.tap('what-if-add')
