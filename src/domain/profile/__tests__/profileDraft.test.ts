@@ -63,5 +63,5 @@ test.each([
     (before, change) => normalizeProfileDraft({ ...before, ...change }, before),
     profileDraftOf({ ...EMPTY_PROFILE, ...stored })
   )
-  expect(settled.requiredCredits).toBe(credits)
+  expect(normalized.requiredCredits).toBe(credits)
 })
