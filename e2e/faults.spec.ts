@@ -178,7 +178,7 @@ test('two tabs used in turn see and keep each other’s changes @journey', async
   await other.tap('save-exam')
   await other.addExam(CHIMICA)
   await student.fill({ grade: 27 })
-  await expect(student.id('exam-effect')).toContainText('26.89 → 28.22')
+  await expect(student.id('grade-effect')).toContainText('26.89 → 28.22')
   await student.tap('save-exam')
   await other.deleteRow(other.row('Inglese B2'))
 
