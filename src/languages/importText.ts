@@ -111,7 +111,11 @@ export function readingText(
 
 const MOST_NAMED = 5
 
-export const erasedText = (t: TFunction, part: 'notes' | 'attempts', exams: readonly ExamDetails[]) =>
+export const erasedText = (
+  t: TFunction,
+  part: 'notes' | 'dates' | 'attempts',
+  exams: readonly ExamDetails[]
+) =>
   t(`import.erases.${part}`, {
     count: exams.length,
     names:

@@ -64,8 +64,8 @@ export const importing = {
       forAll: 'Same answer for all'
     },
     check: {
-      leftovers: 'The other words will be kept as a note. Is this right?',
-      pass: 'This line does not show for sure whether you passed. Did you?',
+      leftovers: 'The other words will be kept as a note.',
+      pass: 'It is not clear that this is a pass that counts. Answer, or tap the row to correct it.',
       context: 'The list also says “{{text}}”. Did you pass?',
       numbers: 'Not every number has a clear role. Tap the row to correct it. A line can hold only one exam.',
       gradeOrDay: 'The number before the month could be a grade or a day.',
@@ -74,8 +74,8 @@ export const importing = {
       namesake: 'The list has this name again: “{{text}}”. If that is a retake, leave this row out.',
       passed: 'Passed',
       notPassed: 'Not passed yet',
-      confirmAll_one: 'Confirm the {{count}} complete reading',
-      confirmAll_other: 'Confirm the {{count}} complete readings'
+      confirmAll_one: 'Confirm {{count}} complete row',
+      confirmAll_other: 'Confirm the {{count}} complete rows'
     },
     unanswered_one: 'Answer {{count}} question to append',
     unanswered_other: 'Answer {{count}} questions to append',
@@ -154,7 +154,7 @@ export const importing = {
       resultWord_one: 'What does the result “{{word}}” on line {{line}} mean?',
       resultWord_other:
         '{{count}} rows have the result “{{word}}”, the first on line {{line}}. What does it mean?',
-      flagColumn: 'The column “{{title}}” says yes of some exams. What does a yes mean?',
+      flagColumn: 'The column “{{title}}” says yes for some exams. What does a yes mean?',
       cardOrder: '“{{value}}” on line {{line}} stands above “{{name}}”. Does it belong to that exam?',
       rivalColumns: 'More than one column could be the {{column}}: {{titles}}. Which is it?',
       missingColumn: 'The {{column}} column is missing. If the list has it, choose it here or under Columns.'
@@ -202,6 +202,8 @@ export const importing = {
     erases: {
       notes_one: 'This erases your notes on {{names}}.',
       notes_other: 'This erases your notes on {{count}} exams: {{names}}.',
+      dates_one: 'This erases the date of {{names}}.',
+      dates_other: 'This erases the dates of {{count}} exams: {{names}}.',
       attempts_one: 'This erases the earlier attempts at {{names}}.',
       attempts_other: 'This erases the earlier attempts at {{count}} exams: {{names}}.'
     },

@@ -65,8 +65,8 @@ export const importing: typeof english = {
       forAll: 'Stessa risposta per tutti'
     },
     check: {
-      leftovers: 'Le altre parole restano come nota. È corretto?',
-      pass: 'Da questa riga non è chiaro se l’hai superato. L’hai superato?',
+      leftovers: 'Le altre parole restano come nota.',
+      pass: 'Non è chiaro se l’esame è superato e se fa media. Rispondi, o tocca la riga per correggerla.',
       context: 'L’elenco dice anche “{{text}}”. L’hai superato?',
       numbers:
         'Non tutti i numeri sono chiari. Tocca la riga per correggerla. Ogni riga può avere un solo esame.',
@@ -203,6 +203,8 @@ export const importing: typeof english = {
     erases: {
       notes_one: 'Perderai le note di {{names}}.',
       notes_other: 'Perderai le note di {{count}} esami: {{names}}.',
+      dates_one: 'Perderai la data di {{names}}.',
+      dates_other: 'Perderai le date di {{count}} esami: {{names}}.',
       attempts_one: 'Perderai i tentativi precedenti di {{names}}.',
       attempts_other: 'Perderai i tentativi precedenti di {{count}} esami: {{names}}.'
     },

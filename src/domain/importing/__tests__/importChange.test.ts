@@ -189,12 +189,12 @@ describe('a list without dates', () => {
   })
 })
 
-test('Replace all names the exams whose notes or attempts it would erase', async () => {
+test('Replace all names the exams whose notes, dates or attempts it would erase', async () => {
   const attempts = [{ date: '2024-01-15', grade: 21 }]
   const exams = ['Reti', 'Logica', 'Ottica'].map((name) => anExam({ name, notes: 'Orale', attempts }))
   const text = 'Esame;CFU;Voto;Note\nReti;9;28;Orale\nLogica;9;28;'
   const { erased } = await importing(text, { exams }, { mode: 'replace' })
-  expect(erased).toEqual({ notes: exams.slice(1), attempts: exams.slice(2) })
+  expect(erased).toEqual({ notes: exams.slice(1), dates: exams.slice(0, 2), attempts: exams.slice(2) })
 })
 
 describe('the plan', () => {

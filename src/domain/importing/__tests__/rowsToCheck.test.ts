@@ -26,6 +26,7 @@ describe('after two exams of a note', () => {
     'Reti 6 cfu 27/28',
     'Reti 6+6 cfu 30',
     'Reti28 6 cfu',
+    '28x6 Reti',
     'Reti 6 cfu esame il 22',
     'Reti 6 cfu 27 (scritto 25, orale 29)',
     'Reti 28 (3 tentativi)',
@@ -103,6 +104,21 @@ test.each([
     'a remark in a table’s name',
     'Esame;CFU;Voto|Analisi;9;28|Fisica;6;24|Reti (scritto);6;22',
     [...BOTH, 'check 4: ?']
+  ],
+  [
+    'a remark in an ignored column',
+    'Esame;CFU;Voto;Commento|Analisi;9;28;ok|Fisica;6;24;|Reti;6;19;rifiutato',
+    [...BOTH, 'check 4: ?']
+  ],
+  [
+    'a heading in a table',
+    'Analisi;9;28|Rifiutati|Reti;6;19|Secondo anno|Fisica;6;24',
+    [...BOTH, 'check 3: ?']
+  ],
+  [
+    'years in names',
+    'Stage 1° anno 15 CFU 28|Stage 2° anno 20 CFU',
+    ['Stage 1° anno 28/15', 'not passed: Stage 2° anno/20']
   ],
   ['a column of hoped-for grades', 'Esame;Voto atteso;CFU|Analisi;28;9', ['asks: missingColumn']],
   [

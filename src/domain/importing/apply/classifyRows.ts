@@ -4,13 +4,14 @@ import { type Answers, questionOn } from '../answers'
 import { filledCells, isData, isFigure, isNumber, isResult, mostly } from '../cells/cellKinds'
 import { withoutCode } from '../cells/courseCode'
 import { isHeading, isLabel, isTotal } from '../cells/headings'
+import { qualifiesGrade } from '../cells/remarks'
 import { readResult } from '../cells/results'
 import { courseYearNamed } from '../cells/spellings'
 import type { Layout } from '../guess/guessColumns'
 
 import type { Table } from '../read/tableFromText'
 import { doubtNamesakes, examsWithParts, repeatsOf } from './doubleCounts'
-import { applyResultWords, withTableDoubt } from './doubts'
+import { applyResultWords, withDoubts } from './doubts'
 import { hasResult, type ListRow, textsOf } from './rowTexts'
 import { applyYearHeadings } from './yearHeadings'
 
@@ -22,9 +23,10 @@ const isYearTotal = (name: string, date: string) => !date && /anno/i.test(name) 
 /** Tells exams from headings, totals and exams that are not passed yet. A row keeps its `doubt` until it is checked. */
 export function classifyRows(table: Table, layout: Layout, answers: Answers) {
   const { edits, checks } = answers
-  const all = table.rows.map((row): ListRow => ({ ...row, texts: textsOf(row, layout) }))
+  const read = table.rows.map((row): ListRow => ({ ...row, texts: textsOf(row, layout) }))
   if (table.isExport)
-    return { passed: all, notPassed: [], skipped: table.skipped, questions: [], nameOf: String }
+    return { passed: read, notPassed: [], skipped: table.skipped, questions: [], nameOf: String }
+  const all = table.isLoose ? read : withDoubts(read, layout, table.titles.length > 0, answers)
   const { indexOf } = layout
   const firstExamLine = table.rows.find(({ cells }) => cells.some(isData))?.line ?? 0
 
@@ -39,7 +41,9 @@ export function classifyRows(table: Table, layout: Layout, answers: Answers) {
     // A name alone is an exam still to take, unless two signs say that it stands outside the table.
     const isOutside =
       [cells.length === 1, indexOf.credits !== undefined, isAboveExams].filter(Boolean).length > 1
-    return isHeading(name) || (isOutside && (isAboveExams || withoutCode(name) === name))
+    return (
+      isHeading(name) || qualifiesGrade(name) || (isOutside && (isAboveExams || withoutCode(name) === name))
+    )
   }
 
   /** As in `Fisica;27`, where a cell was left out and the grade slipped under the credits. */
@@ -58,9 +62,7 @@ export function classifyRows(table: Table, layout: Layout, answers: Answers) {
 
   const dropped = new Set(all.filter(isNoExam))
   const headings = [...table.skipped, ...dropped].sort((a, b) => a.line - b.line)
-  const rows = all
-    .filter((row) => !dropped.has(row))
-    .map((row) => (table.isLoose ? row : withTableDoubt(row, layout, table.titles.length > 0, answers)))
+  const rows = all.filter((row) => !dropped.has(row))
   applyYearHeadings(rows, headings)
   const questions = applyResultWords(rows, answers)
   const parts = examsWithParts(rows, answers.parts)

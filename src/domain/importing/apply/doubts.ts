@@ -1,7 +1,7 @@
 // What a table's row holds besides its fields, and which the student must therefore check.
 
 import type { Answers, Doubt, Question } from '../answers'
-import { isResult } from '../cells/cellKinds'
+import { filledCells, isResult } from '../cells/cellKinds'
 import { isCode } from '../cells/courseCode'
 import { callsForCheck, putsPassInDoubt, qualifiesGrade } from '../cells/remarks'
 import { isUnknownStatus, readResult } from '../cells/results'
@@ -14,18 +14,14 @@ const MOST_RESULT_WORDS = 8
 
 const WORD = /^\p{L}[\p{L} .']{0,39}$/u
 
-/** Without a header no title says what a spare cell is, so words in one are a remark. */
-export function withTableDoubt(row: ListRow, { indexOf }: Layout, hasTitles: boolean, answers: Answers) {
+/** Words in a cell that fills no field are a remark, unless a title says what they are. */
+function withRemark(row: ListRow, { indexOf }: Layout, hasTitles: boolean, answers: Answers): ListRow {
   const { cells, texts } = row
-  if (row.textCells || !hasResult(row) || !isResult(texts.result)) return row
   const isSpare = (cell: string, index: number) =>
-    !hasTitles &&
-    !Object.values(indexOf).includes(index) &&
-    answers.columns?.[index] !== null &&
-    !isCode(cell)
-  const spare = cells
-    .filter(isSpare)
-    .filter((cell) => isResult(cell) || putsPassInDoubt(cell) || /\p{L}/u.test(cell))
+    cell && !Object.values(indexOf).includes(index) && answers.columns?.[index] !== null && !isCode(cell)
+  const isRemark = (cell: string) =>
+    hasTitles ? qualifiesGrade(cell) : isResult(cell) || putsPassInDoubt(cell) || /\p{L}/u.test(cell)
+  const spare = cells.filter(isSpare).filter(isRemark)
   const status = cellAt(cells, indexOf.status)
   const remark = [...spare, ...(isUnknownStatus(status) ? [status] : [])].join(' ')
   const isInDoubt =
@@ -36,6 +32,19 @@ export function withTableDoubt(row: ListRow, { indexOf }: Layout, hasTitles: boo
   if (!isInDoubt && !remark) return row
   const doubt: Doubt = isInDoubt ? { reason: 'pass' } : { reason: 'leftovers', proposal: 'passed' }
   return { ...row, doubt, texts: { ...texts, notes: texts.notes || remark } }
+}
+
+/** A heading such as `Rifiutati` puts the grades below it in doubt, down to the next heading. */
+export function withDoubts(rows: ListRow[], layout: Layout, hasTitles: boolean, answers: Answers) {
+  let context: string | undefined
+  return rows.map((row): ListRow => {
+    const [only = '', second] = filledCells(row.cells)
+    if (!second && !row.textCells) context = qualifiesGrade(only) ? only : undefined
+    if (row.textCells || !hasResult(row) || !isResult(row.texts.result)) return row
+    return context
+      ? { ...row, doubt: { reason: 'pass', context } }
+      : withRemark(row, layout, hasTitles, answers)
+  })
 }
 
 /** Asks once for each word that stands as a result and that we do not know, and applies the answers. */

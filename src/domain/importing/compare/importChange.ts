@@ -40,10 +40,11 @@ function updated(exam: Exam, row: ExamDetails, differences: Column[], now: strin
 const importedAsOf = ({ listedName }: ComparedRow) =>
   listedName && fitsLength(listedName, NAME_MAX_LENGTH) ? { importedAs: listedName } : undefined
 
-/** The recorded exams whose notes or attempts the exams that replace them do not have. */
+/** The recorded exams whose notes, dates or attempts the exams that replace them do not have. */
 function erasedBy(recorded: readonly Exam[], successors: ReadonlyMap<Exam, Exam>) {
   return {
     notes: recorded.filter((exam) => exam.notes && !successors.get(exam)?.notes?.includes(exam.notes)),
+    dates: recorded.filter((exam) => !exam.dateUnknown && successors.get(exam)?.dateUnknown),
     attempts: recorded.filter((exam) => exam.attempts?.length && !successors.has(exam))
   }
 }

@@ -122,7 +122,7 @@ export function guessColumns(table: Table, chosen: Answers['columns'] = {}): Lay
 
   function layout(): Layout {
     for (const index of isExport ? [] : unclaimed.filter(isFree))
-      if (!isOtherTitle(titles[index]!) && holdsFlags(cellsAt(index), cellsAt(indexOf.result ?? -1)))
+      if (holdsFlags(cellsAt(index), cellsAt(indexOf.result ?? -1)))
         questions.push({ kind: 'flagColumn', required: true, indexes: [index] })
     return { indexOf, width, questions }
   }

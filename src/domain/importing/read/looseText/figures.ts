@@ -51,11 +51,11 @@ export function figuresOf(exam: Exam, habits: Habits) {
   const lodi = result && readResult(result.text).grade ? ofKind(values, 'lode') : []
   const used = [result, credits, date, year, ...lodi, ...columns]
 
-  // A small number, a century or a version right after the name is its end.
+  // A small number or a century right after the name is its end, and so is the year of `Tirocinio 2° anno` in a note.
   const following = values.filter(({ mayEndName }) => mayEndName)
-  const end = following.findIndex(
-    (value) => used.includes(value) || !(value.size <= HIGHEST_ORDINAL || value.size > 99)
-  )
+  const fitsName = (value: Value) =>
+    value === year ? !date : !used.includes(value) && (value.size <= HIGHEST_ORDINAL || value.size > 99)
+  const end = following.findIndex((value) => !fitsName(value))
   const ending = end === -1 ? following : following.slice(0, end)
   const unused = values.filter(
     (value) => !used.includes(value) && !ending.includes(value) && !isRedundant(value, result, credits)

@@ -57,7 +57,7 @@ function nameAndRest(cut: CutLine, line: number) {
 
   for (const value of before) value.isBeforeName = true
   for (const value of after) {
-    const mayGoOn = value.kind === 'number' || mayBeInName(value)
+    const mayGoOn = value.kind === 'number' || value.kind === 'year' || mayBeInName(value)
     if (!mayGoOn || !/^\.? {0,2}$/.test(text.slice(end, value.start))) break
     value.mayEndName = true
     end = value.end

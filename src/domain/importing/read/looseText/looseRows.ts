@@ -28,7 +28,7 @@ function nameOf({ names }: Entry, ending: Value[]) {
 const isCapitalised = (value: Value) => isWord(value) && /^\p{Lu}/u.test(value.source)
 
 /** A grade may be mistyped, as `28/9` is, or stand as a tick. */
-const hintsAtResult = ({ text }: Value) => /^(?:1[89]|[23]\d)(?:[,./]\d\d?)?$/.test(text) || TICK.test(text)
+const hintsAtResult = ({ text }: Value) => /^(?:1[89]|[23]\d)(?:[,./+x]\d\d?)?$/.test(text) || TICK.test(text)
 
 function isExam({ name, result, credits, date, leftovers, doubt }: Reading, isDated: boolean) {
   // Beside dated exams, a line such as `B 27 25` belongs to a scale of letter grades.

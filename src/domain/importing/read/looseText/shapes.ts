@@ -85,7 +85,7 @@ export const SHAPES: [TokenKind, string][] = [
   ['aside', r`\b\d{1,3} (?:ore|hours|esami|exams|lodi)\b(?! ?\d\d?[:.])`],
   ['aside', r`\b(?:\d(?:[°º^]|st|nd) ?|(?:primo|secondo|ii?) )sem(?:estre|ester)?\b`],
   ['aside', r`\b(?:semestre|semester|periodo|ore|verbale)(?::\s?\d{1,3}|\s[1-6])\b`],
-  ['unclear', r`\b(?:note|nota|notes|commento) ?:.+|\b\d\d?[/+]\d\d?\b(?!/)`],
+  ['unclear', r`\b(?:note|nota|notes|commento) ?:.+|\b\d\d?[/+x]\d\d?\b(?!/)`],
   ['label', r`\b(?:docent[ei]|titolare|professor(?:essa|e)?|teacher|lecturer|(?:prof|dott)(?:\.ssa)?)\b`],
   [
     'label',
