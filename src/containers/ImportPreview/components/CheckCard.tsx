@@ -6,7 +6,6 @@ import { surfaces } from '@/components/layout/surfaces'
 import type { CheckRow } from '@/domain/importing/apply/examRow'
 import { draftOfRow } from '@/domain/importing/apply/rowEdits'
 import { rawText, readingText } from '@/languages/importText'
-
 import type { CardProps } from './cardProps'
 import { RowCard } from './RowCard'
 

@@ -11,7 +11,7 @@ const VALID = {
   type: 'altro'
 }
 
-/** Reads a sound row followed by one with the given cells. */
+/** Reads a valid row followed by one with the given cells. */
 function readSecondRow(cells, answers?) {
   const lines = [Object.keys(VALID), Object.values(VALID), Object.values({ ...VALID, ...cells })]
   return read(lines.map((line) => line.join(';')).join('\n'), answers)

@@ -2,7 +2,6 @@
 import { manyExams } from '@/__tests__/support/builders'
 import { MAX_EXAMS, MAX_FILE_BYTES } from '../../limits'
 import { compareRows } from '../compare/compareRows'
-
 import { open, read } from './readings'
 
 const filled = (piece, length = MAX_FILE_BYTES - 100) => piece.repeat(Math.floor(length / piece.length))

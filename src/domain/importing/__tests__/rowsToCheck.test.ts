@@ -27,6 +27,7 @@ describe('after two exams of a note', () => {
     'Reti 6+6 cfu 30',
     'Reti28 6 cfu',
     '28x6 Reti',
+    "23 Reti 2 cfu 15 lug '25",
     'Reti 6 cfu esame il 22',
     'Reti 6 cfu 27 (scritto 25, orale 29)',
     'Reti 28 (3 tentativi)',
@@ -98,6 +99,11 @@ test.each([
   [
     'a spare cell without a title',
     'Analisi;28;9;|Fisica;24;6;|Reti;27;6;facile',
+    [...BOTH, 'check 3: Reti 27/6']
+  ],
+  [
+    'a date in a column that is mostly empty',
+    'Analisi;28;9;-|Fisica;24;6;-|Reti;27;6;24/05/2024',
     [...BOTH, 'check 3: Reti 27/6']
   ],
   [

@@ -1,7 +1,6 @@
 // Writes a student's note from a known record, with a seed.
 import { isOpen } from '../answers'
 import { ImportError } from '../importError'
-
 import { brief, read } from './readings'
 
 const NAMES =

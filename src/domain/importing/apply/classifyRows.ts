@@ -8,7 +8,6 @@ import { qualifiesGrade } from '../cells/remarks'
 import { readResult } from '../cells/results'
 import { courseYearNamed } from '../cells/spellings'
 import type { Layout } from '../guess/guessColumns'
-
 import type { Table } from '../read/tableFromText'
 import { doubtNamesakes, examsWithParts, repeatsOf } from './doubleCounts'
 import { applyResultWords, withDoubts } from './doubts'

@@ -1,8 +1,8 @@
 // What a table's row holds besides its fields, and which the student must therefore check.
-
 import type { Answers, Doubt, Question } from '../answers'
 import { filledCells, isResult } from '../cells/cellKinds'
 import { isCode } from '../cells/courseCode'
+import { readDate } from '../cells/dates'
 import { callsForCheck, putsPassInDoubt, qualifiesGrade } from '../cells/remarks'
 import { isUnknownStatus, readResult } from '../cells/results'
 import type { Layout } from '../guess/guessColumns'
@@ -18,9 +18,11 @@ const WORD = /^\p{L}[\p{L} .']{0,39}$/u
 function withRemark(row: ListRow, { indexOf }: Layout, hasTitles: boolean, answers: Answers): ListRow {
   const { cells, texts } = row
   const isSpare = (cell: string, index: number) =>
-    cell && !Object.values(indexOf).includes(index) && answers.columns?.[index] !== null && !isCode(cell)
+    /[^ –—-]/.test(cell) && !Object.values(indexOf).includes(index) && answers.columns?.[index] !== null
   const isRemark = (cell: string) =>
-    hasTitles ? qualifiesGrade(cell) : isResult(cell) || putsPassInDoubt(cell) || /\p{L}/u.test(cell)
+    hasTitles
+      ? qualifiesGrade(cell)
+      : isResult(cell) || readDate(cell) || putsPassInDoubt(cell) || (/\p{L}/u.test(cell) && !isCode(cell))
   const spare = cells.filter(isSpare).filter(isRemark)
   const status = cellAt(cells, indexOf.status)
   const remark = [...spare, ...(isUnknownStatus(status) ? [status] : [])].join(' ')

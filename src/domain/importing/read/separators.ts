@@ -2,7 +2,6 @@
 import { filledCells, isData, isName, isResult } from '../cells/cellKinds'
 import { CREDIT_UNIT } from '../cells/credits'
 import { claimOf } from '../cells/titles'
-
 import { type Separator, SEPARATORS, splitLine } from './splitRows'
 
 /** How many lines count as near the top. */

@@ -25,10 +25,14 @@ function mayHoldRemark({ name, result }: Reading) {
 }
 
 /** As in `Tesi 21 30` with no habit to go by, in `Fisica 28 (3 tentativi)`, or with a number to spare. */
-function hasRivalNumbers({ result, credits, values, leftovers }: Reading, isRegular: boolean) {
+function hasRivalNumbers({ result, credits, date, values, leftovers }: Reading, isRegular: boolean) {
   const isRival = (value: Value) =>
     value.kind === 'grade' || fitsCredits(value) || (value.kind === 'verdict' && !isFailure(value))
   if (leftovers.some(isRival)) return true
+  // In `Fisica 2 cfu 15 luglio 2025` the day may be the credits.
+  const isBeforeDay =
+    date && date.start === (credits?.end ?? NaN) + ' cfu '.length && /^\d\d? [a-z]/i.test(date.source)
+  if (isBeforeDay && credits!.size < 4) return true
   if (credits?.kind !== 'number') return false
   // `Fisica 2 18 superato` may have 2 credits or 18.
   const mayBeNumeral = credits.mayEndName && isNumeral(credits) && hasKind(values, 'verdict')

@@ -27,7 +27,7 @@ function reviseByLineAbove(line: LooseLine, above: LooseLine, below?: LooseLine)
 }
 
 /** What card after card has besides its name and values: the same wording, or one person each. */
-function markCardFurniture(lines: LooseLine[]) {
+function markCardExtras(lines: LooseLine[]) {
   const firstByWording = new Map<string, LooseLine>()
   for (const line of lines.filter(({ role }) => role === 'prose' || role === 'total')) {
     const wording = line.raw.replace(/\d/g, '')
@@ -56,7 +56,7 @@ function markDoubted(lines: LooseLine[]) {
       if (!isSetApart && hasOwnResult(above)) above.doubtedBy = raw
       const isStatus = line.role === 'exam' && !name && !isAfterGap && !/rifare/i.test(raw)
       if (isSetApart || !(isStatus || /^\W*\(/.test(raw))) heading = line
-    } else if (!name || role !== 'exam' || /:\W*$/.test(raw) || (isAfterGap && above !== heading))
+    } else if (!name || role !== 'exam' || raw.trimEnd().endsWith(':') || (isAfterGap && above !== heading))
       heading = undefined
     else if (heading && values.length > 0) line.doubtedBy = heading.raw
   })
@@ -66,6 +66,6 @@ export function reviseByContext(lines: LooseLine[]) {
   // A screenshot starts with the clock, and a battery's charge may look like a grade.
   for (const line of lines.slice(0, 3)) if (STATUS_BAR.test(line.raw)) line.role = 'aside'
   lines.forEach((line, index) => index > 0 && reviseByLineAbove(line, lines[index - 1]!, lines[index + 1]))
-  markCardFurniture(lines)
+  markCardExtras(lines)
   markDoubted(lines)
 }

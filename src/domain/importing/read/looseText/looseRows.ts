@@ -1,10 +1,8 @@
 // Makes one row of each entry.
 import type { CalendarDay } from '../../../calendarDay'
-
 import { mostly } from '../../cells/cellKinds'
 import { callsForCheck, TICK } from '../../cells/remarks'
 import { readResult } from '../../cells/results'
-
 import { doubtOf, type Reading } from './doubtOf'
 import { type Entry, linesOf } from './entry'
 import { examsOf } from './examValues'

@@ -9,7 +9,6 @@ import { withCardOrder } from './cardOrder'
 import { gatherEntries } from './gatherEntries'
 import { readLines } from './lines'
 import { type LooseRow, looseRows } from './looseRows'
-
 import { mayBeResult } from './values'
 
 /** Enough of the text to tell letters from garbage. */

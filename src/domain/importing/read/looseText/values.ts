@@ -1,5 +1,4 @@
 import { CREDITS_RANGE } from '../../../exams/exam'
-
 import { isGrade, readResult } from '../../cells/results'
 import type { TextLine } from '../splitRows'
 import type { TokenKind } from './shapes'

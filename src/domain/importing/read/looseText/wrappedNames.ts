@@ -18,7 +18,7 @@ function goesOn(first: LooseLine, { name }: LooseLine) {
   const next = fold(name).replace(/ .*|(').*/, '$1')
   return (
     (last !== 'A' && CONNECTIVE.test(fold(last))) ||
-    (first.values.length === 0 && /[-–,&]\s*$|\([^)]*$/.test(first.raw)) ||
+    (first.values.length === 0 && /[-–,&]\s*$|\([^)]*$/.test(first.raw.slice(-60))) ||
     /^(?:I{1,3}|IV|VI?|[A-C]\d?)$/.test(name) ||
     (CONNECTIVE.test(next) && !/^(?:l[aeo']|il|gli|the|dal)/.test(next))
   )
