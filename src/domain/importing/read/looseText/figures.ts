@@ -3,7 +3,7 @@ import { HARMLESS_SYMBOL, TICK } from '../../cells/remarks'
 import { readResult } from '../../cells/results'
 import type { Exam } from './examValues'
 import { type Habits, resultOf, slotsAround } from './habits'
-import { fitsCredits, isFailure, mayBeResult, ofKind, type Value } from './values'
+import { fitsCredits, isFailure, ofKind, type Value } from './values'
 import { STATUS } from './words'
 
 /** A bare number below this is taken for the credits only where the whole list has them. */
@@ -35,7 +35,7 @@ function isRedundant(value: Value, result?: Value, credits?: Value) {
   // Beside a result, `23/24` is an academic year.
   if (value.kind === 'unclear') return isPass && Number(value.text.slice(3)) === parseInt(value.text, 10) + 1
   if (value.kind !== 'verdict')
-    return value.line === credits?.line && !mayBeResult(value) && value.size === credits.size
+    return value.line === credits?.line && value.kind === credits.kind && value.size === credits.size
   const [own, other] = [readResult(result!.text).kind, readResult(value.text).kind]
   return (
     (own === other && own !== 'grade' && value.text !== result!.text) ||
