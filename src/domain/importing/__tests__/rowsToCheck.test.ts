@@ -27,6 +27,7 @@ describe('after two exams of a note', () => {
     'Reti 6+6 cfu 30',
     'Reti28 6 cfu',
     '28x6 Reti',
+    '29 Reti 1 CFU: 9 febbraio 2020',
     '30 Reti 3 cfu 3',
     "23 Reti 2 cfu 15 lug '25",
     'Reti 6 cfu esame il 22',

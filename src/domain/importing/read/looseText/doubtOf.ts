@@ -30,9 +30,14 @@ function hasRivalNumbers({ result, credits, date, values, leftovers }: Reading, 
     value.kind === 'grade' || fitsCredits(value) || (value.kind === 'verdict' && !isFailure(value))
   if (leftovers.some(isRival)) return true
   // In `Fisica 2 cfu 15 luglio 2025` the day may be the credits.
-  const isBeforeDay =
-    date && date.start === (credits?.end ?? NaN) + ' cfu '.length && /^\d\d? [a-z]/i.test(date.source)
-  if (isBeforeDay && credits!.size < 4) return true
+  const gap = date && date.line === credits?.line ? date.start - credits.end : 0
+  if (
+    gap >= ' cfu '.length &&
+    gap <= ' cfu: '.length &&
+    credits!.size < 4 &&
+    /^\d+ \p{L}/u.test(date!.source)
+  )
+    return true
   if (credits?.kind !== 'number') return false
   // `Fisica 2 18 superato` may have 2 credits or 18.
   const mayBeNumeral = credits.mayEndName && isNumeral(credits) && hasKind(values, 'verdict')
