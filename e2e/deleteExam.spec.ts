@@ -34,7 +34,7 @@ for (const by of ['mouse', 'touch']) {
         await page.keyboard.press('Escape')
       }
       await expect(student.id('field-name')).toBeHidden()
-      await expect(student.rows()).toHaveCount(9)
+      expect(await student.stored()).toHaveLength(9)
     })
 
     test('one row is open at a time, and Cancel or a tap elsewhere closes it', async ({ student, page }) => {
