@@ -5,7 +5,7 @@ import { withTriedGrades } from '@/domain/graduation/whatIf'
 import { useRecord } from '@/store/record'
 
 /** This leaves room for three lines of the sentence. */
-const USUAL_HEIGHT = 104
+const USUAL_HEIGHT = 112
 
 export function TriedEffect() {
   const exams = useRecord((state) => state.exams)

@@ -49,7 +49,8 @@ export function CreditsField({ date, onChoose, ...input }: Props) {
           label={label}
           choices={COMMON_CREDITS.map((count) => ({
             value: count,
-            label: t('common.credits', { count }),
+            label: String(count),
+            spoken: t('common.credits', { count }),
             testID: `credits-${count}`
           }))}
           selected={null}

@@ -37,7 +37,11 @@ export function EffectCard({ occasion, before, after, requiredCredits, style, ch
         </AppText>
         <AppText color="textSecondary">
           {isChange && `${was} → `}
-          <AppText testID={isWhatIf ? 'what-if-mean' : undefined} font="figure" color="primary">
+          <AppText
+            testID={isWhatIf ? 'what-if-mean' : undefined}
+            font={isWhatIf ? 'grade' : 'figure'}
+            color="primary"
+          >
             {is}
           </AppText>
         </AppText>
