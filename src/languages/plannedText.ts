@@ -48,7 +48,7 @@ export function attemptText(t: TFunction, attempt: Attempt) {
   const outcome = outcomeOf(attempt)
   const grade = markOf(attempt) || t('sitting.ungradedResult')
   const text = outcome === 'part' ? partText(t, attempt) : t(`sitting.was.${outcome}`, { grade })
-  return `${dayText(t, attempt.date)}: ${text}`
+  return `${dateText(t, attempt)}: ${text}`
 }
 
 /** Returns the words with which a sentence names a recorded exam. */

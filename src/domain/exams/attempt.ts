@@ -10,6 +10,8 @@ export const STORED_OUTCOMES = ['waiting', 'part', 'replaced'] as const
 /** A sitting that did not give the exam its result. It enters no statistic. */
 export type Attempt = {
   date: CalendarDay
+  /** It is true if the attempt comes from an exam whose date nobody gave. */
+  dateUnknown?: boolean
   grade: number | null
   /** The field is stored only when it is true. */
   lode?: boolean
@@ -22,8 +24,9 @@ export const outcomeOf = ({ outcome, grade }: Attempt) => outcome ?? (grade === 
 export const isWaiting = (attempt: Attempt) => attempt.outcome === 'waiting'
 
 /** Takes only what an attempt stores from an exam or a form, so that equal attempts compare as equal. */
-export const attemptOf = ({ date, grade, lode, outcome, part }: Attempt): Attempt => ({
+export const attemptOf = ({ date, dateUnknown, grade, lode, outcome, part }: Attempt): Attempt => ({
   date,
+  ...(dateUnknown && { dateUnknown }),
   grade,
   ...(lode && { lode }),
   ...(outcome && { outcome }),

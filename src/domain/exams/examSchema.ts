@@ -33,6 +33,7 @@ const optionalFlag = boolean().typeError('invalid').nonNullable('invalid')
 
 export const attemptSchema: ObjectSchema<Attempt> = object({
   date: pastDay,
+  dateUnknown: optionalFlag,
   grade: optionalGrade,
   lode: optionalFlag,
   outcome: choice(STORED_OUTCOMES),

@@ -264,6 +264,14 @@ describe('a retake', () => {
     expect(form.draft()).toMatchObject({ credits: '6', grade: '', date: dayOf(new Date()), inAverage: false })
   })
 
+  test('of an exam with no date has its own date, and gives the old grade none', async () => {
+    await startWith({ exams: [anExam({ name: 'Fisica', grade: 20, dateUnknown: true })] })
+    const form = await enter({ name: 'Fisica', credits: 9, grade: 26 })
+    await form.link({ replaced: exams()[0] })
+    await form.save()
+    expect(exams()).toMatchObject([{ dateUnknown: undefined, attempts: [{ grade: 20, dateUnknown: true }] }])
+  })
+
   test('removes the exam to take that stood for it', async () => {
     await startWith({ exams: recorded, planned: [toTake('Fisica I', 9), toTake('Reti')] })
     const form = await enter({ grade: 26 }, { passed: planned()[0] })
