@@ -1,7 +1,7 @@
 import { MAX_DEADLINES } from './deadlines/deadline'
 import { DEGREE_PARTS, type DegreeValues, MAX_DEGREES } from './degrees/degree'
 import { MAX_ATTEMPTS } from './exams/attempt'
-import { MAX_PLANNED } from './graduation/plan'
+import { MAX_PLANNED } from './planned/plannedExam'
 import { storedBytes, storedText } from './storedSize'
 
 export const MAX_EXAMS = 5000

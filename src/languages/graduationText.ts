@@ -3,7 +3,7 @@ import type { Exam } from '@/domain/exams/exam'
 import { ungradedExams } from '@/domain/graduation/degreeCredits'
 import { type Exact, nearestHundredths } from '@/domain/graduation/exact'
 import { GOAL_RANGE, type Plan, type PlanPoints } from '@/domain/graduation/plan'
-import { creditsOf } from '@/domain/graduation/plannedExams'
+import { creditsOf } from '@/domain/planned/plannedExams'
 import { decimalText, typedText } from './figures'
 
 export const figureText = (t: TFunction, value: Exact | undefined) =>

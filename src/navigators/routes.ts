@@ -3,7 +3,7 @@ import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigat
 import type { StackScreenProps } from '@react-navigation/stack'
 import type { Segment } from '@/containers/Exams'
 import type { ExamDraft } from '@/domain/exams/examDraft'
-import type { Outcome } from '@/domain/graduation/sittingDraft'
+import type { Outcome } from '@/domain/planned/sittingDraft'
 
 export type TabRoutes = {
   Home: undefined

@@ -1,4 +1,4 @@
-import type { ExamLists } from '@/domain/graduation/plan'
+import type { ExamLists } from '@/domain/planned/plannedExam'
 import { keyOf } from '@/services/storage/keys'
 import { type RecordQueue, timestamp } from './recordQueue'
 import { bulkChange } from './undo'

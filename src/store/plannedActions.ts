@@ -1,8 +1,9 @@
 import type { CalendarDay } from '@/domain/calendarDay'
 import { type Attempt, attemptOf, withoutAttempts } from '@/domain/exams/attempt'
-import type { Plan, PlannedExam } from '@/domain/graduation/plan'
-import { NOT_TRIED, plannedFrom, withoutPlanned, withPlanned } from '@/domain/graduation/plannedExams'
-import { withAttempt } from '@/domain/graduation/sittings'
+import { type Plan, withoutPlanned, withPlanned } from '@/domain/graduation/plan'
+import type { PlannedExam } from '@/domain/planned/plannedExam'
+import { NOT_TRIED, plannedFrom } from '@/domain/planned/plannedExams'
+import { withAttempt } from '@/domain/planned/sittings'
 import { find, type RecordQueue } from './recordQueue'
 import { movingBack, plannedDeletion } from './undoDeletion'
 

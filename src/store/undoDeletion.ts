@@ -3,8 +3,8 @@ import type { Deadline } from '@/domain/deadlines/deadline'
 import type { DegreeValues } from '@/domain/degrees/degree'
 import type { Exam } from '@/domain/exams/exam'
 import { nameKey } from '@/domain/exams/examMatching'
-import type { PlannedExam } from '@/domain/graduation/plan'
-import { withoutPlanned } from '@/domain/graduation/plannedExams'
+import { withoutPlanned } from '@/domain/graduation/plan'
+import type { PlannedExam } from '@/domain/planned/plannedExam'
 import type { UndoStep } from './undo'
 
 function deletion<Item extends { id: string }>(item: Item, name: string, from: readonly Item[]) {

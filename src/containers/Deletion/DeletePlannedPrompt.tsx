@@ -4,7 +4,7 @@ import { surfaces } from '@/components/layout/surfaces'
 import { Confirmation } from '@/components/overlays/Confirmation'
 import { PlannedSummary } from '@/containers/shared/exams/ExamSummary'
 import { withErrorToast } from '@/containers/shared/record/withErrorToast'
-import type { PlannedExam } from '@/domain/graduation/plan'
+import type { PlannedExam } from '@/domain/planned/plannedExam'
 import { record } from '@/store/record'
 
 type Props = { exam: PlannedExam; onClose: () => void; onDeleted?: () => void }

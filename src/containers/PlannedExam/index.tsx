@@ -18,7 +18,7 @@ import { Attempts } from '@/containers/shared/examFields/Attempts'
 import { CreditsField } from '@/containers/shared/examFields/CreditsField'
 import { NotesField } from '@/containers/shared/examFields/NotesField'
 import { withoutAttempts } from '@/domain/exams/attempt'
-import type { PlannedExam } from '@/domain/graduation/plan'
+import type { PlannedExam } from '@/domain/planned/plannedExam'
 import { useLeaveGuard } from '@/hooks/useLeaveGuard'
 import { usePlannedForm } from './usePlannedForm'
 

@@ -2,9 +2,9 @@ import { useState } from 'react'
 import { FieldOutcome } from '@/components/form/FieldOutcome'
 import { RefusalEffect } from '@/containers/shared/forecast/RefusalEffect'
 import { draftOf, partialDetails, scoreOf } from '@/domain/exams/examDraft'
-import type { PlannedExam } from '@/domain/graduation/plan'
-import { plannedCourse } from '@/domain/graduation/plannedExams'
-import type { SittingDraft } from '@/domain/graduation/sittingDraft'
+import type { PlannedExam } from '@/domain/planned/plannedExam'
+import { plannedCourse } from '@/domain/planned/plannedExams'
+import type { SittingDraft } from '@/domain/planned/sittingDraft'
 import { currentRecord } from '@/store/record'
 
 /** Shows what refusing does, once the grade and its day are valid. */

@@ -7,13 +7,8 @@ import { withErrorToast } from '@/containers/shared/record/withErrorToast'
 import { dayOf } from '@/domain/calendarDay'
 import { PART_NAME_MAX_LENGTH } from '@/domain/exams/attempt'
 import { normalizeLode } from '@/domain/exams/examDraft'
-import type { PlannedExam } from '@/domain/graduation/plan'
-import {
-  type Outcome,
-  readSitting,
-  type SittingDraft,
-  sittingDraftOf
-} from '@/domain/graduation/sittingDraft'
+import type { PlannedExam } from '@/domain/planned/plannedExam'
+import { type Outcome, readSitting, type SittingDraft, sittingDraftOf } from '@/domain/planned/sittingDraft'
 import { type ErrorCode, inputContext } from '@/domain/validation'
 import { useDraftForm } from '@/hooks/useDraftForm'
 import { record } from '@/store/record'

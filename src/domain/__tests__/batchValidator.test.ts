@@ -4,7 +4,7 @@ import { aPlannedExam } from '@/__tests__/support/builders'
 import { batchValidator } from '../batchValidator'
 import { EXAM_FIELDS } from '../exams/examFields'
 import { examSchema } from '../exams/examSchema'
-import { plannedExamSchema } from '../graduation/planSchema'
+import { plannedExamSchema } from '../planned/plannedExamSchema'
 import { inputContext, validate } from '../validation'
 
 const ODD_VALUES = [

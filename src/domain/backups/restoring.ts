@@ -12,7 +12,8 @@ import {
 import { courseOf } from '../exams/course'
 import type { Exam } from '../exams/exam'
 import { fingerprint } from '../exams/examFields'
-import { ownRules, type PlannedExam } from '../graduation/plan'
+import { ownRules } from '../graduation/plan'
+import type { PlannedExam } from '../planned/plannedExam'
 
 type Degrees = readonly Degree[]
 

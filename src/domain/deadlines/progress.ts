@@ -1,8 +1,8 @@
 import { type CalendarDay, compareDays, daysBetween } from '../calendarDay'
 import type { Exam } from '../exams/exam'
-import type { ExamLists } from '../graduation/plan'
-import { creditsOf } from '../graduation/plannedExams'
-import { awaitedDay, soonestFirst } from '../graduation/sittings'
+import type { ExamLists } from '../planned/plannedExam'
+import { creditsOf } from '../planned/plannedExams'
+import { awaitedDay, soonestFirst } from '../planned/sittings'
 import type { Deadline } from './deadline'
 
 const isWithin = ({ from, by }: Deadline, day: CalendarDay) => day <= by && (from === null || day >= from)

@@ -1,7 +1,8 @@
 import { type ExamScore, isInAverage, replacesGraded } from '../exams/exam'
 import { sumsOf } from '../exams/statistics'
-import type { Plan, PlannedExam } from './plan'
-import { creditsOf } from './plannedExams'
+import type { PlannedExam } from '../planned/plannedExam'
+import { creditsOf } from '../planned/plannedExams'
+import type { Plan } from './plan'
 
 const USUAL_EXAM_CREDITS = 9
 

@@ -1,10 +1,7 @@
-import type { CalendarDay } from '../calendarDay'
+import { withItem } from '../changes'
 import type { Deadline } from '../deadlines/deadline'
 import { type Finish, MARK_RANGE } from '../degrees/finish'
-import type { Attempt } from '../exams/attempt'
-import type { Course, Exam } from '../exams/exam'
-
-export const MAX_PLANNED = 200
+import type { PlannedExam } from '../planned/plannedExam'
 
 export const MEAN_KINDS = ['weighted', 'arithmetic'] as const
 export const DROP_UNITS = ['exams', 'credits'] as const
@@ -39,25 +36,6 @@ export type CourseRules = {
   rounding: (typeof ROUNDINGS)[number]
   lodeThreshold: number
 }
-
-/** These are the course fields that planning an exam asks for. The others are known once it has been in the Exam Form. */
-export const PLANNED_COURSE_FIELDS = ['name', 'credits', 'notes'] as const
-
-/** This is an exam still to take. `grade` is the one tried on What if, and counts nowhere else. */
-export type PlannedExam = Partial<Course> &
-  Pick<Course, (typeof PLANNED_COURSE_FIELDS)[number]> & {
-    id: string
-    /** Tells whether its result will enter the means. */
-    graded: boolean
-    grade: number | null
-    lode: boolean
-    date: CalendarDay | null
-    /** They are ordered oldest first. */
-    attempts: readonly Attempt[]
-  }
-
-/** These are the recorded exams and the planned ones, which saving an exam changes together. */
-export type ExamLists = { exams: readonly Exam[]; planned: readonly PlannedExam[] }
 
 export type Goal = number | 'lode'
 
@@ -135,3 +113,14 @@ export const dropsWholeExams = ({ mean, dropUnit, dropCount }: CourseRules) =>
 
 export const countsExams = (rules: CourseRules) =>
   rules.mean === 'arithmetic' || dropsWholeExams(rules) || rules.pointsPerLode > 0
+
+export const withoutPlanned = (plan: Plan, id: string): Plan => ({
+  ...plan,
+  planned: plan.planned.filter((exam) => exam.id !== id)
+})
+
+/** Replaces the exam with the same id, or else adds it last. */
+export const withPlanned = (plan: Plan, exam: PlannedExam): Plan => ({
+  ...plan,
+  planned: withItem(plan.planned, exam)
+})

@@ -1,6 +1,5 @@
-import { mixed, number, object, type ObjectSchema, string } from 'yup'
-import { attemptsSchema, courseSchema, lodeSchema, optionalGrade } from '../exams/examSchema'
-import { anyDay, choice, flag, type Range, wholeNumber } from '../validation'
+import { mixed, number, object, type ObjectSchema } from 'yup'
+import { choice, type Range, wholeNumber } from '../validation'
 import {
   type CourseRules,
   DECIMAL_PLACES,
@@ -8,8 +7,6 @@ import {
   DROP_UNITS,
   GOAL_RANGE,
   MEAN_KINDS,
-  PLANNED_COURSE_FIELDS,
-  type PlannedExam,
   type PlanPoints,
   POINTS_RANGE,
   ROUNDINGS,
@@ -48,18 +45,6 @@ export const rulesSchema: ObjectSchema<CourseRules> = object({
   rounding: choice(ROUNDINGS).required('missing'),
   lodeThreshold: wholeNumber(RULE_RANGES.lodeThreshold).required('missing')
 })
-
-export const plannedExamSchema: ObjectSchema<PlannedExam> = courseSchema
-  .partial()
-  .concat(courseSchema.pick(PLANNED_COURSE_FIELDS))
-  .shape({
-    id: string().typeError('invalid').defined('invalid'),
-    graded: flag,
-    grade: optionalGrade,
-    lode: lodeSchema,
-    date: anyDay.nullable().defined('invalid'),
-    attempts: attemptsSchema.required('invalid')
-  })
 
 const goalMark = wholeNumber(GOAL_RANGE)
 

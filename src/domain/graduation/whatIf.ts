@@ -1,6 +1,7 @@
 import type { Exam } from '../exams/exam'
 import { partialDetails } from '../exams/examDraft'
-import type { Plan, PlannedExam } from './plan'
+import type { PlannedExam } from '../planned/plannedExam'
+import type { Plan } from './plan'
 
 export const isTried = ({ graded, grade }: PlannedExam) => graded && grade !== null
 

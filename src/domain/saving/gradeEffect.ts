@@ -5,8 +5,9 @@ import type { DegreeValues } from '../degrees/degree'
 import { type Hundredths, statsOf } from '../exams/statistics'
 import { nearestHundredths } from '../graduation/exact'
 import { currentMark, forecastOf, openPlanQuestion, openQuestion } from '../graduation/forecast'
-import { type ExamLists, hasOwnRules, leadingStats, type Plan } from '../graduation/plan'
+import { hasOwnRules, leadingStats, type Plan } from '../graduation/plan'
 import { type GoalStanding, goalStandingOf, isEasier, type Verdict } from '../graduation/verdict'
+import type { ExamLists } from '../planned/plannedExam'
 
 /** In a refusal, the side before the change is the record with the grade accepted. */
 export type Occasion = 'saving' | 'refusal' | 'removal' | 'whatIf'

@@ -2,9 +2,9 @@ import isEqual from 'fast-deep-equal'
 import { type Attempt, attemptOf, joinAttempts } from '../exams/attempt'
 import { courseOf, joinNotes } from '../exams/course'
 import type { Course, Exam } from '../exams/exam'
-import type { ExamLists, PlannedExam } from '../graduation/plan'
-import { plannedCourse } from '../graduation/plannedExams'
-import { answeredAttempts } from '../graduation/sittings'
+import type { ExamLists, PlannedExam } from '../planned/plannedExam'
+import { plannedCourse } from '../planned/plannedExams'
+import { answeredAttempts } from '../planned/sittings'
 
 /** This is the other exams that saving one changes, as they were when the screen named them. */
 export type Link = {

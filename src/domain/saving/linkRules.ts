@@ -3,7 +3,7 @@ import type { DegreeValues } from '../degrees/degree'
 import type { Course } from '../exams/exam'
 import { areSimilar, nameLikeness, namesakesOf } from '../exams/examMatching'
 import { degreeCreditsOf } from '../graduation/degreeCredits'
-import type { ExamLists, PlannedExam } from '../graduation/plan'
+import type { ExamLists, PlannedExam } from '../planned/plannedExam'
 
 type Planned = readonly PlannedExam[]
 type Size = Pick<Course, 'name' | 'credits'>

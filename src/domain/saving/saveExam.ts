@@ -4,9 +4,9 @@ import { type Attempt, attemptOf, joinAttempts, MAX_ATTEMPTS, withoutAttempts } 
 import { joinNotes, withoutCourse } from '../exams/course'
 import { type Exam, type ExamDetails, NOTES_MAX_LENGTH } from '../exams/exam'
 import { areSimilar } from '../exams/examMatching'
-import type { ExamLists, PlannedExam } from '../graduation/plan'
-import { plannedFrom } from '../graduation/plannedExams'
-import { answeredAttempts, sittingAfter, withAttempt } from '../graduation/sittings'
+import type { ExamLists, PlannedExam } from '../planned/plannedExam'
+import { plannedFrom } from '../planned/plannedExams'
+import { answeredAttempts, sittingAfter, withAttempt } from '../planned/sittings'
 import { fitsLength } from '../validation'
 import { currentLink, type Link, linkedAttempts, linkedNotes, NO_LINK } from './link'
 

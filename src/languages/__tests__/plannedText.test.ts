@@ -1,5 +1,5 @@
 import { aPlannedExam } from '@/__tests__/support/builders'
-import { nearSittings } from '@/domain/graduation/sittings'
+import { nearSittings } from '@/domain/planned/sittings'
 import { i18n } from '../i18n'
 import { otherSittingsText, plannedDetails, sittingText } from '../plannedText'
 

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next'
 import { ScrollView, StyleSheet } from 'react-native'
 import { AppText } from '@/components/basics/AppText'
 import { Tappable } from '@/components/basics/Tappable'
-import type { PlannedExam } from '@/domain/graduation/plan'
+import type { PlannedExam } from '@/domain/planned/plannedExam'
 import { amountText } from '@/languages/graduationText'
 import { colors, radii, space, useTextWidth } from '@/theme'
 

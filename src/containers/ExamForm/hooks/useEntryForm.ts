@@ -5,7 +5,7 @@ import { dayOf } from '@/domain/calendarDay'
 import type { DegreeValues } from '@/domain/degrees/degree'
 import type { Exam, ExamDetails } from '@/domain/exams/exam'
 import { blankDraft, draftOf, type ExamDraft } from '@/domain/exams/examDraft'
-import type { PlannedExam } from '@/domain/graduation/plan'
+import type { PlannedExam } from '@/domain/planned/plannedExam'
 import {
   type EntryContext,
   entryOf,

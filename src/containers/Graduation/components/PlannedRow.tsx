@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next'
 import { LinkRow, RowDetail } from '@/components/basics/LinkRow'
-import { creditsOf } from '@/domain/graduation/plannedExams'
+import { creditsOf } from '@/domain/planned/plannedExams'
 import { amountText } from '@/languages/graduationText'
 import { useRecord } from '@/store/record'
 

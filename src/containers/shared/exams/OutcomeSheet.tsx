@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next'
 import type { IconName } from '@/components/basics/Icon'
 import { Sheet, SheetOption } from '@/components/overlays/Sheet'
-import type { PlannedExam } from '@/domain/graduation/plan'
-import type { Outcome } from '@/domain/graduation/sittingDraft'
+import type { PlannedExam } from '@/domain/planned/plannedExam'
+import type { Outcome } from '@/domain/planned/sittingDraft'
 
 export type Answer = 'passed' | Outcome
 

@@ -12,10 +12,10 @@ import {
 } from '@/__tests__/support/plans'
 import { migratePlan, withoutRecognised } from '@/services/storage/migrations'
 import { EMPTY_PLAN } from '../plan'
+import { NOT_TRIED, plannedFrom } from '../../planned/plannedExams'
 import { hundredthsText, statsOf } from '../../exams/statistics'
 import { nearestHundredths } from '../exact'
 import { forecastOf } from '../forecast'
-import { NOT_TRIED, plannedFrom } from '../plannedExams'
 import forecasts from './fixtures/forecast.json'
 import cases from './fixtures/graduation.json'
 

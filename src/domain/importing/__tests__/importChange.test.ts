@@ -1,6 +1,6 @@
 import { aDegree, anExam, aPlannedExam, IDONEITA, manyExams } from '@/__tests__/support/builders'
 import { readDraft, normalizeDraft } from '../../exams/examDraft'
-import { MAX_PLANNED } from '../../graduation/plan'
+import { MAX_PLANNED } from '../../planned/plannedExam'
 import { listState } from '../apply/listState'
 import { draftOfRow, withEdit } from '../apply/rowEdits'
 import { NO_CHOICES, withAnswer } from '../compare/choices'

@@ -1,8 +1,8 @@
 import type { Attempt } from '../../exams/attempt'
 import type { Exam, ExamDetails } from '../../exams/exam'
 import { cellText, type Column, COLUMNS, EXAM_FIELDS, fingerprint } from '../../exams/examFields'
-import type { PlannedExam } from '../../graduation/plan'
 import { memoize } from '../../memoize'
+import type { PlannedExam } from '../../planned/plannedExam'
 import type { ValidRow } from '../apply/examRow'
 import { examKey, pairUp, SHARED_WORD } from './matching'
 

@@ -2,7 +2,7 @@
 import { COURSE_FIELDS } from '../../exams/course'
 import type { Exam } from '../../exams/exam'
 import { type Column, EXAM_FIELDS } from '../../exams/examFields'
-import type { PlannedExam } from '../../graduation/plan'
+import type { PlannedExam } from '../../planned/plannedExam'
 import { type Link, linkedCourse } from '../../saving/link'
 import { closestFirst, creditsUncovered, similarPlanned } from '../../saving/linkRules'
 import { saveExam, type SavingProblem } from '../../saving/saveExam'

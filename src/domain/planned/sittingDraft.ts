@@ -3,7 +3,7 @@ import { type Attempt, attemptOf } from '../exams/attempt'
 import { readGrade } from '../exams/examDraft'
 import { attemptSchema, optionalGrade } from '../exams/examSchema'
 import { type InputContext, validate, type Validated } from '../validation'
-import type { PlannedExam } from './plan'
+import type { PlannedExam } from './plannedExam'
 import { nextSittingSchema, sittingAfter, unansweredDay } from './sittings'
 
 export type Outcome = 'waiting' | 'part' | 'refused' | 'failed' | 'skipped'

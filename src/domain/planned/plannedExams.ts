@@ -1,7 +1,6 @@
-import { withItem } from '../changes'
 import { courseOf } from '../exams/course'
 import { type Course, type Exam, type ExamDetails, isInAverage } from '../exams/exam'
-import type { Plan, PlannedExam } from './plan'
+import type { PlannedExam } from './plannedExam'
 
 export type TriedGrade = Pick<PlannedExam, 'grade' | 'lode'>
 
@@ -17,17 +16,6 @@ export const NO_SITTINGS: Pick<PlannedExam, 'date' | 'notes' | 'attempts'> = {
 
 export const creditsOf = (exams: readonly { credits: number }[]) =>
   exams.reduce((sum, { credits }) => sum + credits, 0)
-
-export const withoutPlanned = (plan: Plan, id: string): Plan => ({
-  ...plan,
-  planned: plan.planned.filter((exam) => exam.id !== id)
-})
-
-/** Replaces the exam with the same id, or else adds it last. */
-export const withPlanned = (plan: Plan, exam: PlannedExam): Plan => ({
-  ...plan,
-  planned: withItem(plan.planned, exam)
-})
 
 /** Returns what is left of an exam once its result is taken away. */
 export const plannedFrom = (id: string, exam: ExamDetails & Pick<Exam, 'attempts'>): PlannedExam => ({

@@ -3,7 +3,7 @@ import { type CalendarDay, compareDays, isCalendarDay } from '../calendarDay'
 import { type Attempt, isWaiting, joinAttempts } from '../exams/attempt'
 import { memoize } from '../memoize'
 import { anyDay } from '../validation'
-import type { PlannedExam } from './plan'
+import type { PlannedExam } from './plannedExam'
 
 export type DatedExam = PlannedExam & { date: CalendarDay }
 
