@@ -41,7 +41,7 @@ test('a master’s starts afresh, every screen names it, and the bachelor’s is
   await expect(student.id('degree-new')).toBeVisible()
   await expect(student.page.getByTestId(/^(open-degree|degree-switch)$/)).toHaveCount(0)
   await student.tap('degree-new')
-  await expect(student.id('newDegree-master')).toBeChecked()
+  await expect(student.id('field-newDegree')).toContainText("Master's")
   await student.tap('save-degree')
   await expect(student.id('degree-switch')).toContainText('Master')
   await expect(student.id('home')).toContainText('0 / 120')

@@ -19,6 +19,8 @@ export async function startFirefox(): Promise<Engine> {
     }
   })
   const page = await browser.newPage()
+  // A test may end on an unsaved form, whose question would hold up the next test. WebKit's driver accepts it by itself.
+  page.on('dialog', (dialog) => dialog.type() === 'beforeunload' && dialog.accept())
   const { mouse, keyboard } = page
   return {
     open: (url) => page.goto(url),
