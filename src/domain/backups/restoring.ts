@@ -12,13 +12,23 @@ import {
 import { courseOf } from '../exams/course'
 import type { Exam } from '../exams/exam'
 import { fingerprint } from '../exams/examFields'
+import { nameKey } from '../exams/examMatching'
 import { ownRules } from '../graduation/plan'
 import type { PlannedExam } from '../planned/plannedExam'
 
 type Degrees = readonly Degree[]
 
-/** An item that the backup holds under another id is not lost. */
-function losses<Item extends { id: string }>(
+/** Returns a function that says whether one of `keys` is still to be had, and uses it up. */
+function supplyOf(keys: readonly string[]) {
+  const counts = new Map<string, number>()
+  for (const key of keys) counts.set(key, (counts.get(key) ?? 0) + 1)
+  return (key: string) => !!counts.get(key) && !!counts.set(key, counts.get(key)! - 1)
+}
+
+const nameOf = ({ name }: { name: string | null }) => nameKey(name ?? '')
+
+/** An item that the backup holds under another id, as it does before an import replaced them all, is not lost. */
+function losses<Item extends { id: string; name: string | null }>(
   record: readonly Item[],
   backup: readonly Item[],
   keyOf: (item: Item) => string
@@ -27,18 +37,16 @@ function losses<Item extends { id: string }>(
   // A degree that was added from a backup keeps its exams' ids, so one id can stand for several items.
   const keysById = new Map<string, string[]>()
   for (const item of backup) keysById.set(item.id, [...(keysById.get(item.id) ?? []), keyOf(item)])
-  const spare = new Map<string, number>()
-  for (const key of backup.filter(({ id }) => !inRecord.has(id)).map(keyOf))
-    spare.set(key, (spare.get(key) ?? 0) + 1)
+  const spare = backup.filter(({ id }) => !inRecord.has(id))
+  const takeTwin = supplyOf(spare.map(keyOf))
+  const differing = record.filter(
+    (item) => !(keysById.get(item.id)?.includes(keyOf(item)) ?? takeTwin(keyOf(item)))
+  )
+  const takeNamesake = supplyOf(spare.filter((item) => takeTwin(keyOf(item))).map(nameOf))
 
   const [lost, changed]: [Item[], Item[]] = [[], []]
-  for (const item of record) {
-    const [own, key] = [keysById.get(item.id), keyOf(item)]
-    const twins = spare.get(key) ?? 0
-    if (own && !own.includes(key)) changed.push(item)
-    else if (!own && twins > 0) spare.set(key, twins - 1)
-    else if (!own) lost.push(item)
-  }
+  for (const item of differing)
+    (keysById.has(item.id) || takeNamesake(nameOf(item)) ? changed : lost).push(item)
   return { lost, changed }
 }
 

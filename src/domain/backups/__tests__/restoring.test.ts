@@ -26,6 +26,15 @@ test('a restore loses what the backup lacks, and changes what it holds otherwise
   })
 })
 
+test('an exam that an import replaced with another grade would change, and is not lost', () => {
+  const [analisi, fisica] = threeExams()
+  const replaced = { ...analisi, id: 'imported', grade: 19, lode: false }
+  expect(lossesOf([aDegree({ exams: [replaced, fisica] })], [aDegree({ exams: [analisi] })]).exams).toEqual({
+    lost: [fisica],
+    changed: [replaced]
+  })
+})
+
 test('a degree under a new id is known by an exam, passed or still to take', () => {
   const backup = [
     aDegree({ exams: threeExams() }),
