@@ -113,7 +113,7 @@ const MOST_NAMED = 5
 
 export const erasedText = (
   t: TFunction,
-  part: 'notes' | 'dates' | 'attempts',
+  part: 'notes' | 'dates' | 'attempts' | 'exclusions',
   exams: readonly ExamDetails[]
 ) =>
   t(`import.erases.${part}`, {

@@ -15,7 +15,7 @@ export type FillIn = {
 /** The fields that the student typed for one row. The others still follow the list and the other answers. */
 export type RowEdit = Partial<ExamDetails>
 
-export type CheckAnswer = 'passed' | 'notPassed'
+export type CheckAnswer = 'passed' | 'outOfAverage' | 'notPassed'
 
 /** Why a row must be checked. One tap confirms every row that has a `proposal`. */
 export type Doubt = {

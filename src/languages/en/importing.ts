@@ -71,8 +71,9 @@ export const importing = {
       gradeOrDay: 'The number before the month could be a grade or a day.',
       rowNumber: 'The first number could be a grade or the row’s number.',
       name: 'Either line of words could be the name. Tap the row to correct it.',
-      namesake: 'The list has this name again: “{{text}}”. If that is a retake, leave this row out.',
+      namesake: 'The list also has “{{text}}”. If that is the same exam, or a retake, leave this row out.',
       passed: 'Passed',
+      outOfAverage: 'Passed, but not in the average',
       notPassed: 'Not passed yet',
       confirmAll_one: 'Confirm {{count}} complete row',
       confirmAll_other: 'Confirm the {{count}} complete rows'
@@ -205,7 +206,9 @@ export const importing = {
       dates_one: 'This erases the date of {{names}}.',
       dates_other: 'This erases the dates of {{count}} exams: {{names}}.',
       attempts_one: 'This erases the earlier attempts at {{names}}.',
-      attempts_other: 'This erases the earlier attempts at {{count}} exams: {{names}}.'
+      attempts_other: 'This erases the earlier attempts at {{count}} exams: {{names}}.',
+      exclusions_one: '{{names}} will count in the average again.',
+      exclusions_other: '{{count}} exams will count in the average again: {{names}}.'
     },
     done: {
       nothing: 'No new exams to import',

@@ -73,8 +73,9 @@ export const importing: typeof english = {
       gradeOrDay: 'Il numero prima del mese può essere il voto o il giorno.',
       rowNumber: 'Il primo numero può essere il voto o il numero della riga.',
       name: 'Non è chiaro quale delle righe sia il nome. Tocca per correggerlo.',
-      namesake: 'Questo nome compare di nuovo: “{{text}}”. Se hai ripetuto l’esame, escludi questa riga.',
+      namesake: 'C’è anche “{{text}}”. Se è lo stesso esame, o lo hai ripetuto, escludi questa riga.',
       passed: 'Superato',
+      outOfAverage: 'Superato, ma fuori media',
       notPassed: 'Non superato',
       confirmAll_one: 'Conferma {{count}} riga completa',
       confirmAll_other: 'Conferma le {{count}} righe complete'
@@ -206,7 +207,9 @@ export const importing: typeof english = {
       dates_one: 'Perderai la data di {{names}}.',
       dates_other: 'Perderai le date di {{count}} esami: {{names}}.',
       attempts_one: 'Perderai i tentativi precedenti di {{names}}.',
-      attempts_other: 'Perderai i tentativi precedenti di {{count}} esami: {{names}}.'
+      attempts_other: 'Perderai i tentativi precedenti di {{count}} esami: {{names}}.',
+      exclusions_one: '{{names}} tornerà a fare media.',
+      exclusions_other: '{{count}} esami torneranno a fare media: {{names}}.'
     },
     done: {
       nothing: 'Nessun nuovo esame da importare',

@@ -3,6 +3,7 @@ import { View } from 'react-native'
 import { AppText } from '@/components/basics/AppText'
 import { Button } from '@/components/basics/Button'
 import { surfaces } from '@/components/layout/surfaces'
+import type { CheckAnswer } from '@/domain/importing/answers'
 import type { CheckRow } from '@/domain/importing/apply/examRow'
 import { draftOfRow } from '@/domain/importing/apply/rowEdits'
 import { rawText, readingText } from '@/languages/importText'
@@ -16,6 +17,10 @@ export function CheckCard({ row, isLeftOut, actions, onEdit }: CardProps<CheckRo
   const draft = draftOfRow(row)
   // A pass that lacks something is completed in the editor.
   const isComplete = 'exam' in row || 'waitsFor' in row
+  const mayBeExtra = reason === 'pass' && isComplete && draft.resultKind === 'grade' && draft.inAverage
+  const answers: CheckAnswer[] = mayBeExtra
+    ? ['passed', 'notPassed', 'outOfAverage']
+    : ['passed', 'notPassed']
   return (
     <RowCard
       testID="import-check-row"
@@ -38,7 +43,7 @@ export function CheckCard({ row, isLeftOut, actions, onEdit }: CardProps<CheckRo
         })}
       </AppText>
       <View style={surfaces.wrappingRow}>
-        {(['passed', 'notPassed'] as const).map((answer) => (
+        {answers.map((answer) => (
           <Button
             key={answer}
             testID={`check-${answer}`}

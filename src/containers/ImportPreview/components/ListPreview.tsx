@@ -68,7 +68,7 @@ export function ListPreview({ fileName, isStale, choices, actions, onImported, o
   function saveRow(row: PreviewRow, edited: RowEdit, isPassed: boolean) {
     actions.stopSkipping(row.line)
     onAnswer(withEdit(answers, row, edited))
-    if ('check' in row || answers.checks?.has(row.line))
+    if ('check' in row || answers.checks?.get(row.line) === 'notPassed')
       actions.check([[row.line, isPassed ? 'passed' : 'notPassed']])
   }
 
@@ -122,7 +122,6 @@ export function ListPreview({ fileName, isStale, choices, actions, onImported, o
           unansweredCount={isReady ? unanswered.length : 0}
           onShowUnanswered={showUnanswered}
           onAppend={() => runImport('append')}
-
           onReplace={recorded.length > 0 ? () => setAskingToReplace(true) : undefined}
         />
       </Inert>

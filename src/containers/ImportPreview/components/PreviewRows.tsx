@@ -55,6 +55,7 @@ export function PreviewRows({ ref, list, groups, all, choices, outcome, actions,
         decision={decisionOn(row, choices)}
         hasChosen={choices.decisions.has(line)}
         link={outcome.links.get(line)}
+        linkedExam={outcome.linkedExams.get(line)}
         problem={outcome.problems.get(line)}
         {...common}
       >

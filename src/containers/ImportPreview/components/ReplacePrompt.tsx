@@ -69,7 +69,7 @@ export function ReplacePrompt({ recorded, plan, outcome, invalidCount, actions, 
       {invalidCount > 0 && (
         <AppText color="error">{t('import.replaceInvalid', { count: invalidCount })}</AppText>
       )}
-      {(['notes', 'dates', 'attempts'] as const)
+      {(['notes', 'dates', 'attempts', 'exclusions'] as const)
         .filter((part) => outcome.erased[part].length > 0)
         .map((part) => (
           <AppText key={part} testID={`replace-erases-${part}`} color="error">

@@ -70,7 +70,7 @@ export function RowEditor({ row, list, onSave, onClose }: Props) {
           <Toggle
             testID="import-passed"
             label={t('import.passed')}
-            hint={t('import.passedHint')}
+            hint={isPassed ? undefined : t('import.passedHint')}
             on={isPassed}
             onChange={setPassed}
           />

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { AppText } from '@/components/basics/AppText'
 import { ExamSummary } from '@/containers/shared/exams/ExamSummary'
 import { MAX_ATTEMPTS } from '@/domain/exams/attempt'
+import type { Exam } from '@/domain/exams/exam'
 import type { Decision } from '@/domain/importing/compare/choices'
 import type { ComparedRow } from '@/domain/importing/compare/compareRows'
 import type { Link } from '@/domain/saving/link'
@@ -18,6 +19,8 @@ type Props = CardProps<ComparedRow> & {
   decision?: Decision
   hasChosen: boolean
   link?: Link
+  /** This is the exam with what the link gives it, such as staying out of the means. */
+  linkedExam?: Exam
   problem?: SavingProblem
 }
 
@@ -44,10 +47,11 @@ function remarksOn(t: TFunction, row: ComparedRow) {
 const linkText = (t: TFunction, { planned, creditsLeft: count }: Link) =>
   count ? t('import.module', { name: planned?.name, count }) : t('import.takesPlace', { name: planned?.name })
 
-export function ValidCard({ row, decision, hasChosen, link, problem, children, ...card }: Props) {
+export function ValidCard({ row, decision, hasChosen, link, linkedExam, problem, children, ...card }: Props) {
   const { isLeftOut, actions, onEdit } = card
   const { t } = useTranslation()
-  const { line, exam, status } = row
+  const { line, status } = row
+  const exam = (decision === 'add' && linkedExam) || row.exam
   const remarks = remarksOn(t, row)
   const isFolded = status === 'same' && !hasChosen
 

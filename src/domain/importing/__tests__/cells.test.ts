@@ -119,7 +119,8 @@ test('31 to 33 can be read as 30L', async () => {
 })
 
 describe('the order of dates', () => {
-  const listOf = (...dates) => `Esame;Voto;CFU;Data\n${dates.map((date) => `A;28;6;${date}`).join('\n')}`
+  const listOf = (...dates) =>
+    `Esame;Voto;CFU;Data\n${dates.map((date, index) => `${'ABC'[index]};28;6;${date}`).join('\n')}`
   const datesOf = async (...args) => (await read(...args)).exams.map(({ date }) => date)
 
   test.each([

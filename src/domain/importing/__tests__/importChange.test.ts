@@ -41,7 +41,9 @@ describe('comparing', () => {
     ],
     ['Calcolo;12/2/2024;9;28', { status: 'unsure', doubt: 'otherName', recorded, differences: [] }],
     ['Calcolo delle probabilità;13/2/2024;9;28', { status: 'unsure', doubt: 'otherName', recorded }],
-    ['Calcolo delle probabilità;13/2/2024;9;27', { status: 'new' }],
+    ['Calcolo delle probabilità;13/2/2024;9;27', { status: 'unsure', doubt: 'otherName', recorded }],
+    ['Probabilità I;13/2/2024;9;27', { status: 'new' }],
+    ['Probabilità e statistica II;13/2/2024;6;20', { status: 'unsure', doubt: 'otherName', recorded }],
     ['Fisica II;13/2/2024;9;28', { status: 'new', namesake: undefined }],
     ['Probabilità II;1/7/2024;3;30\nProbabilità II;12/2/2024;9;28', { status: 'new', namesake: recorded }]
   ])('%j is %j', async (rows, outcome) => {
@@ -194,7 +196,62 @@ test('Replace all names the exams whose notes, dates or attempts it would erase'
   const exams = ['Reti', 'Logica', 'Ottica'].map((name) => anExam({ name, notes: 'Orale', attempts }))
   const text = 'Esame;CFU;Voto;Note\nReti;9;28;Orale\nLogica;9;28;'
   const { erased } = await importing(text, { exams }, { mode: 'replace' })
-  expect(erased).toEqual({ notes: exams.slice(1), dates: exams.slice(0, 2), attempts: exams.slice(2) })
+  expect(erased).toEqual({
+    notes: exams.slice(1),
+    dates: exams.slice(0, 2),
+    attempts: exams.slice(2),
+    exclusions: []
+  })
+})
+
+test('Replace all names an exam that it would put back in the average', async () => {
+  const exams = [anExam({ name: 'Spagnolo', inAverage: false })]
+  const { erased } = await importing(`${TITLES}Spagnolo;12/2/2024;9;28`, { exams }, { mode: 'replace' })
+  expect(erased.exclusions).toEqual(exams)
+})
+
+test('an exam that stays undated through Replace all is still known to be passed by its first day', async () => {
+  const exams = [anExam({ name: 'Reti', date: '2024-05-01', dateUnknown: true })]
+  const outcome = await importing('Esame;CFU;Voto\nReti;9;28', { exams }, { mode: 'replace' })
+  expect(outcome.exams).toMatchObject([{ date: '2024-05-01', dateUnknown: true }])
+})
+
+describe('a second list asks about a row, and does not double its exam,', () => {
+  const undated = (name, rest) => anExam({ name, importedAs: name, dateUnknown: true, ...rest })
+
+  test.each([
+    [
+      'when the name is longer and the grade differs',
+      undated('Analisi 1'),
+      'Analisi matematica I;1/3/2024;9;25'
+    ],
+    ['when the name is longer and the credits differ', undated('Inglese'), 'LINGUA INGLESE;1/3/2024;4;28'],
+    [
+      'when only the first list’s name was like it',
+      undated('AM', { importedAs: 'Analisi' }),
+      'Analisi matematica;1/3/2024;9;25'
+    ],
+    [
+      'when an undated exam has its credits and grade',
+      undated('ASD'),
+      'Algoritmi e strutture dati;1/3/2024;9;28'
+    ]
+  ])('%s', async (_, exam, row) => {
+    const exams = [anExam({ name: 'Reti' }), exam]
+    expect(await compare(`${TITLES}Reti;12/2/2024;9;28\n${row}`, exams)).toMatchObject([
+      { status: 'same' },
+      { status: 'unsure', recorded: exam }
+    ])
+  })
+
+  test('but not about one that only shares a word', async () => {
+    const exams = ['Diritto privato', 'Diritto romano'].map((name) => anExam({ name }))
+    const rows = await compare(
+      `${TITLES}Diritto penale;1/3/2024;6;25\nIstituzioni di diritto romano;2/3/2024;6;22`,
+      exams
+    )
+    expect(rows).toMatchObject([{ status: 'new' }, { status: 'unsure', recorded: exams[1] }])
+  })
 })
 
 describe('the plan', () => {
@@ -213,7 +270,7 @@ describe('the plan', () => {
 
   test('a pass takes the place of its planned namesake, under an id of its own', async () => {
     const planned = [aPlanned('Reti'), aPlanned('Fisica I')]
-    const outcome = await importing(`${TITLES}FISICA 1;1/3/2024;6;24\nFISICA 1;1/4/2024;6;25`, { planned })
+    const outcome = await importing(`${TITLES}FISICA 1;1/3/2024;6;24\nFISICA 1;1/4/2024;3;25`, { planned })
     expect(outcome.exams.map(({ id }) => id)).toEqual(['new-1', 'new-2'])
     expect(outcome.planned).toEqual([planned[0]])
   })

@@ -39,6 +39,7 @@ describe('after two exams of a note', () => {
     'Mi serve 27 di Chimica 6 cfu',
     'Reti 28/30 6 cfu, Ottica 28/30 6 cfu',
     'Reti 19 6 cfu|ma l’ho rifiutato',
+    'Reti minimo 25 6 cfu',
     'Reti 28 9 '.repeat(800)
   ])('%#: the student must say whether the third is a pass', async (text) => {
     const { exams, toCheck } = await read(lines(NOTE + text))
@@ -69,6 +70,11 @@ describe('after two exams of a note', () => {
     ['Rifiutati:|Reti 19 6 cfu', ['check 4: ?']],
     ['Voti previsti|Reti 27 6 cfu|2° anno|Ottica 21 6 cfu', ['Ottica 21/6', 'check 4: ?']],
     ['Reti 18 6 cfu|Reti 27 6 cfu', ['Reti 27/6', 'check 3: ?']],
+    [
+      'Reti 1 27 6 cfu 10/01/2025|Reti logiche 1 27 6 cfu 10/01/2025',
+      ['Reti logiche 1 27/6 2025-01-10', 'check 3: ?']
+    ],
+    ['Reti 19 6 cfu|rifiutato, lo ridò a settembre', ['check 3: ?', expect.stringContaining('check 4')]],
     ['RETI=27 CFU=6', ['RETI 27/6']],
     ['Reti 6cfu27', ['Reti 27/6']],
     ['Reti 27 (ventisette) 6 cfu|Ottica 30 (trenta e lode) 6 cfu', ['Reti 27/6', 'Ottica 30L/6']],
@@ -82,6 +88,14 @@ describe('after two exams of a note', () => {
     const text = `${NOTE}Reti - 6 CFU - scritto 22`
     expect(await summary(text, withChecks({}, [[3, 'passed']]))).toEqual([...BOTH, 'Reti 22/6'])
     expect(await summary(text, withChecks({}, [[3, 'notPassed']]))).toEqual([...BOTH, 'not passed: Reti/6'])
+  })
+
+  test('a pass can be kept out of the average by its answer', async () => {
+    const { exams } = await read(
+      lines(`${NOTE}Tedesco 6 cfu 30 non fa media`),
+      withChecks({}, [[3, 'outOfAverage']])
+    )
+    expect(exams[2]).toMatchObject({ name: 'Tedesco', grade: 30, inAverage: false })
   })
 
   test('check-csv refuses, and names the lines', async () => {
@@ -117,6 +131,21 @@ test.each([
     'a remark in an ignored column',
     'Esame;CFU;Voto;Commento|Analisi;9;28;ok|Fisica;6;24;|Reti;6;19;rifiutato',
     [...BOTH, 'check 4: ?']
+  ],
+  [
+    'notes that say a grade is not final',
+    'Esame;CFU;Voto;Note|Analisi;9;28;con Rossi|Fisica;6;24;|Reti;6;26;esonero|Ottica;6;20;da ridare',
+    [...BOTH, 'check 4: ?', 'check 5: ?']
+  ],
+  [
+    'a retake in a table',
+    'Esame;CFU;Voto;Data|Analisi;9;28;10/01/2025|Fisica;6;19;11/02/2025|Fisica;6;24;11/07/2025',
+    ['Analisi 28/9 2025-01-10', 'Fisica 24/6 2025-07-11', 'check 3: ?']
+  ],
+  [
+    'modules in a table',
+    'Esame;CFU;Voto;Data|Fisica;6;19;11/02/2025|Fisica;6;24;11/02/2025',
+    ['Fisica 19/6 2025-02-11', 'Fisica 24/6 2025-02-11']
   ],
   [
     'a heading in a table',

@@ -76,8 +76,15 @@ export function classifyRows(table: Table, layout: Layout, answers: Answers) {
   const repeats = repeatsOf(passes, keyOf)
   questions.push(...questionOn('parts', parts.gradedTwice), ...questionOn('repeats', [...repeats]))
   if (answers.repeats === 'once') for (const row of repeats) dropped.add(row)
-  if (table.isLoose) doubtNamesakes(passes.filter((row) => !repeats.has(row)))
-  for (const row of checks ? rows : []) if (checks?.has(row.line)) row.doubt = undefined
+  if (!table.hasOwnTitles)
+    doubtNamesakes(
+      passes.filter((row) => !repeats.has(row)),
+      !table.isLoose
+    )
+  for (const row of checks ? rows : []) {
+    if (checks?.has(row.line)) row.doubt = undefined
+    if (checks?.get(row.line) === 'outOfAverage') row.texts.in_average = '0'
+  }
 
   const passed = passes.filter((row) => !dropped.has(row))
   const seen = new Set(attempts.size > 0 ? passed.filter(({ doubt }) => !doubt).map(keyOf) : [])

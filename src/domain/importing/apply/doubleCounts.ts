@@ -1,11 +1,12 @@
 // The ways in which a list may hold one exam twice.
-import { nameKey } from '../../exams/examMatching'
+import { areSimilar, nameKey } from '../../exams/examMatching'
 import { fold } from '../../text'
 import type { Answers } from '../answers'
 import { isResult } from '../cells/cellKinds'
 import { readCredits } from '../cells/credits'
 import { PART_OF_EXAM } from '../cells/headings'
-import { hasResult, type ListRow } from './rowTexts'
+import { isGrade, readResult } from '../cells/results'
+import { hasResult, type ListRow, type RowTexts } from './rowTexts'
 
 const INTEGRATED = /\bc\. ?i\b|\(ci\)|\bcorso integrato\b/
 
@@ -45,14 +46,24 @@ export function repeatsOf(rows: ListRow[], keyOf: (row: ListRow) => string) {
   return new Set(rows.filter(isRepeat))
 }
 
-/** In a note, one name with two results is a retake or two modules. */
-export function doubtNamesakes(passes: ListRow[]) {
-  const earlier = new Map<string, ListRow>()
+/** A table may list an exam's modules under its name, but they are recorded on one day or differ in credits. */
+const mayBeRetake = (a: RowTexts, b: RowTexts) =>
+  a.credits === b.credits && a.date !== b.date && [a, b].every(({ result }) => isGrade(readResult(result)))
+
+/** One name with two results is a retake or two modules, and two similar names with the same values may be one exam. */
+export function doubtNamesakes(passes: ListRow[], isTable: boolean) {
+  const [byName, byValues] = [new Map<string, ListRow>(), new Map<string, ListRow>()]
   for (const row of passes) {
-    const key = nameKey(row.texts.name)
-    const namesake = key && earlier.get(key)
-    if (namesake && (!namesake.doubt || namesake.doubt.proposal))
-      namesake.doubt = { reason: 'namesake', context: row.raw }
-    earlier.set(key, row)
+    const { texts } = row
+    const name = nameKey(texts.name)
+    const values = !isTable && texts.date && [texts.date, texts.credits, texts.result].join('\n')
+    const [namesake, twin] = [name ? byName.get(name) : undefined, values ? byValues.get(values) : undefined]
+    const earlier = namesake
+      ? (!isTable || mayBeRetake(namesake.texts, texts)) && namesake
+      : twin && areSimilar(twin.texts, texts) && twin
+    if (earlier && (!earlier.doubt || earlier.doubt.proposal))
+      earlier.doubt = { reason: 'namesake', context: row.raw }
+    byName.set(name, row)
+    if (values) byValues.set(values, row)
   }
 }

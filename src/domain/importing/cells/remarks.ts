@@ -12,9 +12,9 @@ const anyOf = (words: string) =>
 const NOT_FINAL =
   anyOf(String.raw`provvisori[oa]? simula(?:to|zione(?:$|:|_media|_voti)) forse sper(?:o|at[oi]) vorrei devo
   manca(?:no|nti)? attes[oai] obiettiv[oi] previst[oi] rifiut\w+ bocciat\w respint\w ritirat\w rifa[rc]\w+ pending expected
-  so[pv]rannumero fuori_media da_(?:fare|dare|sostenere|superare|accettare) non_(?:superat\w|passat\w|conta|fa_media)`)
+  ipotesi esoner[oi] parziale midterm so[pv]rannumer\w+ fuori_media da_\w+[ae]re non_(?:superat\w|passat\w|conta|fa_media)`)
 const NOT_A_NAME = anyOf(
-  'scritt[oi] esoner[oi] parziale midterm almeno circa prossim[oi] aula appello ok fatto passato to_do in_corso'
+  '^se scritt[oi] almeno minimo serv(?:e|ono) circa prossim[oi] aula appello ok fatto passato to_do in_corso'
 )
 
 /** Whether a note, which has its role already, may still change what the grade beside it means. */

@@ -59,8 +59,8 @@ export const gradeNamed = wordsFor<string>(
 export const lodeSuffixNamed = wordsFor({ lode: [...LODE_SUFFIXES, 'cum laude'] })
 
 export const flagNamed = wordsFor({
-  yes: ['1', '1,0', '1.0', '1,00', '1.00', 'true', 'vero', 'si', "si'", 'x'],
-  no: ['0', '0,0', '0.0', '0,00', '0.00', 'false', 'falso']
+  yes: ['1', '1,0', '1.0', '1,00', '1.00', 'true', 'vero', 's', 'si', "si'", 'x'],
+  no: ['0', '0,0', '0.0', '0,00', '0.00', 'false', 'falso', 'n']
 })
 
 export const lodeFlagNamed = (word: string) => flagNamed(word) ?? (lodeSuffixNamed(word) && 'yes')

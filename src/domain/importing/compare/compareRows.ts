@@ -1,6 +1,7 @@
 import type { Attempt } from '../../exams/attempt'
 import type { Exam, ExamDetails } from '../../exams/exam'
 import { cellText, type Column, COLUMNS, EXAM_FIELDS, fingerprint } from '../../exams/examFields'
+import { areSimilar } from '../../exams/examMatching'
 import { memoize } from '../../memoize'
 import type { PlannedExam } from '../../planned/plannedExam'
 import type { ValidRow } from '../apply/examRow'
@@ -36,16 +37,19 @@ type Likeness = {
   /** What a row that gives these columns must share with an exam. Null if it gives too little to be compared so. */
   columns: (given: Column[]) => Column[] | null
   names: (exam: Remembered) => string[]
+  fit?: (row: ValidRow, exam: Remembered) => boolean
   doubt?: Resemblance
   /** Too weak a sign, unless other rows show that the list was imported before. */
   needsOtherMatches?: boolean
 }
 
-const sameName = memoize((exam: Remembered) =>
-  exam.importedAs && exam.importedAs !== exam.name
-    ? [examKey({ name: exam.importedAs }), examKey(exam)]
-    : [examKey(exam)]
+const namesOf = memoize((exam: Remembered) =>
+  exam.importedAs && exam.importedAs !== exam.name ? [{ name: exam.importedAs }, exam] : [exam]
 )
+const sameName = memoize((exam: Remembered) => namesOf(exam).map(examKey))
+const sharedWord = SHARED_WORD.map((keysOf) => (exam: Remembered) => namesOf(exam).flatMap(keysOf))
+const hasSimilarName = (row: ValidRow, exam: Remembered) =>
+  namesOf(exam).some((named) => areSimilar(named, row.exam))
 const anyName = () => ['']
 const score = (given: Column[]) => given.filter((column) => column === 'credits' || column === 'result')
 const dated = (columns: (given: Column[]) => Column[]) => (given: Column[]) =>
@@ -61,10 +65,16 @@ const LIKENESSES: Likeness[] = [
   { names: sameName, columns: score },
   { names: sameName, columns: () => [], doubt: 'sameName' },
   ...[
-    ...[...SHARED_WORD, anyName].map((names) => ({ names, columns: dated(score) })),
-    ...SHARED_WORD.map((names) => ({ names, columns: score })),
-    ...SHARED_WORD.map((names) => ({ names, columns: dated(() => []) })),
-    // Without a date, nothing else is left of an exam that was typed in under quite another name.
+    ...[...sharedWord, anyName].map((names) => ({ names, columns: dated(score) })),
+    ...sharedWord.map((names) => ({ names, columns: score })),
+    ...sharedWord.map((names) => ({ names, columns: dated(() => []) })),
+    ...sharedWord.map((names) => ({ names, columns: () => [], fit: hasSimilarName })),
+    // Where either side has no date, nothing else is left of an exam that goes by quite another name.
+    {
+      names: (exam: Remembered) => ('id' in exam && !exam.dateUnknown ? [] : ['']),
+      columns: (given: Column[]) => (given.includes('date') ? score(given) : null),
+      needsOtherMatches: true
+    },
     {
       names: (exam: Remembered) => ('id' in exam && exam.importedAs ? [] : ['']),
       columns: (given: Column[]) => (given.includes('date') ? null : score(given)),
@@ -129,7 +139,7 @@ export function compareRows(
   const free = new Set(recorded)
   const groups = groupsOf(rows.filter((row) => !refused.has(row)))
 
-  for (const { columns, names, doubt, needsOtherMatches } of LIKENESSES) {
+  for (const { columns, names, fit, doubt, needsOtherMatches } of LIKENESSES) {
     if (free.size === 0 || (needsOtherMatches && matches.size === 0)) continue
     for (const { given, members } of groups) {
       const shared = columns(given)
@@ -139,7 +149,7 @@ export function compareRows(
         return names(exam).map((name) => values + name)
       }
       const unmatched = members.filter((row) => !matches.has(row))
-      for (const [row, exam] of pairUp(unmatched, free, (row) => keysOf(listed(row)), keysOf))
+      for (const [row, exam] of pairUp(unmatched, free, (row) => keysOf(listed(row)), keysOf, fit))
         matches.set(row, { exam, doubt })
     }
   }

@@ -40,12 +40,21 @@ function updated(exam: Exam, row: ExamDetails, differences: Column[], now: strin
 const importedAsOf = ({ listedName }: ComparedRow) =>
   listedName && fitsLength(listedName, NAME_MAX_LENGTH) ? { importedAs: listedName } : undefined
 
-/** The recorded exams whose notes, dates or attempts the exams that replace them do not have. */
+/** A list says nothing of attempts, and an exam that stays undated must not seem to have been passed later. */
+const inheritedFrom = ({ attempts, date, dateUnknown }: Exam, successor: ExamDetails) => ({
+  ...(attempts && { attempts }),
+  ...(dateUnknown && successor.dateUnknown && { date })
+})
+
+const isSwitchedOn = (exam?: Exam) => !!exam && exam.grade !== null && exam.inAverage !== false
+
+/** The recorded exams that have something which the exams that replace them lack. */
 function erasedBy(recorded: readonly Exam[], successors: ReadonlyMap<Exam, Exam>) {
   return {
     notes: recorded.filter((exam) => exam.notes && !successors.get(exam)?.notes?.includes(exam.notes)),
     dates: recorded.filter((exam) => !exam.dateUnknown && successors.get(exam)?.dateUnknown),
-    attempts: recorded.filter((exam) => exam.attempts?.length && !successors.has(exam))
+    attempts: recorded.filter((exam) => exam.attempts?.length && !successors.has(exam)),
+    exclusions: recorded.filter((exam) => exam.inAverage === false && isSwitchedOn(successors.get(exam)))
   }
 }
 
@@ -68,12 +77,11 @@ export function importChange(request: ImportRequest, before: ExamLists, { newId,
     const remembered = importedAsOf(row)
 
     if (mode === 'replace' || !match) {
-      const attempts = match?.recorded.attempts
       additions.set(line, {
         id: newId(),
         ...row.exam,
         ...remembered,
-        ...(attempts && { attempts }),
+        ...(match && inheritedFrom(match.recorded, row.exam)),
         createdAt: now,
         updatedAt: now
       })
@@ -130,6 +138,7 @@ export function importChange(request: ImportRequest, before: ExamLists, { newId,
     ...plan,
     erased: erasedBy(mode === 'replace' ? before.exams : [], successors),
     links,
+    linkedExams,
     problems,
     planQuestions,
     unanswered

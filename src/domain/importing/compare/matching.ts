@@ -27,12 +27,19 @@ const numeralsOf = (named: Named) => examKey(named).replace(/\D/g, '')
 /** Ways to share a word of the name. With the numeral first, `Analisi 2` goes to `Analisi matematica II` and not to `I`. */
 export const SHARED_WORD = [(named: Named) => stemsOf(named).map((stem) => stem + numeralsOf(named)), stemsOf]
 
-/** Pairs rows with the free items that share a key with them, one for one and in order. It takes those items out of `free`. */
+/** No record has more exams that share a word, and trying them all in a long list would take quadratic time. */
+const MOST_TRIED = 30
+
+/**
+ * Pairs rows with the free items that share a key with them and that `fit` them, one for one and in order.
+ * It takes those items out of `free`.
+ */
 export function pairUp<Row, Item>(
   rows: readonly Row[],
   free: Set<Item>,
   keysOfRow: (row: Row) => readonly string[],
-  keysOfItem: (item: Item) => readonly string[]
+  keysOfItem: (item: Item) => readonly string[],
+  fit: (row: Row, item: Item) => boolean = () => true
 ) {
   const pairs = new Map<Row, Item>()
   if (rows.length === 0) return pairs
@@ -43,10 +50,13 @@ export function pairUp<Row, Item>(
   for (const row of rows)
     for (const key of keysOfRow(row)) {
       const stack = stacks.get(key) ?? []
-      while (stack.length > 0 && !pairs.has(row)) {
+      const unfit: Item[] = []
+      while (stack.length > 0 && unfit.length < MOST_TRIED && !pairs.has(row)) {
         const item = stack.pop()!
-        if (free.delete(item)) pairs.set(row, item)
+        if (free.has(item) && !fit(row, item)) unfit.unshift(item)
+        else if (free.delete(item)) pairs.set(row, item)
       }
+      stack.push(...unfit)
     }
   return pairs
 }

@@ -48,7 +48,9 @@ function markDoubted(lines: LooseLine[]) {
   lines.forEach((line, index) => {
     const { raw, name, values, role, isAfterGap } = line
     const above = lines[index - 1]
-    const isText = values.every((value) => value.kind === 'symbol' || isFailure(value))
+    const isText = values.every(
+      (value) => isFailure(value) || !(mayBeResult(value) || /\d/.test(value.source))
+    )
     const isOwnRow = role === 'exam' && /^\p{Lu}/u.test(name) && values.some(isFailure)
     if (isText && !isOwnRow && raw.length <= LONGEST_HEADING && callsForCheck(raw)) {
       const isSetApart = !above || isAfterGap || /:\W*$|^(?:#|esami|voti)/i.test(raw) || isStillToTake(raw)
