@@ -6,7 +6,7 @@ import { once } from 'node:events'
 const jest = (project: string) => `test:unit -- --runInBand --selectProjects ${project}`
 
 // The two exports share Metro's cache, so they take turns.
-const LANES = [[jest('ios')], [jest('android')], ['lint', jest('logic')], ['build:web', 'test:phones']]
+const LANES = [[jest('ios')], [jest('android')], [jest('logic')], ['lint'], ['build:web', 'test:phones']]
 
 /** Prints a step's output in one piece, once it has ended. */
 async function run(script: string) {
