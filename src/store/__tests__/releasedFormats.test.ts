@@ -4,7 +4,7 @@ import { parseReleased } from '@/__tests__/support/plans'
 import { printableStats, statsOf } from '@/domain/exams/statistics'
 import { aPlannedExam } from '@/__tests__/support/builders'
 import { readBackup } from '@/services/storage/backupFile'
-import { openRecord } from './openRecord'
+import { openRecord, reachableNames } from './openRecord'
 
 // The fixtures are values that the app itself wrote. Never edit them: a new format gets fixtures of its own.
 const fixture = (name) => readFileSync(`src/store/__tests__/fixtures/${name}.json`, 'utf8')
@@ -49,6 +49,28 @@ test('two degrees open whole, with a final mark, a sitting, attempts and a deadl
   expect(state.plan).toMatchObject({
     planned: [{ date: '2027-02-01', notes: 'Aula 3', attempts: [{ grade: null }, { grade: 21 }] }],
     deadlines: [{ credits: 25, from: '2026-08-11', by: '2027-08-10' }]
+  })
+})
+
+describe('what release 1.3.0 stored', () => {
+  const { store, copy } = JSON.parse(fixture('device-1.3.0'))
+  const { degrees, openId } = JSON.parse(fixture('backup-v3'))
+
+  test.each([
+    ['from the store', store],
+    ['from the snapshot alone', {}]
+  ])('opens whole %s, with its earlier version', async (_, stored) => {
+    const device = memoryStore(stored)
+    device.copy.disk = new Map(Object.entries(copy))
+    const record = await openRecord(device)
+    expect(record.state()).toMatchObject({ degrees, degreeId: openId, storageStatus: { damaged: [] } })
+    expect((await reachableNames(record))[1]).toEqual(['Logica'])
+  })
+
+  test('is read whole from its backup', () => {
+    expect(readBackup(new TextEncoder().encode(fixture('backup-v3')))).toMatchObject({
+      backup: { degrees, openId }
+    })
   })
 })
 
