@@ -81,7 +81,7 @@ async function main() {
   await id('go-back').click()
   await id('open-graduation').click()
   await shoot('graduation')
-  await id('open-what-if').click()
+  await id('open-what-if').last().click()
   await id('field-grade').first().fill('28')
   await id('field-grade').last().fill('25')
   await id('field-grade').last().blur()
