@@ -143,7 +143,7 @@ test('a restore says beside its button what would be lost, and a missing degree 
   await student.start({ ...both, tab: 'exams' })
   await student.importFile(readFileSync('src/store/__tests__/fixtures/backup-v2.json'))
   await expect(student.id('restore-warning')).toHaveText(
-    /1 degree would be lost: Master.*2 exams would be lost/
+    /1 degree would be lost: Master.*2 exams would be lost. 2 exams would change/
   )
   await expect(student.id('restore-warning')).toBeInViewport({ ratio: 1 })
   await expect(student.id('backup-add')).toHaveCount(2)

@@ -15,12 +15,13 @@ export function LossWarning({ record, backup, losses }: Props) {
   const texts = [
     first && t('restore.lostDegrees', { count: degrees.length, name: degreeName(t, record, first.id) }),
     exams.lost.length > 0 && t('restore.lost', { count: exams.lost.length }),
+    exams.changed.length > 0 && t('restore.changed', { count: exams.changed.length }),
     planned.lost.length > 0 && t('restore.lostPlanned', { count: planned.lost.length }),
     details.length > 0 && t('restore.details', { count: details.length })
   ].filter(Boolean)
   return (
     texts.length > 0 && (
-      <PinnedNote testID="restore-warning" warns text={`${texts.slice(0, 2).join('. ')}.`} />
+      <PinnedNote testID="restore-warning" warns text={`${texts.slice(0, 3).join('. ')}.`} />
     )
   )
 }
