@@ -10,18 +10,22 @@ import { UndoBar } from '@/containers/UndoBar'
 import { leaveTab } from '@/hooks/useLeaveGuard'
 import { controlRole } from '@/services/screenReader'
 import { colors, space, useLargeText } from '@/theme'
+import { lazyScreen } from './lazyScreen'
 import type { TabRoutes } from './routes'
 import { usePreloadedTabs } from './usePreloadedTabs'
+
+const ExamFormWarmUp = lazyScreen('ExamFormWarmUp')
 
 const ICONS = { Home: 'home', Exams: 'book', Charts: 'stats-chart', Profile: 'person' } as const
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
-  usePreloadedTabs({ state, navigation })
+  const hasPreloaded = usePreloadedTabs({ state, navigation })
   const source = state.routes.find(({ name }) => name === 'Exams')!.key
   const reveal = (revealId: string) =>
     navigation.dispatch({ ...CommonActions.setParams({ revealId }), source })
   return (
     <View role="navigation">
+      {hasPreloaded && <ExamFormWarmUp />}
       <UndoBar onExamRestored={reveal} />
       <ToastFloor role="tablist" style={styles.strip}>
         {state.routes.map(({ key, name, params }, index) => (
