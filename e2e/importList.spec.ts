@@ -113,6 +113,22 @@ test('a note’s unclear rows hold Append back until each is confirmed, correcte
   ])
 })
 
+test('a row that is answered as out of the average stays so through an edit', async ({ student }) => {
+  await student.start({ tab: 'exams' })
+  await paste(student, 'Analisi 28 9 cfu\nTedesco 6 cfu 30 non fa media')
+  await student.tap('import-fill-in')
+  await student.tap('check-outOfAverage')
+  await student.id('import-row').getByText('Tedesco').click()
+  await student.fill({ name: 'Tedesco B1' })
+  await student.tap('save-exam')
+  await student.tap('import-append')
+  await student.expectToast('2 exams imported')
+  expect(await student.stored()).toMatchObject([
+    { grade: 28 },
+    { name: 'Tedesco B1', grade: 30, inAverage: false }
+  ])
+})
+
 test('cards that are read in another order lose what was chosen by line, and say so', async ({ student }) => {
   await student.start({ tab: 'exams' })
   await paste(student, '28\nAnalisi 1\n9 CFU\n30L\nFisica\n6 CFU')
