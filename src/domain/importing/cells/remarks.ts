@@ -1,19 +1,19 @@
 // A remark is never understood. These signs only make the preview ask, or leave more of the answer to the student.
 import { fold } from '../../text'
+import { anyOf } from './anyOf'
 
 export const TICK = /[✅☑✓✔]|\[x\]/i
 
 /** The symbols that say nothing against a pass. */
 export const HARMLESS_SYMBOL = /[✅☑✓✔]|🎉|🥳|🎓|💪|👍|\ud83c[\udffb-\udfff]|\[x\]/i
 
-const anyOf = (words: string) =>
-  new RegExp(String.raw`\b(?:${words.split(/\s+/).join('|').replace(/_/g, ' ')})\b`)
+const asWholeWord = (words: string) => new RegExp(String.raw`\b${anyOf(words)}\b`)
 
 const NOT_FINAL =
-  anyOf(String.raw`provvisori[oa]? simula(?:to|zione(?:$|:|_media|_voti)) forse sper(?:o|at[oi]) vorrei devo
+  asWholeWord(String.raw`provvisori[oa]? simula(?:to|zione(?:$|:|_media|_voti)) forse sper(?:o|at[oi]) vorrei devo
   manca(?:no|nti)? attes[oai] obiettiv[oi] previst[oi] rifiut\w+ bocciat\w respint\w ritirat\w rifa[rc]\w+ pending expected
   ipotesi esoner[oi] parziale midterm so[pv]rannumer\w+ fuori_media da_\w+[ae]re non_(?:superat\w|passat\w|conta|fa_media)`)
-const NOT_A_NAME = anyOf(
+const NOT_A_NAME = asWholeWord(
   '^se scritt[oi] almeno minimo serv(?:e|ono) circa prossim[oi] aula appello ok fatto passato to_do in_corso'
 )
 

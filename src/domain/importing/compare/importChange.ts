@@ -1,6 +1,6 @@
 import { dayOf } from '../../calendarDay'
 import type { DegreeValues } from '../../degrees/degree'
-import { type Exam, type ExamDetails, NAME_MAX_LENGTH } from '../../exams/exam'
+import { type Exam, type ExamDetails, isInAverage, NAME_MAX_LENGTH } from '../../exams/exam'
 import { type Column, COLUMNS, EXAM_FIELDS } from '../../exams/examFields'
 import { memoize } from '../../memoize'
 import type { ExamLists } from '../../planned/plannedExam'
@@ -46,15 +46,15 @@ const inheritedFrom = ({ attempts, date, dateUnknown }: Exam, successor: ExamDet
   ...(dateUnknown && successor.dateUnknown && { date })
 })
 
-const isSwitchedOn = (exam?: Exam) => !!exam && exam.grade !== null && exam.inAverage !== false
-
 /** The recorded exams that have something which the exams that replace them lack. */
 function erasedBy(recorded: readonly Exam[], successors: ReadonlyMap<Exam, Exam>) {
   return {
     notes: recorded.filter((exam) => exam.notes && !successors.get(exam)?.notes?.includes(exam.notes)),
     dates: recorded.filter((exam) => !exam.dateUnknown && successors.get(exam)?.dateUnknown),
     attempts: recorded.filter((exam) => exam.attempts?.length && !successors.has(exam)),
-    exclusions: recorded.filter((exam) => exam.inAverage === false && isSwitchedOn(successors.get(exam)))
+    exclusions: recorded.filter(
+      (exam) => exam.inAverage === false && isInAverage(successors.get(exam) ?? exam)
+    )
   }
 }
 

@@ -6,7 +6,16 @@ import { reviseByContext } from './lineContext'
 import { roleOf } from './lineRoles'
 import { isConnective, mayBeInName, nameSpan } from './nameSpan'
 import { type CutLine, tokenizer } from './tokens'
-import { isGradeNumber, isNumeral, isValue, isWord, type LooseLine, type Token, type Value } from './values'
+import {
+  isCapitalised,
+  isGradeNumber,
+  isNumeral,
+  isValue,
+  isWord,
+  type LooseLine,
+  type Token,
+  type Value
+} from './values'
 import { EXAM_KIND, FIELD_LABEL, FILLER, TITLE_WORD } from './words'
 
 /** A name's last word leaves out the bracket or quote that closes it. */
@@ -19,13 +28,12 @@ function withClosing(text: string, start: number, end: number) {
 
 /** The values among the tokens outside the name, and the words that have no role. */
 function restOf(tokens: Token[], line: number, hasName: boolean): Value[] {
-  const isCapitalised = ({ source }: Token) => /^\p{Lu}/u.test(source)
   // A card's line of values may also have the titles of its fields, and the kind of exam.
   const isOfCard = (word: Token) =>
     TITLE_WORD.test(word.text) || isConnective(word) || (isCapitalised(word) && EXAM_KIND.test(word.text))
   let isLabelled = false
   const isSpare = tokens.map((token) => {
-    isLabelled = token.kind === 'label' || (isLabelled && isWord(token) && isCapitalised(token))
+    isLabelled = token.kind === 'label' || (isLabelled && isCapitalised(token))
     const hasRole =
       isLabelled || FIELD_LABEL.test(token.text) || FILLER.test(token.text) || (!hasName && isOfCard(token))
     return isWord(token) && !hasRole

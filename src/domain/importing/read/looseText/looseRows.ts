@@ -8,7 +8,7 @@ import { type Entry, linesOf } from './entry'
 import { examsOf } from './examValues'
 import { figuresOf } from './figures'
 import { habitsOf } from './habits'
-import { isFailure, isWord, type Value } from './values'
+import { isCapitalised, isFailure, type Value } from './values'
 import { FILLER } from './words'
 
 const LONGEST_REMARK = 200
@@ -22,8 +22,6 @@ function nameOf({ names }: Entry, ending: Value[]) {
   if (words.length > 1 && names[0]?.hasLead && /^(?:in|di|ad?)$/.test(words[0]!)) words.shift()
   return names.length > 0 ? words.join(' ') : ''
 }
-
-const isCapitalised = (value: Value) => isWord(value) && /^\p{Lu}/u.test(value.source)
 
 /** A grade may be mistyped, as `28/9` is, or stand as a tick. */
 const hintsAtResult = ({ text }: Value) => /^(?:1[89]|[23]\d)(?:[,./+x]\d\d?)?$/.test(text) || TICK.test(text)

@@ -50,6 +50,8 @@ export const isValue = ({ kind }: Token) => VALUE_KINDS.has(kind)
 
 export const isWord = (token?: Token) => token?.kind === 'word'
 
+export const isCapitalised = (token: Token) => isWord(token) && /^\p{Lu}/u.test(token.source)
+
 export const ofKind = <Item extends Token>(tokens: Item[], kind: TokenKind) =>
   tokens.filter((token) => token.kind === kind)
 

@@ -1,6 +1,5 @@
 // The words that have a role in text without a table. All are matched without capitals or accents.
-
-const anyOf = (words: string) => `(?:${words.trim().split(/\s+/).join('|').replace(/_/g, ' ')})`
+import { anyOf } from '../../cells/anyOf'
 
 const wholly = (words: string) => new RegExp(`^${anyOf(words)}$`)
 
