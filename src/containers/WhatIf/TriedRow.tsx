@@ -18,7 +18,8 @@ export function TriedRow({ exam }: { exam: PlannedExam }) {
   const { t } = useTranslation()
   const { draft, change, isInvalid, onBlur } = useTriedGrade(exam)
   const mean = useRecord((state) => statsOf(state.exams).weightedMean)
-  const flexBasis = useTextWidth(100)
+  // On the narrowest phones the stepper goes under the name, whose long words would otherwise break.
+  const flexBasis = useTextWidth(120)
   const input = {
     field: `tried-${exam.id}`,
     error: isInvalid ? t('form.errors.grade', GRADE_RANGE) : undefined
