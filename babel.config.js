@@ -1,5 +1,5 @@
 module.exports = {
-  // Nothing is memoised by hand, so a component that React Compiler would skip fails the build.
+  // The app relies on it to memoise, so a component that React Compiler would skip fails the build.
   presets: [['babel-preset-expo', { 'react-compiler': { panicThreshold: 'all_errors' } }]],
   env: {
     // Paper's plugin loads only the components that are imported.

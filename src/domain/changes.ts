@@ -18,6 +18,9 @@ export function changedFields<Value extends object>(
 export const examChanges = (before: ExamDetails, after: ExamDetails) =>
   changedFields(before, after, RESULT_FIELDS)
 
+export const withId = <Item extends { id: string }>(items: readonly Item[], id?: string) =>
+  id === undefined ? undefined : items.find((item) => item.id === id)
+
 /** Replaces the item with the same id, or else adds it last, so saving one form twice makes one item. */
 export const withItem = <Item extends { id: string }>(items: readonly Item[], item: Item) =>
   items.some(({ id }) => id === item.id)

@@ -24,7 +24,11 @@ type Options<Draft, Value> = {
   validate: (draft: Draft) => Validated<Value, Draft>
   errorText: (t: TFunction, field: keyof Draft, code: ErrorCode, draft: Draft) => string
   normalize?: Normalize<Draft>
+  /** `save` stores a valid value with this, which resolves to null if that fails. */
+  store?: (value: Value, initial: Draft) => Promise<unknown>
 }
+
+type Setters<Draft> = { [Field in keyof Draft]: (value: Draft[Field]) => void }
 
 const unchanged = <Draft>(draft: Draft) => draft
 
@@ -38,12 +42,8 @@ function useHandlers<Draft extends object, Handler>(
 }
 
 /** A form that validates on blur and on Save, and moves to its first error. */
-export function useDraftForm<Draft extends object, Value>({
-  initial,
-  validate,
-  errorText,
-  normalize = unchanged
-}: Options<Draft, Value>) {
+export function useDraftForm<Draft extends object, Value>(options: Options<Draft, Value>) {
+  const { initial, validate, errorText, normalize = unchanged, store } = options
   const { t } = useTranslation()
   const [focus] = useState(() => new FieldFocus())
   const formik = useFormik<Draft>({
@@ -64,7 +64,10 @@ export function useDraftForm<Draft extends object, Value>({
     latest.current = normalize({ ...latest.current, ...changes }, latest.current, Object.keys(changes))
     void setValues(latest.current, hasErrors)
   }
-  const set = useHandlers(draft, (field) => (value: unknown) => change({ [field]: value } as Partial<Draft>))
+  const set = useHandlers(
+    draft,
+    (field) => (value: unknown) => change({ [field]: value } as Partial<Draft>)
+  ) as Setters<Draft>
 
   // An error that appeared during a press would move the control under the finger.
   const afterPress = useAfterPress()
@@ -114,11 +117,23 @@ export function useDraftForm<Draft extends object, Value>({
     initial: initialValues,
     dirty: formik.dirty,
     focus,
-    set: set as { [Field in keyof Draft]: (value: Draft[Field]) => void },
+    set,
     change,
     submit,
+    save: (afterwards?: () => void) =>
+      submit(async (value) => void ((await store?.(value, initialValues)) && afterwards?.())),
     restart,
-    typed
+    typed,
+    chosen: <Field extends keyof Draft & string>(field: Field) => ({
+      field,
+      selected: draft[field],
+      onChoose: set[field]
+    }),
+    switched: (field: keyof Draft & string) => ({
+      testID: `field-${field}`,
+      on: !!draft[field],
+      onChange: set[field] as (on: boolean) => void
+    })
   }
 }
 

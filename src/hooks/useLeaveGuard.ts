@@ -1,5 +1,5 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native'
-import { useEffect, useRef, useState } from 'react'
+import { useEffect, useState } from 'react'
 import { onBack } from '@/services/backButton'
 import { onWindowEvent } from '@/services/windowEvents'
 import { useBackSwipeLock } from './useBackSwipeLock'
@@ -11,19 +11,32 @@ let holdTabSwitch: ((departure: Departure) => void) | undefined
 /** Switches to another tab, after asking if the current one has unsaved changes. */
 export const leaveTab = (go: () => void) => (holdTabSwitch ? holdTabSwitch({ go }) : go())
 
+let isLeavingUnasked = false
+
+/** Navigates without the question, as after a save or a confirmed delete. A navigator asks its screens within the call. */
+export function leaveUnasked(navigate: () => void) {
+  isLeavingUnasked = true
+  navigate()
+  isLeavingUnasked = false
+}
+
+export function useClosePage() {
+  const { goBack } = useNavigation()
+  return () => leaveUnasked(goBack)
+}
+
 /** Holds back any way of leaving a changed form, on a page or on a tab, until the student has answered. */
 export function useLeaveGuard(changed: boolean) {
   const navigation = useNavigation()
   const focused = useIsFocused()
   const [heldBack, setHeldBack] = useState<Departure | null>(null)
-  const bypassed = useRef(false)
 
   useEffect(() => {
     if (!changed) return
     const stops = [
       onWindowEvent('beforeunload', (event) => event.preventDefault()),
       navigation.addListener('beforeRemove', (event) => {
-        if (bypassed.current) return
+        if (isLeavingUnasked) return
         event.preventDefault()
         setHeldBack({ go: () => navigation.dispatch(event.data.action) })
       })
@@ -50,11 +63,6 @@ export function useLeaveGuard(changed: boolean) {
     leave() {
       setHeldBack(null)
       heldBack?.go()
-    },
-    /** Leaves without the question, as after a save or a confirmed delete. */
-    bypass(navigate: () => void) {
-      bypassed.current = true
-      navigate()
     }
   }
 }

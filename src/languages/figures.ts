@@ -5,7 +5,7 @@ import { leadingStats, type Plan } from '@/domain/graduation/plan'
 import { numberText } from '@/domain/text'
 
 export const NO_VALUE = '—'
-const COUNTS: (keyof Stats)[] = ['takenCount', 'inAverageCount', 'totalCredits', 'lodeCount']
+export const COUNTS: (keyof Stats)[] = ['takenCount', 'inAverageCount', 'totalCredits', 'lodeCount']
 
 export const isCount = (field: keyof Stats) => COUNTS.includes(field)
 

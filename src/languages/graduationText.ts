@@ -5,6 +5,7 @@ import { type Exact, nearestHundredths } from '@/domain/graduation/exact'
 import { GOAL_RANGE, type Plan, type PlanPoints } from '@/domain/graduation/plan'
 import { creditsOf } from '@/domain/planned/plannedExams'
 import { decimalText, typedText } from './figures'
+import { joinDetails } from './sentence'
 
 export const figureText = (t: TFunction, value: Exact | undefined) =>
   decimalText(t, value ? nearestHundredths(value) : null)
@@ -15,6 +16,9 @@ export const pointsText = (t: TFunction, value: PlanPoints['goal']) =>
 
 export const amountText = (t: TFunction, unit: 'exams' | 'credits', count: number) =>
   t(`common.${unit}`, { count })
+
+export const sizeText = (t: TFunction, exams: readonly { credits: number }[]) =>
+  joinDetails(amountText(t, 'exams', exams.length), amountText(t, 'credits', creditsOf(exams)))
 
 const MAX_NAMES = 6
 

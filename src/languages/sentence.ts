@@ -18,3 +18,10 @@ export function fullSentence({ lead, figure, tail }: Sentence, prefix?: string):
 }
 
 export const sentenceText = ({ lead, figure, tail }: Sentence) => lead + figure + tail
+
+type Part = string | false | null | undefined | 0
+
+/** Joins the details of one line, and leaves out those that do not apply. */
+export const joinDetails = (...parts: Part[]) => parts.filter(Boolean).join(' · ')
+
+export const joinSentences = (...parts: Part[]) => parts.filter(Boolean).join(' ')

@@ -3,13 +3,13 @@ import { createStackNavigator, type StackNavigationOptions } from '@react-naviga
 import { useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Platform } from 'react-native'
-import { surfaces } from '@/components/layout/surfaces'
+import { surfaces } from '@/components/layout/Boxes'
 import { SubtitleContext } from '@/components/layout/TitleBar'
-import { useOpenDegreeName } from '@/containers/shared/record/useOpenDegreeName'
+import { useOpenDegreeName } from '@/containers/shared/record/openDegree'
 import { useRecord } from '@/store/record'
 import { navigationTheme } from '@/theme/navigationTheme'
 import { followBrowserHistory, initialState } from './browserHistory'
-import { lazyScreen } from './lazyScreen'
+import { LazyScreen } from './LazyScreen'
 import type { StackRoutes } from './routes'
 import { ScreenFrame } from './ScreenFrame'
 import { Tabs } from './Tabs'
@@ -21,22 +21,6 @@ declare module '@react-navigation/native' {
   // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- This is how `useNavigation` learns the routes.
   interface RootNavigator extends AppNavigator {}
 }
-
-const ExamFormPage = lazyScreen('ExamFormPage')
-const ImportPreviewPage = lazyScreen('ImportPreviewPage')
-const CourseRulesPage = lazyScreen('CourseRulesPage')
-const GraduationPage = lazyScreen('GraduationPage')
-const WhatIfPage = lazyScreen('WhatIfPage')
-const PasteListPage = lazyScreen('PasteListPage')
-const PlannedExamPage = lazyScreen('PlannedExamPage')
-const SittingPage = lazyScreen('SittingPage')
-const DeadlinesPage = lazyScreen('DeadlinesPage')
-const DeadlinePage = lazyScreen('DeadlinePage')
-const DegreesPage = lazyScreen('DegreesPage')
-const NewDegreePage = lazyScreen('NewDegreePage')
-const DegreePage = lazyScreen('DegreePage')
-const BackupsPage = lazyScreen('BackupsPage')
-const EarlierVersionPage = lazyScreen('EarlierVersionPage')
 
 const PAGE_OPTIONS: StackNavigationOptions = {
   headerShown: false,
@@ -71,21 +55,21 @@ export function AppStack() {
           {/* No screen outlives its degree, so none can write to another. A new key leaves only Home. */}
           <Stack.Group navigationKey={String(switchCount)}>
             <Stack.Screen name="Tabs" component={Tabs} />
-            <Stack.Screen name="ExamForm" component={ExamFormPage} />
-            <Stack.Screen name="ImportPreview" component={ImportPreviewPage} />
-            <Stack.Screen name="CourseRules" component={CourseRulesPage} />
-            <Stack.Screen name="Graduation" component={GraduationPage} />
-            <Stack.Screen name="WhatIf" component={WhatIfPage} />
-            <Stack.Screen name="PasteList" component={PasteListPage} />
-            <Stack.Screen name="PlannedExam" component={PlannedExamPage} />
-            <Stack.Screen name="Sitting" component={SittingPage} />
-            <Stack.Screen name="Deadlines" component={DeadlinesPage} />
-            <Stack.Screen name="Deadline" component={DeadlinePage} />
-            <Stack.Screen name="Degrees" component={DegreesPage} />
-            <Stack.Screen name="NewDegree" component={NewDegreePage} />
-            <Stack.Screen name="Degree" component={DegreePage} />
-            <Stack.Screen name="Backups" component={BackupsPage} />
-            <Stack.Screen name="EarlierVersion" component={EarlierVersionPage} />
+            <Stack.Screen name="ExamForm" component={LazyScreen} />
+            <Stack.Screen name="ImportPreview" component={LazyScreen} />
+            <Stack.Screen name="CourseRules" component={LazyScreen} />
+            <Stack.Screen name="Graduation" component={LazyScreen} />
+            <Stack.Screen name="WhatIf" component={LazyScreen} />
+            <Stack.Screen name="PasteList" component={LazyScreen} />
+            <Stack.Screen name="PlannedExam" component={LazyScreen} />
+            <Stack.Screen name="Sitting" component={LazyScreen} />
+            <Stack.Screen name="Deadlines" component={LazyScreen} />
+            <Stack.Screen name="Deadline" component={LazyScreen} />
+            <Stack.Screen name="Degrees" component={LazyScreen} />
+            <Stack.Screen name="NewDegree" component={LazyScreen} />
+            <Stack.Screen name="Degree" component={LazyScreen} />
+            <Stack.Screen name="Backups" component={LazyScreen} />
+            <Stack.Screen name="EarlierVersion" component={LazyScreen} />
           </Stack.Group>
         </Stack.Navigator>
       </SubtitleContext>

@@ -2,7 +2,7 @@ import { useIsFocused, useNavigation } from '@react-navigation/native'
 import { type ReactNode, useLayoutEffect, useState } from 'react'
 import { Platform, StyleSheet, View, type ViewStyle } from 'react-native'
 import { ScreenErrorBoundary } from '@/components/feedback/ScreenErrorBoundary'
-import { surfaces } from '@/components/layout/surfaces'
+import { surfaces } from '@/components/layout/Boxes'
 import { Sight, SightContext } from '@/services/inSight'
 
 /** Wraps every screen, so that one out of sight costs nothing: it is not rendered again, laid out or reachable. */

@@ -2,19 +2,18 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs'
 import { CommonActions } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { AppText } from '@/components/basics/AppText'
+import { Caption } from '@/components/basics/AppText'
 import { Icon } from '@/components/basics/Icon'
 import { Tappable } from '@/components/basics/Tappable'
-import { ToastFloor } from '@/components/layout/ToastFloor'
+import { surfaces } from '@/components/layout/Boxes'
+import { ToastFloor } from '@/components/layout/FootBars'
 import { UndoBar } from '@/containers/UndoBar'
 import { leaveTab } from '@/hooks/useLeaveGuard'
 import { controlRole } from '@/services/screenReader'
 import { colors, space, useLargeText } from '@/theme'
-import { lazyScreen } from './lazyScreen'
+import { LazyScreen } from './LazyScreen'
 import type { TabRoutes } from './routes'
 import { usePreloadedTabs } from './usePreloadedTabs'
-
-const ExamFormWarmUp = lazyScreen('ExamFormWarmUp')
 
 const ICONS = { Home: 'home', Exams: 'book', Charts: 'stats-chart', Profile: 'person' } as const
 
@@ -25,9 +24,9 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
     navigation.dispatch({ ...CommonActions.setParams({ revealId }), source })
   return (
     <View role="navigation">
-      {hasPreloaded && <ExamFormWarmUp />}
+      {hasPreloaded && <LazyScreen route={{ name: 'ExamFormWarmUp' }} />}
       <UndoBar onExamRestored={reveal} />
-      <ToastFloor role="tablist" style={styles.strip}>
+      <ToastFloor role="tablist" style={[surfaces.ruled, styles.strip]}>
         {state.routes.map(({ key, name, params }, index) => (
           <Tab
             key={key}
@@ -60,31 +59,21 @@ function Tab({ name, revealId, active, navigation }: TabProps) {
       testID={`tab-${name.toLowerCase()}`}
       role={controlRole('tab')}
       aria-selected={active}
+      allowDoubleTap
       onPress={() => active || leaveTab(() => navigation.navigate(name, revealId ? { revealId } : undefined))}
       style={[styles.tab, largeText && styles.roomyTab]}
     >
-      <Icon name={active ? ICONS[name] : `${ICONS[name]}-outline`} color={color} />
-      <AppText font="meta" color={color} maxFontSizeMultiplier={2}>
+      <Icon name={active ? ICONS[name] : `${ICONS[name]}-outline`} color={color} size={22} />
+      <Caption color={color} maxFontSizeMultiplier={2}>
         {t(`tabs.${name}`)}
-      </AppText>
+      </Caption>
     </Tappable>
   )
 }
 
 const styles = StyleSheet.create({
-  strip: {
-    flexDirection: 'row',
-    borderTopWidth: 1,
-    borderColor: colors.hairline,
-    backgroundColor: colors.card
-  },
+  strip: { flexDirection: 'row', backgroundColor: colors.card },
   inset: { backgroundColor: colors.card },
-  tab: {
-    flexGrow: 1,
-    flexBasis: 0,
-    alignItems: 'center',
-    gap: 2,
-    paddingVertical: space.small
-  },
+  tab: { flexGrow: 1, flexBasis: 0, alignItems: 'center', gap: 2, paddingVertical: space.small },
   roomyTab: { flexBasis: 'auto' }
 })

@@ -1,15 +1,11 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs'
 import { HomeTab } from '@/screens/HomeTab'
-import { lazyScreen } from './lazyScreen'
+import { LazyScreen } from './LazyScreen'
 import type { TabRoutes } from './routes'
 import { ScreenFrame } from './ScreenFrame'
 import { TabBar } from './TabBar'
 
 const Tab = createBottomTabNavigator<TabRoutes>()
-
-const ExamsTab = lazyScreen('ExamsTab')
-const ChartsTab = lazyScreen('ChartsTab')
-const ProfileTab = lazyScreen('ProfileTab')
 
 export function Tabs() {
   return (
@@ -19,9 +15,9 @@ export function Tabs() {
       screenLayout={({ children }) => <ScreenFrame>{children}</ScreenFrame>}
     >
       <Tab.Screen name="Home" component={HomeTab} />
-      <Tab.Screen name="Exams" component={ExamsTab} />
-      <Tab.Screen name="Charts" component={ChartsTab} />
-      <Tab.Screen name="Profile" component={ProfileTab} />
+      <Tab.Screen name="Exams" component={LazyScreen} />
+      <Tab.Screen name="Charts" component={LazyScreen} />
+      <Tab.Screen name="Profile" component={LazyScreen} />
     </Tab.Navigator>
   )
 }

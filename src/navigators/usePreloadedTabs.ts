@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs'
 import { useEffect, useRef, useState } from 'react'
 import { whenIdle } from '@/services/scheduling'
-import { useHasLazyScreens } from './lazyScreen'
+import { useHasLazyScreens } from './LazyScreen'
 
 /** Renders the tabs ahead of their first tap, one in each idle moment. A change of tab goes first. Tells when it is done. */
 export function usePreloadedTabs({ state, navigation }: Pick<BottomTabBarProps, 'state' | 'navigation'>) {

@@ -1,22 +1,17 @@
 import { useState } from 'react'
-import { useTranslation } from 'react-i18next'
 import { Page } from '@/components/layout/Page'
 import { DeadlineForm } from '@/containers/DeadlineForm'
+import { withId } from '@/domain/changes'
 import type { PageProps } from '@/navigators/routes'
 import { currentRecord } from '@/store/record'
 import { GonePage } from './GonePage'
 
-export function DeadlinePage({ navigation, route }: PageProps<'Deadline'>) {
-  const { t } = useTranslation()
-  const deadlineId = route.params?.deadlineId
-  const [original] = useState(() => currentRecord().plan.deadlines.find(({ id }) => id === deadlineId))
-
-  if (deadlineId !== undefined && !original)
-    return <GonePage title={t('deadlines.formTitle')} message={t('recordError.deadlineGone')} />
-
+export function DeadlinePage({ route: { params } }: PageProps<'Deadline'>) {
+  const [original] = useState(() => withId(currentRecord().plan.deadlines, params?.deadlineId))
+  if (params && !original) return <GonePage title="deadlines.formTitle" gone="deadlineGone" />
   return (
-    <Page pushed>
-      <DeadlineForm original={original} onBack={navigation.goBack} />
+    <Page>
+      <DeadlineForm original={original} />
     </Page>
   )
 }

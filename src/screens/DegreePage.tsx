@@ -1,25 +1,18 @@
 import { useState } from 'react'
-import { useTranslation } from 'react-i18next'
 import { Page } from '@/components/layout/Page'
-import { SubtitleContext } from '@/components/layout/TitleBar'
 import { DegreeForm } from '@/containers/Degrees'
+import { withId } from '@/domain/changes'
 import type { PageProps } from '@/navigators/routes'
 import { currentRecord } from '@/store/record'
 import { GonePage } from './GonePage'
 
-export function DegreePage({ navigation, route }: PageProps<'Degree'>) {
-  const { t } = useTranslation()
-  const [degrees] = useState(() => currentRecord().degrees)
-  const degree = degrees.find(({ id }) => id === route.params.degreeId)
+export function DegreePage({ route }: PageProps<'Degree'>) {
+  const [{ degrees }] = useState(currentRecord)
+  const degree = withId(degrees, route.params.degreeId)
+  if (!degree) return <GonePage title="degrees.title" gone="degreeGone" />
   return (
-    <SubtitleContext value={undefined}>
-      {degree ? (
-        <Page pushed>
-          <DegreeForm degree={degree} degrees={degrees} onBack={navigation.goBack} />
-        </Page>
-      ) : (
-        <GonePage title={t('degrees.title')} message={t('recordError.degreeGone')} />
-      )}
-    </SubtitleContext>
+    <Page hidesSubtitle>
+      <DegreeForm degree={degree} degrees={degrees} />
+    </Page>
   )
 }

@@ -4,8 +4,6 @@ import { ScreenErrorBoundary } from '@/components/feedback/ScreenErrorBoundary'
 import { ExamForm } from '@/containers/ExamForm'
 import { whenIdle } from '@/services/scheduling'
 
-const doNothing = () => undefined
-
 /**
  * Renders the form once out of sight, because half of its first opening goes on loading and compiling its code.
  * A hidden Activity runs no effects and gives way to any tap. The copy is not kept, as its defaults would go stale.
@@ -18,7 +16,7 @@ export function ExamFormWarmUp() {
   return (
     <Activity mode="hidden">
       <ScreenErrorBoundary>
-        <ExamForm onDone={doNothing} onCarry={doNothing} onBack={doNothing} />
+        <ExamForm onDone={() => undefined} />
       </ScreenErrorBoundary>
     </Activity>
   )

@@ -1,15 +1,15 @@
-import { View } from 'react-native'
-import { Message } from '@/components/feedback/Message'
+import type { ParseKeys } from 'i18next'
+import { useTranslation } from 'react-i18next'
+import { MessagePage } from '@/components/feedback/Message'
 import { Page } from '@/components/layout/Page'
-import { surfaces } from '@/components/layout/surfaces'
+import type { Gone } from '@/services/storage/recordError'
 
-/** The browser's Forward button can return to the form of an exam that has gone since. */
-export function GonePage({ title, message }: { title: string; message: string }) {
+/** The browser's Forward button can return to the form of something that has gone since. */
+export function GonePage({ title, gone }: { title: ParseKeys; gone: Gone }) {
+  const { t } = useTranslation()
   return (
-    <Page pushed title={title}>
-      <View style={surfaces.content}>
-        <Message testID="exam-gone" picture="trash-outline" title={message} />
-      </View>
+    <Page title={t(title)} hidesSubtitle={gone === 'degreeGone'}>
+      <MessagePage testID="exam-gone" picture="trash-outline" title={t(`recordError.${gone}`)} />
     </Page>
   )
 }

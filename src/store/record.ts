@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto'
 import { useWhileInSight } from '@/services/inSight'
 import { deviceLock, deviceStorage } from '@/services/storage/deviceStorage'
-import type { RecordState } from './recordQueue'
+import { openIn, type RecordState } from './recordQueue'
 import { createRecordStore } from './recordStore'
 
 export const newId = () => randomUUID()
@@ -16,3 +16,5 @@ export const useRecord = <Selected>(select: (state: RecordState) => Selected) =>
 
 /** It is false while stored data cannot be read, when every change would be refused. */
 export const useCanSave = () => useRecord((state) => state.storageStatus.unreadable.length === 0)
+
+export const useOpenDegree = () => useRecord(openIn)

@@ -11,6 +11,8 @@ export const scaled = (size: number) =>
 const isNarrow = Dimensions.get('window').width < 340
 
 export const space = {
+  none: 0,
+  line: 2,
   tight: 4,
   // Six choices of 44 points must fit one row on a 320-point screen.
   choices: isNarrow ? 3 : 6,

@@ -1,5 +1,7 @@
-import { StyleSheet } from 'react-native'
+import { createContext, use } from 'react'
+import { StyleSheet, type ViewProps } from 'react-native'
 import { type ColorName, colors, radii, sizes, space } from '@/theme'
+import { surfaces, WrappingRow } from '../layout/Boxes'
 import { AppText } from './AppText'
 import { Icon, type IconName } from './Icon'
 import { Tappable, type TappableProps } from './Tappable'
@@ -12,23 +14,47 @@ const LOOKS = {
   disabled: { fill: 'inputFill', ink: 'textSecondary' }
 } satisfies Record<string, { fill: ColorName; ink: ColorName }>
 
-type Props = Omit<TappableProps, 'children'> & { label: string; icon?: IconName; look?: keyof typeof LOOKS }
+const InRowContext = createContext(false)
 
-export function Button({ label, icon, look = 'filled', style, ...tappable }: Props) {
-  const { fill, ink } = LOOKS[tappable.disabled ? 'disabled' : look]
+/** The buttons in it share its width, and stack once the text is large. */
+export const ButtonRow = (view: ViewProps) => (
+  <InRowContext value>
+    <WrappingRow {...view} />
+  </InRowContext>
+)
+
+export type ButtonProps = Omit<TappableProps, 'children'> & { label: string; icon?: IconName }
+
+export function Button({
+  label,
+  icon,
+  look,
+  style,
+  ...tappable
+}: ButtonProps & { look?: keyof typeof LOOKS }) {
+  const { fill, ink } = LOOKS[tappable.disabled ? 'disabled' : (look ?? 'filled')]
+  const fit = use(InRowContext) && surfaces.growing
   return (
-    <Tappable
-      preventDoubleTap
-      {...tappable}
-      style={[styles.button, { backgroundColor: colors[fill] }, style]}
-    >
-      {icon && <Icon name={icon} color={ink} size={20} />}
-      <AppText font="control" color={ink} centred style={styles.label}>
+    <Tappable {...tappable} style={[styles.button, fit, { backgroundColor: colors[fill] }, style]}>
+      {icon && <Icon name={icon} color={ink} />}
+      <AppText font="control" color={ink} centred style={surfaces.shrinking}>
         {label}
       </AppText>
     </Tappable>
   )
 }
+
+type IconButtonProps = ButtonProps & { icon: IconName; color?: ColorName; size?: number }
+
+export const IconButton = ({ label, icon, color, size, style, ...tappable }: IconButtonProps) => (
+  <Tappable {...tappable} aria-label={label} style={[styles.icon, style]}>
+    <Icon name={icon} color={color} size={size} />
+  </Tappable>
+)
+
+export const DeleteButton = (button: ButtonProps) => (
+  <IconButton {...button} icon="trash-outline" color="error" size={22} />
+)
 
 const styles = StyleSheet.create({
   button: {
@@ -42,5 +68,5 @@ const styles = StyleSheet.create({
     paddingVertical: space.tight,
     borderRadius: radii.button
   },
-  label: { flexShrink: 1 }
+  icon: { alignItems: 'center', justifyContent: 'center' }
 })

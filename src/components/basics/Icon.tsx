@@ -6,7 +6,7 @@ export type IconName = keyof typeof Ionicons.glyphMap
 
 type Props = { name: IconName; color?: ColorName; size?: number }
 
-export function Icon({ name, color = 'text', size = 22 }: Props) {
+export function Icon({ name, color = 'textSecondary', size = 20 }: Props) {
   return (
     // The box keeps the layout still while the icon font loads.
     <View aria-hidden style={{ width: size, height: size, alignItems: 'center', justifyContent: 'center' }}>

@@ -1,64 +1,48 @@
+import { useNavigation } from '@react-navigation/native'
 import type { ReactNode } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, View, type ViewProps } from 'react-native'
+import { leaveTab } from '@/hooks/useLeaveGuard'
 import { colors, space } from '@/theme'
-import { surfaces } from '../layout/surfaces'
-import { AppText, type AppTextProps } from './AppText'
-import { Icon, type IconName } from './Icon'
-import { IconBadge } from './IconBadge'
-import { Tappable } from './Tappable'
+import { Card, Row, surfaces } from '../layout/Boxes'
+import { ListItem, type ListItemProps } from './ListItem'
 
-export function LinkRows({ children }: { children: ReactNode }) {
-  return (
-    <View style={[surfaces.card, styles.card]}>
-      <View style={styles.rows}>{children}</View>
-    </View>
-  )
-}
+export const LinkRows = ({ testID, children }: ViewProps) => (
+  <Card testID={testID} style={styles.card}>
+    <View style={styles.rows}>{children}</View>
+  </Card>
+)
 
-type Props = {
-  testID: string
-  icon: IconName
-  title: string
-  /** These are `RowDetail`s. */
-  children?: ReactNode
+type Routes = ReactNavigation.RootParamList
+type PlainPage = { [Name in keyof Routes]: Routes[Name] extends undefined ? Name : never }[keyof Routes]
+
+type Props = ListItemProps & {
+  /** The row opens this page, unless it has an `onPress`. */
+  to?: PlainPage
   /** This button takes the place of the chevron. */
   action?: ReactNode
-  onPress: () => unknown
+  tinted?: boolean
 }
 
-/** A row that sums up another page, and opens it. */
-export function LinkRow({ testID, icon, title, children, action, onPress }: Props) {
+export function LinkRow({ to, action, tinted, ...item }: Props) {
+  const { navigate } = useNavigation()
+  const open = () => to && leaveTab(() => navigate(to))
   return (
-    <View style={styles.row}>
-      <Tappable testID={testID} preventDoubleTap onPress={onPress} style={styles.link}>
-        <IconBadge icon={icon} />
-        <View style={styles.text}>
-          <AppText font="rowTitle">{title}</AppText>
-          {children}
-        </View>
-        {!action && <Icon name="chevron-forward" color="textSecondary" size={18} />}
-      </Tappable>
+    <Row gap="none" style={[surfaces.ruled, tinted && styles.tinted]}>
+      <ListItem
+        onPress={open}
+        {...item}
+        trailing={action ? undefined : 'chevron-forward'}
+        style={styles.link}
+      />
       {action}
-    </View>
+    </Row>
   )
-}
-
-export function RowDetail(text: AppTextProps) {
-  return <AppText font="meta" color="textSecondary" {...text} />
 }
 
 const styles = StyleSheet.create({
   card: { padding: 0, overflow: 'hidden' },
   // Every row has a line above it, and the card hides the first.
   rows: { marginTop: -1 },
-  row: { flexDirection: 'row', alignItems: 'center', borderTopWidth: 1, borderColor: colors.hairline },
-  link: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.medium,
-    paddingHorizontal: space.medium,
-    paddingVertical: space.tiles
-  },
-  text: { flex: 1, gap: 2 }
+  link: { flex: 1, paddingHorizontal: space.medium, paddingVertical: space.tiles },
+  tinted: { backgroundColor: colors.tint }
 })

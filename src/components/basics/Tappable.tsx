@@ -18,29 +18,23 @@ export type TappableProps = Omit<PressableProps, 'style' | 'onPress'> & {
   style?: StyleProp<ViewStyle>
   /** If it returns a promise, further presses are ignored until that settles. */
   onPress?: () => unknown
-  /** Set it where a tap replaces what is under the finger, so that a double tap does not hit the replacement. */
-  preventDoubleTap?: boolean
+  /** Set it where the control stays under the finger. Elsewhere a second tap would hit what replaces it. */
+  allowDoubleTap?: boolean
   /** These are keyboard shortcuts on the web, by key name. */
   keys?: Record<string, () => unknown>
 }
 
 /** Everything that can be tapped uses this, so it is large enough for a thumb and dims while pressed. */
-export function Tappable({
-  style,
-  onPress,
-  preventDoubleTap,
-  keys,
-  role = 'button',
-  ...pressable
-}: TappableProps) {
+export function Tappable(props: TappableProps) {
+  const { style, onPress, allowDoubleTap, keys, role = 'button', ...pressable } = props
   const pending = useRef(false)
 
   function press(event: GestureResponderEvent) {
     if (pending.current) return
     clearToast()
+    const { pageX, pageY } = event.nativeEvent
     // A key or a screen reader presses without coordinates.
-    if (preventDoubleTap && event.nativeEvent.pageX)
-      shieldSpot(event.nativeEvent.pageX, event.nativeEvent.pageY)
+    if (!allowDoubleTap && pageX) shieldSpot(pageX, pageY)
     const result = onPress?.()
     if (!(result instanceof Promise)) return
     pending.current = true

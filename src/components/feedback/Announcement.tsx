@@ -1,6 +1,6 @@
 import { useEffect } from 'react'
 import { AccessibilityInfo } from 'react-native'
-import { AppText, type AppTextProps } from '../basics/AppText'
+import { type AppTextProps, Caption } from '../basics/AppText'
 
 type Props = AppTextProps & {
   children: string
@@ -14,8 +14,8 @@ export function Announcement({ children, followedBy, ...words }: Props) {
     AccessibilityInfo.announceForAccessibility(followedBy ? `${children}\n${followedBy}` : children)
   }, [children, followedBy])
   return (
-    <AppText role="alert" {...words}>
+    <Caption color="text" role="alert" {...words}>
       {children}
-    </AppText>
+    </Caption>
   )
 }

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native'
 import { colors, space } from '@/theme'
 import { AppText } from '../basics/AppText'
 import { Icon, type IconName } from '../basics/Icon'
+import { ScrollPage, surfaces } from '../layout/Boxes'
 
 type Props = {
   testID: string
@@ -23,11 +24,11 @@ export function Message({ testID, picture, title, text, children }: Props) {
       ) : (
         picture.drawing
       )}
-      <AppText font="pageTitle" role="heading" centred style={styles.text}>
+      <AppText font="pageTitle" role="heading" centred style={surfaces.wholeRow}>
         {title}
       </AppText>
       {text && (
-        <AppText color="textSecondary" centred style={styles.text}>
+        <AppText color="textSecondary" centred style={surfaces.wholeRow}>
           {text}
         </AppText>
       )}
@@ -35,6 +36,12 @@ export function Message({ testID, picture, title, text, children }: Props) {
     </View>
   )
 }
+
+export const MessagePage = (message: Props) => (
+  <ScrollPage>
+    <Message {...message} />
+  </ScrollPage>
+)
 
 const styles = StyleSheet.create({
   message: {
@@ -45,6 +52,5 @@ const styles = StyleSheet.create({
     paddingVertical: space.small
   },
   badge: { padding: space.card, marginBottom: space.tight, borderRadius: 40, backgroundColor: colors.tint },
-  text: { alignSelf: 'stretch' },
   actions: { width: '100%', maxWidth: 280, gap: space.tiles, marginTop: space.medium }
 })

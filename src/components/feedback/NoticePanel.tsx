@@ -1,29 +1,37 @@
-import type { ReactNode } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet } from 'react-native'
 import { colors, space } from '@/theme'
 import { AppText } from '../basics/AppText'
+import { Button, type ButtonProps } from '../basics/Button'
 import { Icon } from '../basics/Icon'
-import { surfaces } from '../layout/surfaces'
+import { Card, Row, surfaces, WrappingRow } from '../layout/Boxes'
 
-type Props = { testID: string; tone: 'warning' | 'error'; title: string; text: string; children?: ReactNode }
-
-export function NoticePanel({ testID, tone, title, text, children }: Props) {
-  return (
-    <View testID={testID} style={[surfaces.card, styles.panel, { backgroundColor: colors[`${tone}Panel`] }]}>
-      <View style={styles.heading}>
-        <Icon name="warning" color={tone} size={20} />
-        <AppText role="heading" font="section" color={tone} style={surfaces.fill}>
-          {title}
-        </AppText>
-      </View>
-      <AppText color={tone}>{text}</AppText>
-      {children && <View style={[surfaces.wrappingRow, styles.actions]}>{children}</View>}
-    </View>
-  )
+type Props = {
+  testID: string
+  tone?: 'warning' | 'error'
+  title: string
+  text: string
+  actions?: ButtonProps[]
 }
 
+export const NoticePanel = ({ testID, tone = 'warning', title, text, actions }: Props) => (
+  <Card testID={testID} gap="tight" style={{ backgroundColor: colors[`${tone}Panel`] }}>
+    <Row>
+      <Icon name="warning" color={tone} />
+      <AppText role="heading" font="section" color={tone} style={surfaces.fill}>
+        {title}
+      </AppText>
+    </Row>
+    <AppText color={tone}>{text}</AppText>
+    {actions && (
+      <WrappingRow gap="none" style={styles.actions}>
+        {actions.map((action) => (
+          <Button key={action.label} look="bare" {...action} />
+        ))}
+      </WrappingRow>
+    )}
+  </Card>
+)
+
 const styles = StyleSheet.create({
-  panel: { gap: space.tight },
-  heading: { flexDirection: 'row', alignItems: 'center', gap: space.small },
-  actions: { justifyContent: 'flex-end', gap: 0, marginBottom: space.tight - space.card }
+  actions: { justifyContent: 'flex-end', marginBottom: space.tight - space.card }
 })

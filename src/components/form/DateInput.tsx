@@ -2,15 +2,25 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Keyboard, Platform, StyleSheet } from 'react-native'
-import { dayOf, EARLIEST_DAY, noonOf } from '@/domain/calendarDay'
+import { type CalendarDay, dayOf, EARLIEST_DAY, noonOf } from '@/domain/calendarDay'
 import { dayText } from '@/languages/dates'
 import { colors, sizes } from '@/theme'
 import { AppText } from '../basics/AppText'
 import { Icon } from '../basics/Icon'
 import { Tappable } from '../basics/Tappable'
-import type { DateInputProps } from './dateInputProps'
-import { DateSheet } from './DateSheet'
+import { Sheet } from '../overlays/Sheet'
+import type { FieldProps } from './Field'
 import { inputStyles } from './Input'
+import { IosCalendar } from './IosCalendar'
+
+export type DateInputProps = FieldProps & {
+  /** It is empty while there is no day. */
+  value: CalendarDay
+  earliestDay?: CalendarDay
+  latestDay: CalendarDay
+  onChangeText: (day: CalendarDay) => void
+  onBlur: () => void
+}
 
 /** Uses the system's date picker: a dialog on Android, and on iOS the compact control or, while empty, a calendar. */
 export function DateInput(props: DateInputProps) {
@@ -67,24 +77,20 @@ export function DateInput(props: DateInputProps) {
         testID={testID}
         aria-label={`${label}, ${text}`}
         onPress={open}
-        style={[inputStyles.box, styles.row]}
+        style={[inputStyles.box, inputStyles.button]}
       >
         <AppText font="input">{text}</AppText>
-        <Icon name="calendar-outline" color="textSecondary" size={20} />
+        <Icon name="calendar-outline" />
       </Tappable>
       {isChoosing && (
-        <DateSheet
-          title={label}
-          picker={iosPicker}
-          onConfirm={confirm}
-          onClose={() => setIsChoosing(false)}
-        />
+        <Sheet title={label} onClose={() => setIsChoosing(false)}>
+          <IosCalendar picker={iosPicker} onConfirm={confirm} />
+        </Sheet>
       )}
     </>
   )
 }
 
 const styles = StyleSheet.create({
-  compact: { alignSelf: 'flex-start', minHeight: sizes.touch },
-  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' }
+  compact: { alignSelf: 'flex-start', minHeight: sizes.touch }
 })

@@ -2,20 +2,21 @@ import { type CSSProperties, type SyntheticEvent, use, useLayoutEffect, useRef }
 import { EARLIEST_DAY, UNREADABLE_DAY } from '@/domain/calendarDay'
 import { FieldFocusContext } from '@/hooks/fieldFocus'
 import { colors, fonts, radii, sizes, space, systemFontFamily } from '@/theme'
-import type { DateInputProps } from './dateInputProps'
+import type { DateInputProps } from './DateInput'
 import { errorIdOf } from './Field'
 
 /** Shows the browser's date picker, whose value is already a calendar day. */
-export function DateInput({
-  field,
-  label,
-  error,
-  value: day,
-  earliestDay = EARLIEST_DAY,
-  latestDay,
-  onChangeText: onChange,
-  onBlur
-}: DateInputProps) {
+export function DateInput(props: DateInputProps) {
+  const {
+    field,
+    label,
+    error,
+    value: day,
+    earliestDay = EARLIEST_DAY,
+    latestDay,
+    onChangeText,
+    onBlur
+  } = props
   const focus = use(FieldFocusContext)
   const inputRef = useRef<HTMLInputElement>(null)
 
@@ -27,7 +28,7 @@ export function DateInput({
 
   function report({ currentTarget: { value, validity } }: SyntheticEvent<HTMLInputElement>) {
     const typed = validity.badInput ? UNREADABLE_DAY : value
-    if (typed !== day) onChange(typed)
+    if (typed !== day) onChangeText(typed)
   }
 
   return (

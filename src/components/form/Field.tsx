@@ -1,18 +1,18 @@
 import { type ReactNode, use } from 'react'
-import { Platform, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native'
+import { Platform, StyleSheet, View } from 'react-native'
 import { FieldFocusContext } from '@/hooks/fieldFocus'
 import { space } from '@/theme'
-import { AppText } from '../basics/AppText'
+import { AppText, Caption } from '../basics/AppText'
 import { Announcement } from '../feedback/Announcement'
 
-export type FieldProps = { field: string; label: string; error?: string }
+export type FieldProps = { field: string; label: string; error?: string; hint?: string }
 
 export const errorIdOf = (field: string) => `error-${field}`
 
 export function FieldError({ field, error }: Pick<FieldProps, 'field' | 'error'>) {
   if (!error) return null
   return (
-    <Announcement id={errorIdOf(field)} testID={errorIdOf(field)} font="meta" color="error">
+    <Announcement id={errorIdOf(field)} testID={errorIdOf(field)} color="error">
       {error}
     </Announcement>
   )
@@ -21,15 +21,13 @@ export function FieldError({ field, error }: Pick<FieldProps, 'field' | 'error'>
 type Props = Omit<FieldProps, 'label'> & {
   /** It is absent where the control above names this one. */
   label?: string
-  hint?: string
-  style?: StyleProp<ViewStyle>
   children: ReactNode
 }
 
-export function Field({ field, label, error, hint, style, children }: Props) {
+export function Field({ field, label, error, hint, children }: Props) {
   const focus = use(FieldFocusContext)
   return (
-    <View ref={(box) => focus?.setBox(field, box)} collapsable={false} style={[styles.field, style]}>
+    <View ref={(box) => focus?.setBox(field, box)} collapsable={false} style={styles.field}>
       {/* A browser reads the control's own label. A phone skips that of a radio group or a date picker. */}
       {label && (
         <AppText aria-hidden={Platform.OS === 'web'} font="label" color="textSecondary">
@@ -38,11 +36,17 @@ export function Field({ field, label, error, hint, style, children }: Props) {
       )}
       {children}
       <FieldError field={field} error={error} />
-      {hint && (
-        <AppText testID={`hint-${field}`} font="meta" color="textSecondary">
-          {hint}
-        </AppText>
-      )}
+      {hint && <Caption testID={`hint-${field}`}>{hint}</Caption>}
+    </View>
+  )
+}
+
+/** Shows what follows from a field, below it. The form keeps it in sight while that field is typed in. */
+export function FieldOutcome({ field, children }: { field: string; children: ReactNode }) {
+  const focus = use(FieldFocusContext)
+  return (
+    <View ref={(box) => focus?.setOutcome(field, box)} collapsable={false}>
+      {children}
     </View>
   )
 }

@@ -1,28 +1,23 @@
 import { use, useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Keyboard, Platform } from 'react-native'
+import type { Range } from '@/domain/validation'
 import { FieldFocusContext } from '@/hooks/fieldFocus'
 import { FOCUS_AFTER_PAINT } from '@/services/keyboardFocus'
 import { afterPaint } from '@/services/scheduling'
 import { errorIdOf, type FieldProps } from './Field'
 import { Input, type InputProps } from './Input'
 
-export type FormInputProps = FieldProps &
-  InputProps & {
-    /** This is the field that the return key moves to. */
-    next?: string
-  }
+/** `next` is the field that the return key moves to. */
+export type FormInputProps = FieldProps & InputProps & { next?: string }
 
-export function FormInput({
-  field,
-  label,
-  error,
-  next,
-  autoFocus,
-  onBlur,
-  onChangeText,
-  ...entry
-}: FormInputProps) {
+export const rangeProps = ({ min, max }: Range): InputProps => ({
+  inputMode: 'numeric',
+  placeholder: `${min}–${max}`
+})
+
+export function FormInput(props: FormInputProps) {
+  const { field, label, error, next, autoFocus, onBlur, onChangeText, ...entry } = props
   const { t } = useTranslation()
   const focus = use(FieldFocusContext)
   useEffect(() => {

@@ -31,6 +31,7 @@ export function Input({ invalid, style, onFocus, onBlur, onChangeText, ...input 
         inputStyles.text,
         focused && inputStyles.focused,
         invalid && inputStyles.invalid,
+        input.multiline && inputStyles.multiline,
         style
       ]}
     />
@@ -49,6 +50,9 @@ export const inputStyles = StyleSheet.create({
   },
   // The border shows the focus, in place of the browser's outline.
   text: { ...fonts.input, color: colors.text, outlineWidth: 0, outlineStyle: 'solid' },
+  narrow: { maxWidth: '100%', paddingHorizontal: space.tight, textAlign: 'center' },
+  button: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: space.small },
+  multiline: { textAlignVertical: 'top' },
   focused: { borderColor: colors.primary, backgroundColor: colors.card },
   invalid: { borderColor: colors.error }
 })

@@ -1,71 +1,62 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet } from 'react-native'
-import { space } from '@/theme'
 import { AppText } from '../basics/AppText'
 import { Icon } from '../basics/Icon'
 import { Tappable } from '../basics/Tappable'
-import { surfaces } from '../layout/surfaces'
+import { surfaces } from '../layout/Boxes'
 import { Sheet, SheetOption } from '../overlays/Sheet'
 import { Field, type FieldProps } from './Field'
 import { inputStyles } from './Input'
+import type { ChoiceProps } from './RadioGroup'
 
-type Props<Value> = FieldProps & {
-  values: readonly Value[]
-  labelOf: (value: Value) => string
-  selected: Value | null
-  onChoose: (value: Value) => void
-  /** It is given where the field may be left empty. */
-  onClear?: () => void
-}
+/** `onClear` is given where the field may be left empty. */
+type Props<Value> = FieldProps & ChoiceProps<Value> & { onClear?: () => void }
 
 /** Shows a field whose choices are too long for segments, and open in a sheet. */
 export function PickerField<Value extends string>(props: Props<Value>) {
-  const { field, label, error, values, labelOf, selected, onChoose, onClear } = props
+  const { field, label, error, labelOf, selected } = props
   const { t } = useTranslation()
   const [isOpen, setOpen] = useState(false)
-  const text = selected === null ? t('common.choose') : labelOf(selected)
-
-  const closingAfter = (action: () => void) => () => {
-    action()
-    setOpen(false)
-  }
-
-  const clear = onClear && selected !== null && (
-    <SheetOption testID={`clear-${field}`} label={t('common.leaveEmpty')} onPress={closingAfter(onClear)} />
-  )
-
+  const text = selected ? labelOf(selected) : t('common.choose')
   return (
-    <Field field={field} label={label} error={error}>
+    <Field {...props}>
       <Tappable
         testID={`field-${field}`}
         aria-label={`${label}: ${text}`}
-        preventDoubleTap
         onPress={() => setOpen(true)}
-        style={[inputStyles.box, styles.row, !!error && inputStyles.invalid]}
+        style={[inputStyles.box, inputStyles.button, !!error && inputStyles.invalid]}
       >
-        <AppText font="input" color={selected === null ? 'textSecondary' : 'text'} style={surfaces.fill}>
+        <AppText font="input" color={selected ? 'text' : 'textSecondary'} style={surfaces.fill}>
           {text}
         </AppText>
-        <Icon name="chevron-down" color="textSecondary" size={18} />
+        <Icon name="chevron-down" size={18} />
       </Tappable>
-      {isOpen && (
-        <Sheet title={label} footer={clear} onClose={() => setOpen(false)}>
-          {values.map((value) => (
-            <SheetOption
-              key={value}
-              testID={`${field}-${value}`}
-              label={labelOf(value)}
-              selected={value === selected}
-              onPress={closingAfter(() => onChoose(value))}
-            />
-          ))}
-        </Sheet>
-      )}
+      {isOpen && <PickerSheet {...props} onClose={() => setOpen(false)} />}
     </Field>
   )
 }
 
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.small }
-})
+export function PickerSheet<Value extends string>(props: Props<Value> & { onClose: () => void }) {
+  const { field, label, values, labelOf, selected, onChoose, onClear, onClose } = props
+  const { t } = useTranslation()
+  const closingAfter = (action: () => void) => () => {
+    action()
+    onClose()
+  }
+  const clear = onClear && selected && (
+    <SheetOption testID={`clear-${field}`} title={t('common.leaveEmpty')} onPress={closingAfter(onClear)} />
+  )
+  return (
+    <Sheet title={label} footer={clear} onClose={onClose}>
+      {values.map((value) => (
+        <SheetOption
+          key={value}
+          testID={`${field}-${value}`}
+          title={labelOf(value)}
+          selected={value === selected}
+          onPress={closingAfter(() => onChoose(value))}
+        />
+      ))}
+    </Sheet>
+  )
+}

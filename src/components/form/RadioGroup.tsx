@@ -1,16 +1,23 @@
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native'
+import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native'
 import { colors, radii, space } from '@/theme'
 import { AppText } from '../basics/AppText'
 import { Tappable } from '../basics/Tappable'
+import { WrappingRow } from '../layout/Boxes'
+import { Field, type FieldProps } from './Field'
 
-type Choice<Value> = { value: Value; label: string; spoken?: string; testID: string }
+export type ChoiceProps<Value> = {
+  values: readonly Value[]
+  labelOf: (value: Value) => string
+  selected?: Value | null
+  onChoose: (value: Value) => unknown
+}
 
-type Props<Value> = {
+type Props<Value> = ChoiceProps<Value> & {
   testID?: string
   label: string
-  choices: Choice<Value>[]
-  selected: Value | null
-  onChoose: (value: Value) => void
+  /** Returns a choice's test id. */
+  idOf: (value: Value) => string
+  spokenOf?: (value: Value) => string | undefined
   /** Set it for a choice that moves the form under the finger. */
   preventDoubleTap?: boolean
   style?: StyleProp<ViewStyle>
@@ -18,55 +25,55 @@ type Props<Value> = {
 }
 
 /** Shows the app's segmented control: one choice among a few, all in view. */
-export function RadioGroup<Value>({
-  testID,
-  label,
-  choices,
-  selected,
-  onChoose,
-  preventDoubleTap,
-  style,
-  choiceStyle
-}: Props<Value>) {
-  const hasChoice = choices.some(({ value }) => value === selected)
+export function RadioGroup<Value>({ values, selected, ...props }: Props<Value>) {
+  const hasChoice = values.some((value) => value === selected)
+  const ink = hasChoice ? 'textSecondary' : 'primary'
   return (
-    <View testID={testID} role="radiogroup" aria-label={label} style={[styles.group, style]}>
-      {choices.map((choice) => {
-        const checked = choice.value === selected
-        return (
-          <Tappable
-            key={choice.testID}
-            testID={choice.testID}
-            role="radio"
-            aria-checked={checked}
-            aria-label={choice.spoken}
-            preventDoubleTap={preventDoubleTap}
-            onPress={() => onChoose(choice.value)}
-            style={[styles.choice, choiceStyle, !hasChoice && styles.offered, checked && styles.checked]}
-          >
-            <AppText
-              font="segment"
-              color={checked ? 'onPrimary' : hasChoice ? 'textSecondary' : 'primary'}
-              centred
-            >
-              {choice.label}
-            </AppText>
-          </Tappable>
-        )
-      })}
-    </View>
+    <WrappingRow
+      testID={props.testID}
+      role="radiogroup"
+      aria-label={props.label}
+      gap="line"
+      style={[styles.group, props.style]}
+    >
+      {values.map((value) => (
+        <Tappable
+          key={props.idOf(value)}
+          testID={props.idOf(value)}
+          role="radio"
+          aria-checked={value === selected}
+          aria-label={props.spokenOf?.(value)}
+          allowDoubleTap={!props.preventDoubleTap}
+          onPress={() => props.onChoose(value)}
+          style={[
+            styles.choice,
+            props.choiceStyle,
+            !hasChoice && styles.offered,
+            value === selected && styles.checked
+          ]}
+        >
+          <AppText font="segment" color={value === selected ? 'onPrimary' : ink} centred>
+            {props.labelOf(value)}
+          </AppText>
+        </Tappable>
+      ))}
+    </WrappingRow>
   )
 }
 
-const TRACK = 2
+export const RadioField = <Value,>(
+  props: FieldProps & ChoiceProps<Value> & Partial<Pick<Props<Value>, 'idOf'>>
+) => (
+  <Field {...props}>
+    <RadioGroup testID={`field-${props.field}`} idOf={(value) => `${props.field}-${value}`} {...props} />
+  </Field>
+)
 
 const styles = StyleSheet.create({
   group: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    gap: TRACK,
-    padding: TRACK,
-    borderRadius: radii.input + TRACK,
+    maxWidth: '100%',
+    padding: space.line,
+    borderRadius: radii.input + space.line,
     backgroundColor: colors.inputFill
   },
   choice: {

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useState } from 'react'
 import { StyleSheet } from 'react-native'
 import { colors, radii, sizes } from '@/theme'
-import { IconButton } from '../basics/IconButton'
+import { IconButton } from '../basics/Button'
 
 const HOLD_MS = 350
 const REPEAT_MS = 110
@@ -23,6 +23,8 @@ export function StepButton({ onStep, ...button }: Props) {
     <IconButton
       {...button}
       color="primary"
+      size={22}
+      allowDoubleTap
       delayLongPress={HOLD_MS}
       onPress={onStep}
       onLongPress={() => {

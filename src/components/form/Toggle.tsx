@@ -1,7 +1,8 @@
 import { StyleSheet, View } from 'react-native'
 import { colors, space } from '@/theme'
-import { AppText } from '../basics/AppText'
+import { AppText, Caption } from '../basics/AppText'
 import { Tappable } from '../basics/Tappable'
+import { surfaces } from '../layout/Boxes'
 
 type Props = {
   testID: string
@@ -19,16 +20,13 @@ export function Toggle({ testID, label, hint, on, stacked, onChange }: Props) {
       testID={testID}
       role="switch"
       aria-checked={on}
+      allowDoubleTap
       onPress={() => onChange(!on)}
       style={stacked ? styles.stack : styles.row}
     >
-      <View style={styles.label}>
+      <View style={surfaces.shrinking}>
         <AppText font="control">{label}</AppText>
-        {hint && (
-          <AppText font="meta" color="textSecondary">
-            {hint}
-          </AppText>
-        )}
+        {hint && <Caption>{hint}</Caption>}
       </View>
       <View style={[styles.track, on && styles.trackOn]}>
         <View style={styles.thumb} />
@@ -40,7 +38,6 @@ export function Toggle({ testID, label, hint, on, stacked, onChange }: Props) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: space.small },
   stack: { alignItems: 'center', gap: 2 },
-  label: { flexShrink: 1 },
   track: { width: 46, padding: 3, borderRadius: 14, backgroundColor: colors.outline },
   trackOn: { alignItems: 'flex-end', backgroundColor: colors.primary },
   thumb: { width: 22, height: 22, borderRadius: 11, backgroundColor: colors.card }

@@ -6,9 +6,9 @@ import { colors, sizes } from '@/theme'
 import { DoubleTapShield } from '../basics/DoubleTapShield'
 import { Toasts } from '../overlays/Toasts'
 import { useHasOverlay } from '../overlays/useOverlay'
+import { surfaces } from './Boxes'
 import { Inert } from './Inert'
 import { KeyboardProvider } from './KeyboardRoom'
-import { surfaces } from './surfaces'
 
 export function AppFrame({ children }: { children: ReactNode }) {
   return (

@@ -1,11 +1,10 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native'
-import type { ReactNode } from 'react'
+import { useIsFocused } from '@react-navigation/native'
+import { type ReactNode, use } from 'react'
 import { StatusBar, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { colors } from '@/theme'
 import { KeyboardRoom } from './KeyboardRoom'
-import { surfaces } from './surfaces'
-import { TitleBar } from './TitleBar'
+import { SubtitleContext, TitleBar, useIsPushed } from './TitleBar'
 
 type Props = {
   children: ReactNode
@@ -13,21 +12,29 @@ type Props = {
   title?: string
   /** It makes the status bar purple instead of white. */
   branded?: boolean
-  /** A page over the tabs is white, and keeps clear of the home bar by itself. */
-  pushed?: boolean
+  /** A page over the tabs is white, unless it holds cards. */
+  hasCards?: boolean
+  /** Set it on a page that is about all the degrees, so that its title does not name the open one. */
+  hidesSubtitle?: boolean
 }
 
 /** Owns a screen's safe area, status bar and room for the keyboard. */
-export function Page({ children, title, branded, pushed }: Props) {
-  const { goBack } = useNavigation()
+export function Page({ children, title, branded, hasCards, hidesSubtitle }: Props) {
+  const isPushed = useIsPushed()
+  const subtitle = use(SubtitleContext)
   const { top, bottom } = useSafeAreaInsets()
+  // Under a tab, the tab bar keeps clear of the home bar.
+  const marginBottom = isPushed ? bottom : 0
+  const backgroundColor = isPushed && !hasCards ? colors.card : colors.page
   return (
-    <KeyboardRoom covered={pushed ? bottom : 0} style={pushed ? styles.pushed : styles.tab}>
+    <KeyboardRoom covered={marginBottom} style={styles.page}>
       <FocusedStatusBar light={branded} />
       <View style={{ height: top, backgroundColor: branded ? colors.primary : colors.card }} />
-      <View role="main" style={[surfaces.fill, pushed && { marginBottom: bottom }]}>
-        {title && <TitleBar title={title} onBack={pushed ? goBack : undefined} />}
-        {children}
+      <View role="main" style={{ flex: 1, marginBottom, backgroundColor }}>
+        <SubtitleContext value={hidesSubtitle ? undefined : subtitle}>
+          {title && <TitleBar title={title} />}
+          {children}
+        </SubtitleContext>
       </View>
     </KeyboardRoom>
   )
@@ -38,6 +45,5 @@ function FocusedStatusBar({ light }: { light?: boolean }) {
 }
 
 const styles = StyleSheet.create({
-  tab: { flex: 1, backgroundColor: colors.page },
-  pushed: { flex: 1, backgroundColor: colors.card }
+  page: { flex: 1, backgroundColor: colors.card }
 })

@@ -1,62 +1,61 @@
+import { useNavigation } from '@react-navigation/native'
 import { createContext, type ReactNode, use } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { colors, sizes, space } from '@/theme'
-import { AppText } from '../basics/AppText'
-import { IconButton } from '../basics/IconButton'
+import { AppText, Caption } from '../basics/AppText'
+import { IconButton } from '../basics/Button'
+import { Row } from './Boxes'
 
-type Props = {
-  title: string
-  onBack?: () => void
-  /** This button stands at the right. */
-  action?: ReactNode
-  branded?: boolean
-}
-
-/** This is a line under the title of every bar inside it. */
+/** Every title bar inside it shows this line under its title. */
 export const SubtitleContext = createContext<string | undefined>(undefined)
 
-/** A tab's title stands left. With `onBack` the title is centred after a chevron. */
-export function TitleBar({ title, onBack, action, branded }: Props) {
+export const useIsPushed = () => useNavigation().getState()?.type === 'stack'
+
+type Props = { title: string; action?: ReactNode; branded?: boolean }
+
+/** A tab's title stands left, and a pushed page's is centred after a chevron. */
+export function TitleBar({ title, action, branded }: Props) {
   const { t } = useTranslation()
+  const { goBack } = useNavigation()
+  const isPushed = useIsPushed()
   const subtitle = use(SubtitleContext)
   return (
-    <View style={[styles.bar, !onBack && styles.tabBar, branded && styles.branded]}>
-      {onBack && (
+    <Row gap="none" style={[styles.bar, !isPushed && styles.tabBar, branded && styles.branded]}>
+      {isPushed && (
         <IconButton
           testID="go-back"
           label={t('common.back')}
           icon="chevron-back"
-          preventDoubleTap
-          onPress={onBack}
+          color="text"
+          size={22}
+          onPress={goBack}
         />
       )}
       <View style={styles.title}>
         <AppText
           role="heading"
-          font={onBack ? 'pageTitle' : 'tabTitle'}
+          font={isPushed ? 'pageTitle' : 'tabTitle'}
           color={branded ? 'onPrimary' : 'text'}
-          centred={!!onBack}
+          centred={isPushed}
           numberOfLines={branded ? 2 : undefined}
         >
           {title}
         </AppText>
         {subtitle && !branded && (
-          <AppText testID="open-degree" font="meta" color="primary" centred={!!onBack} numberOfLines={2}>
+          <Caption testID="open-degree" color="primary" centred={isPushed} numberOfLines={2}>
             {subtitle}
-          </AppText>
+          </Caption>
         )}
       </View>
       <View style={styles.action}>{action}</View>
-    </View>
+    </Row>
   )
 }
 
 const styles = StyleSheet.create({
   bar: {
     minHeight: 50,
-    flexDirection: 'row',
-    alignItems: 'center',
     paddingHorizontal: space.small,
     borderBottomWidth: 1,
     borderColor: colors.hairline,

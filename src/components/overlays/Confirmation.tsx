@@ -4,15 +4,16 @@ import { AppText } from '../basics/AppText'
 import { Button } from '../basics/Button'
 import { Announcement } from '../feedback/Announcement'
 import { Input } from '../form/Input'
-import { surfaces } from '../layout/surfaces'
 import { Dialog, DialogBody } from './Dialog'
 
 /** It is accepted in every language, beside the language's own word. */
 const CONFIRMING_WORD = 'DELETE'
 
-type Props = {
+export type ConfirmationProps = {
   title: string
-  children: ReactNode
+  /** It follows the children. */
+  text?: string
+  children?: ReactNode
   acceptLabel: string
   cancelLabel?: string
   /** Set it for what cannot be undone: the button then works only once the word is typed. */
@@ -25,7 +26,7 @@ type Props = {
   onCancel: () => void
 }
 
-export function Confirmation(props: Props) {
+export function Confirmation(props: ConfirmationProps) {
   return (
     <Dialog onDismiss={props.onCancel}>
       <Question {...props} />
@@ -34,7 +35,7 @@ export function Confirmation(props: Props) {
 }
 
 /** Asks the same question inside a `Dialog` whose fields keep their state there. */
-export function Question(props: Props) {
+export function Question(props: ConfirmationProps) {
   const { title, children, acceptLabel, cancelLabel, needsWord, harmless, onAccept, onCancel } = props
   const { t } = useTranslation()
   const [typed, setTyped] = useState('')
@@ -44,6 +45,7 @@ export function Question(props: Props) {
   const miscased = !allowed && word !== undefined
   const instruction = t('common.typeToConfirm', { word: ownWord })
 
+  const look = harmless ? 'filled' : 'danger'
   const actions = (
     <>
       <Button
@@ -51,15 +53,13 @@ export function Question(props: Props) {
         look="bare"
         label={cancelLabel ?? t('common.cancel')}
         onPress={onCancel}
-        style={surfaces.growing}
       />
       <Button
         testID="confirm-accept"
-        look={harmless ? 'filled' : 'danger'}
+        look={look}
         label={acceptLabel}
         disabled={!allowed}
         onPress={onAccept}
-        style={surfaces.growing}
       />
       {props.otherAction}
     </>
@@ -68,6 +68,7 @@ export function Question(props: Props) {
   return (
     <DialogBody title={title} actions={actions}>
       {children}
+      {props.text && <AppText>{props.text}</AppText>}
       {needsWord && (
         <>
           <AppText font="label" color="textSecondary">
@@ -84,7 +85,7 @@ export function Question(props: Props) {
             enterKeyHint="done"
           />
           {miscased && (
-            <Announcement testID="confirm-hint" font="meta" color="warning">
+            <Announcement testID="confirm-hint" color="warning">
               {t('common.useCapitals', { word })}
             </Announcement>
           )}

@@ -1,27 +1,26 @@
 import { type ReactNode, useEffect, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Keyboard, Platform, ScrollView, StyleSheet, View } from 'react-native'
+import { Keyboard, Platform, StyleSheet, View, type ViewStyle } from 'react-native'
 import { Modal, Portal } from 'react-native-paper'
 import { moveReaderTo } from '@/services/screenReader'
 import { colors, radii, sizes, space } from '@/theme'
 import { paperTheme } from '@/theme/paperTheme'
 import { AppText } from '../basics/AppText'
+import { Button, ButtonRow } from '../basics/Button'
+import { Row, ScrollPage, surfaces } from '../layout/Boxes'
 import { Inert } from '../layout/Inert'
 import { KeyboardRoom } from '../layout/KeyboardRoom'
-import { surfaces } from '../layout/surfaces'
 import { useOverlay } from './useOverlay'
 
 type Props = {
   onDismiss: () => void
-  /** It stands at the top instead of the middle, so that its controls stay put when it grows. */
-  atTop?: boolean
-  /** Rises from the foot of the screen, across its width. */
-  isSheet?: boolean
+  /** At the top, its controls stay put when it grows. At the bottom it is a sheet. */
+  position?: 'top' | 'bottom'
   children: ReactNode
 }
 
 /** It is open while it is mounted. State that its fields edit belongs inside it, because a portal passes props on late. */
-export function Dialog({ onDismiss, atTop, isSheet, children }: Props) {
+export function Dialog({ onDismiss, position, children }: Props) {
   const { t } = useTranslation()
   const { isCovered } = useOverlay(onDismiss)
   useEffect(() => Keyboard.dismiss(), [])
@@ -35,8 +34,8 @@ export function Dialog({ onDismiss, atTop, isSheet, children }: Props) {
             testID="dialog"
             onDismiss={onDismiss}
             overlayAccessibilityLabel={t('common.close')}
-            style={[styles.area, atTop && styles.top, isSheet && styles.bottom]}
-            contentContainerStyle={[styles.dialog, isSheet && styles.sheet]}
+            style={[styles.area, position && styles[position]]}
+            contentContainerStyle={[styles.dialog, position === 'bottom' && styles.sheet]}
           >
             {children}
           </Modal>
@@ -46,10 +45,16 @@ export function Dialog({ onDismiss, atTop, isSheet, children }: Props) {
   )
 }
 
-type FrameProps = { title: string; children: (heading: ReactNode) => ReactNode }
+type FrameProps = {
+  title: string
+  beside?: ReactNode
+  footer: ReactNode
+  style: ViewStyle
+  children: ReactNode
+}
 
 /** Gives a dialog or a sheet its role, and moves the screen reader to its heading. */
-export function DialogFrame({ title, children }: FrameProps) {
+export function DialogFrame({ title, beside, footer, style, children }: FrameProps) {
   const body = useRef<View>(null)
   const heading = useRef<View>(null)
   // A slow phone may take a while to lay the heading out, and its reader cannot move there before that.
@@ -61,30 +66,44 @@ export function DialogFrame({ title, children }: FrameProps) {
   )
   return (
     <View ref={body} role="dialog" aria-modal aria-label={title} tabIndex={-1} style={styles.body}>
-      {children(
-        <View ref={heading} accessible role="heading" onLayout={isReady ? undefined : () => setIsReady(true)}>
-          <AppText font="pageTitle">{title}</AppText>
-        </View>
-      )}
+      <ScrollPage contentContainerStyle={style}>
+        <Row>
+          <View
+            ref={heading}
+            accessible
+            role="heading"
+            onLayout={isReady ? undefined : () => setIsReady(true)}
+            style={surfaces.fill}
+          >
+            <AppText font="pageTitle">{title}</AppText>
+          </View>
+          {beside}
+        </Row>
+        {children}
+      </ScrollPage>
+      {footer}
     </View>
   )
 }
 
-type BodyProps = { title: string; children: ReactNode; actions: ReactNode }
+type BodyProps = { title: string; children: ReactNode }
 
-export function DialogBody({ title, children, actions }: BodyProps) {
+export const DialogBody = ({ actions, ...body }: BodyProps & { actions: ReactNode }) => (
+  <DialogFrame
+    {...body}
+    footer={<ButtonRow style={styles.actions}>{actions}</ButtonRow>}
+    style={styles.content}
+  />
+)
+
+/** Shows a dialog that asks nothing, such as the explanation of a figure. */
+export function InfoDialog({ onClose, ...body }: BodyProps & { onClose: () => void }) {
+  const { t } = useTranslation()
+  const close = <Button testID="close-working" look="tinted" label={t('common.close')} onPress={onClose} />
   return (
-    <DialogFrame title={title}>
-      {(heading) => (
-        <>
-          <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {heading}
-            {children}
-          </ScrollView>
-          <View style={[surfaces.wrappingRow, styles.actions]}>{actions}</View>
-        </>
-      )}
-    </DialogFrame>
+    <Dialog onDismiss={onClose}>
+      <DialogBody {...body} actions={close} />
+    </Dialog>
   )
 }
 

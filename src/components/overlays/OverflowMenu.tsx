@@ -6,9 +6,10 @@ import { controlRole } from '@/services/screenReader'
 import { colors, radii, space, useTextScale } from '@/theme'
 import { paperTheme } from '@/theme/paperTheme'
 import { AppText } from '../basics/AppText'
+import { IconButton } from '../basics/Button'
 import { Icon, type IconName } from '../basics/Icon'
-import { IconButton } from '../basics/IconButton'
 import { Tappable } from '../basics/Tappable'
+import { surfaces } from '../layout/Boxes'
 import { showToast } from './Toasts'
 import { useOverlay } from './useOverlay'
 
@@ -38,7 +39,16 @@ export function OverflowMenu({ testID, label, actions, onOpen }: Props) {
 
   return (
     <>
-      <IconButton ref={button} testID={testID} label={label} icon="ellipsis-vertical" onPress={open} />
+      <IconButton
+        ref={button}
+        testID={testID}
+        label={label}
+        icon="ellipsis-vertical"
+        color="text"
+        size={22}
+        allowDoubleTap
+        onPress={open}
+      />
       {/* It is mounted only while open, because on the web, Paper's menu closes itself when opened soon after mounting. */}
       {corner && <OpenMenu corner={corner} label={label} actions={actions} onClose={() => setCorner(null)} />}
     </>
@@ -76,12 +86,11 @@ function OpenMenu({ corner, label, actions, onClose }: OpenProps) {
               testID={action.testID}
               role={controlRole('menuitem')}
               accessibilityHint={action.unavailable}
-              preventDoubleTap
               onPress={() => choose(action)}
               style={styles.item}
             >
-              <Icon name={action.icon} color={action.unavailable ? 'outline' : color} size={20} />
-              <AppText font={action.unavailable ? 'body' : 'control'} color={color} style={styles.label}>
+              <Icon name={action.icon} color={action.unavailable ? 'outline' : color} />
+              <AppText font={action.unavailable ? 'body' : 'control'} color={color} style={surfaces.fill}>
                 {action.label}
               </AppText>
             </Tappable>
@@ -94,6 +103,5 @@ function OpenMenu({ corner, label, actions, onClose }: OpenProps) {
 
 const styles = StyleSheet.create({
   menu: { borderRadius: radii.button, backgroundColor: colors.card },
-  item: { flexDirection: 'row', alignItems: 'center', gap: space.medium, paddingHorizontal: space.card },
-  label: { flex: 1 }
+  item: { flexDirection: 'row', alignItems: 'center', gap: space.medium, paddingHorizontal: space.card }
 })

@@ -4,11 +4,11 @@ import Toast, { type ToastConfigParams } from 'react-native-toast-message'
 import { useHasPainted } from '@/hooks/useHasPainted'
 import { clearToast, useToast } from '@/hooks/useToast'
 import { colors, floatingShadow, radii, sizes, space } from '@/theme'
-import { AppText } from '../basics/AppText'
+import { Caption } from '../basics/AppText'
 import { Announcement } from '../feedback/Announcement'
 import { Sparkles } from '../feedback/Sparkles'
+import { surfaces } from '../layout/Boxes'
 import { KeyboardRoom } from '../layout/KeyboardRoom'
-import { surfaces } from '../layout/surfaces'
 
 const KINDS = {
   success: { ink: 'success', panel: 'successPanel' },
@@ -51,7 +51,11 @@ function ToastBody({ type, text1 = '', text2 }: BodyProps) {
     <View style={styles.row}>
       <View
         testID="toast"
-        style={[styles.toast, { marginBottom, backgroundColor: colors[panel], borderColor: colors[ink] }]}
+        style={[
+          surfaces.row,
+          styles.toast,
+          { marginBottom, backgroundColor: colors[panel], borderColor: colors[ink] }
+        ]}
       >
         {type === 'lode' && <Sparkles />}
         <View style={surfaces.fill}>
@@ -64,9 +68,9 @@ function ToastBody({ type, text1 = '', text2 }: BodyProps) {
             {text1}
           </Announcement>
           {text2 && (
-            <AppText role="status" font="meta" color={ink}>
+            <Caption role="status" color={ink}>
               {text2}
-            </AppText>
+            </Caption>
           )}
         </View>
       </View>
@@ -108,8 +112,6 @@ const styles = StyleSheet.create({
   row: { pointerEvents: 'none', width: '100%', maxWidth: sizes.column },
   toast: {
     minHeight: sizes.touch,
-    flexDirection: 'row',
-    alignItems: 'center',
     gap: space.medium,
     marginHorizontal: space.gutter,
     paddingHorizontal: space.medium,

@@ -1,36 +1,44 @@
+import type { TFunction } from 'i18next'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
-import { Button } from '@/components/basics/Button'
-import { surfaces } from '@/components/layout/surfaces'
+import { Button, ButtonRow } from '@/components/basics/Button'
+import { timestampText } from '@/languages/dates'
 import { DESTINATIONS } from '@/services/files'
+import type { Destination } from '@/services/fileTypes'
+import { useRecord } from '@/store/record'
 import { backUp } from './backUp'
-import { backupLabel } from './backupLabel'
 
-type Props = {
-  /** The label then reads "Back up first". */
-  first?: boolean
-  /** These buttons join the same row. */
-  children?: ReactNode
+export const backupAction = (t: TFunction, destination: Destination) =>
+  ({
+    // Sharing is plain "Back up" only where it is the one way.
+    label: t(
+      destination === 'share' && DESTINATIONS.length > 1 ? 'sending.action' : `backup.action.${destination}`
+    ),
+    icon: destination === 'share' ? 'shield-checkmark-outline' : 'save-outline',
+    onPress: () => backUp(destination)
+  }) as const
+
+export function useLastBackupText() {
+  const { t } = useTranslation()
+  const time = useRecord((state) => state.backupLog.lastBackupAt)
+  return time ? t('backup.last', { date: timestampText(t, time) }) : t('backup.never')
 }
 
-/** Shows a button for each way that this device can keep a backup. */
-export function BackupButtons({ first, children }: Props) {
+/** Shows a button for each way that this device can keep a backup. With `first`, the main one reads "Back up first". */
+export function BackupButtons({ first, children }: { first?: boolean; children?: ReactNode }) {
   const { t } = useTranslation()
   return (
-    <View style={surfaces.wrappingRow}>
-      {DESTINATIONS.map((destination) => (
+    <ButtonRow>
+      {DESTINATIONS.map((destination, index) => (
         <Button
           key={destination}
           testID={`backup-${first ? 'first-' : ''}${destination}`}
           look="tinted"
-          icon={destination === 'share' ? 'shield-checkmark-outline' : 'save-outline'}
-          label={first && destination === DESTINATIONS[0] ? t('backup.first') : backupLabel(t, destination)}
-          onPress={() => backUp(destination)}
-          style={surfaces.growing}
+          {...backupAction(t, destination)}
+          {...(first && index === 0 && { label: t('backup.first') })}
         />
       ))}
       {children}
-    </View>
+    </ButtonRow>
   )
 }

@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
-import { AppText } from '@/components/basics/AppText'
-import { IconButton } from '@/components/basics/IconButton'
+import { StyleSheet } from 'react-native'
+import { Caption } from '@/components/basics/AppText'
+import { IconButton } from '@/components/basics/Button'
 import { Tappable } from '@/components/basics/Tappable'
+import { Row } from '@/components/layout/Boxes'
 import { withErrorToast } from '@/containers/shared/record/withErrorToast'
 import { isBackupDue } from '@/domain/backups/backupLog'
 import { examsOf } from '@/domain/degrees/degree'
@@ -15,36 +16,24 @@ export function BackupReminder() {
   const { t } = useTranslation()
   const due = useRecord(({ degrees, backupLog }) => isBackupDue(examsOf(degrees), backupLog, new Date()))
   if (!due) return null
+  const dismiss = () => withErrorToast(record.dismissBackupReminder())
   return (
-    <View testID="backup-reminder" style={styles.line}>
-      <Tappable testID="reminder-backup" preventDoubleTap onPress={() => backUp('share')} style={styles.text}>
-        <AppText font="meta" color="textSecondary">
+    <Row testID="backup-reminder" gap="none" style={styles.line}>
+      <Tappable testID="reminder-backup" onPress={() => backUp('share')} style={styles.text}>
+        <Caption>
           {`${t('backup.reminder')} `}
-          <AppText font="meta" color="primary" style={styles.action}>
+          <Caption color="primary" style={styles.action}>
             {t('backup.action.share')}
-          </AppText>
-        </AppText>
+          </Caption>
+        </Caption>
       </Tappable>
-      <IconButton
-        testID="reminder-dismiss"
-        label={t('backup.dismiss')}
-        icon="close"
-        color="textSecondary"
-        size={18}
-        preventDoubleTap
-        onPress={() => withErrorToast(record.dismissBackupReminder())}
-      />
-    </View>
+      <IconButton testID="reminder-dismiss" label={t('backup.dismiss')} icon="close" onPress={dismiss} />
+    </Row>
   )
 }
 
 const styles = StyleSheet.create({
-  line: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    borderRadius: radii.button,
-    backgroundColor: colors.tint
-  },
+  line: { borderRadius: radii.button, backgroundColor: colors.tint },
   text: { flex: 1, justifyContent: 'center', paddingLeft: space.card, paddingVertical: space.small },
   action: { fontWeight: '700', textDecorationLine: 'underline' }
 })

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next'
 import { create } from 'zustand'
-import { AppText } from '@/components/basics/AppText'
 import { Confirmation } from '@/components/overlays/Confirmation'
 
 const useQuestion = create<{ answer: ((wasSent: boolean) => void) | null }>(() => ({ answer: null }))
@@ -20,12 +19,11 @@ export function SentQuestion() {
     <Confirmation
       harmless
       title={t('sending.question')}
+      text={t('sending.reason')}
       acceptLabel={t('sending.yes')}
       cancelLabel={t('sending.no')}
       onAccept={() => answer(true)}
       onCancel={() => answer(false)}
-    >
-      <AppText>{t('sending.reason')}</AppText>
-    </Confirmation>
+    />
   )
 }

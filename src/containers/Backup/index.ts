@@ -1,5 +1,4 @@
 export { backUp } from './backUp'
-export { BackupButtons } from './BackupButtons'
-export { backupLabel } from './backupLabel'
+export { backupAction, BackupButtons, useLastBackupText } from './BackupButtons'
 export { BackupReminder } from './BackupReminder'
 export { SentQuestion } from './SentQuestion'

@@ -1,65 +1,60 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
 import { AppText } from '@/components/basics/AppText'
 import { Button } from '@/components/basics/Button'
-import { FormBody } from '@/components/form/FormBody'
-import { ActionBar } from '@/components/layout/ActionBar'
-import { LeaveConfirmation } from '@/components/overlays/LeaveConfirmation'
-import { ownRules } from '@/domain/graduation/plan'
-import { useLeaveGuard } from '@/hooks/useLeaveGuard'
-import { currentRecord } from '@/store/record'
-import { colors, useTextWidth } from '@/theme'
+import { Form, SAVE_GROWTH } from '@/components/form/Form'
+import { Cell } from '@/components/layout/Boxes'
+import { withErrorToast } from '@/containers/shared/record/withErrorToast'
+import { changedFields } from '@/domain/changes'
+import { type CourseRules, ownRules, STANDARD_RULES } from '@/domain/graduation/plan'
+import { rulesDraftOf, validateRules } from '@/domain/graduation/rulesDraft'
+import { useDraftForm } from '@/hooks/useDraftForm'
+import { typedText } from '@/languages/figures'
+import { currentRecord, record } from '@/store/record'
 import { CommonQuestions, RARE_RULES, RareQuestions } from './components/RuleQuestions'
 import { RulesEffect } from './components/RulesEffect'
-import { useRulesForm } from './useRulesForm'
+import { ruleErrorText } from './ruleErrorText'
 
-const usesRareRules = () => ownRules(currentRecord().plan.rules).some((rule) => RARE_RULES.includes(rule))
-
-export function CourseRulesForm({ onSaved }: { onSaved: () => void }) {
+export function CourseRulesForm() {
   const { t } = useTranslation()
-  const { form, save, reset } = useRulesForm()
-  const guard = useLeaveGuard(form.dirty)
-  const flexBasis = useTextWidth(150)
+  const [original] = useState(currentRecord().plan.rules)
+  const draftOf = (rules: CourseRules) => rulesDraftOf(rules, (value) => typedText(t, value))
+  const form = useDraftForm({
+    initial: draftOf(original),
+    validate: validateRules,
+    errorText: ruleErrorText,
+    store: (rules) =>
+      withErrorToast(
+        record.saveRules(changedFields(original, rules, ['dropUnit', 'dropCount'])),
+        t('rules.saved')
+      )
+  })
   // They never fold up again, where a value or its error could go unseen.
-  const [unfolded, setUnfolded] = useState(usesRareRules)
+  const [unfolded, setUnfolded] = useState(ownRules(original).some((rule) => RARE_RULES.includes(rule)))
+  const unfold = () => setUnfolded(true)
+  const reset = () => form.change(draftOf(STANDARD_RULES))
+  const effect = (
+    <Cell width={150} style={{ flexGrow: 3 * SAVE_GROWTH }}>
+      <RulesEffect draft={form.draft} />
+    </Cell>
+  )
 
   return (
-    <View style={styles.page}>
-      <FormBody focus={form.focus}>
-        <AppText color="textSecondary">{t('rules.intro')}</AppText>
-        <CommonQuestions form={form} />
-        {unfolded ? (
-          <RareQuestions form={form} />
-        ) : (
-          <Button
-            testID="more-rules"
-            look="tinted"
-            icon="chevron-down"
-            label={t('rules.more')}
-            onPress={() => setUnfolded(true)}
-          />
-        )}
-        <Button testID="reset-rules" look="bare" label={t('rules.reset')} onPress={reset} />
-      </FormBody>
-      <ActionBar>
-        <View style={[styles.effect, { flexBasis }]}>
-          <RulesEffect draft={form.draft} />
-        </View>
+    <Form {...form} saveID="save-rules" beforeSave={effect}>
+      <AppText color="textSecondary">{t('rules.intro')}</AppText>
+      <CommonQuestions form={form} />
+      {unfolded ? (
+        <RareQuestions form={form} />
+      ) : (
         <Button
-          testID="save-rules"
-          label={t('common.save')}
-          onPress={() => save(() => guard.bypass(onSaved))}
-          style={styles.save}
+          testID="more-rules"
+          look="tinted"
+          icon="chevron-down"
+          label={t('rules.more')}
+          onPress={unfold}
         />
-      </ActionBar>
-      <LeaveConfirmation {...guard} save={save} />
-    </View>
+      )}
+      <Button testID="reset-rules" look="bare" label={t('rules.reset')} onPress={reset} />
+    </Form>
   )
 }
-
-const styles = StyleSheet.create({
-  page: { flex: 1, backgroundColor: colors.page },
-  effect: { flexGrow: 3, flexShrink: 1 },
-  save: { flexGrow: 1, alignSelf: 'center' }
-})

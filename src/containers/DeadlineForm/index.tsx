@@ -1,56 +1,55 @@
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
-import { Button } from '@/components/basics/Button'
-import { DeleteButton } from '@/components/basics/DeleteButton'
-import { DateField } from '@/components/form/DateField'
+import { Button, ButtonRow, DeleteButton } from '@/components/basics/Button'
+import { DateField, OptionalDateField } from '@/components/form/DateField'
 import { Field } from '@/components/form/Field'
-import { FormBody } from '@/components/form/FormBody'
+import { Form } from '@/components/form/Form'
 import { InputField } from '@/components/form/InputField'
-import { OptionalDateField } from '@/components/form/OptionalDateField'
-import { RangeInput } from '@/components/form/RangeInput'
 import { Toggle } from '@/components/form/Toggle'
-import { ActionBar } from '@/components/layout/ActionBar'
-import { surfaces } from '@/components/layout/surfaces'
 import { TitleBar } from '@/components/layout/TitleBar'
-import { LeaveConfirmation } from '@/components/overlays/LeaveConfirmation'
 import { withErrorToast } from '@/containers/shared/record/withErrorToast'
-import { LAST_DAY } from '@/domain/calendarDay'
-import { type Deadline, DEADLINE_CREDITS_RANGE, STARTING_POINTS } from '@/domain/deadlines/deadline'
-import { useLeaveGuard } from '@/hooks/useLeaveGuard'
+import { dayOf, LAST_DAY } from '@/domain/calendarDay'
+import {
+  type Deadline,
+  DEADLINE_CREDITS_RANGE,
+  STARTING_POINTS,
+  type StartingPoint,
+  usualDays
+} from '@/domain/deadlines/deadline'
+import { useClosePage } from '@/hooks/useLeaveGuard'
 import { deadlineTitle } from '@/languages/deadlineText'
 import { record } from '@/store/record'
 import { useDeadlineForm } from './useDeadlineForm'
 
-type Props = {
-  /** This is the deadline as it was when the form opened. It is absent for a new one. */
-  original?: Deadline
-  onBack: () => void
-}
-
-export function DeadlineForm({ original, onBack }: Props) {
+/** `original` is the deadline as it was when the form opened. It is absent for a new one. */
+export function DeadlineForm({ original }: { original?: Deadline }) {
   const { t } = useTranslation()
-  const { form, nameOf, startFrom, save } = useDeadlineForm(original)
-  const { bypass, ...guard } = useLeaveGuard(form.dirty)
-  const leave = () => bypass(onBack)
-  const credits = { ...form.typed('credits'), label: t('deadlines.credits') }
+  const form = useDeadlineForm(original)
+  const close = useClosePage()
+  const nameOf = (point: StartingPoint) => t(`deadlines.startingPoint.${point}`)
+
+  function startFrom(point: StartingPoint) {
+    const { from, by } = usualDays(point, dayOf(new Date()))
+    const { name, credits } = form.draft
+    const isOwnName = name !== '' && !STARTING_POINTS.some((other) => nameOf(other) === name)
+    form.change({ from: from ?? '', by, name: isOwnName ? name : nameOf(point) })
+    if (credits === '') form.focus.moveTo('credits')
+  }
+
+  async function remove(deadline: Deadline) {
+    if (await withErrorToast(record.deleteDeadline(deadline.id, deadlineTitle(t, deadline)))) close()
+  }
 
   const deleteButton = original && (
-    <DeleteButton
-      testID="delete-deadline"
-      label={t('deadlines.delete')}
-      onPress={async () =>
-        (await withErrorToast(record.deleteDeadline(original.id, deadlineTitle(t, original)))) && leave()
-      }
-    />
+    <DeleteButton testID="delete-deadline" label={t('deadlines.delete')} onPress={() => remove(original)} />
   )
 
   return (
     <>
-      <TitleBar title={t('deadlines.formTitle')} onBack={onBack} action={deleteButton} />
-      <FormBody focus={form.focus}>
+      <TitleBar title={t('deadlines.formTitle')} action={deleteButton} />
+      <Form {...form} saveID="save-deadline">
         {!original && (
           <Field field="startingPoint" label={t('deadlines.startFrom')}>
-            <View role="group" aria-label={t('deadlines.startFrom')} style={surfaces.wrappingRow}>
+            <ButtonRow role="group" aria-label={t('deadlines.startFrom')}>
               {STARTING_POINTS.map((point) => (
                 <Button
                   key={point}
@@ -58,38 +57,26 @@ export function DeadlineForm({ original, onBack }: Props) {
                   look="tinted"
                   label={nameOf(point)}
                   onPress={() => startFrom(point)}
-                  style={surfaces.growing}
                 />
               ))}
-            </View>
+            </ButtonRow>
           </Field>
         )}
-        <Field field="credits" label={credits.label} error={credits.error} hint={t('deadlines.creditsHint')}>
-          <RangeInput {...credits} range={DEADLINE_CREDITS_RANGE} />
-        </Field>
+        <InputField
+          {...form.typed('credits')}
+          label={t('deadlines.credits')}
+          hint={t('deadlines.creditsHint')}
+          range={DEADLINE_CREDITS_RANGE}
+        />
         <DateField {...form.typed('by')} label={t('deadlines.by')} latestDay={LAST_DAY} />
         <OptionalDateField
           {...form.typed('from')}
           label={t('deadlines.from')}
           hint={t('deadlines.fromHint')}
         />
-        <InputField {...form.typed('name')} label={t('deadlines.name')} autoCapitalize="sentences" />
-        <Toggle
-          testID="field-countsRecognised"
-          label={t('deadlines.countsRecognised')}
-          on={form.draft.countsRecognised}
-          onChange={form.set.countsRecognised}
-        />
-      </FormBody>
-      <ActionBar>
-        <Button
-          testID="save-deadline"
-          label={t('common.save')}
-          onPress={() => save(leave)}
-          style={surfaces.growing}
-        />
-      </ActionBar>
-      <LeaveConfirmation {...guard} save={save} />
+        <InputField {...form.typed('name')} label={t('deadlines.name')} />
+        <Toggle {...form.switched('countsRecognised')} label={t('deadlines.countsRecognised')} />
+      </Form>
     </>
   )
 }

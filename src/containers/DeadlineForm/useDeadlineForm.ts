@@ -2,16 +2,8 @@ import type { TFunction } from 'i18next'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { withErrorToast } from '@/containers/shared/record/withErrorToast'
-import { dayOf } from '@/domain/calendarDay'
 import { changedFields } from '@/domain/changes'
-import {
-  type Deadline,
-  DEADLINE_CREDITS_RANGE,
-  DEADLINE_NAME_MAX_LENGTH,
-  STARTING_POINTS,
-  type StartingPoint,
-  usualDays
-} from '@/domain/deadlines/deadline'
+import { type Deadline, DEADLINE_CREDITS_RANGE, DEADLINE_NAME_MAX_LENGTH } from '@/domain/deadlines/deadline'
 import { deadlineSchema } from '@/domain/deadlines/deadlineSchema'
 import { isBlank, numberText, readWholeNumber } from '@/domain/text'
 import { type ErrorCode, validate } from '@/domain/validation'
@@ -45,29 +37,15 @@ function errorText(t: TFunction, field: keyof Draft, code: ErrorCode) {
 export function useDeadlineForm(original?: Deadline) {
   const { t } = useTranslation()
   const [id] = useState(() => original?.id ?? newId())
-  const [initial] = useState(() => draftOf(original))
-  const form = useDraftForm({
-    initial,
+  const change = (deadline: Deadline) =>
+    original
+      ? record.editDeadline(id, changedFields(original, deadline, ['from', 'by']))
+      : record.addDeadline(deadline)
+
+  return useDraftForm({
+    initial: draftOf(original),
     validate: (draft) => validate(deadlineSchema, readDraft(id, draft)),
-    errorText
+    errorText,
+    store: (deadline) => withErrorToast(change(deadline), t('deadlines.saved'))
   })
-  const nameOf = (point: StartingPoint) => t(`deadlines.startingPoint.${point}`)
-
-  function startFrom(point: StartingPoint) {
-    const { from, by } = usualDays(point, dayOf(new Date()))
-    const { name, credits } = form.draft
-    const isOwnName = name !== '' && !STARTING_POINTS.some((other) => nameOf(other) === name)
-    form.change({ from: from ?? '', by, name: isOwnName ? name : nameOf(point) })
-    if (credits === '') form.focus.moveTo('credits')
-  }
-
-  const save = (onSaved: () => void) =>
-    form.submit(async (deadline) => {
-      const change = original
-        ? record.editDeadline(id, changedFields(original, deadline, ['from', 'by']))
-        : record.addDeadline(deadline)
-      if (await withErrorToast(change, t('deadlines.saved'))) onSaved()
-    })
-
-  return { form, nameOf, startFrom, save }
 }

@@ -1,32 +1,31 @@
+import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
-import { ScrollView, StyleSheet } from 'react-native'
-import { AppText } from '@/components/basics/AppText'
+import { Caption } from '@/components/basics/AppText'
 import { Button } from '@/components/basics/Button'
 import { Message } from '@/components/feedback/Message'
-import { ActionBar } from '@/components/layout/ActionBar'
-import { surfaces } from '@/components/layout/surfaces'
+import { ScrollPage, surfaces } from '@/components/layout/Boxes'
+import { ActionBar } from '@/components/layout/FootBars'
 import { MAX_DEADLINES } from '@/domain/deadlines/deadline'
 import { inOrderOfUrgency, progressOf } from '@/domain/deadlines/progress'
 import { useToday } from '@/hooks/useToday'
 import { useRecord } from '@/store/record'
-import { colors } from '@/theme'
-import { DeadlineCard, type DeadlineLinks } from './DeadlineCard'
+import { DeadlineCard } from './DeadlineCard'
 
-export function Deadlines({ onAdd, ...links }: DeadlineLinks & { onAdd: () => void }) {
+export function Deadlines() {
   const { t } = useTranslation()
+  const { navigate } = useNavigation()
   const today = useToday()
   const exams = useRecord((state) => state.exams)
   const { deadlines, planned, finished } = useRecord((state) => state.plan)
-
+  const add = () => navigate('Deadline')
   return (
     <>
-      <ScrollView tabIndex={0} style={styles.page} contentContainerStyle={surfaces.content}>
+      <ScrollPage>
         {inOrderOfUrgency(deadlines, today).map((deadline) => (
           <DeadlineCard
             key={deadline.id}
             progress={progressOf(deadline, { exams, planned }, today)}
             isFinished={finished !== null}
-            {...links}
           />
         ))}
         {deadlines.length === 0 ? (
@@ -37,30 +36,18 @@ export function Deadlines({ onAdd, ...links }: DeadlineLinks & { onAdd: () => vo
             text={t('deadlines.emptyHint')}
           />
         ) : (
-          <AppText font="meta" color="textSecondary">
-            {t('deadlines.registration')}
-          </AppText>
+          <Caption>{t('deadlines.registration')}</Caption>
         )}
-      </ScrollView>
+      </ScrollPage>
       <ActionBar>
         {deadlines.length < MAX_DEADLINES ? (
-          <Button
-            testID="add-deadline"
-            icon="add"
-            label={t('deadlines.add')}
-            onPress={onAdd}
-            style={surfaces.growing}
-          />
+          <Button testID="add-deadline" icon="add" label={t('deadlines.add')} onPress={add} />
         ) : (
-          <AppText testID="deadlines-full" font="meta" color="textSecondary" style={surfaces.fill}>
+          <Caption testID="deadlines-full" style={surfaces.fill}>
             {t('deadlines.full', { max: MAX_DEADLINES })}
-          </AppText>
+          </Caption>
         )}
       </ActionBar>
     </>
   )
 }
-
-const styles = StyleSheet.create({
-  page: { backgroundColor: colors.page }
-})

@@ -1,11 +1,10 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ScrollView } from 'react-native'
 import { AppText } from '@/components/basics/AppText'
 import { Button } from '@/components/basics/Button'
 import { PickerField } from '@/components/form/PickerField'
-import { ActionBar } from '@/components/layout/ActionBar'
-import { surfaces } from '@/components/layout/surfaces'
+import { ScrollPage } from '@/components/layout/Boxes'
+import { ActionBar } from '@/components/layout/FootBars'
 import { withErrorToast } from '@/containers/shared/record/withErrorToast'
 import { MAX_DEGREES, proposedType } from '@/domain/degrees/degree'
 import { DEGREE_TYPES } from '@/domain/profile/profile'
@@ -21,14 +20,14 @@ export function NewDegreeForm() {
 
   if (count >= MAX_DEGREES)
     return (
-      <ScrollView tabIndex={0} contentContainerStyle={surfaces.content}>
+      <ScrollPage>
         <AppText testID="degrees-full">{t('degrees.full', { max: MAX_DEGREES })}</AppText>
-      </ScrollView>
+      </ScrollPage>
     )
 
   return (
     <>
-      <ScrollView contentContainerStyle={surfaces.content}>
+      <ScrollPage>
         <PickerField
           field="newDegree"
           label={t('profile.field.degreeType')}
@@ -39,14 +38,9 @@ export function NewDegreeForm() {
           onChoose={setType}
         />
         <AppText color="textSecondary">{t('degrees.startText')}</AppText>
-      </ScrollView>
+      </ScrollPage>
       <ActionBar>
-        <Button
-          testID="save-degree"
-          label={t('degrees.startAction')}
-          onPress={start}
-          style={surfaces.growing}
-        />
+        <Button testID="save-degree" label={t('degrees.startAction')} onPress={start} />
       </ActionBar>
     </>
   )

@@ -1,15 +1,14 @@
 import { useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
 import { AppText } from '@/components/basics/AppText'
-import { Confirmation } from '@/components/overlays/Confirmation'
 import { BackupButtons } from '@/containers/Backup'
+import { ChangePrompt, type PromptProps } from '@/containers/shared/record/ChangePrompt'
 import { VersionsStayNote } from '@/containers/shared/record/EarlierVersionNote'
-import { OnlyOpenDegree } from '@/containers/shared/record/OnlyOpenDegree'
-import { withErrorToast } from '@/containers/shared/record/withErrorToast'
+import { OnlyOpenDegree } from '@/containers/shared/record/openDegree'
 import { removeSentFiles } from '@/services/files'
 import { record, useRecord } from '@/store/record'
 
-export function DeleteAllPrompt({ onClose }: { onClose: () => void }) {
+export function DeleteAllPrompt({ onClose }: PromptProps) {
   const { t } = useTranslation()
   const count = useRecord((state) => state.exams.length)
   const hasDamage = useRecord((state) => state.storageStatus.damaged.includes('exams'))
@@ -22,28 +21,30 @@ export function DeleteAllPrompt({ onClose }: { onClose: () => void }) {
   }, [isDone, onClose])
   if (isDone) return null
 
-  async function deleteAll() {
-    await withErrorToast(
-      record.deleteAllExams(),
-      t(hasExams ? 'deletion.allDone' : 'deletion.onlyDamagedDone')
-    )
-    removeSentFiles()
-    onClose()
-  }
-
   return (
-    <Confirmation
+    <ChangePrompt
       title={t(hasExams ? 'deletion.allTitle' : 'deletion.onlyDamagedTitle')}
       acceptLabel={t('list.deleteAll')}
       needsWord
-      onAccept={deleteAll}
-      onCancel={onClose}
+      change={() => record.deleteAllExams().finally(removeSentFiles)}
+      doneText={t(hasExams ? 'deletion.allDone' : 'deletion.onlyDamagedDone')}
+      onClose={onClose}
     >
       <OnlyOpenDegree />
       <AppText>{hasExams ? t('deletion.allText', { count }) : t('deletion.onlyDamaged')}</AppText>
       {hasExams && hasDamage && <AppText>{t('deletion.allDamaged')}</AppText>}
       <VersionsStayNote />
       {hasExams && <BackupButtons first />}
-    </Confirmation>
+    </ChangePrompt>
+  )
+}
+
+export function DeleteAllPlannedPrompt({ onClose }: PromptProps) {
+  const { t } = useTranslation()
+  return (
+    <ChangePrompt title={t('planned.clearTitle')} change={record.deleteAllPlanned} onClose={onClose}>
+      <OnlyOpenDegree />
+      <AppText>{t('planned.clearText')}</AppText>
+    </ChangePrompt>
   )
 }

@@ -1,29 +1,28 @@
 import { useTranslation } from 'react-i18next'
-import { Confirmation } from '@/components/overlays/Confirmation'
+import { Card } from '@/components/layout/Boxes'
+import { PlannedSummary } from '@/containers/shared/exams/ExamSummary'
 import { RemovalEffect } from '@/containers/shared/exams/RemovalEffect'
-import { withErrorToast } from '@/containers/shared/record/withErrorToast'
+import { ChangePrompt, type PromptProps } from '@/containers/shared/record/ChangePrompt'
 import type { Exam } from '@/domain/exams/exam'
+import type { PlannedExam } from '@/domain/planned/plannedExam'
 import { record } from '@/store/record'
 
-type Props = { exam: Exam; onClose: () => void; onDeleted?: () => void }
-
-export function DeleteExamPrompt({ exam, onClose, onDeleted }: Props) {
+export function DeleteExamPrompt({ exam, ...prompt }: PromptProps & { exam: Exam }) {
   const { t } = useTranslation()
-
-  async function deleteExam() {
-    const deleted = await withErrorToast(record.deleteExam(exam.id))
-    onClose()
-    if (deleted) onDeleted?.()
-  }
-
   return (
-    <Confirmation
-      title={t('deletion.title')}
-      acceptLabel={t('common.delete')}
-      onAccept={deleteExam}
-      onCancel={onClose}
-    >
+    <ChangePrompt {...prompt} title={t('deletion.title')} change={() => record.deleteExam(exam.id)}>
       <RemovalEffect exam={exam} />
-    </Confirmation>
+    </ChangePrompt>
+  )
+}
+
+export function DeletePlannedPrompt({ exam, ...prompt }: PromptProps & { exam: PlannedExam }) {
+  const { t } = useTranslation()
+  return (
+    <ChangePrompt {...prompt} title={t('planned.deleteTitle')} change={() => record.deletePlanned(exam.id)}>
+      <Card>
+        <PlannedSummary exam={exam} />
+      </Card>
+    </ChangePrompt>
   )
 }

@@ -1,4 +1,2 @@
-export { DeleteAllPlannedPrompt } from './DeleteAllPlannedPrompt'
-export { DeleteAllPrompt } from './DeleteAllPrompt'
-export { DeleteExamPrompt } from './DeleteExamPrompt'
-export { DeletePlannedPrompt } from './DeletePlannedPrompt'
+export { DeleteAllPlannedPrompt, DeleteAllPrompt } from './DeleteAllPrompt'
+export { DeleteExamPrompt, DeletePlannedPrompt } from './DeleteExamPrompt'

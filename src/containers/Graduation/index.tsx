@@ -1,87 +1,102 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
-import { AppText } from '@/components/basics/AppText'
-import { LinkRows } from '@/components/basics/LinkRow'
-import { FormBody } from '@/components/form/FormBody'
-import { surfaces } from '@/components/layout/surfaces'
+import { Caption } from '@/components/basics/AppText'
+import { FigureButton } from '@/components/basics/FigureButton'
+import { LinkRow, LinkRows } from '@/components/basics/LinkRow'
+import { FormBody } from '@/components/form/Form'
+import { surfaces, WrappingRow } from '@/components/layout/Boxes'
 import { useForecast } from '@/containers/shared/forecast/useForecast'
 import { WhatIfRow } from '@/containers/shared/forecast/WhatIfRow'
 import { openQuestion } from '@/domain/graduation/forecast'
 import { FieldFocus } from '@/hooks/fieldFocus'
+import { useReturnToTab } from '@/hooks/useReturnToTab'
+import { pointsText } from '@/languages/graduationText'
 import { verdictSentence } from '@/languages/verdictText'
-import { colors } from '@/theme'
-import { AnswersRow } from './components/AnswersRow'
-import { FigureButton } from './components/FigureButton'
+import { space, useTextWidth } from '@/theme'
 import { FigureDetails } from './components/FigureDetails'
 import { ForecastHero } from './components/ForecastHero'
 import { GoalCard } from './components/GoalCard'
-import { PlannedRow } from './components/PlannedRow'
-import { RulesRow } from './components/RulesRow'
 import { type FigureName, rangeFigures, recordedFigures, verdictFigure } from './figures'
+import { answersSummary, plannedSummary, rulesSummary } from './planSummaries'
 
-type Props = { onOpenWhatIf: () => void; onOpenRules: () => void; onOpenPlanned: () => void }
-
-export function Graduation({ onOpenWhatIf, onOpenRules, onOpenPlanned }: Props) {
+export function Graduation() {
   const { t } = useTranslation()
+  const returnToTab = useReturnToTab()
   const [focus] = useState(() => new FieldFocus())
   const [explained, setExplained] = useState<FigureName | null>(null)
   const { plan, forecast } = useForecast()
   const question = openQuestion(plan, forecast.credits.required)
-
   // The questions fold only at the next visit, since the last answer may still be half typed.
   const [isAsking, setAsking] = useState(false)
   if (question && !isAsking) setAsking(true)
 
   const [mean, start] = recordedFigures(t, forecast, plan)
   const verdict = question ? null : forecast.verdict
+  const missing = t(question ? `graduation.ask.${question}` : 'verdict.empty')
   const sentence = verdict
     ? verdictSentence(t, forecast, plan)
-    : {
-        lead: start.label,
-        figure: start.text,
-        tail: t(question ? `graduation.ask.${question}` : 'verdict.empty')
-      }
+    : { lead: start.label, figure: start.text, tail: missing }
   const leading = verdict ? verdictFigure(t, verdict, sentence.figure) : start
   const others = verdict ? [mean, start, ...rangeFigures(t, forecast)] : [mean]
   const details = [leading, ...others].find(({ name }) => name === explained)
+  const figureStyle = { flexBasis: useTextWidth(100), minWidth: '45%', gap: space.line } as const
 
   return (
-    <View style={styles.page}>
+    <>
       <FormBody focus={focus}>
         <ForecastHero
           name={leading.name}
           sentence={sentence}
-          credits={verdict ? forecast.credits : undefined}
-          onExplain={setExplained}
+          credits={verdict && forecast.credits}
+          onExplain={() => setExplained(leading.name)}
         />
         {isAsking ? (
           <GoalCard />
         ) : (
           <LinkRows>
-            <AnswersRow onUnfold={() => setAsking(true)} />
+            <LinkRow
+              testID="graduation-answers"
+              icon="flag-outline"
+              title={`${t('graduation.goalTitle')}: ${pointsText(t, plan.goal)}`}
+              detail={answersSummary(t, plan)}
+              onPress={() => setAsking(true)}
+            />
           </LinkRows>
         )}
-        <View style={[surfaces.card, surfaces.wrappingRow]}>
-          {others.map((figure) => (
-            <FigureButton key={figure.name} figure={figure} onExplain={setExplained} />
+        <WrappingRow style={surfaces.card}>
+          {others.map(({ name, label, text, mark, openGrade }) => (
+            <FigureButton
+              key={name}
+              testID={`graduation-${name}`}
+              look="card"
+              label={label}
+              text={text}
+              remark={openGrade && mark?.lodePossible ? ` ${t('graduation.lodePossible')}` : ''}
+              onPress={() => setExplained(name)}
+              style={figureStyle}
+            />
           ))}
-          <AppText font="meta" color="textSecondary" style={styles.hint}>
-            {t('home.tapHint')}
-          </AppText>
-        </View>
+          <Caption style={surfaces.wholeRow}>{t('home.tapHint')}</Caption>
+        </WrappingRow>
         <LinkRows>
-          <WhatIfRow onOpen={onOpenWhatIf} />
-          <PlannedRow onOpen={onOpenPlanned} />
-          <RulesRow onOpen={onOpenRules} />
+          <WhatIfRow />
+          <LinkRow
+            testID="open-planned"
+            icon="calendar-outline"
+            title={t('planned.title')}
+            detail={plannedSummary(t, plan)}
+            onPress={() => returnToTab({ screen: 'Exams', params: { segment: 'toTake' } })}
+          />
+          <LinkRow
+            testID="open-rules"
+            icon="options-outline"
+            title={t('rules.title')}
+            detail={rulesSummary(t, plan)}
+            to="CourseRules"
+          />
         </LinkRows>
       </FormBody>
       {details && <FigureDetails figure={details} onClose={() => setExplained(null)} />}
-    </View>
+    </>
   )
 }
-
-const styles = StyleSheet.create({
-  page: { flex: 1, backgroundColor: colors.page },
-  hint: { width: '100%' }
-})

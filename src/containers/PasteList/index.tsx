@@ -1,54 +1,56 @@
-import { useIsFocused } from '@react-navigation/native'
+import { useIsFocused, useNavigation } from '@react-navigation/native'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Keyboard, ScrollView, StyleSheet } from 'react-native'
-import { AppText } from '@/components/basics/AppText'
+import { Keyboard } from 'react-native'
+import { AppText, Caption } from '@/components/basics/AppText'
 import { Button } from '@/components/basics/Button'
-import { Announcement } from '@/components/feedback/Announcement'
+import { FieldError } from '@/components/form/Field'
 import { Input } from '@/components/form/Input'
-import { ActionBar } from '@/components/layout/ActionBar'
-import { surfaces } from '@/components/layout/surfaces'
-import { LeaveConfirmation } from '@/components/overlays/LeaveConfirmation'
+import { ScrollPage, Stack } from '@/components/layout/Boxes'
+import { ActionBar } from '@/components/layout/FootBars'
+import { LeaveGuard } from '@/components/overlays/LeaveGuard'
 import { isBlank } from '@/domain/text'
-import { useLeaveGuard } from '@/hooks/useLeaveGuard'
 import { pickPastedText } from '@/store/pickedFile'
 import { useTextScale } from '@/theme'
-import { PasteHelp } from './PasteHelp'
 import { usePastedText } from './usePastedText'
 
-export function PasteList({ onContinue }: { onContinue: () => void }) {
+const SOURCES = ['portal', 'pdf', 'screenshot'] as const
+
+export function PasteList() {
   const { t } = useTranslation()
+  const { navigate } = useNavigation()
   const focused = useIsFocused()
   const { text, isLong, shown, edit, clear } = usePastedText(focused)
   const [hasTried, setTried] = useState(false)
-  const leastHeight = 120 * useTextScale()
   const isEmpty = isBlank(text)
-  const showsError = hasTried && isEmpty
-  // The page stays under the preview, and closes with it once the list is imported.
-  const guard = useLeaveGuard(focused && !isEmpty)
+  const error = hasTried && isEmpty ? t('paste.empty') : undefined
 
   function proceed() {
     setTried(isEmpty)
     if (isEmpty) return
     Keyboard.dismiss()
     pickPastedText(t('paste.source'), text)
-    onContinue()
+    navigate('ImportPreview')
   }
 
   return (
     <>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={surfaces.content}>
-        <PasteHelp />
-        {showsError && (
-          <Announcement testID="error-paste" font="meta" color="error">
-            {t('paste.empty')}
-          </Announcement>
-        )}
+      <ScrollPage>
+        <Stack>
+          <AppText>{t('paste.help')}</AppText>
+          {SOURCES.map((source) => (
+            <Caption key={source}>
+              <Caption color="text">{`${t(`paste.from.${source}.name`)}: `}</Caption>
+              {t(`paste.from.${source}.steps`)}
+            </Caption>
+          ))}
+        </Stack>
+        <FieldError field="paste" error={error} />
         <Input
           testID="paste-text"
           aria-label={t('paste.label')}
           placeholder={t('paste.placeholder')}
-          invalid={showsError}
+          invalid={!!error}
           multiline
           autoCapitalize="none"
           autoCorrect={false}
@@ -56,30 +58,16 @@ export function PasteList({ onContinue }: { onContinue: () => void }) {
           value={shown}
           readOnly={isLong}
           onChangeText={edit}
-          style={[styles.text, { height: leastHeight }]}
+          style={{ flexGrow: 1, height: 120 * useTextScale() }}
         />
-        {isLong && (
-          <>
-            <AppText font="meta" color="textSecondary">
-              {t('paste.long')}
-            </AppText>
-            <Button testID="paste-clear" look="tinted" label={t('paste.clear')} onPress={clear} />
-          </>
-        )}
-      </ScrollView>
+        {isLong && <Caption>{t('paste.long')}</Caption>}
+        {isLong && <Button testID="paste-clear" look="tinted" label={t('paste.clear')} onPress={clear} />}
+      </ScrollPage>
       <ActionBar>
-        <Button
-          testID="paste-continue"
-          label={t('paste.continue')}
-          onPress={proceed}
-          style={surfaces.growing}
-        />
+        <Button testID="paste-continue" label={t('paste.continue')} onPress={proceed} />
       </ActionBar>
-      <LeaveConfirmation {...guard} />
+      {/* The page stays under the preview, and closes with it once the list is imported. */}
+      <LeaveGuard when={focused && !isEmpty} />
     </>
   )
 }
-
-const styles = StyleSheet.create({
-  text: { flexGrow: 1, textAlignVertical: 'top' }
-})

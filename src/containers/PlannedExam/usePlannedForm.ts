@@ -58,9 +58,8 @@ function useNamesakeWarning(name: string, original?: PlannedExam) {
 
 export function usePlannedForm(original?: PlannedExam) {
   const { t } = useTranslation()
-  const [initial] = useState(() => (original ? draftOf(original) : BLANK))
   const form = useDraftForm({
-    initial,
+    initial: original ? draftOf(original) : BLANK,
     validate: (draft) => validate(schema, readDraft(draft), inputContext(new Date(), original)),
     errorText
   })

@@ -1,54 +1,22 @@
 import { useTranslation } from 'react-i18next'
-import { LinkRow, LinkRows, RowDetail } from '@/components/basics/LinkRow'
-import { leaveTab } from '@/hooks/useLeaveGuard'
-import { timestampText } from '@/languages/dates'
-import { useRecord } from '@/store/record'
+import { LinkRow, LinkRows } from '@/components/basics/LinkRow'
+import { useLastBackupText } from '@/containers/Backup'
 
-export type ProfileLinkProps = {
-  onOpenBackups: () => void
-  onOpenDeadlines: () => void
-  onOpenDegrees: () => void
-  onStartDegree: () => void
-}
-
-export function ProfileLinks({
-  onOpenBackups,
-  onOpenDeadlines,
-  onOpenDegrees,
-  onStartDegree
-}: ProfileLinkProps) {
+export function ProfileLinks() {
   const { t } = useTranslation()
-  const lastBackupAt = useRecord((state) => state.backupLog.lastBackupAt)
+  const lastBackup = useLastBackupText()
   return (
     <LinkRows>
       <LinkRow
         testID="open-backups"
         icon="shield-checkmark-outline"
         title={t('backup.title')}
-        onPress={() => leaveTab(onOpenBackups)}
-      >
-        <RowDetail>
-          {lastBackupAt ? t('backup.last', { date: timestampText(t, lastBackupAt) }) : t('backup.never')}
-        </RowDetail>
-      </LinkRow>
-      <LinkRow
-        testID="profile-deadlines"
-        icon="flag-outline"
-        title={t('deadlines.title')}
-        onPress={() => leaveTab(onOpenDeadlines)}
+        detail={lastBackup}
+        to="Backups"
       />
-      <LinkRow
-        testID="profile-degrees"
-        icon="school-outline"
-        title={t('degrees.link')}
-        onPress={() => leaveTab(onOpenDegrees)}
-      />
-      <LinkRow
-        testID="degree-new"
-        icon="add"
-        title={t('degrees.start')}
-        onPress={() => leaveTab(onStartDegree)}
-      />
+      <LinkRow testID="profile-deadlines" icon="flag-outline" title={t('deadlines.title')} to="Deadlines" />
+      <LinkRow testID="profile-degrees" icon="school-outline" title={t('degrees.link')} to="Degrees" />
+      <LinkRow testID="degree-new" icon="add" title={t('degrees.start')} to="NewDegree" />
     </LinkRows>
   )
 }

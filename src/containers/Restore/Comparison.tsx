@@ -1,62 +1,70 @@
-import { useState } from 'react'
+import { Fragment, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ScrollView } from 'react-native'
-import { AppText } from '@/components/basics/AppText'
+import { AppText, Caption } from '@/components/basics/AppText'
 import { Button } from '@/components/basics/Button'
-import { PinnedNote } from '@/components/feedback/PinnedNote'
-import { ActionBar } from '@/components/layout/ActionBar'
-import { surfaces } from '@/components/layout/surfaces'
+import { SectionTitle } from '@/components/basics/SectionTitle'
+import { Card, ScrollPage } from '@/components/layout/Boxes'
+import { ActionBar, PinnedWarning } from '@/components/layout/FootBars'
 import { BackupButtons } from '@/containers/Backup'
+import { DegreeContents } from '@/containers/shared/record/DegreeContents'
 import { EarlierVersionNote } from '@/containers/shared/record/EarlierVersionNote'
-import { withErrorToast } from '@/containers/shared/record/withErrorToast'
+import { useFrozenRecord } from '@/containers/shared/record/useFrozenRecord'
 import { lossesOf } from '@/domain/backups/restoring'
+import { type Degree, MAX_DEGREES, sharesExams } from '@/domain/degrees/degree'
+import { useReturnToTab } from '@/hooks/useReturnToTab'
 import { timestampText } from '@/languages/dates'
+import { degreeName, studiesText } from '@/languages/degreeText'
 import { isEmptyRecord } from '@/services/storage/backupFile'
 import type { Restorable } from '@/services/storage/earlierVersions'
-import { record, useRecord } from '@/store/record'
-import { AddDegree } from './AddDegree'
-import { LossWarning } from './LossWarning'
-import { RecordContents } from './RecordContents'
+import { record } from '@/store/record'
+import { lossWarning } from './lossText'
 import { RestoreLosses } from './RestoreLosses'
 
-type Props = { backup: Restorable; onRestored: () => void }
-
 /** Sets a backup file or an earlier version beside the record that it would replace. */
-export function Comparison({ backup, onRestored }: Props) {
+export function Comparison({ backup }: { backup: Restorable }) {
   const { t } = useTranslation()
-  const live = useRecord((state) => state)
-  // From the tap on, the page keeps describing the record that is being replaced.
-  const [frozen, setFrozen] = useState<typeof live>()
-  const current = frozen ?? live
-  const { degrees, storageStatus } = current
+  const returnToTab = useReturnToTab()
+  const { shown, store } = useFrozenRecord((state) => state)
+  const { degrees, storageStatus } = shown
   const source = backup.versionKey ? 'version' : 'file'
-  const replacesSomething = !isEmptyRecord(current)
+  const replacesSomething = !isEmptyRecord(shown)
   const isAllRead = !storageStatus.awaitsCopy && storageStatus.unreadable.length === 0
+  const isFull = degrees.length >= MAX_DEGREES
   const losses = lossesOf(degrees, backup.degrees)
+  const warning = lossWarning(t, degrees, backup.degrees, losses)
 
   async function restore(change: Promise<unknown>, doneText: string) {
-    setFrozen(current)
-    if (await withErrorToast(change, doneText)) onRestored()
-    else setFrozen(undefined)
+    if (await store(change, doneText)) returnToTab({ screen: 'Home' })
+  }
+
+  /** A degree is offered even if the record seems to have it, since only the student can tell. */
+  function renderAddButton(degree: Degree, name?: string) {
+    const isKnown = degrees.some((own) => sharesExams(own, degree))
+    const note = isFull ? 'addFull' : isKnown ? 'addKnown' : 'addText'
+    return (
+      <>
+        <Button
+          testID="backup-add"
+          look="tinted"
+          icon="add"
+          label={t('restore.add')}
+          aria-label={name && `${t('restore.add')}: ${name}`}
+          disabled={isFull}
+          onPress={() => restore(record.addDegree(degree), t('undo.degree.title'))}
+        />
+        <Caption>{t(`restore.${note}`, { max: MAX_DEGREES })}</Caption>
+      </>
+    )
   }
 
   return (
     <>
-      <ScrollView tabIndex={0} contentContainerStyle={surfaces.content}>
+      <ScrollPage>
         <RecordContents
           testID="backup-contents"
           title={t(`restore.holds.${source}`, { date: timestampText(t, backup.createdAt) })}
           degrees={backup.degrees}
-          renderAction={(degree, name) =>
-            replacesSomething && (
-              <AddDegree
-                record={degrees}
-                degree={degree}
-                name={name}
-                onAdd={() => restore(record.addDegree(degree), t('undo.degree.title'))}
-              />
-            )
-          }
+          renderAction={replacesSomething ? renderAddButton : undefined}
         />
         {replacesSomething ? (
           <>
@@ -70,10 +78,10 @@ export function Comparison({ backup, onRestored }: Props) {
             {t(isAllRead ? 'restore.replacesNothing' : 'restore.replacesUnread')}
           </AppText>
         )}
-      </ScrollView>
-      <LossWarning record={degrees} backup={backup.degrees} losses={losses} />
+      </ScrollPage>
+      {warning && <PinnedWarning testID="restore-warning" text={warning} />}
       {replacesSomething && !storageStatus.canKeepVersion && (
-        <PinnedNote testID="version-note" warns text={t('versions.notKept')} />
+        <PinnedWarning testID="version-note" text={t('versions.notKept')} />
       )}
       <ActionBar>
         <Button
@@ -81,9 +89,32 @@ export function Comparison({ backup, onRestored }: Props) {
           look={replacesSomething ? 'danger' : 'filled'}
           label={t(replacesSomething ? 'restore.replace' : 'restore.action')}
           onPress={() => restore(record.restoreBackup(backup), t(`restore.done.${source}`))}
-          style={surfaces.growing}
         />
       </ActionBar>
     </>
+  )
+}
+
+type ContentsProps = {
+  testID: string
+  title: string
+  degrees: readonly Degree[]
+  renderAction?: (degree: Degree, name?: string) => ReactNode
+}
+
+function RecordContents({ testID, title, degrees, renderAction }: ContentsProps) {
+  const { t } = useTranslation()
+  const nameOf = ({ id, profile }: Degree) =>
+    degrees.length > 1 ? degreeName(t, degrees, id) : studiesText(t, profile) || undefined
+  return (
+    <Card testID={testID}>
+      <SectionTitle>{title}</SectionTitle>
+      {degrees.map((degree) => (
+        <Fragment key={degree.id}>
+          <DegreeContents name={nameOf(degree)} degree={degree} />
+          {renderAction?.(degree, nameOf(degree))}
+        </Fragment>
+      ))}
+    </Card>
   )
 }

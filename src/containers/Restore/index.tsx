@@ -1,31 +1,36 @@
+import { useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ScrollView } from 'react-native'
 import { Button } from '@/components/basics/Button'
-import { Message } from '@/components/feedback/Message'
-import { surfaces } from '@/components/layout/surfaces'
+import { MessagePage } from '@/components/feedback/Message'
 import { pickFileFor } from '@/containers/shared/record/fileTransfer'
 import type { BackupReading } from '@/services/storage/backupFile'
+import type { Restorable } from '@/services/storage/earlierVersions'
+import { record } from '@/store/record'
 import { Comparison } from './Comparison'
 
-export { VersionPreview } from './VersionPreview'
-
-export function RestorePreview({ reading, onRestored }: { reading: BackupReading; onRestored: () => void }) {
+export function RestorePreview({ reading }: { reading: BackupReading }) {
   const { t } = useTranslation()
-  if (!reading.error) return <Comparison backup={reading.backup} onRestored={onRestored} />
+  if (!reading.error) return <Comparison backup={reading.backup} />
+  const text = t(`restore.error.${reading.error}`)
+  const pickAgain = () => pickFileFor('restore')
   return (
-    <ScrollView contentContainerStyle={surfaces.content}>
-      <Message
-        testID="import-refused"
-        picture="document-text-outline"
-        title={t('restore.refused')}
-        text={t(`restore.error.${reading.error}`)}
-      >
-        <Button
-          testID="import-pick-again"
-          label={t('restore.pickAgain')}
-          onPress={() => pickFileFor('restore')}
-        />
-      </Message>
-    </ScrollView>
+    <MessagePage
+      testID="import-refused"
+      picture="document-text-outline"
+      title={t('restore.refused')}
+      text={text}
+    >
+      <Button testID="import-pick-again" label={t('restore.pickAgain')} onPress={pickAgain} />
+    </MessagePage>
   )
+}
+
+export function VersionPreview({ versionKey }: { versionKey: string }) {
+  const { t } = useTranslation()
+  const [version, setVersion] = useState<Restorable | null>()
+  useEffect(() => void record.readVersion(versionKey).then(setVersion, () => setVersion(null)), [versionKey])
+
+  if (version !== null) return version && <Comparison backup={version} />
+  const [title, text] = [t('versions.unreadable'), t('versions.unreadableText')]
+  return <MessagePage testID="version-unreadable" picture="document-text-outline" title={title} text={text} />
 }

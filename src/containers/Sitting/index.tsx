@@ -1,82 +1,59 @@
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
-import { AppText } from '@/components/basics/AppText'
-import { Button } from '@/components/basics/Button'
-import { DateField } from '@/components/form/DateField'
-import { FormBody } from '@/components/form/FormBody'
+import { Caption } from '@/components/basics/AppText'
+import { DateField, OptionalDateField } from '@/components/form/DateField'
+import { Form } from '@/components/form/Form'
 import { InputField } from '@/components/form/InputField'
-import { OptionalDateField } from '@/components/form/OptionalDateField'
-import { ActionBar } from '@/components/layout/ActionBar'
-import { surfaces } from '@/components/layout/surfaces'
-import { LeaveConfirmation } from '@/components/overlays/LeaveConfirmation'
+import { Card } from '@/components/layout/Boxes'
+import { useLatestDay } from '@/containers/shared/examFields/examDraftForm'
 import { GradeField } from '@/containers/shared/examFields/GradeField'
-import { useLatestDay } from '@/containers/shared/examFields/useExamDraft'
 import { PlannedSummary } from '@/containers/shared/exams/ExamSummary'
 import type { PlannedExam } from '@/domain/planned/plannedExam'
 import { asksGrade, type Outcome } from '@/domain/planned/sittingDraft'
-import { useLeaveGuard } from '@/hooks/useLeaveGuard'
+import { useClosePage } from '@/hooks/useLeaveGuard'
 import { RefusedGrade } from './RefusedGrade'
 import { useSittingForm } from './useSittingForm'
 
-type Props = { exam: PlannedExam; outcome: Outcome; onSaved: () => void }
-
 /** Notes a sitting that did not pass the exam, which stays to take with any new date. */
-export function Sitting({ exam, outcome, onSaved }: Props) {
+export function Sitting({ exam, outcome }: { exam: PlannedExam; outcome: Outcome }) {
   const { t } = useTranslation()
   const latestDay = useLatestDay()
-  const { form, save } = useSittingForm(exam, outcome)
-  // The answer itself is unsaved, even before any field is edited.
-  const { bypass, ...guard } = useLeaveGuard(true)
+  const form = useSittingForm(exam, outcome)
+  const close = useClosePage()
   const isAttempt = outcome !== 'skipped'
-  const saveAndLeave = () => save(() => bypass(onSaved))
+  const isPart = outcome === 'part'
 
   return (
-    <>
-      <FormBody focus={form.focus}>
-        <View style={surfaces.card}>
-          <PlannedSummary exam={exam} />
-        </View>
-        {outcome === 'part' && (
-          <InputField
-            {...form.typed('part')}
-            label={t('sitting.part')}
-            placeholder={t('sitting.partPlaceholder')}
-            autoCapitalize="sentences"
-            next="grade"
-          />
-        )}
-        {asksGrade(outcome) && (
-          <GradeField
-            {...form.typed('grade')}
-            label={t(outcome === 'part' ? 'sitting.partGrade' : 'sitting.refusedGrade')}
-            autoFocus={outcome === 'refused'}
-            lode={form.draft.lode}
-            onChangeLode={form.set.lode}
-            onSubmit={saveAndLeave}
-          />
-        )}
-        {outcome === 'refused' && <RefusedGrade exam={exam} draft={form.draft} />}
-        {isAttempt && <DateField {...form.typed('date')} label={t('sitting.date')} latestDay={latestDay} />}
-        <OptionalDateField
-          {...form.typed('next')}
-          label={t('sitting.next')}
-          after={isAttempt ? form.draft.date : null}
+    // The answer itself is unsaved, even before any field is edited.
+    <Form {...form} dirty saveID="save-sitting">
+      <Card>
+        <PlannedSummary exam={exam} />
+      </Card>
+      {isPart && (
+        <InputField
+          {...form.typed('part')}
+          label={t('sitting.part')}
+          placeholder={t('sitting.partPlaceholder')}
+          next="grade"
         />
-        {isAttempt && (
-          <AppText font="meta" color="textSecondary">
-            {t(outcome === 'part' ? 'sitting.partStays' : 'sitting.stays')}
-          </AppText>
-        )}
-      </FormBody>
-      <ActionBar>
-        <Button
-          testID="save-sitting"
-          label={t('common.save')}
-          onPress={saveAndLeave}
-          style={surfaces.growing}
+      )}
+      {asksGrade(outcome) && (
+        <GradeField
+          {...form.typed('grade')}
+          label={t(isPart ? 'sitting.partGrade' : 'sitting.refusedGrade')}
+          autoFocus={!isPart}
+          lode={form.draft.lode}
+          onChangeLode={form.set.lode}
+          onSubmit={() => form.save(close)}
         />
-      </ActionBar>
-      <LeaveConfirmation {...guard} save={save} />
-    </>
+      )}
+      {outcome === 'refused' && <RefusedGrade exam={exam} {...form.draft} />}
+      {isAttempt && <DateField {...form.typed('date')} label={t('sitting.date')} latestDay={latestDay} />}
+      <OptionalDateField
+        {...form.typed('next')}
+        label={t('sitting.next')}
+        after={isAttempt ? form.draft.date : null}
+      />
+      {isAttempt && <Caption>{t(isPart ? 'sitting.partStays' : 'sitting.stays')}</Caption>}
+    </Form>
   )
 }

@@ -17,12 +17,7 @@ export function StorageNotices() {
     <>
       {unreadable.length > 0 && <UnreadableNotice unreadable={unreadable} rescued={rescued} />}
       {awaitsCopy && (
-        <NoticePanel
-          testID="copy-unreadable"
-          tone="warning"
-          title={t('storage.copyTitle')}
-          text={t('storage.copyText')}
-        />
+        <NoticePanel testID="copy-unreadable" title={t('storage.copyTitle')} text={t('storage.copyText')} />
       )}
       {latest?.reason === 'diverged' && !latest.isDismissed && <DivergedNotice version={latest} />}
       {damaged.map((part) => (

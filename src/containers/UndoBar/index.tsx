@@ -1,16 +1,17 @@
 import type { TFunction } from 'i18next'
 import { useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
-import { AppText } from '@/components/basics/AppText'
+import { StyleSheet } from 'react-native'
+import { AppText, Caption } from '@/components/basics/AppText'
 import { Tappable } from '@/components/basics/Tappable'
 import { Announcement } from '@/components/feedback/Announcement'
-import { ToastFloor } from '@/components/layout/ToastFloor'
+import { Cell, surfaces } from '@/components/layout/Boxes'
+import { ToastFloor } from '@/components/layout/FootBars'
 import { showToast } from '@/components/overlays/Toasts'
 import { withErrorToast } from '@/containers/shared/record/withErrorToast'
 import { record, useRecord } from '@/store/record'
 import type { UndoStep } from '@/store/undo'
-import { colors, space, useTextWidth } from '@/theme'
+import { colors, space } from '@/theme'
 import { UndoTimer } from './UndoTimer'
 
 type Props = { onExamRestored?: (id: string) => void }
@@ -30,7 +31,6 @@ function Offer({ steps, onExamRestored }: Props & { steps: readonly UndoStep[] }
   const { t } = useTranslation()
   // Once it has been tapped, the offer waits until taking it succeeds.
   const [wanted, setWanted] = useState<UndoStep>()
-  const flexBasis = useTextWidth(130)
   const step = steps.at(-1)!
   const text = (part: Part) => undoText(t, step, part)
   // A second tap may come before the first is stored, and is meant for the step before it.
@@ -49,22 +49,20 @@ function Offer({ steps, onExamRestored }: Props & { steps: readonly UndoStep[] }
   }
 
   return (
-    <ToastFloor testID="undo-bar" style={styles.bar}>
+    <ToastFloor testID="undo-bar" style={[surfaces.trailing, styles.bar]}>
       {wanted !== step && <UndoTimer steps={steps} />}
-      <View style={[styles.text, { flexBasis }]}>
-        <Announcement color="onPrimary" numberOfLines={2}>
+      <Cell width={130} style={styles.text}>
+        <Announcement font="body" color="onPrimary" numberOfLines={2}>
           {text('title')}
         </Announcement>
         {steps.length > 1 && (
-          <AppText font="meta" color="tintStrong">
-            {t('undo.more', { count: steps.length - 1 })}
-          </AppText>
+          <Caption color="tintStrong">{t('undo.more', { count: steps.length - 1 })}</Caption>
         )}
-      </View>
+      </Cell>
       <Tappable
         testID="undo-delete"
         accessibilityHint={text('title')}
-        preventDoubleTap={steps.length === 1}
+        allowDoubleTap={steps.length > 1}
         onPress={() => void undo()}
         style={styles.undo}
       >
@@ -77,15 +75,7 @@ function Offer({ steps, onExamRestored }: Props & { steps: readonly UndoStep[] }
 }
 
 const styles = StyleSheet.create({
-  bar: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    paddingLeft: space.gutter,
-    paddingVertical: 2,
-    backgroundColor: colors.text
-  },
-  text: { flexGrow: 1, flexShrink: 1, paddingVertical: space.tight },
+  bar: { paddingLeft: space.gutter, paddingVertical: 2, backgroundColor: colors.text },
+  text: { paddingVertical: space.tight },
   undo: { justifyContent: 'center', paddingHorizontal: space.gutter }
 })

@@ -2,15 +2,13 @@ import { useState } from 'react'
 import { View } from 'react-native'
 import { EffectCard } from '@/containers/shared/forecast/EffectCard'
 import { withTriedGrades } from '@/domain/graduation/whatIf'
-import { useRecord } from '@/store/record'
+import { useOpenDegree } from '@/store/record'
 
 /** This leaves room for three lines of the sentence. */
 const USUAL_HEIGHT = 112
 
 export function TriedEffect() {
-  const exams = useRecord((state) => state.exams)
-  const plan = useRecord((state) => state.plan)
-  const requiredCredits = useRecord((state) => state.profile.requiredCredits)
+  const { exams, plan, profile } = useOpenDegree()
   // The card never shrinks, so that a shorter sentence does not move the stepper under the finger.
   const [minHeight, setMinHeight] = useState(USUAL_HEIGHT)
   return (
@@ -19,7 +17,7 @@ export function TriedEffect() {
         occasion="whatIf"
         before={{ exams, plan }}
         after={withTriedGrades(exams, plan)}
-        requiredCredits={requiredCredits}
+        requiredCredits={profile.requiredCredits}
         style={{ minHeight }}
       />
     </View>

@@ -1,11 +1,11 @@
+import { useNavigation } from '@react-navigation/native'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { FlatList, StyleSheet, View } from 'react-native'
-import { AppText } from '@/components/basics/AppText'
-import { Button } from '@/components/basics/Button'
-import { IconButton } from '@/components/basics/IconButton'
+import { Caption } from '@/components/basics/AppText'
+import { Button, IconButton } from '@/components/basics/Button'
 import { Message } from '@/components/feedback/Message'
-import { surfaces } from '@/components/layout/surfaces'
+import { surfaces } from '@/components/layout/Boxes'
 import { TitleBar } from '@/components/layout/TitleBar'
 import { useRowHeights } from '@/components/lists/useRowHeights'
 import { withErrorToast } from '@/containers/shared/record/withErrorToast'
@@ -13,7 +13,7 @@ import { isTried } from '@/domain/graduation/whatIf'
 import type { PlannedExam } from '@/domain/planned/plannedExam'
 import { soonestFirst } from '@/domain/planned/sittings'
 import { record, useRecord } from '@/store/record'
-import { colors, space, useLargeText } from '@/theme'
+import { space, useLargeText } from '@/theme'
 import { TriedEffect } from './TriedEffect'
 import { TriedRow } from './TriedRow'
 
@@ -22,8 +22,9 @@ const ROW_HEIGHT = 80
 
 const idOf = ({ id }: PlannedExam) => id
 
-export function WhatIf({ onAdd, onBack }: { onAdd: () => void; onBack: () => void }) {
+export function WhatIf() {
   const { t } = useTranslation()
+  const { navigate } = useNavigation()
   const planned = useRecord((state) => state.plan.planned)
   const rows = soonestFirst(planned).filter(({ graded }) => graded)
   // A new list forgets the text in its fields that is no grade yet.
@@ -39,14 +40,14 @@ export function WhatIf({ onAdd, onBack }: { onAdd: () => void; onBack: () => voi
   const clearProps = { testID: 'what-if-clear', label: t('whatIf.clear'), onPress: clear }
   // A large word would leave the title no room.
   const clearButton = hasLargeText ? (
-    <IconButton {...clearProps} icon="refresh-outline" />
+    <IconButton {...clearProps} icon="refresh-outline" color="text" size={22} />
   ) : (
     <Button {...clearProps} look="bare" />
   )
 
   return (
-    <View style={styles.page}>
-      <TitleBar title={t('whatIf.title')} onBack={onBack} action={rows.some(isTried) && clearButton} />
+    <>
+      <TitleBar title={t('whatIf.title')} action={rows.some(isTried) && clearButton} />
       {rows.length > 0 && !hasLargeText && (
         <View style={styles.pinned}>
           <TriedEffect />
@@ -75,13 +76,7 @@ export function WhatIf({ onAdd, onBack }: { onAdd: () => void; onBack: () => voi
             </View>
           ) : null
         }
-        ListFooterComponent={
-          rows.length > 0 ? (
-            <AppText font="meta" color="textSecondary" centred>
-              {t('whatIf.note')}
-            </AppText>
-          ) : null
-        }
+        ListFooterComponent={rows.length > 0 ? <Caption centred>{t('whatIf.note')}</Caption> : null}
         ListEmptyComponent={
           <Message
             testID="no-tries"
@@ -89,16 +84,20 @@ export function WhatIf({ onAdd, onBack }: { onAdd: () => void; onBack: () => voi
             title={t('whatIf.empty')}
             text={t('whatIf.emptyHint')}
           >
-            <Button testID="what-if-add" icon="add" label={t('planned.add')} onPress={onAdd} />
+            <Button
+              testID="what-if-add"
+              icon="add"
+              label={t('planned.add')}
+              onPress={() => navigate('PlannedExam')}
+            />
           </Message>
         }
       />
-    </View>
+    </>
   )
 }
 
 const styles = StyleSheet.create({
-  page: { flex: 1, backgroundColor: colors.page },
   pinned: { paddingHorizontal: space.gutter, paddingTop: space.medium },
   // FlatList does not count a gap in its rows' heights, and would stop short of the last ones.
   list: { paddingTop: space.medium, gap: 0 },

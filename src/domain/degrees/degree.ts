@@ -1,6 +1,7 @@
 import type { Exam } from '../exams/exam'
 import { oldestFirst } from '../exams/examOrder'
 import { EMPTY_PLAN, isPlanEmpty, type Plan } from '../graduation/plan'
+import type { ExamLists } from '../planned/plannedExam'
 import {
   type DegreeType,
   EMPTY_PROFILE,
@@ -24,6 +25,11 @@ export const DEGREE_PARTS = Object.keys(EMPTY_DEGREE) as DegreePart[]
 
 export const isDegreeEmpty = ({ exams, profile, plan }: DegreeValues) =>
   exams.length === 0 && isProfileEmpty(profile) && isPlanEmpty(plan)
+
+export const listsOf = ({ exams, plan }: Pick<DegreeValues, 'exams' | 'plan'>): ExamLists => ({
+  exams,
+  planned: plan.planned
+})
 
 export const examsOf = (degrees: readonly DegreeValues[]) =>
   degrees.length === 1 ? degrees[0]!.exams : degrees.flatMap(({ exams }) => exams)

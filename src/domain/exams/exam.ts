@@ -63,7 +63,8 @@ export const isInAverage = <Score extends Pick<ExamScore, 'grade' | 'inAverage'>
   exam: Score
 ): exam is Score & { grade: number } => exclusionOf(exam) === null
 
-export const isSwitchedOff = (exam: ExamScore) => exclusionOf(exam) === 'switchedOff'
+export const isSwitchedOff = (exam: Pick<ExamScore, 'grade' | 'inAverage'>) =>
+  exclusionOf(exam) === 'switchedOff'
 
 /** A recognised exam takes the place of a graded one, unless the student says otherwise. */
 export const replacesGraded = (exam: Partial<Pick<Course, 'resultKind' | 'replacesUngraded'>>) =>

@@ -81,3 +81,13 @@ export const isOpen = (question: Question, answers: Answers) =>
 /** One question for all these rows, or none if there are none. */
 export const questionOn = (kind: 'starred' | 'repeats' | 'parts', rows: { line: number }[]): Question[] =>
   rows[0] ? [{ kind, required: true, count: rows.length, line: rows[0].line }] : []
+
+/** Gives a column its meaning, which no other column then keeps. */
+export function columnAnswer(
+  { columns = {} }: Answers,
+  index: number,
+  meaning: Meaning | 'ignored'
+): Answers {
+  const others = Object.entries(columns).filter(([, chosen]) => chosen !== meaning)
+  return { columns: { ...Object.fromEntries(others), [index]: meaning === 'ignored' ? null : meaning } }
+}

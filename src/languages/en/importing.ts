@@ -80,7 +80,6 @@ export const importing = {
     },
     unanswered_one: 'Answer {{count}} question to append',
     unanswered_other: 'Answer {{count}} questions to append',
-    recordChanged: 'Your record has just changed, so nothing was imported. Check the rows again.',
     regrouped: 'The list was read again, without your changes to its rows.',
     takesPlace: 'Takes the place of “{{name}}”, which you had to take.',
     module_one: 'A module of “{{name}}”: {{count}} credit is still to take.',
@@ -120,7 +119,6 @@ export const importing = {
     skipped_one: '{{count}} line skipped',
     skipped_other: '{{count}} lines skipped',
     skippedHint: 'Headings, other text, totals and earlier attempts',
-    skippedMore: '…and {{more}} more',
     fillIn: {
       missing_one: 'This column is missing: {{columns}}.',
       missing_other: 'These columns are missing: {{columns}}.',

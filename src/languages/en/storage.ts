@@ -19,6 +19,7 @@ export const storage = {
     degreeGone: 'This degree has been deleted.',
     otherDegreeOpen: 'That degree is no longer open, so nothing was changed.',
     lastDegree: 'This is your only degree now, so it was not deleted.',
+    recordChanged: 'Your record has just changed, so nothing was imported. Check the rows again.',
     rulesClash:
       'These rules clash with those just saved in another tab. Nothing was changed. Open the rules again.'
   },

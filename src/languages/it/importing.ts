@@ -82,7 +82,6 @@ export const importing: typeof english = {
     },
     unanswered_one: 'Manca {{count}} risposta',
     unanswered_other: 'Mancano {{count}} risposte',
-    recordChanged: 'Il libretto è appena cambiato, quindi non è stato importato nulla. Ricontrolla le righe.',
     regrouped: 'L’elenco è stato riletto, senza le tue modifiche alle righe.',
     takesPlace: 'Prende il posto di “{{name}}”, che era da dare.',
     module_one: 'È un modulo di “{{name}}”: resta da dare {{count}} CFU.',
@@ -121,7 +120,6 @@ export const importing: typeof english = {
     skipped_one: '{{count}} riga saltata',
     skipped_other: '{{count}} righe saltate',
     skippedHint: 'Intestazioni, altro testo, totali e tentativi precedenti',
-    skippedMore: '…e altre {{more}}',
     fillIn: {
       missing_one: 'Manca questa colonna: {{columns}}.',
       missing_other: 'Mancano queste colonne: {{columns}}.',

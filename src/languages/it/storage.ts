@@ -22,6 +22,7 @@ export const storage: typeof english = {
     degreeGone: 'Questa carriera è stata eliminata.',
     otherDegreeOpen: 'Quella carriera non è più aperta, quindi non è cambiato nulla.',
     lastDegree: 'Ora è la tua unica carriera, quindi non è stata eliminata.',
+    recordChanged: 'Il libretto è appena cambiato, quindi non è stato importato nulla. Ricontrolla le righe.',
     rulesClash:
       'Queste regole sono in conflitto con quelle appena salvate in un’altra scheda. Non è cambiato nulla: riapri le regole.'
   },

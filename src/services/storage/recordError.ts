@@ -10,6 +10,7 @@ type RecordErrorCode =
   | Gone
   | 'linkChanged'
   | 'notesTooLong'
+  | 'recordChanged'
   | 'rulesClash'
   | 'otherDegreeOpen'
   | 'lastDegree'

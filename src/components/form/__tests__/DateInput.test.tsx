@@ -3,7 +3,7 @@ import '@/languages/i18n'
 import { Platform, TurboModuleRegistry } from 'react-native'
 import { AppFrame } from '../../layout/AppFrame'
 import { Dialog } from '../../overlays/Dialog'
-import { OptionalDateField } from '../OptionalDateField'
+import { OptionalDateField } from '../DateField'
 
 const androidDialog = TurboModuleRegistry.getEnforcing('RNCDatePicker')
 const onAndroid = Platform.OS === 'android'

@@ -1,4 +1,4 @@
-import { NavigationContainer } from '@react-navigation/native'
+import { NavigationContainer, NavigationContext } from '@react-navigation/native'
 import { fireEvent, render, screen } from '@testing-library/react-native'
 import '@/languages/i18n'
 import { threeExams } from '@/__tests__/support/builders'
@@ -6,7 +6,7 @@ import { recordStore } from '@/store/record'
 import { Charts } from '..'
 
 const exams = threeExams()
-const onOpenExam = jest.fn()
+const navigation = { navigate: jest.fn(), isFocused: () => true, addListener: () => () => undefined }
 const plot = () => screen.getByRole('adjustable')
 const swipe = (actionName) => fireEvent(plot(), 'accessibilityAction', { nativeEvent: { actionName } })
 const press = (element) => fireEvent.press(element, { nativeEvent: {} })
@@ -14,9 +14,14 @@ const finger = (name, x) =>
   fireEvent(plot(), name, { nativeEvent: { pageX: x + 37, pageY: 400, locationX: x, locationY: 90 } })
 
 beforeEach(() => {
-  onOpenExam.mockClear()
+  navigation.navigate.mockClear()
   recordStore.setState({ exams })
-  render(<Charts onOpenExam={onOpenExam} />, { wrapper: NavigationContainer })
+  render(
+    <NavigationContext value={navigation}>
+      <Charts />
+    </NavigationContext>,
+    { wrapper: NavigationContainer }
+  )
 })
 
 test('a screen reader steps along a line, and opens the exam there', () => {
@@ -28,7 +33,7 @@ test('a screen reader steps along a line, and opens the exam there', () => {
     text: 'Analisi I, 12 Feb 2024 · 9 credits, 30L. Weighted mean: 30.00'
   })
   press(screen.getByTestId('chart-point'))
-  expect(onOpenExam).toHaveBeenCalledWith(exams[0].id)
+  expect(navigation.navigate).toHaveBeenCalledWith('ExamForm', { examId: exams[0].id })
 })
 
 test('a screen reader steps through the bars, and opens one of their exams', () => {
@@ -38,7 +43,7 @@ test('a screen reader steps through the bars, and opens one of their exams', () 
   swipe('increment')
   expect(plot()).toHaveAccessibilityValue({ text: 'Course year 2: 1 exam' })
   press(screen.getByTestId('chart-exam'))
-  expect(onOpenExam).toHaveBeenCalledWith(exams[2].id)
+  expect(navigation.navigate).toHaveBeenCalledWith('ExamForm', { examId: exams[2].id })
 })
 
 test('a line answers as the finger lands, and a bar only once it lifts', () => {

@@ -1,44 +1,48 @@
-import { useState } from 'react'
+import { useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import { type LayoutChangeEvent, StyleSheet, View } from 'react-native'
 import { Rect } from 'react-native-svg'
-import { AppText } from '@/components/basics/AppText'
-import { colors } from '@/theme'
+import { Caption } from '@/components/basics/AppText'
+import { SectionTitle } from '@/components/basics/SectionTitle'
+import { Row, Stack, surfaces, WrappingRow } from '@/components/layout/Boxes'
+import { ExamLinks } from '@/containers/shared/exams/ExamLists'
+import { colors, space } from '@/theme'
 import type { BarModel, ChartName } from '../chartModels'
-import { barSummary, groupText } from '../chartText'
-import { barPlot } from '../geometry/barPlot'
+import { barSummary, groupText, groupTitle } from '../chartText'
+import { barColor, barPlot } from '../geometry/barPlot'
 import { usePlotFrame } from '../hooks/usePlotFrame'
-import { BarExams } from './BarExams'
 import { ChartCard } from './ChartCard'
-import { Legend } from './Legend'
 import { BarMarks } from './Marks'
 import { NO_STOP, PlotSlider } from './PlotSlider'
 
-type Props = {
-  name: ChartName
-  model: BarModel
-  onOpenExam: (id: string) => void
-  /** Says where on the page the list of a bar's exams has appeared. */
-  onListShown: (top: number) => void
-}
+/** The list of a bar's exams is at least as tall as its title and two exams, so the plot stays put when it shortens. */
+export const LIST_PEEK = 170
 
-export function BarChart({ name, model, onOpenExam, onListShown }: Props) {
+/** `onListShown` is told where on the page that list has appeared. */
+type Props = { name: ChartName; model: BarModel; onListShown: (top: number) => void }
+
+export function BarChart({ name, model, onListShown }: Props) {
   const { t } = useTranslation()
   const frame = usePlotFrame()
   const plot = barPlot(model, frame)
   const [chosen, setChosen] = useState(NO_STOP)
+  const hasShownList = useRef(false)
   // A course year goes when its last exam does.
   const selected = chosen < model.groups.length ? chosen : NO_STOP
   const group = model.groups[selected]
   const titles = [model.valueTitle, model.categoryTitle] as const
   const [above, below] = plot.along === 'x' ? titles : [titles[1], titles[0]]
 
+  function onListLayout({ nativeEvent }: LayoutChangeEvent) {
+    if (!hasShownList.current) onListShown(nativeEvent.layout.y)
+    hasShownList.current = true
+  }
+
   return (
     <>
-      <ChartCard title={t(`charts.name.${name}`)} about={t(`charts.about.${name}`)}>
+      <ChartCard name={name}>
         {model.legend && <Legend names={model.legend} />}
-        <AppText font="meta" color="textSecondary">
-          {above}
-        </AppText>
+        <Caption>{above}</Caption>
         <PlotSlider
           plot={plot}
           label={`${t(`charts.name.${name}`)}. ${barSummary(t, model)}`}
@@ -54,12 +58,29 @@ export function BarChart({ name, model, onOpenExam, onListShown }: Props) {
         </PlotSlider>
       </ChartCard>
       {group ? (
-        <BarExams model={model} group={group} onOpenExam={onOpenExam} onShown={onListShown} />
+        <Stack testID="chart-exams" onLayout={onListLayout} style={{ minHeight: LIST_PEEK }}>
+          <SectionTitle>{groupTitle(t, model, group)}</SectionTitle>
+          <ExamLinks key={group.label} testID="chart-exam" exams={[...group.exams].reverse()} />
+        </Stack>
       ) : (
-        <AppText font="meta" color="textSecondary" centred>
-          {t('charts.tapBar')}
-        </AppText>
+        <Caption centred>{t('charts.tapBar')}</Caption>
       )}
     </>
   )
 }
+
+const Legend = ({ names }: { names: string[] }) => (
+  <WrappingRow testID="chart-legend" style={styles.legend}>
+    {names.map((name, index) => (
+      <Row key={name} gap="tight" style={surfaces.shrinking}>
+        <View style={[styles.swatch, { backgroundColor: colors[barColor(index, names.length)] }]} />
+        <Caption style={surfaces.shrinking}>{name}</Caption>
+      </Row>
+    ))}
+  </WrappingRow>
+)
+
+const styles = StyleSheet.create({
+  legend: { justifyContent: 'flex-end', rowGap: space.tight },
+  swatch: { width: 10, height: 10, borderRadius: 3 }
+})

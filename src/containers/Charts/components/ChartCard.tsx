@@ -1,24 +1,20 @@
 import type { ReactNode } from 'react'
-import { StyleSheet, View } from 'react-native'
-import { AppText } from '@/components/basics/AppText'
-import { surfaces } from '@/components/layout/surfaces'
-import { space } from '@/theme'
+import { useTranslation } from 'react-i18next'
+import { AppText, Caption } from '@/components/basics/AppText'
+import { Card, Stack } from '@/components/layout/Boxes'
+import type { ChartName } from '../chartModels'
 
-export function ChartCard({ title, about, children }: { title: string; about: string; children: ReactNode }) {
+export function ChartCard({ name, children }: { name: ChartName; children: ReactNode }) {
+  const { t } = useTranslation()
   return (
-    <View style={[surfaces.card, styles.card]}>
-      <AppText role="heading" font="pageTitle">
-        {title}
-      </AppText>
-      <AppText font="meta" color="textSecondary" style={styles.about}>
-        {about}
-      </AppText>
+    <Card gap="small">
+      <Stack gap="line">
+        <AppText role="heading" font="pageTitle">
+          {t(`charts.name.${name}`)}
+        </AppText>
+        <Caption>{t(`charts.about.${name}`)}</Caption>
+      </Stack>
       {children}
-    </View>
+    </Card>
   )
 }
-
-const styles = StyleSheet.create({
-  card: { gap: space.small },
-  about: { marginTop: 2 - space.small }
-})

@@ -1,6 +1,6 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { AppText } from '@/components/basics/AppText'
+import { Caption } from '@/components/basics/AppText'
 import { colors } from '@/theme'
 import type { ChartName, LineModel } from '../chartModels'
 import { lineSummary, pointText } from '../chartText'
@@ -11,12 +11,10 @@ import { Dots, LineMarks, Rules } from './Marks'
 import { PlotSlider } from './PlotSlider'
 import { PointDetails } from './PointDetails'
 
-type Props = { name: ChartName; model: LineModel; onOpenExam: (id: string) => void }
-
 /** This is a hook of its own, so that a touch does not work the plot out again. */
 const useLinePlot = (model: LineModel) => linePlot(useTranslation().t, model, usePlotFrame())
 
-export function LineChart({ name, model, onOpenExam }: Props) {
+export function LineChart({ name, model }: { name: ChartName; model: LineModel }) {
   const { t } = useTranslation()
   // By id, so that it stays on its exam when the record changes. Without one it follows the newest.
   const [examId, setExamId] = useState<string>()
@@ -28,11 +26,9 @@ export function LineChart({ name, model, onOpenExam }: Props) {
   const grade = plot.grades.slice(selected, selected + 1)
 
   return (
-    <ChartCard title={t(`charts.name.${name}`)} about={t(`charts.about.${name}`)}>
-      <PointDetails model={model} index={selected} onOpenExam={onOpenExam} />
-      <AppText font="meta" color="textSecondary">
-        {t(`charts.axis.${model.figure}`)}
-      </AppText>
+    <ChartCard name={name}>
+      <PointDetails model={model} index={selected} />
+      <Caption>{t(`charts.axis.${model.figure}`)}</Caption>
       <PlotSlider
         plot={plot}
         label={`${t(`charts.name.${name}`)}. ${lineSummary(t, model)}`}
@@ -40,7 +36,6 @@ export function LineChart({ name, model, onOpenExam }: Props) {
         selected={selected}
         onSelect={(index) => setExamId(index === last ? undefined : model.points[index]!.exam.id)}
         textAt={(index) => pointText(t, model, index)}
-        followsTouch
         aimedAt={(at) => touchedDot(plot, at)}
       >
         <Rules rules={[{ x1: point.x, x2: point.x, y1: 0, y2: plot.base }]} color={colors.primarySoft} />

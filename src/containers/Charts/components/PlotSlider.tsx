@@ -2,9 +2,9 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native'
 import Svg from 'react-native-svg'
-import { AppText } from '@/components/basics/AppText'
-import { IconButton } from '@/components/basics/IconButton'
-import { surfaces } from '@/components/layout/surfaces'
+import { Caption } from '@/components/basics/AppText'
+import { IconButton } from '@/components/basics/Button'
+import { Row, surfaces } from '@/components/layout/Boxes'
 import { space } from '@/theme'
 import { nearestStop, type Plot, type Point } from '../geometry/plot'
 import { usePlotTouch } from '../hooks/usePlotTouch'
@@ -23,30 +23,21 @@ type Props = {
   onSelect: (index: number) => void
   /** This is what a screen reader says at a stop. */
   textAt: (index: number) => string
-  /** Selects as a finger lands and moves. Otherwise only a tap does, so that scrolling changes nothing. */
-  followsTouch?: boolean
-  /** Returns the stop that a tap aims at, if any. A drag goes by its position along the plot, so that it skips none. */
+  /**
+   * Returns the stop that a tap aims at, if any. With it, a finger selects as it lands and moves, by its position along
+   * the plot. Without it only a tap selects, so that scrolling changes nothing.
+   */
   aimedAt?: (at: Point) => number | undefined
   children: ReactNode
 }
 
 /** Shows a drawing whose points or bars are chosen by touch, by keys, by two buttons, or as a screen reader's slider. */
 export function PlotSlider(props: Props) {
-  const {
-    plot,
-    label,
-    axisTitle,
-    selected,
-    onSelect,
-    textAt,
-    followsTouch = false,
-    aimedAt,
-    children
-  } = props
+  const { plot, label, axisTitle, selected, onSelect, textAt, aimedAt, children } = props
   const { t } = useTranslation()
   const touch = usePlotTouch(
     (at, drags) => onSelect((drags ? undefined : aimedAt?.(at)) ?? nearestStop(plot, at)),
-    followsTouch
+    !!aimedAt
   )
   const count = plot.stops.length
   const stopAfter = (steps: number) => Math.max(0, Math.min(selected + steps, count - 1))
@@ -69,7 +60,9 @@ export function PlotSlider(props: Props) {
       icon={steps < 0 ? 'chevron-back' : 'chevron-forward'}
       color={stopAfter(steps) === selected ? 'tintStrong' : 'primary'}
       disabled={stopAfter(steps) === selected}
+      size={22}
       tabIndex={-1}
+      allowDoubleTap
       onPress={() => {
         onSelect(stopAfter(steps))
         AccessibilityInfo.announceForAccessibility(textAt(stopAfter(steps)))
@@ -107,13 +100,13 @@ export function PlotSlider(props: Props) {
           </Svg>
         </View>
       </View>
-      <View style={styles.foot}>
+      <Row gap="none" style={styles.foot}>
         {stepButton('previous', -1)}
-        <AppText font="meta" color="textSecondary" centred style={surfaces.fill}>
+        <Caption centred style={surfaces.fill}>
           {axisTitle}
-        </AppText>
+        </Caption>
         {stepButton('next', 1)}
-      </View>
+      </Row>
     </>
   )
 }
@@ -126,5 +119,5 @@ const styles = StyleSheet.create({
     })
   },
   // The buttons' targets reach into the card's padding.
-  foot: { flexDirection: 'row', alignItems: 'center', margin: -space.small }
+  foot: { margin: -space.small }
 })

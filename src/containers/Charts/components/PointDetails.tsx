@@ -1,81 +1,65 @@
+import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { AppText } from '@/components/basics/AppText'
+import { AppText, Caption } from '@/components/basics/AppText'
 import { Tappable } from '@/components/basics/Tappable'
-import { surfaces } from '@/components/layout/surfaces'
+import { Cell, surfaces, WrappingRow } from '@/components/layout/Boxes'
 import { dateText, resultText } from '@/languages/examText'
 import { decimalText } from '@/languages/figures'
-import { colors, radii, space, styleTextScale, useLargeText, useTextScale, useTextWidth } from '@/theme'
+import { colors, space, styleTextScale, useLargeText, useTextScale, useTextWidth } from '@/theme'
 import type { LineModel } from '../chartModels'
 import { changeText, pointText } from '../chartText'
 
-type Props = { model: LineModel; index: number; onOpenExam: (id: string) => void }
-
-/** This is a line of the name, at normal text size. */
-const NAME_LINE = 19
+const NAME_LINE_HEIGHT = 19
 
 /**
  * Shows the exam at a point of a line, and the figure after it.
  * No part takes its size from its text, or the plot below would move under the finger from one exam to the next.
  */
-export function PointDetails({ model, index, onOpenExam }: Props) {
+export function PointDetails({ model, index }: { model: LineModel; index: number }) {
   const { t } = useTranslation()
+  const { navigate } = useNavigation()
   const point = model.points[index]!
   const { exam } = point
   const hasLargeText = useLargeText()
   const nameLines = hasLargeText ? 3 : 2
-  const nameRoom = { flexBasis: useTextWidth(120), minHeight: nameLines * NAME_LINE * useTextScale() }
+  const details = [dateText(t, exam), `${t('form.grade')} ${resultText(t, exam)}`]
   // It stays above its figure, which large text pushes below the name.
-  const label = (
-    <AppText font="meta" color="textSecondary" style={styles.label}>
-      {t(`charts.figure.${model.figure}`)}
-    </AppText>
-  )
+  const label = <Caption style={surfaces.shrinking}>{t(`charts.figure.${model.figure}`)}</Caption>
   return (
     <Tappable
       testID="chart-point"
       aria-label={pointText(t, model, index)}
-      preventDoubleTap
-      onPress={() => onOpenExam(exam.id)}
-      style={styles.panel}
+      onPress={() => navigate('ExamForm', { examId: exam.id })}
+      style={[surfaces.panel, styles.panel]}
     >
-      <View style={[surfaces.wrappingRow, styles.row]}>
-        <AppText font="meta" color="textSecondary" style={[styles.exam, { flexBasis: useTextWidth(140) }]}>
-          {[dateText(t, exam), `${t('form.grade')} ${resultText(t, exam)}`].join(hasLargeText ? '\n' : ' · ')}
-        </AppText>
+      <WrappingRow style={styles.row}>
+        <Cell width={140}>
+          <Caption>{details.join(hasLargeText ? '\n' : ' · ')}</Caption>
+        </Cell>
         {!hasLargeText && label}
-      </View>
-      <View style={[surfaces.wrappingRow, styles.row]}>
-        <View style={[styles.exam, nameRoom]}>
+      </WrappingRow>
+      <WrappingRow style={styles.row}>
+        <Cell width={120} style={{ minHeight: nameLines * NAME_LINE_HEIGHT * useTextScale() }}>
           <AppText font="rowTitle" numberOfLines={nameLines} style={styles.name}>
             {exam.name}
           </AppText>
-        </View>
+        </Cell>
         <View style={[styles.figure, { minWidth: useTextWidth(72) }]}>
           {hasLargeText && label}
           <AppText testID="chart-value" font="figure" color="primary">
             {decimalText(t, point[model.figure])}
           </AppText>
-          <AppText font="meta" color="textSecondary">
-            {changeText(t, model, index) ?? t('charts.first')}
-          </AppText>
+          <Caption>{changeText(t, model, index) ?? t('charts.first')}</Caption>
         </View>
-      </View>
+      </WrappingRow>
     </Tappable>
   )
 }
 
 const styles = StyleSheet.create({
-  panel: {
-    gap: 2,
-    paddingHorizontal: space.medium,
-    paddingVertical: space.small,
-    borderRadius: radii.button,
-    backgroundColor: colors.tint
-  },
-  row: { justifyContent: 'flex-end', rowGap: 2 },
-  exam: { flexGrow: 1, flexShrink: 1 },
-  name: { lineHeight: NAME_LINE * styleTextScale },
-  label: { flexShrink: 1 },
+  panel: { gap: space.line, paddingVertical: space.small, backgroundColor: colors.tint },
+  row: { justifyContent: 'flex-end', rowGap: space.line },
+  name: { lineHeight: NAME_LINE_HEIGHT * styleTextScale },
   figure: { maxWidth: '100%', alignItems: 'flex-end' }
 })

@@ -1,52 +1,49 @@
+import { useNavigation } from '@react-navigation/native'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Sheet, SheetOption, SheetText } from '@/components/overlays/Sheet'
+import { PickerSheet } from '@/components/form/PickerField'
+import { Sheet, SheetOption } from '@/components/overlays/Sheet'
 import { withErrorToast } from '@/containers/shared/record/withErrorToast'
 import { MAX_DEGREES } from '@/domain/degrees/degree'
+import type { ExamDraft } from '@/domain/exams/examDraft'
 import { DEGREE_TYPES } from '@/domain/profile/profile'
 import { degreeName } from '@/languages/degreeText'
+import { afterPaint } from '@/services/scheduling'
 import { currentRecord, record } from '@/store/record'
 
-type Props = {
-  warning: string
-  /** Follows the opening of another degree, which closes this form. */
-  onOpened: () => void
-  onKeep: () => unknown
-  onClose: () => void
-}
+type Props = { warning: string; draft: ExamDraft; onKeep: () => unknown; onClose: () => void }
 
 /** Asks where an exam belongs that is dated after the open degree's graduation. */
-export function DegreeSheet({ warning, onOpened, onKeep, onClose }: Props) {
+export function DegreeSheet({ warning, draft, onKeep, onClose }: Props) {
   const { t } = useTranslation()
+  const { navigate } = useNavigation()
   const [{ degrees, degreeId }] = useState(currentRecord)
   const [isStarting, setStarting] = useState(false)
+  const detail = t('form.degree.continues')
 
+  /** Opening another degree closes every screen, so the form opens again once that degree's Home is there. */
   async function open(change: Promise<unknown>) {
-    if (await withErrorToast(change)) onOpened()
+    if (await withErrorToast(change)) afterPaint(() => navigate('ExamForm', { carried: draft }))
   }
 
   if (isStarting)
     return (
-      <Sheet title={t('degrees.start')} onClose={onClose}>
-        {DEGREE_TYPES.map((type) => (
-          <SheetOption
-            key={type}
-            testID={`newDegree-${type}`}
-            icon="school-outline"
-            label={t(`profile.degreeType.${type}`)}
-            onPress={() => open(record.startDegree(type))}
-          />
-        ))}
-      </Sheet>
+      <PickerSheet
+        field="newDegree"
+        label={t('degrees.start')}
+        values={DEGREE_TYPES}
+        labelOf={(type) => t(`profile.degreeType.${type}`)}
+        onChoose={(type) => open(record.startDegree(type))}
+        onClose={onClose}
+      />
     )
 
+  const start = () => setStarting(true)
   const keep = (
-    <SheetOption testID="degree-keep" icon="checkmark" label={t('form.degree.keep')} onPress={onKeep} />
+    <SheetOption testID="degree-keep" icon="checkmark" title={t('form.degree.keep')} onPress={onKeep} />
   )
-
   return (
-    <Sheet title={t('form.degree.title')} footer={keep} onClose={onClose}>
-      <SheetText>{warning}</SheetText>
+    <Sheet title={t('form.degree.title')} text={warning} footer={keep} onClose={onClose}>
       {degrees
         .filter(({ id }) => id !== degreeId)
         .map(({ id }) => (
@@ -54,8 +51,8 @@ export function DegreeSheet({ warning, onOpened, onKeep, onClose }: Props) {
             key={id}
             testID="degree-option"
             icon="school-outline"
-            label={degreeName(t, degrees, id)}
-            detail={t('form.degree.continues')}
+            title={degreeName(t, degrees, id)}
+            detail={detail}
             onPress={() => open(record.openDegree(id))}
           />
         ))}
@@ -63,9 +60,9 @@ export function DegreeSheet({ warning, onOpened, onKeep, onClose }: Props) {
         <SheetOption
           testID="degree-start"
           icon="add"
-          label={t('degrees.start')}
-          detail={t('form.degree.continues')}
-          onPress={() => setStarting(true)}
+          title={t('degrees.start')}
+          detail={detail}
+          onPress={start}
         />
       )}
     </Sheet>

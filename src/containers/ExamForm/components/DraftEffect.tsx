@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
-import { AppText } from '@/components/basics/AppText'
+import { StyleSheet } from 'react-native'
+import { Caption } from '@/components/basics/AppText'
 import { Button } from '@/components/basics/Button'
-import { surfaces } from '@/components/layout/surfaces'
+import { Panel } from '@/components/layout/Boxes'
 import { EffectCard } from '@/containers/shared/forecast/EffectCard'
 import type { DegreeValues } from '@/domain/degrees/degree'
 import { openQuestion } from '@/domain/graduation/forecast'
@@ -25,12 +25,12 @@ export function DraftEffect({ degree, preview, onChooseLink, onRefuse }: Props) 
   const { requiredCredits } = degree.profile
   if (!preview)
     return (
-      <View testID="grade-effect" style={surfaces.panel}>
-        <AppText font="meta" color="textSecondary">
-          {t('form.effectPending')}
-        </AppText>
-      </View>
+      <Panel testID="grade-effect">
+        <Caption>{t('form.effectPending')}</Caption>
+      </Panel>
     )
+  const asksLink = onChooseLink && !openQuestion(degree.plan, requiredCredits)
+  const action = { look: 'bare', style: styles.action } as const
   return (
     <EffectCard
       occasion="saving"
@@ -38,23 +38,11 @@ export function DraftEffect({ degree, preview, onChooseLink, onRefuse }: Props) 
       after={sideOf(preview, degree.plan)}
       requiredCredits={onChooseLink ? null : requiredCredits}
     >
-      {onChooseLink && !openQuestion(degree.plan, requiredCredits) && (
-        <Button
-          testID="effect-link"
-          look="bare"
-          label={t('link.forVerdict')}
-          onPress={onChooseLink}
-          style={styles.action}
-        />
+      {asksLink && (
+        <Button {...action} testID="effect-link" label={t('link.forVerdict')} onPress={onChooseLink} />
       )}
       {onRefuse && (
-        <Button
-          testID="refuse-grade"
-          look="bare"
-          label={t('sitting.refuse')}
-          onPress={onRefuse}
-          style={styles.action}
-        />
+        <Button {...action} testID="refuse-grade" label={t('sitting.refuse')} onPress={onRefuse} />
       )}
     </EffectCard>
   )

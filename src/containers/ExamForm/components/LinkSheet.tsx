@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next'
 import { useTranslation } from 'react-i18next'
-import { Sheet, SheetOption, SheetText } from '@/components/overlays/Sheet'
-import { ShowMore } from '@/containers/shared/exams/ShowMore'
+import { Sheet, SheetOption } from '@/components/overlays/Sheet'
+import { ShowMore } from '@/containers/shared/exams/ExamLists'
 import {
   creditsShort,
   linkOptions,
@@ -62,23 +62,28 @@ export function LinkSheet({ form, question, onChoose, onClose }: Props) {
     <SheetOption
       testID="link-none"
       icon="add"
-      label={t('link.noneOfThese')}
+      title={t('link.noneOfThese')}
       detail={t('link.none')}
       selected={isSelected(NO_LINK)}
       onPress={() => onChoose(NO_LINK)}
     />
   )
 
+  const reason = question && t(`link.why.${question}`, { name: draft.name.trim(), required })
   return (
-    <Sheet title={t(question ? 'link.questionTitle' : 'link.title')} footer={none} onClose={onClose}>
-      {question && <SheetText>{t(`link.why.${question}`, { name: draft.name.trim(), required })}</SheetText>}
+    <Sheet
+      title={t(question ? 'link.questionTitle' : 'link.title')}
+      text={reason}
+      footer={none}
+      onClose={onClose}
+    >
       <ShowMore exams={targets}>
         {(target) => (
           <SheetOption
             key={examOf(target)!.id}
             testID="link-option"
             icon={target.replaced ? 'repeat' : 'link'}
-            label={examOf(target)!.name}
+            title={examOf(target)!.name}
             detail={detailOf(t, target, form)}
             selected={isSelected(target)}
             onPress={() => onChoose(target)}

@@ -1,27 +1,21 @@
 import { useTranslation } from 'react-i18next'
-import { RadioField } from '@/components/form/RadioField'
-
-const CHOICES = ['keep', 'end'] as const
-
-type Props = {
-  /** These are the credits of the linked exam to take that this pass does not cover. */
-  count: number
-  ends: boolean
-  onChange: (ends: boolean) => void
-}
+import { RadioField } from '@/components/form/RadioGroup'
+import { creditsShort } from '@/domain/saving/examEntry'
+import type { EntryForm } from '../hooks/useEntryForm'
 
 /** A pass with fewer credits than planned is a module, unless the plan was simply wrong about them. */
-export function ModuleChoice({ count, ends, onChange }: Props) {
+export function ModuleChoice({ form: { draft, context, set } }: { form: EntryForm }) {
   const { t } = useTranslation()
+  const count = creditsShort(draft, context.original)
   if (count === 0) return null
   return (
-    <RadioField
+    <RadioField<'keep' | 'end'>
       field="module"
       label={t('link.module.label', { count })}
-      values={CHOICES}
-      labelOf={(choice) => (choice === 'keep' ? t('link.module.keep', { count }) : t('link.module.end'))}
-      selected={ends ? 'end' : 'keep'}
-      onChoose={(choice) => onChange(choice === 'end')}
+      values={['keep', 'end']}
+      labelOf={(choice) => t(`link.module.${choice}`, { count })}
+      selected={draft.endsPlanned ? 'end' : 'keep'}
+      onChoose={(choice) => set.endsPlanned(choice === 'end')}
     />
   )
 }

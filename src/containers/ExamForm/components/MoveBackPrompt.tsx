@@ -1,6 +1,6 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { AppText } from '@/components/basics/AppText'
+import { Caption } from '@/components/basics/AppText'
 import { Toggle } from '@/components/form/Toggle'
 import { Question } from '@/components/overlays/Confirmation'
 import { Dialog } from '@/components/overlays/Dialog'
@@ -9,6 +9,7 @@ import { withErrorToast } from '@/containers/shared/record/withErrorToast'
 import { type Exam, gradeText } from '@/domain/exams/exam'
 import { namesakesOf } from '@/domain/exams/examMatching'
 import { amountText } from '@/languages/graduationText'
+import { joinSentences } from '@/languages/sentence'
 import { currentRecord, record } from '@/store/record'
 
 type Props = {
@@ -19,23 +20,21 @@ type Props = {
   onClose: () => void
 }
 
-export function MoveBackPrompt(props: Props) {
-  return (
-    <Dialog onDismiss={props.onClose}>
-      <MoveBack {...props} />
-    </Dialog>
-  )
-}
+export const MoveBackPrompt = (props: Props) => (
+  <Dialog onDismiss={props.onClose}>
+    <MoveBack {...props} />
+  </Dialog>
+)
 
 function MoveBack({ exam, edited, onMoved, onClose }: Props) {
   const { t } = useTranslation()
   const { grade } = exam
   const [asRefused, setAsRefused] = useState(false)
   const [namesake] = useState(() => namesakesOf(currentRecord().plan.planned, exam.name)[0])
-  const notes = [
+  const notes = joinSentences(
     namesake && t('planned.alsoPlanned', { credits: amountText(t, 'credits', namesake.credits) }),
     edited && t('planned.unsavedEdits')
-  ].filter(Boolean)
+  )
 
   async function move() {
     const moved = await withErrorToast(record.moveBack(exam.id, asRefused))
@@ -60,11 +59,7 @@ function MoveBack({ exam, edited, onMoved, onClose }: Props) {
           onChange={setAsRefused}
         />
       )}
-      {notes.length > 0 && (
-        <AppText font="meta" color="warning">
-          {notes.join(' ')}
-        </AppText>
-      )}
+      {notes !== '' && <Caption color="warning">{notes}</Caption>}
     </Question>
   )
 }

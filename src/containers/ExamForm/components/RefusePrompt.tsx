@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next'
 import { AppText } from '@/components/basics/AppText'
-import { OptionalDateField } from '@/components/form/OptionalDateField'
+import { OptionalDateField } from '@/components/form/DateField'
 import { Question } from '@/components/overlays/Confirmation'
 import { Dialog } from '@/components/overlays/Dialog'
-import { nextSittingError } from '@/containers/shared/examFields/nextSittingError'
+import { nextSittingError } from '@/containers/shared/examFields/examErrorText'
 import { RefusalEffect } from '@/containers/shared/forecast/RefusalEffect'
 import type { CalendarDay } from '@/domain/calendarDay'
 import type { DegreeValues } from '@/domain/degrees/degree'
@@ -22,13 +22,11 @@ type Props = {
   onClose: () => void
 }
 
-export function RefusePrompt(props: Props) {
-  return (
-    <Dialog atTop onDismiss={props.onClose}>
-      <Refusal {...props} />
-    </Dialog>
-  )
-}
+export const RefusePrompt = (props: Props) => (
+  <Dialog position="top" onDismiss={props.onClose}>
+    <Refusal {...props} />
+  </Dialog>
+)
 
 function Refusal({ degree, entered: { details, choices }, onRefuse, onClose }: Props) {
   const { t } = useTranslation()

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next'
 import { ScrollView, StyleSheet } from 'react-native'
-import { AppText } from '@/components/basics/AppText'
+import { AppText, Caption } from '@/components/basics/AppText'
 import { Tappable } from '@/components/basics/Tappable'
 import type { PlannedExam } from '@/domain/planned/plannedExam'
 import { amountText } from '@/languages/graduationText'
@@ -12,7 +12,7 @@ type Props = { exams: readonly PlannedExam[]; onChoose: (exam: PlannedExam) => v
 
 export function Suggestions({ exams, onChoose }: Props) {
   const { t } = useTranslation()
-  const maxWidth = useTextWidth(220)
+  const chipStyle = [styles.chip, { maxWidth: useTextWidth(220) }]
   return (
     <ScrollView
       testID="suggestions"
@@ -24,19 +24,11 @@ export function Suggestions({ exams, onChoose }: Props) {
       contentContainerStyle={styles.chips}
     >
       {exams.slice(0, MAX_SUGGESTIONS).map((exam) => (
-        <Tappable
-          key={exam.id}
-          testID="suggestion"
-          preventDoubleTap
-          onPress={() => onChoose(exam)}
-          style={[styles.chip, { maxWidth }]}
-        >
+        <Tappable key={exam.id} testID="suggestion" onPress={() => onChoose(exam)} style={chipStyle}>
           <AppText font="label" color="primary" numberOfLines={1}>
             {exam.name}
           </AppText>
-          <AppText font="meta" color="textSecondary">
-            {amountText(t, 'credits', exam.credits)}
-          </AppText>
+          <Caption>{amountText(t, 'credits', exam.credits)}</Caption>
         </Tappable>
       ))}
     </ScrollView>

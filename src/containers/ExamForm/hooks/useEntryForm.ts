@@ -1,6 +1,6 @@
 import { useState } from 'react'
+import { useLatestDay, validateDraft } from '@/containers/shared/examFields/examDraftForm'
 import { examErrorText } from '@/containers/shared/examFields/examErrorText'
-import { useLatestDay, validateDraft } from '@/containers/shared/examFields/useExamDraft'
 import { dayOf } from '@/domain/calendarDay'
 import type { DegreeValues } from '@/domain/degrees/degree'
 import type { Exam, ExamDetails } from '@/domain/exams/exam'
@@ -47,13 +47,8 @@ function startingEntry(original?: Exam, passed?: PlannedExam) {
 function validateEntry(entry: ExamEntry, original?: Exam): Validated<Entered, ExamEntry> {
   const { value: details, errors } = validateDraft(fieldsOf(entry), original)
   if (errors) return { errors }
-  return {
-    value: {
-      entry,
-      details,
-      choices: { link: linkOf(entry, original), removedAttempts: entry.removedAttempts }
-    }
-  }
+  const choices = { link: linkOf(entry, original), removedAttempts: entry.removedAttempts }
+  return { value: { entry, details, choices } }
 }
 
 /** Holds the form's fields and its link. It edits `original`, or starts from the exam to take that the student has `passed`. */

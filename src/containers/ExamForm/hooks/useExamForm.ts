@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { showToast } from '@/components/overlays/Toasts'
 import { useHasOverlay } from '@/components/overlays/useOverlay'
 import { useSaveAndAdd } from '@/containers/shared/examFields/useSaveAndAdd'
+import { useFrozenRecord } from '@/containers/shared/record/useFrozenRecord'
 import type { CalendarDay } from '@/domain/calendarDay'
 import type { Exam } from '@/domain/exams/exam'
 import { blankDraft, type ExamDraft } from '@/domain/exams/examDraft'
@@ -11,10 +12,11 @@ import { plannedCourse } from '@/domain/planned/plannedExams'
 import { entryOf, linkQuestionOf } from '@/domain/saving/examEntry'
 import { savingOf } from '@/domain/saving/saveExam'
 import { leadingMeanText } from '@/languages/figures'
+import { record } from '@/store/record'
+import { openIn } from '@/store/recordQueue'
 import { type Entered, useEntryForm } from './useEntryForm'
 import { usePreview } from './usePreview'
 import { useSaveQuestions } from './useSaveQuestions'
-import { useShownDegree } from './useShownDegree'
 
 export type ExamFormStart = {
   /** This is the exam to edit, as it was when the form opened. It is absent for a new one. */
@@ -27,7 +29,7 @@ export type ExamFormStart = {
 
 export function useExamForm({ original, passed, carried }: ExamFormStart) {
   const { t } = useTranslation()
-  const { degree, store, follow } = useShownDegree()
+  const { shown: degree, store, follow } = useFrozenRecord(openIn)
   const fields = useEntryForm(degree, original, passed)
   const { submit, ...questions } = useSaveQuestions(fields)
   const form = { ...fields, submit }
@@ -47,7 +49,7 @@ export function useExamForm({ original, passed, carried }: ExamFormStart) {
   useLayoutEffect(() => enterCarried(), [])
 
   async function write(id: string, { details, choices }: Entered) {
-    const after = await store({ ...savingOf(id, details, original), ...choices })
+    const after = await store(record.saveExam({ ...savingOf(id, details, original), ...choices }))
     if (after) {
       const isNewLode = details.lode && !original?.lode
       const text = t(isNewLode ? 'form.savedLode' : 'form.saved', { name: details.name })
@@ -65,7 +67,7 @@ export function useExamForm({ original, passed, carried }: ExamFormStart) {
 
   /** Resolves to the id of the exam that now has the attempt, or to undefined if nothing was stored. */
   async function refuse({ details, choices }: Entered, next: CalendarDay | null) {
-    const after = await store({ id, details, ...choices, refusal: { next } })
+    const after = await store(record.saveExam({ id, details, ...choices, refusal: { next } }))
     if (after) showToast('success', t('sitting.noted', { name: after.saved.name }))
     return after?.saved.id
   }

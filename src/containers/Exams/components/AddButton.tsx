@@ -1,24 +1,13 @@
 import { StyleSheet } from 'react-native'
-import { IconButton } from '@/components/basics/IconButton'
-import { ToastFloor } from '@/components/layout/ToastFloor'
+import { type ButtonProps, IconButton } from '@/components/basics/Button'
+import { ToastFloor } from '@/components/layout/FootBars'
 import { colors, floatingShadow, sizes, space } from '@/theme'
 
-export function AddButton({ label, onPress }: { label: string; onPress: () => void }) {
-  return (
-    <ToastFloor style={styles.corner}>
-      <IconButton
-        testID="add-exam"
-        label={label}
-        icon="add"
-        color="onPrimary"
-        size={30}
-        preventDoubleTap
-        onPress={onPress}
-        style={styles.button}
-      />
-    </ToastFloor>
-  )
-}
+export const AddButton = (button: ButtonProps) => (
+  <ToastFloor style={styles.corner}>
+    <IconButton {...button} icon="add" color="onPrimary" size={30} style={styles.button} />
+  </ToastFloor>
+)
 
 const styles = StyleSheet.create({
   corner: {

@@ -1,42 +1,31 @@
 import type { ReactElement, ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { FlatList, Platform, StyleSheet, View, type ViewStyle } from 'react-native'
+import { FlatList, type ListRenderItem, Platform, StyleSheet, View, type ViewStyle } from 'react-native'
 import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler'
 import { Message } from '@/components/feedback/Message'
-import { surfaces } from '@/components/layout/surfaces'
+import { Stack, surfaces } from '@/components/layout/Boxes'
 import { StorageNotices } from '@/containers/StorageNotices'
 import { space } from '@/theme'
-import { ADD_BUTTON_ROOM, useRowScrolling } from '../hooks/useRowScrolling'
-import type { RowSwipe } from '../hooks/useRowSwipe'
+import { ADD_BUTTON_ROOM, type RowScrolling, useRowScrolling } from '../hooks/useRowScrolling'
 import type { RowProps } from './SwipeRow'
 
-export type ListProps = {
-  query: string
+type Props<Item> = RowScrolling<Item> & {
+  renderRow: (row: RowProps<Item>, index: number) => ReactElement
   openId: string | null
-  revealId?: string
-  swipe: RowSwipe
   /** It stands above the rows. */
   note: ReactNode
-  onRevealed: () => void
   onDelete: (id: string) => void
 }
 
-type Props<Row> = ListProps & {
-  rows: readonly Row[]
-  renderRow: (row: RowProps<Row>, index: number) => ReactElement
-  onEdit: (id: string) => void
-}
-
-export function ExamRows<Row extends { id: string }>(props: Props<Row>) {
-  const { rows, renderRow, query, openId, revealId, swipe, note, onRevealed, onEdit, onDelete } = props
+export function ExamRows<Item extends { id: string }>(props: Props<Item>) {
+  const { rows, renderRow, openId, revealId, swipe, note, onDelete } = props
   const { t } = useTranslation()
-  const { list, listProps, measureRow, measureHeader } = useRowScrolling({
-    rows,
-    query,
-    revealId,
-    onRevealed,
-    onScroll: swipe.close
-  })
+  const { list, listProps, measureRow: onMeasure, measureHeader } = useRowScrolling(props)
+  const renderItem: ListRenderItem<Item> = ({ item: exam, index }) =>
+    renderRow(
+      { exam, open: exam.id === openId, highlighted: exam.id === revealId, swipe, onDelete, onMeasure },
+      index
+    )
 
   return (
     <GestureHandlerRootView style={surfaces.fill}>
@@ -51,26 +40,14 @@ export function ExamRows<Row extends { id: string }>(props: Props<Row>) {
             {...listProps}
             testID="exam-list"
             data={rows}
-            renderItem={({ item, index }) =>
-              renderRow(
-                {
-                  exam: item,
-                  open: item.id === openId,
-                  highlighted: item.id === revealId,
-                  swipe,
-                  onEdit,
-                  onDelete,
-                  onMeasure: measureRow
-                },
-                index
-              )
-            }
+            renderItem={renderItem}
             ListHeaderComponent={
-              <View onLayout={measureHeader} style={styles.header}>
+              // The empty last child makes the gap appear under the notices only when there are some.
+              <Stack gap="tiles" onLayout={measureHeader}>
                 <StorageNotices />
                 {note}
                 <View />
-              </View>
+              </Stack>
             }
             ListEmptyComponent={
               <Message testID="no-matches" picture="search-outline" title={t('list.noMatches')} />
@@ -91,7 +68,5 @@ const styles = StyleSheet.create({
     paddingBottom: ADD_BUTTON_ROOM,
     // A browser applies the detector's setting only outside the scrolling view.
     ...Platform.select({ web: { touchAction: 'pan-y' } as ViewStyle })
-  },
-  // The empty last child makes the gap appear under the notices only when there are some.
-  header: { gap: space.tiles }
+  }
 })

@@ -1,37 +1,35 @@
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg'
-import { Button } from '@/components/basics/Button'
+import { Button, type ButtonProps } from '@/components/basics/Button'
 import { Message } from '@/components/feedback/Message'
+import { useListSources } from '@/containers/shared/record/useListSources'
 import { colors } from '@/theme'
 
-type Props = { onAdd: () => void; onImport: () => unknown; onRestore: () => unknown; onPaste: () => void }
+export function NoExams(add: ButtonProps) {
+  const { t } = useTranslation()
+  const { paste, file, backup } = useListSources()
+  const drawing = <BlankRecordBook />
+  return (
+    <Message testID="no-exams" picture={{ drawing }} title={t('list.empty')} text={t('list.emptyHint')}>
+      <Button {...add} icon="add" />
+      <Button testID="empty-paste" look="tinted" {...paste} />
+      <Button testID="empty-import" look="tinted" {...file} />
+      <Button testID="empty-restore" look="bare" label={backup.label} onPress={backup.onPress} />
+    </Message>
+  )
+}
 
-export function NoExams({ onAdd, onImport, onRestore, onPaste }: Props) {
+export function NoPlanned(add: ButtonProps) {
   const { t } = useTranslation()
   return (
     <Message
-      testID="no-exams"
-      picture={{ drawing: <BlankRecordBook /> }}
-      title={t('list.empty')}
-      text={t('list.emptyHint')}
+      testID="no-planned"
+      picture="calendar-outline"
+      title={t('planned.empty')}
+      text={t('planned.emptyHint')}
     >
-      <Button testID="add-exam" icon="add" label={t('list.add')} onPress={onAdd} />
-      <Button
-        testID="empty-paste"
-        look="tinted"
-        icon="clipboard-outline"
-        label={t('list.paste')}
-        onPress={onPaste}
-      />
-      <Button
-        testID="empty-import"
-        look="tinted"
-        icon="download-outline"
-        label={t('list.import')}
-        onPress={onImport}
-      />
-      <Button testID="empty-restore" look="bare" label={t('restore.open')} onPress={onRestore} />
+      <Button {...add} icon="add" />
     </Message>
   )
 }

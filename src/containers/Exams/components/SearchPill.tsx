@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
+import { IconButton } from '@/components/basics/Button'
 import { Icon } from '@/components/basics/Icon'
-import { IconButton } from '@/components/basics/IconButton'
 import { Input } from '@/components/form/Input'
 import { sizes, space } from '@/theme'
 
@@ -25,14 +25,12 @@ export function SearchPill({ query, onChange, onFocus }: Props) {
         style={[styles.input, query !== '' && styles.clearable]}
       />
       <View style={styles.magnifier}>
-        <Icon name="search" color="textSecondary" size={18} />
+        <Icon name="search" size={18} />
       </View>
       {query !== '' && (
         <IconButton
           label={t('list.clearSearch')}
           icon="close-circle"
-          color="textSecondary"
-          size={20}
           onPress={() => onChange('')}
           style={styles.clear}
         />

@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 're
 import { type FlatList, type FlatListProps, Platform } from 'react-native'
 import { useRowHeights } from '@/components/lists/useRowHeights'
 import { sizes, space, useTextScale } from '@/theme'
+import type { RowSwipe } from './useRowSwipe'
 
 const ROWS_IN_SIGHT = 8
 const REVEAL_MS = 1200
@@ -11,22 +12,17 @@ export const ADD_BUTTON_ROOM = sizes.floatingButton + space.gutter + space.small
 
 const idOf = ({ id }: { id: string }) => id
 
-type Options<Row> = {
+export type RowScrolling<Row> = {
   rows: readonly Row[]
   query: string
   revealId?: string
   onRevealed: () => void
-  onScroll: () => void
+  swipe: RowSwipe
 }
 
 /** Starts each search at the top, and holds the exam to reveal in view while the rows around it are measured. */
-export function useRowScrolling<Row extends { id: string }>({
-  rows,
-  query,
-  revealId,
-  onRevealed,
-  onScroll
-}: Options<Row>) {
+export function useRowScrolling<Row extends { id: string }>(options: RowScrolling<Row>) {
+  const { rows, query, revealId, onRevealed, swipe } = options
   const list = useRef<FlatList<Row>>(null)
   const scrollTop = useRef(0)
   const [listHeight, setListHeight] = useState(0)
@@ -77,7 +73,7 @@ export function useRowScrolling<Row extends { id: string }>({
       if (nativeEvent.contentOffset.y === scrollTop.current) return
       scrollTop.current = nativeEvent.contentOffset.y
       setScrolledOn(rows)
-      onScroll()
+      swipe.close()
     }
   } satisfies Partial<FlatListProps<Row>>
 

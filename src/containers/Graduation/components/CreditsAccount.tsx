@@ -1,6 +1,6 @@
 import { Fragment } from 'react'
 import { useTranslation } from 'react-i18next'
-import { AppText } from '@/components/basics/AppText'
+import { Caption } from '@/components/basics/AppText'
 import type { DegreeCredits } from '@/domain/graduation/degreeCredits'
 import type { ColorName } from '@/theme'
 
@@ -11,18 +11,18 @@ export function CreditsAccount({ credits, color }: { credits: DegreeCredits; col
   const { t } = useTranslation()
   const parts = PARTS.filter((part) => part === 'passed' || credits[part] > 0)
   return (
-    <AppText testID="credits-account" font="meta" color={color}>
+    <Caption testID="credits-account" color={color}>
       {`${t('form.credits')}: `}
       {parts.map((part, index) => (
         <Fragment key={part}>
           {index > 0 && ' + '}
-          <AppText testID={part === 'rest' ? 'graduation-rest' : undefined} font="meta" color={color}>
+          <Caption testID={part === 'rest' ? 'graduation-rest' : undefined} color={color}>
             {credits[part]}
-          </AppText>
+          </Caption>
           {` ${t(`graduation.credits.${part}`)}`}
         </Fragment>
       ))}
       {parts.length > 1 && ` = ${credits.total}`}
-    </AppText>
+    </Caption>
   )
 }

@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
-import { AppText } from '@/components/basics/AppText'
-import { InfoDialog } from '@/components/overlays/InfoDialog'
+import { AppText, Caption } from '@/components/basics/AppText'
+import { Panel, Stack } from '@/components/layout/Boxes'
+import { InfoDialog } from '@/components/overlays/Dialog'
 import { useForecast } from '@/containers/shared/forecast/useForecast'
-import { colors, radii, space } from '@/theme'
 import type { Figure } from '../figures'
 import { workingOf } from '../workingSteps'
 import { CreditsAccount } from './CreditsAccount'
@@ -22,34 +21,18 @@ export function FigureDetails({ figure, onClose }: { figure: Figure; onClose: ()
       <AppText color="textSecondary">{working?.intro ?? t('working.noGrades')}</AppText>
       {coversDegree && <CreditsAccount credits={forecast.credits} color="textSecondary" />}
       {working && (
-        <View testID="working" style={styles.steps}>
+        <Panel testID="working" gap="medium">
           {working.steps.map(({ label, lines }) => (
-            <View key={label} style={styles.step}>
-              <AppText font="meta" color="textSecondary">
-                {label}
-              </AppText>
+            <Stack key={label} gap="line">
+              <Caption>{label}</Caption>
               <AppText font="control" color="primary">
                 {lines.join('\n')}
               </AppText>
-            </View>
+            </Stack>
           ))}
-        </View>
+        </Panel>
       )}
-      {!!working?.note && (
-        <AppText font="meta" color="textSecondary">
-          {working.note}
-        </AppText>
-      )}
+      {!!working?.note && <Caption>{working.note}</Caption>}
     </InfoDialog>
   )
 }
-
-const styles = StyleSheet.create({
-  steps: {
-    gap: space.medium,
-    padding: space.medium,
-    borderRadius: radii.button,
-    backgroundColor: colors.tint
-  },
-  step: { gap: 2 }
-})

@@ -1,21 +1,21 @@
 import { useTranslation } from 'react-i18next'
 import { AppText } from '@/components/basics/AppText'
 import { Tappable } from '@/components/basics/Tappable'
-import { Hero } from '@/components/layout/Hero'
+import { Hero } from '@/components/layout/Boxes'
 import type { DegreeCredits } from '@/domain/graduation/degreeCredits'
 import { useAnnouncement } from '@/hooks/useAnnouncement'
 import { type Sentence, sentenceText } from '@/languages/sentence'
 import { creditsWarning } from '@/languages/verdictText'
-import { HERO_MAX_SCALE, useTextScale } from '@/theme'
+import { useTextScale } from '@/theme'
 import type { FigureName } from '../figures'
 import { CreditsAccount } from './CreditsAccount'
-import type { ExplainProps } from './FigureButton'
 
-type Props = ExplainProps & {
+type Props = {
   name: FigureName
   sentence: Sentence
   /** They are given once there is an answer that they bear on. */
-  credits?: DegreeCredits
+  credits: DegreeCredits | null
+  onExplain: () => void
 }
 
 /** Gives the answer once, as a sentence around its figure. */
@@ -31,18 +31,12 @@ export function ForecastHero({ name, sentence, credits, onExplain }: Props) {
         testID="graduation-lead"
         aria-live="polite"
         accessibilityHint={t('home.tapHint')}
-        preventDoubleTap
-        onPress={() => onExplain(name)}
+        onPress={onExplain}
       >
         <AppText font="control" color="onPrimary">
           {sentence.lead}
         </AppText>
-        <AppText
-          testID={`graduation-${name}`}
-          font="hero"
-          maxFontSizeMultiplier={HERO_MAX_SCALE}
-          color="onPrimary"
-        >
+        <AppText testID={`graduation-${name}`} font="hero" color="onPrimary">
           {sentence.figure}
         </AppText>
         <AppText font="control" color="onPrimary" style={{ minHeight }}>

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { AppText } from '@/components/basics/AppText'
+import { Caption } from '@/components/basics/AppText'
 import { Icon } from '@/components/basics/Icon'
 import { Tappable } from '@/components/basics/Tappable'
 import { ProgressBar } from '@/components/feedback/ProgressBar'
-import { surfaces } from '@/components/layout/surfaces'
+import { surfaces } from '@/components/layout/Boxes'
 import { space } from '@/theme'
 
 /** `onOpen` leads to the deadlines, and is absent where a row of Home does that. */
@@ -16,10 +16,10 @@ export function CreditsBar({ earned, required, onOpen }: Props) {
   const bar = (
     <View testID="credits-progress" style={styles.bar}>
       <ProgressBar value={earned} max={required} label={label} spokenValue={spoken} inHero />
-      <View aria-hidden style={styles.caption}>
-        <AppText font="meta" color="onPrimary" style={surfaces.fill}>
+      <View aria-hidden style={surfaces.row}>
+        <Caption color="onPrimary" style={surfaces.fill}>
           {t('home.credits', { earned, required })}
-        </AppText>
+        </Caption>
         {onOpen && <Icon name="chevron-forward" color="onPrimary" size={14} />}
       </View>
     </View>
@@ -30,7 +30,6 @@ export function CreditsBar({ earned, required, onOpen }: Props) {
       testID="open-deadlines"
       aria-label={`${label}: ${spoken}`}
       accessibilityHint={t('deadlines.title')}
-      preventDoubleTap
       onPress={onOpen}
       style={styles.target}
     >
@@ -41,7 +40,6 @@ export function CreditsBar({ earned, required, onOpen }: Props) {
 
 const styles = StyleSheet.create({
   bar: { gap: space.choices, paddingTop: space.tight },
-  caption: { flexDirection: 'row', alignItems: 'center' },
   // The target reaches into the hero's padding.
   target: { paddingBottom: space.medium, marginBottom: -space.medium }
 })

@@ -1,37 +1,41 @@
+import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
-import { LinkRow, LinkRows, RowDetail } from '@/components/basics/LinkRow'
+import { LinkRow, LinkRows } from '@/components/basics/LinkRow'
 import { MAX_DEGREES } from '@/domain/degrees/degree'
 import { sumsOf } from '@/domain/exams/statistics'
-import { useRecord } from '@/store/record'
+import { useOpenDegree, useRecord } from '@/store/record'
 
 /** It is offered once the passed credits reach the degree's. */
-export function GraduatedRow({ onOpen }: { onOpen: () => void }) {
+export function GraduatedRow() {
   const { t } = useTranslation()
-  const isComplete = useRecord(
-    ({ exams, profile }) => sumsOf(exams).totalCredits >= (profile.requiredCredits ?? Infinity)
-  )
+  const { navigate } = useNavigation()
+  const { id: degreeId, exams, profile } = useOpenDegree()
+  if (sumsOf(exams).totalCredits < (profile.requiredCredits ?? Infinity)) return null
   return (
-    isComplete && (
-      <LinkRow testID="home-graduated" icon="ribbon-outline" title={t('degrees.graduated')} onPress={onOpen}>
-        <RowDetail>{t('degrees.graduatedAbout')}</RowDetail>
-      </LinkRow>
-    )
+    <LinkRow
+      testID="home-graduated"
+      icon="ribbon-outline"
+      title={t('degrees.graduated')}
+      detail={t('degrees.graduatedAbout')}
+      onPress={() => navigate('Degree', { degreeId })}
+    />
   )
 }
 
 /** It is offered to a student who has finished every degree. */
-export function NextDegreeRow({ onOpen }: { onOpen: () => void }) {
+export function NextDegreeRow() {
   const { t } = useTranslation()
-  const isOffered = useRecord(
-    ({ degrees }) => degrees.length < MAX_DEGREES && degrees.every(({ plan }) => plan.finished)
-  )
+  const degrees = useRecord((state) => state.degrees)
+  if (degrees.length >= MAX_DEGREES || degrees.some(({ plan }) => !plan.finished)) return null
   return (
-    isOffered && (
-      <LinkRows>
-        <LinkRow testID="home-next-degree" icon="add" title={t('degrees.startNext')} onPress={onOpen}>
-          <RowDetail>{t('degrees.startAbout')}</RowDetail>
-        </LinkRow>
-      </LinkRows>
-    )
+    <LinkRows>
+      <LinkRow
+        testID="home-next-degree"
+        icon="add"
+        title={t('degrees.startNext')}
+        detail={t('degrees.startAbout')}
+        to="NewDegree"
+      />
+    </LinkRows>
   )
 }

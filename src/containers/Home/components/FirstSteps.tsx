@@ -1,43 +1,17 @@
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
-import { Button } from '@/components/basics/Button'
-import { surfaces } from '@/components/layout/surfaces'
+import { Button, ButtonRow } from '@/components/basics/Button'
+import { surfaces } from '@/components/layout/Boxes'
+import { useListSources } from '@/containers/shared/record/useListSources'
 
-export type FirstStepsProps = {
-  onAddExam: () => void
-  onPaste: () => void
-  onRestore: () => Promise<unknown>
-}
-
-export function FirstSteps({ onAddExam, onPaste, onRestore }: FirstStepsProps) {
+export function FirstSteps({ onAdd }: { onAdd: () => void }) {
   const { t } = useTranslation()
+  const { paste, backup } = useListSources()
+  const label = t('home.addFirstExam')
   return (
-    <View style={surfaces.wrappingRow}>
-      <Button
-        testID="add-first-exam"
-        icon="add"
-        label={t('home.addFirstExam')}
-        onPress={onAddExam}
-        style={styles.main}
-      />
-      <Button
-        testID="home-paste"
-        look="tinted"
-        label={t('list.paste')}
-        onPress={onPaste}
-        style={surfaces.growing}
-      />
-      <Button
-        testID="home-restore"
-        look="tinted"
-        label={t('restore.open')}
-        onPress={onRestore}
-        style={surfaces.growing}
-      />
-    </View>
+    <ButtonRow>
+      <Button testID="add-first-exam" icon="add" label={label} onPress={onAdd} style={surfaces.wholeRow} />
+      <Button testID="home-paste" look="tinted" label={paste.label} onPress={paste.onPress} />
+      <Button testID="home-restore" look="tinted" label={backup.label} onPress={backup.onPress} />
+    </ButtonRow>
   )
 }
-
-const styles = StyleSheet.create({
-  main: { width: '100%' }
-})

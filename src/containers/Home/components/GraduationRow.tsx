@@ -1,36 +1,31 @@
 import { useTranslation } from 'react-i18next'
-import { LinkRow, RowDetail } from '@/components/basics/LinkRow'
+import { Caption } from '@/components/basics/AppText'
+import { LinkRow } from '@/components/basics/LinkRow'
 import { SentenceText } from '@/components/basics/SentenceText'
 import { useForecast } from '@/containers/shared/forecast/useForecast'
 import { openQuestion } from '@/domain/graduation/forecast'
 import { isUntouched } from '@/domain/graduation/plan'
 import { creditsWarning, verdictSentence } from '@/languages/verdictText'
-import { useRecord } from '@/store/record'
+import { useOpenDegree } from '@/store/record'
 
 /** It is part of the cold start, so it works out no forecast until the student has answered for one. */
-export function GraduationRow({ onOpen }: { onOpen: () => void }) {
+export function GraduationRow() {
   const { t } = useTranslation()
-  const untouched = useRecord((state) => isUntouched(state.plan))
-  const question = useRecord((state) => openQuestion(state.plan, state.profile.requiredCredits))
+  const { plan, profile } = useOpenDegree()
+  const question = openQuestion(plan, profile.requiredCredits)
+  const title = t(isUntouched(plan) ? 'graduation.inviteTitle' : 'graduation.title')
+  const detail = question && t(isUntouched(plan) ? 'graduation.inviteText' : `graduation.ask.${question}`)
   return (
-    <LinkRow
-      testID="open-graduation"
-      icon="school-outline"
-      title={t(untouched ? 'graduation.inviteTitle' : 'graduation.title')}
-      onPress={onOpen}
-    >
-      {question ? (
-        <RowDetail>{t(untouched ? 'graduation.inviteText' : `graduation.ask.${question}`)}</RowDetail>
-      ) : (
-        <Verdict />
-      )}
+    <LinkRow testID="open-graduation" icon="school-outline" title={title} detail={detail} to="Graduation">
+      {!question && <VerdictLines />}
     </LinkRow>
   )
 }
 
-function Verdict() {
+function VerdictLines() {
   const { t } = useTranslation()
   const { plan, forecast } = useForecast()
+  const sentence = verdictSentence(t, forecast, plan)
   const warning = creditsWarning(t, forecast.credits)
   return (
     <>
@@ -39,9 +34,9 @@ function Verdict() {
         figureID="card-needed"
         font="meta"
         color="textSecondary"
-        sentence={verdictSentence(t, forecast, plan)}
+        sentence={sentence}
       />
-      {warning && <RowDetail color="warning">{warning}</RowDetail>}
+      {warning && <Caption color="warning">{warning}</Caption>}
     </>
   )
 }

@@ -1,44 +1,36 @@
+import { useNavigation } from '@react-navigation/native'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { LinkRow, RowDetail } from '@/components/basics/LinkRow'
-import { type AnswerProps, OutcomeSheet } from '@/containers/shared/exams/OutcomeSheet'
+import { Caption } from '@/components/basics/AppText'
+import { LinkRow } from '@/components/basics/LinkRow'
+import { OutcomeSheet } from '@/containers/shared/exams/OutcomeSheet'
+import type { CalendarDay } from '@/domain/calendarDay'
+import type { PlannedExam } from '@/domain/planned/plannedExam'
 import { nearSittings, unansweredDay } from '@/domain/planned/sittings'
-import { useToday } from '@/hooks/useToday'
 import { otherSittingsText, sittingText } from '@/languages/plannedText'
-import { useRecord } from '@/store/record'
-
-export type SittingLinks = AnswerProps & { onOpenPlanned: () => void }
 
 /** Counts the days to the next sitting. One whose day has come leads until the student says how it went. */
-export function SittingRow({ onOpenPlanned, onAnswer }: SittingLinks) {
+export function SittingRow({ planned, today }: { planned: readonly PlannedExam[]; today: CalendarDay }) {
   const { t } = useTranslation()
-  const today = useToday()
-  const sittings = nearSittings(
-    useRecord((state) => state.plan.planned),
-    today
-  )
+  const { navigate } = useNavigation()
   const [askedId, setAskedId] = useState<string>()
+  const sittings = nearSittings(planned, today)
   const [due] = sittings.due
   const exam = due ?? sittings.next[0]
   if (!exam) return null
-
   const others = otherSittingsText(t, sittings, today)
+  const open = () =>
+    due ? setAskedId(due.id) : navigate('Tabs', { screen: 'Exams', params: { segment: 'toTake' } })
+
   return (
     <>
-      <LinkRow
-        testID="next-sitting"
-        icon="calendar-outline"
-        title={exam.name}
-        onPress={due ? () => setAskedId(due.id) : onOpenPlanned}
-      >
-        <RowDetail color={due ? 'primary' : 'textSecondary'}>
+      <LinkRow testID="next-sitting" icon="calendar-outline" title={exam.name} onPress={open}>
+        <Caption color={due ? 'primary' : 'textSecondary'}>
           {sittingText(t, (due && unansweredDay(due, today)) ?? exam.date, today)}
-        </RowDetail>
-        {others !== '' && <RowDetail testID="other-sittings">{others}</RowDetail>}
+        </Caption>
+        {others !== '' && <Caption testID="other-sittings">{others}</Caption>}
       </LinkRow>
-      {exam.id === askedId && (
-        <OutcomeSheet exam={exam} onAnswer={onAnswer} onClose={() => setAskedId(undefined)} />
-      )}
+      {exam.id === askedId && <OutcomeSheet exam={exam} onClose={() => setAskedId(undefined)} />}
     </>
   )
 }

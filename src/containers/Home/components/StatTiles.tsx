@@ -1,38 +1,41 @@
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
-import { surfaces } from '@/components/layout/surfaces'
-import { statsOf } from '@/domain/exams/statistics'
+import { StyleSheet } from 'react-native'
+import { Caption } from '@/components/basics/AppText'
+import { SectionTitle } from '@/components/basics/SectionTitle'
+import { Card, Stack, surfaces, WrappingRow } from '@/components/layout/Boxes'
+import { COUNTS } from '@/languages/figures'
 import { useRecord } from '@/store/record'
-import { colors, space, useTextWidth } from '@/theme'
-import { type ExplainProps, heroFields, statProps } from '../statFields'
-import { StatButton } from './StatButton'
+import { space, useTextWidth } from '@/theme'
+import { heroFields } from './StatHero'
+import { Statistic } from './Statistic'
 
-const COUNTS = ['takenCount', 'inAverageCount', 'totalCredits', 'lodeCount'] as const
 const MEANS = ['arithmeticMean', 'weightedMean', 'arithmeticBase', 'weightedBase'] as const
 
-export function StatTiles({ onExplain }: ExplainProps) {
+export function StatTiles() {
   const { t } = useTranslation()
-  const stats = statsOf(useRecord((state) => state.exams))
   const inHero = heroFields(useRecord((state) => state.plan))
-  const [narrow, wide] = [useTextWidth(58), useTextWidth(76)]
+  const [narrow, wide] = [{ flexBasis: useTextWidth(58) }, { flexBasis: useTextWidth(76) }]
   return (
-    <View style={[surfaces.card, styles.panel]}>
-      <View style={[surfaces.wrappingRow, styles.row]}>
-        {COUNTS.map((field) => (
-          <StatButton key={field} {...statProps(t, stats, field, onExplain)} style={{ flexBasis: narrow }} />
-        ))}
-      </View>
-      <View style={[surfaces.wrappingRow, styles.row, styles.ruled]}>
-        {MEANS.filter((field) => !inHero.includes(field)).map((field) => (
-          <StatButton key={field} {...statProps(t, stats, field, onExplain)} style={{ flexBasis: wide }} />
-        ))}
-      </View>
-    </View>
+    <Stack>
+      <SectionTitle>{t('home.statistics')}</SectionTitle>
+      <Card gap="none" style={styles.panel}>
+        <WrappingRow style={styles.row}>
+          {COUNTS.map((field) => (
+            <Statistic key={field} field={field} look="tile" style={narrow} />
+          ))}
+        </WrappingRow>
+        <WrappingRow style={[styles.row, surfaces.ruled]}>
+          {MEANS.filter((field) => !inHero.includes(field)).map((field) => (
+            <Statistic key={field} field={field} look="tile" style={wide} />
+          ))}
+        </WrappingRow>
+      </Card>
+      <Caption centred>{t('home.tapHint')}</Caption>
+    </Stack>
   )
 }
 
 const styles = StyleSheet.create({
   panel: { padding: 0 },
-  row: { columnGap: space.tight, paddingHorizontal: space.small, paddingVertical: space.tiles },
-  ruled: { borderTopWidth: 1, borderColor: colors.hairline }
+  row: { columnGap: space.tight, paddingHorizontal: space.small, paddingVertical: space.tiles }
 })

@@ -1,18 +1,16 @@
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
-import { AppText } from '@/components/basics/AppText'
-import { Button } from '@/components/basics/Button'
-import { surfaces } from '@/components/layout/surfaces'
+import { AppText, Caption } from '@/components/basics/AppText'
+import { Button, ButtonRow } from '@/components/basics/Button'
 import type { CheckAnswer } from '@/domain/importing/answers'
 import type { CheckRow } from '@/domain/importing/apply/examRow'
 import { draftOfRow } from '@/domain/importing/apply/rowEdits'
 import { rawText, readingText } from '@/languages/importText'
-import type { CardProps } from './cardProps'
-import { RowCard } from './RowCard'
+import { type CardProps, RowCard } from './RowCard'
 
-/** The student's own line beside our best reading of it. */
-export function CheckCard({ row, isLeftOut, actions, onEdit }: CardProps<CheckRow>) {
+/** Shows the student's own line beside our best reading of it. */
+export function CheckCard(card: CardProps<CheckRow>) {
   const { t } = useTranslation()
+  const { row, actions, onEdit } = card
   const { reason, proposal, context } = row.check
   const draft = draftOfRow(row)
   // A pass that lacks something is completed in the editor.
@@ -21,41 +19,33 @@ export function CheckCard({ row, isLeftOut, actions, onEdit }: CardProps<CheckRo
   const answers: CheckAnswer[] = mayBeExtra
     ? ['passed', 'notPassed', 'outOfAverage']
     : ['passed', 'notPassed']
+  const choose = (answer: CheckAnswer) =>
+    answer === 'passed' && !isComplete ? onEdit(row) : actions.check([[row.line, answer]])
+  const summary = (
+    <>
+      <Caption>{t('import.line', { line: row.line, reason: `“${rawText(row.raw)}”` })}</Caption>
+      <AppText font="rowTitle">{readingText(t, draft)}</AppText>
+    </>
+  )
+
   return (
-    <RowCard
-      testID="import-check-row"
-      name={draft.name}
-      summary={
-        <>
-          <AppText font="meta" color="textSecondary">
-            {t('import.line', { line: row.line, reason: `“${rawText(row.raw)}”` })}
-          </AppText>
-          <AppText font="rowTitle">{readingText(t, draft)}</AppText>
-        </>
-      }
-      onPress={() => onEdit(row)}
-      isLeftOut={isLeftOut}
-      onToggle={() => actions.toggleLeftOut(row.line)}
-    >
-      <AppText font="meta" color="warning">
+    <RowCard {...card} testID="import-check-row" name={draft.name} summary={summary}>
+      <Caption color="warning">
         {t(`import.check.${context && reason === 'pass' ? 'context' : reason}`, {
           text: rawText(context ?? '')
         })}
-      </AppText>
-      <View style={surfaces.wrappingRow}>
+      </Caption>
+      <ButtonRow>
         {answers.map((answer) => (
           <Button
             key={answer}
             testID={`check-${answer}`}
             look={answer === proposal ? 'filled' : 'tinted'}
             label={t(`import.check.${answer}`)}
-            onPress={() =>
-              answer === 'passed' && !isComplete ? onEdit(row) : actions.check([[row.line, answer]])
-            }
-            style={surfaces.growing}
+            onPress={() => choose(answer)}
           />
         ))}
-      </View>
+      </ButtonRow>
     </RowCard>
   )
 }

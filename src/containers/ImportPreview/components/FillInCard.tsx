@@ -1,20 +1,20 @@
 import { useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Keyboard, View } from 'react-native'
-import { AppText } from '@/components/basics/AppText'
-import { Button } from '@/components/basics/Button'
-import { OptionalDateField } from '@/components/form/OptionalDateField'
-import { RadioField } from '@/components/form/RadioField'
-import { surfaces } from '@/components/layout/surfaces'
+import { Keyboard } from 'react-native'
+import { AppText, Caption } from '@/components/basics/AppText'
+import { Button, ButtonRow } from '@/components/basics/Button'
+import { ListItem } from '@/components/basics/ListItem'
+import { OptionalDateField } from '@/components/form/DateField'
+import { RadioField } from '@/components/form/RadioGroup'
+import { Panel } from '@/components/layout/Boxes'
+import { ExamTypeField } from '@/containers/shared/examFields/CourseFields'
 import { CreditsField } from '@/containers/shared/examFields/CreditsField'
-import { ExamTypeField } from '@/containers/shared/examFields/ExamTypeField'
 import { COURSE_YEARS } from '@/domain/exams/exam'
 import { dayText } from '@/languages/dates'
 import { missingColumnsText, undatedText } from '@/languages/importText'
-import type { AnswerProps } from '../answerProps'
+import { joinSentences } from '@/languages/sentence'
 import { useFillInDraft } from '../hooks/useFillInDraft'
-import { Disclosure } from './Disclosure'
-import { Panel } from './Panel'
+import type { AnswerProps } from '../hooks/useListAnswers'
 
 type Props = AnswerProps & {
   /** Told while the card shows values that do not apply yet. */
@@ -35,10 +35,10 @@ export function FillInCard({ list, onAnswer, onDrafting }: Props) {
   const isAccepted = unfilled.length === 0
   const isForAll = missing.filter((column) => column in fillIn).length === Object.keys(fillIn).length
   const lacking = unfilled.filter((column) => missing.includes(column))
-  const gaps = [
+  const gaps = joinSentences(
     lacking.length > 0 && missingColumnsText(t, lacking, list.hasOwnTitles),
     undatedText(t, list)
-  ].filter(Boolean)
+  )
   const yearText = (year: typeof draft.courseYear) =>
     year === 'fromDates' ? t('import.fillIn.fromDates') : String(year)
 
@@ -64,65 +64,53 @@ export function FillInCard({ list, onAnswer, onDrafting }: Props) {
   if (isAccepted && !isChanging)
     return (
       values.length > 0 && (
-        <Disclosure
+        <ListItem
+          trailing="chevron-forward"
           testID="import-filled"
           title={t(isForAll ? 'import.fillIn.filled' : 'import.fillIn.filledGaps')}
-          lines={[values.join(' · ')]}
+          detail={values.join(' · ')}
           onPress={() => setChanging(true)}
         />
       )
     )
 
   return (
-    <Panel testID="import-missing" tone={isChanging ? undefined : 'warningPanel'}>
-      {gaps.length > 0 && (
+    <Panel
+      testID="import-missing"
+      tone={isChanging ? 'card' : 'warningPanel'}
+      style={isChanging && { paddingHorizontal: 0 }}
+    >
+      {gaps !== '' && (
         <AppText font="control" color="warning">
-          {gaps.join(' ')}
+          {gaps}
         </AppText>
       )}
-      <AppText font="meta" color="textSecondary">
-        {t('import.fillIn.proposal')}
-      </AppText>
-      {'credits' in fillIn && (
-        <CreditsField
-          {...form.typed('credits')}
-          onChoose={(credits) => form.change({ credits: String(credits) })}
-        />
-      )}
+      <Caption>{t('import.fillIn.proposal')}</Caption>
+      {'credits' in fillIn && <CreditsField {...form.typed('credits')} />}
       {!isChanging && values.length > 0 && <AppText>{values.join('\n')}</AppText>}
       {isChanging && 'date' in fillIn && (
         <OptionalDateField {...form.typed('date')} label={dateLabel} hint={t('import.fillIn.dateHint')} />
       )}
       {isChanging && 'course_year' in fillIn && (
         <RadioField
-          field="courseYear"
+          {...form.chosen('courseYear')}
           label={t('form.courseYear')}
           values={missing.includes('date') ? COURSE_YEARS : ['fromDates' as const, ...COURSE_YEARS]}
           labelOf={yearText}
-          selected={draft.courseYear}
-          onChoose={form.set.courseYear}
         />
       )}
-      {isChanging && 'type' in fillIn && (
-        <ExamTypeField selected={draft.examType} onChoose={form.set.examType} />
-      )}
-      <View style={surfaces.wrappingRow}>
+      {isChanging && 'type' in fillIn && <ExamTypeField {...form.chosen('examType')} />}
+      <ButtonRow>
         {!isChanging && values.length > 0 && (
           <Button
             testID="import-fill-change"
             look="bare"
             label={t('import.change')}
             onPress={() => setChanging(true)}
-            style={surfaces.growing}
           />
         )}
-        <Button
-          testID="import-fill-in"
-          label={t('import.fillIn.accept')}
-          onPress={accept}
-          style={surfaces.growing}
-        />
-      </View>
+        <Button testID="import-fill-in" label={t('import.fillIn.accept')} onPress={accept} />
+      </ButtonRow>
     </Panel>
   )
 }

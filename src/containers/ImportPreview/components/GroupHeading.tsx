@@ -1,15 +1,14 @@
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
-import { AppText } from '@/components/basics/AppText'
+import { AppText, Caption } from '@/components/basics/AppText'
 import { Button } from '@/components/basics/Button'
 import { SectionTitle } from '@/components/basics/SectionTitle'
+import { Panel, Stack } from '@/components/layout/Boxes'
 import { proposalsOf } from '@/domain/importing/apply/rowEdits'
 import type { RowChoices } from '@/domain/importing/compare/choices'
 import { largeNumberText } from '@/languages/figures'
 import { space } from '@/theme'
 import type { RowActions } from '../hooks/useListAnswers'
 import type { RowGroup } from '../hooks/useRowGroups'
-import { Panel } from './Panel'
 import { Decisions, PlanAnswers } from './RowAnswers'
 
 type Props = { group: RowGroup; choices: RowChoices; actions: RowActions }
@@ -22,17 +21,13 @@ function sharedAnswer<Answer>(rows: readonly { line: number }[], answers: Readon
 export function GroupHeading({ group, choices, actions }: Props) {
   const { t } = useTranslation()
   const { name, members } = group
+  const total = largeNumberText(t, members.length)
   const forAll = t('import.unsure.forAll')
   const proposals =
     group.name === 'toCheck' ? proposalsOf(group.members).filter(([line]) => !choices.leftOut.has(line)) : []
   return (
-    <View testID={`import-group-${name}`} style={styles.heading}>
-      <SectionTitle>
-        {t('import.groupTitle', {
-          group: t(`import.group.${name}`),
-          total: largeNumberText(t, members.length)
-        })}
-      </SectionTitle>
+    <Stack testID={`import-group-${name}`} style={{ paddingVertical: space.small }}>
+      <SectionTitle>{t('import.groupTitle', { group: t(`import.group.${name}`), total })}</SectionTitle>
       {proposals.length > 0 && members.length > 1 && (
         <Button
           testID="import-confirm-all"
@@ -40,11 +35,7 @@ export function GroupHeading({ group, choices, actions }: Props) {
           onPress={() => actions.check(proposals)}
         />
       )}
-      {name === 'same' && (
-        <AppText font="meta" color="textSecondary">
-          {t('import.sameHint')}
-        </AppText>
-      )}
+      {name === 'same' && <Caption>{t('import.sameHint')}</Caption>}
       {(name === 'unsure' || name === 'maybePlanned') && members.length > 1 && (
         <Panel testID="import-for-all" tone="warningPanel">
           <AppText font="control" color="warning">
@@ -69,10 +60,6 @@ export function GroupHeading({ group, choices, actions }: Props) {
           )}
         </Panel>
       )}
-    </View>
+    </Stack>
   )
 }
-
-const styles = StyleSheet.create({
-  heading: { gap: space.small, paddingTop: space.small, paddingBottom: space.small }
-})

@@ -1,54 +1,60 @@
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
-import { AppText } from '@/components/basics/AppText'
+import { Caption } from '@/components/basics/AppText'
 import { Announcement } from '@/components/feedback/Announcement'
-import { StatChange } from '@/containers/shared/exams/StatChange'
+import { Panel } from '@/components/layout/Boxes'
+import { ChangePanel } from '@/containers/shared/exams/ChangePanel'
+import { limitWords } from '@/containers/shared/record/withErrorToast'
+import type { Degree } from '@/domain/degrees/degree'
 import type { Exam } from '@/domain/exams/exam'
 import { statsOf } from '@/domain/exams/statistics'
-import { leadingStats, type Plan } from '@/domain/graduation/plan'
-import { MAX_EXAMS, MAX_STORED_BYTES } from '@/domain/limits'
-import { largeNumberText } from '@/languages/figures'
-import { space } from '@/theme'
+import { leadingStats } from '@/domain/graduation/plan'
+import type { ParsedList } from '@/domain/importing/apply/applyAnswers'
+import { printedFigures } from '@/domain/importing/apply/printedFigures'
+import { largeNumberText, statText } from '@/languages/figures'
+import { printedFigureText } from '@/languages/importText'
 import type { Foreseen } from '../hooks/useImport'
-import { Panel } from './Panel'
 
-type Props = { testID: string; title?: string; before: readonly Exam[]; after: readonly Exam[]; plan: Plan }
+type Props = { testID: string; before: Degree; after: readonly Exam[] }
 
-/** The figures that a student compares with the portal. */
-export function ImportEffect({ testID, title, before, after, plan }: Props) {
+/** Shows the figures that a student compares with the portal. */
+export function ImportEffect({ testID, before, after }: Props) {
+  const { t } = useTranslation()
+  const changes = [leadingStats(before.plan).mean, 'totalCredits' as const].map((field) => ({
+    label: t(`stats.${field}`),
+    before: statText(t, statsOf(before.exams), field),
+    after: statText(t, statsOf(after), field)
+  }))
+  return <ChangePanel testID={testID} changes={changes} />
+}
+
+/** Shows the totals and means that the text prints, beside those of its exams. */
+export function PrintedFigures({ list, leftOut }: { list: ParsedList; leftOut: ReadonlySet<number> }) {
+  const { t } = useTranslation()
+  const figures = printedFigures(list, leftOut)
+  const text = figures.map((figure) => printedFigureText(t, figure)).join('\n')
+  if (figures.length === 0) return null
+  if (figures.every(({ agrees }) => agrees))
+    return (
+      <Caption testID="import-printed" color="success">
+        {text}
+      </Caption>
+    )
   return (
-    <View style={styles.effect}>
-      {title && (
-        <AppText font="label" color="textSecondary">
-          {title}
-        </AppText>
-      )}
-      <StatChange
-        testID={testID}
-        fields={[leadingStats(plan).mean, 'totalCredits']}
-        before={statsOf(before)}
-        after={statsOf(after)}
-      />
-    </View>
+    <Panel testID="import-printed-warning" tone="warningPanel">
+      <Caption color="warning">{text}</Caption>
+    </Panel>
   )
 }
 
 export function LimitNotice({ outcome: { limit, exams } }: { outcome: Foreseen }) {
   const { t } = useTranslation()
   if (!limit) return null
+  const words = { ...limitWords(t), total: largeNumberText(t, exams.length) }
   return (
     <Panel testID="import-limit" tone="errorPanel">
       <Announcement font="control" color="error">
-        {t(limit === 'tooManyBytes' ? 'import.limit.tooManyBytes' : 'import.limit.tooManyExams', {
-          exams: largeNumberText(t, MAX_EXAMS),
-          bytes: largeNumberText(t, MAX_STORED_BYTES),
-          total: largeNumberText(t, exams.length)
-        })}
+        {t(limit === 'tooManyBytes' ? 'import.limit.tooManyBytes' : 'import.limit.tooManyExams', words)}
       </Announcement>
     </Panel>
   )
 }
-
-const styles = StyleSheet.create({
-  effect: { gap: space.tight }
-})

@@ -1,67 +1,70 @@
 import { useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { type FlatList, StyleSheet, View } from 'react-native'
+import { AppText, Caption } from '@/components/basics/AppText'
+import { Button } from '@/components/basics/Button'
+import { Icon } from '@/components/basics/Icon'
+import { Tappable } from '@/components/basics/Tappable'
 import { Toggle } from '@/components/form/Toggle'
+import { surfaces } from '@/components/layout/Boxes'
+import { ActionBar } from '@/components/layout/FootBars'
 import { Inert } from '@/components/layout/Inert'
-import { surfaces } from '@/components/layout/surfaces'
 import { TitleBar } from '@/components/layout/TitleBar'
-import { LeaveConfirmation } from '@/components/overlays/LeaveConfirmation'
+import { LeaveGuard } from '@/components/overlays/LeaveGuard'
 import type { RowEdit } from '@/domain/importing/answers'
+import type { ParsedList } from '@/domain/importing/apply/applyAnswers'
 import { listState } from '@/domain/importing/apply/listState'
 import { withEdit } from '@/domain/importing/apply/rowEdits'
-import type { ImportMode, RowChoices } from '@/domain/importing/compare/choices'
-import { useLeaveGuard } from '@/hooks/useLeaveGuard'
+import type { ImportMode } from '@/domain/importing/compare/choices'
+import { leaveUnasked } from '@/hooks/useLeaveGuard'
+import { useReturnToTab } from '@/hooks/useReturnToTab'
 import { planCreditsText } from '@/languages/importText'
-import { colors } from '@/theme'
-import type { AnswerProps } from '../answerProps'
+import { colors, space } from '@/theme'
 import { useImport } from '../hooks/useImport'
-import type { RowActions } from '../hooks/useListAnswers'
+import type { ListAnswers } from '../hooks/useListAnswers'
 import { type PreviewRow, useRowGroups } from '../hooks/useRowGroups'
-import { ImportActions } from './ImportActions'
-import { ImportEffect, LimitNotice } from './ImportEffect'
+import { ImportEffect, LimitNotice, PrintedFigures } from './ImportEffect'
 import { ListSummary } from './ListSummary'
 import { PreviewRows } from './PreviewRows'
-import { PrintedFigures } from './PrintedFigures'
 import { ReplacePrompt } from './ReplacePrompt'
 import { RowEditor } from './RowEditor'
 
-type Props = AnswerProps & {
-  fileName?: string
-  /** Whether `list` has yet to follow the latest answer. */
-  isStale: boolean
-  choices: RowChoices
-  actions: RowActions
-  onImported: (examId?: string) => void
-  onBack: () => void
-}
+/** `isStale` is set while `list` has yet to follow the latest answer. */
+type Props = ListAnswers & { list: ParsedList; isStale: boolean; fileName?: string }
 
-export function ListPreview({ fileName, isStale, choices, actions, onImported, onBack, ...asking }: Props) {
+export function ListPreview({ fileName, isStale, choices, actions, ...asking }: Props) {
   const { list, answers, onAnswer } = asking
   const { t } = useTranslation()
+  const returnToTab = useReturnToTab()
   const [editing, setEditing] = useState<PreviewRow>()
   const [askingToReplace, setAskingToReplace] = useState(false)
   const [isDrafting, setDrafting] = useState(false)
   const scroller = useRef<FlatList<PreviewRow>>(null)
   const state = listState(list, answers)
-  const { recorded, plan, requiredCredits, rows, foresee, run } = useImport(list, choices)
+  const { degree, rows, foresee, run } = useImport(list, choices)
   const appended = foresee('append')
   const unchecked = list.toCheck.map(({ line }) => line).filter((line) => !choices.leftOut.has(line))
   const unanswered = [...unchecked, ...appended.unanswered]
-  const { groups, all } = useRowGroups(list, state, rows, appended.planQuestions)
+  const grouped = useRowGroups(list, state, rows, appended.planQuestions)
   const isReady = state === 'ready' && !isStale && !isDrafting
   const hasExams = rows.some(({ line }) => !choices.leftOut.has(line))
-  const addsPlanned = appended.newlyPlanned.length > 0
-  const guard = useLeaveGuard(!!(answers.edits ?? answers.checks) && !editing)
+  const canAppend =
+    isReady && unanswered.length === 0 && !appended.limit && (hasExams || appended.newlyPlanned.length > 0)
+  const canReplace = isReady && unchecked.length === 0 && hasExams
+  const planHint = choices.addsToPlan
+    ? planCreditsText(t, appended, degree.profile.requiredCredits)
+    : t('import.addToPlanHint')
 
   async function runImport(mode: ImportMode) {
     const outcome = await run(mode)
     setAskingToReplace(false)
-    if (outcome) guard.bypass(() => onImported((outcome.added.at(-1) ?? outcome.updated[0])?.id))
+    const revealId = (outcome?.added.at(-1) ?? outcome?.updated[0])?.id
+    if (outcome) leaveUnasked(() => returnToTab({ screen: 'Exams', params: { revealId } }))
   }
 
   function showUnanswered() {
     const lines = new Set(unanswered)
-    const index = all.findIndex(({ line }) => lines.has(line))
+    const index = grouped.all.findIndex(({ line }) => lines.has(line))
     if (index >= 0) scroller.current?.scrollToIndex({ index })
   }
 
@@ -73,30 +76,25 @@ export function ListPreview({ fileName, isStale, choices, actions, onImported, o
   }
 
   return (
-    <View style={surfaces.fill}>
-      {/* The list stays under the editor, so that it keeps its place. */}
+    <>
+      {/* The list stays under the editor, so that it keeps its scroll position. */}
       <Inert when={!!editing} style={surfaces.fill}>
-        <TitleBar title={t('import.title')} onBack={onBack} />
+        <TitleBar title={t('import.title')} />
         <PreviewRows
           ref={scroller}
+          {...grouped}
           list={list}
-          groups={groups}
-          all={all}
           choices={choices}
           outcome={appended}
           actions={actions}
           onEdit={setEditing}
         >
-          <ListSummary fileName={fileName} state={state} onDrafting={setDrafting} {...asking}>
+          {fileName && <AppText font="rowTitle">{fileName}</AppText>}
+          <ListSummary state={state} onDrafting={setDrafting} {...asking}>
             {state === 'ready' && rows.length > 0 && (
               <>
-                <ImportEffect
-                  testID="import-effect"
-                  title={t(unanswered.length > 0 ? 'import.effectSoFar' : 'import.effect')}
-                  before={recorded}
-                  after={appended.exams}
-                  plan={plan}
-                />
+                <Caption>{t(unanswered.length > 0 ? 'import.effectSoFar' : 'import.effect')}</Caption>
+                <ImportEffect testID="import-effect" before={degree} after={appended.exams} />
                 <PrintedFigures list={list} leftOut={choices.leftOut} />
               </>
             )}
@@ -105,41 +103,52 @@ export function ListPreview({ fileName, isStale, choices, actions, onImported, o
               <Toggle
                 testID="import-plan"
                 label={t('import.addToPlan', { count: appended.plannableCount })}
-                hint={
-                  choices.addsToPlan
-                    ? planCreditsText(t, appended, requiredCredits)
-                    : t('import.addToPlanHint')
-                }
+                hint={planHint}
                 on={choices.addsToPlan}
                 onChange={actions.setAddsToPlan}
               />
             )}
           </ListSummary>
         </PreviewRows>
-        <ImportActions
-          canAppend={isReady && unanswered.length === 0 && !appended.limit && (hasExams || addsPlanned)}
-          canReplace={isReady && unchecked.length === 0 && hasExams}
-          unansweredCount={isReady ? unanswered.length : 0}
-          onShowUnanswered={showUnanswered}
-          onAppend={() => runImport('append')}
-          onReplace={recorded.length > 0 ? () => setAskingToReplace(true) : undefined}
-        />
+        <ActionBar>
+          {isReady && unanswered.length > 0 && (
+            <Tappable
+              testID="import-unanswered"
+              onPress={showUnanswered}
+              style={[surfaces.row, styles.unanswered]}
+            >
+              <AppText font="label" color="warning" style={surfaces.fill}>
+                {t('import.unanswered', { count: unanswered.length })}
+              </AppText>
+              <Icon name="chevron-forward" color="warning" size={18} />
+            </Tappable>
+          )}
+          {degree.exams.length > 0 && (
+            <Button
+              testID="import-replace"
+              look="tinted"
+              label={t('import.replace')}
+              disabled={!canReplace}
+              onPress={() => setAskingToReplace(true)}
+            />
+          )}
+          <Button
+            testID="import-append"
+            label={t('import.append')}
+            disabled={!canAppend}
+            onPress={() => runImport('append')}
+          />
+        </ActionBar>
       </Inert>
 
       {editing && (
-        <View style={[StyleSheet.absoluteFill, styles.editor]}>
-          <RowEditor
-            row={editing}
-            list={list}
-            onSave={(edited, isPassed) => saveRow(editing, edited, isPassed)}
-            onClose={() => setEditing(undefined)}
-          />
+        <View style={styles.editor}>
+          <RowEditor row={editing} list={list} onSave={saveRow} onClose={() => setEditing(undefined)} />
         </View>
       )}
       {askingToReplace && (
         <ReplacePrompt
-          recorded={recorded}
-          plan={plan}
+          degree={degree}
           outcome={foresee('replace')}
           invalidCount={list.invalid.length}
           actions={actions}
@@ -147,11 +156,13 @@ export function ListPreview({ fileName, isStale, choices, actions, onImported, o
           onCancel={() => setAskingToReplace(false)}
         />
       )}
-      <LeaveConfirmation {...guard} />
-    </View>
+      <LeaveGuard when={!!(answers.edits ?? answers.checks) && !editing} />
+    </>
   )
 }
 
 const styles = StyleSheet.create({
-  editor: { backgroundColor: colors.card }
+  // It fills a row of the action bar, and its target reaches into the bar's spacing.
+  unanswered: { width: '100%', marginVertical: -space.small },
+  editor: { ...StyleSheet.absoluteFill, backgroundColor: colors.card }
 })

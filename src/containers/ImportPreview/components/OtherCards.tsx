@@ -1,103 +1,58 @@
 import { useTranslation } from 'react-i18next'
-import { StyleSheet } from 'react-native'
-import { AppText } from '@/components/basics/AppText'
+import { AppText, Caption } from '@/components/basics/AppText'
 import { Tappable } from '@/components/basics/Tappable'
-import { ExamLine } from '@/containers/shared/exams/ExamSummary'
+import { Panel } from '@/components/layout/Boxes'
+import { ExamSummary, NameAndDetails } from '@/containers/shared/exams/ExamSummary'
 import type { ParsedList } from '@/domain/importing/apply/applyAnswers'
 import type { InvalidRow, NotPassedRow, WaitingRow } from '@/domain/importing/apply/examRow'
 import type { PlanObstacle } from '@/domain/importing/compare/planChange'
-import { dateText } from '@/languages/examText'
+import { amountText } from '@/languages/graduationText'
 import { allowedTexts, invalidLineText, rawText } from '@/languages/importText'
-import { colors, radii, space } from '@/theme'
-import type { CardProps } from './cardProps'
-import { RowCard } from './RowCard'
+import { joinDetails } from '@/languages/sentence'
+import { type CardProps, RowCard } from './RowCard'
 
-type InvalidProps = { row: InvalidRow; list: ParsedList; onEdit: (row: InvalidRow) => void }
-
-export function InvalidCard({ row, list, onEdit }: InvalidProps) {
+export function InvalidCard({ row, list, onEdit }: CardProps<InvalidRow> & { list: ParsedList }) {
   const { t } = useTranslation()
-  const allowed = allowedTexts(t, row, list.missing).join(' ')
   return (
-    <Tappable
-      testID="import-invalid-row"
-      accessibilityHint={t('import.rowHint')}
-      preventDoubleTap
-      onPress={() => onEdit(row)}
-      style={styles.invalid}
-    >
-      <AppText font="control" color="error">
-        {invalidLineText(t, row, list)}
-      </AppText>
-      {allowed !== '' && (
-        <AppText font="meta" color="error">
-          {allowed}
-        </AppText>
-      )}
-      <AppText font="meta" color="textSecondary">
-        {rawText(row.raw)}
-      </AppText>
+    <Tappable testID="import-invalid-row" accessibilityHint={t('import.rowHint')} onPress={() => onEdit(row)}>
+      <Panel tone="errorPanel" gap="tight">
+        <RowErrors row={row} list={list} />
+      </Panel>
     </Tappable>
   )
 }
 
-export function WaitingCard({ row, isLeftOut, actions, onEdit }: CardProps<WaitingRow>) {
+export function RowErrors({ row, list }: { row: InvalidRow; list: ParsedList }) {
   const { t } = useTranslation()
-  const exam = row.candidate
-  const credits = exam.credits === null ? t('import.noCredits') : t('common.credits', { count: exam.credits })
+  const allowed = allowedTexts(t, row, list.missing).join(' ')
   return (
-    <RowCard
-      testID="import-waiting-row"
-      name={exam.name}
-      summary={<ExamLine exam={exam} details={`${dateText(t, exam)} · ${credits}`} />}
-      onPress={() => onEdit(row)}
-      isLeftOut={isLeftOut}
-      onToggle={() => actions.toggleLeftOut(row.line)}
-    />
+    <>
+      <AppText font="control" color="error">
+        {invalidLineText(t, row, list)}
+      </AppText>
+      {allowed !== '' && <Caption color="error">{allowed}</Caption>}
+      <Caption>{rawText(row.raw)}</Caption>
+    </>
   )
 }
 
-type NotPassedProps = CardProps<NotPassedRow> & { canLeaveOut: boolean; obstacle?: PlanObstacle }
+export function WaitingCard(card: CardProps<WaitingRow>) {
+  const exam = card.row.candidate
+  return (
+    <RowCard {...card} testID="import-waiting-row" name={exam.name} summary={<ExamSummary exam={exam} />} />
+  )
+}
 
-export function NotPassedCard({
-  row,
-  isLeftOut,
-  canLeaveOut,
-  obstacle,
-  actions,
-  onEdit,
-  children
-}: NotPassedProps) {
+type NotPassedProps = CardProps<NotPassedRow> & { addsToPlan: boolean; obstacle?: PlanObstacle }
+
+export function NotPassedCard({ addsToPlan, obstacle, ...card }: NotPassedProps) {
   const { t } = useTranslation()
-  const details = [
-    row.credits && t('common.credits', { count: row.credits }),
+  const { name, credits } = card.row
+  const details = joinDetails(
+    !!credits && amountText(t, 'credits', credits),
     obstacle && t(`import.obstacle.${obstacle}`)
-  ]
-  return (
-    <RowCard
-      testID="import-not-passed-row"
-      name={row.name}
-      summary={
-        <>
-          <AppText font="rowTitle">{row.name}</AppText>
-          <AppText font="meta" color="textSecondary">
-            {details.filter(Boolean).join(' · ')}
-          </AppText>
-        </>
-      }
-      onPress={() => onEdit(row)}
-      isLeftOut={isLeftOut}
-      onToggle={isLeftOut || (canLeaveOut && !obstacle) ? () => actions.toggleLeftOut(row.line) : undefined}
-    >
-      {children}
-    </RowCard>
   )
+  const summary = <NameAndDetails name={name} details={details} />
+  const isFixed = !card.isLeftOut && (!addsToPlan || !!obstacle)
+  return <RowCard {...card} testID="import-not-passed-row" name={name} summary={summary} isFixed={isFixed} />
 }
-
-const styles = StyleSheet.create({
-  invalid: {
-    gap: space.tight,
-    padding: space.medium,
-    borderRadius: radii.row,
-    backgroundColor: colors.errorPanel
-  }
-})

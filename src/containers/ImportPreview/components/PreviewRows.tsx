@@ -1,24 +1,22 @@
 import type { ReactNode, Ref } from 'react'
 import { FlatList, StyleSheet, View } from 'react-native'
+import { Stack } from '@/components/layout/Boxes'
 import { useRowHeights } from '@/components/lists/useRowHeights'
 import type { ParsedList } from '@/domain/importing/apply/applyAnswers'
 import { decisionOn, type PlanAnswer, type RowChoices } from '@/domain/importing/compare/choices'
 import type { ImportOutcome } from '@/domain/importing/compare/importChange'
 import { space, useTextScale } from '@/theme'
 import type { RowActions } from '../hooks/useListAnswers'
-import type { PreviewRow, RowGroup } from '../hooks/useRowGroups'
+import type { PreviewRow, useRowGroups } from '../hooks/useRowGroups'
 import { CheckCard } from './CheckCard'
 import { GroupHeading } from './GroupHeading'
 import { InvalidCard, NotPassedCard, WaitingCard } from './OtherCards'
 import { PlannedQuestion } from './RowAnswers'
 import { ValidCard } from './ValidCard'
 
-type Props = {
+type Props = ReturnType<typeof useRowGroups> & {
   ref: Ref<FlatList<PreviewRow>>
   list: ParsedList
-  groups: readonly RowGroup[]
-  /** The rows of all the groups. */
-  all: PreviewRow[]
   choices: RowChoices
   outcome: ImportOutcome
   actions: RowActions
@@ -42,34 +40,33 @@ export function PreviewRows({ ref, list, groups, all, choices, outcome, actions,
     const { line } = row
     const common = { isLeftOut: choices.leftOut.has(line), actions, onEdit }
     if ('check' in row) return <CheckCard row={row} {...common} />
-    if ('errors' in row) return <InvalidCard row={row} list={list} onEdit={onEdit} />
+    if ('errors' in row) return <InvalidCard row={row} list={list} {...common} />
     if ('waitsFor' in row) return <WaitingCard row={row} {...common} />
     const planned = outcome.planQuestions.find((question) => question.line === line)?.planned
     const onChoose = (answer: PlanAnswer) => actions.answerForPlan([row], answer)
     const question = planned && (
-      <PlannedQuestion planned={planned} selected={choices.planAnswers.get(line)} onChoose={onChoose} />
+      <PlannedQuestion name={planned.name} selected={choices.planAnswers.get(line)} onChoose={onChoose} />
     )
-    return 'exam' in row ? (
+    const card = { ...common, children: question }
+    if (!('exam' in row))
+      return (
+        <NotPassedCard
+          row={row}
+          {...card}
+          obstacle={outcome.obstacles.get(line)}
+          addsToPlan={choices.addsToPlan}
+        />
+      )
+    const decision = decisionOn(row, choices)
+    const hasChosen = choices.decisions.has(line)
+    return (
       <ValidCard
         row={row}
-        decision={decisionOn(row, choices)}
-        hasChosen={choices.decisions.has(line)}
-        link={outcome.links.get(line)}
-        linkedExam={outcome.linkedExams.get(line)}
-        problem={outcome.problems.get(line)}
-        {...common}
-      >
-        {question}
-      </ValidCard>
-    ) : (
-      <NotPassedCard
-        row={row}
-        obstacle={outcome.obstacles.get(line)}
-        canLeaveOut={choices.addsToPlan}
-        {...common}
-      >
-        {question}
-      </NotPassedCard>
+        {...card}
+        decision={decision}
+        hasChosen={hasChosen}
+        {...outcome.linked.get(line)}
+      />
     )
   }
 
@@ -86,7 +83,11 @@ export function PreviewRows({ ref, list, groups, all, choices, outcome, actions,
           {cardOf(item)}
         </View>
       )}
-      ListHeaderComponent={<View onLayout={measureHeader}>{children}</View>}
+      ListHeaderComponent={
+        <Stack onLayout={measureHeader} style={styles.header}>
+          {children}
+        </Stack>
+      }
       windowSize={7}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
@@ -96,5 +97,6 @@ export function PreviewRows({ ref, list, groups, all, choices, outcome, actions,
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: space.gutter, paddingBottom: space.medium },
+  header: { paddingTop: space.medium },
   row: { paddingBottom: space.small }
 })

@@ -2,17 +2,18 @@ import type { TFunction } from 'i18next'
 import { useTranslation } from 'react-i18next'
 import { AppText } from '@/components/basics/AppText'
 import { RadioGroup } from '@/components/form/RadioGroup'
+import { Panel } from '@/components/layout/Boxes'
 import {
   type Answers,
   answerTo,
+  columnAnswer,
   isOpen,
   OPTIONS,
   type Question,
   RESULT_MEANINGS
 } from '@/domain/importing/answers'
 import { excerpt, questionText, titleText } from '@/languages/importText'
-import { type AnswerProps, columnAnswer } from '../answerProps'
-import { Panel } from './Panel'
+import type { AnswerProps } from '../hooks/useListAnswers'
 
 type Props = AnswerProps & { question: Question }
 type Option = { value: string; label: string; answer: Answers }
@@ -34,7 +35,7 @@ function optionsOf(t: TFunction, { question, list, answers }: Props): Option[] {
       return FLAG_MEANINGS.map((value) => ({
         value,
         label: t(`import.flagMeaning.${value}`),
-        answer: columnAnswer(answers, question.indexes[0], value === 'ignored' ? null : value)
+        answer: columnAnswer(answers, question.indexes[0], value)
       }))
     case 'resultWord':
       return RESULT_MEANINGS.map((value) => ({
@@ -68,12 +69,10 @@ export function QuestionCard(props: Props) {
       </AppText>
       <RadioGroup
         label={text}
-        choices={options.map((option) => ({
-          value: option,
-          label: option.label,
-          testID: `answer-${option.value}`
-        }))}
-        selected={chosen ?? null}
+        values={options}
+        labelOf={({ label }) => label}
+        idOf={({ value }) => `answer-${value}`}
+        selected={chosen}
         onChoose={({ answer }) => onAnswer(answer)}
       />
     </Panel>

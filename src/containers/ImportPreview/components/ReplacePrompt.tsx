@@ -2,12 +2,12 @@ import { Fragment } from 'react'
 import { useTranslation } from 'react-i18next'
 import { AppText } from '@/components/basics/AppText'
 import { Confirmation } from '@/components/overlays/Confirmation'
-import { InfoDialog } from '@/components/overlays/InfoDialog'
+import { InfoDialog } from '@/components/overlays/Dialog'
 import { BackupButtons } from '@/containers/Backup'
 import { EarlierVersionNote } from '@/containers/shared/record/EarlierVersionNote'
-import { OnlyOpenDegree } from '@/containers/shared/record/OnlyOpenDegree'
-import type { Exam } from '@/domain/exams/exam'
-import type { Plan } from '@/domain/graduation/plan'
+import { OnlyOpenDegree } from '@/containers/shared/record/openDegree'
+import type { Degree } from '@/domain/degrees/degree'
+import { amountText } from '@/languages/graduationText'
 import { erasedText } from '@/languages/importText'
 import type { Foreseen } from '../hooks/useImport'
 import type { RowActions } from '../hooks/useListAnswers'
@@ -15,8 +15,7 @@ import { ImportEffect, LimitNotice } from './ImportEffect'
 import { PlannedQuestion } from './RowAnswers'
 
 type Props = {
-  recorded: readonly Exam[]
-  plan: Plan
+  degree: Degree
   outcome: Foreseen
   invalidCount: number
   actions: RowActions
@@ -24,9 +23,9 @@ type Props = {
   onCancel: () => void
 }
 
-export function ReplacePrompt({ recorded, plan, outcome, invalidCount, actions, onAccept, onCancel }: Props) {
+export function ReplacePrompt({ degree, outcome, invalidCount, actions, onAccept, onCancel }: Props) {
   const { t } = useTranslation()
-  const incoming = t('common.exams', { count: outcome.exams.length })
+  const [recorded, incoming] = [degree, outcome].map(({ exams }) => amountText(t, 'exams', exams.length))
   // Replacing can raise questions about the plan that Append does not, and which no row shows.
   const open = outcome.planQuestions.filter(({ line }) => outcome.unanswered.includes(line))
 
@@ -45,7 +44,7 @@ export function ReplacePrompt({ recorded, plan, outcome, invalidCount, actions, 
           <Fragment key={question.line}>
             <AppText font="rowTitle">{question.name}</AppText>
             <PlannedQuestion
-              planned={question.planned}
+              name={question.planned.name}
               preventDoubleTap
               onChoose={(answer) => actions.answerForPlan([question], answer)}
             />
@@ -63,9 +62,7 @@ export function ReplacePrompt({ recorded, plan, outcome, invalidCount, actions, 
       onCancel={onCancel}
     >
       <OnlyOpenDegree />
-      <AppText>
-        {t('import.replaceText', { recorded: t('common.exams', { count: recorded.length }), incoming })}
-      </AppText>
+      <AppText>{t('import.replaceText', { recorded, incoming })}</AppText>
       {invalidCount > 0 && (
         <AppText color="error">{t('import.replaceInvalid', { count: invalidCount })}</AppText>
       )}
@@ -76,7 +73,7 @@ export function ReplacePrompt({ recorded, plan, outcome, invalidCount, actions, 
             {erasedText(t, part, outcome.erased[part])}
           </AppText>
         ))}
-      <ImportEffect testID="replace-effect" before={recorded} after={outcome.exams} plan={plan} />
+      <ImportEffect testID="replace-effect" before={degree} after={outcome.exams} />
       <EarlierVersionNote />
       <BackupButtons first />
     </Confirmation>

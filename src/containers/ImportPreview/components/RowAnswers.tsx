@@ -1,71 +1,47 @@
-// The answers about one row, or about all the rows of a group.
+// These ask about one row, or about all the rows of a group.
+
 import { useTranslation } from 'react-i18next'
-import { AppText } from '@/components/basics/AppText'
-import { RadioGroup } from '@/components/form/RadioGroup'
+import { Caption } from '@/components/basics/AppText'
+import { type ChoiceProps, RadioGroup } from '@/components/form/RadioGroup'
 import { type Decision, DECISIONS, PLAN_ANSWERS, type PlanAnswer } from '@/domain/importing/compare/choices'
-import type { PlanQuestion } from '@/domain/importing/compare/linkPasses'
 
-const IDS = {
-  decision: { skip: 'decide-skip', update: 'decide-update', add: 'decide-add' },
-  doubt: { skip: 'import-same', update: 'decide-update', add: 'import-another' }
-}
-
-type Props<Answer> = {
+type Props<Answer> = Pick<ChoiceProps<Answer>, 'selected' | 'onChoose'> & {
   label: string
   isForAll?: boolean
-  selected?: Answer
-  onChoose: (answer: Answer) => void
+  preventDoubleTap?: boolean
 }
 
-const idOf = (id: string, isForAll?: boolean) => (isForAll ? `all-${id}` : id)
+const DOUBT_IDS = { skip: 'import-same', update: 'decide-update', add: 'import-another' }
 
-type DecisionProps = Props<Decision> & { isUnsure: boolean; canUpdate: boolean }
-
-export function Decisions({ label, isForAll, isUnsure, canUpdate, selected, onChoose }: DecisionProps) {
+export function Decisions(props: Props<Decision> & { isUnsure: boolean; canUpdate: boolean }) {
+  const { isForAll, isUnsure, canUpdate, selected } = props
   const { t } = useTranslation()
   return (
     <RadioGroup
-      label={label}
-      choices={DECISIONS.filter((value) => canUpdate || value !== 'update').map((value) => ({
-        value,
-        label: t(isUnsure ? `import.unsure.answer.${value}` : `import.decision.${value}`),
-        testID: idOf(IDS[isUnsure ? 'doubt' : 'decision'][value], isForAll)
-      }))}
-      selected={selected === 'update' && !canUpdate ? 'skip' : (selected ?? null)}
-      onChoose={onChoose}
+      {...props}
+      values={DECISIONS.filter((value) => canUpdate || value !== 'update')}
+      labelOf={(value) => t(isUnsure ? `import.unsure.answer.${value}` : `import.decision.${value}`)}
+      idOf={(value) => (isForAll ? 'all-' : '') + (isUnsure ? DOUBT_IDS[value] : `decide-${value}`)}
+      selected={selected === 'update' && !canUpdate ? 'skip' : selected}
     />
   )
 }
 
-type PlanProps = Props<PlanAnswer> & { preventDoubleTap?: boolean }
-
-export function PlanAnswers({ label, isForAll, selected, preventDoubleTap, onChoose }: PlanProps) {
+export function PlanAnswers(props: Props<PlanAnswer>) {
   const { t } = useTranslation()
-  return (
-    <RadioGroup
-      label={label}
-      choices={PLAN_ANSWERS.map((value) => ({
-        value,
-        label: t(`import.unsure.planAnswer.${value}`),
-        testID: idOf(`import-${value}`, isForAll)
-      }))}
-      selected={selected ?? null}
-      preventDoubleTap={preventDoubleTap}
-      onChoose={onChoose}
-    />
-  )
+  const idOf = (value: PlanAnswer) => `${props.isForAll ? 'all-' : ''}import-${value}`
+  const labelOf = (value: PlanAnswer) => t(`import.unsure.planAnswer.${value}`)
+  return <RadioGroup {...props} values={PLAN_ANSWERS} labelOf={labelOf} idOf={idOf} />
 }
 
-type QuestionProps = Omit<PlanProps, 'label'> & { planned: PlanQuestion['planned'] }
-
-export function PlannedQuestion({ planned, ...answers }: QuestionProps) {
+export function PlannedQuestion({ name, ...answers }: Omit<Props<PlanAnswer>, 'label'> & { name: string }) {
   const { t } = useTranslation()
-  const text = t('import.unsure.planned', { name: planned.name })
+  const text = t('import.unsure.planned', { name })
   return (
     <>
-      <AppText testID="import-plan-question" font="meta" color="warning">
+      <Caption testID="import-plan-question" color="warning">
         {text}
-      </AppText>
+      </Caption>
       <PlanAnswers label={text} {...answers} />
     </>
   )

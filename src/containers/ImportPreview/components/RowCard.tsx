@@ -1,73 +1,71 @@
 import { Children, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
-import { AppText } from '@/components/basics/AppText'
-import { IconButton } from '@/components/basics/IconButton'
+import { StyleSheet } from 'react-native'
+import { Caption } from '@/components/basics/AppText'
+import { IconButton } from '@/components/basics/Button'
 import { Tappable } from '@/components/basics/Tappable'
-import { surfaces } from '@/components/layout/surfaces'
+import { Card, Row, Stack } from '@/components/layout/Boxes'
+import type { TextLine } from '@/domain/importing/read/splitRows'
 import { colors, space } from '@/theme'
+import type { RowActions } from '../hooks/useListAnswers'
 
-type Props = {
+/** `children` stand under the summary, while the row is not left out. */
+export type CardProps<Item> = {
+  row: Item
+  isLeftOut: boolean
+  actions: RowActions
+  onEdit: (row: Item) => void
+  children?: ReactNode
+}
+
+type Props<Item> = CardProps<Item> & {
   testID: string
   name: string
   summary: ReactNode
   spoken?: string
-  /** Whether a tap does something other than open the editor. */
-  staysOnPage?: boolean
-  onPress: () => void
-  isLeftOut: boolean
-  /** Absent where the row is not going anywhere. */
-  onToggle?: () => void
-  /** Under the summary, while the row is not left out. */
-  children?: ReactNode
+  /** It takes the place of opening the editor. */
+  onPress?: () => void
+  /** Set it where the row is not going anywhere, and so cannot be left out. */
+  isFixed?: boolean
 }
 
-/** A row of the preview, with the button that leaves it out. */
-export function RowCard({ testID, name, summary, spoken, staysOnPage, onPress, ...footer }: Props) {
-  const { isLeftOut, onToggle, children } = footer
+/** Shows a row of the preview, with the button that leaves it out. */
+export function RowCard<Item extends TextLine>(props: Props<Item>) {
+  const { row, name, isLeftOut, isFixed, actions, onEdit, onPress, children } = props
   const { t } = useTranslation()
+  const footer = isLeftOut ? <Caption>{t('import.leftOut')}</Caption> : children
   return (
-    <View testID={testID} style={[surfaces.card, styles.card, isLeftOut && styles.leftOut]}>
-      <View style={styles.top}>
+    <Card testID={props.testID} gap="tight" style={[styles.card, isLeftOut && styles.leftOut]}>
+      <Row gap="none">
         <Tappable
-          aria-label={spoken}
-          accessibilityHint={staysOnPage ? undefined : t('import.rowHint')}
-          preventDoubleTap
-          onPress={onPress}
-          style={[styles.summary, !onToggle && styles.alone]}
+          aria-label={props.spoken}
+          accessibilityHint={onPress ? undefined : t('import.rowHint')}
+          onPress={onPress ?? (() => onEdit(row))}
+          style={styles.summary}
         >
-          {summary}
+          {props.summary}
         </Tappable>
-        {onToggle && (
+        {!isFixed && (
           <IconButton
             testID="import-leave-out"
             label={t(isLeftOut ? 'import.putBack' : 'import.leaveOut', { name })}
             icon={isLeftOut ? 'add-circle-outline' : 'remove-circle-outline'}
             color={isLeftOut ? 'primary' : 'textSecondary'}
-            onPress={onToggle}
+            allowDoubleTap
+            onPress={() => actions.toggleLeftOut(row.line)}
+            style={styles.toggle}
           />
         )}
-      </View>
-      {(isLeftOut || Children.toArray(children).length > 0) && (
-        <View style={styles.footer}>
-          {isLeftOut ? (
-            <AppText font="meta" color="textSecondary">
-              {t('import.leftOut')}
-            </AppText>
-          ) : (
-            children
-          )}
-        </View>
-      )}
-    </View>
+      </Row>
+      {Children.toArray(footer).length > 0 && <Stack>{footer}</Stack>}
+    </Card>
   )
 }
 
 const styles = StyleSheet.create({
-  card: { paddingVertical: space.medium, paddingRight: 0, gap: space.tight },
+  card: { paddingVertical: space.medium },
   leftOut: { backgroundColor: colors.inputFill },
-  top: { flexDirection: 'row', alignItems: 'center' },
   summary: { flex: 1, justifyContent: 'center' },
-  alone: { paddingRight: space.card },
-  footer: { gap: space.small, paddingRight: space.card }
+  // Its target reaches into the card's padding.
+  toggle: { marginRight: -space.card }
 })

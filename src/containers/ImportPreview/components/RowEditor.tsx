@@ -2,29 +2,28 @@ import { usePreventRemove } from '@react-navigation/native'
 import { useEffect, useEffectEvent, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Keyboard } from 'react-native'
-import { AppText } from '@/components/basics/AppText'
+import { Caption } from '@/components/basics/AppText'
 import { Button } from '@/components/basics/Button'
-import { FormBody } from '@/components/form/FormBody'
-import { InputField } from '@/components/form/InputField'
+import { FormBody } from '@/components/form/Form'
 import { Toggle } from '@/components/form/Toggle'
-import { ActionBar } from '@/components/layout/ActionBar'
-import { surfaces } from '@/components/layout/surfaces'
+import { Panel } from '@/components/layout/Boxes'
+import { ActionBar } from '@/components/layout/FootBars'
 import { TitleBar } from '@/components/layout/TitleBar'
-import { LeaveConfirmation } from '@/components/overlays/LeaveConfirmation'
+import { DiscardPrompt } from '@/components/overlays/LeaveGuard'
+import { NameField } from '@/containers/shared/examFields/CourseFields'
 import { CreditsField } from '@/containers/shared/examFields/CreditsField'
 import { ExamFields } from '@/containers/shared/examFields/ExamFields'
 import type { RowEdit } from '@/domain/importing/answers'
 import type { ParsedList } from '@/domain/importing/apply/applyAnswers'
-import type { EditableRow } from '@/domain/importing/apply/rowEdits'
 import { useBackSwipeLock } from '@/hooks/useBackSwipeLock'
 import { rawText, reasonText } from '@/languages/importText'
 import { useRowDraft } from '../hooks/useRowDraft'
-import { Panel } from './Panel'
+import type { PreviewRow } from '../hooks/useRowGroups'
 
 type Props = {
-  row: EditableRow
+  row: PreviewRow
   list: ParsedList
-  onSave: (edited: RowEdit, isPassed: boolean) => void
+  onSave: (row: PreviewRow, edited: RowEdit, isPassed: boolean) => void
   onClose: () => void
 }
 
@@ -35,9 +34,8 @@ export function RowEditor({ row, list, onSave, onClose }: Props) {
   const { form, mayBeNotPassed, isPassed, setPassed, submit } = useRowDraft(row)
   const [isAsking, setAsking] = useState(false)
 
-  const goBack = () => (form.dirty ? setAsking(true) : onClose())
-  // The system's Back closes the editor, and leaves the preview open.
-  usePreventRemove(true, goBack)
+  // Back closes the editor, and leaves the preview open.
+  usePreventRemove(true, () => (form.dirty ? setAsking(true) : onClose()))
   useBackSwipeLock(true)
 
   const showErrors = useEffectEvent(() => {
@@ -48,23 +46,17 @@ export function RowEditor({ row, list, onSave, onClose }: Props) {
   const finish = () =>
     submit((edited) => {
       Keyboard.dismiss()
-      if (edited || 'check' in row) onSave(edited ?? {}, isPassed)
+      if (edited || 'check' in row) onSave(row, edited ?? {}, isPassed)
       onClose()
     })
 
   return (
     <>
-      <TitleBar title={t('import.editTitle', { line: row.line })} onBack={goBack} />
+      <TitleBar title={t('import.editTitle', { line: row.line })} />
       <FormBody focus={form.focus}>
         <Panel testID="import-edit-source" tone={isInvalid ? 'errorPanel' : 'page'}>
-          <AppText font="meta" color="textSecondary">
-            {rawText(row.raw)}
-          </AppText>
-          {isInvalid && (
-            <AppText font="meta" color="error">
-              {reasonText(t, row, list)}
-            </AppText>
-          )}
+          <Caption>{rawText(row.raw)}</Caption>
+          {isInvalid && <Caption color="error">{reasonText(t, row, list)}</Caption>}
         </Panel>
         {mayBeNotPassed && (
           <Toggle
@@ -79,23 +71,15 @@ export function RowEditor({ row, list, onSave, onClose }: Props) {
           <ExamFields form={form} onSubmit={finish} />
         ) : (
           <>
-            <InputField
-              {...form.typed('name')}
-              label={t('form.name')}
-              autoCapitalize="sentences"
-              next="credits"
-            />
-            <CreditsField
-              {...form.typed('credits')}
-              onChoose={(credits) => form.set.credits(String(credits))}
-            />
+            <NameField {...form.typed('name')} />
+            <CreditsField {...form.typed('credits')} />
           </>
         )}
       </FormBody>
       <ActionBar>
-        <Button testID="save-exam" label={t('import.editDone')} onPress={finish} style={surfaces.growing} />
+        <Button testID="save-exam" label={t('import.editDone')} onPress={finish} />
       </ActionBar>
-      <LeaveConfirmation asking={isAsking} leave={onClose} stay={() => setAsking(false)} />
+      {isAsking && <DiscardPrompt onAccept={onClose} onCancel={() => setAsking(false)} />}
     </>
   )
 }

@@ -1,28 +1,19 @@
 import type { TFunction } from 'i18next'
 import { useTranslation } from 'react-i18next'
-import { AppText } from '@/components/basics/AppText'
+import { Caption } from '@/components/basics/AppText'
 import { ExamSummary } from '@/containers/shared/exams/ExamSummary'
-import { MAX_ATTEMPTS } from '@/domain/exams/attempt'
-import type { Exam } from '@/domain/exams/exam'
+import { limitWords } from '@/containers/shared/record/withErrorToast'
 import type { Decision } from '@/domain/importing/compare/choices'
 import type { ComparedRow } from '@/domain/importing/compare/compareRows'
+import type { LinkedPass } from '@/domain/importing/compare/linkPasses'
 import type { Link } from '@/domain/saving/link'
-import type { SavingProblem } from '@/domain/saving/saveExam'
 import { spokenExam } from '@/languages/examText'
 import { columnText, valueText } from '@/languages/importText'
 import { recordedWords } from '@/languages/plannedText'
-import type { CardProps } from './cardProps'
 import { Decisions } from './RowAnswers'
-import { RowCard } from './RowCard'
+import { type CardProps, RowCard } from './RowCard'
 
-type Props = CardProps<ComparedRow> & {
-  decision?: Decision
-  hasChosen: boolean
-  link?: Link
-  /** This is the exam with what the link gives it, such as staying out of the means. */
-  linkedExam?: Exam
-  problem?: SavingProblem
-}
+type Props = CardProps<ComparedRow> & Partial<LinkedPass> & { decision?: Decision; hasChosen: boolean }
 
 /** How the row stands to the record. */
 function remarksOn(t: TFunction, row: ComparedRow) {
@@ -47,29 +38,27 @@ function remarksOn(t: TFunction, row: ComparedRow) {
 const linkText = (t: TFunction, { planned, creditsLeft: count }: Link) =>
   count ? t('import.module', { name: planned?.name, count }) : t('import.takesPlace', { name: planned?.name })
 
-export function ValidCard({ row, decision, hasChosen, link, linkedExam, problem, children, ...card }: Props) {
-  const { isLeftOut, actions, onEdit } = card
+export function ValidCard({ decision, hasChosen, link, linkedExam, problem, children, ...card }: Props) {
+  const { row, actions } = card
   const { t } = useTranslation()
-  const { line, status } = row
+  const { status } = row
   const exam = (decision === 'add' && linkedExam) || row.exam
   const remarks = remarksOn(t, row)
   const isFolded = status === 'same' && !hasChosen
 
   return (
     <RowCard
+      {...card}
       testID="import-row"
       name={exam.name}
       summary={<ExamSummary exam={exam} />}
       spoken={spokenExam(t, exam)}
-      staysOnPage={isFolded}
-      onPress={() => (isFolded ? actions.decide([row], 'skip') : onEdit(row))}
-      isLeftOut={isLeftOut}
-      onToggle={() => actions.toggleLeftOut(line)}
+      onPress={isFolded ? () => actions.decide([row], 'skip') : undefined}
     >
       {remarks.length > 0 && (
-        <AppText testID="import-remark" font="meta" color="warning">
+        <Caption testID="import-remark" color="warning">
           {remarks.join('\n')}
-        </AppText>
+        </Caption>
       )}
       {(row.status !== 'new' || row.wasRefused) && !isFolded && (
         <Decisions
@@ -81,15 +70,11 @@ export function ValidCard({ row, decision, hasChosen, link, linkedExam, problem,
         />
       )}
       {children}
-      {link && (
-        <AppText testID="import-taken" font="meta" color="textSecondary">
-          {linkText(t, link)}
-        </AppText>
-      )}
+      {link && <Caption testID="import-taken">{linkText(t, link)}</Caption>}
       {problem && (
-        <AppText testID="import-problem" font="meta" color="error">
-          {t(`recordError.${problem}`, { attempts: MAX_ATTEMPTS })}
-        </AppText>
+        <Caption testID="import-problem" color="error">
+          {t(`recordError.${problem}`, limitWords(t))}
+        </Caption>
       )}
     </RowCard>
   )

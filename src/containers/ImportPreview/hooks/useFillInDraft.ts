@@ -1,4 +1,3 @@
-import { useState } from 'react'
 import { examErrorText } from '@/containers/shared/examFields/examErrorText'
 import { examSchema } from '@/domain/exams/examSchema'
 import type { FillIn } from '@/domain/importing/answers'
@@ -15,10 +14,8 @@ type FillInDraft = {
 
 /** The values for a list's missing columns, starting from what was accepted before or else from the proposal. */
 export function useFillInDraft(fillIn: FillIn) {
-  const [initial] = useState((): FillInDraft => {
-    const { credits = null, date, course_year = 1, type = 'mandatory' } = fillIn
-    return { credits: numberText(credits), date: date ?? '', courseYear: course_year, examType: type }
-  })
+  const { credits = null, date, course_year: courseYear = 1, type: examType = 'mandatory' } = fillIn
+  const initial: FillInDraft = { credits: numberText(credits), date: date ?? '', courseYear, examType }
 
   function check(draft: FillInDraft): Validated<FillIn> {
     const all = {
@@ -32,11 +29,8 @@ export function useFillInDraft(fillIn: FillIn) {
     )
     const schema = examSchema.pick(given)
     const { errors } = validate(schema, all, inputContext(new Date()))
-    return errors
-      ? { errors }
-      : {
-          value: Object.fromEntries(Object.entries(all).filter(([column]) => column in fillIn))
-        }
+    const value = Object.fromEntries(Object.entries(all).filter(([column]) => column in fillIn))
+    return errors ? { errors } : { value }
   }
 
   return useDraftForm({ initial, validate: check, errorText: examErrorText })

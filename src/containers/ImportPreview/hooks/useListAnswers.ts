@@ -2,6 +2,7 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { showToast } from '@/components/overlays/Toasts'
 import type { Answers, CheckAnswer } from '@/domain/importing/answers'
+import type { ParsedList } from '@/domain/importing/apply/applyAnswers'
 import { withChecks } from '@/domain/importing/apply/rowEdits'
 import { type Decision, NO_CHOICES, type PlanAnswer, withAnswer } from '@/domain/importing/compare/choices'
 
@@ -51,4 +52,8 @@ export function useListAnswers() {
   return { answers, onAnswer, choices, actions }
 }
 
-export type RowActions = ReturnType<typeof useListAnswers>['actions']
+export type ListAnswers = ReturnType<typeof useListAnswers>
+export type RowActions = ListAnswers['actions']
+
+/** A part of the preview needs these to ask about a list. */
+export type AnswerProps = Pick<ListAnswers, 'answers' | 'onAnswer'> & { list: ParsedList }

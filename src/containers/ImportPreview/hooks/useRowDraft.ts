@@ -1,18 +1,25 @@
 import { useState } from 'react'
-import { useExamDraft } from '@/containers/shared/examFields/useExamDraft'
-import { readDraft } from '@/domain/exams/examDraft'
+import { useLatestDay, validateDraft } from '@/containers/shared/examFields/examDraftForm'
+import { examErrorText } from '@/containers/shared/examFields/examErrorText'
+import { normalizeDraft, readDraft } from '@/domain/exams/examDraft'
 import { examSchema } from '@/domain/exams/examSchema'
 import type { RowEdit } from '@/domain/importing/answers'
 import { draftOfRow, type EditableRow } from '@/domain/importing/apply/rowEdits'
 import { inputContext, validate } from '@/domain/validation'
+import { useDraftForm } from '@/hooks/useDraftForm'
 
 /** All that an exam has before it is passed. */
 const PLAN_FIELDS = ['name', 'credits'] as const
 
 /** A row as a form. One that is not passed stays so, unless the student says that it is. */
 export function useRowDraft(row: EditableRow) {
-  const [initial] = useState(() => draftOfRow(row))
-  const form = useExamDraft(initial)
+  const fields = useDraftForm({
+    initial: draftOfRow(row),
+    validate: validateDraft,
+    errorText: examErrorText,
+    normalize: normalizeDraft
+  })
+  const form = { ...fields, latestDay: useLatestDay() }
   // A row to check may turn out either way.
   const mayBeNotPassed = 'name' in row || 'check' in row
   const [isPassed, setPassed] = useState('check' in row || !mayBeNotPassed)
@@ -23,7 +30,7 @@ export function useRowDraft(row: EditableRow) {
       return form.submit(async (exam) =>
         save(form.dirty || 'errors' in row || 'check' in row ? exam : undefined)
       )
-    const changed = PLAN_FIELDS.filter((field) => form.draft[field] !== initial[field])
+    const changed = PLAN_FIELDS.filter((field) => form.draft[field] !== form.initial[field])
     const values = readDraft(form.draft)
     const edited = Object.fromEntries(changed.map((field) => [field, values[field]]))
     const { errors } = validate(examSchema.pick(changed), edited, inputContext(new Date()))

@@ -30,6 +30,10 @@ function errorText(t: TFunction, field: keyof ProfileDraft, code: ErrorCode) {
   return t('profile.errors.enrolmentYear', { min: EARLIEST_ENROLMENT_YEAR, max: new Date().getFullYear() })
 }
 
+/** What is typed may differ from what it means, as by a trailing space. */
+const changesOf = (initial: ProfileDraft, details: ProfileDetails) =>
+  changedFields(readProfileDraft(initial), details)
+
 export function useProfileForm() {
   const { t } = useTranslation()
   const profile = useRecord((state) => state.profile)
@@ -38,12 +42,14 @@ export function useProfileForm() {
     initial: profileDraftOf(profile),
     validate: (draft) => validate(profileSchema, readProfileDraft(draft), inputContext(new Date(), profile)),
     errorText,
-    normalize: normalizeProfileDraft
+    normalize: normalizeProfileDraft,
+    store: (details, initial) =>
+      withErrorToast(record.saveProfile(changesOf(initial, details)), t('profile.saved'))
   })
 
-  // What is typed may differ from what it means, as by a trailing space.
-  const changesOf = (details: ProfileDetails) => changedFields(readProfileDraft(form.initial), details)
-  const unsaved = Object.keys(changesOf(readProfileDraft(form.draft))) as (keyof ProfileDetails)[]
+  const unsaved = Object.keys(
+    changesOf(form.initial, readProfileDraft(form.draft))
+  ) as (keyof ProfileDetails)[]
 
   // Follows the stored profile, which another browser tab may change, in the fields that are not being edited.
   const followed = useRef(profile)
@@ -56,14 +62,5 @@ export function useProfileForm() {
     if (followed.current !== profile) follow()
   }, [profile])
 
-  /** Resolves to whether it was saved. */
-  async function save() {
-    let saved = false
-    await form.submit(async (details) => {
-      saved = !!(await withErrorToast(record.saveProfile(changesOf(details)), t('profile.saved')))
-    })
-    return saved
-  }
-
-  return { form, unsaved, save, discard: () => form.restart(profileDraftOf(profile)) }
+  return { form, unsaved, discard: () => form.restart(profileDraftOf(profile)) }
 }

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { View } from 'react-native'
 import { AppText } from '@/components/basics/AppText'
-import { IconButton } from '@/components/basics/IconButton'
+import { IconButton } from '@/components/basics/Button'
 import { SectionTitle } from '@/components/basics/SectionTitle'
-import { surfaces } from '@/components/layout/surfaces'
+import { Row, surfaces } from '@/components/layout/Boxes'
 import type { Attempt } from '@/domain/exams/attempt'
 import { attemptText } from '@/languages/plannedText'
 
-type Props = { attempts: readonly Attempt[]; onRemove: (attempt: Attempt) => void }
+type Props = { attempts: readonly Attempt[]; onRemove?: (attempt: Attempt) => void }
 
 export function Attempts({ attempts, onRemove }: Props) {
   const { t } = useTranslation()
@@ -16,23 +16,16 @@ export function Attempts({ attempts, onRemove }: Props) {
     <View>
       <SectionTitle>{t('sitting.attempts')}</SectionTitle>
       {attempts.map((attempt) => (
-        <View key={JSON.stringify(attempt)} testID="attempt" style={styles.row}>
+        <Row key={JSON.stringify(attempt)} testID="attempt">
           <AppText style={surfaces.fill}>{attemptText(t, attempt)}</AppText>
           <IconButton
             testID="remove-attempt"
             label={t('sitting.removeAttempt', { attempt: attemptText(t, attempt) })}
             icon="close-circle"
-            color="textSecondary"
-            size={20}
-            preventDoubleTap
-            onPress={() => onRemove(attempt)}
+            onPress={() => onRemove?.(attempt)}
           />
-        </View>
+        </Row>
       ))}
     </View>
   )
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center' }
-})

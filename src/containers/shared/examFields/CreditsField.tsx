@@ -1,69 +1,66 @@
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
-import { DateInput } from '@/components/form/DateInput'
-import type { DateInputProps } from '@/components/form/dateInputProps'
+import { DateInput, type DateInputProps } from '@/components/form/DateInput'
 import { Field, FieldError } from '@/components/form/Field'
-import { FormInput, type FormInputProps } from '@/components/form/FormInput'
+import { FormInput, type FormInputProps, rangeProps } from '@/components/form/FormInput'
 import { RadioGroup } from '@/components/form/RadioGroup'
-import { surfaces } from '@/components/layout/surfaces'
+import { Cell, WrappingRow } from '@/components/layout/Boxes'
 import { CREDITS_RANGE } from '@/domain/exams/exam'
-import { space, useTextWidth } from '@/theme'
+import { amountText } from '@/languages/graduationText'
+import { space } from '@/theme'
 
-const COMMON_CREDITS = [3, 6, 9, 12]
+const COMMON_CREDITS = ['3', '6', '9', '12']
 
 type Props = Omit<FormInputProps, 'label'> & {
-  value: string
+  onChangeText: (text: string) => void
   /** This field shares the row. */
   date?: DateInputProps
-  /** It is absent while something else offers to fill in the credits. */
-  onChoose?: (credits: number) => void
+  /** Set it while something else offers to fill in the credits. */
+  hidesUsual?: boolean
+  /** It follows a tap on one of the usual values. */
+  onChosen?: () => void
 }
 
 /** Shows the credits, with the usual values under them while they are empty. Errors take the width of the row. */
-export function CreditsField({ date, onChoose, ...input }: Props) {
+export function CreditsField({ date, hidesUsual, onChosen, ...input }: Props) {
   const { t } = useTranslation()
   const label = t('form.credits')
-  const [narrow, wide] = [useTextWidth(80), useTextWidth(170)]
+  const isEmpty = input.value === ''
+
+  function choose(credits: string) {
+    input.onChangeText(credits)
+    onChosen?.()
+  }
+
   return (
     <Field field={input.field} error={input.error}>
-      <View style={surfaces.wrappingRow}>
-        <Field field="creditsInput" label={label} style={[styles.column, { flexBasis: narrow }]}>
-          <FormInput
-            {...input}
-            label={label}
-            inputMode="numeric"
-            placeholder={`${CREDITS_RANGE.min}–${CREDITS_RANGE.max}`}
-            // The name may just have filled in the credits, and typing should replace them.
-            selectTextOnFocus={input.value !== ''}
-          />
-        </Field>
-        {date && (
-          <Field field={date.field} label={date.label} style={[styles.column, { flexBasis: wide }]}>
-            <DateInput {...date} />
+      <WrappingRow>
+        <Cell width={80}>
+          <Field field="creditsInput" label={label}>
+            {/* The name may just have filled in the credits, and typing should replace them. */}
+            <FormInput {...input} {...rangeProps(CREDITS_RANGE)} label={label} selectTextOnFocus={!isEmpty} />
           </Field>
+        </Cell>
+        {date && (
+          <Cell width={170}>
+            <Field field={date.field} label={date.label}>
+              <DateInput {...date} />
+            </Field>
+          </Cell>
         )}
-      </View>
+      </WrappingRow>
       {date && <FieldError field={date.field} error={date.error} />}
-      {onChoose && input.value === '' && (
+      {isEmpty && !hidesUsual && (
         <RadioGroup
           label={label}
-          choices={COMMON_CREDITS.map((count) => ({
-            value: count,
-            label: String(count),
-            spoken: t('common.credits', { count }),
-            testID: `credits-${count}`
-          }))}
-          selected={null}
+          values={COMMON_CREDITS}
+          labelOf={String}
+          idOf={(credits) => `credits-${credits}`}
+          spokenOf={(credits) => amountText(t, 'credits', Number(credits))}
           preventDoubleTap
-          onChoose={onChoose}
-          style={styles.usual}
+          onChoose={choose}
+          style={{ marginTop: space.tight }}
         />
       )}
     </Field>
   )
 }
-
-const styles = StyleSheet.create({
-  column: { flexGrow: 1, flexShrink: 1 },
-  usual: { marginTop: space.tight }
-})

@@ -1,16 +1,16 @@
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { InputField } from '@/components/form/InputField'
-import { RadioField } from '@/components/form/RadioField'
+import { FieldOutcome } from '@/components/form/Field'
+import { RadioField } from '@/components/form/RadioGroup'
+import { Toggle } from '@/components/form/Toggle'
 import { RESULT_KINDS } from '@/domain/exams/exam'
 import { useField } from '@/hooks/useDraftForm'
+import { NameField } from './CourseFields'
 import { CreditsField } from './CreditsField'
-import { DetailFields } from './DetailFields'
+import { DetailFields, type DetailProps } from './DetailFields'
 import { GradeField } from './GradeField'
-import type { ExamDraftForm } from './useExamDraft'
 
-type Props = {
-  form: ExamDraftForm
+type Props = DetailProps & {
   autoFocus?: boolean
   /** A browser calls it for Enter on the grade. */
   onSubmit: () => unknown
@@ -18,64 +18,64 @@ type Props = {
   /** It is set while `afterName` suggests exams, which fill in the credits too. */
   hasSuggestions?: boolean
   afterCredits?: ReactNode
-  afterResult?: ReactNode
-  history?: ReactNode
+  /** Set it to ask whether a recognised exam stands for an ungraded one. */
+  asksWhatItReplaces?: boolean
+  /** It shows what the result does, under the grade. */
+  effect?: ReactNode
 }
 
 export function ExamFields(props: Props) {
-  const { form, autoFocus, onSubmit, afterName, hasSuggestions, afterCredits, afterResult, history } = props
   const { t } = useTranslation()
-  const { draft, change, focus } = form
+  const { form } = props
+  const { draft, focus } = form
   const name = useField(form, 'name')
   const credits = useField(form, 'credits')
   const date = useField(form, 'date')
   const grade = useField(form, 'grade')
-  const graded = draft.resultKind === 'grade'
-  const chooseCredits = (count: number) => {
-    change({ credits: String(count) })
-    if (graded && grade.value === '') focus.moveTo('grade')
-  }
+  const isGraded = draft.resultKind === 'grade'
+  const isRecognised = draft.resultKind === 'riconosciuto'
 
   return (
     <>
-      <InputField
-        {...name}
-        label={t('form.name')}
-        placeholder={t('form.namePlaceholder')}
-        autoFocus={autoFocus}
-        autoCapitalize="sentences"
-        next="credits"
-      />
-      {afterName}
+      <NameField {...name} autoFocus={props.autoFocus} />
+      {props.afterName}
       <CreditsField
         {...credits}
         date={{ ...date, label: t('form.date'), latestDay: form.latestDay }}
-        next={graded ? 'grade' : 'date'}
-        onChoose={hasSuggestions ? undefined : chooseCredits}
+        next={isGraded ? 'grade' : 'date'}
+        hidesUsual={props.hasSuggestions}
+        onChosen={() => isGraded && grade.value === '' && focus.moveTo('grade')}
       />
-      {afterCredits}
+      {props.afterCredits}
       <RadioField
         field="resultKind"
-        idPrefix="kind"
         label={t('form.resultKind')}
-        hint={draft.resultKind === 'riconosciuto' ? t('form.recognisedHint') : undefined}
+        hint={isRecognised ? t('form.recognisedHint') : undefined}
         values={RESULT_KINDS}
         labelOf={(kind) => t(`resultKind.${kind}`)}
+        idOf={(kind) => `kind-${kind}`}
         selected={draft.resultKind}
         onChoose={form.set.resultKind}
       />
-      {graded && (
+      {isGraded && (
         <GradeField
           {...grade}
           label={t('form.grade')}
           hidesLabel
           lode={draft.lode}
           onChangeLode={form.set.lode}
-          onSubmit={onSubmit}
+          onSubmit={props.onSubmit}
         />
       )}
-      {afterResult}
-      <DetailFields form={form} history={history} />
+      {isRecognised && props.asksWhatItReplaces && (
+        <Toggle
+          {...form.switched('replacesUngraded')}
+          label={t('form.replacesUngraded')}
+          hint={t('form.replacesUngradedHint')}
+        />
+      )}
+      {props.effect && <FieldOutcome field="grade">{props.effect}</FieldOutcome>}
+      <DetailFields form={form} history={props.history} onRemoveAttempt={props.onRemoveAttempt} />
     </>
   )
 }

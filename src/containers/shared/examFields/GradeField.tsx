@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Field } from '@/components/form/Field'
 import { Toggle } from '@/components/form/Toggle'
-import { surfaces } from '@/components/layout/surfaces'
+import { surfaces } from '@/components/layout/Boxes'
 import { allowsLode } from '@/domain/exams/examDraft'
 import { space, useLargeText } from '@/theme'
 import { GradeStepper, type GradeStepperProps } from './GradeStepper'
@@ -20,7 +20,7 @@ export function GradeField({ lode, onChangeLode, hidesLabel, ...input }: Props) 
   const hasLargeText = useLargeText()
   return (
     <Field field={input.field} label={hidesLabel ? undefined : input.label} error={input.error}>
-      <View style={hasLargeText ? styles.column : styles.row}>
+      <View style={hasLargeText ? styles.column : surfaces.row}>
         {!hasLargeText && <View style={surfaces.fill} />}
         <GradeStepper {...input} isLarge />
         <View style={!hasLargeText && styles.side}>
@@ -40,7 +40,6 @@ export function GradeField({ lode, onChangeLode, hidesLabel, ...input }: Props) 
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center' },
   column: { alignItems: 'center', gap: space.tight },
   side: { flex: 1, alignItems: 'flex-end' }
 })

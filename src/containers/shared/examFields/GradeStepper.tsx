@@ -1,12 +1,13 @@
 import { use } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Keyboard, Platform, StyleSheet, View } from 'react-native'
+import { Keyboard, Platform, StyleSheet } from 'react-native'
 import { FormInput, type FormInputProps } from '@/components/form/FormInput'
 import { StepButton } from '@/components/form/StepButton'
+import { Row } from '@/components/layout/Boxes'
 import { GRADE_RANGE } from '@/domain/exams/exam'
 import { stepGrade } from '@/domain/exams/examDraft'
 import { FieldFocusContext } from '@/hooks/fieldFocus'
-import { fonts, HERO_MAX_SCALE, space, useTextScale } from '@/theme'
+import { fonts, HERO_MAX_SCALE, useTextScale } from '@/theme'
 
 export type GradeStepperProps = FormInputProps & {
   value: string
@@ -32,7 +33,7 @@ export function GradeStepper({ isLarge, start, onSubmit, ...input }: Props) {
   }
 
   return (
-    <View style={styles.stepper}>
+    <Row gap="choices">
       <StepButton testID="grade-down" icon="remove" label={t('form.lowerGrade')} onStep={() => step(-1)} />
       <FormInput
         {...input}
@@ -50,12 +51,11 @@ export function GradeStepper({ isLarge, start, onSubmit, ...input }: Props) {
         ]}
       />
       <StepButton testID="grade-up" icon="add" label={t('form.raiseGrade')} onStep={() => step(1)} />
-    </View>
+    </Row>
   )
 }
 
 const styles = StyleSheet.create({
-  stepper: { flexDirection: 'row', alignItems: 'center', gap: space.choices },
   input: { paddingHorizontal: 0, paddingVertical: 0, textAlign: 'center' },
   tall: { minHeight: 54 },
   large: fonts.grade,

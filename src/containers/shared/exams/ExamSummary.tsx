@@ -1,28 +1,21 @@
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
-import { AppText } from '@/components/basics/AppText'
-import { type ExamDetails, isInAverage } from '@/domain/exams/exam'
+import { StyleSheet } from 'react-native'
+import { AppText, Caption } from '@/components/basics/AppText'
+import { Cell, Stack, WrappingRow } from '@/components/layout/Boxes'
+import { isInAverage } from '@/domain/exams/exam'
 import type { PlannedExam } from '@/domain/planned/plannedExam'
-import { detailsText, resultText } from '@/languages/examText'
+import { detailsText, type ListedExam, resultText } from '@/languages/examText'
 import { plannedDetails } from '@/languages/plannedText'
-import { colors, radii, space, useTextWidth } from '@/theme'
+import { colors, radii, space } from '@/theme'
 
-export function ExamSummary({ exam }: { exam: ExamDetails }) {
+export function ExamSummary({ exam }: { exam: ListedExam }) {
   const { t } = useTranslation()
-  return <ExamLine exam={exam} details={detailsText(t, exam)} />
-}
-
-type LineProps = { exam: Omit<ExamDetails, 'credits'>; details: string }
-
-export function ExamLine({ exam, details }: LineProps) {
-  const { t } = useTranslation()
-  const flexBasis = useTextWidth(110)
   const counts = isInAverage(exam)
   return (
-    <View style={styles.summary}>
-      <View style={[styles.text, { flexBasis }]}>
-        <NameAndDetails name={exam.name} details={details} />
-      </View>
+    <WrappingRow gap="small" style={styles.summary}>
+      <Cell width={110}>
+        <NameAndDetails name={exam.name} details={detailsText(t, exam)} />
+      </Cell>
       <AppText
         font={exam.grade === null ? 'meta' : 'section'}
         color={counts ? 'primary' : 'textSecondary'}
@@ -31,31 +24,24 @@ export function ExamLine({ exam, details }: LineProps) {
       >
         {resultText(t, exam)}
       </AppText>
-    </View>
+    </WrappingRow>
   )
 }
 
 export function PlannedSummary({ exam }: { exam: PlannedExam }) {
   const { t } = useTranslation()
-  return (
-    <View style={styles.text}>
-      <NameAndDetails name={exam.name} details={plannedDetails(t, exam)} />
-    </View>
-  )
+  return <NameAndDetails name={exam.name} details={plannedDetails(t, exam)} />
 }
 
-const NameAndDetails = ({ name, details }: { name: string; details: string }) => (
-  <>
+export const NameAndDetails = ({ name, details }: { name: string; details: string }) => (
+  <Stack gap="tight">
     <AppText font="rowTitle">{name}</AppText>
-    <AppText font="meta" color="textSecondary">
-      {details}
-    </AppText>
-  </>
+    <Caption>{details}</Caption>
+  </Stack>
 )
 
 const styles = StyleSheet.create({
-  summary: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.small },
-  text: { flexGrow: 1, flexShrink: 1, gap: space.tight },
+  summary: { alignItems: 'center' },
   pill: {
     minWidth: 48,
     paddingHorizontal: space.medium,

@@ -1,12 +1,12 @@
+import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 import type { IconName } from '@/components/basics/Icon'
 import { Sheet, SheetOption } from '@/components/overlays/Sheet'
 import type { PlannedExam } from '@/domain/planned/plannedExam'
 import type { Outcome } from '@/domain/planned/sittingDraft'
+import { isDated } from '@/domain/planned/sittings'
 
-export type Answer = 'passed' | Outcome
-
-export type AnswerProps = { onAnswer: (plannedId: string, answer: Answer) => void }
+type Answer = 'passed' | Outcome
 
 const ICONS: Record<Answer, IconName> = {
   passed: 'checkmark-circle-outline',
@@ -18,20 +18,16 @@ const ICONS: Record<Answer, IconName> = {
 }
 
 /** Asks "How did it go?" of an exam to take. */
-export function OutcomeSheet({
-  exam,
-  onAnswer,
-  onClose
-}: AnswerProps & { exam: PlannedExam; onClose: () => void }) {
+export function OutcomeSheet({ exam, onClose }: { exam: PlannedExam; onClose: () => void }) {
   const { t } = useTranslation()
+  const { navigate } = useNavigation()
   // "Did not take it" only changes the date, so it needs one.
-  const answers = (Object.keys(ICONS) as Answer[]).filter(
-    (answer) => answer !== 'skipped' || exam.date !== null
-  )
+  const answers = (Object.keys(ICONS) as Answer[]).filter((answer) => answer !== 'skipped' || isDated(exam))
 
-  function choose(answer: Answer) {
+  function choose(outcome: Answer) {
     onClose()
-    onAnswer(exam.id, answer)
+    if (outcome === 'passed') navigate('ExamForm', { plannedId: exam.id })
+    else navigate('Sitting', { plannedId: exam.id, outcome })
   }
 
   return (
@@ -41,7 +37,7 @@ export function OutcomeSheet({
           key={answer}
           testID={`outcome-${answer}`}
           icon={ICONS[answer]}
-          label={t(`sitting.outcome.${answer}`)}
+          title={t(`sitting.outcome.${answer}`)}
           onPress={() => choose(answer)}
         />
       ))}

@@ -1,6 +1,6 @@
 import { useState } from 'react'
-import { View } from 'react-native'
-import { surfaces } from '@/components/layout/surfaces'
+import { Card } from '@/components/layout/Boxes'
+import { withId } from '@/domain/changes'
 import type { Exam } from '@/domain/exams/exam'
 import { withPlanned } from '@/domain/graduation/plan'
 import { plannedFrom } from '@/domain/planned/plannedExams'
@@ -12,16 +12,16 @@ import { ExamSummary } from './ExamSummary'
 export function RemovalEffect({ exam, movesBack }: { exam: Exam; movesBack?: boolean }) {
   // It goes on describing the record that was asked about while the answer is stored.
   const [{ exams, plan, profile }] = useState(currentRecord)
-  const stored = exams.find(({ id }) => id === exam.id) ?? exam
+  const stored = withId(exams, exam.id) ?? exam
   const after = {
     exams: exams.filter((other) => other !== stored),
     plan: movesBack ? withPlanned(plan, plannedFrom(stored.id, stored)) : plan
   }
   return (
     <>
-      <View style={surfaces.card}>
+      <Card>
         <ExamSummary exam={stored} />
-      </View>
+      </Card>
       <EffectCard
         occasion="removal"
         before={{ exams, plan }}

@@ -1,17 +1,17 @@
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native'
-import { AppText } from '@/components/basics/AppText'
+import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native'
+import { AppText, Caption } from '@/components/basics/AppText'
 import { SentenceText } from '@/components/basics/SentenceText'
-import { surfaces } from '@/components/layout/surfaces'
+import { Panel, surfaces, WrappingRow } from '@/components/layout/Boxes'
 import { type GradeChange, gradeEffectOf } from '@/domain/saving/gradeEffect'
 import { useAnnouncement } from '@/hooks/useAnnouncement'
 import { useToday } from '@/hooks/useToday'
 import { effectSentences } from '@/languages/effectText'
-import { decimalText, spokenFigure } from '@/languages/figures'
+import { decimalText } from '@/languages/figures'
 import { sentenceText } from '@/languages/sentence'
 import { creditsWarning } from '@/languages/verdictText'
-import { space } from '@/theme'
+import { spokenChange } from '../exams/ChangePanel'
 
 type Props = Omit<GradeChange, 'today'> & { style?: StyleProp<ViewStyle>; children?: ReactNode }
 
@@ -26,15 +26,13 @@ export function EffectCard({ occasion, before, after, requiredCredits, style, ch
   const mean = t(`stats.${effect.mean.field}`)
   const label = occasion === 'refusal' ? t('effect.refusalLabel', { mean }) : mean
   const [was, is] = [decimalText(t, effect.mean.before), decimalText(t, effect.mean.after)]
-  const spoken = t('common.beforeAfter', { label, before: spokenFigure(t, was), after: spokenFigure(t, is) })
+  const spoken = spokenChange(t, { label, before: was, after: is })
   useAnnouncement([spoken, ...sentences.map(sentenceText)].join('. '))
 
   return (
-    <View testID="grade-effect" aria-live="polite" style={[surfaces.panel, styles.card, style]}>
-      <View accessible role="group" aria-label={spoken} style={[surfaces.wrappingRow, styles.mean]}>
-        <AppText font="meta" color="textSecondary" style={styles.label}>
-          {label}
-        </AppText>
+    <Panel testID="grade-effect" aria-live="polite" gap="tight" style={style}>
+      <WrappingRow accessible role="group" aria-label={spoken} style={styles.mean}>
+        <Caption style={surfaces.shrinking}>{label}</Caption>
         <AppText color="textSecondary">
           {isChange && `${was} → `}
           <AppText
@@ -45,7 +43,7 @@ export function EffectCard({ occasion, before, after, requiredCredits, style, ch
             {is}
           </AppText>
         </AppText>
-      </View>
+      </WrappingRow>
       {sentences.map((sentence) => (
         <SentenceText
           key={sentence.lead}
@@ -55,18 +53,12 @@ export function EffectCard({ occasion, before, after, requiredCredits, style, ch
           figureID={isWhatIf ? 'what-if-needed' : undefined}
         />
       ))}
-      {warning && (
-        <AppText font="meta" color="warning">
-          {warning}
-        </AppText>
-      )}
+      {warning && <Caption color="warning">{warning}</Caption>}
       {children}
-    </View>
+    </Panel>
   )
 }
 
 const styles = StyleSheet.create({
-  card: { gap: space.tight },
-  mean: { alignItems: 'baseline', justifyContent: 'space-between', rowGap: 0 },
-  label: { maxWidth: '100%' }
+  mean: { alignItems: 'baseline', justifyContent: 'space-between', rowGap: 0 }
 })

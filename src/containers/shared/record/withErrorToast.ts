@@ -1,3 +1,4 @@
+import type { TFunction } from 'i18next'
 import { showToast } from '@/components/overlays/Toasts'
 import { MAX_DEADLINES } from '@/domain/deadlines/deadline'
 import { MAX_DEGREES } from '@/domain/degrees/degree'
@@ -7,6 +8,15 @@ import { MAX_PLANNED } from '@/domain/planned/plannedExam'
 import { largeNumberText } from '@/languages/figures'
 import { i18n } from '@/languages/i18n'
 import { RecordError } from '@/services/storage/recordError'
+
+export const limitWords = (t: TFunction) => ({
+  exams: largeNumberText(t, MAX_EXAMS),
+  degrees: MAX_DEGREES,
+  planned: MAX_PLANNED,
+  attempts: MAX_ATTEMPTS,
+  deadlines: MAX_DEADLINES,
+  bytes: largeNumberText(t, MAX_STORED_BYTES)
+})
 
 /** Waits for a change to the record. Shows `doneText` if it succeeds. If it fails, shows why and resolves to null. */
 export async function withErrorToast<Result>(
@@ -19,15 +29,7 @@ export async function withErrorToast<Result>(
     return { result }
   } catch (error) {
     const code = error instanceof RecordError ? error.code : 'writeFailed'
-    const limits = {
-      exams: largeNumberText(i18n.t, MAX_EXAMS),
-      degrees: MAX_DEGREES,
-      planned: MAX_PLANNED,
-      attempts: MAX_ATTEMPTS,
-      deadlines: MAX_DEADLINES,
-      bytes: largeNumberText(i18n.t, MAX_STORED_BYTES)
-    }
-    showToast('error', i18n.t(`recordError.${code}`, limits))
+    showToast('error', i18n.t(`recordError.${code}`, limitWords(i18n.t)))
     return null
   }
 }

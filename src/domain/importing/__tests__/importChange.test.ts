@@ -317,9 +317,9 @@ describe('the plan', () => {
   test('notes that are too long together hold the import back, and lose neither', async () => {
     const planned = [{ ...aPlanned('Reti'), notes: 'a'.repeat(300) }]
     const outcome = await importing(`Esame;CFU;Voto;Note\nReti;6;24;${'b'.repeat(300)}`, { planned })
-    expect([outcome.unanswered, [...outcome.problems], outcome.planned]).toEqual([
+    expect([outcome.unanswered, outcome.linked.get(2).problem, outcome.planned]).toEqual([
       [2],
-      [[2, 'notesTooLong']],
+      'notesTooLong',
       planned
     ])
   })

@@ -113,33 +113,31 @@ export function importChange(request: ImportRequest, before: ExamLists, { newId,
   const listedNames = new Set(
     hasPlanned ? [...passes.map(({ exam }) => exam), ...notPassed].map(examKey) : []
   )
-  const { links, linkedExams, problems, ...linked } = linkPasses(
+  const { linked, ...afterPasses } = linkPasses(
     { passes, listedNames, answers: request.planAnswers, overfillsDegree, now },
     before.planned
   )
   const withLinks = (exams: Map<number, Exam>) =>
-    [...exams].map(([line, exam]) => linkedExams.get(line) ?? exam)
+    [...exams].map(([line, exam]) => linked.get(line)?.linkedExam ?? exam)
   const [added, changed] = [withLinks(additions), withLinks(updates)]
 
   const listed = new Set(rows.map((row) => row.status !== 'new' && row.recorded))
   const unaccounted = mode === 'replace' ? [] : before.exams.filter((exam) => !listed.has(exam))
   const { questions, ...plan } = planChange(
     { notPassed, choices: request, listedNames, exams: unlinked, unaccounted, today: dayOf(new Date(now)) },
-    linked.planned,
+    afterPasses.planned,
     newId
   )
-  const planQuestions = [...linked.questions, ...questions].sort((a, b) => a.line - b.line)
+  const planQuestions = [...afterPasses.questions, ...questions].sort((a, b) => a.line - b.line)
   for (const { line } of planQuestions) if (!request.planAnswers.has(line)) unanswered.push(line)
-  unanswered.push(...problems.keys())
+  for (const [line, { problem }] of linked) if (problem) unanswered.push(line)
   return {
     exams: recordWith(added, changed),
     added,
     updated: changed,
     ...plan,
     erased: erasedBy(mode === 'replace' ? before.exams : [], successors),
-    links,
-    linkedExams,
-    problems,
+    linked,
     planQuestions,
     unanswered
   }

@@ -24,6 +24,9 @@ export type Pass = {
 /** A row may be this exam to take. */
 export type PlanQuestion = { line: number; name: string; planned: PlannedExam }
 
+/** `linkedExam` has what the link gives it, such as staying out of the means. It is absent if there is a `problem`. */
+export type LinkedPass = { link: Link; linkedExam?: Exam; problem?: SavingProblem }
+
 type Request = {
   passes: readonly Pass[]
   /** An exam to take that the list names is accounted for, so no other row is asked about it. */
@@ -48,9 +51,7 @@ function fieldsFromLink(link: Link, { exam, givenColumns }: Pass) {
 
 export function linkPasses({ passes, listedNames, answers, overfillsDegree, now }: Request, before: Planned) {
   let planned = before
-  const links = new Map<number, Link>()
-  const linkedExams = new Map<number, Exam>()
-  const problems = new Map<number, SavingProblem>()
+  const linked = new Map<number, LinkedPass>()
   const questions = new Map<number, PlanQuestion>()
 
   function link(pass: Pass, target: PlannedExam) {
@@ -58,9 +59,8 @@ export function linkPasses({ passes, listedNames, answers, overfillsDegree, now 
     const chosen = { planned: target, creditsLeft: creditsUncovered(target, exam, former) }
     const saving = { id: exam.id, changes: fieldsFromLink(chosen, pass), link: chosen }
     const result = saveExam({ exams: [exam], planned }, saving, now)
-    links.set(line, chosen)
-    if (result.problem) return void problems.set(line, result.problem)
-    linkedExams.set(line, result.exams[0]!)
+    if (result.problem) return void linked.set(line, { link: chosen, problem: result.problem })
+    linked.set(line, { link: chosen, linkedExam: result.exams[0] })
     planned = result.planned
   }
 
@@ -68,7 +68,7 @@ export function linkPasses({ passes, listedNames, answers, overfillsDegree, now 
   function askAbout(candidateFor: (exam: Exam) => PlannedExam | undefined) {
     for (const pass of passes) {
       const { line, exam } = pass
-      const candidate = !links.has(line) && !questions.has(line) && candidateFor(exam)
+      const candidate = !linked.has(line) && !questions.has(line) && candidateFor(exam)
       if (!candidate) continue
       questions.set(line, { line, name: exam.name, planned: candidate })
       if (answers.get(line) === 'same') link(pass, candidate)
@@ -87,5 +87,5 @@ export function linkPasses({ passes, listedNames, answers, overfillsDegree, now 
   if ([...questions.keys()].every((line) => answers.has(line)))
     askAbout((exam) => (overfillsDegree(planned) ? closestFirst(unlisted(), exam)[0] : undefined))
 
-  return { planned, links, linkedExams, problems, questions: [...questions.values()] }
+  return { planned, linked, questions: [...questions.values()] }
 }

@@ -5,12 +5,12 @@ import type { Doubt } from '../../answers'
 import { readDate } from '../../cells/dates'
 import { callsForCheck, putsPassInDoubt } from '../../cells/remarks'
 import { linesOf } from './entry'
-import type { Exam } from './examValues'
+import type { LooseExam } from './examValues'
 import type { Figures } from './figures'
 import { fitsCredits, hasKind, isFailure, isGradeNumber, isNumeral, isWord, type Value } from './values'
 import { CONNECTIVE } from './words'
 
-export type Reading = Exam & Figures & { name: string; remark: string }
+export type Reading = LooseExam & Figures & { name: string; remark: string }
 
 /** Without a pause, a remark ends up in the name: `Fisica scritto`, `oggi ho dato Fisica`, `Fisica punto al`. */
 function mayHoldRemark({ name, result }: Reading) {

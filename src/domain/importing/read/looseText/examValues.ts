@@ -6,7 +6,7 @@ import { readDate } from '../../cells/dates'
 import { type Entry, hasResult, linesOf, valuesOf } from './entry'
 import { hasKind, isGradeNumber, isNumeral, isWord, mayBeResult, type Value } from './values'
 
-export type Exam = {
+export type LooseExam = {
   entry: Entry
   values: Value[]
   /** The words that have no role. */
@@ -37,7 +37,7 @@ function isNumbered(entries: Entry[]) {
 }
 
 /** In `27 gen '25` and `20 febbraio` the number is a grade or a day, if the exam has no other result. */
-function withGradeOrDay(exam: Exam, usuallyHasDay: boolean, today: CalendarDay): Exam {
+function withGradeOrDay(exam: LooseExam, usuallyHasDay: boolean, today: CalendarDay): LooseExam {
   const date = exam.values.find(hasDay)
   const [, number = '', month = ''] = DAY_AND_MONTH.exec(date?.source ?? '') ?? []
   if (!date || (readDate(date.text) ?? '') > today) return exam
@@ -51,7 +51,7 @@ function withGradeOrDay(exam: Exam, usuallyHasDay: boolean, today: CalendarDay):
   return { ...exam, values, doubt: { reason: 'gradeOrDay', proposal: usuallyHasDay ? undefined : 'passed' } }
 }
 
-export function examsOf(entries: Entry[], today: CalendarDay, hasCreditsTitle: boolean): Exam[] {
+export function examsOf(entries: Entry[], today: CalendarDay, hasCreditsTitle: boolean): LooseExam[] {
   const graded = entries.filter(hasResult).map(valuesOf)
   const isDated = mostly(graded, (values) => hasKind(values, 'date'))
   const usuallyHasDay = isDated || mostly(graded, (values) => values.some(hasDay))
@@ -78,7 +78,7 @@ export function examsOf(entries: Entry[], today: CalendarDay, hasCreditsTitle: b
     // Print leaves no column out, while a student may leave out the credits.
     const isPrinted = hasCreditsTitle || lines.some(({ hasCode }) => hasCode)
     const isWhole = isPrinted && (!isDated || hasKind(values, 'date') || !values.some(isGradeNumber))
-    const exam: Exam = {
+    const exam: LooseExam = {
       entry,
       values,
       words: lines.flatMap(({ rest }) => rest.filter(isWord)).slice(0, MOST_VALUES),

@@ -1,7 +1,7 @@
 // Gives each of an exam's values its role. A value that gets none is left over.
 import { HARMLESS_SYMBOL, TICK } from '../../cells/remarks'
 import { readResult } from '../../cells/results'
-import type { Exam } from './examValues'
+import type { LooseExam } from './examValues'
 import { type Habits, resultOf, slotsAround } from './habits'
 import { fitsCredits, isFailure, ofKind, type Value } from './values'
 import { STATUS } from './words'
@@ -11,7 +11,7 @@ const FEWEST_LONE_CREDITS = 3
 /** Years, semesters and the numbers that end names go up to this. */
 const HIGHEST_ORDINAL = 6
 
-function creditsAndColumns(exam: Exam, result: Value | undefined, { creditsSlot, otherSlots }: Habits) {
+function creditsAndColumns(exam: LooseExam, result: Value | undefined, { creditsSlot, otherSlots }: Habits) {
   const slots = result && slotsAround(result, exam)
   const numbers = ofKind(exam.values, 'number').filter(
     (number) => number !== result && number !== exam.numeral
@@ -43,7 +43,7 @@ function isRedundant(value: Value, result?: Value, credits?: Value) {
   )
 }
 
-export function figuresOf(exam: Exam, habits: Habits) {
+export function figuresOf(exam: LooseExam, habits: Habits) {
   const { values } = exam
   const result = resultOf(exam, habits.creditsSlot)
   const { credits, columns } = creditsAndColumns(exam, result, habits)

@@ -1,6 +1,6 @@
 // A bare number goes by what most exams of the list do with the number in its position.
 import { mostly, preferring } from '../../cells/cellKinds'
-import type { Exam } from './examValues'
+import type { LooseExam } from './examValues'
 import { fitsCredits, hasKind, isFailure, isGradeNumber, ofKind, type Value } from './values'
 import { STATUS } from './words'
 
@@ -16,14 +16,14 @@ export type Habits = {
 /** So many names in a row hardly all end in a numeral. */
 const FEWEST_FOR_COLUMN = 8
 
-export function slotsAround(result: Value, { values, numeral }: Exam) {
+export function slotsAround(result: Value, { values, numeral }: LooseExam) {
   const numbers = values.filter((value) => value === result || (value.kind === 'number' && value !== numeral))
   const centre = numbers.indexOf(result)
   return new Map(numbers.flatMap((number, index) => (number === result ? [] : [[index - centre, number]])))
 }
 
 /** Marked values come first. Of `Tesi 21 30` or `Stage 20 superato`, it is the one with credits in their usual slot. */
-export function resultOf(exam: Exam, creditsSlot?: number) {
+export function resultOf(exam: LooseExam, creditsSlot?: number) {
   const verdicts = ofKind(exam.values, 'verdict')
   const marked =
     ofKind(exam.values, 'grade')[0] ?? verdicts.find((word) => !isFailure(word) && !STATUS.test(word.text))
@@ -42,7 +42,7 @@ function holdsCredits(numbers: Value[]) {
 }
 
 /** `hasYearTitle` says that a title announces a column of years, which would otherwise pass for the names' numerals. */
-export function habitsOf(exams: Exam[], hasYearTitle: boolean): Habits {
+export function habitsOf(exams: LooseExam[], hasYearTitle: boolean): Habits {
   const voters = exams.flatMap((exam) => {
     const result = resultOf(exam)
     if (!result || isFailure(result)) return []
