@@ -1,7 +1,7 @@
 import { aPlan } from '../src/__tests__/support/plans'
 import forecasts from '../src/domain/graduation/__tests__/fixtures/forecast.json'
 import cases from '../src/domain/graduation/__tests__/fixtures/graduation.json'
-import { creditsOf } from '../src/domain/planned/plannedExams'
+import { creditsOf } from '../src/domain/planned/plannedExam'
 import {
   expectCredits,
   expectFigures,

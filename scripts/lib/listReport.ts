@@ -2,7 +2,8 @@ import { type FillIn, isOpen } from '@/domain/importing/answers'
 import type { ParsedList } from '@/domain/importing/apply/applyAnswers'
 import { printedFigures } from '@/domain/importing/apply/printedFigures'
 import { parseList } from '@/domain/importing/parseList'
-import { printableStats, statsOf } from '@/domain/exams/statistics'
+import { printableStats } from './printableStats'
+import { statsOf } from '@/domain/exams/statistics'
 import { i18n } from '@/languages/i18n'
 import {
   allowedTexts,

@@ -1,5 +1,5 @@
 import { MAX_DEADLINES } from './deadlines/deadline'
-import { DEGREE_PARTS, type DegreeValues, MAX_DEGREES } from './degrees/degree'
+import { DEGREE_PARTS, type DegreePart, type DegreeValues, MAX_DEGREES, plannedOf } from './degrees/degree'
 import { MAX_ATTEMPTS } from './exams/attempt'
 import { MAX_PLANNED } from './planned/plannedExam'
 import { storedBytes, storedText } from './storedSize'
@@ -18,35 +18,20 @@ export const MAX_BACKUP_BYTES = 6 * 1024 * 1024
 
 const MOST_BYTES_PER_CHARACTER = 3
 
-export type Limit =
-  | 'tooManyDegrees'
-  | 'tooManyExams'
-  | 'tooManyPlanned'
-  | 'tooManyAttempts'
-  | 'tooManyDeadlines'
-  | 'tooManyBytes'
-
 type Degrees = readonly DegreeValues[]
 
 const sum = (numbers: number[]) => numbers.reduce((total, number) => total + number, 0)
 
+const longest = (lists: (readonly unknown[])[]) => Math.max(...lists.map(({ length }) => length))
+
 /** Exams count over all the degrees together, and the lists of a plan in each by itself. */
-const COUNTS: [Limit, max: number, count: (degrees: Degrees) => number][] = [
+const COUNTS = [
   ['tooManyDegrees', MAX_DEGREES, (degrees) => degrees.length],
   ['tooManyExams', MAX_EXAMS, (degrees) => sum(degrees.map(({ exams }) => exams.length))],
-  ['tooManyPlanned', MAX_PLANNED, (degrees) => Math.max(...degrees.map(({ plan }) => plan.planned.length))],
-  [
-    'tooManyDeadlines',
-    MAX_DEADLINES,
-    (degrees) => Math.max(...degrees.map(({ plan }) => plan.deadlines.length))
-  ],
-  [
-    'tooManyAttempts',
-    MAX_ATTEMPTS,
-    (degrees) =>
-      Math.max(...degrees.flatMap(({ plan }) => plan.planned.map(({ attempts }) => attempts.length)))
-  ]
-]
+  ['tooManyPlanned', MAX_PLANNED, (degrees) => longest(degrees.map(({ plan }) => plan.planned))],
+  ['tooManyDeadlines', MAX_DEADLINES, (degrees) => longest(degrees.map(({ plan }) => plan.deadlines))],
+  ['tooManyAttempts', MAX_ATTEMPTS, (degrees) => longest(plannedOf(degrees).map(({ attempts }) => attempts))]
+] as const satisfies [string, max: number, count: (degrees: Degrees) => number][]
 
 function growsTooLarge(before: object[], after: object[]) {
   if (after.every((value) => before.includes(value))) return false
@@ -57,14 +42,10 @@ function growsTooLarge(before: object[], after: object[]) {
 }
 
 /** Returns the limit that a change would exceed, if any. What is over a limit already may still shrink. */
-export function exceededLimit(before: Degrees, after: Degrees): Limit | null {
+export function exceededLimit(before: Degrees, after: Degrees) {
   const counted = COUNTS.find(([, max, count]) => count(after) > Math.max(max, count(before)))
   if (counted) return counted[0]
-  const isTooLarge = DEGREE_PARTS.some((part) =>
-    growsTooLarge(
-      before.map((degree) => degree[part]),
-      after.map((degree) => degree[part])
-    )
-  )
+  const partsOf = (degrees: Degrees, part: DegreePart) => degrees.map((degree) => degree[part])
+  const isTooLarge = DEGREE_PARTS.some((part) => growsTooLarge(partsOf(before, part), partsOf(after, part)))
   return isTooLarge ? 'tooManyBytes' : null
 }

@@ -1,8 +1,8 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native'
 import { useEffect, useState } from 'react'
+import { Platform } from 'react-native'
 import { onBack } from '@/services/backButton'
 import { onWindowEvent } from '@/services/windowEvents'
-import { useBackSwipeLock } from './useBackSwipeLock'
 
 type Departure = { go: () => void }
 
@@ -65,4 +65,14 @@ export function useLeaveGuard(changed: boolean) {
       heldBack?.go()
     }
   }
+}
+
+/** Turns iOS's back swipe off. When a swipe is refused, the stack reopens the keyboard, which would cover the question. */
+export function useBackSwipeLock(locked: boolean) {
+  const navigation = useNavigation()
+  useEffect(() => {
+    if (!locked || Platform.OS !== 'ios') return
+    navigation.setOptions({ gestureEnabled: false })
+    return () => navigation.setOptions({ gestureEnabled: true })
+  }, [locked, navigation])
 }

@@ -5,10 +5,11 @@ import { sumsOf } from '@/domain/exams/statistics'
 import type { Profile } from '@/domain/profile/profile'
 import { leadingMeanText } from './figures'
 import { amountText } from './graduationText'
+import { joinDetails } from './sentence'
 
 /** Returns the degree's type and course. It is empty if the profile has neither. */
 export const studiesText = (t: TFunction, { degreeType, faculty, university }: Profile) =>
-  [degreeType && t(`profile.degreeType.${degreeType}`), faculty ?? university].filter(Boolean).join(' · ')
+  joinDetails(degreeType && t(`profile.degreeType.${degreeType}`), faculty ?? university)
 
 /** No two degrees have the same name: where their profiles do not tell them apart, their numbers do. */
 export function degreeName(t: TFunction, degrees: readonly Degree[], id: string) {
@@ -20,9 +21,7 @@ export function degreeName(t: TFunction, degrees: readonly Degree[], id: string)
 }
 
 export const degreeFigures = (t: TFunction, { exams, plan }: Degree) =>
-  [amountText(t, 'credits', sumsOf(exams).totalCredits), leadingMeanText(t, exams, plan)]
-    .filter(Boolean)
-    .join(' · ')
+  joinDetails(amountText(t, 'credits', sumsOf(exams).totalCredits), leadingMeanText(t, exams, plan))
 
 export const markText = (t: TFunction, { mark, lode }: Finish) =>
   lode ? t('graduation.lodeGoal') : String(mark)

@@ -3,9 +3,9 @@ import type { Exam } from '@/domain/exams/exam'
 import { ungradedExams } from '@/domain/graduation/degreeCredits'
 import { type Exact, nearestHundredths } from '@/domain/graduation/exact'
 import { GOAL_RANGE, type Plan, type PlanPoints } from '@/domain/graduation/plan'
-import { creditsOf } from '@/domain/planned/plannedExams'
+import { creditsOf } from '@/domain/planned/plannedExam'
 import { decimalText, typedText } from './figures'
-import { joinDetails } from './sentence'
+import { firstNames, joinDetails, joinSentences } from './sentence'
 
 export const figureText = (t: TFunction, value: Exact | undefined) =>
   decimalText(t, value ? nearestHundredths(value) : null)
@@ -20,20 +20,15 @@ export const amountText = (t: TFunction, unit: 'exams' | 'credits', count: numbe
 export const sizeText = (t: TFunction, exams: readonly { credits: number }[]) =>
   joinDetails(amountText(t, 'exams', exams.length), amountText(t, 'credits', creditsOf(exams)))
 
-const MAX_NAMES = 6
-
 /** Names the exams that have used the degree's credits without a grade, and says how many of those are left. */
 export function ungradedText(t: TFunction, exams: readonly Exam[], { planned, ungradedTotal }: Plan) {
   const using = ungradedExams(exams, planned)
-  const names = using.slice(0, MAX_NAMES).map(({ name, credits }) => `${name} (${credits})`)
-  if (using.length > MAX_NAMES) names.push('…')
+  const names = firstNames(using.map(({ name, credits }) => `${name} (${credits})`))
   const left = ungradedTotal === null ? null : ungradedTotal - creditsOf(using)
-  return [
+  return joinSentences(
     left === null && t('graduation.ungraded.hint'),
-    using.length > 0 && t('graduation.ungraded.used', { names: names.join(', ') }),
+    using.length > 0 && t('graduation.ungraded.used', { names }),
     left !== null &&
       t(left < 0 ? 'graduation.ungraded.over' : 'graduation.ungraded.left', { count: Math.abs(left) })
-  ]
-    .filter(Boolean)
-    .join(' ')
+  )
 }

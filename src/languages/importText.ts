@@ -3,17 +3,17 @@ import type { ExamDetails } from '@/domain/exams/exam'
 import type { ExamDraft } from '@/domain/exams/examDraft'
 import { cellText, type Column } from '@/domain/exams/examFields'
 import type { Question } from '@/domain/importing/answers'
-import type { ParsedList, ListColumn } from '@/domain/importing/apply/applyAnswers'
+import type { ListColumn, ParsedList } from '@/domain/importing/apply/applyAnswers'
 import type { InvalidRow } from '@/domain/importing/apply/examRow'
 import type { PrintedFigure } from '@/domain/importing/apply/printedFigures'
 import type { Meaning } from '@/domain/importing/cells/titles'
 import type { ImportErrorCause } from '@/domain/importing/importError'
 import { MAX_EXAMS, MAX_FILE_MEGABYTES } from '@/domain/limits'
-import type { ExamLists } from '@/domain/planned/plannedExam'
-import { creditsOf } from '@/domain/planned/plannedExams'
+import { creditsOf, type ExamLists } from '@/domain/planned/plannedExam'
 import { dayText } from './dates'
 import { dateText, resultText } from './examText'
 import { decimalText, isCount, largeNumberText } from './figures'
+import { joinDetails } from './sentence'
 
 const SEPARATOR_NAMES = { ',': 'comma', ';': 'semicolon', '\t': 'tab', '|': 'bar' } as const
 
@@ -98,32 +98,14 @@ export function readingText(
   { name, resultKind, grade, lode, credits, date, notes }: ExamDraft
 ) {
   const result = resultKind === 'grade' ? grade + (lode ? 'L' : '') : t(`result.${resultKind}`)
-  return [
+  return joinDetails(
     excerpt(name, 120),
     result,
     credits && t('common.credits', { count: Number(credits) }),
     date && dayText(t, date),
     notes && `“${excerpt(notes, 60)}”`
-  ]
-    .filter(Boolean)
-    .join(' · ')
+  )
 }
-
-const MOST_NAMED = 5
-
-export const erasedText = (
-  t: TFunction,
-  part: 'notes' | 'dates' | 'attempts' | 'exclusions',
-  exams: readonly ExamDetails[]
-) =>
-  t(`import.erases.${part}`, {
-    count: exams.length,
-    names:
-      exams
-        .slice(0, MOST_NAMED)
-        .map(({ name }) => name)
-        .join(', ') + (exams.length > MOST_NAMED ? '…' : '')
-  })
 
 export const planCreditsText = (t: TFunction, { exams, planned }: ExamLists, required: number | null) =>
   t(required === null ? 'import.planCredits' : 'import.planCreditsOf', {
@@ -132,45 +114,13 @@ export const planCreditsText = (t: TFunction, { exams, planned }: ExamLists, req
   })
 
 export function questionText(t: TFunction, question: Question, { columns }: ParsedList): string {
-  switch (question.kind) {
-    case 'quotes':
-      return t('import.question.quotes', { line: question.line, swallowed: question.swallowedLine })
-    case 'dateOrder':
-      return t('import.question.dateOrder', { line: question.line, date: question.date })
-    case 'highGrades':
-      return t('import.question.highGrades', { count: question.count })
-    case 'starred':
-    case 'repeats':
-    case 'parts':
-      return t(`import.question.${question.kind}`, { count: question.count, line: question.line })
-    case 'resultWord':
-      return t('import.question.resultWord', {
-        word: question.word,
-        count: question.count,
-        line: question.line
-      })
-    case 'flagColumn':
-      return t('import.question.flagColumn', {
-        title: excerpt(columns.find(({ index }) => index === question.indexes[0])?.title ?? '', 40)
-      })
-    case 'cardOrder':
-      return t('import.question.cardOrder', {
-        line: question.line,
-        value: excerpt(question.value, 40),
-        name: excerpt(question.name, 60)
-      })
-    case 'missingColumn':
-      return t('import.question.missingColumn', { column: columnText(t, question.column) })
-    case 'rivalColumns': {
-      const titles = columns
-        .filter(({ index }) => question.indexes.includes(index))
-        .map((column) => `“${titleText(t, column)}”`)
-      return t('import.question.rivalColumns', {
-        column: columnText(t, question.column),
-        titles: titles.join(', ')
-      })
-    }
-  }
+  const asked = columns.filter(({ index }) => 'indexes' in question && question.indexes.includes(index))
+  return t(`import.question.${question.kind}`, {
+    ...question,
+    ...('column' in question && { column: columnText(t, question.column) }),
+    ...('value' in question && { value: excerpt(question.value, 40), name: excerpt(question.name, 60) }),
+    titles: asked.map((column) => `“${titleText(t, column)}”`).join(', ')
+  })
 }
 
 export const printedFigureText = (t: TFunction, { figure, ours, agrees, printed, line }: PrintedFigure) =>

@@ -7,6 +7,7 @@ import { answeredAttempts, awaitedDay, type nearSittings } from '@/domain/planne
 import { dayText } from './dates'
 import { dateText, resultText } from './examText'
 import { amountText } from './graduationText'
+import { joinDetails } from './sentence'
 
 const ENGLISH_ORDINALS = ['th', 'st', 'nd', 'rd']
 
@@ -30,7 +31,7 @@ export function plannedDetails(t: TFunction, exam: PlannedExam) {
   const awaited = awaitedDay(exam)
   const parts = attempts.filter(({ outcome }) => outcome === 'part')
   const ended = answeredAttempts(exam).length - parts.length
-  return [
+  return joinDetails(
     awaited && t('sitting.awaited', { date: dayText(t, awaited) }),
     ...parts.map((part) => partText(t, part)),
     // After another sitting's words, a bare date would read as that one's.
@@ -39,9 +40,7 @@ export function plannedDetails(t: TFunction, exam: PlannedExam) {
     amountText(t, 'credits', credits),
     !exam.graded && t('common.notInAverage'),
     ended > 0 && t('sitting.attempt', { ordinal: ordinalText(t, ended + 1) })
-  ]
-    .filter(Boolean)
-    .join(' · ')
+  )
 }
 
 export function attemptText(t: TFunction, attempt: Attempt) {
@@ -73,11 +72,9 @@ export function otherSittingsText(
   today: CalendarDay
 ) {
   const [first] = next
-  return [
+  return joinDetails(
     due.length > 1 && t('sitting.moreDue', { count: due.length - 1 }),
     due.length > 0 && first && t('sitting.then', { name: first.name, count: daysBetween(today, first.date) }),
     next.length > 1 && t('sitting.moreThatDay', { count: next.length - 1 })
-  ]
-    .filter(Boolean)
-    .join(' · ')
+  )
 }

@@ -19,9 +19,14 @@ export function fullSentence({ lead, figure, tail }: Sentence, prefix?: string):
 
 export const sentenceText = ({ lead, figure, tail }: Sentence) => lead + figure + tail
 
+const MOST_NAMED = 6
+
 type Part = string | false | null | undefined | 0
 
 /** Joins the details of one line, and leaves out those that do not apply. */
 export const joinDetails = (...parts: Part[]) => parts.filter(Boolean).join(' · ')
+
+export const firstNames = (names: string[]) =>
+  names.slice(0, MOST_NAMED).join(', ') + (names.length > MOST_NAMED ? ', …' : '')
 
 export const joinSentences = (...parts: Part[]) => parts.filter(Boolean).join(' ')

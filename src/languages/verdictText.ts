@@ -1,9 +1,10 @@
 // Graduation, Home and the card of a grade's effect all word the verdict here.
 import type { TFunction } from 'i18next'
 import { GRADE_RANGE, gradeText } from '@/domain/exams/exam'
+import { countsExams, type CourseRules, dropsWholeExams } from '@/domain/graduation/courseRules'
 import type { DegreeCredits } from '@/domain/graduation/degreeCredits'
 import type { Forecast } from '@/domain/graduation/forecast'
-import { countsExams, type CourseRules, dropsWholeExams, type Plan } from '@/domain/graduation/plan'
+import type { Plan } from '@/domain/graduation/plan'
 import type { Verdict } from '@/domain/graduation/verdict'
 import { decimalText } from './figures'
 import { amountText, pointsText } from './graduationText'

@@ -1,14 +1,10 @@
-import { useTranslation } from 'react-i18next'
 import { Page } from '@/components/layout/Page'
 import { Deadlines } from '@/containers/Deadlines'
 import { UndoBar } from '@/containers/UndoBar'
 
-export function DeadlinesPage() {
-  const { t } = useTranslation()
-  return (
-    <Page title={t('deadlines.title')} hasCards>
-      <Deadlines />
-      <UndoBar />
-    </Page>
-  )
-}
+export const DeadlinesPage = () => (
+  <Page title="deadlines.title" hasCards>
+    <Deadlines />
+    <UndoBar />
+  </Page>
+)

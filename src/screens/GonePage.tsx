@@ -8,7 +8,7 @@ import type { Gone } from '@/services/storage/recordError'
 export function GonePage({ title, gone }: { title: ParseKeys; gone: Gone }) {
   const { t } = useTranslation()
   return (
-    <Page title={t(title)} hidesSubtitle={gone === 'degreeGone'}>
+    <Page title={title} hidesSubtitle={gone === 'degreeGone'}>
       <MessagePage testID="exam-gone" picture="trash-outline" title={t(`recordError.${gone}`)} />
     </Page>
   )

@@ -11,7 +11,7 @@ export function LoadingPage({ failed, onRetry }: { failed: boolean; onRetry: () 
   const state = failed ? 'failed' : 'waiting'
   const spinner = <ActivityIndicator size="large" color={colors.primary} aria-label={t('download.waiting')} />
   return (
-    <Page title={t('appName')}>
+    <Page title="appName">
       <MessagePage
         testID={failed ? 'download-failed' : 'downloading'}
         picture={failed ? 'cloud-offline-outline' : { drawing: spinner }}

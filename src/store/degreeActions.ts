@@ -6,13 +6,14 @@ import { keysOfDegree } from '@/services/storage/keys'
 import { RecordError } from '@/services/storage/recordError'
 import { find, type RecordQueue, timestamp } from './recordQueue'
 
-export const degreeActions = ({ queued, change, confirm, current }: RecordQueue, newId: () => string) => ({
-  startDegree: queued((type: DegreeType) =>
-    change(({ degrees, profile }) => {
-      const degree = startingDegree(newId(), type, profile, timestamp())
-      return { degrees: [...degrees, degree], openId: degree.id }
-    })
-  ),
+export const degreeActions = (
+  { queued, change, action, confirm, current }: RecordQueue,
+  newId: () => string
+) => ({
+  startDegree: action(({ degrees, profile }, type: DegreeType) => {
+    const degree = startingDegree(newId(), type, profile, timestamp())
+    return { degrees: [...degrees, degree], openId: degree.id }
+  }),
 
   /** Storing the choice only serves the next start, so the degree opens even if that fails. */
   openDegree: queued(async (id: string) => {
@@ -21,19 +22,15 @@ export const degreeActions = ({ queued, change, confirm, current }: RecordQueue,
   }),
 
   /** Passing null marks the degree as still in progress. */
-  finishDegree: queued((id: string, finished: Finish | null) =>
-    change(({ degrees }) => {
-      const degree = find(degrees, id, 'degreeGone')
-      return { degrees: withItem(degrees, { ...degree, plan: { ...degree.plan, finished } }) }
-    })
-  ),
+  finishDegree: action(({ degrees }, id: string, finished: Finish | null) => {
+    const degree = find(degrees, id, 'degreeGone')
+    return { degrees: withItem(degrees, { ...degree, plan: { ...degree.plan, finished } }) }
+  }),
 
-  deleteDegree: queued((id: string) =>
-    change(({ degrees }) => {
-      const deleted = find(degrees, id, 'degreeGone')
-      // Another browser tab may have deleted the others.
-      if (degrees.length === 1) throw new RecordError('lastDegree')
-      return { degrees: degrees.filter((degree) => degree !== deleted), discardedKeys: keysOfDegree(id) }
-    })
-  )
+  deleteDegree: action(({ degrees }, id: string) => {
+    const deleted = find(degrees, id, 'degreeGone')
+    // Another browser tab may have deleted the others.
+    if (degrees.length === 1) throw new RecordError('lastDegree')
+    return { degrees: degrees.filter((degree) => degree !== deleted), discardedKeys: keysOfDegree(id) }
+  })
 })

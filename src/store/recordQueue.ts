@@ -1,10 +1,9 @@
 import isEqual from 'fast-deep-equal'
 import { createStore } from 'zustand'
 import { shallow } from 'zustand/shallow'
-import { withItem } from '@/domain/changes'
+import { withId, withItem } from '@/domain/changes'
 import {
   type Degree,
-  DEGREE_PARTS,
   type DegreeValues,
   EMPTY_DEGREE,
   FIRST_DEGREE_ID,
@@ -17,7 +16,7 @@ import { type Gone, RecordError } from '@/services/storage/recordError'
 import type { Lock, RecordStorage } from '@/services/storage/recordStorage'
 import type { SaveOptions } from '@/services/storage/saveRecord'
 import type { StorageStatus } from '@/services/storage/storageStatus'
-import { survivesSwitch, type RecordChange, validSteps, type UndoStep } from './undo'
+import { type RecordChange, survivesSwitch, type UndoStep, validSteps } from './undo'
 
 /** `exams`, `profile` and `plan` are those of the open degree, which each browser tab has for itself. */
 export type RecordState = WholeRecord &
@@ -41,11 +40,13 @@ export type Change = RecordChange &
 
 export const timestamp = () => new Date().toISOString()
 
-export const openIn = ({ degrees, degreeId }: RecordState) => degrees.find(({ id }) => id === degreeId)!
+export const openIn = ({ degrees, degreeId }: RecordState) => withId(degrees, degreeId)!
 
 function degreesAfter(before: RecordState, requested: Change) {
-  const changed = DEGREE_PARTS.filter((part) => requested[part]).map((part) => ({ [part]: requested[part] }))
-  return requested.degrees ?? withItem(before.degrees, Object.assign({ ...openIn(before) }, ...changed))
+  const { degrees, exams = before.exams, profile = before.profile } = requested
+  const changed = { ...before.plan, ...requested.plan }
+  const plan = shallow(changed, before.plan) ? before.plan : changed
+  return degrees ?? withItem(before.degrees, { id: before.degreeId, exams, profile, plan })
 }
 
 /** Keeps the objects of `known` for all that is unchanged, so that it is not rendered again and Undo can tell. */
@@ -67,8 +68,7 @@ export function createRecordQueue(storage: RecordStorage, lock: Lock) {
       rescued: [],
       damaged: [],
       awaitsCopy: false,
-      versions: [],
-      canKeepVersion: true
+      ...storage.versions.status()
     },
     undoSteps: []
   }))
@@ -84,20 +84,16 @@ export function createRecordQueue(storage: RecordStorage, lock: Lock) {
   function confirm(changes?: Partial<Omit<RecordState, keyof WholeRecord>>) {
     const record = storage.record()
     const next = { ...state, ...record, degrees: reuseUnchanged(state.degrees, record.degrees), ...changes }
-    const withId = (wanted: string) => next.degrees.find(({ id }) => id === wanted)
-    const open = withId(next.degreeId) ?? withId(next.degreeList.openId) ?? next.degrees.at(-1)!
+    const open =
+      withId(next.degrees, next.degreeId) ??
+      withId(next.degrees, next.degreeList.openId) ??
+      next.degrees.at(-1)!
     const { id: degreeId, exams, profile, plan } = open
     const isStillOpen = isSameDegree(openIn(state), open)
     const endedAt = storage.undoEndedAt(degreeId)
     const steps = isStillOpen ? next.undoSteps : next.undoSteps.filter(survivesSwitch)
-    state = {
-      ...next,
-      degreeId,
-      exams,
-      profile,
-      plan,
-      switchCount: state.switchCount + (isStillOpen ? 0 : 1)
-    }
+    const switchCount = state.switchCount + (isStillOpen ? 0 : 1)
+    state = { ...next, degreeId, exams, profile, plan, switchCount }
     state.undoSteps = validSteps(isStillOpen && endedAt > undoEndedAt ? [] : steps, state)
     undoEndedAt = isStillOpen ? Math.max(undoEndedAt, endedAt) : endedAt
     return state
@@ -111,12 +107,12 @@ export function createRecordQueue(storage: RecordStorage, lock: Lock) {
 
   /** Runs actions one at a time, in order, so that none builds on a value that another is replacing. */
   const queued =
-    <Args extends unknown[], Result>(action: (...args: Args) => Promise<Result>) =>
+    <Args extends unknown[], Result>(task: (...args: Args) => Promise<Result>) =>
     (...args: Args): Promise<Result> => {
       const onScreen = store.getState()
       function run() {
         stateAtRequest = onScreen
-        return action(...args)
+        return task(...args)
       }
       const result = queue.then(() => lock(run).finally(show))
       queue = result.catch(() => undefined)
@@ -144,7 +140,7 @@ export function createRecordQueue(storage: RecordStorage, lock: Lock) {
     const ids = degrees.map(({ id }) => id)
     const changedIds = requested.degrees ? ids : [before.degreeId]
     // The header forgets a degree that is gone, so one that comes back must end its old offers again.
-    const addedIds = ids.filter((id) => !before.degrees.some((degree) => degree.id === id))
+    const addedIds = ids.filter((id) => !withId(before.degrees, id))
     const isSaved = await storage.save(
       { degrees, backupLog, degreeList: withDegrees(before.degreeList, ids, openId) },
       {
@@ -162,14 +158,18 @@ export function createRecordQueue(storage: RecordStorage, lock: Lock) {
     return confirm({ undoSteps: [...after.undoSteps, requested.undo(after)] })
   }
 
-  return { store, queued, confirm, read, change, current: () => state }
+  /** Makes an action that is one change and nothing more. */
+  const action = <Args extends unknown[]>(make: (record: RecordState, ...args: Args) => Change) =>
+    queued((...args: Args) => change((record) => make(record, ...args)))
+
+  return { store, queued, confirm, read, change, action, current: () => state }
 }
 
 export type RecordQueue = ReturnType<typeof createRecordQueue>
 
 /** Another browser tab may have removed the item. */
 export function find<Item extends { id: string }>(items: readonly Item[], id: string, gone: Gone) {
-  const item = items.find((other) => other.id === id)
+  const item = withId(items, id)
   if (!item) throw new RecordError(gone)
   return item
 }

@@ -2,10 +2,8 @@ import type { ProfileDetails } from '@/domain/profile/profile'
 import type { RecordPart } from '@/services/storage/formats'
 import type { Lock, RecordStorage } from '@/services/storage/recordStorage'
 import { backupActions } from './backupActions'
-import { deadlineActions } from './deadlineActions'
 import { degreeActions } from './degreeActions'
 import { examActions } from './examActions'
-import { listActions } from './listActions'
 import { planActions } from './planActions'
 import { plannedActions } from './plannedActions'
 import { createRecordQueue, timestamp } from './recordQueue'
@@ -14,14 +12,12 @@ import type { UndoStep } from './undo'
 /** Every action either takes effect, in storage first and then on screen, or rejects with a `RecordError`. */
 export function createRecordStore(storage: RecordStorage, lock: Lock, newId: () => string) {
   const queue = createRecordQueue(storage, lock)
-  const { store, queued, confirm, change, current } = queue
+  const { store, queued, confirm, change, action, current } = queue
 
   const actions = {
-    ...examActions(queue),
-    ...listActions(queue, newId),
+    ...examActions(queue, newId),
     ...planActions(queue),
     ...plannedActions(queue, newId),
-    ...deadlineActions(queue),
     ...degreeActions(queue, newId),
     ...backupActions(queue, newId),
 
@@ -41,9 +37,9 @@ export function createRecordStore(storage: RecordStorage, lock: Lock, newId: () 
       return confirm().switchCount !== switchCount
     }),
 
-    saveProfile: queued((changes: Partial<ProfileDetails>) =>
-      change(({ profile }) => ({ profile: { ...profile, ...changes, updatedAt: timestamp() } }))
-    ),
+    saveProfile: action(({ profile }, changes: Partial<ProfileDetails>) => ({
+      profile: { ...profile, ...changes, updatedAt: timestamp() }
+    })),
 
     /** Resolves to false if the step is no longer on offer. An undone step is outdated, and so leaves the list. */
     undo: queued(async (step: UndoStep) => {

@@ -1,4 +1,5 @@
 import type { DegreeValues } from '@/domain/degrees/degree'
+import type { Plan } from '@/domain/graduation/plan'
 import type { WholeRecord } from '@/services/storage/entries'
 
 type BulkKind = 'import' | 'restore' | 'version' | 'degree'
@@ -6,8 +7,10 @@ type BulkKind = 'import' | 'restore' | 'version' | 'degree'
 /** This is the whole record, together with the values of the open degree. */
 type OpenRecord = WholeRecord & DegreeValues & { degreeId: string }
 
-/** It gives values of the open degree, or else all the `degrees`. `openId` opens one, here and at the next start. */
-export type RecordChange = Partial<DegreeValues & Omit<WholeRecord, 'degreeList'> & { openId: string }>
+/** It gives values of the open degree, with only the changed fields of its plan, or else all the `degrees`. `openId` opens one, here and at the next start. */
+export type RecordChange = Partial<
+  Omit<OpenRecord, 'plan' | 'degreeList' | 'degreeId'> & { plan: Partial<Plan>; openId: string }
+>
 
 export type UndoSubject = { kind: 'deletion' | 'move'; id: string; name: string } | { kind: BulkKind }
 

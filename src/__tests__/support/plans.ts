@@ -1,7 +1,8 @@
 import * as fc from 'fast-check'
 import { nearestHundredths } from '@/domain/graduation/exact'
 import { currentMark, forecastOf } from '@/domain/graduation/forecast'
-import { EMPTY_PLAN, STANDARD_RULES } from '@/domain/graduation/plan'
+import { STANDARD_RULES } from '@/domain/graduation/courseRules'
+import { EMPTY_PLAN } from '@/domain/graduation/plan'
 import { withTriedGrades } from '@/domain/graduation/whatIf'
 
 const between = (min, max) => fc.integer({ min, max })

@@ -1,5 +1,7 @@
 import { useIsFocused } from '@react-navigation/native'
+import type { ParseKeys } from 'i18next'
 import { type ReactNode, use } from 'react'
+import { useTranslation } from 'react-i18next'
 import { StatusBar, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { colors } from '@/theme'
@@ -9,7 +11,7 @@ import { SubtitleContext, TitleBar, useIsPushed } from './TitleBar'
 type Props = {
   children: ReactNode
   /** It is absent where the feature renders its own title bar. */
-  title?: string
+  title?: ParseKeys
   /** It makes the status bar purple instead of white. */
   branded?: boolean
   /** A page over the tabs is white, unless it holds cards. */
@@ -20,6 +22,7 @@ type Props = {
 
 /** Owns a screen's safe area, status bar and room for the keyboard. */
 export function Page({ children, title, branded, hasCards, hidesSubtitle }: Props) {
+  const { t } = useTranslation()
   const isPushed = useIsPushed()
   const subtitle = use(SubtitleContext)
   const { top, bottom } = useSafeAreaInsets()
@@ -32,7 +35,7 @@ export function Page({ children, title, branded, hasCards, hidesSubtitle }: Prop
       <View style={{ height: top, backgroundColor: branded ? colors.primary : colors.card }} />
       <View role="main" style={{ flex: 1, marginBottom, backgroundColor }}>
         <SubtitleContext value={hidesSubtitle ? undefined : subtitle}>
-          {title && <TitleBar title={title} />}
+          {title && <TitleBar title={t(title)} />}
           {children}
         </SubtitleContext>
       </View>

@@ -1,5 +1,5 @@
 import type { TFunction } from 'i18next'
-import { DECIMAL_PLACES, DROP_RANGES, RULE_RANGES } from '@/domain/graduation/plan'
+import { DECIMAL_PLACES, DROP_RANGES, RULE_RANGES } from '@/domain/graduation/courseRules'
 import type { RulesDraft } from '@/domain/graduation/rulesDraft'
 import type { ErrorCode } from '@/domain/validation'
 

@@ -3,8 +3,12 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { withErrorToast } from '@/containers/shared/record/withErrorToast'
 import { changedFields } from '@/domain/changes'
-import { type Deadline, DEADLINE_CREDITS_RANGE, DEADLINE_NAME_MAX_LENGTH } from '@/domain/deadlines/deadline'
-import { deadlineSchema } from '@/domain/deadlines/deadlineSchema'
+import {
+  type Deadline,
+  DEADLINE_CREDITS_RANGE,
+  DEADLINE_NAME_MAX_LENGTH,
+  deadlineSchema
+} from '@/domain/deadlines/deadline'
 import { isBlank, numberText, readWholeNumber } from '@/domain/text'
 import { type ErrorCode, validate } from '@/domain/validation'
 import { useDraftForm } from '@/hooks/useDraftForm'

@@ -1,6 +1,6 @@
 import { examErrorText } from '@/containers/shared/examFields/examErrorText'
 import { type Finish, finishSchema, MARK_RANGE } from '@/domain/degrees/finish'
-import { spellsLodeOf } from '@/domain/exams/lode'
+import { spellsLodeOf } from '@/domain/exams/exam'
 import { numberText, readWholeNumber } from '@/domain/text'
 import { inputContext, validate } from '@/domain/validation'
 import { useDraftForm } from '@/hooks/useDraftForm'

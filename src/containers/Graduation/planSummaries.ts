@@ -1,7 +1,8 @@
 // Words the parts of the plan for the rows that lead to them.
 
 import type { TFunction } from 'i18next'
-import { type CourseRules, ownRules, type Plan } from '@/domain/graduation/plan'
+import { type CourseRules, ownRules } from '@/domain/graduation/courseRules'
+import type { Plan } from '@/domain/graduation/plan'
 import { typedText } from '@/languages/figures'
 import { amountText, pointsText, sizeText } from '@/languages/graduationText'
 import { capitalize, joinDetails } from '@/languages/sentence'

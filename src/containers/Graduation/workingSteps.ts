@@ -1,12 +1,14 @@
 import type { TFunction } from 'i18next'
 import { GRADE_RANGE } from '@/domain/exams/exam'
 import { DEGREE_SCALE, type Hundredths } from '@/domain/exams/statistics'
+import type { CourseRules } from '@/domain/graduation/courseRules'
 import { type Exact, toHundredths } from '@/domain/graduation/exact'
 import type { Mark } from '@/domain/graduation/mark'
-import type { CourseRules, Plan } from '@/domain/graduation/plan'
+import type { Plan } from '@/domain/graduation/plan'
 import type { Dropped } from '@/domain/graduation/pool'
 import { typedText } from '@/languages/figures'
 import { amountText } from '@/languages/graduationText'
+import { joinSentences } from '@/languages/sentence'
 import type { Figure } from './figures'
 
 export type Step = { label: string; lines: string[] }
@@ -90,18 +92,14 @@ export function workingOf(t: TFunction, { name, openGrade }: Figure, mark: Mark,
   if (name === 'mean' || name === 'start')
     return { intro: t('graduation.working.recorded'), steps, note: t('graduation.working.shown') }
 
-  const intro = [
+  const intro = joinSentences(
     t('graduation.working.recorded'),
     openGrade && t('graduation.working.open', { grade: openGrade })
-  ]
-  const notes = [
+  )
+  const note = joinSentences(
     mark.final === DEGREE_SCALE &&
       t('graduation.working.threshold', { threshold: plan.rules.lodeThreshold, total: mark.total }),
     name === 'needed' && plan.rules.dropCount > 0 && t('graduation.working.needed')
-  ]
-  return {
-    intro: intro.filter(Boolean).join(' '),
-    steps: [...steps, ...finalSteps(t, mark, plan)],
-    note: notes.filter(Boolean).join(' ')
-  }
+  )
+  return { intro, steps: [...steps, ...finalSteps(t, mark, plan)], note }
 }

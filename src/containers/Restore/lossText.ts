@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next'
 import { degreesMissingFrom, type Losses, type LostDetail } from '@/domain/backups/restoring'
 import type { Degree } from '@/domain/degrees/degree'
-import { ownRules } from '@/domain/graduation/plan'
+import { ownRules } from '@/domain/graduation/courseRules'
 import { dayText } from '@/languages/dates'
 import { deadlineTitle } from '@/languages/deadlineText'
 import { degreeName, markText } from '@/languages/degreeText'

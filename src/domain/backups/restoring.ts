@@ -2,27 +2,28 @@ import isEqual from 'fast-deep-equal'
 import type { Deadline } from '../deadlines/deadline'
 import {
   type Degree,
-  EMPTY_DEGREE,
   type DegreeValues,
+  EMPTY_DEGREE,
   examsOf,
   FIRST_DEGREE_ID,
   isSameCourse,
+  plannedOf,
   sharesExams
 } from '../degrees/degree'
 import { courseOf } from '../exams/course'
 import type { Exam } from '../exams/exam'
 import { fingerprint } from '../exams/examFields'
 import { nameKey } from '../exams/examMatching'
-import { ownRules } from '../graduation/plan'
+import { ownRules } from '../graduation/courseRules'
+import { groupBy } from '../groupBy'
 import type { PlannedExam } from '../planned/plannedExam'
 
 type Degrees = readonly Degree[]
 
 /** Returns a function that says whether one of `keys` is still to be had, and uses it up. */
 function supplyOf(keys: readonly string[]) {
-  const counts = new Map<string, number>()
-  for (const key of keys) counts.set(key, (counts.get(key) ?? 0) + 1)
-  return (key: string) => !!counts.get(key) && !!counts.set(key, counts.get(key)! - 1)
+  const supply = groupBy(keys, String)
+  return (key: string) => supply.get(key)?.pop() !== undefined
 }
 
 const nameOf = ({ name }: { name: string | null }) => nameKey(name ?? '')
@@ -35,19 +36,16 @@ function losses<Item extends { id: string; name: string | null }>(
 ) {
   const inRecord = new Set(record.map(({ id }) => id))
   // A degree that was added from a backup keeps its exams' ids, so one id can stand for several items.
-  const keysById = new Map<string, string[]>()
-  for (const item of backup) keysById.set(item.id, [...(keysById.get(item.id) ?? []), keyOf(item)])
+  const byId = groupBy(backup, ({ id }) => id)
   const spare = backup.filter(({ id }) => !inRecord.has(id))
   const takeTwin = supplyOf(spare.map(keyOf))
   const differing = record.filter(
-    (item) => !(keysById.get(item.id)?.includes(keyOf(item)) ?? takeTwin(keyOf(item)))
+    (item) => !(byId.get(item.id)?.some((other) => keyOf(other) === keyOf(item)) ?? takeTwin(keyOf(item)))
   )
   const takeNamesake = supplyOf(spare.filter((item) => takeTwin(keyOf(item))).map(nameOf))
 
-  const [lost, changed]: [Item[], Item[]] = [[], []]
-  for (const item of differing)
-    (keysById.has(item.id) || takeNamesake(nameOf(item)) ? changed : lost).push(item)
-  return { lost, changed }
+  const byChange = groupBy(differing, (item) => byId.has(item.id) || takeNamesake(nameOf(item)))
+  return { lost: byChange.get(false) ?? [], changed: byChange.get(true) ?? [] }
 }
 
 const examKey = (exam: Exam) => fingerprint(exam) + JSON.stringify(exam.attempts ?? [])
@@ -59,7 +57,6 @@ const plannedKey = (exam: PlannedExam) =>
 const deadlineKey = ({ name, credits, from, by, countsRecognised }: Deadline) =>
   JSON.stringify([name, credits, from, by, countsRecognised])
 
-const plannedOf = (degrees: Degrees) => degrees.flatMap(({ plan }) => plan.planned)
 const deadlinesOf = (degrees: Degrees) => degrees.flatMap(({ plan }) => plan.deadlines)
 
 /** Every record's first degree has the same id, and one that was added from a backup has a new one. */

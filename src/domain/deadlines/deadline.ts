@@ -1,19 +1,25 @@
-import { type CalendarDay, joinDay } from '../calendarDay'
+import { type InferType, object, string } from 'yup'
+import { type CalendarDay, isCalendarDay, joinDay } from '../calendarDay'
+import { anyDay, dependingOn, flag, text, wholeNumber } from '../validation'
 
 export const MAX_DEADLINES = 20
 export const DEADLINE_CREDITS_RANGE = { min: 1, max: 400 }
 export const DEADLINE_NAME_MAX_LENGTH = 60
 
-export type Deadline = {
-  id: string
-  name: string | null
-  credits: number
-  from: CalendarDay | null
-  by: CalendarDay
-  countsRecognised: boolean
+export const deadlineSchema = object({
+  id: string().typeError('invalid').defined('invalid'),
+  name: text(DEADLINE_NAME_MAX_LENGTH).nullable().defined('invalid'),
+  credits: wholeNumber(DEADLINE_CREDITS_RANGE).required('missing'),
+  from: dependingOn('by', anyDay.nullable().defined('invalid'), (from, by) =>
+    from.test('order', 'contradictory', (day) => !day || !isCalendarDay(by) || day <= by)
+  ),
+  by: anyDay.required('missing'),
+  countsRecognised: flag,
   /** It is true once the student has dismissed Home's word that the deadline passed unmet. */
-  dismissed?: boolean
-}
+  dismissed: flag.optional()
+})
+
+export type Deadline = InferType<typeof deadlineSchema>
 
 export const STARTING_POINTS = ['scholarship', 'noTaxArea'] as const
 export type StartingPoint = (typeof STARTING_POINTS)[number]

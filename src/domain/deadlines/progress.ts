@@ -1,7 +1,6 @@
 import { type CalendarDay, compareDays, daysBetween } from '../calendarDay'
 import type { Exam } from '../exams/exam'
-import type { ExamLists } from '../planned/plannedExam'
-import { creditsOf } from '../planned/plannedExams'
+import { creditsOf, type ExamLists } from '../planned/plannedExam'
 import { awaitedDay, soonestFirst } from '../planned/sittings'
 import type { Deadline } from './deadline'
 

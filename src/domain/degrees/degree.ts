@@ -34,6 +34,8 @@ export const listsOf = ({ exams, plan }: Pick<DegreeValues, 'exams' | 'plan'>): 
 export const examsOf = (degrees: readonly DegreeValues[]) =>
   degrees.length === 1 ? degrees[0]!.exams : degrees.flatMap(({ exams }) => exams)
 
+export const plannedOf = (degrees: readonly DegreeValues[]) => degrees.flatMap(({ plan }) => plan.planned)
+
 const examIdsOf = ({ exams, plan }: DegreeValues) => [...exams, ...plan.planned].map(({ id }) => id)
 
 export function sharesExams(a: DegreeValues, b: DegreeValues) {

@@ -1,9 +1,8 @@
 import { type CalendarDay, EARLIEST_DAY } from '../calendarDay'
 import { numberText, readWholeNumber, trimmedOrNull } from '../text'
 import { validate } from '../validation'
-import { type ExamDetails, GRADE_RANGE, SCORE_FIELDS } from './exam'
+import { type ExamDetails, GRADE_RANGE, SCORE_FIELDS, spellsLodeOf } from './exam'
 import { examSchema } from './examSchema'
-import { spellsLodeOf } from './lode'
 
 export type ExamDraft = Required<Omit<ExamDetails, 'credits' | 'grade' | 'notes' | 'dateUnknown'>> & {
   credits: string

@@ -6,20 +6,12 @@ export type Hundredths = number
 
 export const DEGREE_SCALE = 110
 
-export type Sums = {
-  takenCount: number
-  inAverageCount: number
-  lodeCount: number
-  totalCredits: number
-  averagedCredits: number
-  gradeSum: number
-  weightedSum: number
-}
+export type Sums = ReturnType<typeof emptySums>
 
 export type Stats = Pick<Sums, 'takenCount' | 'inAverageCount' | 'totalCredits' | 'lodeCount'> &
   Record<'arithmeticMean' | 'weightedMean' | 'arithmeticBase' | 'weightedBase', Hundredths | null>
 
-export const emptySums = (): Sums => ({
+export const emptySums = () => ({
   takenCount: 0,
   inAverageCount: 0,
   lodeCount: 0,
@@ -71,15 +63,3 @@ export const statsOf = (exams: readonly ExamScore[]) => statsFrom(sumsOf(exams))
 
 export const hundredthsText = (value: Hundredths, decimalMark = '.') =>
   `${Math.floor(value / 100)}${decimalMark}${String(value % 100).padStart(2, '0')}`
-
-/** Returns the statistics for a report in no language: counts as numbers, the rest with two decimals or null. */
-export function printableStats(stats: Stats) {
-  const text = (value: Hundredths | null) => (value === null ? null : hundredthsText(value))
-  return {
-    ...stats,
-    arithmeticMean: text(stats.arithmeticMean),
-    weightedMean: text(stats.weightedMean),
-    arithmeticBase: text(stats.arithmeticBase),
-    weightedBase: text(stats.weightedBase)
-  }
-}

@@ -1,28 +1,9 @@
 import { type ExamScore, isInAverage, replacesGraded } from '../exams/exam'
 import { sumsOf } from '../exams/statistics'
-import type { PlannedExam } from '../planned/plannedExam'
-import { creditsOf } from '../planned/plannedExams'
+import { creditsOf, type PlannedExam } from '../planned/plannedExam'
 import type { Plan } from './plan'
 
 const USUAL_EXAM_CREDITS = 9
-
-/** Where each credit of the degree stands. Without `required`, nothing is known beyond the exams listed. */
-export type DegreeCredits = {
-  required: number | null
-  passed: number
-  planned: number
-  /** These are graded credits that are neither recorded nor planned. */
-  rest: number
-  /** These are the credits of each exam that the rest stands for. */
-  restExams: number[]
-  /** These are credits without a grade that are neither recorded nor planned. */
-  ungraded: number
-  total: number
-  /** This is how far the plan takes the total past the required credits. */
-  surplus: number
-  /** These credits are in no mean and beyond the student's answer, so they shorten the rest. */
-  ungradedExcess: number
-}
 
 /** Returns the exams of both lists that use up the degree's credits without a grade. */
 export const ungradedExams = <Recorded extends ExamScore>(
@@ -44,11 +25,8 @@ function split(rest: number, credits: number, exams: number) {
   )
 }
 
-export function degreeCreditsOf(
-  exams: readonly ExamScore[],
-  plan: Plan,
-  required: number | null
-): DegreeCredits {
+/** Says where each credit of the degree stands. Without `required`, nothing is known beyond the exams listed. */
+export function degreeCreditsOf(exams: readonly ExamScore[], plan: Plan, required: number | null) {
   const { totalCredits: passed, averagedCredits, inAverageCount } = sumsOf(exams)
   const planned = creditsOf(plan.planned)
   const gradedPlanned = plan.planned.filter(({ graded }) => graded)
@@ -63,11 +41,16 @@ export function degreeCreditsOf(
     required,
     passed,
     planned,
+    /** These are graded credits that are neither recorded nor planned, and the exams that they stand for. */
     rest,
     restExams: split(rest, graded, inAverageCount + gradedPlanned.length),
+    /** These are credits without a grade that are neither recorded nor planned. */
     ungraded,
     total,
     surplus: required === null || planned === 0 ? 0 : total - required,
+    /** These credits are in no mean and beyond the student's answer, so they shorten the rest. */
     ungradedExcess: plan.ungradedTotal === null || left === 0 ? 0 : Math.max(0, -unlisted)
   }
 }
+
+export type DegreeCredits = ReturnType<typeof degreeCreditsOf>

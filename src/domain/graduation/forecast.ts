@@ -1,25 +1,20 @@
 import { type ExamScore, isInAverage } from '../exams/exam'
 import type { Hundredths } from '../exams/statistics'
 import { memoize } from '../memoize'
-import { creditsOf } from '../planned/plannedExams'
+import { creditsOf } from '../planned/plannedExam'
+import type { CourseRules } from './courseRules'
 import { type DegreeCredits, degreeCreditsOf } from './degreeCredits'
 import { toHundredths } from './exact'
 import { type Mark, markOf } from './mark'
-import type { CourseRules, Plan } from './plan'
+import type { Plan } from './plan'
 import { addToPool, type Counted, EMPTY_POOL, poolAtEachValue } from './pool'
 import { LOWEST_AVERAGE } from './search'
 import { type Verdict, verdictOf } from './verdict'
 
 export type RecordedExam = ExamScore & { id: string }
 
-export type OpenExams = {
-  count: number
-  credits: number
-  /** It is set if one exam to take is all that is open. */
-  onlyName?: string
-  withAll18: Mark
-  withAllLode: Mark
-}
+/** `onlyName` is set if one exam to take is all that is open. */
+type OpenExams = { count: number; credits: number; onlyName?: string; withAll18: Mark; withAllLode: Mark }
 
 export type Forecast = {
   /** It comes from the recorded exams alone, and is null while none of them counts. */

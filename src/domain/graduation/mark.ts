@@ -1,25 +1,9 @@
 import { GRADE_RANGE } from '../exams/exam'
 import { DEGREE_SCALE, type Hundredths } from '../exams/statistics'
+import type { CourseRules } from './courseRules'
 import { type Exact, exactOf, nearestWhole, nextWhole, plus, quotient, toHundredths } from './exact'
-import type { CourseRules, Plan } from './plan'
-import { type Dropped, dropLowest, type Pool } from './pool'
-
-export type Mark = {
-  dropped: Dropped[]
-  /** The sum and the weight are those of what is left after the drop. */
-  sum: Hundredths
-  weight: number
-  mean: Exact
-  converted: Exact
-  lodeCount: number
-  lodePoints: Hundredths
-  unroundedStart: Exact
-  start: Exact
-  unroundedTotal: Exact
-  total: number
-  final: number
-  lodePossible: boolean
-}
+import type { Plan } from './plan'
+import { dropLowest, type Pool } from './pool'
 
 function convert(sum: Hundredths, weight: number, { multiplier, offset }: CourseRules) {
   const product =
@@ -35,7 +19,7 @@ function round(start: Exact, { rounding }: CourseRules) {
 }
 
 /** Returns null for a pool without exams. */
-export function markOf(pool: Pool, { rules, thesisPoints, bonusPoints }: Plan): Mark | null {
+export function markOf(pool: Pool, { rules, thesisPoints, bonusPoints }: Plan) {
   if (pool.weight === 0) return null
   const { sum, weight, dropped } = dropLowest(pool, rules)
   const converted = convert(sum, weight, rules)
@@ -49,6 +33,7 @@ export function markOf(pool: Pool, { rules, thesisPoints, bonusPoints }: Plan): 
   const total = nearestWhole(unroundedTotal)
   return {
     dropped,
+    /** The sum and the weight are those of what is left after the drop. */
     sum,
     weight,
     mean: quotient(sum * 100, weight),
@@ -63,3 +48,5 @@ export function markOf(pool: Pool, { rules, thesisPoints, bonusPoints }: Plan): 
     lodePossible: total >= rules.lodeThreshold
   }
 }
+
+export type Mark = NonNullable<ReturnType<typeof markOf>>

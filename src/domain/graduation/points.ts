@@ -1,9 +1,7 @@
-import { spellsLodeOf } from '../exams/lode'
-import { readWholeNumber } from '../text'
+import { spellsLodeOf } from '../exams/exam'
+import { readDecimal, readWholeNumber } from '../text'
 import { validate } from '../validation'
-import { readDecimal } from './decimals'
-import { GOAL_RANGE, type PlanPoints } from './plan'
-import { planPointsSchema } from './planSchema'
+import { GOAL_RANGE, type PlanPoints, planPointsSchema } from './plan'
 
 const READERS: Record<keyof PlanPoints, (text: string) => unknown> = {
   goal: (text) => (spellsLodeOf(GOAL_RANGE.max, text) ? 'lode' : readWholeNumber(text)),

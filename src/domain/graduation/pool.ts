@@ -1,5 +1,5 @@
 import type { Hundredths } from '../exams/statistics'
-import type { CourseRules } from './plan'
+import type { CourseRules } from './courseRules'
 
 /** This is a recorded or planned exam, as the course's rules see it. One of the rest has no id. */
 export type Counted = { id: string | null; credits: number; value: Hundredths; lode: boolean }

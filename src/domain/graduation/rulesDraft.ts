@@ -1,8 +1,6 @@
-import { readWholeNumber } from '../text'
+import { readDecimal, readWholeNumber } from '../text'
 import { validate } from '../validation'
-import { readDecimal } from './decimals'
-import type { CourseRules } from './plan'
-import { rulesSchema } from './planSchema'
+import { type CourseRules, rulesSchema } from './courseRules'
 
 type Chosen = 'mean' | 'dropUnit' | 'rounding'
 

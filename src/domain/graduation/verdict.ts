@@ -1,7 +1,8 @@
 import { GRADE_RANGE } from '../exams/exam'
 import type { Hundredths } from '../exams/statistics'
+import { type CourseRules, dropsWholeExams } from './courseRules'
 import type { Mark } from './mark'
-import { type CourseRules, dropsWholeExams, type Goal } from './plan'
+import type { Goal } from './plan'
 import { HIGHEST_AVERAGE, leastAverage, LOWEST_AVERAGE } from './search'
 
 /** This is how a goal stands. `mark` is what the average needed gives, or else 30 in all, or the final mark. */

@@ -1,3 +1,6 @@
+import { type InferType, object } from 'yup'
+import { choice, fitsLength, inputRule, text, wholeNumber } from '../validation'
+
 export const GENDERS = ['female', 'male', 'other', 'undisclosed'] as const
 export const DEGREE_TYPES = ['bachelor', 'master', 'singleCycle', 'other'] as const
 
@@ -13,18 +16,27 @@ const USUAL_CREDITS: Partial<Record<DegreeType, number>> = { bachelor: 180, mast
 /** Returns null for a type whose credits differ from course to course. */
 export const usualCredits = (type: DegreeType | null) => (type && USUAL_CREDITS[type]) ?? null
 
-export type ProfileDetails = {
-  firstName: string | null
-  surname: string | null
-  gender: (typeof GENDERS)[number] | null
-  studentId: string | null
-  university: string | null
-  faculty: string | null
-  enrolmentYear: number | null
-  degreeType: DegreeType | null
-  requiredCredits: number | null
-}
+const freeText = text()
+  .nullable()
+  .defined()
+  .test(inputRule<string>('tooLong', (value) => fitsLength(value, PROFILE_TEXT_MAX_LENGTH)))
 
+export const profileSchema = object({
+  firstName: freeText,
+  surname: freeText,
+  gender: choice(GENDERS).nullable().defined(),
+  studentId: text(STUDENT_ID_MAX_LENGTH).nullable().defined(),
+  university: freeText,
+  faculty: freeText,
+  enrolmentYear: wholeNumber({ min: EARLIEST_ENROLMENT_YEAR, max: Infinity })
+    .nullable()
+    .defined()
+    .test(inputRule<number>('future', (year, { currentYear }) => year <= currentYear)),
+  degreeType: choice(DEGREE_TYPES).nullable().defined(),
+  requiredCredits: wholeNumber(REQUIRED_CREDITS_RANGE).nullable().defined()
+})
+
+export type ProfileDetails = InferType<typeof profileSchema>
 export type Profile = ProfileDetails & { updatedAt: string | null }
 
 export const EMPTY_PROFILE: Profile = {

@@ -1,7 +1,7 @@
 // Decides what matters most about a change of grades. The form, a refusal, a deletion and What if all show this.
 import type { CalendarDay } from '../calendarDay'
 import { inOrderOfUrgency, type Progress, progressOf, standingOf } from '../deadlines/progress'
-import type { DegreeValues } from '../degrees/degree'
+import { type DegreeValues, listsOf } from '../degrees/degree'
 import { type Hundredths, statsOf } from '../exams/statistics'
 import { nearestHundredths } from '../graduation/exact'
 import { currentMark, forecastOf, openPlanQuestion, openQuestion } from '../graduation/forecast'
@@ -43,10 +43,8 @@ function goalChange(was: GoalStanding, is: GoalStanding, occasion: Occasion): Co
 
 function deadlineChange({ before, after, today }: GradeChange): Consequence | undefined {
   for (const deadline of inOrderOfUrgency(after.plan.deadlines, today)) {
-    const progressIn = ({ exams, plan }: Side) =>
-      progressOf(deadline, { exams, planned: plan.planned }, today)
-    const progress = progressIn(after)
-    const [was, is] = [standingOf(progressIn(before)), standingOf(progress)]
+    const progress = progressOf(deadline, listsOf(after), today)
+    const [was, is] = [progressOf(deadline, listsOf(before), today), progress].map(standingOf)
     const matters = is === 'met' ? progress.daysLeft >= 0 : was === 'met' || was === 'covered'
     if (was !== is && matters) return { kind: 'deadline', progress }
   }

@@ -1,9 +1,9 @@
 import isEqual from 'fast-deep-equal'
+import { withId } from '../changes'
 import { type Attempt, attemptOf, joinAttempts } from '../exams/attempt'
 import { courseOf, joinNotes } from '../exams/course'
 import type { Course, Exam } from '../exams/exam'
-import type { ExamLists, PlannedExam } from '../planned/plannedExam'
-import { plannedCourse } from '../planned/plannedExams'
+import { type ExamLists, plannedCourse, type PlannedExam } from '../planned/plannedExam'
 import { answeredAttempts } from '../planned/sittings'
 
 /** This is the other exams that saving one changes, as they were when the screen named them. */
@@ -16,15 +16,12 @@ export type Link = {
 
 export const NO_LINK: Link = {}
 
-const storedAs = <Item extends { id: string }>(items: readonly Item[], { id }: Item) =>
-  items.find((item) => item.id === id)
-
 const resultOf = (exam: Exam) => [courseOf(exam), attemptOf(exam)]
 
 /** Returns the link with its exams as they are stored now, or undefined if another browser tab has changed what it showed of them. */
 export function currentLink(lists: ExamLists, link: Link): Link | undefined {
-  const planned = link.planned && storedAs(lists.planned, link.planned)
-  const replaced = link.replaced && storedAs(lists.exams, link.replaced)
+  const planned = withId(lists.planned, link.planned?.id)
+  const replaced = withId(lists.exams, link.replaced?.id)
   const holds =
     isEqual(planned && plannedCourse(planned), link.planned && plannedCourse(link.planned)) &&
     isEqual(replaced && resultOf(replaced), link.replaced && resultOf(link.replaced))

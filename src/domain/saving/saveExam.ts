@@ -1,11 +1,10 @@
 import type { CalendarDay } from '../calendarDay'
-import { examChanges, withItem } from '../changes'
+import { examChanges, withId, withItem } from '../changes'
 import { type Attempt, attemptOf, joinAttempts, MAX_ATTEMPTS, withoutAttempts } from '../exams/attempt'
 import { joinNotes, withoutCourse } from '../exams/course'
 import { type Exam, type ExamDetails, NOTES_MAX_LENGTH } from '../exams/exam'
 import { areSimilar } from '../exams/examMatching'
-import type { ExamLists, PlannedExam } from '../planned/plannedExam'
-import { plannedFrom } from '../planned/plannedExams'
+import { type ExamLists, type PlannedExam, plannedFrom } from '../planned/plannedExam'
 import { answeredAttempts, sittingAfter, withAttempt } from '../planned/sittings'
 import { fitsLength } from '../validation'
 import { currentLink, type Link, linkedAttempts, linkedNotes, NO_LINK } from './link'
@@ -102,7 +101,7 @@ function refuse(
 function examOf(saving: Saving, { exams }: ExamLists, { replaced }: Link, now: string): Exam | undefined {
   if ('details' in saving)
     return { id: saving.id, createdAt: now, ...replaced, ...saving.details, updatedAt: now }
-  const stored = exams.find(({ id }) => id === saving.id)
+  const stored = withId(exams, saving.id)
   return stored && { ...stored, ...saving.changes, updatedAt: now }
 }
 

@@ -136,7 +136,7 @@ export const importing = {
     },
     question: {
       quotes:
-        'The quote on line {{line}} would swallow line {{swallowed}}, which looks like an exam. Which is meant?',
+        'The quote on line {{line}} would swallow line {{swallowedLine}}, which looks like an exam. Which is meant?',
       dateOrder: 'The dates may be month-first ({{date}} on line {{line}}). In which order are they?',
       highGrades_one: '{{count}} result is 31, 32 or 33. Does it mean 30 with lode?',
       highGrades_other: '{{count}} results are 31, 32 or 33. Do they mean 30 with lode?',
@@ -153,7 +153,7 @@ export const importing = {
       resultWord_one: 'What does the result “{{word}}” on line {{line}} mean?',
       resultWord_other:
         '{{count}} rows have the result “{{word}}”, the first on line {{line}}. What does it mean?',
-      flagColumn: 'The column “{{title}}” says yes for some exams. What does a yes mean?',
+      flagColumn: 'The column {{titles}} says yes for some exams. What does a yes mean?',
       cardOrder: '“{{value}}” on line {{line}} stands above “{{name}}”. Does it belong to that exam?',
       rivalColumns: 'More than one column could be the {{column}}: {{titles}}. Which is it?',
       missingColumn: 'The {{column}} column is missing. If the list has it, choose it here or under Columns.'

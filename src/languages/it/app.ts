@@ -1,6 +1,4 @@
-import type { app as english } from '../en/app'
-
-export const app: typeof english = {
+export const app = {
   keyboard: { next: 'Avanti', done: 'Fine' },
   download: {
     waiting: 'Caricamento…',

@@ -1,6 +1,4 @@
-import type { charts as english } from '../en/charts'
-
-export const charts: typeof english = {
+export const charts = {
   charts: {
     selector: 'Grafico',
     hint: 'Aggiungi esami con voto per vedere i grafici',

@@ -1,6 +1,4 @@
-import type { common as english } from '../en/common'
-
-export const common: typeof english = {
+export const common = {
   locale: 'it',
   appName: 'Libretto esami',
   common: {

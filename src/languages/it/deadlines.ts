@@ -1,6 +1,4 @@
-import type { deadlines as english } from '../en/deadlines'
-
-export const deadlines: typeof english = {
+export const deadlines = {
   deadlines: {
     title: 'CFU entro una scadenza',
     dismiss: 'Nascondi {{name}}',

@@ -1,6 +1,4 @@
-import type { degrees as english } from '../en/degrees'
-
-export const degrees: typeof english = {
+export const degrees = {
   degrees: {
     title: 'Le tue carriere',
     link: 'Carriere e voto di laurea',

@@ -1,6 +1,4 @@
-import type { files as english } from '../en/files'
-
-export const files: typeof english = {
+export const files = {
   backup: {
     title: 'Backup',
     file: 'File di backup',

@@ -1,6 +1,4 @@
-import type { form as english } from '../en/form'
-
-export const form: typeof english = {
+export const form = {
   form: {
     newTitle: 'Nuovo esame',
     editTitle: 'Modifica esame',

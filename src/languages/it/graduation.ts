@@ -1,6 +1,4 @@
-import type { graduation as english } from '../en/graduation'
-
-export const graduation: typeof english = {
+export const graduation = {
   graduation: {
     title: 'Laurea',
     inviteTitle: 'Pianifica la laurea',

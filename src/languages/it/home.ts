@@ -1,6 +1,4 @@
-import type { home as english } from '../en/home'
-
-export const home: typeof english = {
+export const home = {
   home: {
     title: 'Il tuo libretto',
     setUpProfile: 'Completa il tuo profilo',

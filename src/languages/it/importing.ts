@@ -1,6 +1,4 @@
-import type { importing as english } from '../en/importing'
-
-export const importing: typeof english = {
+export const importing = {
   paste: {
     long: 'L’elenco è lungo, quindi ne vedi solo l’inizio. Verrà letto tutto.',
     clear: 'Svuota l’elenco',
@@ -137,7 +135,7 @@ export const importing: typeof english = {
     },
     question: {
       quotes:
-        'Le virgolette alla riga {{line}} ingloberebbero la riga {{swallowed}}, che sembra un esame. Che cosa intendevi?',
+        'Le virgolette alla riga {{line}} ingloberebbero la riga {{swallowedLine}}, che sembra un esame. Che cosa intendevi?',
       dateOrder: 'Le date potrebbero iniziare con il mese ({{date}} alla riga {{line}}). In che ordine sono?',
       highGrades_one: '{{count}} voto è 31, 32 o 33. Significa 30 e lode?',
       highGrades_other: '{{count}} voti sono 31, 32 o 33. Significano 30 e lode?',
@@ -154,7 +152,7 @@ export const importing: typeof english = {
       resultWord_one: 'Che cosa significa l’esito “{{word}}” alla riga {{line}}?',
       resultWord_other:
         '{{count}} righe hanno l’esito “{{word}}”, a partire dalla riga {{line}}. Che cosa significa?',
-      flagColumn: 'La colonna “{{title}}” dice sì per alcuni esami. Che cosa significa il sì?',
+      flagColumn: 'La colonna {{titles}} dice sì per alcuni esami. Che cosa significa il sì?',
       cardOrder: '“{{value}}”, alla riga {{line}}, viene prima di “{{name}}”. Si riferisce a questo esame?',
       rivalColumns: 'Più colonne possono essere il campo {{column}}: {{titles}}. Qual è quella giusta?',
       missingColumn: 'Manca la colonna {{column}}. Se l’elenco ce l’ha, sceglila qui o in Colonne.'

@@ -1,3 +1,4 @@
+import type { en } from '../en'
 import { app } from './app'
 import { charts } from './charts'
 import { common } from './common'
@@ -14,7 +15,8 @@ import { profile } from './profile'
 import { storage } from './storage'
 import { verdict } from './verdict'
 
-export const it = {
+
+export const it: typeof en = {
   ...app,
   ...charts,
   ...common,

@@ -1,6 +1,4 @@
-import type { list as english } from '../en/list'
-
-export const list: typeof english = {
+export const list = {
   list: {
     add: 'Aggiungi esame',
     search: 'Cerca per nome',

@@ -1,6 +1,4 @@
-import type { planned as english } from '../en/planned'
-
-export const planned: typeof english = {
+export const planned = {
   planned: {
     title: 'Esami da dare',
     none: 'Aggiungili con le date degli appelli.',

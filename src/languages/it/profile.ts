@@ -1,6 +1,4 @@
-import type { profile as english } from '../en/profile'
-
-export const profile: typeof english = {
+export const profile = {
   profile: {
     intro: 'Tutti i campi sono facoltativi.',
     you: 'I tuoi dati',

@@ -1,6 +1,4 @@
-import type { storage as english } from '../en/storage'
-
-export const storage: typeof english = {
+export const storage = {
   recordError: {
     writeFailed: 'Salvataggio non riuscito: non è cambiato nulla. Controlla lo spazio libero e riprova.',
     unreadable: 'Salvataggio non riuscito, perché i dati salvati non si leggono. Chiudi e riapri l’app.',

@@ -1,6 +1,4 @@
-import type { verdict as english } from '../en/verdict'
-
-export const verdict: typeof english = {
+export const verdict = {
   verdict: {
     aim: 'per laurearti con {{goal}}',
     aimLode: 'per puntare al 110 e lode',

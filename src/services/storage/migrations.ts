@@ -1,7 +1,8 @@
 // Each step brings a value from any release up to date. It runs before the value is checked, and keeps unknown fields.
 import { type Exam, type ExamScore, replacesGraded } from '@/domain/exams/exam'
-import { EMPTY_PLAN, type Plan, STANDARD_RULES } from '@/domain/graduation/plan'
-import { creditsOf, NO_SITTINGS } from '@/domain/planned/plannedExams'
+import { STANDARD_RULES } from '@/domain/graduation/courseRules'
+import { EMPTY_PLAN, type Plan } from '@/domain/graduation/plan'
+import { creditsOf, NO_SITTINGS } from '@/domain/planned/plannedExam'
 import { EMPTY_PROFILE } from '@/domain/profile/profile'
 import { isObject } from '@/domain/validation'
 

@@ -1,21 +1,10 @@
-import type { Limit } from '@/domain/limits'
+import type { en } from '@/languages/en'
 
-export type Gone = 'examGone' | 'plannedGone' | 'deadlineGone' | 'degreeGone'
+type RecordErrorCode = keyof typeof en.recordError
 
-type RecordErrorCode =
-  | Limit
-  | 'writeFailed'
-  | 'unreadable'
-  | 'versionNotKept'
-  | Gone
-  | 'linkChanged'
-  | 'notesTooLong'
-  | 'recordChanged'
-  | 'rulesClash'
-  | 'otherDegreeOpen'
-  | 'lastDegree'
+export type Gone = Extract<RecordErrorCode, `${string}Gone`>
 
-/** This is thrown when a change to the record did not happen. */
+/** This is thrown when a change to the record did not happen. Its code names the text that says why. */
 export class RecordError extends Error {
   constructor(readonly code: RecordErrorCode) {
     super(code)

@@ -1,7 +1,8 @@
 // Drives the Exam Form's own state over the app's store, as its controls do, without rendering them.
 import { act, renderHook } from '@testing-library/react-native'
 import { aPlan } from '@/__tests__/support/plans'
-import { printableStats, statsOf } from '@/domain/exams/statistics'
+import { printableStats } from '../../../../scripts/lib/printableStats'
+import { statsOf } from '@/domain/exams/statistics'
 import { currentRecord, record } from '@/store/record'
 import { useExamForm } from '../hooks/useExamForm'
 

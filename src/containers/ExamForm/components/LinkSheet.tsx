@@ -13,6 +13,7 @@ import {
 } from '@/domain/saving/examEntry'
 import { NO_LINK } from '@/domain/saving/link'
 import { plannedDetails, recordedWords } from '@/languages/plannedText'
+import { joinDetails, joinSentences } from '@/languages/sentence'
 import { useRecord } from '@/store/record'
 import type { EntryForm } from '../hooks/useEntryForm'
 
@@ -28,22 +29,18 @@ type Props = {
 function detailOf(t: TFunction, target: LinkTarget, { draft, context }: EntryForm) {
   const { planned, replaced } = target
   if (replaced || !planned)
-    return [
+    return joinSentences(
       replaced && t('link.replaces.sameName', recordedWords(t, replaced)),
       planned && t('link.removesPlanned')
-    ]
-      .filter(Boolean)
-      .join(' ')
+    )
   const linked = withChosenLink(draft, target, context)
   const count = creditsShort(linked, context.original)
-  return [
+  return joinDetails(
     plannedDetails(t, planned),
     linked.courseYear !== draft.courseYear && t('form.year', { year: linked.courseYear }),
     linked.examType !== draft.examType && t(`examType.${linked.examType}`),
     count > 0 && t('link.creditsStay', { count })
-  ]
-    .filter(Boolean)
-    .join(' · ')
+  )
 }
 
 export function LinkSheet({ form, question, onChoose, onClose }: Props) {

@@ -6,7 +6,7 @@ import { Dialog } from '@/components/overlays/Dialog'
 import { nextSittingError } from '@/containers/shared/examFields/examErrorText'
 import { RefusalEffect } from '@/containers/shared/forecast/RefusalEffect'
 import type { CalendarDay } from '@/domain/calendarDay'
-import type { DegreeValues } from '@/domain/degrees/degree'
+import { type DegreeValues, listsOf } from '@/domain/degrees/degree'
 import { namesakesOf } from '@/domain/exams/examMatching'
 import { nextSittingSchema, sittingAfter } from '@/domain/planned/sittings'
 import { saveExam } from '@/domain/saving/saveExam'
@@ -32,7 +32,7 @@ function Refusal({ degree, entered: { details, choices }, onRefuse, onClose }: P
   const { t } = useTranslation()
   const { date, grade } = details
   const { planned, replaced } = choices.link
-  const lists = { exams: degree.exams, planned: degree.plan.planned }
+  const lists = listsOf(degree)
   const saving = { id: '', details, ...choices }
   const result = saveExam(lists, { ...saving, refusal: { next: null } }, '')
   const { name } = result.problem ? details : result.saved

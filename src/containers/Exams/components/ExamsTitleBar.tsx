@@ -8,7 +8,7 @@ import { DeleteAllPlannedPrompt, DeleteAllPrompt } from '@/containers/Deletion'
 import { examsFileStem, exportText } from '@/containers/shared/record/fileTransfer'
 import { useListSources } from '@/containers/shared/record/useListSources'
 import { withErrorToast } from '@/containers/shared/record/withErrorToast'
-import { exportExams } from '@/domain/importing/csvExport/exportExams'
+import { exportExams } from '@/domain/importing/csvExport'
 import { DESTINATIONS } from '@/services/files'
 import { currentRecord, record, useRecord } from '@/store/record'
 
@@ -41,7 +41,7 @@ export function ExamsTitleBar({ isPassed, isGrouped, onOpenMenu }: Props) {
     testID: 'menu-group',
     label: t(isGrouped ? 'list.byDate' : 'list.byYear'),
     icon: isGrouped ? 'calendar-outline' : 'layers-outline',
-    onPress: () => withErrorToast(record.updatePlan((plan) => ({ ...plan, groupsByYear: !isGrouped })))
+    onPress: () => withErrorToast(record.updatePlan(() => ({ groupsByYear: !isGrouped })))
   }
   const actions: MenuAction[] = [
     ...(isPassed && !isEmpty ? [grouping] : []),

@@ -1,7 +1,7 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native'
 import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react'
 import { type FlatList, type FlatListProps, Platform } from 'react-native'
-import { useRowHeights } from '@/components/lists/useRowHeights'
+import { useRowHeights } from '@/hooks/useRowHeights'
 import { sizes, space, useTextScale } from '@/theme'
 import type { RowSwipe } from './useRowSwipe'
 

@@ -49,7 +49,7 @@ export function usePointsField(field: keyof PlanPoints) {
   async function save(value: Value) {
     if (value === stored && writes === 0) return true
     setWrites((count) => count + 1)
-    const saved = await withErrorToast(record.updatePlan((plan) => ({ ...plan, [field]: value })))
+    const saved = await withErrorToast(record.updatePlan(() => ({ [field]: value })))
     setFailed(saved === null)
     setWrites((count) => count - 1)
     return saved !== null

@@ -8,7 +8,7 @@ import { EarlierVersionNote } from '@/containers/shared/record/EarlierVersionNot
 import { OnlyOpenDegree } from '@/containers/shared/record/openDegree'
 import type { Degree } from '@/domain/degrees/degree'
 import { amountText } from '@/languages/graduationText'
-import { erasedText } from '@/languages/importText'
+import { firstNames } from '@/languages/sentence'
 import type { Foreseen } from '../hooks/useImport'
 import type { RowActions } from '../hooks/useListAnswers'
 import { ImportEffect, LimitNotice } from './ImportEffect'
@@ -70,7 +70,10 @@ export function ReplacePrompt({ degree, outcome, invalidCount, actions, onAccept
         .filter((part) => outcome.erased[part].length > 0)
         .map((part) => (
           <AppText key={part} testID={`replace-erases-${part}`} color="error">
-            {erasedText(t, part, outcome.erased[part])}
+            {t(`import.erases.${part}`, {
+              count: outcome.erased[part].length,
+              names: firstNames(outcome.erased[part].map(({ name }) => name))
+            })}
           </AppText>
         ))}
       <ImportEffect testID="replace-effect" before={degree} after={outcome.exams} />

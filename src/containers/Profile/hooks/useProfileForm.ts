@@ -7,16 +7,16 @@ import {
   EARLIEST_ENROLMENT_YEAR,
   PROFILE_TEXT_MAX_LENGTH,
   type ProfileDetails,
+  profileSchema,
   REQUIRED_CREDITS_RANGE,
   STUDENT_ID_MAX_LENGTH
 } from '@/domain/profile/profile'
 import {
+  normalizeProfileDraft,
   type ProfileDraft,
   profileDraftOf,
-  readProfileDraft,
-  normalizeProfileDraft
+  readProfileDraft
 } from '@/domain/profile/profileDraft'
-import { profileSchema } from '@/domain/profile/profileSchema'
 import { type ErrorCode, inputContext, validate } from '@/domain/validation'
 import { useDraftForm } from '@/hooks/useDraftForm'
 import { record, useRecord } from '@/store/record'

@@ -2,8 +2,8 @@ import { useState } from 'react'
 import { Card } from '@/components/layout/Boxes'
 import { withId } from '@/domain/changes'
 import type { Exam } from '@/domain/exams/exam'
-import { withPlanned } from '@/domain/graduation/plan'
-import { plannedFrom } from '@/domain/planned/plannedExams'
+import { plannedFrom } from '@/domain/planned/plannedExam'
+import { sideOf } from '@/domain/saving/gradeEffect'
 import { currentRecord } from '@/store/record'
 import { EffectCard } from '../forecast/EffectCard'
 import { ExamSummary } from './ExamSummary'
@@ -13,10 +13,8 @@ export function RemovalEffect({ exam, movesBack }: { exam: Exam; movesBack?: boo
   // It goes on describing the record that was asked about while the answer is stored.
   const [{ exams, plan, profile }] = useState(currentRecord)
   const stored = withId(exams, exam.id) ?? exam
-  const after = {
-    exams: exams.filter((other) => other !== stored),
-    plan: movesBack ? withPlanned(plan, plannedFrom(stored.id, stored)) : plan
-  }
+  const planned = movesBack ? [...plan.planned, plannedFrom(stored.id, stored)] : plan.planned
+  const after = sideOf({ exams: exams.filter((other) => other !== stored), planned }, plan)
   return (
     <>
       <Card>

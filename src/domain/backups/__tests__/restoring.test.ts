@@ -1,5 +1,5 @@
 import { aDeadline, aDegree, aPlannedExam, threeExams } from '@/__tests__/support/builders'
-import { STANDARD_RULES } from '../../graduation/plan'
+import { STANDARD_RULES } from '../../graduation/courseRules'
 import { degreesMissingFrom, lossesOf } from '../restoring'
 
 test('a restore loses what the backup lacks, and changes what it holds otherwise, in any degree', () => {

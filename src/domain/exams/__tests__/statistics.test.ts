@@ -2,7 +2,8 @@ import { Decimal } from 'decimal.js'
 import * as fc from 'fast-check'
 import { anyDetails, SEEDED } from '@/__tests__/support/arbitraries'
 import { IDONEITA, someDetails, threeExams } from '@/__tests__/support/builders'
-import { printableStats, statsOf } from '../statistics'
+import { printableStats } from '../../../../scripts/lib/printableStats'
+import { statsOf } from '../statistics'
 import cases from './fixtures/statistics.json'
 
 const shown = (exams) => printableStats(statsOf(exams))

@@ -12,7 +12,7 @@ import {
 } from '@/__tests__/support/plans'
 import { migratePlan, withoutRecognised } from '@/services/storage/migrations'
 import { EMPTY_PLAN } from '../plan'
-import { NOT_TRIED, plannedFrom } from '../../planned/plannedExams'
+import { NOT_TRIED, plannedFrom } from '../../planned/plannedExam'
 import { hundredthsText, statsOf } from '../../exams/statistics'
 import { nearestHundredths } from '../exact'
 import { forecastOf } from '../forecast'

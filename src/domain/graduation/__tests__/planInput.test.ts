@@ -1,6 +1,7 @@
 import { aPlannedExam } from '@/__tests__/support/builders'
 import { aPlan } from '@/__tests__/support/plans'
-import { isUntouched, STANDARD_RULES } from '../plan'
+import { STANDARD_RULES } from '../courseRules'
+import { isUntouched } from '../plan'
 import { numberText } from '../../text'
 import { readPoints } from '../points'
 import { rulesDraftOf, validateRules } from '../rulesDraft'

@@ -2,7 +2,7 @@ import * as fc from 'fast-check'
 import { anyDetails, SEEDED } from '@/__tests__/support/arbitraries'
 import { anExam, detailsOf, IDONEITA } from '@/__tests__/support/builders'
 import { oldestFirst } from '../../exams/examOrder'
-import { exportExams } from '../csvExport/exportExams'
+import { exportExams } from '../csvExport'
 import { decodeFile } from '../read/tableFromText'
 import { read, ROW } from './readings'
 

@@ -6,7 +6,7 @@ import { draftOfRow, withEdit } from '../apply/rowEdits'
 import { NO_CHOICES, withAnswer } from '../compare/choices'
 import { compareRows } from '../compare/compareRows'
 import { importChange } from '../compare/importChange'
-import { exportExams } from '../csvExport/exportExams'
+import { exportExams } from '../csvExport'
 import { brief, open, read } from './readings'
 
 const TITLES = 'Esame;Data;CFU;Voto\n'

@@ -2,36 +2,21 @@ import { batchValidator } from '../../batchValidator'
 import { examSchema } from '../../exams/examSchema'
 import { MAX_EXAMS } from '../../limits'
 import { inputContext } from '../../validation'
-import { type Answers, type FillIn, type Question, questionOn } from '../answers'
+import { type Answers, type Question, questionOn } from '../answers'
 import { dateOrderQuestion } from '../cells/dates'
 import { isGrade, isHighGrade, readResult } from '../cells/results'
-import { type Meaning, REQUIRED_COLUMNS, type RequiredColumn } from '../cells/titles'
+import { type Meaning, REQUIRED_COLUMNS } from '../cells/titles'
 import type { Layout } from '../guess/guessColumns'
 import { ImportError } from '../importError'
 import { MOST_COLUMNS } from '../read/copiedTables'
-import type { Separator, TableRow, TextLine } from '../read/splitRows'
+import type { TableRow, TextLine } from '../read/splitRows'
 import type { Table } from '../read/tableFromText'
 import { classifyRows } from './classifyRows'
 import { readExamRow, readNotPassedRow, type RowRules, type RowsByKind } from './examRow'
-import { defaultsFor, type FillColumn, type ListContext } from './fillIn'
+import { defaultsFor, type ListContext } from './fillIn'
 import type { ListRow } from './rowTexts'
 
 export type ListColumn = { index: number; title: string; sample: string; meaning: Meaning | null }
-
-export type ParsedList = RowsByKind & {
-  skipped: TextLine[]
-  questions: Question[]
-  columns: ListColumn[]
-  /** Required columns that the list lacks, whether or not they are filled in. */
-  missing: RequiredColumn[]
-  /** A key for each column that is filled in, with the student's value or else the proposed one, if any. */
-  fillIn: FillIn
-  /** The keys of `fillIn` that hold rows back until they are in the answers. The others apply already. */
-  unfilled: FillColumn[]
-  separator: Separator
-  /** Whether its titles are the export's own. Its rows then fail while a column is missing. */
-  hasOwnTitles: boolean
-}
 
 const ROWS_PER_BATCH = 1000
 
@@ -98,10 +83,14 @@ export function* applyAnswers(table: Table, layout: Layout, answers: Answers, co
     skipped: skipped.sort(byLine),
     questions: questions.filter((question) => !!question),
     columns: columnsOf(table, layout, passed.length > 0 ? passed : table.rows),
+    /** These required columns are missing from the list, whether or not they are filled in. */
     missing,
     fillIn: defaults.fillIn,
+    /** These keys of `fillIn` hold rows back until they are in the answers. The others apply already. */
     unfilled: defaults.unaccepted.filter((column) => table.hasOwnTitles || awaited.has(column)),
     separator: table.separator,
     hasOwnTitles: !!table.hasOwnTitles
-  } satisfies ParsedList
+  }
 }
+
+export type ParsedList = ReturnType<typeof applyAnswers> extends Generator<unknown, infer List> ? List : never

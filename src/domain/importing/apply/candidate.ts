@@ -6,7 +6,7 @@ import { readCredits } from '../cells/credits'
 import { readDate } from '../cells/dates'
 import { type CellResult, isHighGrade, readResult } from '../cells/results'
 import { courseYearNamed, flagNamed, lodeFlagNamed, readType } from '../cells/spellings'
-import { unguardText } from '../csvExport/formulaGuard'
+import { unguardText } from '../csvExport'
 import type { Defaults } from './fillIn'
 import type { RowTexts } from './rowTexts'
 

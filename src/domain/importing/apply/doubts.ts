@@ -1,4 +1,5 @@
 // What a table's row holds besides its fields, and which the student must therefore check.
+import { groupBy } from '../../groupBy'
 import type { Answers, Doubt, Question } from '../answers'
 import { filledCells, isResult } from '../cells/cellKinds'
 import { isCode } from '../cells/courseCode'
@@ -51,12 +52,10 @@ export function withDoubts(rows: ListRow[], layout: Layout, hasTitles: boolean, 
 
 /** Asks once for each word that stands as a result and that we do not know, and applies the answers. */
 export function applyResultWords(rows: ListRow[], answers: Answers): Question[] {
-  const byWord = new Map<string, ListRow[]>()
-  for (const row of rows) {
-    const { result } = row.texts
-    if (!Number.isNaN(readResult(result).grade) || !WORD.test(result)) continue
-    if (!byWord.get(result.toUpperCase())?.push(row)) byWord.set(result.toUpperCase(), [row])
-  }
+  const unknown = rows.filter(
+    ({ texts: { result } }) => Number.isNaN(readResult(result).grade) && WORD.test(result)
+  )
+  const byWord = groupBy(unknown, ({ texts }) => texts.result.toUpperCase())
   return (byWord.size > MOST_RESULT_WORDS ? [] : [...byWord]).map(([word, members]) => {
     const meaning = answers.resultWords?.get(word) ?? 'other'
     if (meaning !== 'other')

@@ -1,15 +1,14 @@
 import { fold } from '../../text'
 import { hasCreditUnit } from './credits'
 import { readDate } from './dates'
+import { anyOf } from './spellings'
 
 const LONGEST_LABEL = 80
 
-const words = (list: string) => `(?:${list.split(' ').join('|')})`
-
-const SUM = words(
+const SUM = anyOf(
   'tot subtotale subtotal totale totali total totals parziale complessivo riepilogo somma sum media medie mean average avg gpa base cfu crediti credits esami exams lodi voto'
 )
-const OF_SUM = words(
+const OF_SUM = anyOf(
   'ponderata pesata aritmetica semplice generale finale complessiva attuale weighted arithmetic overall di dei degli del in su laurea partenza voti grade anno year semestre semester i ii iii iv v vi primo secondo terzo quarto quinto sesto first second third st nd rd o totali maturati acquisiti conseguiti ottenuti mancanti sostenuti superati validi earned numero number of mark corso'
 )
 // An exam may be called "Media digitali" or "Total quality", so a label is a total only if it has no other word.
@@ -19,7 +18,7 @@ const TOTAL = new RegExp(`^(?:${OF_SUM} )*${SUM}(?: (?:${SUM}|${OF_SUM}))*$|^tot
 const MAY_BE_TOTAL = new RegExp(SUM, 'i')
 
 const HEADING = new RegExp(
-  `^#|^'''|^~~~|:$|: ?\\d+(?:[.,]\\d+)?$|^${words('esami exams laurea triennale magistrale libretto carriera obbligatori opzionali')}\\b|^a scelta$|\\b${words('anno semestre year semester sessione a\\.a')}\\b`
+  `^#|^'''|^~~~|:$|: ?\\d+(?:[.,]\\d+)?$|^${anyOf('esami exams laurea triennale magistrale libretto carriera obbligatori opzionali')}\\b|^a scelta$|\\b${anyOf('anno semestre year semester sessione a\\.a')}\\b`
 )
 
 const isSumLabel = (cell: string) =>

@@ -1,6 +1,6 @@
 // A remark is never understood. These signs only make the preview ask, or leave more of the answer to the student.
 import { fold } from '../../text'
-import { anyOf } from './anyOf'
+import { anyOf } from './spellings'
 
 export const TICK = /[✅☑✓✔]|\[x\]/i
 

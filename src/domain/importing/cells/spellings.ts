@@ -1,6 +1,5 @@
 // Every word that an import understands in a cell, without capitals or accents. An export writes each group's key.
-import { type ExamType, GRADE_RANGE } from '../../exams/exam'
-import { LODE_SUFFIXES } from '../../exams/lode'
+import { type ExamType, GRADE_RANGE, LODE_SUFFIXES } from '../../exams/exam'
 import { fold } from '../../text'
 
 const LONGEST_WORD = 60
@@ -16,6 +15,9 @@ export function wordsFor<Meaning extends string>(groups: Record<Meaning, string[
   return (word: string) =>
     word.length > LONGEST_WORD ? undefined : (meanings.get(word) ?? meanings.get(compact(word)))
 }
+
+/** Returns a pattern for any of these words, in which an underscore stands for a space. */
+export const anyOf = (words: string) => `(?:${words.trim().split(/\s+/).join('|').replace(/_/g, ' ')})`
 
 /** Each word in the masculine and the feminine. */
 const genders = (...words: string[]) => words.flatMap((word) => [word, word.replace(/o$/, 'a')])

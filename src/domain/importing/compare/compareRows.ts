@@ -2,6 +2,7 @@ import type { Attempt } from '../../exams/attempt'
 import type { Exam, ExamDetails } from '../../exams/exam'
 import { cellText, type Column, COLUMNS, EXAM_FIELDS, fingerprint } from '../../exams/examFields'
 import { areSimilar } from '../../exams/examMatching'
+import { groupBy } from '../../groupBy'
 import { memoize } from '../../memoize'
 import type { PlannedExam } from '../../planned/plannedExam'
 import type { ValidRow } from '../apply/examRow'
@@ -86,16 +87,10 @@ const LIKENESSES: Likeness[] = [
 const listed = memoize((row: ValidRow): Remembered => ({ ...row.exam, importedAs: row.listedName }))
 
 /** Rows by the columns that they give. Those that give more come first, as their matches are closer. */
-function groupsOf(rows: readonly ValidRow[]) {
-  const groups = new Map<string, ValidRow[]>()
-  for (const row of rows) {
-    const key = givenColumns(row).join()
-    if (!groups.get(key)?.push(row)) groups.set(key, [row])
-  }
-  return [...groups.values()]
+const groupsOf = (rows: readonly ValidRow[]) =>
+  [...groupBy(rows, (row) => givenColumns(row).join()).values()]
     .map((members) => ({ given: givenColumns(members[0]!), members }))
     .sort((a, b) => b.given.length - a.given.length)
-}
 
 /** The student's own name for an exam stays, unless they type another. */
 const differencesOf = (row: ValidRow, exam: Exam) =>

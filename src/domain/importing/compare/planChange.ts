@@ -2,8 +2,8 @@
 import type { CalendarDay } from '../../calendarDay'
 import { type Exam, type ExamDetails, NOTES_MAX_LENGTH } from '../../exams/exam'
 import { areSimilar, THESIS } from '../../exams/examMatching'
-import { MAX_PLANNED, type PlannedExam } from '../../planned/plannedExam'
-import { NO_SITTINGS, OPEN } from '../../planned/plannedExams'
+import { groupBy } from '../../groupBy'
+import { MAX_PLANNED, NO_SITTINGS, OPEN, type PlannedExam } from '../../planned/plannedExam'
 import { similarPlanned } from '../../saving/linkRules'
 import { anyDay } from '../../validation'
 import type { NotPassedRow } from '../apply/examRow'
@@ -54,8 +54,7 @@ function plannedOf(row: NotPassedRow, id: string, today: CalendarDay): PlannedEx
 function recordedAlike(exams: readonly Exam[]) {
   const groupOf = (course: Pick<NotPassedRow, 'name' | 'credits'>) =>
     `${course.credits} ${examKey(course).replace(/\D/g, '')}`
-  const groups = new Map<string, Exam[]>()
-  for (const exam of exams) if (!groups.get(groupOf(exam))?.push(exam)) groups.set(groupOf(exam), [exam])
+  const groups = groupBy(exams, groupOf)
   return (row: NotPassedRow) => groups.get(groupOf(row))?.some((exam) => areSimilar(exam, row))
 }
 

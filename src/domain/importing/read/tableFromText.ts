@@ -2,7 +2,7 @@ import type { CalendarDay } from '../../calendarDay'
 import { MAX_EXAMS, MAX_FILE_BYTES } from '../../limits'
 import type { Answers, Question } from '../answers'
 import { claimedColumns, claimOf, hasAllRequired, hasOwnTitles, STRENGTH } from '../cells/titles'
-import { startsAsExport } from '../csvExport/fileFormat'
+import { startsAsExport } from '../csvExport'
 import { ImportError } from '../importError'
 import {
   type Grid,
@@ -17,7 +17,7 @@ import { findTableStart } from './header'
 import { looseTable } from './looseText/looseTable'
 import { withStrayLines } from './looseText/strayLines'
 import { isRuleRow, mayHoldMarkup, withoutMarkup } from './markdown'
-import { LINE_END, splitRows, type Separator, splitLine, type TableRow, type TextLine } from './splitRows'
+import { LINE_END, type Separator, splitLine, splitRows, type TableRow, type TextLine } from './splitRows'
 import { watchQuotes } from './swallowedRows'
 
 export type Table = Grid & {

@@ -1,6 +1,5 @@
-import { EMPTY_PROFILE } from '../profile'
+import { EMPTY_PROFILE, profileSchema } from '../profile'
 import { profileDraftOf, readProfileDraft, normalizeProfileDraft } from '../profileDraft'
-import { profileSchema } from '../profileSchema'
 import { inputContext, validate } from '../../validation'
 
 const draft = (overrides = {}) => ({ ...profileDraftOf(EMPTY_PROFILE), ...overrides })

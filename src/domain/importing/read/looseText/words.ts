@@ -1,5 +1,5 @@
 // The words that have a role in text without a table. All are matched without capitals or accents.
-import { anyOf } from '../../cells/anyOf'
+import { anyOf } from '../../cells/spellings'
 
 const wholly = (words: string) => new RegExp(`^${anyOf(words)}$`)
 

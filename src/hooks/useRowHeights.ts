@@ -1,8 +1,11 @@
+import { useState } from 'react'
+import type { LayoutChangeEvent } from 'react-native'
+
 /**
  * Tells a list where each row lies, so that it can jump to any of thousands without rendering those in between.
  * Text wraps, so rows that were rendered count at their measured height and the rest at the shortest seen.
  */
-export class RowHeights<Row> {
+class RowHeights<Row> {
   private readonly measured = new Map<string, number>()
   private shortest: number | undefined
   private header = 0
@@ -38,5 +41,22 @@ export class RowHeights<Row> {
     }
     const top = this.cache.offsets[index] ?? 0
     return { index, offset: this.header + top, length: (this.cache.offsets[index + 1] ?? top) - top }
+  }
+}
+
+/** Gives a FlatList its `getItemLayout`. `revision` changes whenever a measurement has moved rows. */
+export function useRowHeights<Row>(keyOf: (row: Row) => string, estimate: number) {
+  const [heights] = useState(() => new RowHeights(keyOf, estimate))
+  const [revision, setRevision] = useState(0)
+
+  return {
+    revision,
+    getItemLayout: (rows: ArrayLike<Row> | null | undefined, index: number) =>
+      heights.layoutOf(rows ?? [], index),
+    measureHeader: ({ nativeEvent }: LayoutChangeEvent) => heights.setHeader(nativeEvent.layout.height),
+    measureRow(row: Row, height: number) {
+      // A hidden screen reports its rows as empty.
+      if (height > 0 && heights.setRow(row, height)) setRevision((count) => count + 1)
+    }
   }
 }
