@@ -22,7 +22,6 @@ function applyLanguage(deviceLanguage: string | null) {
   declareLanguage(language)
 }
 
-/** Runs once, before the first render. */
 export function prepareApp() {
   const loading = record.load(rememberedDegree())
   void preventAutoHideAsync()

@@ -8,10 +8,9 @@ import {
   type Validated
 } from './validation'
 
-/** It maps a field's value to its error, or to null. */
 type Verdicts = Map<unknown, ErrorCode | null>
 
-/** `validate` for thousands of exams. Most of their values repeat, so yup is asked about each one only once. */
+/** Validates thousands of exams. Most of their values repeat, so yup is asked about each one only once. */
 export function batchValidator<Value extends AnyObject>(schema: ObjectSchema<Value>, context?: InputContext) {
   const options = { ...STRICT, context }
   const fields = Object.entries(schema.fields).map(([field, rules]) => ({

@@ -1,4 +1,4 @@
-/** `YYYY-MM-DD`. It never passes through UTC, so it reads the same in every time zone and sorts as text. */
+/** A day is `YYYY-MM-DD`. It never passes through UTC, so it reads the same in every time zone and sorts as text. */
 export type CalendarDay = string
 
 export const EARLIEST_DAY = '1950-01-01'
@@ -33,7 +33,6 @@ export function isCalendarDay(value: unknown): value is CalendarDay {
 
 export const dayAfter = (day: CalendarDay) => dayOf(new Date(noonOf(day).getTime() + DAY_MS))
 
-/** Returns the latest day that may be entered: the device's tomorrow. */
 export const latestDayFrom = (now: Date) =>
   dayOf(new Date(now.getFullYear(), now.getMonth(), now.getDate() + 1, 12))
 

@@ -1,6 +1,6 @@
 import { memoize } from './memoize'
 
-/** A value as it is stored. Checking its size and writing it share one text. */
+/** Checking a value's size and writing it share this one text. */
 export const storedText = memoize((value: object) => JSON.stringify(value))
 
 /** Most of a record is ASCII, one byte to a character, so only the rest is encoded. */

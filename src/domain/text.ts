@@ -1,4 +1,3 @@
-/** Lets text be compared without regard to case, accents, spacing or the style of apostrophes. */
 export const fold = (text: string) =>
   text
     // Marks go before normalising too, which would sort a long run of them in quadratic time.

@@ -72,13 +72,11 @@ export const pastDay = day
   .required('missing')
   .test(inputRule<string>('future', (date, { latestDay }) => date <= latestDay))
 
-/** A day that may lie ahead. */
 export const anyDay = day.min(1, 'missing').test('last', 'outOfRange', (date) => !date || date <= LAST_DAY)
 
 /** Validation is strict, since yup's casts read `1e1` as 10. */
 export const STRICT = { strict: true, abortEarly: false, disableStackTrace: true }
 
-/** Returns each bad field's first error, from what yup threw. */
 export function errorsIn<Value>(thrown: unknown) {
   if (!ValidationError.isError(thrown)) throw thrown
   const errors: FieldErrors<Value> = {}

@@ -4,7 +4,6 @@ import { space } from '@/theme'
 
 type Focusable = { focus(): void }
 
-/** Moves the focus between a form's fields, and keeps the focused one clear of the keyboard. */
 export class FieldFocus {
   private scroll: ScrollView | null = null
   private content: View | null = null
@@ -44,7 +43,7 @@ export class FieldFocus {
     if (this.focused === field) this.focused = null
   }
 
-  /** Unless the student has been quicker. */
+  /** It leaves the focus alone if the student has been quicker. */
   startAt(field: string) {
     if (!this.focused) this.inputs.get(field)?.focus()
   }

@@ -41,7 +41,6 @@ function useHandlers<Draft extends object, Handler>(
   return Object.fromEntries(fields.map((field) => [field, handlerOf(field)])) as Record<keyof Draft, Handler>
 }
 
-/** A form that validates on blur and on Save, and moves to its first error. */
 export function useDraftForm<Draft extends object, Value>(options: Options<Draft, Value>) {
   const { initial, validate, errorText, normalize = unchanged, store } = options
   const { t } = useTranslation()
@@ -93,14 +92,12 @@ export function useDraftForm<Draft extends object, Value>(options: Options<Draft
     if (firstInvalid) focus.moveTo(firstInvalid)
   }
 
-  /** Starts again from `values`, with any `edits` as changes on top of them. */
   function restart(values: Draft, edits?: Partial<Draft>) {
     latest.current = { ...values, ...edits }
     resetForm({ values })
     if (edits) void setValues(latest.current, false)
   }
 
-  /** Returns what a text input needs to edit a field. */
   function typed(field: keyof Draft & string): TypedField {
     const code = touched[field] && errors[field]
     return {

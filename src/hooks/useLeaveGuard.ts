@@ -8,7 +8,6 @@ type Departure = { go: () => void }
 
 let holdTabSwitch: ((departure: Departure) => void) | undefined
 
-/** Switches to another tab, after asking if the current one has unsaved changes. */
 export const leaveTab = (go: () => void) => (holdTabSwitch ? holdTabSwitch({ go }) : go())
 
 let isLeavingUnasked = false

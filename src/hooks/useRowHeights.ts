@@ -44,7 +44,6 @@ class RowHeights<Row> {
   }
 }
 
-/** Gives a FlatList its `getItemLayout`. `revision` changes whenever a measurement has moved rows. */
 export function useRowHeights<Row>(keyOf: (row: Row) => string, estimate: number) {
   const [heights] = useState(() => new RowHeights(keyOf, estimate))
   const [revision, setRevision] = useState(0)

@@ -14,5 +14,5 @@ function watchClock(listener: () => void) {
   }
 }
 
-/** Returns the device's day. A `new Date()` in what is drawn would be cached, and outlast midnight. */
+/** Returns the device's day. A `new Date()` in a render would be cached, and outlast midnight. */
 export const useToday = () => useSyncExternalStore(watchClock, () => dayOf(new Date()))

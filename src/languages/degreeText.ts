@@ -7,7 +7,6 @@ import { leadingMeanText } from './figures'
 import { amountText } from './graduationText'
 import { joinDetails } from './sentence'
 
-/** Returns the degree's type and course. It is empty if the profile has neither. */
 export const studiesText = (t: TFunction, { degreeType, faculty, university }: Profile) =>
   joinDetails(degreeType && t(`profile.degreeType.${degreeType}`), faculty ?? university)
 

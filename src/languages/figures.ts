@@ -15,7 +15,7 @@ const decimalMark = (t: TFunction) => (t('locale') === 'it' ? ',' : '.')
 export const decimalText = (t: TFunction, value: Hundredths | null) =>
   value === null ? NO_VALUE : `${value < 0 ? '-' : ''}${hundredthsText(Math.abs(value), decimalMark(t))}`
 
-/** With as many decimals as it has, as a student would type it. */
+/** It has as many decimals as the value, as a student would type it. */
 export const typedText = (t: TFunction, value: number | null) =>
   numberText(value).replace('.', decimalMark(t))
 
@@ -27,7 +27,6 @@ export const spokenFigure = (t: TFunction, text: string) => (text === NO_VALUE ?
 
 export const largeNumberText = (t: TFunction, value: number) => value.toLocaleString(t('locale'))
 
-/** Returns the mean that the course uses, as a toast says it. It is undefined while no exam is in the means. */
 export function leadingMeanText(t: TFunction, exams: readonly ExamScore[], plan: Plan) {
   const { mean } = leadingStats(plan)
   const value = statsOf(exams)[mean]

@@ -10,7 +10,6 @@ import { firstNames, joinDetails, joinSentences } from './sentence'
 export const figureText = (t: TFunction, value: Exact | undefined) =>
   decimalText(t, value ? nearestHundredths(value) : null)
 
-/** Returns a goal or a number of points, as its field shows it. */
 export const pointsText = (t: TFunction, value: PlanPoints['goal']) =>
   value === 'lode' ? `${GOAL_RANGE.max}L` : typedText(t, value)
 
@@ -20,7 +19,6 @@ export const amountText = (t: TFunction, unit: 'exams' | 'credits', count: numbe
 export const sizeText = (t: TFunction, exams: readonly { credits: number }[]) =>
   joinDetails(amountText(t, 'exams', exams.length), amountText(t, 'credits', creditsOf(exams)))
 
-/** Names the exams that have used the degree's credits without a grade, and says how many of those are left. */
 export function ungradedText(t: TFunction, exams: readonly Exam[], { planned, ungradedTotal }: Plan) {
   const using = ungradedExams(exams, planned)
   const names = firstNames(using.map(({ name, credits }) => `${name} (${credits})`))

@@ -17,11 +17,10 @@ import { joinDetails } from './sentence'
 
 const SEPARATOR_NAMES = { ',': 'comma', ';': 'semicolon', '\t': 'tab', '|': 'bar' } as const
 
-/** The start of text from a file, where one cell can be megabytes long. */
+/** One cell of a file can be megabytes long. */
 export const excerpt = (text: string, length: number) =>
   text.length > length ? `${text.slice(0, length)}…` : text
 
-/** A row as it stands in the list, with its tabs made visible. */
 export const rawText = (raw: string) =>
   excerpt(raw, 160)
     .trim()
@@ -42,7 +41,6 @@ export const missingColumnsText = (t: TFunction, columns: readonly Column[], asT
     columns: columns.map((column) => faultyColumnText(t, column, asTitles)).join(', ')
   })
 
-/** Empty unless the list has dates, and some passes wait for theirs. */
 export function undatedText(t: TFunction, { missing, waiting }: ParsedList) {
   const undated = missing.includes('date') ? [] : waiting.filter(({ waitsFor }) => waitsFor.includes('date'))
   return undated[0] ? t('import.fillIn.undated', { count: undated.length, line: undated[0].line }) : ''
@@ -66,7 +64,7 @@ export const reasonText = (t: TFunction, { errors }: InvalidRow, list: ParsedLis
 export const invalidLineText = (t: TFunction, row: InvalidRow, list: ParsedList) =>
   t('import.line', { line: row.line, reason: reasonText(t, row, list) })
 
-/** What each bad cell may hold. Nothing is said where the error is in the list, or between two cells. */
+/** Says what each bad cell may hold, unless the error is in the list or between two cells. */
 export const allowedTexts = (t: TFunction, { errors }: InvalidRow, missing: readonly Column[]) =>
   errors.flatMap(({ column, code }) =>
     !column || missing.includes(column) || code === 'contradictory' || code === 'needsThirty'
@@ -92,7 +90,6 @@ export function valueText(t: TFunction, exam: ExamDetails, column: Column) {
   }
 }
 
-/** A row's best reading, without the fields that it lacks. */
 export function readingText(
   t: TFunction,
   { name, resultKind, grade, lode, credits, date, notes }: ExamDraft

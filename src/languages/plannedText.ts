@@ -50,7 +50,6 @@ export function attemptText(t: TFunction, attempt: Attempt) {
   return `${dateText(t, attempt)}: ${text}`
 }
 
-/** Returns the words with which a sentence names a recorded exam. */
 export const recordedWords = (t: TFunction, exam: ExamDetails) => ({
   name: exam.name,
   date: dateText(t, exam),
@@ -58,7 +57,6 @@ export const recordedWords = (t: TFunction, exam: ExamDetails) => ({
   result: resultText(t, exam)
 })
 
-/** Says "In 12 days" or, once the day has come, asks how it went. */
 export function sittingText(t: TFunction, date: CalendarDay, today: CalendarDay) {
   const count = daysBetween(today, date)
   if (count > 0) return t('sitting.ahead', { count })

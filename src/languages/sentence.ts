@@ -23,7 +23,6 @@ const MOST_NAMED = 6
 
 type Part = string | false | null | undefined | 0
 
-/** Joins the details of one line, and leaves out those that do not apply. */
 export const joinDetails = (...parts: Part[]) => parts.filter(Boolean).join(' · ')
 
 export const firstNames = (names: string[]) =>

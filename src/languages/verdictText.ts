@@ -21,7 +21,6 @@ function whereText(t: TFunction, { open, credits }: Forecast, rules: CourseRules
   return countsExams(rules) ? `${where} (${exams})` : where
 }
 
-/** Returns the words that any clause about a verdict can use. */
 export function verdictWords(t: TFunction, verdict: Verdict, forecast: Forecast, { rules }: Plan) {
   const { goal, pointsShort, wholeGrade } = verdict
   const { final, lodePossible } = wholeGrade?.mark ?? verdict.mark

@@ -10,7 +10,6 @@ const useScreens = create<{ screens?: Screens; failed: boolean }>(() => ({ faile
 
 export const useHasLazyScreens = () => useScreens(({ screens }) => screens !== undefined)
 
-/** Downloads the screens that come after Home. It reports a failure on screen, and never throws. */
 export async function loadLazyScreens() {
   useScreens.setState({ failed: false })
   try {

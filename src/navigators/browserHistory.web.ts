@@ -7,7 +7,6 @@ import type { StackRoutes, TabRoutes } from './routes'
 
 type Navigation = NavigationContainerRef<StackRoutes>
 
-/** A screen that Back can leave, and the action that opens it again. */
 type Step = { name: string; reopen: CommonActions.Action }
 
 const RESTORED_TABS: (keyof TabRoutes)[] = ['Exams', 'Charts', 'Profile']
@@ -30,7 +29,6 @@ export function initialState(): InitialState {
   return { routes: [{ name: 'Tabs', state: { routes: [{ name: tab }] } }] }
 }
 
-/** Returns the way from Home to the screen in sight: another tab, if any, and then each pushed page. */
 function stepsOf(navigation: Navigation): Step[] {
   const [tabs, ...pages] = navigation.getRootState()?.routes ?? []
   const tab = tabs?.state?.routes[tabs.state.index ?? 0]?.name ?? 'Home'
@@ -48,7 +46,7 @@ function stepsOf(navigation: Navigation): Step[] {
  */
 export function followBrowserHistory(navigation: Navigation) {
   let depth = startingDepth
-  // What each entry showed last, for Forward.
+  // Forward reopens what each entry showed last.
   const shownAt: Step[][] = []
   let touchedSinceBack = false
 

@@ -5,7 +5,6 @@ import { MessagePage } from '@/components/feedback/Message'
 import { Page } from '@/components/layout/Page'
 import { colors } from '@/theme'
 
-/** Stands in for a tab or a page whose code is still on its way, or did not arrive. */
 export function LoadingPage({ failed, onRetry }: { failed: boolean; onRetry: () => void }) {
   const { t } = useTranslation()
   const state = failed ? 'failed' : 'waiting'

@@ -1,5 +1,3 @@
-// Each screen goes by the name of its route.
-
 export { ExamsTab as Exams } from './ExamsTab'
 export { ChartsTab as Charts } from './ChartsTab'
 export { ProfileTab as Profile } from './ProfileTab'

@@ -4,7 +4,6 @@ import { createStore } from 'zustand'
 /** On the web, these handlers get the browser's Back before the navigators do. The latest is last. */
 export const backHandlers = createStore<(() => void)[]>(() => [])
 
-/** Handles Android's or the browser's Back, and returns the function that unsubscribes. */
 export function onBack(handler: () => void) {
   if (Platform.OS === 'web') {
     backHandlers.setState((handlers) => [...handlers, handler], true)

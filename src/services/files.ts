@@ -16,7 +16,6 @@ const SENDING_MS = 10 * 60 * 1000
 
 const SENT_FILE = /-\d{4}-\d\d-\d\d(-\d{6})?\.(csv|json|txt)$/
 
-/** Resolves to null if the student cancels. */
 async function withPicker<Result>(ask: (picker: Picker) => Promise<Result>) {
   const picker = await import('@react-native-documents/picker')
   try {
@@ -63,7 +62,6 @@ export async function sendFile(
   return success ? 'sent' : 'notSent'
 }
 
-/** Removes the copies of the record that sending has left in the cache. */
 export function removeSentFiles() {
   try {
     for (const { name } of Paths.cache.list().filter(({ name }) => SENT_FILE.test(name))) {

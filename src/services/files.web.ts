@@ -5,7 +5,6 @@ export const DESTINATIONS: Destinations = ['share']
 
 const DOWNLOAD_GRACE_MS = 60_000
 
-/** Resolves to null if the student cancels. */
 export function pickFile(): Promise<PickedFile | null> {
   const input = Object.assign(document.createElement('input'), { type: 'file', hidden: true })
   // Safari sends no events from an input that is not in the document.

@@ -1,7 +1,6 @@
 import { createContext, use, useRef, useSyncExternalStore } from 'react'
 import type { StoreApi } from 'zustand'
 
-/** Tracks whether a screen is visible, and notifies its components when it becomes visible again. */
 export class Sight {
   readonly listeners = new Set<() => void>()
 

@@ -6,7 +6,6 @@ export const canReloadApp = async () => false
 
 export const reloadApp = (): void => undefined
 
-/** Returns the kind of device on which the student should be told to install the app, if any. */
 export const installHintFor = (): 'phone' | 'mac' | null => null
 
 export const dismissInstallHint = (): void => undefined

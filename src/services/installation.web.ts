@@ -16,7 +16,6 @@ async function isOnlyTab() {
   return held.filter(({ name }) => name === OPEN_TAB_LOCK).length === 1
 }
 
-/** Resolves to whether the browser now holds a whole release. */
 async function install() {
   const { active, installing } = await navigator.serviceWorker.register('sw.js')
   if (active || !installing) return true

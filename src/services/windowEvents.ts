@@ -1,6 +1,5 @@
 import { Platform } from 'react-native'
 
-/** Listens to a browser's window, and returns the function that stops. A phone has no such events. */
 export function onWindowEvent<Name extends keyof WindowEventMap>(
   name: Name,
   listener: (event: WindowEventMap[Name]) => void

@@ -30,7 +30,6 @@ export const backupActions = ({ queued, read, action }: RecordQueue, newId: () =
     undo: (after) => bulkChange(backup.versionKey ? 'version' : 'restore', record, after)
   })),
 
-  /** Adds a backup's degree beside the others, and opens it. */
   addDegree: action((record, values: DegreeValues) => {
     const id = newId()
     const degrees = withEarlierDegree(record.degrees, { ...values, id })

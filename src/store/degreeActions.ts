@@ -21,7 +21,6 @@ export const degreeActions = (
     return confirm({ degreeId: find(current().degrees, id, 'degreeGone').id })
   }),
 
-  /** Passing null marks the degree as still in progress. */
   finishDegree: action(({ degrees }, id: string, finished: Finish | null) => {
     const degree = find(degrees, id, 'degreeGone')
     return { degrees: withItem(degrees, { ...degree, plan: { ...degree.plan, finished } }) }

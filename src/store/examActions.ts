@@ -36,7 +36,6 @@ export const examActions = ({ queued, change, action }: RecordQueue, newId: () =
     discardedKeys: [keyOf('exams', degreeId)]
   })),
 
-  /** `run` gets the latest stored lists. */
   importExams: action((record, run: Import, replacesAll: boolean = false) => ({
     ...changeOf(run(listsOf(record), { newId, now: timestamp() })),
     endsUndo: replacesAll,

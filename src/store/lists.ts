@@ -17,7 +17,6 @@ function listOf<Item extends { id: string }>(
     get: (degree: DegreeValues, id: string) => find(itemsOf(degree), id, gone),
     put: (degree: DegreeValues, item: Item) => changeTo(withItem(itemsOf(degree), item)),
 
-    /** Returns the step that puts an item back where it is now. */
     undoOfDeleting(degree: DegreeValues, item: Item, name: string): UndoStep {
       const index = itemsOf(degree).indexOf(item)
       return {

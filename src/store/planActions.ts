@@ -27,7 +27,6 @@ export const planActions = ({ action }: RecordQueue) => ({
     })
   ),
 
-  /** `title` is what the offer to undo calls it. */
   deleteDeadline: action((record, id: string, title: string) => {
     const step = deadlineList.undoOfDeleting(record, deadlineList.get(record, id), title)
     return { ...deadlineList.without(record, id), undo: () => step }

@@ -26,7 +26,6 @@ export type RecordState = WholeRecord &
     switchCount: number
     loaded: boolean
     storageStatus: StorageStatus
-    /** Undo can take these back. The oldest comes first. */
     undoSteps: readonly UndoStep[]
   }
 
@@ -55,7 +54,6 @@ function reuseUnchanged(known: readonly Degree[], degrees: readonly Degree[]) {
   return shallow<readonly Degree[]>(reused, known) ? known : reused
 }
 
-/** Holds the state on screen, and the queue through which it changes. */
 export function createRecordQueue(storage: RecordStorage, lock: Lock) {
   const store = createStore<RecordState>(() => ({
     ...storage.record(),
@@ -158,7 +156,6 @@ export function createRecordQueue(storage: RecordStorage, lock: Lock) {
     return confirm({ undoSteps: [...after.undoSteps, requested.undo(after)] })
   }
 
-  /** Makes an action that is one change and nothing more. */
   const action = <Args extends unknown[]>(make: (record: RecordState, ...args: Args) => Change) =>
     queued((...args: Args) => change((record) => make(record, ...args)))
 

@@ -4,7 +4,6 @@ import type { WholeRecord } from '@/services/storage/entries'
 
 type BulkKind = 'import' | 'restore' | 'version' | 'degree'
 
-/** This is the whole record, together with the values of the open degree. */
 type OpenRecord = WholeRecord & DegreeValues & { degreeId: string }
 
 /** It gives values of the open degree, with only the changed fields of its plan, or else all the `degrees`. `openId` opens one, here and at the next start. */
@@ -16,7 +15,6 @@ export type UndoSubject = { kind: 'deletion' | 'move'; id: string; name: string 
 
 export type UndoStep = {
   subject: UndoSubject
-  /** Returns the changes that take the step back. */
   revert(record: OpenRecord): RecordChange
   /** Tells whether taking it back would now destroy later work, or bring back what is there. */
   isOutdated(record: OpenRecord): boolean

@@ -4,7 +4,7 @@ import { useTextScale } from './textScale'
 
 export const useLargeText = () => useTextScale() > 1.2
 
-/** A width that grows with the text, but never past the room between a page's gutters. */
+/** The width grows with the text, but never past the room between a page's gutters. */
 export function useTextWidth(width: number) {
   const room = Math.min(useWindowDimensions().width, sizes.column) - 2 * space.gutter
   return Math.min(width * useTextScale(), room)

@@ -14,7 +14,6 @@ const LOOKS = {
 
 type Props = ButtonProps & { text: string; remark?: string; look: keyof typeof LOOKS }
 
-/** Shows a figure that leads to its working. */
 export function FigureButton({ testID, label, text, remark = '', look, style, onPress }: Props) {
   const { t } = useTranslation()
   const { font, ink, labelInk } = LOOKS[look]

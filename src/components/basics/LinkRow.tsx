@@ -18,7 +18,6 @@ type PlainPage = { [Name in keyof Routes]: Routes[Name] extends undefined ? Name
 type Props = ListItemProps & {
   /** The row opens this page, unless it has an `onPress`. */
   to?: PlainPage
-  /** This button takes the place of the chevron. */
   action?: ReactNode
   tinted?: boolean
 }

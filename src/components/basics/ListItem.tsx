@@ -10,11 +10,9 @@ export type ListItemProps = Omit<TappableProps, 'children'> & {
   icon?: IconName
   title: string
   detail?: string | false | null
-  /** These are further lines under the title. */
   children?: ReactNode
 }
 
-/** Link rows, the options of a sheet and the rows that unfold all show their content with this. */
 export function ListItem(props: ListItemProps & { trailing?: IconName }) {
   const { icon, title, detail, trailing, children, style, ...tappable } = props
   const hasLargeText = useLargeText()

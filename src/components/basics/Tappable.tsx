@@ -20,7 +20,6 @@ export type TappableProps = Omit<PressableProps, 'style' | 'onPress'> & {
   onPress?: () => unknown
   /** Set it where the control stays under the finger. Elsewhere a second tap would hit what replaces it. */
   allowDoubleTap?: boolean
-  /** These are keyboard shortcuts on the web, by key name. */
   keys?: Record<string, () => unknown>
 }
 

@@ -13,7 +13,6 @@ type Props = {
   children?: ReactNode
 }
 
-/** Stands in for content that is absent. */
 export function Message({ testID, picture, title, text, children }: Props) {
   return (
     <View testID={testID} style={styles.message}>

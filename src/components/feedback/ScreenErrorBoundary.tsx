@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next'
 import { Button } from '../basics/Button'
 import { MessagePage } from './Message'
 
-/** Turns an error while rendering into a message with a way on. */
 export function ScreenErrorBoundary({ children, onBack }: { children: ReactNode; onBack?: () => void }) {
   const { t } = useTranslation()
   return (

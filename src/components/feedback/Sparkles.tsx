@@ -2,7 +2,6 @@ import { useEffect, useState } from 'react'
 import { AccessibilityInfo, Animated, Platform } from 'react-native'
 import { Icon } from '../basics/Icon'
 
-/** Shows a small sign of celebration. It springs once, unless the student has asked for reduced motion. */
 export function Sparkles() {
   const [spring] = useState(() => new Animated.Value(1))
 

@@ -14,7 +14,6 @@ export const DateField = (input: DateInputProps) => (
 )
 
 type Props = Omit<DateInputProps, 'earliestDay' | 'latestDay'> & {
-  /** The picker offers only the days after this one. */
   after?: CalendarDay | null
 }
 

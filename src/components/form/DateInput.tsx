@@ -14,7 +14,6 @@ import { inputStyles } from './Input'
 import { IosCalendar } from './IosCalendar'
 
 export type DateInputProps = FieldProps & {
-  /** It is empty while there is no day. */
   value: CalendarDay
   earliestDay?: CalendarDay
   latestDay: CalendarDay

@@ -5,7 +5,6 @@ import { colors, fonts, radii, sizes, space, systemFontFamily } from '@/theme'
 import type { DateInputProps } from './DateInput'
 import { errorIdOf } from './Field'
 
-/** Shows the browser's date picker, whose value is already a calendar day. */
 export function DateInput(props: DateInputProps) {
   const {
     field,

@@ -19,7 +19,6 @@ export function FieldError({ field, error }: Pick<FieldProps, 'field' | 'error'>
 }
 
 type Props = Omit<FieldProps, 'label'> & {
-  /** It is absent where the control above names this one. */
   label?: string
   children: ReactNode
 }

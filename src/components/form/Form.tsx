@@ -8,7 +8,6 @@ import { Button } from '../basics/Button'
 import { ActionBar } from '../layout/FootBars'
 import { LeaveGuard, type Save } from '../overlays/LeaveGuard'
 
-/** Scrolls a form's fields, and keeps the focused one in sight. */
 export const FormBody = ({ focus, children }: { focus: FieldFocus; children: ReactNode }) => (
   <ScrollView
     ref={(scroll) => focus.setScroll(scroll)}
@@ -32,13 +31,11 @@ type Props = {
   /** It takes the place of saving and closing the page. */
   onSave?: () => unknown
   onDiscard?: () => void
-  /** They are pinned above the bar with Save. */
   warnings?: ReactNode
   beforeSave?: ReactNode
   children: ReactNode
 }
 
-/** Shows a page's fields over a pinned Save. Leaving with changes asks first. */
 export function Form({ focus, dirty, save, saveID, onSave, children, ...options }: Props) {
   const { t } = useTranslation()
   const close = useClosePage()

@@ -8,7 +8,6 @@ import { afterPaint } from '@/services/scheduling'
 import { errorIdOf, type FieldProps } from './Field'
 import { Input, type InputProps } from './Input'
 
-/** `next` is the field that the return key moves to. */
 export type FormInputProps = FieldProps & InputProps & { next?: string }
 
 export const rangeProps = ({ min, max }: Range): InputProps => ({

@@ -8,9 +8,7 @@ import { FormInput, type FormInputProps, rangeProps } from './FormInput'
 import { inputStyles } from './Input'
 
 type Props = FormInputProps & {
-  /** A field for a number in this range is narrow, and shows the range while it is empty. */
   range?: Range
-  /** This control stands beside the input. */
   children?: ReactNode
 }
 

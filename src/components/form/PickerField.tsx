@@ -9,7 +9,6 @@ import { Field, type FieldProps } from './Field'
 import { inputStyles } from './Input'
 import type { ChoiceProps } from './RadioGroup'
 
-/** `onClear` is given where the field may be left empty. */
 type Props<Value> = FieldProps & ChoiceProps<Value> & { onClear?: () => void }
 
 /** Shows a field whose choices are too long for segments, and open in a sheet. */

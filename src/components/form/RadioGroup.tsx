@@ -15,7 +15,6 @@ export type ChoiceProps<Value> = {
 type Props<Value> = ChoiceProps<Value> & {
   testID?: string
   label: string
-  /** Returns a choice's test id. */
   idOf: (value: Value) => string
   spokenOf?: (value: Value) => string | undefined
   /** Set it for a choice that moves the form under the finger. */
@@ -24,7 +23,6 @@ type Props<Value> = ChoiceProps<Value> & {
   choiceStyle?: StyleProp<ViewStyle>
 }
 
-/** Shows the app's segmented control: one choice among a few, all in view. */
 export function RadioGroup<Value>({ values, selected, ...props }: Props<Value>) {
   const hasChoice = values.some((value) => value === selected)
   const ink = hasChoice ? 'textSecondary' : 'primary'

@@ -8,7 +8,6 @@ const REPEAT_MS = 110
 
 type Props = { testID: string; label: string; icon: 'add' | 'remove'; onStep: () => void }
 
-/** Steps once on a tap, and again and again while held. */
 export function StepButton({ onStep, ...button }: Props) {
   const [held, setHeld] = useState(false)
   const step = useEffectEvent(onStep)

@@ -34,7 +34,6 @@ export const ActionBar = ({ children }: { children: ReactNode }) => (
   </ToastFloor>
 )
 
-/** Shows what the student should know before saving, above Save. */
 export const PinnedWarning = ({ testID, text }: { testID: string; text: string }) => (
   <ToastFloor testID={testID} style={[styles.bar, styles.warning]}>
     <Announcement color="warning">{text}</Announcement>

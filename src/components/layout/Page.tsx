@@ -10,9 +10,7 @@ import { SubtitleContext, TitleBar, useIsPushed } from './TitleBar'
 
 type Props = {
   children: ReactNode
-  /** It is absent where the feature renders its own title bar. */
   title?: ParseKeys
-  /** It makes the status bar purple instead of white. */
   branded?: boolean
   /** A page over the tabs is white, unless it holds cards. */
   hasCards?: boolean

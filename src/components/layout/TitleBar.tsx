@@ -7,14 +7,12 @@ import { AppText, Caption } from '../basics/AppText'
 import { IconButton } from '../basics/Button'
 import { Row } from './Boxes'
 
-/** Every title bar inside it shows this line under its title. */
 export const SubtitleContext = createContext<string | undefined>(undefined)
 
 export const useIsPushed = () => useNavigation().getState()?.type === 'stack'
 
 type Props = { title: string; action?: ReactNode; branded?: boolean }
 
-/** A tab's title stands left, and a pushed page's is centred after a chevron. */
 export function TitleBar({ title, action, branded }: Props) {
   const { t } = useTranslation()
   const { goBack } = useNavigation()

@@ -11,7 +11,6 @@ const CONFIRMING_WORD = 'DELETE'
 
 export type ConfirmationProps = {
   title: string
-  /** It follows the children. */
   text?: string
   children?: ReactNode
   acceptLabel: string
@@ -20,7 +19,6 @@ export type ConfirmationProps = {
   needsWord?: boolean
   /** Set it for an action that destroys nothing, so that its button is not red. */
   harmless?: boolean
-  /** This button follows the other two. */
   otherAction?: ReactNode
   onAccept: () => unknown
   onCancel: () => void

@@ -53,7 +53,6 @@ type FrameProps = {
   children: ReactNode
 }
 
-/** Gives a dialog or a sheet its role, and moves the screen reader to its heading. */
 export function DialogFrame({ title, beside, footer, style, children }: FrameProps) {
   const body = useRef<View>(null)
   const heading = useRef<View>(null)
@@ -96,7 +95,6 @@ export const DialogBody = ({ actions, ...body }: BodyProps & { actions: ReactNod
   />
 )
 
-/** Shows a dialog that asks nothing, such as the explanation of a figure. */
 export function InfoDialog({ onClose, ...body }: BodyProps & { onClose: () => void }) {
   const { t } = useTranslation()
   const close = <Button testID="close-working" look="tinted" label={t('common.close')} onPress={onClose} />

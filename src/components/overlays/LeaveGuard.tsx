@@ -9,12 +9,10 @@ export type Save = (afterwards: () => void) => unknown
 
 type Props = {
   when: boolean
-  /** It is absent where there is nothing that could be saved. */
   save?: Save
   onDiscard?: () => void
 }
 
-/** Asks before the student leaves changes that are not saved. */
 export function LeaveGuard({ when, save, onDiscard }: Props) {
   const { asking, stay, leave } = useLeaveGuard(when)
 

@@ -13,7 +13,6 @@ type Props = {
   title: string
   text?: string
   children: ReactNode
-  /** This option stays in sight under a list that scrolls. */
   footer?: ReactNode
   onClose: () => void
 }

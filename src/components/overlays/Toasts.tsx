@@ -87,7 +87,6 @@ function CurrentToast(toast: BodyProps) {
 const renderToast = (toast: BodyProps) => <CurrentToast {...toast} />
 const config = Object.fromEntries(Object.keys(KINDS).map((kind) => [kind, renderToast]))
 
-/** Toasts stand at the foot of the screen, above its bars and the keyboard, and let taps through. */
 export function Toasts() {
   return (
     useHasPainted() && (

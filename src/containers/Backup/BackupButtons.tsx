@@ -24,7 +24,6 @@ export function useLastBackupText() {
   return time ? t('backup.last', { date: timestampText(t, time) }) : t('backup.never')
 }
 
-/** Shows a button for each way that this device can keep a backup. With `first`, the main one reads "Back up first". */
 export function BackupButtons({ first, children }: { first?: boolean; children?: ReactNode }) {
   const { t } = useTranslation()
   return (

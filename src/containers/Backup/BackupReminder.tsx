@@ -11,7 +11,6 @@ import { record, useRecord } from '@/store/record'
 import { colors, radii, space } from '@/theme'
 import { backUp } from './backUp'
 
-/** Suggests a backup once enough has changed since the last one. */
 export function BackupReminder() {
   const { t } = useTranslation()
   const due = useRecord(({ degrees, backupLog }) => isBackupDue(examsOf(degrees), backupLog, new Date()))

@@ -4,7 +4,6 @@ import { Confirmation } from '@/components/overlays/Confirmation'
 
 const useQuestion = create<{ answer: ((wasSent: boolean) => void) | null }>(() => ({ answer: null }))
 
-/** Resolves to whether the student says that the backup was saved or sent. */
 export const askIfSent = () =>
   new Promise<boolean>((answer) => useQuestion.setState({ answer })).finally(() =>
     useQuestion.setState({ answer: null })

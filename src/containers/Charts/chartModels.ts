@@ -18,9 +18,7 @@ export type BarModel = {
   kind: 'bars'
   categoryTitle: string
   valueTitle: string
-  /** This is what the value axis must span. Bars grow from its start. */
   range: Range
-  /** Names the bars of a group, where it has more than one. */
   legend?: string[]
   groups: BarGroup[]
 }
@@ -28,9 +26,7 @@ export type BarModel = {
 export type LineModel = {
   kind: 'line'
   figure: 'weightedMean' | 'weightedBase'
-  /** Points stand at their dates, or else at even steps. */
   overTime: boolean
-  /** Tells whether the grades are drawn too, which takes a figure on their scale. */
   withGrades: boolean
   /** This is the top of the scale, which the axis does not pass. */
   fullMarks: number
@@ -81,7 +77,6 @@ const LINES = {
   base: { figure: 'weightedBase', overTime: true, withGrades: false, fullMarks: DEGREE_SCALE }
 } as const
 
-/** Returns what a chart draws, or null if the record has nothing for it. */
 export function chartModel(
   t: TFunction,
   name: ChartName,

@@ -20,7 +20,6 @@ import { deadlineTitle } from '@/languages/deadlineText'
 import { record } from '@/store/record'
 import { useDeadlineForm } from './useDeadlineForm'
 
-/** `original` is the deadline as it was when the form opened. It is absent for a new one. */
 export function DeadlineForm({ original }: { original?: Deadline }) {
   const { t } = useTranslation()
   const form = useDeadlineForm(original)

@@ -12,7 +12,6 @@ export type Figure = {
   name: FigureName
   label: string
   text: string
-  /** This is the working behind it, and null while there is nothing to work from. */
   mark: Mark | null
   /** It assumes this grade in every open exam. */
   openGrade?: string
@@ -33,7 +32,6 @@ export const recordedFigures = (
   { name: 'start', label: t('graduation.start'), text: figureText(t, current?.start), mark: current }
 ]
 
-/** Returns the final marks with 18 and with 30L in all the open exams. */
 export function rangeFigures(t: TFunction, { open }: Forecast): Figure[] {
   if (!open) return []
   const grades = {
@@ -49,7 +47,6 @@ export function rangeFigures(t: TFunction, { open }: Forecast): Figure[] {
   }))
 }
 
-/** `text` is the figure that the verdict's sentence gives. */
 export function verdictFigure(
   t: TFunction,
   { kind, average, wholeGrade, mark }: Verdict,

@@ -1,5 +1,3 @@
-// Words the parts of the plan for the rows that lead to them.
-
 import type { TFunction } from 'i18next'
 import { type CourseRules, ownRules } from '@/domain/graduation/courseRules'
 import type { Plan } from '@/domain/graduation/plan'

@@ -85,7 +85,6 @@ function finalSteps(t: TFunction, mark: Mark, { thesisPoints, bonusPoints }: Pla
   ]
 }
 
-/** Returns each step from the grades to a figure, with the sentences that go before and after them. */
 export function workingOf(t: TFunction, { name, openGrade }: Figure, mark: Mark, { plan, nameOf }: Context) {
   const steps = meanSteps(t, mark, plan.rules, nameOf)
   if (name !== 'mean') steps.push(...startSteps(t, mark, plan.rules))

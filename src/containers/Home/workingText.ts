@@ -44,7 +44,6 @@ export function workingText(t: TFunction, field: keyof Stats, exams: readonly Ex
   }
 }
 
-/** Returns the exams that make up a statistic, each with its part, and then those that stay out of it. */
 export function workingGroups(t: TFunction, field: keyof Stats, record: readonly Exam[]) {
   const exams = newestFirst(record)
   const resultOf = (exam: Exam) => resultText(t, exam)

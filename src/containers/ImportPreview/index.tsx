@@ -43,7 +43,6 @@ function ListReader({ file, text }: Props & { text: string }) {
   return <ListPreview {...answering} fileName={fileName} list={list} isStale={isStale} />
 }
 
-/** Fills the page while the list is being read, or after it was refused. */
 function NoList({ file, error, progress }: Props & { error: unknown; progress?: Progress }) {
   const { t } = useTranslation()
   return (

@@ -17,7 +17,6 @@ import type { PlannedExam } from '@/domain/planned/plannedExam'
 import { leaveUnasked, useClosePage } from '@/hooks/useLeaveGuard'
 import { usePlannedForm } from './usePlannedForm'
 
-/** `original` is the exam to edit, as it was when the form opened. It is absent for a new one. */
 type Props = { original?: PlannedExam; onDone: (id: string) => void }
 
 export function PlannedExamForm({ original, onDone }: Props) {

@@ -20,7 +20,6 @@ import { record } from '@/store/record'
 import { lossWarning } from './lossText'
 import { RestoreLosses } from './RestoreLosses'
 
-/** Sets a backup file or an earlier version beside the record that it would replace. */
 export function Comparison({ backup }: { backup: Restorable }) {
   const { t } = useTranslation()
   const returnToTab = useReturnToTab()

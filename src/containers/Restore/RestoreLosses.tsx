@@ -7,7 +7,6 @@ import type { Degree } from '@/domain/degrees/degree'
 import { colors } from '@/theme'
 import { lossGroups } from './lossText'
 
-/** Names what a restore would remove or change. */
 export function RestoreLosses({ record, losses }: { record: readonly Degree[]; losses: Losses }) {
   const { t } = useTranslation()
   const groups = lossGroups(t, record, losses)

@@ -9,7 +9,6 @@ import { resultText } from '@/languages/examText'
 import { pointsText } from '@/languages/graduationText'
 import { plannedDetails } from '@/languages/plannedText'
 
-/** Words a detail that a restore would lose, and its present value. */
 function detailText(t: TFunction, { degree, field }: LostDetail): [label: string, value: string] {
   const { plan, profile } = degree
   switch (field) {
@@ -33,7 +32,6 @@ function detailText(t: TFunction, { degree, field }: LostDetail): [label: string
 
 type Degrees = readonly Degree[]
 
-/** Returns the names of all that would be lost or changed, each beside its present value, under a title for each kind. */
 export function lossGroups(t: TFunction, record: Degrees, { exams, planned, deadlines, details }: Losses) {
   const fates = ['lost', 'changed'] as const
   const allDeadlines = [...deadlines.lost, ...deadlines.changed]

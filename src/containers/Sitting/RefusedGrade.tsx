@@ -6,7 +6,6 @@ import { plannedCourse, type PlannedExam } from '@/domain/planned/plannedExam'
 import type { SittingDraft } from '@/domain/planned/sittingDraft'
 import { currentRecord } from '@/store/record'
 
-/** Shows what refusing does, once the grade and its day are valid. */
 export function RefusedGrade({ exam, grade, lode, date, next }: SittingDraft & { exam: PlannedExam }) {
   const [degree] = useState(currentRecord)
   const course = partialDetails({ ...plannedCourse(exam), resultKind: 'grade' })

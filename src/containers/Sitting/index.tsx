@@ -13,7 +13,6 @@ import { useClosePage } from '@/hooks/useLeaveGuard'
 import { RefusedGrade } from './RefusedGrade'
 import { useSittingForm } from './useSittingForm'
 
-/** Notes a sitting that did not pass the exam, which stays to take with any new date. */
 export function Sitting({ exam, outcome }: { exam: PlannedExam; outcome: Outcome }) {
   const { t } = useTranslation()
   const latestDay = useLatestDay()

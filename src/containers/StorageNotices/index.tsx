@@ -6,7 +6,6 @@ import { DamageNotice } from './DamageNotice'
 import { DivergedNotice } from './DivergedNotice'
 import { UnreadableNotice } from './UnreadableNotice'
 
-/** Says what went wrong with stored data, if anything did. */
 export function StorageNotices() {
   const { t } = useTranslation()
   const { unreadable, rescued, damaged, awaitsCopy, versions } = useRecord((state) => state.storageStatus)

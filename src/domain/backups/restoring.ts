@@ -20,7 +20,6 @@ import type { PlannedExam } from '../planned/plannedExam'
 
 type Degrees = readonly Degree[]
 
-/** Returns a function that says whether one of `keys` is still to be had, and uses it up. */
 function supplyOf(keys: readonly string[]) {
   const supply = groupBy(keys, String)
   return (key: string) => supply.get(key)?.pop() !== undefined
@@ -66,7 +65,6 @@ const isCounterpart = (a: Degree, b: Degree) =>
 export const degreesMissingFrom = (others: Degrees, degrees: Degrees) =>
   degrees.filter((degree) => !others.some((other) => isCounterpart(degree, other)))
 
-/** Gathers all that a student has said about a degree, apart from its lists. */
 function detailsOf({ profile: { updatedAt, ...profile }, plan }: DegreeValues) {
   const { planned, deadlines, groupsByYear, rules, ...answers } = plan
   return { rules: ownRules(rules).length > 0 ? rules : null, ...answers, ...profile }
@@ -84,7 +82,6 @@ function lostDetails(degree: Degree, backup: Degrees): LostDetail[] {
     .map((field) => ({ degree, field }))
 }
 
-/** Finds what restoring a backup would remove from the record or change in it, over all the degrees. */
 export const lossesOf = (record: Degrees, backup: Degrees) => ({
   exams: losses(examsOf(record), examsOf(backup), examKey),
   planned: losses(plannedOf(record), plannedOf(backup), plannedKey),

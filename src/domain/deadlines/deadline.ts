@@ -15,7 +15,6 @@ export const deadlineSchema = object({
   ),
   by: anyDay.required('missing'),
   countsRecognised: flag,
-  /** It is true once the student has dismissed Home's word that the deadline passed unmet. */
   dismissed: flag.optional()
 })
 

@@ -10,7 +10,6 @@ const isWithin = ({ from, by }: Deadline, day: CalendarDay) => day <= by && (fro
 const dependsOnDay = ({ from, by }: Deadline, latest: CalendarDay) =>
   from === null ? latest > by : latest >= from
 
-/** Returns why an exam's credits do not count towards a deadline, or null if they do. */
 export function whyNotCounted(deadline: Deadline, { date, dateUnknown, resultKind }: Exam) {
   const needsDate = dateUnknown && dependsOnDay(deadline, date)
   if (!needsDate && !isWithin(deadline, date)) return 'outside'
@@ -39,7 +38,6 @@ export function progressOf(deadline: Deadline, { exams, planned }: ExamLists, to
     /** It is 0 on the last day, and negative after it. */
     daysLeft: daysBetween(today, deadline.by),
     sittings,
-    /** This is how many of them are over, with no outcome given. */
     pastSittings: sittings.filter(({ date }) => date < today).length,
     sittingCredits: creditsOf(sittings)
   }

@@ -5,7 +5,6 @@ import { FIRST_DEGREE_ID } from './degree'
 /** Only release 1.2.0 marked a degree as `gone`, and the migration of its storage removes those. */
 export type DegreeEntry = { id: string; state: 'listed' | 'gone' }
 
-/** This is which degrees there are, oldest first, and which one the app opens on. */
 export type DegreeList = { openId: string; entries: readonly DegreeEntry[] }
 
 export const FIRST_LIST: DegreeList = {

@@ -14,6 +14,5 @@ export const finishSchema: ObjectSchema<Finish> = object({
   )
 })
 
-/** An exam of such a day probably belongs to another degree. */
 export const isAfterFinish = (finished: Finish | null, day: CalendarDay) =>
   finished !== null && isCalendarDay(day) && day > finished.date

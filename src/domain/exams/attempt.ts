@@ -7,10 +7,9 @@ export const PART_NAME_MAX_LENGTH = 60
 /** These are the outcomes that an attempt's grade alone does not tell. A retake leaves the old result as `replaced`. */
 export const STORED_OUTCOMES = ['waiting', 'part', 'replaced'] as const
 
-/** A sitting that did not give the exam its result. It enters no statistic. */
+/** An attempt is a sitting that did not give the exam its result. It enters no statistic. */
 export type Attempt = {
   date: CalendarDay
-  /** It is true if the attempt comes from an exam whose date nobody gave. */
   dateUnknown?: boolean
   grade: number | null
   /** The field is stored only when it is true. */

@@ -10,7 +10,6 @@ import {
   weightedMeanOf
 } from './statistics'
 
-/** This is the running figures after one exam in the average. */
 export type CareerPoint = {
   exam: Exam & { grade: number }
   weightedMean: Hundredths
@@ -20,7 +19,6 @@ export type CareerPoint = {
 /** Every list of exams is oldest first. */
 export type ChartSeries = {
   career: CareerPoint[]
-  /** They go from 18 to 30, and then 30L. */
   grades: { label: string; exams: Exam[] }[]
   /** They cover every course year up to the last one in use, and at least the first three. */
   years: { courseYear: number; exams: Exam[]; stats: Stats }[]

@@ -4,7 +4,6 @@ import { courseSchema } from './examSchema'
 /** The compiler holds the schema to `Course`, so a field that is added there is in this list too. */
 export const COURSE_FIELDS = Object.keys(courseSchema.fields) as (keyof Course)[]
 
-/** Returns the course fields that a recorded exam or an exam to take has a value for. */
 export function courseOf<Source extends Partial<Course>>(source: Source) {
   const known = COURSE_FIELDS.filter((field) => source[field] !== undefined)
   return Object.fromEntries(known.map((field) => [field, source[field]])) as Pick<Source, keyof Course>

@@ -70,7 +70,6 @@ export const isSwitchedOff = (exam: Pick<ExamScore, 'grade' | 'inAverage'>) =>
 export const replacesGraded = (exam: Partial<Pick<Course, 'resultKind' | 'replacesUngraded'>>) =>
   exam.resultKind === 'riconosciuto' && !exam.replacesUngraded
 
-/** This is what a student writes after a top mark to say that it has lode. */
 export const LODE_SUFFIXES = ['l', 'lode', 'e l', 'e lode', 'con l', 'con lode']
 
 export const spellsLodeOf = (topMark: number, text: string) =>

@@ -45,7 +45,6 @@ export const draftOf = (exam: ExamDetails): ExamDraft => ({
 
 const spellsLode = (grade: string) => spellsLodeOf(GRADE_RANGE.max, grade)
 
-/** A typed grade may be `30L`. */
 export const readGrade = (grade: string) => (spellsLode(grade) ? GRADE_RANGE.max : readWholeNumber(grade))
 
 /** The switch keeps its place while another kind of result is chosen, but only a grade can be switched off. */
@@ -83,7 +82,6 @@ export function normalizeLode<Draft extends Pick<ExamDraft, 'grade' | 'lode'>>(
   return { ...draft, lode: spellsLode(draft.grade) || (draft.lode && !spellsLode(before.grade)) }
 }
 
-/** Leaving Grade clears the grade and lode. */
 export const normalizeDraft = (draft: ExamDraft, before = draft): ExamDraft =>
   normalizeLode(draft.resultKind === 'grade' ? draft : { ...draft, grade: '' }, before)
 
@@ -108,7 +106,6 @@ export function scoreOf(draft: ExamDraft) {
   return validate(effectSchema, fields).value ?? null
 }
 
-/** Returns an exam of which only some fields are known yet. The others are those of a blank form. */
 export const partialDetails = (known: Partial<ExamDetails>): ExamDetails => ({
   ...readDraft(blankDraft(EARLIEST_DAY)),
   credits: 0,

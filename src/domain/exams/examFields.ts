@@ -33,6 +33,5 @@ export const COLUMNS = [...CELLS.keys()]
 
 export const cellText = (exam: ExamDetails, column: Column) => CELLS.get(column)!(exam)
 
-/** It is equal for exams that agree in these columns. */
 export const fingerprint = (exam: ExamDetails, columns: readonly Column[] = COLUMNS) =>
   JSON.stringify(columns.map((column) => cellText(exam, column)))

@@ -6,7 +6,6 @@ type Named = { name: string }
 
 export const NUMERALS = ['i', 'ii', 'iii', 'iv', 'v', 'vi']
 
-/** This is a degree's last exam, under its many names. */
 export const THESIS =
   /\b(?:tesi|thesis|dissertation|(?:prova|esame|elaborato) finale|final (?:exam|examination))\b/
 

@@ -16,7 +16,6 @@ export const newestFirst = memoize((exams: readonly Exam[]): readonly Exam[] =>
   oldestFirst(exams).slice().reverse()
 )
 
-/** The latest course year comes first, and within it the newest exam. */
 export const byCourseYear = memoize((exams: readonly Exam[]): readonly Exam[] =>
   newestFirst(exams)
     .slice()

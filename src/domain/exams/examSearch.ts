@@ -20,7 +20,6 @@ function hasNumeral(key: string, numeral: string, typed: readonly string[]) {
   )
 }
 
-/** Keeps what has every typed word in its name, in any order. */
 export function searchByName<Named extends { name: string }>(
   items: readonly Named[],
   query: string

@@ -1,7 +1,7 @@
 import { memoize } from '../memoize'
 import { type ExamScore, GRADE_RANGE, isInAverage } from './exam'
 
-/** This is a figure with two decimals, as a whole number: 27.60 is 2760. */
+/** A figure with two decimals is held as a whole number, so 27.60 is 2760. */
 export type Hundredths = number
 
 export const DEGREE_SCALE = 110
@@ -21,7 +21,6 @@ export const emptySums = () => ({
   weightedSum: 0
 })
 
-/** Adds an exam to the sums in place. */
 export function countInto(sums: Sums, exam: ExamScore) {
   sums.takenCount += 1
   sums.totalCredits += exam.credits

@@ -5,7 +5,6 @@ import type { Plan } from './plan'
 
 const USUAL_EXAM_CREDITS = 9
 
-/** Returns the exams of both lists that use up the degree's credits without a grade. */
 export const ungradedExams = <Recorded extends ExamScore>(
   exams: readonly Recorded[],
   planned: readonly PlannedExam[]

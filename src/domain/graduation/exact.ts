@@ -1,6 +1,6 @@
 import type { Hundredths } from '../exams/statistics'
 
-/** This is a fraction cut after four decimals, and whether anything was cut. That decides every rounding exactly. */
+/** A fraction is cut after four decimals, with a note of whether anything was cut. That decides every rounding exactly. */
 export type Exact = { tenThousandths: number; cut: boolean }
 
 /** The value has two decimals at most, so rounding only removes the binary error. */

@@ -13,7 +13,6 @@ import { type Verdict, verdictOf } from './verdict'
 
 export type RecordedExam = ExamScore & { id: string }
 
-/** `onlyName` is set if one exam to take is all that is open. */
 type OpenExams = { count: number; credits: number; onlyName?: string; withAll18: Mark; withAllLode: Mark }
 
 export type Forecast = {
@@ -41,7 +40,6 @@ const poolOf = memoize((exams: readonly RecordedExam[]) =>
   })
 )
 
-/** Returns the mean and the starting mark of the recorded exams. */
 export const currentMark = (exams: readonly RecordedExam[], plan: Plan) =>
   markOf(poolOf(exams)(plan.rules), plan)
 

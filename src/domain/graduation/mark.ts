@@ -18,7 +18,6 @@ function round(start: Exact, { rounding }: CourseRules) {
   return exactOf(100 * (rounding === 'up' ? nextWhole(start) : nearestWhole(start)))
 }
 
-/** Returns null for a pool without exams. */
 export function markOf(pool: Pool, { rules, thesisPoints, bonusPoints }: Plan) {
   if (pool.weight === 0) return null
   const { sum, weight, dropped } = dropLowest(pool, rules)

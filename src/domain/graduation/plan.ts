@@ -36,7 +36,6 @@ export type Plan = PlanPoints & {
   planned: readonly PlannedExam[]
   deadlines: readonly Deadline[]
   finished: Finish | null
-  /** Tells whether the list of passed exams is grouped by course year. It is absent until the student has chosen. */
   groupsByYear?: boolean
 }
 
@@ -51,7 +50,6 @@ export const EMPTY_PLAN: Plan = {
   finished: null
 }
 
-/** These are the statistics that lead on Home, in previews and in toasts, for each mean that a course may use. */
 const LEADING_STATS = {
   weighted: { mean: 'weightedMean', base: 'weightedBase' },
   arithmetic: { mean: 'arithmeticMean', base: 'arithmeticBase' }

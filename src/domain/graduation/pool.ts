@@ -1,14 +1,13 @@
 import type { Hundredths } from '../exams/statistics'
 import type { CourseRules } from './courseRules'
 
-/** This is a recorded or planned exam, as the course's rules see it. One of the rest has no id. */
+/** The course's rules see recorded and planned exams alike. An exam that stands for the unlisted credits has no id. */
 export type Counted = { id: string | null; credits: number; value: Hundredths; lode: boolean }
 
-/** This is what the rules need of any number of exams: their sums, and the few that could be dropped. */
+/** A pool holds what the rules need of any number of exams: their sums, and the few that could be dropped. */
 export type Pool = {
-  /** Credits for a weighted mean, exams for an arithmetic one. */
+  /** A weighted mean counts credits here, and an arithmetic one counts exams. */
   weight: number
-  /** It adds up each value times its weight. */
   sum: Hundredths
   /** It is counted in the unit in which grades are dropped. */
   size: number
@@ -17,7 +16,6 @@ export type Pool = {
   lowest: readonly Counted[]
 }
 
-/** This is an exam that is left out of the mean, with as many of its credits as are left out. */
 export type Dropped = { exam: Counted; credits: number }
 
 export const EMPTY_POOL: Pool = { weight: 0, sum: 0, size: 0, lodeCount: 0, lowest: [] }

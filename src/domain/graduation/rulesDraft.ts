@@ -8,7 +8,6 @@ export type TypedRule = Exclude<keyof CourseRules, Chosen>
 
 export type RulesDraft = Pick<CourseRules, Chosen> & Record<TypedRule, string>
 
-/** Its keys are in the order of the form. */
 export const rulesDraftOf = (rules: CourseRules, textOf: (value: number | null) => string): RulesDraft => ({
   mean: rules.mean,
   lodeValue: textOf(rules.lodeValue),

@@ -5,7 +5,7 @@ import type { Mark } from './mark'
 import type { Goal } from './plan'
 import { HIGHEST_AVERAGE, leastAverage, LOWEST_AVERAGE } from './search'
 
-/** This is how a goal stands. `mark` is what the average needed gives, or else 30 in all, or the final mark. */
+/** `mark` is what the average needed gives, or else 30 in all, or the final mark. */
 export type Verdict = { goal: Goal; mark: Mark; wholeGrade?: WholeGrade } & (
   | { kind: 'average' | 'safe'; average: Hundredths; pointsShort: 0 }
   | { kind: 'lodi' | 'short' | 'met' | 'missed'; average: null; pointsShort: number }
@@ -27,7 +27,6 @@ function leastWholeGrade({ withAll, withAllLode, isOneExam }: Prospects, reaches
   return { ...least, isForOneExam: isOneExam }
 }
 
-/** `outcome` is the final mark if nothing is open. */
 export function verdictOf(goal: Goal, rules: CourseRules, outcome: Mark | Prospects): Verdict {
   const shortfall = ({ total }: Mark) => Math.max(0, (goal === 'lode' ? rules.lodeThreshold : goal) - total)
   const reaches = (mark: Mark) => shortfall(mark) === 0
@@ -63,7 +62,6 @@ export function goalStandingOf({ kind, wholeGrade }: Verdict): GoalStanding {
 const difficultyOf = ({ kind, average, pointsShort }: Verdict) =>
   kind === 'met' ? 0 : (average ?? HIGHEST_AVERAGE + pointsShort)
 
-/** Tells whether the goal is nearer by the first verdict than by the second. */
 export const isEasier = (verdict: Verdict, other: Verdict) =>
   goalStandingOf(verdict) !== 'lost' &&
   (goalStandingOf(other) === 'lost' || difficultyOf(verdict) < difficultyOf(other))

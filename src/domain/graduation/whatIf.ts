@@ -7,7 +7,7 @@ export const isTried = ({ graded, grade }: PlannedExam) => graded && grade !== n
 
 const BLANK_EXAM = { ...partialDetails({}), createdAt: '', updatedAt: '' }
 
-/** The degree as it would be if each tried grade were a pass. Such a pass has no date, so it bears on no deadline. */
+/** Counts each tried grade as a pass. Such a pass has no date, so it bears on no deadline. */
 export function withTriedGrades(exams: readonly Exam[], plan: Plan): { exams: readonly Exam[]; plan: Plan } {
   const passed = plan.planned
     .filter(isTried)

@@ -3,7 +3,7 @@ import type { ExamDetails, ExamType } from '../exams/exam'
 import type { Column } from '../exams/examFields'
 import type { Meaning } from './cells/titles'
 
-/** One value for each required column that a list lacks. The date also serves the passes that have none. */
+/** Each required column that a list lacks gets one value. The date also serves the passes that have none. */
 export type FillIn = {
   /** Null leaves the date unknown. */
   date?: CalendarDay | null
@@ -12,48 +12,44 @@ export type FillIn = {
   type?: ExamType
 }
 
-/** The fields that the student typed for one row. The others still follow the list and the other answers. */
+/** An edit holds only what the student typed, so the other fields still follow the list and the other answers. */
 export type RowEdit = Partial<ExamDetails>
 
 export type CheckAnswer = 'passed' | 'outOfAverage' | 'notPassed'
 
-/** Why a row must be checked. One tap confirms every row that has a `proposal`. */
+/** A row with a doubt must be checked. One tap confirms every row that has a `proposal`. */
 export type Doubt = {
   reason: 'leftovers' | 'pass' | 'numbers' | 'gradeOrDay' | 'rowNumber' | 'name' | 'namesake'
   proposal?: CheckAnswer
-  /** Another line that speaks of the row. */
+  /** This is another line that speaks of the row. */
   context?: string
 }
 
-/** What a word that we do not know, such as `RC`, may mean as a result. */
+/** A word that we do not know, such as `RC`, may mean one of these as a result. */
 export const RESULT_MEANINGS = ['idoneita', 'riconosciuto', 'notPassed', 'other'] as const
 
-/** The questions that have fixed answers. */
 export const OPTIONS = {
-  /** Whether the quotes that swallow an exam are only text, or make one cell. */
+  /** Quotes that swallow an exam are only text, or make one cell. */
   quotes: ['rows', 'oneCell'],
   dateOrder: ['dayFirst', 'monthFirst'],
   highGrades: ['lode', 'invalid'],
-  /** Whether the grades marked with a star count in the means. */
+  /** A star beside a grade may mean that it does not count in the means. */
   starred: ['inAverage', 'outOfAverage'],
-  /** Whether an exam that a text shows again, as screenshots that overlap do, counts again. */
+  /** A text may show an exam again, as screenshots that overlap do. */
   repeats: ['once', 'eachTime'],
-  /** What counts of an exam that is followed by its parts. */
+  /** An exam may be followed by its parts, which have results too. */
   parts: ['whole', 'parts', 'both'],
-  /** Whether a card's first values stand above its name, or all of them follow it. */
+  /** A card's first values stand above its name, or all of them follow it. */
   cardOrder: ['valuesFirst', 'nameFirst']
 } as const
 
-/** What the student has said about a list. */
 export type Answers = { [Kind in keyof typeof OPTIONS]?: (typeof OPTIONS)[Kind][number] } & {
-  /** Meanings by the column's index. Null ignores the column. */
+  /** The key is a column's index here, and a row's line in `edits` and `checks`. Null ignores the column. */
   columns?: Record<number, Meaning | null>
   fillIn?: FillIn
-  /** By line. */
   edits?: ReadonlyMap<number, RowEdit>
-  /** By line. */
   checks?: ReadonlyMap<number, CheckAnswer>
-  /** By the word, in capitals. */
+  /** The key is the word in capitals. */
   resultWords?: ReadonlyMap<string, (typeof RESULT_MEANINGS)[number]>
 }
 
@@ -78,11 +74,9 @@ export function answerTo(question: Question, answers: Answers) {
 export const isOpen = (question: Question, answers: Answers) =>
   question.required && !answerTo(question, answers)
 
-/** One question for all these rows, or none if there are none. */
 export const questionOn = (kind: 'starred' | 'repeats' | 'parts', rows: { line: number }[]): Question[] =>
   rows[0] ? [{ kind, required: true, count: rows.length, line: rows[0].line }] : []
 
-/** Gives a column its meaning, which no other column then keeps. */
 export function columnAnswer(
   { columns = {} }: Answers,
   index: number,

@@ -12,7 +12,6 @@ const OPTIONAL_COLUMNS: Partial<Record<Column, (exam: ExamDetails) => unknown>> 
   replaces_ungraded: (exam) => exam.replacesUngraded
 }
 
-/** The usual eight columns, and an optional one only if some exam needs it. */
 export const columnsFor = (exams: readonly ExamDetails[]) =>
   COLUMNS.filter((column) => !OPTIONAL_COLUMNS[column] || exams.some(OPTIONAL_COLUMNS[column]))
 
@@ -21,7 +20,6 @@ const lineOf = (cells: string[]) => `${cells.join(',')}\r\n`
 const OPTIONAL_TITLES = Object.keys(OPTIONAL_COLUMNS).map((column) => `(?:,${column})?`)
 const HEADER = new RegExp(`^${BYTE_ORDER_MARK}${columnsFor([]).join(',')}${OPTIONAL_TITLES.join('')}\r\n`)
 
-/** Whether a file begins byte for byte as the app writes one. */
 export const startsAsExport = (text: string) => HEADER.test(text)
 
 // A spreadsheet runs a cell that starts like a formula. One apostrophe in front keeps it text.

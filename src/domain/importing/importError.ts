@@ -5,7 +5,6 @@ export type ImportErrorCause =
     }
   | { reason: 'openQuote'; line: number }
 
-/** A whole list cannot be imported. */
 export class ImportError extends Error {
   constructor(readonly details: ImportErrorCause) {
     super(details.reason)

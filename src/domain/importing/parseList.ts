@@ -7,7 +7,6 @@ import { tableFromText } from './read/tableFromText'
 
 export type Progress = { done: number; total: number }
 
-/** Reads, guesses and applies, or throws an `ImportError`. `onProgress` is awaited between batches of rows. */
 export async function parseList(
   text: string,
   answers: Answers,

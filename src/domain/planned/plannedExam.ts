@@ -17,7 +17,6 @@ export type PlannedExam = Partial<Course> &
     grade: number | null
     lode: boolean
     date: CalendarDay | null
-    /** They are ordered oldest first. */
     attempts: readonly Attempt[]
   }
 
@@ -39,7 +38,6 @@ export const NO_SITTINGS: Pick<PlannedExam, 'date' | 'notes' | 'attempts'> = {
 export const creditsOf = (exams: readonly { credits: number }[]) =>
   exams.reduce((sum, { credits }) => sum + credits, 0)
 
-/** Returns what is left of an exam once its result is taken away. */
 export const plannedFrom = (id: string, exam: ExamDetails & Pick<Exam, 'attempts'>): PlannedExam => ({
   id,
   ...courseOf(exam),

@@ -32,7 +32,6 @@ export const asksGrade = (outcome: Outcome) => outcome === 'refused' || outcome 
 const takenSchema = nextSittingSchema.concat(attemptSchema)
 const refusedSchema = takenSchema.shape({ grade: optionalGrade.required('missing') })
 
-/** Reads only the fields that the outcome asks for. */
 export function readSitting(draft: SittingDraft, input: InputContext): Validated<Sitting> {
   const { outcome, date } = draft
   const next = draft.next || null

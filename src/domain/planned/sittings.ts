@@ -11,7 +11,6 @@ export const isDated = (exam: PlannedExam): exam is DatedExam => exam.date !== n
 
 export const isDue = (exam: PlannedExam, today: CalendarDay) => isDated(exam) && exam.date <= today
 
-/** Returns the day of the sitting whose result the student is waiting for, if there is one. */
 export const awaitedDay = ({ attempts }: PlannedExam) => attempts.find(isWaiting)?.date
 
 const byDate = (planned: readonly PlannedExam[]) =>
@@ -36,7 +35,6 @@ export function nearSittings(planned: readonly PlannedExam[], today: CalendarDay
 export const unansweredDay = (exam: PlannedExam, today: CalendarDay) =>
   awaitedDay(exam) ?? (isDue(exam, today) ? exam.date : null)
 
-/** Returns the sitting that is still ahead once the exam has been taken on `day`. */
 export const sittingAfter = ({ date }: PlannedExam, day: CalendarDay) =>
   date !== null && date > day ? date : null
 
@@ -49,7 +47,6 @@ export const withAttempt = (exam: PlannedExam, attempt: Attempt): PlannedExam =>
   attempts: joinAttempts(answeredAttempts(exam), [attempt])
 })
 
-/** The next sitting must follow the one on `date`, if the form has that field. */
 export const nextSittingSchema = object({
   next: anyDay
     .nullable()

@@ -1,4 +1,3 @@
-// The Exam Form's state, which is a draft with its link.
 import isEqual from 'fast-deep-equal'
 import type { CalendarDay } from '../calendarDay'
 import type { DegreeValues } from '../degrees/degree'
@@ -26,7 +25,7 @@ type Linking = {
   target: LinkTarget
   /** The link follows the name until the student chooses one. */
   isChosen: boolean
-  /** The fields as they would be without a link. Changing the link goes back to them before it fills any in. */
+  /** Changing the link goes back to these fields, which are as they would be without one, before it fills any in. */
   unlinked: ExamDraft
   /** No link fills in the fields that the student has set. */
   typed: readonly string[]
@@ -39,7 +38,6 @@ export type ExamEntry = ExamDraft & {
   linking: Linking
 }
 
-/** `original` is the recorded exam that the form edits, if any. */
 export type EntryContext = ExamLists & { today: CalendarDay; original?: Exam }
 
 export const fieldsOf = ({ endsPlanned, removedAttempts, linking, ...draft }: ExamEntry): ExamDraft => draft
@@ -79,7 +77,6 @@ function relink(entry: ExamEntry, changes: Partial<Linking>, context: EntryConte
   return { ...entry, ...draft, endsPlanned: false, linking }
 }
 
-/** Applies what the student has typed or tapped in the `edited` fields. */
 export function normalizeEntry(
   entry: ExamEntry,
   before: ExamEntry,
@@ -135,7 +132,6 @@ export const withAnsweredLink = (entry: ExamEntry, target: LinkTarget, context: 
     context
   )
 
-/** Returns the recorded exams that a new one of their name may be a retake of. */
 export const replaceable = ({ name }: ExamDraft, { exams, original }: EntryContext) =>
   original ? [] : namesakesOf(exams, name)
 
@@ -169,11 +165,9 @@ function isLinkOpen(entry: ExamEntry, { exams, planned, original }: EntryContext
 const passable = (entry: ExamEntry, { planned, original }: EntryContext) =>
   original ? planned.filter((exam) => creditsGained(sizeOf(entry), original, exam) > 0) : planned
 
-/** Returns the exams to take that the entry can be linked to, the closest first. */
 export const linkOptions = (entry: ExamEntry, context: EntryContext) =>
   closestFirst(passable(entry, context), sizeOf(entry))
 
-/** Returns the exams to take that the form asks about, because the entry's name is similar to theirs. */
 export const doubtsOf = (entry: ExamEntry, context: EntryContext) =>
   isLinkOpen(entry, context) ? similarPlanned(passable(entry, context), sizeOf(entry)) : []
 

@@ -85,7 +85,6 @@ export function gradeEffectOf(change: GradeChange) {
   return {
     mean: { field, before: statsOf(before.exams)[field], after: statsOf(after.exams)[field] },
     consequences: consequencesOf(change, was?.verdict, is?.verdict),
-    /** This is the forecast after the change, wherever the student has answered enough for one. */
     forecast: is,
     plan: after.plan,
     occasion,

@@ -6,7 +6,7 @@ import type { Course, Exam } from '../exams/exam'
 import { type ExamLists, plannedCourse, type PlannedExam } from '../planned/plannedExam'
 import { answeredAttempts } from '../planned/sittings'
 
-/** This is the other exams that saving one changes, as they were when the screen named them. */
+/** A link names the other exams that saving one changes, as they were when the screen showed them. */
 export type Link = {
   planned?: PlannedExam
   /** These are the credits of `planned` that stay to take after a module. Without any, that exam goes. */
@@ -32,7 +32,6 @@ export function currentLink(lists: ExamLists, link: Link): Link | undefined {
 export const linkedCourse = ({ planned, replaced }: Link): Partial<Course> =>
   replaced ? courseOf(replaced) : planned ? plannedCourse(planned) : {}
 
-/** Returns the notes that an exam keeps from its link, ahead of its own. */
 export const linkedNotes = ({ planned, replaced }: Link) =>
   joinNotes(replaced?.notes ?? null, planned?.notes ?? null)
 

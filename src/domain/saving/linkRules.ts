@@ -8,7 +8,6 @@ import type { ExamLists, PlannedExam } from '../planned/plannedExam'
 type Planned = readonly PlannedExam[]
 type Size = Pick<Course, 'name' | 'credits'>
 
-/** The credits may not be known yet. */
 type Candidate = { name: string; credits: number | null }
 
 /** Returns the credits that saving adds to a course. Those that the `original` had under that course's name count already. */
@@ -17,7 +16,6 @@ export function creditsGained(exam: Size, original?: Size, course: Pick<Course, 
   return wasCounted ? Math.max(0, exam.credits - original.credits) : exam.credits
 }
 
-/** Returns the credits of an exam to take that a pass does not cover. */
 export const creditsUncovered = (planned: PlannedExam, exam: Size, original?: Size) =>
   Math.max(0, planned.credits - creditsGained(exam, original, planned))
 
@@ -27,7 +25,6 @@ export function plannedNamed(planned: Planned, name: string) {
   return twin ? undefined : namesake
 }
 
-/** Orders exams to take by how like this one they are: by name, and then by credits. */
 export const closestFirst = (planned: Planned, exam: Candidate) =>
   planned
     .map((other) => ({
@@ -38,7 +35,6 @@ export const closestFirst = (planned: Planned, exam: Candidate) =>
     .sort((a, b) => b.likeness - a.likeness || a.distance - b.distance)
     .map(({ other }) => other)
 
-/** Returns the exams to take that this one may be, the closest first. */
 export const similarPlanned = (planned: Planned, exam: Candidate) =>
   closestFirst(
     planned.filter((other) => areSimilar(exam, other)),

@@ -23,7 +23,6 @@ type Choices = { id: string; link?: Link; removedAttempts?: readonly Attempt[] }
 export type NewSaving = Choices & NewExam
 export type Saving = NewSaving | (Choices & Edit)
 
-/** Returns what a form saves, which is an edit if it opened on the `original`. */
 export const savingOf = (id: string, details: ExamDetails, original?: ExamDetails): Saving =>
   original ? { id, changes: examChanges(original, details) } : { id, details }
 

@@ -37,7 +37,6 @@ const isTooLarge = (degrees: Stored[]) =>
       isObject(plan) && (lengthOf(plan.planned) > MAX_PLANNED || lengthOf(plan.deadlines) > MAX_DEADLINES)
   )
 
-/** Returns undefined if any part is damaged. */
 function loadDegree(stored: Stored, version: number): Degree | undefined {
   const id = validate(degreeIdSchema, stored.id).value
   const exams = FORMATS.exams.load(stored.exams)

@@ -15,7 +15,6 @@ export type EarlierVersion = {
   replacedAt: string
   reason: VersionReason
   examCount: number
-  /** It is true once the student has closed the notice of this version. */
   isDismissed: boolean
 }
 
@@ -66,7 +65,6 @@ export function earlierVersions(store: TextStore) {
     refresh,
     remove,
     read,
-    /** The latest version comes first. */
     status: () => ({ versions, canKeepVersion: isReadable && isWritable }),
     dismiss: (key: string) => store.write([[key + DISMISSED, 'true']]).finally(refresh),
 

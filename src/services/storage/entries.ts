@@ -1,4 +1,3 @@
-// Converts between the record and its stored values, one for each key.
 import type { BackupLog } from '@/domain/backups/backupLog'
 import { type Degree, DEGREE_PARTS, isDegreeEmpty } from '@/domain/degrees/degree'
 import { type DegreeList, listedIds } from '@/domain/degrees/degreeList'

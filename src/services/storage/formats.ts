@@ -13,7 +13,6 @@ import { EMPTY_PROFILE, profileSchema } from '@/domain/profile/profile'
 import { isObject, validate } from '@/domain/validation'
 import { migrateExam, migratePlan, migrateProfile } from './migrations'
 
-/** Each degree has its own `DegreeValues`. The others are stored once. */
 export type RecordValues = DegreeValues & { backupLog: BackupLog; degreeList: DegreeList }
 export type RecordPart = keyof RecordValues
 
@@ -38,7 +37,6 @@ function validItems<Item extends { id: string }>(json: unknown, schema: ObjectSc
   return { value: [...items.values()], damaged: items.size < json.length }
 }
 
-/** Puts each bad field back to its starting value. */
 function validFields<Checked, Value extends Checked>(
   json: unknown,
   schema: Schema<Checked>,

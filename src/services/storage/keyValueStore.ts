@@ -1,7 +1,5 @@
-/** Null stands for a key without a value. */
 export type StoredText = string | null
 
-/** This is the part of AsyncStorage that the record uses. */
 export type KeyValueStore = {
   getItem(key: string): Promise<StoredText>
   setItem(key: string, text: string): Promise<void>

@@ -11,7 +11,6 @@ export function keyOf(part: RecordPart, degreeId = FIRST_DEGREE_ID) {
 
 export const keysOfDegree = (degreeId: string) => DEGREE_PARTS.map((part) => keyOf(part, degreeId))
 
-/** It is undefined for a key that holds no part of the record. */
 export const partOf = (key: string) => PARTS.find((part) => keyOf(part) === key.replace(DEGREE_PREFIX, ''))
 
 export const degreeIdOf = (key: string) => DEGREE_PREFIX.exec(key)?.[1] ?? FIRST_DEGREE_ID

@@ -8,7 +8,7 @@ import { isObject } from '@/domain/validation'
 
 type Stored = Record<string, unknown>
 
-/** What every release has stored. */
+/** Every release has stored these fields. */
 type FirstExamField =
   | 'id'
   | 'name'

@@ -13,7 +13,6 @@ import { removeSetAside, setAsideTexts } from './setAsideCopies'
 import { snapshotStore } from './snapshot'
 import { isMissing, statusOf } from './storageStatus'
 
-/** Runs a task while no other instance of the app runs one. */
 export type Lock = <Result>(task: () => Promise<Result>) => Promise<Result>
 
 /** A header's text is undefined if it cannot be read. */
@@ -110,7 +109,6 @@ export function createRecordStorage(device: KeyValueStore, copy: CopyStore) {
     getProfile: (degreeId?: string) => get('profile', degreeId),
     saveProfile: (profile: DegreeValues['profile'], degreeId?: string) => saveValues({ profile }, degreeId),
 
-    /** Reads the whole record again. */
     load,
     /** Reads the store and the snapshot in full, and makes them agree. */
     repair,

@@ -16,7 +16,6 @@ export type SaveOptions = {
   discardedKeys?: readonly string[]
   /** The change starts a new record, and the old one is kept as an earlier version for this reason. */
   replaces?: VersionReason
-  /** This is the key of the earlier version that the change restores. */
   restoredKey?: string
   /** The student has been told that no earlier version can be kept. */
   mayLoseVersion?: boolean

@@ -3,7 +3,6 @@ import { type Entries, parseEntries } from './entries'
 import { type Header, NO_HEADER, parseHeader } from './header'
 import type { CopyStore, StoredText } from './keyValueStore'
 
-/** A snapshot is the whole record at one revision. */
 export type Snapshot = { header: Header; entries: Entries }
 
 /** Valid JSON never holds this character, so the values need no escaping. */
@@ -27,7 +26,6 @@ export function snapshotText({ header, entries }: Snapshot) {
 const headerOf = (text: StoredText) =>
   text?.endsWith(SEPARATOR + END) ? parseHeader(text.slice(0, text.indexOf(SEPARATOR))) : NO_HEADER
 
-/** Returns null for a text that is missing or cut short. */
 export function parseSnapshot(text: StoredText, ...known: Entries[]): Snapshot | null {
   const header = headerOf(text)
   if (text === null || header === NO_HEADER) return null
@@ -40,7 +38,6 @@ export function snapshotStore(copy: CopyStore) {
   let [newer, older]: readonly [string, string] = SLOTS
 
   return {
-    /** Resolves to undefined if it cannot be read. */
     readHeaderText: () => copy.read(LATEST_HEADER).catch(() => undefined),
 
     async read(...known: Entries[]) {

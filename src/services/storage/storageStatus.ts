@@ -10,7 +10,6 @@ export type StorageStatus = {
   unreadable: (RecordPart | 'otherDegree' | 'other')[]
   /** These are the unreadable parts that the snapshot has given. */
   rescued: RecordPart[]
-  /** These parts have damaged text, in place or set aside. */
   damaged: RecordPart[]
   /** It is true if exams that the store has lost may be in a snapshot that cannot be read. */
   awaitsCopy: boolean

@@ -15,7 +15,7 @@ const useLinePlot = (model: LineModel) => linePlot(useTranslation().t, model, us
 
 export function LineChart({ name, model }: { name: ChartName; model: LineModel }) {
   const { t } = useTranslation()
-  // By id, so that it stays on its exam when the record changes. Without one it follows the newest.
+  // The choice is kept by id, so that it stays on its exam when the record changes. Without one it follows the newest.
   const [examId, setExamId] = useState<string>()
   const plot = useLinePlot(model)
   const last = model.points.length - 1

@@ -11,7 +11,6 @@ const pair = (x: number, y: number) => `${Math.round(x * 10) / 10} ${Math.round(
 const rulesPath = (rules: Rule[]) =>
   rules.map(({ x1, y1, x2, y2 }) => `M${pair(x1, y1)}L${pair(x2, y2)}`).join('')
 
-/** Each dot is a very short stroke with round ends. */
 export function Dots({ at, size, color }: { at: Point[]; size: number; color: string }) {
   if (at.length === 0) return null
   const path = at.map(({ x, y }) => `M${pair(x, y)}h0.01`).join('')

@@ -17,11 +17,9 @@ const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }]
 type Props = {
   plot: Plot
   label: string
-  /** This is the title under the drawing. */
   axisTitle: string
   selected: number
   onSelect: (index: number) => void
-  /** This is what a screen reader says at a stop. */
   textAt: (index: number) => string
   /**
    * Returns the stop that a tap aims at, if any. With it, a finger selects as it lands and moves, by its position along

@@ -23,17 +23,14 @@ const GROUP_SHARE = 0.9
 const SHORTEST_BAR = 2
 const ROW_HEIGHT = 1.9 * LABEL_SIZE
 const FEWEST_ROWS = 6
-/** This is how much wider bold text can be. */
 const BOLD = 1.1
 
-/** The last bar of a group has the strong colour. */
 export const barColor = (index: number, count: number): ColorName =>
   index === count - 1 ? 'primary' : 'primarySoft'
 
 const textOf = ({ text }: { text: string }) => text
 const lengthOf = (value: number, length: number) => (value === 0 ? 0 : Math.max(SHORTEST_BAR, length))
 
-/** Places the groups, and the bars within them, along one direction. */
 function slots({ groups, legend }: BarModel, start: number, end: number) {
   const step = (end - start) / groups.length
   const slot = Math.min(legend ? (step * GROUP_SHARE) / legend.length : step, WIDEST_BAR / BAR_SHARE)

@@ -32,7 +32,6 @@ function labelledAxis(ticks: number[], texts: string[], left: number, { width, b
   return { x, marks, labels, height: base + AXIS_ROOM }
 }
 
-/** Numbers the exams from 1. */
 export function sequenceAxis(count: number, left: number, frame: Frame): Axis {
   const ticks = [...new Set([1, ...roundTicks({ min: 1, max: count }), count])].filter(
     (tick) => tick >= 1 && tick <= count
@@ -51,7 +50,7 @@ const DAY_STEPS = [1, 2, 4, 7, 14]
 const MONTH_STEPS = [1, 2, 3, 6]
 const YEAR_STEPS = Array.from({ length: 10 }, (_, rank) => roundStep(rank))
 
-/** Ways to tick the time between two noons, finest first, leaving out those with more than `most` steps. */
+/** Yields the ways to tick the time between two noons, finest first, and skips those with more than `most` steps. */
 function* dateTicks({ min, max }: Range, most: number) {
   const [first, last] = [new Date(min), new Date(max)]
   const days = { min: 0, max: Math.round((max - min) / DAY_MS) }
@@ -90,7 +89,6 @@ export function dateAxis(t: TFunction, range: Range, left: number, frame: Frame)
   return { ...axis, labels: withoutCrowding(axis.labels) }
 }
 
-/** Returns the frame of a line's plot, with both axes drawn. */
 export const withAxes = (
   frame: Frame,
   { labels, grid, baseline }: ReturnType<typeof uprightAxis>,

@@ -20,7 +20,6 @@ function visibleLine(points: Point[]) {
   })
 }
 
-/** Drops dots that lie under an earlier one of the same grade. */
 function visibleDots(dots: Point[]) {
   const lastAtHeight = new Map<number, number>()
   return dots.filter(

@@ -16,11 +16,9 @@ export type Plot = Frame & {
   height: number
   labels: Label[]
   grid: Rule[]
-  /** The baseline comes first, and then its tick marks. */
   axis: Rule[]
-  /** Where each point or group of bars stands, in the model's order. */
+  /** The points or groups of bars stand here, in the model's order. */
   stops: Point[]
-  /** This is the direction in which the stops follow each other. */
   along: 'x' | 'y'
 }
 
@@ -48,7 +46,6 @@ export const widthOf = (text: string) => text.length * LABEL_SIZE * 0.64
 
 export const widest = (texts: string[]) => Math.max(...texts.map(widthOf))
 
-/** Returns the scale, labels and grid lines of an upright value axis, and where the plot starts beside them. */
 export function uprightAxis(range: Range, { width, base }: Frame) {
   const ticks = roundTicks(range)
   const y = linearScale(rangeOf(ticks), base, LABEL_SIZE + LABEL_GAP)

@@ -2,7 +2,6 @@ import type { Range } from '../chartModels'
 
 const MOST_INTERVALS = 6
 
-/** Places a value between two positions. A range of one value stands in the middle. */
 export const linearScale =
   ({ min, max }: Range, start: number, end: number) =>
   (value: number) =>
@@ -11,13 +10,11 @@ export const linearScale =
 /** Returns one of 1, 2, 5, 10, 20, 50 and so on. */
 export const roundStep = (rank: number) => [1, 2, 5][rank % 3]! * 10 ** Math.floor(rank / 3)
 
-/** Returns the fewest multiples of `step` that enclose the range. */
 export function multiplesAround({ min, max }: Range, step: number) {
   const first = Math.floor(min / step)
   return Array.from({ length: Math.ceil(max / step) - first + 1 }, (_, index) => (first + index) * step)
 }
 
-/** Returns a few whole, round ticks that enclose the range. */
 export function roundTicks({ min, max }: Range) {
   for (let rank = 0; ; rank++) {
     const step = roundStep(rank)

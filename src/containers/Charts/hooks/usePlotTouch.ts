@@ -12,7 +12,7 @@ const DRAG_START = 10
 export function usePlotTouch(onTouch: (at: Point, drags: boolean) => void, follows: boolean) {
   const start = useRef({ pageX: 0, pageY: 0, x: 0, y: 0 })
 
-  // From the page's coordinates, since a finger may leave the plot.
+  // It measures from the page's coordinates, since a finger may leave the plot.
   function report({ nativeEvent }: GestureResponderEvent, drags: boolean) {
     const { pageX, pageY, x, y } = start.current
     onTouch({ x: x + nativeEvent.pageX - pageX, y: y + nativeEvent.pageY - pageY }, drags)

@@ -13,7 +13,6 @@ import { currentRecord, record } from '@/store/record'
 
 type Props = { warning: string; draft: ExamDraft; onKeep: () => unknown; onClose: () => void }
 
-/** Asks where an exam belongs that is dated after the open degree's graduation. */
 export function DegreeSheet({ warning, draft, onKeep, onClose }: Props) {
   const { t } = useTranslation()
   const { navigate } = useNavigation()

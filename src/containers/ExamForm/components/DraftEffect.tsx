@@ -15,11 +15,9 @@ type Props = {
   preview?: Saved
   /** It is given while the link is in question. The verdict depends on the answer, so the card holds it back. */
   onChooseLink?: () => void
-  /** It is given if the grade can be refused. */
   onRefuse?: () => unknown
 }
 
-/** Shows what saving the draft would do. */
 export function DraftEffect({ degree, preview, onChooseLink, onRefuse }: Props) {
   const { t } = useTranslation()
   const { requiredCredits } = degree.profile
@@ -49,7 +47,6 @@ export function DraftEffect({ degree, preview, onChooseLink, onRefuse }: Props) 
 }
 
 const styles = StyleSheet.create({
-  // Its target reaches into the card's padding.
   action: {
     alignSelf: 'flex-start',
     minHeight: sizes.touch,

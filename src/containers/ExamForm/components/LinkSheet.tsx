@@ -19,7 +19,6 @@ import type { EntryForm } from '../hooks/useEntryForm'
 
 type Props = {
   form: EntryForm
-  /** It is set if Save is waiting for the answer. */
   question?: LinkQuestion
   onChoose: (target: LinkTarget) => unknown
   onClose: () => void

@@ -64,7 +64,6 @@ export function useExamForm({ original, passed, carried }: ExamFormStart) {
 
   const { id, finish, saveAndRestart } = useSaveAndAdd(form, { originalId: original?.id, write, startNext })
 
-  /** Resolves to the id of the exam that now has the attempt, or to undefined if nothing was stored. */
   async function refuse({ details, choices }: Entered, next: CalendarDay | null) {
     const after = await store(record.saveExam({ id, details, ...choices, refusal: { next } }))
     if (after) showToast('success', t('sitting.noted', { name: after.saved.name }))

@@ -12,7 +12,6 @@ import type { RowProps } from './SwipeRow'
 type Props<Item> = RowScrolling<Item> & {
   renderRow: (row: RowProps<Item>, index: number) => ReactElement
   openId: string | null
-  /** It stands above the rows. */
   note: ReactNode
   onDelete: (id: string) => void
 }

@@ -22,7 +22,6 @@ export const useRowDeleteWidth = () => 32 + 48 * useTextScale()
 /** The `heading` is measured with the row, so the list needs no rows of another kind. */
 type Props<Item> = RowProps<Item> & { heading?: ReactNode; children: ReactNode }
 
-/** Slides its card aside, over a Delete button. */
 export function SwipeRow<Item extends { id: string }>(props: Props<Item>) {
   const { exam, open, swipe, onDelete, onMeasure, heading, children } = props
   const { id } = exam

@@ -76,7 +76,6 @@ function createSwipe(reach: number, onOpen: (id: string | null) => void) {
     movedId,
     shift,
     close,
-    /** Notes the row under a new touch, and leaves the touch to others. */
     noteTouch(id: string | null) {
       touchedId.set(id)
       return false

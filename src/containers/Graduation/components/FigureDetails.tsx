@@ -7,7 +7,6 @@ import type { Figure } from '../figures'
 import { workingOf } from '../workingSteps'
 import { CreditsAccount } from './CreditsAccount'
 
-/** Shows how a graduation figure was worked out. */
 export function FigureDetails({ figure, onClose }: { figure: Figure; onClose: () => void }) {
   const { t } = useTranslation()
   const { exams, plan, forecast } = useForecast()

@@ -13,12 +13,10 @@ import { CreditsAccount } from './CreditsAccount'
 type Props = {
   name: FigureName
   sentence: Sentence
-  /** They are given once there is an answer that they bear on. */
   credits: DegreeCredits | null
   onExplain: () => void
 }
 
-/** Gives the answer once, as a sentence around its figure. */
 export function ForecastHero({ name, sentence, credits, onExplain }: Props) {
   const { t } = useTranslation()
   const warning = credits && creditsWarning(t, credits)

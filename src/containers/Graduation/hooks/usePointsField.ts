@@ -22,7 +22,7 @@ const ERROR_DELAY_MS = 700
 /** `earlier` is what was stored before the student began to type this text. */
 type Edit = { text: string; earlier: Value }
 
-/** A field that saves each valid text as it is typed. Text that is not what is stored says so. */
+/** Saves each valid text as it is typed, and shows an error beside text that is not what is stored. */
 export function usePointsField(field: keyof PlanPoints) {
   const { t } = useTranslation()
   const stored = useRecord((state) => state.plan[field])
@@ -65,7 +65,6 @@ export function usePointsField(field: keyof PlanPoints) {
     void save(value === undefined ? next.earlier : value)
   }
 
-  /** Saves the value and goes back to showing what is stored. */
   async function commit(value: Value) {
     if (await save(value)) setEdit((latest) => (latest === edit ? null : latest))
   }
@@ -76,7 +75,6 @@ export function usePointsField(field: keyof PlanPoints) {
     stored,
     unsaved,
     commit,
-    /** It is set after a write has failed. */
     retry: showsError && typed !== undefined ? finish : undefined,
     input: {
       field,

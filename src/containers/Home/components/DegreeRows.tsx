@@ -5,7 +5,6 @@ import { MAX_DEGREES } from '@/domain/degrees/degree'
 import { sumsOf } from '@/domain/exams/statistics'
 import { useOpenDegree, useRecord } from '@/store/record'
 
-/** It is offered once the passed credits reach the degree's. */
 export function GraduatedRow() {
   const { t } = useTranslation()
   const { navigate } = useNavigation()
@@ -22,7 +21,6 @@ export function GraduatedRow() {
   )
 }
 
-/** It is offered to a student who has finished every degree. */
 export function NextDegreeRow() {
   const { t } = useTranslation()
   const degrees = useRecord((state) => state.degrees)

@@ -5,7 +5,6 @@ import { BackupReminder } from '@/containers/Backup'
 import { dismissInstallHint, installHintFor } from '@/services/installation'
 import { answerKeepStorage, mustAskToKeepStorage } from '@/services/persistence'
 
-/** Shows the most pressing way to keep the record safe: installing the app in Safari, Firefox's permission, or a backup. */
 export function Reminder({ hasExams }: { hasExams: boolean }) {
   const { t } = useTranslation()
   const [installsOn, setInstallsOn] = useState(installHintFor)

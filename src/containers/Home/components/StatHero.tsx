@@ -23,7 +23,6 @@ export function heroFields(plan: Plan): (keyof Stats)[] {
   return hasOwnRules(plan) ? [mean] : [mean, base]
 }
 
-/** Shows the two figures that count for this course, and the credits. */
 export function StatHero({ opensDeadlines }: { opensDeadlines: boolean }) {
   const { t } = useTranslation()
   const { navigate } = useNavigation()

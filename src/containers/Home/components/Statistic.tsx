@@ -13,7 +13,6 @@ import { workingGroups, workingText } from '../workingText'
 
 type Props = { field: keyof Stats; look: 'hero' | 'tile'; style?: ViewStyle }
 
-/** Shows one of the eight statistics and, after a tap, how it was worked out. */
 export function Statistic({ field, ...button }: Props) {
   const { t } = useTranslation()
   const exams = useRecord((state) => state.exams)

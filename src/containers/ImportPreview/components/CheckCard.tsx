@@ -7,7 +7,6 @@ import { draftOfRow } from '@/domain/importing/apply/rowEdits'
 import { rawText, readingText } from '@/languages/importText'
 import { type CardProps, RowCard } from './RowCard'
 
-/** Shows the student's own line beside our best reading of it. */
 export function CheckCard(card: CardProps<CheckRow>) {
   const { t } = useTranslation()
   const { row, actions, onEdit } = card

@@ -10,7 +10,6 @@ import { type Meaning, MEANINGS } from '@/domain/importing/cells/titles'
 import { columnsText, columnText, excerpt, ignoredColumns, titleText } from '@/languages/importText'
 import type { AnswerProps } from '../hooks/useListAnswers'
 
-/** Shows what each column was taken for, and lets the student change it. */
 export function ColumnMeanings({ list, answers, onAnswer }: AnswerProps) {
   const { t } = useTranslation()
   const [expanded, setExpanded] = useState(false)

@@ -17,11 +17,11 @@ import { useFillInDraft } from '../hooks/useFillInDraft'
 import type { AnswerProps } from '../hooks/useListAnswers'
 
 type Props = AnswerProps & {
-  /** Told while the card shows values that do not apply yet. */
+  /** The preview holds Append back while the card shows values that do not apply yet. */
   onDrafting: (isDrafting: boolean) => void
 }
 
-/** One value for each column that the list lacks: proposed while rows wait for it, and else shown as applied. */
+/** Proposes one value for each column that the list lacks, and shows the values as applied once no row waits for them. */
 export function FillInCard({ list, onAnswer, onDrafting }: Props) {
   const { t } = useTranslation()
   const { fillIn, missing, unfilled } = list

@@ -16,7 +16,6 @@ import type { Foreseen } from '../hooks/useImport'
 
 type Props = { testID: string; before: Degree; after: readonly Exam[] }
 
-/** Shows the figures that a student compares with the portal. */
 export function ImportEffect({ testID, before, after }: Props) {
   const { t } = useTranslation()
   const changes = [leadingStats(before.plan).mean, 'totalCredits' as const].map((field) => ({
@@ -27,7 +26,6 @@ export function ImportEffect({ testID, before, after }: Props) {
   return <ChangePanel testID={testID} changes={changes} />
 }
 
-/** Shows the totals and means that the text prints, beside those of its exams. */
 export function PrintedFigures({ list, leftOut }: { list: ParsedList; leftOut: ReadonlySet<number> }) {
   const { t } = useTranslation()
   const figures = printedFigures(list, leftOut)

@@ -14,14 +14,12 @@ import { QuestionCard } from './QuestionCard'
 import { RowCounts } from './RowCounts'
 import { SkippedLines } from './SkippedLines'
 
-/** `children` show what the import would do. */
 type Props = AnswerProps & {
   state: ListState
   onDrafting: (isDrafting: boolean) => void
   children: ReactNode
 }
 
-/** Shows the top of the preview: what it must ask, and then what the list holds. */
 export function ListSummary({ state, onDrafting, children, ...asking }: Props) {
   const { t } = useTranslation()
   const { list } = asking

@@ -21,7 +21,6 @@ type Props = ReturnType<typeof useRowGroups> & {
   outcome: ImportOutcome
   actions: RowActions
   onEdit: (row: PreviewRow) => void
-  /** Scrolls above the rows. */
   children: ReactNode
 }
 

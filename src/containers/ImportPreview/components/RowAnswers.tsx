@@ -1,5 +1,3 @@
-// These ask about one row, or about all the rows of a group.
-
 import { useTranslation } from 'react-i18next'
 import { Caption } from '@/components/basics/AppText'
 import { type ChoiceProps, RadioGroup } from '@/components/form/RadioGroup'

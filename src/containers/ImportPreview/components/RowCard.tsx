@@ -9,7 +9,6 @@ import type { TextLine } from '@/domain/importing/read/splitRows'
 import { colors, space } from '@/theme'
 import type { RowActions } from '../hooks/useListAnswers'
 
-/** `children` stand under the summary, while the row is not left out. */
 export type CardProps<Item> = {
   row: Item
   isLeftOut: boolean
@@ -23,13 +22,11 @@ type Props<Item> = CardProps<Item> & {
   name: string
   summary: ReactNode
   spoken?: string
-  /** It takes the place of opening the editor. */
   onPress?: () => void
   /** Set it where the row is not going anywhere, and so cannot be left out. */
   isFixed?: boolean
 }
 
-/** Shows a row of the preview, with the button that leaves it out. */
 export function RowCard<Item extends TextLine>(props: Props<Item>) {
   const { row, name, isLeftOut, isFixed, actions, onEdit, onPress, children } = props
   const { t } = useTranslation()

@@ -12,7 +12,6 @@ const LOOKS = {
 
 type Kind = keyof typeof LOOKS
 
-/** Shows a tile for each kind of row that the list has. */
 export function RowCounts(rows: Record<Kind, unknown[]>) {
   const { t } = useTranslation()
   const kinds = (Object.keys(LOOKS) as Kind[]).filter((kind) => rows[kind].length > 0)

@@ -27,7 +27,7 @@ type Props = {
   onClose: () => void
 }
 
-/** One row in the exam form's fields. Nothing is written until the list is imported. */
+/** Edits one row in the exam form's fields. Nothing is written until the list is imported. */
 export function RowEditor({ row, list, onSave, onClose }: Props) {
   const { t } = useTranslation()
   const isInvalid = 'errors' in row

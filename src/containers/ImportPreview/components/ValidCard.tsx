@@ -15,7 +15,6 @@ import { type CardProps, RowCard } from './RowCard'
 
 type Props = CardProps<ComparedRow> & Partial<LinkedPass> & { decision?: Decision; hasChosen: boolean }
 
-/** How the row stands to the record. */
 function remarksOn(t: TFunction, row: ComparedRow) {
   if (row.status === 'new')
     return row.namesake && !row.wasRefused ? [t('import.namesake', recordedWords(t, row.namesake))] : []

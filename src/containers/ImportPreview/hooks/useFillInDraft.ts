@@ -12,7 +12,6 @@ type FillInDraft = {
   examType: Required<FillIn>['type']
 }
 
-/** The values for a list's missing columns, starting from what was accepted before or else from the proposal. */
 export function useFillInDraft(fillIn: FillIn) {
   const { credits = null, date, course_year: courseYear = 1, type: examType = 'mandatory' } = fillIn
   const initial: FillInDraft = { credits: numberText(credits), date: date ?? '', courseYear, examType }

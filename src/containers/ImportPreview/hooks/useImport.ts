@@ -44,7 +44,6 @@ async function write(request: ImportRequest, { exams, plan }: Degree) {
   return outcome
 }
 
-/** Compares a list with the record, foresees what importing it would do, and imports it. */
 export function useImport({ valid, notPassed }: ParsedList, choices: RowChoices) {
   const { t } = useTranslation()
   const { shown, store } = useFrozenRecord((state) => state)

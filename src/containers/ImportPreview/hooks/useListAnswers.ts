@@ -11,7 +11,6 @@ type Rows = readonly { line: number }[]
 /** These decide where a row starts, so after a change a line may hold another exam. */
 const REGROUPING = ['quotes', 'cardOrder'] as const
 
-/** What the student has said about a list, and chosen for its rows. */
 export function useListAnswers() {
   const { t } = useTranslation()
   const [answers, setAnswers] = useState<Answers>({})
@@ -55,5 +54,4 @@ export function useListAnswers() {
 export type ListAnswers = ReturnType<typeof useListAnswers>
 export type RowActions = ListAnswers['actions']
 
-/** A part of the preview needs these to ask about a list. */
 export type AnswerProps = Pick<ListAnswers, 'answers' | 'onAnswer'> & { list: ParsedList }

@@ -8,10 +8,9 @@ import { draftOfRow, type EditableRow } from '@/domain/importing/apply/rowEdits'
 import { inputContext, validate } from '@/domain/validation'
 import { useDraftForm } from '@/hooks/useDraftForm'
 
-/** All that an exam has before it is passed. */
 const PLAN_FIELDS = ['name', 'credits'] as const
 
-/** A row as a form. One that is not passed stays so, unless the student says that it is. */
+/** A row that is not passed stays so, unless the student says that it is. */
 export function useRowDraft(row: EditableRow) {
   const fields = useDraftForm({
     initial: draftOfRow(row),
@@ -24,7 +23,6 @@ export function useRowDraft(row: EditableRow) {
   const mayBeNotPassed = 'name' in row || 'check' in row
   const [isPassed, setPassed] = useState('check' in row || !mayBeNotPassed)
 
-  /** Shows the errors, or calls `save`: with the edits, unless the row is fine as it was. */
   async function submit(save: (edited?: RowEdit) => void) {
     if (isPassed)
       return form.submit(async (exam) =>

@@ -1,5 +1,3 @@
-// These fields describe a course in every form that has them.
-
 import { useTranslation } from 'react-i18next'
 import type { FieldProps } from '@/components/form/Field'
 import type { FormInputProps } from '@/components/form/FormInput'

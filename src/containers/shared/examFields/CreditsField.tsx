@@ -12,15 +12,12 @@ const COMMON_CREDITS = ['3', '6', '9', '12']
 
 type Props = Omit<FormInputProps, 'label'> & {
   onChangeText: (text: string) => void
-  /** This field shares the row. */
   date?: DateInputProps
   /** Set it while something else offers to fill in the credits. */
   hidesUsual?: boolean
-  /** It follows a tap on one of the usual values. */
   onChosen?: () => void
 }
 
-/** Shows the credits, with the usual values under them while they are empty. Errors take the width of the row. */
 export function CreditsField({ date, hidesUsual, onChosen, ...input }: Props) {
   const { t } = useTranslation()
   const label = t('form.credits')

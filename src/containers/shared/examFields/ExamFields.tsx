@@ -18,9 +18,7 @@ type Props = DetailProps & {
   /** It is set while `afterName` suggests exams, which fill in the credits too. */
   hasSuggestions?: boolean
   afterCredits?: ReactNode
-  /** Set it to ask whether a recognised exam stands for an ungraded one. */
   asksWhatItReplaces?: boolean
-  /** It shows what the result does, under the grade. */
   effect?: ReactNode
 }
 

@@ -6,7 +6,6 @@ import { inputContext, validate } from '@/domain/validation'
 import type { DraftForm } from '@/hooks/useDraftForm'
 import { useToday } from '@/hooks/useToday'
 
-/** `saved` is the stored exam, if one is being edited. */
 export const validateDraft = (draft: ExamDraft, saved?: ExamDetails) =>
   validate(examSchema, readDraft(draft), inputContext(new Date(), saved))
 

@@ -15,6 +15,5 @@ export function examErrorText(t: TFunction, field: keyof ExamDraft, code: ErrorC
   return t(code === 'outOfRange' ? 'form.errors.creditsRange' : 'form.errors.credits', CREDITS_RANGE)
 }
 
-/** Returns what is wrong with the sitting that follows the one on `date`. */
 export const nextSittingError = (t: TFunction, code: ErrorCode, date: CalendarDay) =>
   code === 'contradictory' ? t('sitting.errors.later', { date: dayText(t, date) }) : t('form.errors.anyDate')

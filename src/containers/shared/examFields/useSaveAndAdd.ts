@@ -11,7 +11,6 @@ type Options<Draft, Value> = {
   startNext: (saved: Value) => Draft
 }
 
-/** Saves a form that can add one exam after another. */
 export function useSaveAndAdd<Draft extends object, Value>(
   { dirty, focus, submit, restart }: DraftForm<Draft, Value>,
   { originalId, write, startNext }: Options<Draft, Value>

@@ -13,7 +13,6 @@ export const spokenChange = (t: TFunction, { label, before, after }: FigureChang
 
 type Props = { testID: string; changes: FigureChange[]; remark?: string | false }
 
-/** Shows figures before and after a change. */
 export function ChangePanel({ testID, changes, remark }: Props) {
   const { t } = useTranslation()
   return (

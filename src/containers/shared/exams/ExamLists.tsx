@@ -15,7 +15,6 @@ const FIRST_PAGE = 50
 
 type Props<Item> = { title?: string; exams: readonly Item[] }
 
-/** Shows the first of any number of exams, and a button that doubles them. Without exams it shows no title either. */
 export function ShowMore<Item>({
   title,
   exams,
@@ -35,7 +34,6 @@ export function ShowMore<Item>({
   )
 }
 
-/** Shows exams as cards that open them. */
 export function ExamLinks({ testID, ...list }: Props<Exam> & { testID: string }) {
   const { navigate } = useNavigation()
   const open = (examId: string) => navigate('ExamForm', { examId })

@@ -17,7 +17,6 @@ const ICONS: Record<Answer, IconName> = {
   skipped: 'calendar-clear-outline'
 }
 
-/** Asks "How did it go?" of an exam to take. */
 export function OutcomeSheet({ exam, onClose }: { exam: PlannedExam; onClose: () => void }) {
   const { t } = useTranslation()
   const { navigate } = useNavigation()

@@ -8,7 +8,6 @@ import { currentRecord } from '@/store/record'
 import { EffectCard } from '../forecast/EffectCard'
 import { ExamSummary } from './ExamSummary'
 
-/** Shows an exam that is about to be deleted, or moved back to the exams to take, and what that does. */
 export function RemovalEffect({ exam, movesBack }: { exam: Exam; movesBack?: boolean }) {
   // It goes on describing the record that was asked about while the answer is stored.
   const [{ exams, plan, profile }] = useState(currentRecord)

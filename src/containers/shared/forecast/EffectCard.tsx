@@ -15,7 +15,6 @@ import { spokenChange } from '../exams/ChangePanel'
 
 type Props = Omit<GradeChange, 'today'> & { style?: StyleProp<ViewStyle>; children?: ReactNode }
 
-/** Shows what a grade does: the leading mean before and after, and a sentence about what matters most. */
 export function EffectCard({ occasion, before, after, requiredCredits, style, children }: Props) {
   const { t } = useTranslation()
   const effect = gradeEffectOf({ occasion, before, after, requiredCredits, today: useToday() })

@@ -8,7 +8,6 @@ type Props = {
   degree: DegreeValues
   /** This is what accepting the grade would save. */
   saving: NewSaving
-  /** This is the text of the field for the next sitting. */
   next: string
 }
 

@@ -8,7 +8,6 @@ import { markText } from '@/languages/degreeText'
 import { leadingMeanText } from '@/languages/figures'
 import { sizeText } from '@/languages/graduationText'
 
-/** Shows enough of a degree to tell it from another, before it is replaced or deleted. */
 export function DegreeContents({ name, degree }: { name?: string; degree: DegreeValues }) {
   const { t } = useTranslation()
   const { exams, profile, plan } = degree

@@ -4,7 +4,6 @@ import { isEmptyRecord } from '@/services/storage/backupFile'
 import { MAX_VERSIONS } from '@/services/storage/earlierVersions'
 import { useRecord } from '@/store/record'
 
-/** Says whether the record that a restore or Replace all is about to replace stays on the device. */
 export function EarlierVersionNote() {
   const { t } = useTranslation()
   const { versions, canKeepVersion } = useRecord((state) => state.storageStatus)
@@ -17,7 +16,6 @@ export function EarlierVersionNote() {
   )
 }
 
-/** Says that a deletion leaves the earlier versions alone, if there are any. */
 export function VersionsStayNote() {
   const { t } = useTranslation()
   const count = useRecord((state) => state.storageStatus.versions.length)

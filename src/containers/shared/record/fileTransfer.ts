@@ -10,7 +10,6 @@ import { currentRecord } from '@/store/record'
 const MIME_TYPES = { csv: 'text/csv', json: 'application/json', txt: 'text/plain' }
 const MAX_NAME_LENGTH = 60
 
-/** Offers text as a file, and says so if that fails. */
 export async function exportText(
   stem: string,
   extension: keyof typeof MIME_TYPES,
@@ -44,7 +43,6 @@ export function examsFileStem() {
   return dated(['exams', position, ...words].join('-'))
 }
 
-/** Resolves to whether there is a new file for the preview. */
 export async function pickFileFor(purpose: 'import' | 'restore') {
   try {
     const file = await pickFile()

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 import { pickFileFor } from './fileTransfer'
 
-/** Returns the buttons, or the menu's items, that bring exams in from elsewhere. */
 export function useListSources() {
   const { t } = useTranslation()
   const { navigate } = useNavigation()

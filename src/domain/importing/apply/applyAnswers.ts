@@ -32,7 +32,7 @@ function columnsOf({ titles, isLoose }: Table, { indexOf, width }: Layout, rows:
   })).filter(({ title, sample }) => title || sample)
 }
 
-/** The third step: rows become exams or errors. It yields its progress between batches, so that a screen can draw. */
+/** In the third step, rows become exams or errors. It yields between batches, so that a screen can render its progress. */
 export function* applyAnswers(table: Table, layout: Layout, answers: Answers, context: ListContext) {
   const { passed, notPassed, skipped, nameOf, ...classes } = classifyRows(table, layout, answers)
   if (passed.length + notPassed.length > MAX_EXAMS) throw new ImportError({ reason: 'tooManyRows' })
@@ -83,7 +83,6 @@ export function* applyAnswers(table: Table, layout: Layout, answers: Answers, co
     skipped: skipped.sort(byLine),
     questions: questions.filter((question) => !!question),
     columns: columnsOf(table, layout, passed.length > 0 ? passed : table.rows),
-    /** These required columns are missing from the list, whether or not they are filled in. */
     missing,
     fillIn: defaults.fillIn,
     /** These keys of `fillIn` hold rows back until they are in the answers. The others apply already. */

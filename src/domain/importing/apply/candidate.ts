@@ -10,7 +10,7 @@ import { unguardText } from '../csvExport'
 import type { Defaults } from './fillIn'
 import type { RowTexts } from './rowTexts'
 
-/** A row's values before they are validated. Text that means nothing stays as it is, so that the schema rejects it. */
+/** These values are not validated yet. Text that means nothing stays as it is, so that the schema rejects it. */
 export type Candidate = { [Field in keyof ExamDetails]: unknown }
 
 export type CellRules = { answers: Answers; defaults: Defaults; nameOf: (cell: string) => string }
@@ -19,7 +19,6 @@ export type CellRules = { answers: Answers; defaults: Defaults; nameOf: (cell: s
 const gradeOf = (cell: string, result: CellResult) =>
   result.kind === 'notPassed' && cell !== '' ? NaN : result.grade
 
-/** What a row's own texts say. */
 export function candidateOf(texts: RowTexts, { answers, nameOf }: CellRules): Candidate {
   const result = readResult(texts.result)
   const isLode = answers.highGrades === 'lode' && isHighGrade(result)
@@ -47,7 +46,6 @@ export function candidateOf(texts: RowTexts, { answers, nameOf }: CellRules): Ca
   return candidate
 }
 
-/** Puts what the student typed in place of what the row says. */
 export function withEdited(candidate: Candidate, edit: RowEdit): Candidate {
   const { inAverage, ...rest } = { ...candidate, ...edit }
   return inAverage === false && rest.resultKind === 'grade' ? { ...rest, inAverage } : rest

@@ -45,7 +45,7 @@ export function classifyRows(table: Table, layout: Layout, answers: Answers) {
     )
   }
 
-  /** As in `Fisica;27`, where a cell was left out and the grade slipped under the credits. */
+  /** In `Fisica;27` a cell was left out, and the grade slipped under the credits. */
   const hasStrayResult = ({ cells, textCells, texts: { credits } }: ListRow) =>
     !textCells &&
     isResult(credits) &&

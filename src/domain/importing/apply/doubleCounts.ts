@@ -1,4 +1,3 @@
-// The ways in which a list may hold one exam twice.
 import { areSimilar, nameKey } from '../../exams/examMatching'
 import { fold } from '../../text'
 import type { Answers } from '../answers'
@@ -10,7 +9,7 @@ import { hasResult, type ListRow, type RowTexts } from './rowTexts'
 
 const INTEGRATED = /\bc\. ?i\b|\(ci\)|\bcorso integrato\b/
 
-/** More than any integrated course has, which keeps the search short. */
+/** No integrated course has more, and the bound keeps the search short. */
 const MOST_CREDITS = 60
 
 const creditsOf = ({ texts }: ListRow) => readCredits(texts.credits) || NaN
@@ -36,7 +35,7 @@ export function examsWithParts(rows: ListRow[], answer: Answers['parts']) {
   return { gradedTwice, uncounted }
 }
 
-/** The rows that say just what an earlier one says, as when screenshots overlap or a table is pasted twice. */
+/** Finds the rows that say just what an earlier one says, as when screenshots overlap or a table is pasted twice. */
 export function repeatsOf(rows: ListRow[], keyOf: (row: ListRow) => string) {
   const seen = new Set<string>()
   const isRepeat = (row: ListRow) => {

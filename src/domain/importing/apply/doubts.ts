@@ -1,4 +1,3 @@
-// What a table's row holds besides its fields, and which the student must therefore check.
 import { groupBy } from '../../groupBy'
 import type { Answers, Doubt, Question } from '../answers'
 import { filledCells, isResult } from '../cells/cellKinds'
@@ -50,7 +49,6 @@ export function withDoubts(rows: ListRow[], layout: Layout, hasTitles: boolean, 
   })
 }
 
-/** Asks once for each word that stands as a result and that we do not know, and applies the answers. */
 export function applyResultWords(rows: ListRow[], answers: Answers): Question[] {
   const unknown = rows.filter(
     ({ texts: { result } }) => Number.isNaN(readResult(result).grade) && WORD.test(result)

@@ -19,14 +19,13 @@ type Source = TextLine & { texts: RowTexts; edit?: RowEdit }
 /** `listedName` is the name before any edit. An export has none, since it must come back at its own size. */
 export type ValidRow = Source & { exam: ExamDetails; listedName?: string }
 export type InvalidRow = Source & { candidate: Candidate; errors: RowError[] }
-/** Valid, but for values that the student has yet to accept or give. Its candidate has the proposed date. */
+/** The row is valid but for values that the student has yet to accept or give. Its candidate has the proposed date. */
 export type WaitingRow = Source & {
   candidate: Omit<ExamDetails, 'credits'> & { credits: number | null }
   waitsFor: FillColumn[]
 }
 /** `credits` is null where the list gives none that a plan could use. */
 export type NotPassedRow = Source & { candidate: Candidate; name: string; credits: number | null }
-/** Our best reading of a row that the student has yet to check. */
 export type CheckRow = (PassedRow | NotPassedRow) & { check: Doubt }
 
 export type RowsByKind = {
@@ -49,7 +48,6 @@ export type RowRules = CellRules & {
 const EXTRA_CELLS: RowError[] = [{ column: null, code: 'extraCells' }]
 const FIELDS = { date: 'date', credits: 'credits', course_year: 'courseYear', type: 'examType' } as const
 
-/** A row's values with the student's edit, and then with what is filled in. */
 function valuesOf(texts: RowTexts, edit: RowEdit | undefined, rules: RowRules) {
   const { defaults } = rules
   const own = candidateOf(texts, rules)
@@ -95,7 +93,7 @@ function check({ line, raw }: TextLine, texts: RowTexts, rules: RowRules, edit?:
   }
 }
 
-/** The row as it would be if its name held a separator without quotes, provided that it is then valid. */
+/** Reads the row as if its name held a separator without quotes, provided that it is then valid. */
 function withWholeName(row: ListRow, rules: RowRules) {
   const index = rules.layout.indexOf.name ?? Infinity
   const { cells } = row

@@ -32,7 +32,7 @@ function courseYearsFrom(datesOf: () => unknown[], enrolmentYear: number | null)
   }
 }
 
-/** What a row gets where the list says nothing: the student's values, or else the proposed ones. */
+/** Where the list says nothing, a row gets the student's values, or else the proposed ones. */
 export function defaultsFor(
   rows: ListRow[],
   table: Table,

@@ -7,9 +7,8 @@ import type { ParsedList } from './applyAnswers'
 export type PrintedFigure = {
   figure: Extract<keyof Stats, 'totalCredits' | 'weightedMean' | 'arithmeticMean'>
   line: number
-  /** As the text has it. */
   printed: string
-  /** As `statsOf` gives it: a count, or hundredths. */
+  /** It is a count or hundredths, as `statsOf` gives it. */
   ours: number
   agrees: boolean
 }
@@ -23,10 +22,10 @@ const TOTAL = new RegExp(
   String.raw`\b(tot(?:ale?)?\.? (?:dei |di |of )?${CREDITS}|${CREDITS} (?:totali|acquisiti|conseguiti|maturati|ottenuti|earned))\b${NUMBER}`,
   'g'
 )
-/** Figures of a part of the career, or of what is still to do. */
+/** These words mark a figure of a part of the career, or of what is still to do. */
 const PARTIAL = /anno|year|semest|parzial|mancant|richiest|previst|necessar|piano|in media|required/
 
-/** Each line, and with a label that stands alone also the line below it, as a card has them. */
+/** On a card, a label stands alone and has its figure on the line below. */
 const phrasesOf = (lines: readonly TextLine[]) =>
   lines.flatMap(({ line, raw }, index) => {
     const next = lines[index + 1]
@@ -35,7 +34,7 @@ const phrasesOf = (lines: readonly TextLine[]) =>
     return text.length <= LONGEST_LINE && /\d/.test(text) ? [{ line, text: fold(text) }] : []
   })
 
-/** Whether a fraction, rounded or cut short, can be printed so. */
+/** A document may round a fraction or cut it short. */
 function isPrintedAs(printed: string, numerator: number, denominator: number) {
   const [whole, decimals = ''] = printed.split(/[.,]/)
   const excess = Number(whole + decimals) * denominator - numerator * 10 ** decimals.length
@@ -48,7 +47,7 @@ const isSameAs = ({ figure, printed, ours }: PrintedFigure) =>
   /[.,]\d\d/.test(printed) ||
   Math.round(100 * Number(printed.replace(',', '.'))) === ours
 
-/** The figures that a list's skipped lines print, beside those of its exams. None agrees while a row is open or invalid. */
+/** Sets the figures that the skipped lines print beside those of the exams. None agrees while a row is open or invalid. */
 export function printedFigures(list: ParsedList, leftOut: ReadonlySet<number> = new Set()): PrintedFigure[] {
   const isKept = ({ line }: TextLine) => !leftOut.has(line)
   if ([...list.toCheck, ...list.waiting].some(isKept)) return []

@@ -8,7 +8,7 @@ import type { CheckRow, InvalidRow, NotPassedRow, ValidRow, WaitingRow } from '.
 
 export type EditableRow = ValidRow | WaitingRow | InvalidRow | NotPassedRow
 
-/** Enough of an over-long cell to be too long still, without megabytes in a text field. */
+/** An over-long cell stays too long at this length, without putting megabytes in a text field. */
 const LONGEST_TEXT = 2000
 
 const FIELDS = Object.keys(EXAM_FIELDS) as (keyof ExamDetails)[]
@@ -24,7 +24,7 @@ const textOf = (value: unknown) =>
 
 const valuesOf = (row: EditableRow): Candidate => ('exam' in row ? row.exam : row.candidate)
 
-/** A row as the exam's form holds it. What could not be read starts empty. */
+/** What could not be read starts empty in the form. */
 export function draftOfRow(row: EditableRow): ExamDraft {
   const values = valuesOf(row)
   const resultKind = RESULT_KINDS.find((kind) => kind === values.resultKind) ?? 'grade'
@@ -48,7 +48,7 @@ export function draftOfRow(row: EditableRow): ExamDraft {
   }
 }
 
-/** The answers once the student has edited a row into these values. A not-passed row becomes a pass by getting a result. */
+/** Keeps only the fields that the student changed. A row that is not passed becomes a pass by getting a result. */
 export function withEdit(answers: Answers, row: EditableRow, edited: Partial<ExamDetails>): Answers {
   const before = valuesOf(row)
   const changed = FIELDS.filter((field) => field in edited && edited[field] !== before[field])
@@ -60,13 +60,11 @@ export function withEdit(answers: Answers, row: EditableRow, edited: Partial<Exa
   return { ...answers, edits: new Map(answers.edits).set(row.line, edit) }
 }
 
-/** The answers once the student has said of each of these rows whether it is a pass. */
 export const withChecks = (answers: Answers, checks: (readonly [line: number, CheckAnswer])[]): Answers => ({
   ...answers,
   checks: new Map([...(answers.checks ?? []), ...checks])
 })
 
-/** What one tap confirms: the rows whose reading is complete. */
 export const proposalsOf = (rows: CheckRow[]) =>
   rows.flatMap((row) =>
     row.check.proposal && !('errors' in row) ? [[row.line, row.check.proposal] as const] : []

@@ -4,7 +4,7 @@ import { flagNamed } from '../cells/spellings'
 import type { Layout } from '../guess/guessColumns'
 import { cellAt, type TableRow } from '../read/splitRows'
 
-/** What a row says for each field. Empty where it says nothing, with or without such a column. */
+/** A field's text is empty where the row says nothing, whether or not the list has such a column. */
 export type RowTexts = Record<Column, string>
 
 export type ListRow = TableRow & { texts: RowTexts }

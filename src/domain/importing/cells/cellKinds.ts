@@ -1,4 +1,3 @@
-// What a cell or a line looks like by itself, before the columns' meanings are known.
 import { hasCreditUnit } from './credits'
 import { readDate } from './dates'
 import { isGrade, readResult } from './results'
@@ -9,7 +8,6 @@ export const isNumber = (cell: string) => /^\d+(?:[.,]\d+)?$/.test(cell)
 export const isFigure = (cell: string) =>
   isNumber(cell) || hasCreditUnit(cell) || readDate(cell) !== undefined
 
-/** A grade, or a word for a pass or a failure. */
 export function isResult(cell: string) {
   const result = readResult(cell)
   return cell !== '' && (result.grade === null || isGrade(result))
@@ -24,7 +22,7 @@ export const filledCells = (cells: string[]) => cells.filter(Boolean)
 
 export const looksLikeExam = (cells: string[]) => cells.some(isResult) && cells.some(isName)
 
-/** Whether more than half pass the test. It stops as soon as that is known. */
+/** Tells whether more than half pass the test, and stops as soon as that is known. */
 export function mostly<Item>(items: Item[], holds: (item: Item) => unknown) {
   let lead = 0
   for (let index = 0; Math.abs(lead) <= items.length - index && index < items.length; index++)
@@ -32,7 +30,6 @@ export function mostly<Item>(items: Item[], holds: (item: Item) => unknown) {
   return lead > 0
 }
 
-/** Those that pass the test, or all of them if none does. */
 export function preferring<Item>(items: Item[], test: (item: Item) => unknown) {
   const passing = items.filter(test)
   return passing.length > 0 ? passing : items

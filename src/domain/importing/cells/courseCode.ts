@@ -2,7 +2,7 @@ const LEADING_TOKEN = /^(?:[[(]([\w./-]{3,20})[\])]|([\w./-]{3,20})(?=\s))(\s?[-
 
 const digitCount = (text: string) => text.replace(/\D/g, '').length
 
-/** A whole cell such as `MAT0012` or `SECS-P/01`. */
+/** A code fills a whole cell, as `MAT0012` or `SECS-P/01` does. */
 export const isCode = (cell: string) => /^[A-Z\d./-]{3,20}$/.test(cell) && digitCount(cell) >= 2
 
 /** Drops a code such as `MAT0012 - ` or `8011001 `. With nothing to set it apart it must be long, as "1984 e oltre" has none. */

@@ -9,7 +9,7 @@ const WITH_UNIT = new RegExp(
 
 export const hasCreditUnit = (cell: string) => WITH_UNIT.test(cell)
 
-/** `9`, `9,0` or `9 CFU`. Null for an empty cell, and NaN for anything else. */
+/** Reads `9`, `9,0` or `9 CFU`. It gives null for an empty cell, and NaN for anything else. */
 export function readCredits(cell: string) {
   const plain = readWholeNumber(cell)
   return Number.isNaN(plain)

@@ -39,7 +39,7 @@ function readMonthName(text: string) {
   }
 }
 
-/** Respells a date as `YYYY-MM-DD`, which may be a day that does not exist. Undefined for any other text. */
+/** Respells a date as `YYYY-MM-DD`, which may be a day that does not exist. It gives undefined for any other text. */
 export function readDate(text: string, order: 'dayFirst' | 'monthFirst' = 'dayFirst') {
   if (/^\d{4}-\d\d-\d\d$/.test(text)) return text
   if (text.length > LONGEST_DATE || !/\d/.test(text)) return undefined

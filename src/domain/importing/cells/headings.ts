@@ -14,7 +14,7 @@ const OF_SUM = anyOf(
 // An exam may be called "Media digitali" or "Total quality", so a label is a total only if it has no other word.
 const TOTAL = new RegExp(`^(?:${OF_SUM} )*${SUM}(?: (?:${SUM}|${OF_SUM}))*$|^total[ei]\\b`)
 
-/** A quick test, since folding every name of a long list takes time. */
+/** This quick test comes first, since folding every name of a long list takes time. */
 const MAY_BE_TOTAL = new RegExp(SUM, 'i')
 
 const HEADING = new RegExp(
@@ -30,16 +30,15 @@ const isSumLabel = (cell: string) =>
       .trim()
   )
 
-/** The words by which a name calls itself a part of an exam. */
 export const PART_OF_EXAM = /\b(?:mod|modul[oe]|componente|parte|unita didattica|u\.d)\b/
 
 export const isLabel = (cell: string) => /\p{L}{2}/u.test(cell) && !hasCreditUnit(cell)
 
-/** A row such as `Totale CFU;;24` or `Media ponderata: 27,86`. What has a date is an exam. */
+/** A total is a row such as `Totale CFU;;24` or `Media ponderata: 27,86`. What has a date is an exam. */
 export function isTotal(cells: string[]) {
   const labels = cells.filter(isLabel)
   return labels.length > 0 && labels.every(isSumLabel) && !cells.some((cell) => readDate(cell))
 }
 
-/** Text alone on a line that is surely no exam's name. Folding turns a code fence's backticks into apostrophes. */
+/** A heading is surely no exam's name. Folding turns a code fence's backticks into apostrophes. */
 export const isHeading = (text: string) => text.length <= LONGEST_LABEL && HEADING.test(fold(text))

@@ -4,7 +4,6 @@ import { anyOf } from './spellings'
 
 export const TICK = /[✅☑✓✔]|\[x\]/i
 
-/** The symbols that say nothing against a pass. */
 export const HARMLESS_SYMBOL = /[✅☑✓✔]|🎉|🥳|🎓|💪|👍|\ud83c[\udffb-\udfff]|\[x\]/i
 
 const asWholeWord = (words: string) => new RegExp(String.raw`\b${anyOf(words)}\b`)
@@ -17,12 +16,12 @@ const NOT_A_NAME = asWholeWord(
   '^se scritt[oi] almeno minimo serv(?:e|ono) circa prossim[oi] aula appello ok fatto passato to_do in_corso'
 )
 
-/** Whether a note, which has its role already, may still change what the grade beside it means. */
+/** A note has its role already, but may still change what the grade beside it means. */
 export const qualifiesGrade = (note: string) => note !== '' && NOT_FINAL.test(fold(note))
 
-/** The same for what we took for a name or a heading. */
+/** What we took for a name or a heading may hold a remark. */
 export const callsForCheck = (text: string) => [NOT_FINAL, NOT_A_NAME].some((words) => words.test(fold(text)))
 
-/** Whether a remark could mean that a grade is no pass, or does not count. */
+/** A remark could mean that a grade is no pass, or does not count. */
 export const putsPassInDoubt = (remark: string) =>
   callsForCheck(remark) || /\b(?:no[nt]?|media|extra)\b|[?~≈≥<>☐✗✘❌⏳⌛❓]|🚫|\[ ?\]/i.test(remark)

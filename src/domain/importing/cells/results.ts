@@ -6,10 +6,9 @@ import { confirmsGrade, flagNamed, gradeNamed, lodeSuffixNamed, resultNamed } fr
 
 export type CellResult = {
   kind: ResultKind | 'notPassed'
-  /** NaN for text that means nothing here, so that the schema rejects it. */
+  /** It is NaN for text that means nothing here, so that the schema rejects it. */
   grade: number | null
   saysLode: boolean
-  /** The date that a portal writes after the result, or nothing. */
   date: string
 }
 
@@ -62,7 +61,6 @@ export function readResult(cell: string): CellResult {
 
 const saysNothing = (cell: string) => /^[ /–—−_-]*$/.test(cell)
 
-/** Whether a status is none of the words that we know. */
 export const isUnknownStatus = (status: string) =>
   Number.isNaN(readResult(status).grade) && !flagNamed(status) && !confirmsGrade(status) && !TICK.test(status)
 

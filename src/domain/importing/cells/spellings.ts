@@ -1,4 +1,4 @@
-// Every word that an import understands in a cell, without capitals or accents. An export writes each group's key.
+// An import understands these words in a cell, whatever their capitals or accents. An export writes each group's key.
 import { type ExamType, GRADE_RANGE, LODE_SUFFIXES } from '../../exams/exam'
 import { fold } from '../../text'
 
@@ -19,7 +19,6 @@ export function wordsFor<Meaning extends string>(groups: Record<Meaning, string[
 /** Returns a pattern for any of these words, in which an underscore stands for a space. */
 export const anyOf = (words: string) => `(?:${words.trim().split(/\s+/).join('|').replace(/_/g, ' ')})`
 
-/** Each word in the masculine and the feminine. */
 const genders = (...words: string[]) => words.flatMap((word) => [word, word.replace(/o$/, 'a')])
 
 /** Each is an exam's status, or the heading of a part of the list. */
@@ -44,7 +43,7 @@ export const resultNamed = wordsFor({
 
 export const isStillToTake = wordsFor({ 'da fare': STILL_TO_TAKE })
 
-/** A status that says nothing against the grade beside it. */
+/** These statuses say nothing against the grade beside them. */
 export const confirmsGrade = wordsFor({
   ok: genders('verbalizzato', 'registrato', 'caricato', 'accettato', 'sostenuto', 'passato', 'fatto', 'done')
 })
@@ -79,7 +78,7 @@ const MINISTRY_KINDS: [ExamType, RegExp][] = [
   ['other', /\b(?:altr[eo]|ulteriori|prova finale|lingua|stages?|tirocinio?)\b/]
 ]
 
-/** Also knows the ministry's kinds, which are worded in many ways. Some are names of exams too, so only for a type's cell. */
+/** The ministry's kinds are worded in many ways. Some are names of exams too, so they count only in a type's cell. */
 export const readType = (cell: string) =>
   typeNamed(cell) ??
   (cell.length > 2 * LONGEST_WORD ? undefined : MINISTRY_KINDS.find(([, kind]) => kind.test(fold(cell)))?.[0])
@@ -98,7 +97,7 @@ const ordinalNamed = wordsFor<string>(
   Object.fromEntries(ORDINALS.map((words, index) => [index + 1, words.split(' ')]))
 )
 
-/** `2`, `2°`, `II` or `secondo anno`. */
+/** Reads `2`, `2°`, `II` or `secondo anno`. */
 export const courseYearNamed = (cell: string) =>
   ordinalNamed(cell) ?? ordinalNamed(cell.replace(/anno|year|di corso|[°º^:]|(\d)(?:o|st|nd|rd|th)/gi, '$1'))
 

@@ -48,10 +48,9 @@ const titleNamed = wordsFor(Object.fromEntries([...CLAIMS.keys()].map((title) =>
 
 const STEMS = new RegExp([...new Set([...CLAIMS.keys()].map((title) => title.slice(0, 3)))].join('|'), 'i')
 
-/** A quick test, for passing over text that holds no title. */
+/** This quick test passes over text that holds no title. */
 export const mayHoldTitle = (text: string) => STEMS.test(text)
 
-/** The field that a title claims, if we know the title. */
 export const claimOf = (title: string) =>
   mayHoldTitle(title) ? CLAIMS.get(titleNamed(title) ?? '') : undefined
 
@@ -84,7 +83,6 @@ export const isOutOfAverageTitle = wordsFor({
   'fuori media': ['non fa media', 'sovrannumero', 'soprannumero', 'in sovrannumero', 'in soprannumero']
 })
 
-/** The fields that a line's titles claim with at least this strength. */
 export const claimedColumns = (titles: string[], strength = STRENGTH.status) =>
   new Set(
     titles.flatMap((title) => {
@@ -96,13 +94,12 @@ export const claimedColumns = (titles: string[], strength = STRENGTH.status) =>
 export const hasAllRequired = (columns: Set<Column>) =>
   REQUIRED_COLUMNS.every((column) => columns.has(column))
 
-/** Whether every title that we know is one of the export's own. */
 export function hasOwnTitles(titles: string[]) {
   const claims = titles.flatMap((title) => claimOf(title) ?? [])
   return claims.length > 0 && claims.every(({ strength }) => strength === STRENGTH.own)
 }
 
-/** Columns that look like credits, a grade or a name, and are something else. */
+/** These columns look like credits, a grade or a name, and are something else. */
 export const isOtherTitle = (title: string) =>
   /^(?:n|nr|num|numero|id|#)\W*$|^(?:sem|periodo|ore\b|hours|cod|matricola|cds|ssd|aula|tentativ|appell|docent|prof|medi[ae]|mean|average|base|tot|obiettivo|frequenza|verbal)|orig/i.test(
     title

@@ -9,12 +9,11 @@ export type Decision = (typeof DECISIONS)[number]
 export const PLAN_ANSWERS = ['same', 'another'] as const
 export type PlanAnswer = (typeof PLAN_ANSWERS)[number]
 
-/** What the student chose for single rows, by line. */
+/** The student's choices for single rows are kept by line. */
 export type RowChoices = {
   leftOut: ReadonlySet<number>
-  /** What Append does with a row that matches a recorded exam. */
   decisions: ReadonlyMap<number, Decision>
-  /** Whether a row is the planned exam that it resembles. */
+  /** These say whether a row is the exam to take that it resembles. */
   planAnswers: ReadonlyMap<number, PlanAnswer>
   addsToPlan: boolean
 }
@@ -26,7 +25,6 @@ export const NO_CHOICES: RowChoices = {
   addsToPlan: false
 }
 
-/** What Append does with a row. Undefined until the student has said whether it is the recorded exam. */
 export function decisionOn(row: ComparedRow, { decisions }: RowChoices): Decision | undefined {
   const chosen = decisions.get(row.line)
   if (row.status === 'new') return row.wasRefused && chosen !== 'add' ? 'skip' : 'add'
@@ -37,7 +35,6 @@ export function decisionOn(row: ComparedRow, { decisions }: RowChoices): Decisio
   return typedColumns(row).some((column) => row.differences.includes(column)) ? 'update' : 'skip'
 }
 
-/** `decisions` or `planAnswers` with one answer for all these rows. */
 export const withAnswer = <Answer>(
   answers: ReadonlyMap<number, Answer>,
   rows: readonly { line: number }[],

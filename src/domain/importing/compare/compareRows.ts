@@ -24,7 +24,7 @@ export type ComparedRow = ValidRow &
 export const typedColumns = ({ edit = {} }: ValidRow): Column[] =>
   (Object.keys(edit) as (keyof ExamDetails)[]).map((field) => EXAM_FIELDS[field].column)
 
-/** What a row itself says or the student typed, and so no empty cell and nothing filled in. A result says its lode. */
+/** An empty cell and a value that was filled in are not given. A result gives its lode too. */
 export const givenColumns = memoize((row: ValidRow) => {
   const typed = typedColumns(row)
   const isGiven = (column: Column) => column === 'lode' || row.texts[column] !== '' || typed.includes(column)
@@ -35,12 +35,12 @@ export const givenColumns = memoize((row: ValidRow) => {
 type Remembered = ExamDetails & Pick<Exam, 'importedAs'>
 
 type Likeness = {
-  /** What a row that gives these columns must share with an exam. Null if it gives too little to be compared so. */
+  /** A row must share these columns with an exam. Null means that it gives too little to be compared so. */
   columns: (given: Column[]) => Column[] | null
   names: (exam: Remembered) => string[]
   fit?: (row: ValidRow, exam: Remembered) => boolean
   doubt?: Resemblance
-  /** Too weak a sign, unless other rows show that the list was imported before. */
+  /** The sign is too weak, unless other rows show that the list was imported before. */
   needsOtherMatches?: boolean
 }
 
@@ -56,7 +56,7 @@ const score = (given: Column[]) => given.filter((column) => column === 'credits'
 const dated = (columns: (given: Column[]) => Column[]) => (given: Column[]) =>
   given.includes('date') ? ['date' as const, ...columns(given)] : null
 
-/** The closest first. */
+/** The closest likeness comes first. */
 const LIKENESSES: Likeness[] = [
   { names: sameName, columns: (given) => given },
   { names: sameName, columns: (given) => given.filter((column) => column !== 'name') },
@@ -86,7 +86,7 @@ const LIKENESSES: Likeness[] = [
 
 const listed = memoize((row: ValidRow): Remembered => ({ ...row.exam, importedAs: row.listedName }))
 
-/** Rows by the columns that they give. Those that give more come first, as their matches are closer. */
+/** Rows that give more columns come first, as their matches are closer. */
 const groupsOf = (rows: readonly ValidRow[]) =>
   [...groupBy(rows, (row) => givenColumns(row).join()).values()]
     .map((members) => ({ given: givenColumns(members[0]!), members }))
@@ -116,7 +116,7 @@ function refusedAmong(rows: readonly ValidRow[], recorded: readonly Exam[], plan
   return new Set(rows.filter((row) => refusals.has([examKey(row.exam), row.exam.grade, dayOf(row)].join())))
 }
 
-/** The fourth step: rows are matched with recorded exams one for one, so twins within a list are kept. */
+/** In the fourth step, rows are matched with recorded exams one for one, so twins within a list are kept. */
 export function compareRows(
   rows: readonly ValidRow[],
   recorded: readonly Exam[],

@@ -36,7 +36,6 @@ function updated(exam: Exam, row: ExamDetails, differences: Column[], now: strin
   return inAverage === false && rest.grade !== null ? { ...rest, inAverage } : rest
 }
 
-/** The list's name for an exam, if it is one that can be stored. */
 const importedAsOf = ({ listedName }: ComparedRow) =>
   listedName && fitsLength(listedName, NAME_MAX_LENGTH) ? { importedAs: listedName } : undefined
 
@@ -46,7 +45,7 @@ const inheritedFrom = ({ attempts, date, dateUnknown }: Exam, successor: ExamDet
   ...(dateUnknown && successor.dateUnknown && { date })
 })
 
-/** The recorded exams that have something which the exams that replace them lack. */
+/** Finds the recorded exams that have something which their replacements lack. */
 function erasedBy(recorded: readonly Exam[], successors: ReadonlyMap<Exam, Exam>) {
   return {
     notes: recorded.filter((exam) => exam.notes && !successors.get(exam)?.notes?.includes(exam.notes)),
@@ -58,7 +57,7 @@ function erasedBy(recorded: readonly Exam[], successors: ReadonlyMap<Exam, Exam>
   }
 }
 
-/** The record and the plan after an import, and what it did. It must not be stored while `unanswered` has a line. */
+/** Returns the lists after an import, and what it did. They must not be stored while `unanswered` has a line. */
 export function importChange(request: ImportRequest, before: ExamLists, { newId, now }: Stamp) {
   const { mode, rows, notPassed, degree } = request
   const additions = new Map<number, Exam>()

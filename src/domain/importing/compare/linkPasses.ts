@@ -13,15 +13,12 @@ type Planned = readonly PlannedExam[]
 
 export type Pass = {
   line: number
-  /** This is the exam as the import would store it without a link. */
   exam: Exam
-  /** This is the recorded exam that it updates or replaces. */
   former?: Exam
   /** The columns that the list does not give take their values from the link. */
   givenColumns: readonly Column[]
 }
 
-/** A row may be this exam to take. */
 export type PlanQuestion = { line: number; name: string; planned: PlannedExam }
 
 /** `linkedExam` has what the link gives it, such as staying out of the means. It is absent if there is a `problem`. */

@@ -9,7 +9,7 @@ export const examKey = memoize(({ name }: Named) => nameKey(withoutCode(name)))
 
 const EMPTY_WORDS = /^(?:d[ae]l+[aeo]?|dei|degli|al+[aeo]?|agli|nel+[aeo]?|per|con|gli|and|the|for)$/
 
-/** Enough of a word to know `Micro` for `Microeconomia`. */
+/** This much of a word is enough to know `Micro` for `Microeconomia`. */
 const STEM_LENGTH = 5
 
 const stemsOf = memoize((named: Named) =>
@@ -24,7 +24,7 @@ const stemsOf = memoize((named: Named) =>
 
 const numeralsOf = (named: Named) => examKey(named).replace(/\D/g, '')
 
-/** Ways to share a word of the name. With the numeral first, `Analisi 2` goes to `Analisi matematica II` and not to `I`. */
+/** The numeral is tried first, so that `Analisi 2` goes to `Analisi matematica II` and not to `I`. */
 export const SHARED_WORD = [(named: Named) => stemsOf(named).map((stem) => stem + numeralsOf(named)), stemsOf]
 
 /** No record has more exams that share a word, and trying them all in a long list would take quadratic time. */

@@ -1,4 +1,3 @@
-// The rows of a list that are not passed yet may join the exams to take.
 import type { CalendarDay } from '../../calendarDay'
 import { type Exam, type ExamDetails, NOTES_MAX_LENGTH } from '../../exams/exam'
 import { areSimilar, THESIS } from '../../exams/examMatching'
@@ -24,13 +23,11 @@ type Request = {
   choices: RowChoices
   today: CalendarDay
   listedNames: ReadonlySet<string>
-  /** The record after the import. */
   exams: readonly Exam[]
-  /** Those of its exams that no row of the list stands for. */
+  /** No row of the list stands for these recorded exams. */
   unaccounted: readonly Exam[]
 }
 
-/** Keeps the course fields that the row gives, and its date if that is still to come. */
 function plannedOf(row: NotPassedRow, id: string, today: CalendarDay): PlannedExam {
   const { texts, candidate } = row
   const { courseYear, examType, notes, date } = candidate as ExamDetails

@@ -8,7 +8,6 @@ import { readDate } from '../cells/dates'
 import { isGrade, readResult } from '../cells/results'
 import { courseYearNamed, flagNamed, lodeFlagNamed, readType, resultNamed } from '../cells/spellings'
 
-/** `cells` has one entry for each row, and `filled` those that are not empty. */
 export type ColumnContent = { index: number; title: string; cells: string[]; filled: string[] }
 
 /** Semesters, years and attempts are small numbers too, and seldom reach this. */
@@ -16,7 +15,6 @@ const USUAL_CREDITS = 4
 
 const isDense = ({ cells, filled }: ColumnContent) => filled.length * 2 >= cells.length
 
-/** 1, 2, 3 and so on down the list. */
 const isRowNumber = ({ filled }: ColumnContent) =>
   filled.length > 1 && [0, 1].some((first) => filled.every((cell, index) => Number(cell) === first + index))
 
@@ -26,7 +24,7 @@ export const holdsCalendarYears = (cells: string[]) =>
     /^(?:a\.? ?a\.? ?)?(?:\d{4}|\d{2}(?:\d{2})? ?[/–-] ?\d{2}(?:\d{2})?)$/i.test(cell)
   )
 
-/** Such as `Scritto` and `Orale` under `Tipo`. A column with no word at all says nothing either. */
+/** `Tipo` may head words such as `Scritto` and `Orale`. A column with no word at all says nothing either. */
 export const holdsOtherTypes = (cells: string[]) => {
   const filled = filledCells(cells)
   return filled.length === 0 || mostly(filled, (cell) => !readType(cell))
@@ -83,7 +81,7 @@ export const findCourseYear = (columns: ColumnContent[]) =>
 export const findType = (columns: ColumnContent[]) =>
   columns.filter((column) => isDense(column) && mostly(column.filled, readType))
 
-/** Yes beside some grades and not beside others, which could say whether they count. */
+/** A yes beside some grades and not beside others could say whether they count. */
 export function holdsFlags(cells: string[], results: string[]) {
   const isFlag = (cell: string) => !cell || flagNamed(cell)
   if (!cells.every(isFlag)) return false
@@ -91,7 +89,7 @@ export function holdsFlags(cells: string[], results: string[]) {
   return new Set(graded.map((cell) => cell && flagNamed(cell))).size > 1
 }
 
-/** Yes and no, where every yes stands beside a 30. Under a title such as "Done", that would be chance. */
+/** Every yes of a lode column stands beside a 30. Under a title such as "Done", that would be chance. */
 export const findLode = (columns: ColumnContent[], results: string[]) =>
   columns.filter(({ title, cells, filled }) => {
     const marked = results.filter((_, row) => lodeFlagNamed(cells[row] ?? '') === 'yes')

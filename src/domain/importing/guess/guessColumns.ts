@@ -34,7 +34,7 @@ import {
 
 export type Layout = {
   indexOf: Partial<Record<Meaning, number>>
-  /** The number of columns in the header or, without a header, that most rows have. */
+  /** Without a header, it is the number of columns that most rows have. */
   width: number
   questions: Question[]
 }
@@ -58,7 +58,7 @@ function contentsOf({ rows, titles }: Table, width: number): ColumnContent[] {
   })
 }
 
-/** The second step: each field gets its column, by the student's choice, then by title, then by content. */
+/** In the second step, each field gets its column: by the student's choice, then by title, then by content. */
 export function guessColumns(table: Table, chosen: Answers['columns'] = {}): Layout {
   const { titles, rows, isExport } = table
   const indexOf: Layout['indexOf'] = {}
@@ -84,7 +84,6 @@ export function guessColumns(table: Table, chosen: Answers['columns'] = {}): Lay
   })
   const isComplete = hasAllRequired(new Set(claims.map(({ column }) => column)))
 
-  /** Whether a column holds something else than its title promises. */
   function belies(column: Column, index: number) {
     if (column === 'course_year') return holdsCalendarYears(cellsAt(index))
     return column === 'type' && !isExport && holdsOtherTypes(cellsAt(index))
@@ -109,7 +108,6 @@ export function guessColumns(table: Table, chosen: Answers['columns'] = {}): Lay
     for (const column of COLUMNS) assignByTitle(column, strength)
 
   const width = widthOf(table, isComplete)
-  /** Of the free columns under a status's title, the one with words for a pass or a failure. */
   function assignStatus() {
     const titled = titles.flatMap((title, index) => (isStatusTitle(title) && !(index in chosen) ? index : []))
     const free = titled.slice(0, MOST_COLUMNS).filter(isFree)

@@ -5,12 +5,10 @@ import { claimedColumns, claimOf, fullRowTest } from '../cells/titles'
 import { headerColumns } from './header'
 import type { TableRow } from './splitRows'
 
-/** `titles` is empty for a list without a header. */
 export type Grid = { titles: string[]; rows: TableRow[] }
 
 const isWide = ({ cells }: TableRow) => filledCells(cells).length > 1
 
-/** The number of cells up to the last that is not empty. */
 export const filledWidth = (cells: string[]) =>
   cells.reduce((width, cell, index) => (cell ? index + 1 : width), 0)
 
@@ -33,7 +31,7 @@ export function joinWrappedTitles(grid: Grid, lineAbove: string[]): Grid {
   return lineAbove.length > 1 && !lineAbove.some(isData) && gainsTitles ? { titles: joined, rows } : grid
 }
 
-/** A line of titles that we do not know, right above the first exam. As that is a guess, it also counts as skipped. */
+/** A line right above the first exam may hold titles that we do not know. As that is a guess, it also counts as skipped. */
 export function takeUnknownTitles({ rows }: Grid): Grid & { above: TableRow[] } {
   const first = Math.max(
     0,

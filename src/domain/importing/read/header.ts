@@ -4,14 +4,13 @@ import { claimedColumns, claimOf, hasAllRequired, mayHoldTitle } from '../cells/
 import { isTable, likeliestSeparator, splitsOf, TELLING_LENGTH, TOP_LINES, topLinesOf } from './separators'
 import { countLineEnds, type Separator } from './splitRows'
 
-/** Where a table starts, and what parts its cells. Lines above it are not parsed, so they may hold anything. */
+/** The lines above a table's start are not parsed, so they may hold anything. */
 export type TableStart = { offset: number; line: number; separator: Separator; hasHeader: boolean }
 
-/** As in `Nome;Mario;Anno;2`. */
+/** A line such as `Nome;Mario;Anno;2` has titles, but is no header. */
 const hasLabelledValue = (cells: string[]) =>
   cells.some((cell, index) => index > 0 && isFigure(cell) && claimOf(cells[index - 1]!))
 
-/** The fields that a line names, if it is a header. */
 export function headerColumns(cells: string[]) {
   const columns = claimedColumns(cells)
   return columns.size > 2 || (columns.size === 2 && !hasLabelledValue(cells)) ? columns : undefined
@@ -19,10 +18,7 @@ export function headerColumns(cells: string[]) {
 
 const isExamRow = (cells: string[]) => looksLikeExam(cells) && !isTotal(cells)
 
-/**
- * The header is the line with the most known titles above the first exam. One that names every field may be anywhere.
- * Undefined for text without a table.
- */
+/** The header is the line with the most known titles above the first exam. One that names every field may be anywhere. */
 export function findTableStart(text: string): TableStart | undefined {
   let topLineCount = 0
   let best: { offset: number; separator: Separator; count: number; width: number } | undefined

@@ -1,12 +1,11 @@
 const LINK = /!?\[([^[\]]*)\]\((?:[^()]|\([^()]*\))*\)|\[\[([^[\]]*)\]\]/g
 const BOLD = /\*\*([^*]+)\*\*|__([^_]+)__/g
 
-/** A list's sign or number at the start of a line. A number that could be a grade is not taken for one. */
+/** A line may start with a list's sign or number. A number that could be a grade is not taken for one. */
 export const BULLET = /^(?:[-–—•·▪●○◦>+] ?|[a-z]\) |(?!1[89]|2\d|30)\d{1,3}(?:\)|\.(?= *[^\d\s])))/
 
 export const mayHoldMarkup = (text: string) => /[[*_]/.test(text)
 
-/** A cell's text without Markdown's links and bold. */
 export const withoutMarkup = (cell: string) =>
   mayHoldMarkup(cell) ? cell.replace(LINK, '$1$2').replace(BOLD, '$1$2').trim() : cell
 

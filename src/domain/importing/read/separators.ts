@@ -1,10 +1,8 @@
-// Tells from a text's first lines what parts its cells, if anything does.
 import { filledCells, isData, isName, isResult } from '../cells/cellKinds'
 import { CREDIT_UNIT } from '../cells/credits'
 import { claimOf } from '../cells/titles'
 import { type Separator, SEPARATORS, splitLine } from './splitRows'
 
-/** How many lines count as near the top. */
 export const TOP_LINES = 60
 /** Beyond this, a line's text does not help to tell what the line is. */
 export const TELLING_LENGTH = 2000
@@ -15,7 +13,7 @@ export const splitsOf = (line: string) =>
     cells: splitLine(line, separator).map((cell) => cell.replace(/^["*]+|["*]{1,3}$/g, ''))
   }))
 
-/** The separator that makes exams of the most lines. A comma comes last, as names and decimals hold it too. */
+/** The separator that makes exams of the most lines wins. A comma comes last, as names and decimals hold it too. */
 export function likeliestSeparator(topLines: string[]) {
   const splits = topLines
     .flatMap(splitsOf)
@@ -32,7 +30,7 @@ const SELF_EXPLAINING = new RegExp(
 const MAY_HOLD_GRADE = /(?:^|[^\d/.,-]|\D,)(?:1[89]|2\d|30)(?![.,]?\d|\/\d\d\/| ?cfu)/i
 const HOLDS_VALUE = /\d\/\d\d\/\d|\d\/30|^00? /
 
-/** As in `Peso in crediti⇥12`, on a card or in a table that was folded for a phone. */
+/** A card, or a table that was folded for a phone, has lines such as `Peso in crediti⇥12`. */
 const isLabelledValue = (cells: string[]) =>
   cells.some(
     (cell, index) =>
@@ -54,7 +52,7 @@ function areRegular(rows: Split[], separator: Separator) {
   return rows.length > 0 && rows.every(isPlain) && first.some((_, index) => isColumn(index))
 }
 
-/** Whether most lines with a result have it in a cell of its own. `width` is the header's, if there is one. */
+/** In a table, most lines with a result have it in a cell of its own. `width` is the header's, if there is one. */
 export function isTable(lines: string[], separator: Separator, width?: number) {
   const all = lines.map((line) => ({
     line,

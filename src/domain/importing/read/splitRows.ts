@@ -6,7 +6,6 @@ export type Separator = (typeof SEPARATORS)[number]
 
 export type TextLine = { line: number; raw: string }
 
-/** What can be told apart by shape alone. */
 export const TEXT_COLUMNS = ['name', 'date', 'credits', 'result', 'course_year', 'notes'] as const
 export type TextCells = Record<(typeof TEXT_COLUMNS)[number], string>
 
@@ -18,12 +17,12 @@ export type TableRow = TextLine & {
   isStarred?: boolean
 }
 
-/** A quoted cell that passes the end of its line. `lines` are the whole lines that it touches, or null if it never closes. */
+/** A quoted cell may pass the end of its line. `lines` are the whole lines that it touches, or null if it never closes. */
 export type QuotedSpan = { line: number; lines: string[] | null; quoted: string | null }
 
 type Options = {
   firstLine?: number
-  /** Whether such a quote is only a character, as a ditto mark is. */
+  /** Such a quote may be only a character, as a ditto mark is. */
   isLiteral?: (span: QuotedSpan) => boolean
 }
 
@@ -34,7 +33,6 @@ const SPACE = new RegExp(`[\\s${ZERO_WIDTH}]`)
 export const LINE_END = /\r\n?|\n/g
 const REST_OF_LINE = /[^\r\n]*/y
 
-/** Empty for a column that the list lacks, and beyond the end of a short row. */
 export const cellAt = (cells: string[], index?: number) => (index === undefined ? '' : (cells[index] ?? ''))
 
 export const countLineEnds = (text: string) => text.match(LINE_END)?.length ?? 0
@@ -49,7 +47,6 @@ function trimCell(cell: string) {
   return cell.slice(start, end)
 }
 
-/** A line's cells, with no meaning given to quotes. */
 export function splitLine(line: string, separator: Separator) {
   if (separator !== '|') return line.split(separator).map(HAS_ZERO_WIDTH.test(line) ? trimCell : trim)
   // A line holds no line break, so one can stand in for an escaped bar.
@@ -59,7 +56,7 @@ export function splitLine(line: string, separator: Separator) {
   return inner.split('|').map((cell) => trimCell(cell.replace(/\n/g, '|')))
 }
 
-/** The index of the quote that closes the one at `opening`, or -1. A doubled quote is part of the text. */
+/** A doubled quote is part of the text. It gives -1 if no quote closes the cell. */
 function closingQuote(text: string, opening: number) {
   let index = text.indexOf('"', opening + 1)
   while (index !== -1 && text[index + 1] === '"') index = text.indexOf('"', index + 2)

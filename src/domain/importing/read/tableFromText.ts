@@ -24,15 +24,15 @@ export type Table = Grid & {
   separator: Separator
   /** A file with the export's own titles is read to the letter, so that an export comes back unchanged. */
   isExport?: boolean
-  /** Whether its titles are the export's, though some may be missing. */
+  /** It is true if its titles are the export's, though some may be missing. */
   hasOwnTitles?: boolean
-  /** Whether it was made from text without a table, so that its titles are ours. */
+  /** It is true if it was made from text without a table, so that its titles are ours. */
   isLoose?: boolean
   skipped: TextLine[]
   question?: Question
 }
 
-/** Room for rows that take two lines, and for headings. The exact limit is checked once those are known. */
+/** This leaves room for rows that take two lines, and for headings. The exact limit is checked once those are known. */
 const MOST_LINES = 3 * MAX_EXAMS
 /** A card takes several lines, and a screen's text may have an empty one after each. */
 const MOST_LOOSE_LINES = 20 * MAX_EXAMS
@@ -57,7 +57,6 @@ function linesOf(text: string): TextLine[] {
   return lines.map((raw, index) => ({ line: index + 1, raw })).filter(({ raw }) => /[^\s,;|]/.test(raw))
 }
 
-/** Makes one plain table of what a student copied or typed. */
 function tidy(table: Table, today: CalendarDay): Table {
   const { separator } = table
   const titles = table.titles.map(withoutMarkup)
@@ -85,7 +84,7 @@ function tidy(table: Table, today: CalendarDay): Table {
   }
 }
 
-/** The first step: text becomes titles and rows of cells. */
+/** In the first step, text becomes titles and rows of cells. */
 export function tableFromText(text: string, answers: Answers, today: CalendarDay): Table {
   if (text.trim() === '') throw new ImportError({ reason: 'empty' })
   const start = findTableStart(text)

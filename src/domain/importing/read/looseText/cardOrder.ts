@@ -4,7 +4,7 @@ import { type Entry, hasResult, valuesOf } from './entry'
 
 const hasValueLines = ({ names, details }: Entry) => names.length > 0 && details.some(({ name }) => !name)
 
-/** Whether an entry's values may be the next one's: they have no name, or they are what the last card lacks. */
+/** An entry's values may be the next one's if they have no name, or are what the last card lacks. */
 function mayLead(entry: Entry, next: Entry, last: Entry) {
   if (entry.details[0]!.name || !hasValueLines(next)) return false
   if (entry.names.length === 0) return valuesOf(entry).some(({ kind }) => kind !== 'symbol')

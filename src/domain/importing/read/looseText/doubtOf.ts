@@ -24,7 +24,7 @@ function mayHoldRemark({ name, result }: Reading) {
   )
 }
 
-/** As in `Tesi 21 30` with no habit to go by, in `Fisica 28 (3 tentativi)`, or with a number to spare. */
+/** `Tesi 21 30` is unclear with no habit to go by, and so are `Fisica 28 (3 tentativi)` and a line with a number to spare. */
 function hasRivalNumbers({ result, credits, date, values, leftovers }: Reading, isRegular: boolean) {
   const isRival = (value: Value) =>
     value.kind === 'grade' || fitsCredits(value) || (value.kind === 'verdict' && !isFailure(value))
@@ -54,7 +54,7 @@ function hasRivalNumbers({ result, credits, date, values, leftovers }: Reading, 
 const precedes = (value: Value, figure?: Value) =>
   isWord(value) && value.line === figure?.line && value.start < figure.start
 
-/** Why the student must check a row, and what one tap would confirm. Leftovers never decide whether it is a pass. */
+/** Says why the student must check a row, and what one tap would confirm. Leftovers never decide whether it is a pass. */
 export function doubtOf(reading: Reading, isRegular: boolean, today: CalendarDay): Doubt | undefined {
   const { entry, result, credits, date, leftovers, remark, doubt } = reading
   const context = result && linesOf(entry).find(({ doubtedBy }) => doubtedBy)?.doubtedBy

@@ -1,10 +1,10 @@
 import { type LooseLine, mayBeResult } from './values'
 
-/** One exam's lines. A line that has some of the name and some values is in both `names` and `details`. */
+/** An entry holds one exam's lines. A line with some of the name and some values is in both `names` and `details`. */
 export type Entry = {
   names: LooseLine[]
   details: LooseLine[]
-  /** The lines of only words right above and below it, which may go on with its name. */
+  /** The lines of only words right above and below it may go on with its name. */
   above: LooseLine[]
   below: LooseLine[]
 
@@ -18,6 +18,5 @@ export const linesOf = ({ names, details }: Entry) =>
 
 export const hasResult = ({ details }: Entry) => details.some(({ values }) => values.some(mayBeResult))
 
-/** Whether the name has a line to itself. */
 export const isCard = ({ names }: Entry) =>
   names.length > 0 && names.every(({ values }) => values.length === 0)

@@ -9,11 +9,10 @@ import { hasKind, isGradeNumber, isNumeral, isWord, mayBeResult, type Value } fr
 export type LooseExam = {
   entry: Entry
   values: Value[]
-  /** The words that have no role. */
   words: Value[]
-  /** A word such as `ottimo` that ends the name, because a result follows it. */
+  /** A word such as `ottimo` ends the name if a result follows it. */
   nameWords: Value[]
-  /** The number that could be the end of the name, as in `Analisi 1 28`, and so is never taken for the credits. */
+  /** This number could be the end of the name, as in `Analisi 1 28`, and so is never taken for the credits. */
   numeral?: Value
   isPrinted: boolean
   doubt?: Doubt
@@ -29,7 +28,6 @@ const hasDay = ({ kind, source }: Value) =>
 
 const leadingNumber = ({ names }: Entry) => /^\W*(\d{1,3})(?![\dL]|[/.,-]\d)/.exec(names[0]?.raw ?? '')?.[1]
 
-/** Whether the numbers at the start of the lines count the rows. */
 function isNumbered(entries: Entry[]) {
   const numbers = entries.flatMap((entry) => leadingNumber(entry) ?? [])
   const steps = numbers.slice(1).map((number, index) => Number(number) - Number(numbers[index]))

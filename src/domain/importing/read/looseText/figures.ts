@@ -28,7 +28,7 @@ function creditsAndColumns(exam: LooseExam, result: Value | undefined, { credits
   return { credits: ofKind(exam.values, 'credits')[0] ?? slots?.get(creditsSlot!) ?? lone, columns }
 }
 
-/** Whether a value only says again what the result or the credits say, as `superato` or a tick does beside a grade. */
+/** A value may only repeat what the result or the credits say, as `superato` or a tick does beside a grade. */
 function isRedundant(value: Value, result?: Value, credits?: Value) {
   const isPass = !!result && !isFailure(result)
   if (value.kind === 'symbol') return isPass ? HARMLESS_SYMBOL.test(value.text) : !TICK.test(value.text)

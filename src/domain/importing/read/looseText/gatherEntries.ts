@@ -17,9 +17,9 @@ export function gatherEntries(lines: LooseLine[]) {
   const entries: Entry[] = []
   let open: Entry | undefined
   let run: LooseLine[] = []
-  /** Whether the run of word lines started right under the open entry. */
+  /** It is true if the run of word lines started right under the open entry. */
   let isUnder = false
-  /** Whether titles or a page number have ended the run. A sector may stand between the lines of a name. */
+  /** Titles or a page number end the run, but a sector may stand between the lines of a name. */
   let isCut = false
 
   for (const line of lines) {

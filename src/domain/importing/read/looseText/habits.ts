@@ -7,9 +7,9 @@ import { STATUS } from './words'
 /** A slot is a bare number's position, counted outwards from the result: 1, 2 after it, and −1, −2 before it. */
 export type Habits = {
   creditsSlot?: number
-  /** Whether no exam has its bare credits anywhere else. */
+  /** It is true if no exam has its bare credits anywhere else. */
   isRegular: boolean
-  /** Where a printed list has other numbers, such as a year or hours. */
+  /** A printed list has other numbers in these slots, such as a year or hours. */
   otherSlots: number[]
 }
 

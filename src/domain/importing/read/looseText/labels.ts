@@ -16,7 +16,7 @@ function markGrades({ tokens }: CutLine) {
   })
 }
 
-/** The numbers on each side of a unit. `own` is the one that belongs to it, where the line alone shows that. */
+/** `own` is the number that belongs to the unit, where the line alone shows that. */
 function numbersBeside({ text, tokens }: CutLine, unit: Token, index: number, results: Token[]) {
   const [previous, next] = [tokens[index - 1], tokens[index + 1]]
   const following = next?.kind === 'break' && /^\s/.test(next.text) ? tokens[index + 2] : next
@@ -34,7 +34,7 @@ function numbersBeside({ text, tokens }: CutLine, unit: Token, index: number, re
   return pointsForward ? { unit, own: after } : { unit, before, after }
 }
 
-/** `9 CFU` or `CFU 9`. Between two numbers, as in `Analisi 1 CFU 9`, a unit does what the list's others do. */
+/** Reads `9 CFU` and `CFU 9`. Between two numbers, as in `Analisi 1 CFU 9`, a unit does what the list's others do. */
 function markCredits(lines: CutLine[]) {
   const units = lines.flatMap((line) => {
     const results = line.tokens.filter(mayBeResult).slice(0, 3)

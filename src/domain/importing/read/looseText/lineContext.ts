@@ -26,7 +26,7 @@ function reviseByLineAbove(line: LooseLine, above: LooseLine, below?: LooseLine)
   if (isInName && line.role === 'prose' && HEADING.test(fold(line.name))) line.role = 'exam'
 }
 
-/** What card after card has besides its name and values: the same wording, or one person each. */
+/** Card after card may have the same wording, or one person each, besides its name and values. */
 function markCardExtras(lines: LooseLine[]) {
   const firstByWording = new Map<string, LooseLine>()
   for (const line of lines.filter(({ role }) => role === 'prose' || role === 'total')) {

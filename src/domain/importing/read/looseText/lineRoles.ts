@@ -1,4 +1,3 @@
-// Tells the lines of exams from what stands around them.
 import { CREDITS_RANGE } from '../../../exams/exam'
 import { fold } from '../../../text'
 import { isTotal } from '../../cells/headings'
@@ -15,14 +14,14 @@ const holdsWholeExam = (values: Token[]) =>
   (values.some(mayBeResult) &&
     values.some((value) => value.kind === 'credits' || (fitsCredits(value) && !mayBeResult(value))))
 
-/** Titles of columns or of a card's fields, of which a long line may have some that we do not know. */
+/** A long line of titles may have some that we do not know. */
 function isTitles(tokens: Token[]) {
   const words = tokens.filter((token) => isWord(token) && !isConnective(token))
   const count = words.filter(({ text }) => TITLE_WORD.test(text)).length
   return count > 0 && (count === words.length || (count > 2 && count * 2 > words.length))
 }
 
-/** Such as `ID = idoneo` or `(*) in soprannumero`. */
+/** A legend is a line such as `ID = idoneo` or `(*) in soprannumero`. */
 function isLegend({ text, tokens: [first, second] }: CutLine) {
   if (/\d/.test(text)) return false
   return first?.kind === 'verdict' ? !!second && /[=:]/.test(text) : /^(?:\(\*|\*+ ?=)/.test(text)

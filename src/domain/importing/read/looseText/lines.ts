@@ -26,7 +26,6 @@ function withClosing(text: string, start: number, end: number) {
   return name + ((isOpen && /^\.?[)"”»]/.exec(text.slice(end, end + 2))?.[0]) || '')
 }
 
-/** The values among the tokens outside the name, and the words that have no role. */
 function restOf(tokens: Token[], line: number, hasName: boolean): Value[] {
   // A card's line of values may also have the titles of its fields, and the kind of exam.
   const isOfCard = (word: Token) =>
@@ -93,7 +92,6 @@ function readLine({ line, raw }: TextLine, cut: CutLine, isAfterGap: boolean): L
   }
 }
 
-/** `sources` are the lines that hold any text. */
 export function readLines(sources: readonly TextLine[]): LooseLine[] {
   const cut = tokenizer()
   const cutLines = sources.map(({ raw }) => cut(raw))

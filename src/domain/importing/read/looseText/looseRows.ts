@@ -1,4 +1,3 @@
-// Makes one row of each entry.
 import type { CalendarDay } from '../../../calendarDay'
 import { mostly } from '../../cells/cellKinds'
 import { callsForCheck, TICK } from '../../cells/remarks'
@@ -32,7 +31,6 @@ function isExam({ name, result, credits, date, leftovers, doubt }: Reading, isDa
   return name ? result || credits || doubt || leftovers.some(hintsAtResult) : result && !isFailure(result)
 }
 
-/** `titles` is the folded text of the lines that hold only titles. */
 export function looseRows(entries: Entry[], today: CalendarDay, titles = '') {
   const exams = examsOf(entries, today, /\b(?:cfu|ects|crediti|credits)\b/.test(titles))
   const habits = habitsOf(exams, /\b(?:anno|year|sem)/.test(titles))

@@ -11,10 +11,10 @@ import { readLines } from './lines'
 import { type LooseRow, looseRows } from './looseRows'
 import { mayBeResult } from './values'
 
-/** Enough of the text to tell letters from garbage. */
+/** So many lines are enough to tell letters from garbage. */
 const TELLING_LINES = 200
 
-/** What a PDF without a text map gives: control and private characters, glyph numbers, and signs amid letters. */
+/** A PDF without a text map gives control and private characters, glyph numbers, and signs amid letters. */
 const GARBAGE = /[\p{Cc}\p{Co}\ufffd]|\(cid:\d|[$%&#@\\^<{}!][\p{L}\d$%&#@\\^~{}(),/]/u
 
 function isGarbled(sources: readonly TextLine[]) {
@@ -32,7 +32,6 @@ function cameByColumns(rows: LooseRow[]) {
   return longestRun > 1 && longestRun > 2 * rows.filter(({ textCells }) => textCells.result).length - 1
 }
 
-/** `sources` are the lines that hold any text. */
 export function looseTable(sources: readonly TextLine[], answers: Answers, today: CalendarDay) {
   if (isGarbled(sources)) throw new ImportError({ reason: 'garbled' })
   const lines = readLines(sources)

@@ -7,7 +7,7 @@ export const isConnective = (token: Token) => isWord(token) && CONNECTIVE.test(t
 
 export const mayBeInName = ({ kind, text }: Token) => kind === 'verdict' && ALSO_IN_NAMES.test(text)
 
-/** Whether a value right after a name's word is the name's too: `Storia del 900`, `Energia dei venti`, `Matematica discreta`. */
+/** A value right after a name's word may be the name's too: `Storia del 900`, `Energia dei venti`, `Matematica discreta`. */
 function endsName(token: Token, isTied: boolean, isDated: boolean) {
   if (token.kind === 'number') return isTied && /^\d{3,4}$/.test(token.text)
   // With a date the exam was sat, and a wrapped name may break off at any word.
@@ -19,7 +19,7 @@ const startsRemark = (pause: string, word: Token) =>
   /[:=]/.test(pause) ||
   (/[,([>]|\s[/–—-]|[/–—-]\s/.test(pause) && /^\p{Ll}/u.test(word.source) && !PART_OF_EXAM.test(word.text))
 
-/** The last word before a value. Words may follow one number, as in `Fisica 1 avanzata`, but no grade. */
+/** A name ends before a value. Words may follow one number, as in `Fisica 1 avanzata`, but no grade. */
 function lastWordFrom({ text, tokens }: CutLine, first: number) {
   const [isDated, hasValues] = [hasKind(tokens, 'date'), tokens.some(isValue)]
   let last = first
@@ -35,14 +35,13 @@ function lastWordFrom({ text, tokens }: CutLine, first: number) {
   return last
 }
 
-/** As in `Superato il` or `Data esame`, and unlike `Esame 1` or `Big Data`. */
+/** `Superato il` and `Data esame` are labels, while `Esame 1` and `Big Data` are names. */
 function isLabel(span: Token[]) {
   const words = span.filter((token) => isWord(token) && !isConnective(token)).map(({ text }) => text)
   if (words.length === 0) return span.every(isWord) && span.some(({ text }) => text !== 'a')
   return words.some((word) => FIELD_LABEL.test(word)) && words.every((word) => TITLE_WORD.test(word))
 }
 
-/** The indexes of the first and the last token of a line's name, if it has one. */
 export function nameSpan(line: CutLine) {
   const { text, tokens } = line
   for (let first = 0; first < tokens.length && tokens[first]!.kind !== 'label'; first++) {

@@ -1,31 +1,31 @@
-// The shapes by which values are known. No pattern captures, and none goes back over a long run, so a line takes linear time.
+// Values are known by these shapes. No pattern captures, and none goes back over a long run, so a line takes linear time.
 import { CREDIT_UNIT } from '../../cells/credits'
 import { COURSE_YEAR, GRADE_WORDS, MONTH_NAMES } from '../../cells/spellings'
 
 export type TokenKind =
   | 'word'
   | 'number'
-  /** A number that is marked as a grade, or as credits. */
+  /** These two are numbers that a label or a unit has marked. */
   | 'grade'
   | 'credits'
-  /** A word for a pass or a failure, or a grade that may be a word of the name. */
+  /** It is a word for a pass or a failure, or a grade that may be a word of the name. */
   | 'verdict'
   | 'lode'
   | 'date'
   | 'year'
-  /** Part of a date, a fraction or a note, which fills no field. */
+  /** It is part of a date, a fraction or a note, and fills no field. */
   | 'unclear'
-  /** An emoji, a box or a sign such as `?`. */
+  /** It is an emoji, a box or a sign such as `?`. */
   | 'symbol'
-  /** The word for credits, until it has found its number. */
+  /** It is the word for credits, until that has found its number. */
   | 'unit'
-  /** An id or a sector, which only a printed list has. */
+  /** It is an id or a sector, which only a printed list has. */
   | 'code'
-  /** A known value of no use. */
+  /** It is a known value of no use. */
   | 'aside'
-  /** Such as `Docente:`. The words after it are no exam's name. */
+  /** The words after a label such as `Docente:` are no exam's name. */
   | 'label'
-  /** A bullet, a leader or a separator. */
+  /** It is a bullet, a leader or a separator. */
   | 'break'
   | 'star'
 
@@ -48,39 +48,39 @@ const IN_WORDS = r`\b(?:${GRADE_WORDS.join('|')}|ventitré)'?`
 const OUT_OF_30 = ' ?(?:/|su) ?(?:30(?!0)|trenta|trentesimi)'
 const LODE = r`(?:(?:e|con|cum|with) ?)?(?:lode|laude|honou?rs|distinction|l(?![a-z\d'’]|-[a-z])|[/(]l(?![\w'’-]))`
 const AGAIN_IN_WORDS = r` ?\(${IN_WORDS}(?:${OUT_OF_30})?(?: ?${LODE})?(?![a-zé])`
-/** The ministry's areas, so that a sector can be cut from a name that it is glued to. */
+/** With the ministry's areas, a sector can be cut from a name that it is glued to. */
 const AREAS =
   'MAT|INF|FIS|CHIM|GEO|BIO|MED|AGR|VET|ICAR|IUS|SPS|ING-IN[DF]|SECS-[PS]|L-(?:ANT|ART|FIL-LET|LIN|OR)|M-(?:DEA|EDF|FIL|GGR|PED|PSI|STO)'
 
 /** These need no space around them, and match in any case. Where two start at one position, the first wins. */
 export const SHAPES: [TokenKind, string][] = [
   ['date', r`(?:\b(?:il|in data|on) )?(?:${DATES.join('|')})(?:,? (?:ore )?\d\d?:\d\d\b)?`],
-  // 2023/2024, a.a. 23/24, a clock, 87%, Euro 16,00
+  // These match 2023/2024, a.a. 23/24, a clock, 87% and Euro 16,00.
   ['aside', r`${YEAR}(?: ?[/–-] ?${YEAR}|[/–-]\d\d)|\ba\.? ?a\b\.?(?::? ?\d\d[/-]\d\d\b)?`],
   ['aside', r`(?:^|\bore )\d\d?:\d\d\b|\d{1,3}(?:[.,]\d\d?)? ?%`],
   ['aside', r`(?:\beuro?|€)\.? ?\d[\d.,]{0,9}|\b\d[\d.,]{0,9} ?(?:euro?\b|€)`],
-  // feb 2024, gen '25, 12 feb, 02/2024, febbraio
+  // These match feb 2024, gen '25, 12 feb, 02/2024 and febbraio.
   ['unclear', r`\b${MONTH} ?(?:${YEAR}|['’]\d\d)|\b\d\d? (?!ott\b)${MONTH_AFTER_DAY}|\b\d\d?/${YEAR}\b(?!/)`],
   ['unclear', r`\b(?:${MONTHS.map(([name]) => name).join('|')})\b`],
-  // An act's number, as in n. 28 del, a degree's class, as in L-31, and a footnote, as in B(2)
+  // This matches an act's number (n. 28 del), a degree's class (L-31) and a footnote, as in B(2).
   ['aside', r`\bnr?[.°] ?\d{1,4} del\b|\bL-\d\d\b|\bLM(?:G|CU)?-\d\d?\b|(?:^|\b[a-f])\(\d\)(?= .)`],
-  // MAT/05, BIOS-14/A, and NN for an activity with no sector
+  // This matches MAT/05, BIOS-14/A, and NN for an activity with no sector.
   [
     'code',
     r`(?:${AREAS}) ?/ ?(?!${GRADE} ?/)\d\d|[a-z]{3,4}-\d\d/[a-z]|\b[a-z-]{1,12}/[01]\d(?![\d/])|\bNN\b`
   ],
-  // The scale on a line of its own
+  // The scale may stand on a line of its own.
   ['aside', r`^/ ?30\b`],
-  // 28/30, ventotto/30, 30 e lode, 30L/30, 27 (ventisette)
+  // These match 28/30, ventotto/30, 30 e lode, 30L/30 and 27 (ventisette).
   ['grade', r`(?:${GRADE}(?:[.,]\d\d?)?|${IN_WORDS})${OUT_OF_30}(?: ?${LODE})?(?:${AGAIN_IN_WORDS})?`],
   ['grade', r`(?:${GRADE} ?|${IN_WORDS} )${LODE}(?:${OUT_OF_30})?|${GRADE}${AGAIN_IN_WORDS}|\b30\+`],
-  // A card's grade with a digit taken for a letter, as in 2B. It fails its row.
+  // Text recognition may take a grade's digit for a letter, as in 2B, which fails its row.
   ['grade', '^[12][a-z]$'],
   ['aside', r`\blode ?:? ?no\b`],
   ['unclear', r`\b\d{1,3} ?(?:/|su) ?\d{3}\b(?: ?${LODE})?|110 ?${LODE}|\b(?:senza|no|niente) lode\b`],
   ['lode', r`\b(?:(?:e|con|cum|with) )?(?:lode|laude)\b(?: ?: ?s[iì])?|\bwith (?:honou?rs|distinction)`],
   ['year', COURSE_YEAR],
-  // Pagina 1 di 2, 72 ore, 2° semestre, Verbale: 20
+  // These match Pagina 1 di 2, 72 ore, 2° semestre and Verbale: 20.
   ['aside', r`\b(?:pag(?:ina|e|\.)?|foglio):? ?\d{1,3}(?: ?(?:di|of|/) ?\d{1,3})?`],
   ['aside', r`\b\d{1,3} (?:ore|hours|esami|exams|lodi)\b(?! ?\d\d?[:.])`],
   ['aside', r`\b(?:\d(?:[°º^]|st|nd) ?|(?:primo|secondo|ii?) )sem(?:estre|ester)?\b`],
@@ -96,7 +96,6 @@ export const SHAPES: [TokenKind, string][] = [
   ['word', r`\bvoto finale\b`]
 ]
 
-/** What stands between those. */
 export const PLAIN: [TokenKind, string][] = [
   ['code', r`\d{5,}(?!\d|[A-Z]{1,3}\b)|[[(][A-Z]{0,6}\d{3,12}[A-Z\d]{0,8}[\])]`],
   // A unit may be glued to a number, while any other letter makes a word of it.

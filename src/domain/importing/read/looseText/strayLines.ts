@@ -1,4 +1,3 @@
-// Lines among a table's that do not follow its columns.
 import type { CalendarDay } from '../../../calendarDay'
 import { isResult } from '../../cells/cellKinds'
 import type { TableRow } from '../splitRows'

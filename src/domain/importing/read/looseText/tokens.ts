@@ -1,4 +1,3 @@
-// Cuts a line into pieces that are known by their shape.
 import { fold } from '../../../text'
 import { CREDIT_UNIT } from '../../cells/credits'
 import { gradeNamed, resultNamed } from '../../cells/spellings'
@@ -15,14 +14,14 @@ const patternOf = (shapes: [TokenKind, string][], flags: string) =>
 const [ANY_SHAPE, ANY_PLAIN] = [patternOf(SHAPES, 'gi'), patternOf(PLAIN, 'gu')]
 
 const UNIT = new RegExp(`^(?:${CREDIT_UNIT})$`)
-/** Such as `MAT0012` or `16ACFOA`, and not `B2` or `ANALISI28`. */
+/** It matches `MAT0012` and `16ACFOA`, but not `B2` or `ANALISI28`. */
 const COURSE_CODE = /^(?=.{5,20}$)(?!\d+CFU)(?:\d{2,}[A-Z]|[A-Z]{1,6}\d{3})[A-Z\d]*$/
 const STARTS_PHRASE = /^(?:non|not|da|in|to|voto)$/
 
-/** Longer than any paragraph of a certificate. The question mark that stands for the rest sends its row to be checked. */
+/** No certificate has a longer paragraph. The question mark that stands for the rest sends its row to be checked. */
 const OVERLONG = /^(.{1000}).+/s
 
-/** A line without markup, invisible characters and the slips of text recognition that have only one reading. */
+/** Removes markup and invisible characters, and corrects the slips of text recognition that have only one reading. */
 const plainText = (raw: string) =>
   withoutMarkup(raw.replace(/\s{4,}/g, '\t').replace(OVERLONG, '$1 ?'))
     .replace(/\b[\dO][\dO/]{1,9}(?=L?\b)/g, (run) => (/\d/.test(run) ? run.replace(/O/g, '0') : run))

@@ -13,10 +13,9 @@ export type Token = {
   end: number
 }
 
-/** A token outside the name. */
 export type Value = Token & {
   line: number
-  /** Whether it follows the name so closely that it may be the name's end. */
+  /** It follows the name so closely that it may be the name's end. */
   mayEndName?: boolean
   isBeforeName?: boolean
 }
@@ -26,15 +25,14 @@ export type LooseLine = TextLine & {
   role: 'exam' | 'aside' | 'prose' | 'total'
   name: string
   values: Value[]
-  /** The values together with the words that have no role, in their order. */
   rest: Value[]
-  /** Whether a bullet, a code or a value comes before the name. */
+  /** It is true if a bullet, a code or a value comes before the name. */
   hasLead: boolean
   hasCode: boolean
   /** A star at the very start may be a bullet. */
   star?: 'leading' | 'inside'
   isAfterGap: boolean
-  /** A heading above it, or a remark below it, that puts its result in doubt. */
+  /** A heading above it, or a remark below it, may put its result in doubt. */
   doubtedBy?: string
 }
 

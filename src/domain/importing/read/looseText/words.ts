@@ -1,4 +1,3 @@
-// The words that have a role in text without a table. All are matched without capitals or accents.
 import { anyOf } from '../../cells/spellings'
 
 const wholly = (words: string) => new RegExp(`^${anyOf(words)}$`)
@@ -29,7 +28,7 @@ export const TITLE_WORD = wholly(`${FIELD_LABELS}
   note ore freq frequenza verbale numero ric prove appelli
   exams? courses? subject learning activit(?:y|ies) name title code sector year semester type scale hours`)
 
-/** A card's words for the kind of an exam. */
+/** A card may name the kind of an exam with these words. */
 export const EXAM_KIND = wholly(`
   obbligatori[oa]? opzional[ei] a_scelta(?:_dello_studente)? base caratterizzant[ei] affin[ei](?:.{1,3}integrativ[ae])?
   scritto orale annuale dettagli details mandatory elective`)
@@ -41,7 +40,7 @@ const HEADING_WORD = anyOf(`
 
 export const HEADING = new RegExp(`^[^a-z\\d]*(?:${HEADING_WORD}(?:[^a-z\\d]+|$)){1,8}$`)
 
-/** What certificates say around their exams: who, where, under which law, and what the marks mean. */
+/** Certificates say these around their exams: who, where, under which law, and what the marks mean. */
 export const PROSE = new RegExp(
   [
     `^[^a-z]*${anyOf(`
@@ -57,10 +56,10 @@ export const PROSE = new RegExp(
   ].join('|')
 )
 
-/** Results that are also words of names, as in `Controllo ottimo`, `Analisi sup.` and `Prova di idoneità`. */
+/** These results are also words of names, as in `Controllo ottimo`, `Analisi sup.` and `Prova di idoneità`. */
 export const ALSO_IN_NAMES = wholly(`
   ottim[oa] buon[oa] distint[oa] discret[oa] sufficiente idoneita'? id sup ric ass ins rit resp app appr pass fail ott
   previst[oa] venti trenta`)
 
-/** A pass that may stand beside a grade. The other words for a pass say that there is none. */
+/** These may stand beside a grade. The other words for a pass say that there is none. */
 export const STATUS = wholly('superat[oa] sup pass passed riconosciut[oa] convalidat[oa] ric recogni[sz]ed')

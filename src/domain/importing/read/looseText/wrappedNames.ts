@@ -12,7 +12,7 @@ const SHORTEST_FULL_LINE = 17
 const mayBePrinted = ({ hasCode, values, raw }: LooseLine) =>
   hasCode || (hasKind(values, 'date') && !/^\W|^\d+[.)]|[;|\t·>]|, | [-–/] | {2}\d/.test(raw))
 
-/** Whether the words show that one name goes on from the first line to the second. An article may start a name. */
+/** Tells whether the words show that one name goes on from the first line to the second. An article may start a name. */
 function goesOn(first: LooseLine, { name }: LooseLine) {
   const last = first.name.slice(first.name.lastIndexOf(' ') + 1)
   const next = fold(name).replace(/ .*|(').*/, '$1')
@@ -36,7 +36,7 @@ export function joinWrappedNames(entries: Entry[]) {
   const startsWithValue = ({ details }: Entry) => details[0]!.values[0]!.isBeforeName
   const haveNamesFirst = !mostly(exams, startsWithValue)
 
-  /** 2 where the words show a wrap, 1 where only the first line's length does, and otherwise 0. */
+  /** Scores 2 where the words show a wrap, 1 where only the first line's length does, and otherwise 0. */
   function wraps(first?: LooseLine, second?: LooseLine) {
     if (!first || !second || (second.hasLead && hasLeads)) return 0
     if (goesOn(first, second)) return 2
