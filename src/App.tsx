@@ -54,26 +54,21 @@ export function App() {
 function BackgroundWork() {
   useEffect(() => void hide(), [])
 
-  const painted = useHasPainted()
-  useEffect(() => {
-    // Where a browser refuses the service worker, the app still works online.
-    if (painted) keepAppOffline(loadLazyScreens()).catch(() => undefined)
-  }, [painted])
-
-  useEffect(() => {
-    if (painted) removeSentFiles()
-  }, [painted])
-
   const degreeId = useRecord((state) => state.degreeId)
   useEffect(() => rememberDegree(degreeId), [degreeId])
 
-  const hasExams = useRecord((state) => state.degrees.some(({ exams }) => exams.length > 0))
-  useEffect(() => {
-    if (painted && hasExams) keepStorageQuietly()
-  }, [painted, hasExams])
-
   const language = useDeviceLanguage()
   useEffect(() => applyLanguage(language), [language])
+
+  const painted = useHasPainted()
+  const keepsStorage = useRecord((state) => painted && state.degrees.some(({ exams }) => exams.length > 0))
+  useEffect(() => void (keepsStorage && keepStorageQuietly()), [keepsStorage])
+  useEffect(() => {
+    if (!painted) return
+    // Where a browser refuses the service worker, the app still works online.
+    keepAppOffline(loadLazyScreens()).catch(() => undefined)
+    removeSentFiles()
+  }, [painted])
 
   return null
 }

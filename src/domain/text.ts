@@ -12,6 +12,8 @@ export const fold = (text: string) =>
 export const isBlank = (text: string) =>
   !/[^\s\p{Cc}\p{Cf}\p{Default_Ignorable_Code_Point}\u2800]/u.test(text)
 
+export const textOrNull = (text: string) => (isBlank(text) ? null : text.trim())
+
 export const trimmedOrNull = (text: string) => text.trim() || null
 
 /** Returns null for empty text and NaN for anything but digits, since `Number` also reads `1e1` and `0x12`. */

@@ -15,8 +15,11 @@ let isLeavingUnasked = false
 /** Navigates without the question, as after a save or a confirmed delete. A navigator asks its screens within the call. */
 export function leaveUnasked(navigate: () => void) {
   isLeavingUnasked = true
-  navigate()
-  isLeavingUnasked = false
+  try {
+    navigate()
+  } finally {
+    isLeavingUnasked = false
+  }
 }
 
 export function useClosePage() {

@@ -1,55 +1,45 @@
 import type { TFunction } from 'i18next'
-import { standingOf } from '@/domain/deadlines/progress'
+import { type Progress, standingOf } from '@/domain/deadlines/progress'
 import type { Consequence, GradeEffect, Occasion } from '@/domain/saving/gradeEffect'
 import { deadlineTitle } from './deadlineText'
 import { decimalText } from './figures'
-import { fullSentence, type Sentence, sentenceOf } from './sentence'
-import { assumptionText, verdictClause, verdictWords, withPointer } from './verdictText'
+import { fullSentence } from './sentence'
+import { assumptionText, pointerText, verdictClause, verdictWords } from './verdictText'
 
-function consequenceClause(
-  t: TFunction,
-  consequence: Consequence,
-  { forecast, plan, occasion }: GradeEffect
-): Sentence {
-  switch (consequence.kind) {
-    case 'deadline': {
-      const { progress } = consequence
-      const name = deadlineTitle(t, progress.deadline)
-      const standing = standingOf(progress)
-      return sentenceOf(
-        t(`effect.deadline.${standing === 'uncovered' && progress.daysLeft < 0 ? 'missed' : standing}`, {
-          name
-        })
-      )
-    }
-    case 'base':
-    case 'start': {
-      const { kind, before, after } = consequence
-      if (after === null) return sentenceOf(t('effect.noGrades'))
-      return sentenceOf(
-        t(`effect.${kind}.${before === after ? 'stays' : 'is'}`, { value: decimalText(t, after) })
-      )
-    }
+function deadlineClause(t: TFunction, progress: Progress) {
+  const standing = standingOf(progress)
+  const wording = standing === 'uncovered' && progress.daysLeft < 0 ? 'missed' : standing
+  return t(`effect.deadline.${wording}`, { name: deadlineTitle(t, progress.deadline) })
+}
+
+function consequenceClause(t: TFunction, consequence: Consequence, effect: GradeEffect, isChange: boolean) {
+  if (consequence.kind === 'deadline') return deadlineClause(t, consequence.progress)
+  if ('after' in consequence) {
+    const { kind, before, after } = consequence
+    if (after === null) return t('effect.noGrades')
+    return t(`effect.${kind}.${isChange && before === after ? 'stays' : 'is'}`, {
+      value: decimalText(t, after)
+    })
   }
 
-  const verdict = forecast!.verdict!
   const { kind } = consequence
-  const plain = verdictClause(t, verdict, forecast!, plan)
-  const clause = occasion === 'whatIf' ? plain : withPointer(t, plain, forecast!)
+  const { plan } = effect
+  const forecast = effect.forecast!
+  const verdict = forecast.verdict!
+  const clause =
+    verdictClause(t, verdict, forecast, plan) + (effect.occasion === 'whatIf' ? '' : pointerText(t, verdict))
   if (kind === 'verdict') return clause
-  const goal = verdict.goal === 'lode' ? 'lode' : 'mark'
-  const words = verdictWords(t, verdict, forecast!, plan)
-  const change = t(`effect.goal.${goal}.${kind}`, words)
-  if (kind === 'keeps' || kind === 'risks') return { ...clause, lead: `${change}: ${clause.lead}` }
-  const reason = t(`effect.reason.${forecast!.open ? kind : 'final'}`, words)
-  return sentenceOf(`${change}: ${reason}${assumptionText(t, forecast!, plan)}`)
+  const words = verdictWords(t, verdict, forecast, plan)
+  const change = t(`effect.goal.${verdict.goal === 'lode' ? 'lode' : 'mark'}.${kind}`, words)
+  if (kind === 'keeps' || kind === 'risks') return `${change}: ${clause}`
+  return `${change}: ${t(`effect.reason.${forecast.open ? kind : 'final'}`, words)}${assumptionText(t, forecast, plan)}`
 }
 
 /** Without an `occasion`, the sentences describe the record as it stands. */
 export const effectSentences = (t: TFunction, effect: GradeEffect, occasion?: Occasion) =>
   effect.consequences.map((consequence, index) =>
     fullSentence(
-      consequenceClause(t, consequence, effect),
-      occasion && t(index === 0 ? `effect.prefix.${occasion}` : 'effect.prefix.second')
+      consequenceClause(t, consequence, effect, !!occasion),
+      occasion && t(`effect.prefix.${index === 0 ? occasion : 'second'}`)
     )
   )

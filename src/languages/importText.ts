@@ -33,7 +33,7 @@ export const columnsText = (t: TFunction, columns: readonly Meaning[]) =>
 
 /** `asTitle` names it as the export's header does, for a file that has such titles. */
 const faultyColumnText = (t: TFunction, column: Column, asTitle: boolean) =>
-  t(`import.column.${column}`, { context: asTitle ? 'title' : undefined })
+  asTitle && column.includes('_') ? column : columnText(t, column)
 
 export const missingColumnsText = (t: TFunction, columns: readonly Column[], asTitles: boolean) =>
   t('import.fillIn.missing', {

@@ -8,7 +8,7 @@ import type { Plan } from '@/domain/graduation/plan'
 import type { Verdict } from '@/domain/graduation/verdict'
 import { decimalText } from './figures'
 import { amountText, pointsText } from './graduationText'
-import { FIGURE_MARK, fullSentence, type Sentence, sentenceOf } from './sentence'
+import { fullSentence, markedFigure } from './sentence'
 
 /** Names the open exams: "in Reti", or "in the 63 credits left". */
 function whereText(t: TFunction, { open, credits }: Forecast, rules: CourseRules) {
@@ -66,22 +66,20 @@ export function verdictClause(t: TFunction, verdict: Verdict, forecast: Forecast
   const [wording, figure] = wordingOf(t, verdict, plan.rules)
   const words = {
     ...verdictWords(t, verdict, forecast, plan),
-    figure: FIGURE_MARK,
+    figure: markedFigure(figure),
     count: verdict.pointsShort
   }
-  return sentenceOf(t(`verdict.clause.${wording}`, words) + assumptionText(t, forecast, plan), figure)
+  return t(`verdict.clause.${wording}`, words) + assumptionText(t, forecast, plan)
 }
 
 /** A grade in each exam says nothing of unequal ones, so outside What if such a clause points there. */
-export const withPointer = (t: TFunction, clause: Sentence, { verdict }: Forecast): Sentence =>
-  verdict?.wholeGrade?.isForOneExam === false
-    ? { ...clause, tail: clause.tail + t('verdict.unequal') }
-    : clause
+export const pointerText = (t: TFunction, { wholeGrade }: Verdict) =>
+  wholeGrade?.isForOneExam === false ? t('verdict.unequal') : ''
 
 export const verdictSentence = (t: TFunction, forecast: Forecast, plan: Plan) =>
   forecast.verdict
-    ? fullSentence(withPointer(t, verdictClause(t, forecast.verdict, forecast, plan), forecast))
-    : sentenceOf(t('verdict.empty'))
+    ? fullSentence(verdictClause(t, forecast.verdict, forecast, plan) + pointerText(t, forecast.verdict))
+    : t('verdict.empty')
 
 /** It stands with the verdict, which may be wrong for as long as the credits do not add up. */
 export function creditsWarning(t: TFunction, { surplus, required, ungradedExcess }: DegreeCredits) {

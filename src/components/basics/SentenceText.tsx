@@ -1,9 +1,10 @@
-import type { Sentence } from '@/languages/sentence'
+import { sentenceParts } from '@/languages/sentence'
 import { AppText, type AppTextProps } from './AppText'
 
-type Props = AppTextProps & { sentence: Sentence; figureID?: string }
+type Props = AppTextProps & { sentence: string; figureID?: string }
 
-export function SentenceText({ sentence: { lead, figure, tail }, figureID, font, color, ...text }: Props) {
+export function SentenceText({ sentence, figureID, font, color, ...text }: Props) {
+  const { lead, figure, tail } = sentenceParts(sentence)
   return (
     <AppText {...text} font={font} color={color}>
       {lead}

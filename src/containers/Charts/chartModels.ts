@@ -2,12 +2,11 @@ import type { TFunction } from 'i18next'
 import type { CareerPoint, ChartSeries } from '@/domain/exams/chartSeries'
 import { type Exam, EXAM_TYPES, GRADE_RANGE, isInAverage } from '@/domain/exams/exam'
 import { DEGREE_SCALE, type Hundredths } from '@/domain/exams/statistics'
+import type { Range } from '@/domain/validation'
 import { decimalText } from '@/languages/figures'
 
 export const CHARTS = ['career', 'grades', 'years', 'types', 'averages', 'base'] as const
 export type ChartName = (typeof CHARTS)[number]
-
-export type Range = { min: number; max: number }
 
 type Bar = { value: number; text: string }
 
@@ -77,41 +76,27 @@ const LINES = {
   base: { figure: 'weightedBase', overTime: true, withGrades: false, fullMarks: DEGREE_SCALE }
 } as const
 
-export function chartModel(
-  t: TFunction,
-  name: ChartName,
-  { career, grades, years, types }: ChartSeries
-): BarModel | LineModel | null {
-  switch (name) {
-    case 'career':
-    case 'base': {
-      // An exam without a date has no place on a time axis, so then all of them stand in their order.
-      const overTime = LINES[name].overTime && !career.some(({ exam }) => exam.dateUnknown)
-      return career.length > 0 ? { kind: 'line', ...LINES[name], overTime, points: career } : null
-    }
-    case 'averages':
-      return career.length > 0 ? meanBars(t, years) : null
-    case 'grades':
-      return countBars(
-        t,
-        t('form.grade'),
-        grades.map((grade) => ({ ...grade, name: `${t('form.grade')} ${grade.label}` }))
-      )
-    case 'years':
-      return countBars(
-        t,
-        t('form.courseYear'),
-        years.map(({ courseYear, exams }) => ({ ...yearNames(t, courseYear), exams }))
-      )
-    case 'types':
-      return countBars(
-        t,
-        t('form.examType'),
-        EXAM_TYPES.map((type) => ({
-          label: t(`examType.${type}`),
-          name: t(`examType.${type}`),
-          exams: types[type]
-        }))
-      )
+export function chartModel(t: TFunction, name: ChartName, series: ChartSeries): BarModel | LineModel | null {
+  const { career, grades, years, types } = series
+  if (name === 'grades') {
+    const groups = grades.map((grade) => ({ ...grade, name: `${t('form.grade')} ${grade.label}` }))
+    return countBars(t, t('form.grade'), groups)
   }
+  if (name === 'years') {
+    const groups = years.map(({ courseYear, exams }) => ({ ...yearNames(t, courseYear), exams }))
+    return countBars(t, t('form.courseYear'), groups)
+  }
+  if (name === 'types') {
+    const groups = EXAM_TYPES.map((type) => ({
+      label: t(`examType.${type}`),
+      name: t(`examType.${type}`),
+      exams: types[type]
+    }))
+    return countBars(t, t('form.examType'), groups)
+  }
+  if (career.length === 0) return null
+  if (name === 'averages') return meanBars(t, years)
+  // An exam without a date has no place on a time axis, so then all of them stand in their order.
+  const overTime = LINES[name].overTime && !career.some(({ exam }) => exam.dateUnknown)
+  return { kind: 'line', ...LINES[name], overTime, points: career }
 }

@@ -9,7 +9,7 @@ import {
   DEADLINE_NAME_MAX_LENGTH,
   deadlineSchema
 } from '@/domain/deadlines/deadline'
-import { isBlank, numberText, readWholeNumber } from '@/domain/text'
+import { numberText, readWholeNumber, textOrNull } from '@/domain/text'
 import { type ErrorCode, validate } from '@/domain/validation'
 import { useDraftForm } from '@/hooks/useDraftForm'
 import { newId, record } from '@/store/record'
@@ -29,7 +29,7 @@ const readDraft = (id: string, draft: Draft) => ({
   ...draft,
   credits: readWholeNumber(draft.credits),
   from: draft.from || null,
-  name: isBlank(draft.name) ? null : draft.name.trim()
+  name: textOrNull(draft.name)
 })
 
 function errorText(t: TFunction, field: keyof Draft, code: ErrorCode) {

@@ -11,6 +11,7 @@ import { openQuestion } from '@/domain/graduation/forecast'
 import { FieldFocus } from '@/hooks/fieldFocus'
 import { useReturnToTab } from '@/hooks/useReturnToTab'
 import { pointsText } from '@/languages/graduationText'
+import { markedFigure, sentenceParts } from '@/languages/sentence'
 import { verdictSentence } from '@/languages/verdictText'
 import { space, useTextWidth } from '@/theme'
 import { FigureDetails } from './components/FigureDetails'
@@ -35,8 +36,8 @@ export function Graduation() {
   const missing = t(question ? `graduation.ask.${question}` : 'verdict.empty')
   const sentence = verdict
     ? verdictSentence(t, forecast, plan)
-    : { lead: start.label, figure: start.text, tail: missing }
-  const leading = verdict ? verdictFigure(t, verdict, sentence.figure) : start
+    : start.label + markedFigure(start.text) + missing
+  const leading = verdict ? verdictFigure(t, verdict, sentenceParts(sentence).figure) : start
   const others = verdict ? [mean, start, ...rangeFigures(t, forecast)] : [mean]
   const details = [leading, ...others].find(({ name }) => name === explained)
   const figureStyle = { flexBasis: useTextWidth(100), minWidth: '45%', gap: space.line } as const

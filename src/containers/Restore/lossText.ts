@@ -9,24 +9,23 @@ import { resultText } from '@/languages/examText'
 import { pointsText } from '@/languages/graduationText'
 import { plannedDetails } from '@/languages/plannedText'
 
-function detailText(t: TFunction, { degree, field }: LostDetail): [label: string, value: string] {
-  const { plan, profile } = degree
+function detailOf(t: TFunction, { degree: { plan, profile }, field }: LostDetail) {
   switch (field) {
     case 'rules':
-      return [t('restore.detail.rules'), t('restore.ownRules', { count: ownRules(plan.rules).length })]
+      return { name: t('rules.title'), value: t('restore.ownRules', { count: ownRules(plan.rules).length }) }
     case 'finished':
-      return [t('degrees.mark'), markText(t, plan.finished!)]
+      return { name: t('degrees.mark'), value: markText(t, plan.finished!) }
     case 'goal':
     case 'thesisPoints':
     case 'bonusPoints':
     case 'ungradedTotal':
-      return [t(`restore.detail.${field}`), pointsText(t, plan[field])]
+      return { name: t(`graduation.${field}`), value: pointsText(t, plan[field]) }
     case 'gender':
-      return [t('profile.field.gender'), t(`profile.gender.${profile.gender!}`)]
+      return { name: t('profile.field.gender'), value: t(`profile.gender.${profile.gender!}`) }
     case 'degreeType':
-      return [t('profile.field.degreeType'), t(`profile.degreeType.${profile.degreeType!}`)]
+      return { name: t('profile.field.degreeType'), value: t(`profile.degreeType.${profile.degreeType!}`) }
     default:
-      return [t(`profile.field.${field}`), String(profile[field])]
+      return { name: t(`profile.field.${field}`), value: String(profile[field]) }
   }
 }
 
@@ -49,9 +48,8 @@ export function lossGroups(t: TFunction, record: Degrees, { exams, planned, dead
       items: allDeadlines.map((item) => ({ name: deadlineTitle(t, item), value: dayText(t, item.by) }))
     },
     ...record.map(({ id }) => {
-      const texts = details.filter(({ degree }) => degree.id === id).map((lost) => detailText(t, lost))
-      const title = t('restore.details', { count: texts.length })
-      const items = texts.map(([name, value]) => ({ name, value }))
+      const items = details.filter(({ degree }) => degree.id === id).map((lost) => detailOf(t, lost))
+      const title = t('restore.details', { count: items.length })
       return { title: record.length > 1 ? `${degreeName(t, record, id)}: ${title}` : title, items }
     })
   ].filter(({ items }) => items.length > 0)

@@ -1,14 +1,6 @@
 import { COURSE_YEARS, type Exam, type ExamType, GRADE_RANGE, gradeText, isInAverage } from './exam'
 import { oldestFirst } from './examOrder'
-import {
-  countInto,
-  emptySums,
-  type Hundredths,
-  type Stats,
-  statsOf,
-  weightedBaseOf,
-  weightedMeanOf
-} from './statistics'
+import { countInto, emptySums, type Hundredths, statsOf, weightedBaseOf, weightedMeanOf } from './statistics'
 
 export type CareerPoint = {
   exam: Exam & { grade: number }
@@ -16,25 +8,17 @@ export type CareerPoint = {
   weightedBase: Hundredths
 }
 
-/** Every list of exams is oldest first. */
-export type ChartSeries = {
-  career: CareerPoint[]
-  grades: { label: string; exams: Exam[] }[]
-  /** They cover every course year up to the last one in use, and at least the first three. */
-  years: { courseYear: number; exams: Exam[]; stats: Stats }[]
-  types: Record<ExamType, Exam[]>
-}
-
 const FEWEST_YEARS = 3
 
-export function chartSeriesOf(exams: readonly Exam[]): ChartSeries {
+/** Every list of exams is oldest first. The years go up to the last one in use. */
+export function chartSeriesOf(exams: readonly Exam[]) {
   const { min, max } = GRADE_RANGE
-  const grades: ChartSeries['grades'] = Array.from({ length: max - min + 2 }, (_, step) => ({
+  const grades = Array.from({ length: max - min + 2 }, (_, step) => ({
     label: gradeText(Math.min(min + step, max), min + step > max),
-    exams: []
+    exams: [] as Exam[]
   }))
   const years = COURSE_YEARS.map((courseYear) => ({ courseYear, exams: [] as Exam[] }))
-  const types: ChartSeries['types'] = { mandatory: [], elective: [], other: [] }
+  const types: Record<ExamType, Exam[]> = { mandatory: [], elective: [], other: [] }
   const career: CareerPoint[] = []
   const running = emptySums()
   let lastYear = FEWEST_YEARS
@@ -60,3 +44,5 @@ export function chartSeriesOf(exams: readonly Exam[]): ChartSeries {
     types
   }
 }
+
+export type ChartSeries = ReturnType<typeof chartSeriesOf>

@@ -8,20 +8,13 @@ import { nextSittingSchema, sittingAfter, unansweredDay } from './sittings'
 
 export type Outcome = 'waiting' | 'part' | 'refused' | 'failed' | 'skipped'
 
-export type SittingDraft = {
-  outcome: Outcome
-  part: string
-  grade: string
-  lode: boolean
-  date: string
-  next: string
-}
+export type SittingDraft = ReturnType<typeof sittingDraftOf>
 
 /** A sitting that the student did not take has no date, and is no attempt. */
 type Sitting = Partial<Attempt> & { next: CalendarDay | null }
 
 /** A sitting that is still ahead is proposed as the next one, unless it is the one that the student will not take. */
-export function sittingDraftOf(exam: PlannedExam, outcome: Outcome, today: CalendarDay): SittingDraft {
+export function sittingDraftOf(exam: PlannedExam, outcome: Outcome, today: CalendarDay) {
   const date = unansweredDay(exam, today) ?? today
   const next = outcome === 'skipped' ? null : sittingAfter(exam, date)
   return { outcome, part: '', grade: '', lode: false, date, next: next ?? '' }

@@ -1,4 +1,4 @@
-import { isBlank, numberText, readWholeNumber } from '../text'
+import { numberText, readWholeNumber, textOrNull } from '../text'
 import { type ProfileDetails, usualCredits } from './profile'
 
 export type TypedProfileField = Exclude<keyof ProfileDetails, 'gender' | 'degreeType'>
@@ -23,16 +23,14 @@ export const profileDraftOf = (profile: ProfileDetails): ProfileDraft => ({
   filledInCredits: numberText(usualCredits(profile.degreeType))
 })
 
-const readText = (text: string) => (isBlank(text) ? null : text.trim())
-
 export const readProfileDraft = (draft: ProfileDraft): ProfileDetails => ({
   gender: draft.gender,
   degreeType: draft.degreeType,
-  firstName: readText(draft.firstName),
-  surname: readText(draft.surname),
-  studentId: readText(draft.studentId),
-  university: readText(draft.university),
-  faculty: readText(draft.faculty),
+  firstName: textOrNull(draft.firstName),
+  surname: textOrNull(draft.surname),
+  studentId: textOrNull(draft.studentId),
+  university: textOrNull(draft.university),
+  faculty: textOrNull(draft.faculty),
   enrolmentYear: readWholeNumber(draft.enrolmentYear),
   requiredCredits: readWholeNumber(draft.requiredCredits)
 })

@@ -123,3 +123,15 @@ test('credits outside the average that pass the student’s answer are told with
     expect.stringMatching(/^6 credits outside the average/)
   ])
 })
+
+test('with no grade tried, What if says what the base is, and not that it stays', () => {
+  const side = { exams, plan: aPlan({ planned: [reti] }) }
+  const effect = gradeEffectOf({
+    occasion: 'whatIf',
+    before: side,
+    after: side,
+    requiredCredits: null,
+    today
+  })
+  expect(effectSentences(i18n.t, effect)).toEqual([expect.stringMatching(/^Your degree base is [\d.]+\.$/)])
+})

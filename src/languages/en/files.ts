@@ -42,13 +42,6 @@ export const files = {
     deadlines_other: '{{count}} deadlines would be lost or changed',
     details_one: '{{count}} detail would be lost or changed',
     details_other: '{{count}} details would be lost or changed',
-    detail: {
-      rules: 'Course rules',
-      goal: 'Goal',
-      thesisPoints: 'Thesis points',
-      bonusPoints: 'Bonus points',
-      ungradedTotal: 'Credits without a grade'
-    },
     ownRules_one: '{{count}} rule',
     ownRules_other: '{{count}} rules',
     replacesNothing: 'The app is empty, so nothing is replaced.',

@@ -42,13 +42,6 @@ export const files = {
     deadlines_other: '{{count}} scadenze andrebbero perse o cambierebbero',
     details_one: '{{count}} dato andrebbe perso o cambierebbe',
     details_other: '{{count}} dati andrebbero persi o cambierebbero',
-    detail: {
-      rules: 'Regole del corso',
-      goal: 'Obiettivo',
-      thesisPoints: 'Punti tesi',
-      bonusPoints: 'Punti bonus',
-      ungradedTotal: 'CFU senza voto'
-    },
     ownRules_one: '{{count}} regola',
     ownRules_other: '{{count}} regole',
     replacesNothing: 'L’app è vuota, quindi non viene sostituito nulla.',

@@ -9,14 +9,7 @@ export const MAX_VERSIONS = 5
 
 export type VersionReason = 'restore' | 'replaceAll' | 'diverged'
 
-export type EarlierVersion = {
-  key: string
-  serial: number
-  replacedAt: string
-  reason: VersionReason
-  examCount: number
-  isDismissed: boolean
-}
+export type EarlierVersion = ReturnType<typeof versionsAmong>[number]
 
 /** An earlier version is restored as a backup is. It is no file, so it brings the `backupLog` that it had. */
 export type Restorable = Backup & { versionKey?: string; backupLog?: BackupLog }
@@ -25,7 +18,7 @@ export type Restorable = Backup & { versionKey?: string; backupLog?: BackupLog }
 const KEY = /^earlier_(\d+)_(\d+)_(restore|replaceAll|diverged)_(\d+)$/
 const DISMISSED = '_dismissed'
 
-function versionsAmong(keys: readonly string[]): EarlierVersion[] {
+function versionsAmong(keys: readonly string[]) {
   const matches = keys.map((key) => KEY.exec(key)).filter((match) => match !== null)
   const versions = matches.map(([key, serial, time, reason, examCount]) => ({
     key,

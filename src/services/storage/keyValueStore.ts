@@ -1,11 +1,8 @@
+import type { AsyncStorageStatic } from '@react-native-async-storage/async-storage'
+
 export type StoredText = string | null
 
-export type KeyValueStore = {
-  getItem(key: string): Promise<StoredText>
-  setItem(key: string, text: string): Promise<void>
-  removeItem(key: string): Promise<void>
-  getAllKeys(): Promise<readonly string[]>
-}
+export type KeyValueStore = Pick<AsyncStorageStatic, 'getItem' | 'setItem' | 'removeItem' | 'getAllKeys'>
 
 export type TextStore = {
   keys(): Promise<readonly string[]>

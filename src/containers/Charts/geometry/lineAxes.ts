@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next'
+import type { Range } from '@/domain/validation'
 import { dateText } from '@/languages/dates'
-import type { Range } from '../chartModels'
 import {
   areApart,
   AXIS_ROOM,
@@ -8,7 +8,6 @@ import {
   type Label,
   LABEL_SIZE,
   labelUnder,
-  type uprightAxis,
   widest,
   widthOf,
   withoutCrowding
@@ -20,7 +19,6 @@ type Axis = { x: (value: number) => number; marks: number[]; labels: Label[]; he
 /** This is room for a year under the first or last tick. */
 const INSET = widthOf('2024') / 2
 const LINE_HEIGHT = 1.3 * LABEL_SIZE
-const TICK_LENGTH = 4
 const DAY_MS = 24 * 60 * 60 * 1000
 
 /** The ends stand far enough inside the drawing for their labels to be whole. */
@@ -88,19 +86,3 @@ export function dateAxis(t: TFunction, range: Range, left: number, frame: Frame)
   }
   return { ...axis, labels: withoutCrowding(axis.labels) }
 }
-
-export const withAxes = (
-  frame: Frame,
-  { labels, grid, baseline }: ReturnType<typeof uprightAxis>,
-  axis: Axis
-) => ({
-  ...frame,
-  height: axis.height,
-  grid,
-  axis: [
-    baseline,
-    ...axis.marks.map((x) => ({ x1: x, x2: x, y1: frame.base, y2: frame.base + TICK_LENGTH }))
-  ],
-  labels: [...labels, ...axis.labels],
-  along: 'x' as const
-})

@@ -1,11 +1,12 @@
 import type { TFunction } from 'i18next'
 import { noonOf } from '@/domain/calendarDay'
 import type { LineModel } from '../chartModels'
-import { dateAxis, sequenceAxis, withAxes } from './lineAxes'
+import { dateAxis, sequenceAxis } from './lineAxes'
 import { type Frame, type LinePlot, type Point, uprightAxis } from './plot'
 import { rangeOf } from './scales'
 
 const MOST_DOTS = 45
+const TICK_LENGTH = 4
 const DOT_SPACING = 4
 /** This is half the size of a touch target, in points on the screen. */
 const DOT_REACH = 22
@@ -27,19 +28,15 @@ function visibleDots(dots: Point[]) {
   )
 }
 
-export function linePlot(
-  t: TFunction,
-  { points, figure, overTime, withGrades, fullMarks }: LineModel,
-  frame: Frame
-): LinePlot {
+export function linePlot(t: TFunction, model: LineModel, frame: Frame): LinePlot {
+  const { points, figure, overTime, withGrades, fullMarks } = model
   const values = points.map((point) => point[figure] / 100)
   const grades = withGrades ? points.map(({ exam }) => exam.grade) : []
   const { min, max } = rangeOf(values.concat(grades))
   // A flat line still needs an axis around it.
   const margin = min === max ? 1 : 0
   const range = { min: min - margin, max: Math.min(fullMarks, max + margin) }
-  const upright = uprightAxis(range, frame)
-  const { y, left } = upright
+  const { y, left, labels, grid, baseline } = uprightAxis(range, frame)
 
   const positions = points.map(({ exam }, index) => (overTime ? noonOf(exam.date).getTime() : index + 1))
   const axis = overTime
@@ -49,7 +46,15 @@ export function linePlot(
   const gradeStops = grades.map((grade, index) => ({ x: stops[index]!.x, y: y(grade) }))
 
   return {
-    ...withAxes(frame, upright, axis),
+    ...frame,
+    height: axis.height,
+    grid,
+    axis: [
+      baseline,
+      ...axis.marks.map((x) => ({ x1: x, x2: x, y1: frame.base, y2: frame.base + TICK_LENGTH }))
+    ],
+    labels: [...labels, ...axis.labels],
+    along: 'x',
     stops,
     line: visibleLine(stops),
     // Beside the grades' dots, a second set would be mistaken for them.

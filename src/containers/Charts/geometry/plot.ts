@@ -1,5 +1,5 @@
+import type { Range } from '@/domain/validation'
 import type { ColorName } from '@/theme'
-import type { Range } from '../chartModels'
 import { linearScale, rangeOf, roundTicks } from './scales'
 
 // A plot is plain geometry, so that one component draws every chart and one finds what was touched.

@@ -1,4 +1,4 @@
-import type { Range } from '../chartModels'
+import type { Range } from '@/domain/validation'
 
 const MOST_INTERVALS = 6
 

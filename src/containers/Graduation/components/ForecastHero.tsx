@@ -4,21 +4,17 @@ import { Tappable } from '@/components/basics/Tappable'
 import { Hero } from '@/components/layout/Boxes'
 import type { DegreeCredits } from '@/domain/graduation/degreeCredits'
 import { useAnnouncement } from '@/hooks/useAnnouncement'
-import { type Sentence, sentenceText } from '@/languages/sentence'
+import { sentenceParts, sentenceText } from '@/languages/sentence'
 import { creditsWarning } from '@/languages/verdictText'
 import { useTextScale } from '@/theme'
 import type { FigureName } from '../figures'
 import { CreditsAccount } from './CreditsAccount'
 
-type Props = {
-  name: FigureName
-  sentence: Sentence
-  credits: DegreeCredits | null
-  onExplain: () => void
-}
+type Props = { name: FigureName; sentence: string; credits: DegreeCredits | null; onExplain: () => void }
 
 export function ForecastHero({ name, sentence, credits, onExplain }: Props) {
   const { t } = useTranslation()
+  const { lead, figure, tail } = sentenceParts(sentence)
   const warning = credits && creditsWarning(t, credits)
   // This leaves room for two lines, so that a shorter sentence does not move the controls below.
   const minHeight = 36 * useTextScale()
@@ -32,13 +28,13 @@ export function ForecastHero({ name, sentence, credits, onExplain }: Props) {
         onPress={onExplain}
       >
         <AppText font="control" color="onPrimary">
-          {sentence.lead}
+          {lead}
         </AppText>
         <AppText testID={`graduation-${name}`} font="hero" color="onPrimary">
-          {sentence.figure}
+          {figure}
         </AppText>
         <AppText font="control" color="onPrimary" style={{ minHeight }}>
-          {sentence.tail.trimStart()}
+          {tail.trimStart()}
         </AppText>
       </Tappable>
       {warning && (

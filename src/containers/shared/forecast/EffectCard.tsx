@@ -43,9 +43,9 @@ export function EffectCard({ occasion, before, after, requiredCredits, style, ch
           </AppText>
         </AppText>
       </WrappingRow>
-      {sentences.map((sentence) => (
+      {sentences.map((sentence, index) => (
         <SentenceText
-          key={sentence.lead}
+          key={index}
           testID="effect-sentence"
           font="label"
           sentence={sentence}
