@@ -16,12 +16,18 @@ const readDraft = (draft: Draft) =>
     ? { date: draft.date, mark: MARK_RANGE.max, lode: true }
     : { date: draft.date, mark: readWholeNumber(draft.mark), lode: draft.lode && isTopMark(draft) }
 
-export const useFinishForm = (saved: Finish | null, store: (finish: Finish) => Promise<unknown>) =>
-  useDraftForm<Draft, Finish>({
-    initial: { lode: false, date: useToday(), ...saved, mark: numberText(saved?.mark ?? null) },
+export function useFinishForm(saved: Finish | null, store: (finish: Finish) => Promise<unknown>) {
+  const today = useToday()
+  return useDraftForm<Draft, Finish>({
+    initial: {
+      mark: numberText(saved?.mark ?? null),
+      lode: saved?.lode ?? false,
+      date: saved?.date ?? today
+    },
     validate: (draft) =>
       validate(finishSchema, readDraft(draft), inputContext(new Date(), saved ?? undefined)),
     errorText: (t, field, code) =>
       field === 'date' ? examErrorText(t, field, code) : t('degrees.errors.mark', MARK_RANGE),
     store
   })
+}
