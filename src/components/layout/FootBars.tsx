@@ -1,13 +1,13 @@
 import { useIsFocused } from '@react-navigation/native'
 import { type ReactNode, useEffect, useState } from 'react'
 import { StyleSheet, View, type ViewProps } from 'react-native'
-import { useToast } from '@/hooks/useToast'
+import { useToastFloor } from '@/hooks/useToast'
 import { colors, space } from '@/theme'
 import { ButtonRow } from '../basics/Button'
 import { Announcement } from '../feedback/Announcement'
 import { surfaces } from './Boxes'
 
-const raiseToasts = (by: number) => useToast.setState(({ floor }) => ({ floor: floor + by }))
+const raiseToasts = (by: number) => useToastFloor.setState((floor) => floor + by)
 
 /** Toasts stand above this bar while its screen is shown. */
 export function ToastFloor(view: ViewProps) {

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import Toast, { type ToastConfigParams } from 'react-native-toast-message'
 import { useHasPainted } from '@/hooks/useHasPainted'
-import { clearToast, useToast } from '@/hooks/useToast'
+import { useToastFloor } from '@/hooks/useToast'
 import { colors, floatingShadow, radii, sizes, space } from '@/theme'
 import { Caption } from '../basics/AppText'
 import { Announcement } from '../feedback/Announcement'
@@ -29,23 +29,20 @@ let toastsShown = 0
 
 /** Good news passes by itself. Anything else waits for the student's next action. */
 export function showToast(kind: Kind, message: string, detail?: string) {
-  const serial = ++toastsShown
-  useToast.setState({ serial })
   Toast.show({
     type: kind,
     text1: message,
     text2: detail,
     autoHide: isGoodNews(kind),
     visibilityTime: SUCCESS_MS,
-    onHide: clearToast,
-    props: { serial }
+    props: { serial: ++toastsShown }
   })
 }
 
 type BodyProps = ToastConfigParams<{ serial: number }>
 
 function ToastBody({ type, text1 = '', text2 }: BodyProps) {
-  const marginBottom = useSafeAreaInsets().bottom + useToast(({ floor }) => floor) + space.small
+  const marginBottom = useSafeAreaInsets().bottom + useToastFloor() + space.small
   const { ink, panel } = KINDS[type as Kind]
   return (
     <View style={styles.row}>
@@ -78,13 +75,8 @@ function ToastBody({ type, text1 = '', text2 }: BodyProps) {
   )
 }
 
-function CurrentToast(toast: BodyProps) {
-  const { serial } = toast.props
-  // The key has a repeated message announced again.
-  return useToast((shown) => shown.serial === serial) && <ToastBody key={serial} {...toast} />
-}
-
-const renderToast = (toast: BodyProps) => <CurrentToast {...toast} />
+// The key has a repeated message announced again.
+const renderToast = (toast: BodyProps) => toast.isVisible && <ToastBody key={toast.props.serial} {...toast} />
 const config = Object.fromEntries(Object.keys(KINDS).map((kind) => [kind, renderToast]))
 
 export function Toasts() {
