@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native'
 import { TurboModuleRegistry } from 'react-native'
-import { fire, onAndroid, row, startOnThreeExams, stored, tap } from './support/phone'
+import { fire, onAndroid, row, startOnThreeExams, stored, tap, wait } from './support/phone'
 
 const androidDialog = TurboModuleRegistry.getEnforcing('RNCDatePicker')
 
@@ -55,4 +55,12 @@ test('a day past the limit is refused, should a picker let it through', async ()
   await answerPicker(new Date(2025, 2, 12, 0, 15))
   expect(await savedDate()).toBe('2024-06-14')
   expect(screen.getByTestId('error-date')).toBeOnTheScreen()
+})
+
+test('the picker reaches a stored day that is ahead of the clock', async () => {
+  await tap('go-back')
+  await wait(1000)
+  jest.setSystemTime(new Date(2024, 0, 1, 12))
+  await fire(row('Fisica I'), 'press')
+  expect((await answerPicker()).maximumDate).toBe(new Date(2024, 5, 14, 23, 59, 59).getTime())
 })

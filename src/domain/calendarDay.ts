@@ -33,9 +33,6 @@ export function isCalendarDay(value: unknown): value is CalendarDay {
 
 export const dayAfter = (day: CalendarDay) => dayOf(new Date(noonOf(day).getTime() + DAY_MS))
 
-export const latestDayFrom = (now: Date) =>
-  dayOf(new Date(now.getFullYear(), now.getMonth(), now.getDate() + 1, 12))
-
 /** It counts in UTC, where every day has 24 hours, and is negative if `to` comes first. */
 export const daysBetween = (from: CalendarDay, to: CalendarDay) =>
   (Date.parse(to) - Date.parse(from)) / DAY_MS

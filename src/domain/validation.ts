@@ -1,5 +1,5 @@
 import { boolean, mixed, number, type Schema, string, type TestConfig, ValidationError } from 'yup'
-import { type CalendarDay, EARLIEST_DAY, isCalendarDay, LAST_DAY, latestDayFrom } from './calendarDay'
+import { type CalendarDay, dayAfter, dayOf, EARLIEST_DAY, isCalendarDay, LAST_DAY } from './calendarDay'
 
 /** Each rule's yup message is one of these, so that a screen can word it. */
 export type ErrorCode =
@@ -16,7 +16,7 @@ export type Range = { min: number; max: number }
 export type InputContext = { latestDay: CalendarDay; currentYear: number; saved?: Record<string, unknown> }
 
 export const inputContext = (now: Date, saved?: InputContext['saved']): InputContext => ({
-  latestDay: latestDayFrom(now),
+  latestDay: dayAfter(dayOf(now)),
   currentYear: now.getFullYear(),
   saved
 })

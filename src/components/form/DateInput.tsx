@@ -1,8 +1,9 @@
+import { useToday } from '@/hooks/useToday'
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Keyboard, Platform, StyleSheet } from 'react-native'
-import { type CalendarDay, dayOf, EARLIEST_DAY, noonOf } from '@/domain/calendarDay'
+import { type CalendarDay, dayAfter, dayOf, EARLIEST_DAY, noonOf } from '@/domain/calendarDay'
 import { dayText } from '@/languages/dates'
 import { colors, sizes } from '@/theme'
 import { AppText } from '../basics/AppText'
@@ -16,26 +17,27 @@ import { IosCalendar } from './IosCalendar'
 export type DateInputProps = FieldProps & {
   value: CalendarDay
   earliestDay?: CalendarDay
-  latestDay: CalendarDay
+  /** It is tomorrow, unless it is given. */
+  latestDay?: CalendarDay
   onChangeText: (day: CalendarDay) => void
   onBlur: () => void
 }
 
 /** Uses the system's date picker: a dialog on Android, and on iOS the compact control or, while empty, a calendar. */
 export function DateInput(props: DateInputProps) {
-  const { field, label, value: day, earliestDay = EARLIEST_DAY, latestDay, onChangeText: onChange } = props
+  const today = useToday()
+  const { field, label, value: day, earliestDay = EARLIEST_DAY, latestDay = dayAfter(today) } = props
   const { t } = useTranslation()
   const [isChoosing, setIsChoosing] = useState(false)
   const testID = `field-${field}`
-  const today = dayOf(new Date())
   const shownDay = day || (today < earliestDay ? earliestDay : today)
   const picker = {
     mode: 'date' as const,
     value: noonOf(shownDay),
     // A picker moves a day that is out of its range without reporting it, and would show one that the form does not hold.
     minimumDate: new Date(noonOf(shownDay < earliestDay ? shownDay : earliestDay).setHours(0)),
-    maximumDate: new Date(noonOf(latestDay).setHours(23, 59, 59)),
-    onValueChange: (_event: unknown, date: Date) => onChange(dayOf(date))
+    maximumDate: new Date(noonOf(shownDay > latestDay ? shownDay : latestDay).setHours(23, 59, 59)),
+    onValueChange: (_event: unknown, date: Date) => props.onChangeText(dayOf(date))
   }
   const iosPicker = {
     ...picker,
@@ -65,7 +67,7 @@ export function DateInput(props: DateInputProps) {
 
   function confirm(date: Date) {
     setIsChoosing(false)
-    onChange(dayOf(date))
+    props.onChangeText(dayOf(date))
   }
 
   const text = day ? dayText(t, day) : t('form.noDate')

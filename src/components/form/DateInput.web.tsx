@@ -1,21 +1,14 @@
+import { useToday } from '@/hooks/useToday'
 import { type CSSProperties, type SyntheticEvent, use, useLayoutEffect, useRef } from 'react'
-import { EARLIEST_DAY, UNREADABLE_DAY } from '@/domain/calendarDay'
+import { dayAfter, EARLIEST_DAY, UNREADABLE_DAY } from '@/domain/calendarDay'
 import { FieldFocusContext } from '@/hooks/fieldFocus'
 import { colors, fonts, radii, sizes, space, systemFontFamily } from '@/theme'
 import type { DateInputProps } from './DateInput'
 import { errorIdOf } from './Field'
 
 export function DateInput(props: DateInputProps) {
-  const {
-    field,
-    label,
-    error,
-    value: day,
-    earliestDay = EARLIEST_DAY,
-    latestDay,
-    onChangeText,
-    onBlur
-  } = props
+  const { field, label, error, value: day, earliestDay, latestDay, onChangeText, onBlur } = props
+  const today = useToday()
   const focus = use(FieldFocusContext)
   const inputRef = useRef<HTMLInputElement>(null)
 
@@ -41,8 +34,8 @@ export function DateInput(props: DateInputProps) {
       aria-label={label}
       aria-invalid={!!error}
       aria-describedby={error && errorIdOf(field)}
-      min={earliestDay}
-      max={latestDay}
+      min={earliestDay ?? EARLIEST_DAY}
+      max={latestDay ?? dayAfter(today)}
       onChange={report}
       // A half-typed date has no value, and so is no change.
       onKeyUp={report}

@@ -7,7 +7,6 @@ import { Form } from '@/components/form/Form'
 import { InputField } from '@/components/form/InputField'
 import { Toggle } from '@/components/form/Toggle'
 import { TitleBar } from '@/components/layout/TitleBar'
-import { useLatestDay } from '@/containers/shared/examFields/examDraftForm'
 import { withErrorToast } from '@/containers/shared/record/withErrorToast'
 import type { Degree } from '@/domain/degrees/degree'
 import { type Finish, MARK_RANGE } from '@/domain/degrees/finish'
@@ -29,7 +28,6 @@ export function DegreeForm({ degree, degrees }: { degree: Degree; degrees: reado
   const form = useFinishForm(finished, store)
   const close = useClosePage()
   const [deleting, setDeleting] = useState(false)
-  const latestDay = useLatestDay()
   const name = degrees.length > 1 && degreeName(t, degrees, degree.id)
   const reopen = async () => (await store(null)) && close()
 
@@ -46,7 +44,7 @@ export function DegreeForm({ degree, degrees }: { degree: Degree; degrees: reado
         <InputField {...form.typed('mark')} label={t('degrees.mark')} range={MARK_RANGE}>
           {isTopMark(form.draft) && <Toggle {...form.switched('lode')} label={t('form.lode')} />}
         </InputField>
-        <DateField {...form.typed('date')} label={t('degrees.date')} latestDay={latestDay} />
+        <DateField {...form.typed('date')} label={t('degrees.date')} />
         {finished && (
           <Button testID="degree-unfinish" look="bare" label={t('degrees.unfinish')} onPress={reopen} />
         )}

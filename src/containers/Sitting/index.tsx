@@ -4,7 +4,6 @@ import { DateField, OptionalDateField } from '@/components/form/DateField'
 import { Form } from '@/components/form/Form'
 import { InputField } from '@/components/form/InputField'
 import { Card } from '@/components/layout/Boxes'
-import { useLatestDay } from '@/containers/shared/examFields/examDraftForm'
 import { GradeField } from '@/containers/shared/examFields/GradeField'
 import { PlannedSummary } from '@/containers/shared/exams/ExamSummary'
 import type { PlannedExam } from '@/domain/planned/plannedExam'
@@ -15,7 +14,6 @@ import { useSittingForm } from './useSittingForm'
 
 export function Sitting({ exam, outcome }: { exam: PlannedExam; outcome: Outcome }) {
   const { t } = useTranslation()
-  const latestDay = useLatestDay()
   const form = useSittingForm(exam, outcome)
   const close = useClosePage()
   const isAttempt = outcome !== 'skipped'
@@ -46,7 +44,7 @@ export function Sitting({ exam, outcome }: { exam: PlannedExam; outcome: Outcome
         />
       )}
       {outcome === 'refused' && <RefusedGrade exam={exam} {...form.draft} />}
-      {isAttempt && <DateField {...form.typed('date')} label={t('sitting.date')} latestDay={latestDay} />}
+      {isAttempt && <DateField {...form.typed('date')} label={t('sitting.date')} />}
       <OptionalDateField
         {...form.typed('next')}
         label={t('sitting.next')}

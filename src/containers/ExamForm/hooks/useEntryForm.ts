@@ -1,5 +1,5 @@
 import { useState } from 'react'
-import { useLatestDay, validateDraft } from '@/containers/shared/examFields/examDraftForm'
+import { validateDraft } from '@/containers/shared/examFields/examDraftForm'
 import { examErrorText } from '@/containers/shared/examFields/examErrorText'
 import { dayOf } from '@/domain/calendarDay'
 import type { DegreeValues } from '@/domain/degrees/degree'
@@ -73,7 +73,6 @@ export function useEntryForm({ exams, plan }: DegreeValues, original?: Exam, pas
   return {
     ...form,
     dirty: isEdited(form.draft, form.initial),
-    latestDay: useLatestDay(original),
     context,
     suggest,
     chooseLink: (target: LinkTarget) => form.change(withChosenLink(form.draft, target, context)),

@@ -1,5 +1,5 @@
 import { useState } from 'react'
-import { useLatestDay, validateDraft } from '@/containers/shared/examFields/examDraftForm'
+import { validateDraft } from '@/containers/shared/examFields/examDraftForm'
 import { examErrorText } from '@/containers/shared/examFields/examErrorText'
 import { normalizeDraft, readDraft } from '@/domain/exams/examDraft'
 import { examSchema } from '@/domain/exams/examSchema'
@@ -12,13 +12,12 @@ const PLAN_FIELDS = ['name', 'credits'] as const
 
 /** A row that is not passed stays so, unless the student says that it is. */
 export function useRowDraft(row: EditableRow) {
-  const fields = useDraftForm({
+  const form = useDraftForm({
     initial: draftOfRow(row),
     validate: validateDraft,
     errorText: examErrorText,
     normalize: normalizeDraft
   })
-  const form = { ...fields, latestDay: useLatestDay() }
   // A row to check may turn out either way.
   const mayBeNotPassed = 'name' in row || 'check' in row
   const [isPassed, setPassed] = useState('check' in row || !mayBeNotPassed)

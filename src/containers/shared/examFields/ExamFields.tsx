@@ -39,7 +39,7 @@ export function ExamFields(props: Props) {
       {props.afterName}
       <CreditsField
         {...credits}
-        date={{ ...date, label: t('form.date'), latestDay: form.latestDay }}
+        date={{ ...date, label: t('form.date') }}
         next={isGraded ? 'grade' : 'date'}
         hidesUsual={props.hasSuggestions}
         onChosen={() => isGraded && grade.value === '' && focus.moveTo('grade')}
