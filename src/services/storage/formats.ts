@@ -11,7 +11,7 @@ import { EMPTY_PLAN, type Plan, planPointsSchema } from '@/domain/graduation/pla
 import { plannedExamSchema } from '@/domain/planned/plannedExamSchema'
 import { EMPTY_PROFILE, profileSchema } from '@/domain/profile/profile'
 import { isObject, validate } from '@/domain/validation'
-import { migrateExam, migratePlan, migrateProfile } from './migrations'
+import { migratePlan, migrateProfile } from './migrations'
 
 export type RecordValues = DegreeValues & { backupLog: BackupLog; degreeList: DegreeList }
 export type RecordPart = keyof RecordValues
@@ -73,12 +73,7 @@ function loadDegreeList(json: unknown): Salvage<DegreeList> {
 }
 
 export const FORMATS: { [Part in RecordPart]: StoredFormat<RecordValues[Part]> } = {
-  exams: {
-    key: 'exams:v1',
-    empty: EMPTY_DEGREE.exams,
-    load: (json) =>
-      validItems(Array.isArray(json) && json.map((exam) => migrated(exam, migrateExam)), storedExamSchema)
-  },
+  exams: { key: 'exams:v1', empty: EMPTY_DEGREE.exams, load: (json) => validItems(json, storedExamSchema) },
   profile: {
     key: 'profile:v1',
     empty: EMPTY_PROFILE,

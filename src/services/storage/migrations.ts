@@ -1,5 +1,5 @@
 // Each step brings a value from any release up to date. It runs before the value is checked, and keeps unknown fields.
-import { type Exam, type ExamScore, replacesGraded } from '@/domain/exams/exam'
+import { type ExamScore, replacesGraded } from '@/domain/exams/exam'
 import { STANDARD_RULES } from '@/domain/graduation/courseRules'
 import { EMPTY_PLAN, type Plan } from '@/domain/graduation/plan'
 import { creditsOf, NO_SITTINGS } from '@/domain/planned/plannedExam'
@@ -7,26 +7,6 @@ import { EMPTY_PROFILE } from '@/domain/profile/profile'
 import { isObject } from '@/domain/validation'
 
 type Stored = Record<string, unknown>
-
-/** Every release has stored these fields. */
-type FirstExamField =
-  | 'id'
-  | 'name'
-  | 'date'
-  | 'credits'
-  | 'resultKind'
-  | 'grade'
-  | 'lode'
-  | 'courseYear'
-  | 'examType'
-  | 'notes'
-  | 'createdAt'
-  | 'updatedAt'
-
-/** The compiler asks here for each required field added since. `inAverage` is optional, and absent means on. */
-const ADDED_EXAM_FIELDS: Omit<Exam, FirstExamField> = {}
-
-export const migrateExam = (stored: Stored): Stored => ({ ...ADDED_EXAM_FIELDS, ...stored })
 
 export const migrateProfile = (stored: Stored): Stored => ({ ...EMPTY_PROFILE, ...stored })
 
