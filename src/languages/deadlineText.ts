@@ -2,10 +2,9 @@ import type { TFunction } from 'i18next'
 import type { Deadline } from '@/domain/deadlines/deadline'
 import type { Progress } from '@/domain/deadlines/progress'
 import { dayText } from './dates'
-import { amountText } from './graduationText'
 
 export const deadlineTitle = (t: TFunction, { name, credits }: Deadline) =>
-  name ?? t('deadlines.unnamed', { credits: amountText(t, 'credits', credits) })
+  name ?? t('deadlines.unnamed', { credits: t('common.credits', { count: credits }) })
 
 export const deadlineDays = (t: TFunction, { from, by }: Deadline) =>
   from === null
@@ -38,7 +37,7 @@ export function coverText(
   if (missing === 0 || (daysLeft < 0 && sittings.length + undated.length === 0)) return undefined
   if (undated.length > 0 && sittingCredits < missing) return t('deadlines.giveDates')
   if (sittings.length === 0) return t('deadlines.noSittings')
-  const credits = amountText(t, 'credits', sittingCredits)
+  const credits = t('common.credits', { count: sittingCredits })
   const when = pastSittings === 0 ? 'ahead' : pastSittings === sittings.length ? 'past' : 'both'
   const which = t(`deadlines.which.${when}`)
   return sittingCredits >= missing

@@ -4,7 +4,6 @@ import type { Finish } from '@/domain/degrees/finish'
 import { sumsOf } from '@/domain/exams/statistics'
 import type { Profile } from '@/domain/profile/profile'
 import { leadingMeanText } from './figures'
-import { amountText } from './graduationText'
 import { joinDetails } from './sentence'
 
 export const studiesText = (t: TFunction, { degreeType, faculty, university }: Profile) =>
@@ -20,7 +19,7 @@ export function degreeName(t: TFunction, degrees: readonly Degree[], id: string)
 }
 
 export const degreeFigures = (t: TFunction, { exams, plan }: Degree) =>
-  joinDetails(amountText(t, 'credits', sumsOf(exams).totalCredits), leadingMeanText(t, exams, plan))
+  joinDetails(t('common.credits', { count: sumsOf(exams).totalCredits }), leadingMeanText(t, exams, plan))
 
 export const markText = (t: TFunction, { mark, lode }: Finish) =>
   lode ? t('graduation.lodeGoal') : String(mark)

@@ -13,11 +13,8 @@ export const figureText = (t: TFunction, value: Exact | undefined) =>
 export const pointsText = (t: TFunction, value: PlanPoints['goal']) =>
   value === 'lode' ? `${GOAL_RANGE.max}L` : typedText(t, value)
 
-export const amountText = (t: TFunction, unit: 'exams' | 'credits', count: number) =>
-  t(`common.${unit}`, { count })
-
 export const sizeText = (t: TFunction, exams: readonly { credits: number }[]) =>
-  joinDetails(amountText(t, 'exams', exams.length), amountText(t, 'credits', creditsOf(exams)))
+  joinDetails(t('common.exams', { count: exams.length }), t('common.credits', { count: creditsOf(exams) }))
 
 export function ungradedText(t: TFunction, exams: readonly Exam[], { planned, ungradedTotal }: Plan) {
   const using = ungradedExams(exams, planned)

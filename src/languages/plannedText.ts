@@ -6,7 +6,6 @@ import type { PlannedExam } from '@/domain/planned/plannedExam'
 import { answeredAttempts, awaitedDay, type nearSittings } from '@/domain/planned/sittings'
 import { dayText } from './dates'
 import { dateText, resultText } from './examText'
-import { amountText } from './graduationText'
 import { joinDetails } from './sentence'
 
 const ENGLISH_ORDINALS = ['th', 'st', 'nd', 'rd']
@@ -37,7 +36,7 @@ export function plannedDetails(t: TFunction, exam: PlannedExam) {
     // After another sitting's words, a bare date would read as that one's.
     date &&
       (awaited || parts.length > 0 ? t('sitting.nextOn', { date: dayText(t, date) }) : dayText(t, date)),
-    amountText(t, 'credits', credits),
+    t('common.credits', { count: credits }),
     !exam.graded && t('common.notInAverage'),
     ended > 0 && t('sitting.attempt', { ordinal: ordinalText(t, ended + 1) })
   )
@@ -53,7 +52,7 @@ export function attemptText(t: TFunction, attempt: Attempt) {
 export const recordedWords = (t: TFunction, exam: ExamDetails) => ({
   name: exam.name,
   date: dateText(t, exam),
-  credits: amountText(t, 'credits', exam.credits),
+  credits: t('common.credits', { count: exam.credits }),
   result: resultText(t, exam)
 })
 

@@ -7,7 +7,7 @@ import type { Forecast } from '@/domain/graduation/forecast'
 import type { Plan } from '@/domain/graduation/plan'
 import type { Verdict } from '@/domain/graduation/verdict'
 import { decimalText } from './figures'
-import { amountText, pointsText } from './graduationText'
+import { pointsText } from './graduationText'
 import { fullSentence, markedFigure } from './sentence'
 
 /** Names the open exams: "in Reti", or "in the 63 credits left". */
@@ -16,7 +16,7 @@ function whereText(t: TFunction, { open, credits }: Forecast, rules: CourseRules
   if (open.onlyName !== undefined) return t('verdict.where.exam', { name: open.onlyName })
   const exams = t(credits.rest > 0 ? 'verdict.aboutExams' : 'common.exams', { count: open.count })
   if (dropsWholeExams(rules))
-    return t('verdict.where.each', { exams, credits: amountText(t, 'credits', open.credits) })
+    return t('verdict.where.each', { exams, credits: t('common.credits', { count: open.credits }) })
   const where = t('verdict.where.credits', { count: open.credits })
   return countsExams(rules) ? `${where} (${exams})` : where
 }

@@ -9,7 +9,6 @@ import { ProgressBar } from '@/components/feedback/ProgressBar'
 import { Card, Row, surfaces } from '@/components/layout/Boxes'
 import type { Progress } from '@/domain/deadlines/progress'
 import { coverText, deadlineDays, deadlineTitle, missingText, standingText } from '@/languages/deadlineText'
-import { amountText } from '@/languages/graduationText'
 import { space } from '@/theme'
 import { DeadlineExams } from './DeadlineExams'
 
@@ -44,7 +43,7 @@ export function DeadlineCard({ progress, isFinished }: { progress: Progress; isF
           <AppText testID="deadline-earned" font="figure" color="primary">
             {earned}
           </AppText>
-          {` / ${amountText(t, 'credits', deadline.credits)}`}
+          {` / ${t('common.credits', { count: deadline.credits })}`}
         </AppText>
         <ProgressBar value={earned} max={deadline.credits} label={title} />
         <AppText testID="deadline-standing" font="control" color={missing === 0 ? 'success' : 'text'}>

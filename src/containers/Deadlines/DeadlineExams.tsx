@@ -5,7 +5,6 @@ import { ExamGroup, ExamLinks } from '@/containers/shared/exams/ExamLists'
 import { type Progress, whyNotCounted } from '@/domain/deadlines/progress'
 import { newestFirst } from '@/domain/exams/examOrder'
 import { dayText } from '@/languages/dates'
-import { amountText } from '@/languages/graduationText'
 import { useRecord } from '@/store/record'
 
 const REASONS = ['undated', 'recognised', 'outside'] as const
@@ -21,7 +20,7 @@ export function DeadlineExams({ deadline, counted, sittings }: Progress) {
       <ExamGroup
         title={t('deadlines.sittings')}
         exams={sittings}
-        partOf={({ date, credits }) => `${dayText(t, date)} · ${amountText(t, 'credits', credits)}`}
+        partOf={({ date, credits }) => `${dayText(t, date)} · ${t('common.credits', { count: credits })}`}
       />
       {REASONS.map((reason) => (
         <ExamLinks

@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next'
 import { type CourseRules, ownRules } from '@/domain/graduation/courseRules'
 import type { Plan } from '@/domain/graduation/plan'
 import { typedText } from '@/languages/figures'
-import { amountText, pointsText, sizeText } from '@/languages/graduationText'
+import { pointsText, sizeText } from '@/languages/graduationText'
 import { capitalize, joinDetails } from '@/languages/sentence'
 
 const ANSWERS = ['thesisPoints', 'bonusPoints', 'ungradedTotal'] as const
@@ -19,7 +19,7 @@ function ruleText(t: TFunction, rule: keyof CourseRules, rules: CourseRules) {
   if (rule === 'mean') return t('rules.summary.mean')
   if (rule === 'rounding') return t(`rules.summary.rounding.${rules.rounding === 'up' ? 'up' : 'nearest'}`)
   if (rule === 'dropUnit' || rule === 'dropCount')
-    return t('rules.summary.dropCount', { amount: amountText(t, rules.dropUnit, rules.dropCount) })
+    return t('rules.summary.dropCount', { amount: t(`common.${rules.dropUnit}`, { count: rules.dropCount }) })
   return t(`rules.summary.${rule}`, { value: typedText(t, rules[rule]) })
 }
 

@@ -7,7 +7,6 @@ import type { Mark } from '@/domain/graduation/mark'
 import type { Plan } from '@/domain/graduation/plan'
 import type { Dropped } from '@/domain/graduation/pool'
 import { typedText } from '@/languages/figures'
-import { amountText } from '@/languages/graduationText'
 import { joinSentences } from '@/languages/sentence'
 import type { Figure } from './figures'
 
@@ -28,7 +27,7 @@ function exactText(t: TFunction, { tenThousandths, cut }: Exact) {
 }
 
 function droppedText(t: TFunction, { exam, credits }: Dropped, nameOf: NameOf) {
-  const whole = amountText(t, 'credits', exam.credits)
+  const whole = t('common.credits', { count: exam.credits })
   return t('graduation.working.droppedExam', {
     name: nameOf(exam.id),
     grade: shortText(t, exam.value),

@@ -13,7 +13,6 @@ import { plannedExamSchema } from '@/domain/planned/plannedExamSchema'
 import { numberText, readWholeNumber, trimmedOrNull } from '@/domain/text'
 import { type ErrorCode, inputContext, validate } from '@/domain/validation'
 import { useDraftForm } from '@/hooks/useDraftForm'
-import { amountText } from '@/languages/graduationText'
 import { recordedWords } from '@/languages/plannedText'
 import { record, useRecord } from '@/store/record'
 
@@ -51,7 +50,7 @@ function useNamesakeWarning(name: string, original?: PlannedExam) {
   const planned = useRecord((state) => namesakesOf(state.plan.planned, name)[0])
   const recorded = useRecord((state) => namesakesOf(state.exams, name).at(-1))
   if (original && nameKey(original.name) === nameKey(name)) return undefined
-  if (planned) return t('planned.twice.planned', { credits: amountText(t, 'credits', planned.credits) })
+  if (planned) return t('planned.twice.planned', { credits: t('common.credits', { count: planned.credits }) })
   return recorded && t('planned.twice.recorded', recordedWords(t, recorded))
 }
 

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 import { NoticePanel } from '@/components/feedback/NoticePanel'
 import { withErrorToast } from '@/containers/shared/record/withErrorToast'
-import { amountText } from '@/languages/graduationText'
 import type { EarlierVersion } from '@/services/storage/earlierVersions'
 import { record } from '@/store/record'
 
@@ -15,7 +14,7 @@ export function DivergedNotice({ version: { key, examCount } }: { version: Earli
     <NoticePanel
       testID="diverged"
       title={t('versions.divergedTitle')}
-      text={t('versions.divergedText', { exams: amountText(t, 'exams', examCount) })}
+      text={t('versions.divergedText', { exams: t('common.exams', { count: examCount }) })}
       actions={[
         { testID: 'diverged-dismiss', label: t('versions.dismiss'), onPress: dismiss },
         { testID: 'diverged-open', label: t('versions.compare'), onPress: compare }

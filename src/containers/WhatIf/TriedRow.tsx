@@ -9,7 +9,6 @@ import { GRADE_RANGE } from '@/domain/exams/exam'
 import { allowsLode } from '@/domain/exams/examDraft'
 import { statsOf } from '@/domain/exams/statistics'
 import type { PlannedExam } from '@/domain/planned/plannedExam'
-import { amountText } from '@/languages/graduationText'
 import { useRecord } from '@/store/record'
 import { space } from '@/theme'
 import { useTriedGrade } from './useTriedGrade'
@@ -26,7 +25,7 @@ export function TriedRow({ exam }: { exam: PlannedExam }) {
     <Card testID="what-if-row" role="group" aria-label={exam.name} gap="none" style={styles.card}>
       <Row gap="tight" style={surfaces.trailing}>
         <Cell width={120}>
-          <NameAndDetails name={exam.name} details={amountText(t, 'credits', exam.credits)} />
+          <NameAndDetails name={exam.name} details={t('common.credits', { count: exam.credits })} />
         </Cell>
         <GradeStepper
           {...input}

@@ -8,7 +8,6 @@ import { RemovalEffect } from '@/containers/shared/exams/RemovalEffect'
 import { withErrorToast } from '@/containers/shared/record/withErrorToast'
 import { type Exam, gradeText } from '@/domain/exams/exam'
 import { namesakesOf } from '@/domain/exams/examMatching'
-import { amountText } from '@/languages/graduationText'
 import { joinSentences } from '@/languages/sentence'
 import { currentRecord, record } from '@/store/record'
 
@@ -32,7 +31,7 @@ function MoveBack({ exam, edited, onMoved, onClose }: Props) {
   const [asRefused, setAsRefused] = useState(false)
   const [namesake] = useState(() => namesakesOf(currentRecord().plan.planned, exam.name)[0])
   const notes = joinSentences(
-    namesake && t('planned.alsoPlanned', { credits: amountText(t, 'credits', namesake.credits) }),
+    namesake && t('planned.alsoPlanned', { credits: t('common.credits', { count: namesake.credits }) }),
     edited && t('planned.unsavedEdits')
   )
 

@@ -3,7 +3,6 @@ import { ScrollView, StyleSheet } from 'react-native'
 import { AppText, Caption } from '@/components/basics/AppText'
 import { Tappable } from '@/components/basics/Tappable'
 import type { PlannedExam } from '@/domain/planned/plannedExam'
-import { amountText } from '@/languages/graduationText'
 import { colors, radii, space, useTextWidth } from '@/theme'
 
 const MAX_SUGGESTIONS = 4
@@ -28,7 +27,7 @@ export function Suggestions({ exams, onChoose }: Props) {
           <AppText font="label" color="primary" numberOfLines={1}>
             {exam.name}
           </AppText>
-          <Caption>{amountText(t, 'credits', exam.credits)}</Caption>
+          <Caption>{t('common.credits', { count: exam.credits })}</Caption>
         </Tappable>
       ))}
     </ScrollView>

@@ -11,7 +11,6 @@ import { statsOf } from '@/domain/exams/statistics'
 import { leadingStats } from '@/domain/graduation/plan'
 import { spokenExam } from '@/languages/examText'
 import { decimalText } from '@/languages/figures'
-import { amountText } from '@/languages/graduationText'
 import { joinDetails } from '@/languages/sentence'
 import { useOpenDegree } from '@/store/record'
 import { space } from '@/theme'
@@ -46,7 +45,7 @@ function YearHeading({ year }: { year: number }) {
         <SectionTitle>{t('form.year', { year })}</SectionTitle>
       </Cell>
       <Caption style={surfaces.shrinking}>
-        {joinDetails(amountText(t, 'credits', stats.totalCredits), meanText)}
+        {joinDetails(t('common.credits', { count: stats.totalCredits }), meanText)}
       </Caption>
     </WrappingRow>
   )

@@ -6,7 +6,6 @@ import { ExamSummary, NameAndDetails } from '@/containers/shared/exams/ExamSumma
 import type { ParsedList } from '@/domain/importing/apply/applyAnswers'
 import type { InvalidRow, NotPassedRow, WaitingRow } from '@/domain/importing/apply/examRow'
 import type { PlanObstacle } from '@/domain/importing/compare/planChange'
-import { amountText } from '@/languages/graduationText'
 import { allowedTexts, invalidLineText, rawText } from '@/languages/importText'
 import { joinDetails } from '@/languages/sentence'
 import { type CardProps, RowCard } from './RowCard'
@@ -49,7 +48,7 @@ export function NotPassedCard({ addsToPlan, obstacle, ...card }: NotPassedProps)
   const { t } = useTranslation()
   const { name, credits } = card.row
   const details = joinDetails(
-    !!credits && amountText(t, 'credits', credits),
+    !!credits && t('common.credits', { count: credits }),
     obstacle && t(`import.obstacle.${obstacle}`)
   )
   const summary = <NameAndDetails name={name} details={details} />

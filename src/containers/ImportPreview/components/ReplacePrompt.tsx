@@ -7,7 +7,6 @@ import { BackupButtons } from '@/containers/Backup'
 import { EarlierVersionNote } from '@/containers/shared/record/EarlierVersionNote'
 import { OnlyOpenDegree } from '@/containers/shared/record/openDegree'
 import type { Degree } from '@/domain/degrees/degree'
-import { amountText } from '@/languages/graduationText'
 import { firstNames } from '@/languages/sentence'
 import type { Foreseen } from '../hooks/useImport'
 import type { RowActions } from '../hooks/useListAnswers'
@@ -25,7 +24,9 @@ type Props = {
 
 export function ReplacePrompt({ degree, outcome, invalidCount, actions, onAccept, onCancel }: Props) {
   const { t } = useTranslation()
-  const [recorded, incoming] = [degree, outcome].map(({ exams }) => amountText(t, 'exams', exams.length))
+  const [recorded, incoming] = [degree, outcome].map(({ exams }) =>
+    t('common.exams', { count: exams.length })
+  )
   // Replacing can raise questions about the plan that Append does not, and which no row shows.
   const open = outcome.planQuestions.filter(({ line }) => outcome.unanswered.includes(line))
 

@@ -5,7 +5,6 @@ import { FormInput, type FormInputProps, rangeProps } from '@/components/form/Fo
 import { RadioGroup } from '@/components/form/RadioGroup'
 import { Cell, WrappingRow } from '@/components/layout/Boxes'
 import { CREDITS_RANGE } from '@/domain/exams/exam'
-import { amountText } from '@/languages/graduationText'
 import { space } from '@/theme'
 
 const COMMON_CREDITS = ['3', '6', '9', '12']
@@ -52,7 +51,7 @@ export function CreditsField({ date, hidesUsual, onChosen, ...input }: Props) {
           values={COMMON_CREDITS}
           labelOf={String}
           idOf={(credits) => `credits-${credits}`}
-          spokenOf={(credits) => amountText(t, 'credits', Number(credits))}
+          spokenOf={(credits) => t('common.credits', { count: Number(credits) })}
           preventDoubleTap
           onChoose={choose}
           style={{ marginTop: space.tight }}
