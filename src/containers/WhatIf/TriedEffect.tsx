@@ -8,7 +8,7 @@ import { useOpenDegree } from '@/store/record'
 const USUAL_HEIGHT = 112
 
 export function TriedEffect() {
-  const { exams, plan, profile } = useOpenDegree()
+  const { exams, plan } = useOpenDegree()
   // The card never shrinks, so that a shorter sentence does not move the stepper under the finger.
   const [minHeight, setMinHeight] = useState(USUAL_HEIGHT)
   return (
@@ -17,7 +17,6 @@ export function TriedEffect() {
         occasion="whatIf"
         before={{ exams, plan }}
         after={withTriedGrades(exams, plan)}
-        requiredCredits={profile.requiredCredits}
         style={{ minHeight }}
       />
     </View>

@@ -20,21 +20,20 @@ type Props = {
 
 export function DraftEffect({ degree, preview, onChooseLink, onRefuse }: Props) {
   const { t } = useTranslation()
-  const { requiredCredits } = degree.profile
   if (!preview)
     return (
       <Panel testID="grade-effect">
         <Caption>{t('form.effectPending')}</Caption>
       </Panel>
     )
-  const asksLink = onChooseLink && !openQuestion(degree.plan, requiredCredits)
+  const asksLink = onChooseLink && !openQuestion(degree.plan, degree.profile.requiredCredits)
   const action = { look: 'bare', style: styles.action } as const
   return (
     <EffectCard
       occasion="saving"
       before={degree}
       after={sideOf(preview, degree.plan)}
-      requiredCredits={onChooseLink ? null : requiredCredits}
+      withholdsVerdict={!!onChooseLink}
     >
       {asksLink && (
         <Button {...action} testID="effect-link" label={t('link.forVerdict')} onPress={onChooseLink} />

@@ -10,7 +10,7 @@ import { ExamSummary } from './ExamSummary'
 
 export function RemovalEffect({ exam, movesBack }: { exam: Exam; movesBack?: boolean }) {
   // It goes on describing the record that was asked about while the answer is stored.
-  const [{ exams, plan, profile }] = useState(currentRecord)
+  const [{ exams, plan }] = useState(currentRecord)
   const stored = withId(exams, exam.id) ?? exam
   const planned = movesBack ? [...plan.planned, plannedFrom(stored.id, stored)] : plan.planned
   const after = sideOf({ exams: exams.filter((other) => other !== stored), planned }, plan)
@@ -19,12 +19,7 @@ export function RemovalEffect({ exam, movesBack }: { exam: Exam; movesBack?: boo
       <Card>
         <ExamSummary exam={stored} />
       </Card>
-      <EffectCard
-        occasion="removal"
-        before={{ exams, plan }}
-        after={after}
-        requiredCredits={profile.requiredCredits}
-      />
+      <EffectCard occasion="removal" before={{ exams, plan }} after={after} />
     </>
   )
 }

@@ -1,3 +1,4 @@
+import { useRecord } from '@/store/record'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native'
@@ -13,10 +14,15 @@ import { sentenceText } from '@/languages/sentence'
 import { creditsWarning } from '@/languages/verdictText'
 import { spokenChange } from '../exams/ChangePanel'
 
-type Props = Omit<GradeChange, 'today'> & { style?: StyleProp<ViewStyle>; children?: ReactNode }
+type Props = Pick<GradeChange, 'occasion' | 'before' | 'after'> & {
+  withholdsVerdict?: boolean
+  style?: StyleProp<ViewStyle>
+  children?: ReactNode
+}
 
-export function EffectCard({ occasion, before, after, requiredCredits, style, children }: Props) {
+export function EffectCard({ occasion, before, after, withholdsVerdict, style, children }: Props) {
   const { t } = useTranslation()
+  const requiredCredits = useRecord((state) => (withholdsVerdict ? null : state.profile.requiredCredits))
   const effect = gradeEffectOf({ occasion, before, after, requiredCredits, today: useToday() })
   const isWhatIf = occasion === 'whatIf'
   const isChange = !isWhatIf || before.exams.length !== after.exams.length

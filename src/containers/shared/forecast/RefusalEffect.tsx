@@ -12,17 +12,10 @@ type Props = {
 }
 
 /** Compares refusing a grade with accepting it, since the record as it stands is no longer a choice. */
-export function RefusalEffect({ degree: { exams, plan, profile }, saving, next }: Props) {
+export function RefusalEffect({ degree: { exams, plan }, saving, next }: Props) {
   const lists = { exams, planned: plan.planned }
   const accepted = saveExam(lists, saving, '')
   const refused = saveExam(lists, { ...saving, refusal: { next: isCalendarDay(next) ? next : null } }, '')
   if (accepted.problem || refused.problem) return null
-  return (
-    <EffectCard
-      occasion="refusal"
-      before={sideOf(accepted, plan)}
-      after={sideOf(refused, plan)}
-      requiredCredits={profile.requiredCredits}
-    />
-  )
+  return <EffectCard occasion="refusal" before={sideOf(accepted, plan)} after={sideOf(refused, plan)} />
 }
