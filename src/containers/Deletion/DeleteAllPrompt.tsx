@@ -1,4 +1,3 @@
-import { useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
 import { AppText } from '@/components/basics/AppText'
 import { BackupButtons } from '@/containers/Backup'
@@ -13,13 +12,6 @@ export function DeleteAllPrompt({ onClose }: PromptProps) {
   const count = useRecord((state) => state.exams.length)
   const hasDamage = useRecord((state) => state.storageStatus.damaged.includes('exams'))
   const hasExams = count > 0
-
-  // Another browser tab may have left nothing to ask about.
-  const isDone = !hasExams && !hasDamage
-  useEffect(() => {
-    if (isDone) onClose()
-  }, [isDone, onClose])
-  if (isDone) return null
 
   return (
     <ChangePrompt

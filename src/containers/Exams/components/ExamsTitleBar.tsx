@@ -27,6 +27,8 @@ export function ExamsTitleBar({ isPassed, isGrouped, onOpenMenu }: Props) {
 
   // Each segment deletes only what it shows.
   const canDelete = isPassed ? !isEmpty || damaged.includes('exams') : hasPlanned
+  // Another browser tab may have left nothing to ask about.
+  if (deletingAll && !canDelete) setDeletingAll(false)
   const deletion: MenuAction = {
     testID: isPassed ? 'menu-delete-all' : 'menu-delete-planned',
     label: t(isPassed ? 'list.deleteAll' : 'planned.clear'),
