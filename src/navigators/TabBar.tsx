@@ -23,7 +23,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const reveal = (revealId: string) =>
     navigation.dispatch({ ...CommonActions.setParams({ revealId }), source })
   return (
-    <View role="navigation">
+    <View role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {hasPreloaded && <LazyScreen route={{ name: 'ExamFormWarmUp' }} />}
       <UndoBar onExamRestored={reveal} />
       <ToastFloor role="tablist" style={[surfaces.ruled, styles.strip]}>
@@ -37,7 +37,6 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
           />
         ))}
       </ToastFloor>
-      <View style={[styles.inset, { height: insets.bottom }]} />
     </View>
   )
 }
@@ -72,8 +71,8 @@ function Tab({ name, revealId, active, navigation }: TabProps) {
 }
 
 const styles = StyleSheet.create({
-  strip: { flexDirection: 'row', backgroundColor: colors.card },
-  inset: { backgroundColor: colors.card },
+  bar: { backgroundColor: colors.card },
+  strip: { flexDirection: 'row' },
   tab: { flexGrow: 1, flexBasis: 0, alignItems: 'center', gap: 2, paddingVertical: space.small },
   roomyTab: { flexBasis: 'auto' }
 })

@@ -1,5 +1,5 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs'
-import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native'
+import type { NavigatorScreenParams } from '@react-navigation/native'
 import type { StackScreenProps } from '@react-navigation/stack'
 import type { Segment } from '@/containers/Exams'
 import type { ExamDraft } from '@/domain/exams/examDraft'
@@ -34,7 +34,4 @@ export type StackRoutes = {
 
 export type PageProps<Name extends keyof StackRoutes> = StackScreenProps<StackRoutes, Name>
 
-export type TabProps<Name extends keyof TabRoutes> = CompositeScreenProps<
-  BottomTabScreenProps<TabRoutes, Name>,
-  PageProps<'Tabs'>
->
+export type TabProps<Name extends keyof TabRoutes> = BottomTabScreenProps<TabRoutes, Name>

@@ -13,7 +13,7 @@ export function LoadingPage({ failed, onRetry }: { failed: boolean; onRetry: () 
     <Page title="appName">
       <MessagePage
         testID={failed ? 'download-failed' : 'downloading'}
-        picture={failed ? 'cloud-offline-outline' : { drawing: spinner }}
+        picture={failed ? 'cloud-offline-outline' : spinner}
         title={t(`download.${state}`)}
         text={t(`download.${state}Text`)}
       >

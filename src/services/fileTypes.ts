@@ -7,11 +7,8 @@ export type PickedFile = {
 
 export type OutgoingFile = { name: string; mimeType: string; text: string }
 
-/** A file goes to the share sheet, which is a download in most browsers, or to a folder of the phone. */
+/** A file goes to the share sheet, which is a download in most browsers, or to a folder of the phone. The surest is listed first. */
 export type Destination = 'share' | 'phone'
-
-/** A device lists its surest destination first. */
-export type Destinations = [Destination, ...Destination[]]
 
 /** Where the outcome of sending a file is `unknown`, only the student can tell. */
 export type Delivery = 'sent' | 'notSent' | 'unknown'

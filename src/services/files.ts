@@ -1,12 +1,12 @@
 // The picker and the share sheet throw on import where their native half is absent, as in Expo Go, so they load on use.
 import { File, Paths } from 'expo-file-system'
 import { Platform } from 'react-native'
-import type { Delivery, Destination, Destinations, OutgoingFile, PickedFile } from './fileTypes'
+import type { Delivery, Destination, OutgoingFile, PickedFile } from './fileTypes'
 
 type Picker = typeof import('@react-native-documents/picker')
 
 /** iOS's share sheet always offers Save to Files. Android's may have no way to keep a file on the phone. */
-export const DESTINATIONS: Destinations = Platform.OS === 'android' ? ['phone', 'share'] : ['share']
+export const DESTINATIONS: Destination[] = Platform.OS === 'android' ? ['phone', 'share'] : ['share']
 
 /** iOS reports Copy as a completed share, though it keeps no file. */
 const EXCLUDED_ACTIVITIES = ['com.apple.UIKit.activity.CopyToPasteboard']

@@ -1,7 +1,7 @@
-import type { Delivery, Destinations, OutgoingFile, PickedFile } from './fileTypes'
+import type { Delivery, Destination, OutgoingFile, PickedFile } from './fileTypes'
 import { safariContext } from './safari'
 
-export const DESTINATIONS: Destinations = ['share']
+export const DESTINATIONS: Destination[] = ['share']
 
 const DOWNLOAD_GRACE_MS = 60_000
 

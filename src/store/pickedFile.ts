@@ -7,8 +7,10 @@ export type ImportSource = PickedFile & { isPasted?: boolean; isBackup?: boolean
 /** Holds the file that the import preview shows. It cannot be a route parameter, since those must be serialisable. */
 export const usePickedFile = create<{ file: ImportSource | null }>(() => ({ file: null }))
 
-/** Pasted text is previewed as a file is, and has the same limits. */
-export function pickPastedText(name: string, text: string) {
+/** Pasted text is previewed as a file without a name, and has the same limits. */
+export function pickPastedText(text: string) {
   const bytes = new TextEncoder().encode(text)
-  usePickedFile.setState({ file: { name, size: bytes.length, readBytes: async () => bytes, isPasted: true } })
+  usePickedFile.setState({
+    file: { name: '', size: bytes.length, readBytes: async () => bytes, isPasted: true }
+  })
 }

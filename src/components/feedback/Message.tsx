@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react'
+import { type ReactElement, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { colors, space } from '@/theme'
 import { AppText } from '../basics/AppText'
@@ -7,7 +7,7 @@ import { ScrollPage, surfaces } from '../layout/Boxes'
 
 type Props = {
   testID: string
-  picture: IconName | { drawing: ReactNode }
+  picture: IconName | ReactElement
   title: string
   text?: string
   children?: ReactNode
@@ -21,7 +21,7 @@ export function Message({ testID, picture, title, text, children }: Props) {
           <Icon name={picture} color="primary" size={30} />
         </View>
       ) : (
-        picture.drawing
+        picture
       )}
       <AppText font="pageTitle" role="heading" centred style={surfaces.wholeRow}>
         {title}

@@ -39,8 +39,7 @@ function ListReader({ file, text }: Props & { text: string }) {
   const answering = useListAnswers()
   const { list, error, progress, isStale } = useListReading(text, answering.answers)
   if (!list) return <NoList file={file} error={error} progress={progress} />
-  const fileName = file.isPasted ? undefined : file.name
-  return <ListPreview {...answering} fileName={fileName} list={list} isStale={isStale} />
+  return <ListPreview {...answering} fileName={file.name} list={list} isStale={isStale} />
 }
 
 function NoList({ file, error, progress }: Props & { error: unknown; progress?: Progress }) {

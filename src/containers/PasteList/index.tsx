@@ -29,7 +29,7 @@ export function PasteList() {
     setTried(isEmpty)
     if (isEmpty) return
     Keyboard.dismiss()
-    pickPastedText(t('paste.source'), text)
+    pickPastedText(text)
     navigate('ImportPreview')
   }
 

@@ -20,7 +20,7 @@ export function RestorePreview({ reading }: { reading: BackupReading }) {
       title={t('restore.refused')}
       text={text}
     >
-      <Button testID="import-pick-again" label={t('restore.pickAgain')} onPress={pickAgain} />
+      <Button testID="import-pick-again" label={t('import.pickAgain')} onPress={pickAgain} />
     </MessagePage>
   )
 }

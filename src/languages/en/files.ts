@@ -50,7 +50,6 @@ export const files = {
     replace: 'Replace and restore',
     done: { file: 'Backup restored', version: 'Earlier version restored' },
     refused: 'Nothing was restored',
-    pickAgain: 'Choose another file',
     error: {
       tooLarge: 'The file is larger than any backup of this app.',
       unreadable: 'The file could not be opened. Choose the backup again.',

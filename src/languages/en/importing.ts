@@ -13,7 +13,6 @@ export const importing = {
     placeholder: 'Esame; Voto; CFU\nAnalisi I; 28; 9\nFisica I; 30L; 6',
     continue: 'Continue',
     empty: 'Paste or type your exams first.',
-    source: 'Pasted list',
     edit: 'Edit the text'
   },
   import: {

@@ -51,7 +51,6 @@ export const files = {
     replace: 'Sostituisci e ripristina',
     done: { file: 'Backup ripristinato', version: 'Versione precedente ripristinata' },
     refused: 'Non è stato ripristinato nulla',
-    pickAgain: 'Scegli un altro file',
     error: {
       tooLarge: 'Il file è più grande di qualsiasi backup di questa app.',
       unreadable: 'Impossibile aprire il file. Scegli di nuovo il backup.',

@@ -13,7 +13,6 @@ export const importing = {
     placeholder: 'Esame; Voto; CFU\nAnalisi I; 28; 9\nFisica I; 30L; 6',
     continue: 'Continua',
     empty: 'Prima incolla o scrivi i tuoi esami.',
-    source: 'Elenco incollato',
     edit: 'Modifica il testo'
   },
   import: {

@@ -11,7 +11,7 @@ export function NoExams(add: ButtonProps) {
   const { paste, file, backup } = useListSources()
   const drawing = <BlankRecordBook />
   return (
-    <Message testID="no-exams" picture={{ drawing }} title={t('list.empty')} text={t('list.emptyHint')}>
+    <Message testID="no-exams" picture={drawing} title={t('list.empty')} text={t('list.emptyHint')}>
       <Button {...add} icon="add" />
       <Button testID="empty-paste" look="tinted" {...paste} />
       <Button testID="empty-import" look="tinted" {...file} />

@@ -30,7 +30,7 @@ import { ReplacePrompt } from './ReplacePrompt'
 import { RowEditor } from './RowEditor'
 
 /** `isStale` is set while `list` has yet to follow the latest answer. */
-type Props = ListAnswers & { list: ParsedList; isStale: boolean; fileName?: string }
+type Props = ListAnswers & { list: ParsedList; isStale: boolean; fileName: string }
 
 export function ListPreview({ fileName, isStale, choices, actions, ...asking }: Props) {
   const { list, answers, onAnswer } = asking
@@ -89,7 +89,7 @@ export function ListPreview({ fileName, isStale, choices, actions, ...asking }: 
           actions={actions}
           onEdit={setEditing}
         >
-          {fileName && <AppText font="rowTitle">{fileName}</AppText>}
+          {fileName !== '' && <AppText font="rowTitle">{fileName}</AppText>}
           <ListSummary state={state} onDrafting={setDrafting} {...asking}>
             {state === 'ready' && rows.length > 0 && (
               <>

@@ -14,7 +14,7 @@ export async function exportText(
   stem: string,
   extension: keyof typeof MIME_TYPES,
   text: string,
-  destination: Destination = 'share'
+  destination: Destination
 ): Promise<Delivery> {
   try {
     return await sendFile(
