@@ -1,4 +1,4 @@
-import { boolean, object, type ObjectSchema, string } from 'yup'
+import { object, type ObjectSchema, string } from 'yup'
 import { isBlank } from '../text'
 import { choice, dependingOn, flag, inputRule, pastDay, shortList, text, wholeNumber } from '../validation'
 import { type Attempt, MAX_ATTEMPTS, PART_NAME_MAX_LENGTH, STORED_OUTCOMES } from './attempt'
@@ -21,15 +21,13 @@ export const nameSchema = text(NAME_MAX_LENGTH)
 
 export const creditsSchema = wholeNumber(CREDITS_RANGE).required('missing')
 
-export const courseYearSchema = wholeNumber({ min: 1, max: COURSE_YEARS.length })
-
 export const lodeSchema = dependingOn('grade', flag, (lode, grade) =>
   grade === GRADE_RANGE.max ? lode : lode.oneOf([false], 'needsThirty')
 )
 
 export const optionalGrade = wholeNumber(GRADE_RANGE).nullable().defined('invalid')
 
-const optionalFlag = boolean().typeError('invalid').nonNullable('invalid')
+const optionalFlag = flag.optional()
 
 export const attemptSchema: ObjectSchema<Attempt> = object({
   date: pastDay,
@@ -46,7 +44,7 @@ export const courseSchema: ObjectSchema<Course> = object({
   name: nameSchema,
   credits: creditsSchema,
   resultKind: choice(RESULT_KINDS).required('missing'),
-  courseYear: courseYearSchema.required('missing'),
+  courseYear: wholeNumber({ min: 1, max: COURSE_YEARS.length }).required('missing'),
   examType: choice(EXAM_TYPES).required('missing'),
   notes: text(NOTES_MAX_LENGTH).nullable().defined('invalid'),
   inAverage: optionalFlag,

@@ -8,8 +8,7 @@ export const DEGREE_SCALE = 110
 
 export type Sums = ReturnType<typeof emptySums>
 
-export type Stats = Pick<Sums, 'takenCount' | 'inAverageCount' | 'totalCredits' | 'lodeCount'> &
-  Record<'arithmeticMean' | 'weightedMean' | 'arithmeticBase' | 'weightedBase', Hundredths | null>
+export type Stats = ReturnType<typeof statsOf>
 
 export const emptySums = () => ({
   takenCount: 0,
@@ -47,7 +46,7 @@ export const weightedMeanOf = (sums: Sums) => ratio(sums.weightedSum, sums.avera
 export const weightedBaseOf = (sums: Sums) =>
   ratio(sums.weightedSum * DEGREE_SCALE, sums.averagedCredits * GRADE_RANGE.max)
 
-const statsFrom = (sums: Sums): Stats => ({
+const statsFrom = (sums: Sums) => ({
   takenCount: sums.takenCount,
   inAverageCount: sums.inAverageCount,
   arithmeticMean: ratio(sums.gradeSum, sums.inAverageCount),

@@ -23,9 +23,7 @@ export type PlannedExam = Partial<Course> &
 /** These are the recorded exams and the planned ones, which saving an exam changes together. */
 export type ExamLists = { exams: readonly Exam[]; planned: readonly PlannedExam[] }
 
-export type TriedGrade = Pick<PlannedExam, 'grade' | 'lode'>
-
-export const NOT_TRIED: TriedGrade = { grade: null, lode: false }
+export const NOT_TRIED: Pick<PlannedExam, 'grade' | 'lode'> = { grade: null, lode: false }
 
 export const OPEN = { graded: true, ...NOT_TRIED }
 
