@@ -7,15 +7,17 @@ export function resultText(t: TFunction, { resultKind, grade, lode }: Omit<ExamS
   return resultKind === 'grade' ? gradeText(grade!, lode) : t(`result.${resultKind}`)
 }
 
-export const dateText = (t: TFunction, { date, dateUnknown }: Pick<ExamDetails, 'date' | 'dateUnknown'>) =>
-  dateUnknown ? t('form.noDate') : dayText(t, date)
+export const examDateText = (
+  t: TFunction,
+  { date, dateUnknown }: Pick<ExamDetails, 'date' | 'dateUnknown'>
+) => (dateUnknown ? t('form.noDate') : dayText(t, date))
 
 /** A row of an import may still lack its credits. */
 export type ListedExam = Omit<ExamDetails, 'credits'> & { credits: number | null }
 
 export const detailsText = (t: TFunction, exam: ListedExam) =>
   joinDetails(
-    dateText(t, exam),
+    examDateText(t, exam),
     exam.credits === null ? t('import.noCredits') : t('common.credits', { count: exam.credits }),
     isSwitchedOff(exam) && t('common.notInAverage')
   )

@@ -11,7 +11,7 @@ import type { ImportErrorCause } from '@/domain/importing/importError'
 import { MAX_EXAMS, MAX_FILE_MEGABYTES } from '@/domain/limits'
 import { creditsOf, type ExamLists } from '@/domain/planned/plannedExam'
 import { dayText } from './dates'
-import { dateText, resultText } from './examText'
+import { examDateText, resultText } from './examText'
 import { decimalText, isCount, largeNumberText } from './figures'
 import { joinDetails } from './sentence'
 
@@ -75,7 +75,7 @@ export const allowedTexts = (t: TFunction, { errors }: InvalidRow, missing: read
 export function valueText(t: TFunction, exam: ExamDetails, column: Column) {
   switch (column) {
     case 'date':
-      return dateText(t, exam)
+      return examDateText(t, exam)
     case 'result':
       return resultText(t, exam)
     case 'type':

@@ -5,7 +5,7 @@ import { type ExamDetails, gradeText } from '@/domain/exams/exam'
 import type { PlannedExam } from '@/domain/planned/plannedExam'
 import { answeredAttempts, awaitedDay, type nearSittings } from '@/domain/planned/sittings'
 import { dayText } from './dates'
-import { dateText, resultText } from './examText'
+import { examDateText, resultText } from './examText'
 import { joinDetails } from './sentence'
 
 const ENGLISH_ORDINALS = ['th', 'st', 'nd', 'rd']
@@ -46,12 +46,12 @@ export function attemptText(t: TFunction, attempt: Attempt) {
   const outcome = outcomeOf(attempt)
   const grade = markOf(attempt) || t('sitting.ungradedResult')
   const text = outcome === 'part' ? partText(t, attempt) : t(`sitting.was.${outcome}`, { grade })
-  return `${dateText(t, attempt)}: ${text}`
+  return `${examDateText(t, attempt)}: ${text}`
 }
 
 export const recordedWords = (t: TFunction, exam: ExamDetails) => ({
   name: exam.name,
-  date: dateText(t, exam),
+  date: examDateText(t, exam),
   credits: t('common.credits', { count: exam.credits }),
   result: resultText(t, exam)
 })

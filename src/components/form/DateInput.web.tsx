@@ -1,7 +1,7 @@
-import { useToday } from '@/hooks/useToday'
 import { type CSSProperties, type SyntheticEvent, use, useLayoutEffect, useRef } from 'react'
 import { dayAfter, EARLIEST_DAY, UNREADABLE_DAY } from '@/domain/calendarDay'
 import { FieldFocusContext } from '@/hooks/fieldFocus'
+import { useToday } from '@/hooks/useToday'
 import { colors, fonts, radii, sizes, space, systemFontFamily } from '@/theme'
 import type { DateInputProps } from './DateInput'
 import { errorIdOf } from './Field'

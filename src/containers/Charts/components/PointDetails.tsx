@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native'
 import { AppText, Caption } from '@/components/basics/AppText'
 import { Tappable } from '@/components/basics/Tappable'
 import { Cell, surfaces, WrappingRow } from '@/components/layout/Boxes'
-import { dateText, resultText } from '@/languages/examText'
+import { examDateText, resultText } from '@/languages/examText'
 import { decimalText } from '@/languages/figures'
 import { colors, space, styleTextScale, useLargeText, useTextScale, useTextWidth } from '@/theme'
 import type { LineModel } from '../chartModels'
@@ -23,7 +23,7 @@ export function PointDetails({ model, index }: { model: LineModel; index: number
   const { exam } = point
   const hasLargeText = useLargeText()
   const nameLines = hasLargeText ? 3 : 2
-  const details = [dateText(t, exam), `${t('form.grade')} ${resultText(t, exam)}`]
+  const details = [examDateText(t, exam), `${t('form.grade')} ${resultText(t, exam)}`]
   // It stays above its figure, which large text pushes below the name.
   const label = <Caption style={surfaces.shrinking}>{t(`charts.figure.${model.figure}`)}</Caption>
   return (

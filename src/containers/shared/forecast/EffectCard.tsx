@@ -1,4 +1,3 @@
-import { useRecord } from '@/store/record'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native'
@@ -12,6 +11,7 @@ import { effectSentences } from '@/languages/effectText'
 import { decimalText } from '@/languages/figures'
 import { sentenceText } from '@/languages/sentence'
 import { creditsWarning } from '@/languages/verdictText'
+import { useRecord } from '@/store/record'
 import { spokenChange } from '../exams/ChangePanel'
 
 type Props = Pick<GradeChange, 'occasion' | 'before' | 'after'> & {
