@@ -19,6 +19,7 @@ export type ConfirmationProps = {
   needsWord?: boolean
   /** Set it for an action that destroys nothing, so that its button is not red. */
   harmless?: boolean
+  position?: 'top'
   otherAction?: ReactNode
   onAccept: () => unknown
   onCancel: () => void
@@ -26,14 +27,14 @@ export type ConfirmationProps = {
 
 export function Confirmation(props: ConfirmationProps) {
   return (
-    <Dialog onDismiss={props.onCancel}>
+    <Dialog position={props.position} onDismiss={props.onCancel}>
       <Question {...props} />
     </Dialog>
   )
 }
 
-/** Asks the same question inside a `Dialog` whose fields keep their state there. */
-export function Question(props: ConfirmationProps) {
+/** It is a component of its own, so that the typed word's state is inside the `Dialog`. */
+function Question(props: ConfirmationProps) {
   const { title, children, acceptLabel, cancelLabel, needsWord, harmless, onAccept, onCancel } = props
   const { t } = useTranslation()
   const [typed, setTyped] = useState('')

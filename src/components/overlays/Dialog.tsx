@@ -19,7 +19,7 @@ type Props = {
   children: ReactNode
 }
 
-/** It is open while it is mounted. State that its fields edit belongs inside it, because a portal passes props on late. */
+/** It is open while it is mounted. The state of a text input belongs inside it, because a portal passes props on late. */
 export function Dialog({ onDismiss, position, children }: Props) {
   const { t } = useTranslation()
   const { isCovered } = useOverlay(onDismiss)

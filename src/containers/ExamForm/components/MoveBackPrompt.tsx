@@ -2,10 +2,8 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Caption } from '@/components/basics/AppText'
 import { Toggle } from '@/components/form/Toggle'
-import { Question } from '@/components/overlays/Confirmation'
-import { Dialog } from '@/components/overlays/Dialog'
 import { RemovalEffect } from '@/containers/shared/exams/RemovalEffect'
-import { withErrorToast } from '@/containers/shared/record/withErrorToast'
+import { ChangePrompt } from '@/containers/shared/record/ChangePrompt'
 import { type Exam, gradeText } from '@/domain/exams/exam'
 import { namesakesOf } from '@/domain/exams/examMatching'
 import { joinSentences } from '@/languages/sentence'
@@ -19,13 +17,7 @@ type Props = {
   onClose: () => void
 }
 
-export const MoveBackPrompt = (props: Props) => (
-  <Dialog onDismiss={props.onClose}>
-    <MoveBack {...props} />
-  </Dialog>
-)
-
-function MoveBack({ exam, edited, onMoved, onClose }: Props) {
+export function MoveBackPrompt({ exam, edited, onMoved, onClose }: Props) {
   const { t } = useTranslation()
   const { grade } = exam
   const [asRefused, setAsRefused] = useState(false)
@@ -35,19 +27,14 @@ function MoveBack({ exam, edited, onMoved, onClose }: Props) {
     edited && t('planned.unsavedEdits')
   )
 
-  async function move() {
-    const moved = await withErrorToast(record.moveBack(exam.id, asRefused))
-    onClose()
-    if (moved) onMoved(moved.result)
-  }
-
   return (
-    <Question
+    <ChangePrompt
       harmless
       title={t('planned.moveTitle')}
       acceptLabel={t('planned.move')}
-      onAccept={move}
-      onCancel={onClose}
+      change={() => record.moveBack(exam.id, asRefused)}
+      onClose={onClose}
+      onDone={onMoved}
     >
       <RemovalEffect exam={exam} movesBack />
       {grade !== null && (
@@ -59,6 +46,6 @@ function MoveBack({ exam, edited, onMoved, onClose }: Props) {
         />
       )}
       {notes !== '' && <Caption color="warning">{notes}</Caption>}
-    </Question>
+    </ChangePrompt>
   )
 }

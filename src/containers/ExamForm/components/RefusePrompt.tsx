@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import { AppText } from '@/components/basics/AppText'
 import { OptionalDateField } from '@/components/form/DateField'
-import { Question } from '@/components/overlays/Confirmation'
-import { Dialog } from '@/components/overlays/Dialog'
+import { Confirmation } from '@/components/overlays/Confirmation'
 import { nextSittingError } from '@/containers/shared/examFields/examErrorText'
 import { RefusalEffect } from '@/containers/shared/forecast/RefusalEffect'
 import type { CalendarDay } from '@/domain/calendarDay'
@@ -22,13 +21,7 @@ type Props = {
   onClose: () => void
 }
 
-export const RefusePrompt = (props: Props) => (
-  <Dialog position="top" onDismiss={props.onClose}>
-    <Refusal {...props} />
-  </Dialog>
-)
-
-function Refusal({ degree, entered: { details, choices }, onRefuse, onClose }: Props) {
+export function RefusePrompt({ degree, entered: { details, choices }, onRefuse, onClose }: Props) {
   const { t } = useTranslation()
   const { date, grade } = details
   const { planned, replaced } = choices.link
@@ -45,8 +38,9 @@ function Refusal({ degree, entered: { details, choices }, onRefuse, onClose }: P
   })
 
   return (
-    <Question
+    <Confirmation
       harmless
+      position="top"
       title={t('sitting.refuseTitle', { grade })}
       acceptLabel={t('sitting.refuseAction')}
       onAccept={() => form.submit(({ next }) => onRefuse(next))}
@@ -56,6 +50,6 @@ function Refusal({ degree, entered: { details, choices }, onRefuse, onClose }: P
       <AppText>{t(isPlanned ? 'sitting.refuseText' : 'sitting.refuseRetake', { name })}</AppText>
       {recorded && <AppText>{t('sitting.recordedStays', recordedWords(t, recorded))}</AppText>}
       {isPlanned && <OptionalDateField {...form.typed('next')} label={t('sitting.next')} after={date} />}
-    </Question>
+    </Confirmation>
   )
 }
