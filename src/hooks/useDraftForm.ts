@@ -7,9 +7,6 @@ import { FieldFocus } from './fieldFocus'
 import { useAfterPress } from './useAfterPress'
 import { clearToast } from './useToast'
 
-/** Applies the rules by which one field changes another. `edited` names the fields that the student has just set. */
-export type Normalize<Draft> = (draft: Draft, before: Draft, edited: string[]) => Draft
-
 type TypedField = {
   field: string
   value: string
@@ -23,7 +20,8 @@ type Options<Draft, Value> = {
   initial: Draft
   validate: (draft: Draft) => Validated<Value, Draft>
   errorText: (t: TFunction, field: keyof Draft, code: ErrorCode, draft: Draft) => string
-  normalize?: Normalize<Draft>
+  /** Applies the rules by which one field changes another. `edited` names the fields that the student has just set. */
+  normalize?: (draft: Draft, before: Draft, edited: string[]) => Draft
   /** `save` stores a valid value with this, which resolves to null if that fails. */
   store?: (value: Value, initial: Draft) => Promise<unknown>
 }

@@ -5,18 +5,11 @@ import { numberText, readWholeNumber } from '@/domain/text'
 import { inputContext, validate, type Validated } from '@/domain/validation'
 import { useDraftForm } from '@/hooks/useDraftForm'
 
-type FillInDraft = {
-  credits: string
-  date: string
-  courseYear: number | 'fromDates'
-  examType: Required<FillIn>['type']
-}
-
 export function useFillInDraft(fillIn: FillIn) {
   const { credits = null, date, course_year: courseYear = 1, type: examType = 'mandatory' } = fillIn
-  const initial: FillInDraft = { credits: numberText(credits), date: date ?? '', courseYear, examType }
+  const initial = { credits: numberText(credits), date: date ?? '', courseYear, examType }
 
-  function check(draft: FillInDraft): Validated<FillIn> {
+  function check(draft: typeof initial): Validated<FillIn> {
     const all = {
       credits: readWholeNumber(draft.credits),
       date: draft.date || null,
