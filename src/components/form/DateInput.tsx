@@ -25,11 +25,12 @@ export type DateInputProps = FieldProps & {
 
 /** Uses the system's date picker: a dialog on Android, and on iOS the compact control or, while empty, a calendar. */
 export function DateInput(props: DateInputProps) {
-  const today = useToday()
-  const { field, label, value: day, earliestDay = EARLIEST_DAY, latestDay = dayAfter(today) } = props
+  const { field, label, value: day, earliestDay = EARLIEST_DAY, onChangeText: onChange } = props
   const { t } = useTranslation()
   const [isChoosing, setIsChoosing] = useState(false)
   const testID = `field-${field}`
+  const today = useToday()
+  const latestDay = props.latestDay ?? dayAfter(today)
   const shownDay = day || (today < earliestDay ? earliestDay : today)
   const picker = {
     mode: 'date' as const,
@@ -37,7 +38,7 @@ export function DateInput(props: DateInputProps) {
     // A picker moves a day that is out of its range without reporting it, and would show one that the form does not hold.
     minimumDate: new Date(noonOf(shownDay < earliestDay ? shownDay : earliestDay).setHours(0)),
     maximumDate: new Date(noonOf(shownDay > latestDay ? shownDay : latestDay).setHours(23, 59, 59)),
-    onValueChange: (_event: unknown, date: Date) => props.onChangeText(dayOf(date))
+    onValueChange: (_event: unknown, date: Date) => onChange(dayOf(date))
   }
   const iosPicker = {
     ...picker,
@@ -67,7 +68,7 @@ export function DateInput(props: DateInputProps) {
 
   function confirm(date: Date) {
     setIsChoosing(false)
-    props.onChangeText(dayOf(date))
+    onChange(dayOf(date))
   }
 
   const text = day ? dayText(t, day) : t('form.noDate')
