@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native'
-import { TurboModuleRegistry } from 'react-native'
+import { TextInput, TurboModuleRegistry } from 'react-native'
 import { fire, onAndroid, row, startOnThreeExams, stored, tap, wait } from './support/phone'
 
 const androidDialog = TurboModuleRegistry.getEnforcing('RNCDatePicker')
@@ -63,4 +63,15 @@ test('the picker reaches a stored day that is ahead of the clock', async () => {
   jest.setSystemTime(new Date(2024, 0, 1, 12))
   await fire(row('Fisica I'), 'press')
   expect((await answerPicker()).maximumDate).toBe(new Date(2024, 5, 14, 23, 59, 59).getTime())
+})
+
+test('a final mark and its day that are both wrong lead to the mark first', async () => {
+  await tap('go-back')
+  await wait(1000)
+  await tap('tab-profile', 'profile-degrees', 'degree-edit')
+  await answerPicker(new Date(2025, 2, 12, 12))
+  TextInput.prototype.focus.mockClear()
+  await tap('save-finish')
+  expect(screen.getByTestId('error-date')).toBeOnTheScreen()
+  expect(TextInput.prototype.focus.mock.contexts.at(-1)?.props.testID).toBe('field-mark')
 })
