@@ -15,7 +15,6 @@ import { profile } from './profile'
 import { storage } from './storage'
 import { verdict } from './verdict'
 
-
 export const it: typeof en = {
   ...app,
   ...charts,
