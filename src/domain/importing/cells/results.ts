@@ -2,6 +2,7 @@ import { GRADE_RANGE, type ResultKind } from '../../exams/exam'
 import { fold, readWholeNumber } from '../../text'
 import { readDate } from './dates'
 import { HARMLESS_SYMBOL, TICK } from './remarks'
+import { remembering } from './remembering'
 import { confirmsGrade, flagNamed, gradeNamed, lodeSuffixNamed, resultNamed } from './spellings'
 
 export type CellResult = {
@@ -34,7 +35,7 @@ function readBareResult(text: string, date: string): CellResult {
   return kind ? { kind, grade: null, saysLode: false, date } : { ...NONSENSE, date }
 }
 
-function readSpelledResult(cell: string): CellResult {
+const readSpelledResult = remembering((cell) => {
   const text = fold(cell.replace(HARMLESS, ''))
     .replace(/^verbalizzat[oa] ?: ?(?=.)/, '')
     .replace(/^[a-z]+'?/, (word) => gradeNamed(word) ?? word)
@@ -43,21 +44,10 @@ function readSpelledResult(cell: string): CellResult {
   if (text === '' && TICK.test(cell)) return NONSENSE
   const [, result = '', date = ''] = BEFORE_DATE.exec(text) ?? []
   return readDate(date) ? readBareResult(result, date) : readBareResult(text, '')
-}
+})
 
-const MOST_REMEMBERED = 1000
-const remembered = new Map<string, CellResult>()
-
-/** A list has few different results, and each step looks at them, so they are read once. */
-export function readResult(cell: string): CellResult {
-  if (cell.length > LONGEST_RESULT) return NONSENSE
-  let result = remembered.get(cell)
-  if (!result) {
-    if (remembered.size === MOST_REMEMBERED) remembered.clear()
-    remembered.set(cell, (result = readSpelledResult(cell)))
-  }
-  return result
-}
+export const readResult = (cell: string) =>
+  cell.length > LONGEST_RESULT ? NONSENSE : readSpelledResult(cell)
 
 const saysNothing = (cell: string) => /^[ /–—−_-]*$/.test(cell)
 

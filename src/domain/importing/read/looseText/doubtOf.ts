@@ -7,7 +7,7 @@ import { callsForCheck, putsPassInDoubt } from '../../cells/remarks'
 import { linesOf } from './entry'
 import type { LooseExam } from './examValues'
 import type { Figures } from './figures'
-import { fitsCredits, hasKind, isFailure, isGradeNumber, isNumeral, isWord, type Value } from './values'
+import { fitsCredits, hasKind, isFailure, isGradeNumber, isNumeral, isWord, type Token } from './values'
 import { CONNECTIVE } from './words'
 
 export type Reading = LooseExam & Figures & { name: string; remark: string }
@@ -26,7 +26,7 @@ function mayHoldRemark({ name, result }: Reading) {
 
 /** `Tesi 21 30` is unclear with no habit to go by, and so are `Fisica 28 (3 tentativi)` and a line with a number to spare. */
 function hasRivalNumbers({ result, credits, date, values, leftovers }: Reading, isRegular: boolean) {
-  const isRival = (value: Value) =>
+  const isRival = (value: Token) =>
     value.kind === 'grade' || fitsCredits(value) || (value.kind === 'verdict' && !isFailure(value))
   if (leftovers.some(isRival)) return true
   // In `Fisica 2 cfu 15 luglio 2025` the day may be the credits.
@@ -51,7 +51,7 @@ function hasRivalNumbers({ result, credits, date, values, leftovers }: Reading, 
 }
 
 /** A word before a figure may say what the figure is, as in `esonero 26`. */
-const precedes = (value: Value, figure?: Value) =>
+const precedes = (value: Token, figure?: Token) =>
   isWord(value) && value.line === figure?.line && value.start < figure.start
 
 /** Says why the student must check a row, and what one tap would confirm. Leftovers never decide whether it is a pass. */
@@ -65,7 +65,7 @@ export function doubtOf(reading: Reading, isRegular: boolean, today: CalendarDay
   // Someone sat an exam that has a date in the past.
   const isSat = date && (readDate(date.text) ?? '') < today
   if (!result) return doubt ?? (remark || isSat ? { reason: 'pass' } : undefined)
-  const isInDoubt = (value: Value) => isFailure(value) || precedes(value, result) || precedes(value, credits)
+  const isInDoubt = (value: Token) => isFailure(value) || precedes(value, result) || precedes(value, credits)
   if (leftovers.some(isInDoubt) || putsPassInDoubt(remark)) return { reason: 'pass' }
   if (entry.hasUnsureName) return { reason: 'name', proposal: 'passed' }
   return doubt ?? (remark ? { reason: 'leftovers', proposal: 'passed' } : undefined)

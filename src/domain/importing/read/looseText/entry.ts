@@ -4,7 +4,7 @@ import { type LooseLine, mayBeResult } from './values'
 export type Entry = {
   names: LooseLine[]
   details: LooseLine[]
-  /** The lines of only words right above and below it may go on with its name. */
+  /** The lines of only words right above and below it may go on with its name. Neighbours share those between them. */
   above: LooseLine[]
   below: LooseLine[]
 

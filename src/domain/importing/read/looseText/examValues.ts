@@ -4,16 +4,16 @@ import type { Doubt } from '../../answers'
 import { mostly } from '../../cells/cellKinds'
 import { readDate } from '../../cells/dates'
 import { type Entry, hasResult, linesOf, valuesOf } from './entry'
-import { hasKind, isGradeNumber, isNumeral, isWord, mayBeResult, type Value } from './values'
+import { hasKind, isGradeNumber, isNumeral, isWord, mayBeResult, type Token } from './values'
 
 export type LooseExam = {
   entry: Entry
-  values: Value[]
-  words: Value[]
+  values: Token[]
+  words: Token[]
   /** A word such as `ottimo` ends the name if a result follows it. */
-  nameWords: Value[]
+  nameWords: Token[]
   /** This number could be the end of the name, as in `Analisi 1 28`, and so is never taken for the credits. */
-  numeral?: Value
+  numeral?: Token
   isPrinted: boolean
   doubt?: Doubt
 }
@@ -23,7 +23,7 @@ const MOST_VALUES = 40
 
 const DAY_AND_MONTH = /^(\d\d?) (?!su )([a-z]{3}.*)$/i
 
-const hasDay = ({ kind, source }: Value) =>
+const hasDay = ({ kind, source }: Token) =>
   (kind === 'date' || kind === 'unclear') && DAY_AND_MONTH.test(source)
 
 const leadingNumber = ({ names }: Entry) => /^\W*(\d{1,3})(?![\dL]|[/.,-]\d)/.exec(names[0]?.raw ?? '')?.[1]
@@ -39,7 +39,7 @@ function withGradeOrDay(exam: LooseExam, usuallyHasDay: boolean, today: Calendar
   const date = exam.values.find(hasDay)
   const [, number = '', month = ''] = DAY_AND_MONTH.exec(date?.source ?? '') ?? []
   if (!date || (readDate(date.text) ?? '') > today) return exam
-  const grade: Value = { ...date, kind: 'number', text: number, source: number, size: Number(number) }
+  const grade: Token = { ...date, kind: 'number', text: number, source: number, size: Number(number) }
   // A place and a date at the foot of a page are no exam.
   if (!isGradeNumber(grade) || (exam.values.length === 1 && exam.isPrinted)) return exam
   const parts = usuallyHasDay
@@ -55,7 +55,7 @@ export function examsOf(entries: Entry[], today: CalendarDay, hasCreditsTitle: b
   const usuallyHasDay = isDated || mostly(graded, (values) => values.some(hasDay))
   const hasRowNumbers = isNumbered(entries)
   // A symbol before every result is a bullet.
-  const isBullet = ({ kind, text }: Value) =>
+  const isBullet = ({ kind, text }: Token) =>
     kind === 'symbol' &&
     graded.length > 1 &&
     graded.every(([first]) => first!.isBeforeName && first!.text === text)

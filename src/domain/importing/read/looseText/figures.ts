@@ -3,7 +3,7 @@ import { HARMLESS_SYMBOL, TICK } from '../../cells/remarks'
 import { readResult } from '../../cells/results'
 import type { LooseExam } from './examValues'
 import { type Habits, resultOf, slotsAround } from './habits'
-import { fitsCredits, isFailure, ofKind, type Value } from './values'
+import { fitsCredits, isFailure, ofKind, type Token } from './values'
 import { STATUS } from './words'
 
 /** A bare number below this is taken for the credits only where the whole list has them. */
@@ -11,7 +11,7 @@ const FEWEST_LONE_CREDITS = 3
 /** Years, semesters and the numbers that end names go up to this. */
 const HIGHEST_ORDINAL = 6
 
-function creditsAndColumns(exam: LooseExam, result: Value | undefined, { creditsSlot, otherSlots }: Habits) {
+function creditsAndColumns(exam: LooseExam, result: Token | undefined, { creditsSlot, otherSlots }: Habits) {
   const slots = result && slotsAround(result, exam)
   const numbers = ofKind(exam.values, 'number').filter(
     (number) => number !== result && number !== exam.numeral
@@ -29,7 +29,7 @@ function creditsAndColumns(exam: LooseExam, result: Value | undefined, { credits
 }
 
 /** A value may only repeat what the result or the credits say, as `superato` or a tick does beside a grade. */
-function isRedundant(value: Value, result?: Value, credits?: Value) {
+function isRedundant(value: Token, result?: Token, credits?: Token) {
   const isPass = !!result && !isFailure(result)
   if (value.kind === 'symbol') return isPass ? HARMLESS_SYMBOL.test(value.text) : !TICK.test(value.text)
   // Beside a result, `23/24` is an academic year.
@@ -53,7 +53,7 @@ export function figuresOf(exam: LooseExam, habits: Habits) {
 
   // A small number or a century right after the name is its end, and so is the year of `Tirocinio 2° anno` in a note.
   const following = values.filter(({ mayEndName }) => mayEndName)
-  const fitsName = (value: Value) =>
+  const fitsName = (value: Token) =>
     value === year ? !date : !used.includes(value) && (value.size <= HIGHEST_ORDINAL || value.size > 99)
   const end = following.findIndex((value) => !fitsName(value))
   const ending = end === -1 ? following : following.slice(0, end)

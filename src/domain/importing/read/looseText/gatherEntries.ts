@@ -4,21 +4,17 @@ import { type Entry, hasResult } from './entry'
 import type { LooseLine } from './values'
 import { joinWrappedNames } from './wrappedNames'
 
-/** No name takes more lines, so of a longer run of words only the ends matter. */
-const MOST_NAME_LINES = 5
 /** No card has more, and looking over a longer run at each line would take quadratic time. */
 const MOST_CARD_LINES = 20
 
 /** `Da fare` under an exam that has its result is the heading of those below, and not that exam's status. */
-const headsNext = ({ raw }: LooseLine, open?: Entry) =>
-  !!open && isStillToTake(raw) && open.details.length <= MOST_CARD_LINES && hasResult(open)
+const headsNext = ({ raw }: LooseLine, open: Entry) =>
+  open.below.length === 0 && isStillToTake(raw) && open.details.length <= MOST_CARD_LINES && hasResult(open)
 
 export function gatherEntries(lines: LooseLine[]) {
   const entries: Entry[] = []
   let open: Entry | undefined
   let run: LooseLine[] = []
-  /** It is true if the run of word lines started right under the open entry. */
-  let isUnder = false
   /** Titles or a page number end the run, but a sector may stand between the lines of a name. */
   let isCut = false
 
@@ -27,24 +23,17 @@ export function gatherEntries(lines: LooseLine[]) {
       isCut ||= !line.hasCode
       continue
     }
-    const isApart = line.role !== 'exam' || (isUnder && run.length === 0 && headsNext(line, open))
-    if (isApart || (line.name !== '' && (isCut || line.isAfterGap))) {
-      run = []
-      isUnder = isCut = false
-    }
+    const isApart = line.role !== 'exam' || (run === open?.below && headsNext(line, open))
+    if (isApart || (line.name !== '' && (isCut || line.isAfterGap))) run = []
+    isCut = false
     if (isApart) open = undefined
-    else if (line.values.length === 0) {
-      run = [...run.slice(1 - MOST_NAME_LINES), line]
-      if (isUnder && open!.below.length < MOST_NAME_LINES) open!.below.push(line)
-    } else {
+    else if (line.values.length === 0) run.push(line)
+    else {
       const name = line.name ? line : run.pop()
-      if (name && open?.below.at(-1) === name) open.below.pop()
       if (name || !open)
         entries.push((open = { names: name ? [name] : [], details: [], above: run, below: [] }))
       open.details.push(line)
-      run = []
-      isUnder = true
-      isCut = false
+      run = open.below
     }
   }
   joinWrappedNames(entries)

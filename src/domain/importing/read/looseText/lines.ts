@@ -5,7 +5,7 @@ import { markLabelled } from './labels'
 import { reviseByContext } from './lineContext'
 import { roleOf } from './lineRoles'
 import { isConnective, mayBeInName, nameSpan } from './nameSpan'
-import { type CutLine, tokenizer } from './tokens'
+import { type CutLine, cutLine } from './tokens'
 import {
   isCapitalised,
   isGradeNumber,
@@ -13,8 +13,7 @@ import {
   isValue,
   isWord,
   type LooseLine,
-  type Token,
-  type Value
+  type Token
 } from './values'
 import { EXAM_KIND, FIELD_LABEL, FILLER, TITLE_WORD } from './words'
 
@@ -26,7 +25,7 @@ function withClosing(text: string, start: number, end: number) {
   return name + ((isOpen && /^\.?[)"”»]/.exec(text.slice(end, end + 2))?.[0]) || '')
 }
 
-function restOf(tokens: Token[], line: number, hasName: boolean): Value[] {
+function restOf(tokens: Token[], hasName: boolean): Token[] {
   // A card's line of values may also have the titles of its fields, and the kind of exam.
   const isOfCard = (word: Token) =>
     TITLE_WORD.test(word.text) || isConnective(word) || (isCapitalised(word) && EXAM_KIND.test(word.text))
@@ -40,22 +39,22 @@ function restOf(tokens: Token[], line: number, hasName: boolean): Value[] {
   // A word that leads up to a spare one is part of the remark, as in `con Rossi`.
   return tokens.flatMap((token, index) => {
     const isRemark = isSpare[index] || (isSpare[index + 1] && (isWord(token) || token.kind === 'label'))
-    return isValue(token) || isRemark ? { ...token, kind: isRemark ? 'word' : token.kind, line } : []
+    return isRemark ? { ...token, kind: 'word' } : isValue(token) ? token : []
   })
 }
 
-function nameAndRest(cut: CutLine, line: number) {
+function nameAndRest(cut: CutLine) {
   const { text, tokens } = cut
   const span = nameSpan(cut)
   if (!span) {
-    const rest = restOf(tokens, line, false)
+    const rest = restOf(tokens, false)
     // A name's numeral may wrap onto the line of its values.
     if (rest.length > 2 && isNumeral(rest[0]!)) rest[0]!.mayEndName = true
     return { name: '', rest, hasLead: false }
   }
 
-  const before = restOf(tokens.slice(0, span.first), line, true)
-  const after = restOf(tokens.slice(span.last + 1), line, true)
+  const before = restOf(tokens.slice(0, span.first), true)
+  const after = restOf(tokens.slice(span.last + 1), true)
   let { end } = tokens[span.last]!
   // With nothing else on its line, a numeral is the name's, even after a dash.
   const [only] = before.length === 0 && after.length === 1 ? after : []
@@ -73,9 +72,9 @@ function nameAndRest(cut: CutLine, line: number) {
   return { name, rest: [...before, ...after], hasLead: span.first > 0 }
 }
 
-function readLine({ line, raw }: TextLine, cut: CutLine, isAfterGap: boolean): LooseLine {
-  const { text, tokens } = cut
-  const { name, rest, hasLead } = nameAndRest(cut, line)
+function readLine(cut: CutLine, isAfterGap: boolean): LooseLine {
+  const { line, raw, text, tokens } = cut
+  const { name, rest, hasLead } = nameAndRest(cut)
   const values = rest.filter(isValue)
   const starCount = tokens.filter(({ kind }) => kind === 'star').length
   return {
@@ -93,15 +92,12 @@ function readLine({ line, raw }: TextLine, cut: CutLine, isAfterGap: boolean): L
 }
 
 export function readLines(sources: readonly TextLine[]): LooseLine[] {
-  const cut = tokenizer()
-  const cutLines = sources.map(({ raw }) => cut(raw))
+  const cutLines = sources.map(cutLine)
   markLabelled(cutLines)
   const follows = (index: number) => sources[index - 1]?.line === sources[index]!.line - 1
   // Where nearly every line stands alone, an empty line parts nothing.
   const isSpacedOut = sources.filter((_, index) => follows(index)).length * 5 < sources.length
-  const lines = sources.map((source, index) =>
-    readLine(source, cutLines[index]!, !isSpacedOut && !follows(index))
-  )
+  const lines = cutLines.map((cut, index) => readLine(cut, !isSpacedOut && !follows(index)))
   reviseByContext(lines)
   return lines
 }

@@ -7,13 +7,13 @@ import { type Entry, linesOf } from './entry'
 import { examsOf } from './examValues'
 import { figuresOf } from './figures'
 import { habitsOf } from './habits'
-import { isCapitalised, isFailure, type Value } from './values'
+import { isCapitalised, isFailure, type Token } from './values'
 import { FILLER } from './words'
 
 const LONGEST_REMARK = 200
 
 /** Joins a name's parts, and drops the words of a sentence around it, as in `ho preso 28 in Analisi da 9 CFU`. */
-function nameOf({ names }: Entry, ending: Value[]) {
+function nameOf({ names }: Entry, ending: Token[]) {
   const words = [...names, ...ending.map(({ line, source }) => ({ line, name: source }))]
     .sort((a, b) => a.line - b.line)
     .flatMap(({ name }) => name.split(' '))
@@ -23,7 +23,7 @@ function nameOf({ names }: Entry, ending: Value[]) {
 }
 
 /** A grade may be mistyped, as `28/9` is, or stand as a tick. */
-const hintsAtResult = ({ text }: Value) => /^(?:1[89]|[23]\d)(?:[,./+x]\d\d?)?$/.test(text) || TICK.test(text)
+const hintsAtResult = ({ text }: Token) => /^(?:1[89]|[23]\d)(?:[,./+x]\d\d?)?$/.test(text) || TICK.test(text)
 
 function isExam({ name, result, credits, date, leftovers, doubt }: Reading, isDated: boolean) {
   // Beside dated exams, a line such as `B 27 25` belongs to a scale of letter grades.
@@ -45,7 +45,7 @@ export function looseRows(entries: Entry[], today: CalendarDay, titles = '') {
 
   return figured.flatMap((exam) => {
     const { entry, result, credits, date, year } = exam
-    const isOfColumn = (value: Value) => isCapitalised(value) && !callsForCheck(value.text)
+    const isOfColumn = (value: Token) => isCapitalised(value) && !callsForCheck(value.text)
     const leftovers = exam.leftovers.filter((value) => !(hasWordColumn && isOfColumn(value)))
     const remark = leftovers.map(({ source }) => source).join(' ')
     const reading = { ...exam, leftovers, remark, name: nameOf(entry, [...exam.nameWords, ...exam.ending]) }

@@ -1,12 +1,14 @@
 import { fold } from '../../../text'
 import { CREDIT_UNIT } from '../../cells/credits'
+import { remembering } from '../../cells/remembering'
 import { gradeNamed, resultNamed } from '../../cells/spellings'
 import { BULLET, withoutMarkup } from '../markdown'
+import type { TextLine } from '../splitRows'
 import { PLAIN, SHAPES, type TokenKind } from './shapes'
 import type { Token } from './values'
 import { ALSO_IN_NAMES } from './words'
 
-export type CutLine = { text: string; tokens: Token[] }
+export type CutLine = TextLine & { text: string; tokens: Token[] }
 
 const patternOf = (shapes: [TokenKind, string][], flags: string) =>
   new RegExp(shapes.map(([, source]) => `(${source})`).join('|'), flags)
@@ -35,25 +37,18 @@ const plainText = (raw: string) =>
     .replace(/(\d ?)C(?:EU|F(?:IJ|LI|V))\b/g, '$1CFU')
     .trim()
 
-function matchesOf(text: string, pattern: RegExp, shapes: [TokenKind, string][], offset: number) {
-  return Array.from(text.matchAll(pattern), (match): Token => {
-    const [source, start] = [match[0], offset + match.index]
-    const [kind] = shapes[match.indexOf(source, 1) - 1]!
-    const size = kind === 'number' ? Number(source.replace(',', '.')) : NaN
-    return { kind, text: source, source, size, start, end: start + source.length }
-  })
-}
-
-function readWord(word: string): Pick<Token, 'kind' | 'text'> {
+const readWord = remembering((word): Pick<Token, 'kind' | 'text'> => {
   const text = fold(word)
   const grade = gradeNamed(text)
   if (COURSE_CODE.test(word)) return { kind: 'code', text }
   if (UNIT.test(text)) return { kind: 'unit', text }
   if (grade && !ALSO_IN_NAMES.test(text)) return { kind: 'grade', text: grade }
   return { kind: grade || resultNamed(text) ? 'verdict' : 'word', text }
-}
+})
 
-function readShape({ kind, text }: Token): Partial<Token> {
+function meaningOf(kind: TokenKind, text: string): Partial<Token> {
+  if (kind === 'word') return readWord(text)
+  if (kind === 'number') return { size: Number(text.replace(',', '.')) }
   if (kind === 'date') return { text: text.replace(/^(?:il|in data|on) /i, '') }
   if (kind !== 'grade') return {}
   const [number = ''] = /^(?:\d[a-z]$|[\d.,]+|[a-zé]+)/i.exec(text) ?? []
@@ -80,28 +75,23 @@ function withPhrases(tokens: Token[], text: string) {
   return joined
 }
 
-/** Gives a function that cuts lines. It remembers each word, as a list repeats them. */
-export function tokenizer() {
-  const known = new Map<string, Pick<Token, 'kind' | 'text'>>()
+export function cutLine({ line, raw }: TextLine): CutLine {
+  const text = plainText(raw)
+  const tokens: Token[] = []
+  let position = BULLET.exec(text)?.[0].length ?? 0
 
-  function refined(token: Token): Token {
-    if (token.kind !== 'word') return Object.assign(token, readShape(token))
-    if (!known.has(token.text)) known.set(token.text, readWord(token.text))
-    return Object.assign(token, known.get(token.text))
-  }
+  const find = (pattern: RegExp, shapes: [TokenKind, string][], end?: number) =>
+    Array.from(text.slice(position, end).matchAll(pattern), (match) => {
+      const [source, start] = [match[0], position + match.index]
+      const [kind] = shapes[match.indexOf(source, 1) - 1]!
+      const token: Token = { kind, text: source, source, size: NaN, line, start, end: start + source.length }
+      return Object.assign(token, meaningOf(kind, source))
+    })
 
-  return (raw: string): CutLine => {
-    const text = plainText(raw)
-    const tokens: Token[] = []
-    let position = BULLET.exec(text)?.[0].length ?? 0
-    const takePlain = (end: number) =>
-      tokens.push(...matchesOf(text.slice(position, end), ANY_PLAIN, PLAIN, position))
-    for (const shape of matchesOf(text.slice(position), ANY_SHAPE, SHAPES, position)) {
-      takePlain(shape.start)
-      tokens.push(shape)
-      position = shape.end
-    }
-    takePlain(text.length)
-    return { text, tokens: withPhrases(tokens.map(refined), text) }
+  for (const shape of find(ANY_SHAPE, SHAPES)) {
+    tokens.push(...find(ANY_PLAIN, PLAIN, shape.start), shape)
+    position = shape.end
   }
+  tokens.push(...find(ANY_PLAIN, PLAIN))
+  return { line, raw, text, tokens: withPhrases(tokens, text) }
 }

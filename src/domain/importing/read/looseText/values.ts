@@ -11,9 +11,6 @@ export type Token = {
   size: number
   start: number
   end: number
-}
-
-export type Value = Token & {
   line: number
   /** It follows the name so closely that it may be the name's end. */
   mayEndName?: boolean
@@ -24,8 +21,8 @@ export type LooseLine = TextLine & {
   /** An `aside`, such as a label or a page number, leaves the exam around it open. `prose` and a `total` end it. */
   role: 'exam' | 'aside' | 'prose' | 'total'
   name: string
-  values: Value[]
-  rest: Value[]
+  values: Token[]
+  rest: Token[]
   /** It is true if a bullet, a code or a value comes before the name. */
   hasLead: boolean
   hasCode: boolean
@@ -50,8 +47,7 @@ export const isWord = (token?: Token) => token?.kind === 'word'
 
 export const isCapitalised = (token: Token) => isWord(token) && /^\p{Lu}/u.test(token.source)
 
-export const ofKind = <Item extends Token>(tokens: Item[], kind: TokenKind) =>
-  tokens.filter((token) => token.kind === kind)
+export const ofKind = (tokens: Token[], kind: TokenKind) => tokens.filter((token) => token.kind === kind)
 
 export const hasKind = (tokens: Token[], kind: TokenKind) => tokens.some((token) => token.kind === kind)
 

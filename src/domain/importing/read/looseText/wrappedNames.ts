@@ -7,6 +7,8 @@ import { CONNECTIVE } from './words'
 
 /** A name that wraps at any word has filled at least so much of its line. */
 const SHORTEST_FULL_LINE = 17
+/** No name takes more lines, so of a longer run of words only the ends matter. */
+const MOST_NAME_LINES = 6
 
 /** A student puts punctuation before a line and between its values, and a certificate does not. */
 const mayBePrinted = ({ hasCode, values, raw }: LooseLine) =>
@@ -54,17 +56,20 @@ export function joinWrappedNames(entries: Entry[]) {
 
   entries.forEach((entry, index) => {
     const next = entries[index + 1]
-    while (upwards(entry) > 0) entry.names.unshift(entry.above.pop()!)
+    const hasRoom = () => entry.names.length < MOST_NAME_LINES
+    while (hasRoom() && upwards(entry) > 0) entry.names.unshift(entry.above.pop()!)
     // Either of two lines of words may be the name, unless the first is the list's title.
     const mayBeName = isCard(entry) ? isTypeset : haveNamesFirst && !hasLeads && startsWithValue(entry)
     const hasRival = !!mayBeName && entry !== exams[0] && entry.above.length > 0
     if (hasRival) entry.names.unshift(entry.above.pop()!)
     const rival = () => (next?.above.at(-1) === entry.below[0] ? upwards(next) : 0)
     const isShorter = () => entry.below[0]!.name.length < entry.names.at(-1)!.name.length
-    while (downwards(entry) > 0 && (downwards(entry) - rival() || lean || Number(isShorter())) > 0) {
+    while (
+      hasRoom() &&
+      downwards(entry) > 0 &&
+      (downwards(entry) - rival() || lean || Number(isShorter())) > 0
+    )
       entry.names.push(entry.below.shift()!)
-      if (next?.above[0] === entry.names.at(-1)) next?.above.shift()
-    }
     const isGuessed = entry.names.some((line, index) => index > 0 && !goesOn(entry.names[index - 1]!, line))
     entry.hasUnsureName = hasRival || (isGuessed && !isSurelyTypeset)
   })
