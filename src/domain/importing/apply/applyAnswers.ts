@@ -12,7 +12,7 @@ import { MOST_COLUMNS } from '../read/copiedTables'
 import type { TableRow, TextLine } from '../read/splitRows'
 import type { Table } from '../read/tableFromText'
 import { classifyRows } from './classifyRows'
-import { readExamRow, readNotPassedRow, type RowRules, type RowsByKind } from './examRow'
+import { type CheckRow, type NotPassedRow, type PassedRow, readExamRow, readNotPassedRow } from './examRow'
 import { defaultsFor, type ListContext } from './fillIn'
 import type { ListRow } from './rowTexts'
 
@@ -35,7 +35,8 @@ function columnsOf({ titles, isLoose }: Table, { indexOf, width }: Layout, rows:
 /** In the third step, rows become exams or errors. It yields between batches, so that a screen can render its progress. */
 export function* applyAnswers(table: Table, layout: Layout, answers: Answers, context: ListContext) {
   const { passed, notPassed, skipped, nameOf, ...classes } = classifyRows(table, layout, answers)
-  if (passed.length + notPassed.length > MAX_EXAMS) throw new ImportError({ reason: 'tooManyRows' })
+  const sources = [...passed, ...notPassed]
+  if (sources.length > MAX_EXAMS) throw new ImportError({ reason: 'tooManyRows' })
   if (table.rows.length === 0) throw new ImportError({ reason: 'noRows' })
 
   const dateOf = ({ texts }: ListRow) => texts.date
@@ -45,41 +46,41 @@ export function* applyAnswers(table: Table, layout: Layout, answers: Answers, co
   )
   const defaults = defaultsFor(passed, table, missing, answers, context)
   const validateExam = batchValidator(examSchema, inputContext(context.now))
-  const rules: RowRules = { table, layout, answers, defaults, validateExam, nameOf }
+  const rules = { table, layout, answers, defaults, validateExam, nameOf }
 
   const starred = passed.filter(({ isStarred, texts }) => isStarred && isGrade(readResult(texts.result)))
   if (answers.starred)
     for (const { texts } of starred) texts.in_average = answers.starred === 'inAverage' ? '1' : '0'
 
-  const rows: RowsByKind = { valid: [], waiting: [], invalid: [], notPassed: [], toCheck: [] }
-  for (const [done, source] of [...passed, ...notPassed].entries()) {
-    if (done > 0 && done % ROWS_PER_BATCH === 0) yield { done, total: passed.length + notPassed.length }
+  const rows: (PassedRow | NotPassedRow)[] = []
+  const toCheck: CheckRow[] = []
+  for (const [done, source] of sources.entries()) {
+    if (done > 0 && done % ROWS_PER_BATCH === 0) yield { done, total: sources.length }
     const row = done < passed.length ? readExamRow(source, rules) : readNotPassedRow(source, rules)
-    if (source.doubt) rows.toCheck.push({ ...row, check: source.doubt })
-    else if ('exam' in row) rows.valid.push(row)
-    else if ('errors' in row) rows.invalid.push(row)
-    else if ('waitsFor' in row) rows.waiting.push(row)
-    else rows.notPassed.push(row)
+    if (source.doubt) toCheck.push({ ...row, check: source.doubt })
+    else rows.push(row)
   }
+  const invalid = rows.filter((row) => 'errors' in row)
 
   const highGrades =
-    answers.highGrades || rows.invalid.length > 0
+    answers.highGrades || invalid.length > 0
       ? passed.filter(({ texts }) => isHighGrade(readResult(texts.result)))
       : []
   const questions: (Question | undefined)[] = [
     table.question,
     ...layout.questions,
-    dateOrderQuestion([...passed, ...notPassed], dateOf),
+    dateOrderQuestion(sources, dateOf),
     ...questionOn('starred', starred),
     ...classes.questions,
     highGrades[0] && { kind: 'highGrades', required: false, count: highGrades.length }
   ]
-  const awaited = new Set(
-    [...rows.waiting, ...rows.toCheck].flatMap((row) => ('waitsFor' in row ? row.waitsFor : []))
-  )
+  const awaited = new Set([...rows, ...toCheck].flatMap((row) => ('waitsFor' in row ? row.waitsFor : [])))
   return {
-    ...rows,
-    toCheck: rows.toCheck.sort(byLine),
+    valid: rows.filter((row) => 'exam' in row),
+    waiting: rows.filter((row) => 'waitsFor' in row),
+    invalid,
+    notPassed: rows.filter((row) => 'name' in row),
+    toCheck: toCheck.sort(byLine),
     skipped: skipped.sort(byLine),
     questions: questions.filter((question) => !!question),
     columns: columnsOf(table, layout, passed.length > 0 ? passed : table.rows),

@@ -26,18 +26,10 @@ export type WaitingRow = Source & {
 }
 /** `credits` is null where the list gives none that a plan could use. */
 export type NotPassedRow = Source & { candidate: Candidate; name: string; credits: number | null }
+/** It joins one of the other kinds once the student has checked it. */
 export type CheckRow = (PassedRow | NotPassedRow) & { check: Doubt }
 
-export type RowsByKind = {
-  valid: ValidRow[]
-  waiting: WaitingRow[]
-  invalid: InvalidRow[]
-  notPassed: NotPassedRow[]
-  /** These join one of the other kinds once the student has checked them. */
-  toCheck: CheckRow[]
-}
-
-type PassedRow = ValidRow | WaitingRow | InvalidRow
+export type PassedRow = ValidRow | WaitingRow | InvalidRow
 
 export type RowRules = CellRules & {
   table: Table

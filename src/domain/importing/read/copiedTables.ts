@@ -3,9 +3,9 @@ import { filledCells, isData, isName, isNumber, isResult, mostly } from '../cell
 import { isHeading, isTotal } from '../cells/headings'
 import { claimedColumns, claimOf, fullRowTest } from '../cells/titles'
 import { headerColumns } from './header'
-import type { TableRow } from './splitRows'
+import { type Separator, splitLine, type TableRow, type TextLine } from './splitRows'
 
-export type Grid = { titles: string[]; rows: TableRow[] }
+export type Grid = { titles: string[]; rows: TableRow[]; separator: Separator; skipped: TextLine[] }
 
 const isWide = ({ cells }: TableRow) => filledCells(cells).length > 1
 
@@ -19,37 +19,34 @@ const joinTitles = (first: string[], second: string[]) => [
 ]
 
 /** A title that wraps carries the titles after it onto a second line, and either line may have been taken for the header. */
-export function joinWrappedTitles(grid: Grid, lineAbove: string[]): Grid {
-  const { titles, rows } = grid
+function joinWrappedTitles(grid: Grid): Grid {
+  const { titles, rows, separator, skipped } = grid
+  if (separator !== '\t' || titles.length === 0) return grid
   const [next, ...rest] = rows
   const isShort = mostly(rest.filter(isWide), ({ cells }) => cells.length > titles.length)
   if (!next || !isShort) return grid
   if (isWide(next) && !next.cells.some(isData) && !headerColumns(next.cells)?.has('name'))
-    return { titles: joinTitles(titles, next.cells), rows: rest }
+    return { ...grid, titles: joinTitles(titles, next.cells), rows: rest }
+  const lineAbove = splitLine(skipped.at(-1)?.raw ?? '', separator)
   const joined = joinTitles(lineAbove, titles)
   const gainsTitles = claimedColumns(joined).size > claimedColumns(titles).size
-  return lineAbove.length > 1 && !lineAbove.some(isData) && gainsTitles ? { titles: joined, rows } : grid
+  return lineAbove.length > 1 && !lineAbove.some(isData) && gainsTitles ? { ...grid, titles: joined } : grid
 }
 
 /** A line right above the first exam may hold titles that we do not know. As that is a guess, it also counts as skipped. */
-export function takeUnknownTitles({ rows }: Grid): Grid & { above: TableRow[] } {
-  const first = Math.max(
-    0,
-    rows.findIndex((row) => isWide(row) && row.cells.some(isData) && !isTotal(row.cells))
-  )
-  const [line, exam] = [rows[first - 1], rows[first]]
-  if (
-    !line ||
-    !exam ||
-    filledCells(line.cells).length < filledCells(exam.cells).length ||
-    line.cells.some(isData)
-  )
-    return { titles: [], rows, above: [] }
-  return { titles: line.cells, rows: rows.slice(first), above: rows.slice(0, first) }
+function takeUnknownTitles(grid: Grid): Grid {
+  const { titles, rows } = grid
+  if (titles.length > 0) return grid
+  const first = rows.findIndex((row) => isWide(row) && row.cells.some(isData) && !isTotal(row.cells))
+  const above = rows[first - 1]?.cells
+  if (!above || above.some(isData) || filledCells(above).length < filledCells(rows[first]!.cells).length)
+    return grid
+  return { ...grid, titles: above, rows: rows.slice(first), skipped: rows.slice(0, first) }
 }
 
 /** Columns that were lined up by eye have more tabs after a short cell. A row that lacks a cell is then read as text. */
-export function withoutPaddingTabs(grid: Grid): Grid {
+function withoutPaddingTabs(grid: Grid): Grid {
+  if (grid.separator !== '\t') return grid
   const titles = filledCells(grid.titles)
   const wide = grid.rows.filter(isWide)
   const full = wide.filter(
@@ -61,11 +58,11 @@ export function withoutPaddingTabs(grid: Grid): Grid {
     const cells = filledCells(row.cells)
     return { ...row, cells: cells.length < titles.length ? [cells.join(' ')] : cells }
   })
-  return { titles, rows }
+  return { ...grid, titles, rows }
 }
 
 /** A first column of symbols, such as buttons, may have no title. */
-export function titleSymbolColumn(grid: Grid): Grid {
+function titleSymbolColumn(grid: Grid): Grid {
   const { titles, rows } = grid
   const startsWithSymbol = ({ cells }: TableRow) => !/[\p{L}\d]/u.test(cells[0]!)
   const isFullRow = fullRowTest(titles)
@@ -75,11 +72,12 @@ export function titleSymbolColumn(grid: Grid): Grid {
     overflowing.length > 0 &&
     overflowing.every(startsWithSymbol) &&
     mostly(rows.filter(isWide), (row) => startsWithSymbol(row) && !isFullRow(row.cells))
-  return titles[0] && isShifted ? { titles: ['', ...titles], rows } : grid
+  return titles[0] && isShifted ? { ...grid, titles: ['', ...titles] } : grid
 }
 
 /** A row whose line ends after its name continues on the next line. */
-export function joinBrokenRows({ titles, rows }: Grid): Grid {
+function joinBrokenRows(grid: Grid): Grid {
+  const { titles, rows } = grid
   const titled = titles.findIndex((title) => claimOf(title)?.column === 'name')
   const width = filledWidth(titles)
   const isFullRow = fullRowTest(titles)
@@ -110,16 +108,17 @@ export function joinBrokenRows({ titles, rows }: Grid): Grid {
     result.push(next && cells ? { line: row.line, raw: `${row.raw}\n${next.raw}`, cells } : row)
     if (cells) index++
   }
-  return { titles, rows: result }
+  return { ...grid, rows: result }
 }
 
 /** No list of exams has more, and a broken file may have a million. */
 export const MOST_COLUMNS = 60
 
 /** Drops repeated headers. The cells under one with other titles move to the first header's columns. */
-export function mergeTables(grid: Grid): Grid & { headers: TableRow[] } {
+function mergeTables(grid: Grid): Grid {
   const titles = [...grid.titles]
-  const [rows, headers]: [TableRow[], TableRow[]] = [[], []]
+  const skipped = [...grid.skipped]
+  const rows: TableRow[] = []
   const keyOf = (title: string) => claimOf(title)?.column ?? title
   const firstHeader = filledCells(titles).join()
   let indexes: number[] | undefined
@@ -133,7 +132,7 @@ export function mergeTables(grid: Grid): Grid & { headers: TableRow[] } {
   for (const row of grid.rows) {
     // Most rows have a number, which is the quickest to find.
     if (!row.cells.some(isNumber) && !row.cells.some(isData) && headerColumns(row.cells)) {
-      headers.push(row)
+      skipped.push(row)
       const isSame = filledCells(row.cells).join() === firstHeader
       const canMove = titles.length > 0 && titles.length + row.cells.length <= MOST_COLUMNS
       indexes = isSame || !canMove ? undefined : row.cells.map(targetOf)
@@ -143,5 +142,16 @@ export function mergeTables(grid: Grid): Grid & { headers: TableRow[] } {
       rows.push({ ...row, cells })
     } else rows.push(row)
   }
-  return { titles, rows, headers }
+  return { ...grid, titles, rows, skipped }
 }
+
+const REPAIRS = [
+  withoutPaddingTabs,
+  joinWrappedTitles,
+  takeUnknownTitles,
+  mergeTables,
+  titleSymbolColumn,
+  joinBrokenRows
+]
+
+export const repaired = (grid: Grid) => REPAIRS.reduce((current, repair) => repair(current), grid)

@@ -2,10 +2,7 @@ import { filledCells, isFigure, looksLikeExam } from '../cells/cellKinds'
 import { isTotal } from '../cells/headings'
 import { claimedColumns, claimOf, hasAllRequired, mayHoldTitle } from '../cells/titles'
 import { isTable, likeliestSeparator, splitsOf, TELLING_LENGTH, TOP_LINES, topLinesOf } from './separators'
-import { countLineEnds, type Separator } from './splitRows'
-
-/** The lines above a table's start are not parsed, so they may hold anything. */
-export type TableStart = { offset: number; line: number; separator: Separator; hasHeader: boolean }
+import type { Separator } from './splitRows'
 
 /** A line such as `Nome;Mario;Anno;2` has titles, but is no header. */
 const hasLabelledValue = (cells: string[]) =>
@@ -19,7 +16,7 @@ export function headerColumns(cells: string[]) {
 const isExamRow = (cells: string[]) => looksLikeExam(cells) && !isTotal(cells)
 
 /** The header is the line with the most known titles above the first exam. One that names every field may be anywhere. */
-export function findTableStart(text: string): TableStart | undefined {
+export function findTableStart(text: string) {
   let topLineCount = 0
   let best: { offset: number; separator: Separator; count: number; width: number } | undefined
   let isNearTop = true
@@ -49,9 +46,9 @@ export function findTableStart(text: string): TableStart | undefined {
   if (!best) {
     const lines = topLinesOf(text)
     const separator = likeliestSeparator(lines)
-    return isTable(lines, separator) ? { offset: 0, line: 1, separator, hasHeader: false } : undefined
+    return isTable(lines, separator) ? { offset: 0, separator, hasHeader: false } : undefined
   }
   const { offset, separator, width } = best
   if (!isComplete && !isTable(topLinesOf(text.slice(offset)).slice(1), separator, width)) return undefined
-  return { offset, line: 1 + countLineEnds(text.slice(0, offset)), separator, hasHeader: true }
+  return { offset, separator, hasHeader: true }
 }

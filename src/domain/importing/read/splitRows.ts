@@ -20,11 +20,8 @@ export type TableRow = TextLine & {
 /** A quoted cell may pass the end of its line. `lines` are the whole lines that it touches, or null if it never closes. */
 export type QuotedSpan = { line: number; lines: string[] | null; quoted: string | null }
 
-type Options = {
-  firstLine?: number
-  /** Such a quote may be only a character, as a ditto mark is. */
-  isLiteral?: (span: QuotedSpan) => boolean
-}
+/** Such a quote may be only a character, as a ditto mark is. */
+type QuoteTest = (span: QuotedSpan) => boolean
 
 export const ZERO_WIDTH = '\u200b-\u200f\u2060'
 
@@ -64,7 +61,7 @@ function closingQuote(text: string, opening: number) {
 }
 
 /** Yields the rows that hold any text, with trimmed cells and the line on which each row starts. */
-export function* splitRows(text: string, separator: Separator, { firstLine = 1, isLiteral }: Options = {}) {
+export function* splitRows(text: string, separator: Separator, firstLine: number, isLiteral?: QuoteTest) {
   const plainText = new RegExp(`[^${separator}\\r\\n]*`, 'y')
   const emptyRows = new RegExp(`[\\s${separator}]*(?:[\\r\\n]|$)`, 'y')
   let position = 0

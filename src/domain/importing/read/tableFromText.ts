@@ -4,31 +4,21 @@ import type { Answers, Question } from '../answers'
 import { claimedColumns, claimOf, hasAllRequired, hasOwnTitles, STRENGTH } from '../cells/titles'
 import { startsAsExport } from '../csvExport'
 import { ImportError } from '../importError'
-import {
-  type Grid,
-  joinBrokenRows,
-  joinWrappedTitles,
-  mergeTables,
-  takeUnknownTitles,
-  titleSymbolColumn,
-  withoutPaddingTabs
-} from './copiedTables'
+import { type Grid, repaired } from './copiedTables'
 import { findTableStart } from './header'
 import { looseTable } from './looseText/looseTable'
 import { withStrayLines } from './looseText/strayLines'
 import { isRuleRow, mayHoldMarkup, withoutMarkup } from './markdown'
-import { LINE_END, type Separator, splitLine, splitRows, type TableRow, type TextLine } from './splitRows'
+import { countLineEnds, LINE_END, splitRows, type TableRow, type TextLine } from './splitRows'
 import { watchQuotes } from './swallowedRows'
 
 export type Table = Grid & {
-  separator: Separator
   /** A file with the export's own titles is read to the letter, so that an export comes back unchanged. */
   isExport?: boolean
   /** It is true if its titles are the export's, though some may be missing. */
   hasOwnTitles?: boolean
   /** It is true if it was made from text without a table, so that its titles are ours. */
   isLoose?: boolean
-  skipped: TextLine[]
   question?: Question
 }
 
@@ -57,11 +47,10 @@ function linesOf(text: string): TextLine[] {
   return lines.map((raw, index) => ({ line: index + 1, raw })).filter(({ raw }) => /[^\s,;|]/.test(raw))
 }
 
-function tidy(table: Table, today: CalendarDay): Table {
-  const { separator } = table
+function withoutMarkdown(table: Grid): Grid {
   const titles = table.titles.map(withoutMarkup)
   // A note may well hold a link, unless the whole list is Markdown.
-  const notes = separator === '|' ? -1 : titles.findIndex((title) => claimOf(title)?.column === 'notes')
+  const notes = table.separator === '|' ? -1 : titles.findIndex((title) => claimOf(title)?.column === 'notes')
   const rows = table.rows
     .filter(({ cells }) => !isRuleRow(cells))
     .map((row) =>
@@ -69,19 +58,7 @@ function tidy(table: Table, today: CalendarDay): Table {
         ? { ...row, cells: row.cells.map((cell, index) => (index === notes ? cell : withoutMarkup(cell))) }
         : row
     )
-
-  const grid = separator === '\t' ? withoutPaddingTabs({ titles, rows }) : { titles, rows }
-  const { above, ...found } = titles.length > 0 ? { ...grid, above: [] } : takeUnknownTitles(grid)
-  const lineAbove = splitLine(table.skipped.at(-1)?.raw ?? '', separator)
-  const unwrapped = separator === '\t' && titles.length > 0 ? joinWrappedTitles(found, lineAbove) : found
-  const { headers, ...merged } = mergeTables(unwrapped)
-  const joined = joinBrokenRows(titleSymbolColumn(merged))
-  return {
-    ...table,
-    titles: joined.titles,
-    rows: withStrayLines(joined.rows, joined.titles.length > 0, today),
-    skipped: [...table.skipped, ...above, ...headers]
-  }
+  return { ...table, titles, rows }
 }
 
 /** In the first step, text becomes titles and rows of cells. */
@@ -90,13 +67,15 @@ export function tableFromText(text: string, answers: Answers, today: CalendarDay
   const start = findTableStart(text)
   if (!start) return { ...looseTable(linesOf(text), answers, today), separator: '\t', isLoose: true }
 
-  const { offset, line, separator, hasHeader } = start
+  const { offset, separator, hasHeader } = start
+  // The lines above a table's start are not parsed, so they may hold anything.
   const body = text.slice(offset)
-  const titles = hasHeader ? (splitRows(body, separator, { firstLine: line }).next().value?.cells ?? []) : []
+  const line = 1 + countLineEnds(text.slice(0, offset))
+  const titles = hasHeader ? (splitRows(body, separator, line).next().value?.cells ?? []) : []
 
   const watch = watchQuotes(separator, titles, answers.quotes, startsAsExport(text))
   const rows: TableRow[] = []
-  for (const row of splitRows(body, separator, { firstLine: line, isLiteral: watch.isLiteral })) {
+  for (const row of splitRows(body, separator, line, watch.isLiteral)) {
     if (rows.push(row) > MOST_LINES) throw new ImportError({ reason: 'tooManyRows' })
   }
 
@@ -111,5 +90,5 @@ export function tableFromText(text: string, answers: Answers, today: CalendarDay
     skipped: linesOf(text.slice(0, offset)),
     question: watch.question
   }
-  return table.isExport ? table : tidy(table, today)
+  return table.isExport ? table : { ...table, ...withStrayLines(repaired(withoutMarkdown(table)), today) }
 }
