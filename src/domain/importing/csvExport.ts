@@ -12,7 +12,7 @@ const OPTIONAL_COLUMNS: Partial<Record<Column, (exam: ExamDetails) => unknown>> 
   replaces_ungraded: (exam) => exam.replacesUngraded
 }
 
-export const columnsFor = (exams: readonly ExamDetails[]) =>
+const columnsFor = (exams: readonly ExamDetails[]) =>
   COLUMNS.filter((column) => !OPTIONAL_COLUMNS[column] || exams.some(OPTIONAL_COLUMNS[column]))
 
 const lineOf = (cells: string[]) => `${cells.join(',')}\r\n`
@@ -26,7 +26,7 @@ export const startsAsExport = (text: string) => HEADER.test(text)
 
 const FORMULA_START = /^'*[=+\-@\t\r]/
 
-export const guardText = (text: string) => (FORMULA_START.test(text) ? `'${text}` : text)
+const guardText = (text: string) => (FORMULA_START.test(text) ? `'${text}` : text)
 
 export const unguardText = (cell: string) =>
   cell[0] === "'" && FORMULA_START.test(cell) ? cell.slice(1) : cell

@@ -14,7 +14,6 @@ import type { Table } from '../read/tableFromText'
 import { classifyRows } from './classifyRows'
 import { type CheckRow, type NotPassedRow, type PassedRow, readExamRow, readNotPassedRow } from './examRow'
 import { defaultsFor, type ListContext } from './fillIn'
-import type { ListRow } from './rowTexts'
 
 export type ListColumn = { index: number; title: string; sample: string; meaning: Meaning | null }
 
@@ -34,19 +33,18 @@ function columnsOf({ titles, isLoose }: Table, { indexOf, width }: Layout, rows:
 
 /** In the third step, rows become exams or errors. It yields between batches, so that a screen can render its progress. */
 export function* applyAnswers(table: Table, layout: Layout, answers: Answers, context: ListContext) {
-  const { passed, notPassed, skipped, nameOf, ...classes } = classifyRows(table, layout, answers)
+  const { passed, notPassed, skipped, ...classes } = classifyRows(table, layout, answers)
   const sources = [...passed, ...notPassed]
   if (sources.length > MAX_EXAMS) throw new ImportError({ reason: 'tooManyRows' })
   if (table.rows.length === 0) throw new ImportError({ reason: 'noRows' })
 
-  const dateOf = ({ texts }: ListRow) => texts.date
-  const hasDates = layout.indexOf.date !== undefined || passed.some((row) => dateOf(row))
+  const hasDates = layout.indexOf.date !== undefined || passed.some(({ texts }) => texts.date)
   const missing = REQUIRED_COLUMNS.filter((column) =>
     column === 'date' ? !hasDates : layout.indexOf[column] === undefined
   )
   const defaults = defaultsFor(passed, table, missing, answers, context)
   const validateExam = batchValidator(examSchema, inputContext(context.now))
-  const rules = { table, layout, answers, defaults, validateExam, nameOf }
+  const rules = { table, layout, answers, defaults, validateExam }
 
   const starred = passed.filter(({ isStarred, texts }) => isStarred && isGrade(readResult(texts.result)))
   if (answers.starred)
@@ -69,7 +67,7 @@ export function* applyAnswers(table: Table, layout: Layout, answers: Answers, co
   const questions: (Question | undefined)[] = [
     table.question,
     ...layout.questions,
-    dateOrderQuestion(sources, dateOf),
+    dateOrderQuestion(sources),
     ...questionOn('starred', starred),
     ...classes.questions,
     highGrades[0] && { kind: 'highGrades', required: false, count: highGrades.length }

@@ -13,18 +13,16 @@ import type { RowTexts } from './rowTexts'
 /** These values are not validated yet. Text that means nothing stays as it is, so that the schema rejects it. */
 export type Candidate = { [Field in keyof ExamDetails]: unknown }
 
-export type CellRules = { answers: Answers; defaults: Defaults; nameOf: (cell: string) => string }
-
 /** A failure gets this far only in an export's format, which has no word for one, or on a row without a name. */
 const gradeOf = (cell: string, result: CellResult) =>
   result.kind === 'notPassed' && cell !== '' ? NaN : result.grade
 
-export function candidateOf(texts: RowTexts, { answers, nameOf }: CellRules): Candidate {
+export function candidateOf(texts: RowTexts, answers: Answers): Candidate {
   const result = readResult(texts.result)
   const isLode = answers.highGrades === 'lode' && isHighGrade(result)
   const lodeFlag = texts.lode && lodeFlagNamed(texts.lode)
   const candidate: Candidate = {
-    name: nameOf(unguardText(texts.name).trim()),
+    name: unguardText(texts.name).trim(),
     date: readDate(texts.date, answers.dateOrder) ?? texts.date,
     credits: readCredits(texts.credits),
     resultKind: result.kind === 'notPassed' ? 'grade' : result.kind,

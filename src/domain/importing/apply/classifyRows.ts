@@ -10,7 +10,7 @@ import { courseYearNamed } from '../cells/spellings'
 import type { Layout } from '../guess/guessColumns'
 import type { Table } from '../read/tableFromText'
 import { doubtNamesakes, examsWithParts, repeatsOf } from './doubleCounts'
-import { applyResultWords, withDoubts } from './doubts'
+import { applyResultWords, doubtTableRows } from './doubts'
 import { hasResult, type ListRow, textsOf } from './rowTexts'
 import { applyYearHeadings } from './yearHeadings'
 
@@ -22,10 +22,9 @@ const isYearTotal = (name: string, date: string) => !date && /anno/i.test(name) 
 /** Tells exams from headings, totals and exams that are not passed yet. A row keeps its `doubt` until it is checked. */
 export function classifyRows(table: Table, layout: Layout, answers: Answers) {
   const { edits, checks } = answers
-  const read = table.rows.map((row): ListRow => ({ ...row, texts: textsOf(row, layout) }))
-  if (table.isExport)
-    return { passed: read, notPassed: [], skipped: table.skipped, questions: [], nameOf: String }
-  const all = table.isLoose ? read : withDoubts(read, layout, table.titles.length > 0, answers)
+  const all = table.rows.map((row): ListRow => ({ ...row, texts: textsOf(row, layout) }))
+  if (table.isExport) return { passed: all, notPassed: [], skipped: table.skipped, questions: [] }
+  if (!table.isLoose) doubtTableRows(all, layout, table.titles.length > 0, answers)
   const { indexOf } = layout
   const firstExamLine = table.rows.find(({ cells }) => cells.some(isData))?.line ?? 0
 
@@ -76,11 +75,8 @@ export function classifyRows(table: Table, layout: Layout, answers: Answers) {
   const repeats = repeatsOf(passes, keyOf)
   questions.push(...questionOn('parts', parts.gradedTwice), ...questionOn('repeats', [...repeats]))
   if (answers.repeats === 'once') for (const row of repeats) dropped.add(row)
-  if (!table.hasOwnTitles)
-    doubtNamesakes(
-      passes.filter((row) => !repeats.has(row)),
-      !table.isLoose
-    )
+  const distinct = passes.filter((row) => !repeats.has(row))
+  if (!table.hasOwnTitles) doubtNamesakes(distinct, !table.isLoose)
   for (const row of checks ? rows : []) {
     if (checks?.has(row.line)) row.doubt = undefined
     if (checks?.get(row.line) === 'outOfAverage') row.texts.in_average = '0'
@@ -94,5 +90,6 @@ export function classifyRows(table: Table, layout: Layout, answers: Answers) {
     else if (!row.doubt) seen.add(keyOf(row))
   }
   const notPassed = [...attempts].filter((row) => !dropped.has(row))
-  return { passed, notPassed, skipped: [...table.skipped, ...dropped], questions, nameOf }
+  for (const { texts } of rows) texts.name = nameOf(texts.name)
+  return { passed, notPassed, skipped: [...table.skipped, ...dropped], questions }
 }

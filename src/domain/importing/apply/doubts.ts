@@ -1,5 +1,5 @@
 import { groupBy } from '../../groupBy'
-import type { Answers, Doubt, Question } from '../answers'
+import type { Answers, Question } from '../answers'
 import { filledCells, isResult } from '../cells/cellKinds'
 import { isCode } from '../cells/courseCode'
 import { readDate } from '../cells/dates'
@@ -15,7 +15,7 @@ const MOST_RESULT_WORDS = 8
 const WORD = /^\p{L}[\p{L} .']{0,39}$/u
 
 /** Words in a cell that fills no field are a remark, unless a title says what they are. */
-function withRemark(row: ListRow, { indexOf }: Layout, hasTitles: boolean, answers: Answers): ListRow {
+function doubtRemark(row: ListRow, { indexOf }: Layout, hasTitles: boolean, answers: Answers) {
   const { cells, texts } = row
   const isSpare = (cell: string, index: number) =>
     /[^ –—-]/.test(cell) && !Object.values(indexOf).includes(index) && answers.columns?.[index] !== null
@@ -31,22 +31,21 @@ function withRemark(row: ListRow, { indexOf }: Layout, hasTitles: boolean, answe
     qualifiesGrade(texts.notes) ||
     spare.some(isResult) ||
     putsPassInDoubt(remark)
-  if (!isInDoubt && !remark) return row
-  const doubt: Doubt = isInDoubt ? { reason: 'pass' } : { reason: 'leftovers', proposal: 'passed' }
-  return { ...row, doubt, texts: { ...texts, notes: texts.notes || remark } }
+  if (isInDoubt) row.doubt = { reason: 'pass' }
+  else if (remark) row.doubt = { reason: 'leftovers', proposal: 'passed' }
+  texts.notes ||= remark
 }
 
 /** A heading such as `Rifiutati` puts the grades below it in doubt, down to the next heading. */
-export function withDoubts(rows: ListRow[], layout: Layout, hasTitles: boolean, answers: Answers) {
+export function doubtTableRows(rows: ListRow[], layout: Layout, hasTitles: boolean, answers: Answers) {
   let context: string | undefined
-  return rows.map((row): ListRow => {
+  for (const row of rows.filter(({ textCells }) => !textCells)) {
     const [only = '', second] = filledCells(row.cells)
-    if (!second && !row.textCells) context = qualifiesGrade(only) ? only : undefined
-    if (row.textCells || !hasResult(row) || !isResult(row.texts.result)) return row
-    return context
-      ? { ...row, doubt: { reason: 'pass', context } }
-      : withRemark(row, layout, hasTitles, answers)
-  })
+    if (!second) context = qualifiesGrade(only) ? only : undefined
+    if (!hasResult(row) || !isResult(row.texts.result)) continue
+    if (context) row.doubt = { reason: 'pass', context }
+    else doubtRemark(row, layout, hasTitles, answers)
+  }
 }
 
 export function applyResultWords(rows: ListRow[], answers: Answers): Question[] {

@@ -2,17 +2,17 @@ import type { ExamDetails } from '../../exams/exam'
 import { type Column, COLUMNS, EXAM_FIELDS } from '../../exams/examFields'
 import { creditsSchema } from '../../exams/examSchema'
 import type { ErrorCode, Validated } from '../../validation'
-import type { Doubt, RowEdit } from '../answers'
+import type { Answers, Doubt, RowEdit } from '../answers'
 import { isName } from '../cells/cellKinds'
 import { lodeFlagNamed } from '../cells/spellings'
 import type { Layout } from '../guess/guessColumns'
 import type { TextLine } from '../read/splitRows'
 import type { Table } from '../read/tableFromText'
-import { type Candidate, candidateOf, type CellRules, editable, withEdited } from './candidate'
-import type { FillColumn } from './fillIn'
+import { type Candidate, candidateOf, editable, withEdited } from './candidate'
+import type { Defaults, FillColumn } from './fillIn'
 import { type ListRow, type RowTexts, textsOf } from './rowTexts'
 
-export type RowError = { column: Column; code: ErrorCode } | { column: null; code: 'extraCells' }
+type RowError = { column: Column; code: ErrorCode } | { column: null; code: 'extraCells' }
 
 type Source = TextLine & { texts: RowTexts; edit?: RowEdit }
 
@@ -31,7 +31,9 @@ export type CheckRow = (PassedRow | NotPassedRow) & { check: Doubt }
 
 export type PassedRow = ValidRow | WaitingRow | InvalidRow
 
-export type RowRules = CellRules & {
+type RowRules = {
+  answers: Answers
+  defaults: Defaults
   table: Table
   layout: Layout
   validateExam: (candidate: Candidate) => Validated<ExamDetails>
@@ -40,16 +42,14 @@ export type RowRules = CellRules & {
 const EXTRA_CELLS: RowError[] = [{ column: null, code: 'extraCells' }]
 const FIELDS = { date: 'date', credits: 'credits', course_year: 'courseYear', type: 'examType' } as const
 
-function valuesOf(texts: RowTexts, edit: RowEdit | undefined, rules: RowRules) {
-  const { defaults } = rules
-  const own = candidateOf(texts, rules)
+function valuesOf(texts: RowTexts, edit: RowEdit | undefined, { answers, defaults }: RowRules) {
+  const own = candidateOf(texts, answers)
   const candidate = edit ? withEdited(own, edit) : own
-  const { lacking } = defaults
 
-  if (lacking.has('date') && !candidate.date) Object.assign(candidate, defaults.date)
-  if (lacking.has('credits')) candidate.credits ??= defaults.credits
-  if (lacking.has('course_year')) candidate.courseYear ??= defaults.courseYearOn(candidate.date)
-  if (lacking.has('type')) candidate.examType ??= defaults.type
+  if ('date' in defaults.fillIn && !candidate.date) Object.assign(candidate, defaults.date)
+  if ('credits' in defaults.fillIn) candidate.credits ??= defaults.credits
+  if ('course_year' in defaults.fillIn) candidate.courseYear ??= defaults.courseYearOn(candidate.date)
+  if ('type' in defaults.fillIn) candidate.examType ??= defaults.type
   return edit ? editable(candidate, defaults) : candidate
 }
 
@@ -60,7 +60,7 @@ function check({ line, raw }: TextLine, texts: RowTexts, rules: RowRules, edit?:
   const { unaccepted } = rules.defaults
   const waitsFor = unaccepted.filter((column) => !texts[column] && !edit?.[FIELDS[column]])
   if (value && !contradictsLode && waitsFor.length === 0) {
-    const listedName = rules.table.isExport ? undefined : rules.nameOf(texts.name)
+    const listedName = rules.table.isExport ? undefined : texts.name
     return { line, raw, texts, edit, exam: value, listedName }
   }
 
@@ -91,7 +91,7 @@ function withWholeName(row: ListRow, rules: RowRules) {
   const { cells } = row
   if (rules.table.isLoose || row.textCells || !cells[index]) return undefined
   if (!isName(cells[index + 1] ?? '') && cells.length <= rules.layout.width) return undefined
-  const name = `${cells[index]}${rules.table.separator} ${cells[index + 1]}`
+  const name = `${row.texts.name}${rules.table.separator} ${cells[index + 1]}`
   const joined = [...cells.slice(0, index), name, ...cells.slice(index + 2)]
   const checked = check(row, textsOf({ cells: joined }, rules.layout), rules)
   return 'errors' in checked ? undefined : checked

@@ -6,7 +6,7 @@ import { readDate } from '../cells/dates'
 import type { Table } from '../read/tableFromText'
 import type { ListRow } from './rowTexts'
 
-export const FILL_COLUMNS = ['date', 'credits', 'course_year', 'type'] as const
+const FILL_COLUMNS = ['date', 'credits', 'course_year', 'type'] as const
 export type FillColumn = (typeof FILL_COLUMNS)[number]
 
 export type ListContext = { now: Date; enrolmentYear: number | null }
@@ -63,7 +63,6 @@ export function defaultsFor(
   const waits = (column: FillColumn) => table.hasOwnTitles || column === 'date' || column === 'credits'
   return {
     fillIn: Object.fromEntries(lacking.map((column) => [column, all[column]])) as FillIn,
-    lacking: new Set(lacking),
     unaccepted: lacking.filter((column) => accepted[column] === undefined && waits(column)),
     date: all.date ? { date: all.date } : { date: dayOf(context.now), dateUnknown: true },
     credits: all.credits ?? null,

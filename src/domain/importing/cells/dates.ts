@@ -49,23 +49,17 @@ export function readDate(text: string, order: 'dayFirst' | 'monthFirst' = 'dayFi
 }
 
 /** In a month-first list, a date such as 02/12/2024 would pass as the wrong day. */
-export function dateOrderQuestion<Row extends { line: number }>(rows: Row[], dateOf: (row: Row) => string) {
-  let monthFirstOnly: Row | undefined
+export function dateOrderQuestion(rows: { line: number; texts: { date: string } }[]) {
+  let monthFirstOnly: { line: number; date: string } | undefined
   let someFitBoth = false
-  for (const row of rows) {
-    const readings = bothReadings(dateOf(row))
+  for (const { line, texts } of rows) {
+    const readings = bothReadings(texts.date)
     if (!readings) continue
     const canBeDayFirst = isCalendarDay(readings.dayFirst)
     const canBeMonthFirst = isCalendarDay(readings.monthFirst)
     if (canBeDayFirst && !canBeMonthFirst) return undefined
     if (canBeDayFirst) someFitBoth = true
-    else if (canBeMonthFirst) monthFirstOnly ??= row
+    else if (canBeMonthFirst) monthFirstOnly ??= { line, date: texts.date }
   }
-  if (!monthFirstOnly) return undefined
-  return {
-    kind: 'dateOrder',
-    required: someFitBoth,
-    line: monthFirstOnly.line,
-    date: dateOf(monthFirstOnly)
-  } as const
+  return monthFirstOnly && ({ kind: 'dateOrder', required: someFitBoth, ...monthFirstOnly } as const)
 }

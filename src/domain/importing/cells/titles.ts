@@ -8,8 +8,6 @@ export const REQUIRED_COLUMNS = ['name', 'date', 'credits', 'result', 'course_ye
 export const MEANINGS = [...COLUMNS, 'out_of_average', 'status'] as const
 export type Meaning = (typeof MEANINGS)[number]
 
-export type RequiredColumn = (typeof REQUIRED_COLUMNS)[number]
-
 /** Of two columns that claim one field, the stronger title wins. A status yields even to a column of grades without one. */
 export const STRENGTH = { own: 3, strong: 2, weak: 1, status: 0 }
 

@@ -97,12 +97,10 @@ export function guessColumns(table: Table, chosen: Answers['columns'] = {}): Lay
       .filter((claim) => claim.column === column && claim.strength === strength)
       .slice(0, MOST_COLUMNS)
       .map(({ index }) => index)
-    const fitting = column === 'result' && rivals.length > 1 ? preferring(rivals, mayBeGrades) : rivals
-    const usual = preferring(fitting, (index) => isComplete && isUsualTitle(titles[index]!))
-    assign(
-      column,
-      usual.filter((index) => !belies(column, index))
-    )
+    const graded = preferring(rivals, mayBeGrades)
+    const usual = preferring(graded, (index) => isComplete && isUsualTitle(titles[index]!))
+    const fitting = usual.filter((index) => !belies(column, index))
+    assign(column, fitting)
   }
   for (const strength of [STRENGTH.own, STRENGTH.strong, STRENGTH.weak])
     for (const column of COLUMNS) assignByTitle(column, strength)

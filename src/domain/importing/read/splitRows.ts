@@ -7,12 +7,11 @@ export type Separator = (typeof SEPARATORS)[number]
 export type TextLine = { line: number; raw: string }
 
 export const TEXT_COLUMNS = ['name', 'date', 'credits', 'result', 'course_year', 'notes'] as const
-export type TextCells = Record<(typeof TEXT_COLUMNS)[number], string>
 
 /** `textCells` are on a line that lacks its table's separator, and `isStarred` on one with a mark such as `*`. */
 export type TableRow = TextLine & {
   cells: string[]
-  textCells?: TextCells
+  textCells?: Record<(typeof TEXT_COLUMNS)[number], string>
   doubt?: Doubt
   isStarred?: boolean
 }
