@@ -168,7 +168,7 @@ test('a new master’s student without exams brings in the bachelor’s, or sees
 }) => {
   await student.start({ profile: master.profile, plan: aPlan({ goal: 108 }), tab: 'exams' })
   await student.importFile(readFileSync('src/store/__tests__/fixtures/backup-v1.json'))
-  await expect(student.id('restore-losses')).toHaveText(/2 details.*Goal108Degree typeMaster/)
+  await expect(student.id('restore-losses')).toHaveText(/2 details.*aim for108Degree typeMaster/)
   await expect(student.id('backup-first-share')).toBeVisible()
   await student.tap('backup-add')
   await student.tap('degree-switch')

@@ -84,6 +84,7 @@ test('saving an exam that is already gone says so', async ({ student, page }) =>
   await page.evaluate(() => localStorage.setItem('exams:v1', '[]'))
   await student.tap('save-exam')
   await student.expectToast('no longer in your record')
+  await expect(student.id('grade-effect')).toContainText('no longer in your record')
   await expect(student.id('field-grade')).toHaveValue('27')
   expect(await student.stored()).toEqual([])
 })

@@ -30,6 +30,7 @@ export function Sheet({ title, text, children, footer, onClose }: Props) {
             label={t('common.close')}
             icon="close"
             color="text"
+            style={styles.close}
             onPress={onClose}
           />
         }
@@ -54,6 +55,8 @@ export const SheetOption = ({ selected, ...item }: ListItemProps & { selected?: 
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: space.gutter, paddingTop: space.medium, gap: space.tight },
+  // Its target reaches into the sheet's padding.
+  close: { marginRight: -space.medium },
   options: { marginHorizontal: -space.small },
   foot: { paddingHorizontal: space.medium, paddingTop: space.tight },
   option: { padding: space.small, borderRadius: radii.button },

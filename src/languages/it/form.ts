@@ -32,9 +32,9 @@ export const form = {
     alreadySaved: 'Già salvato. Inserisci il prossimo.',
     degree: {
       late: 'Questa data è successiva alla laurea ({{date}}).',
-      title: 'Di quale corso è questo esame?',
+      title: 'Di quale carriera è questo esame?',
       continues: 'Prosegui lì, con i dati già inseriti.',
-      keep: 'Lascialo in questo corso'
+      keep: 'Lascialo in questa carriera'
     },
     leaveTitle: 'Uscire senza salvare?',
     leaveText: 'Quello che hai inserito non è stato salvato.',

@@ -4,15 +4,16 @@ import { Caption } from '@/components/basics/AppText'
 import { Button } from '@/components/basics/Button'
 import { Panel } from '@/components/layout/Boxes'
 import { EffectCard } from '@/containers/shared/forecast/EffectCard'
+import { limitWords } from '@/containers/shared/record/withErrorToast'
 import type { DegreeValues } from '@/domain/degrees/degree'
 import { openQuestion } from '@/domain/graduation/forecast'
 import { sideOf } from '@/domain/saving/gradeEffect'
-import type { Saved } from '@/domain/saving/saveExam'
 import { sizes, space } from '@/theme'
+import type { usePreview } from '../hooks/usePreview'
 
 type Props = {
   degree: DegreeValues
-  preview?: Saved
+  preview: ReturnType<typeof usePreview>
   /** It is given while the link is in question. The verdict depends on the answer, so the card holds it back. */
   onChooseLink?: () => void
   onRefuse?: () => unknown
@@ -20,10 +21,12 @@ type Props = {
 
 export function DraftEffect({ degree, preview, onChooseLink, onRefuse }: Props) {
   const { t } = useTranslation()
-  if (!preview)
+  if (!preview || preview.problem)
     return (
       <Panel testID="grade-effect">
-        <Caption>{t('form.effectPending')}</Caption>
+        <Caption>
+          {preview ? t(`recordError.${preview.problem}`, limitWords(t)) : t('form.effectPending')}
+        </Caption>
       </Panel>
     )
   const asksLink = onChooseLink && !openQuestion(degree.plan, degree.profile.requiredCredits)

@@ -71,6 +71,7 @@ export function useExamForm({ original, passed, carried }: ExamFormStart) {
   }
 
   const preview = usePreview(form, id)
-  const isUndecided = linkQuestionOf(form.draft, form.context, degree, preview) !== undefined
+  const isUndecided =
+    linkQuestionOf(form.draft, form.context, degree, preview?.problem ? undefined : preview) !== undefined
   return { form, id, degree, questions, preview, isUndecided, finish, saveAndRestart, refuse }
 }

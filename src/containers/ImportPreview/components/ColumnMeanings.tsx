@@ -47,7 +47,7 @@ export function ColumnMeanings({ list, answers, onAnswer }: AnswerProps) {
         <PickerSheet
           field="meaning"
           label={t('import.meaningOf', { title: titleText(t, asked) })}
-          values={[...MEANINGS, 'ignored']}
+          values={['ignored', ...MEANINGS]}
           labelOf={meaningText}
           selected={asked.meaning ?? 'ignored'}
           onChoose={(meaning) => onAnswer(columnAnswer(answers, asked.index, meaning))}

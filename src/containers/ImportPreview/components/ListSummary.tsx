@@ -40,7 +40,7 @@ export function ListSummary({ state, onDrafting, children, ...asking }: Props) {
       <RowCounts {...list} invalid={faultyRows(list, state)} />
       {isDecided && valid.length + toCheck.length === 0 && !isOnlyPlan && (
         <Panel testID="import-refused" tone="errorPanel">
-          <Announcement font="control" color="error">
+          <Announcement font="pageTitle" color="error">
             {t('import.noValidRows')}
           </Announcement>
           {/* A hopeless list shows no rows, so its first error stands for them all. */}
