@@ -62,7 +62,9 @@ function BackgroundWork() {
 
   const painted = useHasPainted()
   const keepsStorage = useRecord((state) => painted && state.degrees.some(({ exams }) => exams.length > 0))
-  useEffect(() => void (keepsStorage && keepStorageQuietly()), [keepsStorage])
+  useEffect(() => {
+    if (keepsStorage) keepStorageQuietly()
+  }, [keepsStorage])
   useEffect(() => {
     if (!painted) return
     // Where a browser refuses the service worker, the app still works online.

@@ -116,7 +116,9 @@ export function useDraftForm<Draft extends object, Value>(options: Options<Draft
     change,
     submit,
     save: (afterwards?: () => void) =>
-      submit(async (value) => void ((await store?.(value, initialValues)) && afterwards?.())),
+      submit(async (value) => {
+        if (await store?.(value, initialValues)) afterwards?.()
+      }),
     restart,
     typed,
     chosen: <Field extends keyof Draft & string>(field: Field) => ({

@@ -13,7 +13,8 @@ export const studiesText = (t: TFunction, { degreeType, faculty, university }: P
 export function degreeName(t: TFunction, degrees: readonly Degree[], id: string) {
   const names = degrees.map(({ profile }) => studiesText(t, profile))
   const index = degrees.findIndex((degree) => degree.id === id)
-  const [name, number] = [names[index], index + 1]
+  const name = names[index]
+  const number = index + 1
   if (!name) return t('degrees.unnamed', { number })
   return names.filter((other) => other === name).length > 1 ? `${name} (${number})` : name
 }

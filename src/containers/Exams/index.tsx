@@ -59,7 +59,8 @@ export function Exams({ segment: chosen = 'passed', revealId, onShow }: Props) {
   const { swipe, openId } = useRowSwipe(isPassed ? passed : toTake, useRowDeleteWidth() + space.small)
   const [idToDelete, setIdToDelete] = useState<string>()
   // Derive the dialog from the list, so that it closes in the same render that removes the row.
-  const [examToDelete, plannedToDelete] = [withId(exams, idToDelete), withId(planned, idToDelete)]
+  const examToDelete = withId(exams, idToDelete)
+  const plannedToDelete = withId(planned, idToDelete)
   const add = {
     testID: 'add-exam',
     label: t(isPassed ? 'list.add' : 'planned.add'),

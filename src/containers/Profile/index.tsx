@@ -23,14 +23,15 @@ export function ProfileForm() {
   })
   const save = () => form.save()
 
-  const note = unsaved.length > 0 && (
+  const dirty = unsaved.length > 0
+  const note = dirty && (
     <Caption testID="profile-unsaved" color="warning" numberOfLines={2} style={surfaces.wholeRow}>
       {t('profile.unsaved', { fields: unsaved.map(labelOf).join(', ') })}
     </Caption>
   )
 
   return (
-    <Form {...form} dirty={!!note} saveID="save-profile" onSave={save} onDiscard={discard} beforeSave={note}>
+    <Form {...form} dirty={dirty} saveID="save-profile" onSave={save} onDiscard={discard} beforeSave={note}>
       <StorageNotices />
       <ProfileLinks />
       <Caption>{t('profile.intro')}</Caption>

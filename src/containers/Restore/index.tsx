@@ -31,6 +31,7 @@ export function VersionPreview({ versionKey }: { versionKey: string }) {
   useEffect(() => void record.readVersion(versionKey).then(setVersion, () => setVersion(null)), [versionKey])
 
   if (version !== null) return version && <Comparison backup={version} />
-  const [title, text] = [t('versions.unreadable'), t('versions.unreadableText')]
+  const title = t('versions.unreadable')
+  const text = t('versions.unreadableText')
   return <MessagePage testID="version-unreadable" picture="document-text-outline" title={title} text={text} />
 }

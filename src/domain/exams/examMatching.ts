@@ -63,7 +63,8 @@ const countStarting = (words: string[], others: string[]) =>
  * It is 0 where their numerals conflict, as those of `Analisi 1` and `Analisi II` do.
  */
 export function nameLikeness(a: Named, b: Named) {
-  const [first, second] = [partsOf(a), partsOf(b)]
+  const first = partsOf(a)
+  const second = partsOf(b)
   const conflict = first.numerals.some((numeral, index) => (second.numerals[index] ?? numeral) !== numeral)
   if (conflict || first.words.length === 0 || second.words.length === 0) return 0
   return Math.max(

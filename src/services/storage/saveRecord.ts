@@ -42,7 +42,8 @@ async function writeStore(store: GuardedStore, record: LoadedRecord, discardedKe
     if (old?.damaged && !discardedKeys?.includes(key)) await setAside(store, key, old.text)
   }
   const textsIn = (side: Entries) => keys.map((key): Write => [key, side.get(key)?.text ?? null])
-  const [writes, oldTexts] = [textsIn(entries), new Map(textsIn(stored))]
+  const writes = textsIn(entries)
+  const oldTexts = new Map(textsIn(stored))
   const headerWrite: Write = [HEADER_KEY, JSON.stringify(header)]
 
   if (record.snapshot === 'current') {

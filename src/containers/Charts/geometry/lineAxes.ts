@@ -50,7 +50,8 @@ const YEAR_STEPS = Array.from({ length: 10 }, (_, rank) => roundStep(rank))
 
 /** Yields the ways to tick the time between two noons, finest first, and skips those with more than `most` steps. */
 function* dateTicks({ min, max }: Range, most: number) {
-  const [first, last] = [new Date(min), new Date(max)]
+  const first = new Date(min)
+  const last = new Date(max)
   const days = { min: 0, max: Math.round((max - min) / DAY_MS) }
   const monthOf = (date: Date) => date.getFullYear() * 12 + date.getMonth() + (date.getDate() - 1) / 31
   const months = { min: monthOf(first), max: monthOf(last) }

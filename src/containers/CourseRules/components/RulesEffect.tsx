@@ -12,10 +12,10 @@ export function RulesEffect({ draft }: { draft: RulesDraft }) {
   if (!current) return <ChangePanel testID="rules-effect" changes={[]} remark={t('rules.noGrades')} />
 
   const rules = validateRules(draft).value
-  const [before, after] = [current, rules && currentMark(exams, { ...plan, rules })]
+  const after = rules && currentMark(exams, { ...plan, rules })
   const change = {
     label: t('graduation.start'),
-    before: figureText(t, before.start),
+    before: figureText(t, current.start),
     after: figureText(t, after?.start)
   }
   return <ChangePanel testID="rules-effect" changes={[change]} remark={!rules && t('rules.incomplete')} />

@@ -12,7 +12,8 @@ type Props = { earned: number; required: number; onOpen?: () => void }
 
 export function CreditsBar({ earned, required, onOpen }: Props) {
   const { t } = useTranslation()
-  const [label, spoken] = [t('home.progress'), t('home.progressSpoken', { earned, required })]
+  const label = t('home.progress')
+  const spoken = t('home.progressSpoken', { earned, required })
   const bar = (
     <View testID="credits-progress" style={styles.bar}>
       <ProgressBar value={earned} max={required} label={label} spokenValue={spoken} inHero />

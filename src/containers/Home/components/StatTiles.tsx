@@ -14,7 +14,8 @@ const MEANS = ['arithmeticMean', 'weightedMean', 'arithmeticBase', 'weightedBase
 export function StatTiles() {
   const { t } = useTranslation()
   const inHero = heroFields(useRecord((state) => state.plan))
-  const [narrow, wide] = [{ flexBasis: useTextWidth(58) }, { flexBasis: useTextWidth(76) }]
+  const narrow = { flexBasis: useTextWidth(58) }
+  const wide = { flexBasis: useTextWidth(76) }
   return (
     <Stack>
       <SectionTitle>{t('home.statistics')}</SectionTitle>

@@ -17,7 +17,8 @@ export function Statistic({ field, ...button }: Props) {
   const { t } = useTranslation()
   const exams = useRecord((state) => state.exams)
   const [isOpen, setOpen] = useState(false)
-  const [stats, label] = [statsOf(exams), t(`stats.${field}`)]
+  const stats = statsOf(exams)
+  const label = t(`stats.${field}`)
   return (
     <>
       <FigureButton

@@ -19,7 +19,8 @@ export function RowCounts(rows: Record<Kind, unknown[]>) {
   return (
     <WrappingRow>
       {kinds.map((kind) => {
-        const [{ ink, tone }, count] = [LOOKS[kind], rows[kind].length]
+        const { ink, tone } = LOOKS[kind]
+        const count = rows[kind].length
         return (
           <Panel key={kind} testID={`import-${kind}-count`} accessible tone={tone} style={surfaces.flexible}>
             <Caption color={ink}>

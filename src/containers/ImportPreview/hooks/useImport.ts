@@ -24,7 +24,8 @@ function doneText(t: TFunction, outcome: ImportOutcome) {
 /** It takes all the degrees, since the limits hold for them together. */
 function foreseen(request: ImportRequest, degree: Degree, degrees: readonly Degree[]) {
   // These are as long as the real ones, so that the record's size is foreseen exactly.
-  const [id, now] = [newId(), new Date().toISOString()]
+  const id = newId()
+  const now = new Date().toISOString()
   const outcome = importChange(request, listsOf(degree), { newId: () => id, now })
   return { ...outcome, limit: exceededLimit(degrees, withItem(degrees, { ...degree, exams: outcome.exams })) }
 }

@@ -38,7 +38,8 @@ export function useListAnswers() {
     /** An earlier Skip or ⊖ would drop what the student has just typed in the row. */
     stopSkipping: (line: number) =>
       setChoices((before) => {
-        const [decisions, leftOut] = [new Map(before.decisions), new Set(before.leftOut)]
+        const decisions = new Map(before.decisions)
+        const leftOut = new Set(before.leftOut)
         if (decisions.get(line) === 'skip') decisions.delete(line)
         leftOut.delete(line)
         return { ...before, decisions, leftOut }

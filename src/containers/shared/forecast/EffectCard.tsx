@@ -30,7 +30,8 @@ export function EffectCard({ occasion, before, after, withholdsVerdict, style, c
   const warning = effect.credits && creditsWarning(t, effect.credits)
   const mean = t(`stats.${effect.mean.field}`)
   const label = occasion === 'refusal' ? t('effect.refusalLabel', { mean }) : mean
-  const [was, is] = [decimalText(t, effect.mean.before), decimalText(t, effect.mean.after)]
+  const was = decimalText(t, effect.mean.before)
+  const is = decimalText(t, effect.mean.after)
   const spoken = spokenChange(t, { label, before: was, after: is })
   useAnnouncement([spoken, ...sentences.map(sentenceText)].join('. '))
 

@@ -17,9 +17,11 @@ const creditsOf = ({ texts }: ListRow) => readCredits(texts.credits) || NaN
 /** Finds the exams whose credits the rows below them add up to, where a name marks those as its parts. */
 export function examsWithParts(rows: ListRow[], answer: Answers['parts']) {
   const names = rows.map(({ texts }) => fold(texts.name))
-  const [gradedTwice, uncounted]: [ListRow[], ListRow[]] = [[], []]
+  const gradedTwice: ListRow[] = []
+  const uncounted: ListRow[] = []
   for (let index = 0; index < rows.length; index++) {
-    const [whole, name] = [rows[index]!, names[index]!]
+    const whole = rows[index]!
+    const name = names[index]!
     const isPart = (other: string) => INTEGRATED.test(`${name} ${other}`) || PART_OF_EXAM.test(other)
     let [end, sum] = [index + 1, 0]
     while (rows[end] && sum < Math.min(creditsOf(whole), MOST_CREDITS) && isPart(names[end]!))
@@ -51,12 +53,14 @@ const mayBeRetake = (a: RowTexts, b: RowTexts) =>
 
 /** One name with two results is a retake or two modules, and two similar names with the same values may be one exam. */
 export function doubtNamesakes(passes: ListRow[], isTable: boolean) {
-  const [byName, byValues] = [new Map<string, ListRow>(), new Map<string, ListRow>()]
+  const byName = new Map<string, ListRow>()
+  const byValues = new Map<string, ListRow>()
   for (const row of passes) {
     const { texts } = row
     const name = nameKey(texts.name)
     const values = !isTable && texts.date && [texts.date, texts.credits, texts.result].join('\n')
-    const [namesake, twin] = [name ? byName.get(name) : undefined, values ? byValues.get(values) : undefined]
+    const namesake = name ? byName.get(name) : undefined
+    const twin = values ? byValues.get(values) : undefined
     const earlier = namesake
       ? (!isTable || mayBeRetake(namesake.texts, texts)) && namesake
       : twin && areSimilar(twin.texts, texts) && twin

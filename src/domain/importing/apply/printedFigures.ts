@@ -52,7 +52,8 @@ export function printedFigures(list: ParsedList, leftOut: ReadonlySet<number> = 
   const isKept = ({ line }: TextLine) => !leftOut.has(line)
   if ([...list.toCheck, ...list.waiting].some(isKept)) return []
   const exams = list.valid.filter(isKept).map(({ exam }) => exam)
-  const [sums, stats] = [sumsOf(exams), statsOf(exams)]
+  const sums = sumsOf(exams)
+  const stats = statsOf(exams)
   const fractions = {
     totalCredits: [sums.totalCredits, 1],
     weightedMean: [sums.weightedSum, sums.averagedCredits],

@@ -118,7 +118,8 @@ export function importChange(request: ImportRequest, before: ExamLists, { newId,
   )
   const withLinks = (exams: Map<number, Exam>) =>
     [...exams].map(([line, exam]) => linked.get(line)?.linkedExam ?? exam)
-  const [added, changed] = [withLinks(additions), withLinks(updates)]
+  const added = withLinks(additions)
+  const changed = withLinks(updates)
 
   const listed = new Set(rows.map((row) => row.status !== 'new' && row.recorded))
   const unaccounted = mode === 'replace' ? [] : before.exams.filter((exam) => !listed.has(exam))

@@ -103,7 +103,8 @@ function joinBrokenRows(grid: Grid): Grid {
 
   const result: TableRow[] = []
   for (let index = 0; index < rows.length; index++) {
-    const [row, next] = [rows[index]!, rows[index + 1]]
+    const row = rows[index]!
+    const next = rows[index + 1]
     const cells = next && joined(row, next)
     result.push(next && cells ? { line: row.line, raw: `${row.raw}\n${next.raw}`, cells } : row)
     if (cells) index++
@@ -125,7 +126,8 @@ function mergeTables(grid: Grid): Grid {
 
   function targetOf(title: string, own: number) {
     if (title === titles[own]) return own
-    const [same, alike] = [titles.indexOf(title), titles.map(keyOf).indexOf(keyOf(title))]
+    const same = titles.indexOf(title)
+    const alike = titles.map(keyOf).indexOf(keyOf(title))
     return same !== -1 ? same : alike !== -1 ? alike : titles.push(title) - 1
   }
 

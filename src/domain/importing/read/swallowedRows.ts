@@ -16,7 +16,8 @@ export function watchQuotes(
 
   function swallowedIndex(lines: string[]) {
     const rows = lines.map(cellsOf)
-    const [first = [], last = []] = [rows[0], rows.at(-1)]
+    const first = rows[0] ?? []
+    const last = rows.at(-1) ?? []
     // The last line of a cell with a line break holds the rest of its own row, whose first line then stops short.
     const opensOnRow =
       isExam(first) ||

@@ -36,7 +36,8 @@ function isRedundant(value: Token, result?: Token, credits?: Token) {
   if (value.kind === 'unclear') return isPass && Number(value.text.slice(3)) === parseInt(value.text, 10) + 1
   if (value.kind !== 'verdict')
     return value.line === credits?.line && value.kind === credits.kind && value.size === credits.size
-  const [own, other] = [readResult(result!.text).kind, readResult(value.text).kind]
+  const own = readResult(result!.text).kind
+  const other = readResult(value.text).kind
   return (
     (own === other && own !== 'grade' && value.text !== result!.text) ||
     (own === 'grade' && STATUS.test(value.text))
@@ -47,7 +48,8 @@ export function figuresOf(exam: LooseExam, habits: Habits) {
   const { values } = exam
   const result = resultOf(exam, habits.creditsSlot)
   const { credits, columns } = creditsAndColumns(exam, result, habits)
-  const [date, year] = [ofKind(values, 'date')[0], ofKind(values, 'year')[0]]
+  const date = ofKind(values, 'date')[0]
+  const year = ofKind(values, 'year')[0]
   const lodi = result && readResult(result.text).grade ? ofKind(values, 'lode') : []
   const used = [result, credits, date, year, ...lodi, ...columns]
 

@@ -18,7 +18,8 @@ function markGrades({ tokens }: CutLine) {
 
 /** `own` is the number that belongs to the unit, where the line alone shows that. */
 function numbersBeside({ text, tokens }: CutLine, unit: Token, index: number, results: Token[]) {
-  const [previous, next] = [tokens[index - 1], tokens[index + 1]]
+  const previous = tokens[index - 1]
+  const next = tokens[index + 1]
   const following = next?.kind === 'break' && /^\s/.test(next.text) ? tokens[index + 2] : next
   const gap = text.slice(unit.end, following?.start).trim()
   const before = previous?.kind === 'number' && !text.slice(previous.end, unit.start).trim() && previous

@@ -21,10 +21,12 @@ const startsRemark = (pause: string, word: Token) =>
 
 /** A name ends before a value. Words may follow one number, as in `Fisica 1 avanzata`, but no grade. */
 function lastWordFrom({ text, tokens }: CutLine, first: number) {
-  const [isDated, hasValues] = [hasKind(tokens, 'date'), tokens.some(isValue)]
+  const isDated = hasKind(tokens, 'date')
+  const hasValues = tokens.some(isValue)
   let last = first
   for (let index = first + 1; index < tokens.length; index++) {
-    const [before, token] = [tokens[index - 1]!, tokens[index]!]
+    const before = tokens[index - 1]!
+    const token = tokens[index]!
     const pause = text.slice(before.end, token.start)
     if (hasValues && startsRemark(pause, token)) break
     const isTied = (isConnective(before) || before.text === 'anni') && before.text.length > 1

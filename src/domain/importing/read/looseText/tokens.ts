@@ -13,7 +13,8 @@ export type CutLine = TextLine & { text: string; tokens: Token[] }
 const patternOf = (shapes: [TokenKind, string][], flags: string) =>
   new RegExp(shapes.map(([, source]) => `(${source})`).join('|'), flags)
 
-const [ANY_SHAPE, ANY_PLAIN] = [patternOf(SHAPES, 'gi'), patternOf(PLAIN, 'gu')]
+const ANY_SHAPE = patternOf(SHAPES, 'gi')
+const ANY_PLAIN = patternOf(PLAIN, 'gu')
 
 const UNIT = new RegExp(`^(?:${CREDIT_UNIT})$`)
 /** It matches `MAT0012` and `16ACFOA`, but not `B2` or `ANALISI28`. */
@@ -82,7 +83,8 @@ export function cutLine({ line, raw }: TextLine): CutLine {
 
   const find = (pattern: RegExp, shapes: [TokenKind, string][], end?: number) =>
     Array.from(text.slice(position, end).matchAll(pattern), (match) => {
-      const [source, start] = [match[0], position + match.index]
+      const source = match[0]
+      const start = position + match.index
       const [kind] = shapes[match.indexOf(source, 1) - 1]!
       const token: Token = { kind, text: source, source, size: NaN, line, start, end: start + source.length }
       return Object.assign(token, meaningOf(kind, source))
