@@ -73,6 +73,6 @@ function Tab({ name, revealId, active, navigation }: TabProps) {
 const styles = StyleSheet.create({
   bar: { backgroundColor: colors.card },
   strip: { flexDirection: 'row' },
-  tab: { flexGrow: 1, flexBasis: 0, alignItems: 'center', gap: 2, paddingVertical: space.small },
+  tab: { flexGrow: 1, flexBasis: 0, alignItems: 'center', gap: space.line, paddingVertical: space.small },
   roomyTab: { flexBasis: 'auto' }
 })

@@ -37,7 +37,7 @@ export function Toggle({ testID, label, hint, on, stacked, onChange }: Props) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: space.small },
-  stack: { alignItems: 'center', gap: 2 },
+  stack: { alignItems: 'center', gap: space.line },
   track: { width: 46, padding: 3, borderRadius: 14, backgroundColor: colors.outline },
   trackOn: { alignItems: 'flex-end', backgroundColor: colors.primary },
   thumb: { width: 22, height: 22, borderRadius: 11, backgroundColor: colors.card }

@@ -87,7 +87,7 @@ function OpenMenu({ corner, label, actions, onClose }: OpenProps) {
               role={controlRole('menuitem')}
               accessibilityHint={action.unavailable}
               onPress={() => choose(action)}
-              style={styles.item}
+              style={[surfaces.row, styles.item]}
             >
               <Icon name={action.icon} color={action.unavailable ? 'outline' : color} />
               <AppText font={action.unavailable ? 'body' : 'control'} color={color} style={surfaces.fill}>
@@ -103,5 +103,5 @@ function OpenMenu({ corner, label, actions, onClose }: OpenProps) {
 
 const styles = StyleSheet.create({
   menu: { borderRadius: radii.button, backgroundColor: colors.card },
-  item: { flexDirection: 'row', alignItems: 'center', gap: space.medium, paddingHorizontal: space.card }
+  item: { gap: space.medium, paddingHorizontal: space.card }
 })

@@ -48,7 +48,13 @@ export function ExamForm({ onDone, ...start }: Props) {
   const askToRefuse = () => form.submit(async (entered) => setRefused(entered))
   const endAsking = () => setAsking(undefined)
   const isLinkBroken = !currentLink(form.context, target)
-  const isDuplicate = !isLinkBroken && hasDuplicate(degree.exams, draft, target.replaced?.id ?? id)
+  // Only these two fields are passed, so that a key in another one does not search the exams again.
+  const hasTwin = hasDuplicate(
+    degree.exams,
+    { name: draft.name, date: draft.date },
+    target.replaced?.id ?? id
+  )
+  const isDuplicate = !isLinkBroken && hasTwin
   const suggestions = suggestionsOf(draft, form.context)
   const lateWarning =
     finished &&

@@ -2,7 +2,7 @@ import { useState } from 'react'
 import { validateDraft } from '@/containers/shared/examFields/examDraftForm'
 import { examErrorText } from '@/containers/shared/examFields/examErrorText'
 import { dayOf } from '@/domain/calendarDay'
-import type { DegreeValues } from '@/domain/degrees/degree'
+import { type DegreeValues, listsOf } from '@/domain/degrees/degree'
 import type { Exam, ExamDetails } from '@/domain/exams/exam'
 import { blankDraft, draftOf, type ExamDraft } from '@/domain/exams/examDraft'
 import type { PlannedExam } from '@/domain/planned/plannedExam'
@@ -33,8 +33,7 @@ export type Entered = {
 
 /** Handlers read the record when they run, so that they need not change with it. */
 export function currentContext(original?: Exam): EntryContext {
-  const { exams, plan } = currentRecord()
-  return { exams, planned: plan.planned, today: dayOf(new Date()), original }
+  return { ...listsOf(currentRecord()), today: dayOf(new Date()), original }
 }
 
 function startingEntry(original?: Exam, passed?: PlannedExam) {

@@ -10,5 +10,5 @@ export const validateDraft = (draft: ExamDraft, saved?: ExamDetails) =>
 /** This is what `ExamFields` needs of a form, which may hold more than the exam's own fields. */
 export type ExamDraftForm = Pick<
   DraftForm<ExamDraft, unknown>,
-  'draft' | 'focus' | 'set' | 'change' | 'typed' | 'chosen' | 'switched'
+  'draft' | 'focus' | 'set' | 'typed' | 'chosen' | 'switched'
 >

@@ -1,5 +1,5 @@
 import { isCalendarDay } from '@/domain/calendarDay'
-import type { DegreeValues } from '@/domain/degrees/degree'
+import { type DegreeValues, listsOf } from '@/domain/degrees/degree'
 import { sideOf } from '@/domain/saving/gradeEffect'
 import { type NewSaving, saveExam } from '@/domain/saving/saveExam'
 import { EffectCard } from './EffectCard'
@@ -12,8 +12,9 @@ type Props = {
 }
 
 /** Compares refusing a grade with accepting it, since the record as it stands is no longer a choice. */
-export function RefusalEffect({ degree: { exams, plan }, saving, next }: Props) {
-  const lists = { exams, planned: plan.planned }
+export function RefusalEffect({ degree, saving, next }: Props) {
+  const { plan } = degree
+  const lists = listsOf(degree)
   const accepted = saveExam(lists, saving, '')
   const refused = saveExam(lists, { ...saving, refusal: { next: isCalendarDay(next) ? next : null } }, '')
   if (accepted.problem || refused.problem) return null
