@@ -5,14 +5,28 @@ import type { ExamDraft } from '@/domain/exams/examDraft'
 import type { ErrorCode } from '@/domain/validation'
 import { dayText } from '@/languages/dates'
 
+/** Every field has a case, so that the compiler asks for a new field's text. */
 export function examErrorText(t: TFunction, field: keyof ExamDraft, code: ErrorCode): string {
-  if (code === 'tooLong')
-    return t('form.errors.tooLong', { max: field === 'name' ? NAME_MAX_LENGTH : NOTES_MAX_LENGTH })
-  if (field === 'name') return t('form.errors.name')
-  if (field === 'grade') return t('form.errors.grade', GRADE_RANGE)
-  if (field === 'date') return t(code === 'future' ? 'form.errors.dateInFuture' : 'form.errors.date')
-  if (field !== 'credits') return t('form.errors.choice')
-  return t(code === 'outOfRange' ? 'form.errors.creditsRange' : 'form.errors.credits', CREDITS_RANGE)
+  switch (field) {
+    case 'name':
+      return code === 'tooLong' ? t('form.errors.tooLong', { max: NAME_MAX_LENGTH }) : t('form.errors.name')
+    case 'credits':
+      return t(code === 'outOfRange' ? 'form.errors.creditsRange' : 'form.errors.credits', CREDITS_RANGE)
+    case 'grade':
+      return t('form.errors.grade', GRADE_RANGE)
+    case 'date':
+    case 'fallbackDate':
+      return t(code === 'future' ? 'form.errors.dateInFuture' : 'form.errors.date')
+    case 'notes':
+      return t('form.errors.tooLong', { max: NOTES_MAX_LENGTH })
+    case 'resultKind':
+    case 'lode':
+    case 'inAverage':
+    case 'replacesUngraded':
+    case 'courseYear':
+    case 'examType':
+      return t('form.errors.choice')
+  }
 }
 
 export const nextSittingError = (t: TFunction, code: ErrorCode, date: CalendarDay) =>
